@@ -1,0 +1,50 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const APP_VIEW_LAYERS = ['screens', 'navigation', 'components', 'hooks'].map(
+  (layer) => `app/src/${layer}`,
+);
+
+// Each `target` may not import from its `from` paths.
+const IMPORT_ZONES = [
+  { target: 'domain', from: ['app', 'server', 'dev', 'test', 'bench'] },
+  { target: 'server', from: ['app', 'dev', 'test', 'bench'] },
+  { target: 'app', from: ['server', 'dev', 'test', 'bench'] },
+  { target: 'dev', from: ['test', 'bench'] },
+  { target: 'app/src/services', from: [...APP_VIEW_LAYERS, 'app/src/stores', 'app/src/sync'] },
+  { target: 'app/src/sync', from: [...APP_VIEW_LAYERS, 'app/src/stores'] },
+  { target: 'app/src/stores', from: APP_VIEW_LAYERS },
+  { target: ['app/src/components', 'app/src/hooks'], from: 'app/src/screens' },
+  { target: APP_VIEW_LAYERS, from: ['app/src/sync', 'app/src/services'] },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'app/ios/', 'app/android/', 'test-results/']),
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    ignores: ['**/*.test.js', '**/*.test.jsx'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: ['*.js', '*/*.config.js', 'server/**', 'dev/server/**', 'test/**', 'bench/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['app/**/*.test.{js,jsx}', 'test/app/**'],
+    languageOptions: { globals: globals.jest },
+  },
+]);
