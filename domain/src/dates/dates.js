@@ -1,0 +1,50 @@
+import moment from 'moment';
+
+// A calendar day is a YYYY-MM-DD string. Arithmetic runs in UTC, where every day has 24 hours.
+
+export const DAYS_PER_WEEK = 7;
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const SUPPORTED_DATE = /^20\d\d-\d\d-\d\d$/;
+
+export function parseDate(date) {
+  // Date.parse reads this format as UTC midnight, many times faster than moment's own parser.
+  return moment.utc(Date.parse(date));
+}
+
+export function isCalendarDate(text) {
+  return SUPPORTED_DATE.test(text) && parseDate(text).format(DATE_FORMAT) === text;
+}
+
+export function addDays(date, dayCount) {
+  return parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+export function addMonths(date, monthCount) {
+  return parseDate(date).add(monthCount, 'months').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(fromDate, toDate) {
+  return parseDate(toDate).diff(parseDate(fromDate), 'days');
+}
+
+/** Returns 0 for Monday and 6 for Sunday. */
+export function getWeekdayIndex(date) {
+  return parseDate(date).isoWeekday() - 1;
+}
+
+export function getWeekStart(date) {
+  return addDays(date, -getWeekdayIndex(date));
+}
+
+export function getWeekEnd(date) {
+  return addDays(date, DAYS_PER_WEEK - 1 - getWeekdayIndex(date));
+}
+
+export function listDates(startDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex));
+}
+
+export function listWeekDates(date) {
+  return listDates(getWeekStart(date), DAYS_PER_WEEK);
+}

@@ -1,0 +1,117 @@
+import { createDeletion, createKey, createUpsert } from '../records/records.js';
+import {
+  effortSchema,
+  noteSchema,
+  runResultSchema,
+  sessionSchema,
+  setLogSchema,
+} from '../training/sessionSchemas.js';
+import { getSetLogId, isSessionStarted } from '../training/sessions.js';
+import { AppError } from '../validation/AppError.js';
+import {
+  createObjectSchema,
+  dateSchema,
+  idSchema,
+  timestampSchema,
+} from '../validation/fieldSchemas.js';
+import { requireSession, resolveLoggedSession } from './sessionLookup.js';
+
+function listShownSessionKeys({ session }) {
+  return [createKey('session', session.id)];
+}
+
+// A session started early or late moves to the day on which it was done.
+function markStarted(session, { date, startedAt }) {
+  if (isSessionStarted(session)) return session;
+  return { ...session, state: 'inProgress', date, startedAt };
+}
+
+export const startWorkout = {
+  payloadSchema: createObjectSchema({
+    session: sessionSchema,
+    date: dateSchema,
+    startedAt: timestampSchema,
+  }),
+  listRecordKeys: listShownSessionKeys,
+  calculateChanges({ session, date, startedAt }, records) {
+    const loggedSession = resolveLoggedSession(records, session);
+    return [createUpsert('session', markStarted(loggedSession, { date, startedAt }))];
+  },
+};
+
+/** Logs or corrects one set, and starts its session if that has not happened yet. */
+export const logSet = {
+  payloadSchema: createObjectSchema({ session: sessionSchema, setLog: setLogSchema }),
+  listRecordKeys: ({ session, setLog }) => [
+    createKey('session', session.id),
+    createKey('setLog', getSetLogId({ ...setLog, sessionId: session.id })),
+  ],
+  calculateChanges({ session, setLog }, records) {
+    const loggedSession = resolveLoggedSession(records, session);
+    const fields = { ...setLog, sessionId: session.id };
+    return [
+      createUpsert(
+        'session',
+        markStarted(loggedSession, { date: setLog.date, startedAt: setLog.loggedAt }),
+      ),
+      createUpsert('setLog', { id: getSetLogId(fields), ...fields }),
+    ];
+  },
+};
+
+export const deleteSetLog = {
+  payloadSchema: createObjectSchema({ setLogId: idSchema }),
+  listRecordKeys: ({ setLogId }) => [createKey('setLog', setLogId)],
+  calculateChanges: ({ setLogId }) => [createDeletion('setLog', setLogId)],
+};
+
+/** Finishes a workout, or corrects the effort of a finished one. */
+export const finishWorkout = {
+  payloadSchema: createObjectSchema({
+    session: sessionSchema,
+    date: dateSchema,
+    effort: effortSchema,
+    finishedAt: timestampSchema,
+  }),
+  listRecordKeys: listShownSessionKeys,
+  calculateChanges({ session, date, effort, finishedAt }, records) {
+    const startedSession = markStarted(resolveLoggedSession(records, session), {
+      date,
+      startedAt: finishedAt,
+    });
+    const result = { state: 'done', effort, finishedAt: startedSession.finishedAt ?? finishedAt };
+    return [createUpsert('session', { ...startedSession, ...result })];
+  },
+};
+
+/** Logs or corrects the result of a run that was done on `date`. */
+export const logRun = {
+  payloadSchema: runResultSchema.shape({
+    session: sessionSchema,
+    date: dateSchema,
+    finishedAt: timestampSchema,
+  }),
+  listRecordKeys: listShownSessionKeys,
+  calculateChanges({ session, date, actualKm, actualSec, effort, finishedAt }, records) {
+    const loggedSession = resolveLoggedSession(records, session);
+    if (loggedSession.kind !== 'run')
+      throw new AppError('invalid_input', 'That session is not a run.');
+
+    const runTarget = { ...loggedSession.runTarget, actualKm, actualSec };
+    const result = {
+      state: 'done',
+      date,
+      effort,
+      finishedAt: loggedSession.finishedAt ?? finishedAt,
+    };
+    return [createUpsert('session', { ...loggedSession, ...result, runTarget })];
+  },
+};
+
+export const updateSessionNote = {
+  payloadSchema: createObjectSchema({ sessionId: idSchema, note: noteSchema.defined() }),
+  listRecordKeys: ({ sessionId }) => [createKey('session', sessionId)],
+  calculateChanges: ({ sessionId, note }, records) => [
+    createUpsert('session', { ...requireSession(records, sessionId), note }),
+  ],
+};

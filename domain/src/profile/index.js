@@ -1,0 +1,2 @@
+export * from './profileOptions.js';
+export * from './profileSchema.js';

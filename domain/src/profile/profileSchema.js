@@ -1,0 +1,130 @@
+import { array, boolean, string } from 'yup';
+import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
+import { DAYS_PER_WEEK } from '../dates/dates.js';
+import { isTimeZone } from '../dates/timeZones.js';
+import { fiveKSecondsSchema } from '../running/raceResult.js';
+import {
+  DISTANCE_UNITS,
+  HEIGHT_UNITS,
+  WEIGHT_UNITS,
+  formatDistance,
+  formatHeight,
+  formatWeight,
+} from '../units/units.js';
+import {
+  createEnumListSchema,
+  createEnumSchema,
+  createIntegerSchema,
+  createObjectSchema,
+  createQuantitySchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  isAbsent,
+} from '../validation/fieldSchemas.js';
+import {
+  ACTIVITY_LEVELS,
+  BODY_AREAS,
+  DIET_EXCLUSIONS,
+  EQUIPMENT,
+  GOALS,
+  LEVELS,
+  MAX_MINUTES_PER_DAY,
+  MIN_MINUTES_PER_DAY,
+  RACE_DISTANCES,
+  SEXES,
+  TRAINING_PRIORITIES,
+  calculateAge,
+} from './profileOptions.js';
+
+const MIN_AGE = 16;
+const MAX_AGE = 100;
+const MAX_DISLIKED_FOOD_COUNT = 200;
+
+const minutesSchema = createIntegerSchema({
+  min: MIN_MINUTES_PER_DAY,
+  max: MAX_MINUTES_PER_DAY,
+  message: `A day can have ${MIN_MINUTES_PER_DAY} to ${MAX_MINUTES_PER_DAY} minutes.`,
+});
+
+function createRunDistanceSchema(label, max) {
+  const formatQuantity = (distanceKm, units) => formatDistance(distanceKm, units.distanceUnit);
+  return createQuantitySchema({ label, min: 0, max, formatQuantity }).notRequired();
+}
+
+export const profileSchema = createObjectSchema({
+  displayName: createTextSchema({ label: 'Your name', maxLength: 60 }).notRequired(),
+  sex: createEnumSchema(SEXES, 'Choose male or female.'),
+  birthYear: createIntegerSchema({
+    min: 1900,
+    max: 2100,
+    message: 'Enter your birth year with four digits, like 1990.',
+  }),
+  heightCm: createQuantitySchema({
+    label: 'Height',
+    min: 120,
+    max: 230,
+    formatQuantity: (heightCm, units) => formatHeight(heightCm, units.heightUnit),
+  }),
+  weightKg: createQuantitySchema({
+    label: 'Weight',
+    min: 30,
+    max: 300,
+    formatQuantity: (weightKg, units) => formatWeight(weightKg, units.weightUnit),
+  }),
+  goal: createEnumSchema(GOALS, 'Choose a goal.'),
+  activity: createEnumSchema(ACTIVITY_LEVELS, 'Choose an activity level.'),
+  liftLevel: createEnumSchema(LEVELS, 'Choose your lifting level.'),
+  runLevel: createEnumSchema(LEVELS, 'Choose your running level.'),
+  trainingPriority: createEnumSchema(TRAINING_PRIORITIES).optional(),
+  fiveKSeconds: fiveKSecondsSchema.notRequired(),
+  weeklyRunKm: createRunDistanceSchema('Weekly distance', 250),
+  longestRunKm: createRunDistanceSchema('Your longest run', 100),
+  availableDays: array(createIntegerSchema({ min: 0, max: DAYS_PER_WEEK - 1 }))
+    .min(1, 'Choose at least one day.')
+    .max(DAYS_PER_WEEK)
+    .test(
+      'unique',
+      '${path} must not repeat a day',
+      (days) => !days || new Set(days).size === days.length,
+    )
+    .required(),
+  minutesPerDay: minutesSchema,
+  minutesByDay: createObjectSchema(
+    Object.fromEntries(
+      WEEKDAY_NAMES.map((_, weekdayIndex) => [weekdayIndex, minutesSchema.optional()]),
+    ),
+  ).optional(),
+  equipment: createEnumListSchema(EQUIPMENT).optional(),
+  injuries: createEnumListSchema(BODY_AREAS).optional(),
+  dietExclusions: createEnumListSchema(DIET_EXCLUSIONS).optional(),
+  dislikedFoodIds: array(idSchema).max(
+    MAX_DISLIKED_FOOD_COUNT,
+    `You can leave out up to ${MAX_DISLIKED_FOOD_COUNT} foods.`,
+  ),
+  weightUnit: createEnumSchema(WEIGHT_UNITS).optional(),
+  distanceUnit: createEnumSchema(DISTANCE_UNITS).optional(),
+  heightUnit: createEnumSchema(HEIGHT_UNITS).optional(),
+  timeZone: string().test(
+    'timeZone',
+    '${path} must be an IANA time zone',
+    (timeZone) => isAbsent(timeZone) || isTimeZone(timeZone),
+  ),
+  raceGoal: createObjectSchema({
+    distance: createEnumSchema(Object.keys(RACE_DISTANCES), 'Choose a race distance.'),
+    date: dateSchema,
+  }).notRequired(),
+  hasLevelDays: boolean(),
+});
+
+/** `profileSchema` with the age limits that apply on `date`. */
+export function createDatedProfileSchema(date) {
+  const birthYear = profileSchema.fields.birthYear.test(
+    'age',
+    `Kilomile is for ages ${MIN_AGE} to ${MAX_AGE}.`,
+    (year) =>
+      isAbsent(year) ||
+      (calculateAge(year, date) >= MIN_AGE && calculateAge(year, date) <= MAX_AGE),
+  );
+  return profileSchema.shape({ birthYear });
+}

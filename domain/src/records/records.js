@@ -1,0 +1,91 @@
+import { sortBy } from '../collections/collections.js';
+
+// A key is `{ type, id }`. A change is `{ type, id, value }`, with a null `value` for a deletion.
+// A record set holds values by type and id, as in `records.session[id]`.
+
+export const RECORD_TYPES = [
+  'account',
+  'profile',
+  'targets',
+  'runZones',
+  'weighIn',
+  'week',
+  'checkIn',
+  'session',
+  'setLog',
+  'exercisePreference',
+  'meal',
+  'customFood',
+  'shoppingCheck',
+  'chatMessage',
+  'recoveryCheck',
+  'notice',
+];
+
+/** Types whose latest record still applies after its own date. */
+export const CARRIED_FORWARD_TYPES = ['targets', 'runZones', 'weighIn', 'week'];
+
+export function createKey(type, id) {
+  return { type, id };
+}
+
+export function createUpsert(type, value) {
+  return { type, id: value.id, value };
+}
+
+export function createDeletion(type, id) {
+  return { type, id, value: null };
+}
+
+export function serializeKey({ type, id }) {
+  return `${type} ${id}`;
+}
+
+/** Keeps the last of `entries` (keys or changes) for each key. */
+export function deduplicateByKey(entries) {
+  return [...new Map(entries.map((entry) => [serializeKey(entry), entry])).values()];
+}
+
+/** Mutates `records`. Use `mergeChanges` where the record set is shared. */
+export function assignChanges(records, changes) {
+  for (const { type, id, value } of changes) {
+    if (value === null) delete records[type][id];
+    else records[type][id] = value;
+  }
+  return records;
+}
+
+// Without a prototype, an id such as "constructor" or "__proto__" is an ordinary key.
+function copyValuesById(valuesById) {
+  return Object.assign(Object.create(null), valuesById);
+}
+
+export function createRecordSet(changes = []) {
+  const records = Object.fromEntries(RECORD_TYPES.map((type) => [type, copyValuesById({})]));
+  return assignChanges(records, changes);
+}
+
+/** Returns a new record set. Types and values that `changes` does not touch keep their identity. */
+export function mergeChanges(records, changes) {
+  const nextRecords = { ...records };
+  for (const type of new Set(changes.map((change) => change.type))) {
+    nextRecords[type] = copyValuesById(records[type]);
+  }
+  return assignChanges(nextRecords, changes);
+}
+
+/** Returns one change for each of `keys`: its value in `records`, or a deletion if it has none. */
+export function readChanges(records, keys) {
+  return keys.map(({ type, id }) => ({ type, id, value: records[type][id] ?? null }));
+}
+
+/** Returns the day that a record `value` belongs to, or null if it is not part of dated history. */
+export function getRecordDate(value) {
+  return value.date ?? value.startDate ?? value.effectiveDate ?? null;
+}
+
+/** Returns the one of `values` in effect on `date`, or the earliest if `date` precedes them all. */
+export function findEffectiveRecord(values, date) {
+  const oldestFirst = sortBy(values, (value) => value.effectiveDate);
+  return oldestFirst.findLast((value) => value.effectiveDate <= date) ?? oldestFirst[0];
+}

@@ -1,0 +1,3 @@
+export * from './rest.js';
+export * from './sessions.js';
+export * from './sessionSchemas.js';
