@@ -1,0 +1,21 @@
+import { ACCOUNT_ID, hasPremium } from '@kilomile/domain';
+import { HttpError } from '../http/errors.js';
+import { advanceRevisions } from '../records/revisionRepository.js';
+import { updatePremium } from './userRepository.js';
+
+/** A Fastify hook for signed-in routes. */
+export async function requirePremium(request) {
+  if (!hasPremium(request.user, request.server.clock.getNow())) {
+    throw new HttpError(402, 'premium_required', 'This needs Kilomile Premium.');
+  }
+}
+
+/** Makes every phone download the account record again. */
+export function publishAccount(client, userId) {
+  return advanceRevisions(client, userId, [{ type: 'account', id: ACCOUNT_ID, isDeleted: false }]);
+}
+
+export async function savePremiumStatus(client, userId, { isPremium, premiumExpiresAt }) {
+  await updatePremium(client, userId, { isPremium, premiumExpiresAt });
+  await publishAccount(client, userId);
+}

@@ -1,0 +1,46 @@
+import { ACCOUNT_ID } from '@kilomile/domain';
+import { queryRow, queryRows } from '../database/rows.js';
+
+export function lockUser(client, userId) {
+  return queryRow(
+    client,
+    `SELECT users.*, profiles.time_zone
+     FROM users LEFT JOIN profiles ON profiles.user_id = users.id
+     WHERE users.id = $1
+     FOR UPDATE OF users`,
+    [userId],
+  );
+}
+
+export function upsertUser(client, { email, now }) {
+  return queryRow(
+    client,
+    `INSERT INTO users (auth_subject, email, created_at) VALUES ('email:' || $1, $1, $2)
+     ON CONFLICT (auth_subject) DO UPDATE SET email = EXCLUDED.email
+     RETURNING *`,
+    [email, now],
+  );
+}
+
+/** Also clears `plan_refreshed_on`, so that the next sync generates what a lapse left out. */
+export async function updatePremium(client, userId, { isPremium, premiumExpiresAt }) {
+  await client.query(
+    'UPDATE users SET is_premium = $2, premium_expires_at = $3, plan_refreshed_on = NULL WHERE id = $1',
+    [userId, isPremium, premiumExpiresAt],
+  );
+}
+
+export async function updatePlanRefreshDate(client, userId, date) {
+  await client.query('UPDATE users SET plan_refreshed_on = $2 WHERE id = $1', [userId, date]);
+}
+
+/** The account record is read-only: no operation can change it. */
+export const accountRepository = {
+  findByIds: (client, userId) =>
+    queryRows(
+      client,
+      `SELECT $2::text AS id, email, created_at, is_premium, premium_expires_at
+       FROM users WHERE users.id = $1`,
+      [userId, ACCOUNT_ID],
+    ),
+};

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { validateInput } from '@kilomile/domain';
+import Fastify from 'fastify';
+import { registerAccountRoutes } from './account/accountRoutes.js';
+import { registerAssistantRoutes } from './assistant/assistantRoutes.js';
+import { registerAuthRoutes } from './auth/authRoutes.js';
+import { authenticateRequest } from './auth/tokens.js';
+import { registerBillingRoutes } from './billing/billingRoutes.js';
+import { registerHealthRoutes } from './health/healthRoutes.js';
+import { rejectUnknownRoute, sendError } from './http/errors.js';
+import { registerMenuRoutes } from './nutrition/menuRoutes.js';
+import { registerPlanRoutes } from './plan/planRoutes.js';
+import { registerProfileRoutes } from './profile/profileRoutes.js';
+import { registerSupportRoutes } from './support/supportRoutes.js';
+import { registerSyncRoutes } from './sync/syncRoutes.js';
+
+const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+
+function compileValidator({ schema }) {
+  return (value) => {
+    try {
+      return { value: validateInput(schema, value) };
+    } catch (error) {
+      return { error };
+    }
+  };
+}
+
+/** `dependencies` is `{ pool, mailer, modelClient, storeVerifier, clock, config }`. */
+export function buildServer(dependencies) {
+  const { pool, clock, config } = dependencies;
+  const server = Fastify({
+    logger: { level: config.logLevel },
+    trustProxy: config.trustProxy,
+    genReqId: () => randomUUID(),
+    bodyLimit: DEFAULT_MAX_BODY_BYTES,
+    frameworkErrors: sendError,
+  });
+
+  server.decorate('clock', clock);
+  server.decorateRequest('user', null);
+  server.setValidatorCompiler(compileValidator);
+  server.setErrorHandler(sendError);
+  server.setNotFoundHandler(rejectUnknownRoute);
+
+  server.addHook('onRequest', async (request, reply) => {
+    reply.header('x-request-id', request.id);
+  });
+  // Every route needs a session token unless it sets `config.isPublic`.
+  server.addHook('preParsing', async (request) => {
+    if (!request.is404 && !request.routeOptions.config.isPublic)
+      await authenticateRequest(pool, request);
+  });
+
+  registerAccountRoutes(server, dependencies);
+  registerAssistantRoutes(server, dependencies);
+  registerAuthRoutes(server, dependencies);
+  registerBillingRoutes(server, dependencies);
+  registerHealthRoutes(server, dependencies);
+  registerMenuRoutes(server, dependencies);
+  registerPlanRoutes(server, dependencies);
+  registerProfileRoutes(server, dependencies);
+  registerSupportRoutes(server, dependencies);
+  registerSyncRoutes(server, dependencies);
+  return server;
+}

@@ -1,0 +1,41 @@
+import { AppError } from '@kilomile/domain';
+
+/** An AppError with an HTTP status. A plain AppError answers 400. */
+export class HttpError extends AppError {
+  constructor(statusCode, code, message, options) {
+    super(code, message, options);
+    this.statusCode = statusCode;
+  }
+}
+
+export function createUnauthorizedError() {
+  return new HttpError(401, 'unauthorized', 'Please sign in again.');
+}
+
+function describeError(error) {
+  if (error instanceof AppError)
+    return { statusCode: error.statusCode ?? 400, code: error.code, message: error.message };
+  if (error.statusCode === 413)
+    return { statusCode: 413, code: 'too_large', message: 'That is too large to send.' };
+  if (error.statusCode < 500)
+    return { statusCode: error.statusCode, code: 'bad_request', message: error.message };
+  return { statusCode: 500, code: 'server_error', message: 'Something went wrong on our side.' };
+}
+
+export function sendError(error, request, reply) {
+  const { statusCode, code, message } = describeError(error);
+  // Only these fields are logged: a pg error's `detail` can quote the user's row.
+  if (statusCode >= 500)
+    request.log.error(
+      { code: error.code, stack: error.stack, causeCode: error.cause?.code },
+      'request failed',
+    );
+  return reply
+    .status(statusCode)
+    .header('x-request-id', request.id)
+    .send({ error: { code, message }, requestId: request.id });
+}
+
+export function rejectUnknownRoute() {
+  throw new HttpError(404, 'not_found', 'There is nothing at this address.');
+}

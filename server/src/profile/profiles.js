@@ -1,0 +1,17 @@
+import { calculateOperationChanges, getDateInTimeZone, listOperationKeys } from '@kilomile/domain';
+import { HttpError } from '../http/errors.js';
+import { loadRecords, saveChanges } from '../records/recordStorage.js';
+import { findProfile } from './profileRepository.js';
+
+export async function requireProfile(client, userId) {
+  const profile = await findProfile(client, userId);
+  if (!profile) throw new HttpError(404, 'profile_missing', 'Finish the intake first.');
+  return profile;
+}
+
+export async function updateProfile(client, { user, changes, now }) {
+  const date = getDateInTimeZone(now, changes.timeZone ?? user.timeZone);
+  const operation = { op: 'updateProfile', payload: { date, changes } };
+  const records = await loadRecords(client, user.id, listOperationKeys(operation));
+  await saveChanges(client, user.id, calculateOperationChanges(operation, records));
+}

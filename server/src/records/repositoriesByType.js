@@ -1,0 +1,32 @@
+import { accountRepository } from '../account/userRepository.js';
+import { chatMessageRepository } from '../assistant/chatMessageRepository.js';
+import { customFoodRepository } from '../nutrition/customFoodRepository.js';
+import { mealRepository } from '../nutrition/mealRepository.js';
+import { shoppingCheckRepository } from '../nutrition/shoppingCheckRepository.js';
+import { profileRepository } from '../profile/profileRepository.js';
+import { runZonesRepository } from '../profile/runZonesRepository.js';
+import { targetsRepository } from '../profile/targetsRepository.js';
+import { weighInRepository } from '../profile/weighInRepository.js';
+import { noticeRepository } from '../streak/noticeRepository.js';
+import { recoveryCheckRepository } from '../streak/recoveryCheckRepository.js';
+import { exercisePreferenceRepository } from '../training/exercisePreferenceRepository.js';
+import { sessionRepository } from '../training/sessionRepository.js';
+import { setLogRepository } from '../training/setLogRepository.js';
+
+/** Each has `findByIds`, and `saveAll` and `deleteByIds` where its records allow them. */
+export const REPOSITORIES_BY_TYPE = {
+  account: accountRepository,
+  profile: profileRepository,
+  targets: targetsRepository,
+  runZones: runZonesRepository,
+  weighIn: weighInRepository,
+  session: sessionRepository,
+  setLog: setLogRepository,
+  exercisePreference: exercisePreferenceRepository,
+  meal: mealRepository,
+  customFood: customFoodRepository,
+  shoppingCheck: shoppingCheckRepository,
+  chatMessage: chatMessageRepository,
+  recoveryCheck: recoveryCheckRepository,
+  notice: noticeRepository,
+};
