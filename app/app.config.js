@@ -1,0 +1,8 @@
+export default {
+  name: 'Kilomile',
+  slug: 'kilomile',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+};

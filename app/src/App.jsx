@@ -1,0 +1,33 @@
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { AppRoot } from './AppRoot.jsx';
+import { ErrorBoundary, ToastHost } from './components/index.js';
+import { AppContext } from './stores/AppContext.js';
+import { createStores } from './stores/createStores.js';
+
+preventAutoHideAsync();
+
+/** `services` holds one adapter for each device library and for the API; see `app/index.js`. */
+export function App({ services }) {
+  const [context] = useState(() => ({ services, stores: createStores(services) }));
+
+  return (
+    <AppContext value={context}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <StatusBar style="auto" />
+            <ErrorBoundary onError={hideSplashScreen}>
+              <AppRoot onReady={hideSplashScreen} />
+            </ErrorBoundary>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AppContext>
+  );
+}

@@ -1,0 +1,22 @@
+import { Text } from 'react-native';
+import { TYPOGRAPHY, useTheme } from '../../theme/index.js';
+
+const LARGE_FONT_SIZE = 20;
+const MAX_SCALE = 2;
+const MAX_LARGE_TEXT_SCALE = 1.4;
+
+/** `variant` names a TYPOGRAPHY style and `color` a theme colour. */
+export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }) {
+  const { colors } = useTheme();
+  const typography = TYPOGRAPHY[variant];
+
+  return (
+    <Text
+      maxFontSizeMultiplier={
+        typography.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_TEXT_SCALE : MAX_SCALE
+      }
+      style={[typography, { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

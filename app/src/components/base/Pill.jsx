@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, createTint, useTheme } from '../../theme/index.js';
+import { AppText } from './AppText.jsx';
+import { Icon } from './Icon.jsx';
+
+export function Pill({ label, icon, color = 'lift', style }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.pill, { backgroundColor: createTint(colors[color]) }, style]}>
+      {icon && <Icon name={icon} color={color} size={14} />}
+      <AppText variant="captionStrong" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: RADIUS.round,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import { ScalePicker } from './ScalePicker.jsx';
+
+const EFFORT_DESCRIPTIONS = {
+  1: 'Barely any effort',
+  2: 'Very easy',
+  3: 'Easy, could go on for hours',
+  4: 'Comfortable',
+  5: 'Moderate, plenty left',
+  6: 'Solid work, well in control',
+  7: 'Hard, but manageable',
+  8: 'Very hard, little left',
+  9: 'Close to my limit',
+  10: 'Everything I had',
+};
+
+export function EffortPicker(scaleProps) {
+  return (
+    <ScalePicker
+      label="Effort"
+      describeValue={(effort) => EFFORT_DESCRIPTIONS[effort]}
+      {...scaleProps}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/index.js';
+import { AppText } from '../base/AppText.jsx';
+import { Illustration } from '../graphics/Illustration.jsx';
+
+/** `children` are the buttons that say what to do next. */
+export function EmptyState({ illustration, title, message, children }) {
+  return (
+    <View style={styles.state}>
+      <Illustration name={illustration} />
+      <AppText role="heading" aria-level={2} variant="subtitle" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.sm },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Directions,
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import { RADIUS, SCREEN_MARGIN, SPACING, useTheme } from '../../theme/index.js';
+import { AppText } from '../base/AppText.jsx';
+import { IconTile } from '../base/IconTile.jsx';
+import { IconButton } from '../controls/IconButton.jsx';
+import { Row } from '../layout/Row.jsx';
+
+export function SheetHeader({ title, subtitle, icon, color, onClose }) {
+  const { colors } = useTheme();
+  const swipeDown = Gesture.Fling()
+    .direction(Directions.DOWN)
+    .runOnJS(true)
+    .onStart(() => onClose());
+
+  // On Android a modal is a separate window, which needs its own gesture root.
+  return (
+    <GestureHandlerRootView style={styles.gestureRoot}>
+      <GestureDetector gesture={swipeDown}>
+        <View collapsable={false} style={styles.header}>
+          <View style={[styles.handle, { backgroundColor: colors.muted }]} />
+          <Row gap="md">
+            {icon && <IconTile icon={icon} color={color} />}
+            <View style={styles.titles}>
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+              {subtitle && (
+                <AppText variant="caption" color="textSecondary">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            <IconButton
+              icon="close"
+              label="Close"
+              fill="transparent"
+              color="textSecondary"
+              onPress={onClose}
+              style={styles.closeButton}
+            />
+          </Row>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  gestureRoot: { flexGrow: 0 },
+  header: {
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: RADIUS.round },
+  titles: { flex: 1 },
+  closeButton: { marginRight: -SPACING.sm },
+});

@@ -1,0 +1,21 @@
+import { RefreshControl } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useSyncStore } from '../../stores/AppContext.js';
+import { useTheme } from '../../theme/index.js';
+
+// On Android a scroll view renders itself inside this control, through `style` and `children`.
+export function SyncRefreshControl(scrollViewProps) {
+  const { colors } = useTheme();
+  const [refreshData, isRefreshing] = useAsyncAction(useSyncStore((state) => state.syncNow));
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshData}
+      tintColor={colors.textSecondary}
+      colors={[colors.lift]}
+      progressBackgroundColor={colors.card}
+      {...scrollViewProps}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { SPACING } from '../../theme/index.js';
+import { ToastMessage } from './ToastMessage.jsx';
+
+const TOAST_RENDERERS = {
+  message: ({ text1, props, isVisible, hide }) =>
+    text1 ? <ToastMessage message={text1} isVisible={isVisible} onHide={hide} {...props} /> : null,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast type="message" config={TOAST_RENDERERS} topOffset={insets.top + SPACING.sm} />;
+}

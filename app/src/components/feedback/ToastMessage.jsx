@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS, SCREEN_MARGIN, SIZES, SPACING, useTheme } from '../../theme/index.js';
+import { AppText } from '../base/AppText.jsx';
+import { Icon } from '../base/Icon.jsx';
+import { Button } from '../controls/Button.jsx';
+import { Row } from '../layout/Row.jsx';
+
+export function ToastMessage({ message, icon, color, action, isVisible, onHide }) {
+  const { colors, shadows } = useTheme();
+
+  function runAction() {
+    onHide();
+    action.onPress();
+  }
+
+  return (
+    <Row
+      role="status"
+      aria-live="polite"
+      aria-hidden={!isVisible}
+      style={[
+        styles.toast,
+        { backgroundColor: colors.card, borderColor: colors.muted, boxShadow: shadows.floating },
+      ]}
+    >
+      <Icon name={icon} color={color} />
+      <AppText variant="bodyStrong" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          label={action.label}
+          variant="text"
+          isCompact
+          isDisabled={!isVisible}
+          onPress={runAction}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: SIZES.button,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+  },
+  message: { flex: 1, paddingVertical: SPACING.md },
+});

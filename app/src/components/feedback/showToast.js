@@ -1,0 +1,14 @@
+import Toast from 'react-native-toast-message';
+
+const DURATION_MS = 2500;
+const DURATION_WITH_ACTION_MS = 6000;
+
+/** `action` is an optional `{ label, onPress }`, such as Undo. */
+export function showToast(message, { icon = 'checkmark-circle', color = 'success', action } = {}) {
+  Toast.show({
+    type: 'message',
+    text1: message,
+    props: { icon, color, action },
+    visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+}

@@ -1,0 +1,20 @@
+import { joinDuration, splitDuration } from '@kilomile/domain';
+import { CompoundNumberField } from './CompoundNumberField.jsx';
+
+const PARTS = [
+  { name: 'hours', unit: 'h' },
+  { name: 'minutes', unit: 'min' },
+  { name: 'seconds', unit: 'sec' },
+];
+
+/** `value` is in seconds. Number pads have no colon, so each part has its own input. */
+export function DurationField(fieldProps) {
+  return (
+    <CompoundNumberField
+      parts={PARTS}
+      splitValue={splitDuration}
+      joinParts={joinDuration}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../theme/index.js';
+import { AppText } from '../base/AppText.jsx';
+import { Icon } from '../base/Icon.jsx';
+import { IconTile } from '../base/IconTile.jsx';
+import { PressableScale } from '../controls/PressableScale.jsx';
+
+/** With `onPress` the row is a button, and ends in a chevron unless `trailing` is given. */
+export function ListRow({
+  icon,
+  color,
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  trailing,
+  onPress,
+  ...viewProps
+}) {
+  const Container = onPress ? PressableScale : View;
+  const hasChevron = onPress && trailing === undefined;
+
+  return (
+    <Container style={styles.row} onPress={onPress} {...viewProps}>
+      {icon ? <IconTile icon={icon} color={color} /> : leading}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});

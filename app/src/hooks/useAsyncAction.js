@@ -1,0 +1,36 @@
+import { useRef, useState } from 'react';
+import { useErrorStore } from '../stores/AppContext.js';
+import { useOpenPaywall } from './usePremium.js';
+
+/**
+ * Wraps the async `action` of a button as `[runAction, isRunning]`. A second tap while it runs
+ * does nothing. A failure opens the Error sheet with Retry, or the Paywall for `premium_required`.
+ */
+export function useAsyncAction(action) {
+  const showError = useErrorStore((state) => state.showError);
+  const openPaywall = useOpenPaywall();
+  const [isRunning, setIsRunning] = useState(false);
+  // State alone would let two taps in one frame through.
+  const isRunningRef = useRef(false);
+
+  function reportFailure(error, onRetry) {
+    if (error.code === 'premium_required') openPaywall(onRetry);
+    else if (error.code !== 'unauthorized') showError(error, { onRetry });
+  }
+
+  async function runAction(...actionArguments) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...actionArguments);
+    } catch (error) {
+      reportFailure(error, () => runAction(...actionArguments));
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return [runAction, isRunning];
+}

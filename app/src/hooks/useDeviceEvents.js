@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { useClockStore, useServices, useSyncStore } from '../stores/AppContext.js';
+
+/** Keeps the stores in step with the phone's clock and connection. */
+export function useDeviceEvents() {
+  const { clock, network } = useServices();
+  const refreshClock = useClockStore((state) => state.refreshClock);
+  const setIsOnline = useSyncStore((state) => state.setIsOnline);
+
+  useEffect(() => clock.subscribeToTicks(refreshClock), [clock, refreshClock]);
+
+  useEffect(() => {
+    network.isOnline().then(setIsOnline);
+    return network.subscribeToChanges(setIsOnline);
+  }, [network, setIsOnline]);
+}

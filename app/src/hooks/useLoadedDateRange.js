@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { useErrorStore, useSyncStore } from '../stores/AppContext.js';
+import { getFirstPreloadedDate } from '../stores/syncStore.js';
+import { useToday } from './useToday.js';
+
+/** Brings older records of a date range into memory. Returns true once they are there. */
+export function useLoadedDateRange(fromDate, toDate) {
+  const loadDateRange = useSyncStore((state) => state.loadDateRange);
+  const showError = useErrorStore((state) => state.showError);
+  const isPreloaded = fromDate >= getFirstPreloadedDate(useToday());
+  const [loadedRange, setLoadedRange] = useState(null);
+
+  useEffect(() => {
+    if (isPreloaded) return;
+    const range = { fromDate, toDate };
+    function loadRange() {
+      loadDateRange(range).then(
+        () => setLoadedRange(range),
+        (error) => showError(error, { onRetry: loadRange }),
+      );
+    }
+    loadRange();
+  }, [fromDate, toDate, isPreloaded, loadDateRange, showError]);
+
+  return isPreloaded || (loadedRange?.fromDate === fromDate && loadedRange.toDate === toDate);
+}

@@ -1,0 +1,13 @@
+import { useProfileTimeZone } from '../hooks/useProfileTimeZone.js';
+import { useReminderSchedule } from '../screens/reminders/useReminderSchedule.js';
+import { useStreakGapScreen } from '../screens/streak/useStreakGapScreen.js';
+import { useStorePurchases } from '../screens/subscription/useStorePurchases.js';
+
+/** Runs the signed-in account's background work. As a component, it re-renders without the tabs. */
+export function AccountEffects() {
+  useProfileTimeZone();
+  useReminderSchedule();
+  useStorePurchases();
+  useStreakGapScreen();
+  return null;
+}

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, PressableScale } from '../components/index.js';
+import { RADIUS, SIZES, SPACING, useTheme } from '../theme/index.js';
+
+const ICONS_BY_TAB = {
+  Today: 'today',
+  Calendar: 'calendar',
+  Workout: 'barbell',
+  Run: 'footsteps',
+  Nutrition: 'nutrition',
+  Profile: 'person',
+};
+
+export function TabBar({ state, navigation }) {
+  const { colors, shadows } = useTheme();
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.card, borderColor: colors.border, boxShadow: shadows.floating },
+      ]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'lift' : 'textSecondary';
+        return (
+          <PressableScale
+            key={key}
+            role="tab"
+            aria-label={name}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon
+              name={isSelected ? ICONS_BY_TAB[name] : `${ICONS_BY_TAB[name]}-outline`}
+              size={23}
+              color={color}
+            />
+            <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {name}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    height: SIZES.tabBar,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

@@ -1,0 +1,40 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncIndicator } from '../components/index.js';
+import { AssistantButton } from '../screens/assistant/AssistantButton.jsx';
+import { RestTimerBar } from '../screens/workout/components/RestTimerBar.jsx';
+import { SPACING } from '../theme/index.js';
+import { TabBar } from './TabBar.jsx';
+
+/** Everything that floats over the bottom of a tab. Screens pad their content by its height. */
+export function TabDock({ state, navigation }) {
+  const insets = useSafeAreaInsets();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  return (
+    <View style={styles.dock}>
+      <AssistantButton tabName={state.routes[state.index].name} />
+      <View
+        onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+        style={[styles.bars, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+      >
+        <SyncIndicator />
+        <RestTimerBar />
+        <TabBar state={state} navigation={navigation} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  bars: { gap: SPACING.sm, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,49 @@
+import { ASSISTANT_ROUTES } from '../screens/assistant/routes.js';
+import { DownloadScreen } from '../screens/auth/DownloadScreen.jsx';
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen.jsx';
+import { SignInScreen } from '../screens/auth/SignInScreen.jsx';
+import { CALENDAR_ROUTES } from '../screens/calendar/routes.js';
+import { CELEBRATION_ROUTES } from '../screens/celebration/routes.js';
+import { CHECK_IN_ROUTES } from '../screens/checkIn/routes.js';
+import { NUTRITION_ROUTES } from '../screens/nutrition/routes.js';
+import { PROFILE_ROUTES } from '../screens/profile/routes.js';
+import { PROGRESS_ROUTES } from '../screens/progress/routes.js';
+import { RACE_ROUTES } from '../screens/race/routes.js';
+import { REMINDER_ROUTES } from '../screens/reminders/routes.js';
+import { RUN_ROUTES } from '../screens/run/routes.js';
+import { STREAK_ROUTES } from '../screens/streak/routes.js';
+import { SUBSCRIPTION_ROUTES } from '../screens/subscription/routes.js';
+import { SupportScreen } from '../screens/support/SupportScreen.jsx';
+import { WORKOUT_ROUTES } from '../screens/workout/routes.js';
+import { YOUR_DATA_ROUTES } from '../screens/yourData/routes.js';
+import { MainTabs } from './MainTabs.jsx';
+
+// A route is the props of a Stack.Screen: `{ name, component, options }`.
+const SUPPORT_ROUTE = { name: 'Support', component: SupportScreen };
+
+export const ROUTES_BY_PHASE = {
+  signedOut: [
+    { name: 'SignIn', component: SignInScreen },
+    { name: 'SignInCode', component: SignInCodeScreen },
+    SUPPORT_ROUTE,
+  ],
+  downloading: [{ name: 'Download', component: DownloadScreen }, SUPPORT_ROUTE],
+  ready: [
+    { name: 'Tabs', component: MainTabs },
+    ...ASSISTANT_ROUTES,
+    ...CALENDAR_ROUTES,
+    ...CELEBRATION_ROUTES,
+    ...CHECK_IN_ROUTES,
+    ...NUTRITION_ROUTES,
+    ...PROFILE_ROUTES,
+    ...PROGRESS_ROUTES,
+    ...RACE_ROUTES,
+    ...REMINDER_ROUTES,
+    ...RUN_ROUTES,
+    ...STREAK_ROUTES,
+    ...SUBSCRIPTION_ROUTES,
+    ...WORKOUT_ROUTES,
+    ...YOUR_DATA_ROUTES,
+    SUPPORT_ROUTE,
+  ],
+};

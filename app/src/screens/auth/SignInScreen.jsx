@@ -1,0 +1,85 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { codeRequestSchema, normalizeEmail } from '@kilomile/domain';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  CornerGlows,
+  FormField,
+  Logo,
+  Row,
+  Screen,
+  TextField,
+} from '../../components/index.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useAuthStore } from '../../stores/AppContext.js';
+import { SPACING } from '../../theme/index.js';
+import { Tagline } from './components/Tagline.jsx';
+import { TrackLanes } from './components/TrackLanes.jsx';
+
+export function SignInScreen({ navigation }) {
+  const requestCode = useAuthStore((state) => state.requestCode);
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(codeRequestSchema),
+    defaultValues: { email: '' },
+  });
+
+  const [sendCode, isSending] = useAsyncAction(async (values) => {
+    const email = normalizeEmail(values.email);
+    await requestCode(email);
+    navigation.navigate('SignInCode', { email });
+  });
+  const submitForm = handleSubmit(sendCode);
+
+  const backdrop = (
+    <>
+      <CornerGlows />
+      <TrackLanes />
+    </>
+  );
+  const footer = (
+    <View style={styles.form}>
+      <FormField
+        as={TextField}
+        control={control}
+        name="email"
+        label="Email"
+        icon="mail-outline"
+        placeholder="you@example.com"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
+      />
+      <Button label="Send me a code" isLoading={isSending} onPress={submitForm} />
+      <AppText variant="caption" color="textSecondary" align="center">
+        No password. New here? This creates your account.
+      </AppText>
+    </View>
+  );
+
+  return (
+    <Screen backdrop={backdrop} footer={footer} contentStyle={styles.content}>
+      <Row gap="md" style={styles.brand}>
+        <Logo />
+        <AppText variant="title">Kilomile</AppText>
+      </Row>
+      <View style={styles.pitch}>
+        <Tagline />
+        <AppText variant="button" color="textSecondary">
+          Strength, running and meals that fit your week, and change as you do.
+        </AppText>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.xxl },
+  brand: { flexGrow: 3 },
+  pitch: { flexGrow: 2, justifyContent: 'center', gap: SPACING.xs },
+  form: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
+});

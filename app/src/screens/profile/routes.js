@@ -1,0 +1,3 @@
+import { IntakeScreen } from '../intake/IntakeScreen.jsx';
+
+export const PROFILE_ROUTES = [{ name: 'Intake', component: IntakeScreen }];

@@ -1,0 +1,3 @@
+export function useStorePurchases() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RestTimerBar() {
+  return null;
+}

@@ -1,0 +1,10 @@
+import { randomUUID } from 'expo-crypto';
+import { openSettings, openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+
+export const device = {
+  createId: randomUUID,
+  getMeasurementSystem: () => getLocales()[0].measurementSystem,
+  openSettings,
+  openUrl: openURL,
+};

@@ -1,0 +1,24 @@
+import { createAuthStore } from './authStore.js';
+import { createClockStore } from './clockStore.js';
+import { createErrorStore } from './errorStore.js';
+import { createPaywallStore } from './paywallStore.js';
+import { createRecordStore } from './recordStore.js';
+import { createSheetStore } from './sheetStore.js';
+import { createSyncStore } from './syncStore.js';
+
+export function createStores(services) {
+  const errorStore = createErrorStore();
+  const recordStore = createRecordStore();
+  const syncStore = createSyncStore({ services, recordStore, errorStore });
+  const authStore = createAuthStore({ services, recordStore, syncStore });
+
+  return {
+    authStore,
+    clockStore: createClockStore(services.clock),
+    errorStore,
+    paywallStore: createPaywallStore(),
+    recordStore,
+    sheetStore: createSheetStore(),
+    syncStore,
+  };
+}

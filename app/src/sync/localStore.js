@@ -1,0 +1,81 @@
+import { validateOperation } from '@kilomile/domain';
+import {
+  clearRefusal,
+  discardRefusedOperation,
+  saveOperation,
+  saveSyncResponse,
+} from './localTransactions.js';
+import { selectLocalValues, writeLocalValues } from './localValueTable.js';
+import { migrateDatabase } from './migrations.js';
+import { selectPendingOperations } from './pendingOperationTable.js';
+import { selectRecordsInRange } from './recordTable.js';
+import { createSerialQueue } from './serialQueue.js';
+
+/**
+ * Opens one account's SQLite database. Each account has its own file, so no other account can
+ * read or send its queue. `onUpdate` receives what each transaction changed, after its commit.
+ */
+export async function openLocalStore({ database, userId, onUpdate }) {
+  const databaseName = `${userId}.db`;
+  const connection = await database.openDatabase(databaseName);
+  await connection.execAsync('PRAGMA journal_mode = WAL');
+  await migrateDatabase(connection);
+
+  // expo-sqlite lets unrelated queries join an open transaction, so all access is serialised.
+  const enqueueTask = createSerialQueue();
+
+  function runTransaction(runQueries) {
+    return enqueueTask(async () => {
+      let update;
+      await connection.withTransactionAsync(async () => {
+        update = await runQueries();
+      });
+      onUpdate(update);
+    });
+  }
+
+  async function selectSyncState() {
+    return {
+      localValues: await selectLocalValues(connection),
+      pendingOperations: await selectPendingOperations(connection),
+    };
+  }
+
+  return {
+    loadInitialState: (range) =>
+      runTransaction(async () => ({
+        ...(await selectSyncState()),
+        changes: await selectRecordsInRange(connection, range),
+      })),
+
+    loadDateRange: (range) =>
+      runTransaction(async () => ({ changes: await selectRecordsInRange(connection, range) })),
+
+    readSyncState: () => enqueueTask(selectSyncState),
+
+    /** Runs the read-only `query(connection)` and returns its result. */
+    runQuery: (query) => enqueueTask(() => query(connection)),
+
+    async saveOperation(operation) {
+      // The round trip drops undefined fields, so the phone applies exactly what the server will.
+      const storedOperation = JSON.parse(JSON.stringify(operation));
+      validateOperation(storedOperation);
+      await runTransaction(() => saveOperation(connection, storedOperation));
+    },
+
+    saveLocalValues: (localValues) =>
+      runTransaction(async () => {
+        await writeLocalValues(connection, localValues);
+        return { localValues };
+      }),
+
+    saveSyncResponse: (response) => runTransaction(() => saveSyncResponse(connection, response)),
+    clearRefusal: (id) => runTransaction(() => clearRefusal(connection, id)),
+    discardRefusedOperation: (id) => runTransaction(() => discardRefusedOperation(connection, id)),
+
+    async closeStore({ shouldDelete }) {
+      await enqueueTask(() => connection.closeAsync());
+      if (shouldDelete) await database.deleteDatabase(databaseName);
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import {
+  calculateOperationChanges,
+  createRecordSet,
+  deduplicateByKey,
+  listOperationKeys,
+  readChanges,
+  replayOperations,
+  serializeKey,
+} from '@kilomile/domain';
+import { writeLocalValues } from './localValueTable.js';
+import {
+  deletePendingOperations,
+  insertPendingOperation,
+  selectPendingOperations,
+  updateRefusal,
+} from './pendingOperationTable.js';
+import { selectRecordsByKeys, writeChanges } from './recordTable.js';
+
+// Each exported function runs inside one SQLite transaction and returns what it changed:
+// any of `changes`, `localValues`, `addedOperation` and `pendingOperations`.
+
+export async function saveOperation(connection, operation) {
+  const records = createRecordSet(
+    await selectRecordsByKeys(connection, listOperationKeys(operation)),
+  );
+  const changes = deduplicateByKey(calculateOperationChanges(operation, records));
+  await writeChanges(connection, changes);
+  await insertPendingOperation(connection, operation);
+  return { changes, addedOperation: { ...operation, refusal: null } };
+}
+
+/** Stores the server's copies of records, then reapplies `pendingOperations` on top of them. */
+async function rebaseRecords(connection, serverRecords, pendingOperations) {
+  const pendingKeys = deduplicateByKey(pendingOperations.flatMap(listOperationKeys));
+  const records = createRecordSet([
+    ...(await selectRecordsByKeys(connection, pendingKeys)),
+    ...serverRecords,
+  ]);
+  replayOperations(pendingOperations, records);
+
+  const changes = readChanges(records, deduplicateByKey([...serverRecords, ...pendingKeys]));
+  await writeChanges(connection, changes);
+  return changes;
+}
+
+// Discard restores a refusal's copies, so they must follow later changes on the server.
+async function refreshRefusalCopies(connection, pendingOperations, changedRecords) {
+  const changesByKey = new Map(changedRecords.map((change) => [serializeKey(change), change]));
+  for (const { id, refusal } of pendingOperations.filter((operation) => operation.refusal)) {
+    const serverRecords = refusal.serverRecords.map(
+      (copy) => changesByKey.get(serializeKey(copy)) ?? copy,
+    );
+    await updateRefusal(connection, id, { ...refusal, serverRecords });
+  }
+}
+
+async function saveOperationResults(connection, operationResults) {
+  const appliedResults = operationResults.filter((result) => result.status === 'applied');
+  const refusedResults = operationResults.filter((result) => result.status === 'refused');
+  await deletePendingOperations(
+    connection,
+    appliedResults.map((result) => result.id),
+  );
+  for (const { id, error, serverRecords } of refusedResults) {
+    await updateRefusal(connection, id, { error, serverRecords });
+  }
+}
+
+export async function saveSyncResponse(
+  connection,
+  { operationResults, changedRecords, cursor, hasMore },
+) {
+  await saveOperationResults(connection, operationResults);
+  const pendingOperations = await selectPendingOperations(connection);
+  await refreshRefusalCopies(connection, pendingOperations, changedRecords);
+  const changes = await rebaseRecords(connection, changedRecords, pendingOperations);
+
+  const localValues = hasMore ? { cursor } : { cursor, hasDownloaded: true };
+  await writeLocalValues(connection, localValues);
+  return { changes, localValues, pendingOperations };
+}
+
+export async function clearRefusal(connection, operationId) {
+  await updateRefusal(connection, operationId, null);
+  return { pendingOperations: await selectPendingOperations(connection) };
+}
+
+export async function discardRefusedOperation(connection, operationId) {
+  const queue = await selectPendingOperations(connection);
+  const refusal = queue.find((operation) => operation.id === operationId)?.refusal;
+  if (!refusal) return {};
+
+  await deletePendingOperations(connection, [operationId]);
+  const pendingOperations = queue.filter((operation) => operation.id !== operationId);
+  return {
+    changes: await rebaseRecords(connection, refusal.serverRecords, pendingOperations),
+    pendingOperations,
+  };
+}

@@ -1,0 +1,57 @@
+import { CARRIED_FORWARD_TYPES, RECORD_TYPES, getRecordDate } from '@kilomile/domain';
+
+// Lists travel as one JSON parameter, so each function is one or two calls into native code.
+
+async function selectChanges(connection, sql, parameters) {
+  const rows = await connection.getAllAsync(sql, parameters);
+  return rows.map(({ type, id, value }) => ({ type, id, value: JSON.parse(value) }));
+}
+
+export function selectRecordsByKeys(connection, keys) {
+  return selectChanges(
+    connection,
+    `SELECT records.* FROM json_each(?) AS entry
+     CROSS JOIN records ON records.type = entry.value ->> 'type' AND records.id = entry.value ->> 'id'`,
+    [JSON.stringify(keys)],
+  );
+}
+
+/** Also returns undated records, and earlier ones that are still in effect on `fromDate`. */
+export function selectRecordsInRange(connection, { fromDate, toDate }) {
+  return selectChanges(
+    connection,
+    `SELECT * FROM records WHERE type IN (SELECT value FROM json_each(?1)) AND date BETWEEN ?3 AND ?4
+     UNION ALL
+     SELECT * FROM records WHERE type IN (SELECT value FROM json_each(?1)) AND date IS NULL
+     UNION ALL
+     SELECT records.* FROM json_each(?2) AS entry
+     CROSS JOIN records ON records.type = entry.value
+       AND records.date = (SELECT max(date) FROM records WHERE records.type = entry.value AND date < ?3)`,
+    [JSON.stringify(RECORD_TYPES), JSON.stringify(CARRIED_FORWARD_TYPES), fromDate, toDate],
+  );
+}
+
+/** `changes` must hold at most one change for each key. */
+export async function writeChanges(connection, changes) {
+  const deletions = changes.filter((change) => change.value === null);
+  const upserts = changes
+    .filter((change) => change.value !== null)
+    .map((change) => ({ ...change, date: getRecordDate(change.value) }));
+
+  if (upserts.length > 0) {
+    await connection.runAsync(
+      `INSERT OR REPLACE INTO records (type, id, date, value)
+       SELECT value ->> 'type', value ->> 'id', value ->> 'date', value -> 'value' FROM json_each(?)`,
+      [JSON.stringify(upserts)],
+    );
+  }
+  if (deletions.length > 0) {
+    await connection.runAsync(
+      `DELETE FROM records WHERE rowid IN (
+         SELECT records.rowid FROM json_each(?) AS entry
+         CROSS JOIN records ON records.type = entry.value ->> 'type' AND records.id = entry.value ->> 'id'
+       )`,
+      [JSON.stringify(deletions)],
+    );
+  }
+}

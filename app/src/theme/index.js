@@ -1,0 +1,4 @@
+export * from './colors.js';
+export * from './layout.js';
+export * from './typography.js';
+export * from './useTheme.js';
