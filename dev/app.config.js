@@ -1,0 +1,3 @@
+import appConfig from '../app/app.config.js';
+
+export default { ...appConfig, platforms: [...appConfig.platforms, 'web'] };

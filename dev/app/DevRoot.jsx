@@ -1,0 +1,38 @@
+import { App } from '@kilomile/app/src/App.jsx';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DevPanelFrame } from './DevPanelFrame.jsx';
+import { devControls } from './devControls.js';
+import { devServices } from './devServices.js';
+import { useDevStore } from './devStore.js';
+
+const POLL_INTERVAL_MS = 1500;
+const isPanelHidden = globalThis.location?.hash === '#no-panel';
+
+function pollServerState() {
+  devControls
+    .updateServerState()
+    .catch((error) => console.log(`Dev server unreachable: ${error.message}`));
+}
+
+export function DevRoot() {
+  // The app starts once it has the server's clock offset.
+  const isConnected = useDevStore((state) => state.isConnected);
+
+  useEffect(() => {
+    pollServerState();
+    const intervalId = setInterval(pollServerState, POLL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, []);
+
+  return (
+    <View style={styles.root}>
+      {isConnected && <App services={devServices} />}
+      {!isPanelHidden && <DevPanelFrame />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

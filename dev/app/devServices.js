@@ -1,0 +1,48 @@
+import { createApi } from '@kilomile/app/src/services/api.js';
+import { database } from '@kilomile/app/src/services/database.js';
+import { device } from '@kilomile/app/src/services/device.js';
+import { Platform } from 'react-native';
+import { API_URL } from './devApi.js';
+import { createFakeBilling } from './fakes/fakeBilling.js';
+import { createFakeCamera } from './fakes/fakeCamera.js';
+import { createFakeClock } from './fakes/fakeClock.js';
+import { createFakeNetwork, sendUnlessOffline } from './fakes/fakeNetwork.js';
+import { createFakeRecorder } from './fakes/fakeRecorder.js';
+import { createFakeReminders } from './fakes/fakeReminders.js';
+import { createFakeSecureStore } from './fakes/fakeSecureStore.js';
+import { createFakeShareService } from './fakes/fakeShareService.js';
+
+function createBrowserServices() {
+  return {
+    camera: createFakeCamera(),
+    haptics: { playPulse: async () => {} },
+    recorder: createFakeRecorder(),
+    reminders: createFakeReminders(),
+    secureStore: createFakeSecureStore(),
+    shareService: createFakeShareService(),
+  };
+}
+
+// Required lazily: some of these libraries throw when a browser imports them.
+function loadPhoneServices() {
+  return {
+    camera: require('@kilomile/app/src/services/camera.js').camera,
+    haptics: require('@kilomile/app/src/services/haptics.js').haptics,
+    recorder: require('@kilomile/app/src/services/recorder.js').recorder,
+    reminders: require('@kilomile/app/src/services/reminders.js').reminders,
+    secureStore: require('@kilomile/app/src/services/secureStore.js').secureStore,
+    shareService: require('@kilomile/app/src/services/shareService.js').shareService,
+  };
+}
+
+const network = createFakeNetwork();
+
+export const devServices = {
+  api: createApi({ baseUrl: API_URL, network, adapter: sendUnlessOffline }),
+  billing: createFakeBilling(),
+  clock: createFakeClock(),
+  database,
+  device,
+  network,
+  ...(Platform.OS === 'web' ? createBrowserServices() : loadPhoneServices()),
+};

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+export const useDevStore = create(() => ({
+  isOffline: false,
+  purchaseOutcome: 'grant',
+  permissionOutcome: 'granted',
+  // Copied from the dev server.
+  isConnected: false,
+  clockOffsetMs: 0,
+  latestCode: null,
+  modelBehavior: 'normal',
+}));

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { DevRoot } from './app/DevRoot.jsx';
+
+registerRootComponent(DevRoot);

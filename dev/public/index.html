@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Kilomile</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      html {
+        overflow: hidden;
+        background: #475569;
+      }
+      #root {
+        display: flex;
+      }
+      /* The transform keeps modals, which are fixed, inside the phone-sized frame. */
+      @media (min-width: 760px) {
+        html {
+          display: grid;
+          align-items: center;
+        }
+        body {
+          width: 390px;
+          height: min(844px, 100vh);
+          margin-left: calc(50vw - 365px);
+          transform: translateZ(0);
+        }
+        body > div:not(#root) > div {
+          overflow: clip;
+          transform: translateZ(0);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

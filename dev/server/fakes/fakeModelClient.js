@@ -1,0 +1,3 @@
+export function createFakeModelClient() {
+  return { behavior: 'normal' };
+}

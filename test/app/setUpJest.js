@@ -1,0 +1,19 @@
+import 'react-native-gesture-handler/jestSetup.js';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock.js'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// react-native-modal uses the deprecated InteractionManager, which would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+
+afterEach(() => jest.useRealTimers());

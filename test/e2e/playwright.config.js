@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './support/chromium.js';
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: '../../test-results',
+  globalSetup: './support/exportPreview.js',
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-IE',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getLaunchOptions(),
+  },
+});

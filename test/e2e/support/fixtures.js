@@ -1,0 +1,37 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { NOW } from '../../factories/athletes.js';
+import { createTestDatabase } from '../../server/testDatabase.js';
+import { createPhone } from './phone.js';
+import { startPreviewServer } from './previewServer.js';
+
+export { expect };
+
+/** Each test has its own server and clock. `test.use({ now })` sets the starting time. */
+export const test = baseTest.extend({
+  now: [NOW, { option: true }],
+
+  pool: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
+    async ({}, provideFixture) => {
+      const { pool, dropTestDatabase } = await createTestDatabase();
+      await provideFixture(pool);
+      await dropTestDatabase();
+    },
+    { scope: 'worker' },
+  ],
+
+  async api({ pool, now }, provideFixture) {
+    const api = await startPreviewServer({ pool, now });
+    await provideFixture(api);
+    const closing = api.server.close();
+    api.server.server.closeAllConnections();
+    await closing;
+  },
+
+  async phone({ api, page }, provideFixture) {
+    const uncaughtErrors = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
+    await provideFixture(createPhone(page, api));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
