@@ -1,11 +1,82 @@
 import Fuse from 'fuse.js';
+import { sortBy } from '../collections/collections.js';
 
-/** Returns `searchCatalog(query)` over the `name` and `aliases` of `entries`, best match first. */
+const FUSE_OPTIONS = { keys: ['name', 'aliases'], threshold: 0.35, ignoreDiacritics: true };
+// Fuse's time grows with the length of the query, and no name is this long.
+const MAX_QUERY_LENGTH = 64;
+const COMBINING_MARK_OR_APOSTROPHE = /[\u0300-\u036f'’]/g;
+const WORD_SEPARATOR = /[\s,.;:!?()/&%"-]+/;
+const INFLECTED_WORD = /^(.{3,}?)(?:ies|es|s|y|e)$/;
+
+const RANKS = {
+  name: 0,
+  alias: 1,
+  baseName: 2,
+  nameWords: 3,
+  nameStart: 4,
+  namePrefixes: 5,
+  other: 6,
+};
+
+function splitWords(text) {
+  const plainText = text.toLowerCase().normalize('NFD').replace(COMBINING_MARK_OR_APOSTROPHE, '');
+  return plainText.split(WORD_SEPARATOR).filter(Boolean);
+}
+
+/** A space precedes each word, and surrounds each stem, so that `includes` respects word limits. */
+function parsePhrase(text) {
+  const words = splitWords(text);
+  const prefixes = words.map((word) => ` ${word}`);
+  const stems = words.map((word) => ` ${word.replace(INFLECTED_WORD, '$1')} `);
+  return { prefixes, stems, prefixText: prefixes.join(''), stemText: stems.join('') };
+}
+
+function indexEntry(entry) {
+  const aliases = entry.aliases ?? [];
+  return {
+    entry,
+    name: parsePhrase(entry.name),
+    baseName: parsePhrase(entry.name.split(',')[0]),
+    aliases: aliases.map(parsePhrase),
+    allWords: parsePhrase([entry.name, ...aliases].join(' ')),
+  };
+}
+
+function containsEveryWord(phrase, query) {
+  return query.prefixes.every(
+    (prefix, index) =>
+      phrase.prefixText.includes(prefix) || phrase.stemText.includes(query.stems[index]),
+  );
+}
+
+function rankMatch({ name, baseName, aliases }, query) {
+  if (name.stemText === query.stemText) return RANKS.name;
+  if (aliases.some((alias) => alias.stemText === query.stemText)) return RANKS.alias;
+  if (baseName.stemText === query.stemText) return RANKS.baseName;
+  if (query.stems.every((stem) => name.stemText.includes(stem))) return RANKS.nameWords;
+  if (name.prefixText.startsWith(query.prefixText)) return RANKS.nameStart;
+  return containsEveryWord(name, query) ? RANKS.namePrefixes : RANKS.other;
+}
+
+/**
+ * Returns `searchCatalog(query)` over the `name` and `aliases` of `entries`, best match first.
+ * Equal matches keep the order of `entries`. Fuse runs only when no entry has the query's words.
+ */
 export function createCatalogSearch(entries) {
-  const fuse = new Fuse(entries, {
-    keys: ['name', 'aliases'],
-    threshold: 0.35,
-    ignoreDiacritics: true,
-  });
-  return (query) => fuse.search(query).map((result) => result.item);
+  let indexedEntries;
+  let fuse;
+
+  return function searchCatalog(queryText) {
+    const query = parsePhrase(queryText.slice(0, MAX_QUERY_LENGTH));
+    if (query.prefixes.length === 0) return [];
+
+    indexedEntries ??= entries.map(indexEntry);
+    const matches = indexedEntries.filter(({ allWords }) => containsEveryWord(allWords, query));
+    if (matches.length > 0) {
+      return sortBy(matches, (match) => rankMatch(match, query)).map((match) => match.entry);
+    }
+
+    fuse ??= new Fuse(entries, FUSE_OPTIONS);
+    return fuse.search(query.prefixText.trim()).map((result) => result.item);
+  };
 }

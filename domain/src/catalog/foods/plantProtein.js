@@ -1,0 +1,161 @@
+import { defineFood } from './defineFood.js';
+
+export const PLANT_PROTEIN_FOODS = [
+  defineFood('firm-tofu', 'Firm tofu', {
+    usda: ['16426', 144, 17.27, 2.78, 8.72],
+    aliases: ['tofu', 'bean curd'],
+    tags: ['soy'],
+    portions: { slice: 80 },
+  }),
+  defineFood('soft-tofu', 'Soft tofu', {
+    usda: ['16127', 61, 7.17, 1.18, 3.69],
+    aliases: ['silken tofu'],
+    tags: ['soy'],
+    portions: { slice: 80 },
+  }),
+  defineFood('tempeh', 'Tempeh', {
+    usda: ['16114', 192, 20.29, 7.64, 10.8],
+    tags: ['soy'],
+    portions: { cup: 166 },
+  }),
+  defineFood('edamame', 'Edamame', {
+    usda: ['11212', 121, 11.91, 8.91, 5.2],
+    aliases: ['soybeans'],
+    tags: ['soy'],
+    portions: { cup: 155 },
+  }),
+  defineFood('soy-mince-dry', 'Soy mince, dry', {
+    usda: ['16106', 311, 41.71, 34.71, 2.97],
+    aliases: ['tvp', 'textured vegetable protein'],
+    tags: ['soy'],
+    portions: { cup: 88 },
+  }),
+  defineFood('wheat-gluten-dry', 'Wheat gluten, dry', {
+    usda: ['48052', 370, 75.16, 13.79, 1.85],
+    aliases: ['seitan', 'vital wheat gluten'],
+    tags: ['gluten'],
+    portions: { tbsp: 8 },
+  }),
+  defineFood('veggie-burger', 'Veggie burger', {
+    usda: ['16147', 177, 15.7, 14.27, 6.3],
+    tags: ['soy', 'gluten', 'egg', 'dairy'],
+    portions: { burger: 70 },
+  }),
+  defineFood('lentils-cooked', 'Lentils, cooked', {
+    usda: ['16070', 116, 9.02, 20.13, 0.38],
+    portions: { cup: 198 },
+    purchaseFoodId: 'lentils-dry',
+  }),
+  defineFood('lentils-dry', 'Lentils, dry', {
+    usda: ['16069', 352, 24.63, 63.35, 1.06],
+    portions: { cup: 192 },
+  }),
+  defineFood('red-lentils-dry', 'Red lentils, dry', {
+    usda: ['16144', 358, 23.91, 63.1, 2.17],
+    aliases: ['dal'],
+    portions: { cup: 192 },
+  }),
+  defineFood('chickpeas-cooked', 'Chickpeas, cooked', {
+    usda: ['16057', 164, 8.86, 27.42, 2.59],
+    aliases: ['garbanzo beans'],
+    portions: { cup: 164 },
+    purchaseFoodId: 'chickpeas-dry',
+  }),
+  defineFood('chickpeas-dry', 'Chickpeas, dry', {
+    usda: ['16056', 378, 20.47, 62.95, 6.04],
+    portions: { cup: 200 },
+  }),
+  defineFood('chickpeas-canned', 'Chickpeas, canned and drained', {
+    usda: ['16358', 139, 7.05, 22.53, 2.77],
+    portions: { can: 240 },
+  }),
+  defineFood('black-beans-cooked', 'Black beans, cooked', {
+    usda: ['16015', 132, 8.86, 23.71, 0.54],
+    aliases: ['beans'],
+    portions: { cup: 172 },
+    purchaseFoodId: 'black-beans-dry',
+  }),
+  defineFood('black-beans-dry', 'Black beans, dry', {
+    usda: ['16014', 341, 21.6, 62.36, 1.42],
+    portions: { cup: 194 },
+  }),
+  defineFood('kidney-beans-cooked', 'Kidney beans, cooked', {
+    usda: ['16028', 127, 8.67, 22.8, 0.5],
+    portions: { cup: 177 },
+    purchaseFoodId: 'kidney-beans-dry',
+  }),
+  defineFood('kidney-beans-dry', 'Kidney beans, dry', {
+    usda: ['16027', 333, 23.58, 60.01, 0.83],
+    portions: { cup: 184 },
+  }),
+  defineFood('white-beans-cooked', 'White beans, cooked', {
+    usda: ['16050', 139, 9.73, 25.09, 0.35],
+    aliases: ['cannellini'],
+    portions: { cup: 179 },
+    purchaseFoodId: 'white-beans-dry',
+  }),
+  defineFood('white-beans-dry', 'White beans, dry', {
+    usda: ['16049', 333, 23.36, 60.27, 0.85],
+    portions: { cup: 202 },
+  }),
+  defineFood('pinto-beans-cooked', 'Pinto beans, cooked', {
+    usda: ['16043', 143, 9.01, 26.22, 0.65],
+    portions: { cup: 171 },
+  }),
+  defineFood('butter-beans-cooked', 'Butter beans, cooked', {
+    usda: ['16072', 115, 7.8, 20.88, 0.38],
+    aliases: ['lima beans'],
+    portions: { cup: 188 },
+  }),
+  defineFood('fava-beans-cooked', 'Fava beans, cooked', {
+    usda: ['16053', 110, 7.6, 19.65, 0.4],
+    aliases: ['broad beans'],
+    portions: { cup: 170 },
+    purchaseFoodId: 'fava-beans-dry',
+  }),
+  defineFood('fava-beans-dry', 'Fava beans, dry', {
+    usda: ['16052', 341, 26.12, 58.29, 1.53],
+    portions: { cup: 150 },
+  }),
+  defineFood('lupini-beans', 'Lupini beans, jarred', {
+    usda: ['16077', 119, 15.57, 9.88, 2.92],
+    aliases: ['lupin'],
+    tags: ['peanut'],
+    portions: { cup: 166 },
+  }),
+  defineFood('split-peas-dry', 'Split peas, dry', {
+    usda: ['16085', 352, 23.82, 63.74, 1.16],
+    portions: { cup: 197 },
+  }),
+  defineFood('mung-beans-dry', 'Mung beans, dry', {
+    usda: ['16080', 347, 23.86, 62.62, 1.15],
+    aliases: ['moong dal'],
+    portions: { cup: 207 },
+  }),
+  defineFood('baked-beans', 'Baked beans', {
+    usda: ['16006', 94, 4.75, 21.14, 0.37],
+    portions: { cup: 254 },
+  }),
+  defineFood('refried-beans', 'Refried beans', {
+    usda: ['16103', 90, 4.98, 13.55, 2.01],
+    tags: ['meat', 'pork'],
+    portions: { cup: 238 },
+  }),
+  defineFood('chickpea-flour', 'Chickpea flour', {
+    usda: ['16157', 387, 22.39, 57.82, 6.69],
+    aliases: ['gram flour', 'besan'],
+    portions: { cup: 92 },
+  }),
+  defineFood('hummus', 'Hummus', {
+    usda: ['16158', 166, 7.9, 14.29, 9.6],
+    aliases: ['houmous'],
+    tags: ['sesame'],
+    portions: { tbsp: 15 },
+  }),
+  defineFood('falafel', 'Falafel', {
+    usda: ['16138', 333, 13.31, 31.84, 17.8],
+    tags: ['gluten', 'sesame'],
+    portions: { piece: 17 },
+    portionStep: 1,
+  }),
+];

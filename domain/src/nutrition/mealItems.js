@@ -1,0 +1,33 @@
+import { findFood } from '../catalog/foods/index.js';
+import { sumBy } from '../collections/collections.js';
+import { roundToDecimals } from '../numbers/numbers.js';
+
+export function scaleNutrients({ kcal, proteinG, carbsG, fatG }, factor) {
+  return {
+    kcal: Math.round(kcal * factor),
+    proteinG: roundToDecimals(proteinG * factor, 1),
+    carbsG: roundToDecimals(carbsG * factor, 1),
+    fatG: roundToDecimals(fatG * factor, 1),
+  };
+}
+
+export function sumNutrients(items) {
+  const sumField = (field) => sumBy(items, (item) => item[field]);
+  return {
+    kcal: Math.round(sumField('kcal')),
+    proteinG: roundToDecimals(sumField('proteinG'), 1),
+    carbsG: roundToDecimals(sumField('carbsG'), 1),
+    fatG: roundToDecimals(sumField('fatG'), 1),
+  };
+}
+
+/** `food` is a catalog food or a custom food, with nutrients per 100 g. */
+export function createMealItem(food, grams, source) {
+  return { foodId: food.id, food: food.name, grams, ...scaleNutrients(food, grams / 100), source };
+}
+
+export function resizeMealItem(item, grams) {
+  const food = findFood(item.foodId);
+  if (food) return createMealItem(food, grams, item.source);
+  return { ...item, grams, ...scaleNutrients(item, grams / item.grams) };
+}

@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createCatalogSearch } from './catalogSearch.js';
+
+const searchCatalog = createCatalogSearch([
+  { name: 'Incline bench press', aliases: [] },
+  { name: 'Bench press', aliases: ['chest press'] },
+  { name: 'Pull-up', aliases: ['chin-up'] },
+  { name: 'Farmer’s carry' },
+  { name: 'Борщ' },
+]);
+
+const FIRST_RESULT_CASES = [
+  ['an exact name before a longer one', 'bench press', 'Bench press'],
+  ['an alias', 'chest press', 'Bench press'],
+  ['the starts of words in any order', 'pre inc', 'Incline bench press'],
+  ['a plural without its hyphen', 'pull ups', 'Pull-up'],
+  ['a name without its apostrophe', 'farmers carry', 'Farmer’s carry'],
+  ['a name in another script', 'борщ', 'Борщ'],
+  ['a misspelled name', 'bensh pres', 'Bench press'],
+];
+
+for (const [description, query, expectedName] of FIRST_RESULT_CASES) {
+  test(`finds ${description}`, () => {
+    assert.equal(searchCatalog(query)[0].name, expectedName);
+  });
+}
+
+for (const query of ['', '  ', '()', 'zzzzzz']) {
+  test(`finds nothing for "${query}"`, () => {
+    assert.deepEqual(searchCatalog(query), []);
+  });
+}
+
+test('reads no entry until the first search', (context) => {
+  const getName = context.mock.fn(() => 'Row');
+
+  createCatalogSearch([Object.defineProperty({}, 'name', { get: getName })]);
+
+  assert.equal(getName.mock.callCount(), 0);
+});
