@@ -5,4 +5,5 @@ export default {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
 };

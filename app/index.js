@@ -1,7 +1,8 @@
-import { registerRootComponent } from 'expo';
+import { registerRootComponent, requireNativeModule } from 'expo';
 import { App } from './src/App.jsx';
+import { getBuildSettings } from './src/buildSettings.js';
 import { createApi } from './src/services/api.js';
-import { billing } from './src/services/billing.js';
+import { createBilling } from './src/services/billing.js';
 import { camera } from './src/services/camera.js';
 import { clock } from './src/services/clock.js';
 import { database } from './src/services/database.js';
@@ -14,8 +15,8 @@ import { secureStore } from './src/services/secureStore.js';
 import { shareService } from './src/services/shareService.js';
 
 const services = {
-  api: createApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL, network }),
-  billing,
+  api: createApi({ baseUrl: getBuildSettings().apiUrl, network }),
+  billing: createBilling(requireNativeModule('StoreBilling')),
   camera,
   clock,
   database,

@@ -1,3 +1,12 @@
 import appConfig from '../app/app.config.js';
 
-export default { ...appConfig, platforms: [...appConfig.platforms, 'web'] };
+export default {
+  ...appConfig,
+  platforms: [...appConfig.platforms, 'web'],
+  extra: {
+    termsUrl: 'https://kilomile.example/terms',
+    privacyUrl: 'https://kilomile.example/privacy',
+    accountDeletionUrl: 'https://kilomile.example/account/deletion',
+    supportEmail: 'support@kilomile.example',
+  },
+};

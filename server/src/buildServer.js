@@ -6,6 +6,7 @@ import { registerAssistantRoutes } from './assistant/assistantRoutes.js';
 import { registerAuthRoutes } from './auth/authRoutes.js';
 import { authenticateRequest } from './auth/tokens.js';
 import { registerBillingRoutes } from './billing/billingRoutes.js';
+import { reverifyDuePurchases } from './billing/purchases.js';
 import { registerHealthRoutes } from './health/healthRoutes.js';
 import { rejectUnknownRoute, sendError } from './http/errors.js';
 import { registerMenuRoutes } from './nutrition/menuRoutes.js';
@@ -48,8 +49,9 @@ export function buildServer(dependencies) {
   });
   // Every route needs a session token unless it sets `config.isPublic`.
   server.addHook('preParsing', async (request) => {
-    if (!request.is404 && !request.routeOptions.config.isPublic)
-      await authenticateRequest(pool, request);
+    if (request.is404 || request.routeOptions.config.isPublic) return;
+    await authenticateRequest(pool, request);
+    await reverifyDuePurchases(dependencies, request);
   });
 
   registerAccountRoutes(server, dependencies);

@@ -14,20 +14,47 @@ const environmentSchema = object({
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
+const httpUrlSchema = string().matches(
+  /^https?:\/\//,
+  '${path} must start with http:// or https://',
+);
+
+const modelSchema = object({
+  MODEL_URL: httpUrlSchema.required(MISSING),
+  MODEL_API_KEY: string(),
+  MODEL_CHAT: string().required(MISSING),
+  MODEL_VISION: string().required(MISSING),
+  TRANSCRIPTION_URL: httpUrlSchema.required(MISSING),
+  TRANSCRIPTION_MODEL: string().required(MISSING),
+});
+
 export class ConfigError extends Error {}
 
-function parseEnvironment(environment) {
+function parseEnvironment(schema, environment) {
   try {
-    return environmentSchema.validateSync({ ...environment }, { abortEarly: false });
+    return schema.validateSync({ ...environment }, { abortEarly: false });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     throw new ConfigError(`Invalid configuration: ${error.errors.join('; ')}.`);
   }
 }
 
+/** Returns the argument of `createModelClient`. Throws a ConfigError like `readConfig`. */
+export function readModelConfig(environment) {
+  const variables = parseEnvironment(modelSchema, environment);
+  return {
+    url: variables.MODEL_URL,
+    apiKey: variables.MODEL_API_KEY,
+    chatModel: variables.MODEL_CHAT,
+    visionModel: variables.MODEL_VISION,
+    transcriptionUrl: variables.TRANSCRIPTION_URL,
+    transcriptionModel: variables.TRANSCRIPTION_MODEL,
+  };
+}
+
 /** Throws a ConfigError that names every missing or invalid variable of `environment`. */
 export function readConfig(environment) {
-  const variables = parseEnvironment(environment);
+  const variables = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
     authSecret: variables.AUTH_SECRET,

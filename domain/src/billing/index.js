@@ -1,1 +1,2 @@
-export {};
+export * from './premiumStatus.js';
+export * from './stores.js';

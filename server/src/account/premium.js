@@ -15,7 +15,7 @@ export function publishAccount(client, userId) {
   return advanceRevisions(client, userId, [{ type: 'account', id: ACCOUNT_ID, isDeleted: false }]);
 }
 
-export async function savePremiumStatus(client, userId, { isPremium, premiumExpiresAt }) {
-  await updatePremium(client, userId, { isPremium, premiumExpiresAt });
+export async function savePremiumStatus(client, userId, status) {
+  await updatePremium(client, userId, status);
   await publishAccount(client, userId);
 }

@@ -23,11 +23,19 @@ export function upsertUser(client, { email, now }) {
 }
 
 /** Also clears `plan_refreshed_on`, so that the next sync generates what a lapse left out. */
-export async function updatePremium(client, userId, { isPremium, premiumExpiresAt }) {
+export async function updatePremium(client, userId, status) {
+  const { isPremium, premiumExpiresAt, premiumStore = null, premiumWillRenew = false } = status;
   await client.query(
-    'UPDATE users SET is_premium = $2, premium_expires_at = $3, plan_refreshed_on = NULL WHERE id = $1',
-    [userId, isPremium, premiumExpiresAt],
+    `UPDATE users
+     SET is_premium = $2, premium_expires_at = $3, premium_store = $4, premium_will_renew = $5,
+       plan_refreshed_on = NULL
+     WHERE id = $1`,
+    [userId, isPremium, premiumExpiresAt, premiumStore, premiumWillRenew],
   );
+}
+
+export async function updateNextVerificationTime(client, userId, time) {
+  await client.query('UPDATE users SET next_verification_at = $2 WHERE id = $1', [userId, time]);
 }
 
 export async function updatePlanRefreshDate(client, userId, date) {
@@ -39,7 +47,8 @@ export const accountRepository = {
   findByIds: (client, userId) =>
     queryRows(
       client,
-      `SELECT $2::text AS id, email, created_at, is_premium, premium_expires_at
+      `SELECT $2::text AS id, email, created_at, is_premium, premium_expires_at, premium_store,
+         premium_will_renew
        FROM users WHERE users.id = $1`,
       [userId, ACCOUNT_ID],
     ),

@@ -47,7 +47,8 @@ export async function deleteToken(client, tokenHash) {
 export function findUserByToken(client, tokenHash) {
   return queryRow(
     client,
-    `SELECT users.id, users.email, users.is_premium, users.premium_expires_at
+    `SELECT users.id, users.email, users.is_premium, users.premium_expires_at,
+       users.next_verification_at
      FROM auth_tokens JOIN users ON users.id = auth_tokens.user_id
      WHERE token_hash = $1`,
     [tokenHash],

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, Logo, Screen } from '../../components/index.js';
+import { useServices } from '../../stores/AppContext.js';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../../theme/index.js';
+import { FeatureList } from './components/FeatureList.jsx';
+import { FooterLinks } from './components/FooterLinks.jsx';
+import { OutcomeBanner } from './components/OutcomeBanner.jsx';
+import { PaywallHeading } from './components/PaywallHeading.jsx';
+import { PlanCard } from './components/PlanCard.jsx';
+import { RenewalTerms } from './components/RenewalTerms.jsx';
+import { usePrice } from './usePrice.js';
+import { usePurchaseActions } from './usePurchaseActions.js';
+import { useResumeBlockedAction } from './useResumeBlockedAction.js';
+
+export function PaywallScreen({ navigation }) {
+  const { billing } = useServices();
+  const { price, hasFailed, reloadPrice } = usePrice();
+  const { outcome, purchasePremium, isPurchasing, restorePurchase, isRestoring } =
+    usePurchaseActions();
+  useResumeBlockedAction(outcome === 'active');
+
+  const header = (
+    <View style={styles.header}>
+      <Logo size={52} />
+      <IconButton icon="close" label="Close" onPress={navigation.goBack} style={styles.close} />
+    </View>
+  );
+  // The price stays beside the button, so that a small phone never offers one without the other.
+  const footer = (
+    <>
+      {outcome && <OutcomeBanner outcome={outcome} />}
+      <PlanCard price={price} hasFailed={hasFailed} onRetry={reloadPrice} />
+      <Button
+        label="Subscribe"
+        isLoading={isPurchasing}
+        isDisabled={price === null || isRestoring}
+        onPress={purchasePremium}
+      />
+      <FooterLinks isRestoring={isRestoring} onRestore={restorePurchase} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <PaywallHeading />
+      <FeatureList />
+      <RenewalTerms store={billing.store} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
+  close: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: SCREEN_MARGIN,
+    borderRadius: RADIUS.round,
+  },
+});

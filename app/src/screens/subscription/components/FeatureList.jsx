@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, IconTile, Row } from '../../../components/index.js';
+
+const FEATURES = [
+  {
+    icon: 'barbell',
+    color: 'lift',
+    title: 'Strength plan',
+    subtitle: 'Built for your equipment and time',
+  },
+  {
+    icon: 'footsteps',
+    color: 'run',
+    title: 'Running plan',
+    subtitle: 'Matched to your level and paces',
+  },
+  {
+    icon: 'restaurant',
+    color: 'success',
+    title: 'Daily menu',
+    subtitle: 'In grams, with macros for each meal',
+  },
+  {
+    icon: 'trending-up',
+    color: 'lift',
+    title: 'Weekly check-ins',
+    subtitle: 'Next week adapts to this one',
+  },
+  {
+    icon: 'sparkles',
+    color: 'assistant',
+    title: 'Coach, assistant and photos',
+    subtitle: 'Ask, swap, or snap your plate',
+  },
+];
+
+export function FeatureList({ isLocked = false }) {
+  return (
+    <Card>
+      {FEATURES.map(({ icon, color, title, subtitle }) => (
+        <Row key={title} gap="md">
+          <IconTile icon={icon} color={color} />
+          <View style={styles.text}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          </View>
+          {isLocked ? (
+            <Icon name="lock-closed" size={16} color="textSecondary" />
+          ) : (
+            <Icon name="checkmark" color="success" />
+          )}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Card, Row, Skeleton } from '../../../components/index.js';
+import { useSyncStore } from '../../../stores/AppContext.js';
+import { SPACING, useTheme } from '../../../theme/index.js';
+
+const MIN_HEIGHT = 80;
+
+export function PlanCard({ price, hasFailed, onRetry }) {
+  const { colors } = useTheme();
+  const isOnline = useSyncStore((state) => state.isOnline);
+
+  if (hasFailed) {
+    return (
+      <Card style={styles.card}>
+        <Row gap="md">
+          <View role="alert" style={styles.text}>
+            <AppText variant="bodyStrong">
+              {isOnline ? 'The store didn’t answer' : 'You’re offline'}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              We couldn’t load the price.
+            </AppText>
+          </View>
+          <Button label="Retry" icon="refresh" variant="secondary" isCompact onPress={onRetry} />
+        </Row>
+      </Card>
+    );
+  }
+  if (price === null) return <Skeleton height={MIN_HEIGHT} />;
+
+  return (
+    <Card style={[styles.card, styles.selected, { borderColor: colors.primary }]}>
+      <Row gap="md">
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">Kilomile Premium</AppText>
+          <AppText variant="caption" color="textSecondary">
+            Renews monthly. Cancel any time.
+          </AppText>
+        </View>
+        <View accessible role="group" aria-label={`${price} a month`}>
+          <AppText variant="figure" align="right">
+            {price}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" align="right">
+            a month
+          </AppText>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: MIN_HEIGHT, justifyContent: 'center', paddingVertical: SPACING.sm },
+  selected: { borderWidth: 2 },
+  text: { flex: 1 },
+});

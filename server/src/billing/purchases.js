@@ -1,0 +1,87 @@
+import {
+  PREMIUM_PRODUCT_ID,
+  calculateNextVerificationTime,
+  calculatePremiumStatus,
+  canPurchaseChange,
+} from '@kilomile/domain';
+import { string } from 'yup';
+import { savePremiumStatus } from '../account/premium.js';
+import { updateNextVerificationTime } from '../account/userRepository.js';
+import { withUserTransaction } from '../database/transactions.js';
+import { createInvalidPurchaseError, createOtherAccountError } from './purchaseErrors.js';
+import {
+  deletePurchase,
+  findOwnerId,
+  listPurchases,
+  upsertPurchase,
+} from './purchaseRepository.js';
+
+// Every store call here runs outside a transaction: a slow store holds no connection or lock.
+
+const accountIdSchema = string().uuid().nullable();
+
+async function fetchPurchase({ storeVerifier, clock }, { store, purchaseId }) {
+  const purchase = await storeVerifier.fetchPurchase({ store, purchaseId });
+  if (purchase.productId !== PREMIUM_PRODUCT_ID) throw createInvalidPurchaseError();
+  if (!accountIdSchema.isValidSync(purchase.accountId)) throw createInvalidPurchaseError();
+  return { ...purchase, store, verifiedAt: clock.getNow().toISOString() };
+}
+
+async function recalculatePremium(client, user, now) {
+  const purchases = await listPurchases(client, user.id);
+  const status = calculatePremiumStatus(purchases, now);
+  const hasChanged = Object.keys(status).some((field) => status[field] !== user[field]);
+  if (hasChanged) await savePremiumStatus(client, user.id, status);
+  await updateNextVerificationTime(client, user.id, calculateNextVerificationTime(purchases, now));
+  return status;
+}
+
+/** Asks the store about a phone's purchase, and binds it to the user. */
+export async function verifyPurchase(dependencies, { userId, store, purchaseId }) {
+  const { pool, storeVerifier, clock } = dependencies;
+  const purchase = await fetchPurchase(dependencies, { store, purchaseId });
+  const ownerId = await findOwnerId(pool, purchase);
+  if (ownerId !== null && ownerId !== userId) throw createOtherAccountError();
+
+  // Before the grant: the phone resends a purchase only until its account has premium.
+  if (purchase.needsAcknowledgement) await storeVerifier.acknowledgePurchase(purchase);
+
+  return withUserTransaction(pool, userId, async (client, user) => {
+    const isBound = await upsertPurchase(client, userId, purchase);
+    if (!isBound) throw createOtherAccountError();
+    if (purchase.supersededId) await deletePurchase(client, { store, id: purchase.supersededId });
+
+    const status = await recalculatePremium(client, user, clock.getNow());
+    return { isPremium: status.isPremium, expiresAt: status.premiumExpiresAt };
+  });
+}
+
+/** Leaves out each purchase that the store does not answer for, so that its last answer stands. */
+async function refetchPurchases(dependencies, request) {
+  const { pool, clock } = dependencies;
+  const storedPurchases = await listPurchases(pool, request.user.id);
+  const results = await Promise.allSettled(
+    storedPurchases
+      .filter((purchase) => canPurchaseChange(purchase, clock.getNow()))
+      .map(({ store, id }) => fetchPurchase(dependencies, { store, purchaseId: id })),
+  );
+
+  for (const { reason } of results.filter((result) => result.status === 'rejected')) {
+    request.log.warn({ code: reason.code, causeCode: reason.cause?.code }, 'reverification failed');
+  }
+  return results.filter((result) => result.status === 'fulfilled').map((result) => result.value);
+}
+
+/** Brings in renewals and refunds when a verification is due, and updates `request.user`. */
+export async function reverifyDuePurchases(dependencies, request) {
+  const { pool, clock } = dependencies;
+  const { id: userId, nextVerificationAt } = request.user;
+  if (nextVerificationAt === null || new Date(nextVerificationAt) > clock.getNow()) return;
+
+  const purchases = await refetchPurchases(dependencies, request);
+  const status = await withUserTransaction(pool, userId, async (client, user) => {
+    for (const purchase of purchases) await upsertPurchase(client, userId, purchase);
+    return recalculatePremium(client, user, clock.getNow());
+  });
+  request.user = { ...request.user, ...status };
+}
