@@ -27,11 +27,16 @@ function compileValidator({ schema }) {
   };
 }
 
+// Fastify's default also logs the query string and the client's IP address.
+function serializeRequest({ method, url }) {
+  return { method, path: url.split('?')[0] };
+}
+
 /** `dependencies` is `{ pool, mailer, modelClient, storeVerifier, clock, config }`. */
 export function buildServer(dependencies) {
   const { pool, clock, config } = dependencies;
   const server = Fastify({
-    logger: { level: config.logLevel },
+    logger: { level: config.logLevel, serializers: { req: serializeRequest } },
     trustProxy: config.trustProxy,
     genReqId: () => randomUUID(),
     bodyLimit: DEFAULT_MAX_BODY_BYTES,

@@ -1,1 +1,3 @@
 export * from './account.js';
+export * from './support.js';
+export * from './trainingLog.js';

@@ -12,6 +12,10 @@ export async function deleteExpiredSignInCodes(client, now) {
   await client.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
 }
 
+export async function deleteSignInCode(client, emailHash) {
+  await client.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
+}
+
 /** Counts one attempt on the address's unexpired code. Returns undefined if it has none. */
 export async function countSignInAttempt(client, { emailHash, now }) {
   const row = await queryRow(

@@ -1,0 +1,42 @@
+import { PROFILE_ID, buildTrainingLog, sortBy } from '@kilomile/domain';
+import { stringify } from 'csv-stringify/sync';
+import { deleteSignInCode } from '../auth/authRepository.js';
+import { hashWithSecret } from '../auth/signIn.js';
+import { listPurchases } from '../billing/purchaseRepository.js';
+import { loadRecords } from '../records/recordStorage.js';
+import { REPOSITORIES_BY_TYPE } from '../records/repositoriesByType.js';
+import { deleteRateLimits, deleteUser, listRecordKeys } from './accountDataRepository.js';
+
+async function loadAllRecords(client, userId, types) {
+  return loadRecords(client, userId, await listRecordKeys(client, userId, types));
+}
+
+export async function exportAccount(client, { userId, now }) {
+  const types = Object.keys(REPOSITORIES_BY_TYPE);
+  const records = await loadAllRecords(client, userId, types);
+  const listValues = (type) => sortBy(Object.values(records[type]), (value) => value.id);
+
+  return {
+    exportedAt: now.toISOString(),
+    records: Object.fromEntries(types.map((type) => [type, listValues(type)])),
+    storePurchases: await listPurchases(client, userId),
+  };
+}
+
+export async function exportTrainingLog(client, userId) {
+  const records = await loadAllRecords(client, userId, ['profile', 'session', 'setLog']);
+  const { headersByField, rows } = buildTrainingLog({
+    sessions: Object.values(records.session),
+    setLogs: Object.values(records.setLog),
+    units: records.profile[PROFILE_ID],
+  });
+  // Without `escape_formulas`, a spreadsheet runs a note that starts with =, +, - or @.
+  return stringify(rows, { header: true, columns: headersByField, escape_formulas: true });
+}
+
+export async function deleteAccount(client, { user, authSecret }) {
+  const emailHash = hashWithSecret(authSecret, user.email);
+  await deleteUser(client, user.id);
+  await deleteSignInCode(client, emailHash);
+  await deleteRateLimits(client, [user.id, hashWithSecret(authSecret, user.id), emailHash]);
+}
