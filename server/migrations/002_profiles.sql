@@ -35,6 +35,7 @@ CREATE TABLE targets (
   protein_g integer NOT NULL,
   carbs_g integer NOT NULL,
   fat_g integer NOT NULL,
+  has_level_days boolean NOT NULL,
   PRIMARY KEY (user_id, effective_date)
 );
 

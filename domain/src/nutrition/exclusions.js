@@ -36,3 +36,8 @@ export function isFoodAllowed(food, { dietExclusions, dislikedFoodIds }) {
     !isFoodDisliked(food, dislikedFoodIds)
   );
 }
+
+export function isItemAllowed(item, profile) {
+  const food = findFood(item.foodId);
+  return !food || isFoodAllowed(food, profile);
+}

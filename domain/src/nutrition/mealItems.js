@@ -2,6 +2,8 @@ import { findFood } from '../catalog/foods/index.js';
 import { sumBy } from '../collections/collections.js';
 import { roundToDecimals } from '../numbers/numbers.js';
 
+export const MAX_ITEM_GRAMS = 2000;
+
 export function scaleNutrients({ kcal, proteinG, carbsG, fatG }, factor) {
   return {
     kcal: Math.round(kcal * factor),
@@ -24,6 +26,11 @@ export function sumNutrients(items) {
 /** `food` is a catalog food or a custom food, with nutrients per 100 g. */
 export function createMealItem(food, grams, source) {
   return { foodId: food.id, food: food.name, grams, ...scaleNutrients(food, grams / 100), source };
+}
+
+/** A quick entry has nutrients and 0 grams. */
+export function hasWeight(item) {
+  return item.grams > 0;
 }
 
 export function resizeMealItem(item, grams) {

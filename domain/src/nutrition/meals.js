@@ -1,3 +1,4 @@
+import { findRecipe } from '../catalog/recipes/index.js';
 import { sumNutrients } from './mealItems.js';
 
 export const MEAL_SLOT_LABELS = {
@@ -30,6 +31,11 @@ export function createMeal({ date, slot, recipeId = null, items = [], dayTargets
   };
 }
 
+/** The server never replans a locked meal by itself. */
+export function isMealLocked(meal) {
+  return meal.checked || meal.isEdited;
+}
+
 export function hasItems(meal) {
   return meal.items.length > 0;
 }
@@ -51,4 +57,24 @@ export function sumEatenNutrients(meals) {
 export function isDayOfMealsComplete(meals) {
   const filledMeals = meals.filter(hasItems);
   return filledMeals.length >= MIN_COMPLETE_MEAL_COUNT && filledMeals.every((meal) => meal.checked);
+}
+
+/** Returns the meal's recipe, unless an edit has removed the ingredient that defines it. */
+export function findMealRecipe({ recipeId, items }) {
+  const recipe = findRecipe(recipeId);
+  const isIntact = recipe && items.some((item) => item.foodId === recipe.ingredients[0].foodId);
+  return isIntact ? recipe : undefined;
+}
+
+/** Returns the name of the dish, or else one made of the meal's first foods. */
+export function getMealName(meal) {
+  const recipe = findMealRecipe(meal);
+  if (recipe) return recipe.name;
+
+  const names = meal.items.map((item) => item.food.split(', ')[0]);
+  if (names.length <= 1) return names[0] ?? MEAL_SLOT_LABELS[meal.slot];
+  const secondName = names[1].toLowerCase();
+  return names.length === 2
+    ? `${names[0]} and ${secondName}`
+    : `${names[0]}, ${secondName} and more`;
 }

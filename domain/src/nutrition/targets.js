@@ -77,9 +77,19 @@ export function calculateTargets(profile, date) {
 
 export function createTargetsRecord(profile, effectiveDate) {
   const { kcal, proteinG, carbsG, fatG } = calculateTargets(profile, effectiveDate);
-  return { id: effectiveDate, effectiveDate, kcal, proteinG, carbsG, fatG };
+  const hasLevelDays = profile.hasLevelDays ?? false;
+  return { id: effectiveDate, effectiveDate, kcal, proteinG, carbsG, fatG, hasLevelDays };
+}
+
+export function areNutrientsEqual(first, second) {
+  return ['kcal', 'proteinG', 'carbsG', 'fatG'].every((field) => first[field] === second[field]);
 }
 
 export function areTargetsEqual(first, second) {
-  return ['kcal', 'proteinG', 'carbsG', 'fatG'].every((field) => first[field] === second[field]);
+  return areNutrientsEqual(first, second) && first.hasLevelDays === second.hasLevelDays;
+}
+
+/** Recovers the carb floor from the rounded protein target, erring on the high side. */
+export function calculateMinCarbsG({ proteinG }) {
+  return Math.ceil(((proteinG + 0.5) / PROTEIN_G_PER_KG) * MIN_CARBS_G_PER_KG);
 }

@@ -25,7 +25,7 @@ export const targetsRepository = {
        SELECT * FROM jsonb_populate_recordset(NULL::targets, $1)
        ON CONFLICT (user_id, effective_date) DO UPDATE
        SET kcal = EXCLUDED.kcal, protein_g = EXCLUDED.protein_g, carbs_g = EXCLUDED.carbs_g,
-         fat_g = EXCLUDED.fat_g`,
+         fat_g = EXCLUDED.fat_g, has_level_days = EXCLUDED.has_level_days`,
       [serializeRows(userId, targetsList)],
     ),
 

@@ -158,7 +158,6 @@ export const FRUIT_FOODS = [
     usda: ['09421', 277, 1.81, 74.97, 0.15],
     aliases: ['medjool'],
     portions: { date: 24 },
-    portionStep: 1,
   }),
   defineFood('raisins', 'Raisins', {
     usda: ['09298', 299, 3.07, 79.18, 0.46],

@@ -1,0 +1,91 @@
+import { findMaxBy, sumBy } from '../collections/collections.js';
+import { DAYS_PER_WEEK, getWeekStart, getWeekdayIndex, listDates } from '../dates/dates.js';
+import { KCAL_PER_GRAM, MIN_LOSS_KCAL, calculateMinCarbsG } from './targets.js';
+
+const KCAL_FRACTION_PER_POINT = 0.05;
+const MAX_KCAL_FRACTION = 0.15;
+
+const REST_DEMAND = { points: -1 };
+const DEMANDS_BY_FOCUS = {
+  race: { points: 3, purpose: 'for race day' },
+  long: { points: 2, purpose: 'for your long run' },
+  interval: { points: 1, purpose: 'for your intervals' },
+  tempo: { points: 1, purpose: 'for your tempo run' },
+  lower: { points: 1, purpose: 'for your lower-body session' },
+  full: { points: 1, purpose: 'for your full-body session' },
+  upper: { points: 0, purpose: 'for your upper-body session' },
+  easy: { points: 0, purpose: 'for your easy run' },
+};
+const DEMANDS_BY_NEXT_DAY_FOCUS = {
+  race: { points: 3, purpose: 'on the day before your race' },
+  long: { points: 1.5, purpose: 'on the day before your long run' },
+};
+
+function listWeekDemands(sessions, dates) {
+  const focusesByDay = dates.map((date) =>
+    sessions
+      .filter((session) => session.date === date && session.state !== 'skipped')
+      .map((session) => session.focus),
+  );
+  return focusesByDay.slice(0, DAYS_PER_WEEK).map((focuses, dayIndex) => {
+    const demands = [
+      ...focuses.map((focus) => DEMANDS_BY_FOCUS[focus]),
+      ...focusesByDay[dayIndex + 1].map((focus) => DEMANDS_BY_NEXT_DAY_FOCUS[focus]),
+    ];
+    return findMaxBy(demands.filter(Boolean), (demand) => demand.points) ?? REST_DEMAND;
+  });
+}
+
+/** One scale serves the whole week, so that its shifts sum to zero under every limit. */
+function calculateCarbShifts(targets, demands) {
+  const meanPoints = sumBy(demands, (demand) => demand.points) / DAYS_PER_WEEK;
+  const offsets = demands.map((demand) => demand.points - meanPoints);
+  if (offsets.every((offset) => offset === 0)) return offsets;
+
+  const maxRiseKcal = targets.kcal * MAX_KCAL_FRACTION;
+  const spareCarbsKcal = (targets.carbsG - calculateMinCarbsG(targets)) * KCAL_PER_GRAM.carbs;
+  const maxDropKcal = Math.max(
+    0,
+    Math.min(maxRiseKcal, spareCarbsKcal, targets.kcal - MIN_LOSS_KCAL),
+  );
+  const kcalPerPoint = Math.min(
+    targets.kcal * KCAL_FRACTION_PER_POINT,
+    maxRiseKcal / Math.max(...offsets),
+    maxDropKcal / -Math.min(...offsets),
+  );
+  return offsets.map((offset) => Math.trunc((offset * kcalPerPoint) / KCAL_PER_GRAM.carbs));
+}
+
+function describeShift(carbShiftG, demand) {
+  if (carbShiftG > 0) return `${carbShiftG} g more carbs ${demand.purpose}.`;
+  const dayName = demand === REST_DEMAND ? 'Rest day' : 'Lighter day';
+  return `${dayName}: ${-carbShiftG} g of carbs move to your harder days.`;
+}
+
+/**
+ * Returns `{ kcal, proteinG, carbsG, fatG, carbShiftG, reason }` for `date`, with a null `reason`
+ * on a level day. `targets` is the record in effect on `date`. `sessions` must include those of
+ * its week and of the Monday after.
+ */
+export function calculateDayTargets({ targets, sessions, date }) {
+  const { kcal, proteinG, carbsG, fatG } = targets;
+  const levelTargets = { kcal, proteinG, carbsG, fatG, carbShiftG: 0, reason: null };
+  const dates = listDates(getWeekStart(date), DAYS_PER_WEEK + 1);
+  // Without a plan, a day with no session is unknown and not a rest day.
+  const isPlannedWeek = sessions.some(
+    (session) => session.weekId !== null && session.date >= dates[0] && session.date < dates.at(-1),
+  );
+  if (targets.hasLevelDays || !isPlannedWeek) return levelTargets;
+
+  const demands = listWeekDemands(sessions, dates);
+  const dayIndex = getWeekdayIndex(date);
+  const carbShiftG = calculateCarbShifts(targets, demands)[dayIndex];
+  if (carbShiftG === 0) return levelTargets;
+  return {
+    ...levelTargets,
+    kcal: kcal + carbShiftG * KCAL_PER_GRAM.carbs,
+    carbsG: carbsG + carbShiftG,
+    carbShiftG,
+    reason: describeShift(carbShiftG, demands[dayIndex]),
+  };
+}

@@ -1,0 +1,130 @@
+import { sortBy } from '../collections/collections.js';
+import { DAYS_PER_WEEK, addDays, getWeekEnd } from '../dates/dates.js';
+import { findEffectiveRecord } from '../records/records.js';
+import { AppError } from '../validation/AppError.js';
+import { calculateDayTargets } from './dayTargets.js';
+import { createDish } from './dishes.js';
+import { isItemAllowed } from './exclusions.js';
+import { MEAL_SLOTS, isMealLocked } from './meals.js';
+import { searchMenu } from './menuSearch.js';
+import { createRecipeRotation } from './recipeRotation.js';
+import { areNutrientsEqual } from './targets.js';
+
+// In this module `targets` are the day's targets, and `meals` are the existing meals of `date`
+// and, where there are any, of the days before and after it. Meals of other days are ignored.
+
+function listNearbyRecipeIds(meals, date) {
+  const dates = [addDays(date, -1), date, addDays(date, 1)];
+  return meals.filter((meal) => dates.includes(meal.date)).map((meal) => meal.recipeId);
+}
+
+function findMeal(meals, date, slot) {
+  return meals.find((meal) => meal.date === date && meal.slot === slot);
+}
+
+/** `listRecipes(slot)` returns the recipes to choose from, in order of preference. */
+function planMeals({ date, targets, profile, meals }, slots, listRecipes) {
+  const candidateLists = slots.map((slot) => {
+    const dishes = listRecipes(slot).map((recipe) =>
+      createDish(recipe, { slot, targets, diet: profile }),
+    );
+    return sortBy(dishes, (dish) => dish.sizeError);
+  });
+  const fixedMeals = meals.filter((meal) => meal.date === date && !slots.includes(meal.slot));
+  return searchMenu({ date, targets, candidateLists, fixedMeals });
+}
+
+function needsPlanning(meal, targets, profile) {
+  if (!meal) return true;
+  if (isMealLocked(meal)) return false;
+  const hasCurrentTargets = meal.dayTargets !== null && areNutrientsEqual(meal.dayTargets, targets);
+  return !hasCurrentTargets || !meal.items.every((item) => isItemAllowed(item, profile));
+}
+
+/** Returns the meals of `date` that are missing, or that no longer suit `targets` or `profile`. */
+function refreshDayMenu(day) {
+  const { date, targets, profile, meals } = day;
+  const slots = MEAL_SLOTS.filter((slot) =>
+    needsPlanning(findMeal(meals, date, slot), targets, profile),
+  );
+  if (slots.length === 0) return [];
+
+  const { allowed, scheduled } = createRecipeRotation(profile, date);
+  const nearbyRecipeIds = listNearbyRecipeIds(meals, date);
+  return planMeals(day, slots, (slot) => {
+    const suitsSlot = (recipe) => recipe.slots.includes(slot);
+    const isUnused = (recipe) => suitsSlot(recipe) && !nearbyRecipeIds.includes(recipe.id);
+    const currentRecipes = allowed.filter(({ id }) => id === findMeal(meals, date, slot)?.recipeId);
+    const fallbackLists = [
+      scheduled.filter(isUnused),
+      allowed.filter(isUnused),
+      allowed.filter(suitsSlot),
+    ];
+    return [...currentRecipes, ...fallbackLists.find((recipes) => recipes.length > 0)];
+  });
+}
+
+export function generateDayMenu({ targets, dietExclusions, dislikedFoodIds, date }) {
+  return refreshDayMenu({ date, targets, profile: { dietExclusions, dislikedFoodIds }, meals: [] });
+}
+
+/** Returns the new and the replanned meals from `startDate` to `endDate`. */
+export function planMenus({ profile, targetsList, sessions, meals, startDate, endDate }) {
+  const mealsById = new Map(meals.map((meal) => [meal.id, meal]));
+  const plannedMeals = [];
+  for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
+    const targets = calculateDayTargets({
+      targets: findEffectiveRecord(targetsList, date),
+      sessions,
+      date,
+    });
+    for (const meal of refreshDayMenu({ date, targets, profile, meals: [...mealsById.values()] })) {
+      mealsById.set(meal.id, meal);
+      plannedMeals.push(meal);
+    }
+  }
+  return plannedMeals;
+}
+
+/** An early check-in starts next week, so the last draft week can be the one after it. */
+export function getLastMenuDate(today) {
+  return addDays(getWeekEnd(today), 2 * DAYS_PER_WEEK);
+}
+
+export function isMenuDate(date, today) {
+  return date >= today && date <= getLastMenuDate(today);
+}
+
+function replaceDishes(day, slots) {
+  const { date, profile, meals } = day;
+  const { allowed } = createRecipeRotation(profile, date);
+  const nearbyRecipeIds = listNearbyRecipeIds(meals, date);
+  return planMeals(day, slots, (slot) => {
+    // Starting after the current dish makes repeated requests go through all the others.
+    const index = allowed.findIndex(({ id }) => id === findMeal(meals, date, slot)?.recipeId);
+    const recipes = [...allowed.slice(index + 1), ...allowed.slice(0, index + 1)].filter(
+      (recipe) => recipe.slots.includes(slot) && !nearbyRecipeIds.includes(recipe.id),
+    );
+    if (recipes.length === 0) {
+      throw new AppError('no_other_dish', `No other ${slot} suits the foods that you leave out.`);
+    }
+    return recipes;
+  });
+}
+
+/** Returns the meal of `slot` with another dish, portioned to fit the rest of the day. */
+export function chooseAnotherDish({ slot, ...day }) {
+  if (findMeal(day.meals, day.date, slot)?.checked) {
+    throw new AppError('meal_checked', 'You have already checked off that meal.');
+  }
+  return replaceDishes(day, [slot])[0];
+}
+
+/** Returns another dish for each meal of `date` that is neither checked nor edited. */
+export function chooseNewMenu(day) {
+  const slots = MEAL_SLOTS.filter((slot) => {
+    const meal = findMeal(day.meals, day.date, slot);
+    return !meal || !isMealLocked(meal);
+  });
+  return slots.length === 0 ? [] : replaceDishes(day, slots);
+}

@@ -1,0 +1,49 @@
+import {
+  AppError,
+  calculateDayTargets,
+  chooseAnotherDish,
+  chooseNewMenu,
+  createUpsert,
+  findEffectiveRecord,
+  getDateInTimeZone,
+  isMenuDate,
+} from '@kilomile/domain';
+import { requireProfile } from '../profile/profiles.js';
+import { saveChanges } from '../records/recordStorage.js';
+import { loadMenuInputs } from './menuInputs.js';
+
+async function loadMenuDay(client, { user, date, now }) {
+  if (!isMenuDate(date, getDateInTimeZone(now, user.timeZone))) {
+    throw new AppError('menu_date_out_of_range', 'Menus are for today and the next two weeks.');
+  }
+  const profile = await requireProfile(client, user.id);
+  const { targetsList, sessions, meals } = await loadMenuInputs(client, user.id, {
+    startDate: date,
+    endDate: date,
+  });
+  const targets = calculateDayTargets({
+    targets: findEffectiveRecord(targetsList, date),
+    sessions,
+    date,
+  });
+  return { date, targets, profile, meals };
+}
+
+async function saveMeals(client, userId, meals) {
+  await saveChanges(
+    client,
+    userId,
+    meals.map((meal) => createUpsert('meal', meal)),
+  );
+  return { meals };
+}
+
+export async function replaceDish(client, { user, date, slot, now }) {
+  const day = await loadMenuDay(client, { user, date, now });
+  return saveMeals(client, user.id, [chooseAnotherDish({ ...day, slot })]);
+}
+
+export async function replaceDayMenu(client, { user, date, now }) {
+  const day = await loadMenuDay(client, { user, date, now });
+  return saveMeals(client, user.id, chooseNewMenu(day));
+}
