@@ -1,24 +1,97 @@
 import { randomBytes } from 'node:crypto';
-import { getDateInTimeZone } from '@kilomile/domain';
+import {
+  DAYS_PER_WEEK,
+  addDays,
+  countDaysBetween,
+  getDateInTimeZone,
+  getWeekStart,
+  listDates,
+} from '@kilomile/domain';
 import { buildServer } from '@kilomile/server/src/buildServer.js';
 import { createApiAthlete } from '../apiAthlete.js';
+import { setPremium } from '../devPremium.js';
 import { createFakeDependencies } from '../fakeDependencies.js';
 import { createDemoProfile } from './demoProfile.js';
+import { checkInOnSunday, logDay } from './simulateDays.js';
 
-export async function createDemoAccount({ pool, now, name, timeZone, profileChanges }) {
+const DAY_MS = 24 * 3_600_000;
+const DEMO_STREAK_LENGTH = 5;
+const LAST_GRACE_WEEKDAY = 2;
+
+function describeHistory({ today, weekCount }) {
+  return {
+    startDate: addDays(getWeekStart(today), -weekCount * DAYS_PER_WEEK),
+    lastLoggedDate: addDays(today, -1),
+  };
+}
+
+// Until Wednesday, last week's check-in is still open. From Thursday, this week's training is over.
+function describeDueCheckIn({ today }) {
+  const history = describeHistory({ today, weekCount: 2 });
+  const weekdayIndex = countDaysBetween(getWeekStart(today), today);
+  if (weekdayIndex <= LAST_GRACE_WEEKDAY)
+    return { ...history, openWeekId: addDays(getWeekStart(today), -DAYS_PER_WEEK) };
+
+  const availableDays = [0, 1, 2, 3, 4, 5].filter((day) => day <= weekdayIndex);
+  return {
+    ...history,
+    lastLoggedDate: today,
+    openWeekId: getWeekStart(today),
+    profile: { availableDays },
+  };
+}
+
+const SCENARIOS = {
+  new: ({ today }) => ({ startDate: today, hasProfile: false }),
+  free: ({ today }) => ({ startDate: today }),
+  premium: ({ today, weekCount = 12 }) => describeHistory({ today, weekCount }),
+  checkInDue: describeDueCheckIn,
+  streak: ({ today }) => ({
+    startDate: addDays(today, -DEMO_STREAK_LENGTH),
+    lastLoggedDate: addDays(today, -1),
+  }),
+};
+
+/**
+ * Creates the demo account `name` by living through its history, up to `now`, on the real routes.
+ * Returns its credentials. `weekCount` sets the length of the premium account's history.
+ */
+export async function createDemoAccount({ pool, now, name, timeZone, profileChanges, weekCount }) {
   const dependencies = createFakeDependencies({ pool });
-  dependencies.clock.setNow(now);
+  const api = { ...dependencies, server: buildServer(dependencies) };
   const today = getDateInTimeZone(now, timeZone);
-  const email = `alex.${randomBytes(3).toString('hex')}@example.com`;
-  const athlete = await createApiAthlete(
-    { ...dependencies, server: buildServer(dependencies) },
-    { email },
-  );
-  if (name !== 'new') {
-    await athlete.applyOperation('updateProfile', {
-      date: today,
-      changes: { ...createDemoProfile({ today, timeZone }), ...profileChanges },
-    });
+  const {
+    startDate,
+    lastLoggedDate,
+    openWeekId,
+    profile,
+    hasProfile = true,
+  } = SCENARIOS[name]({ today, weekCount });
+  const travelToDate = (date) =>
+    api.clock.setNow(now.getTime() + countDaysBetween(today, date) * DAY_MS);
+
+  travelToDate(startDate);
+  const athlete = await createApiAthlete(api, {
+    email: `alex.${randomBytes(3).toString('hex')}@example.com`,
+  });
+  if (hasProfile) {
+    const changes = { ...createDemoProfile({ today, timeZone }), ...profile, ...profileChanges };
+    await athlete.applyOperation('updateProfile', { date: startDate, changes });
   }
+  if (!lastLoggedDate) return athlete.credentials;
+
+  travelToDate(today);
+  await setPremium(api, { userId: athlete.credentials.userId, isPremium: true });
+  travelToDate(startDate);
+  await athlete.callRoute('/plan/generate');
+
+  for (const date of listDates(startDate, countDaysBetween(startDate, lastLoggedDate) + 1)) {
+    travelToDate(date);
+    await athlete.syncOperations();
+    await logDay(athlete, { date, now: api.clock.getNow() });
+    if (getWeekStart(date) !== openWeekId) await checkInOnSunday(athlete, date);
+  }
+  travelToDate(today);
+  await athlete.syncOperations();
   return athlete.credentials;
 }

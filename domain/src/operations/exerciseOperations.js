@@ -45,6 +45,7 @@ export const removeExerciseSlot = {
 
 /** `replacementExerciseId` makes the planner use that exercise in place of `exerciseId`. */
 export const updateExercisePreference = {
+  affectsPlan: true,
   payloadSchema: createObjectSchema({
     exerciseId: exerciseIdSchema,
     changes: createObjectSchema({

@@ -39,3 +39,12 @@ export function getRacePhase(raceGoal, date) {
 export function isTapering(phase) {
   return phase === 'taper' || phase === 'race';
 }
+
+export const PHASE_DESCRIPTIONS = {
+  base: 'Easy distance and steady tempo runs',
+  build: 'Longer runs, with tempo and intervals in turn',
+  peak: 'Your biggest runs, while leg work eases off',
+  taper: 'About half the distance, at the same paces',
+  race: 'Short, fresh sessions and no heavy legs',
+  recovery: 'Easy running and light lifting only',
+};

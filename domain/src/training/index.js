@@ -1,3 +1,29 @@
 export * from './rest.js';
 export * from './sessions.js';
 export * from './sessionSchemas.js';
+export * from './sessionDuration.js';
+export * from './sessionText.js';
+export { isExerciseAllowed, listConflictingAreas } from './lifting/exerciseSelection.js';
+export * from './lifting/exerciseSwaps.js';
+export { countSets } from './lifting/liftVolume.js';
+export { BAR_WEIGHTS, isLoadedExercise, roundLoadKg } from './lifting/loads.js';
+export { isLowerBody } from './lifting/movementPatterns.js';
+export { describeAdjustments } from './plan/adjustmentText.js';
+export {
+  MIN_SWAP_PAIN,
+  checkInSchema,
+  findCheckInWeek,
+  isCheckInDue,
+  isLighterWeekDue,
+} from './plan/checkIn.js';
+export { generateWeek } from './plan/firstWeek.js';
+export { generateNextWeek } from './plan/nextWeek.js';
+export * from './plan/planCommands.js';
+export { getExerciseLimits, getWeekProfile } from './plan/planInputs.js';
+export { listPlanChanges, listWeeks, sortWeeks } from './plan/planRecords.js';
+export { weekOverrideRequestSchema } from './plan/replanning.js';
+export * from './plan/weekLifecycle.js';
+export * from './scheduling/rearrangement.js';
+export { isHardSession, isHeavyLower, isKeyRun } from './scheduling/recoveryRules.js';
+export * from './scheduling/recoveryWarnings.js';
+export { countWeeklySessions } from './scheduling/weekTemplate.js';

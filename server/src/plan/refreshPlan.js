@@ -1,1 +1,52 @@
-export async function refreshPlan() {}
+import {
+  advancePlan,
+  advanceWeekStates,
+  getDateInTimeZone,
+  getWeekEnd,
+  hasPremium,
+  listPlanChanges,
+  listWeeks,
+} from '@kilomile/domain';
+import { updatePlanRefreshDate } from '../account/userRepository.js';
+import { refreshMenus } from '../nutrition/refreshMenus.js';
+import { findProfile } from '../profile/profileRepository.js';
+import { saveChanges } from '../records/recordStorage.js';
+import { loadPlanRecords } from './loadPlanRecords.js';
+import { refreshTargets } from './refreshTargets.js';
+
+/** Returns the plan as `storedRecords`, and as `records` advanced to the athlete's `today`. */
+export async function loadPlan(client, { user, profile, now }) {
+  const today = getDateInTimeZone(now, profile.timeZone);
+  const isPremium = hasPremium(user, now);
+  const storedRecords = await loadPlanRecords(client, { userId: user.id, profile, today });
+  const canGenerate = isPremium && listWeeks(storedRecords).length > 0;
+  const records = canGenerate
+    ? advancePlan(storedRecords, today)
+    : advanceWeekStates(storedRecords, today);
+  return { userId: user.id, profile, now, today, isPremium, storedRecords, records };
+}
+
+/** Stores the plan's `records`, then brings the targets and menus in line with them. */
+export async function savePlan(
+  client,
+  { userId, profile, today, isPremium, storedRecords, records },
+) {
+  await saveChanges(client, userId, listPlanChanges(storedRecords, records));
+  await refreshTargets(client, { userId, profile, today });
+
+  const latestWeek = listWeeks(records).at(-1);
+  if (isPremium && latestWeek)
+    await refreshMenus(client, {
+      userId,
+      profile,
+      today,
+      endDate: getWeekEnd(latestWeek.startDate),
+    });
+  await updatePlanRefreshDate(client, userId, today);
+}
+
+/** Advances the user's weeks to `now`. Nothing is generated without premium. */
+export async function refreshPlan(client, { user, now }) {
+  const profile = await findProfile(client, user.id);
+  if (profile) await savePlan(client, await loadPlan(client, { user, profile, now }));
+}

@@ -3,6 +3,8 @@ import { chatMessageRepository } from '../assistant/chatMessageRepository.js';
 import { customFoodRepository } from '../nutrition/customFoodRepository.js';
 import { mealRepository } from '../nutrition/mealRepository.js';
 import { shoppingCheckRepository } from '../nutrition/shoppingCheckRepository.js';
+import { checkInRepository } from '../plan/checkInRepository.js';
+import { weekRepository } from '../plan/weekRepository.js';
 import { profileRepository } from '../profile/profileRepository.js';
 import { runZonesRepository } from '../profile/runZonesRepository.js';
 import { targetsRepository } from '../profile/targetsRepository.js';
@@ -20,6 +22,8 @@ export const REPOSITORIES_BY_TYPE = {
   targets: targetsRepository,
   runZones: runZonesRepository,
   weighIn: weighInRepository,
+  week: weekRepository,
+  checkIn: checkInRepository,
   session: sessionRepository,
   setLog: setLogRepository,
   exercisePreference: exercisePreferenceRepository,

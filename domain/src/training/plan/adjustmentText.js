@@ -1,0 +1,224 @@
+import { findExercise } from '../../catalog/exercises/index.js';
+import { groupBy, sortBy } from '../../collections/collections.js';
+import {
+  formatCount,
+  formatNumber,
+  formatPercentChange,
+  formatSignedNumber,
+} from '../../numbers/numberText.js';
+import { roundToDecimals } from '../../numbers/numbers.js';
+import { BODY_AREA_LABELS } from '../../profile/profileOptions.js';
+import { PHASE_DESCRIPTIONS, PHASE_LABELS } from '../../running/racePhases.js';
+import { RUN_WALK_STAGES } from '../../running/runSteps.js';
+import { formatPace, formatPaceWithUnit } from '../../units/durations.js';
+import { formatDistance, formatWeight } from '../../units/units.js';
+
+// In display order: what the athlete reported, what it earned, limits, then temporary changes.
+const REASON_HEADINGS = {
+  pain: 'Because a joint hurts',
+  painCleared: 'Because the pain has settled',
+  backToUsual: 'Because last week was an exception',
+  manageable: 'Because the week felt manageable',
+  hardEnough: 'Because the week was hard enough',
+  tooHard: 'Because the week felt too hard',
+  partialCompletion: 'Because some sessions were missed',
+  lowCompletion: 'Because many sessions were missed',
+  ill: 'Because you were ill',
+  noSessions: 'Because the week had no sessions',
+  noCheckIn: 'Because there was no check-in',
+  outgrown: 'Because you reached the top reps',
+  loggedSets: 'Because of the sets you logged',
+  loggedRuns: 'Because of the runs you logged',
+  missedReps: 'Because some reps were missed',
+  loadCeiling: 'Because these lifts are already very heavy',
+  minutes: 'Because your sessions are as long as they can be',
+  ceiling: 'Because you are at this plan’s highest volume',
+  floor: 'Because you are at this plan’s lowest volume',
+  ramp: 'Because a run grows by 10 % at most',
+  lighterWeek: 'Because you have earned a lighter week',
+  base: 'Because your race is a long way off',
+  build: 'Because your race is getting closer',
+  peak: 'Because your running is at its peak',
+  taper: 'Because your race is near',
+  race: 'Because it’s race week',
+  recovery: 'Because you just raced',
+  restart: 'Because you are back after a break',
+  profile: 'Because you changed your settings',
+  override: 'Because this week is different',
+};
+const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
+
+function getExerciseName(exerciseId) {
+  return findExercise(exerciseId).name;
+}
+
+function describeVolume({ reason, before, after, change }, { noun, detail, amount }) {
+  if (LIMIT_REASONS.includes(reason))
+    return {
+      title: `A limit on ${noun}`,
+      detail: `Kept to ${amount}`,
+      badge: 'Limit',
+      direction: 'level',
+    };
+  if (reason === 'backToUsual')
+    return { title: `Your usual ${noun}`, detail, badge: 'Back', direction: 'level' };
+
+  const isRising = (change ?? after - before) > 0;
+  const badge =
+    before > 0 ? formatPercentChange(change ?? roundToDecimals(after / before - 1, 2)) : 'New';
+  return {
+    title: `${isRising ? 'More' : 'Less'} ${noun}`,
+    detail,
+    badge,
+    direction: isRising ? 'up' : 'down',
+  };
+}
+
+function describeLiftVolume(adjustment) {
+  const { before, after } = adjustment;
+  const amount = formatCount(after, 'set');
+  const detail =
+    before === after
+      ? `Still ${amount}; it adds up over the weeks`
+      : `${formatCount(before, 'set')} become ${after}`;
+  return describeVolume(adjustment, { noun: 'lifting volume', detail, amount });
+}
+
+function describeRunVolume(adjustment, { distanceUnit }) {
+  const amount = formatDistance(adjustment.after, distanceUnit);
+  const detail = `${formatDistance(adjustment.before, distanceUnit)} becomes ${amount}`;
+  return describeVolume(adjustment, { noun: 'running', detail, amount });
+}
+
+function summarizeItems(items) {
+  return {
+    items,
+    detail: items.length > 1 ? `${items[0]}, and ${items.length - 1} more` : items[0],
+  };
+}
+
+function describeLoads({ exercises, change }, { weightUnit }) {
+  const items = exercises.map(
+    ({ exerciseId, before, after }) =>
+      `${getExerciseName(exerciseId)} ${formatWeight(before, weightUnit)} to ${formatWeight(after, weightUnit)}`,
+  );
+  const text =
+    items.length > 0 ? summarizeItems(items) : { detail: 'Building toward the next weight step' };
+  if (change)
+    return { title: 'Heavier loads', ...text, badge: formatPercentChange(change), direction: 'up' };
+  return { title: 'New working loads', ...text, badge: 'Loads', direction: 'level' };
+}
+
+function describeReps({ exercises }) {
+  const items = exercises.map(
+    ({ exerciseId, before, after }) =>
+      `${getExerciseName(exerciseId)} ${before} to ${formatCount(after, findExercise(exerciseId).repUnit)}`,
+  );
+  const isRising = exercises.every(({ before, after }) => after > before);
+  return {
+    title: isRising ? 'More reps' : 'New rep targets',
+    ...summarizeItems(items),
+    badge: 'Reps',
+    direction: isRising ? 'up' : 'level',
+  };
+}
+
+function describeSwap({ before, after }) {
+  if (after === null)
+    return {
+      title: getExerciseName(before),
+      detail: 'is left out for now',
+      badge: 'Out',
+      direction: 'level',
+    };
+  const detail = before === null ? 'is back in your plan' : `replaces ${getExerciseName(before)}`;
+  return { title: getExerciseName(after), detail, badge: 'Swap', direction: 'level' };
+}
+
+function describePace({ before, after }, { distanceUnit }) {
+  const isFaster = after < before;
+  return {
+    title: isFaster ? 'Faster paces' : 'Easier paces',
+    detail: `Threshold ${formatPace(before, distanceUnit)} becomes ${formatPaceWithUnit(after, distanceUnit)}`,
+    badge: formatPercentChange(1 - after / before),
+    direction: isFaster ? 'up' : 'down',
+  };
+}
+
+function describeRunWalk({ before, after }) {
+  const nextLength = after === null ? 'the whole run' : `${RUN_WALK_STAGES[after].runMin} min`;
+  return {
+    title: 'Less walking',
+    detail: `${RUN_WALK_STAGES[before].runMin} min at a time becomes ${nextLength}`,
+    badge: 'Next step',
+    direction: 'up',
+  };
+}
+
+function describeKcal({ before, after }) {
+  return {
+    title: after > before ? 'No calorie deficit' : 'Your deficit returns',
+    detail: `${formatNumber(before)} kcal becomes ${formatNumber(after)}`,
+    badge: formatSignedNumber(after - before),
+    direction: after > before ? 'up' : 'down',
+  };
+}
+
+const DESCRIBERS_BY_KIND = {
+  liftVolume: describeLiftVolume,
+  runVolume: describeRunVolume,
+  loads: describeLoads,
+  reps: describeReps,
+  swap: describeSwap,
+  pace: describePace,
+  runWalk: describeRunWalk,
+  kcal: describeKcal,
+  heldLoads: ({ exerciseIds }) => ({
+    title: 'Same as last week',
+    ...summarizeItems(exerciseIds.map(getExerciseName)),
+    badge: 'Hold',
+    direction: 'level',
+  }),
+  newExercises: ({ exerciseIds, reason }) => ({
+    title: reason === 'backToUsual' ? 'Your usual exercises return' : 'New exercises',
+    ...summarizeItems(exerciseIds.map(getExerciseName)),
+    badge: 'Swap',
+    direction: 'level',
+  }),
+  phase: ({ after }) => ({
+    title: `${PHASE_LABELS[after]} phase`,
+    detail: PHASE_DESCRIPTIONS[after],
+    badge: 'New',
+    direction: 'level',
+  }),
+  hold: () => ({
+    title: 'Your training holds',
+    detail: 'No step up this week',
+    badge: 'Hold',
+    direction: 'level',
+  }),
+};
+
+/**
+ * Returns `{ reason, heading, lines }` groups in display order. A line has the adjustment's `kind`,
+ * `title`, `detail`, `badge` and `direction` ('up', 'down' or 'level'), and `items` where `detail`
+ * abbreviates a list.
+ */
+export function describeAdjustments(adjustments, units) {
+  const reasons = Object.keys(REASON_HEADINGS);
+  const getHeading = ({ reason, area }) =>
+    area ? `Because your ${BODY_AREA_LABELS[area].toLowerCase()} hurts` : REASON_HEADINGS[reason];
+  const groups = groupBy(
+    sortBy(adjustments, ({ reason }) => reasons.indexOf(reason)),
+    getHeading,
+  );
+
+  return [...groups].map(([heading, group]) => ({
+    reason: group[0].reason,
+    heading,
+    lines: group.map((adjustment) => ({
+      kind: adjustment.kind,
+      ...DESCRIBERS_BY_KIND[adjustment.kind](adjustment, units),
+    })),
+  }));
+}

@@ -1,0 +1,122 @@
+import { boolean } from 'yup';
+import { profileSchema } from '../../profile/profileSchema.js';
+import { getRacePhase } from '../../running/racePhases.js';
+import { calculateStartingRunKm } from '../../running/runVolume.js';
+import { createObjectSchema, dateSchema } from '../../validation/fieldSchemas.js';
+import { MIN_VOLUME_FACTOR } from '../volumeLimits.js';
+import { createWeekTemplate } from '../scheduling/weekTemplate.js';
+import { listReplanChanges, listValueChange } from './adjustments.js';
+import { startRunning } from './firstWeek.js';
+import { RUNNING_HISTORY_FIELDS, SCHEDULE_FIELDS, haveInputsChanged } from './planInputs.js';
+import { limitRunVolumeFactor, progressLiftVolume } from './volumeProgression.js';
+import { summarizePrescription } from './weekPrescription.js';
+
+const RESTART_VOLUME_FRACTION = 0.8;
+const RESTART_LOAD_FRACTION = 0.9;
+
+/** A null `override` returns the week to normal. */
+export const weekOverrideRequestSchema = createObjectSchema({
+  weekId: dateSchema,
+  override: profileSchema
+    .pick(['availableDays', 'minutesPerDay', 'minutesByDay', 'equipment'])
+    .partial()
+    .shape({ isIll: boolean() })
+    .nullable(),
+});
+
+function recordChanges(week, changedWeek, reason) {
+  const changes = listReplanChanges(
+    summarizePrescription(week),
+    summarizePrescription(changedWeek),
+    reason,
+  );
+  return { ...changedWeek, adjustments: [...week.adjustments, ...changes] };
+}
+
+// More days or minutes bring running up to the intake's distance, but never past what was earned.
+function rescaleRunning(week) {
+  const startingRunKm = calculateStartingRunKm(week);
+  const sameDistanceFactor =
+    startingRunKm > 0 ? (week.startingRunKm * week.runVolumeFactor) / startingRunKm : 1;
+  const runVolumeFactor = Math.min(week.runVolumeFactor, Math.max(sameDistanceFactor, 1));
+  return { ...week, startingRunKm, runVolumeFactor };
+}
+
+/** Returns `week` planned from `planInputs`, or the same object if they change nothing. */
+export function adoptPlanInputs(week, { planInputs, sessions, today }) {
+  if (!haveInputsChanged(week.planInputs, planInputs)) return week;
+
+  let changedWeek = {
+    ...week,
+    planInputs,
+    phase: getRacePhase(planInputs.raceGoal, week.startDate),
+  };
+  if (haveInputsChanged(week.planInputs, planInputs, SCHEDULE_FIELDS)) {
+    changedWeek = rescaleRunning({
+      ...changedWeek,
+      template: createWeekTemplate(planInputs, week.template),
+    });
+  }
+  if (haveInputsChanged(week.planInputs, planInputs, RUNNING_HISTORY_FIELDS)) {
+    changedWeek = startRunning(changedWeek, { intakeDate: today, sessions });
+  }
+  const factors = {
+    liftVolumeFactor: progressLiftVolume(changedWeek, 0).factor,
+    runVolumeFactor: limitRunVolumeFactor(changedWeek),
+  };
+  return recordChanges(week, { ...changedWeek, ...factors }, 'profile');
+}
+
+/** Returns `week` at the paces that the athlete set, or the same object if they are its own. */
+export function adoptThresholdPace(week, thresholdPaceSecPerKm) {
+  if (thresholdPaceSecPerKm === week.thresholdPaceSecPerKm) return week;
+  const paceChanges = listValueChange({
+    kind: 'pace',
+    reason: 'profile',
+    before: week.thresholdPaceSecPerKm,
+    after: thresholdPaceSecPerKm,
+  });
+  const explainedWeek = { ...week, adjustments: [...week.adjustments, ...paceChanges] };
+  const changedWeek = { ...week, thresholdPaceSecPerKm };
+  return recordChanges(
+    explainedWeek,
+    { ...changedWeek, runVolumeFactor: limitRunVolumeFactor(changedWeek) },
+    'profile',
+  );
+}
+
+/** Replaces the week's own days, minutes, equipment or illness. */
+export function applyOverride(week, override) {
+  const usualWeek = {
+    ...week,
+    override: null,
+    adjustments: week.adjustments.filter(({ reason }) => reason !== 'override'),
+  };
+  return override ? recordChanges(usualWeek, { ...usualWeek, override }, 'override') : usualWeek;
+}
+
+export function applyLighterRestart(week) {
+  const lowerFactor = (factor) =>
+    Math.max(factor * RESTART_VOLUME_FRACTION, Math.min(factor, MIN_VOLUME_FACTOR));
+  const lowerLoad = (progress) => ({
+    ...progress,
+    loadKg: progress.loadKg && progress.loadKg * RESTART_LOAD_FRACTION,
+  });
+  const slotProgress = summarizePrescription(week).slots.map(({ exerciseId, reps, loadKg }) => [
+    exerciseId,
+    { reps, loadKg, isOutgrown: false },
+  ]);
+  const progressEntries = [...slotProgress, ...Object.entries(week.exerciseProgress)];
+
+  const lighterWeek = {
+    ...week,
+    canRestartLighter: false,
+    liftVolumeFactor: lowerFactor(week.liftVolumeFactor),
+    runVolumeFactor: lowerFactor(week.runVolumeFactor),
+    intensityFactor: week.intensityFactor * RESTART_LOAD_FRACTION,
+    exerciseProgress: Object.fromEntries(
+      progressEntries.map(([exerciseId, progress]) => [exerciseId, lowerLoad(progress)]),
+    ),
+  };
+  return recordChanges(week, lighterWeek, 'restart');
+}

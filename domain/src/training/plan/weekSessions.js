@@ -1,0 +1,130 @@
+import { findExercise } from '../../catalog/exercises/index.js';
+import { DAYS_PER_WEEK, addDays, countDaysBetween } from '../../dates/dates.js';
+import { isExerciseAllowed } from '../lifting/exerciseSelection.js';
+import { placeOnRemainingDays } from '../scheduling/remainingDays.js';
+import { createWeekLayout, getRaceDay, listTrainingDays } from '../scheduling/weekLayout.js';
+import { createSession, sortSessions } from '../sessions.js';
+import { getExerciseLimits } from './planInputs.js';
+import { matchSessions } from './sessionMatching.js';
+import { prescribeWeek } from './weekPrescription.js';
+
+function getDay(week, date) {
+  return countDaysBetween(week.startDate, date);
+}
+
+// A move holds unless this week's own list of days excludes it.
+function isPinnedByMove(week, session) {
+  if (!session || session.date === session.plannedDate) return false;
+  return week.override?.availableDays?.includes(getDay(week, session.date)) ?? true;
+}
+
+/** Gives a day to as many of `entries` as the days from `fromDate` have room for. */
+function placeOpenEntries(week, { entries, sessionsByOrder, fixedSessions, fromDate }) {
+  const firstDay = getDay(week, fromDate);
+  const races = entries.filter(({ focus, day }) => focus === 'race' && day >= firstDay);
+  const trainingEntries = entries.filter(({ focus }) => focus !== 'race');
+  const isPinned = ({ order }) => isPinnedByMove(week, sessionsByOrder.get(order));
+  const pinnedEntries = trainingEntries
+    .filter(isPinned)
+    .map((entry) => ({ ...entry, day: getDay(week, sessionsByOrder.get(entry.order).date) }));
+
+  const raceDay = getRaceDay(week);
+  const fixedEntries = [
+    ...fixedSessions
+      .filter(({ state, focus }) => state !== 'skipped' && focus !== 'race')
+      .map(({ focus, date }) => ({ focus, day: getDay(week, date) })),
+    ...pinnedEntries,
+    ...(raceDay === null ? [] : [{ focus: 'race', day: raceDay }]),
+  ];
+  const busyDays = new Set(
+    fixedEntries.map(({ day }) => day).filter((day) => day >= 0 && day < DAYS_PER_WEEK),
+  );
+  const days = listTrainingDays(week).filter((day) => day >= firstDay && !busyDays.has(day));
+  const entryCount = Math.min(days.length, Math.max(0, DAYS_PER_WEEK - 1 - busyDays.size));
+  const freeEntries = trainingEntries.filter((entry) => !isPinned(entry)).slice(0, entryCount);
+
+  return [
+    ...races,
+    ...pinnedEntries,
+    ...placeOnRemainingDays({ entries: freeEntries, days, fixedEntries }),
+  ];
+}
+
+/** Carries the athlete's swapped and added exercises into newly planned `slots`. */
+function keepAthleteSlots(week, slots, previousSlots) {
+  const limits = getExerciseLimits(week.planInputs, week);
+  const athleteSlots = previousSlots.filter(
+    (slot) => slot.origin !== 'plan' && isExerciseAllowed(findExercise(slot.exerciseId), limits),
+  );
+  const isPlanned = ({ exerciseId }) => slots.some((slot) => slot.exerciseId === exerciseId);
+  const keptSlots = athleteSlots.filter((slot) => !isPlanned(slot));
+
+  const swappedSlots = slots.map((slot) => ({
+    ...(keptSlots.find(({ id }) => id === slot.id) ?? slot),
+    sets: slot.sets,
+  }));
+  return [...swappedSlots, ...keptSlots.filter((slot) => slot.origin === 'added')];
+}
+
+function renewSession(week, previousSession, session) {
+  const { date, plannedDate } =
+    isPinnedByMove(week, previousSession) && session.focus !== 'race' ? previousSession : session;
+  const exerciseSlots = keepAthleteSlots(
+    week,
+    session.exerciseSlots,
+    previousSession.exerciseSlots,
+  );
+  return { ...session, date, plannedDate, exerciseSlots, note: previousSession.note };
+}
+
+/**
+ * Returns `{ week, sessions }` with the week's sessions planned from `today` on. Among the existing
+ * `sessions` (which should include the week before), those that are past, started or skipped stay
+ * as they are; the others get the new prescription and keep their id, move, swaps and note.
+ */
+export function planWeekSessions(week, { sessions = [], today = week.firstDate } = {}) {
+  const fromDate = today > week.firstDate ? today : week.firstDate;
+  const isReplaceable = (session) =>
+    session.state === 'planned' && (session.date >= today || today <= week.startDate);
+  const ownSessions = sessions.filter((session) => session.weekId === week.id);
+  const keptSessions = ownSessions.filter((session) => !isReplaceable(session));
+  const earlierSessions = sessions.filter(
+    (session) => session.weekId !== null && session.weekId < week.id,
+  );
+
+  const layout = createWeekLayout(week);
+  const scheduledEntries = layout.filter(({ day }) => day >= getDay(week, week.firstDate));
+  const keptSessionsByOrder = matchSessions(scheduledEntries, keptSessions);
+  const openEntries = scheduledEntries.filter(({ order }) => !keptSessionsByOrder.has(order));
+  const sessionsByOrder = matchSessions(openEntries, ownSessions.filter(isReplaceable));
+  const placedEntries = placeOpenEntries(week, {
+    entries: openEntries,
+    sessionsByOrder,
+    fixedSessions: [...earlierSessions, ...keptSessions],
+    fromDate,
+  });
+
+  // Volume is shared over the whole layout, so the open sessions get only their own part of it.
+  const findPlacedEntry = (entry) => placedEntries.find(({ order }) => order === entry.order);
+  const prescriptions = prescribeWeek(
+    week,
+    layout.map((entry) => findPlacedEntry(entry) ?? entry),
+  ).filter(findPlacedEntry);
+
+  let { nextSessionIndex } = week;
+  const plannedSessions = prescriptions.map(({ day, ...prescription }) => {
+    const previousSession = sessionsByOrder.get(prescription.order);
+    const id = previousSession?.id ?? `${week.id}/${nextSessionIndex++}`;
+    const session = createSession({
+      ...prescription,
+      id,
+      weekId: week.id,
+      date: addDays(week.startDate, day),
+    });
+    return previousSession ? renewSession(week, previousSession, session) : session;
+  });
+  return {
+    week: { ...week, nextSessionIndex },
+    sessions: sortSessions([...keptSessions, ...plannedSessions]),
+  };
+}

@@ -1,0 +1,60 @@
+import { formatWeekday } from '../../dates/dateFormats.js';
+import { DAYS_PER_WEEK, countDaysBetween, getWeekStart } from '../../dates/dates.js';
+import { FOCUS_LABELS } from '../sessions.js';
+import { findRuleViolations } from './recoveryRules.js';
+
+const RULE_TITLES = {
+  heavyBeforeKeyRun: 'Heavy legs before a key run',
+  heavyBeforeRace: 'Heavy legs before your race',
+  hardStreak: 'Three hard sessions in a row',
+  noRestDay: 'No rest day',
+};
+
+function describeViolation({ rule, entries }) {
+  const [first, second, third] = entries.map(
+    ({ date, focus }) => `${FOCUS_LABELS[focus]} on ${formatWeekday(date)}`,
+  );
+  if (rule === 'heavyBeforeKeyRun') return `${first} leaves your legs tired for ${second}.`;
+  if (rule === 'heavyBeforeRace') return `${first} is within five days of your race.`;
+  if (rule === 'hardStreak')
+    return `${first}, ${second} and ${third} leave no easy day between them.`;
+  return 'Every day of this week has a session. Keep one day free.';
+}
+
+function isInWeek({ day }) {
+  return day >= 0 && day < DAYS_PER_WEEK;
+}
+
+/**
+ * Returns `{ rule, title, message, sessionIds }` for each rule that the week from `startDate`
+ * breaks. `sessions` should include the weeks before and after it.
+ */
+export function listRecoveryWarnings(sessions, startDate) {
+  const entries = sessions
+    .filter((session) => session.state !== 'skipped')
+    .map(({ id, date, focus }) => ({ id, date, focus, day: countDaysBetween(startDate, date) }));
+  const violations = findRuleViolations(entries).filter((violation) =>
+    violation.entries.some(isInWeek),
+  );
+
+  const weekEntries = entries.filter(isInWeek);
+  const hasRestDay = new Set(weekEntries.map((entry) => entry.day)).size < DAYS_PER_WEEK;
+  if (!hasRestDay) violations.push({ rule: 'noRestDay', entries: weekEntries });
+
+  return violations.map((violation) => ({
+    rule: violation.rule,
+    title: RULE_TITLES[violation.rule],
+    message: describeViolation(violation),
+    sessionIds: violation.entries.map((entry) => entry.id),
+  }));
+}
+
+/** Returns the warnings that `session` would be part of on `date`. */
+export function listMoveWarnings({ session, date, sessions }) {
+  const otherSessions = sessions.filter(({ id }) => id !== session.id);
+  const warnings = listRecoveryWarnings(
+    [...otherSessions, { ...session, date, state: 'planned' }],
+    getWeekStart(date),
+  );
+  return warnings.filter((warning) => warning.sessionIds.includes(session.id));
+}

@@ -1,0 +1,41 @@
+CREATE TABLE weeks (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  start_date date NOT NULL CHECK (extract(isodow FROM start_date) = 1),
+  first_date date NOT NULL,
+  index integer NOT NULL CHECK (index > 0),
+  state text NOT NULL CHECK (state IN ('draft', 'active', 'awaitingCheckin', 'closed')),
+  phase text CHECK (phase IN ('base', 'build', 'peak', 'taper', 'race', 'recovery')),
+  plan_inputs jsonb NOT NULL,
+  override jsonb,
+  template jsonb NOT NULL,
+  next_session_index integer NOT NULL,
+  lift_volume_factor double precision NOT NULL CHECK (lift_volume_factor > 0),
+  intensity_factor double precision NOT NULL CHECK (intensity_factor > 0),
+  exercise_progress jsonb NOT NULL,
+  run_volume_factor double precision NOT NULL CHECK (run_volume_factor > 0),
+  starting_run_km double precision NOT NULL,
+  ramp_limit_km double precision NOT NULL,
+  intake_date date NOT NULL,
+  run_walk_stage integer,
+  threshold_pace_sec_per_km integer NOT NULL,
+  pain_areas jsonb NOT NULL,
+  has_pain_cut boolean NOT NULL,
+  is_lighter boolean NOT NULL,
+  previous_build_week_count integer NOT NULL,
+  can_restart_lighter boolean NOT NULL,
+  adjustments jsonb NOT NULL,
+  PRIMARY KEY (user_id, start_date)
+);
+
+CREATE TABLE check_ins (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id date NOT NULL,
+  date date NOT NULL,
+  effort integer NOT NULL CHECK (effort BETWEEN 1 AND 10),
+  joint_pain integer NOT NULL CHECK (joint_pain BETWEEN 0 AND 10),
+  pain_area text,
+  completed_session_ids text[] NOT NULL,
+  submitted_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, id),
+  FOREIGN KEY (user_id, id) REFERENCES weeks DEFERRABLE INITIALLY DEFERRED
+);

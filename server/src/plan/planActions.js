@@ -1,0 +1,77 @@
+import {
+  DAYS_PER_WEEK,
+  addDays,
+  closeWeek,
+  createKey,
+  createUpsert,
+  listWeeks,
+  mergeChanges,
+  overrideWeek,
+  restartLighter,
+  sortSessions,
+  startPlan,
+} from '@kilomile/domain';
+import { loadRecords } from '../records/recordStorage.js';
+import { setLogRepository } from '../training/setLogRepository.js';
+import { checkInRepository } from './checkInRepository.js';
+import { savePlan } from './refreshPlan.js';
+
+// Each action takes the result of `loadPlan` and the request body, and returns the response body.
+
+function listWeekSessions(records, weekId) {
+  return sortSessions(
+    Object.values(records.session).filter((session) => session.weekId === weekId),
+  );
+}
+
+function readWeek(records, weekId) {
+  return { week: records.week[weekId], sessions: listWeekSessions(records, weekId) };
+}
+
+function readCurrentWeek(records) {
+  return readWeek(records, listWeeks(records).findLast((week) => week.state !== 'draft')?.id);
+}
+
+export async function generatePlan(client, plan) {
+  const records = startPlan(plan.records, plan);
+  await savePlan(client, { ...plan, records });
+  return readCurrentWeek(records);
+}
+
+export async function restartPlanLighter(client, plan) {
+  const records = restartLighter(plan.records, plan);
+  await savePlan(client, { ...plan, records });
+  return readCurrentWeek(records);
+}
+
+export function previewWeekOverride(client, plan, { weekId, override }) {
+  return readWeek(overrideWeek(plan.records, { weekId, override, today: plan.today }), weekId);
+}
+
+export async function saveWeekOverride(client, plan, { weekId, override }) {
+  const records = overrideWeek(plan.records, { weekId, override, today: plan.today });
+  await savePlan(client, { ...plan, records });
+  return readWeek(records, weekId);
+}
+
+export async function submitCheckIn(client, plan, checkIn) {
+  const { userId, today, now } = plan;
+  const sessionIds = listWeekSessions(plan.records, checkIn.weekId).map((session) => session.id);
+  const setLogs = await setLogRepository.listBySessionIds(client, userId, sessionIds);
+  const earlierCheckIns = await checkInRepository.findByIds(client, userId, [checkIn.weekId]);
+  const loggedRecords = mergeChanges(
+    plan.records,
+    setLogs.map((setLog) => createUpsert('setLog', setLog)),
+  );
+
+  const records =
+    earlierCheckIns.length > 0 ? plan.records : closeWeek(loggedRecords, { checkIn, today, now });
+  await savePlan(client, { ...plan, records });
+
+  const nextWeekId = addDays(checkIn.weekId, DAYS_PER_WEEK);
+  const result = await loadRecords(client, userId, [
+    createKey('checkIn', checkIn.weekId),
+    createKey('week', nextWeekId),
+  ]);
+  return { checkIn: result.checkIn[checkIn.weekId], week: result.week[nextWeekId] };
+}
