@@ -1,5 +1,69 @@
-import { Screen, ScreenHeader } from '../../components/index.js';
+import { createInitialAnswers } from '@kilomile/domain';
+import { useEffect } from 'react';
+import { Button, Screen } from '../../components/index.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useLocalValue } from '../../hooks/useLocalValue.js';
+import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
+import { useAuthStore, useClockStore, useServices } from '../../stores/AppContext.js';
+import { IntakeHeader } from './components/IntakeHeader.jsx';
+import { StepTitle } from './components/StepTitle.jsx';
+import { INTAKE_STEPS } from './intakeSteps.js';
+import { useAnswersForm } from './useAnswersForm.js';
 
-export function IntakeScreen() {
-  return <Screen header={<ScreenHeader title="Intake" />} />;
+const ROUTES_AFTER_INTAKE = [{ name: 'Tabs' }, { name: 'Targets', params: { isFirstVisit: true } }];
+
+/**
+ * One step of the intake. Each step is its own entry in the stack, so Android back and the iOS
+ * swipe return to the previous one. The steps share a draft, which also survives a restart.
+ */
+export function IntakeScreen({ navigation, route }) {
+  const { stepIndex } = route.params;
+  const step = INTAKE_STEPS[stepIndex];
+  const isLastStep = stepIndex === INTAKE_STEPS.length - 1;
+
+  const { device } = useServices();
+  const timeZone = useClockStore((state) => state.timeZone);
+  const updateProfile = useUpdateProfile();
+  const [signOut] = useAsyncAction(useAuthStore((state) => state.signOut));
+  const [draft, saveDraft] = useLocalValue('intakeDraft');
+  const { form, answers } = useAnswersForm(step.fields, {
+    ...createInitialAnswers(device.getMeasurementSystem()),
+    ...draft,
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    const callback = ({ values }) => saveDraft({ ...draft, ...values });
+    return subscribe({ formState: { values: true }, callback });
+  }, [subscribe, draft, saveDraft]);
+
+  async function openNextStep(values) {
+    const isSaved = await saveDraft({ ...draft, ...values });
+    if (isSaved) navigation.navigate('Intake', { stepIndex: stepIndex + 1 });
+  }
+
+  async function finishIntake(values) {
+    const isSaved = await updateProfile({ ...answers, ...values, timeZone });
+    if (!isSaved) return;
+    navigation.reset({ index: 1, routes: ROUTES_AFTER_INTAKE });
+    await saveDraft(null);
+  }
+
+  const [submitStep] = useAsyncAction(isLastStep ? finishIntake : openNextStep);
+
+  return (
+    <Screen
+      header={<IntakeHeader stepNumber={stepIndex + 1} stepCount={INTAKE_STEPS.length} />}
+      footer={
+        <Button
+          label={isLastStep ? 'See my targets' : 'Continue'}
+          onPress={form.handleSubmit(submitStep)}
+        />
+      }
+    >
+      <StepTitle question={step.question} explanation={step.explanation} />
+      <step.Fields form={form} answers={answers} />
+      {stepIndex === 0 && <Button label="Use another account" variant="text" onPress={signOut} />}
+    </Screen>
+  );
 }

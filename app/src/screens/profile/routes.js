@@ -1,3 +1,18 @@
 import { IntakeScreen } from '../intake/IntakeScreen.jsx';
+import { EditAnswersScreen } from './EditAnswersScreen.jsx';
+import { PaceCalculatorScreen } from './PaceCalculatorScreen.jsx';
+import { TargetsScreen } from './TargetsScreen.jsx';
+import { UnitsScreen } from './UnitsScreen.jsx';
 
-export const PROFILE_ROUTES = [{ name: 'Intake', component: IntakeScreen }];
+export const PROFILE_ROUTES = [
+  {
+    name: 'Intake',
+    component: IntakeScreen,
+    initialParams: { stepIndex: 0 },
+    getId: ({ params }) => String(params.stepIndex),
+  },
+  { name: 'Targets', component: TargetsScreen },
+  { name: 'PaceCalculator', component: PaceCalculatorScreen },
+  { name: 'EditAnswers', component: EditAnswersScreen },
+  { name: 'Units', component: UnitsScreen },
+];

@@ -1,0 +1,39 @@
+import { DISTANCE_UNITS } from '@kilomile/domain';
+import { StyleSheet } from 'react-native';
+import { DurationField, FormField, Row, SectionLabel } from '../../../components/index.js';
+import { DistanceField } from './DistanceField.jsx';
+import { UnitPicker } from './UnitPicker.jsx';
+
+export function CurrentRunningFields({ control, distanceUnit }) {
+  const distanceProps = { as: DistanceField, control, distanceUnit, style: styles.distance };
+
+  return (
+    <>
+      <Row isWrapping justify="space-between">
+        <SectionLabel>The last month (optional)</SectionLabel>
+        <FormField
+          as={UnitPicker}
+          control={control}
+          name="distanceUnit"
+          label="Distance unit"
+          units={DISTANCE_UNITS}
+        />
+      </Row>
+      <Row align="flex-start">
+        <FormField name="weeklyRunKm" label="Weekly distance" {...distanceProps} />
+        <FormField name="longestRunKm" label="Longest run" {...distanceProps} />
+      </Row>
+      <FormField
+        as={DurationField}
+        control={control}
+        name="fiveKSeconds"
+        label="Recent 5K time"
+        hint="Without one, your paces start from your level."
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  distance: { flex: 1 },
+});

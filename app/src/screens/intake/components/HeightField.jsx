@@ -1,0 +1,20 @@
+import { convertToCm, convertToFeetAndInches } from '@kilomile/domain';
+import { CompoundNumberField, NumberField } from '../../../components/index.js';
+
+const IMPERIAL_PARTS = [
+  { name: 'feet', unit: 'ft' },
+  { name: 'inches', unit: 'in' },
+];
+
+/** `value` is in centimetres, whatever `heightUnit` it is typed in. */
+export function HeightField({ heightUnit, ...fieldProps }) {
+  if (heightUnit === 'cm') return <NumberField unit="cm" {...fieldProps} />;
+  return (
+    <CompoundNumberField
+      parts={IMPERIAL_PARTS}
+      splitValue={convertToFeetAndInches}
+      joinParts={convertToCm}
+      {...fieldProps}
+    />
+  );
+}

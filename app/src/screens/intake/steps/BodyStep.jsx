@@ -1,0 +1,94 @@
+import { HEIGHT_UNITS, SEXES, SEX_LABELS, WEIGHT_UNITS } from '@kilomile/domain';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  Field,
+  FormField,
+  NumberField,
+  Row,
+  SegmentedControl,
+  TextField,
+} from '../../../components/index.js';
+import { SIZES } from '../../../theme/index.js';
+import { HeightField } from '../components/HeightField.jsx';
+import { UnitField } from '../components/UnitField.jsx';
+import { WeightField } from '../components/WeightField.jsx';
+
+const SEX_OPTIONS = SEXES.map((sex) => ({ value: sex, label: SEX_LABELS[sex] }));
+
+export function BodyStep({ form: { control }, answers }) {
+  const sex = useController({ control, name: 'sex' });
+
+  return (
+    <>
+      <FormField
+        as={TextField}
+        control={control}
+        name="displayName"
+        label="Name (optional)"
+        placeholder="What should we call you?"
+        autoCapitalize="words"
+        autoComplete="given-name"
+        returnKeyType="done"
+      />
+      <Field label="Sex" error={sex.fieldState.error?.message}>
+        <SegmentedControl
+          label="Sex"
+          options={SEX_OPTIONS}
+          value={sex.field.value}
+          onChange={sex.field.onChange}
+          style={styles.sex}
+        />
+      </Field>
+      <FormField
+        as={NumberField}
+        control={control}
+        name="birthYear"
+        label="Birth year"
+        placeholder="YYYY"
+        autoComplete="birthdate-year"
+        maxLength={4}
+        isInteger
+      />
+      <Row align="flex-start">
+        <FormField
+          as={HeightField}
+          control={control}
+          name="heightCm"
+          label="Height"
+          heightUnit={answers.heightUnit}
+          style={styles.quantity}
+        />
+        <FormField
+          as={UnitField}
+          control={control}
+          name="heightUnit"
+          label="Height unit"
+          units={HEIGHT_UNITS}
+        />
+      </Row>
+      <Row align="flex-start">
+        <FormField
+          as={WeightField}
+          control={control}
+          name="weightKg"
+          label="Weight"
+          weightUnit={answers.weightUnit}
+          style={styles.quantity}
+        />
+        <FormField
+          as={UnitField}
+          control={control}
+          name="weightUnit"
+          label="Weight unit"
+          units={WEIGHT_UNITS}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sex: { minHeight: SIZES.button },
+  quantity: { flex: 1 },
+});

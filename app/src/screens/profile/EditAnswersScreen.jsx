@@ -1,0 +1,47 @@
+import { pickChangedAnswers } from '@kilomile/domain';
+import { useState } from 'react';
+import {
+  AppText,
+  Button,
+  ConfirmSheet,
+  Screen,
+  ScreenHeader,
+  showToast,
+} from '../../components/index.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useProfile } from '../../hooks/useRecords.js';
+import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
+import { INTAKE_STEPS } from '../intake/intakeSteps.js';
+import { useAnswersForm } from '../intake/useAnswersForm.js';
+
+/** Edits the answers of the intake step `route.params.stepId`. */
+export function EditAnswersScreen({ route }) {
+  const step = INTAKE_STEPS.find(({ id }) => id === route.params.stepId);
+  // Compared with the live profile, a change synced from another phone would be sent back undone.
+  const [initialAnswers] = useState(useProfile());
+  const updateProfile = useUpdateProfile();
+  const { form, answers } = useAnswersForm(step.fields, initialAnswers);
+  const hasChanges = Object.keys(pickChangedAnswers(initialAnswers, answers)).length > 0;
+  const { discardSheetProps, leaveScreen } = useDiscardGuard(hasChanges);
+
+  const [saveAnswers] = useAsyncAction(async (values) => {
+    if (hasChanges) {
+      const isSaved = await updateProfile(pickChangedAnswers(initialAnswers, values));
+      if (!isSaved) return;
+      showToast('Saved, from today on');
+    }
+    leaveScreen();
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={step.title} hasBackButton />}
+      footer={<Button label="Save" onPress={form.handleSubmit(saveAnswers)} />}
+    >
+      <AppText color="textSecondary">{step.explanation}</AppText>
+      <step.Fields form={form} answers={answers} />
+      <ConfirmSheet {...discardSheetProps} />
+    </Screen>
+  );
+}

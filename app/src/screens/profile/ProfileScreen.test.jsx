@@ -1,0 +1,156 @@
+import { createUpsert } from '@kilomile/domain';
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { buildProfile } from '@kilomile/test/factories/athletes.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function renderProfile(options) {
+  const app = await renderApp(options);
+  await pressControl('Profile', 'tab');
+  return app;
+}
+
+async function openRow(name, options) {
+  const app = await renderProfile(options);
+  await pressControl(name);
+  return app;
+}
+
+function listSentChanges(server) {
+  const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+  return operations.map((operation) => operation.payload.changes);
+}
+
+describe('editing answers', () => {
+  test.each(['72,5', '72.5'])('sends only the weight, typed as "%s"', async (text) => {
+    const { server } = await openRow('About you');
+    await typeText('Weight', text);
+
+    await pressControl('Save');
+
+    expect(listSentChanges(server)).toEqual([{ weightKg: 72.5 }]);
+  });
+
+  test('saves on one tap while the field still has the focus', async () => {
+    await openRow('About you');
+    fireEvent(screen.getByLabelText('Height'), 'focus');
+    await typeText('Height', '182');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Male · 182 cm · 80 kg')).toBeOnTheScreen();
+  });
+
+  test('shows 187 lb again after reopening', async () => {
+    await openRow('About you');
+    await pressControl('lb', 'radio');
+    await typeText('Weight', '187');
+    await pressControl('Save');
+
+    await pressControl('About you');
+
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('187');
+  });
+
+  test('does not resend an unchanged 5K time, which would reset the zones', async () => {
+    const { server } = await openRow('Running');
+    await typeText('Weekly distance', '25');
+
+    await pressControl('Save');
+
+    expect(listSentChanges(server)).toEqual([{ weeklyRunKm: 25 }]);
+  });
+
+  test('keeps a change that another phone makes while the form is open', async () => {
+    const { server, setIsOnline } = await openRow('About you');
+    await setIsOnline(false);
+    server.saveChanges([
+      createUpsert('profile', { ...server.records.profile.profile, weightKg: 77 }),
+    ]);
+    await setIsOnline(true);
+    await typeText('Height', '182');
+
+    await pressControl('Save');
+
+    expect(server.records.profile.profile).toMatchObject({ heightCm: 182, weightKg: 77 });
+  });
+
+  test('keeps typed changes when the athlete declines to discard them', async () => {
+    await openRow('About you');
+    await typeText('Weight', '75');
+    await pressControl('Back');
+
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('75');
+  });
+
+  test('returns to the unchanged profile after discarding', async () => {
+    await openRow('About you');
+    await typeText('Weight', '75');
+    await pressControl('Back');
+
+    await pressControl('Discard changes');
+
+    expect(screen.getByText('Male · 180 cm · 80 kg')).toBeOnTheScreen();
+  });
+
+  test('switches to level days', async () => {
+    const { server } = await renderProfile();
+
+    fireEvent(screen.getByLabelText('Level days'), 'valueChange', true);
+    await settleApp();
+
+    expect(listSentChanges(server)).toEqual([{ hasLevelDays: true }]);
+  });
+});
+
+describe('targets', () => {
+  test('says why a limit applied', async () => {
+    await openRow('Targets', { profile: buildProfile({ goal: 'lose', birthYear: 2010 }) });
+
+    expect(screen.getByText('No calorie cut under 18')).toBeOnTheScreen();
+  });
+});
+
+describe('pace calculator', () => {
+  test('rejects a time that a change of distance makes implausible', async () => {
+    await openRow('Pace and zone calculator');
+    await typeText('Time, minutes', '25');
+
+    await pressControl('Marathon', 'radio');
+
+    expect(screen.getByText(/^That equals a 5K outside 12 to 75 minutes/)).toBeOnTheScreen();
+  });
+
+  test('saves the 5K equivalent of the race', async () => {
+    const { server } = await openRow('Pace and zone calculator');
+    await pressControl('10K', 'radio');
+    await typeText('Time, minutes', '50');
+
+    await pressControl('Use these zones');
+
+    expect(listSentChanges(server)).toEqual([{ fiveKSeconds: 1439 }]);
+  });
+});
+
+describe('signing out', () => {
+  test('returns to Sign-in after confirmation', async () => {
+    await openRow('Sign out');
+
+    await pressControl('Yes, sign out');
+
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  test('warns with the count of unsent changes', async () => {
+    const { setIsOnline } = await openRow('Units');
+    await setIsOnline(false);
+    await pressControl('lb', 'radio');
+    await pressControl('mi', 'radio');
+    await pressControl('Back');
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText(/^You have 2 unsent changes/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,35 @@
+import { calculateTargets, listMacroBreakdown } from '@kilomile/domain';
+import { Button, Note, Screen, ScreenHeader, SectionLabel } from '../../components/index.js';
+import { useProfile } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
+import { DerivationCard } from './components/DerivationCard.jsx';
+import { LimitBanner } from './components/LimitBanner.jsx';
+import { TargetsCard } from './components/TargetsCard.jsx';
+import { UpgradePrompt } from './components/UpgradePrompt.jsx';
+
+export function TargetsScreen({ navigation, route }) {
+  const profile = useProfile();
+  const targets = calculateTargets(profile, useToday());
+
+  const footer = route.params?.isFirstVisit && (
+    <Button label="Look around first" variant="text" isCompact onPress={navigation.goBack} />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Your daily targets" hasBackButton />} footer={footer}>
+      <TargetsCard
+        kcal={targets.kcal}
+        macros={listMacroBreakdown(targets, profile)}
+        weightUnit={profile.weightUnit}
+      />
+      {targets.derivation.limit && <LimitBanner limit={targets.derivation.limit} />}
+      <UpgradePrompt />
+      <SectionLabel>How we got there</SectionLabel>
+      <DerivationCard profile={profile} targets={targets} />
+      <Note>
+        Protein and fat follow your weight, and carbs fill the rest. These are estimates for healthy
+        people, not medical advice. Each weigh-in updates them.
+      </Note>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { ListCard, ListRow } from '../../../components/index.js';
+import { usePremiumState } from '../../../hooks/usePremium.js';
+import { RouteRow } from './RouteRow.jsx';
+import { SignOutSheet } from './SignOutSheet.jsx';
+
+const SUBSCRIPTION_SUMMARIES = { premium: 'Kilomile Premium', lapsed: 'Ended', free: 'Free plan' };
+
+export function AccountRows() {
+  const premiumState = usePremiumState();
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+
+  return (
+    <>
+      <ListCard>
+        <RouteRow
+          routeName="Subscription"
+          icon="star"
+          color="run"
+          title="Subscription"
+          subtitle={SUBSCRIPTION_SUMMARIES[premiumState]}
+        />
+        <RouteRow
+          routeName="Support"
+          params={{ screenName: 'Profile' }}
+          icon="help-buoy"
+          title="Support"
+          subtitle="Ask a question or report a problem"
+        />
+        <RouteRow
+          routeName="YourData"
+          icon="download"
+          color="freeze"
+          title="Your data"
+          subtitle="Export everything you’ve logged"
+        />
+        <ListRow
+          icon="log-out"
+          color="textSecondary"
+          title="Sign out"
+          onPress={() => setIsSignOutOpen(true)}
+        />
+        <RouteRow
+          routeName="DeleteAccount"
+          icon="trash"
+          color="danger"
+          title="Delete account"
+          titleColor="danger"
+        />
+      </ListCard>
+      <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
+    </>
+  );
+}

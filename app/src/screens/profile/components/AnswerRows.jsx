@@ -1,0 +1,24 @@
+import { ListCard } from '../../../components/index.js';
+import { useProfile } from '../../../hooks/useRecords.js';
+import { INTAKE_STEPS } from '../../intake/intakeSteps.js';
+import { RouteRow } from './RouteRow.jsx';
+
+export function AnswerRows() {
+  const profile = useProfile();
+
+  return (
+    <ListCard>
+      {INTAKE_STEPS.map(({ id, icon, color, title, summarizeAnswers }) => (
+        <RouteRow
+          key={id}
+          routeName="EditAnswers"
+          params={{ stepId: id }}
+          icon={icon}
+          color={color}
+          title={title}
+          subtitle={summarizeAnswers(profile)}
+        />
+      ))}
+    </ListCard>
+  );
+}

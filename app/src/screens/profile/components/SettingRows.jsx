@@ -1,0 +1,33 @@
+import { summarizeUnits } from '@kilomile/domain';
+import { ListCard, SwitchRow } from '../../../components/index.js';
+import { useProfile } from '../../../hooks/useRecords.js';
+import { useUpdateProfile } from '../../../hooks/useUpdateProfile.js';
+import { RouteRow } from './RouteRow.jsx';
+
+export function SettingRows() {
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
+
+  return (
+    <ListCard>
+      <SwitchRow
+        icon="reorder-two"
+        color="success"
+        title="Level days"
+        subtitle={
+          profile.hasLevelDays ? 'The same calories every day' : 'Off: carbs move to hard days'
+        }
+        value={profile.hasLevelDays}
+        onChange={(hasLevelDays) => updateProfile({ hasLevelDays })}
+      />
+      <RouteRow routeName="Units" icon="options" title="Units" subtitle={summarizeUnits(profile)} />
+      <RouteRow
+        routeName="Reminders"
+        icon="notifications"
+        color="assistant"
+        title="Reminders"
+        subtitle="Sessions, check-ins and your streak"
+      />
+    </ListCard>
+  );
+}

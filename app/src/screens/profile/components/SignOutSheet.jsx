@@ -1,0 +1,31 @@
+import { formatCount } from '@kilomile/domain';
+import { ConfirmSheet } from '../../../components/index.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useAuthStore, useRecordStore } from '../../../stores/AppContext.js';
+
+function describeSignOut(unsentCount) {
+  if (unsentCount === 0) return 'Everything is saved to your account. Sign in again any time.';
+  const changes = formatCount(unsentCount, 'unsent change');
+  return `You have ${changes}. Unsent changes stay on this phone until you sign in here again.`;
+}
+
+export function SignOutSheet({ isOpen, onClose }) {
+  const unsentCount = useRecordStore((state) => state.pendingOperations.length);
+  const [signOut, isSigningOut] = useAsyncAction(useAuthStore((state) => state.signOut));
+  const hasUnsentChanges = unsentCount > 0;
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      icon={hasUnsentChanges ? 'cloud-offline' : 'log-out'}
+      color={hasUnsentChanges ? 'run' : 'lift'}
+      title="Sign out?"
+      message={describeSignOut(unsentCount)}
+      confirmLabel={hasUnsentChanges ? 'Sign out anyway' : 'Yes, sign out'}
+      confirmVariant={hasUnsentChanges ? 'danger' : 'primary'}
+      isLoading={isSigningOut}
+      onConfirm={signOut}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { ZONE_DESCRIPTIONS, formatZoneRange } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Row } from '../../../components/index.js';
+import { SPACING, useTheme } from '../../../theme/index.js';
+
+/** `zoneRange` is an entry of `listZones`. */
+export function ZoneRow({ zoneRange, distanceUnit }) {
+  const { colors } = useTheme();
+  const { zone } = zoneRange;
+  const { name, effort } = ZONE_DESCRIPTIONS[zone];
+  const paceRange = formatZoneRange(zoneRange, distanceUnit);
+
+  return (
+    <Row
+      gap="md"
+      accessible
+      role="group"
+      aria-label={`Zone ${zone}, ${name}: ${paceRange} per ${distanceUnit}`}
+      style={styles.row}
+    >
+      <View style={[styles.badge, { backgroundColor: colors[`zone${zone}`] }]}>
+        <AppText variant="captionStrong" color="onRunFill">{`Z${zone}`}</AppText>
+      </View>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {effort}
+        </AppText>
+      </View>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+        {paceRange}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
+  badge: { minWidth: 36, alignItems: 'center', padding: SPACING.sm, borderRadius: 10 },
+  text: { flex: 1 },
+});

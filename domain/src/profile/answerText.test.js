@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  summarizeDiet,
+  summarizeLifting,
+  summarizeRunning,
+  summarizeSchedule,
+} from './answerText.js';
+
+test('summarises a schedule with its range of minutes', () => {
+  const summary = summarizeSchedule({
+    availableDays: [0, 2, 5],
+    minutesPerDay: 45,
+    minutesByDay: { 5: 120 },
+  });
+
+  assert.equal(summary, '45–120 min · Mon, Wed, Sat');
+});
+
+test('summarises no equipment as bodyweight', () => {
+  assert.equal(
+    summarizeLifting({ liftLevel: 'beginner', equipment: [] }),
+    'Beginner · Bodyweight only',
+  );
+});
+
+test('summarises weekly running in the athlete’s unit', () => {
+  const summary = summarizeRunning({
+    runLevel: 'advanced',
+    weeklyRunKm: 48.28,
+    distanceUnit: 'mi',
+  });
+
+  assert.equal(summary, 'Advanced · 30 mi a week');
+});
+
+test('summarises a diet as its preset and the extra exclusions', () => {
+  assert.equal(
+    summarizeDiet({ dietExclusions: ['meat', 'pork', 'treeNut'] }),
+    'Pescatarian · No tree nuts',
+  );
+});

@@ -1,0 +1,92 @@
+import {
+  ACTIVITY_LABELS,
+  BODY_AREA_LABELS,
+  DIET_EXCLUSION_LABELS,
+  EQUIPMENT_LABELS,
+  GOAL_LABELS,
+  LEVEL_LABELS,
+  SEX_LABELS,
+  TRAINING_PRIORITY_LABELS,
+  WEEKDAY_NAMES,
+  splitDuration,
+} from '@kilomile/domain';
+import { buildProfile } from '../../factories/athletes.js';
+
+// A tile's accessible name continues with its subtitle.
+function selectTile({ page }, title) {
+  return page.getByRole('radio', { name: new RegExp(`^${title}`) }).click();
+}
+
+async function checkOptions(phone, labelsByValue, values) {
+  for (const value of values) await phone.pressControl(labelsByValue[value], 'checkbox');
+}
+
+async function answerBody(phone, { displayName = '', sex, birthYear, heightCm, weightKg }) {
+  await phone.typeText('Name (optional)', displayName);
+  await phone.pressControl(SEX_LABELS[sex], 'radio');
+  await phone.typeText('Birth year', String(birthYear));
+  await phone.typeText('Height', String(heightCm));
+  await phone.typeText('Weight', String(weightKg));
+}
+
+async function answerGoal(phone, { goal, trainingPriority = 'balanced' }) {
+  await selectTile(phone, GOAL_LABELS[goal]);
+  await selectTile(phone, TRAINING_PRIORITY_LABELS[trainingPriority]);
+}
+
+function answerActivity(phone, { activity }) {
+  return selectTile(phone, ACTIVITY_LABELS[activity]);
+}
+
+async function answerLifting(phone, { liftLevel, equipment }) {
+  await selectTile(phone, LEVEL_LABELS[liftLevel]);
+  await checkOptions(phone, EQUIPMENT_LABELS, equipment);
+}
+
+async function answerRunning(phone, { runLevel, weeklyRunKm, longestRunKm, fiveKSeconds }) {
+  await selectTile(phone, LEVEL_LABELS[runLevel]);
+  await phone.typeText('Weekly distance', String(weeklyRunKm ?? ''));
+  await phone.typeText('Longest run', String(longestRunKm ?? ''));
+  if (!fiveKSeconds) return;
+  for (const [part, value] of Object.entries(splitDuration(fiveKSeconds))) {
+    await phone.typeText(`Recent 5K time, ${part}`, String(value));
+  }
+}
+
+async function answerSchedule(phone, { minutesPerDay, availableDays }) {
+  await phone.pressControl(`${minutesPerDay} min`, 'radio');
+  await checkOptions(phone, WEEKDAY_NAMES, availableDays);
+}
+
+function answerInjuries(phone, { injuries }) {
+  return checkOptions(phone, BODY_AREA_LABELS, injuries);
+}
+
+function answerDiet(phone, { dietExclusions }) {
+  return checkOptions(phone, DIET_EXCLUSION_LABELS, dietExclusions);
+}
+
+const STEPS = [
+  answerBody,
+  answerGoal,
+  answerActivity,
+  answerLifting,
+  answerRunning,
+  answerSchedule,
+  answerInjuries,
+  answerDiet,
+];
+
+/**
+ * Answers every step in metric units and waits for Targets. `answers` are profile fields that
+ * override `buildProfile()`. `minutesPerDay` must be 30, 45, 60 or 90; `minutesByDay` is not entered.
+ */
+export async function completeIntake(phone, answers) {
+  const profile = buildProfile(answers);
+  for (const [index, answerStep] of STEPS.entries()) {
+    await phone.getText(`Step ${index + 1} of ${STEPS.length}`).waitFor();
+    await answerStep(phone, profile);
+    await phone.pressControl(index === STEPS.length - 1 ? 'See my targets' : 'Continue');
+  }
+  await phone.getText('Your daily targets').waitFor();
+}
