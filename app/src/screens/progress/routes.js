@@ -1,1 +1,6 @@
-export const PROGRESS_ROUTES = [];
+import { ProgressScreen } from './ProgressScreen.jsx';
+
+export const PROGRESS_ROUTES = [
+  // On iOS a swipe from anywhere would go back, and take the drag that reads a chart.
+  { name: 'Progress', component: ProgressScreen, options: { fullScreenGestureEnabled: false } },
+];

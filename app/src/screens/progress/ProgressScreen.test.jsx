@@ -1,0 +1,110 @@
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildRunChanges, buildWorkoutChanges } from '@kilomile/test/factories/progressHistory.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const HISTORY = [
+  ...buildWorkoutChanges({ date: '2026-11-02', sets: [{ loadKg: 80, reps: 6 }] }),
+  ...buildWorkoutChanges({ date: '2026-12-14', sets: [{ loadKg: 90, reps: 6 }] }),
+  ...buildWorkoutChanges({ date: '2026-12-28', sets: [{ loadKg: 100, reps: 6 }] }),
+  ...buildWorkoutChanges({
+    date: '2026-12-30',
+    exerciseId: 'plank',
+    sets: [{ loadKg: null, reps: 45 }],
+  }),
+  ...buildRunChanges({ date: '2026-12-29', actualKm: 10, actualSec: 3600 }),
+];
+
+async function openProgress() {
+  await pressControl('Profile', 'tab');
+  await pressControl('Progress');
+}
+
+async function renderProgress({ history = HISTORY, profile } = {}) {
+  const app = await renderApp({ profile, setUp: ({ server }) => server.saveChanges(history) });
+  await openProgress();
+  return app;
+}
+
+function spyOnQueries({ database }) {
+  const [sqlite] = database.filesByName.values();
+  return jest.spyOn(sqlite, 'exec');
+}
+
+test('invites an athlete without history to log a session', async () => {
+  await renderProgress({ history: [] });
+
+  expect(screen.getByText('Your charts start here')).toBeOnTheScreen();
+});
+
+test('includes history older than the preloaded weeks in the headline change', async () => {
+  await renderProgress();
+
+  expect(screen.getByText('+24 kg')).toBeOnTheScreen();
+});
+
+test('changes period without reading the history again', async () => {
+  const { services } = await renderProgress();
+  const querySpy = spyOnQueries(services);
+
+  await pressControl('4 weeks', 'radio');
+
+  expect(screen.getByText('+12 kg')).toBeOnTheScreen();
+  expect(querySpy).not.toHaveBeenCalled();
+});
+
+test('lets a screen reader step to an earlier value', async () => {
+  await renderProgress();
+
+  fireEvent(screen.getByLabelText('Strength chart'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  await settleApp(0);
+
+  expect(screen.getByLabelText('Strength chart')).toHaveAccessibilityValue({
+    text: '108 kg, Estimated 1RM · 90 kg × 6 · 14 Dec 2026',
+  });
+});
+
+test('charts a timed hold in seconds', async () => {
+  await renderProgress();
+  await pressControl('All lifts');
+
+  await pressControl(/^Plank/, 'radio');
+
+  expect(screen.getByLabelText('Strength chart')).toHaveAccessibilityValue({
+    text: '45 s, Longest hold · 30 Dec 2026',
+  });
+});
+
+test('shows no kg or km to an athlete who chose pounds and miles', async () => {
+  await renderProgress({ profile: buildProfile({ weightUnit: 'lb', distanceUnit: 'mi' }) });
+
+  expect(screen.getByText('264.6 lb')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/\b(kg|km)\b/)).toEqual([]);
+});
+
+test('adds a weigh-in to the chart while offline', async () => {
+  const { setClock, setIsOnline } = await renderProgress({ history: [] });
+  await setIsOnline(false);
+  await setClock({ now: '2027-01-05T09:00:00.000Z' });
+  await pressControl('Weigh in');
+  await typeText('Weight', '78,5');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('−1.5 kg')).toBeOnTheScreen();
+});
+
+test('loads the history on Retry after a failed read', async () => {
+  const { services } = await renderApp();
+  const querySpy = spyOnQueries(services).mockImplementation(() => {
+    throw new Error('disk I/O error');
+  });
+  await openProgress();
+  querySpy.mockRestore();
+
+  await pressControl('Retry');
+
+  expect(screen.getByText('5:18 /km')).toBeOnTheScreen();
+});

@@ -1,0 +1,81 @@
+import { formatNumber, listAxisTicks } from '@kilomile/domain';
+import { useId } from 'react';
+import { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import { useTheme } from '../../../theme/index.js';
+import { GridLine } from './GridLine.jsx';
+
+const MARKER_RADIUS = 9;
+
+/** Draws a dot for each point's `value`. The line follows its `trend`, or its `value` without one. */
+export function LinePlot({
+  points,
+  selectedPoint,
+  width,
+  height,
+  color,
+  isInverted = false,
+  formatTick = formatNumber,
+}) {
+  const { colors } = useTheme();
+  const gradientId = useId();
+  const getLineValue = (point) => point.trend ?? point.value;
+  const ticks = listAxisTicks(points.flatMap((point) => [point.value, getLineValue(point)]));
+
+  const getX = (point) => MARKER_RADIUS + point.position * (width - 2 * MARKER_RADIUS);
+  function getY(value) {
+    const fraction = (value - ticks[0]) / (ticks.at(-1) - ticks[0]);
+    return MARKER_RADIUS + (isInverted ? fraction : 1 - fraction) * (height - 2 * MARKER_RADIUS);
+  }
+
+  const bottomY = height - MARKER_RADIUS;
+  const coordinates = points.map((point) => `${getX(point)} ${getY(getLineValue(point))}`);
+  const linePath = `M${coordinates.join('L')}`;
+  const markedPoint = selectedPoint ?? points.at(-1);
+  const marker = { cx: getX(markedPoint), cy: getY(markedPoint.value) };
+
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={colors[color]} stopOpacity={0.26} />
+          <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      {ticks.map((tick) => (
+        <GridLine key={tick} y={getY(tick)} plotWidth={width} label={formatTick(tick)} />
+      ))}
+      <Path d={`${linePath}V${bottomY}H${getX(points[0])}Z`} fill={`url(#${gradientId})`} />
+      {selectedPoint && (
+        <Line
+          x1={marker.cx}
+          x2={marker.cx}
+          y1={MARKER_RADIUS}
+          y2={bottomY}
+          stroke={colors.textSecondary}
+          strokeDasharray={[3, 4]}
+        />
+      )}
+      <Path
+        d={linePath}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <G fill={colors[color]}>
+        {points.map((point) => (
+          <Circle
+            key={point.date}
+            cx={getX(point)}
+            cy={getY(point.value)}
+            r={2.6}
+            fillOpacity={0.7}
+          />
+        ))}
+        <Circle {...marker} r={MARKER_RADIUS} fillOpacity={0.22} />
+        <Circle {...marker} r={5} stroke={colors.card} strokeWidth={2} />
+      </G>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { AppText, Card, IconTile, Row } from '../../../components/index.js';
+
+export function ChartCard({ icon, color, title, action, children }) {
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={icon} color={color} size={36} />
+        <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {action}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});

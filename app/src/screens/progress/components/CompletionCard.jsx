@@ -1,0 +1,42 @@
+import { formatCount, formatHistoryDate, formatWeekSpan } from '@kilomile/domain';
+import { View } from 'react-native';
+import { AppText, Pill, Row } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { BarChart } from '../charts/BarChart.jsx';
+import { usePointSelection } from '../charts/usePointSelection.js';
+import { ChartCard } from './ChartCard.jsx';
+
+const PLOTS = [{ field: 'completionPercent', color: 'successFill', maxValue: 100 }];
+
+export function CompletionCard({ weeks: { points, overall } }) {
+  const today = useToday();
+  const [selectedPoint, selectPoint] = usePointSelection(points);
+  const totals = selectedPoint ?? overall;
+  const percent = totals.dueCount === 0 ? 'None due' : `${totals.completionPercent} %`;
+  const sessions = `${totals.doneCount} of ${formatCount(totals.dueCount, 'session')}`;
+  const weekSpan = selectedPoint
+    ? formatWeekSpan(selectedPoint, today)
+    : `Since ${formatHistoryDate(overall.date, today)}`;
+
+  return (
+    <ChartCard icon="checkmark-done" color="success" title="Plan completion">
+      <View>
+        <Row isWrapping justify="space-between">
+          <AppText variant="figureLarge">{percent}</AppText>
+          {totals.dueCount > 0 && <Pill label={sessions} color="success" />}
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {weekSpan}
+        </AppText>
+      </View>
+      <BarChart
+        label="Plan completion chart"
+        valueText={`${sessions}, ${weekSpan}`}
+        plots={PLOTS}
+        points={points}
+        selectedPoint={selectedPoint}
+        onSelect={selectPoint}
+      />
+    </ChartCard>
+  );
+}

@@ -1,0 +1,68 @@
+import { createFakeDatabase } from '@kilomile/test/app/fakes/fakeDatabase.js';
+import { buildRunChanges, buildWorkoutChanges } from '@kilomile/test/factories/progressHistory.js';
+import { migrateDatabase } from './migrations.js';
+import { selectTrainingHistory } from './progressQueries.js';
+import { writeChanges } from './recordTable.js';
+
+const TODAY = '2027-01-07';
+const SET = { loadKg: 100, reps: 5 };
+
+async function readHistory(...changeLists) {
+  const connection = await createFakeDatabase().openDatabase('history.db');
+  await migrateDatabase(connection);
+  await writeChanges(connection, changeLists.flat());
+  return selectTrainingHistory(connection, TODAY);
+}
+
+test('keeps the most reps at each load of a day', async () => {
+  const { bestSets } = await readHistory(
+    buildWorkoutChanges({ date: TODAY, sets: [SET, { loadKg: 100, reps: 12 }] }),
+  );
+
+  expect(bestSets).toEqual([{ date: TODAY, exerciseId: 'back-squat', loadKg: 100, reps: 12 }]);
+});
+
+test.each([
+  ['the logged sets of a workout', { sets: [SET, SET] }, 2],
+  ['the prescribed sets of a workout that is done without logs', { sets: [] }, 3],
+  ['no sets for a skipped workout', { state: 'skipped' }, 0],
+])('counts %s', async (_title, workout, expectedCount) => {
+  const { weekTotals } = await readHistory(buildWorkoutChanges({ date: TODAY, ...workout }));
+
+  expect(weekTotals[0].setCount).toBe(expectedCount);
+});
+
+test('ends a week on Sunday', async () => {
+  const { weekTotals } = await readHistory(
+    buildRunChanges({ date: '2027-01-03', actualKm: 12, actualSec: 4400 }),
+    buildRunChanges({ date: '2027-01-04', actualKm: 4.5, actualSec: 1700 }),
+  );
+
+  expect(weekTotals).toMatchObject([
+    { startDate: '2026-12-28', runKm: 12 },
+    { startDate: '2027-01-04', runKm: 4.5 },
+  ]);
+});
+
+test.each([
+  ['a missed session', buildWorkoutChanges({ date: '2027-01-05', state: 'planned' }), 1, 0],
+  ['today’s open session', buildWorkoutChanges({ date: TODAY, state: 'planned' }), 0, 0],
+  ['today’s finished session', buildWorkoutChanges({ date: TODAY }), 1, 1],
+  ['an unplanned run', buildRunChanges({ date: TODAY, actualKm: 5, actualSec: 1800 }), 0, 0],
+])('scores the completion of %s', async (_title, changes, dueCount, doneCount) => {
+  const { weekTotals } = await readHistory(changes);
+
+  expect(weekTotals).toMatchObject([{ dueCount, doneCount }]);
+});
+
+test('finds the run records', async () => {
+  const history = await readHistory(
+    buildRunChanges({ date: '2027-01-03', actualKm: 12, actualSec: 4400 }),
+    buildRunChanges({ date: '2027-01-05', actualKm: 4, actualSec: 1202 }),
+  );
+
+  expect(history).toMatchObject({
+    longestRun: { date: '2027-01-03', distanceKm: 12 },
+    fastestRun: { date: '2027-01-05', paceSecPerKm: 300.5 },
+  });
+});

@@ -1,0 +1,34 @@
+import { formatDate, formatShortDate } from '../dates/dateFormats.js';
+import { getWeekStart } from '../dates/dates.js';
+import { formatCount, formatNumber } from '../numbers/numberText.js';
+import { formatWeight } from '../units/units.js';
+
+export const LIFT_MEASURE_LABELS = {
+  oneRepMax: 'Estimated 1RM',
+  reps: 'Best set',
+  seconds: 'Longest hold',
+};
+
+/** Adds the year to a `date` outside `today`'s year. */
+export function formatHistoryDate(date, today) {
+  return date.slice(0, 4) === today.slice(0, 4)
+    ? formatShortDate(date)
+    : formatDate(date, 'D MMM YYYY');
+}
+
+export function formatWeekSpan({ date, weekCount }, today) {
+  if (date === getWeekStart(today)) return 'This week so far';
+  const startDate = formatHistoryDate(date, today);
+  return weekCount === 1 ? `Week of ${startDate}` : `${weekCount} weeks from ${startDate}`;
+}
+
+/** `value` is in the unit of `measure`; see `listLiftProgress`. */
+export function formatLiftValue(value, measure, weightUnit) {
+  if (measure === 'oneRepMax') return `${formatNumber(value, 1)} ${weightUnit}`;
+  return measure === 'reps' ? formatCount(value, 'rep') : `${formatNumber(value)} s`;
+}
+
+export function formatBestSet({ loadKg, reps }, measure, weightUnit) {
+  if (measure !== 'oneRepMax') return formatLiftValue(reps, measure, weightUnit);
+  return `${formatWeight(loadKg, weightUnit)} × ${reps}`;
+}

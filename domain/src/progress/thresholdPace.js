@@ -1,0 +1,26 @@
+import { convertToKm } from '../units/units.js';
+import { mapPeriods } from './periods.js';
+import { createSeries } from './series.js';
+
+// Zones stay in effect until they change, so the line covers the period even without a change in it.
+function listEffectivePoints(history, startDate, today) {
+  const carriedPoint = history.findLast((point) => point.date <= startDate);
+  const points = history.filter((point) => point.date > startDate);
+  if (carriedPoint) points.unshift({ ...carriedPoint, date: startDate });
+  if (points.at(-1).date < today) points.push({ ...points.at(-1), date: today });
+  return points;
+}
+
+/**
+ * Returns a series of `paces` (`{ date, thresholdPaceSecPerKm }`, oldest first, at least one) by
+ * period. Values are whole seconds per `distanceUnit`.
+ */
+export function summarizeThresholdPace(paces, { today, distanceUnit }) {
+  const history = paces.map(({ date, thresholdPaceSecPerKm }) => ({
+    date,
+    value: Math.round(thresholdPaceSecPerKm * convertToKm(1, distanceUnit)),
+  }));
+  return mapPeriods(today, (startDate) =>
+    createSeries(listEffectivePoints(history, startDate, today), startDate),
+  );
+}

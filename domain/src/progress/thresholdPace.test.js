@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { summarizeThresholdPace } from './thresholdPace.js';
+
+const TODAY = '2027-01-04';
+const PACES = [
+  { date: '2026-06-01', thresholdPaceSecPerKm: 318 },
+  { date: '2026-12-21', thresholdPaceSecPerKm: 310 },
+];
+
+test('covers a period from its first day to today with the pace in effect', () => {
+  const { month } = summarizeThresholdPace(PACES, { today: TODAY, distanceUnit: 'km' });
+
+  assert.deepEqual(
+    month.points.map(({ date, value }) => [date, value]),
+    [
+      ['2026-12-07', 318],
+      ['2026-12-21', 310],
+      ['2027-01-04', 310],
+    ],
+  );
+});
+
+test('measures the change in seconds per mile for an athlete who uses miles', () => {
+  const { all } = summarizeThresholdPace(PACES, { today: TODAY, distanceUnit: 'mi' });
+
+  assert.equal(all.change, -13);
+});

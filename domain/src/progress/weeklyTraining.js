@@ -1,0 +1,84 @@
+import { sumBy } from '../collections/collections.js';
+import { getWeekStart } from '../dates/dates.js';
+import { convertFromKm } from '../units/units.js';
+import { mapPeriods } from './periods.js';
+import { MAX_POINT_COUNT } from './series.js';
+
+const WEEK_MS = 7 * 24 * 3_600_000;
+const EMPTY_TOTALS = { setCount: 0, runKm: 0, dueCount: 0, doneCount: 0 };
+
+// Date arithmetic in milliseconds, because moment is too slow on Hermes for years of weeks.
+function listConsecutiveWeeks(weekTotals, currentWeekStart) {
+  const totalsByStartDate = new Map(weekTotals.map((totals) => [totals.startDate, totals]));
+  const firstTime = Date.parse(weekTotals[0]?.startDate ?? currentWeekStart);
+  const weekCount = (Date.parse(currentWeekStart) - firstTime) / WEEK_MS + 1;
+
+  return Array.from({ length: weekCount }, (_, weekIndex) => {
+    const startDate = new Date(firstTime + weekIndex * WEEK_MS).toISOString().slice(0, 10);
+    return totalsByStartDate.get(startDate) ?? { ...EMPTY_TOTALS, startDate };
+  });
+}
+
+function combineWeeks(weeks, distanceUnit) {
+  const dueCount = sumBy(weeks, (week) => week.dueCount);
+  const doneCount = sumBy(weeks, (week) => week.doneCount);
+  const runKm = sumBy(weeks, (week) => week.runKm);
+  return {
+    date: weeks[0].startDate,
+    weekCount: weeks.length,
+    setCount: sumBy(weeks, (week) => week.setCount) / weeks.length,
+    distance: convertFromKm(runKm / weeks.length, distanceUnit),
+    dueCount,
+    doneCount,
+    completionPercent: dueCount === 0 ? 0 : Math.round((100 * doneCount) / dueCount),
+  };
+}
+
+function listBars(weeks, distanceUnit) {
+  const weeksPerBar = Math.ceil(weeks.length / MAX_POINT_COUNT);
+  const barCount = Math.ceil(weeks.length / weeksPerBar);
+  return Array.from({ length: barCount }, (_, index) => ({
+    ...combineWeeks(weeks.slice(index * weeksPerBar, (index + 1) * weeksPerBar), distanceUnit),
+    position: (index + 0.5) / barCount,
+  }));
+}
+
+// Halves rather than single weeks, so that one light week does not decide the direction.
+function compareHalves(weeks, distanceUnit) {
+  const halfCount = Math.floor(weeks.length / 2);
+  if (halfCount === 0) return null;
+  const earlier = combineWeeks(weeks.slice(-2 * halfCount, -halfCount), distanceUnit);
+  const later = combineWeeks(weeks.slice(-halfCount), distanceUnit);
+  return {
+    weekCount: halfCount,
+    setCount: later.setCount - earlier.setCount,
+    distance: later.distance - earlier.distance,
+  };
+}
+
+function summarizeWeeks(weeks, distanceUnit) {
+  const overall = combineWeeks(weeks, distanceUnit);
+  // The current week is unfinished, and would pull the average down.
+  const finishedWeeks = weeks.slice(0, -1);
+  return {
+    points: listBars(weeks, distanceUnit),
+    hasVolume: overall.setCount > 0 || overall.distance > 0,
+    overall,
+    average: finishedWeeks.length > 0 ? combineWeeks(finishedWeeks, distanceUnit) : overall,
+    change: compareHalves(finishedWeeks, distanceUnit),
+  };
+}
+
+/**
+ * Summarises `weekTotals` (`{ startDate, setCount, runKm, dueCount, doneCount }`, oldest first, up
+ * to `today`) by period. A point averages `weekCount` weeks, and its `distance` is in `distanceUnit`.
+ */
+export function summarizeWeeklyTraining(weekTotals, { today, distanceUnit }) {
+  const weeks = listConsecutiveWeeks(weekTotals, getWeekStart(today));
+  return mapPeriods(today, (startDate) =>
+    summarizeWeeks(
+      weeks.filter((week) => week.startDate >= startDate),
+      distanceUnit,
+    ),
+  );
+}

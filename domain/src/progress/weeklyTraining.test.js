@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { summarizeWeeklyTraining } from './weeklyTraining.js';
+
+const OPTIONS = { today: '2027-01-06', distanceUnit: 'km' };
+
+function buildTotals(startDate, overrides) {
+  return { startDate, setCount: 40, runKm: 20, dueCount: 5, doneCount: 5, ...overrides };
+}
+
+test('fills weeks without sessions with zero, up to the current week', () => {
+  const { all } = summarizeWeeklyTraining([buildTotals('2026-12-21')], OPTIONS);
+
+  assert.deepEqual(
+    all.points.map(({ date, setCount }) => [date, setCount]),
+    [
+      ['2026-12-21', 40],
+      ['2026-12-28', 0],
+      ['2027-01-04', 0],
+    ],
+  );
+});
+
+test('leaves the unfinished week out of the average', () => {
+  const weekTotals = [
+    buildTotals('2026-12-21', { runKm: 20 }),
+    buildTotals('2026-12-28', { runKm: 30 }),
+    buildTotals('2027-01-04', { runKm: 4 }),
+  ];
+
+  assert.equal(summarizeWeeklyTraining(weekTotals, OPTIONS).all.average.distance, 25);
+});
+
+test('compares the later half of the finished weeks with the earlier half', () => {
+  const weekTotals = [
+    buildTotals('2026-12-07', { setCount: 40 }),
+    buildTotals('2026-12-14', { setCount: 42 }),
+    buildTotals('2026-12-21', { setCount: 44 }),
+    buildTotals('2026-12-28', { setCount: 48 }),
+  ];
+
+  assert.deepEqual(summarizeWeeklyTraining(weekTotals, OPTIONS).month.change, {
+    weekCount: 2,
+    setCount: 5,
+    distance: 0,
+  });
+});
+
+test('measures completion over all sessions due in the period', () => {
+  const weekTotals = [
+    buildTotals('2026-12-28', { dueCount: 6, doneCount: 4 }),
+    buildTotals('2027-01-04', { dueCount: 2, doneCount: 2 }),
+  ];
+
+  assert.equal(summarizeWeeklyTraining(weekTotals, OPTIONS).all.overall.completionPercent, 75);
+});
+
+test('groups five years into bars of five weeks', () => {
+  const { all } = summarizeWeeklyTraining([buildTotals('2022-01-03')], OPTIONS);
+
+  assert.deepEqual([all.points.length, all.points[0].weekCount], [53, 5]);
+});
+
+test('has no volume without any session', () => {
+  assert.equal(summarizeWeeklyTraining([], OPTIONS).all.hasVolume, false);
+});
