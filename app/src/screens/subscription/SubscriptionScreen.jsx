@@ -1,11 +1,11 @@
 import { Button, Note, Screen, ScreenHeader, SectionLabel } from '../../components/index.js';
 import { useOpenPaywall, usePremiumState } from '../../hooks/usePremium.js';
+import { useSubscriptionManagement } from '../../hooks/useSubscriptionManagement.js';
 import { FeatureList } from './components/FeatureList.jsx';
 import { FooterLinks } from './components/FooterLinks.jsx';
 import { OutcomeBanner } from './components/OutcomeBanner.jsx';
 import { StatusCard } from './components/StatusCard.jsx';
 import { usePurchaseActions } from './usePurchaseActions.js';
-import { useSubscriptionManagement } from './useSubscriptionManagement.js';
 
 export function SubscriptionScreen() {
   const premiumState = usePremiumState();

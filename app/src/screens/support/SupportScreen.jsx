@@ -1,5 +1,104 @@
-import { Screen, ScreenHeader } from '../../components/index.js';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { isServerFailure, supportRequestSchema } from '@kilomile/domain';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import {
+  Banner,
+  Button,
+  FormField,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  TextField,
+} from '../../components/index.js';
+import { useAuthStore, useServices } from '../../stores/AppContext.js';
+import { ContextCard } from './components/ContextCard.jsx';
+import { DiscardMessageSheet } from './components/DiscardMessageSheet.jsx';
+import { SentConfirmation } from './components/SentConfirmation.jsx';
+import { useSupportRequest } from './useSupportRequest.js';
 
-export function SupportScreen() {
-  return <Screen header={<ScreenHeader title="Support" />} />;
+/** Takes the optional params `{ screenName, errorCode, requestId, message }`. */
+export function SupportScreen({ navigation, route }) {
+  const { api } = useServices();
+  const { screenName = 'Profile', errorCode, requestId, message = '' } = route.params ?? {};
+  const accountEmail = useAuthStore((state) => state.credentials?.email ?? '');
+  const { sendSupportRequest, isSending, sentRequest, sendError, openMailApp } =
+    useSupportRequest();
+  const { control, formState, getValues, handleSubmit } = useForm({
+    resolver: yupResolver(supportRequestSchema),
+    defaultValues: {
+      email: accountEmail,
+      message,
+      screenName,
+      errorCode,
+      requestId: requestId ?? api.getLastRequestId(),
+    },
+  });
+
+  if (sentRequest) return <SentConfirmation email={sentRequest.email} onDone={navigation.goBack} />;
+
+  const footer = (
+    <>
+      {sendError && (
+        <View role="alert">
+          <Banner
+            icon="alert-circle"
+            color="danger"
+            title={sendError.message}
+            message={`Your message wasn’t sent. Code: ${sendError.code}`}
+          />
+        </View>
+      )}
+      <Button
+        label={sendError ? 'Retry' : 'Send message'}
+        icon={sendError ? 'refresh' : 'send'}
+        isLoading={isSending}
+        onPress={handleSubmit(sendSupportRequest)}
+      />
+      {(sendError || isServerFailure(errorCode)) && (
+        <Button
+          label="Use my mail app instead"
+          icon="mail-outline"
+          variant="secondary"
+          onPress={() => openMailApp(getValues())}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Support" hasBackButton />} footer={footer}>
+      <ListRow
+        icon="help-buoy"
+        title={errorCode ? 'Sorry about that' : 'How can we help?'}
+        subtitle={accountEmail ? `We’ll reply to ${accountEmail}` : 'We’ll reply by email'}
+      />
+      {!accountEmail && (
+        <FormField
+          as={TextField}
+          control={control}
+          name="email"
+          label="Your email"
+          icon="mail-outline"
+          placeholder="you@example.com"
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+        />
+      )}
+      <FormField
+        as={TextField}
+        control={control}
+        name="message"
+        label="Message"
+        placeholder={
+          errorCode ? 'What were you trying to do?' : 'Ask a question, or tell us what went wrong'
+        }
+        multiline
+      />
+      <ContextCard request={formState.defaultValues} />
+      <DiscardMessageSheet hasUnsentText={Boolean(formState.dirtyFields.message)} />
+    </Screen>
+  );
 }

@@ -1,7 +1,7 @@
 import { STORE_LABELS, SUBSCRIPTION_URLS } from '@kilomile/domain';
-import { useOpenUrl } from '../../hooks/useOpenUrl.js';
-import { useAccount } from '../../hooks/useRecords.js';
-import { useServices } from '../../stores/AppContext.js';
+import { useOpenUrl } from './useOpenUrl.js';
+import { useAccount } from './useRecords.js';
+import { useServices } from '../stores/AppContext.js';
 
 /** Names and opens the store that bills the account, which may not be this phone's. */
 export function useSubscriptionManagement() {
