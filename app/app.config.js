@@ -1,9 +1,112 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+const APP_ID = process.env.APP_ID || 'com.kilomile.app';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+const DARK_BACKGROUND = '#0f172a';
+const LIGHT_BACKGROUND = '#f5f7fb';
+const MICROPHONE_TEXT =
+  'Kilomile records your voice only when you dictate a message to the coach or the nutrition assistant.';
+
+const HTTPS_URL = { pattern: /^https:\/\/\S+$/, description: 'an https:// URL' };
+const RELEASE_SETTINGS = {
+  EXPO_PUBLIC_API_URL: HTTPS_URL,
+  EXPO_PUBLIC_TERMS_URL: HTTPS_URL,
+  EXPO_PUBLIC_PRIVACY_URL: HTTPS_URL,
+  EXPO_PUBLIC_ACCOUNT_DELETION_URL: HTTPS_URL,
+  EXPO_PUBLIC_SUPPORT_EMAIL: { pattern: /^\S+@\S+$/, description: 'an email address' },
+};
+
+function requireReleaseSettings() {
+  const problems = Object.entries(RELEASE_SETTINGS)
+    .filter(([name, { pattern }]) => !pattern.test(process.env[name] ?? ''))
+    .map(([name, { description }]) => `${name} must be ${description}`);
+  if (problems.length > 0)
+    throw new Error(`Invalid release settings: ${problems.join('; ')}. See docs/phone-builds.md.`);
+}
+
+// Xcode and Gradle run this Expo command to bundle a release build. `expo export` needs no settings.
+if (process.argv.includes('export:embed')) requireReleaseSettings();
+
+// Notifee's Android core is a Maven repository inside its package, which npm hoists out of app/.
+function findNotifeeRepository() {
+  const { resolve } = createRequire(path.resolve('package.json'));
+  return path.join(path.dirname(resolve('@notifee/react-native/package.json')), 'android/libs');
+}
+
+// dev/ spreads this configuration, so the path must resolve from both sibling directories.
+function getAssetPath(fileName) {
+  return `../app/assets/${fileName}`;
+}
+
 export default {
   name: 'Kilomile',
   slug: 'kilomile',
+  scheme: 'kilomile',
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+  icon: getAssetPath('icon.png'),
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's Save Image needs this.
+      NSPhotoLibraryAddUsageDescription: 'Kilomile saves a share card to your photos when you ask.',
+    },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    // The server holds the data, and a restored copy of the queue would replay old operations.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('adaptive-icon.png'),
+      monochromeImage: getAssetPath('adaptive-icon.png'),
+      backgroundColor: DARK_BACKGROUND,
+    },
+    // The template or a library declares these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  plugins: [
+    ['expo-audio', { microphonePermission: MICROPHONE_TEXT, enableBackgroundPlayback: false }],
+    ['expo-build-properties', { android: { extraMavenRepos: [findNotifeeRepository()] } }],
+    ['expo-dev-client', { addGeneratedScheme: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Kilomile uses the camera to photograph your plate and estimate what’s on it.',
+        photosPermission:
+          'Kilomile reads only the meal photo that you choose, to estimate what’s on the plate.',
+        microphonePermission: MICROPHONE_TEXT,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: getAssetPath('splash-icon.png'),
+        imageWidth: 112,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: getAssetPath('splash-icon.png'), backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+  extra: {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    accountDeletionUrl: process.env.EXPO_PUBLIC_ACCOUNT_DELETION_URL,
+    supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+  },
 };
