@@ -20,10 +20,13 @@ import {
 
 const accountIdSchema = string().uuid().nullable();
 
-async function fetchPurchase({ storeVerifier, clock }, { store, purchaseId }) {
+async function fetchOwnPurchase({ pool, storeVerifier, clock }, { userId, store, purchaseId }) {
   const purchase = await storeVerifier.fetchPurchase({ store, purchaseId });
   if (purchase.productId !== PREMIUM_PRODUCT_ID) throw createInvalidPurchaseError();
   if (!accountIdSchema.isValidSync(purchase.accountId)) throw createInvalidPurchaseError();
+
+  const ownerId = await findOwnerId(pool, { ...purchase, store });
+  if (ownerId !== null && ownerId !== userId) throw createOtherAccountError();
   return { ...purchase, store, verifiedAt: clock.getNow().toISOString() };
 }
 
@@ -39,9 +42,7 @@ async function recalculatePremium(client, user, now) {
 /** Asks the store about a phone's purchase, and binds it to the user. */
 export async function verifyPurchase(dependencies, { userId, store, purchaseId }) {
   const { pool, storeVerifier, clock } = dependencies;
-  const purchase = await fetchPurchase(dependencies, { store, purchaseId });
-  const ownerId = await findOwnerId(pool, purchase);
-  if (ownerId !== null && ownerId !== userId) throw createOtherAccountError();
+  const purchase = await fetchOwnPurchase(dependencies, { userId, store, purchaseId });
 
   // Before the grant: the phone resends a purchase only until its account has premium.
   if (purchase.needsAcknowledgement) await storeVerifier.acknowledgePurchase(purchase);
@@ -59,11 +60,12 @@ export async function verifyPurchase(dependencies, { userId, store, purchaseId }
 /** Leaves out each purchase that the store does not answer for, so that its last answer stands. */
 async function refetchPurchases(dependencies, request) {
   const { pool, clock } = dependencies;
-  const storedPurchases = await listPurchases(pool, request.user.id);
+  const userId = request.user.id;
+  const storedPurchases = await listPurchases(pool, userId);
   const results = await Promise.allSettled(
     storedPurchases
       .filter((purchase) => canPurchaseChange(purchase, clock.getNow()))
-      .map(({ store, id }) => fetchPurchase(dependencies, { store, purchaseId: id })),
+      .map(({ store, id }) => fetchOwnPurchase(dependencies, { userId, store, purchaseId: id })),
   );
 
   for (const { reason } of results.filter((result) => result.status === 'rejected')) {
