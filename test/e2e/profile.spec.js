@@ -44,6 +44,15 @@ test('acceptance 2: 5 km in 25:00 gives a threshold of 5:18 /km and five zones',
   ]);
 });
 
+test('acceptance 3: Generate plan opens the Paywall for a free athlete', async ({ phone }) => {
+  await phone.openDemoAccount('free');
+  await openProfileRow(phone, 'Targets');
+
+  await phone.pressControl('Generate plan');
+
+  await expect(phone.getControl('Subscribe')).toBeVisible();
+});
+
 test('keeps the focus in a number field that is cleared and typed in again', async ({ phone }) => {
   await phone.openDemoAccount('free');
   await openProfileRow(phone, 'About you');

@@ -74,6 +74,12 @@ describe('editing answers', () => {
     expect(server.records.profile.profile).toMatchObject({ heightCm: 182, weightKg: 77 });
   });
 
+  test('shows how many lifts and runs the days have room for', async () => {
+    await openRow('Training days');
+
+    expect(screen.getByLabelText('Room for 3 lifts, 3 runs')).toBeOnTheScreen();
+  });
+
   test('keeps typed changes when the athlete declines to discard them', async () => {
     await openRow('About you');
     await typeText('Weight', '75');
@@ -109,6 +115,12 @@ describe('targets', () => {
     await openRow('Targets', { profile: buildProfile({ goal: 'lose', birthYear: 2010 }) });
 
     expect(screen.getByText('No calorie cut under 18')).toBeOnTheScreen();
+  });
+
+  test('offers neither Upgrade nor Generate plan to a premium athlete with a plan', async () => {
+    await openRow('Targets', { hasPlan: true });
+
+    expect(screen.queryByRole('button', { name: /Upgrade|Generate plan/ })).toBeNull();
   });
 });
 

@@ -1,5 +1,7 @@
 import { calculateTargets, listMacroBreakdown } from '@kilomile/domain';
 import { Button, Note, Screen, ScreenHeader, SectionLabel } from '../../components/index.js';
+import { useGeneratePlan } from '../../hooks/useGeneratePlan.js';
+import { useHasPlan } from '../../hooks/usePlan.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { DerivationCard } from './components/DerivationCard.jsx';
@@ -10,9 +12,21 @@ import { UpgradePrompt } from './components/UpgradePrompt.jsx';
 export function TargetsScreen({ navigation, route }) {
   const profile = useProfile();
   const targets = calculateTargets(profile, useToday());
+  const hasPlan = useHasPlan();
+  const [generatePlan, isGenerating] = useGeneratePlan();
 
-  const footer = route.params?.isFirstVisit && (
-    <Button label="Look around first" variant="text" isCompact onPress={navigation.goBack} />
+  const footer = !hasPlan && (
+    <>
+      <Button
+        label="Generate plan"
+        icon="sparkles"
+        isLoading={isGenerating}
+        onPress={generatePlan}
+      />
+      {route.params?.isFirstVisit && (
+        <Button label="Look around first" variant="text" isCompact onPress={navigation.goBack} />
+      )}
+    </>
   );
 
   return (

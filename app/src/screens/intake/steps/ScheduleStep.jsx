@@ -7,6 +7,7 @@ import {
 import { useController } from 'react-hook-form';
 import { FieldError, ListCard, SegmentedControl } from '../../../components/index.js';
 import { DayRow } from '../components/DayRow.jsx';
+import { SessionMix } from '../components/SessionMix.jsx';
 
 const MINUTES_OPTIONS = [30, 45, 60, 90].map((value) => ({ value, label: `${value} min` }));
 
@@ -43,6 +44,7 @@ export function ScheduleStep({ form: { control }, answers }) {
           />
         ))}
       </ListCard>
+      {answers.availableDays.length > 0 && <SessionMix answers={answers} />}
     </>
   );
 }
