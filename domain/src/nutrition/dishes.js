@@ -2,7 +2,7 @@ import { PROTEIN_SIDE_OPTIONS_BY_SLOT, SIDE_OPTIONS_BY_SLOT } from '../catalog/r
 import { sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { isFoodAllowed } from './exclusions.js';
-import { MEAL_KCAL_SHARES } from './meals.js';
+import { getMealShareKcal } from './meals.js';
 import { shuffleBySeed } from './seededShuffle.js';
 import { KCAL_PER_GRAM } from './targets.js';
 
@@ -47,7 +47,7 @@ function listIngredients(recipe, { slot, kcal, targets, diet }) {
 
 /** `sizeError` is 0 for a dish whose sensible portions reach the slot's share of `targets`. */
 export function createDish(recipe, { slot, targets, diet }) {
-  const kcal = targets.kcal * MEAL_KCAL_SHARES[slot];
+  const kcal = getMealShareKcal(targets, slot);
   const ingredients = listIngredients(recipe, { slot, kcal, targets, diet });
   const size = calculateSize(ingredients, kcal);
   const portions = ingredients.map(({ food, minG, maxG }) => {

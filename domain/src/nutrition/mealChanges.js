@@ -9,7 +9,7 @@ import {
   scaleNutrients,
   sumNutrients,
 } from './mealItems.js';
-import { MEAL_KCAL_SHARES } from './meals.js';
+import { getMealShareKcal } from './meals.js';
 import { MEAL_KCAL_TOLERANCE } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
 
@@ -81,7 +81,7 @@ function widenRange(portion, factor) {
 
 /** Aims between the share and the previous kcal, or at the share if an edit took them apart. */
 function calculateKcalGoal(meal, targets) {
-  const shareKcal = targets.kcal * MEAL_KCAL_SHARES[meal.slot];
+  const shareKcal = getMealShareKcal(targets, meal.slot);
   const previousKcal = sumNutrients(meal.items).kcal;
   const minKcal = Math.max(shareKcal, previousKcal) * (1 - MEAL_KCAL_TOLERANCE);
   const maxKcal = Math.min(shareKcal, previousKcal) * (1 + MEAL_KCAL_TOLERANCE);

@@ -33,8 +33,13 @@ export function hasWeight(item) {
   return item.grams > 0;
 }
 
-export function resizeMealItem(item, grams) {
-  const food = findFood(item.foodId);
+/** Pass `food` for a custom food. An item without one is scaled from its own nutrients. */
+export function resizeMealItem(item, grams, food = findFood(item.foodId)) {
   if (food) return createMealItem(food, grams, item.source);
   return { ...item, grams, ...scaleNutrients(item, grams / item.grams) };
+}
+
+export function createQuickItem({ name, kcal, proteinG, carbsG, fatG }) {
+  const nutrients = { kcal, proteinG: proteinG ?? 0, carbsG: carbsG ?? 0, fatG: fatG ?? 0 };
+  return { foodId: null, food: name || 'Quick entry', grams: 0, ...nutrients, source: 'manual' };
 }

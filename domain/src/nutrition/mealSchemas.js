@@ -76,7 +76,8 @@ export const quickEntryFormSchema = createObjectSchema({
 });
 
 /** Nutrients are per 100 g, as for a catalog food. */
-export const customFoodFormSchema = createObjectSchema({
+export const customFoodSchema = createObjectSchema({
+  id: idSchema,
   name: foodNameSchema.trim(),
   servingGrams: portionFormSchema.fields.grams,
   kcal: createAmountSchema({ max: MAX_KCAL_PER_100_G, unit: 'kcal' }),

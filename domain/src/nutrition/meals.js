@@ -12,6 +12,10 @@ export const MEAL_KCAL_SHARES = { breakfast: 0.25, lunch: 0.3, snack: 0.15, dinn
 
 const MIN_COMPLETE_MEAL_COUNT = 3;
 
+export function getMealShareKcal(targets, slot) {
+  return targets.kcal * MEAL_KCAL_SHARES[slot];
+}
+
 export function getMealId(date, slot) {
   return `${date}/${slot}`;
 }
@@ -77,4 +81,16 @@ export function getMealName(meal) {
   return names.length === 2
     ? `${names[0]} and ${secondName}`
     : `${names[0]}, ${secondName} and more`;
+}
+
+/** Splits a meal's `items` into the ingredients of `recipe` and whatever is served with it. */
+export function splitRecipeItems(recipe, items) {
+  const isIngredient = (item) => recipe.ingredients.some(({ foodId }) => foodId === item.foodId);
+  return {
+    ingredients: items.filter(isIngredient),
+    sides: items.filter((item) => !isIngredient(item)),
+    omittedFoods: recipe.ingredients
+      .filter(({ foodId }) => !items.some((item) => item.foodId === foodId))
+      .map(({ food }) => food),
+  };
 }

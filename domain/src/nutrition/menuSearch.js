@@ -3,7 +3,7 @@ import { findMinBy, sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { sumPortionNutrient } from './dishes.js';
 import { createMealItem } from './mealItems.js';
-import { MEAL_KCAL_SHARES, createMeal, sumMealNutrients } from './meals.js';
+import { MEAL_KCAL_SHARES, createMeal, getMealShareKcal, sumMealNutrients } from './meals.js';
 import { DAY_TOLERANCES, MEAL_KCAL_TOLERANCE, NUTRIENTS } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
 
@@ -48,7 +48,7 @@ function portionDishes(dishes, { date, targets, amounts }) {
     ...dishes.map(({ slot }) => ({
       ...MEAL_KCAL_GOAL,
       slot,
-      amount: targets.kcal * MEAL_KCAL_SHARES[slot],
+      amount: getMealShareKcal(targets, slot),
     })),
   ];
   const portions = solvePortions(
@@ -85,7 +85,7 @@ function attemptMenu(dishes, day) {
     tolerance: targets[nutrient] * DAY_TOLERANCES[nutrient],
   }));
   const mealError = sumBy(meals, (meal) => {
-    const shareKcal = targets.kcal * MEAL_KCAL_SHARES[meal.slot];
+    const shareKcal = getMealShareKcal(targets, meal.slot);
     return calculateExcess(
       sumMealNutrients([meal]).kcal - shareKcal,
       shareKcal * MEAL_KCAL_TOLERANCE,

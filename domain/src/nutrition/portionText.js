@@ -1,7 +1,12 @@
 import { findFood } from '../catalog/foods/index.js';
+import { MAX_ITEM_GRAMS } from './mealItems.js';
 
-export function getPluralLabel({ label }) {
-  return /(ch|tomato)$/.test(label) ? `${label}es` : `${label}s`;
+/** `count` must be a multiple of 0.5. */
+export function formatPortionCount(count, { label }) {
+  const wholeText = count < 1 ? '' : Math.floor(count);
+  const halfText = Number.isInteger(count) ? '' : '½';
+  const pluralLabel = /(ch|tomato)$/.test(label) ? `${label}es` : `${label}s`;
+  return `${wholeText}${halfText} ${count > 1 ? pluralLabel : label}`;
 }
 
 /** Returns "2 eggs" or "1½ bananas" for a counted food in whole or half portions, or else null. */
@@ -11,9 +16,19 @@ export function formatItemCount(item) {
 
   const [portion] = food.portions;
   const count = item.grams / portion.grams;
-  if (!Number.isInteger(count * 2)) return null;
+  return Number.isInteger(count * 2) ? formatPortionCount(count, portion) : null;
+}
 
-  const wholeText = count < 1 ? '' : Math.floor(count);
-  const halfText = Number.isInteger(count) ? '' : '½';
-  return `${wholeText}${halfText} ${count > 1 ? getPluralLabel(portion) : portion.label}`;
+/** Returns the `{ label, grams }` amounts to offer for `food`. */
+export function listPortionOptions(food) {
+  const [mainPortion, ...otherPortions] = food.portions;
+  const counts = food.portionStep === 1 ? [1, 2, 3] : [0.5, 1, 2];
+  const createOption = (count, portion) => ({
+    label: formatPortionCount(count, portion),
+    grams: count * portion.grams,
+  });
+  return [
+    ...counts.map((count) => createOption(count, mainPortion)),
+    ...otherPortions.map((portion) => createOption(1, portion)),
+  ].filter(({ grams }) => grams >= 1 && grams <= MAX_ITEM_GRAMS);
 }

@@ -1,7 +1,7 @@
 import { FOOD_GROUP_LABELS, findFood } from '../catalog/foods/index.js';
 import { groupBy, sortBy, sumBy } from '../collections/collections.js';
-import { formatCount, formatNumber } from '../numbers/numberText.js';
-import { getPluralLabel } from './portionText.js';
+import { formatNumber } from '../numbers/numberText.js';
+import { formatPortionCount } from './portionText.js';
 
 const GRAMS_PER_KG = 1000;
 const GRAMS_PER_OUNCE = 28.35;
@@ -17,6 +17,11 @@ function convertToPurchase({ foodId, grams }) {
   if (!food.purchaseFoodId) return { food, grams };
   const purchaseFood = findFood(food.purchaseFoodId);
   return { food: purchaseFood, grams: Math.round((grams * food.proteinG) / purchaseFood.proteinG) };
+}
+
+/** Returns the raw or dry `{ food, grams }` of each cooked food in `items`. */
+export function listRawWeights(items) {
+  return items.filter((item) => findFood(item.foodId)?.purchaseFoodId).map(convertToPurchase);
 }
 
 /** Returns `{ group, label, entries: [{ food, grams }] }` for the catalog foods of `meals`. */
@@ -46,7 +51,7 @@ function roundUpToTenth(value) {
 export function formatPurchaseAmount({ food, grams }, weightUnit) {
   if (food.portionStep) {
     const [portion] = food.portions;
-    return formatCount(Math.ceil(grams / portion.grams), portion.label, getPluralLabel(portion));
+    return formatPortionCount(Math.ceil(grams / portion.grams), portion);
   }
   if (weightUnit === 'lb') {
     const ounces = Math.ceil(grams / GRAMS_PER_OUNCE);

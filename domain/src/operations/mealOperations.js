@@ -1,7 +1,7 @@
 import { boolean } from 'yup';
 import { createMeal, getMealId, hasItems, isMealLocked } from '../nutrition/meals.js';
 import {
-  customFoodFormSchema,
+  customFoodSchema,
   mealItemsSchema,
   mealSchema,
   mealSlotSchema,
@@ -46,13 +46,16 @@ export const saveMealItems = {
   calculateChanges({ date, slot, items, ...options }, records) {
     const storedMeal = records.meal[getMealId(date, slot)] ?? createMeal({ date, slot });
     const { recipeId = storedMeal.recipeId, isEdited = true } = options;
-    const meal = items.length > 0 ? { ...storedMeal, recipeId, items } : createMeal({ date, slot });
+    const meal =
+      items.length > 0
+        ? { ...storedMeal, recipeId, items }
+        : createMeal({ date, slot, dayTargets: storedMeal.dayTargets });
     return [createUpsert('meal', { ...meal, isEdited })];
   },
 };
 
 export const saveCustomFood = {
-  payloadSchema: customFoodFormSchema.shape({ id: idSchema }),
+  payloadSchema: customFoodSchema,
   listRecordKeys: ({ id }) => [createKey('customFood', id)],
   calculateChanges: (customFood) => [createUpsert('customFood', customFood)],
 };

@@ -1,0 +1,66 @@
+import {
+  MEAL_SLOTS,
+  MEAL_SLOT_LABELS,
+  findRecipe,
+  formatRelativeDay,
+  getMealName,
+  hasItems,
+  sortBy,
+} from '@kilomile/domain';
+import { useState } from 'react';
+import {
+  DividedList,
+  EmptyState,
+  Icon,
+  ListRow,
+  SegmentedControl,
+  Sheet,
+} from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useRecentMeals } from '../hooks/useRecentMeals.js';
+import { formatMealKcal } from '../mealText.js';
+import { DishTile } from './DishTile.jsx';
+
+/** Offers the meals of other recent days in place of `meal`. */
+export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
+  const today = useToday();
+  const [slot, setSlot] = useState(meal.slot);
+  const otherMeals = useRecentMeals().filter(
+    (other) => other.slot === slot && other.id !== meal.id,
+  );
+  const newestFirst = sortBy(otherMeals, (other) => other.date).reverse();
+  const slotOptions = MEAL_SLOTS.map((value) => ({ value, label: MEAL_SLOT_LABELS[value] }));
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      isTall
+      title="Copy a meal"
+      subtitle={
+        hasItems(meal) ? `It replaces what is in this ${meal.slot}` : 'From the last two weeks'
+      }
+      onClose={onClose}
+    >
+      <SegmentedControl label="Meal" options={slotOptions} value={slot} onChange={setSlot} />
+      {newestFirst.length === 0 && (
+        <EmptyState
+          illustration="meal"
+          title="Nothing to copy yet"
+          message={`Each ${slot} that you log stays here for two weeks.`}
+        />
+      )}
+      <DividedList>
+        {newestFirst.map((other) => (
+          <ListRow
+            key={other.id}
+            leading={<DishTile dishType={findRecipe(other.recipeId)?.dishType} size={40} />}
+            title={getMealName(other)}
+            subtitle={`${formatRelativeDay(other.date, today)} · ${formatMealKcal(other)}`}
+            trailing={<Icon name="copy-outline" size={18} color="textSecondary" />}
+            onPress={() => onCopy(other)}
+          />
+        ))}
+      </DividedList>
+    </Sheet>
+  );
+}

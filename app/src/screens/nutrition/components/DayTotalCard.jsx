@@ -1,0 +1,22 @@
+import { formatMenuMiss } from '@kilomile/domain';
+import { AppText, Card, Note, Row } from '../../../components/index.js';
+import { formatKcal } from '../mealText.js';
+import { NutrientStats } from './NutrientStats.jsx';
+
+export function DayTotalCard({ day: { planned, targets, misses } }) {
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        <AppText variant="bodyStrong">Day total</AppText>
+        <AppText variant="caption" color="textSecondary">{`Target ${formatKcal(targets)}`}</AppText>
+      </Row>
+      <NutrientStats nutrients={planned} />
+      {misses.length > 0 && (
+        <Note
+          icon="alert-circle-outline"
+          color="run"
+        >{`This day is ${misses.map(formatMenuMiss).join(', ')}.`}</Note>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { formatCount, hasItems, isMealLocked, isMenuDate } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Button, Card, ListCard, ListRow } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useDislikedFoods } from '../hooks/useDislikedFoods.js';
+import { useNewMenu } from '../hooks/useMenuRequest.js';
+import { useNutritionDays } from '../hooks/useNutritionDays.js';
+import { DaySummaryCard } from './DaySummaryCard.jsx';
+import { DayTotalCard } from './DayTotalCard.jsx';
+import { EmptyMealRow } from './EmptyMealRow.jsx';
+import { MealCard } from './MealCard.jsx';
+import { MenuOffer } from './MenuOffer.jsx';
+
+export function DayView({ date }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [day] = useNutritionDays([date]);
+  const { dislikedFoods } = useDislikedFoods();
+  const [requestNewMenu, isLoading] = useNewMenu(date);
+  const nextMeal = day.meals.find((meal) => date === today && hasItems(meal) && !meal.checked);
+  const canPlanMenu = isMenuDate(date, today) && !day.meals.every(isMealLocked);
+
+  function renderMeal(meal) {
+    if (hasItems(meal)) return <MealCard key={meal.id} meal={meal} isNext={meal === nextMeal} />;
+    return (
+      <Card key={meal.id} style={styles.emptyMeal}>
+        <EmptyMealRow meal={meal} targets={day.targets} />
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <DaySummaryCard day={day} />
+      {day.meals.map(renderMeal)}
+      {day.meals.some(hasItems) && <DayTotalCard day={day} />}
+      {canPlanMenu && !day.hasMenu && <MenuOffer day={day} />}
+      {canPlanMenu && day.hasMenu && (
+        <Button
+          label="New menu"
+          icon="shuffle"
+          variant="secondary"
+          isLoading={isLoading}
+          onPress={requestNewMenu}
+        />
+      )}
+      <ListCard>
+        <ListRow
+          icon="thumbs-down-outline"
+          color="success"
+          title="Foods you dislike"
+          subtitle={
+            dislikedFoods.length > 0
+              ? `${formatCount(dislikedFoods.length, 'food')} kept off your menus`
+              : 'Keep them off your menus'
+          }
+          onPress={() => navigation.navigate('DislikedFoods')}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyMeal: { paddingVertical: 0 },
+});

@@ -1,0 +1,19 @@
+import { MEAL_SLOT_LABELS, formatNumber, getMealShareKcal, roundToStep } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { IconTile } from '../../../components/index.js';
+import { MealHeading } from './MealHeading.jsx';
+
+export function EmptyMealRow({ meal, targets }) {
+  const navigation = useNavigation();
+  const { date, slot } = meal;
+  return (
+    <MealHeading
+      meal={meal}
+      title={MEAL_SLOT_LABELS[slot]}
+      subtitle={`Aim for about ${formatNumber(roundToStep(getMealShareKcal(targets, slot), 10))} kcal`}
+      icon={<IconTile icon="add" color="success" size={36} />}
+      aria-label={`Add food to ${slot}`}
+      onPress={() => navigation.navigate('AddFood', { date, slot })}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { formatNumber } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, ProgressBar, Row } from '../../../components/index.js';
+import { SPACING } from '../../../theme/index.js';
+
+export function MacroBar({ label, fill, eatenG, targetG }) {
+  return (
+    <View style={styles.macro}>
+      <Row justify="space-between" isWrapping gap="xs">
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          <AppText variant="captionStrong">{formatNumber(eatenG)}</AppText>
+          {` / ${formatNumber(targetG)} g`}
+        </AppText>
+      </Row>
+      <ProgressBar label={label} progress={eatenG / targetG} color={fill} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  macro: { gap: SPACING.xs },
+});

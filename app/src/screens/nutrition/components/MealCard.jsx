@@ -1,0 +1,69 @@
+import { MEAL_SLOT_LABELS, findRecipe, getMealName, sumNutrients } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider, Icon, IconButton } from '../../../components/index.js';
+import { SPACING, createTint, useTheme } from '../../../theme/index.js';
+import { formatMealKcal } from '../mealText.js';
+import { DishTile } from './DishTile.jsx';
+import { ItemList } from './ItemList.jsx';
+import { MacroPills } from './MacroPills.jsx';
+import { MealActions } from './MealActions.jsx';
+import { MealHeading } from './MealHeading.jsx';
+
+const NEXT_MEAL_TINT_OPACITY = 0.08;
+
+/** Collapses when the meal is checked off. A tap on its heading overrides that until the next check. */
+export function MealCard({ meal, isNext }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const [expansion, setExpansion] = useState({ checked: meal.checked, isExpanded: !meal.checked });
+  if (expansion.checked !== meal.checked) {
+    setExpansion({ checked: meal.checked, isExpanded: !meal.checked });
+  }
+  const { isExpanded } = expansion;
+  const openMeal = () => navigation.navigate('Meal', { date: meal.date, slot: meal.slot });
+  const tint = { backgroundColor: createTint(colors.successFill, NEXT_MEAL_TINT_OPACITY) };
+
+  return (
+    <Card isFlush>
+      <View style={[styles.header, isNext && tint]}>
+        <MealHeading
+          meal={meal}
+          title={getMealName(meal)}
+          subtitle={`${MEAL_SLOT_LABELS[meal.slot]} · ${formatMealKcal(meal)}`}
+          icon={
+            isExpanded ? (
+              <DishTile dishType={findRecipe(meal.recipeId)?.dishType} size={40} />
+            ) : (
+              <Icon name="chevron-down" size={18} color="textSecondary" />
+            )
+          }
+          hasWarning={!isExpanded}
+          aria-expanded={isExpanded}
+          onPress={() => setExpansion({ ...expansion, isExpanded: !isExpanded })}
+        />
+      </View>
+      {isExpanded && !isNext && <Divider />}
+      {isExpanded && (
+        <View style={styles.body}>
+          <ItemList items={meal.items} />
+          <MacroPills nutrients={sumNutrients(meal.items)} />
+          <MealActions meal={meal}>
+            <IconButton
+              icon="create-outline"
+              label={`Edit ${meal.slot}`}
+              fill="input"
+              onPress={openMeal}
+            />
+          </MealActions>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg },
+  body: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+});

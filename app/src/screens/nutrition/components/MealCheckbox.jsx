@@ -1,0 +1,47 @@
+import { MEAL_SLOT_LABELS, hasItems } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { CheckMark, Icon, PressableScale } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { SIZES } from '../../../theme/index.js';
+import { useToggleMealCheck } from '../hooks/useToggleMealCheck.js';
+
+const SLOT_ICONS = {
+  breakfast: 'cafe-outline',
+  lunch: 'sunny-outline',
+  snack: 'nutrition-outline',
+  dinner: 'moon-outline',
+};
+
+/** A meal can be checked off once it has food and its day has come. */
+export function MealCheckbox({ meal }) {
+  const toggleMealCheck = useToggleMealCheck();
+  const isUpcoming = meal.date > useToday() && !meal.checked;
+
+  if (isUpcoming || !hasItems(meal)) {
+    return (
+      <View style={styles.target}>
+        <Icon name={SLOT_ICONS[meal.slot]} size={22} color="textSecondary" />
+      </View>
+    );
+  }
+  return (
+    <PressableScale
+      role="checkbox"
+      aria-label={MEAL_SLOT_LABELS[meal.slot]}
+      aria-checked={meal.checked}
+      onPress={() => toggleMealCheck(meal)}
+      style={styles.target}
+    >
+      <CheckMark isChecked={meal.checked} fill="successFill" />
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,52 @@
+import { MEAL_SLOTS, MEAL_SLOT_LABELS } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Card, Pill, Row } from '../../../components/index.js';
+import { usePremiumState } from '../../../hooks/usePremium.js';
+import { SPACING } from '../../../theme/index.js';
+import { useNewMenu } from '../hooks/useMenuRequest.js';
+import { formatKcal } from '../mealText.js';
+import { DishTile } from './DishTile.jsx';
+
+const PREVIEW_DISH_TYPES = {
+  breakfast: 'pancakes',
+  lunch: 'salad',
+  snack: 'smoothie',
+  dinner: 'noodles',
+};
+const BUTTON_LABELS = {
+  free: 'Unlock daily menus',
+  lapsed: 'Renew Premium',
+  premium: 'Make a menu',
+};
+
+/** Shown on a day that could have a menu and has none. */
+export function MenuOffer({ day }) {
+  const premiumState = usePremiumState();
+  const [requestNewMenu, isLoading] = useNewMenu(day.date);
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        <AppText variant="heading">Your meals, planned</AppText>
+        {premiumState !== 'premium' && <Pill label="Premium" icon="lock-closed" color="run" />}
+      </Row>
+      <Row align="flex-start">
+        {MEAL_SLOTS.map((slot) => (
+          <View key={slot} style={styles.dish}>
+            <DishTile dishType={PREVIEW_DISH_TYPES[slot]} size={56} />
+            <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={1.3}>
+              {MEAL_SLOT_LABELS[slot]}
+            </AppText>
+          </View>
+        ))}
+      </Row>
+      <AppText variant="caption" color="textSecondary">
+        {`Four dishes a day, weighed out to your ${formatKcal(day.targets)} and ${day.targets.proteinG} g of protein, with recipes and a shopping list.`}
+      </AppText>
+      <Button label={BUTTON_LABELS[premiumState]} isLoading={isLoading} onPress={requestNewMenu} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  dish: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,17 @@
+import { formatNumber } from '@kilomile/domain';
+import { StatRow } from '../../../components/index.js';
+import { MACROS } from '../macros.js';
+
+export function NutrientStats({ nutrients }) {
+  const macroStats = MACROS.map(({ nutrient, label, color }) => ({
+    value: `${formatNumber(nutrients[nutrient])} g`,
+    label: label.toLowerCase(),
+    color,
+  }));
+  return (
+    <StatRow
+      variant="figureSmall"
+      stats={[{ value: formatNumber(nutrients.kcal), label: 'kcal' }, ...macroStats]}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { createQuickItem, quickEntryFormSchema } from '@kilomile/domain';
+import { useForm } from 'react-hook-form';
+import { Button, FormField, NumberField, TextField } from '../../../components/index.js';
+import { MacroFields } from './MacroFields.jsx';
+
+const EMPTY_ITEM = { food: '', kcal: null, proteinG: null, carbsG: null, fatG: null };
+
+export function QuickEntryForm({ item = EMPTY_ITEM, submitLabel, onSubmit }) {
+  const { food: name, kcal, proteinG, carbsG, fatG } = item;
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(quickEntryFormSchema),
+    defaultValues: { name, kcal, proteinG, carbsG, fatG },
+  });
+
+  return (
+    <>
+      <FormField as={NumberField} control={control} name="kcal" label="Calories" unit="kcal" />
+      <MacroFields control={control} placeholder="0" />
+      <FormField
+        as={TextField}
+        control={control}
+        name="name"
+        label="Name (optional)"
+        placeholder="Dinner out"
+      />
+      <Button
+        label={submitLabel}
+        onPress={handleSubmit((values) => onSubmit(createQuickItem(values)))}
+      />
+    </>
+  );
+}

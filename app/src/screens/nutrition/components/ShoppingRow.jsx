@@ -1,0 +1,48 @@
+import { formatPurchaseAmount, getShoppingCheckId } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, CheckMark, PressableScale } from '../../../components/index.js';
+import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+import { useServices } from '../../../stores/AppContext.js';
+import { SPACING } from '../../../theme/index.js';
+import { ExclusionWarning } from './ExclusionWarning.jsx';
+
+export function ShoppingRow({ entry, startDate }) {
+  const dispatchOperation = useDispatchOperation();
+  const { haptics } = useServices();
+  const { id: foodId, name } = entry.food;
+  const isChecked = Boolean(useRecord('shoppingCheck', getShoppingCheckId(startDate, foodId)));
+  const amount = formatPurchaseAmount(entry, useProfile().weightUnit);
+  const color = isChecked ? 'textSecondary' : 'text';
+
+  function toggleCheck() {
+    haptics.playPulse(1);
+    dispatchOperation('checkShoppingItem', { startDate, foodId, checked: !isChecked });
+  }
+
+  return (
+    <PressableScale
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={toggleCheck}
+      style={styles.row}
+    >
+      <CheckMark isChecked={isChecked} fill="successFill" />
+      <View style={styles.name}>
+        <AppText color={color} style={isChecked && styles.checkedName}>
+          {name}
+        </AppText>
+        <ExclusionWarning items={[{ foodId }]} />
+      </View>
+      <AppText variant="bodyStrong" color={color}>
+        {amount}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  name: { flex: 1 },
+  checkedName: { textDecorationLine: 'line-through' },
+});

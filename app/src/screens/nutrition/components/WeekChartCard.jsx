@@ -1,0 +1,77 @@
+import { formatDate, formatNumber, formatWeekday, summarizeNutritionWeek } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Row, StatRow } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { SPACING, useTheme } from '../../../theme/index.js';
+import { formatKcal } from '../mealText.js';
+
+const CHART_HEIGHT = 96;
+const NO_VALUE = '–';
+
+export function WeekChartCard({ days }) {
+  const { colors } = useTheme();
+  const today = useToday();
+  const { targetKcal, eatenKcal, eatenProteinG, maxKcal } = summarizeNutritionWeek(days);
+  const getBarHeight = ({ kcal }) => (kcal / maxKcal) * CHART_HEIGHT;
+  const stats = [
+    { value: formatNumber(targetKcal), label: 'kcal target' },
+    {
+      value: eatenKcal === null ? NO_VALUE : formatNumber(eatenKcal),
+      label: 'kcal eaten',
+      color: 'success',
+    },
+    {
+      value: eatenProteinG === null ? NO_VALUE : `${formatNumber(eatenProteinG)} g`,
+      label: 'protein',
+    },
+  ];
+
+  return (
+    <Card>
+      <AppText variant="overline" color="textSecondary">
+        Daily average
+      </AppText>
+      <StatRow stats={stats} align="left" />
+      <Row align="flex-end" gap="xs">
+        {days.map(({ date, targets, eaten }) => (
+          <View
+            key={date}
+            accessible
+            role="img"
+            aria-label={`${formatWeekday(date)}: ${formatNumber(eaten.kcal)} of ${formatKcal(targets)}`}
+            style={styles.column}
+          >
+            <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={1.1}>
+              {formatNumber(targets.kcal)}
+            </AppText>
+            <View
+              style={[
+                styles.bar,
+                { minHeight: getBarHeight(targets), backgroundColor: colors.input },
+              ]}
+            >
+              <View
+                style={[
+                  styles.bar,
+                  { height: getBarHeight(eaten), backgroundColor: colors.successFill },
+                ]}
+              />
+            </View>
+            <AppText
+              variant="overline"
+              color={date === today ? 'lift' : 'textSecondary'}
+              maxFontSizeMultiplier={1.1}
+            >
+              {formatDate(date, 'ddd')}
+            </AppText>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  bar: { width: 26, justifyContent: 'flex-end', borderRadius: SPACING.sm },
+});

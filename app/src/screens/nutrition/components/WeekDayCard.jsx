@@ -1,0 +1,61 @@
+import {
+  findRecipe,
+  formatDate,
+  formatNumber,
+  formatSignedNumber,
+  getMealName,
+  hasItems,
+} from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon, Pill, PressableScale, Row } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { formatKcal, formatMealKcal } from '../mealText.js';
+import { DishTile } from './DishTile.jsx';
+import { ExclusionWarning } from './ExclusionWarning.jsx';
+
+export function WeekDayCard({ day, onPress }) {
+  const { date, meals, planned, targets } = day;
+  const filledMeals = meals.filter(hasItems);
+  const title = date === useToday() ? 'Today' : formatDate(date, 'dddd D');
+  const subtitle =
+    filledMeals.length > 0 ? `${formatNumber(planned.kcal)} of ${formatKcal(targets)}` : 'No meals';
+
+  return (
+    <PressableScale onPress={onPress}>
+      <Card>
+        <Row>
+          <View style={styles.fill}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          </View>
+          {targets.carbShiftG !== 0 && (
+            <Pill
+              label={`${formatSignedNumber(targets.carbShiftG)} g carbs`}
+              color={targets.carbShiftG > 0 ? 'lift' : 'textSecondary'}
+            />
+          )}
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        </Row>
+        {filledMeals.map((meal) => (
+          <Row key={meal.id} gap="md">
+            <DishTile dishType={findRecipe(meal.recipeId)?.dishType} size={34} />
+            <View style={styles.fill}>
+              <AppText numberOfLines={2}>{getMealName(meal)}</AppText>
+              <ExclusionWarning items={meal.items} />
+            </View>
+            {meal.checked && <Icon name="checkmark-circle" size={18} color="success" />}
+            <AppText variant="caption" color="textSecondary">
+              {formatMealKcal(meal)}
+            </AppText>
+          </Row>
+        ))}
+      </Card>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

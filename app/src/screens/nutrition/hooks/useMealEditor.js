@@ -1,0 +1,33 @@
+import { getMealName } from '@kilomile/domain';
+import { showToast } from '../../../components/index.js';
+import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+
+/** Returns the offline edits of `meal`. Each shows a toast with Undo. */
+export function useMealEditor(meal) {
+  const dispatchOperation = useDispatchOperation();
+  const { date, slot, recipeId, items, isEdited } = meal;
+
+  async function undoEdit() {
+    await dispatchOperation('saveMealItems', { date, slot, recipeId, items, isEdited });
+    // Removing a meal's last food also removes its check.
+    if (meal.checked) await dispatchOperation('checkMeal', { meal, checkedAt: meal.checkedAt });
+  }
+
+  async function saveEdit(changes, message) {
+    const isSaved = await dispatchOperation('saveMealItems', { date, slot, recipeId, ...changes });
+    if (isSaved) showToast(message, { action: { label: 'Undo', onPress: undoEdit } });
+  }
+
+  return {
+    addItem: (item) => saveEdit({ items: [...items, item] }, `Added ${item.food}`),
+    replaceItem: (itemIndex, newItem) =>
+      saveEdit(
+        { items: items.map((item, index) => (index === itemIndex ? newItem : item)) },
+        `Changed ${newItem.food}`,
+      ),
+    removeItem: (itemIndex) =>
+      saveEdit({ items: items.filter((_, index) => index !== itemIndex) }, `Removed from ${slot}`),
+    copyMeal: (source) =>
+      saveEdit({ items: source.items, recipeId: source.recipeId }, `Copied ${getMealName(source)}`),
+  };
+}

@@ -1,0 +1,24 @@
+import {
+  DAYS_PER_WEEK,
+  addDays,
+  getWeekStart,
+  listDayMeals,
+  summarizeNutritionDay,
+} from '@kilomile/domain';
+import { useRecordList } from '../../../hooks/useRecords.js';
+import { useRecordStore } from '../../../stores/AppContext.js';
+
+/** Returns the summary of each of `dates`, which must lie in one week. */
+export function useNutritionDays(dates) {
+  const weekStart = getWeekStart(dates[0]);
+  const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
+  const targetsList = useRecordList('targets');
+  const sessions = useRecordList(
+    'session',
+    ({ date }) => date >= weekStart && date <= nextWeekStart,
+  );
+  const mealsById = useRecordStore((state) => state.records.meal);
+  return dates.map((date) =>
+    summarizeNutritionDay({ date, meals: listDayMeals(mealsById, date), targetsList, sessions }),
+  );
+}
