@@ -8,6 +8,7 @@ CREATE TABLE weeks (
   plan_inputs jsonb NOT NULL,
   override jsonb,
   template jsonb NOT NULL,
+  layout jsonb NOT NULL,
   next_session_index integer NOT NULL,
   lift_volume_factor double precision NOT NULL CHECK (lift_volume_factor > 0),
   intensity_factor double precision NOT NULL CHECK (intensity_factor > 0),

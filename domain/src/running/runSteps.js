@@ -115,9 +115,14 @@ export function createTimedRunTarget({
 
 /** Returns the run of at most `maxMinutes` whose steps come closest to `distanceKm`. */
 export function createRunTarget({ distanceKm, maxMinutes, ...runOptions }) {
-  const targets = Array.from({ length: maxMinutes - MIN_RUN_MIN + 1 }, (_, index) =>
-    createTimedRunTarget({ ...runOptions, durationMin: MIN_RUN_MIN + index }),
-  );
+  const createTarget = (minutes) =>
+    createTimedRunTarget({
+      ...runOptions,
+      durationMin: clampNumber(minutes, MIN_RUN_MIN, maxMinutes),
+    });
+  // The average pace varies a little with the duration, so the estimate's neighbours are tried too.
+  const estimatedMin = Math.round((maxMinutes * distanceKm) / createTarget(maxMinutes).distanceKm);
+  const targets = [-2, -1, 0, 1, 2].map((offset) => createTarget(estimatedMin + offset));
   return {
     ...findMinBy(targets, (target) => Math.abs(target.distanceKm - distanceKm)),
     distanceKm,

@@ -32,15 +32,15 @@ export function listRelatedExercises(pattern) {
 
 /** Returns the best exercise for a template slot that is not in `usedIds`, or undefined. */
 export function selectExercise({ pattern, rank }, { profile, restrictedAreas, usedIds }) {
-  const [best, secondBest] = listRelatedExercises(pattern).filter(
-    (exercise) =>
-      !usedIds.has(exercise.id) &&
-      isExerciseAllowed(exercise, { equipment: profile.equipment, restrictedAreas }) &&
-      isExerciseSuitable(exercise, profile),
-  );
+  const isSelectable = (exercise) =>
+    !usedIds.has(exercise.id) &&
+    isExerciseAllowed(exercise, { equipment: profile.equipment, restrictedAreas }) &&
+    isExerciseSuitable(exercise, profile);
+  const [best, secondBest] = EXERCISES_BY_PATTERN.get(pattern).filter(isSelectable);
+  if (!best) return listRelatedExercises(pattern).find(isSelectable);
+
   const isEquivalent =
-    secondBest?.pattern === pattern &&
-    secondBest.isCompound === best.isCompound &&
+    secondBest?.isCompound === best.isCompound &&
     isLoadedExercise(secondBest) === isLoadedExercise(best);
   return rank === 1 && isEquivalent ? secondBest : best;
 }

@@ -45,6 +45,7 @@ const REASON_HEADINGS = {
   restart: 'Because you are back after a break',
   profile: 'Because you changed your settings',
   override: 'Because this week is different',
+  placement: 'Because a session had to fit around recovery',
 };
 const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
 

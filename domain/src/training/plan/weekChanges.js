@@ -132,7 +132,7 @@ export function listWeekChanges({
   runVolume,
 }) {
   const summaries = {
-    last: summarizePrescription(week),
+    last: summarizePrescription(week, week.layout),
     lastUsual: summarizePrescription(getUsualWeek(week)),
     nextUsual: summarizePrescription(getUsualWeek(nextWeek)),
     next: summarizePrescription(nextWeek),

@@ -12,8 +12,8 @@ export function prescribeWeek(week, layout = createWeekLayout(week)) {
 }
 
 /** Summarises the whole week's prescription, also of a week that began midweek. */
-export function summarizePrescription(week) {
-  const entries = prescribeWeek(week);
+export function summarizePrescription(week, layout) {
+  const entries = prescribeWeek(week, layout);
   const slots = entries.flatMap(({ order, exerciseSlots }) =>
     exerciseSlots.map((slot) => ({ ...slot, order })),
   );

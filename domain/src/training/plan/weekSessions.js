@@ -1,12 +1,14 @@
+import isDeepEqual from 'fast-deep-equal';
 import { findExercise } from '../../catalog/exercises/index.js';
 import { DAYS_PER_WEEK, addDays, countDaysBetween } from '../../dates/dates.js';
 import { isExerciseAllowed } from '../lifting/exerciseSelection.js';
 import { placeOnRemainingDays } from '../scheduling/remainingDays.js';
 import { createWeekLayout, getRaceDay, listTrainingDays } from '../scheduling/weekLayout.js';
 import { createSession, sortSessions } from '../sessions.js';
+import { listReplanChanges } from './adjustments.js';
 import { getExerciseLimits } from './planInputs.js';
 import { matchSessions } from './sessionMatching.js';
-import { prescribeWeek } from './weekPrescription.js';
+import { prescribeWeek, summarizePrescription } from './weekPrescription.js';
 
 function getDay(week, date) {
   return countDaysBetween(week.startDate, date);
@@ -77,6 +79,19 @@ function renewSession(week, previousSession, session) {
   return { ...session, date, plannedDate, exerciseSlots, note: previousSession.note };
 }
 
+/** Stores `placedLayout`, and lists what its other days or easier sessions changed. */
+function recordLayout(week, { layout, placedLayout }) {
+  const adjustments = week.adjustments.filter(({ reason }) => reason !== 'placement');
+  if (isDeepEqual(layout, placedLayout)) return { ...week, layout, adjustments };
+
+  const changes = listReplanChanges(
+    summarizePrescription(week, layout),
+    summarizePrescription(week, placedLayout),
+    'placement',
+  );
+  return { ...week, layout: placedLayout, adjustments: [...adjustments, ...changes] };
+}
+
 /**
  * Returns `{ week, sessions }` with the week's sessions planned from `today` on. Among the existing
  * `sessions` (which should include the week before), those that are past, started or skipped stay
@@ -106,10 +121,8 @@ export function planWeekSessions(week, { sessions = [], today = week.firstDate }
 
   // Volume is shared over the whole layout, so the open sessions get only their own part of it.
   const findPlacedEntry = (entry) => placedEntries.find(({ order }) => order === entry.order);
-  const prescriptions = prescribeWeek(
-    week,
-    layout.map((entry) => findPlacedEntry(entry) ?? entry),
-  ).filter(findPlacedEntry);
+  const placedLayout = layout.map((entry) => findPlacedEntry(entry) ?? entry);
+  const prescriptions = prescribeWeek(week, placedLayout).filter(findPlacedEntry);
 
   let { nextSessionIndex } = week;
   const plannedSessions = prescriptions.map(({ day, ...prescription }) => {
@@ -124,7 +137,7 @@ export function planWeekSessions(week, { sessions = [], today = week.firstDate }
     return previousSession ? renewSession(week, previousSession, session) : session;
   });
   return {
-    week: { ...week, nextSessionIndex },
+    week: { ...recordLayout(week, { layout, placedLayout }), nextSessionIndex },
     sessions: sortSessions([...keptSessions, ...plannedSessions]),
   };
 }

@@ -54,7 +54,7 @@ function createRaceWeekLayout(week, template) {
   ]
     .filter(Boolean)
     .slice(0, days.length)
-    .map((entry, index) => ({ ...entry, day: days[index] }));
+    .map((entry, index) => ({ ...entry, day: entry.focus === 'easy' ? days.at(-1) : days[index] }));
   return [
     { order: template.length, focus: 'race', day: raceDay },
     ...sortBy(trainingEntries, (entry) => entry.order),

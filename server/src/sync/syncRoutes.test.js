@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
+import { setPremium } from '@kilomile/dev/server/devPremium.js';
+import { listDates } from '@kilomile/domain';
+import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { buildLogSetPayload, readWeekPlan } from '@kilomile/test/factories/plans.js';
+import { createTestApi } from '@kilomile/test/server/testApi.js';
+
+const api = await createTestApi();
+
+const createProfileUpdate = (changes, date = TODAY) =>
+  createOperation('updateProfile', { date, changes });
+const createRestUpdate = (restSec) =>
+  createOperation('updateExercisePreference', { exerciseId: 'plank', changes: { restSec } });
+const listStatuses = (results) => results.map((result) => result.status);
+
+function findLift(athlete, weekId = TODAY) {
+  return readWeekPlan(athlete.records, weekId).sessions.find(({ kind }) => kind === 'lift');
+}
+
+function openSecondPhone(athlete) {
+  return api.createAthlete({ email: athlete.credentials.email, profile: null });
+}
+
+test('keeps the changes that two phones made to different profile fields', async () => {
+  const firstPhone = await api.createAthlete();
+  const stalePhone = await openSecondPhone(firstPhone);
+  await firstPhone.syncOperations([createProfileUpdate({ equipment: ['bands'] })]);
+
+  await stalePhone.syncOperations([createProfileUpdate({ weightKg: 72.5 })]);
+
+  const { equipment, weightKg } = stalePhone.records.profile.profile;
+  assert.deepEqual({ equipment, weightKg }, { equipment: ['bands'], weightKg: 72.5 });
+});
+
+test('applies an operation once when its batch is sent again', async () => {
+  const athlete = await api.createAthlete();
+  const repeatedOperation = createRestUpdate(60);
+  await athlete.syncOperations([repeatedOperation, createRestUpdate(120)]);
+
+  await athlete.syncOperations([repeatedOperation]);
+
+  assert.equal(athlete.records.exercisePreference.plank.restSec, 120);
+});
+
+test('applies the operations on other records around a refused one', async () => {
+  const athlete = await api.createAthlete();
+
+  const results = await athlete.syncOperations([
+    createProfileUpdate({ weightKg: 79 }),
+    createOperation('skipSession', { sessionId: 'missing' }),
+    createRestUpdate(60),
+  ]);
+
+  assert.deepEqual(listStatuses(results), ['applied', 'refused', 'applied']);
+});
+
+test('holds back a later operation on the records of a refused one', async () => {
+  const athlete = await api.createAthlete();
+
+  const results = await athlete.syncOperations([
+    createProfileUpdate({ birthYear: 2020 }),
+    createProfileUpdate({ weightKg: 79 }),
+  ]);
+
+  assert.deepEqual(listStatuses(results), ['refused', 'held']);
+});
+
+test('returns the server copies with a refusal', async () => {
+  const athlete = await api.createAthlete();
+
+  const [{ serverRecords }] = await athlete.syncOperations([
+    createProfileUpdate({ birthYear: 2020 }),
+  ]);
+
+  assert.equal(serverRecords.find(({ type }) => type === 'profile').value.birthYear, 1997);
+});
+
+test('pages a download of more than 500 records', async () => {
+  const athlete = await api.createAthlete();
+  await athlete.applyOperations(
+    listDates('2026-01-01', 200).map((date, index) =>
+      createProfileUpdate({ weightKg: 60 + index, fiveKSeconds: 1500 }, date),
+    ),
+  );
+
+  const page = (await athlete.sendRequest('POST', '/sync', { cursor: 0, operations: [] })).json();
+
+  assert.deepEqual([page.changedRecords.length, page.hasMore], [500, true]);
+});
+
+test('corrects the current targets when an older weigh-in arrives late', async () => {
+  const athlete = await api.createAthlete();
+
+  await athlete.syncOperations([createProfileUpdate({ weightKg: 70 }, '2027-01-02')]);
+
+  assert.equal(athlete.records.targets[TODAY].proteinG, 126);
+});
+
+test('restores the prescription that was on screen when a set arrives after a replan', async () => {
+  const stalePhone = await api.createAthlete({ hasPlan: true });
+  const shownSession = findLift(stalePhone, '2027-01-11');
+  const otherPhone = await openSecondPhone(stalePhone);
+  await otherPhone.callRoute('/checkin', {
+    weekId: TODAY,
+    effort: 10,
+    jointPain: 0,
+    completedSessionIds: [],
+  });
+
+  await stalePhone.applyOperation('logSet', buildLogSetPayload(shownSession));
+
+  assert.deepEqual(
+    stalePhone.records.session[shownSession.id].exerciseSlots,
+    shownSession.exerciseSlots,
+  );
+});
+
+test('syncs logging on an existing plan after premium lapses', async () => {
+  const athlete = await api.createAthlete({ hasPlan: true });
+  await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
+
+  const results = await athlete.syncOperations([
+    createOperation('logSet', buildLogSetPayload(findLift(athlete))),
+  ]);
+
+  assert.deepEqual(listStatuses(results), ['applied']);
+});
+
+test('removes a deleted record from another phone', async () => {
+  const athlete = await api.createAthlete({ hasPlan: true });
+  await athlete.applyOperation('logSet', buildLogSetPayload(findLift(athlete)));
+  const otherPhone = await openSecondPhone(athlete);
+  await otherPhone.applyOperation('deleteSetLog', {
+    setLogId: Object.keys(otherPhone.records.setLog)[0],
+  });
+
+  await athlete.syncOperations();
+
+  assert.deepEqual(Object.keys(athlete.records.setLog), []);
+});
