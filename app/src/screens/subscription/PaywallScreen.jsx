@@ -41,7 +41,7 @@ export function PaywallScreen({ navigation }) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} contentStyle={styles.content}>
       <PaywallHeading />
       <FeatureList />
       <RenewalTerms store={billing.store} />
@@ -51,6 +51,7 @@ export function PaywallScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
+  content: { justifyContent: 'space-evenly' },
   close: {
     position: 'absolute',
     top: SPACING.md,

@@ -1,26 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { isServerFailure, supportRequestSchema } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  FormField,
-  ListRow,
-  Screen,
-  ScreenHeader,
-  TextField,
-} from '../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { FormField, ListRow, Screen, ScreenHeader, TextField } from '../../components/index.js';
 import { useAuthStore, useServices } from '../../stores/AppContext.js';
 import { ContextCard } from './components/ContextCard.jsx';
 import { DiscardMessageSheet } from './components/DiscardMessageSheet.jsx';
 import { SentConfirmation } from './components/SentConfirmation.jsx';
+import { SupportActions } from './components/SupportActions.jsx';
 import { useSupportRequest } from './useSupportRequest.js';
 
 /** Takes the optional params `{ screenName, errorCode, requestId, message }`. */
 export function SupportScreen({ navigation, route }) {
   const { api } = useServices();
-  const { screenName = 'Profile', errorCode, requestId, message = '' } = route.params ?? {};
+  const { screenName, errorCode, requestId, message = '' } = route.params ?? {};
   const accountEmail = useAuthStore((state) => state.credentials?.email ?? '');
   const { sendSupportRequest, isSending, sentRequest, sendError, openMailApp } =
     useSupportRequest();
@@ -38,32 +31,13 @@ export function SupportScreen({ navigation, route }) {
   if (sentRequest) return <SentConfirmation email={sentRequest.email} onDone={navigation.goBack} />;
 
   const footer = (
-    <>
-      {sendError && (
-        <View role="alert">
-          <Banner
-            icon="alert-circle"
-            color="danger"
-            title={sendError.message}
-            message={`Your message wasn’t sent. Code: ${sendError.code}`}
-          />
-        </View>
-      )}
-      <Button
-        label={sendError ? 'Retry' : 'Send message'}
-        icon={sendError ? 'refresh' : 'send'}
-        isLoading={isSending}
-        onPress={handleSubmit(sendSupportRequest)}
-      />
-      {(sendError || isServerFailure(errorCode)) && (
-        <Button
-          label="Use my mail app instead"
-          icon="mail-outline"
-          variant="secondary"
-          onPress={() => openMailApp(getValues())}
-        />
-      )}
-    </>
+    <SupportActions
+      sendError={sendError}
+      isSending={isSending}
+      hasMailOption={sendError !== null || isServerFailure(errorCode)}
+      onSend={handleSubmit(sendSupportRequest)}
+      onOpenMailApp={() => openMailApp(getValues())}
+    />
   );
 
   return (
@@ -96,9 +70,14 @@ export function SupportScreen({ navigation, route }) {
           errorCode ? 'What were you trying to do?' : 'Ask a question, or tell us what went wrong'
         }
         multiline
+        inputStyle={styles.message}
       />
       <ContextCard request={formState.defaultValues} />
       <DiscardMessageSheet hasUnsentText={Boolean(formState.dirtyFields.message)} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { height: 152 },
+});

@@ -1,5 +1,6 @@
 import { formatSupportText, getSupportSubject } from '@kilomile/domain';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { getBuildSettings } from '../../buildSettings.js';
 import { showToast } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -18,6 +19,7 @@ export function useSupportRequest() {
   const [sendError, setSendError] = useState(null);
 
   const [sendSupportRequest, isSending] = useAsyncAction(async (request) => {
+    Keyboard.dismiss();
     try {
       await sendRequest({ url: '/support', data: request });
       setSentRequest(request);

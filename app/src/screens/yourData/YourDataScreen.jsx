@@ -23,7 +23,7 @@ export function YourDataScreen({ navigation }) {
       <EmptyState
         illustration="chart"
         title="It’s yours to keep"
-        message="Take a copy any time, with or without Premium."
+        message="Take a free copy any time."
       />
 
       <SectionLabel>Export</SectionLabel>
@@ -32,7 +32,7 @@ export function YourDataScreen({ navigation }) {
           icon="archive"
           color="lift"
           title="Everything"
-          subtitle="Profile, plans, logs, meals, chats"
+          subtitle="Your whole account"
           format="JSON"
           isExporting={isExportingAccount}
           onExport={exportAccount}
@@ -41,7 +41,7 @@ export function YourDataScreen({ navigation }) {
           icon="grid"
           color="success"
           title="Training log"
-          subtitle="Sets and runs, as a spreadsheet"
+          subtitle="For a spreadsheet"
           format="CSV"
           isExporting={isExportingTrainingLog}
           onExport={exportTrainingLog}

@@ -18,7 +18,7 @@ const FEATURES = [
     icon: 'restaurant',
     color: 'success',
     title: 'Daily menu',
-    subtitle: 'In grams, with macros for each meal',
+    subtitle: 'In grams, with macros per meal',
   },
   {
     icon: 'trending-up',

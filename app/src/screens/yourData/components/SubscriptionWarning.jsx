@@ -14,7 +14,7 @@ export function SubscriptionWarning() {
       icon="card"
       color="run"
       title="Cancel your subscription first"
-      message={`Deleting your account doesn’t stop payments. You can only cancel in ${storeLabel}.`}
+      message={`Deleting your account doesn’t stop payments. Cancel in ${storeLabel}.`}
     >
       <Button
         label="Manage subscription"
