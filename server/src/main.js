@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { createModelClient } from './adapters/modelClient.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createStoreVerifier } from './adapters/storeVerifier.js';
 import { buildServer } from './buildServer.js';
@@ -7,6 +8,15 @@ import { migrateDatabase } from './database/migrateDatabase.js';
 import { createPool } from './database/pool.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_POLL_INTERVAL_MS = 100;
+
+async function closeServer(server) {
+  // `close` ends only the connections that are idle at that moment. One with a request in flight
+  // would otherwise stay open for the whole keep-alive timeout.
+  const intervalId = setInterval(() => server.server.closeIdleConnections(), IDLE_POLL_INTERVAL_MS);
+  await server.close();
+  clearInterval(intervalId);
+}
 
 async function startServer() {
   const config = readConfig(process.env);
@@ -16,6 +26,7 @@ async function startServer() {
   const server = buildServer({
     pool,
     mailer: createSmtpMailer(config),
+    modelClient: createModelClient(config.model),
     storeVerifier: createStoreVerifier(config.stores),
     clock: { getNow: () => new Date() },
     config,
@@ -24,7 +35,7 @@ async function startServer() {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ signal, err }) => {
     if (err) server.log.fatal({ code: err.code, stack: err.stack }, 'uncaught error');
     server.log.info({ signal }, 'shutting down');
-    await server.close();
+    await closeServer(server);
     await pool.end();
   });
   await server.listen({ host: config.host, port: config.port });
