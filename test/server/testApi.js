@@ -7,7 +7,7 @@ import { NOW, buildProfile } from '../factories/athletes.js';
 import { createTestDatabase } from './testDatabase.js';
 
 // node:test runs each file in its own process, so each file that imports this has its own database.
-const { pool, dropTestDatabase } = await createTestDatabase();
+const { databaseUrl, pool, dropTestDatabase } = await createTestDatabase();
 after(dropTestDatabase);
 
 /** Builds the production server on fresh fakes. `overrides` replace its dependencies. */
@@ -15,7 +15,7 @@ export async function createTestApi({ now = NOW, ...overrides } = {}) {
   await pool.query('DELETE FROM rate_limits');
   const dependencies = createFakeDependencies({ pool, ...overrides });
   dependencies.clock.setNow(now);
-  const api = { ...dependencies, server: buildServer(dependencies) };
+  const api = { ...dependencies, databaseUrl, server: buildServer(dependencies) };
 
   /** `profile: null` skips the intake. Pass an existing athlete's `email` for a second phone. */
   async function createAthlete({

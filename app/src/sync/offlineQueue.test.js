@@ -1,0 +1,218 @@
+import { AppError, createUpsert } from '@kilomile/domain';
+import { CREDENTIALS, SIGN_IN_CODE } from '@kilomile/test/app/memoryServer.js';
+import { createTestServices } from '@kilomile/test/app/testServices.js';
+import { NOW } from '@kilomile/test/factories/athletes.js';
+import { createStores } from '../stores/createStores.js';
+
+const SAVED_PREFERENCE = { id: 'plank', restSec: 45, replacementExerciseId: null, note: null };
+
+/** Signs in on the stores alone, with one exercise preference on the server. */
+async function startSession() {
+  const { services, server } = createTestServices({ now: NOW });
+  await services.database.waitUntilReady();
+  jest.useFakeTimers();
+  server.saveChanges([createUpsert('exercisePreference', SAVED_PREFERENCE)]);
+
+  const session = { services, server, ...createStores(services) };
+  await signIn(session);
+  return session;
+}
+
+async function signIn({ authStore, syncStore }) {
+  await authStore.getState().verifyCode({ email: CREDENTIALS.email, code: SIGN_IN_CODE });
+  await syncStore.getState().syncInBackground();
+}
+
+async function restartApp(session) {
+  await session.syncStore.getState().closeAccount({ shouldDelete: false });
+  const stores = createStores(session.services);
+  await stores.authStore.getState().restoreSession();
+  return { ...session, ...stores };
+}
+
+async function changeRest({ syncStore }, restSec, exerciseId = 'plank') {
+  const isSaved = await syncStore
+    .getState()
+    .dispatchOperation('updateExercisePreference', { exerciseId, changes: { restSec } });
+  await jest.advanceTimersByTimeAsync(0);
+  return isSaved;
+}
+
+const getLocalRest = ({ recordStore }) =>
+  recordStore.getState().records.exercisePreference.plank.restSec;
+const getServerRest = ({ server }, exerciseId = 'plank') =>
+  server.records.exercisePreference[exerciseId].restSec;
+const getReport = ({ errorStore }) => errorStore.getState().report;
+
+function failNextRequest({ services }, code) {
+  jest.spyOn(services.api, 'sendRequest').mockRejectedValueOnce(new AppError(code, code));
+}
+
+function refuseNextOperation({ services }) {
+  jest.spyOn(services.api, 'sendRequest').mockImplementationOnce(async ({ data }) => ({
+    cursor: data.cursor,
+    changedRecords: [],
+    operationResults: [
+      {
+        id: data.operations[0].id,
+        status: 'refused',
+        error: { code: 'invalid_input', message: 'Refused.' },
+        serverRecords: [createUpsert('exercisePreference', SAVED_PREFERENCE)],
+      },
+    ],
+  }));
+}
+
+async function startWithRefusal() {
+  const session = await startSession();
+  refuseNextOperation(session);
+  await changeRest(session, 120);
+  return session;
+}
+
+test('keeps an offline change across a restart', async () => {
+  const session = await startSession();
+  session.services.network.setIsOnline(false);
+  await changeRest(session, 120);
+
+  expect(getLocalRest(await restartApp(session))).toBe(120);
+});
+
+test('sends queued changes in order after reconnecting', async () => {
+  const session = await startSession();
+  session.services.network.setIsOnline(false);
+  await changeRest(session, 120);
+  await changeRest(session, 75);
+  session.services.network.setIsOnline(true);
+
+  await session.syncStore.getState().syncNow();
+
+  expect(getServerRest(session)).toBe(75);
+});
+
+test('retries two seconds after a server error', async () => {
+  const session = await startSession();
+  failNextRequest(session, 'server_error');
+  await changeRest(session, 120);
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(getServerRest(session)).toBe(120);
+});
+
+test('reports a refusal only once', async () => {
+  const session = await startWithRefusal();
+  session.errorStore.getState().dismissError();
+
+  await session.syncStore.getState().syncNow();
+
+  expect(getReport(session)).toBeNull();
+});
+
+test('holds back a later change to the record of a refused one', async () => {
+  const session = await startWithRefusal();
+
+  await changeRest(session, 75);
+
+  expect(getServerRest(session)).toBe(45);
+});
+
+test('sends a later change to another record after a refusal', async () => {
+  const session = await startWithRefusal();
+
+  await changeRest(session, 75, 'push-up');
+
+  expect(getServerRest(session, 'push-up')).toBe(75);
+});
+
+test('sends a refused change again on Retry', async () => {
+  const session = await startWithRefusal();
+
+  await getReport(session).onRetry();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getServerRest(session)).toBe(120);
+});
+
+test('restores the latest server copy on Discard', async () => {
+  const session = await startWithRefusal();
+  session.server.saveChanges([
+    createUpsert('exercisePreference', { ...SAVED_PREFERENCE, restSec: 30 }),
+  ]);
+  await session.syncStore.getState().syncNow();
+
+  await getReport(session).onDiscard();
+
+  expect(getLocalRest(session)).toBe(30);
+});
+
+test('reapplies a pending change on top of a downloaded record', async () => {
+  const session = await startWithRefusal();
+  session.server.saveChanges([
+    createUpsert('exercisePreference', { ...SAVED_PREFERENCE, note: 'Elbows in' }),
+  ]);
+
+  await session.syncStore.getState().syncNow();
+
+  expect(session.recordStore.getState().records.exercisePreference.plank).toMatchObject({
+    restSec: 120,
+    note: 'Elbows in',
+  });
+});
+
+test('sends the queue at the next sign-in after a 401', async () => {
+  const session = await startSession();
+  failNextRequest(session, 'unauthorized');
+  await changeRest(session, 120);
+
+  await signIn(session);
+
+  expect(getServerRest(session)).toBe(120);
+});
+
+test('never sends the queue as another account', async () => {
+  const session = await startSession();
+  failNextRequest(session, 'unauthorized');
+  await changeRest(session, 120);
+  session.server.setRoutes({
+    'POST /auth/verify': () => ({ ...CREDENTIALS, userId: 'other-user' }),
+  });
+
+  await signIn(session);
+
+  expect([getLocalRest(session), getServerRest(session)]).toEqual([45, 45]);
+});
+
+test('revokes the token at the next start after signing out offline', async () => {
+  const session = await startSession();
+  session.services.network.setIsOnline(false);
+  await session.authStore.getState().signOut();
+  session.services.network.setIsOnline(true);
+
+  await createStores(session.services).authStore.getState().restoreSession();
+
+  expect(session.server.listRequestBodies('POST /auth/sign-out')).toHaveLength(1);
+});
+
+test('downloads again when a reinstall keeps the token but not the database', async () => {
+  const session = await startSession();
+  session.services.database.filesByName.clear();
+  const reinstalledSession = await restartApp(session);
+
+  await reinstalledSession.syncStore.getState().syncNow();
+
+  expect(getLocalRest(reinstalledSession)).toBe(45);
+});
+
+test('shows an error and no change when SQLite cannot write', async () => {
+  const session = await startSession();
+  session.services.database.isFull = true;
+
+  const isSaved = await changeRest(session, 120);
+
+  expect([isSaved, getLocalRest(session), getReport(session).error.code]).toEqual([
+    false,
+    45,
+    'device_error',
+  ]);
+});

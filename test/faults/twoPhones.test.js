@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { groupBy, serializeKey } from '@kilomile/domain';
+import fc from 'fast-check';
+import { createTestApi } from '../server/testApi.js';
+import { commandArbitrary, runCommand } from './phoneCommands.js';
+import { createSimulatedPhone } from './simulatedPhone.js';
+
+const READERS_BY_TYPE = {
+  setLog: (setLog) => setLog?.reps,
+  session: (session) => session?.runTarget.actualKm,
+  meal: (meal) => meal?.checked,
+};
+
+async function drainQueue(phone) {
+  do {
+    await phone.discardRefusals();
+    await phone.syncNow();
+  } while (phone.getQueue().length > 0);
+}
+
+// Where both phones logged one record, either figure may win.
+function listLostWork(records, loggedWork) {
+  return [...groupBy(loggedWork, serializeKey).values()].filter(
+    (entries) =>
+      !entries.some(({ type, id, value }) => READERS_BY_TYPE[type](records[type][id]) === value),
+  );
+}
+
+async function checkSequence(commands) {
+  const api = await createTestApi();
+  const athlete = await api.createAthlete({ hasPlan: true });
+  const { email } = athlete.credentials;
+  const phones = [await createSimulatedPhone(api, email), await createSimulatedPhone(api, email)];
+  try {
+    const results = [];
+    for (const command of commands) results.push(await runCommand(phones, command));
+    for (const phone of [...phones, ...phones]) await drainQueue(phone);
+    await athlete.syncOperations();
+
+    const loggedWork = results.filter(Boolean);
+    const setLogIds = loggedWork.filter(({ type }) => type === 'setLog').map(({ id }) => id);
+    assert.deepEqual(
+      phones.map((phone) => phone.getRecords()),
+      [athlete.records, athlete.records],
+    );
+    assert.deepEqual(listLostWork(athlete.records, loggedWork), []);
+    assert.deepEqual(new Set(Object.keys(athlete.records.setLog)), new Set(setLogIds));
+  } finally {
+    await Promise.all(phones.map((phone) => phone.closeApp({ shouldDelete: true })));
+  }
+}
+
+test('two phones converge with the server under faults, with no logged work lost or doubled', () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(commandArbitrary, { minLength: 8, maxLength: 24 }), checkSequence),
+    {
+      seed: Number(process.env.SEED ?? 1),
+      numRuns: Number(process.env.SEQUENCE_COUNT ?? 25),
+    },
+  ));
