@@ -1,3 +1,38 @@
+import { setTimeout as waitFor } from 'node:timers/promises';
+import { createModelUnavailableError } from '@kilomile/server/src/assistant/modelErrors.js';
+import { interpretPhrase } from './fakeModelPhrases.js';
+
+// Long enough for the server to answer 202, so that the app has to poll.
+const SLOW_REPLY_DELAY_MS = 12_000;
+const TRANSCRIPT = 'Why are my calories different today?';
+const PLATE_ITEMS = [
+  { food: 'grilled salmon', grams: 150, kcal: 300, proteinG: 33, carbsG: 0, fatG: 18 },
+  { food: 'white rice', grams: 220, kcal: 290, proteinG: 6, carbsG: 62, fatG: 1 },
+  { food: 'steamed broccoli', grams: 90, kcal: 30, proteinG: 2, carbsG: 6, fatG: 0 },
+  { food: 'herb sauce', grams: 25, kcal: 85, proteinG: 0.5, carbsG: 2, fatG: 8.5 },
+];
+
+/** `behavior` is 'normal', 'empty' (recognises nothing), 'unavailable' or 'slow'. */
 export function createFakeModelClient() {
-  return { behavior: 'normal' };
+  async function playBehavior({ normal, empty }) {
+    const { behavior } = modelClient;
+    if (behavior === 'unavailable') throw createModelUnavailableError('http_503');
+    if (behavior === 'slow') await waitFor(SLOW_REPLY_DELAY_MS);
+    return behavior === 'empty' ? empty : normal;
+  }
+
+  const modelClient = {
+    behavior: 'normal',
+
+    completeChat({ messages, jsonSchema }) {
+      const assistant = jsonSchema.properties.intent.properties.exercises ? 'coach' : 'nutrition';
+      return playBehavior({
+        normal: interpretPhrase(assistant, messages.at(-1).content),
+        empty: interpretPhrase(assistant, ''),
+      });
+    },
+    analyzeImage: () => playBehavior({ normal: { items: PLATE_ITEMS }, empty: { items: [] } }),
+    transcribeAudio: () => playBehavior({ normal: TRANSCRIPT, empty: '' }),
+  };
+  return modelClient;
 }

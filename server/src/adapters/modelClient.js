@@ -6,8 +6,8 @@ import {
   createNoSpeechError,
 } from '../assistant/modelErrors.js';
 
-/** Covers every attempt of one call, and ends before the app stops polling. */
-export const MODEL_TIMEOUT_MS = 55_000;
+// Covers every attempt of one call, and ends before the app stops polling.
+const MODEL_TIMEOUT_MS = 55_000;
 
 const MAX_ATTEMPT_COUNT = 3;
 const DEFAULT_RETRY_DELAY_MS = 500;

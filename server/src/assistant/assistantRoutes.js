@@ -1,1 +1,71 @@
-export function registerAssistantRoutes() {}
+import {
+  ASSISTANTS,
+  MAX_PHOTO_BYTES,
+  MAX_RECORDING_BYTES,
+  SEC_PER_HOUR,
+  createChatRequestSchema,
+  modelRequestParamsSchema,
+  photoRequestSchema,
+  transcriptionRequestSchema,
+} from '@kilomile/domain';
+import { requirePremium } from '../account/premium.js';
+import { createRateLimit } from '../http/rateLimits.js';
+import { createModelRequestRunner } from './modelRequests.js';
+import { analyzePhoto, answerChatRequest, transcribeRecording } from './modelTasks.js';
+
+const MAX_HOURLY_REQUEST_COUNT = 60;
+const JSON_ENVELOPE_BYTES = 256;
+
+function calculateBodyLimit(maxFileBytes) {
+  // Base64 writes three bytes as four characters.
+  return Math.ceil(maxFileBytes / 3) * 4 + JSON_ENVELOPE_BYTES;
+}
+
+export function registerAssistantRoutes(server, dependencies) {
+  const { pool, modelClient } = dependencies;
+  const { runRequest, sendStatus, waitUntilIdle } = createModelRequestRunner(dependencies);
+  const consumeRequest = createRateLimit(pool, {
+    name: 'assistant',
+    maxCount: MAX_HOURLY_REQUEST_COUNT,
+    windowSec: SEC_PER_HOUR,
+  });
+
+  function addModelRoute(url, { bodySchema, bodyLimit }, performWork) {
+    const options = {
+      schema: { body: bodySchema },
+      bodyLimit,
+      preValidation: requirePremium,
+      preHandler: (request) => consumeRequest(request.user.id),
+    };
+    server.post(url, options, (request, reply) =>
+      runRequest(request, reply, () => performWork(request)),
+    );
+  }
+
+  for (const assistant of ASSISTANTS) {
+    addModelRoute(
+      `/assistant/${assistant}`,
+      { bodySchema: createChatRequestSchema(assistant) },
+      ({ user, body }) =>
+        answerChatRequest(dependencies, { userId: user.id, assistant, request: body }),
+    );
+  }
+  addModelRoute(
+    '/assistant/transcribe',
+    { bodySchema: transcriptionRequestSchema, bodyLimit: calculateBodyLimit(MAX_RECORDING_BYTES) },
+    ({ body }) => transcribeRecording(modelClient, body),
+  );
+  addModelRoute(
+    '/photo/analyze',
+    { bodySchema: photoRequestSchema, bodyLimit: calculateBodyLimit(MAX_PHOTO_BYTES) },
+    ({ body }) => analyzePhoto(modelClient, body),
+  );
+
+  server.get(
+    '/model-requests/:requestId',
+    { schema: { params: modelRequestParamsSchema } },
+    ({ user, params }, reply) =>
+      sendStatus({ userId: user.id, requestId: params.requestId }, reply),
+  );
+  server.addHook('onClose', waitUntilIdle);
+}

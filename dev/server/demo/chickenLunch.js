@@ -1,0 +1,28 @@
+import { createMealItem, findRecipe, getMealId, swapMealFood } from '@kilomile/domain';
+
+const RECIPE_ID = 'chicken-rice-bowl';
+const CHICKEN_GRAMS = 110;
+
+/** Makes the planned lunch of `athlete` on `today` a chicken rice bowl, at the lunch's share of kcal. */
+export async function serveChickenLunch(athlete, today) {
+  await athlete.syncOperations();
+  const lunch = athlete.records.meal[getMealId(today, 'lunch')];
+  const { ingredients } = findRecipe(RECIPE_ID);
+  const [{ food: chicken }] = ingredients;
+  const smallestItems = ingredients.map(({ food, minG }) => createMealItem(food, minG, 'plan'));
+
+  // Swapping the chicken for itself fixes its portion, and makes the solver size the rest.
+  const items = swapMealFood({
+    meal: { ...lunch, recipeId: RECIPE_ID, items: smallestItems },
+    targets: lunch.dayTargets,
+    foodId: chicken.id,
+    food: chicken,
+    grams: CHICKEN_GRAMS,
+  }).map((item) => ({ ...item, source: 'plan' }));
+  await athlete.applyOperation('saveMealItems', {
+    date: today,
+    slot: 'lunch',
+    recipeId: RECIPE_ID,
+    items,
+  });
+}

@@ -1,0 +1,142 @@
+import { findExercise, searchExercises } from '../../catalog/exercises/index.js';
+import {
+  isExerciseAllowed,
+  listConflictingAreas,
+} from '../../training/lifting/exerciseSelection.js';
+import { rankAlternatives } from '../../training/lifting/exerciseSwaps.js';
+import { MAX_CHOICE_COUNT, narrowMatches } from '../nameMatching.js';
+import { createReply, formatSeries } from '../replyText.js';
+import { getAreaName } from './pain.js';
+import {
+  NO_WORKOUT_TEXT,
+  createSwap,
+  createSwapReply,
+  describeMissingAlternative,
+  formatEquipment,
+  formatWorkoutName,
+  applySwaps,
+} from './swapProposal.js';
+import { getWorkoutLimits, hasLoggedSets, listOpenWorkouts } from './workoutLookup.js';
+
+// A step's result has a `problem` sentence, or an `ambiguity` (`{ field, exercises }`), or its value.
+
+function findSlot(session, exercise) {
+  return session.exerciseSlots.find((slot) => slot.exerciseId === exercise.id);
+}
+
+/** A match in the workout at hand wins over an exact match later in the week. */
+function resolveSlot({ records, today }, workouts, name) {
+  const matches = searchExercises(name);
+  const matchingWorkouts = workouts.filter((session) =>
+    matches.some((exercise) => findSlot(session, exercise)),
+  );
+  if (matchingWorkouts.length === 0)
+    return { problem: `I can’t find “${name}” in your upcoming workouts.` };
+
+  const [firstWorkout] = matchingWorkouts;
+  const isAtHand = firstWorkout.date === today || firstWorkout.state === 'inProgress';
+  const sessions = isAtHand ? [firstWorkout] : matchingWorkouts;
+  const exercises = narrowMatches(
+    matches.filter((exercise) => sessions.some((session) => findSlot(session, exercise))),
+    name,
+  );
+  if (exercises.length > 1) return { ambiguity: { field: 'name', exercises } };
+
+  const [exercise] = exercises;
+  const session = sessions.find((entry) => findSlot(entry, exercise));
+  const slot = findSlot(session, exercise);
+  if (hasLoggedSets(records, session.id, slot))
+    return { problem: `You’ve already logged sets of ${exercise.name}.` };
+  return { session, slot };
+}
+
+/** Returns why `exercise` cannot join `session`, or null if it can. */
+function describeConflict(exercise, { session, limits }) {
+  if (findSlot(session, exercise)) return `${exercise.name} is already in that workout.`;
+  if (isExerciseAllowed(exercise, limits)) return null;
+
+  const areas = listConflictingAreas(exercise, limits.restrictedAreas);
+  if (areas.length > 0)
+    return `${exercise.name} loads your ${formatSeries(areas.map(getAreaName))}, which your plan is protecting.`;
+  const missingEquipment = exercise.equipment.filter((item) => !limits.equipment.includes(item));
+  return `${exercise.name} needs equipment that isn’t on your list: ${formatEquipment(missingEquipment)}.`;
+}
+
+function resolveReplacement({ session, slot, profile, limits }, name) {
+  if (!name) {
+    const [exercise] = rankAlternatives({ slot, session, profile, ...limits });
+    return exercise ? { exercise } : { problem: describeMissingAlternative(slot) };
+  }
+
+  const matches = narrowMatches(searchExercises(name), name);
+  if (matches.length === 0) return { problem: `I don’t know an exercise called “${name}”.` };
+  const exercises = matches.filter((exercise) => !describeConflict(exercise, { session, limits }));
+  if (exercises.length === 0) return { problem: describeConflict(matches[0], { session, limits }) };
+  if (exercises.length > 1) return { ambiguity: { field: 'replacement', exercises } };
+  return { exercise: exercises[0] };
+}
+
+function resolveSwap(context, { workouts, earlierSwaps }, { name, replacement }) {
+  const { profile } = context;
+  const { session, slot, ...slotFailure } = resolveSlot(context, workouts, name);
+  if (!slot) return slotFailure;
+  if (earlierSwaps.some((swap) => swap.before === slot))
+    return { problem: `“${name}” came up twice, so it’s listed once.` };
+
+  const limits = getWorkoutLimits(context, session);
+  const { exercise, ...replacementFailure } = resolveReplacement(
+    { session: applySwaps(session, earlierSwaps), slot, profile, limits },
+    replacement,
+  );
+  return exercise ? { swap: createSwap({ session, slot, exercise, profile }) } : replacementFailure;
+}
+
+/** Each suggestion repeats the whole `intent`, with the ambiguous name of `request` made exact. */
+function askWhichExercise(intent, request, { field, exercises }) {
+  const suggestions = exercises.slice(0, MAX_CHOICE_COUNT).map(({ name }) => ({
+    text: name,
+    intent: {
+      ...intent,
+      exercises: intent.exercises.map((entry) =>
+        entry === request ? { ...entry, [field]: name } : entry,
+      ),
+    },
+  }));
+  const names = suggestions.map(({ text }) => text);
+  return createReply(`Which “${request[field]}” do you mean: ${formatSeries(names, 'or')}?`, {
+    suggestions,
+  });
+}
+
+function askWhatToSwap({ today }, intent, session) {
+  const suggestions = session.exerciseSlots.map(({ exerciseId }) => {
+    const { name } = findExercise(exerciseId);
+    return { text: name, intent: { ...intent, exercises: [{ name }] } };
+  });
+  return createReply(`Which exercise in ${formatWorkoutName(session, today)} shall I swap?`, {
+    suggestions,
+  });
+}
+
+export function swapExercises(context, intent) {
+  const workouts = listOpenWorkouts(context, intent.day);
+  if (workouts.length === 0) return createReply(NO_WORKOUT_TEXT);
+  const requests = intent.exercises.filter(({ name }) => name !== '');
+  if (requests.length === 0) return askWhatToSwap(context, intent, workouts[0]);
+
+  const swaps = [];
+  const problems = [];
+  for (const request of requests) {
+    const { swap, problem, ambiguity } = resolveSwap(
+      context,
+      { workouts, earlierSwaps: swaps },
+      request,
+    );
+    if (ambiguity) return askWhichExercise(intent, request, ambiguity);
+    if (swap) swaps.push(swap);
+    else problems.push(problem);
+  }
+  const subject = swaps.length === 1 ? 'Here’s the swap' : 'Here are the swaps';
+  const introduction = `${subject}, matched to your strength and your equipment.`;
+  return createSwapReply({ introduction, swaps, problems });
+}

@@ -1,0 +1,112 @@
+import { formatLongDate } from '../../dates/dateFormats.js';
+import { countDaysBetween } from '../../dates/dates.js';
+import { formatCount } from '../../numbers/numberText.js';
+import { RACE_DISTANCES } from '../../profile/profileOptions.js';
+import { estimateFinishRange } from '../../running/raceDemands.js';
+import { PHASE_DESCRIPTIONS, PHASE_LABELS, getRacePhase } from '../../running/racePhases.js';
+import { listRaceWeeks } from '../../running/raceReadiness.js';
+import { describeAdjustments } from '../../training/plan/adjustmentText.js';
+import { countBuildWeeks, isLighterWeekDue } from '../../training/plan/checkIn.js';
+import { formatDuration } from '../../units/durations.js';
+import { formatDistance } from '../../units/units.js';
+import { listWeekSessions } from '../athleteContext.js';
+import { createReply, formatBulletList, joinParagraphs } from '../replyText.js';
+
+function getWeekName({ week, today }) {
+  return week.startDate > today ? 'next week' : 'this week';
+}
+
+export function explainWeekChanges(context) {
+  const { week, profile } = context;
+  const groups = describeAdjustments(week.adjustments, profile).map(({ heading, lines }) =>
+    formatBulletList(
+      heading,
+      lines.map(({ kind, title, detail }) => `${title}${kind === 'swap' ? '' : ':'} ${detail}`),
+    ),
+  );
+  if (groups.length > 0)
+    return createReply(
+      joinParagraphs([`Here’s what changed for ${getWeekName(context)}.`, ...groups]),
+    );
+
+  const state =
+    week.index === 1
+      ? 'This is your first week, so nothing has changed yet.'
+      : `Nothing changed for ${getWeekName(context)}.`;
+  return createReply(`${state} Your next check-in decides what does.`);
+}
+
+function describeNextPhase(raceGoal, today) {
+  const [currentWeek, ...laterWeeks] = listRaceWeeks(raceGoal, today);
+  const { phase, startDate } = laterWeeks.find((week) => week.phase !== currentWeek.phase);
+  return `${PHASE_LABELS[phase]} phase from ${formatLongDate(startDate)}`;
+}
+
+export function explainRace({ profile: { raceGoal }, week, today }) {
+  const phase = getRacePhase(raceGoal, today);
+  if (phase === null)
+    return createReply(
+      'You have no race ahead. Set a race goal in Profile, and your weeks become base, build, peak and taper.',
+    );
+  if (raceGoal.date < today)
+    return createReply(
+      `Your race is behind you, and a recovery week follows it. ${PHASE_DESCRIPTIONS.recovery}.`,
+    );
+
+  const dayCount = countDaysBetween(today, raceGoal.date);
+  const { fastestSec, slowestSec } = estimateFinishRange(
+    raceGoal.distance,
+    week.thresholdPaceSecPerKm,
+  );
+  return createReply(
+    joinParagraphs([
+      `You’re in the ${PHASE_LABELS[phase].toLowerCase()} phase. ${PHASE_DESCRIPTIONS[phase]}.`,
+      formatBulletList(
+        `${RACE_DISTANCES[raceGoal.distance].label} on ${formatLongDate(raceGoal.date)}`,
+        [
+          dayCount === 0 ? 'That’s today' : `${formatCount(dayCount, 'day')} to go`,
+          `Estimated finish ${formatDuration(fastestSec)} to ${formatDuration(slowestSec)}`,
+          describeNextPhase(raceGoal, today),
+        ],
+      ),
+    ]),
+  );
+}
+
+function describeBuildState(context) {
+  const { week } = context;
+  if (week.isLighter) return `You have a lighter week ${getWeekName(context)}.`;
+  const buildWeekCount = countBuildWeeks(week);
+  if (buildWeekCount === 0) return `Your plan already eases off ${getWeekName(context)}.`;
+
+  const state = `Counting ${getWeekName(context)}, you’ve been building for ${formatCount(buildWeekCount, 'week')}`;
+  return isLighterWeekDue(week)
+    ? `${state}, so your next check-in offers a lighter one.`
+    : `${state}.`;
+}
+
+export function explainLighterWeek(context) {
+  return createReply(
+    joinParagraphs([
+      describeBuildState(context),
+      'After five build weeks in a row, the check-in offers a week about 30 % lighter, unless a taper is near. What you earned is kept, and resumes after it.',
+    ]),
+  );
+}
+
+export function explainRampLimit(context) {
+  const {
+    week,
+    profile: { distanceUnit },
+  } = context;
+  const longRun = listWeekSessions(context, week.startDate).find(({ focus }) => focus === 'long');
+  const limit = `Your limit for one run ${getWeekName(context)} is ${formatDistance(week.rampLimitKm, distanceUnit)}`;
+  return createReply(
+    joinParagraphs([
+      longRun
+        ? `${limit}, and your long run is ${formatDistance(longRun.runTarget.distanceKm, distanceUnit)}.`
+        : `${limit}.`,
+      'No training run is more than 10 % longer than your longest of the last 30 days, though the limit never drops below your level’s starting run. Log your long runs and it rises with them.',
+    ]),
+  );
+}

@@ -1,0 +1,30 @@
+export const MAX_CHOICE_COUNT = 3;
+
+const PLURAL_ENDING = /(?:ies|es|s|y|e)$/;
+
+function normalizeName(name) {
+  const plainName = name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '');
+  const words = plainName.match(/[a-z0-9]+/g) ?? [];
+  return words
+    .map((word) => word.replace(PLURAL_ENDING, ''))
+    .sort()
+    .join(' ');
+}
+
+/** Case, accents, plurals, word order and a suffix such as ", cooked" do not count. */
+export function isExactMatch(entry, name) {
+  const entryNames = [entry.name, entry.name.split(',')[0], ...(entry.aliases ?? [])];
+  return entryNames.map(normalizeName).includes(normalizeName(name));
+}
+
+/**
+ * Returns the entries that `name` can mean, out of its search results `matches`: the best exact
+ * match alone if there is one. More than one entry means that `name` is ambiguous.
+ */
+export function narrowMatches(matches, name) {
+  const exactMatch = matches.find((entry) => isExactMatch(entry, name));
+  return exactMatch ? [exactMatch] : matches;
+}

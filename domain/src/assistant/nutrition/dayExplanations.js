@@ -1,0 +1,65 @@
+import { formatNumber } from '../../numbers/numberText.js';
+import { sumNutrients } from '../../nutrition/mealItems.js';
+import {
+  MEAL_SLOT_LABELS,
+  getMealName,
+  hasItems,
+  listDayMeals,
+  sumEatenNutrients,
+} from '../../nutrition/meals.js';
+import { calculateTargets } from '../../nutrition/targets.js';
+import { getAverageTargets, getDayTargets, resolveDate } from '../athleteContext.js';
+import {
+  createReply,
+  formatBulletList,
+  formatDayPossessive,
+  joinParagraphs,
+} from '../replyText.js';
+
+const NUTRIENT_UNITS = { kcal: 'kcal', proteinG: 'g protein', carbsG: 'g carbs', fatG: 'g fat' };
+
+export function showRemaining(context) {
+  const { records, today } = context;
+  const targets = getDayTargets(context, today);
+  const meals = listDayMeals(records.meal, today);
+  const eaten = sumEatenNutrients(meals);
+
+  const amounts = Object.entries(NUTRIENT_UNITS).map(([nutrient, unit]) => {
+    const remainder = Math.round(targets[nutrient] - eaten[nutrient]);
+    if (remainder < 0) return `${formatNumber(-remainder)} ${unit} over`;
+    return `${formatNumber(remainder)} of ${formatNumber(targets[nutrient])} ${unit}`;
+  });
+  const openMeals = meals
+    .filter((meal) => hasItems(meal) && !meal.checked)
+    .map(
+      (meal) =>
+        `${MEAL_SLOT_LABELS[meal.slot]}: ${getMealName(meal)}, ${formatNumber(sumNutrients(meal.items).kcal)} kcal`,
+    );
+  return createReply(
+    joinParagraphs([
+      formatBulletList('Left today', amounts),
+      openMeals.length > 0 && formatBulletList('Still on the menu', openMeals),
+    ]),
+  );
+}
+
+export function explainDayTargets(context, { day }) {
+  const { profile, today } = context;
+  const date = resolveDate(day, today);
+  const average = getAverageTargets(context, date);
+  const { kcal, reason } = getDayTargets(context, date);
+  const target = `For ${formatDayPossessive(date, today)} meals your target is ${formatNumber(kcal)} kcal`;
+
+  return createReply(
+    joinParagraphs([
+      reason
+        ? `${target}, against an average of ${formatNumber(average.kcal)}. ${reason}`
+        : `${target}, the same as your average.`,
+      average.hasLevelDays
+        ? 'You chose level days in Profile, so every day has the same target.'
+        : 'With a plan, carbs move from rest days to long and hard days. Protein stays level, and the week still averages out.',
+      calculateTargets(profile, date).derivation.limit === 'race' &&
+        'Your calorie deficit is paused for the taper and race week.',
+    ]),
+  );
+}

@@ -1,0 +1,82 @@
+import { findFood, searchFoods } from '../../catalog/foods/index.js';
+import { hasWeight } from '../../nutrition/mealItems.js';
+import { MEAL_SLOT_LABELS, hasItems, listDayMeals } from '../../nutrition/meals.js';
+import { createCatalogSearch } from '../../search/catalogSearch.js';
+import { resolveDate } from '../athleteContext.js';
+import { UNSPECIFIED } from '../intents.js';
+import { narrowMatches } from '../nameMatching.js';
+import { createReply, formatDayPossessive } from '../replyText.js';
+
+/** Formats as "lunch" for today, and otherwise as "tomorrow’s lunch" or "Friday’s lunch". */
+export function formatMealName({ date, slot }, today) {
+  if (date !== today) return `${formatDayPossessive(date, today)} ${slot}`;
+  return slot === 'snack' ? 'your snack' : slot;
+}
+
+/** Returns the unchecked `meals` that `intent` can mean, or else the `reply` that says why none. */
+function resolveOpenMeals({ records, today }, { day, slot }) {
+  const date = resolveDate(day, today);
+  const filledMeals = listDayMeals(records.meal, date).filter(
+    (meal) => hasItems(meal) && (slot === UNSPECIFIED || meal.slot === slot),
+  );
+  const meals = filledMeals.filter((meal) => !meal.checked);
+  const scopeName =
+    slot === UNSPECIFIED
+      ? `${formatDayPossessive(date, today)} menu`
+      : formatMealName({ date, slot }, today);
+  if (meals.length > 0) return { meals, scopeName };
+
+  const text =
+    filledMeals.length > 0
+      ? `You’ve already checked off ${scopeName}. Uncheck it first, and I can change it.`
+      : `There’s nothing planned for ${scopeName} yet.`;
+  return { reply: createReply(text) };
+}
+
+/** Returns the one `meal` that `intent` means, or else a `reply`. */
+export function resolveMeal(context, intent) {
+  const { meals, reply } = resolveOpenMeals(context, intent);
+  if (reply) return { reply };
+  if (meals.length === 1) return { meal: meals[0] };
+
+  const suggestions = meals.map(({ slot }) => ({
+    text: MEAL_SLOT_LABELS[slot],
+    intent: { ...intent, slot },
+  }));
+  return { reply: createReply('For which meal?', { suggestions }) };
+}
+
+// The solver identifies an item by `foodId`, so one without it can be changed only by hand.
+function searchItems(meal, name) {
+  const items = meal.items.filter((item) => item.foodId !== null && hasWeight(item));
+  const customFoods = items
+    .filter(({ foodId }) => !findFood(foodId))
+    .map(({ foodId, food }) => ({ id: foodId, name: food }));
+  const findItem = (food) => items.find(({ foodId }) => foodId === food.id);
+  const foods = [...searchFoods(name).filter(findItem), ...createCatalogSearch(customFoods)(name)];
+  return narrowMatches(foods, name).map(findItem);
+}
+
+/** Returns the one `item` that `intent.food` names, with its `meal`, or else a `reply`. */
+export function resolveMealItem(context, intent) {
+  if (intent.food === '') return { reply: createReply('Which food do you mean?') };
+  const { meals, scopeName, reply } = resolveOpenMeals(context, intent);
+  if (reply) return { reply };
+
+  const matches = meals.flatMap((meal) =>
+    searchItems(meal, intent.food).map((item) => ({ meal, item })),
+  );
+  if (matches.length === 1) return matches[0];
+  if (matches.length === 0) {
+    const scope = intent.slot === UNSPECIFIED ? `what’s left of ${scopeName}` : scopeName;
+    return {
+      reply: createReply(`I can’t find “${intent.food}” in ${scope}, so nothing has changed.`),
+    };
+  }
+
+  const suggestions = matches.map(({ meal, item }) => ({
+    text: `${MEAL_SLOT_LABELS[meal.slot]}: ${item.food}`,
+    intent: { ...intent, slot: meal.slot, food: item.food },
+  }));
+  return { reply: createReply(`Which “${intent.food}” do you mean?`, { suggestions }) };
+}

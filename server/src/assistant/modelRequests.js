@@ -1,0 +1,106 @@
+import { withUserTransaction } from '../database/transactions.js';
+import { HttpError } from '../http/errors.js';
+import { saveChanges } from '../records/recordStorage.js';
+import { createModelTimeoutError } from './modelErrors.js';
+import {
+  claimModelRequest,
+  deleteModelRequests,
+  findModelRequest,
+  settleModelRequest,
+} from './modelRequestRepository.js';
+
+// Below the app's 10 s timeout.
+const RESPONSE_DEADLINE_MS = 8000;
+// Above the model client's timeout, so a claim expires only if its server instance has died.
+const CLAIM_LIFETIME_MS = 60_000;
+const RETENTION_MS = 24 * 3_600_000;
+
+async function waitAtMost(promise, timeoutMs) {
+  let timeoutId;
+  const timeout = new Promise((resolve) => {
+    timeoutId = setTimeout(resolve, timeoutMs);
+  });
+  await Promise.race([promise, timeout]);
+  clearTimeout(timeoutId);
+}
+
+function describeFailure(error) {
+  if (error instanceof HttpError)
+    return { statusCode: error.statusCode, code: error.code, message: error.message };
+  return { statusCode: 500, code: 'server_error', message: 'Something went wrong on our side.' };
+}
+
+function logFailure(log, error) {
+  log.error(
+    { code: error.code, stack: error.stack, causeCode: error.cause?.code },
+    'model request failed',
+  );
+}
+
+/**
+ * Runs slow work once for each request id. The state is in PostgreSQL, so any server instance can
+ * answer a poll or a retry.
+ */
+export function createModelRequestRunner({ pool, clock }) {
+  const runningAttempts = new Set();
+
+  function claimRequest(key) {
+    const now = clock.getNow();
+    return withUserTransaction(pool, key.userId, async (client) => {
+      const expiredBefore = new Date(now.getTime() - RETENTION_MS);
+      await deleteModelRequests(client, { userId: key.userId, expiredBefore });
+      const expiresAt = new Date(now.getTime() + CLAIM_LIFETIME_MS);
+      return claimModelRequest(client, { ...key, now, expiresAt });
+    });
+  }
+
+  async function runAttempt(claim, performWork, log) {
+    try {
+      const { result, changes = [] } = await performWork();
+      await withUserTransaction(pool, claim.userId, async (client) => {
+        const isLatestAttempt = await settleModelRequest(client, claim, {
+          status: 'done',
+          outcome: result,
+        });
+        if (isLatestAttempt) await saveChanges(client, claim.userId, changes);
+      });
+    } catch (error) {
+      const failure = describeFailure(error);
+      if (failure.statusCode >= 500) logFailure(log, error);
+      await settleModelRequest(pool, claim, { status: 'failed', outcome: failure });
+    }
+  }
+
+  /** Answers 200 with the result, 202 while the work runs, or with the work's error. */
+  async function sendStatus(key, reply) {
+    const modelRequest = await findModelRequest(pool, key);
+    if (!modelRequest)
+      throw new HttpError(404, 'model_request_not_found', 'That request didn’t reach Kilomile.');
+
+    const { status, outcome, expiresAt } = modelRequest;
+    if (status === 'done') return reply.send({ status, ...outcome });
+    if (status === 'failed') throw new HttpError(outcome.statusCode, outcome.code, outcome.message);
+    if (new Date(expiresAt) <= clock.getNow()) throw createModelTimeoutError();
+    return reply.status(202).send({ status });
+  }
+
+  /**
+   * `performWork()` resolves to `{ result, changes }`: the response's fields, and the record changes
+   * to save with it. It runs outside any transaction, and continues after a 202.
+   */
+  async function runRequest(request, reply, performWork) {
+    const key = { userId: request.user.id, requestId: request.body.requestId };
+    const attempt = await claimRequest(key);
+    if (attempt !== undefined) {
+      const runningAttempt = runAttempt({ ...key, attempt }, performWork, request.log)
+        .catch((error) => logFailure(request.log, error))
+        .finally(() => runningAttempts.delete(runningAttempt));
+      runningAttempts.add(runningAttempt);
+      // The app's timeout includes the upload.
+      await waitAtMost(runningAttempt, Math.max(0, RESPONSE_DEADLINE_MS - reply.elapsedTime));
+    }
+    return sendStatus(key, reply);
+  }
+
+  return { runRequest, sendStatus, waitUntilIdle: () => Promise.all(runningAttempts) };
+}

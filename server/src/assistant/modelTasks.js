@@ -1,0 +1,62 @@
+import {
+  PHOTO_PROMPT,
+  buildChatPrompt,
+  chatFormSchema,
+  createAssistantReply,
+  createChatExchange,
+  createUpsert,
+  parseModelReply,
+  parsePhotoItems,
+} from '@kilomile/domain';
+import { withUserTransaction } from '../database/transactions.js';
+import { loadChatRecords } from './loadChatRecords.js';
+import { createInvalidReplyError, createNoSpeechError } from './modelErrors.js';
+
+// Each exported function is the `performWork` of a model request.
+
+async function interpretQuestion(modelClient, chat) {
+  const output = await modelClient.completeChat(buildChatPrompt(chat));
+  const modelReply = parseModelReply(chat.assistant, output);
+  if (!modelReply) throw createInvalidReplyError('off_schema');
+  return modelReply;
+}
+
+export async function answerChatRequest(
+  { pool, modelClient, clock },
+  { userId, assistant, request },
+) {
+  const now = clock.getNow();
+  const { records, today } = await withUserTransaction(pool, userId, (client) =>
+    loadChatRecords(client, { userId, assistant, now }),
+  );
+  const chat = { assistant, question: request.text, records, today };
+  const { intent, text: modelText } = request.intent
+    ? { intent: request.intent }
+    : await interpretQuestion(modelClient, chat);
+
+  const reply = createAssistantReply({ ...chat, intent, modelText });
+  const messages = createChatExchange({
+    assistant,
+    request,
+    reply,
+    date: today,
+    createdAt: now.toISOString(),
+  });
+  return {
+    result: reply,
+    changes: messages.map((message) => createUpsert('chatMessage', message)),
+  };
+}
+
+export async function transcribeRecording(modelClient, { audioBase64 }) {
+  const text = (await modelClient.transcribeAudio({ audioBase64 })).trim();
+  // On silence or noise, speech models return nothing or repeat one phrase without end.
+  if (!chatFormSchema.isValidSync({ text })) throw createNoSpeechError();
+  return { result: { text } };
+}
+
+export async function analyzePhoto(modelClient, { imageBase64 }) {
+  const items = parsePhotoItems(await modelClient.analyzeImage({ ...PHOTO_PROMPT, imageBase64 }));
+  if (!items) throw createInvalidReplyError('off_schema');
+  return { result: { items } };
+}
