@@ -1,1 +1,8 @@
-export {};
+export * from '../notices/notices.js';
+export * from '../reminders/reminders.js';
+export * from './achievements.js';
+export * from './activeDates.js';
+export * from './recoveryChecks.js';
+export * from './streak.js';
+export * from './streakCalendar.js';
+export * from './streakText.js';

@@ -1,0 +1,101 @@
+import { hasPremium } from '../account/account.js';
+import { formatLongDate } from '../dates/dateFormats.js';
+import { countDaysBetween, getWeekStart } from '../dates/dates.js';
+import { getDateInTimeZone } from '../dates/timeZones.js';
+import { listRecoveryWarnings } from '../training/scheduling/recoveryWarnings.js';
+import { isSessionOpen, sortSessions } from '../training/sessions.js';
+
+// A notice is `{ id, kind, title, message, date }`. Its `id` names one occasion, so dismissing this
+// week's does not hide next week's. `date` is the day that it is about, or null.
+
+const PREMIUM_ENDING_DAY_COUNT = 7;
+const MAX_NOTICE_COUNT = 2;
+
+export function getMealDayNoticeId(date) {
+  return `meal-day:${date}`;
+}
+
+export function getStreakGapNoticeId(gap) {
+  return `streak-gap:${gap.date}`;
+}
+
+function listCheckInNotices({ dueWeek, account, now }) {
+  if (!dueWeek || !hasPremium(account, now)) return [];
+  return [
+    {
+      id: `check-in:${dueWeek.id}`,
+      kind: 'checkIn',
+      title: 'Your weekly check-in is due',
+      message: 'Say how the week went, and the next one adapts.',
+      date: dueWeek.startDate,
+      weekId: dueWeek.id,
+    },
+  ];
+}
+
+/** A warning is a notice only while one of its sessions can still be moved. */
+function listRecoveryNotices({ sessions, today }) {
+  return listRecoveryWarnings(sessions, getWeekStart(today)).flatMap((warning) => {
+    const warnedSessions = sortSessions(
+      sessions.filter((session) => warning.sessionIds.includes(session.id)),
+    );
+    const movableSession = warnedSessions.find(
+      (session) => session.state === 'planned' && session.date >= today,
+    );
+    if (!movableSession) return [];
+
+    const [firstSession] = warnedSessions;
+    return {
+      id: `recovery:${warning.rule}:${firstSession.date}:${firstSession.id}:${warnedSessions.at(-1).id}`,
+      kind: 'recovery',
+      title: warning.title,
+      message: warning.message,
+      date: movableSession.date,
+    };
+  });
+}
+
+function listPremiumNotices({ account, now, today, timeZone }) {
+  if (!hasPremium(account, now) || account.premiumWillRenew) return [];
+  const expiresAt = new Date(account.premiumExpiresAt);
+  const endDate = getDateInTimeZone(expiresAt, timeZone);
+  if (countDaysBetween(today, endDate) > PREMIUM_ENDING_DAY_COUNT) return [];
+  return [
+    {
+      id: `premium-ending:${expiresAt.getTime()}`,
+      kind: 'premiumEnding',
+      title: endDate === today ? 'Premium ends today' : 'Premium ends soon',
+      message: `New weeks and menus stop on ${formatLongDate(endDate)}. Your history stays.`,
+      date: endDate,
+    },
+  ];
+}
+
+function listRestTimerNotices({ sessions }) {
+  if (!sessions.some((session) => session.kind === 'lift' && isSessionOpen(session))) return [];
+  return [
+    {
+      id: 'rest-timer-tip',
+      kind: 'restTimer',
+      title: 'Rest your way',
+      message: 'Tap −15 or +15 on the rest timer. Your plan remembers it for that exercise.',
+      date: null,
+    },
+  ];
+}
+
+const SOURCES_BY_PLACEMENT = {
+  today: [listCheckInNotices, listPremiumNotices, listRecoveryNotices],
+  workout: [listRecoveryNotices, listRestTimerNotices],
+};
+
+/**
+ * Returns the notices of one `placement`, most urgent first. `state` holds `account`, `sessions`,
+ * `now`, `today`, `timeZone`, and `dueWeek` if a check-in is due.
+ */
+export function listNotices({ placement, dismissalsById, ...state }) {
+  return SOURCES_BY_PLACEMENT[placement]
+    .flatMap((listSourceNotices) => listSourceNotices(state))
+    .filter((notice) => !(notice.id in dismissalsById))
+    .slice(0, MAX_NOTICE_COUNT);
+}

@@ -1,0 +1,56 @@
+import { formatDate, formatWeekday } from '../dates/dateFormats.js';
+import { DAYS_PER_WEEK, addMonths, countDaysBetween } from '../dates/dates.js';
+import { formatNumber } from '../numbers/numberText.js';
+import { FREEZES_PER_MONTH, getMonth } from './streak.js';
+import { listStreakWeek } from './streakCalendar.js';
+
+export function formatStreakLength(dayCount) {
+  return `${formatNumber(dayCount)}-day streak`;
+}
+
+export function formatFreezesUsed(freezeCount) {
+  return `${freezeCount}/${FREEZES_PER_MONTH}`;
+}
+
+export function describeStreakStatus({ current, lastActiveDate }, today) {
+  if (lastActiveDate === today) return 'Today counts. See you tomorrow.';
+  const purpose = current > 0 ? 'keep it going' : 'start one';
+  return `Finish a session or check off all of today’s meals to ${purpose}.`;
+}
+
+function describeFrozenGap({ current, lastActiveDate, gap }) {
+  const missedDayCount = countDaysBetween(lastActiveDate, gap.date);
+  const cause =
+    missedDayCount === 1
+      ? `You missed ${formatWeekday(gap.date)}, so a freeze`
+      : `You missed ${missedDayCount} days, so freezes`;
+  return `${cause} kept your ${formatStreakLength(current)} alive.`;
+}
+
+function describeLostGap({ previous, gap }, today) {
+  const isRecent = countDaysBetween(gap.date, today) < DAYS_PER_WEEK;
+  const day = isRecent ? formatWeekday(gap.date) : formatDate(gap.date, 'D MMMM');
+  return `With no freezes left, your ${formatStreakLength(previous)} ended on ${day}. The work you did still counts.`;
+}
+
+function describeFreezeRefill({ gap }, today) {
+  const refillDay = formatDate(addMonths(gap.date, 1), '[1] MMMM');
+  if (getMonth(gap.date) === getMonth(today)) return `Freezes refill on ${refillDay}.`;
+  return `Those were ${formatDate(gap.date, 'MMMM')}’s freezes. They refilled on ${refillDay}.`;
+}
+
+/** Returns the content of the frozen or the lost screen, for a `streak` that has a `gap`. */
+export function describeStreakGap(streak, today) {
+  const { status, date, freezesUsed } = streak.gap;
+  return {
+    status,
+    message: status === 'frozen' ? describeFrozenGap(streak) : describeLostGap(streak, today),
+    days: listStreakWeek(streak, date),
+    stats: [
+      { value: formatNumber(streak.current), label: 'day streak' },
+      { value: formatFreezesUsed(freezesUsed), label: 'freezes used' },
+      { value: formatNumber(streak.previous), label: 'previous streak' },
+    ],
+    footnote: describeFreezeRefill(streak, today),
+  };
+}
