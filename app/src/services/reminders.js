@@ -1,1 +1,94 @@
-export const reminders = {};
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+const DEFAULT_CHANNEL = {
+  id: 'reminders',
+  name: 'Reminders',
+  importance: AndroidImportance.DEFAULT,
+  sound: 'default',
+};
+const URGENT_CHANNEL = {
+  id: 'timers',
+  name: 'Rest timer',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
+let pressListener = null;
+// A press can launch the app, and then arrives before anything listens.
+let pendingPressId = null;
+
+function reportPress(id) {
+  if (pressListener) pressListener(id);
+  else pendingPressId = id;
+}
+
+async function handleEvent({ type, detail }) {
+  if (type === EventType.PRESS) reportPress(detail.notification.id);
+}
+
+// Notifee requires its background handler to be registered when the bundle loads.
+notifee.onBackgroundEvent(handleEvent);
+notifee.onForegroundEvent(handleEvent);
+
+async function reportAndroidLaunchPress() {
+  const launch = await notifee.getInitialNotification();
+  if (launch) reportPress(launch.notification.id);
+}
+
+function isAuthorized({ authorizationStatus }) {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+// Without the permission, Android drops an exact alarm silently. The default, WorkManager, may be late.
+async function getAlarmOptions() {
+  if (Platform.OS !== 'android') return {};
+  const settings = await notifee.getNotificationSettings();
+  if (settings.android.alarm !== AndroidNotificationSetting.ENABLED) return {};
+  return { alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE } };
+}
+
+async function preparePresentation(isUrgent) {
+  if (Platform.OS !== 'android') return { ios: { sound: 'default' } };
+  const channelId = await notifee.createChannel(isUrgent ? URGENT_CHANNEL : DEFAULT_CHANNEL);
+  return { android: { channelId, pressAction: { id: 'default' } } };
+}
+
+export const reminders = {
+  /** Resolves to whether notifications are allowed, and prompts only if they are not yet. */
+  async requestPermission() {
+    if (isAuthorized(await notifee.getNotificationSettings())) return true;
+    return isAuthorized(await notifee.requestPermission());
+  },
+
+  /** `when` is a future Date and `text` is `{ title, body }`. A pending `id` is replaced. */
+  async schedule(id, when, text, { isUrgent = false } = {}) {
+    await notifee.createTriggerNotification(
+      { id, ...text, ...(await preparePresentation(isUrgent)) },
+      { type: TriggerType.TIMESTAMP, timestamp: when.getTime(), ...(await getAlarmOptions()) },
+    );
+  },
+
+  cancel: (id) => notifee.cancelNotification(id),
+  cancelAll: () => notifee.cancelAllNotifications(),
+  listPendingIds: () => notifee.getTriggerNotificationIds(),
+
+  /** Calls the one `listener(id)` for each pressed reminder. Returns the unsubscriber. */
+  subscribeToPresses(listener) {
+    pressListener = listener;
+    if (pendingPressId) listener(pendingPressId);
+    pendingPressId = null;
+    // iOS reports the launching press as an event.
+    if (Platform.OS === 'android') reportAndroidLaunchPress();
+    return () => {
+      pressListener = null;
+    };
+  },
+};

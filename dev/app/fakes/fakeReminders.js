@@ -1,3 +1,15 @@
+import { useDevStore } from '../devStore.js';
+
+/** Keeps the ids in memory and shows nothing. The dev panel decides the permission. */
 export function createFakeReminders() {
-  return {};
+  const pendingIds = new Set();
+
+  return {
+    requestPermission: async () => useDevStore.getState().permissionOutcome === 'granted',
+    schedule: async (id) => pendingIds.add(id),
+    cancel: async (id) => pendingIds.delete(id),
+    cancelAll: async () => pendingIds.clear(),
+    listPendingIds: async () => [...pendingIds],
+    subscribeToPresses: () => () => {},
+  };
 }

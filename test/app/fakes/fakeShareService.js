@@ -1,3 +1,3 @@
 export function createFakeShareService() {
-  return {};
+  return { deleteSharedFiles: jest.fn(), shareFile: jest.fn(), shareView: jest.fn() };
 }

@@ -1,1 +1,3 @@
-export const REMINDER_ROUTES = [];
+import { RemindersScreen } from './RemindersScreen.jsx';
+
+export const REMINDER_ROUTES = [{ name: 'Reminders', component: RemindersScreen }];

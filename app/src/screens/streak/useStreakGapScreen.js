@@ -1,3 +1,70 @@
+import { describeStreakGap, getStreakGapNoticeId } from '@kilomile/domain';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { useRecord, useRecordList } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useClockStore, useErrorStore, useStores, useSyncStore } from '../../stores/AppContext.js';
+import {
+  useReadFullStreak,
+  useStreak,
+  useStreakCheckpointUpdates,
+} from '../../stores/useStreak.js';
+
+const MAX_WORKOUT_DURATION_MS = 4 * 3_600_000;
+
+function useUnseenGapId() {
+  const gap = useStreak()?.gap;
+  const gapId = gap ? getStreakGapNoticeId(gap) : null;
+  return useRecord('notice', gapId) ? null : gapId;
+}
+
+// A workout that runs past midnight counts for the day on which it began, once it is finished.
+function useIsWorkingOut() {
+  const startedSessions = useRecordList('session', (session) => session.state === 'inProgress');
+  return useClockStore(({ now }) =>
+    startedSessions.some(({ startedAt }) => now - new Date(startedAt) < MAX_WORKOUT_DURATION_MS),
+  );
+}
+
+/** Keeps the streak up to date, and shows the frozen or the lost screen once after a missed day. */
 export function useStreakGapScreen() {
-  return null;
+  const navigation = useNavigation();
+  const { recordStore } = useStores();
+  const syncInBackground = useSyncStore((state) => state.syncInBackground);
+  const showError = useErrorStore((state) => state.showError);
+  const dispatchOperation = useDispatchOperation();
+  const readFullStreak = useReadFullStreak();
+  const today = useToday();
+  const unseenGapId = useUnseenGapId();
+  const isOnTabs = useIsFocused();
+  const isWorkingOut = useIsWorkingOut();
+  useStreakCheckpointUpdates();
+
+  const showGapOnce = useEffectEvent((streak) => {
+    const noticeId = getStreakGapNoticeId(streak.gap);
+    if (recordStore.getState().records.notice[noticeId]) return;
+    navigation.navigate('StreakGap', { summary: describeStreakGap(streak, today) });
+    dispatchOperation('dismissNotice', { noticeId });
+  });
+
+  useEffect(() => {
+    if (!unseenGapId || !isOnTabs || isWorkingOut) return undefined;
+    let isCancelled = false;
+
+    // Another phone may have logged the day, or shown this gap. Offline, this phone's data decides.
+    async function confirmGap() {
+      await syncInBackground();
+      if (isCancelled) return;
+      const streak = await readFullStreak();
+      if (streak.gap && !isCancelled) showGapOnce(streak);
+    }
+    const runConfirmation = () =>
+      confirmGap().catch((error) => showError(error, { onRetry: runConfirmation }));
+
+    runConfirmation();
+    return () => {
+      isCancelled = true;
+    };
+  }, [unseenGapId, isOnTabs, isWorkingOut, syncInBackground, readFullStreak, showError]);
 }

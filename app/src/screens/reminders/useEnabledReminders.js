@@ -1,0 +1,42 @@
+import {
+  createRestReminder,
+  listCheckInReminders,
+  listSessionReminders,
+  listStreakReminders,
+} from '@kilomile/domain';
+import { useMemo } from 'react';
+import { useLocalValue } from '../../hooks/useLocalValue.js';
+import { usePremiumState } from '../../hooks/usePremium.js';
+import { useProfile, useRecordList } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
+import { getFirstPreloadedDate } from '../../stores/syncStore.js';
+import { useStreak } from '../../stores/useStreak.js';
+
+/** Returns the reminders that the account's state calls for, or null while the streak loads. */
+export function useEnabledReminders({ enabledKinds, sessionMinuteOfDay: minuteOfDay }) {
+  const today = useToday();
+  const firstDate = getFirstPreloadedDate(today);
+  const sessions = useRecordList('session', (session) => session.date >= firstDate);
+  const canCheckIn = usePremiumState() === 'premium';
+  const weeks = useRecordList('week', (week) => canCheckIn && week.startDate >= firstDate);
+  const { distanceUnit } = useProfile();
+  const streak = useStreak();
+  const [restTimer] = useLocalValue('restTimer');
+
+  const planReminders = useMemo(
+    () => [
+      ...listSessionReminders({ sessions, today, minuteOfDay, distanceUnit }),
+      ...listCheckInReminders({ weeks, sessions, today }),
+    ],
+    [sessions, weeks, today, minuteOfDay, distanceUnit],
+  );
+
+  return useMemo(() => {
+    if (!streak) return null;
+    // First in the list, because the app has only seconds to schedule it in the background.
+    const restReminders = restTimer ? [createRestReminder(restTimer)] : [];
+    return [...restReminders, ...planReminders, ...listStreakReminders({ streak, today })].filter(
+      (reminder) => enabledKinds.includes(reminder.kind),
+    );
+  }, [restTimer, planReminders, streak, today, enabledKinds]);
+}

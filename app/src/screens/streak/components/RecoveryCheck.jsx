@@ -1,0 +1,74 @@
+import { RECOVERY_FEELINGS } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, Note, PressableScale, Row } from '../../../components/index.js';
+import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { useRecord } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useServices } from '../../../stores/AppContext.js';
+import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
+
+const QUESTION = 'How does your body feel?';
+const ICONS_BY_FEELING = { fresh: 'battery-full', okay: 'battery-half', sore: 'bandage' };
+const PULSE_INTENSITY = 2;
+
+/** One tap makes today, a planned rest day, count for the streak. */
+export function RecoveryCheck() {
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const dispatchOperation = useDispatchOperation();
+  const date = useToday();
+  const recoveryCheck = useRecord('recoveryCheck', date);
+
+  function logFeeling(feeling) {
+    haptics.playPulse(PULSE_INTENSITY);
+    dispatchOperation('logRecoveryCheck', { date, feeling });
+  }
+
+  return (
+    <View style={styles.check}>
+      <AppText variant="bodyStrong">{QUESTION}</AppText>
+      <Row role="radiogroup" aria-label={QUESTION}>
+        {Object.entries(RECOVERY_FEELINGS).map(([feeling, { label }]) => {
+          const isSelected = feeling === recoveryCheck?.feeling;
+          return (
+            <PressableScale
+              key={feeling}
+              role="radio"
+              aria-label={label}
+              aria-checked={isSelected}
+              onPress={() => logFeeling(feeling)}
+              style={[
+                styles.option,
+                { backgroundColor: isSelected ? colors.primary : colors.input },
+              ]}
+            >
+              <Icon name={ICONS_BY_FEELING[feeling]} color={isSelected ? 'onPrimary' : 'lift'} />
+              <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'text'}>
+                {label}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </Row>
+      <View aria-live="polite">
+        {recoveryCheck ? (
+          <Note icon="checkmark-circle" color="success">
+            {`Today counts. ${RECOVERY_FEELINGS[recoveryCheck.feeling].advice}`}
+          </Note>
+        ) : (
+          <Note icon="flame-outline">One tap, and today counts for your streak.</Note>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  check: { alignSelf: 'stretch', gap: SPACING.md },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
+  },
+});

@@ -1,0 +1,20 @@
+import { formatCount, formatDate, listStreakMonthWeeks } from '@kilomile/domain';
+import { AppText, Card, Pill, Row } from '../../../components/index.js';
+import { StreakWeeks } from './StreakWeeks.jsx';
+
+export function StreakMonthCard({ streak, month: { startDate, activeDayCount, freezeCount } }) {
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {formatDate(startDate, 'MMMM YYYY')}
+        </AppText>
+        <Row gap="xs">
+          <Pill icon="flame" color="run" label={formatCount(activeDayCount, 'day')} />
+          {freezeCount > 0 && <Pill icon="snow" color="freeze" label={`${freezeCount} frozen`} />}
+        </Row>
+      </Row>
+      <StreakWeeks weeks={listStreakMonthWeeks(streak, startDate)} hasDayNumbers />
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+/**
+ * The domain's `listActiveDates` over all history, in SQL so that no meal is parsed in JavaScript.
+ * A test keeps the two in agreement.
+ */
+export async function selectActiveDates(connection) {
+  const { dates } = await connection.getFirstAsync(
+    `SELECT json_group_array(date) AS dates FROM (
+       SELECT date FROM records WHERE type = 'session' AND value ->> 'state' = 'done'
+       UNION
+       SELECT date FROM records WHERE type = 'recoveryCheck'
+       UNION
+       SELECT date FROM records WHERE type = 'meal' AND json_array_length(value, '$.items') > 0
+       GROUP BY date HAVING count(*) >= 3 AND min(value ->> 'checked')
+     )`,
+  );
+  return JSON.parse(dates);
+}
