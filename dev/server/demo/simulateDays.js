@@ -1,4 +1,10 @@
-import { getWeekStart, getWeekdayIndex, roundToDecimals } from '@kilomile/domain';
+import {
+  getWeekStart,
+  getWeekdayIndex,
+  hasItems,
+  listDayMeals,
+  roundToDecimals,
+} from '@kilomile/domain';
 import { createOperation } from '../apiAthlete.js';
 import { getSeededFraction, listSessionOperations } from './trainingHistory.js';
 
@@ -16,6 +22,17 @@ function listWeighInOperations(date, weekIndex) {
   return [createOperation('updateProfile', { date, changes: { weightKg } })];
 }
 
+function listRecoveryOperations(date, sessions) {
+  if (sessions.length > 0) return [];
+  return [createOperation('logRecoveryCheck', { date, feeling: 'fresh' })];
+}
+
+function listMealOperations(meals, now) {
+  return meals
+    .filter(hasItems)
+    .map((meal) => createOperation('checkMeal', { meal, checkedAt: now.toISOString() }));
+}
+
 /** Logs everything that the plan asks of `athlete` on `date`. */
 export async function logDay(athlete, { date, now }) {
   const weekIndex = athlete.records.week[getWeekStart(date)]?.index;
@@ -25,6 +42,8 @@ export async function logDay(athlete, { date, now }) {
   await athlete.applyOperations([
     ...listWeighInOperations(date, weekIndex),
     ...sessions.flatMap((session) => listSessionOperations(session, { now, weekIndex })),
+    ...listRecoveryOperations(date, sessions),
+    ...listMealOperations(listDayMeals(athlete.records.meal, date), now),
   ]);
 }
 
