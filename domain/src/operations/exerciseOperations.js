@@ -4,22 +4,35 @@ import { restSecSchema } from '../training/rest.js';
 import { exerciseIdSchema, exerciseSlotSchema, noteSchema } from '../training/sessionSchemas.js';
 import { MAX_SET_COUNT, MAX_SLOT_COUNT } from '../training/sessions.js';
 import { AppError } from '../validation/AppError.js';
-import { createObjectSchema, idSchema } from '../validation/fieldSchemas.js';
+import { createIntegerSchema, createObjectSchema, idSchema } from '../validation/fieldSchemas.js';
 import { requireSession } from './sessionLookup.js';
 
 const EMPTY_PREFERENCE = { restSec: null, replacementExerciseId: null, note: null };
 
-/** Replaces the session's slot that has the same id, or appends `slot`. */
+function upsertSlot(slots, slot, index = slots.length) {
+  if (slots.some(({ id }) => id === slot.id)) {
+    return slots.map((entry) => (entry.id === slot.id ? slot : entry));
+  }
+  return [...slots.slice(0, index), slot, ...slots.slice(index)];
+}
+
+/** Replaces the session's slot that has the same id, or inserts `slot` at `index` or at the end. */
 export const saveExerciseSlot = {
-  payloadSchema: createObjectSchema({ sessionId: idSchema, slot: exerciseSlotSchema }),
+  payloadSchema: createObjectSchema({
+    sessionId: idSchema,
+    slot: exerciseSlotSchema,
+    index: createIntegerSchema({ min: 0, max: MAX_SLOT_COUNT }).optional(),
+  }),
   listRecordKeys: ({ sessionId }) => [createKey('session', sessionId)],
-  calculateChanges({ sessionId, slot }, records) {
+  calculateChanges({ sessionId, slot, index }, records) {
     const session = requireSession(records, sessionId);
-    const slotsById = new Map([...session.exerciseSlots, slot].map((entry) => [entry.id, entry]));
-    if (slotsById.size > MAX_SLOT_COUNT) {
+    if (session.kind !== 'lift') throw new AppError('invalid_input', 'A run can’t have exercises.');
+
+    const exerciseSlots = upsertSlot(session.exerciseSlots, slot, index);
+    if (exerciseSlots.length > MAX_SLOT_COUNT) {
       throw new AppError('invalid_input', `A workout can have up to ${MAX_SLOT_COUNT} exercises.`);
     }
-    return [createUpsert('session', { ...session, exerciseSlots: [...slotsById.values()] })];
+    return [createUpsert('session', { ...session, exerciseSlots })];
   },
 };
 

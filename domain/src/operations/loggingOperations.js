@@ -6,7 +6,7 @@ import {
   sessionSchema,
   setLogSchema,
 } from '../training/sessionSchemas.js';
-import { getSetLogId, isSessionStarted } from '../training/sessions.js';
+import { MAX_SLOT_COUNT, getSetLogId, isSessionStarted } from '../training/sessions.js';
 import { AppError } from '../validation/AppError.js';
 import {
   createObjectSchema,
@@ -22,8 +22,18 @@ function listShownSessionKeys({ session }) {
 
 // A session started early or late moves to the day on which it was done.
 function markStarted(session, { date, startedAt }) {
+  if (session.kind !== 'lift') throw new AppError('invalid_input', 'That session is not a lift.');
   if (isSessionStarted(session)) return session;
   return { ...session, state: 'inProgress', date, startedAt };
+}
+
+// Logged work wins: the slot of a logged set returns if another phone has removed it meanwhile.
+function restoreSlot(session, { shownSession, slotId }) {
+  const { exerciseSlots } = session;
+  const isLoggedSlot = (slot) => slot.id === slotId;
+  if (exerciseSlots.some(isLoggedSlot) || exerciseSlots.length === MAX_SLOT_COUNT) return session;
+  const shownSlot = shownSession.exerciseSlots.find(isLoggedSlot);
+  return shownSlot ? { ...session, exerciseSlots: [...exerciseSlots, shownSlot] } : session;
 }
 
 export const startWorkout = {
@@ -47,12 +57,16 @@ export const logSet = {
     createKey('setLog', getSetLogId({ ...setLog, sessionId: session.id })),
   ],
   calculateChanges({ session, setLog }, records) {
-    const loggedSession = resolveLoggedSession(records, session);
-    const fields = { ...setLog, sessionId: session.id };
+    const startedSession = markStarted(resolveLoggedSession(records, session), {
+      date: setLog.date,
+      startedAt: setLog.loggedAt,
+    });
+    // A set logged after midnight, or corrected days later, belongs to the day of its workout.
+    const fields = { ...setLog, sessionId: session.id, date: startedSession.date };
     return [
       createUpsert(
         'session',
-        markStarted(loggedSession, { date: setLog.date, startedAt: setLog.loggedAt }),
+        restoreSlot(startedSession, { shownSession: session, slotId: setLog.slotId }),
       ),
       createUpsert('setLog', { id: getSetLogId(fields), ...fields }),
     ];

@@ -1,1 +1,13 @@
-export {};
+export * from './exerciseHistory.js';
+export * from './exerciseText.js';
+export * from './holdTimer.js';
+export * from './plates.js';
+export * from './restTimer.js';
+export * from './setRows.js';
+export * from './setText.js';
+export { describeSlotTrend } from './setTrends.js';
+export * from './warmUpSets.js';
+export * from './workoutProgress.js';
+export * from './workoutRecords.js';
+export * from './workoutSelection.js';
+export * from './workoutSummary.js';

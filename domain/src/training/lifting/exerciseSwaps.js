@@ -1,4 +1,4 @@
-import { findExercise } from '../../catalog/exercises/index.js';
+import { EXERCISES, findExercise, searchExercises } from '../../catalog/exercises/index.js';
 import { sortBy } from '../../collections/collections.js';
 import {
   isExerciseAllowed,
@@ -47,6 +47,42 @@ export function swapSlotExercise({ slot, exercise, profile }) {
     ...prescribeExercise(exercise, progress, profile),
     origin: slot.origin === 'added' ? 'added' : 'swap',
   };
+}
+
+/**
+ * Returns the slots that take the place of `slot` when it becomes `swappedSlot`. The first
+ * `loggedSetCount` sets stay with the old exercise, and the rest move to a slot with `newSlotId`.
+ */
+export function splitSwappedSlot({ slot, swappedSlot, loggedSetCount, newSlotId }) {
+  if (loggedSetCount === 0) return [swappedSlot];
+  return [
+    { ...slot, sets: loggedSetCount },
+    { ...swappedSlot, id: newSlotId, sets: Math.max(1, slot.sets - loggedSetCount) },
+  ];
+}
+
+/**
+ * Returns the `updateExercisePreference` payloads that replace `fromExerciseId` from now on. The
+ * planner follows one replacement, not a chain, so those that led to it are redirected too.
+ */
+export function listReplacementUpdates({ fromExerciseId, toExerciseId, preferences }) {
+  const replacedIds = preferences
+    .filter((preference) => preference.replacementExerciseId === fromExerciseId)
+    .map((preference) => preference.id);
+  const isSwapBack = replacedIds.includes(toExerciseId);
+  return (isSwapBack ? replacedIds : [...replacedIds, fromExerciseId]).map((exerciseId) => ({
+    exerciseId,
+    changes: { replacementExerciseId: exerciseId === toExerciseId ? null : toExerciseId },
+  }));
+}
+
+/** Returns the matches for `query` that `session` lacks; without one, those within `limits`. */
+export function listAddableExercises({ session, query, limits }) {
+  const usedIds = session.exerciseSlots.map((slot) => slot.exerciseId);
+  const exercises = query.trim()
+    ? searchExercises(query)
+    : EXERCISES.filter((exercise) => isExerciseAllowed(exercise, limits));
+  return exercises.filter((exercise) => !usedIds.includes(exercise.id));
 }
 
 export function createAddedSlot({ id, exercise, profile }) {

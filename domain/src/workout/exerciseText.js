@@ -1,0 +1,28 @@
+import { MUSCLE_LABELS } from '../catalog/exercises/index.js';
+import { BODY_AREA_LABELS, EQUIPMENT_LABELS } from '../profile/profileOptions.js';
+import { listConflictingAreas } from '../training/lifting/exerciseSelection.js';
+
+const PER_IMPLEMENT_LOAD_TYPES = ['dumbbell', 'kettlebell'];
+
+/** Says how to read the load and reps of `exercise`. Empty where they need no explanation. */
+export function describeSetCounting({ loadType, isUnilateral, repUnit }) {
+  const sentences = [];
+  if (PER_IMPLEMENT_LOAD_TYPES.includes(loadType)) sentences.push(`Weight is per ${loadType}.`);
+  if (isUnilateral) sentences.push(`${repUnit === 'second' ? 'Time is' : 'Reps are'} per side.`);
+  return sentences.join(' ');
+}
+
+/** Returns "Loads your knee and hip", or null if `exercise` loads none of `restrictedAreas`. */
+export function describeInjuryConflict(exercise, restrictedAreas) {
+  const areas = listConflictingAreas(exercise, restrictedAreas);
+  if (areas.length === 0) return null;
+  return `Loads your ${areas.map((area) => BODY_AREA_LABELS[area].toLowerCase()).join(' and ')}`;
+}
+
+export function describeExerciseEquipment({ equipment }) {
+  return equipment.map((item) => EQUIPMENT_LABELS[item]).join(', ') || 'Bodyweight';
+}
+
+export function formatMuscles(muscles) {
+  return muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', ');
+}

@@ -1,0 +1,29 @@
+import { findExercise } from '../catalog/exercises/index.js';
+import { isLoadedExercise, roundLoadKg } from '../training/lifting/loads.js';
+
+// A `loadFraction` of 0 rounds up to the empty bar.
+const BARBELL_STEPS = [
+  { loadFraction: 0, reps: 10 },
+  { loadFraction: 0.55, reps: 5 },
+  { loadFraction: 0.8, reps: 3 },
+];
+const OTHER_STEPS = [
+  { loadFraction: 0.5, reps: 8 },
+  { loadFraction: 0.75, reps: 4 },
+];
+
+/** Returns the `{ loadKg, reps }` that lead up to `workingLoadKg`. Only main lifts have any. */
+export function listWarmUpSets({ slot, workingLoadKg, weightUnit }) {
+  const exercise = findExercise(slot.exerciseId);
+  if (slot.role !== 'main' || !isLoadedExercise(exercise)) return [];
+
+  const { loadType } = exercise;
+  const steps = loadType === 'barbell' ? BARBELL_STEPS : OTHER_STEPS;
+  const sets = steps.map(({ loadFraction, reps }) => ({
+    loadKg: roundLoadKg(workingLoadKg * loadFraction, { loadType, weightUnit }),
+    reps,
+  }));
+  return sets.filter(
+    ({ loadKg }, index) => loadKg < workingLoadKg && loadKg !== sets[index - 1]?.loadKg,
+  );
+}

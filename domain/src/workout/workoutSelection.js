@@ -1,0 +1,14 @@
+import { sortBy } from '../collections/collections.js';
+import { sortSessions } from '../training/sessions.js';
+
+/** Returns the lift in progress, else today's, else the next planned one, else undefined. */
+export function findDefaultWorkout(sessions, today) {
+  const lifts = sortSessions(sessions.filter((session) => session.kind === 'lift'));
+  const latestStartedLast = sortBy(lifts, (lift) => lift.startedAt ?? '');
+  return (
+    latestStartedLast.findLast(({ state }) => state === 'inProgress') ??
+    lifts.find(({ state, date }) => state === 'planned' && date === today) ??
+    latestStartedLast.findLast(({ date }) => date === today) ??
+    lifts.find(({ state, date }) => state === 'planned' && date > today)
+  );
+}

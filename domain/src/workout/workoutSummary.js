@@ -1,0 +1,66 @@
+import { findExercise } from '../catalog/exercises/index.js';
+import { sumBy } from '../collections/collections.js';
+import { formatNumber } from '../numbers/numberText.js';
+import { countSets } from '../training/lifting/liftVolume.js';
+import { getSessionTitle } from '../training/sessionText.js';
+import { SEC_PER_MIN } from '../units/durations.js';
+import { convertFromKg } from '../units/units.js';
+import { calculateElapsedSec } from './restTimer.js';
+import { formatSetWithUnit } from './setText.js';
+
+// A longer gap between two taps means that the workout was left open, perhaps overnight.
+const MAX_GAP_SEC = 90 * SEC_PER_MIN;
+
+function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
+  const logTimes = setLogs
+    .map((setLog) => setLog.loggedAt)
+    .filter((time) => time > startedAt && time < finishedAt);
+  const times = [startedAt, ...logTimes.sort(), finishedAt];
+  const gapsSec = times
+    .slice(1)
+    .map((time, index) => calculateElapsedSec(times[index], new Date(time)));
+  const activeSec = sumBy(gapsSec, (gapSec) => (gapSec > MAX_GAP_SEC ? 0 : gapSec));
+  return Math.max(1, Math.round(activeSec / SEC_PER_MIN));
+}
+
+// Load times reps, as they are logged. Seconds are not reps, so a timed set adds nothing.
+function calculateSetVolumeKg({ exerciseId, loadKg, reps }) {
+  return findExercise(exerciseId).repUnit === 'second' ? 0 : (loadKg ?? 0) * reps;
+}
+
+function createCountStat(count, noun) {
+  return { value: formatNumber(count), label: count === 1 ? noun : `${noun}s` };
+}
+
+/** Returns the two or three `{ value, label }` figures of a finished workout. */
+export function listWorkoutStats({ session, setLogs, weightUnit }) {
+  const exerciseStat = createCountStat(session.exerciseSlots.length, 'exercise');
+  // A workout marked done without set logs counts as done as prescribed.
+  if (setLogs.length === 0) {
+    return [exerciseStat, createCountStat(countSets(session.exerciseSlots), 'set')];
+  }
+
+  const isTimed = session.startedAt !== null && session.finishedAt !== null;
+  const stats = [
+    isTimed ? createCountStat(calculateWorkoutMinutes(session, setLogs), 'minute') : exerciseStat,
+    createCountStat(setLogs.length, 'set'),
+  ];
+  const volume = convertFromKg(sumBy(setLogs, calculateSetVolumeKg), weightUnit);
+  if (volume > 0) stats.push({ value: formatNumber(volume), label: `${weightUnit} lifted` });
+  return stats;
+}
+
+/** Returns what the Celebration and the share card show. `records` are from `listWorkoutRecords`. */
+export function createWorkoutAchievement({ session, setLogs, records, weightUnit }) {
+  return {
+    kind: 'workout',
+    title: 'Workout done',
+    subtitle: getSessionTitle(session),
+    date: session.date,
+    stats: listWorkoutStats({ session, setLogs, weightUnit }),
+    highlights: records.map(
+      ({ exercise, set }) =>
+        `${exercise.name} record: ${formatSetWithUnit(set, { exercise, weightUnit })}`,
+    ),
+  };
+}
