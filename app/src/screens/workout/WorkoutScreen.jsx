@@ -1,5 +1,29 @@
-import { Screen, ScreenHeader } from '../../components/index.js';
+import { findDefaultWorkout } from '@kilomile/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
+import { NoWorkoutView } from './components/NoWorkoutView.jsx';
+import { WorkoutView } from './components/WorkoutView.jsx';
+import { useStartWorkout } from './useStartWorkout.js';
 
-export function WorkoutScreen() {
-  return <Screen header={<ScreenHeader title="Workout" />} />;
+/** Takes the optional route parameters `sessionId` and `shouldStart`. */
+export function WorkoutScreen({ navigation, route }) {
+  const { sessionId, shouldStart } = route.params ?? {};
+  const today = useToday();
+  const startWorkout = useStartWorkout();
+  const session = useRecords(
+    (records) =>
+      records.session[sessionId] ?? findDefaultWorkout(Object.values(records.session), today),
+  );
+
+  const handleStartRequest = useEffectEvent(() => {
+    navigation.setParams({ shouldStart: false });
+    if (session?.state === 'planned') startWorkout(session);
+  });
+
+  useEffect(() => {
+    if (shouldStart) handleStartRequest();
+  }, [shouldStart]);
+
+  return session ? <WorkoutView key={session.id} session={session} /> : <NoWorkoutView />;
 }

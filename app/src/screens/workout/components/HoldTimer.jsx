@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/index.js';
+import { useServices } from '../../../stores/AppContext.js';
+import { SPACING } from '../../../theme/index.js';
+import { useRestTimer } from '../useRestTimer.js';
+import { HoldCountdown } from './HoldCountdown.jsx';
+
+/** Times one set of a hold, and calls `onHeld(heldSec)` at its end or when it is stopped early. */
+export function HoldTimer({ holdSec, isUnilateral, onHeld }) {
+  const { clock } = useServices();
+  const [, saveRestTimer] = useRestTimer();
+  const [startedAt, setStartedAt] = useState(null);
+
+  function startHold() {
+    saveRestTimer(null);
+    setStartedAt(clock.getNow().toISOString());
+  }
+
+  function endHold(heldSec) {
+    setStartedAt(null);
+    if (heldSec > 0) onHeld(heldSec);
+  }
+
+  return (
+    <View style={styles.timer}>
+      {startedAt ? (
+        <HoldCountdown
+          startedAt={startedAt}
+          holdSec={holdSec}
+          isUnilateral={isUnilateral}
+          onEnd={endHold}
+        />
+      ) : (
+        <Button label={`Start ${holdSec} s hold`} icon="play" isCompact onPress={startHold} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timer: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+});

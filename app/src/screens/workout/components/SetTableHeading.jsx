@@ -1,0 +1,31 @@
+import { isLoadedExercise } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/index.js';
+import { SPACING } from '../../../theme/index.js';
+import { setTableStyles } from './setTableStyles.js';
+
+const TEXT_PROPS = { variant: 'overline', color: 'textSecondary', maxFontSizeMultiplier: 1 };
+
+export function SetTableHeading({ exercise, weightUnit }) {
+  return (
+    <View aria-hidden style={[setTableStyles.row, styles.heading]}>
+      <AppText {...TEXT_PROPS} style={setTableStyles.number}>
+        Set
+      </AppText>
+      <AppText {...TEXT_PROPS} style={setTableStyles.previous}>
+        Last time
+      </AppText>
+      <AppText {...TEXT_PROPS} align="center" style={setTableStyles.load}>
+        {isLoadedExercise(exercise) ? weightUnit : `+ ${weightUnit}`}
+      </AppText>
+      <AppText {...TEXT_PROPS} align="center" style={setTableStyles.reps}>
+        {exercise.repUnit === 'second' ? 'Sec' : 'Reps'}
+      </AppText>
+      <View style={setTableStyles.check} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.md, paddingBottom: 6 },
+});

@@ -1,0 +1,85 @@
+import {
+  describeExerciseEquipment,
+  rankAlternatives,
+  summarizeSlot,
+  swapSlotExercise,
+} from '@kilomile/domain';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  Divider,
+  EmptyState,
+  ListRow,
+  Note,
+  Pill,
+  SegmentedControl,
+} from '../../../components/index.js';
+import { useProfile } from '../../../hooks/useRecords.js';
+import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
+import { useExerciseLimits } from '../useExerciseLimits.js';
+
+const SCOPE_OPTIONS = [
+  { value: 'once', label: 'This workout' },
+  { value: 'permanent', label: 'From now on' },
+];
+
+export function SwapOptions({ session, slot, hasLogs, isDisabled, onSwap }) {
+  const profile = useProfile();
+  const limits = useExerciseLimits(session);
+  const [scope, setScope] = useState('once');
+  const alternatives = rankAlternatives({ slot, session, profile, ...limits });
+  const isPlanned = session.weekId !== null && slot.origin !== 'added';
+
+  function renderAlternative({ item: exercise, index }) {
+    const swappedSlot = swapSlotExercise({ slot, exercise, profile });
+    const equipment = describeExerciseEquipment(exercise);
+    return (
+      <ListRow
+        title={exercise.name}
+        subtitle={index === 0 ? `Best match · ${equipment}` : equipment}
+        trailing={
+          <Pill
+            label={summarizeSlot(swappedSlot, profile)}
+            color={index === 0 ? 'success' : 'lift'}
+          />
+        }
+        disabled={isDisabled}
+        onPress={() => onSwap({ slot, swappedSlot, isPermanent: scope === 'permanent' })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.settings}>
+        {isPlanned && (
+          <SegmentedControl
+            label="Swap for"
+            options={SCOPE_OPTIONS}
+            value={scope}
+            onChange={setScope}
+          />
+        )}
+        {hasLogs && <Note>The sets you’ve logged stay. The new exercise takes the rest.</Note>}
+      </View>
+      <FlatList
+        data={alternatives}
+        renderItem={renderAlternative}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="search"
+            title="No close match"
+            message="Nothing similar suits your equipment and injuries. You can remove this exercise and add another."
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  list: { paddingHorizontal: SCREEN_MARGIN },
+});

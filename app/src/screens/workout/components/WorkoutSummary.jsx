@@ -1,0 +1,65 @@
+import {
+  findExercise,
+  formatSetList,
+  formatSetWithUnit,
+  listSlotLogs,
+  listWorkoutStats,
+  summarizeSlot,
+} from '@kilomile/domain';
+import { Button, ListCard, ListRow, Pill, SectionLabel } from '../../../components/index.js';
+import { useProfile } from '../../../hooks/useRecords.js';
+import { SummaryCard } from './SummaryCard.jsx';
+
+export function WorkoutSummary({ session, setLogs, records, onShare, onEditSets }) {
+  const { weightUnit } = useProfile();
+
+  function renderSlot(slot) {
+    const exercise = findExercise(slot.exerciseId);
+    const slotLogs = listSlotLogs(slot, setLogs);
+    const isSkipped = slotLogs.length === 0 && setLogs.length > 0;
+    const result =
+      slotLogs.length > 0
+        ? formatSetList(slotLogs, { exercise, weightUnit })
+        : `As planned: ${summarizeSlot(slot, { weightUnit })}`;
+    return (
+      <ListRow
+        key={slot.id}
+        icon={isSkipped ? 'remove' : 'checkmark'}
+        color={isSkipped ? 'textSecondary' : 'success'}
+        title={exercise.name}
+        subtitle={isSkipped ? 'Not done' : result}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SummaryCard stats={listWorkoutStats({ session, setLogs, weightUnit })} onShare={onShare} />
+      {records.length > 0 && (
+        <>
+          <SectionLabel>New records</SectionLabel>
+          <ListCard>
+            {records.map(({ exercise, set }) => (
+              <ListRow
+                key={exercise.id}
+                icon="trophy"
+                color="run"
+                title={exercise.name}
+                trailing={
+                  <Pill label={formatSetWithUnit(set, { exercise, weightUnit })} color="run" />
+                }
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {session.exerciseSlots.length > 0 && (
+        <>
+          <SectionLabel>Exercises</SectionLabel>
+          <ListCard>{session.exerciseSlots.map(renderSlot)}</ListCard>
+        </>
+      )}
+      <Button label="Edit sets" icon="create-outline" variant="secondary" onPress={onEditSets} />
+    </>
+  );
+}

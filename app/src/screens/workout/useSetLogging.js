@@ -1,0 +1,41 @@
+import { createRestTimer, getRestSec, getWorkoutCompletion } from '@kilomile/domain';
+import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { useServices } from '../../stores/AppContext.js';
+import { useRestTimer } from './useRestTimer.js';
+
+const CHECK_PULSE_INTENSITY = 2;
+
+/** Returns the actions on the set rows of `slot`. Each resolves once the change is stored. */
+export function useSetLogging({ session, slot, setLogs }) {
+  const { clock, haptics } = useServices();
+  const dispatchOperation = useDispatchOperation();
+  const [restTimer, saveRestTimer] = useRestTimer();
+  const { exerciseId } = slot;
+  const restSec = getRestSec(slot, useRecord('exercisePreference', exerciseId));
+
+  function saveSet({ setIndex, reps, loadKg }, loggedAt) {
+    const date = clock.getToday();
+    const setLog = { slotId: slot.id, setIndex, exerciseId, reps, loadKg, date, loggedAt };
+    return dispatchOperation('logSet', { session, setLog });
+  }
+
+  async function logSet(row) {
+    haptics.playPulse(CHECK_PULSE_INTENSITY);
+    const startedAt = clock.getNow().toISOString();
+    const isSaved = await saveSet(row, startedAt);
+    if (isSaved && session.state !== 'done') {
+      const isLastSet = getWorkoutCompletion(session, setLogs).remainingCount === 1;
+      const nextTimer = createRestTimer({ sessionId: session.id, exerciseId, startedAt, restSec });
+      saveRestTimer(isLastSet ? null : nextTimer);
+    }
+    return isSaved;
+  }
+
+  function unlogSet({ setLog }) {
+    if (restTimer?.startedAt === setLog.loggedAt) saveRestTimer(null);
+    return dispatchOperation('deleteSetLog', { setLogId: setLog.id });
+  }
+
+  return { logSet, unlogSet, correctSet: (row) => saveSet(row, row.setLog.loggedAt) };
+}

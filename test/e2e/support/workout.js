@@ -1,0 +1,54 @@
+import { expect } from './fixtures.js';
+
+const SET_PROGRESS = /^\d+ of \d+ sets?$/;
+
+/** Presses the row or card whose accessible name starts with `title`. */
+export function pressRow({ page }, title) {
+  return page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .first()
+    .click();
+}
+
+/** Checks the next set of the open exercise, and waits until the workout counts it. */
+export async function logNextSet(phone) {
+  const progressText = await phone.getText(SET_PROGRESS).textContent();
+  await phone.page
+    .getByRole('checkbox', { name: /^Set \d+ done$/, checked: false })
+    .first()
+    .click();
+  await expect(phone.getText(SET_PROGRESS)).not.toHaveText(progressText);
+}
+
+export async function logRemainingSets(phone) {
+  const progressText = await phone.getText(SET_PROGRESS).textContent();
+  const [loggedCount, setCount] = progressText.match(/\d+/g).map(Number);
+  for (let count = loggedCount; count < setCount; count += 1) await logNextSet(phone);
+}
+
+/** Finishes the workout in progress as it stands. Ends on the Celebration. */
+export async function saveWorkout(phone, { effort = 6 } = {}) {
+  await phone.pressControl('Finish');
+  await phone.pressControl(`Effort ${effort}`, 'radio');
+  await phone.pressControl('Save workout');
+}
+
+/** Logs every set of the open workout, started or not, and finishes it. Ends on the Celebration. */
+export async function finishWorkout(phone, options) {
+  const startButton = phone.getControl('Start');
+  await startButton.or(phone.getControl('Finish')).waitFor();
+  // Checking a set starts the workout, and cannot race with a start that is already under way.
+  if (await startButton.isVisible()) {
+    await phone.pressControl('Set 1 done', 'checkbox');
+    await phone.getText(/^1 of \d+ sets?$/).waitFor();
+  }
+  await logRemainingSets(phone);
+  await saveWorkout(phone, options);
+}
+
+export async function addExercise(phone, name) {
+  await phone.pressControl('Add exercise');
+  await phone.typeText('Search exercises', name);
+  await pressRow(phone, name);
+  await phone.getControl(`Options for ${name}`).waitFor();
+}

@@ -1,0 +1,94 @@
+import { test } from '../e2e/support/fixtures.js';
+import {
+  addExercise,
+  logNextSet,
+  logRemainingSets,
+  pressRow,
+  saveWorkout,
+} from '../e2e/support/workout.js';
+import { captureScreen } from './captureScreen.js';
+
+async function openWorkoutTab(phone, accountName, profileChanges) {
+  const athlete = await phone.openDemoAccount(accountName, profileChanges);
+  await phone.openTab('Workout');
+  return athlete;
+}
+
+test('planned workout', async ({ phone }) => {
+  await openWorkoutTab(phone, 'premium');
+  await captureScreen(phone, 'workout-planned');
+  await phone.getControl('Start an empty workout').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'workout-planned-end');
+  await phone.pressControl('Skip workout');
+  await captureScreen(phone, 'workout-skipped');
+  await phone.pressControl('Restore workout');
+
+  await phone.pressControl('Start');
+  await logNextSet(phone);
+  await logNextSet(phone);
+  await captureScreen(phone, 'workout-in-progress');
+
+  await pressRow(phone, 'Options for');
+  await captureScreen(phone, 'workout-options');
+  await phone.pressControl('Technique and history');
+  await phone.getText('How to do it').waitFor();
+  await captureScreen(phone, 'workout-technique');
+  await phone.pressControl('History', 'radio');
+  await captureScreen(phone, 'workout-history');
+  await phone.pressControl('Close');
+  await pressRow(phone, 'Options for');
+  await phone.pressControl('Swap exercise');
+  await phone.getText('From now on').waitFor();
+  await captureScreen(phone, 'workout-swap');
+  await phone.pressControl('Close');
+
+  await phone.pressControl('Finish');
+  await phone.pressControl('Effort 7', 'radio');
+  await captureScreen(phone, 'workout-effort');
+  await phone.pressControl('Close');
+
+  await phone.getField('Set 3 load').click();
+  await phone.typeText('Set 3 load', '102.5');
+  await logRemainingSets(phone);
+  await captureScreen(phone, 'workout-all-sets');
+  await saveWorkout(phone);
+  await captureScreen(phone, 'workout-summary');
+  await phone.pressControl('Delete workout');
+  await captureScreen(phone, 'workout-delete');
+  await phone.pressControl('Cancel');
+  await phone.pressControl('Edit sets');
+  await captureScreen(phone, 'workout-editing');
+});
+
+test('workout by hand', async ({ phone }) => {
+  await openWorkoutTab(phone, 'free', { weightUnit: 'lb', injuries: ['hip', 'lowerBack'] });
+  await captureScreen(phone, 'workout-free');
+  await phone.pressControl('Start an empty workout');
+  await captureScreen(phone, 'workout-focus');
+  await phone.pressControl('Full body');
+  await captureScreen(phone, 'workout-empty');
+  await phone.pressControl('Add exercise');
+  await captureScreen(phone, 'workout-add');
+  await phone.typeText('Search exercises', 'zzzz');
+  await captureScreen(phone, 'workout-add-no-match');
+  await phone.pressControl('Close');
+
+  await addExercise(phone, 'Dumbbell single-leg Romanian deadlift');
+  await pressRow(phone, 'Options for');
+  await phone.pressControl('Exercise note');
+  await phone.typeText(
+    'Note',
+    'Hold the rack with the free hand, and start with the weaker left leg.',
+  );
+  await captureScreen(phone, 'workout-note');
+  await phone.pressControl('Save note');
+  await phone.updateSettings({ isOffline: true });
+  await logNextSet(phone);
+  await phone.typeText('Set 2 load', '9999');
+  await captureScreen(phone, 'workout-long-text-offline');
+
+  await addExercise(phone, 'Side plank');
+  await captureScreen(phone, 'workout-hold');
+  await pressRow(phone, 'Start \\d+ s hold');
+  await captureScreen(phone, 'workout-hold-running');
+});
