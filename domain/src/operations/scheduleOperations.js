@@ -53,17 +53,31 @@ export const unskipSession = {
     updateUnstartedSession(records, sessionId, { state: 'planned' }),
 };
 
+function requireUnplanned({ weekId }) {
+  if (weekId !== null)
+    throw new AppError('invalid_input', `session.weekId must be null, received ${weekId}`);
+}
+
 export const addSession = {
+  affectsPlan: true,
   payloadSchema: createObjectSchema({ session: sessionSchema }),
   listRecordKeys: ({ session }) => [createKey('session', session.id)],
   calculateChanges({ session }, records) {
-    if (session.weekId !== null) {
-      throw new AppError(
-        'invalid_input',
-        `session.weekId must be null, received ${session.weekId}`,
-      );
-    }
+    requireUnplanned(session);
     return records.session[session.id] ? [] : [createUpsert('session', session)];
+  },
+};
+
+/** Removes a session that was added by hand, unless it has been started meanwhile. */
+export const removeSession = {
+  affectsPlan: true,
+  payloadSchema: sessionIdPayloadSchema,
+  listRecordKeys: listSessionKeys,
+  calculateChanges({ sessionId }, records) {
+    const session = records.session[sessionId];
+    if (!session || isSessionStarted(session)) return [];
+    requireUnplanned(session);
+    return [createDeletion('session', sessionId)];
   },
 };
 
@@ -74,6 +88,7 @@ function clearResult(session) {
 
 /** Deletes what was logged. A planned session returns to the plan; an added one is removed. */
 export const deleteSessionLog = {
+  affectsPlan: true,
   payloadSchema: sessionIdPayloadSchema.shape({
     setLogIds: array(idSchema)
       .max(MAX_SLOT_COUNT * MAX_SET_COUNT)

@@ -1,1 +1,3 @@
-export const CALENDAR_ROUTES = [];
+import { WeekOverrideScreen } from './WeekOverrideScreen.jsx';
+
+export const CALENDAR_ROUTES = [{ name: 'WeekOverride', component: WeekOverrideScreen }];

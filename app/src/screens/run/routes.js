@@ -1,1 +1,3 @@
-export const RUN_ROUTES = [];
+import { RunLogScreen } from './RunLogScreen.jsx';
+
+export const RUN_ROUTES = [{ name: 'RunLog', component: RunLogScreen }];

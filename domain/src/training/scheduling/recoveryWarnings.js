@@ -1,6 +1,6 @@
 import { formatWeekday } from '../../dates/dateFormats.js';
 import { DAYS_PER_WEEK, countDaysBetween, getWeekStart } from '../../dates/dates.js';
-import { FOCUS_LABELS } from '../sessions.js';
+import { getSessionTitle } from '../sessionText.js';
 import { findRuleViolations } from './recoveryRules.js';
 
 const RULE_TITLES = {
@@ -12,7 +12,7 @@ const RULE_TITLES = {
 
 function describeViolation({ rule, entries }) {
   const [first, second, third] = entries.map(
-    ({ date, focus }) => `${FOCUS_LABELS[focus]} on ${formatWeekday(date)}`,
+    (entry) => `${getSessionTitle(entry)} on ${formatWeekday(entry.date)}`,
   );
   if (rule === 'heavyBeforeKeyRun') return `${first} leaves your legs tired for ${second}.`;
   if (rule === 'heavyBeforeRace') return `${first} is within five days of your race.`;
@@ -27,12 +27,12 @@ function isInWeek({ day }) {
 
 /**
  * Returns `{ rule, title, message, sessionIds }` for each rule that the week from `startDate`
- * breaks. `sessions` should include the weeks before and after it.
+ * breaks. `sessions` should include the weeks before and after it, and no missed session.
  */
 export function listRecoveryWarnings(sessions, startDate) {
   const entries = sessions
     .filter((session) => session.state !== 'skipped')
-    .map(({ id, date, focus }) => ({ id, date, focus, day: countDaysBetween(startDate, date) }));
+    .map((session) => ({ ...session, day: countDaysBetween(startDate, session.date) }));
   const violations = findRuleViolations(entries).filter((violation) =>
     violation.entries.some(isInWeek),
   );

@@ -1,0 +1,37 @@
+import { formatWeekday, getSessionTitle, listRecoverableSessions } from '@kilomile/domain';
+import { Banner, Button } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useSheetState } from '../useSheetState.js';
+import { RearrangeSheet } from './RearrangeSheet.jsx';
+
+function describeMissedSessions(sessions) {
+  if (sessions.length > 1) return `You missed ${sessions.length} sessions`;
+  return `You missed ${getSessionTitle(sessions[0])} on ${formatWeekday(sessions[0].date)}`;
+}
+
+export function MissedBanner({ week, nearbySessions }) {
+  const today = useToday();
+  const sheet = useSheetState();
+  const missedSessions = listRecoverableSessions({ week, sessions: nearbySessions, today });
+
+  return (
+    <>
+      {missedSessions.length > 0 && (
+        <Banner
+          icon="shuffle"
+          title={describeMissedSessions(missedSessions)}
+          message="It happens. See how the rest can still fit."
+        >
+          <Button
+            label="Rearrange my week"
+            isCompact
+            onPress={() => sheet.openSheet({ week, sessions: nearbySessions })}
+          />
+        </Banner>
+      )}
+      {sheet.value && (
+        <RearrangeSheet isOpen={sheet.isOpen} {...sheet.value} onClose={sheet.closeSheet} />
+      )}
+    </>
+  );
+}

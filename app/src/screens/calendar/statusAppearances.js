@@ -1,0 +1,8 @@
+/** The `label`, `icon` and `color` of each result of `getCalendarStatus`. */
+export const STATUS_APPEARANCES = {
+  planned: { label: 'Planned', icon: null, color: 'textSecondary' },
+  inProgress: { label: 'In progress', icon: 'play-circle', color: 'lift' },
+  done: { label: 'Done', icon: 'checkmark-circle', color: 'success' },
+  skipped: { label: 'Skipped', icon: 'play-skip-forward', color: 'textSecondary' },
+  missed: { label: 'Missed', icon: 'alert-circle', color: 'danger' },
+};

@@ -1,0 +1,90 @@
+import { formatWeekday, getSessionTitle } from '@kilomile/domain';
+import { showToast } from '../../components/index.js';
+import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { useServices } from '../../stores/AppContext.js';
+
+const createMove = (moves) => ({ op: 'moveSessions', payload: { moves } });
+const createSkip = (sessionId) => ({ op: 'skipSession', payload: { sessionId } });
+const createUnskip = (sessionId) => ({ op: 'unskipSession', payload: { sessionId } });
+const createAddition = (session) => ({ op: 'addSession', payload: { session } });
+const createRemoval = (sessionId) => ({ op: 'removeSession', payload: { sessionId } });
+
+function createMoveBack(sessions) {
+  return createMove(sessions.map(({ id, date }) => ({ sessionId: id, date })));
+}
+
+/** The calendar's offline changes. Each one ends in a toast with Undo. */
+export function useScheduleActions() {
+  const { clock } = useServices();
+  const dispatchOperation = useDispatchOperation();
+
+  async function dispatchOperations(operations) {
+    for (const { op, payload } of operations) {
+      if (!(await dispatchOperation(op, payload))) return false;
+    }
+    return true;
+  }
+
+  async function applyChange({ message, operations, undoOperations }) {
+    const action = { label: 'Undo', onPress: () => dispatchOperations(undoOperations) };
+    if (await dispatchOperations(operations)) showToast(message, { action });
+  }
+
+  return {
+    moveSession: (session, date) =>
+      applyChange({
+        message: `${getSessionTitle(session)} moved to ${formatWeekday(date)}`,
+        operations: [createMove([{ sessionId: session.id, date }])],
+        undoOperations: [createMoveBack([session])],
+      }),
+
+    skipSession: (session) =>
+      applyChange({
+        message: `${getSessionTitle(session)} skipped`,
+        operations: [createSkip(session.id)],
+        undoOperations: [createUnskip(session.id)],
+      }),
+
+    unskipSession: (session) =>
+      applyChange({
+        message: `${getSessionTitle(session)} is back in your week`,
+        operations: [createUnskip(session.id)],
+        undoOperations: [createSkip(session.id)],
+      }),
+
+    addSession: (session) =>
+      applyChange({
+        message: `${getSessionTitle(session)} added to ${formatWeekday(session.date)}`,
+        operations: [createAddition(session)],
+        undoOperations: [createRemoval(session.id)],
+      }),
+
+    addFinishedWorkout(session, effort) {
+      const { id, date } = session;
+      const finishedAt = clock.getNow().toISOString();
+      return applyChange({
+        message: `${getSessionTitle(session)} logged for ${formatWeekday(date)}`,
+        operations: [{ op: 'finishWorkout', payload: { session, date, effort, finishedAt } }],
+        undoOperations: [{ op: 'deleteSessionLog', payload: { sessionId: id, setLogIds: [] } }],
+      });
+    },
+
+    removeSession: (session) =>
+      applyChange({
+        message: `${getSessionTitle(session)} removed`,
+        operations: [createRemoval(session.id)],
+        undoOperations: [createAddition(session)],
+      }),
+
+    rearrangeSessions(sessions, { moves, droppedSessionIds }) {
+      const movedSessions = sessions.filter(({ id }) =>
+        moves.some((move) => move.sessionId === id),
+      );
+      return applyChange({
+        message: 'Week rearranged',
+        operations: [createMove(moves), ...droppedSessionIds.map(createSkip)],
+        undoOperations: [createMoveBack(movedSessions), ...droppedSessionIds.map(createUnskip)],
+      });
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import {
+  createRunAchievement,
+  getRunLogDefaults,
+  getSessionTitle,
+  hasRunResult,
+  runLogSchema,
+} from '@kilomile/domain';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import {
+  Button,
+  ConfirmSheet,
+  EffortPicker,
+  Field,
+  FormField,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  showToast,
+} from '../../components/index.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useProfile, useRecord } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
+import { FOCUS_OPTIONS_BY_KIND } from '../calendar/focusOptions.js';
+import { PaceReadout } from './components/PaceReadout.jsx';
+import { PastDayField } from './components/PastDayField.jsx';
+import { ResultFields } from './components/ResultFields.jsx';
+import { useSaveRunLog } from './useSaveRunLog.js';
+
+const EMPTY_RESULT = { actualKm: null, actualSec: null, effort: null };
+
+/** Logs or corrects the run `route.params.sessionId`, or logs a new one from `{ date, focus }`. */
+export function RunLogScreen({ navigation, route }) {
+  const { sessionId, date, focus } = route.params;
+  const today = useToday();
+  const profile = useProfile();
+  // The log belongs to the prescription on screen, even if a sync replaces it meanwhile.
+  const [run] = useState(useRecord('session', sessionId));
+  const isCorrection = run !== undefined && hasRunResult(run);
+  const saveRunLog = useSaveRunLog(run);
+
+  const { control, formState, handleSubmit } = useForm({
+    resolver: yupResolver(runLogSchema),
+    context: profile,
+    defaultValues: run ? getRunLogDefaults(run, today) : { ...EMPTY_RESULT, date, focus },
+  });
+  const { discardSheetProps, leaveScreen } = useDiscardGuard(formState.isDirty);
+
+  const [saveRun] = useAsyncAction(async (values) => {
+    const loggedRun = await saveRunLog(values);
+    if (!loggedRun) return;
+    leaveScreen();
+    if (isCorrection) showToast('Run corrected');
+    else
+      navigation.navigate('Celebration', { achievement: createRunAchievement(loggedRun, profile) });
+  });
+
+  const header = (
+    <ScreenHeader
+      overline={run ? getSessionTitle(run) : 'Unplanned'}
+      title={isCorrection ? 'Correct your run' : 'Log your run'}
+      hasBackButton
+    />
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label="Save run" variant="run" onPress={handleSubmit(saveRun)} />}
+    >
+      <PaceReadout
+        control={control}
+        runTarget={run?.weekId ? run.runTarget : null}
+        distanceUnit={profile.distanceUnit}
+      />
+      <ResultFields control={control} distanceUnit={profile.distanceUnit} />
+      <Field label="How hard was it?">
+        <FormField as={EffortPicker} control={control} name="effort" />
+      </Field>
+      <FormField as={PastDayField} control={control} name="date" label="Day you ran" />
+      {!run && (
+        <FormField
+          as={SegmentedControl}
+          control={control}
+          name="focus"
+          label="Type of run"
+          options={FOCUS_OPTIONS_BY_KIND.run}
+        />
+      )}
+      <ConfirmSheet {...discardSheetProps} />
+    </Screen>
+  );
+}

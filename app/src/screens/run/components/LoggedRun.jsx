@@ -1,0 +1,75 @@
+import { compareRunResult, createRunAchievement, listRunResultStats } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Divider, IconButton, ListRow, Pill, Row } from '../../../components/index.js';
+import { useProfile } from '../../../hooks/useRecords.js';
+import { RADIUS, SIZES } from '../../../theme/index.js';
+import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
+import { MeasureBar } from './MeasureBar.jsx';
+import { RunCard } from './RunCard.jsx';
+
+const UNPLANNED_RUN_TEXT = { title: 'Your own run', message: 'It counts towards your week.' };
+
+/** A run's result against its target. */
+export function LoggedRun({ run }) {
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+  const comparison = compareRunResult(run, profile);
+  const { title, message } = comparison ?? UNPLANNED_RUN_TEXT;
+  const isOnTarget = comparison?.verdict === 'onTarget';
+
+  const shareRun = () =>
+    navigation.navigate('ShareCard', { achievement: createRunAchievement(run, profile) });
+
+  return (
+    <>
+      <RunCard stats={listRunResultStats(run, profile)}>
+        {comparison?.measures.map((measure) => (
+          <MeasureBar key={measure.label} measure={measure} />
+        ))}
+        <View>
+          <Divider />
+          <ListRow
+            icon={isOnTarget ? 'checkmark-done' : 'footsteps'}
+            color={isOnTarget ? 'success' : 'run'}
+            title={title}
+            subtitle={message}
+            trailing={<Pill label={`Effort ${run.effort}`} color="run" />}
+          />
+        </View>
+      </RunCard>
+      <Row>
+        <Button
+          label="Share"
+          icon="share-outline"
+          variant="run"
+          onPress={shareRun}
+          style={styles.button}
+        />
+        <Button
+          label="Correct"
+          icon="create-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate('RunLog', { sessionId: run.id })}
+          style={styles.button}
+        />
+        <IconButton
+          icon="trash-outline"
+          label="Delete this log"
+          fill="input"
+          color="danger"
+          onPress={() => setIsDeleteOpen(true)}
+          style={styles.deleteButton}
+        />
+      </Row>
+      <DeleteLogSheet isOpen={isDeleteOpen} session={run} onClose={() => setIsDeleteOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  deleteButton: { width: SIZES.button, height: SIZES.button, borderRadius: RADIUS.button },
+});

@@ -1,0 +1,26 @@
+import { calculateActualPace, calculatePlannedPace, formatPaceWithUnit } from '@kilomile/domain';
+import { useWatch } from 'react-hook-form';
+import { AppText, ListCard, ListRow } from '../../../components/index.js';
+
+/** The average pace of the form's distance and time, as they are typed. */
+export function PaceReadout({ control, runTarget, distanceUnit }) {
+  const [actualKm, actualSec] = useWatch({ control, name: ['actualKm', 'actualSec'] });
+  const pace = calculateActualPace({ actualKm, actualSec });
+  const targetPace = runTarget && formatPaceWithUnit(calculatePlannedPace(runTarget), distanceUnit);
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="speedometer"
+        color="run"
+        title="Pace"
+        subtitle={targetPace ? `Target ${targetPace}` : 'On average'}
+        trailing={
+          <AppText variant="figure" color={pace ? 'run' : 'textSecondary'} aria-live="polite">
+            {pace ? formatPaceWithUnit(pace, distanceUnit) : `– /${distanceUnit}`}
+          </AppText>
+        }
+      />
+    </ListCard>
+  );
+}

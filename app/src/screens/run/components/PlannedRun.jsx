@@ -1,0 +1,62 @@
+import {
+  calculateRunFuel,
+  describeRunSteps,
+  getCalendarStatus,
+  listRunTargetStats,
+} from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Banner, Button, DividedList, Divider, ListRow, Note } from '../../../components/index.js';
+import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { PaceText } from './PaceText.jsx';
+import { RunCard } from './RunCard.jsx';
+import { StepChart } from './StepChart.jsx';
+
+const NOTES_BY_STATUS = {
+  missed: 'Ran it after all? Log it on the day you did.',
+  skipped: 'You skipped this run. Logging it counts it as done.',
+  done: 'You marked this run done in your check-in. Log it to add its distance and time.',
+};
+
+/** A run without a result: its steps, and the way to log it. */
+export function PlannedRun({ run }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { distanceUnit } = useProfile();
+  const { thresholdPaceSecPerKm } = useRunZones(today);
+  const paceSettings = { thresholdPaceSecPerKm, distanceUnit };
+  const fuel = calculateRunFuel(run.runTarget);
+  const note = NOTES_BY_STATUS[getCalendarStatus(run, today)];
+
+  return (
+    <>
+      <RunCard stats={listRunTargetStats(run, paceSettings)}>
+        <StepChart runTarget={run.runTarget} />
+        <View>
+          <Divider />
+          <DividedList>
+            {describeRunSteps(run, paceSettings).map(({ title, detail, paceRange }) => (
+              <ListRow
+                key={title}
+                accessible
+                title={title}
+                subtitle={detail}
+                trailing={paceRange && <PaceText distanceUnit={distanceUnit}>{paceRange}</PaceText>}
+              />
+            ))}
+          </DividedList>
+        </View>
+      </RunCard>
+      <Button
+        label="Log this run"
+        variant="run"
+        onPress={() => navigation.navigate('RunLog', { sessionId: run.id })}
+      />
+      {note && <Note>{note}</Note>}
+      {fuel && (
+        <Banner icon="water" color="success" title="Fuel for this run" message={fuel.text} />
+      )}
+    </>
+  );
+}
