@@ -15,6 +15,7 @@ export { profileChangesSchema } from './operations/profileOperations.js';
 export * from './profile/index.js';
 export * from './progress/index.js';
 export * from './records/records.js';
+export * from './review/index.js';
 export * from './running/index.js';
 export * from './streak/index.js';
 export * from './training/index.js';

@@ -1,0 +1,37 @@
+import { formatCount } from '../numbers/numberText.js';
+import { applyCompletion } from '../training/plan/checkIn.js';
+import { isSessionOpen } from '../training/sessions.js';
+
+export function createCheckInAnswers(weekId) {
+  return {
+    weekId,
+    effort: null,
+    jointPain: 0,
+    painArea: null,
+    completedSessionIds: [],
+    takesLighterWeek: true,
+  };
+}
+
+/** Drops the area that stays selected in the form after the pain is set back to 0. */
+export function createCheckInRequest(answers) {
+  return { ...answers, painArea: answers.jointPain === 0 ? null : answers.painArea };
+}
+
+export function countCompletedSessions(sessions, completedSessionIds) {
+  return applyCompletion(sessions, { completedSessionIds }).filter(({ state }) => state === 'done')
+    .length;
+}
+
+/** Warns that a check-in would skip sessions that are still ahead. Returns null if none is. */
+export function describeEarlyClose({ sessions, completedSessionIds, today }) {
+  const upcomingSessions = sessions.filter(
+    (session) => isSessionOpen(session) && session.date >= today,
+  );
+  const skippedCount =
+    upcomingSessions.length - countCompletedSessions(upcomingSessions, completedSessionIds);
+  if (skippedCount === 0) return null;
+
+  const pronoun = skippedCount === 1 ? 'it' : 'them';
+  return `You still have ${formatCount(skippedCount, 'session')} ahead. Checking in now marks ${pronoun} as skipped, which can hold next week back.`;
+}

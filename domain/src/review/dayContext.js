@@ -1,0 +1,132 @@
+import { formatWeekday } from '../dates/dateFormats.js';
+import { DAYS_PER_WEEK, addDays, countDaysBetween, getWeekStart } from '../dates/dates.js';
+import { isTapering } from '../running/racePhases.js';
+import { isHardSession, isHeavyLower, isKeyRun } from '../training/scheduling/recoveryRules.js';
+import { getSessionTitle } from '../training/sessionText.js';
+import { sortSessions } from '../training/sessions.js';
+import { findPlannedSessionAfter, listSessionsByUrgency } from './daySummary.js';
+
+const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+function formatDayName(date, today) {
+  const dayOffset = countDaysBetween(today, date);
+  if (dayOffset >= DAYS_PER_WEEK) return `next ${formatWeekday(date)}`;
+  return DAY_NAMES_BY_OFFSET[dayOffset] ?? formatWeekday(date);
+}
+
+function getSessionNoun(session) {
+  if (session.kind === 'lift') return `${session.focus}-body lift`;
+  return session.focus === 'race' ? 'race' : getSessionTitle(session).toLowerCase();
+}
+
+/** Formats as "tomorrow’s long run". */
+function formatSessionReference(session, today) {
+  return `${formatDayName(session.date, today)}’s ${getSessionNoun(session)}`;
+}
+
+function listAdjacentSessions(sessions, date) {
+  return {
+    previousSessions: listSessionsByUrgency(sessions, addDays(date, -1)).filter(
+      ({ state }) => state !== 'planned',
+    ),
+    followingSessions: listSessionsByUrgency(sessions, addDays(date, 1)),
+  };
+}
+
+function isRace({ focus }) {
+  return focus === 'race';
+}
+
+// The recovery rules do not count the long run as hard, but it still tires the legs.
+function isDemanding(session) {
+  return isHardSession(session) || isKeyRun(session);
+}
+
+function describeRaceProximity({ session, followingSessions }) {
+  if (isRace(session)) return 'The work is done. Start easy and finish strong.';
+  return followingSessions.some(isRace) ? 'Keep it light: you race tomorrow.' : null;
+}
+
+function describeHeavyLift({ session, sessions }) {
+  if (!isHeavyLower(session)) return null;
+  const keyRun = findPlannedSessionAfter(sessions.filter(isKeyRun), addDays(session.date, -1));
+  if (!keyRun) return null;
+
+  const dayCount = countDaysBetween(session.date, keyRun.date);
+  const reference = formatSessionReference(keyRun, session.date);
+  if (dayCount <= 1) return `Go easy on your legs before ${reference}.`;
+  return `Your legs get ${dayCount} days before ${reference}.`;
+}
+
+function describeEasierWeek({ week }) {
+  if (week?.canRestartLighter) return 'First week back: stop while it still feels good.';
+  if (week?.isLighter) return 'A lighter week: finish with plenty left.';
+  if (isTapering(week?.phase)) return 'Less work now, so you reach race day fresh.';
+  return week?.phase === 'recovery' ? 'Keep it gentle while you recover from your race.' : null;
+}
+
+function describeLightSession({ session, previousSessions, followingSessions }) {
+  if (isDemanding(session)) return null;
+  const action = session.kind === 'lift' ? 'Your legs rest' : 'Keep it relaxed';
+  const following = followingSessions.find(isDemanding);
+  if (following) return `${action} before ${formatSessionReference(following, session.date)}.`;
+  const previous = previousSessions.find(isDemanding);
+  return previous ? `${action} after ${formatSessionReference(previous, session.date)}.` : null;
+}
+
+function describeDemandingSession({ session, week, previousSessions, followingSessions }) {
+  if (!isDemanding(session)) return null;
+  const previous = previousSessions.find(isDemanding);
+  if (previous) return `Warm up well after ${formatSessionReference(previous, session.date)}.`;
+  // Without a plan, a day with no session is unknown and not a rest day.
+  if (!week) return null;
+
+  const advice = session.focus === 'long' ? 'Take your time' : 'Make it count';
+  if (followingSessions.length === 0) return `${advice}: tomorrow is a rest day.`;
+  return `Your legs are fresh after ${previousSessions.length > 0 ? 'an easier day' : 'a day off'}.`;
+}
+
+function describeWeekPosition({ session, sessions }) {
+  const weekSessions = sortSessions(sessions).filter(
+    ({ date, state }) => getWeekStart(date) === getWeekStart(session.date) && state !== 'skipped',
+  );
+  const position = weekSessions.findIndex(({ id }) => id === session.id) + 1;
+  return `Session ${position} of ${weekSessions.length} this week.`;
+}
+
+function describeFinishedSession({ session, sessions }) {
+  if (isRace(session)) return 'You did it. Now eat, drink and put your feet up.';
+  const nextSession = findPlannedSessionAfter(sessions, session.date);
+  if (!nextSession) return 'Nice work. That’s today’s training done.';
+  return `Nice work. Coming up: ${formatSessionReference(nextSession, session.date)}.`;
+}
+
+/** One line on how `session` fits among the `sessions` around it. `week` may be absent. */
+export function describeSessionContext({ session, sessions, week }) {
+  const context = { session, sessions, week, ...listAdjacentSessions(sessions, session.date) };
+  if (session.state === 'done') return describeFinishedSession(context);
+  return (
+    describeRaceProximity(context) ??
+    describeEasierWeek(context) ??
+    describeHeavyLift(context) ??
+    describeLightSession(context) ??
+    describeDemandingSession(context) ??
+    describeWeekPosition(context)
+  );
+}
+
+/** One line on why `date` has no training. */
+export function describeRestContext({ date, sessions }) {
+  const { previousSessions, followingSessions } = listAdjacentSessions(sessions, date);
+  if (followingSessions.some(isRace)) return 'Feet up and kit ready: you race tomorrow.';
+
+  const skipped = sessions.find((session) => session.date === date && session.state === 'skipped');
+  if (skipped) return `You skipped ${formatSessionReference(skipped, date)}. Enjoy the break.`;
+
+  const previous = previousSessions.find(isDemanding);
+  if (previous) return `Your legs recover from ${formatSessionReference(previous, date)}.`;
+
+  const following = followingSessions.find(isDemanding);
+  if (following) return `Rest now, and be fresh for ${formatSessionReference(following, date)}.`;
+  return 'Rest is when your training turns into fitness.';
+}

@@ -1,0 +1,52 @@
+import { sortBy } from '../collections/collections.js';
+import { addDays, getWeekStart, listWeekDates } from '../dates/dates.js';
+import { sortSessions } from '../training/sessions.js';
+
+const STATES_BY_URGENCY = ['inProgress', 'planned', 'done'];
+
+/** Returns the sessions of `date` that are not skipped, the one to act on first. */
+export function listSessionsByUrgency(sessions, date) {
+  const daySessions = sessions.filter(
+    (session) => session.date === date && session.state !== 'skipped',
+  );
+  return sortBy(sortSessions(daySessions), ({ state }) => STATES_BY_URGENCY.indexOf(state));
+}
+
+export function findPlannedSessionAfter(sessions, date) {
+  return sortSessions(sessions).find(
+    (session) => session.date > date && session.state === 'planned',
+  );
+}
+
+function getPlanStatus(weeks, today) {
+  const week = weeks.find(({ startDate }) => startDate === getWeekStart(today));
+  if (week) return week.override?.isIll ? 'ill' : 'current';
+  if (weeks.length === 0) return 'none';
+  return weeks.some(({ startDate }) => startDate > today) ? 'upcoming' : 'expired';
+}
+
+/**
+ * Returns what Today shows. `planStatus` is 'current', 'ill', 'upcoming' (the plan starts on
+ * Monday), 'expired' (its last week is past) or 'none'.
+ */
+export function summarizeToday({ weeks, sessions, today }) {
+  const [mainSession, ...otherSessions] = listSessionsByUrgency(sessions, today);
+  return {
+    planStatus: getPlanStatus(weeks, today),
+    mainSession,
+    otherSessions,
+    nextSession: findPlannedSessionAfter(sessions, today),
+    unfinishedSession: listSessionsByUrgency(sessions, addDays(today, -1)).find(
+      ({ state }) => state === 'inProgress',
+    ),
+  };
+}
+
+/** Returns `{ date, sessions, isRestDay }` for each day of `today`'s week. `week` may be absent. */
+export function listWeekStripDays({ week, sessions, today }) {
+  return listWeekDates(today).map((date) => {
+    const daySessions = listSessionsByUrgency(sessions, date);
+    const isPlanned = week !== undefined && date >= week.firstDate;
+    return { date, sessions: daySessions, isRestDay: isPlanned && daySessions.length === 0 };
+  });
+}

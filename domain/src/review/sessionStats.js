@@ -1,0 +1,85 @@
+import { findExercise } from '../catalog/exercises/index.js';
+import { sumBy } from '../collections/collections.js';
+import { formatNumber } from '../numbers/numberText.js';
+import { getTypicalPace } from '../running/zones.js';
+import { countSets } from '../training/lifting/liftVolume.js';
+import { estimateSessionMinutes } from '../training/sessionDuration.js';
+import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
+import { convertFromKg, convertFromKm } from '../units/units.js';
+
+function createCountStat(count, noun) {
+  return { value: formatNumber(count), label: count === 1 ? noun : `${noun}s` };
+}
+
+function createDistanceStat(distanceKm, distanceUnit) {
+  return { value: formatNumber(convertFromKm(distanceKm, distanceUnit), 1), label: distanceUnit };
+}
+
+function listPlannedLiftStats(session) {
+  if (session.exerciseSlots.length === 0) return [];
+  return [
+    createCountStat(session.exerciseSlots.length, 'exercise'),
+    createCountStat(countSets(session.exerciseSlots), 'set'),
+    createCountStat(estimateSessionMinutes(session), 'minute'),
+  ];
+}
+
+function listLoggedLiftStats({ session, setLogs, weightUnit }) {
+  const repLogs = setLogs.filter(({ exerciseId }) => findExercise(exerciseId).repUnit !== 'second');
+  const liftedKg = sumBy(repLogs, ({ reps, loadKg }) => reps * (loadKg ?? 0));
+  const exerciseCount = new Set(setLogs.map(({ exerciseId }) => exerciseId)).size;
+  const workStat =
+    liftedKg > 0
+      ? { value: formatNumber(convertFromKg(liftedKg, weightUnit)), label: `${weightUnit} lifted` }
+      : createCountStat(exerciseCount, 'exercise');
+  // A check-in marks an unfinished workout done without asking for its effort.
+  const effortStats = session.effort ? [{ value: String(session.effort), label: 'effort' }] : [];
+  return [createCountStat(setLogs.length, 'set'), workStat, ...effortStats];
+}
+
+function listTimedRunStats({ distanceKm, durationSec, timeLabel, distanceUnit }) {
+  return [
+    createDistanceStat(distanceKm, distanceUnit),
+    { value: formatDuration(durationSec), label: timeLabel },
+    { value: formatPace(durationSec / distanceKm, distanceUnit), label: `per ${distanceUnit}` },
+  ];
+}
+
+function createZonePaceStat({ steps, zone }, { thresholdPaceSecPerKm, distanceUnit }) {
+  const hasWalking = steps.some((step) => step.zone === null);
+  if (hasWalking) return { value: 'Easy', label: 'pace' };
+  return {
+    value: formatPace(getTypicalPace(thresholdPaceSecPerKm, zone), distanceUnit),
+    label: `per ${distanceUnit}, Z${zone}`,
+  };
+}
+
+function listRunStats({ session: { focus, runTarget }, thresholdPaceSecPerKm, distanceUnit }) {
+  const { actualKm, actualSec, distanceKm, durationMin } = runTarget;
+  if (actualKm !== null) {
+    return listTimedRunStats({
+      distanceKm: actualKm,
+      durationSec: actualSec,
+      timeLabel: 'time',
+      distanceUnit,
+    });
+  }
+  if (focus === 'race') {
+    const durationSec = durationMin * SEC_PER_MIN;
+    return listTimedRunStats({ distanceKm, durationSec, timeLabel: 'estimated', distanceUnit });
+  }
+  return [
+    createDistanceStat(distanceKm, distanceUnit),
+    createCountStat(durationMin, 'minute'),
+    createZonePaceStat(runTarget, { thresholdPaceSecPerKm, distanceUnit }),
+  ];
+}
+
+/** Returns up to three `{ value, label }`: the result of a logged `session`, or its prescription. */
+export function listHeadlineStats({ session, setLogs, thresholdPaceSecPerKm, units }) {
+  const { distanceUnit, weightUnit } = units;
+  if (session.kind === 'run') return listRunStats({ session, thresholdPaceSecPerKm, distanceUnit });
+  return session.state === 'done' && setLogs.length > 0
+    ? listLoggedLiftStats({ session, setLogs, weightUnit })
+    : listPlannedLiftStats(session);
+}

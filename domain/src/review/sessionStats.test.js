@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildLift, buildRun, buildSetLogs } from '@kilomile/test/factories/reviewRecords.js';
+import { METRIC_UNITS } from '../units/units.js';
+import { listHeadlineStats } from './sessionStats.js';
+
+const FINISHED_LIFT = buildLift({ state: 'done', effort: 7 });
+
+const CASES = [
+  {
+    title: 'a planned lift',
+    session: buildLift(),
+    expected: ['1 exercise', '4 sets', '17 minutes'],
+  },
+  {
+    title: 'a finished lift',
+    session: FINISHED_LIFT,
+    setLogs: buildSetLogs(FINISHED_LIFT, 3),
+    expected: ['3 sets', '1,440 kg lifted', '7 effort'],
+  },
+  {
+    title: 'a planned run',
+    session: buildRun(),
+    expected: ['8 km', '50 minutes', '6:23 per km, Z2'],
+  },
+  {
+    title: 'a logged run in miles',
+    session: buildRun({ state: 'done', actualKm: 8.04672, actualSec: 3000 }),
+    units: { distanceUnit: 'mi' },
+    expected: ['5 mi', '50:00 time', '10:00 per mi'],
+  },
+  {
+    title: 'a race',
+    session: buildRun({ focus: 'race' }),
+    expected: ['8 km', '50:00 estimated', '6:15 per km'],
+  },
+];
+
+for (const { title, session, setLogs = [], units = METRIC_UNITS, expected } of CASES) {
+  test(`lists the figures of ${title}`, () => {
+    const stats = listHeadlineStats({ session, setLogs, thresholdPaceSecPerKm: 318, units });
+
+    assert.deepEqual(
+      stats.map(({ value, label }) => `${value} ${label}`),
+      expected,
+    );
+  });
+}

@@ -1,0 +1,117 @@
+import { sortBy, sumBy } from '../collections/collections.js';
+import { DAYS_PER_WEEK, addDays, getWeekEnd, getWeekStart, listWeekDates } from '../dates/dates.js';
+import { calculateDayTargets } from '../nutrition/dayTargets.js';
+import { isDayOfMealsComplete, listDayMeals, sumEatenNutrients } from '../nutrition/meals.js';
+import { calculateTargets } from '../nutrition/targets.js';
+import { PROFILE_ID } from '../profile/profileOptions.js';
+import { findEffectiveRecord } from '../records/records.js';
+import { countSets } from '../training/lifting/liftVolume.js';
+
+const KCAL_PER_BODY_KG = 7700;
+
+// A plan's session belongs to its own week, also when it was done early or late.
+function listReviewedSessions(records, startDate) {
+  return Object.values(records.session).filter(
+    ({ weekId, date }) => (weekId ?? getWeekStart(date)) === startDate,
+  );
+}
+
+// A session marked done without a log counts as done as prescribed.
+function countDoneSets(session, setLogs) {
+  const loggedCount = setLogs.filter(({ sessionId }) => sessionId === session.id).length;
+  return loggedCount === 0 && session.state === 'done'
+    ? countSets(session.exerciseSlots)
+    : loggedCount;
+}
+
+function getDoneKm({ state, runTarget }) {
+  if (state !== 'done' || runTarget === null) return 0;
+  return runTarget.actualKm ?? runTarget.distanceKm;
+}
+
+function measureTraining(records, startDate) {
+  const sessions = listReviewedSessions(records, startDate);
+  const planSessions = sessions.filter(({ weekId }) => weekId !== null);
+  const setLogs = Object.values(records.setLog);
+  return {
+    hasSessions: sessions.length > 0,
+    sessions: {
+      actual: planSessions.filter(({ state }) => state === 'done').length,
+      planned: planSessions.length,
+    },
+    sets: {
+      actual: sumBy(sessions, (session) => countDoneSets(session, setLogs)),
+      planned: sumBy(planSessions, ({ exerciseSlots }) => countSets(exerciseSlots)),
+    },
+    distanceKm: {
+      actual: sumBy(sessions, getDoneKm),
+      planned: sumBy(planSessions, ({ runTarget }) => runTarget?.distanceKm ?? 0),
+    },
+  };
+}
+
+/** Averages the days with checked meals. An unfinished `today` would pull the average down. */
+function measureIntake(records, { startDate, today }) {
+  const days = listWeekDates(startDate)
+    .map((date) => ({ date, meals: listDayMeals(records.meal, date) }))
+    .filter(({ date, meals }) => date < today || isDayOfMealsComplete(meals))
+    .map(({ date, meals }) => ({ date, kcal: sumEatenNutrients(meals).kcal }))
+    .filter(({ kcal }) => kcal > 0);
+  if (days.length === 0) return { actual: null, planned: null, dayCount: 0 };
+
+  const sessions = Object.values(records.session);
+  const getTargetKcal = ({ date }) => {
+    const targets = findEffectiveRecord(Object.values(records.targets), date);
+    return calculateDayTargets({ targets, sessions, date }).kcal;
+  };
+  return {
+    actual: sumBy(days, ({ kcal }) => kcal) / days.length,
+    planned: sumBy(days, getTargetKcal) / days.length,
+    dayCount: days.length,
+  };
+}
+
+// The stored targets give the surplus or deficit, because the profile's goal may have changed since.
+function calculatePlannedChangeKg(records, { date, weightKg }) {
+  const maintenanceProfile = { ...records.profile[PROFILE_ID], goal: 'maintain', weightKg };
+  const targets = findEffectiveRecord(Object.values(records.targets), date);
+  const surplusKcal = targets.kcal - calculateTargets(maintenanceProfile, date).kcal;
+  return (surplusKcal * DAYS_PER_WEEK) / KCAL_PER_BODY_KG;
+}
+
+function measureWeight(records, startDate) {
+  const endDate = getWeekEnd(startDate);
+  const weighIn = sortBy(Object.values(records.weighIn), ({ date }) => date).findLast(
+    ({ date }) => date >= startDate && date <= endDate,
+  );
+  if (!weighIn) return { actual: null, plannedChange: null };
+  return { actual: weighIn.weightKg, plannedChange: calculatePlannedChangeKg(records, weighIn) };
+}
+
+/**
+ * Measures the week from `startDate`. Each measure has its `actual` value, its plan, and the
+ * `previous` week's value; null stands for nothing logged. `records` must hold both weeks.
+ */
+export function calculateWeekReview(records, { startDate, today }) {
+  const previousStartDate = addDays(startDate, -DAYS_PER_WEEK);
+  const training = measureTraining(records, startDate);
+  const previousTraining = measureTraining(records, previousStartDate);
+  const compareTraining = (field) => ({
+    ...training[field],
+    previous: previousTraining.hasSessions ? previousTraining[field].actual : null,
+  });
+
+  return {
+    sessions: training.sessions,
+    sets: compareTraining('sets'),
+    distanceKm: compareTraining('distanceKm'),
+    intakeKcal: {
+      ...measureIntake(records, { startDate, today }),
+      previous: measureIntake(records, { startDate: previousStartDate, today }).actual,
+    },
+    weightKg: {
+      ...measureWeight(records, startDate),
+      previous: measureWeight(records, previousStartDate).actual,
+    },
+  };
+}

@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildLift, buildRun, buildSetLogs } from '@kilomile/test/factories/reviewRecords.js';
+import { createMeal } from '../nutrition/meals.js';
+import { createTargetsRecord } from '../nutrition/targets.js';
+import { createRecordSet, createUpsert } from '../records/records.js';
+import { calculateWeekReview } from './weekReview.js';
+
+const [LAST_MONDAY, MONDAY, TUESDAY, SUNDAY] = [
+  '2026-12-28',
+  '2027-01-04',
+  '2027-01-05',
+  '2027-01-10',
+];
+
+function reviewWeek(valuesByType) {
+  const defaults = {
+    profile: [buildProfile({ id: 'profile' })],
+    targets: [createTargetsRecord(buildProfile(), MONDAY)],
+  };
+  const changes = Object.entries({ ...defaults, ...valuesByType }).flatMap(([type, values]) =>
+    values.map((value) => createUpsert(type, value)),
+  );
+  return calculateWeekReview(createRecordSet(changes), { startDate: MONDAY, today: SUNDAY });
+}
+
+function buildMeal({ date, slot = 'lunch', kcal, checked = true }) {
+  const items = [{ kcal, proteinG: 0, carbsG: 0, fatG: 0 }];
+  return { ...createMeal({ date, slot, items }), checked };
+}
+
+test('counts the logged sets against the planned ones', () => {
+  const lift = buildLift({ state: 'done' });
+
+  const { sets } = reviewWeek({ session: [lift], setLog: buildSetLogs(lift, 3) });
+
+  assert.deepEqual(sets, { actual: 3, planned: 4, previous: null });
+});
+
+test('counts a lift marked done without logs as done as prescribed', () => {
+  assert.equal(reviewWeek({ session: [buildLift({ state: 'done' })] }).sets.actual, 4);
+});
+
+test('counts a skipped run in the plan only', () => {
+  const { distanceKm } = reviewWeek({ session: [buildRun({ state: 'skipped' })] });
+
+  assert.deepEqual(distanceKm, { actual: 0, planned: 8, previous: null });
+});
+
+test('counts a run added by hand as done but not as planned', () => {
+  const { distanceKm } = reviewWeek({
+    session: [buildRun({ weekId: null, state: 'done', actualKm: 5 })],
+  });
+
+  assert.deepEqual(distanceKm, { actual: 5, planned: 0, previous: null });
+});
+
+test('counts a session that was done early in its own week', () => {
+  const earlyRun = buildRun({ date: '2027-01-03', state: 'done', actualKm: 9 });
+
+  assert.equal(reviewWeek({ session: [earlyRun] }).distanceKm.actual, 9);
+});
+
+test('gives the distance of the week before', () => {
+  const lastRun = buildRun({ weekId: LAST_MONDAY, date: LAST_MONDAY, state: 'done', actualKm: 7 });
+
+  assert.equal(reviewWeek({ session: [lastRun] }).distanceKm.previous, 7);
+});
+
+test('averages checked meals over the days that have any', () => {
+  const { intakeKcal } = reviewWeek({
+    meal: [
+      buildMeal({ date: MONDAY, kcal: 2600 }),
+      buildMeal({ date: TUESDAY, kcal: 2800 }),
+      buildMeal({ date: TUESDAY, slot: 'dinner', kcal: 900, checked: false }),
+    ],
+  });
+
+  assert.deepEqual(intakeKcal, { actual: 2700, planned: 2759, dayCount: 2, previous: null });
+});
+
+test('leaves an unfinished today out of the intake', () => {
+  assert.equal(
+    reviewWeek({ meal: [buildMeal({ date: SUNDAY, kcal: 600 })] }).intakeKcal.actual,
+    null,
+  );
+});
+
+test('compares intake with the higher target of a long run’s day', () => {
+  const { intakeKcal } = reviewWeek({
+    session: [buildRun({ focus: 'long', date: MONDAY })],
+    meal: [buildMeal({ date: MONDAY, kcal: 3000 })],
+  });
+
+  assert.equal(intakeKcal.planned, 3111);
+});
+
+test('takes the last weigh-in of each week', () => {
+  const { weightKg } = reviewWeek({
+    weighIn: [
+      { id: SUNDAY, date: SUNDAY, weightKg: 80 },
+      { id: MONDAY, date: MONDAY, weightKg: 80.4 },
+      { id: LAST_MONDAY, date: LAST_MONDAY, weightKg: 81 },
+    ],
+  });
+
+  assert.deepEqual(weightKg, { actual: 80, plannedChange: 0, previous: 81 });
+});
+
+test('plans the weight change from the deficit in that week’s targets', () => {
+  const { weightKg } = reviewWeek({
+    targets: [createTargetsRecord(buildProfile({ goal: 'lose' }), MONDAY)],
+    weighIn: [{ id: SUNDAY, date: SUNDAY, weightKg: 80 }],
+  });
+
+  assert.equal(weightKg.plannedChange.toFixed(2), '-0.38');
+});

@@ -1,0 +1,132 @@
+import { formatWeekRange } from '../dates/dateFormats.js';
+import { getWeekEnd } from '../dates/dates.js';
+import { formatCount, formatNumber, formatSignedNumber } from '../numbers/numberText.js';
+import { BODY_AREA_LABELS } from '../profile/profileOptions.js';
+import { describeAdjustments } from '../training/plan/adjustmentText.js';
+import { MIN_SWAP_PAIN } from '../training/plan/checkIn.js';
+import { convertFromKg, convertFromKm } from '../units/units.js';
+
+const NO_VALUE = '–';
+
+// A scale is `{ unit, convert, decimalCount }`: how a stored metric value is displayed.
+function createScales({ distanceUnit, weightUnit }) {
+  return {
+    sets: { unit: 'sets', convert: Number, decimalCount: 0 },
+    distance: {
+      unit: distanceUnit,
+      convert: (km) => convertFromKm(km, distanceUnit),
+      decimalCount: 1,
+    },
+    intake: { unit: 'kcal', convert: Number, decimalCount: 0 },
+    weight: { unit: weightUnit, convert: (kg) => convertFromKg(kg, weightUnit), decimalCount: 1 },
+  };
+}
+
+function formatValue(value, { convert, decimalCount }) {
+  return value === null ? NO_VALUE : formatNumber(convert(value), decimalCount);
+}
+
+function formatDifference(difference, { convert, decimalCount }) {
+  return formatSignedNumber(convert(difference), decimalCount);
+}
+
+function describeChange({ actual, previous }, scale) {
+  if (actual === null || previous === null) return null;
+  const difference = formatDifference(actual - previous, scale);
+  return difference === '0' ? 'Same as week before' : `${difference} vs week before`;
+}
+
+function describeMeasure(measure, scale) {
+  return {
+    value: formatValue(measure.actual, scale),
+    unit: scale.unit,
+    changeText: describeChange(measure, scale),
+  };
+}
+
+function describeVolume(measure, scale) {
+  const { actual, planned } = measure;
+  return {
+    ...describeMeasure(measure, scale),
+    progress: planned ? actual / planned : 0,
+    planText: planned ? `of ${formatValue(planned, scale)} planned` : 'None planned',
+  };
+}
+
+function describeIntake(intake, scale) {
+  const description = describeVolume(intake, scale);
+  if (intake.dayCount === 0)
+    return { ...description, title: 'Intake', planText: 'No meals checked' };
+  return {
+    ...description,
+    title: `Intake · ${formatCount(intake.dayCount, 'day')}`,
+    unit: 'kcal a day',
+  };
+}
+
+function describeWeightPlan({ plannedChange }, scale) {
+  if (plannedChange === null) return 'No weigh-in';
+  const difference = formatDifference(plannedChange, scale);
+  return difference === '0' ? 'Plan: hold steady' : `Plan: about ${difference} ${scale.unit}`;
+}
+
+/**
+ * Returns `{ kind, title, value, unit, progress, planText, changeText }` for each measure of
+ * `review`. `progress` and `changeText` are null where there is nothing to compare.
+ */
+export function describeWeekReview({ sets, distanceKm, intakeKcal, weightKg }, units) {
+  const scales = createScales(units);
+  return [
+    { kind: 'sets', title: 'Lifting', ...describeVolume(sets, scales.sets) },
+    { kind: 'distance', title: 'Running', ...describeVolume(distanceKm, scales.distance) },
+    { kind: 'intake', ...describeIntake(intakeKcal, scales.intake) },
+    {
+      kind: 'weight',
+      title: 'Weight',
+      ...describeMeasure(weightKg, scales.weight),
+      progress: null,
+      planText: describeWeightPlan(weightKg, scales.weight),
+    },
+  ];
+}
+
+/** Returns the `{ value, label, isWarning }` figures of a submitted `checkIn`. */
+export function listCheckInStats({ effort, jointPain, painArea }, { sessions }) {
+  const area = painArea ? BODY_AREA_LABELS[painArea].toLowerCase() : 'joint';
+  return [
+    { value: `${sessions.actual} / ${sessions.planned}`, label: 'sessions done', isWarning: false },
+    { value: String(effort), label: 'effort', isWarning: false },
+    { value: String(jointPain), label: `${area} pain`, isWarning: jointPain >= MIN_SWAP_PAIN },
+  ];
+}
+
+// Only what the week earned: pain, weight and intake stay private.
+function listHighlights(adjustments, units) {
+  const earned = adjustments.filter(({ reason, change }) => reason === 'manageable' && change > 0);
+  return describeAdjustments(earned, units)
+    .flatMap(({ lines }) => lines)
+    .map(({ title, badge }) => `${title} ${badge}`);
+}
+
+/** Returns the share card of the reviewed `week`, or null if it holds no training. */
+export function createWeekAchievement({ week, review, adjustments, units, today }) {
+  const { sessions, sets, distanceKm } = review;
+  const scales = createScales(units);
+  const volumeStats = [
+    { total: sets.actual, scale: scales.sets },
+    { total: distanceKm.actual, scale: scales.distance },
+  ]
+    .filter(({ total }) => total > 0)
+    .map(({ total, scale }) => ({ value: formatValue(total, scale), label: scale.unit }));
+  if (volumeStats.length === 0) return null;
+
+  const endDate = getWeekEnd(week.startDate);
+  return {
+    kind: 'week',
+    title: `Week ${week.index}`,
+    subtitle: formatWeekRange(week.startDate),
+    date: today < endDate ? today : endDate,
+    stats: [{ value: `${sessions.actual}/${sessions.planned}`, label: 'sessions' }, ...volumeStats],
+    highlights: listHighlights(adjustments, units),
+  };
+}
