@@ -1,1 +1,7 @@
-export const RACE_ROUTES = [];
+import { EditRaceGoalScreen } from './EditRaceGoalScreen.jsx';
+import { RaceGoalScreen } from './RaceGoalScreen.jsx';
+
+export const RACE_ROUTES = [
+  { name: 'RaceGoal', component: RaceGoalScreen },
+  { name: 'EditRaceGoal', component: EditRaceGoalScreen },
+];

@@ -1,5 +1,25 @@
+import { formatLongDate } from '@kilomile/domain';
 import { Screen, ScreenHeader } from '../../components/index.js';
+import { DayPlan } from './components/DayPlan.jsx';
+import { PlanLinks } from './components/PlanLinks.jsx';
+import { RaceCard } from './components/RaceCard.jsx';
+import { RestartOffer } from './components/RestartOffer.jsx';
+import { UnfinishedWorkout } from './components/UnfinishedWorkout.jsx';
+import { WeekStrip } from './components/WeekStrip.jsx';
+import { useTodaySummary } from './useTodaySummary.js';
 
 export function TodayScreen() {
-  return <Screen header={<ScreenHeader title="Today" />} />;
+  const summary = useTodaySummary();
+  const { today, week, sessions, mainSession, unfinishedSession, raceGoal } = summary;
+
+  return (
+    <Screen isRefreshable header={<ScreenHeader overline={formatLongDate(today)} title="Today" />}>
+      <WeekStrip today={today} week={week} sessions={sessions} />
+      {week?.canRestartLighter && week.state === 'active' && <RestartOffer weekId={week.id} />}
+      <DayPlan summary={summary} />
+      {unfinishedSession && <UnfinishedWorkout session={unfinishedSession} />}
+      {raceGoal && mainSession?.focus !== 'race' && <RaceCard raceGoal={raceGoal} today={today} />}
+      <PlanLinks today={today} hasRaceGoal={raceGoal !== null} />
+    </Screen>
+  );
 }

@@ -1,0 +1,60 @@
+import {
+  DAYS_PER_WEEK,
+  RACE_DISTANCES,
+  addDays,
+  formatLongDate,
+  getWeekStart,
+  listHeadlineStats,
+} from '@kilomile/domain';
+import { Button, Note, Skeleton, StatRow } from '../../../components/index.js';
+import { useLoadedDateRange } from '../../../hooks/useLoadedDateRange.js';
+import { useOpenSession } from '../../../hooks/useOpenSession.js';
+import { useSessions } from '../../../hooks/usePlan.js';
+import { useProfile } from '../../../hooks/useRecords.js';
+import { HERO_TONES, HeroCard } from '../../today/components/HeroCard.jsx';
+
+export function PastRaceHero({ raceGoal, isRecovering }) {
+  const profile = useProfile();
+  const openSession = useOpenSession();
+  // A result that is logged late moves the session to a later date.
+  const dateRange = [getWeekStart(raceGoal.date), addDays(raceGoal.date, DAYS_PER_WEEK)];
+  const isLoaded = useLoadedDateRange(...dateRange);
+  const session = useSessions(...dateRange).find(({ focus }) => focus === 'race');
+  if (!isLoaded) return <Skeleton height={164} />;
+
+  const hasResult = Boolean(session?.runTarget.actualSec);
+  const tone = hasResult ? HERO_TONES.success : HERO_TONES.run;
+
+  return (
+    <>
+      <HeroCard
+        tone={tone}
+        icon={hasResult ? 'medal' : 'flag'}
+        overline={hasResult ? 'You finished' : 'Race day has passed'}
+        title={RACE_DISTANCES[raceGoal.distance].label}
+        message={formatLongDate(raceGoal.date)}
+      >
+        {hasResult && (
+          <StatRow
+            stats={listHeadlineStats({ session, units: profile })}
+            align="left"
+            valueColor={tone.text}
+            labelColor={tone.text}
+          />
+        )}
+        {session && !hasResult && (
+          <Button
+            label="Log your result"
+            variant={tone.buttonVariant}
+            onPress={() => openSession(session)}
+          />
+        )}
+      </HeroCard>
+      <Note>
+        {isRecovering
+          ? 'Recover first: choosing another race or removing this one ends your recovery early.'
+          : 'Your recovery is over, and your usual training has resumed.'}
+      </Note>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Button, Card, EmptyState, NoPlanCard, Row } from '../../../components/index.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { usePremiumState } from '../../../hooks/usePremium.js';
+import { useSyncStore } from '../../../stores/AppContext.js';
+
+export function MissingWeekCard({ planStatus }) {
+  const navigation = useNavigation();
+  const isPremium = usePremiumState() === 'premium';
+  const [downloadWeek, isDownloading] = useAsyncAction(useSyncStore((state) => state.syncNow));
+
+  // The server makes a premium athlete's current week on the next sync.
+  if (planStatus === 'expired' && isPremium) {
+    return (
+      <Card>
+        <EmptyState
+          illustration="cloud"
+          title="This week isn’t here yet"
+          message="It arrives as soon as your phone is connected."
+        >
+          <Button
+            label="Get this week"
+            icon="refresh"
+            isLoading={isDownloading}
+            onPress={downloadWeek}
+          />
+        </EmptyState>
+      </Card>
+    );
+  }
+  return (
+    <NoPlanCard>
+      <Row isWrapping>
+        <Button
+          isCompact
+          label="Log a workout"
+          variant="secondary"
+          onPress={() => navigation.navigate('Workout')}
+          style={styles.button}
+        />
+        <Button
+          isCompact
+          label="Log a run"
+          variant="secondary"
+          onPress={() => navigation.navigate('Run')}
+          style={styles.button}
+        />
+      </Row>
+    </NoPlanCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,58 @@
+import { formatRelativeDay } from '@kilomile/domain';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Divider, Illustration, Row } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { SPACING, createTint, useTheme } from '../../../theme/index.js';
+import { SessionLink } from './SessionLink.jsx';
+
+/** The main card of a day without a session. `children` are its actions. */
+export function RestCard({
+  illustration = 'rest',
+  overline,
+  title,
+  message,
+  nextSession,
+  children,
+}) {
+  const { colors } = useTheme();
+  const today = useToday();
+
+  return (
+    <Card isFlush>
+      <LinearGradient
+        colors={[createTint(colors.lift), createTint(colors.lift, 0)]}
+        style={styles.body}
+      >
+        <Row>
+          <View style={styles.text}>
+            <AppText variant="overline" color="lift">
+              {overline}
+            </AppText>
+            <AppText role="heading" aria-level={2} variant="title">
+              {title}
+            </AppText>
+            <AppText color="textSecondary">{message}</AppText>
+          </View>
+          <Illustration name={illustration} width={104} />
+        </Row>
+        {children}
+      </LinearGradient>
+      {nextSession && (
+        <View style={styles.footer}>
+          <Divider />
+          <SessionLink
+            session={nextSession}
+            dayLabel={formatRelativeDay(nextSession.date, today)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.md, padding: SPACING.lg },
+  text: { flex: 1, gap: 2 },
+  footer: { paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { Banner, Button, Row } from '../../../components/index.js';
+import { useLighterRestart } from '../useLighterRestart.js';
+
+export function RestartOffer({ weekId }) {
+  const { isDeclined, isRestarting, acceptRestart, declineRestart } = useLighterRestart(weekId);
+  if (isDeclined) return null;
+
+  return (
+    <Banner
+      icon="leaf"
+      color="success"
+      title="Welcome back"
+      message="Ease back in with less volume and lighter loads, then build from there."
+    >
+      <Row isWrapping>
+        <Button
+          isCompact
+          label="Keep my plan"
+          variant="secondary"
+          isDisabled={isRestarting}
+          onPress={declineRestart}
+          style={styles.button}
+        />
+        <Button
+          isCompact
+          label="Start lighter"
+          isLoading={isRestarting}
+          onPress={acceptRestart}
+          style={styles.button}
+        />
+      </Row>
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import { formatDate, formatLongDate, getSessionTitle } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, PressableScale, getSessionAppearance } from '../../../components/index.js';
+import { RADIUS, useTheme } from '../../../theme/index.js';
+
+const MAX_MARK_COUNT = 2;
+const MAX_TEXT_SCALE = 1.4;
+const REST_MARK = { icon: 'moon', color: 'textSecondary' };
+const EMPTY_MARK = { icon: 'remove', color: 'muted' };
+
+function getSessionMark(session, today) {
+  const { icon, color } = getSessionAppearance(session);
+  if (session.state === 'done') return { icon: 'checkmark-circle', color };
+  return session.date < today
+    ? { icon: `${icon}-outline`, color: 'textSecondary' }
+    : { icon, color };
+}
+
+function listMarks({ sessions, isRestDay }, today) {
+  if (sessions.length === 0) return [isRestDay ? REST_MARK : EMPTY_MARK];
+  return sessions.slice(0, MAX_MARK_COUNT).map((session) => getSessionMark(session, today));
+}
+
+function describeDay({ date, sessions, isRestDay }) {
+  const sessionLabels = sessions.map(
+    (session) => `${getSessionTitle(session)} ${session.state === 'done' ? 'done' : 'to do'}`,
+  );
+  return [formatLongDate(date), ...(isRestDay ? ['rest day'] : sessionLabels)].join(', ');
+}
+
+export function WeekStripDay({ day, today, onPress }) {
+  const { colors } = useTheme();
+  const surface =
+    day.date === today
+      ? { backgroundColor: colors.card, borderColor: colors.lift }
+      : { borderColor: colors.transparent };
+
+  return (
+    <PressableScale aria-label={describeDay(day)} onPress={onPress} style={[styles.day, surface]}>
+      <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {formatDate(day.date, 'dd')[0]}
+      </AppText>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {formatDate(day.date, 'D')}
+      </AppText>
+      <View style={styles.marks}>
+        {listMarks(day, today).map(({ icon, color }, index) => (
+          <Icon key={index} name={icon} color={color} size={16} />
+        ))}
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: 5,
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+  },
+  marks: { flexDirection: 'row', gap: 2 },
+});

@@ -1,0 +1,27 @@
+import { showToast } from '../../components/index.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { usePremiumGate } from '../../hooks/usePremium.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { useAuthStore } from '../../stores/AppContext.js';
+
+/** Accepts or declines the lighter restart that the week `weekId` offers after an absence. */
+export function useLighterRestart(weekId) {
+  const noticeId = `lighterRestart:${weekId}`;
+  const isDeclined = useRecord('notice', noticeId) !== undefined;
+  const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
+  const dispatchOperation = useDispatchOperation();
+  const runWithPremium = usePremiumGate();
+
+  const [requestRestart, isRestarting] = useAsyncAction(async () => {
+    await sendSyncedRequest({ url: '/plan/restart', data: {} });
+    showToast('Your plan now starts lighter');
+  });
+
+  return {
+    isDeclined,
+    isRestarting,
+    acceptRestart: () => runWithPremium(requestRestart),
+    declineRestart: () => dispatchOperation('dismissNotice', { noticeId }),
+  };
+}
