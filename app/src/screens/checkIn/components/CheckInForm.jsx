@@ -1,0 +1,111 @@
+import { describeEarlyClose, isLighterWeekDue, sortSessions } from '@kilomile/domain';
+import { useRef, useState } from 'react';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  EffortPicker,
+  FormField,
+  Note,
+  Screen,
+} from '../../../components/index.js';
+import { usePremiumState } from '../../../hooks/usePremium.js';
+import { useRecordList } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useCheckInForm } from '../useCheckInForm.js';
+import { LighterWeekSwitch } from './LighterWeekSwitch.jsx';
+import { PainQuestion } from './PainQuestion.jsx';
+import { QuestionCard } from './QuestionCard.jsx';
+import { SessionChecklist } from './SessionChecklist.jsx';
+
+export function CheckInForm({ week, header }) {
+  const today = useToday();
+  const isPremium = usePremiumState() === 'premium';
+  const sessions = sortSessions(useRecordList('session', ({ weekId }) => weekId === week.id));
+  const { control, answers, handleSubmit, isSubmitting, submitCheckIn } = useCheckInForm(week.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [effortOffset, setEffortOffset] = useState(0);
+  const scrollRef = useRef(null);
+
+  const { completedSessionIds, effort, jointPain } = answers;
+  const earlyCloseWarning = describeEarlyClose({ sessions, completedSessionIds, today });
+
+  function scrollToError(errors) {
+    if (errors.effort) scrollRef.current.scrollTo({ y: effortOffset });
+    else scrollRef.current.scrollToEnd();
+  }
+
+  function requestSubmission() {
+    if (earlyCloseWarning) setIsConfirming(true);
+    else submitCheckIn();
+  }
+
+  function confirmEarlyClose() {
+    setIsConfirming(false);
+    submitCheckIn();
+  }
+
+  const footer = (
+    <Button
+      label="Submit check-in"
+      icon={isPremium ? undefined : 'lock-closed'}
+      isLoading={isSubmitting}
+      onPress={() => handleSubmit(requestSubmission, scrollToError)()}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      {!isPremium && (
+        <Banner
+          icon="lock-closed"
+          color="assistant"
+          title="Check-ins are part of Premium"
+          message="Renew when you submit. Your answers are kept."
+        />
+      )}
+      {earlyCloseWarning && (
+        <Banner
+          icon="hourglass"
+          color="run"
+          title="This week isn’t over yet"
+          message={earlyCloseWarning}
+        />
+      )}
+      {sessions.length > 0 && (
+        <FormField
+          as={SessionChecklist}
+          control={control}
+          name="completedSessionIds"
+          sessions={sessions}
+        />
+      )}
+      {isLighterWeekDue(week) && (
+        <FormField as={LighterWeekSwitch} control={control} name="takesLighterWeek" />
+      )}
+      <QuestionCard
+        icon="speedometer"
+        color="lift"
+        title="How hard was the week?"
+        status={effort && `${effort} / 10`}
+        onLayout={(event) => setEffortOffset(event.nativeEvent.layout.y)}
+      >
+        <FormField as={EffortPicker} control={control} name="effort" />
+      </QuestionCard>
+      <PainQuestion control={control} jointPain={jointPain} />
+      <Note>{`Submitting closes week ${week.index} and plans the next one from your answers.`}</Note>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        icon="hourglass"
+        color="run"
+        title="Close this week early?"
+        subtitle="This can’t be undone"
+        message={earlyCloseWarning}
+        confirmLabel="Close week early"
+        cancelLabel="Keep training"
+        onConfirm={confirmEarlyClose}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { SwitchRow } from '../../../components/index.js';
+import { QuestionCard } from './QuestionCard.jsx';
+
+export function LighterWeekSwitch({ value, onChange }) {
+  const subtitle = value
+    ? 'About 30 % less for one week. Your progress resumes after it.'
+    : 'You keep building, and we’ll ask again next week.';
+
+  return (
+    <QuestionCard
+      icon="leaf"
+      color="freeze"
+      title="You’ve earned a lighter week"
+      contentStyle={styles.content}
+    >
+      <SwitchRow
+        title="Make next week lighter"
+        subtitle={subtitle}
+        value={value}
+        onChange={onChange}
+      />
+    </QuestionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: 0 },
+});

@@ -1,0 +1,46 @@
+import { MIN_SWAP_PAIN } from '@kilomile/domain';
+import { FormField, Note, ScalePicker } from '../../../components/index.js';
+import { PainAreaField } from './PainAreaField.jsx';
+import { QuestionCard } from './QuestionCard.jsx';
+
+const PAIN_DESCRIPTIONS = {
+  0: 'Sore muscles don’t count',
+  1: 'Barely noticeable',
+  2: 'A slight niggle',
+  3: 'Mild, and fades as I warm up',
+  4: 'Nagging, but I train as usual',
+  5: 'It changes how I move',
+  6: 'Hard to ignore when I train',
+  7: 'It cuts my sessions short',
+  8: 'It hurts outside training too',
+  9: 'Severe, and I can’t train',
+  10: 'The worst I can imagine',
+};
+
+export function PainQuestion({ control, jointPain }) {
+  const changesPlan = jointPain >= MIN_SWAP_PAIN;
+
+  return (
+    <QuestionCard
+      icon="bandage"
+      color={changesPlan ? 'danger' : 'run'}
+      title="Any joint pain?"
+      status={jointPain === 0 ? 'None' : `${jointPain} / 10`}
+    >
+      <FormField
+        as={ScalePicker}
+        control={control}
+        name="jointPain"
+        label="Joint pain"
+        zeroLabel="No pain"
+        describeValue={(pain) => PAIN_DESCRIPTIONS[pain]}
+      />
+      {jointPain > 0 && (
+        <FormField as={PainAreaField} control={control} name="painArea" isRequired={changesPlan} />
+      )}
+      {changesPlan && (
+        <Note>Next week swaps the lifts that load this area, and cuts running by 20 %.</Note>
+      )}
+    </QuestionCard>
+  );
+}

@@ -1,0 +1,37 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { checkInSchema, createCheckInAnswers, createCheckInRequest } from '@kilomile/domain';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useLocalValue } from '../../hooks/useLocalValue.js';
+import { usePremiumGate } from '../../hooks/usePremium.js';
+import { useAuthStore } from '../../stores/AppContext.js';
+
+/** The check-in form of `weekId`. Its `answers` survive a failure, leaving and a restart. */
+export function useCheckInForm(weekId) {
+  const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
+  const runWithPremium = usePremiumGate();
+  const [draft, saveDraft] = useLocalValue('checkInDraft');
+  const { control, handleSubmit, subscribe } = useForm({
+    resolver: yupResolver(checkInSchema),
+    defaultValues: draft?.weekId === weekId ? draft : createCheckInAnswers(weekId),
+  });
+  const answers = useWatch({ control });
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
+    [subscribe, saveDraft],
+  );
+
+  const [sendCheckIn, isSubmitting] = useAsyncAction((values) =>
+    sendSyncedRequest({ url: '/checkin', data: createCheckInRequest(values) }),
+  );
+
+  return {
+    control,
+    answers,
+    handleSubmit,
+    isSubmitting,
+    submitCheckIn: () => runWithPremium(() => sendCheckIn(answers)),
+  };
+}

@@ -1,0 +1,67 @@
+import { setPremium } from '@kilomile/dev/server/devPremium.js';
+import { test } from '../e2e/support/fixtures.js';
+import { captureScreen } from './captureScreen.js';
+
+test.use({ now: '2027-01-08T09:00:00.000Z' });
+
+function scrollToText(phone, text) {
+  return phone.getText(text).evaluate((element) => element.scrollIntoView());
+}
+
+test('a check-in with knee pain', async ({ phone }) => {
+  await phone.openDemoAccount('checkInDue');
+  await phone.pressControl(/^Weekly check-in/);
+  await captureScreen(phone, 'check-in');
+
+  await phone.pressControl('Joint pain 6', 'radio');
+  await phone.pressControl('Submit check-in');
+  await captureScreen(phone, 'check-in-invalid');
+
+  await phone.pressControl('Effort 6', 'radio');
+  await phone.pressControl('Knee', 'radio');
+  await scrollToText(phone, /^Submitting closes/);
+  await captureScreen(phone, 'check-in-pain');
+
+  await phone.updateSettings({ isOffline: true });
+  await phone.pressControl('Submit check-in');
+  await captureScreen(phone, 'check-in-offline');
+
+  await phone.updateSettings({ isOffline: false });
+  await phone.pressControl('Retry');
+  await phone.getText('Because your knee hurts').waitFor();
+  await captureScreen(phone, 'week-changes');
+
+  await phone.pressControl(/^Heavier loads/);
+  await scrollToText(phone, /^If the pain is sharp/);
+  await captureScreen(phone, 'week-changes-expanded');
+});
+
+test('an early check-in with a lighter week due', async ({ api, phone }) => {
+  const athlete = await phone.openDemoAccount('checkInDue', {
+    weightUnit: 'lb',
+    distanceUnit: 'mi',
+  });
+  await phone.getText('Weekly check-in').waitFor();
+  await phone.advanceDays(7);
+  await athlete.syncOperations();
+  await phone.advanceDays(6);
+  await phone.pressControl(/^Week changes.*week 5/);
+  await captureScreen(phone, 'week-changes-no-check-in');
+
+  await phone.pressControl('Close');
+  await phone.pressControl(/^Weekly check-in/);
+  await phone.pressControl(/on Monday$/, 'checkbox');
+  await captureScreen(phone, 'check-in-early');
+
+  await phone.pressControl('Effort 7', 'radio');
+  await captureScreen(phone, 'check-in-lighter-week');
+
+  await phone.pressControl('Submit check-in');
+  await captureScreen(phone, 'check-in-confirm');
+
+  await phone.pressControl('Keep training');
+  await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
+  await phone.advanceDays(1);
+  await scrollToText(phone, 'Check-ins are part of Premium');
+  await captureScreen(phone, 'check-in-lapsed');
+});
