@@ -33,6 +33,7 @@ export function summarizeToday({ weeks, sessions, today }) {
   const [mainSession, ...otherSessions] = listSessionsByUrgency(sessions, today);
   return {
     planStatus: getPlanStatus(weeks, today),
+    hasSkippedSession: sessions.some(({ date, state }) => date === today && state === 'skipped'),
     mainSession,
     otherSessions,
     nextSession: findPlannedSessionAfter(sessions, today),

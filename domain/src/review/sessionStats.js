@@ -1,11 +1,10 @@
-import { findExercise } from '../catalog/exercises/index.js';
-import { sumBy } from '../collections/collections.js';
 import { formatNumber } from '../numbers/numberText.js';
 import { getTypicalPace } from '../running/zones.js';
 import { countSets } from '../training/lifting/liftVolume.js';
 import { estimateSessionMinutes } from '../training/sessionDuration.js';
 import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
-import { convertFromKg, convertFromKm } from '../units/units.js';
+import { convertFromKm } from '../units/units.js';
+import { listWorkoutStats } from '../workout/workoutSummary.js';
 
 function createCountStat(count, noun) {
   return { value: formatNumber(count), label: count === 1 ? noun : `${noun}s` };
@@ -22,19 +21,6 @@ function listPlannedLiftStats(session) {
     createCountStat(countSets(session.exerciseSlots), 'set'),
     createCountStat(estimateSessionMinutes(session), 'minute'),
   ];
-}
-
-function listLoggedLiftStats({ session, setLogs, weightUnit }) {
-  const repLogs = setLogs.filter(({ exerciseId }) => findExercise(exerciseId).repUnit !== 'second');
-  const liftedKg = sumBy(repLogs, ({ reps, loadKg }) => reps * (loadKg ?? 0));
-  const exerciseCount = new Set(setLogs.map(({ exerciseId }) => exerciseId)).size;
-  const workStat =
-    liftedKg > 0
-      ? { value: formatNumber(convertFromKg(liftedKg, weightUnit)), label: `${weightUnit} lifted` }
-      : createCountStat(exerciseCount, 'exercise');
-  // A check-in marks an unfinished workout done without asking for its effort.
-  const effortStats = session.effort ? [{ value: String(session.effort), label: 'effort' }] : [];
-  return [createCountStat(setLogs.length, 'set'), workStat, ...effortStats];
 }
 
 function listTimedRunStats({ distanceKm, durationSec, timeLabel, distanceUnit }) {
@@ -79,7 +65,7 @@ function listRunStats({ session: { focus, runTarget }, thresholdPaceSecPerKm, di
 export function listHeadlineStats({ session, setLogs, thresholdPaceSecPerKm, units }) {
   const { distanceUnit, weightUnit } = units;
   if (session.kind === 'run') return listRunStats({ session, thresholdPaceSecPerKm, distanceUnit });
-  return session.state === 'done' && setLogs.length > 0
-    ? listLoggedLiftStats({ session, setLogs, weightUnit })
+  return session.state === 'done'
+    ? listWorkoutStats({ session, setLogs, weightUnit })
     : listPlannedLiftStats(session);
 }

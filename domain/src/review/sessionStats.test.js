@@ -4,7 +4,7 @@ import { buildLift, buildRun, buildSetLogs } from '@kilomile/test/factories/revi
 import { METRIC_UNITS } from '../units/units.js';
 import { listHeadlineStats } from './sessionStats.js';
 
-const FINISHED_LIFT = buildLift({ state: 'done', effort: 7 });
+const FINISHED_LIFT = buildLift({ state: 'done' });
 
 const CASES = [
   {
@@ -16,7 +16,7 @@ const CASES = [
     title: 'a finished lift',
     session: FINISHED_LIFT,
     setLogs: buildSetLogs(FINISHED_LIFT, 3),
-    expected: ['3 sets', '1,440 kg lifted', '7 effort'],
+    expected: ['1 exercise', '3 sets', '1,440 kg lifted'],
   },
   {
     title: 'a planned run',

@@ -1,5 +1,8 @@
 import { formatLongDate } from '@kilomile/domain';
 import { Screen, ScreenHeader } from '../../components/index.js';
+import { Notices } from '../notices/Notices.jsx';
+import { TodayNutrition } from '../nutrition/components/TodayNutrition.jsx';
+import { StreakPill } from '../streak/components/StreakPill.jsx';
 import { DayPlan } from './components/DayPlan.jsx';
 import { PlanLinks } from './components/PlanLinks.jsx';
 import { RaceCard } from './components/RaceCard.jsx';
@@ -12,12 +15,20 @@ export function TodayScreen() {
   const summary = useTodaySummary();
   const { today, week, sessions, mainSession, unfinishedSession, raceGoal } = summary;
 
+  const header = (
+    <ScreenHeader overline={formatLongDate(today)} title="Today">
+      <StreakPill />
+    </ScreenHeader>
+  );
+
   return (
-    <Screen isRefreshable header={<ScreenHeader overline={formatLongDate(today)} title="Today" />}>
+    <Screen isRefreshable header={header}>
       <WeekStrip today={today} week={week} sessions={sessions} />
       {week?.canRestartLighter && week.state === 'active' && <RestartOffer weekId={week.id} />}
       <DayPlan summary={summary} />
       {unfinishedSession && <UnfinishedWorkout session={unfinishedSession} />}
+      <Notices placement="today" />
+      <TodayNutrition />
       {raceGoal && mainSession?.focus !== 'race' && <RaceCard raceGoal={raceGoal} today={today} />}
       <PlanLinks today={today} hasRaceGoal={raceGoal !== null} />
     </Screen>

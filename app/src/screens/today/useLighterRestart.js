@@ -7,7 +7,7 @@ import { useAuthStore } from '../../stores/AppContext.js';
 
 /** Accepts or declines the lighter restart that the week `weekId` offers after an absence. */
 export function useLighterRestart(weekId) {
-  const noticeId = `lighterRestart:${weekId}`;
+  const noticeId = `lighter-restart:${weekId}`;
   const isDeclined = useRecord('notice', noticeId) !== undefined;
   const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
   const dispatchOperation = useDispatchOperation();
@@ -22,6 +22,6 @@ export function useLighterRestart(weekId) {
     isDeclined,
     isRestarting,
     acceptRestart: () => runWithPremium(requestRestart),
-    declineRestart: () => dispatchOperation('dismissNotice', { noticeId }),
+    declineRestart: () => dispatchOperation('dismissNotice', { noticeId, date: weekId }),
   };
 }

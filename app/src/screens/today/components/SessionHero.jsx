@@ -56,7 +56,7 @@ export function SessionHero({ session, context }) {
     >
       {session.focus === 'race' && <FinishLine color={tone.text} />}
       {session.kind === 'lift' && session.state === 'inProgress' ? (
-        <SetProgress session={session} loggedCount={setLogs.length} />
+        <SetProgress session={session} setLogs={setLogs} />
       ) : (
         <StatRow stats={stats} align="left" valueColor={tone.text} labelColor={tone.text} />
       )}

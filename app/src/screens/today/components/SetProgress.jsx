@@ -1,10 +1,10 @@
-import { countSets, formatCount } from '@kilomile/domain';
+import { formatCount, getWorkoutCompletion } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ProgressBar, Row } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 
-export function SetProgress({ session, loggedCount }) {
-  const setCount = Math.max(countSets(session.exerciseSlots), loggedCount);
+export function SetProgress({ session, setLogs }) {
+  const { loggedCount, setCount, fraction } = getWorkoutCompletion(session, setLogs);
   if (setCount === 0) return null;
 
   return (
@@ -17,7 +17,7 @@ export function SetProgress({ session, loggedCount }) {
       </Row>
       <ProgressBar
         label="Sets done"
-        progress={loggedCount / setCount}
+        progress={fraction}
         color="onPrimary"
         trackColor="onPrimaryOverlay"
         height={8}
