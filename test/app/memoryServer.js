@@ -8,6 +8,7 @@ import {
   deduplicateByKey,
 } from '@kilomile/domain';
 import { AxiosError } from 'axios';
+import { createAssistantRoutes } from './assistantRoutes.js';
 import { CANNED_ROUTES } from './cannedRoutes.js';
 import { createPlanRoutes } from './planRoutes.js';
 
@@ -31,6 +32,7 @@ export function createMemoryServer({ clock, network }) {
 
   const routes = {
     ...CANNED_ROUTES,
+    ...createAssistantRoutes({ records, saveChanges, clock }),
     ...createPlanRoutes({ records, saveChanges, clock }),
     'POST /auth/verify'({ code }) {
       if (code !== SIGN_IN_CODE) throw new AppError('code_incorrect', 'That code isn’t right.');
@@ -63,7 +65,8 @@ export function createMemoryServer({ clock, network }) {
   /** An axios adapter. */
   async function handleRequest(config) {
     if (!(await network.isOnline())) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
-    const route = `${config.method.toUpperCase()} ${config.url}`;
+    const path = config.url.replace(/^\/model-requests\/.+/, '/model-requests/:requestId');
+    const route = `${config.method.toUpperCase()} ${path}`;
     const body = config.data && JSON.parse(config.data);
     const headers = { 'x-request-id': `request-${requests.push({ route, body })}` };
     try {

@@ -1,1 +1,51 @@
-export const camera = {};
+import { MAX_PHOTO_SIDE_PX } from '@kilomile/domain';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+const JPEG_QUALITY = 0.8;
+
+async function requestPermission(source) {
+  if (source === 'camera') return (await requestCameraPermissionsAsync()).granted;
+  // Android's photo picker needs no permission, and the app declares none for storage.
+  if (Platform.OS === 'android') return true;
+  return (await requestMediaLibraryPermissionsAsync()).granted;
+}
+
+async function encodePhoto(uri) {
+  const context = ImageManipulator.manipulate(uri);
+  // The picker can report a size of 0, so the decoded image is measured instead.
+  const originalImage = await context.renderAsync();
+  const { width, height } = originalImage;
+  if (Math.max(width, height) > MAX_PHOTO_SIDE_PX)
+    context.resize(width > height ? { width: MAX_PHOTO_SIDE_PX } : { height: MAX_PHOTO_SIDE_PX });
+
+  const image = await context.renderAsync();
+  const { base64 } = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+    base64: true,
+  });
+  [context, originalImage, image].forEach((nativeObject) => nativeObject.release());
+  return base64;
+}
+
+export const camera = {
+  /**
+   * `source` is 'camera' or 'library'. Resolves to a `status` of 'denied', 'cancelled' or 'picked',
+   * the last with the `imageBase64` of a JPEG.
+   */
+  async pickPhoto(source) {
+    if (!(await requestPermission(source))) return { status: 'denied' };
+
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const { canceled, assets } = await launchPicker({ mediaTypes: ['images'] });
+    if (canceled) return { status: 'cancelled' };
+    return { status: 'picked', imageBase64: await encodePhoto(assets[0].uri) };
+  },
+};

@@ -9,11 +9,13 @@ export async function serveChickenLunch(athlete, today) {
   const lunch = athlete.records.meal[getMealId(today, 'lunch')];
   const { ingredients } = findRecipe(RECIPE_ID);
   const [{ food: chicken }] = ingredients;
-  const smallestItems = ingredients.map(({ food, minG }) => createMealItem(food, minG, 'plan'));
+  const usualItems = ingredients.map(({ food, minG, maxG }) =>
+    createMealItem(food, (minG + maxG) / 2, 'plan'),
+  );
 
   // Swapping the chicken for itself fixes its portion, and makes the solver size the rest.
   const items = swapMealFood({
-    meal: { ...lunch, recipeId: RECIPE_ID, items: smallestItems },
+    meal: { ...lunch, recipeId: RECIPE_ID, items: usualItems },
     targets: lunch.dayTargets,
     foodId: chicken.id,
     food: chicken,

@@ -1,12 +1,7 @@
-import { array, boolean, number } from 'yup';
+import { array, number } from 'yup';
 import { searchFoods } from '../catalog/foods/index.js';
-import {
-  MAX_ITEM_GRAMS,
-  createMealItem,
-  resizeMealItem,
-  scaleNutrients,
-} from '../nutrition/mealItems.js';
-import { mealItemSchema, mealSlotSchema, portionFormSchema } from '../nutrition/mealSchemas.js';
+import { MAX_ITEM_GRAMS, createMealItem, scaleNutrients } from '../nutrition/mealItems.js';
+import { mealItemSchema } from '../nutrition/mealSchemas.js';
 import { createObjectSchema } from '../validation/fieldSchemas.js';
 import { JSON_NUMBER, JSON_STRING, createJsonArray, createJsonObject } from './jsonSchemas.js';
 import { isExactMatch } from './nameMatching.js';
@@ -83,26 +78,4 @@ function createPhotoItem(estimate) {
 export function parsePhotoItems(output) {
   if (!modelOutputSchema.isValidSync(output, { strict: true })) return null;
   return output.items.slice(0, MAX_PHOTO_ITEM_COUNT).map(createPhotoItem).filter(Boolean);
-}
-
-/** An entry is a recognised `item` with the `grams` that the athlete confirms for it. */
-export const plateFormSchema = createObjectSchema({
-  slot: mealSlotSchema,
-  isReplacing: boolean().required(),
-  entries: array(portionFormSchema.shape({ item: mealItemSchema }))
-    .min(1)
-    .required(),
-});
-
-/** An entry whose `grams` are not valid yet keeps its estimate. */
-export function getPlateItem({ item, grams }) {
-  return portionFormSchema.isValidSync({ grams }) ? resizeMealItem(item, grams) : item;
-}
-
-/** Returns the payload of `saveMealItems` that puts the plate form's values into `meal`. */
-export function createPlatePayload(meal, { entries, isReplacing }) {
-  const { date, slot } = meal;
-  const items = entries.map(getPlateItem);
-  if (isReplacing) return { date, slot, items, recipeId: null };
-  return { date, slot, items: [...meal.items, ...items] };
 }

@@ -1,1 +1,3 @@
-export const ASSISTANT_ROUTES = [];
+import { PlatePhotoScreen } from './PlatePhotoScreen.jsx';
+
+export const ASSISTANT_ROUTES = [{ name: 'PlatePhoto', component: PlatePhotoScreen }];

@@ -1,0 +1,24 @@
+export const ASSISTANT_DETAILS = {
+  coach: {
+    title: 'Coach',
+    subtitle: 'Knows your plan and what you’ve logged',
+    buttonLabel: 'Open coach',
+    screenName: 'Coach',
+    placeholder: 'Ask or swap an exercise',
+    illustration: 'lift',
+    greeting: 'What’s on your mind?',
+    introduction:
+      'Ask how to do a lift or why your week changed, or say “I only have dumbbells today”.',
+  },
+  nutrition: {
+    title: 'Nutrition assistant',
+    subtitle: 'Knows today’s menu and your targets',
+    buttonLabel: 'Open nutrition assistant',
+    screenName: 'NutritionAssistant',
+    placeholder: 'Ask or swap a food',
+    illustration: 'meal',
+    greeting: 'Fancy something else?',
+    introduction:
+      'Say “swap chicken at lunch for tofu”, and I’ll redo the grams to keep you on target.',
+  },
+};

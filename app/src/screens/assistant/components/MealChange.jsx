@@ -1,0 +1,53 @@
+import {
+  MEAL_SLOT_LABELS,
+  formatNumber,
+  formatWeekday,
+  listItemChanges,
+  sumNutrients,
+} from '@kilomile/domain';
+import { AppText, Divider, StatRow } from '../../../components/index.js';
+import { ChangeRow } from './ChangeRow.jsx';
+
+function formatGrams(grams) {
+  return grams === null ? null : `${formatNumber(grams)} g`;
+}
+
+function createStat(name, value, previousValue) {
+  return {
+    value,
+    label: value === previousValue ? `${name}, same` : `${name}, was ${previousValue}`,
+  };
+}
+
+/** `change` is one entry of a proposal's `replaceMealItems`. */
+export function MealChange({ change, messageDate }) {
+  const before = sumNutrients(change.before.items);
+  const after = sumNutrients(change.after.items);
+  const mealName =
+    change.date === messageDate
+      ? MEAL_SLOT_LABELS[change.slot]
+      : `${formatWeekday(change.date)} ${change.slot}`;
+
+  return (
+    <>
+      <AppText variant="overline" color="assistant">{`Proposed change · ${mealName}`}</AppText>
+      {listItemChanges(change).map(({ food, beforeGrams, afterGrams }, index) => (
+        <ChangeRow
+          key={index}
+          name={food}
+          before={formatGrams(beforeGrams)}
+          after={formatGrams(afterGrams)}
+        />
+      ))}
+      <Divider />
+      <StatRow
+        align="left"
+        variant="figureSmall"
+        stats={[
+          createStat('kcal', formatNumber(after.kcal), formatNumber(before.kcal)),
+          createStat('protein', formatGrams(after.proteinG), formatGrams(before.proteinG)),
+        ]}
+      />
+    </>
+  );
+}

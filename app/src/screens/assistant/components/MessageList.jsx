@@ -1,0 +1,96 @@
+import { formatRelativeDay, listChatMessages } from '@kilomile/domain';
+import { useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AppText, Row } from '../../../components/index.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { SCREEN_MARGIN, SPACING, useTheme } from '../../../theme/index.js';
+import { AssistantMessage } from './AssistantMessage.jsx';
+import { AthleteMessage } from './AthleteMessage.jsx';
+import { ChatIntroduction } from './ChatIntroduction.jsx';
+import { EarlierMessagesButton } from './EarlierMessagesButton.jsx';
+import { PendingMessage } from './PendingMessage.jsx';
+import { SuggestionChip } from './SuggestionChip.jsx';
+
+/** The list is inverted so that it opens at its newest message: its header shows at the bottom. */
+export function MessageList({ assistant, outbox }) {
+  const { colors } = useTheme();
+  const today = useToday();
+  const listRef = useRef(null);
+  const messages = useRecords((records) => listChatMessages(records, assistant).reverse());
+  const { pendingMessages, isSending, sendMessage, retryRequest, removeRequest } = outbox;
+
+  useEffect(() => {
+    if (isSending) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [isSending]);
+
+  if (messages.length === 0 && pendingMessages.length === 0)
+    return <ChatIntroduction assistant={assistant} />;
+
+  function renderMessage({ item: message, index }) {
+    const isFirstOfDay = message.date !== messages[index + 1]?.date;
+    return (
+      <View style={styles.entry}>
+        {isFirstOfDay && (
+          <AppText variant="overline" color="textSecondary" align="center">
+            {formatRelativeDay(message.date, today)}
+          </AppText>
+        )}
+        {message.role === 'user' ? (
+          <AthleteMessage message={message} />
+        ) : (
+          <AssistantMessage message={message} />
+        )}
+      </View>
+    );
+  }
+
+  // A follow-up names days relative to its own, so it is offered only on that day.
+  const followUps =
+    pendingMessages.length === 0 && messages[0].date === today ? messages[0].suggestions : [];
+  const latestEntries = (
+    <>
+      {pendingMessages.map((message) => (
+        <View key={message.request.requestId} style={styles.entry}>
+          <PendingMessage
+            assistant={assistant}
+            message={message}
+            onRetry={retryRequest}
+            onDelete={removeRequest}
+          />
+        </View>
+      ))}
+      <Row isWrapping style={styles.followUps}>
+        {followUps.map((suggestion) => (
+          <SuggestionChip
+            key={suggestion.text}
+            label={suggestion.text}
+            onPress={() => sendMessage(suggestion)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={messages}
+      renderItem={renderMessage}
+      ListHeaderComponent={latestEntries}
+      ListFooterComponent={<EarlierMessagesButton assistant={assistant} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={[styles.list, { borderColor: colors.border }]}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginTop: SPACING.xs, borderBottomWidth: 1 },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SCREEN_MARGIN },
+  entry: { gap: SPACING.sm, paddingTop: SPACING.md },
+  followUps: { rowGap: 0, paddingTop: SPACING.xs },
+});

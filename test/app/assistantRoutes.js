@@ -1,0 +1,44 @@
+import { createFakeModelClient } from '@kilomile/dev/server/fakes/fakeModelClient.js';
+import {
+  buildChatPrompt,
+  createAssistantReply,
+  createChatExchange,
+  createUpsert,
+  parsePhotoItems,
+} from '@kilomile/domain';
+
+/** The in-memory server's model routes, on the stand-in model and the domain's own replies. */
+export function createAssistantRoutes({ records, saveChanges, clock }) {
+  const modelClient = createFakeModelClient();
+
+  async function answerChatRequest(assistant, request) {
+    const today = clock.getToday();
+    const chat = { assistant, question: request.text, records, today };
+    const { intent, text } = request.intent
+      ? request
+      : await modelClient.completeChat(buildChatPrompt(chat));
+    const reply = createAssistantReply({ ...chat, intent, modelText: text });
+
+    // The test clock stands still, so the message count keeps the exchanges in order.
+    const createdAt = new Date(
+      clock.getNow().getTime() + Object.keys(records.chatMessage).length,
+    ).toISOString();
+    const messages = createChatExchange({ assistant, request, reply, date: today, createdAt });
+    saveChanges(messages.map((message) => createUpsert('chatMessage', message)));
+    return { status: 'done', ...reply };
+  }
+
+  return {
+    'POST /assistant/coach': (request) => answerChatRequest('coach', request),
+    'POST /assistant/nutrition': (request) => answerChatRequest('nutrition', request),
+    'POST /assistant/transcribe': async () => ({
+      status: 'done',
+      text: await modelClient.transcribeAudio(),
+    }),
+    'POST /photo/analyze': async () => ({
+      status: 'done',
+      items: parsePhotoItems(await modelClient.analyzeImage()),
+    }),
+    'GET /model-requests/:requestId': () => ({ status: 'pending' }),
+  };
+}
