@@ -22,6 +22,7 @@ export function isOnMaintenance(exercise, phase) {
   return LEG_MAINTENANCE_PHASES.includes(phase) && isLowerBody(exercise);
 }
 
+// A lift is left out when injuries and pain allow none of its exercises.
 function listStartingLifts(week, layout) {
   const profile = getWeekProfile(week);
   return layout
@@ -33,7 +34,8 @@ function listStartingLifts(week, layout) {
         minutes,
         exerciseSlots: createLiftSlots(week, { template: getLiftTemplate(entry, layout), minutes }),
       };
-    });
+    })
+    .filter((lift) => lift.exerciseSlots.length > 0);
 }
 
 function countLiftSets(lifts) {
