@@ -87,7 +87,10 @@ test('nutrition by hand', async ({ phone }) => {
   await phone.pressControl('Add to lunch');
   await captureScreen(phone, 'nutrition-add-quick');
   await phone.typeText('Calories', '3200');
-  await phone.typeText('Name (optional)', 'The seven-course tasting menu at Aunt Wilhelmina’s eightieth birthday party');
+  await phone.typeText(
+    'Name (optional)',
+    'The seven-course tasting menu at Aunt Wilhelmina’s eightieth birthday party',
+  );
   await phone.pressControl('Add to lunch');
 
   await phone.typeText('Search foods', 'Stroopwafel');
@@ -110,7 +113,10 @@ test('nutrition by hand', async ({ phone }) => {
 });
 
 test('a menu that misses its protein', async ({ phone, api }) => {
-  await openNewPlan({ phone, api }, { profile: buildProfile({ dietExclusions: DIET_EXCLUSIONS, goal: 'lose' }) });
+  await openNewPlan(
+    { phone, api },
+    { profile: buildProfile({ dietExclusions: DIET_EXCLUSIONS, goal: 'lose' }) },
+  );
   await phone.openTab('Nutrition');
   await phone.getText('Day total').waitFor();
   await scrollToEnd(phone);

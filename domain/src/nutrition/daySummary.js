@@ -1,8 +1,9 @@
 import { sumBy } from '../collections/collections.js';
 import { findEffectiveRecord } from '../records/records.js';
 import { calculateDayTargets } from './dayTargets.js';
-import { hasItems, sumEatenNutrients, sumMealNutrients } from './meals.js';
+import { hasItems, isDayOfMealsComplete, sumEatenNutrients, sumMealNutrients } from './meals.js';
 import { listMenuMisses } from './menuAccuracy.js';
+import { KCAL_PER_GRAM } from './targets.js';
 
 /** `meals` are the four of `date`. Only a full day with a planned dish has `misses`. */
 export function summarizeNutritionDay({ date, meals, targetsList, sessions }) {
@@ -17,15 +18,19 @@ export function summarizeNutritionDay({ date, meals, targetsList, sessions }) {
   return { date, meals, targets, planned, eaten: sumEatenNutrients(meals), hasMenu, misses };
 }
 
-/** Averages what was eaten over the `days` that have a checked meal; null if none has. */
-export function summarizeNutritionWeek(days) {
-  const loggedDays = days.filter((day) => day.meals.some((meal) => meal.checked));
+/** Averages what was eaten on the logged `days` that are over or complete; null without any. */
+export function summarizeNutritionWeek(days, today) {
+  const loggedDays = days.filter(({ date, meals }) =>
+    date < today ? meals.some((meal) => meal.checked) : isDayOfMealsComplete(meals),
+  );
+  // Leaving out the shifts removes their rounding error from the average.
+  const getLevelKcal = ({ targets }) => targets.kcal - targets.carbShiftG * KCAL_PER_GRAM.carbs;
   const averageEaten = (nutrient) =>
     loggedDays.length === 0
       ? null
       : sumBy(loggedDays, (day) => day.eaten[nutrient]) / loggedDays.length;
   return {
-    targetKcal: sumBy(days, (day) => day.targets.kcal) / days.length,
+    targetKcal: sumBy(days, getLevelKcal) / days.length,
     eatenKcal: averageEaten('kcal'),
     eatenProteinG: averageEaten('proteinG'),
     maxKcal: Math.max(...days.flatMap((day) => [day.targets.kcal, day.eaten.kcal])),

@@ -1,3 +1,4 @@
+import { findFood } from '../catalog/foods/index.js';
 import { findRecipe } from '../catalog/recipes/index.js';
 import { sumNutrients } from './mealItems.js';
 
@@ -77,7 +78,7 @@ export function getMealName(meal) {
 
   const names = meal.items.map((item) => item.food.split(', ')[0]);
   if (names.length <= 1) return names[0] ?? MEAL_SLOT_LABELS[meal.slot];
-  const secondName = names[1].toLowerCase();
+  const secondName = findFood(meal.items[1].foodId) ? names[1].toLowerCase() : names[1];
   return names.length === 2
     ? `${names[0]} and ${secondName}`
     : `${names[0]}, ${secondName} and more`;

@@ -5,12 +5,7 @@ export const DAY_TOLERANCES = { kcal: 0.03, proteinG: 0.05, carbsG: 0.1, fatG: 0
 export const MEAL_KCAL_TOLERANCE = 0.05;
 export const NUTRIENTS = Object.keys(DAY_TOLERANCES);
 
-const NUTRIENT_UNITS = {
-  kcal: 'kcal',
-  proteinG: 'g of protein',
-  carbsG: 'g of carbs',
-  fatG: 'g of fat',
-};
+const MACRO_NAMES = { proteinG: 'protein', carbsG: 'carbs', fatG: 'fat' };
 
 /** Returns `{ nutrient, difference }` for each of `totals` that is outside its tolerance. */
 export function listMenuMisses(totals, targets) {
@@ -24,6 +19,8 @@ export function listMenuMisses(totals, targets) {
 }
 
 export function formatMenuMiss({ nutrient, difference }) {
-  const amount = `${formatNumber(Math.abs(difference))} ${NUTRIENT_UNITS[nutrient]}`;
-  return `${amount} ${difference < 0 ? 'short' : 'over'}`;
+  const amount = formatNumber(Math.abs(difference));
+  const direction = difference < 0 ? 'short' : 'over';
+  if (nutrient === 'kcal') return `${amount} kcal ${direction}`;
+  return `${amount} g ${direction} on ${MACRO_NAMES[nutrient]}`;
 }

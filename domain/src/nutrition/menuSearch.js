@@ -84,15 +84,16 @@ function attemptMenu(dishes, day) {
     shortfall: amounts[nutrient] - totals[nutrient],
     tolerance: targets[nutrient] * DAY_TOLERANCES[nutrient],
   }));
-  const mealError = sumBy(meals, (meal) => {
+  const calculateMealError = (meal) => {
     const shareKcal = getMealShareKcal(targets, meal.slot);
     return calculateExcess(
       sumMealNutrients([meal]).kcal - shareKcal,
       shareKcal * MEAL_KCAL_TOLERANCE,
     );
-  });
+  };
+  const missedSlot = meals.find((meal) => calculateMealError(meal) > 0)?.slot;
   const dayError = sumBy(gaps, ({ shortfall, tolerance }) => calculateExcess(shortfall, tolerance));
-  return { dishes, meals, gaps, error: mealError + dayError };
+  return { dishes, meals, gaps, missedSlot, error: sumBy(meals, calculateMealError) + dayError };
 }
 
 function isSupplement(food) {
@@ -151,6 +152,7 @@ export function searchMenu({ date, targets, candidateLists, fixedMeals }) {
     const candidates = candidateLists
       .flat()
       .filter((dish) => dish.sizeError === 0 && !triedDishes.has(dish))
+      .filter((dish) => !attempt.missedSlot || dish.slot === attempt.missedSlot)
       .filter((dish) => canJoinDay(dish, attempt.dishes, fixedMeals));
     const replacement = findMinBy(candidates, (dish) => estimateRemainingGap(attempt, dish));
     if (!replacement) break;

@@ -2,13 +2,14 @@ import { MEAL_SLOT_LABELS, formatRelativeDay, hasItems } from '@kilomile/domain'
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Button, Row, ScreenFrame, ScreenHeader, Sheet } from '../../components/index.js';
+import { Row, ScreenFrame, ScreenHeader, Sheet } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/index.js';
 import { AddFoodSheet } from './components/AddFoodSheet.jsx';
 import { CopyMealSheet } from './components/CopyMealSheet.jsx';
 import { FoodChoiceList } from './components/FoodChoiceList.jsx';
 import { FoodSearchBox } from './components/FoodSearchBox.jsx';
+import { MealSummaryBar } from './components/MealSummaryBar.jsx';
 import { QuickEntryForm } from './components/QuickEntryForm.jsx';
 import { ShortcutTile } from './components/ShortcutTile.jsx';
 import { useMeal } from './hooks/useMeal.js';
@@ -68,9 +69,7 @@ export function AddFoodScreen({ navigation, route }) {
         hasBackButton
         overline={overline.filter(Boolean).join(' · ')}
         title={MEAL_SLOT_LABELS[slot]}
-      >
-        {hasItems(meal) && <Button label="Done" isCompact onPress={navigation.goBack} />}
-      </ScreenHeader>
+      />
       <View style={styles.search}>
         <FoodSearchBox query={query} onChange={setQuery} />
       </View>
@@ -82,6 +81,7 @@ export function AddFoodScreen({ navigation, route }) {
           onCreateFood={createFood}
         />
       </KeyboardAvoidingView>
+      {hasItems(meal) && <MealSummaryBar meal={meal} onDone={navigation.goBack} />}
       <AddFoodSheet choice={sheet?.choice} slot={slot} onAdd={addItem} onClose={closeSheet} />
       <Sheet
         isOpen={sheet?.name === 'quick'}

@@ -40,14 +40,14 @@ export function CustomFoodScreen({ route }) {
 
   const [saveFood] = useAsyncAction(async (values) => {
     if (!(await dispatchOperation('saveCustomFood', values))) return;
-    showToast(`Saved ${values.name}`);
+    showToast('Saved to your foods');
     leaveScreen();
   });
 
   const [deleteFood] = useAsyncAction(async () => {
     if (!(await dispatchOperation('deleteCustomFood', { id }))) return;
     const undoDeletion = () => dispatchOperation('saveCustomFood', customFood);
-    showToast(`Deleted ${customFood.name}`, { action: { label: 'Undo', onPress: undoDeletion } });
+    showToast('Food deleted', { action: { label: 'Undo', onPress: undoDeletion } });
     leaveScreen();
   });
 

@@ -7,15 +7,18 @@ import {
   sumNutrients,
 } from '@kilomile/domain';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
   EmptyState,
   ListCard,
+  Row,
   Screen,
   ScreenHeader,
 } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
+import { SPACING } from '../../theme/index.js';
 import { DishTile } from './components/DishTile.jsx';
 import { EditableItemRow } from './components/EditableItemRow.jsx';
 import { EditItemSheet } from './components/EditItemSheet.jsx';
@@ -50,20 +53,27 @@ export function MealScreen({ navigation, route }) {
     </ScreenHeader>
   );
   const footer = (
-    <Button
-      label="Add food"
-      icon="add"
-      onPress={() => navigation.navigate('AddFood', { date, slot })}
-    />
+    <Row>
+      <Button
+        label="Add food"
+        icon="add"
+        variant="secondary"
+        style={styles.button}
+        onPress={() => navigation.navigate('AddFood', { date, slot })}
+      />
+      <Button label="Done" style={styles.button} onPress={navigation.goBack} />
+    </Row>
   );
 
   return (
     <Screen header={header} footer={footer}>
       {hasItems(meal) ? (
         <>
-          <Card>
-            <NutrientStats nutrients={sumNutrients(meal.items)} />
-            {meal.recipeId !== null && <MealActions meal={meal} />}
+          <Card isFlush>
+            <View style={styles.stats}>
+              <NutrientStats nutrients={sumNutrients(meal.items)} />
+            </View>
+            <MealActions meal={meal} />
           </Card>
           <ListCard>
             {meal.items.map((item, index) => (
@@ -91,3 +101,8 @@ export function MealScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stats: { padding: SPACING.lg },
+  button: { flex: 1 },
+});

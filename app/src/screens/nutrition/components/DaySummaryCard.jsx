@@ -1,4 +1,4 @@
-import { formatNumber } from '@kilomile/domain';
+import { DAY_TOLERANCES, formatNumber } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Note, ProgressRing, Row } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
@@ -9,10 +9,14 @@ export function DaySummaryCard({ day: { eaten, targets } }) {
   const remainingKcal = targets.kcal - eaten.kcal;
   const figure = formatNumber(Math.abs(remainingKcal));
   const caption = remainingKcal < 0 ? 'kcal over' : 'kcal left';
+  const isWellOver = -remainingKcal > targets.kcal * DAY_TOLERANCES.kcal;
   return (
     <Card>
       <Row gap="lg">
-        <ProgressRing progress={eaten.kcal / targets.kcal}>
+        <ProgressRing
+          progress={eaten.kcal / targets.kcal}
+          color={isWellOver ? 'runFill' : 'successFill'}
+        >
           <View accessible role="group" aria-label={`${figure} ${caption}`}>
             <AppText variant="figure" align="center" maxFontSizeMultiplier={1.1}>
               {figure}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { FormField, NumberField, Row } from '../../../components/index.js';
 import { MACROS } from '../macros.js';
 
-export function MacroFields({ control, placeholder }) {
+export function MacroFields({ control }) {
   return (
     <Row align="flex-start">
       {MACROS.map(({ nutrient, label }) => (
@@ -13,7 +13,7 @@ export function MacroFields({ control, placeholder }) {
           name={nutrient}
           label={label}
           unit="g"
-          placeholder={placeholder}
+
           style={styles.field}
         />
       ))}

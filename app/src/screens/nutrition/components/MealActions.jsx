@@ -1,53 +1,45 @@
 import { findRecipe, isMenuDate } from '@kilomile/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, ConfirmSheet, IconButton, Row } from '../../../components/index.js';
+import { ConfirmSheet, Divider, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SPACING } from '../../../theme/index.js';
 import { useAnotherDish } from '../hooks/useMenuRequest.js';
+import { MealActionButton } from './MealActionButton.jsx';
 import { RecipeSheet } from './RecipeSheet.jsx';
 
-/** The row of buttons under a meal. `children` join its end. */
+/** The row of buttons at the foot of a meal's flush card. `children` join its end. */
 export function MealActions({ meal, children }) {
-  const navigation = useNavigation();
+  const today = useToday();
   const [isRecipeOpen, setIsRecipeOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [requestAnotherDish, isLoading] = useAnotherDish(meal);
   const { date, slot } = meal;
   const recipe = findRecipe(meal.recipeId);
-  const canReplaceDish = isMenuDate(date, useToday()) && !meal.checked;
 
   function confirmAnotherDish() {
     setIsConfirming(false);
     requestAnotherDish();
   }
 
-  const mainAction = recipe
-    ? { label: 'Recipe', icon: 'book-outline', onPress: () => setIsRecipeOpen(true) }
-    : {
-        label: 'Add food',
-        icon: 'add',
-        onPress: () => navigation.navigate('AddFood', { date, slot }),
-      };
-
   return (
     <>
-      <Row>
-        <Button
-          {...mainAction}
-          aria-label={`${mainAction.label} for ${slot}`}
-          variant="secondary"
-          isCompact
-          isLoading={isLoading}
-          style={styles.mainButton}
-        />
-        {canReplaceDish && (
-          <IconButton
+      <Divider />
+      <Row gap="xs" style={styles.actions}>
+        {recipe && (
+          <MealActionButton
+            icon="book-outline"
+            label="Recipe"
+            aria-label={`Recipe for ${slot}`}
+            onPress={() => setIsRecipeOpen(true)}
+          />
+        )}
+        {isMenuDate(date, today) && !meal.checked && (
+          <MealActionButton
             icon="shuffle"
-            label={`Another dish for ${slot}`}
-            fill="input"
-            isDisabled={isLoading}
+            label="Another dish"
+            aria-label={`Another dish for ${slot}`}
+            isLoading={isLoading}
             onPress={meal.isEdited ? () => setIsConfirming(true) : requestAnotherDish}
           />
         )}
@@ -75,5 +67,5 @@ export function MealActions({ meal, children }) {
 }
 
 const styles = StyleSheet.create({
-  mainButton: { flex: 1, paddingHorizontal: SPACING.sm },
+  actions: { paddingHorizontal: SPACING.xs },
 });

@@ -2,12 +2,13 @@ import { MEAL_SLOT_LABELS, findRecipe, getMealName, sumNutrients } from '@kilomi
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, Icon, IconButton } from '../../../components/index.js';
+import { Card, Divider, Icon } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 import { formatMealKcal } from '../mealText.js';
 import { DishTile } from './DishTile.jsx';
 import { ItemList } from './ItemList.jsx';
 import { MacroPills } from './MacroPills.jsx';
+import { MealActionButton } from './MealActionButton.jsx';
 import { MealActions } from './MealActions.jsx';
 import { MealHeading } from './MealHeading.jsx';
 
@@ -49,15 +50,17 @@ export function MealCard({ meal, isNext }) {
         <View style={styles.body}>
           <ItemList items={meal.items} />
           <MacroPills nutrients={sumNutrients(meal.items)} />
-          <MealActions meal={meal}>
-            <IconButton
-              icon="create-outline"
-              label={`Edit ${meal.slot}`}
-              fill="input"
-              onPress={openMeal}
-            />
-          </MealActions>
         </View>
+      )}
+      {isExpanded && (
+        <MealActions meal={meal}>
+          <MealActionButton
+            icon="create-outline"
+            label="Edit"
+            aria-label={`Edit ${meal.slot}`}
+            onPress={openMeal}
+          />
+        </MealActions>
       )}
     </Card>
   );
@@ -65,5 +68,5 @@ export function MealCard({ meal, isNext }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg },
-  body: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -16,7 +16,7 @@ export function QuickEntryForm({ item = EMPTY_ITEM, submitLabel, onSubmit }) {
   return (
     <>
       <FormField as={NumberField} control={control} name="kcal" label="Calories" unit="kcal" />
-      <MacroFields control={control} placeholder="0" />
+      <MacroFields control={control} />
       <FormField
         as={TextField}
         control={control}

@@ -2,16 +2,17 @@ import { formatDate, formatNumber, formatWeekday, summarizeNutritionWeek } from 
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Row, StatRow } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { SPACING, useTheme } from '../../../theme/index.js';
+import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 import { formatKcal } from '../mealText.js';
 
 const CHART_HEIGHT = 96;
+const TARGET_BAR_OPACITY = 0.2;
 const NO_VALUE = '–';
 
 export function WeekChartCard({ days }) {
   const { colors } = useTheme();
   const today = useToday();
-  const { targetKcal, eatenKcal, eatenProteinG, maxKcal } = summarizeNutritionWeek(days);
+  const { targetKcal, eatenKcal, eatenProteinG, maxKcal } = summarizeNutritionWeek(days, today);
   const getBarHeight = ({ kcal }) => (kcal / maxKcal) * CHART_HEIGHT;
   const stats = [
     { value: formatNumber(targetKcal), label: 'kcal target' },
@@ -47,7 +48,10 @@ export function WeekChartCard({ days }) {
             <View
               style={[
                 styles.bar,
-                { minHeight: getBarHeight(targets), backgroundColor: colors.input },
+                {
+                  minHeight: getBarHeight(targets),
+                  backgroundColor: createTint(colors.successFill, TARGET_BAR_OPACITY),
+                },
               ]}
             >
               <View

@@ -1,14 +1,17 @@
-import { listWeekDates } from '@kilomile/domain';
+import { hasItems, listWeekDates } from '@kilomile/domain';
+import { useToday } from '../../../hooks/useToday.js';
 import { useNutritionDays } from '../hooks/useNutritionDays.js';
 import { WeekChartCard } from './WeekChartCard.jsx';
 import { WeekDayCard } from './WeekDayCard.jsx';
 
 export function WeekView({ date, onOpenDay }) {
   const days = useNutritionDays(listWeekDates(date));
+  const today = useToday();
+  const listedDays = days.filter((day) => day.date >= today || day.meals.some(hasItems));
   return (
     <>
       <WeekChartCard days={days} />
-      {days.map((day) => (
+      {listedDays.map((day) => (
         <WeekDayCard key={day.date} day={day} onPress={() => onOpenDay(day.date)} />
       ))}
     </>

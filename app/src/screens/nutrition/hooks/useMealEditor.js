@@ -1,4 +1,3 @@
-import { getMealName } from '@kilomile/domain';
 import { showToast } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 
@@ -19,15 +18,15 @@ export function useMealEditor(meal) {
   }
 
   return {
-    addItem: (item) => saveEdit({ items: [...items, item] }, `Added ${item.food}`),
+    addItem: (item) => saveEdit({ items: [...items, item] }, `Added to ${slot}`),
     replaceItem: (itemIndex, newItem) =>
       saveEdit(
         { items: items.map((item, index) => (index === itemIndex ? newItem : item)) },
-        `Changed ${newItem.food}`,
+        `Updated ${slot}`,
       ),
     removeItem: (itemIndex) =>
       saveEdit({ items: items.filter((_, index) => index !== itemIndex) }, `Removed from ${slot}`),
     copyMeal: (source) =>
-      saveEdit({ items: source.items, recipeId: source.recipeId }, `Copied ${getMealName(source)}`),
+      saveEdit({ items: source.items, recipeId: source.recipeId }, `Copied to ${slot}`),
   };
 }

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildMeal, buildMealItems } from '@kilomile/test/factories/meals.js';
+import { sumNutrients } from './mealItems.js';
+import { getMealName, isDayOfMealsComplete } from './meals.js';
+import { formatItemCount } from './portionText.js';
+
+const CHECKED = buildMeal({ checked: true });
+
+test('sums the nutrients of a meal’s items', () => {
+  const items = buildMealItems({ 'chicken-breast-cooked': 100, 'olive-oil': 10 });
+
+  assert.deepEqual(sumNutrients(items), { kcal: 253, proteinG: 31, carbsG: 0, fatG: 13.6 });
+});
+
+const COMPLETION_CASES = [
+  ['four checked meals complete a day', [CHECKED, CHECKED, CHECKED, CHECKED], true],
+  ['an unchecked meal keeps a day open', [CHECKED, CHECKED, CHECKED, buildMeal()], false],
+  [
+    'an empty meal does not keep a day open',
+    [CHECKED, CHECKED, CHECKED, buildMeal({ items: [] })],
+    true,
+  ],
+  ['two logged meals do not complete a day', [CHECKED, CHECKED], false],
+];
+
+for (const [title, meals, expected] of COMPLETION_CASES) {
+  test(title, () => {
+    assert.equal(isDayOfMealsComplete(meals), expected);
+  });
+}
+
+test('names a meal after its foods once its main ingredient is gone', () => {
+  const meal = buildMeal({ items: buildMealItems({ 'firm-tofu': 200, 'white-rice-cooked': 300 }) });
+
+  assert.equal(getMealName(meal), 'Firm tofu and white rice');
+});
+
+const COUNT_CASES = [
+  ['egg', 100, '2 eggs'],
+  ['peach', 225, '1½ peaches'],
+  ['egg', 65, null],
+  ['broccoli', 91, null],
+];
+
+for (const [foodId, grams, expected] of COUNT_CASES) {
+  test(`counts ${grams} g of ${foodId} as ${expected}`, () => {
+    assert.equal(formatItemCount({ foodId, grams }), expected);
+  });
+}

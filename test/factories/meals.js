@@ -1,0 +1,31 @@
+import { createMeal, createMealItem, findFood } from '@kilomile/domain';
+import { NOW, TODAY } from './athletes.js';
+
+/** The targets record of `buildProfile()`. */
+export function buildTargets(overrides) {
+  const nutrients = { kcal: 2759, proteinG: 144, carbsG: 402, fatG: 64 };
+  return { id: TODAY, effectiveDate: TODAY, ...nutrients, hasLevelDays: false, ...overrides };
+}
+
+export function buildMealItems(gramsByFoodId, source = 'plan') {
+  return Object.entries(gramsByFoodId).map(([foodId, grams]) =>
+    createMealItem(findFood(foodId), grams, source),
+  );
+}
+
+/** By default today's lunch: an unchecked chicken rice bowl of 824 kcal. */
+export function buildMeal({ date = TODAY, slot = 'lunch', checked = false, ...overrides } = {}) {
+  const items = buildMealItems({
+    'chicken-breast-cooked': 100,
+    'white-rice-cooked': 400,
+    broccoli: 150,
+    'olive-oil': 10,
+  });
+  const meal = createMeal({ date, slot, recipeId: 'chicken-rice-bowl', items });
+  return { ...meal, checked, checkedAt: checked ? NOW : null, ...overrides };
+}
+
+export function buildCustomFood(overrides) {
+  const nutrients = { kcal: 450, proteinG: 4, carbsG: 65, fatG: 19.5 };
+  return { id: 'custom-1', name: 'Stroopwafel', servingGrams: 30, ...nutrients, ...overrides };
+}
