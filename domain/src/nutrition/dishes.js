@@ -11,6 +11,9 @@ import { KCAL_PER_GRAM } from './targets.js';
 
 const MAX_SIZE_WITHOUT_SIDE = 0.75;
 const HIGH_PROTEIN_KCAL_FRACTION = 0.23;
+// Dishes have more protein than such a day needs, so sides supply more of its energy.
+const LOW_PROTEIN_KCAL_FRACTION = 0.13;
+const LOW_PROTEIN_MAX_SIZE_WITHOUT_SIDE = 0.4;
 // The solver needs room on both sides to trade one ingredient for another.
 const MIN_FITTING_SIZE = 0.02;
 const MAX_FITTING_SIZE = 0.9;
@@ -23,12 +26,15 @@ function calculateSize(ingredients, kcal) {
   return (kcal - minKcal) / Math.max(1, maxKcal - minKcal);
 }
 
+function getProteinKcalFraction({ kcal, proteinG }) {
+  return (proteinG * KCAL_PER_GRAM.protein) / kcal;
+}
+
 function listSideOptions(recipe, { slot, targets }) {
   const optionLists = SIDE_OPTIONS_BY_SLOT[slot].map((options) =>
     shuffleBySeed(options, recipe.id, ({ foodId }) => foodId),
   );
-  const isHighProtein =
-    targets.proteinG * KCAL_PER_GRAM.protein > targets.kcal * HIGH_PROTEIN_KCAL_FRACTION;
+  const isHighProtein = getProteinKcalFraction(targets) > HIGH_PROTEIN_KCAL_FRACTION;
   return isHighProtein ? [PROTEIN_SIDE_OPTIONS_BY_SLOT[slot], ...optionLists] : optionLists;
 }
 
@@ -36,9 +42,11 @@ function listIngredients(recipe, { slot, kcal, targets, diet }) {
   const isAllowed = ({ food }) => isFoodAllowed(food, diet);
   const ingredients = recipe.ingredients.filter(isAllowed);
   const isInDish = ({ food }) => ingredients.some((ingredient) => ingredient.food === food);
+  const isLowProtein = getProteinKcalFraction(targets) < LOW_PROTEIN_KCAL_FRACTION;
+  const maxSize = isLowProtein ? LOW_PROTEIN_MAX_SIZE_WITHOUT_SIDE : MAX_SIZE_WITHOUT_SIDE;
 
   for (const options of listSideOptions(recipe, { slot, targets })) {
-    if (calculateSize(ingredients, kcal) <= MAX_SIZE_WITHOUT_SIDE) break;
+    if (calculateSize(ingredients, kcal) <= maxSize) break;
     const side = options.find(isAllowed);
     if (side && !options.some(isInDish)) ingredients.push(side);
   }

@@ -7,7 +7,8 @@ import { MEAL_KCAL_SHARES, createMeal, getMealShareKcal, sumMealNutrients } from
 import { DAY_TOLERANCES, MEAL_KCAL_TOLERANCE, NUTRIENTS } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
 
-const MAX_ATTEMPT_COUNT = 8;
+// Eight attempts at a whole day, or 32 at one meal.
+const MAX_SOLVED_DISH_COUNT = 32;
 // A small gain is not worth the loss of variety, or of a dish that the athlete has shopped for.
 const REPLACEMENT_ERROR_RATIO = 0.75;
 // How far the open meals' macros may move from their share to make up for the fixed meals.
@@ -144,11 +145,12 @@ export function searchMenu({ date, targets, candidateLists, fixedMeals }) {
   const firstDishes = chooseFirstDishes(candidateLists, fixedMeals);
   const slots = firstDishes.map(({ slot }) => slot);
   const day = { date, targets, amounts: calculateOpenAmounts({ targets, fixedMeals, slots }) };
+  const maxAttemptCount = MAX_SOLVED_DISH_COUNT / slots.length;
   const triedDishes = new Set(firstDishes);
   let attempt = attemptMenu(firstDishes, day);
   let bestAttempt = attempt;
 
-  for (let count = 1; count < MAX_ATTEMPT_COUNT && bestAttempt.error > 0; count += 1) {
+  for (let count = 1; count < maxAttemptCount && bestAttempt.error > 0; count += 1) {
     const candidates = candidateLists
       .flat()
       .filter((dish) => dish.sizeError === 0 && !triedDishes.has(dish))

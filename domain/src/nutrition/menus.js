@@ -28,7 +28,8 @@ function planMeals({ date, targets, profile, meals }, slots, listRecipes) {
     const dishes = listRecipes(slot).map((recipe) =>
       createDish(recipe, { slot, targets, diet: profile }),
     );
-    return sortBy(dishes, (dish) => dish.sizeError);
+    const currentRecipeId = findMeal(meals, date, slot)?.recipeId;
+    return sortBy(dishes, (dish) => (dish.recipe.id === currentRecipeId ? 0 : dish.sizeError));
   });
   const fixedMeals = meals.filter((meal) => meal.date === date && !slots.includes(meal.slot));
   return searchMenu({ date, targets, candidateLists, fixedMeals });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DIET_PRESETS, listDayMeals, listItemExclusions } from '@kilomile/domain';
+import { DIET_PRESETS, listDayMeals, listItemExclusions, sumMealNutrients } from '@kilomile/domain';
 import { NOW, TODAY } from '@kilomile/test/factories/athletes.js';
 import { buildCustomFood, buildMeal } from '@kilomile/test/factories/meals.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
@@ -54,6 +54,19 @@ test('portions every day alike after a switch to level days', async () => {
 
   const dayKcals = Object.values(athlete.records.meal).map((meal) => meal.dayTargets.kcal);
   assert.deepEqual(new Set(dayKcals), new Set([2759]));
+});
+
+test('moves the long run’s fuel with the run', async () => {
+  const athlete = await createAthlete({ hasPlan: true });
+  const longRun = Object.values(athlete.records.session).find(
+    ({ weekId, focus }) => weekId === TODAY && focus === 'long',
+  );
+
+  await athlete.applyOperation('moveSessions', {
+    moves: [{ sessionId: longRun.id, date: '2027-01-10' }],
+  });
+
+  assert.ok(sumMealNutrients(listDayMeals(athlete.records.meal, '2027-01-10')).kcal > 2850);
 });
 
 test('restores a meal that was checked offline before a replan', async () => {

@@ -1,0 +1,189 @@
+import { createUpsert } from '@kilomile/domain';
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildMeal, buildMealItems, buildTargets } from '@kilomile/test/factories/meals.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const LUNCH_ID = '2027-01-04/lunch';
+
+async function openNutrition({ meals = [], changes = [], ...options } = {}) {
+  const app = await renderApp({
+    ...options,
+    setUp: ({ server }) =>
+      server.saveChanges([...meals.map((meal) => createUpsert('meal', meal)), ...changes]),
+  });
+  await pressControl('Nutrition', 'tab');
+  return app;
+}
+
+async function chooseLunchFood(query, rowName) {
+  await pressControl('Add food to lunch');
+  await typeText('Search foods', query);
+  await pressControl(rowName);
+}
+
+async function openChickenPortion() {
+  await pressControl('Edit lunch');
+  await pressControl(/^Chicken breast/);
+}
+
+test('counts a checked meal against the day', async () => {
+  await openNutrition({ meals: [buildMeal()] });
+
+  await pressControl('Lunch', 'checkbox');
+
+  expect(screen.getByLabelText('1,935 kcal left')).toBeOnTheScreen();
+});
+
+test('collapses a checked meal', async () => {
+  await openNutrition({ meals: [buildMeal()] });
+
+  await pressControl('Lunch', 'checkbox');
+
+  expect(screen.queryByText('Broccoli')).toBeNull();
+});
+
+test('updates the meal and day totals when an item goes from 100 g to 200 g offline', async () => {
+  const app = await openNutrition({ meals: [buildMeal()] });
+  await app.setIsOnline(false);
+  await openChickenPortion();
+
+  await typeText('Amount', '200');
+  await pressControl('Save');
+  await pressControl('Done');
+
+  expect(screen.getByText('Lunch · 989 kcal')).toBeOnTheScreen();
+  expect(screen.getByLabelText('989 kcal')).toBeOnTheScreen();
+});
+
+test('brings back a removed item on Undo', async () => {
+  const { server } = await openNutrition({ meals: [buildMeal()] });
+  await openChickenPortion();
+  await pressControl('Remove from this meal');
+
+  await pressControl('Undo');
+
+  expect(server.records.meal[LUNCH_ID]).toEqual(buildMeal());
+});
+
+test('adds 72,5 g of a food as 72.5 g', async () => {
+  const { server } = await openNutrition();
+  await chooseLunchFood('yoghurt', /^Yogurt, plain/);
+
+  await typeText('Amount', '72,5');
+  await pressControl('Add to lunch');
+
+  expect(server.records.meal[LUNCH_ID].items).toMatchObject([{ foodId: 'yogurt', grams: 72.5 }]);
+});
+
+test.each(['', '-5', '1e9', '7a'])('refuses the amount "%s" inline', async (text) => {
+  await openNutrition({ meals: [buildMeal()] });
+  await openChickenPortion();
+
+  await typeText('Amount', text);
+  await pressControl('Save');
+
+  expect(screen.getByText('Enter 1 to 2,000 g.')).toBeOnTheScreen();
+});
+
+test('writes a quick entry to the new day after midnight', async () => {
+  const app = await openNutrition({ now: '2027-01-04T23:50:00.000Z' });
+  await app.setClock({ now: '2027-01-05T07:00:00.000Z' });
+  await pressControl('Add food to breakfast');
+  await pressControl('Quick kcal');
+
+  await typeText('Calories', '450');
+  await pressControl('Add to breakfast');
+
+  expect(app.server.records.meal['2027-01-05/breakfast'].items).toMatchObject([{ kcal: 450 }]);
+});
+
+test('finds a custom food once it is saved', async () => {
+  await openNutrition();
+  await chooseLunchFood('Stroopwafel', 'Create this food');
+
+  await typeText('Calories', '450');
+  await typeText('Protein', '4');
+  await typeText('Carbs', '65');
+  await typeText('Fat', '19');
+  await pressControl('Save food');
+
+  expect(screen.getByText('1 serving · 100 g · 450 kcal')).toBeOnTheScreen();
+});
+
+test('copies a meal from another day', async () => {
+  const { server } = await openNutrition({
+    meals: [buildMeal({ date: '2027-01-03', checked: true })],
+  });
+  await pressControl('Add food to lunch');
+  await pressControl('Copy a meal');
+
+  await pressControl(/^Chicken rice bowl/);
+
+  expect(server.records.meal[LUNCH_ID]).toEqual(buildMeal({ isEdited: true }));
+});
+
+test('shows yesterday with its own target', async () => {
+  const earlierTargets = buildTargets({
+    id: '2027-01-01',
+    effectiveDate: '2027-01-01',
+    kcal: 2345,
+  });
+  await openNutrition({ changes: [createUpsert('targets', earlierTargets)] });
+
+  await pressControl('Previous day');
+
+  expect(screen.getByLabelText('2,345 kcal left')).toBeOnTheScreen();
+});
+
+test('flags an item that breaks a current exclusion', async () => {
+  await openNutrition({
+    meals: [buildMeal()],
+    profile: buildProfile({ dietExclusions: ['meat'] }),
+  });
+
+  expect(screen.getByText('Contains meat')).toBeOnTheScreen();
+});
+
+test('saves a disliked food to the profile', async () => {
+  const { server } = await openNutrition({ meals: [buildMeal()] });
+  await openChickenPortion();
+
+  fireEvent(screen.getByLabelText('I dislike this food'), 'valueChange', true);
+  await settleApp();
+
+  expect(server.records.profile.profile.dislikedFoodIds).toEqual(['chicken-breast-cooked']);
+});
+
+test('keeps a shopping check across a restart', async () => {
+  const app = await openNutrition({ meals: [buildMeal()] });
+  await pressControl('Shopping', 'radio');
+  await pressControl(/^White rice, dry/, 'checkbox');
+
+  await app.restartApp();
+  await pressControl('Nutrition', 'tab');
+  await pressControl('Shopping', 'radio');
+
+  expect(screen.getByRole('checkbox', { name: /^White rice, dry/ })).toBeChecked();
+});
+
+test('shows the dish that the server chose instead', async () => {
+  const { server } = await openNutrition({ meals: [buildMeal()], isPremium: true });
+  const dal = buildMeal({
+    recipeId: 'red-lentil-dal',
+    items: buildMealItems({ 'red-lentils-dry': 90 }),
+  });
+  server.setRoutes({ 'POST /menu/dish': () => server.saveChanges([createUpsert('meal', dal)]) });
+
+  await pressControl('Another dish for lunch');
+
+  expect(screen.getByText('Red lentil dal')).toBeOnTheScreen();
+});
+
+test('sends a free athlete who wants a menu to the Paywall', async () => {
+  await openNutrition();
+
+  await pressControl('Unlock daily menus');
+
+  expect(screen.getByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+});
