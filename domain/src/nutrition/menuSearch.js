@@ -11,8 +11,8 @@ import { solvePortions } from './portionSolver.js';
 const MAX_SOLVED_DISH_COUNT = 32;
 // A small gain is not worth the loss of variety, or of a dish that the athlete has shopped for.
 const REPLACEMENT_ERROR_RATIO = 0.75;
-// How far the open meals' macros may move from their share to make up for the fixed meals.
-const MAX_COMPENSATION = 0.35;
+// The fraction of a day's macro that the open meals may add or drop to make up for the fixed ones.
+const MAX_COMPENSATION = 0.12;
 const MEAL_KCAL_GOAL = { nutrient: 'kcal', slack: 0.025, weight: 100 };
 // Each nutrient has a weak goal near its target, and a strong one just inside its tolerance.
 const DAY_GOALS = [
@@ -32,8 +32,8 @@ function calculateOpenAmounts({ targets, fixedMeals, slots }) {
   const calculateMacro = (nutrient) =>
     clampNumber(
       targets[nutrient] - fixedTotals[nutrient],
-      targets[nutrient] * share * (1 - MAX_COMPENSATION),
-      targets[nutrient] * share * (1 + MAX_COMPENSATION),
+      targets[nutrient] * (share - MAX_COMPENSATION),
+      targets[nutrient] * (share + MAX_COMPENSATION),
     );
   return {
     kcal: targets.kcal * share,

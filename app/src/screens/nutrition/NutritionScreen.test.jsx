@@ -43,6 +43,17 @@ test('collapses a checked meal', async () => {
   expect(screen.queryByText('Broccoli')).toBeNull();
 });
 
+test('celebrates when the day’s last meal is checked', async () => {
+  const checkedMeals = ['breakfast', 'snack', 'dinner'].map((slot) =>
+    buildMeal({ slot, checked: true }),
+  );
+  await openNutrition({ meals: [...checkedMeals, buildMeal()] });
+
+  await pressControl('Lunch', 'checkbox');
+
+  expect(screen.getByText('4 meals')).toBeOnTheScreen();
+});
+
 test('updates the meal and day totals when an item goes from 100 g to 200 g offline', async () => {
   const app = await openNutrition({ meals: [buildMeal()] });
   await app.setIsOnline(false);
