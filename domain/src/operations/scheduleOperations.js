@@ -1,5 +1,6 @@
 import { array } from 'yup';
 import { createDeletion, createKey, createUpsert } from '../records/records.js';
+import { getRestoredDate } from '../training/calendar/restoredDate.js';
 import { sessionSchema } from '../training/sessionSchemas.js';
 import {
   MAX_SET_COUNT,
@@ -83,7 +84,7 @@ export const removeSession = {
 
 function clearResult(session) {
   const runTarget = session.runTarget && { ...session.runTarget, actualKm: null, actualSec: null };
-  return { ...session, ...UNSTARTED_RESULT, date: session.plannedDate ?? session.date, runTarget };
+  return { ...session, ...UNSTARTED_RESULT, date: getRestoredDate(session), runTarget };
 }
 
 /** Deletes what was logged. A planned session returns to the plan; an added one is removed. */

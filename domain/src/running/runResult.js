@@ -8,7 +8,7 @@ const DISTANCE_TOLERANCE = 0.1;
 const PACE_TOLERANCE = 0.06;
 
 const VERDICTS = {
-  onTarget: { title: 'On target', message: 'Right where the plan wanted you.' },
+  onTarget: { title: 'On target', message: 'Just as planned.' },
   faster: { title: 'Faster than planned', message: 'Strong running. Keep the next one easy.' },
   slower: { title: 'Slower than planned', message: 'Some days are like that. It still counts.' },
   longer: { title: 'Further than planned', message: 'Give your legs a little extra rest.' },

@@ -7,6 +7,7 @@ export * from './calendar/calendarActions.js';
 export * from './calendar/calendarStatus.js';
 export * from './calendar/calendarWeek.js';
 export { listMoveOptions } from './calendar/moveOptions.js';
+export * from './calendar/restoredDate.js';
 export * from './calendar/unplannedSession.js';
 export * from './calendar/weekOverride.js';
 export * from './calendar/weekPreview.js';

@@ -2,6 +2,7 @@
 export async function saveRunLog(phone, { effort = 5 } = {}) {
   await phone.pressControl(`Effort ${effort}`, 'radio');
   await phone.pressControl('Save run');
+  await phone.pressControl('Done');
 }
 
 /** Logs the run that the Run tab shows as prescribed, and ends on its result. */

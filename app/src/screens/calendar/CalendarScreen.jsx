@@ -55,8 +55,14 @@ export function CalendarScreen({ navigation, route }) {
     );
   }
 
+  // The offer of a plan leads an empty week, and otherwise follows the athlete's own sessions.
+  const planPrompt = !week && weekOffset >= 0 && (
+    <UnplannedWeekCard startDate={startDate} onShowNextWeek={showNextWeek} />
+  );
+
   return (
     <Screen header={header} isRefreshable>
+      {!hasTraining && planPrompt}
       <WeekGrid days={days} totals={totals}>
         {hasTraining && <RecoveryBadge warnings={warnings} />}
       </WeekGrid>
@@ -73,9 +79,7 @@ export function CalendarScreen({ navigation, route }) {
       {week?.override && <OverrideBanner week={week} />}
       <DayList days={days} week={week} nearbySessions={nearbySessions} />
       {week && <WeekLinks week={week} weekOffset={weekOffset} />}
-      {!week && weekOffset >= 0 && (
-        <UnplannedWeekCard startDate={startDate} onShowNextWeek={showNextWeek} />
-      )}
+      {hasTraining && planPrompt}
     </Screen>
   );
 }

@@ -81,13 +81,15 @@ export function RunLogScreen({ navigation, route }) {
       </Field>
       <FormField as={PastDayField} control={control} name="date" label="Day you ran" />
       {!run && (
-        <FormField
-          as={SegmentedControl}
-          control={control}
-          name="focus"
-          label="Type of run"
-          options={FOCUS_OPTIONS_BY_KIND.run}
-        />
+        <Field label="Type of run">
+          <FormField
+            as={SegmentedControl}
+            control={control}
+            name="focus"
+            label="Type of run"
+            options={FOCUS_OPTIONS_BY_KIND.run}
+          />
+        </Field>
       )}
       <ConfirmSheet {...discardSheetProps} />
     </Screen>

@@ -33,7 +33,7 @@ export function RunScreen({ navigation, route }) {
       {run && (hasRunResult(run) ? <LoggedRun run={run} /> : <PlannedRun run={run} />)}
       <RunZonesCard />
       <RunList
-        title={isThisWeek ? 'This week' : 'The same week'}
+        title={isThisWeek ? 'This week' : 'Next week'}
         runs={otherWeekRuns}
         onSelect={showRun}
       />

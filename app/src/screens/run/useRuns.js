@@ -1,11 +1,4 @@
-import {
-  findCurrentRun,
-  getWeekEnd,
-  getWeekStart,
-  listRecentRuns,
-  sortSessions,
-} from '@kilomile/domain';
-import { useSessions } from '../../hooks/usePlan.js';
+import { findCurrentRun, getWeekStart, listRecentRuns, sortSessions } from '@kilomile/domain';
 import { useRecord, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
@@ -19,15 +12,14 @@ export function useRuns(sessionId) {
   );
   const run = useRecord('session', sessionId) ?? findCurrentRun(runs, today);
 
-  const startDate = getWeekStart(run?.date ?? today);
-  const weekRuns = useSessions(startDate, getWeekEnd(startDate)).filter(
-    ({ kind }) => kind === 'run',
-  );
+  // A run of an earlier week is followed by this week's runs, which lead back to the present.
+  const startDate = getWeekStart(run && run.date > today ? run.date : today);
+  const weekRuns = runs.filter(({ date }) => getWeekStart(date) === startDate);
 
   return {
     run,
     isThisWeek: startDate === getWeekStart(today),
     otherWeekRuns: weekRuns.filter((weekRun) => weekRun !== run),
-    recentRuns: listRecentRuns(runs, weekRuns),
+    recentRuns: listRecentRuns(runs, [run, ...weekRuns]),
   };
 }

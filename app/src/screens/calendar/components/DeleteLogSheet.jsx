@@ -1,4 +1,4 @@
-import { formatLongDate, getSessionTitle } from '@kilomile/domain';
+import { formatLongDate, getRestoredDate, getSessionTitle } from '@kilomile/domain';
 import { ConfirmSheet, showToast } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
@@ -7,8 +7,8 @@ import { useRecordList } from '../../../hooks/useRecords.js';
 export function DeleteLogSheet({ isOpen, session, onClose }) {
   const dispatchOperation = useDispatchOperation();
   const setLogs = useRecordList('setLog', ({ sessionId }) => sessionId === session.id);
-  const outcome = session.plannedDate
-    ? `goes back to ${formatLongDate(session.plannedDate)} as not done`
+  const outcome = session.weekId
+    ? `stays in your plan for ${formatLongDate(getRestoredDate(session))}, as not done`
     : 'leaves your calendar';
 
   const [deleteLog] = useAsyncAction(async () => {

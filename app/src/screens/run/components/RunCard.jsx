@@ -3,9 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Card, StatRow } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 
+// A longer value, such as a time of an hour or more, does not fit a third of the card.
+const MAX_LARGE_VALUE_LENGTH = 5;
+
 /** The amber-tinted card of a run, headed by its `stats`. */
 export function RunCard({ stats, children }) {
   const { colors } = useTheme();
+  const fitsLargeFigures = stats.every(({ value }) => value.length <= MAX_LARGE_VALUE_LENGTH);
 
   return (
     <Card isFlush>
@@ -15,7 +19,7 @@ export function RunCard({ stats, children }) {
         end={{ x: 0.6, y: 0.6 }}
         style={styles.content}
       >
-        <StatRow stats={stats} align="left" variant="figureLarge" />
+        <StatRow stats={stats} align="left" variant={fitsLargeFigures ? 'figureLarge' : 'figure'} />
         {children}
       </LinearGradient>
     </Card>

@@ -1,0 +1,85 @@
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { buildProfile } from '@kilomile/test/factories/athletes.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const PACE_ERROR = '0:30 /km is faster than the world record. Check the distance and time.';
+
+async function openRunTab(options) {
+  const app = await renderApp(options);
+  await pressControl('Run', 'tab');
+  return app;
+}
+
+async function enterUnplannedRun({ distance, minutes, seconds = '' }) {
+  await pressControl('Log a run');
+  await typeText('Distance', distance);
+  await typeText('Time, minutes', minutes);
+  await typeText('Time, seconds', seconds);
+  await pressControl('Effort 5', 'radio');
+}
+
+test('shows 299.7 s per km as 5:00 while it is typed', async () => {
+  await openRunTab();
+
+  await enterUnplannedRun({ distance: '10,0', minutes: '49', seconds: '57' });
+
+  expect(screen.getByText('5:00 /km')).toBeOnTheScreen();
+});
+
+test('rejects an impossible pace inline', async () => {
+  await openRunTab();
+  await enterUnplannedRun({ distance: '50', minutes: '25' });
+
+  await pressControl('Save run');
+
+  expect(screen.getByText(PACE_ERROR)).toBeOnTheScreen();
+});
+
+test('clears the pace error when the distance is corrected', async () => {
+  await openRunTab();
+  await enterUnplannedRun({ distance: '50', minutes: '25' });
+  await pressControl('Save run');
+
+  await typeText('Distance', '5');
+
+  expect(screen.queryByText(PACE_ERROR)).toBeNull();
+});
+
+test('logs one run for a double tap on Save', async () => {
+  const { server } = await openRunTab();
+  await enterUnplannedRun({ distance: '5', minutes: '30' });
+
+  const saveButton = screen.getByRole('button', { name: 'Save run' });
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await settleApp();
+
+  expect(Object.values(server.records.session)).toHaveLength(1);
+});
+
+test('asks before discarding a typed result', async () => {
+  await openRunTab();
+  await enterUnplannedRun({ distance: '5', minutes: '30' });
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('shows fuel for a run of more than 75 minutes', async () => {
+  const profile = buildProfile({ minutesPerDay: 150, weeklyRunKm: 45, longestRunKm: 20 });
+  await openRunTab({ hasPlan: true, profile });
+
+  await pressControl(/^Long run/);
+
+  expect(screen.getByText('Fuel for this run')).toBeOnTheScreen();
+});
+
+test('returns to today’s run when the tab is pressed again', async () => {
+  await openRunTab({ hasPlan: true });
+  await pressControl(/^Long run/);
+
+  await pressControl('Run', 'tab');
+
+  expect(screen.getByRole('heading', { name: 'Tempo run' })).toBeOnTheScreen();
+});

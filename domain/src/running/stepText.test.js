@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  DATES,
+  THRESHOLD_PACE_SEC_PER_KM,
+  buildDatedSession,
+} from '@kilomile/test/factories/calendar.js';
+import { createRaceTarget } from './raceDemands.js';
+import { describeRunSteps, listRunTargetStats } from './stepText.js';
+
+const SETTINGS = { thresholdPaceSecPerKm: THRESHOLD_PACE_SEC_PER_KM, distanceUnit: 'km' };
+
+test('gives each step of an interval run its effort and pace range', () => {
+  const run = buildDatedSession('interval', DATES.monday, { durationMin: 43 });
+
+  assert.deepEqual(describeRunSteps(run, SETTINGS), [
+    { title: 'Warm up', detail: '11 min, easy enough to talk', paceRange: '6:01–6:48' },
+    { title: '5 × 3 min fast', detail: 'Hard, a word at a time', paceRange: 'under 5:12' },
+    { title: '2 min jog between', detail: 'Very light, barely working', paceRange: 'over 6:48' },
+    { title: 'Cool down', detail: '9 min, very light, barely working', paceRange: 'over 6:48' },
+  ]);
+});
+
+test('gives a walking step no pace range', () => {
+  const run = buildDatedSession('easy', DATES.monday, { runWalkStage: 0 });
+
+  assert.deepEqual(describeRunSteps(run, SETTINGS)[0], {
+    title: 'Warm up',
+    detail: '5 min, brisk walk',
+    paceRange: null,
+  });
+});
+
+test('lists the shorter last repeat of a run/walk', () => {
+  const run = buildDatedSession('easy', DATES.monday, { durationMin: 28, runWalkStage: 6 });
+
+  assert.equal(describeRunSteps(run, SETTINGS)[1].title, '2 × 8 min + 4 min easy');
+});
+
+test('paces a race by its predicted finish', () => {
+  const race = { focus: 'race', runTarget: createRaceTarget('fiveK', THRESHOLD_PACE_SEC_PER_KM) };
+
+  assert.equal(describeRunSteps(race, SETTINGS)[0].paceRange, '4:54–5:09');
+});
+
+test('gives the target in miles', () => {
+  const run = buildDatedSession('easy', DATES.monday);
+
+  assert.deepEqual(listRunTargetStats(run, { ...SETTINGS, distanceUnit: 'mi' }), [
+    { value: '40', label: 'minutes' },
+    { value: '3.9', label: 'mi, about' },
+    { value: '10:17', label: 'per mi, Zone 2' },
+  ]);
+});

@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DATES, buildActiveWeek, buildDatedSession } from '@kilomile/test/factories/calendar.js';
+import { listMoveDates, listMoveOptions } from './moveOptions.js';
+
+const WEEK = buildActiveWeek({ minutesPerDay: 60 });
+
+function getFridayOption(session, otherSessions, week = WEEK) {
+  const sessions = [session, ...otherSessions];
+  return listMoveOptions({ session, sessions, week, today: DATES.friday })[0];
+}
+
+test('offers the other days of the week from today', () => {
+  const session = buildDatedSession('easy', DATES.saturday);
+
+  assert.deepEqual(listMoveDates(session, DATES.friday), ['2027-01-08', '2027-01-10']);
+});
+
+test('offers no day for a planned session of a past week', () => {
+  assert.deepEqual(listMoveDates(buildDatedSession('easy', DATES.lastSunday), DATES.sunday), []);
+});
+
+test('offers the current week for an added session of a past week', () => {
+  const session = buildDatedSession('easy', DATES.lastSunday, { weekId: null });
+
+  assert.deepEqual(listMoveDates(session, DATES.sunday), ['2027-01-10']);
+});
+
+test('marks a free day as fine', () => {
+  assert.equal(getFridayOption(buildDatedSession('easy', DATES.monday), []).verdict, 'fine');
+});
+
+test('names the rule that a day breaks', () => {
+  const longRun = buildDatedSession('long', DATES.saturday);
+
+  const { title } = getFridayOption(buildDatedSession('lower', DATES.monday), [longRun]);
+
+  assert.equal(title, 'Heavy legs before a key run');
+});
+
+test('does not count missed leg work against a long run', () => {
+  const missedLift = buildDatedSession('lower', DATES.thursday);
+
+  const { verdict } = getFridayOption(buildDatedSession('long', DATES.saturday), [missedLift]);
+
+  assert.equal(verdict, 'fine');
+});
+
+test('adds the minutes of the sessions already on the day', () => {
+  const tempoRun = buildDatedSession('tempo', DATES.friday);
+
+  assert.deepEqual(getFridayOption(buildDatedSession('easy', DATES.monday), [tempoRun]), {
+    date: '2027-01-08',
+    verdict: 'exceedsMinutes',
+    title: 'Too few minutes',
+    message: 'Same day as Tempo run. Needs 80 min, and you have 60.',
+  });
+});
+
+test('uses the minutes of an overridden week', () => {
+  const week = { ...WEEK, override: { minutesPerDay: 30 } };
+
+  const { verdict } = getFridayOption(buildDatedSession('easy', DATES.monday), [], week);
+
+  assert.equal(verdict, 'exceedsMinutes');
+});

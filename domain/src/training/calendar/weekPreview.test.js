@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DATES, buildDatedSession } from '@kilomile/test/factories/calendar.js';
+import { compareProposedSessions } from './weekPreview.js';
+
+const RUN = buildDatedSession('easy', DATES.thursday);
+
+function compareWith(proposedSessions) {
+  return compareProposedSessions({ sessions: [RUN], proposedSessions, today: DATES.tuesday });
+}
+
+for (const [title, session, expectedLabel] of [
+  ['an unchanged session', RUN, null],
+  ['a moved session', buildDatedSession('easy', DATES.friday), 'From Thu'],
+  ['a shorter session', buildDatedSession('easy', DATES.thursday, { durationMin: 20 }), 'Changed'],
+  ['another focus under the same id', buildDatedSession('tempo', RUN.date, { id: 'easy' }), 'New'],
+]) {
+  test(`labels ${title} as ${expectedLabel}`, () => {
+    assert.equal(compareWith([session]).entries[0].changeLabel, expectedLabel);
+  });
+}
+
+test('lists a session that the proposal skips as dropped', () => {
+  assert.deepEqual(compareWith([{ ...RUN, state: 'skipped' }]), {
+    entries: [],
+    droppedSessions: [RUN],
+  });
+});

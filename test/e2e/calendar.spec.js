@@ -1,0 +1,133 @@
+import { expect, test } from './support/fixtures.js';
+import { saveRunLog } from './support/run.js';
+
+// Since last Wednesday, the demo athlete has done every session of this pattern from Monday on:
+// intervals, full body, easy run, lower body, upper body, long run, rest.
+
+async function openCalendar(phone, accountName = 'streak') {
+  const athlete = await phone.openDemoAccount(accountName);
+  await phone.openTab('Calendar');
+  return athlete;
+}
+
+function getDay(phone, weekday) {
+  return phone.getControl(weekday, 'group');
+}
+
+async function chooseOption(phone, sessionName, option) {
+  await phone.pressControl(`Options for ${sessionName}`);
+  await phone.pressControl(option);
+}
+
+async function fetchSessions(athlete, isIncluded) {
+  await athlete.syncOperations();
+  return Object.values(athlete.records.session).filter(isIncluded);
+}
+
+async function fetchFocuses(athlete, date) {
+  const sessions = await fetchSessions(athlete, (session) => session.date === date);
+  return sessions.map(({ focus }) => focus).sort();
+}
+
+test('a move names the rule beforehand, works offline and raises the badge', async ({ phone }) => {
+  const athlete = await openCalendar(phone);
+  await expect(phone.getText('Recovery looks good this week')).toBeVisible();
+  await phone.updateSettings({ isOffline: true });
+
+  await chooseOption(phone, 'Lower body on Thursday', 'Move to another day');
+  await phone.pressControl('Friday: Heavy legs before a key run');
+
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await expect(
+    phone.getText('Lower body on Friday leaves your legs tired for Long run on Saturday.'),
+  ).toBeVisible();
+  await phone.updateSettings({ isOffline: false });
+  await expect.poll(() => fetchFocuses(athlete, '2027-01-08')).toEqual(['lower', 'upper']);
+});
+
+test('Undo restores a skipped session', async ({ phone }) => {
+  await openCalendar(phone);
+  await chooseOption(phone, 'Easy run on Wednesday', 'Skip this session');
+  await expect(getDay(phone, 'Wednesday')).toContainText('Skipped');
+
+  await phone.pressControl('Undo');
+
+  await expect(phone.getControl('Wednesday: Easy run, Planned')).toBeVisible();
+});
+
+test('a free athlete adds a lift to come and a run from last week', async ({ phone }) => {
+  await openCalendar(phone, 'free');
+
+  await phone.pressControl('Nothing planned. Add a session on Thursday');
+  await phone.pressControl('Lift', 'radio');
+  await phone.pressControl('Add to my week');
+  await expect(phone.getControl('Thursday: Full body, Planned')).toBeVisible();
+
+  await phone.pressControl('Previous week');
+  await phone.pressControl('Nothing logged. Add a session on Saturday');
+  await phone.pressControl('Enter distance and time');
+  await phone.typeText('Distance', '8');
+  await phone.typeText('Time, minutes', '48');
+  await saveRunLog(phone);
+  await expect(getDay(phone, 'Saturday')).toContainText('8 km · 48:00');
+});
+
+test('logs of a past week can be corrected and deleted', async ({ phone }) => {
+  await openCalendar(phone);
+  await phone.pressControl('Previous week');
+
+  await chooseOption(phone, 'Long run on Saturday', 'Correct this log');
+  await phone.typeText('Distance', '10,5');
+  await phone.pressControl('Save run');
+  await expect(getDay(phone, 'Saturday')).toContainText('10.5 km');
+
+  await chooseOption(phone, 'Upper body on Friday', 'Delete this log');
+  await phone.pressControl('Delete log');
+  await expect(getDay(phone, 'Friday')).toContainText('Missed');
+});
+
+test('Rearrange my week previews and applies a day for the missed session', async ({ phone }) => {
+  await openCalendar(phone);
+  await phone.advanceDays(1);
+
+  await phone.pressControl('Rearrange my week');
+  await expect(phone.getText('From Mon')).toBeVisible();
+  await expect(phone.getText('Left out: Easy run')).toBeVisible();
+  await phone.pressControl('Apply');
+
+  await expect(phone.getControl(/: Intervals, Planned$/)).toBeVisible();
+  await expect(phone.getText('Recovery looks good this week')).toBeVisible();
+});
+
+test('other days, minutes and equipment change this week and not the next', async ({ phone }) => {
+  const athlete = await openCalendar(phone);
+  const fetchNextLifts = () =>
+    fetchSessions(athlete, ({ weekId, kind }) => weekId === '2027-01-11' && kind === 'lift');
+  const expectedLifts = await fetchNextLifts();
+
+  await phone.pressControl(/^This week is different/);
+  await phone.pressControl('Tuesday', 'checkbox');
+  await phone.pressControl('30 min', 'radio');
+  await phone.pressControl('Bodyweight', 'radio');
+  await phone.pressControl('Preview week');
+  await expect(phone.getText(/push-up/i).first()).toBeVisible();
+  await phone.pressControl('Apply');
+
+  await expect(phone.getText('30 min · Mon, Wed, Thu, Fri, Sat · Bodyweight only')).toBeVisible();
+  await expect(getDay(phone, 'Tuesday')).toContainText('Rest day');
+  expect(await fetchNextLifts()).toEqual(expectedLifts);
+});
+
+test('a week marked as ill is empty until it goes back to normal', async ({ phone }) => {
+  await openCalendar(phone);
+  await phone.pressControl('Next week');
+  await phone.pressControl(/^Next week is different/);
+  await phone.pressControl('I’m ill', 'switch');
+  await phone.pressControl('Preview week');
+  await phone.pressControl('Apply');
+  await expect(phone.getControl(/^Rest day/)).toHaveCount(7);
+
+  await phone.pressControl('Back to normal');
+
+  await expect(phone.getControl(/^Rest day/)).toHaveCount(1);
+});

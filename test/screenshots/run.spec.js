@@ -1,0 +1,59 @@
+import { NON_RUNNER_ANSWERS } from '@kilomile/domain';
+import { test } from '../e2e/support/fixtures.js';
+import { saveRunLog } from '../e2e/support/run.js';
+import { captureScreen } from './captureScreen.js';
+
+test('planned run and its log', async ({ phone }) => {
+  await phone.openDemoAccount('streak');
+  await phone.openTab('Run');
+  await captureScreen(phone, 'run-intervals');
+  await phone.getControl('Log an unplanned run').evaluate((element) => element.scrollIntoView());
+  await captureScreen(phone, 'run-lists');
+
+  await phone.pressControl('Log this run');
+  await captureScreen(phone, 'run-log');
+  await phone.typeText('Distance', '64');
+  await phone.pressControl('Save run');
+  await captureScreen(phone, 'run-log-invalid');
+  await phone.typeText('Distance', '6.24');
+  await saveRunLog(phone);
+  await phone.getControl('6.24 km', 'group').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'run-result');
+  await phone.pressControl('Delete this log');
+  await captureScreen(phone, 'run-delete');
+  await phone.pressControl('Cancel');
+  await phone.advanceDays(3);
+  await phone.pressControl(/^Easy run · Yesterday/);
+  await captureScreen(phone, 'run-missed');
+});
+
+test('run/walk', async ({ phone }) => {
+  await phone.openDemoAccount('streak', { ...NON_RUNNER_ANSWERS, distanceUnit: 'mi' });
+  await phone.openTab('Run');
+  await captureScreen(phone, 'run-walk');
+});
+
+test('race day', async ({ phone }) => {
+  await phone.openDemoAccount('streak', {
+    weeklyRunKm: 50,
+    longestRunKm: 28,
+    raceGoal: { distance: 'marathon', date: '2027-01-10' },
+  });
+  await phone.openTab('Run');
+  await phone.pressControl(/^Long run/);
+  await captureScreen(phone, 'run-long-result');
+  await phone.pressControl(/^Race day/);
+  await captureScreen(phone, 'run-race');
+});
+
+test('without a plan', async ({ phone }) => {
+  await phone.openDemoAccount('free', { fiveKSeconds: null });
+  await phone.openTab('Run');
+  await captureScreen(phone, 'run-free');
+  await phone.pressControl('Log a run');
+  await captureScreen(phone, 'run-log-unplanned');
+  await phone.typeText('Distance', '12,5');
+  await phone.typeText('Time, minutes', '80');
+  await saveRunLog(phone);
+  await captureScreen(phone, 'run-unplanned-result');
+});
