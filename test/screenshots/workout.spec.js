@@ -9,9 +9,8 @@ import {
 import { captureScreen } from './captureScreen.js';
 
 async function openWorkoutTab(phone, accountName, profileChanges) {
-  const athlete = await phone.openDemoAccount(accountName, profileChanges);
+  await phone.openDemoAccount(accountName, profileChanges);
   await phone.openTab('Workout');
-  return athlete;
 }
 
 test('planned workout', async ({ phone }) => {
@@ -52,6 +51,8 @@ test('planned workout', async ({ phone }) => {
   await logRemainingSets(phone);
   await captureScreen(phone, 'workout-all-sets');
   await saveWorkout(phone);
+  await captureScreen(phone, 'workout-celebration');
+  await phone.pressControl('Done');
   await captureScreen(phone, 'workout-summary');
   await phone.pressControl('Delete workout');
   await captureScreen(phone, 'workout-delete');

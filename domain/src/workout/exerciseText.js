@@ -4,12 +4,12 @@ import { listConflictingAreas } from '../training/lifting/exerciseSelection.js';
 
 const PER_IMPLEMENT_LOAD_TYPES = ['dumbbell', 'kettlebell'];
 
-/** Says how to read the load and reps of `exercise`. Empty where they need no explanation. */
-export function describeSetCounting({ loadType, isUnilateral, repUnit }) {
+/** Returns the sentences, if any, that say how to read the load and reps of an exercise. */
+export function listCountingHints({ loadType, isUnilateral, repUnit }) {
   const sentences = [];
   if (PER_IMPLEMENT_LOAD_TYPES.includes(loadType)) sentences.push(`Weight is per ${loadType}.`);
   if (isUnilateral) sentences.push(`${repUnit === 'second' ? 'Time is' : 'Reps are'} per side.`);
-  return sentences.join(' ');
+  return sentences;
 }
 
 /** Returns "Loads your knee and hip", or null if `exercise` loads none of `restrictedAreas`. */

@@ -30,13 +30,23 @@ export function formatShortSet({ loadKg, reps }, { exercise, weightUnit }) {
   return joinLoadAndReps(formatLoadNumber(loadKg, weightUnit), reps, exercise);
 }
 
-/** Formats as "60 kg × 8, 8, 7", or set by set where the loads differ. */
-export function formatSetList(sets, { exercise, weightUnit }) {
-  const [{ loadKg }] = sets;
-  if (sets.length === 1 || sets.some((set) => set.loadKg !== loadKg)) {
-    return sets.map((set) => formatSetWithUnit(set, { exercise, weightUnit })).join(', ');
+function groupConsecutiveLoads(sets) {
+  const groups = [];
+  for (const { loadKg, reps } of sets) {
+    if (groups.at(-1)?.loadKg !== loadKg) groups.push({ loadKg, repCounts: [] });
+    groups.at(-1).repCounts.push(reps);
   }
-  const repsText = sets.map((set) => set.reps).join(', ');
-  if (loadKg) return joinLoadAndReps(formatSetLoad(loadKg, weightUnit), repsText, exercise);
-  return `${repsText} ${exercise.repUnit === 'second' ? 's' : 'reps'}`;
+  return groups;
+}
+
+/** Formats as "60 kg × 8, 8 · 55 kg × 7" or "12, 10 reps". */
+export function formatSetList(sets, { exercise, weightUnit }) {
+  if (sets.length === 1) return formatSetWithUnit(sets[0], { exercise, weightUnit });
+
+  const groupTexts = groupConsecutiveLoads(sets).map(({ loadKg, repCounts }) => {
+    const repsText = repCounts.join(', ');
+    if (loadKg) return joinLoadAndReps(formatSetLoad(loadKg, weightUnit), repsText, exercise);
+    return `${repsText} ${exercise.repUnit === 'second' ? 's' : 'reps'}`;
+  });
+  return groupTexts.join(' · ');
 }

@@ -1,6 +1,6 @@
 import { findExercise } from '../catalog/exercises/index.js';
 import { sumBy } from '../collections/collections.js';
-import { formatNumber } from '../numbers/numberText.js';
+import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { countSets } from '../training/lifting/liftVolume.js';
 import { getSessionTitle } from '../training/sessionText.js';
 import { SEC_PER_MIN } from '../units/durations.js';
@@ -54,8 +54,11 @@ export function listWorkoutStats({ session, setLogs, weightUnit }) {
 export function createWorkoutAchievement({ session, setLogs, records, weightUnit }) {
   return {
     kind: 'workout',
-    title: 'Workout done',
-    subtitle: getSessionTitle(session),
+    title: `${getSessionTitle(session)} done`,
+    subtitle:
+      records.length > 0
+        ? `You set ${formatCount(records.length, 'new record')}.`
+        : 'Another workout in the bank.',
     date: session.date,
     stats: listWorkoutStats({ session, setLogs, weightUnit }),
     highlights: records.map(

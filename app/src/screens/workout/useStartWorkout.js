@@ -1,3 +1,6 @@
+import { createSession } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useServices } from '../../stores/AppContext.js';
 
@@ -12,4 +15,21 @@ export function useStartWorkout() {
       date: clock.getToday(),
       startedAt: clock.getNow().toISOString(),
     });
+}
+
+/** Returns `startNewWorkout({ focus, exerciseSlots })`, for a workout outside the plan. */
+export function useStartNewWorkout() {
+  const navigation = useNavigation();
+  const { clock, device } = useServices();
+  const dispatchOperation = useDispatchOperation();
+  const startWorkout = useStartWorkout();
+
+  const [startNewWorkout] = useAsyncAction(async ({ focus, exerciseSlots }) => {
+    const id = device.createId();
+    const session = createSession({ id, date: clock.getToday(), focus, exerciseSlots });
+    if (!(await dispatchOperation('addSession', { session }))) return;
+    await startWorkout(session);
+    navigation.setParams({ sessionId: id });
+  });
+  return startNewWorkout;
 }

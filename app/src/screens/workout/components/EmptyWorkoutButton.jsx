@@ -1,11 +1,7 @@
-import { FOCUS_LABELS, createSession } from '@kilomile/domain';
-import { useNavigation } from '@react-navigation/native';
+import { FOCUS_LABELS } from '@kilomile/domain';
 import { useState } from 'react';
 import { Button, DividedList, ListRow, Sheet } from '../../../components/index.js';
-import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
-import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
-import { useServices } from '../../../stores/AppContext.js';
-import { useStartWorkout } from '../useStartWorkout.js';
+import { useStartNewWorkout } from '../useStartWorkout.js';
 
 const FOCUS_OPTIONS = [
   { focus: 'full', icon: 'body', subtitle: 'Legs, pushing and pulling' },
@@ -14,19 +10,13 @@ const FOCUS_OPTIONS = [
 ];
 
 export function EmptyWorkoutButton({ variant = 'secondary' }) {
-  const navigation = useNavigation();
-  const { clock, device } = useServices();
-  const dispatchOperation = useDispatchOperation();
-  const startWorkout = useStartWorkout();
+  const startNewWorkout = useStartNewWorkout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const [startEmptyWorkout] = useAsyncAction(async (focus) => {
+  function startEmptyWorkout(focus) {
     setIsSheetOpen(false);
-    const session = createSession({ id: device.createId(), date: clock.getToday(), focus });
-    if (!(await dispatchOperation('addSession', { session }))) return;
-    await startWorkout(session);
-    navigation.setParams({ sessionId: session.id });
-  });
+    startNewWorkout({ focus, exerciseSlots: [] });
+  }
 
   return (
     <>

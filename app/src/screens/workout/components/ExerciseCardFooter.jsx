@@ -1,4 +1,4 @@
-import { MAX_SET_COUNT, describePlates, describeSetCounting } from '@kilomile/domain';
+import { MAX_SET_COUNT, describePlates, listCountingHints } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Row } from '../../../components/index.js';
 import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
@@ -10,7 +10,7 @@ export function ExerciseCardFooter({ exercise, row, setCount, weightUnit, onSetC
   const hasPlates = exercise.loadType === 'barbell' && !row.error;
   const lines = [
     hasPlates && describePlates(row.loadKg, weightUnit),
-    describeSetCounting(exercise),
+    ...listCountingHints(exercise),
   ];
 
   return (

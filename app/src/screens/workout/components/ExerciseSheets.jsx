@@ -1,11 +1,17 @@
-import { findExercise, formatCount, getMinSetCount, getSlotCompletion } from '@kilomile/domain';
+import {
+  describeExerciseEquipment,
+  findExercise,
+  formatCount,
+  getMinSetCount,
+  getSlotCompletion,
+} from '@kilomile/domain';
 import { ConfirmSheet, Sheet } from '../../../components/index.js';
 import { useRecord } from '../../../hooks/useRecords.js';
 import { useUpdateExercisePreference } from '../useUpdateExercisePreference.js';
 import { ExerciseOptions } from './ExerciseOptions.jsx';
 import { NoteSheet } from './NoteSheet.jsx';
 import { SwapOptions } from './SwapOptions.jsx';
-import { TechniqueSheet } from './TechniqueSheet.jsx';
+import { TechniqueSections } from './TechniqueSections.jsx';
 
 /** The sheets of one exercise. `sheetName` names the open one, or is null. */
 export function ExerciseSheets({
@@ -45,7 +51,15 @@ export function ExerciseSheets({
           onRemove={loggedCount > 0 ? () => onShowSheet('remove') : removeExercise}
         />
       </Sheet>
-      <TechniqueSheet {...getSheetProps('technique')} session={session} exercise={exercise} />
+      <Sheet
+        {...getSheetProps('technique')}
+        icon="barbell"
+        title={exercise.name}
+        subtitle={describeExerciseEquipment(exercise)}
+        isTall
+      >
+        <TechniqueSections session={session} exercise={exercise} />
+      </Sheet>
       <Sheet
         {...getSheetProps('swap')}
         icon="swap-horizontal"

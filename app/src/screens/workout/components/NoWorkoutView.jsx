@@ -2,6 +2,7 @@ import { DAYS_PER_WEEK, addDays, formatLongDate } from '@kilomile/domain';
 import { Card, EmptyState, NoPlanCard, Screen, ScreenHeader } from '../../../components/index.js';
 import { useWeek } from '../../../hooks/usePlan.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { Notices } from '../../notices/Notices.jsx';
 import { EmptyWorkoutButton } from './EmptyWorkoutButton.jsx';
 import { OtherLifts } from './OtherLifts.jsx';
 
@@ -15,6 +16,7 @@ export function NoWorkoutView() {
       isRefreshable
       header={<ScreenHeader overline={formatLongDate(today)} title="Workout" />}
     >
+      <Notices placement="workout" />
       {week || nextWeek ? (
         <Card>
           <EmptyState
@@ -31,6 +33,7 @@ export function NoWorkoutView() {
         </NoPlanCard>
       )}
       <OtherLifts date={today} />
+      <OtherLifts date={addDays(today, -DAYS_PER_WEEK)} />
     </Screen>
   );
 }

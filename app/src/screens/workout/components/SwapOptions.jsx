@@ -60,7 +60,7 @@ export function SwapOptions({ session, slot, hasLogs, isDisabled, onSwap }) {
             onChange={setScope}
           />
         )}
-        {hasLogs && <Note>The sets you’ve logged stay. The new exercise takes the rest.</Note>}
+        {hasLogs && <Note>Logged sets stay. Only the others are swapped.</Note>}
       </View>
       <FlatList
         data={alternatives}

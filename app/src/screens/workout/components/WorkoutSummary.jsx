@@ -2,16 +2,23 @@ import {
   findExercise,
   formatSetList,
   formatSetWithUnit,
+  listRepeatedSlots,
   listSlotLogs,
   listWorkoutStats,
   summarizeSlot,
 } from '@kilomile/domain';
 import { Button, ListCard, ListRow, Pill, SectionLabel } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
+import { useStartNewWorkout } from '../useStartWorkout.js';
 import { SummaryCard } from './SummaryCard.jsx';
 
 export function WorkoutSummary({ session, setLogs, records, onShare, onEditSets }) {
   const { weightUnit } = useProfile();
+  const startNewWorkout = useStartNewWorkout();
+
+  function repeatWorkout() {
+    startNewWorkout({ focus: session.focus, exerciseSlots: listRepeatedSlots(session, setLogs) });
+  }
 
   function renderSlot(slot) {
     const exercise = findExercise(slot.exerciseId);
@@ -60,6 +67,9 @@ export function WorkoutSummary({ session, setLogs, records, onShare, onEditSets 
         </>
       )}
       <Button label="Edit sets" icon="create-outline" variant="secondary" onPress={onEditSets} />
+      {session.weekId === null && (
+        <Button label="Repeat workout" icon="repeat" variant="secondary" onPress={repeatWorkout} />
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Button, Screen, Skeleton } from '../../../components/index.js';
 import { useLoadedDateRange } from '../../../hooks/useLoadedDateRange.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
 import { SPACING } from '../../../theme/index.js';
+import { Notices } from '../../notices/Notices.jsx';
 import { useWorkoutResult } from '../useWorkoutResult.js';
 import { EffortSheet } from './EffortSheet.jsx';
 import { EmptyWorkoutButton } from './EmptyWorkoutButton.jsx';
@@ -51,6 +52,7 @@ export function WorkoutView({ session }) {
   return (
     <Screen header={header} scrollRef={scrollRef} isRefreshable>
       {mode === 'inProgress' && <KeepAwake />}
+      {!isLogging && <Notices placement="workout" />}
       {mode === 'skipped' && <SkippedWorkout session={session} />}
       {mode === 'done' && !isLoaded && <Skeleton height={240} />}
       {mode === 'done' && isLoaded && (

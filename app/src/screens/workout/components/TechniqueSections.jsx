@@ -1,6 +1,5 @@
-import { describeExerciseEquipment } from '@kilomile/domain';
 import { useState } from 'react';
-import { SegmentedControl, Sheet } from '../../../components/index.js';
+import { SegmentedControl } from '../../../components/index.js';
 import { ExerciseHistory } from './ExerciseHistory.jsx';
 import { TechniqueGuide } from './TechniqueGuide.jsx';
 
@@ -9,17 +8,11 @@ const SECTION_OPTIONS = [
   { value: 'history', label: 'History' },
 ];
 
-export function TechniqueSheet({ session, exercise, ...sheetProps }) {
+export function TechniqueSections({ session, exercise }) {
   const [section, setSection] = useState('technique');
 
   return (
-    <Sheet
-      icon="barbell"
-      title={exercise.name}
-      subtitle={describeExerciseEquipment(exercise)}
-      isTall
-      {...sheetProps}
-    >
+    <>
       <SegmentedControl
         label="Section"
         options={SECTION_OPTIONS}
@@ -31,6 +24,6 @@ export function TechniqueSheet({ session, exercise, ...sheetProps }) {
       ) : (
         <ExerciseHistory session={session} exercise={exercise} />
       )}
-    </Sheet>
+    </>
   );
 }

@@ -1,0 +1,246 @@
+import { convertToKg, createUpsert } from '@kilomile/domain';
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { NOW, buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildSetLog, buildSlot, buildWorkout } from '@kilomile/test/factories/workouts.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { ExerciseTitle } from './components/ExerciseTitle.jsx';
+
+jest.mock('expo-keep-awake');
+// Every exercise card renders one title, so its calls count the renders of each card.
+jest.mock('./components/ExerciseTitle.jsx', () => ({
+  ExerciseTitle: jest.fn(jest.requireActual('./components/ExerciseTitle.jsx').ExerciseTitle),
+}));
+
+const FINISHED_WORKOUT = {
+  session: buildWorkout({ state: 'done', effort: 6, startedAt: NOW, finishedAt: NOW }),
+  setLogs: [buildSetLog()],
+};
+const PLANK_WORKOUT = {
+  session: buildWorkout({
+    exerciseSlots: [buildSlot({ exerciseId: 'plank', reps: 30, loadKg: null })],
+  }),
+};
+
+async function renderWorkout({ session = buildWorkout(), setLogs = [], profile } = {}) {
+  const changes = [
+    createUpsert('session', session),
+    ...setLogs.map((setLog) => createUpsert('setLog', setLog)),
+  ];
+  const app = await renderApp({
+    profile: buildProfile(profile),
+    setUp: ({ server }) => server.saveChanges(changes),
+  });
+  await pressControl('Workout', 'tab');
+  return app;
+}
+
+const checkSet = (setNumber) => pressControl(`Set ${setNumber} done`, 'checkbox');
+const listSetLogs = (server) => Object.values(server.records.setLog);
+const listRenderedSlotIds = () => [
+  ...new Set(ExerciseTitle.mock.calls.map(([{ slot }]) => slot.id)),
+];
+
+async function pressTwice(name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await settleApp();
+}
+
+describe('logging', () => {
+  test('one tap logs a set as prescribed, with a pulse', async () => {
+    const { server, services } = await renderWorkout();
+
+    await checkSet(1);
+
+    expect(listSetLogs(server)).toEqual([buildSetLog()]);
+    expect(services.haptics.playPulse.mock.calls).toEqual([[2]]);
+  });
+
+  test('one tap logs a load typed with a comma while its field has focus', async () => {
+    const { server } = await renderWorkout();
+    fireEvent(screen.getByLabelText('Set 1 load'), 'focus');
+    await typeText('Set 1 load', '72,5');
+
+    await checkSet(1);
+
+    expect(listSetLogs(server)).toMatchObject([{ loadKg: 72.5 }]);
+  });
+
+  test('an invalid load shows a message and is not logged', async () => {
+    const { server } = await renderWorkout();
+    await typeText('Set 1 load', '7a');
+
+    await checkSet(1);
+
+    expect(screen.getByText('Enter the load as a number.')).toBeOnTheScreen();
+    expect(listSetLogs(server)).toEqual([]);
+  });
+
+  test('187 lb is still 187 lb after a restart', async () => {
+    const session = buildWorkout({
+      exerciseSlots: [buildSlot({ loadKg: convertToKg(145, 'lb') })],
+    });
+    const { restartApp } = await renderWorkout({ session, profile: { weightUnit: 'lb' } });
+    await typeText('Set 1 load', '187');
+    await checkSet(1);
+
+    await restartApp();
+    await pressControl('Workout', 'tab');
+
+    expect(screen.getByLabelText('Set 1 load')).toHaveDisplayValue('187');
+  });
+
+  test('a hold that is stopped early logs the seconds held', async () => {
+    const { server, setClock } = await renderWorkout(PLANK_WORKOUT);
+    await pressControl('Start 30 s hold');
+    await setClock({ now: '2027-01-04T09:00:27.000Z' });
+
+    await pressControl('Stop');
+
+    expect(listSetLogs(server)).toMatchObject([{ reps: 22 }]);
+  });
+
+  test('the screen stays awake from the start of the workout', async () => {
+    useKeepAwake.mockClear();
+    await renderWorkout();
+    expect(useKeepAwake).not.toHaveBeenCalled();
+
+    await pressControl('Start');
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test('an exercise that loads an injured area is flagged', async () => {
+    await renderWorkout({ profile: { injuries: ['lowerBack'] } });
+
+    expect(screen.getByText('Loads your lower back')).toBeOnTheScreen();
+  });
+});
+
+describe('rest timer', () => {
+  test('a 90 s rest has 30 s left after 60 s in the background', async () => {
+    const { setClock } = await renderWorkout();
+    await checkSet(1);
+
+    await setClock({ now: '2027-01-04T09:01:00.000Z' });
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/0:30$/);
+  });
+
+  test('a restart after two sets resumes with both sets and the timer', async () => {
+    const { restartApp } = await renderWorkout();
+    await checkSet(1);
+    await checkSet(2);
+
+    await restartApp();
+    await pressControl('Workout', 'tab');
+
+    expect(screen.getByText('2 of 5 sets')).toBeOnTheScreen();
+    expect(screen.getByRole('timer')).toHaveTextContent(/1:30$/);
+  });
+
+  test('two quick taps on +15 save a rest of 120 s', async () => {
+    const { server } = await renderWorkout();
+    await checkSet(1);
+
+    await pressTwice('Rest 15 seconds more');
+
+    expect(server.records.exercisePreference['bench-press'].restSec).toBe(120);
+  });
+
+  test('the timer goes away when the rest is over', async () => {
+    const { setClock } = await renderWorkout();
+    await checkSet(1);
+
+    await setClock({ now: '2027-01-04T09:01:30.000Z' });
+
+    expect(screen.queryByRole('timer')).toBeNull();
+  });
+
+  test('unchecking the set stops its timer', async () => {
+    await renderWorkout();
+    await checkSet(1);
+
+    await checkSet(1);
+
+    expect(screen.queryByRole('timer')).toBeNull();
+  });
+});
+
+describe('render count', () => {
+  test('logging a set re-renders no other exercise card', async () => {
+    await renderWorkout();
+    ExerciseTitle.mockClear();
+
+    await checkSet(1);
+
+    expect(listRenderedSlotIds()).toEqual(['press']);
+  });
+
+  test('a timer tick re-renders no exercise card', async () => {
+    const { setClock } = await renderWorkout();
+    await checkSet(1);
+    ExerciseTitle.mockClear();
+
+    await setClock({ now: '2027-01-04T09:00:01.000Z' });
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/1:29$/);
+    expect(listRenderedSlotIds()).toEqual([]);
+  });
+});
+
+describe('finishing', () => {
+  test('finishing with 2 of 5 sets checked stores 2 sets', async () => {
+    const { server } = await renderWorkout();
+    await checkSet(1);
+    await checkSet(2);
+    await pressControl('Finish');
+    await pressControl('Effort 7', 'radio');
+
+    await pressControl('Save workout');
+
+    expect(server.records.session.workout).toMatchObject({ state: 'done', effort: 7 });
+    expect(listSetLogs(server)).toHaveLength(2);
+  });
+
+  test('double taps on Finish and Save finish the workout once', async () => {
+    const { server } = await renderWorkout();
+    await checkSet(1);
+    await pressTwice('Finish');
+    await pressControl('Effort 7', 'radio');
+
+    await pressTwice('Save workout');
+
+    const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+    expect(operations.filter(({ op }) => op === 'finishWorkout')).toHaveLength(1);
+  });
+
+  test('a set of a finished workout can be corrected', async () => {
+    const { server } = await renderWorkout(FINISHED_WORKOUT);
+    await pressControl('Edit sets');
+
+    await typeText('Set 1 reps', '6');
+
+    expect(listSetLogs(server)).toEqual([buildSetLog({ reps: 6 })]);
+  });
+
+  test('deleting a finished workout returns it to the plan without its sets', async () => {
+    const { server } = await renderWorkout(FINISHED_WORKOUT);
+    await pressControl('Delete workout');
+
+    await pressControl('Delete');
+
+    expect(server.records.session.workout).toEqual(buildWorkout());
+    expect(listSetLogs(server)).toEqual([]);
+  });
+
+  test('a skipped workout can be restored', async () => {
+    await renderWorkout({ session: buildWorkout({ state: 'skipped' }) });
+
+    await pressControl('Restore workout');
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildSetLog, buildWorkout } from '../../../test/factories/workouts.js';
+import { findExercise } from '../catalog/exercises/index.js';
+import {
+  listExerciseHistory,
+  listExerciseHistoryStats,
+  listRepeatedSlots,
+} from './exerciseHistory.js';
+
+const HISTORY = listExerciseHistory([
+  buildSetLog({ sessionId: 'newer', date: '2026-12-28', setIndex: 1, reps: 7 }),
+  buildSetLog({ sessionId: 'older', date: '2026-12-21', loadKg: 57.5 }),
+  buildSetLog({ sessionId: 'newer', date: '2026-12-28', setIndex: 0, reps: 8 }),
+]);
+
+test('lists the latest workout first', () => {
+  assert.deepEqual(
+    HISTORY.map((workout) => workout.sessionId),
+    ['newer', 'older'],
+  );
+});
+
+test('orders the sets of a workout by index', () => {
+  assert.deepEqual(
+    HISTORY[0].sets.map((set) => set.reps),
+    [8, 7],
+  );
+});
+
+test('compares each workout with the one before it', () => {
+  assert.deepEqual(
+    HISTORY.map((workout) => workout.trend),
+    ['up', null],
+  );
+});
+
+test('heads the history with the top set and its estimated maximum', () => {
+  const stats = listExerciseHistoryStats(HISTORY, {
+    exercise: findExercise('bench-press'),
+    weightUnit: 'kg',
+  });
+
+  assert.deepEqual(
+    stats.map((stat) => stat.value),
+    ['60 kg × 8', '76 kg'],
+  );
+});
+
+test('repeats a workout at its logged loads, and elsewhere as prescribed', () => {
+  const slots = listRepeatedSlots(buildWorkout(), [buildSetLog({ loadKg: 65 })]);
+
+  assert.deepEqual(
+    slots.map((slot) => slot.loadKg),
+    [65, 50],
+  );
+});

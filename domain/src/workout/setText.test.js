@@ -1,0 +1,22 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { findExercise } from '../catalog/exercises/index.js';
+import { formatSetList } from './setText.js';
+
+const buildSets = (loadKg, repCounts) => repCounts.map((reps) => ({ loadKg, reps }));
+
+for (const [exerciseId, sets, expectedText] of [
+  ['bench-press', buildSets(61.25, [8, 8, 7]), '61.25 kg × 8, 8, 7'],
+  ['bench-press', [...buildSets(60, [8, 8]), ...buildSets(55, [7])], '60 kg × 8, 8 · 55 kg × 7'],
+  ['pull-up', buildSets(null, [8, 6]), '8, 6 reps'],
+  ['pull-up', buildSets(null, [1]), '1 rep'],
+  ['plank', buildSets(null, [30, 25]), '30, 25 s'],
+  ['plank', buildSets(10, [30]), '10 kg × 30 s'],
+]) {
+  test(`formats sets as "${expectedText}"`, () => {
+    assert.equal(
+      formatSetList(sets, { exercise: findExercise(exerciseId), weightUnit: 'kg' }),
+      expectedText,
+    );
+  });
+}
