@@ -1,5 +1,6 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { test } from '../e2e/support/fixtures.js';
+import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { captureScreen } from './captureScreen.js';
 
 test.use({ now: '2027-01-08T09:00:00.000Z' });
@@ -41,6 +42,7 @@ test('an early check-in with a lighter week due', async ({ api, phone }) => {
     weightUnit: 'lb',
     distanceUnit: 'mi',
   });
+  await dismissStreakGaps(athlete);
   await phone.getText('Weekly check-in').waitFor();
   await phone.advanceDays(7);
   await athlete.syncOperations();
@@ -64,4 +66,7 @@ test('an early check-in with a lighter week due', async ({ api, phone }) => {
   await phone.advanceDays(1);
   await scrollToText(phone, 'Check-ins are part of Premium');
   await captureScreen(phone, 'check-in-lapsed');
+
+  await phone.advanceDays(6);
+  await captureScreen(phone, 'check-in-closed');
 });

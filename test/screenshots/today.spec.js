@@ -1,6 +1,7 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { listSessionOperations } from '@kilomile/dev/server/demo/trainingHistory.js';
 import { test } from '../e2e/support/fixtures.js';
+import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { NOW, TODAY } from '../factories/athletes.js';
 import { captureScreen } from './captureScreen.js';
 
@@ -18,7 +19,7 @@ async function captureToday(phone, expectedText, name) {
   await captureScreen(phone, `today-${name}`);
 }
 
-test('the days of a week', async ({ phone }) => {
+test('twelve weeks in, with a race goal', async ({ phone }) => {
   await phone.openDemoAccount('premium', {
     raceGoal: { distance: 'halfMarathon', date: '2027-03-28' },
   });
@@ -73,6 +74,7 @@ test('an ill week', async ({ phone }) => {
 test('free, back after a break, and lapsed', async ({ api, phone }) => {
   const athlete = await phone.openDemoAccount('free');
   const { userId } = athlete.credentials;
+  await dismissStreakGaps(athlete);
   await captureToday(phone, 'Generate plan', 'free');
 
   await setPremium(api, { userId, isPremium: true });

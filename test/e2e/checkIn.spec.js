@@ -1,0 +1,101 @@
+import { findExercise, sumBy } from '@kilomile/domain';
+import { expect, test } from './support/fixtures.js';
+import { dismissStreakGaps } from './support/streakGaps.js';
+
+const THIS_WEEK_ID = '2027-01-04';
+const NEXT_WEEK_ID = '2027-01-11';
+
+test.use({ now: '2027-01-09T18:00:00.000Z' });
+
+async function openCheckIn(phone) {
+  const athlete = await phone.openDemoAccount('checkInDue');
+  await phone.pressControl('Start check-in');
+  return athlete;
+}
+
+// The demo account is in week 3, so its fifth week in a row ends two weeks later.
+async function openFifthCheckIn(phone) {
+  const athlete = await phone.openDemoAccount('checkInDue');
+  await dismissStreakGaps(athlete);
+  await phone.getText('How did week 3 go?').waitFor();
+  await phone.advanceDays(7);
+  await phone.getText('What’s new in week 4, and why').waitFor();
+  await phone.advanceDays(8);
+  await phone.getText('What’s new in week 5, and why').waitFor();
+  await phone.pressControl('Start check-in');
+
+  await phone.getText('0 of 6 done').waitFor();
+  for (const checkbox of await phone.getControl(/ on \w+day$/, 'checkbox').all())
+    await checkbox.click();
+  return athlete;
+}
+
+async function submitCheckIn(phone, athlete) {
+  await phone.pressControl('Effort 6', 'radio');
+  await phone.pressControl('Submit check-in');
+  await phone.getControl('See next week').waitFor();
+  await athlete.syncOperations();
+}
+
+function listWeekSessions({ records }, weekId) {
+  return Object.values(records.session).filter((session) => session.weekId === weekId);
+}
+
+function countKneeLifts(athlete, weekId) {
+  return listWeekSessions(athlete, weekId)
+    .flatMap(({ exerciseSlots }) => exerciseSlots)
+    .filter(({ exerciseId }) => findExercise(exerciseId).loadedAreas.includes('knee')).length;
+}
+
+function sumRunKm(athlete, weekId) {
+  return sumBy(listWeekSessions(athlete, weekId), ({ runTarget }) => runTarget?.distanceKm ?? 0);
+}
+
+test('acceptance check 6: a full week at effort 6 adds 5 % to next week', async ({ phone }) => {
+  const athlete = await openCheckIn(phone);
+
+  await submitCheckIn(phone, athlete);
+
+  await expect(phone.getControl('6 / 6 sessions done', 'group')).toBeVisible();
+  await expect(phone.getControl(/^More lifting volume, .*, \+5 %$/, 'group')).toBeVisible();
+  await expect(phone.getControl(/^More running, .*, \+5 %$/, 'group')).toBeVisible();
+  expect(listWeekSessions(athlete, NEXT_WEEK_ID)).toHaveLength(6);
+
+  await phone.pressControl('See next week');
+
+  await expect(phone.getControl('11 – 17 Jan', 'heading')).toBeVisible();
+});
+
+test('acceptance check 7: knee pain 6 replaces knee lifts and cuts running by 20 %', async ({
+  phone,
+}) => {
+  const athlete = await openCheckIn(phone);
+
+  await phone.pressControl('Joint pain 6', 'radio');
+  await phone.pressControl('Knee', 'radio');
+  await submitCheckIn(phone, athlete);
+
+  await expect(phone.getControl(/^Less running, .*, −20 %$/, 'group')).toBeVisible();
+  await expect(phone.getText('replaces Back squat')).toBeVisible();
+  await expect(phone.getText(/see a physio or a doctor/)).toBeVisible();
+  expect(countKneeLifts(athlete, NEXT_WEEK_ID)).toBe(0);
+  expect(sumRunKm(athlete, NEXT_WEEK_ID) / sumRunKm(athlete, THIS_WEEK_ID)).toBeCloseTo(0.8);
+});
+
+test('the fifth check-in makes next week lighter by default', async ({ phone }) => {
+  const athlete = await openFifthCheckIn(phone);
+
+  await submitCheckIn(phone, athlete);
+
+  await expect(phone.getText('Because you have earned a lighter week')).toBeVisible();
+  await expect(phone.getControl(/^More lifting volume, .*, \+5 %$/, 'group')).toBeVisible();
+});
+
+test('the lighter week can be switched off', async ({ phone }) => {
+  const athlete = await openFifthCheckIn(phone);
+
+  await phone.pressControl('Make next week lighter', 'switch');
+  await submitCheckIn(phone, athlete);
+
+  expect(athlete.records.week['2027-01-25'].isLighter).toBe(false);
+});
