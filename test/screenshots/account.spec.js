@@ -1,11 +1,7 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { test } from '../e2e/support/fixtures.js';
+import { openProfileRow } from '../e2e/support/profileRows.js';
 import { captureScreen } from './captureScreen.js';
-
-async function openProfileRow(phone, title) {
-  await phone.openTab('Profile');
-  await phone.page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-}
 
 test('paywall', async ({ phone }) => {
   await phone.openDemoAccount('free');

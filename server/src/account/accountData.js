@@ -30,8 +30,13 @@ export async function exportTrainingLog(client, userId) {
     setLogs: Object.values(records.setLog),
     units: records.profile[PROFILE_ID],
   });
-  // Without `escape_formulas`, a spreadsheet runs a note that starts with =, +, - or @.
-  return stringify(rows, { header: true, columns: headersByField, escape_formulas: true });
+  return stringify(rows, {
+    header: true,
+    columns: headersByField,
+    // A spreadsheet runs a cell that starts with =, +, - or @, and may also split on ; or a tab.
+    escape_formulas: true,
+    quoted_match: /[;\t]/,
+  });
 }
 
 export async function deleteAccount(client, { user, authSecret }) {

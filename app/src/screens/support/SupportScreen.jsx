@@ -2,10 +2,17 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { isServerFailure, supportRequestSchema } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { FormField, ListRow, Screen, ScreenHeader, TextField } from '../../components/index.js';
+import {
+  ConfirmSheet,
+  FormField,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  TextField,
+} from '../../components/index.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useAuthStore, useServices } from '../../stores/AppContext.js';
 import { ContextCard } from './components/ContextCard.jsx';
-import { DiscardMessageSheet } from './components/DiscardMessageSheet.jsx';
 import { SentConfirmation } from './components/SentConfirmation.jsx';
 import { SupportActions } from './components/SupportActions.jsx';
 import { useSupportRequest } from './useSupportRequest.js';
@@ -27,6 +34,8 @@ export function SupportScreen({ navigation, route }) {
       requestId: requestId ?? api.getLastRequestId(),
     },
   });
+  const hasUnsentText = Boolean(formState.dirtyFields.message) && !sentRequest;
+  const { discardSheetProps } = useDiscardGuard(hasUnsentText);
 
   if (sentRequest) return <SentConfirmation email={sentRequest.email} onDone={navigation.goBack} />;
 
@@ -73,7 +82,13 @@ export function SupportScreen({ navigation, route }) {
         inputStyle={styles.message}
       />
       <ContextCard request={formState.defaultValues} />
-      <DiscardMessageSheet hasUnsentText={Boolean(formState.dirtyFields.message)} />
+      <ConfirmSheet
+        {...discardSheetProps}
+        title="Discard your message?"
+        message="It hasn’t been sent yet."
+        confirmLabel="Discard"
+        cancelLabel="Keep writing"
+      />
     </Screen>
   );
 }

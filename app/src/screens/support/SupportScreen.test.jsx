@@ -89,6 +89,16 @@ test('confirms where the reply will go', async () => {
   expect(screen.getByText('Thanks. We’ll reply to alex@example.com.')).toBeOnTheScreen();
 });
 
+test('closes without a question after the message is sent', async () => {
+  await openSupport();
+  await typeText('Message', 'Hello');
+  await pressControl('Send message');
+
+  await pressControl('Done');
+
+  expect(screen.queryByText('Message sent')).not.toBeOnTheScreen();
+});
+
 test('offers the mail app at once when the server is what failed', async () => {
   await openSupportFromSignInError('mail_failed');
 
