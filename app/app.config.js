@@ -71,7 +71,6 @@ export default {
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',

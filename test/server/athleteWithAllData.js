@@ -40,6 +40,7 @@ export async function createAthleteWithAllData(api) {
   await callRoute('/plan/generate');
   await logFirstSet(athlete);
   await callRoute('/checkin', { weekId: TODAY, effort: 6, jointPain: 0, completedSessionIds: [] });
+  await callRoute('/assistant/coach', { requestId: 'request', text: 'How do I squat?' });
 
   await applyOperation('updateExercisePreference', {
     exerciseId: 'back-squat',
@@ -47,5 +48,7 @@ export async function createAthleteWithAllData(api) {
   });
   await applyOperation('saveCustomFood', CUSTOM_FOOD);
   await applyOperation('checkShoppingItem', { startDate: TODAY, foodId: 'oats', checked: true });
+  await applyOperation('logRecoveryCheck', { date: TODAY, feeling: 'fresh' });
+  await applyOperation('dismissNotice', { noticeId: 'rest-timer' });
   return athlete;
 }

@@ -14,7 +14,6 @@ jest.mock('../today/TodayScreen.jsx', () => {
 
 async function openYourData(options) {
   const app = await renderApp(options);
-  app.services.shareService.shareFile = jest.fn();
   await pressControl('Your data');
   return app;
 }
@@ -102,6 +101,23 @@ describe('deletion', () => {
     await deleteAccount();
 
     expect(await readCredentials(services.secureStore)).toBeNull();
+  });
+
+  test('cancels the pending reminders', async () => {
+    const { services } = await openYourData();
+    await services.reminders.schedule('session', new Date('2027-01-05T07:00:00Z'), {});
+
+    await deleteAccount();
+
+    expect(services.reminders.pendingById.size).toBe(0);
+  });
+
+  test('removes exported files from the cache', async () => {
+    const { services } = await openYourData();
+
+    await deleteAccount();
+
+    expect(services.shareService.deleteSharedFiles).toHaveBeenCalled();
   });
 
   test('removes the database when the server has already deleted the account', async () => {

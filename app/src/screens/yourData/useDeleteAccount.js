@@ -4,7 +4,7 @@ import { useAuthStore, useServices } from '../../stores/AppContext.js';
 
 /** Returns `[deleteAccount, isDeleting]`. */
 export function useDeleteAccount() {
-  const { api } = useServices();
+  const { api, shareService } = useServices();
   const token = useAuthStore((state) => state.credentials?.token);
   const endSession = useAuthStore((state) => state.endSession);
 
@@ -17,6 +17,7 @@ export function useDeleteAccount() {
       if (error.code !== 'unauthorized') throw error;
     }
     await endSession({ shouldDelete: true });
+    shareService.deleteSharedFiles();
     showToast('Your account has been deleted');
   });
 }
