@@ -27,10 +27,10 @@ function pressRow(phone, name) {
 
 test.use({ now: '2027-01-08T09:00:00.000Z' });
 
-test('nutrition with a menu', async ({ phone, api }) => {
-  await openNewPlan({ phone, api }, {});
+test('nutrition with a menu', async ({ phone }) => {
+  await phone.openDemoAccount('premium');
   await phone.openTab('Nutrition');
-  await phone.getControl('Breakfast', 'checkbox').click();
+  await phone.pressControl('Breakfast', 'checkbox');
   await captureScreen(phone, 'nutrition-day');
 
   await phone.pressControl('Recipe for lunch');
@@ -47,7 +47,7 @@ test('nutrition with a menu', async ({ phone, api }) => {
   await phone.pressControl('Dinner', 'radio');
   await captureScreen(phone, 'nutrition-meal-copy');
   await phone.pressControl('Close');
-  await phone.pressControl('Done');
+  await phone.pressControl('Back');
   await phone.pressControl('Back');
 
   await scrollToEnd(phone);

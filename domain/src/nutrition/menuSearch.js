@@ -129,10 +129,21 @@ function estimateRemainingGap(attempt, candidate) {
   });
 }
 
+function getMainFoodId({ recipe }) {
+  return recipe.ingredients[0].foodId;
+}
+
+/** Keeps a meal's current dish, and otherwise avoids serving one main food twice in a day. */
 function chooseFirstDishes(candidateLists, fixedMeals) {
   const dishes = [];
   for (const candidates of candidateLists) {
-    dishes.push(candidates.find((dish) => canJoinDay(dish, dishes, fixedMeals)) ?? candidates[0]);
+    const joinableDishes = candidates.filter((dish) => canJoinDay(dish, dishes, fixedMeals));
+    const usedFoodIds = dishes.map(getMainFoodId);
+    const variedDish = joinableDishes.find(
+      (dish) =>
+        dish.isCurrent || (dish.sizeError === 0 && !usedFoodIds.includes(getMainFoodId(dish))),
+    );
+    dishes.push(variedDish ?? joinableDishes[0] ?? candidates[0]);
   }
   return dishes;
 }

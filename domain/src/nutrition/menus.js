@@ -25,11 +25,12 @@ function findMeal(meals, date, slot) {
 /** `listRecipes(slot)` returns the recipes to choose from, in order of preference. */
 function planMeals({ date, targets, profile, meals }, slots, listRecipes) {
   const candidateLists = slots.map((slot) => {
-    const dishes = listRecipes(slot).map((recipe) =>
-      createDish(recipe, { slot, targets, diet: profile }),
-    );
     const currentRecipeId = findMeal(meals, date, slot)?.recipeId;
-    return sortBy(dishes, (dish) => (dish.recipe.id === currentRecipeId ? 0 : dish.sizeError));
+    const dishes = listRecipes(slot).map((recipe) => ({
+      ...createDish(recipe, { slot, targets, diet: profile }),
+      isCurrent: recipe.id === currentRecipeId,
+    }));
+    return sortBy(dishes, (dish) => (dish.isCurrent ? 0 : dish.sizeError));
   });
   const fixedMeals = meals.filter((meal) => meal.date === date && !slots.includes(meal.slot));
   return searchMenu({ date, targets, candidateLists, fixedMeals });

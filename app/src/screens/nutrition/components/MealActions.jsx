@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ConfirmSheet, Divider, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SPACING } from '../../../theme/index.js';
+import { useOpenPlatePhoto } from '../../assistant/useOpenPlatePhoto.js';
 import { useAnotherDish } from '../hooks/useMenuRequest.js';
 import { MealActionButton } from './MealActionButton.jsx';
 import { RecipeSheet } from './RecipeSheet.jsx';
@@ -11,6 +12,7 @@ import { RecipeSheet } from './RecipeSheet.jsx';
 /** The row of buttons at the foot of a meal's flush card. `children` join its end. */
 export function MealActions({ meal, children }) {
   const today = useToday();
+  const openPlatePhoto = useOpenPlatePhoto();
   const [isRecipeOpen, setIsRecipeOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [requestAnotherDish, isLoading] = useAnotherDish(meal);
@@ -43,6 +45,12 @@ export function MealActions({ meal, children }) {
             onPress={meal.isEdited ? () => setIsConfirming(true) : requestAnotherDish}
           />
         )}
+        <MealActionButton
+          icon="camera-outline"
+          label="Photo"
+          aria-label={`Photograph ${slot}`}
+          onPress={() => openPlatePhoto({ date, slot })}
+        />
         {children}
       </Row>
       {recipe && (
