@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildDatedSession } from '@kilomile/test/factories/activity.js';
+import { NOW, TODAY, buildAccount } from '@kilomile/test/factories/athletes.js';
+import { validateOperation } from '../operations/operations.js';
+import { listNotices } from './notices.js';
+
+const DUE_WEEK = { id: '2026-12-28', startDate: '2026-12-28' };
+const CLASHING_SESSIONS = [
+  buildDatedSession({ date: '2027-01-05', focus: 'lower' }),
+  buildDatedSession({ date: '2027-01-06', focus: 'long' }),
+];
+
+function buildEndingAccount(premiumExpiresAt, premiumWillRenew = false) {
+  return buildAccount({ isPremium: true, premiumExpiresAt, premiumWillRenew });
+}
+
+function listAccountNotices(overrides) {
+  return listNotices({
+    placement: 'today',
+    dismissalsById: {},
+    account: buildAccount({ isPremium: true }),
+    sessions: [],
+    now: new Date(NOW),
+    today: TODAY,
+    timeZone: 'UTC',
+    ...overrides,
+  });
+}
+
+for (const [title, state, expectedKinds] of [
+  ['has no notice when nothing needs attention', {}, []],
+  ['announces a due check-in', { dueWeek: DUE_WEEK }, ['checkIn']],
+  ['asks for no check-in without premium', { dueWeek: DUE_WEEK, account: buildAccount() }, []],
+  ['warns of a broken recovery rule', { sessions: CLASHING_SESSIONS }, ['recovery']],
+  [
+    'drops a warning whose sessions are past',
+    { sessions: CLASHING_SESSIONS, today: '2027-01-07' },
+    [],
+  ],
+  [
+    'announces that premium ends in 7 days',
+    { account: buildEndingAccount('2027-01-11T12:00:00Z') },
+    ['premiumEnding'],
+  ],
+  [
+    'is silent 8 days before premium ends',
+    { account: buildEndingAccount('2027-01-12T12:00:00Z') },
+    [],
+  ],
+  [
+    'is silent when premium will renew',
+    { account: buildEndingAccount('2027-01-06T12:00:00Z', true) },
+    [],
+  ],
+  ['is silent once premium has ended', { account: buildEndingAccount('2027-01-03T12:00:00Z') }, []],
+  [
+    'adds the rest timer tip on Workout',
+    { placement: 'workout', sessions: CLASHING_SESSIONS },
+    ['recovery', 'restTimer'],
+  ],
+  ['has no rest timer tip without a workout to do', { placement: 'workout' }, []],
+  [
+    'hides a dismissed notice',
+    { dueWeek: DUE_WEEK, dismissalsById: { 'check-in:2026-12-28': {} } },
+    [],
+  ],
+  [
+    'announces a check-in after the previous one was dismissed',
+    { dueWeek: DUE_WEEK, dismissalsById: { 'check-in:2026-12-21': {} } },
+    ['checkIn'],
+  ],
+]) {
+  test(title, () => {
+    const kinds = listAccountNotices(state).map((notice) => notice.kind);
+
+    assert.deepEqual(kinds, expectedKinds);
+  });
+}
+
+test('names the last day of premium in the athlete’s time zone', () => {
+  const account = buildEndingAccount('2027-01-08T02:00:00Z');
+
+  const [notice] = listAccountNotices({ account, timeZone: 'America/Los_Angeles' });
+
+  assert.match(notice.message, /Thursday 7 January/);
+});
+
+for (const [kind, state] of [
+  ['checkIn', { dueWeek: DUE_WEEK }],
+  ['recovery', { sessions: CLASHING_SESSIONS }],
+  ['premiumEnding', { account: buildEndingAccount('2027-01-08T02:00:00.000Z') }],
+]) {
+  test(`gives the ${kind} notice an id that dismissNotice accepts`, () => {
+    const [{ id, date }] = listAccountNotices(state);
+
+    assert.doesNotThrow(() =>
+      validateOperation({ op: 'dismissNotice', payload: { noticeId: id, date } }),
+    );
+  });
+}

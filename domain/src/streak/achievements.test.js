@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildDatedSession, buildDayMeals } from '@kilomile/test/factories/activity.js';
+import { listDates } from '../dates/dates.js';
+import { buildMealsAchievement, buildStreakAchievement } from './achievements.js';
+import { calculateStreak } from './streak.js';
+
+const TODAY = '2027-01-08';
+
+function buildMealDay({ date = TODAY, mealCount }) {
+  const sessions = [buildDatedSession({ date: '2027-01-09', focus: 'long' })];
+  return buildMealsAchievement({
+    date,
+    today: TODAY,
+    meals: buildDayMeals({ date, mealCount }),
+    sessions,
+  });
+}
+
+test('counts only the meals that were eaten, and their kcal', () => {
+  assert.deepEqual(buildMealDay({ mealCount: 3 }).stats, [
+    { value: '3 meals', label: 'logged' },
+    { value: '1,800', label: 'kcal' },
+  ]);
+});
+
+test('ties today’s meals to tomorrow’s session', () => {
+  assert.equal(buildMealDay({}).subtitle, 'Fuelled for tomorrow’s long run.');
+});
+
+test('does not mention tomorrow for a past day', () => {
+  assert.equal(
+    buildMealDay({ date: '2027-01-07' }).subtitle,
+    'Every meal of the day, checked off.',
+  );
+});
+
+test('counts the active days of earlier streaks on a streak card', () => {
+  const activeDates = [...listDates('2026-12-01', 5), '2027-01-07', TODAY];
+
+  const { stats } = buildStreakAchievement(calculateStreak({ activeDates, today: TODAY }), TODAY);
+
+  assert.deepEqual(stats[1], { value: '7', label: 'active days' });
+});
