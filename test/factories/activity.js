@@ -9,12 +9,12 @@ import {
   getWeekStart,
 } from '@kilomile/domain';
 
-const MEAL_ITEM = { ...createMealItem(FOODS[0], 100, 'manual'), kcal: 600, proteinG: 30 };
+export const MEAL_ITEM = { ...createMealItem(FOODS[0], 100, 'manual'), kcal: 600, proteinG: 30 };
 const RUN_TARGET = {
   zone: 2,
   distanceKm: 8,
   durationMin: 50,
-  steps: [],
+  steps: [{ kind: 'run', zone: 2, durationSec: 3000 }],
   actualKm: null,
   actualSec: null,
 };

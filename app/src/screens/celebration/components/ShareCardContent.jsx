@@ -8,7 +8,8 @@ import { CardText } from './CardText.jsx';
 
 const MAX_HIGHLIGHT_COUNT = 2;
 
-export function ShareCardContent({ achievement: { kind, title, date, stats, highlights } }) {
+export function ShareCardContent({ achievement }) {
+  const { kind, title, subtitle, date, stats, highlights } = achievement;
   const { label, icon, color } = ACHIEVEMENT_APPEARANCES[kind];
   const [mainStat, ...otherStats] = stats;
 
@@ -22,13 +23,14 @@ export function ShareCardContent({ achievement: { kind, title, date, stats, high
       </Row>
 
       <View style={styles.body}>
-        <View style={styles.list}>
+        <View style={styles.titles}>
           <CardText variant="overline" color="textSecondary">
             {formatDate(date, 'dddd D MMMM YYYY')}
           </CardText>
           <CardText variant="title" numberOfLines={2}>
             {title}
           </CardText>
+          <CardText color="textSecondary">{subtitle}</CardText>
         </View>
         <View>
           <CardText variant="display" color={color} adjustsFontSizeToFit style={styles.mainValue}>
@@ -74,7 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
   },
   body: { gap: SPACING.md },
-  list: { gap: SPACING.xs },
+  titles: { gap: SPACING.xs },
   mainValue: { fontSize: 76, lineHeight: 92 },
   otherStats: {
     paddingTop: SPACING.md,

@@ -1,0 +1,238 @@
+import { AppError, createUpsert } from '@kilomile/domain';
+import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
+import { buildSessionChanges } from '@kilomile/test/factories/activity.js';
+import { buildAccount } from '@kilomile/test/factories/athletes.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+const RUN = { id: 'run', date: '2027-01-06', focus: 'long' };
+
+function renderWithChanges(changes, { isAllowed = true } = {}) {
+  return renderApp({
+    setUp({ server, services }) {
+      server.saveChanges(changes);
+      services.reminders.isAllowed = isAllowed;
+    },
+  });
+}
+
+async function renderPlannedRun(options) {
+  const app = await renderWithChanges(buildSessionChanges(RUN), options);
+  await settleApp();
+  return { ...app, reminders: app.services.reminders };
+}
+
+async function syncAgain({ setIsOnline }) {
+  await setIsOnline(false);
+  await setIsOnline(true);
+}
+
+async function openSettings() {
+  await pressControl('Profile', 'tab');
+  await pressControl(/Reminders/);
+}
+
+async function setSwitch(label, value) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await settleApp();
+}
+
+async function setAppState(appState) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+  await settleApp();
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+describe('a session reminder', () => {
+  test('follows a moved session', async () => {
+    const app = await renderPlannedRun();
+    app.server.saveChanges(buildSessionChanges({ ...RUN, date: '2027-01-08' }));
+
+    await syncAgain(app);
+
+    expect(app.reminders.pendingById.get('session:run').when).toEqual(new Date(2027, 0, 8, 7, 0));
+  });
+
+  test('is cancelled when the session is done', async () => {
+    const app = await renderPlannedRun();
+    app.server.saveChanges(buildSessionChanges({ ...RUN, state: 'done' }));
+
+    await syncAgain(app);
+
+    expect(app.reminders.cancel).toHaveBeenCalledWith('session:run');
+  });
+
+  test('comes at the chosen time', async () => {
+    const { reminders } = await renderPlannedRun();
+    await openSettings();
+
+    await pressControl('Evening', 'radio');
+    await pressControl('Increase reminder time');
+
+    expect(reminders.pendingById.get('session:run').when).toEqual(new Date(2027, 0, 6, 18, 15));
+  });
+
+  test('is cancelled by its switch', async () => {
+    const { reminders } = await renderPlannedRun();
+    await openSettings();
+
+    await setSwitch('Today’s session', false);
+
+    expect(reminders.cancel).toHaveBeenCalledWith('session:run');
+  });
+
+  test('is not scheduled again by an unrelated change', async () => {
+    const { reminders } = await renderPlannedRun();
+
+    await setAppState('background');
+
+    expect(reminders.schedule).toHaveBeenCalledTimes(1);
+  });
+
+  test('opens its session when pressed', async () => {
+    const { reminders } = await renderPlannedRun();
+
+    act(() => reminders.pressReminder('session:run'));
+    await settleApp();
+
+    expect(screen.getByRole('tab', { name: 'Run' })).toBeSelected();
+  });
+
+  test('outlives the app’s views', async () => {
+    const { reminders } = await renderPlannedRun();
+
+    screen.unmount();
+    await settleApp();
+
+    expect(reminders.pendingById.size).toBe(1);
+  });
+
+  test('is cancelled on sign-out', async () => {
+    const { reminders } = await renderPlannedRun();
+    await pressControl('Profile', 'tab');
+
+    await pressControl(/Sign out/);
+    await pressControl('Yes, sign out');
+
+    expect(reminders.pendingById.size).toBe(0);
+  });
+
+  test('is cancelled when the server ends the session', async () => {
+    const app = await renderPlannedRun();
+    app.server.setRoutes({
+      'POST /sync': () => Promise.reject(new AppError('unauthorized', 'Sign in again.')),
+    });
+
+    await syncAgain(app);
+
+    expect(app.reminders.pendingById.size).toBe(0);
+  });
+});
+
+describe('the rest reminder', () => {
+  async function startRest() {
+    const { services } = await renderApp({ hasPlan: true });
+    await pressControl('Workout', 'tab');
+    await pressControl('Start');
+    await pressControl('Set 1 done', 'checkbox');
+    return services.reminders;
+  }
+
+  function listPendingTitles({ pendingById }) {
+    return [...pendingById.values()].map(({ text }) => text.title);
+  }
+
+  test('is scheduled when the app goes to the background', async () => {
+    const reminders = await startRest();
+
+    await setAppState('background');
+
+    expect(listPendingTitles(reminders)).toContain('Rest is over');
+  });
+
+  test('is cancelled when the app comes back', async () => {
+    const reminders = await startRest();
+    await setAppState('background');
+
+    await setAppState('active');
+
+    expect(listPendingTitles(reminders)).not.toContain('Rest is over');
+  });
+});
+
+describe('the notification permission', () => {
+  test('is not requested before a reminder is needed', async () => {
+    const { services } = await renderApp();
+
+    expect(services.reminders.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('when denied, turns reminders off', async () => {
+    await renderPlannedRun({ isAllowed: false });
+
+    await openSettings();
+
+    expect(screen.getByLabelText('Today’s session')).not.toBeChecked();
+  });
+
+  test('when denied, is not requested again after a restart', async () => {
+    const { reminders, restartApp } = await renderPlannedRun({ isAllowed: false });
+
+    await restartApp();
+
+    expect(reminders.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('once allowed in Settings, lets a switch bring its reminders back', async () => {
+    const { reminders } = await renderPlannedRun({ isAllowed: false });
+    await openSettings();
+    reminders.isAllowed = true;
+
+    await setSwitch('Today’s session', true);
+
+    expect(reminders.pendingById.size).toBe(1);
+  });
+});
+
+describe('a notice', () => {
+  const SUNDAY = '2027-01-10T09:00:00.000Z';
+
+  test('opens the check-in that is due', async () => {
+    const { setClock } = await renderApp({ hasPlan: true });
+    await setClock({ now: SUNDAY });
+
+    await pressControl('Start check-in');
+
+    expect(screen.getByRole('button', { name: 'Submit check-in' })).toBeOnTheScreen();
+  });
+
+  test('opens the calendar for a recovery warning', async () => {
+    await renderWithChanges([
+      ...buildSessionChanges({ date: '2027-01-05', focus: 'lower' }),
+      ...buildSessionChanges(RUN),
+    ]);
+
+    await pressControl('Open calendar');
+
+    expect(screen.getByRole('tab', { name: /^Calendar/ })).toBeSelected();
+  });
+
+  test('opens the subscription when premium is ending', async () => {
+    const account = buildAccount({ isPremium: true, premiumExpiresAt: '2027-01-08T09:00:00.000Z' });
+    await renderWithChanges([createUpsert('account', account)]);
+
+    await pressControl('See subscription');
+
+    expect(screen.getByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
+  });
+
+  test('is dismissed for the whole account', async () => {
+    const { server, setClock } = await renderApp({ hasPlan: true });
+    await setClock({ now: SUNDAY });
+
+    await pressControl('Dismiss Your weekly check-in is due');
+
+    expect(Object.keys(server.records.notice)).toEqual(['check-in:2027-01-04']);
+  });
+});

@@ -1,0 +1,42 @@
+import { createRecordSet, listActiveDates } from '@kilomile/domain';
+import { createFakeDatabase } from '@kilomile/test/app/fakes/fakeDatabase.js';
+import {
+  buildMealChanges,
+  buildRecoveryChanges,
+  buildSessionChanges,
+} from '@kilomile/test/factories/activity.js';
+import { selectActiveDates } from './activeDateQueries.js';
+import { migrateDatabase } from './migrations.js';
+import { writeChanges } from './recordTable.js';
+
+const date = '2027-01-07';
+
+describe.each([
+  ['a finished session', buildSessionChanges({ date, state: 'done' }), [date]],
+  ['an unfinished session', buildSessionChanges({ date, state: 'inProgress' }), []],
+  ['a skipped session', buildSessionChanges({ date, state: 'skipped' }), []],
+  ['a recovery check', buildRecoveryChanges([date]), [date]],
+  ['four checked meals', buildMealChanges({ date }), [date]],
+  ['three checked meals and an empty slot', buildMealChanges({ date, mealCount: 3 }), [date]],
+  ['three of four meals checked', buildMealChanges({ date, checkedCount: 3 }), []],
+  ['only two meals', buildMealChanges({ date, mealCount: 2 }), []],
+  [
+    'meals and a recovery check',
+    [...buildMealChanges({ date }), ...buildRecoveryChanges([date])],
+    [date],
+  ],
+])('a day with %s', (_title, changes, expectedDates) => {
+  test('is judged by the rule in SQL', async () => {
+    const connection = await createFakeDatabase().openDatabase('history.db');
+    await migrateDatabase(connection);
+    await writeChanges(connection, changes);
+
+    expect(await selectActiveDates(connection)).toEqual(expectedDates);
+  });
+
+  test('is judged by the rule in memory', () => {
+    const range = { fromDate: '2027-01-06', toDate: '2027-01-08' };
+
+    expect(listActiveDates(createRecordSet(changes), range)).toEqual(expectedDates);
+  });
+});
