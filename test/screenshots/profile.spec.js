@@ -1,3 +1,4 @@
+import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { test } from '../e2e/support/fixtures.js';
 import { captureScreen } from './captureScreen.js';
 
@@ -82,6 +83,15 @@ test('profile', async ({ phone }) => {
   await phone.pressControl('Back');
   await phone.pressControl('Sign out');
   await captureScreen(phone, 'profile-sign-out');
+});
+
+test('lapsed profile', async ({ api, phone }) => {
+  const athlete = await phone.openDemoAccount('free', { displayName: null });
+  await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
+  await phone.restartApp();
+  await phone.openTab('Profile');
+  await phone.getControl('Renew').waitFor();
+  await captureScreen(phone, 'profile-lapsed');
 });
 
 test('free profile, limited targets and calculator', async ({ phone }) => {

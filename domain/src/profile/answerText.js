@@ -1,5 +1,4 @@
 import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
-import { DAYS_PER_WEEK } from '../dates/dates.js';
 import { formatDistance, formatHeight, formatWeight } from '../units/units.js';
 import { isNonRunner } from './answers.js';
 import { findDietPreset, listExtraExclusions } from './dietPresets.js';
@@ -11,6 +10,7 @@ import {
   getAvailableMinutes,
 } from './profileOptions.js';
 
+const MAX_NAMED_DAY_COUNT = 4;
 const MAX_NAMED_EQUIPMENT_COUNT = 2;
 
 export const SEX_LABELS = { male: 'Male', female: 'Female' };
@@ -73,13 +73,14 @@ export function summarizeRunning(profile) {
 export function summarizeSchedule(profile) {
   const { availableDays } = profile;
   const dayNames = availableDays.map((index) => WEEKDAY_NAMES[index].slice(0, 3));
-  const days = availableDays.length === DAYS_PER_WEEK ? 'Every day' : dayNames.join(', ');
+  const days =
+    dayNames.length > MAX_NAMED_DAY_COUNT ? `${dayNames.length} days a week` : dayNames.join(', ');
 
   const dayMinutes = availableDays.map((index) => getAvailableMinutes(profile, index));
   const minMinutes = Math.min(...dayMinutes);
   const maxMinutes = Math.max(...dayMinutes);
   const minutes = minMinutes === maxMinutes ? minMinutes : `${minMinutes}–${maxMinutes}`;
-  return `${minutes} min · ${days}`;
+  return `${days} · ${minutes} min`;
 }
 
 export function summarizeInjuries({ injuries }) {

@@ -14,7 +14,7 @@ test('summarises a schedule with its range of minutes', () => {
     minutesByDay: { 5: 120 },
   });
 
-  assert.equal(summary, '45–120 min · Mon, Wed, Sat');
+  assert.equal(summary, 'Mon, Wed, Sat · 45–120 min');
 });
 
 test('summarises no equipment as bodyweight', () => {

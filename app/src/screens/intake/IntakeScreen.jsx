@@ -1,12 +1,14 @@
 import { createInitialAnswers } from '@kilomile/domain';
 import { useEffect } from 'react';
-import { Button, Screen } from '../../components/index.js';
+import { Screen } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useLocalValue } from '../../hooks/useLocalValue.js';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
-import { useAuthStore, useClockStore, useServices } from '../../stores/AppContext.js';
+import { useClockStore, useServices } from '../../stores/AppContext.js';
 import { IntakeHeader } from './components/IntakeHeader.jsx';
 import { StepTitle } from './components/StepTitle.jsx';
+import { SubmitButton } from './components/SubmitButton.jsx';
+import { SwitchAccountButton } from './components/SwitchAccountButton.jsx';
 import { INTAKE_STEPS } from './intakeSteps.js';
 import { useAnswersForm } from './useAnswersForm.js';
 
@@ -24,7 +26,6 @@ export function IntakeScreen({ navigation, route }) {
   const { device } = useServices();
   const timeZone = useClockStore((state) => state.timeZone);
   const updateProfile = useUpdateProfile();
-  const [signOut] = useAsyncAction(useAuthStore((state) => state.signOut));
   const [draft, saveDraft] = useLocalValue('intakeDraft');
   const { form, answers } = useAnswersForm(step.fields, {
     ...createInitialAnswers(device.getMeasurementSystem()),
@@ -55,15 +56,16 @@ export function IntakeScreen({ navigation, route }) {
     <Screen
       header={<IntakeHeader stepNumber={stepIndex + 1} stepCount={INTAKE_STEPS.length} />}
       footer={
-        <Button
+        <SubmitButton
+          form={form}
           label={isLastStep ? 'See my targets' : 'Continue'}
-          onPress={form.handleSubmit(submitStep)}
+          onSubmit={submitStep}
         />
       }
     >
       <StepTitle question={step.question} explanation={step.explanation} />
       <step.Fields form={form} answers={answers} />
-      {stepIndex === 0 && <Button label="Use another account" variant="text" onPress={signOut} />}
+      {stepIndex === 0 && <SwitchAccountButton />}
     </Screen>
   );
 }

@@ -110,6 +110,16 @@ test('asks in pounds on a phone set to US units', async () => {
   expect(screen.getByText('Weight can be 66.1 lb to 661.4 lb.')).toBeOnTheScreen();
 });
 
+test('rewords a range message after a change of unit', async () => {
+  await renderApp({ profile: null });
+  await typeText('Weight', '20');
+  await pressControl('Continue');
+
+  await pressControl('lb', 'radio');
+
+  expect(screen.getByText('Weight can be 66.1 lb to 661.4 lb.')).toBeOnTheScreen();
+});
+
 test('keeps an unsubmitted answer after going back a step', async () => {
   await renderApp({ profile: null });
   await answerBody();

@@ -1,17 +1,11 @@
 import { pickChangedAnswers } from '@kilomile/domain';
 import { useState } from 'react';
-import {
-  AppText,
-  Button,
-  ConfirmSheet,
-  Screen,
-  ScreenHeader,
-  showToast,
-} from '../../components/index.js';
+import { AppText, ConfirmSheet, Screen, ScreenHeader, showToast } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
+import { SubmitButton } from '../intake/components/SubmitButton.jsx';
 import { INTAKE_STEPS } from '../intake/intakeSteps.js';
 import { useAnswersForm } from '../intake/useAnswersForm.js';
 
@@ -37,7 +31,7 @@ export function EditAnswersScreen({ route }) {
   return (
     <Screen
       header={<ScreenHeader title={step.title} hasBackButton />}
-      footer={<Button label="Save" onPress={form.handleSubmit(saveAnswers)} />}
+      footer={<SubmitButton form={form} label="Save" onSubmit={saveAnswers} />}
     >
       <AppText color="textSecondary">{step.explanation}</AppText>
       <step.Fields form={form} answers={answers} />

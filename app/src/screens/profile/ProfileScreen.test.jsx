@@ -129,7 +129,7 @@ describe('pace calculator', () => {
     await openRow('Pace and zone calculator');
     await typeText('Time, minutes', '25');
 
-    await pressControl('Marathon', 'radio');
+    await pressControl('Half', 'radio');
 
     expect(screen.getByText(/^That equals a 5K outside 12 to 75 minutes/)).toBeOnTheScreen();
   });
@@ -163,6 +163,6 @@ describe('signing out', () => {
 
     await pressControl('Sign out');
 
-    expect(screen.getByText(/^You have 2 unsent changes/)).toBeOnTheScreen();
+    expect(screen.getByText(/keeps your 2 unsent changes/)).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ const UNIT_ROWS = [
     icon: 'barbell',
     color: 'lift',
     title: 'Weight',
-    subtitle: 'Loads and weigh-ins',
+    subtitle: 'Body and loads',
   },
   {
     field: 'distanceUnit',

@@ -6,7 +6,7 @@ const ACTIVITY_OPTIONS = [
   { value: 'sedentary', icon: 'laptop', subtitle: 'A desk job and little exercise' },
   { value: 'light', icon: 'walk', subtitle: 'Exercise 1 to 3 days a week' },
   { value: 'moderate', icon: 'bicycle', subtitle: 'Exercise 3 to 5 days a week' },
-  { value: 'high', icon: 'flash', subtitle: 'Training most days, or a physical job' },
+  { value: 'high', icon: 'flash', subtitle: 'Most days, or a physical job' },
 ].map((option) => ({ ...option, title: ACTIVITY_LABELS[option.value] }));
 
 export function ActivityStep({ form: { control } }) {

@@ -1,24 +1,14 @@
 import { HEIGHT_UNITS, SEXES, SEX_LABELS, WEIGHT_UNITS } from '@kilomile/domain';
-import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import {
-  Field,
-  FormField,
-  NumberField,
-  Row,
-  SegmentedControl,
-  TextField,
-} from '../../../components/index.js';
-import { SIZES } from '../../../theme/index.js';
+import { FormField, NumberField, Row, TextField } from '../../../components/index.js';
+import { ChoiceGrid } from '../components/ChoiceGrid.jsx';
 import { HeightField } from '../components/HeightField.jsx';
 import { UnitField } from '../components/UnitField.jsx';
 import { WeightField } from '../components/WeightField.jsx';
 
-const SEX_OPTIONS = SEXES.map((sex) => ({ value: sex, label: SEX_LABELS[sex] }));
+const SEX_OPTIONS = SEXES.map((sex) => ({ value: sex, icon: sex, title: SEX_LABELS[sex] }));
 
 export function BodyStep({ form: { control }, answers }) {
-  const sex = useController({ control, name: 'sex' });
-
   return (
     <>
       <FormField
@@ -31,15 +21,7 @@ export function BodyStep({ form: { control }, answers }) {
         autoComplete="given-name"
         returnKeyType="done"
       />
-      <Field label="Sex" error={sex.fieldState.error?.message}>
-        <SegmentedControl
-          label="Sex"
-          options={SEX_OPTIONS}
-          value={sex.field.value}
-          onChange={sex.field.onChange}
-          style={styles.sex}
-        />
-      </Field>
+      <FormField as={ChoiceGrid} control={control} name="sex" label="Sex" options={SEX_OPTIONS} />
       <FormField
         as={NumberField}
         control={control}
@@ -89,6 +71,5 @@ export function BodyStep({ form: { control }, answers }) {
 }
 
 const styles = StyleSheet.create({
-  sex: { minHeight: SIZES.button },
   quantity: { flex: 1 },
 });

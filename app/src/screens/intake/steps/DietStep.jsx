@@ -5,40 +5,35 @@ import {
   findDietPreset,
 } from '@kilomile/domain';
 import { useController } from 'react-hook-form';
-import { ChipGroup, Note, Row, SectionLabel } from '../../../components/index.js';
-import { DietPresetTile } from '../components/DietPresetTile.jsx';
+import { ChipGroup, Note, SectionLabel } from '../../../components/index.js';
+import { ChoiceGrid } from '../components/ChoiceGrid.jsx';
 
-const PRESET_ICONS = {
-  omnivore: 'restaurant',
-  pescatarian: 'fish',
-  vegetarian: 'egg',
-  vegan: 'leaf',
-};
+const PRESET_OPTIONS = [
+  { value: 'omnivore', icon: 'restaurant' },
+  { value: 'pescatarian', icon: 'fish' },
+  { value: 'vegetarian', icon: 'egg' },
+  { value: 'vegan', icon: 'leaf' },
+].map((option) => ({ ...option, title: DIET_PRESET_LABELS[option.value] }));
 
 export function DietStep({ form: { control } }) {
   const { field: exclusions } = useController({ control, name: 'dietExclusions' });
-  const selectedPreset = findDietPreset(exclusions.value);
 
   return (
     <>
-      <Row isWrapping align="stretch" role="radiogroup" aria-label="Diet">
-        {Object.entries(DIET_PRESET_LABELS).map(([preset, title]) => (
-          <DietPresetTile
-            key={preset}
-            icon={PRESET_ICONS[preset]}
-            title={title}
-            isSelected={preset === selectedPreset}
-            onPress={() => exclusions.onChange(applyDietPreset(exclusions.value, preset))}
-          />
-        ))}
-      </Row>
+      <ChoiceGrid
+        label="Diet"
+        color="success"
+        options={PRESET_OPTIONS}
+        value={findDietPreset(exclusions.value)}
+        onChange={(preset) => exclusions.onChange(applyDietPreset(exclusions.value, preset))}
+      />
       <SectionLabel>Leave out</SectionLabel>
       <ChipGroup
         labelsByValue={DIET_EXCLUSION_LABELS}
         values={exclusions.value}
         onChange={exclusions.onChange}
       />
-      <Note>With an allergy, still check the label on anything you buy.</Note>
+      <Note>With an allergy, always check food labels too.</Note>
     </>
   );
 }

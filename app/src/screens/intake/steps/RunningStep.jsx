@@ -52,6 +52,9 @@ export function RunningStep({ form: { control, setValue }, answers }) {
       ) : (
         <CurrentRunningFields control={control} distanceUnit={answers.distanceUnit} />
       )}
+      {!isStarting && answers.runLevel === 'beginner' && (
+        <Note>Leave all three blank to ease in with run/walk sessions.</Note>
+      )}
     </>
   );
 }

@@ -25,7 +25,7 @@ export function AccountRows() {
           params={{ screenName: 'Profile' }}
           icon="help-buoy"
           title="Support"
-          subtitle="Ask a question or report a problem"
+          subtitle="Questions and problems"
         />
         <RouteRow
           routeName="YourData"

@@ -1,3 +1,4 @@
+import { formatCount } from '@kilomile/domain';
 import { ListCard } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { INTAKE_STEPS } from '../../intake/intakeSteps.js';
@@ -5,6 +6,7 @@ import { RouteRow } from './RouteRow.jsx';
 
 export function AnswerRows() {
   const profile = useProfile();
+  const dislikedCount = profile.dislikedFoodIds.length;
 
   return (
     <ListCard>
@@ -19,6 +21,13 @@ export function AnswerRows() {
           subtitle={summarizeAnswers(profile)}
         />
       ))}
+      <RouteRow
+        routeName="DislikedFoods"
+        icon="thumbs-down"
+        color="run"
+        title="Foods you dislike"
+        subtitle={dislikedCount === 0 ? 'None' : formatCount(dislikedCount, 'food')}
+      />
     </ListCard>
   );
 }

@@ -1,5 +1,6 @@
 import { summarizeUnits } from '@kilomile/domain';
 import { ListCard, SwitchRow } from '../../../components/index.js';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useUpdateProfile } from '../../../hooks/useUpdateProfile.js';
 import { RouteRow } from './RouteRow.jsx';
@@ -7,6 +8,9 @@ import { RouteRow } from './RouteRow.jsx';
 export function SettingRows() {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
+  const [hasLevelDays, changeLevelDays] = useOptimisticValue(profile.hasLevelDays, (value) =>
+    updateProfile({ hasLevelDays: value }),
+  );
 
   return (
     <ListCard>
@@ -14,11 +18,9 @@ export function SettingRows() {
         icon="reorder-two"
         color="success"
         title="Level days"
-        subtitle={
-          profile.hasLevelDays ? 'The same calories every day' : 'Off: carbs move to hard days'
-        }
-        value={profile.hasLevelDays}
-        onChange={(hasLevelDays) => updateProfile({ hasLevelDays })}
+        subtitle={hasLevelDays ? 'The same calories every day' : 'Off: carbs move to hard days'}
+        value={hasLevelDays}
+        onChange={changeLevelDays}
       />
       <RouteRow routeName="Units" icon="options" title="Units" subtitle={summarizeUnits(profile)} />
       <RouteRow
@@ -26,7 +28,7 @@ export function SettingRows() {
         icon="notifications"
         color="assistant"
         title="Reminders"
-        subtitle="Sessions, check-ins and your streak"
+        subtitle="Sessions, check-ins, streak"
       />
     </ListCard>
   );

@@ -6,7 +6,7 @@ import { useAuthStore, useRecordStore } from '../../../stores/AppContext.js';
 function describeSignOut(unsentCount) {
   if (unsentCount === 0) return 'Everything is saved to your account. Sign in again any time.';
   const changes = formatCount(unsentCount, 'unsent change');
-  return `You have ${changes}. Unsent changes stay on this phone until you sign in here again.`;
+  return `This phone keeps your ${changes} until you sign in here again. Your other phones won’t be up to date before then.`;
 }
 
 export function SignOutSheet({ isOpen, onClose }) {

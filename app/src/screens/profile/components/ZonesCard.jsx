@@ -1,24 +1,23 @@
 import { formatPaceWithUnit, listZones } from '@kilomile/domain';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, DividedList, Row } from '../../../components/index.js';
-import { SPACING, createTint, useTheme } from '../../../theme/index.js';
+import { GRADIENTS, SPACING } from '../../../theme/index.js';
 import { ZoneRow } from './ZoneRow.jsx';
 
 export function ZonesCard({ title, thresholdPaceSecPerKm, distanceUnit }) {
-  const { colors } = useTheme();
-
   return (
     <Card isFlush>
-      <Row
-        isWrapping
-        justify="space-between"
-        style={[styles.header, { backgroundColor: createTint(colors.runFill) }]}
-      >
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="figure" color="run" aria-live="polite">
-          {formatPaceWithUnit(thresholdPaceSecPerKm, distanceUnit)}
-        </AppText>
-      </Row>
+      <LinearGradient colors={GRADIENTS.run} start={[0, 0]} end={[1, 1]} style={styles.header}>
+        <Row isWrapping justify="space-between">
+          <AppText variant="heading" color="onRunFill">
+            {title}
+          </AppText>
+          <AppText variant="figure" color="onRunFill" aria-live="polite">
+            {formatPaceWithUnit(thresholdPaceSecPerKm, distanceUnit)}
+          </AppText>
+        </Row>
+      </LinearGradient>
       <View style={styles.zones}>
         <DividedList>
           {listZones(thresholdPaceSecPerKm).map((zoneRange) => (

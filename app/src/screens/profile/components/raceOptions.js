@@ -5,5 +5,5 @@ export const RACE_OPTIONS = [
   { value: RACE_DISTANCES.fiveK.distanceKm, label: '5K' },
   { value: RACE_DISTANCES.tenK.distanceKm, label: '10K' },
   { value: RACE_DISTANCES.halfMarathon.distanceKm, label: 'Half' },
-  { value: RACE_DISTANCES.marathon.distanceKm, label: 'Marathon' },
+  { value: RACE_DISTANCES.marathon.distanceKm, label: 'Full' },
 ];

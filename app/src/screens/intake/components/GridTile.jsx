@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, CheckMark, IconTile, PressableScale, Row } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 
-/** A half-width option, so that the presets and the exclusions fit on one screen. */
-export function DietPresetTile({ icon, title, isSelected, onPress }) {
+export function GridTile({ icon, color, title, isSelected, onPress }) {
   const { colors, shadows } = useTheme();
   const surface = {
     backgroundColor: colors.card,
@@ -19,7 +18,7 @@ export function DietPresetTile({ icon, title, isSelected, onPress }) {
       style={[styles.tile, surface]}
     >
       <Row justify="space-between" align="flex-start">
-        <IconTile icon={icon} color="success" />
+        <IconTile icon={icon} color={color} />
         <CheckMark isChecked={isSelected} />
       </Row>
       <AppText variant="bodyStrong">{title}</AppText>
