@@ -32,3 +32,8 @@ export function formatBestSet({ loadKg, reps }, measure, weightUnit) {
   if (measure !== 'oneRepMax') return formatLiftValue(reps, measure, weightUnit);
   return `${formatWeight(loadKg, weightUnit)} × ${reps}`;
 }
+
+export function formatPaceChange(changeSec) {
+  if (changeSec === 0) return 'No change';
+  return `${Math.abs(changeSec)} s ${changeSec < 0 ? 'faster' : 'slower'}`;
+}

@@ -1,3 +1,4 @@
+import { convertThresholdToFiveKSec } from '../running/zones.js';
 import { convertToKm } from '../units/units.js';
 import { mapPeriods } from './periods.js';
 import { createSeries } from './series.js';
@@ -19,6 +20,7 @@ export function summarizeThresholdPace(paces, { today, distanceUnit }) {
   const history = paces.map(({ date, thresholdPaceSecPerKm }) => ({
     date,
     value: Math.round(thresholdPaceSecPerKm * convertToKm(1, distanceUnit)),
+    fiveKSec: convertThresholdToFiveKSec(thresholdPaceSecPerKm),
   }));
   return mapPeriods(today, (startDate) =>
     createSeries(listEffectivePoints(history, startDate, today), startDate),

@@ -3,8 +3,11 @@ import { LinePlot } from './LinePlot.jsx';
 
 const HEIGHT = 150;
 
-/** `isInverted` puts lower values higher, as for a pace. See ChartFrame for the other props. */
-export function LineChart({ color, isInverted, formatTick, ...frameProps }) {
+/**
+ * `isInverted` puts lower values higher, as for a pace. `isStepped` holds each value until the
+ * next one. See ChartFrame for the other props.
+ */
+export function LineChart({ color, isInverted, isStepped, formatTick, ...frameProps }) {
   const renderPlot = (width) => (
     <LinePlot
       points={frameProps.points}
@@ -13,6 +16,7 @@ export function LineChart({ color, isInverted, formatTick, ...frameProps }) {
       height={HEIGHT}
       color={color}
       isInverted={isInverted}
+      isStepped={isStepped}
       formatTick={formatTick}
     />
   );

@@ -14,6 +14,7 @@ export function LinePlot({
   height,
   color,
   isInverted = false,
+  isStepped = false,
   formatTick = formatNumber,
 }) {
   const { colors } = useTheme();
@@ -28,8 +29,12 @@ export function LinePlot({
   }
 
   const bottomY = height - MARKER_RADIUS;
-  const coordinates = points.map((point) => `${getX(point)} ${getY(getLineValue(point))}`);
-  const linePath = `M${coordinates.join('L')}`;
+  const [start, ...vertices] = points.map((point) => ({
+    x: getX(point),
+    y: getY(getLineValue(point)),
+  }));
+  const segments = vertices.map(({ x, y }) => (isStepped ? `H${x}V${y}` : `L${x} ${y}`));
+  const linePath = `M${start.x} ${start.y}${segments.join('')}`;
   const markedPoint = selectedPoint ?? points.at(-1);
   const marker = { cx: getX(markedPoint), cy: getY(markedPoint.value) };
 
@@ -44,7 +49,7 @@ export function LinePlot({
       {ticks.map((tick) => (
         <GridLine key={tick} y={getY(tick)} plotWidth={width} label={formatTick(tick)} />
       ))}
-      <Path d={`${linePath}V${bottomY}H${getX(points[0])}Z`} fill={`url(#${gradientId})`} />
+      <Path d={`${linePath}V${bottomY}H${start.x}Z`} fill={`url(#${gradientId})`} />
       {selectedPoint && (
         <Line
           x1={marker.cx}

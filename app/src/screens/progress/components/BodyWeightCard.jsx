@@ -1,5 +1,6 @@
 import { formatNumber } from '@kilomile/domain';
 import { Note } from '../../../components/index.js';
+import { ChangePill } from './ChangePill.jsx';
 import { ChartCard } from './ChartCard.jsx';
 import { SeriesReadout } from './SeriesReadout.jsx';
 
@@ -15,6 +16,10 @@ export function BodyWeightCard({ series, weightUnit }) {
           color="success"
           formatValue={formatValue}
           describePoint={(point) => `Trend ${formatValue(point.trend)}`}
+          renderChange={(change) => (
+            <ChangePill change={change} color="success" formatChange={formatValue} />
+          )}
+          singlePointHint="Weigh in on another day to see your trend."
         />
       ) : (
         <Note>No weigh-ins in this period. Once a week is enough to see a trend.</Note>

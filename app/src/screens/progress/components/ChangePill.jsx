@@ -4,6 +4,6 @@ import { Pill } from '../../../components/index.js';
 export function ChangePill({ change, color, formatChange }) {
   const size = formatChange(Math.abs(change));
   if (size === formatChange(0)) return <Pill label="No change" color={color} />;
-  if (change > 0) return <Pill icon="arrow-up" label={`+${size}`} color={color} />;
-  return <Pill icon="arrow-down" label={`−${size}`} color={color} />;
+  if (change > 0) return <Pill icon="trending-up" label={`+${size}`} color={color} />;
+  return <Pill icon="trending-down" label={`−${size}`} color={color} />;
 }

@@ -1,10 +1,10 @@
 import { formatCount, formatHistoryDate, formatWeekSpan } from '@kilomile/domain';
-import { View } from 'react-native';
-import { AppText, Pill, Row } from '../../../components/index.js';
+import { AppText, Pill } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { BarChart } from '../charts/BarChart.jsx';
 import { usePointSelection } from '../charts/usePointSelection.js';
 import { ChartCard } from './ChartCard.jsx';
+import { Headline } from './Headline.jsx';
 
 const PLOTS = [{ field: 'completionPercent', color: 'successFill', maxValue: 100 }];
 
@@ -20,15 +20,12 @@ export function CompletionCard({ weeks: { points, overall } }) {
 
   return (
     <ChartCard icon="checkmark-done" color="success" title="Plan completion">
-      <View>
-        <Row isWrapping justify="space-between">
-          <AppText variant="figureLarge">{percent}</AppText>
-          {totals.dueCount > 0 && <Pill label={sessions} color="success" />}
-        </Row>
-        <AppText variant="caption" color="textSecondary">
-          {weekSpan}
-        </AppText>
-      </View>
+      <Headline
+        caption={weekSpan}
+        trailing={totals.dueCount > 0 && <Pill label={sessions} color="success" />}
+      >
+        <AppText variant="figureLarge">{percent}</AppText>
+      </Headline>
       <BarChart
         label="Plan completion chart"
         valueText={`${sessions}, ${weekSpan}`}

@@ -1,6 +1,7 @@
 import { LIFT_MEASURE_LABELS, formatBestSet, formatLiftValue } from '@kilomile/domain';
 import { useState } from 'react';
 import { Button, Note } from '../../../components/index.js';
+import { ChangePill } from './ChangePill.jsx';
 import { ChartCard } from './ChartCard.jsx';
 import { LiftListSheet } from './LiftListSheet.jsx';
 import { LiftOptionRow } from './LiftOptionRow.jsx';
@@ -31,6 +32,7 @@ export function StrengthCard({ lifts, periodId, weightUnit }) {
     return `${label} · ${formatBestSet(point, lift.measure, weightUnit)}`;
   }
 
+  const formatValue = (value) => formatLiftValue(value, lift.measure, weightUnit);
   const pickerButton = periodLifts.length > 1 && (
     <Button
       label="All lifts"
@@ -47,8 +49,10 @@ export function StrengthCard({ lifts, periodId, weightUnit }) {
         label="Strength chart"
         series={lift.seriesByPeriod[periodId]}
         color="lift"
-        formatValue={(value) => formatLiftValue(value, lift.measure, weightUnit)}
+        formatValue={formatValue}
         describePoint={describePoint}
+        renderChange={(change) => <ChangePill change={change} formatChange={formatValue} />}
+        singlePointHint="Log this lift on another day to see it move."
       />
       <LiftListSheet
         isOpen={isPickerOpen}

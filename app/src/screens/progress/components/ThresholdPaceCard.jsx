@@ -1,4 +1,5 @@
-import { formatDuration } from '@kilomile/domain';
+import { formatDuration, formatPaceChange } from '@kilomile/domain';
+import { Pill } from '../../../components/index.js';
 import { ChartCard } from './ChartCard.jsx';
 import { SeriesReadout } from './SeriesReadout.jsx';
 
@@ -10,10 +11,12 @@ export function ThresholdPaceCard({ series, distanceUnit }) {
         series={series}
         color="run"
         isInverted
+        isStepped
         formatValue={(paceSec) => `${formatDuration(paceSec)} /${distanceUnit}`}
-        formatChange={(paceSec) => `${paceSec} s /${distanceUnit}`}
         formatTick={formatDuration}
-        describePoint={() => 'Higher is faster'}
+        describePoint={(point) => `Like a ${formatDuration(point.fiveKSec)} 5K`}
+        renderChange={(changeSec) => <Pill label={formatPaceChange(changeSec)} color="run" />}
+        singlePointHint="Check-ins and new race times will move this pace."
       />
     </ChartCard>
   );

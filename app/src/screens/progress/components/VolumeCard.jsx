@@ -1,11 +1,11 @@
 import { formatCount, formatNumber, formatWeekSpan } from '@kilomile/domain';
-import { View } from 'react-native';
 import { AppText, Note, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { BarChart } from '../charts/BarChart.jsx';
 import { usePointSelection } from '../charts/usePointSelection.js';
 import { ChangePill } from './ChangePill.jsx';
 import { ChartCard } from './ChartCard.jsx';
+import { Headline } from './Headline.jsx';
 
 const CARD_PROPS = { icon: 'layers', color: 'assistant', title: 'Weekly sets and distance' };
 const PLOTS = [
@@ -43,19 +43,14 @@ export function VolumeCard({ weeks: { points, hasVolume, average, change }, dist
 
   return (
     <ChartCard {...CARD_PROPS}>
-      <View>
-        <Row gap="xl" isWrapping>
-          <AppText variant="figureLarge" color="lift">
-            {sets}
-          </AppText>
-          <AppText variant="figureLarge" color="run">
-            {distance}
-          </AppText>
-        </Row>
-        <AppText variant="caption" color="textSecondary">
-          {caption}
+      <Headline caption={caption}>
+        <AppText variant="figureLarge" color="lift">
+          {sets}
         </AppText>
-      </View>
+        <AppText variant="figureLarge" color="run">
+          {distance}
+        </AppText>
+      </Headline>
       <BarChart
         label="Weekly sets and distance chart"
         valueText={`${sets}, ${distance}, ${caption}`}

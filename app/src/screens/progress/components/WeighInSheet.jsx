@@ -37,7 +37,7 @@ export function WeighInSheet({ isOpen, onClose }) {
       color="success"
       title="Today’s weigh-in"
       subtitle={`Last time: ${formatWeight(profile.weightKg, profile.weightUnit)}`}
-      footer={<Button label="Save" onPress={submitForm} />}
+      footer={<Button label="Save" isDisabled={!isOpen} onPress={submitForm} />}
       onClose={onClose}
     >
       <FormField
