@@ -24,6 +24,7 @@ test('creates targets with the profile', () => {
     proteinG: 144,
     carbsG: 402,
     fatG: 64,
+    hasLevelDays: false,
   });
 });
 
