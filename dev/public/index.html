@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* react-native-web paints an active switch's thumb teal; on a phone it stays white. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: white !important;
+      }
       /* The transform keeps modals, which are fixed, inside the phone-sized frame. */
       @media (min-width: 760px) {
         html {

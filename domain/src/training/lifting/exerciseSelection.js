@@ -30,6 +30,12 @@ export function listRelatedExercises(pattern) {
   return [pattern, ...FALLBACK_PATTERNS[pattern]].flatMap((name) => EXERCISES_BY_PATTERN.get(name));
 }
 
+// A session gains more from another movement than from a second version of one that it has.
+function selectFallback(exercises, usedIds) {
+  const usedPatterns = [...usedIds].map((exerciseId) => findExercise(exerciseId).pattern);
+  return exercises.find(({ pattern }) => !usedPatterns.includes(pattern)) ?? exercises[0];
+}
+
 /** Returns the best exercise for a template slot that is not in `usedIds`, or undefined. */
 export function selectExercise({ pattern, rank }, { profile, restrictedAreas, usedIds }) {
   const isSelectable = (exercise) =>
@@ -37,7 +43,7 @@ export function selectExercise({ pattern, rank }, { profile, restrictedAreas, us
     isExerciseAllowed(exercise, { equipment: profile.equipment, restrictedAreas }) &&
     isExerciseSuitable(exercise, profile);
   const [best, secondBest] = EXERCISES_BY_PATTERN.get(pattern).filter(isSelectable);
-  if (!best) return listRelatedExercises(pattern).find(isSelectable);
+  if (!best) return selectFallback(listRelatedExercises(pattern).filter(isSelectable), usedIds);
 
   const isEquivalent =
     secondBest?.isCompound === best.isCompound &&
