@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { missDays } from './support/missedDays.js';
 import { saveRunLog } from './support/run.js';
 
 // Since last Wednesday, the demo athlete has done every session of this pattern from Monday on:
@@ -88,7 +89,7 @@ test('logs of a past week can be corrected and deleted', async ({ phone }) => {
 
 test('Rearrange my week previews and applies a day for the missed session', async ({ phone }) => {
   await openCalendar(phone);
-  await phone.advanceDays(1);
+  await missDays(phone, 1);
 
   await phone.pressControl('Rearrange my week');
   await expect(phone.getText('From Mon')).toBeVisible();

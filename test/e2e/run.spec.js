@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { missDays } from './support/missedDays.js';
 import { logRun, saveRunLog } from './support/run.js';
 
 const METRIC_UNIT = /\b(km|kg)\b/;
@@ -24,7 +25,7 @@ test('a missed run is logged in miles on the day it was done, with no km shown',
 }) => {
   await phone.openDemoAccount('streak', { distanceUnit: 'mi', weightUnit: 'lb' });
   await phone.openTab('Calendar');
-  await phone.advanceDays(2);
+  await missDays(phone, 2);
   await phone.pressControl('Monday: Intervals, Missed');
   await phone.getControl('Log this run').waitFor();
   await expect(phone.getText(METRIC_UNIT)).toHaveCount(0);

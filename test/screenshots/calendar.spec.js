@@ -1,5 +1,6 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { test } from '../e2e/support/fixtures.js';
+import { missDays } from '../e2e/support/missedDays.js';
 import { captureScreen } from './captureScreen.js';
 
 test.use({ now: '2027-01-06T09:00:00.000Z' });
@@ -38,7 +39,7 @@ test('planned week', async ({ phone }) => {
   await scrollToControl(phone, /^This week is different/);
   await captureScreen(phone, 'calendar-links');
 
-  await phone.advanceDays(1);
+  await missDays(phone, 1);
   await scrollToControl(phone, /^Lift, /, 'group');
   await captureScreen(phone, 'calendar-missed');
   await phone.pressControl('Rearrange my week');

@@ -1,5 +1,6 @@
 import { NON_RUNNER_ANSWERS } from '@kilomile/domain';
 import { test } from '../e2e/support/fixtures.js';
+import { missDays } from '../e2e/support/missedDays.js';
 import { saveRunLog } from '../e2e/support/run.js';
 import { captureScreen } from './captureScreen.js';
 
@@ -22,7 +23,7 @@ test('planned run and its log', async ({ phone }) => {
   await phone.pressControl('Delete this log');
   await captureScreen(phone, 'run-delete');
   await phone.pressControl('Cancel');
-  await phone.advanceDays(3);
+  await missDays(phone, 3);
   await phone.pressControl(/^Easy run · Yesterday/);
   await captureScreen(phone, 'run-missed');
 });

@@ -1,0 +1,5 @@
+/** Lets `dayCount` days pass without training, and closes the frozen-streak screen that follows. */
+export async function missDays(phone, dayCount) {
+  await phone.advanceDays(dayCount);
+  await phone.pressControl('Keep it going');
+}
