@@ -17,8 +17,8 @@ const DEMANDS_BY_FOCUS = {
   easy: { points: 0, purpose: 'for your easy run' },
 };
 const DEMANDS_BY_NEXT_DAY_FOCUS = {
-  race: { points: 3, purpose: 'on the day before your race' },
-  long: { points: 1.5, purpose: 'on the day before your long run' },
+  race: { points: 3, purpose: 'ahead of your race' },
+  long: { points: 1.5, purpose: 'ahead of your long run' },
 };
 
 function listWeekDemands(sessions, dates) {

@@ -40,7 +40,7 @@ test('moves carbs from rest days to hard days, the long run and the day before i
 
 const REASON_CASES = [
   [1, 'Rest day: 51 g of carbs move to your harder days.'],
-  [4, '34 g more carbs on the day before your long run.'],
+  [4, '34 g more carbs ahead of your long run.'],
   [5, '51 g more carbs for your long run.'],
 ];
 
@@ -53,7 +53,7 @@ for (const [dayIndex, expectedReason] of REASON_CASES) {
 test('fuels Sunday for the next Monday’s long run', () => {
   const sessions = buildSessions(['upper', null, null, null, null, null, null, 'long']);
 
-  assert.match(calculateWeek(sessions)[6].reason, /day before your long run/);
+  assert.match(calculateWeek(sessions)[6].reason, /ahead of your long run/);
 });
 
 test('treats a skipped session as rest', () => {

@@ -13,7 +13,7 @@ import {
 import { MAX_ITEM_GRAMS } from './mealItems.js';
 import { MEAL_SLOTS, getMealId } from './meals.js';
 
-export const MAX_MEAL_ITEM_COUNT = 40;
+const MAX_MEAL_ITEM_COUNT = 40;
 
 // Pure fat has 902 kcal per 100 g.
 const MAX_KCAL_PER_100_G = 910;

@@ -65,7 +65,7 @@ export function isDayOfMealsComplete(meals) {
 }
 
 /** Returns the meal's recipe, unless an edit has removed the ingredient that defines it. */
-export function findMealRecipe({ recipeId, items }) {
+function findMealRecipe({ recipeId, items }) {
   const recipe = findRecipe(recipeId);
   const isIntact = recipe && items.some((item) => item.foodId === recipe.ingredients[0].foodId);
   return isIntact ? recipe : undefined;

@@ -4,7 +4,7 @@ import { getRacePhase, isTapering } from '../running/racePhases.js';
 
 export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
 export const MIN_LOSS_KCAL = 1200;
-export const MIN_CARBS_G_PER_KG = 2;
+const MIN_CARBS_G_PER_KG = 2;
 
 const SEX_OFFSET_KCAL = { male: 5, female: -161 };
 const ACTIVITY_FACTORS = { sedentary: 1.2, light: 1.375, moderate: 1.55, high: 1.725 };

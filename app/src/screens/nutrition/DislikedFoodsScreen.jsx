@@ -16,7 +16,7 @@ export function DislikedFoodsScreen() {
     ? { illustration: 'search', title: 'No such food', message: 'Try a simpler word.' }
     : {
         illustration: 'meal',
-        title: 'You eat everything',
+        title: 'No dislikes yet',
         message: 'Search for a food and switch it on. Your menus will do without it.',
       };
 

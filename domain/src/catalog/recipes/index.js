@@ -1,3 +1,4 @@
+import { BEAN_AND_TOFU_BREAKFASTS } from './beanAndTofuBreakfasts.js';
 import { createIngredients } from './ingredients.js';
 import { MEAT_AND_FISH_LUNCHES } from './meatAndFishLunches.js';
 import { POULTRY_MAINS } from './poultryMains.js';
@@ -7,11 +8,12 @@ import { SEAFOOD_MAINS } from './seafoodMains.js';
 import { SNACKS } from './snacks.js';
 import { SOY_AND_SEITAN_MAINS } from './soyAndSeitanMains.js';
 import { SWEET_BREAKFASTS } from './sweetBreakfasts.js';
+import { VEGAN_SNACKS } from './veganSnacks.js';
 import { VEGETARIAN_LUNCHES } from './vegetarianLunches.js';
 import { VEGETARIAN_MAINS } from './vegetarianMains.js';
 
 const RECIPES_BY_COURSE = {
-  breakfast: [...SWEET_BREAKFASTS, ...SAVOURY_BREAKFASTS],
+  breakfast: [...SWEET_BREAKFASTS, ...SAVOURY_BREAKFASTS, ...BEAN_AND_TOFU_BREAKFASTS],
   lunch: [...MEAT_AND_FISH_LUNCHES, ...VEGETARIAN_LUNCHES],
   main: [
     ...POULTRY_MAINS,
@@ -20,7 +22,7 @@ const RECIPES_BY_COURSE = {
     ...VEGETARIAN_MAINS,
     ...SOY_AND_SEITAN_MAINS,
   ],
-  snack: SNACKS,
+  snack: [...SNACKS, ...VEGAN_SNACKS],
 };
 
 const SLOTS_BY_COURSE = {
