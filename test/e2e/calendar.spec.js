@@ -114,7 +114,7 @@ test('other days, minutes and equipment change this week and not the next', asyn
   await expect(phone.getText(/push-up/i).first()).toBeVisible();
   await phone.pressControl('Apply');
 
-  await expect(phone.getText('30 min · Mon, Wed, Thu, Fri, Sat · Bodyweight only')).toBeVisible();
+  await expect(phone.getText('5 days a week · 30 min · Bodyweight only')).toBeVisible();
   await expect(getDay(phone, 'Tuesday')).toContainText('Rest day');
   expect(await fetchNextLifts()).toEqual(expectedLifts);
 });

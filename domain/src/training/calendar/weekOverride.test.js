@@ -24,7 +24,7 @@ for (const [title, changes, isIll, expectedOverride] of [
 }
 
 for (const [override, expectedText] of [
-  [{ availableDays: [0, 3], minutesPerDay: 30 }, '30 min · Mon, Thu'],
+  [{ availableDays: [0, 3], minutesPerDay: 30 }, 'Mon, Thu · 30 min'],
   [{ equipment: [] }, 'Bodyweight only'],
 ]) {
   test(`describes an override as "${expectedText}"`, () => {
