@@ -95,16 +95,16 @@ test('coach', async ({ phone, api }) => {
   await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
   await phone.restartApp();
   await phone.pressControl('Open coach');
-  await phone.getText('Your chat is still here to read. Renew to ask more.').waitFor();
+  await phone.getText('Your chat is still here to read.').waitFor();
   await captureScreen(phone, 'coach-08-lapsed');
 });
 
 test('plate photo', async ({ phone, api }) => {
   await phone.openDemoAccount('streak');
   await phone.openTab('Nutrition');
-  await phone.pressControl('Open nutrition assistant');
+  await phone.pressControl('Photograph a plate');
+  await captureScreen(phone, 'photo-00-consent');
   await phone.pressControl('Agree and continue');
-  await phone.pressControl('Add a plate photo');
   await captureScreen(phone, 'photo-01-start');
 
   await phone.updateSettings({ permissionOutcome: 'denied' });

@@ -2,12 +2,12 @@ import { string } from 'yup';
 import { createObjectSchema, createTextSchema, idSchema } from '../validation/fieldSchemas.js';
 import { INTENT_SCHEMAS } from './intents.js';
 
-export const MAX_CHAT_TEXT_LENGTH = 1000;
 export const MAX_RECORDING_SEC = 45;
 export const MAX_RECORDING_BYTES = 1024 * 1024;
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 export const MAX_PHOTO_SIDE_PX = 1024;
 
+const MAX_CHAT_TEXT_LENGTH = 1000;
 const BASE64 = /^[A-Za-z0-9+/]+={0,2}$/;
 // Every JPEG starts with the bytes FF D8 FF.
 const JPEG_BASE64_START = /^\/9j\//;

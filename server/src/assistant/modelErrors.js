@@ -3,7 +3,7 @@ import { HttpError } from '../http/errors.js';
 // `causeCode` reaches the log. A model server's error body does not, because it can quote the prompt.
 
 export function createModelUnavailableError(causeCode) {
-  const message = 'The assistant isn’t available right now. Try again in a moment.';
+  const message = 'The assistant isn’t available right now.';
   return new HttpError(503, 'model_unavailable', message, { cause: { code: causeCode } });
 }
 

@@ -2,7 +2,6 @@ import { formatNumber } from '../../numbers/numberText.js';
 import { sumNutrients } from '../../nutrition/mealItems.js';
 import {
   MEAL_SLOT_LABELS,
-  getMealName,
   hasItems,
   listDayMeals,
   sumEatenNutrients,
@@ -33,7 +32,7 @@ export function showRemaining(context) {
     .filter((meal) => hasItems(meal) && !meal.checked)
     .map(
       (meal) =>
-        `${MEAL_SLOT_LABELS[meal.slot]}: ${getMealName(meal)}, ${formatNumber(sumNutrients(meal.items).kcal)} kcal`,
+        `${MEAL_SLOT_LABELS[meal.slot]}: ${formatNumber(sumNutrients(meal.items).kcal)} kcal`,
     );
   return createReply(
     joinParagraphs([
@@ -48,13 +47,15 @@ export function explainDayTargets(context, { day }) {
   const date = resolveDate(day, today);
   const average = getAverageTargets(context, date);
   const { kcal, reason } = getDayTargets(context, date);
-  const target = `For ${formatDayPossessive(date, today)} meals your target is ${formatNumber(kcal)} kcal`;
+  const figures = [
+    `Target: ${formatNumber(kcal)} kcal`,
+    `Average day: ${formatNumber(average.kcal)} kcal`,
+    reason ?? 'No carbs move to or from this day.',
+  ];
 
   return createReply(
     joinParagraphs([
-      reason
-        ? `${target}, against an average of ${formatNumber(average.kcal)}. ${reason}`
-        : `${target}, the same as your average.`,
+      formatBulletList(`For ${formatDayPossessive(date, today)} meals`, figures),
       average.hasLevelDays
         ? 'You chose level days in Profile, so every day has the same target.'
         : 'With a plan, carbs move from rest days to long and hard days. Protein stays level, and the week still averages out.',

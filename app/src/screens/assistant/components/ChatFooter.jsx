@@ -17,7 +17,7 @@ export function ChatFooter({ outbox, ...composerProps }) {
         icon="lock-closed"
         color="assistant"
         title="Premium has ended"
-        message="Your chat is still here to read. Renew to ask more."
+        message="Your chat is still here to read."
       >
         <Button label="Renew Premium" isCompact onPress={openPaywall} />
       </Banner>

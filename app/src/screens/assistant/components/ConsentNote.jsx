@@ -25,7 +25,7 @@ export function ConsentNote() {
           icon="lock-closed"
           color="success"
           title="What stays private"
-          subtitle="Your name and email. Kilomile keeps no photo or recording."
+          subtitle="Your name and email. Our server keeps no photo or recording."
         />
         <ListRow
           icon="medkit"

@@ -1,0 +1,259 @@
+import { AppError, createChatExchange, createUpsert } from '@kilomile/domain';
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { buildAccount } from '@kilomile/test/factories/athletes.js';
+import { buildPlannedMeal } from '@kilomile/test/factories/chats.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const CHAT_ROUTE = 'POST /assistant/nutrition';
+const LUNCH_ID = '2027-01-04/lunch';
+const CONSENT = createUpsert('notice', { id: 'model-consent', date: null });
+
+async function openChat() {
+  await pressControl('Nutrition', 'tab');
+  await pressControl('Open nutrition assistant');
+}
+
+async function renderChat(changes = [CONSENT]) {
+  const setUp = ({ server }) =>
+    server.saveChanges([createUpsert('meal', buildPlannedMeal()), ...changes]);
+  const app = await renderApp({ isPremium: true, setUp });
+  await openChat();
+  return app;
+}
+
+async function sendMessage(text = 'swap chicken at lunch for tofu') {
+  await typeText('Message', text);
+  await pressControl('Send');
+}
+
+function buildExchangeChanges(date) {
+  const request = { requestId: 'earlier', text: 'An earlier question' };
+  const exchange = {
+    assistant: 'nutrition',
+    request,
+    reply: { text: 'An earlier reply' },
+    date,
+    createdAt: `${date}T08:00:00.000Z`,
+  };
+  return createChatExchange(exchange).map((message) => createUpsert('chatMessage', message));
+}
+
+function rejectReply() {
+  throw new AppError('model_invalid_reply', 'The answer didn’t come through.');
+}
+
+test('opens the Paywall for a free athlete', async () => {
+  await renderApp();
+
+  await pressControl('Open coach');
+
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+});
+
+test('has no composer before consent', async () => {
+  await renderChat([]);
+
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('asks for consent only once', async () => {
+  const { restartApp } = await renderChat([]);
+  await pressControl('Agree and continue');
+
+  await restartApp();
+  await pressControl('Open coach');
+
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('applies a proposal once for a double tap', async () => {
+  const { server } = await renderChat();
+  await sendMessage();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
+  await pressControl('Apply');
+
+  const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+  expect(operations.filter(({ op }) => op === 'applyProposal')).toHaveLength(1);
+});
+
+test('applies a proposal offline', async () => {
+  const { setIsOnline } = await renderChat();
+  await sendMessage();
+  await setIsOnline(false);
+
+  await pressControl('Apply');
+
+  expect(screen.getByText('Applied')).toBeOnTheScreen();
+});
+
+test('restores the meal on Undo', async () => {
+  const { server } = await renderChat();
+  await sendMessage();
+  await pressControl('Apply');
+
+  await pressControl('Undo');
+
+  expect(server.records.meal[LUNCH_ID]).toEqual(buildPlannedMeal());
+});
+
+test('keeps a proposal dismissed after a restart', async () => {
+  const { restartApp } = await renderChat();
+  await sendMessage();
+  await pressControl('Dismiss');
+
+  await restartApp();
+  await openChat();
+
+  expect(screen.getByText('Dismissed')).toBeOnTheScreen();
+});
+
+test('marks a proposal out of date after its meal has changed', async () => {
+  const { server } = await renderChat();
+  await sendMessage();
+
+  server.saveChanges([createUpsert('meal', buildPlannedMeal({ gramsByFoodId: { banana: 120 } }))]);
+  await pressControl('What’s left today?');
+
+  expect(screen.getByText(/This is out of date/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+});
+
+test('sends a chip with its intent', async () => {
+  const { server } = await renderChat();
+
+  await pressControl('What’s left today?');
+
+  expect(server.listRequestBodies(CHAT_ROUTE)[0].intent).toEqual({ type: 'showRemaining' });
+});
+
+test('turns the answer to a follow-up question into a proposal', async () => {
+  await renderChat();
+  await sendMessage('swap the chicken');
+
+  await pressControl('Turkey breast, cooked');
+
+  expect(screen.getByLabelText(/^Add Turkey breast, cooked/)).toBeOnTheScreen();
+});
+
+test('repeats the request id when a failed message is retried', async () => {
+  const { server } = await renderChat();
+  server.setRoutes({ [CHAT_ROUTE]: rejectReply });
+  await sendMessage();
+
+  await pressControl('Retry');
+
+  const [firstBody, secondBody] = server.listRequestBodies(CHAT_ROUTE);
+  expect(secondBody).toEqual(firstBody);
+});
+
+test('keeps a message that was sent offline across a restart', async () => {
+  const { restartApp, setIsOnline } = await renderChat();
+  await setIsOnline(false);
+  await sendMessage();
+  await restartApp();
+  await setIsOnline(true);
+  await openChat();
+
+  await pressControl('Retry');
+
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeOnTheScreen();
+});
+
+test('shows the typing indicator while it polls', async () => {
+  const { server } = await renderChat();
+  server.setRoutes({ [CHAT_ROUTE]: () => ({ status: 'pending' }) });
+  await sendMessage();
+
+  await settleApp(3000);
+
+  expect(screen.getByRole('progressbar', { name: 'Writing a reply' })).toBeOnTheScreen();
+});
+
+test('stops polling after 60 s', async () => {
+  const { server } = await renderChat();
+  server.setRoutes({ [CHAT_ROUTE]: () => ({ status: 'pending' }) });
+  await sendMessage();
+
+  await settleApp(61_000);
+
+  expect(screen.getByText('Code: model_timeout')).toBeOnTheScreen();
+});
+
+test('refuses a message of 1,001 characters inline', async () => {
+  await renderChat();
+
+  await sendMessage('a'.repeat(1001));
+
+  expect(screen.getByText('A message can be up to 1000 characters.')).toBeOnTheScreen();
+});
+
+test('keeps the draft when the chat closes', async () => {
+  await renderChat();
+  await typeText('Message', 'Half a thought');
+
+  await pressControl('Close');
+  await pressControl('Open nutrition assistant');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+});
+
+test('loads messages from before the preloaded weeks on request', async () => {
+  const { restartApp } = await renderChat([CONSENT, ...buildExchangeChanges('2026-06-01')]);
+  await restartApp();
+  await openChat();
+
+  await pressControl('Show earlier messages');
+
+  expect(screen.getByText('An earlier reply')).toBeOnTheScreen();
+});
+
+test('keeps the chat readable after premium lapses', async () => {
+  const account = buildAccount({ premiumExpiresAt: '2027-01-03T00:00:00.000Z' });
+
+  await renderChat([
+    CONSENT,
+    createUpsert('account', account),
+    ...buildExchangeChanges('2027-01-02'),
+  ]);
+
+  expect(screen.getByText('An earlier reply')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('sends the transcript of a recording', async () => {
+  await renderChat();
+  await pressControl('Record a message');
+
+  await pressControl('Send recording');
+
+  expect(screen.getByText('Why are my calories different today?')).toBeOnTheScreen();
+});
+
+test('ends a recording after 45 s', async () => {
+  const { server } = await renderChat();
+  await pressControl('Record a message');
+
+  await settleApp(45_000);
+
+  expect(server.listRequestBodies('POST /assistant/transcribe')).toHaveLength(1);
+});
+
+test.each(['Cancel recording', 'Close'])('discards a recording on %s', async (buttonName) => {
+  const { server, services } = await renderChat();
+  await pressControl('Record a message');
+
+  await pressControl(buttonName);
+
+  expect(services.recorder.isRecording).toBe(false);
+  expect(server.listRequestBodies('POST /assistant/transcribe')).toEqual([]);
+});
+
+test('offers typing when the microphone is denied', async () => {
+  const { services } = await renderChat();
+  services.recorder.isPermitted = false;
+
+  await pressControl('Record a message');
+
+  expect(screen.getByText('Type your message instead.')).toBeOnTheScreen();
+});

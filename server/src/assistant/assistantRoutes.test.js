@@ -1,0 +1,195 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
+import { serveChickenLunch } from '@kilomile/dev/server/demo/chickenLunch.js';
+import { createDecisionPayload, listChatMessages } from '@kilomile/domain';
+import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { createTestApi } from '@kilomile/test/server/testApi.js';
+
+const MEGABYTE = 1024 * 1024;
+const LUNCH_ID = `${TODAY}/lunch`;
+
+function buildJpegBase64(byteCount) {
+  return Buffer.alloc(byteCount, Buffer.from([0xff, 0xd8, 0xff])).toString('base64');
+}
+
+async function createChatApi(athleteOptions = { isPremium: true }) {
+  const api = await createTestApi({ config: { logLevel: 'silent' } });
+  const athlete = await api.createAthlete(athleteOptions);
+  const postRequest = async (url, body) =>
+    (await athlete.sendRequest('POST', url, { requestId: 'first', ...body })).json();
+  return { ...api, athlete, postRequest };
+}
+
+async function proposeTofuLunch() {
+  const { athlete } = await createChatApi({ hasPlan: true });
+  await serveChickenLunch(athlete, TODAY);
+  await athlete.callRoute('/assistant/nutrition', {
+    requestId: 'first',
+    text: 'swap chicken at lunch for tofu',
+  });
+  return {
+    athlete,
+    payload: createDecisionPayload(listChatMessages(athlete.records, 'nutrition')[1]),
+  };
+}
+
+test('saves the question and its reply as records', async () => {
+  const { athlete } = await createChatApi();
+
+  await athlete.callRoute('/assistant/coach', { requestId: 'first', text: 'How do I squat?' });
+
+  const [question, reply] = listChatMessages(athlete.records, 'coach');
+  assert.equal(question.text, 'How do I squat?');
+  assert.match(reply.text, /^Back squat/);
+});
+
+test('leaves the meal unchanged until Apply', async () => {
+  const { athlete } = await proposeTofuLunch();
+
+  assert.equal(athlete.records.meal[LUNCH_ID].items[0].food, 'Chicken breast, cooked');
+});
+
+test('applies a stored proposal through sync', async () => {
+  const { athlete, payload } = await proposeTofuLunch();
+
+  await athlete.applyOperation('applyProposal', payload);
+
+  assert.equal(athlete.records.meal[LUNCH_ID].items[0].food, 'Firm tofu');
+  assert.equal(athlete.records.chatMessage[payload.messageId].decision, 'applied');
+});
+
+test('refuses Apply after another phone has edited the meal', async () => {
+  const { athlete, payload } = await proposeTofuLunch();
+  await athlete.applyOperation('saveMealItems', { date: TODAY, slot: 'lunch', items: [] });
+
+  const [result] = await athlete.syncOperations([createOperation('applyProposal', payload)]);
+
+  assert.equal(result.error.code, 'proposal_outdated');
+});
+
+test('answers a suggestion while the model is down', async () => {
+  const { modelClient, postRequest } = await createChatApi();
+  modelClient.behavior = 'unavailable';
+
+  const body = await postRequest('/assistant/nutrition', {
+    text: 'What’s left today?',
+    intent: { type: 'showRemaining' },
+  });
+
+  assert.match(body.text, /2,759 of 2,759 kcal/);
+});
+
+test('saves nothing for a model reply that is off-schema', async () => {
+  const { athlete, modelClient, postRequest } = await createChatApi();
+  modelClient.completeChat = async () => ({ reply: 'Done!' });
+
+  const body = await postRequest('/assistant/coach', { text: 'Hello' });
+
+  await athlete.syncOperations();
+  assert.equal(body.error.code, 'model_invalid_reply');
+  assert.deepEqual(listChatMessages(athlete.records, 'coach'), []);
+});
+
+for (const url of [
+  '/assistant/coach',
+  '/assistant/nutrition',
+  '/assistant/transcribe',
+  '/photo/analyze',
+]) {
+  test(`requires premium for ${url}`, async () => {
+    const { postRequest } = await createChatApi({ isPremium: false });
+
+    assert.equal((await postRequest(url, {})).error.code, 'premium_required');
+  });
+}
+
+test('refuses a message of 1,001 characters', async () => {
+  const { postRequest } = await createChatApi();
+
+  const body = await postRequest('/assistant/coach', { text: 'a'.repeat(1001) });
+
+  assert.equal(body.error.message, 'A message can be up to 1000 characters.');
+});
+
+test('refuses the 61st request in an hour', async () => {
+  const { postRequest } = await createChatApi();
+  const postRecording = () => postRequest('/assistant/transcribe', { audioBase64: 'AAAA' });
+  await Promise.all(Array.from({ length: 60 }, postRecording));
+
+  assert.equal((await postRecording()).error.code, 'rate_limited');
+});
+
+test('transcribes a recording', async () => {
+  const { modelClient, postRequest } = await createChatApi();
+  modelClient.transcribeAudio = async () => ' Another dinner\n';
+
+  assert.deepEqual(await postRequest('/assistant/transcribe', { audioBase64: 'AAAA' }), {
+    status: 'done',
+    text: 'Another dinner',
+  });
+});
+
+test('reports a recording without words', async () => {
+  const { modelClient, postRequest } = await createChatApi();
+  modelClient.behavior = 'empty';
+
+  assert.equal(
+    (await postRequest('/assistant/transcribe', { audioBase64: 'AAAA' })).error.code,
+    'no_speech',
+  );
+});
+
+test('refuses a 1.5 MB recording', async () => {
+  const { postRequest } = await createChatApi();
+
+  const body = await postRequest('/assistant/transcribe', {
+    audioBase64: 'A'.repeat(2 * MEGABYTE),
+  });
+
+  assert.equal(body.error.code, 'too_large');
+});
+
+test('analyses a 1 MB JPEG', async () => {
+  const { postRequest } = await createChatApi();
+
+  const { items } = await postRequest('/photo/analyze', { imageBase64: buildJpegBase64(MEGABYTE) });
+
+  assert.equal(items[0].food, 'Salmon, cooked');
+});
+
+test('refuses a 30 MB photo', async () => {
+  const { postRequest } = await createChatApi();
+
+  const body = await postRequest('/photo/analyze', { imageBase64: buildJpegBase64(30 * MEGABYTE) });
+
+  assert.equal(body.error.code, 'too_large');
+});
+
+test('refuses a photo that is not a JPEG', async () => {
+  const { postRequest } = await createChatApi();
+
+  assert.equal(
+    (await postRequest('/photo/analyze', { imageBase64: 'iVBORw0K' })).error.code,
+    'invalid_input',
+  );
+});
+
+test('returns no items for a photo without food', async () => {
+  const { modelClient, postRequest } = await createChatApi();
+  modelClient.behavior = 'empty';
+
+  assert.deepEqual(await postRequest('/photo/analyze', { imageBase64: buildJpegBase64(30) }), {
+    status: 'done',
+    items: [],
+  });
+});
+
+test('does not store the photo with its request', async () => {
+  const { pool, postRequest } = await createChatApi();
+
+  await postRequest('/photo/analyze', { imageBase64: buildJpegBase64(30) });
+
+  const { rows } = await pool.query('SELECT * FROM model_requests');
+  assert.doesNotMatch(JSON.stringify(rows), /\/9j\//);
+});
