@@ -1,5 +1,25 @@
+import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { expect, test } from './support/fixtures.js';
 import { dismissStreakGaps } from './support/streakGaps.js';
+
+test('acceptance check 4: a Monday to Saturday plan protects the long run and rests', async ({
+  api,
+  phone,
+}) => {
+  const athlete = await phone.openDemoAccount('free', { availableDays: [0, 1, 2, 3, 4, 5] });
+  await setPremium(api, { userId: athlete.credentials.userId, isPremium: true });
+  await phone.getControl('Generate plan').waitFor();
+  await phone.restartApp();
+  await phone.getText('Ready when you are').waitFor();
+
+  await phone.pressControl('Generate plan');
+  await phone.getControl('Saturday 9 January, Long run to do').waitFor();
+
+  await expect(phone.getControl(/^Friday 8 January/)).not.toHaveAccessibleName(
+    /Lower body|Full body/,
+  );
+  await expect(phone.getControl('Sunday 10 January, rest day')).toBeVisible();
+});
 
 test('an athlete who is back after a month restarts lighter', async ({ phone }) => {
   const athlete = await phone.openDemoAccount('streak');

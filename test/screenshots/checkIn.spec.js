@@ -70,3 +70,15 @@ test('an early check-in with a lighter week due', async ({ api, phone }) => {
   await phone.advanceDays(6);
   await captureScreen(phone, 'check-in-closed');
 });
+
+test('an old lighter week, opened from the calendar', async ({ phone }) => {
+  await phone.openDemoAccount('premium', { goal: 'lose', weightUnit: 'lb', distanceUnit: 'mi' });
+  await phone.openTab('Calendar');
+  await phone.getControl('Previous week').click({ clickCount: 7, delay: 100 });
+  await phone.pressControl(/^Week changes/);
+  await phone.getText('Week 5 in review').waitFor();
+  await captureScreen(phone, 'week-changes-old');
+
+  await scrollToText(phone, 'Because you have earned a lighter week');
+  await captureScreen(phone, 'week-changes-lighter');
+});

@@ -7,6 +7,7 @@ import { sortSessions } from '../training/sessions.js';
 import { findPlannedSessionAfter, listSessionsByUrgency } from './daySummary.js';
 
 const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const MAX_SORENESS_DAYS = 3;
 
 function formatDayName(date, today) {
   const dayOffset = countDaysBetween(today, date);
@@ -53,6 +54,8 @@ function describeHeavyLift({ session, sessions }) {
   if (!keyRun) return null;
 
   const dayCount = countDaysBetween(session.date, keyRun.date);
+  if (dayCount > MAX_SORENESS_DAYS) return null;
+
   const reference = formatSessionReference(keyRun, session.date);
   if (dayCount <= 1) return `Go easy on your legs before ${reference}.`;
   return `Your legs get ${dayCount} days before ${reference}.`;

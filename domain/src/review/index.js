@@ -1,6 +1,6 @@
 export * from './checkInAnswers.js';
 export * from './dayContext.js';
-export * from './daySummary.js';
+export { listWeekStripDays, summarizeToday } from './daySummary.js';
 export * from './raceDates.js';
 export * from './raceOutlook.js';
 export * from './sessionStats.js';

@@ -21,12 +21,10 @@ export function ReviewCard({ week, review, checkIn }) {
       <View
         style={[styles.header, { backgroundColor: createTint(colors.lift, HEADER_TINT_OPACITY) }]}
       >
-        <AppText role="heading" aria-level={2} variant="overline" color="lift">
+        <AppText role="heading" aria-level={2} variant="overline" color="lift" align="center">
           {`Week ${week.index} ${week.state === 'active' ? 'so far' : 'in review'}`}
         </AppText>
-        {checkIn && (
-          <StatRow stats={listCheckInStats(checkIn, review).map(colorStat)} align="left" />
-        )}
+        {checkIn && <StatRow stats={listCheckInStats(checkIn, review).map(colorStat)} />}
       </View>
       <View style={styles.grid}>
         {describeWeekReview(review, profile).map((measure) => (

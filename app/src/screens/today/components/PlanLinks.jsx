@@ -20,9 +20,7 @@ export function PlanLinks({ today, hasRaceGoal }) {
         <ListRow
           icon="clipboard"
           title="Weekly check-in"
-          subtitle={
-            isDue ? `How did week ${checkInWeek.index} go?` : 'Closes this week and plans the next'
-          }
+          subtitle={isDue ? `How did week ${checkInWeek.index} go?` : 'Tell us how the week went'}
           trailing={isDue ? <Pill label="Due" color="run" /> : undefined}
           onPress={() => runWithPremium(openCheckIn)}
         />

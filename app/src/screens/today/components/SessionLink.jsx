@@ -1,5 +1,5 @@
 import { getSessionTitle, summarizeSession } from '@kilomile/domain';
-import { ListRow, Pill, getSessionAppearance } from '../../../components/index.js';
+import { CheckMark, ListRow, getSessionAppearance } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 
@@ -12,8 +12,8 @@ export function SessionLink({ session, dayLabel }) {
     <ListRow
       {...getSessionAppearance(session)}
       title={getSessionTitle(session)}
-      subtitle={`${dayLabel} · ${summarizeSession(session, profile)}`}
-      trailing={isDone ? <Pill label="Done" icon="checkmark" color="success" /> : undefined}
+      subtitle={`${isDone ? 'Done' : dayLabel} · ${summarizeSession(session, profile)}`}
+      trailing={isDone ? <CheckMark isChecked fill="successFill" /> : undefined}
       onPress={() => openSession(session)}
     />
   );
