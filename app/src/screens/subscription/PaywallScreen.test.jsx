@@ -162,6 +162,15 @@ describe('Paywall', () => {
     expect(storeModule.purchaseProduct).not.toHaveBeenCalled();
   });
 
+  test('starts no payment after another phone has subscribed', async () => {
+    const { server, storeModule } = await openPaywall();
+    server.saveChanges([createUpsert('account', buildAccount({ isPremium: true }))]);
+
+    await pressControl('Subscribe');
+
+    expect(storeModule.purchaseProduct).not.toHaveBeenCalled();
+  });
+
   test('leaves a purchase unfinished when its verification fails', async () => {
     const { server, storeModule } = await openPaywall();
     failVerification(server);

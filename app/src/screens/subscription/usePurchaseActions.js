@@ -1,6 +1,7 @@
+import { ACCOUNT_ID, hasPremium } from '@kilomile/domain';
 import { useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useServices, useSyncStore } from '../../stores/AppContext.js';
+import { useServices, useStores, useSyncStore } from '../../stores/AppContext.js';
 import { useBillingAccount } from './useBillingAccount.js';
 
 function describePurchase({ isPremium, outcome }) {
@@ -10,16 +11,21 @@ function describePurchase({ isPremium, outcome }) {
 
 /** `outcome` is null, 'active', 'pending', 'cancelled', 'expired' or 'nothingToRestore'. */
 export function usePurchaseActions() {
-  const { billing } = useServices();
+  const { billing, clock } = useServices();
+  const { recordStore } = useStores();
   const account = useBillingAccount();
   const syncNow = useSyncStore((state) => state.syncNow);
   const [outcome, setOutcome] = useState(null);
 
   const [purchasePremium, isPurchasing] = useAsyncAction(async () => {
     setOutcome(null);
-    // Fails before any payment if the server could not verify it.
+    // No payment may start while the server is unreachable, or if another phone has just subscribed.
     await syncNow();
-    setOutcome(describePurchase(await billing.purchase(account)));
+    const isPremium = hasPremium(
+      recordStore.getState().records.account[ACCOUNT_ID],
+      clock.getNow(),
+    );
+    setOutcome(isPremium ? 'active' : describePurchase(await billing.purchase(account)));
   });
 
   const [restorePurchase, isRestoring] = useAsyncAction(async () => {
