@@ -40,7 +40,9 @@ export function listWorkoutStats({ session, setLogs, weightUnit }) {
     return [exerciseStat, createCountStat(countSets(session.exerciseSlots), 'set')];
   }
 
-  const isTimed = session.startedAt !== null && session.finishedAt !== null;
+  // A workout recorded afterwards has no times, or two equal ones.
+  const { startedAt, finishedAt } = session;
+  const isTimed = startedAt !== null && finishedAt !== null && startedAt !== finishedAt;
   const stats = [
     isTimed ? createCountStat(calculateWorkoutMinutes(session, setLogs), 'minute') : exerciseStat,
     createCountStat(setLogs.length, 'set'),

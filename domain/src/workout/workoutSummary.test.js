@@ -51,6 +51,10 @@ test('shows no time for a workout that a check-in marked done', () => {
   assert.equal(listStatTexts({ changes: { finishedAt: null } })[0], '2 exercises');
 });
 
+test('shows no time for a workout that was added after the fact', () => {
+  assert.equal(listStatTexts({ changes: { finishedAt: NOW } })[0], '2 exercises');
+});
+
 test('shows the prescription for a workout without set logs', () => {
   assert.deepEqual(listStatTexts({ setLogs: [] }), ['2 exercises', '5 sets']);
 });

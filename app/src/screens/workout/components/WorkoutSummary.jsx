@@ -15,6 +15,7 @@ import { SummaryCard } from './SummaryCard.jsx';
 export function WorkoutSummary({ session, setLogs, records, onShare, onEditSets }) {
   const { weightUnit } = useProfile();
   const startNewWorkout = useStartNewWorkout();
+  const hasExercises = session.exerciseSlots.length > 0;
 
   function repeatWorkout() {
     startNewWorkout({ focus: session.focus, exerciseSlots: listRepeatedSlots(session, setLogs) });
@@ -60,14 +61,19 @@ export function WorkoutSummary({ session, setLogs, records, onShare, onEditSets 
           </ListCard>
         </>
       )}
-      {session.exerciseSlots.length > 0 && (
+      {hasExercises && (
         <>
           <SectionLabel>Exercises</SectionLabel>
           <ListCard>{session.exerciseSlots.map(renderSlot)}</ListCard>
         </>
       )}
-      <Button label="Edit sets" icon="create-outline" variant="secondary" onPress={onEditSets} />
-      {session.weekId === null && (
+      <Button
+        label={hasExercises ? 'Edit sets' : 'Add what you lifted'}
+        icon="create-outline"
+        variant="secondary"
+        onPress={onEditSets}
+      />
+      {hasExercises && session.weekId === null && (
         <Button label="Repeat workout" icon="repeat" variant="secondary" onPress={repeatWorkout} />
       )}
     </>
