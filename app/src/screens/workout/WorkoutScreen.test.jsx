@@ -102,6 +102,50 @@ describe('logging', () => {
     expect(listSetLogs(server)).toMatchObject([{ reps: 22 }]);
   });
 
+  test('Start workout on Today opens the workout already started', async () => {
+    await renderWorkout();
+    await pressControl('Today', 'tab');
+
+    await pressControl('Start workout');
+
+    expect(screen.getByText('0 of 5 sets')).toBeOnTheScreen();
+  });
+
+  test('a swap after one set leaves that set with the old exercise', async () => {
+    const { server } = await renderWorkout();
+    await checkSet(1);
+    await pressControl('Options for Bench press');
+    await pressControl('Swap exercise');
+
+    await pressControl(/^Dumbbell bench press/);
+
+    expect(server.records.session.workout.exerciseSlots).toMatchObject([
+      { exerciseId: 'bench-press', sets: 1 },
+      { exerciseId: 'dumbbell-bench-press', sets: 2 },
+      { exerciseId: 'barbell-row' },
+    ]);
+  });
+
+  test('the rest of an unstarted workout can be changed', async () => {
+    await renderWorkout();
+    await pressControl('Options for Bench press');
+
+    await pressControl('Increase rest');
+    await pressControl('Close');
+
+    expect(screen.getByText('3 × 8 · 60 kg · rest 1:45')).toBeOnTheScreen();
+  });
+
+  test('Undo puts a removed exercise back at its index', async () => {
+    const { server } = await renderWorkout();
+    await pressControl('Options for Bench press');
+    await pressControl('Remove exercise');
+
+    await pressControl('Undo');
+
+    expect(server.records.session.workout).toEqual(buildWorkout());
+  });
+
   test('the screen stays awake from the start of the workout', async () => {
     useKeepAwake.mockClear();
     await renderWorkout();
@@ -234,6 +278,16 @@ describe('finishing', () => {
 
     expect(server.records.session.workout).toEqual(buildWorkout());
     expect(listSetLogs(server)).toEqual([]);
+  });
+
+  test('a workout logged by hand can be repeated at its logged load', async () => {
+    const session = { ...FINISHED_WORKOUT.session, weekId: null, plannedDate: null };
+    await renderWorkout({ session, setLogs: [buildSetLog({ loadKg: 65 })] });
+
+    await pressControl('Repeat workout');
+
+    expect(screen.getByText('0 of 5 sets')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Set 1 load')).toHaveDisplayValue('65');
   });
 
   test('a skipped workout can be restored', async () => {
