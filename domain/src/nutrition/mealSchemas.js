@@ -49,6 +49,13 @@ export const mealItemsSchema = array(mealItemSchema)
   .max(MAX_MEAL_ITEM_COUNT, `A meal can have up to ${MAX_MEAL_ITEM_COUNT} foods.`)
   .required();
 
+// yup runs an object's test before it checks the types of its fields.
+function hasMatchingId(meal) {
+  if (isAbsent(meal)) return true;
+  const { id, date, slot } = meal;
+  return typeof date === 'string' && typeof slot === 'string' && id === getMealId(date, slot);
+}
+
 export const mealSchema = createObjectSchema({
   id: idSchema,
   date: dateSchema,
@@ -59,11 +66,7 @@ export const mealSchema = createObjectSchema({
   checked: boolean().required(),
   checkedAt: timestampSchema.nullable(),
   isEdited: boolean().required(),
-}).test(
-  'id',
-  '${path} must have an id made of its date and slot',
-  (meal) => isAbsent(meal) || meal.id === getMealId(meal.date, meal.slot),
-);
+}).test('id', '${path} must have an id made of its date and slot', hasMatchingId);
 
 export const portionFormSchema = createObjectSchema({
   grams: createAmountSchema({ min: 1, max: MAX_ITEM_GRAMS, unit: 'g' }),

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { createSession } from '@kilomile/domain';
+import { NOW, TODAY, buildProfile } from '../factories/athletes.js';
+import { buildCustomFood, buildMeal } from '../factories/meals.js';
+import { buildLogSetPayload } from '../factories/plans.js';
+
+const FULL_PROFILE = buildProfile({
+  displayName: 'Alex',
+  timeZone: 'Europe/Berlin',
+  minutesByDay: { 5: 120 },
+  weeklyRunKm: 20,
+  longestRunKm: 10,
+  dislikedFoodIds: ['broccoli'],
+  raceGoal: { distance: 'tenK', date: '2027-04-11' },
+});
+
+/** Returns one valid payload for each operation, by name, on the plan in `records`. */
+export function buildOperationPayloads(records) {
+  const sessions = Object.values(records.session);
+  const lift = sessions.find(({ kind }) => kind === 'lift');
+  const run = sessions.find(({ kind }) => kind === 'run');
+  const [sessionId, date] = [lift.id, TODAY];
+  const [messageId = 'message'] = Object.keys(records.chatMessage);
+  const [setLogId = 'set'] = Object.keys(records.setLog);
+  const decision = { messageId, sessionIds: [sessionId], mealIds: [buildMeal().id] };
+
+  return {
+    updateProfile: { date, changes: FULL_PROFILE },
+    moveSessions: { moves: [{ sessionId, date }] },
+    skipSession: { sessionId },
+    unskipSession: { sessionId },
+    addSession: { session: createSession({ id: 'added', date, focus: 'full' }) },
+    removeSession: { sessionId: 'added' },
+    startWorkout: { session: lift, date, startedAt: NOW },
+    logSet: buildLogSetPayload(lift),
+    deleteSetLog: { setLogId },
+    saveExerciseSlot: { sessionId, slot: lift.exerciseSlots[0], index: 0 },
+    removeExerciseSlot: { sessionId, slotId: lift.exerciseSlots[1].id, setLogIds: [setLogId] },
+    updateSessionNote: { sessionId, note: 'Felt strong' },
+    finishWorkout: { session: lift, date, effort: 6, finishedAt: NOW },
+    deleteSessionLog: { sessionId, setLogIds: [setLogId] },
+    logRun: { session: run, date, actualKm: 5, actualSec: 1800, effort: 5, finishedAt: NOW },
+    updateExercisePreference: {
+      exerciseId: 'plank',
+      changes: { restSec: 60, replacementExerciseId: 'dead-bug', note: 'Elbows in' },
+    },
+    checkMeal: { meal: buildMeal(), checkedAt: NOW },
+    saveMealItems: {
+      date,
+      slot: 'dinner',
+      items: buildMeal().items,
+      recipeId: null,
+      isEdited: true,
+    },
+    saveCustomFood: buildCustomFood(),
+    deleteCustomFood: { id: buildCustomFood().id },
+    checkShoppingItem: { startDate: date, foodId: 'broccoli', checked: true },
+    applyProposal: decision,
+    undoProposal: decision,
+    dismissProposal: { messageId },
+    dismissNotice: { noticeId: 'tip', date },
+    logRecoveryCheck: { date, feeling: 'fresh' },
+  };
+}
+
+/** Returns one valid body for each route that takes one. */
+export function buildRouteBodies() {
+  const override = {
+    weekId: TODAY,
+    override: { availableDays: [1, 4], minutesPerDay: 30, equipment: ['bands'], isIll: false },
+  };
+  return {
+    'POST /auth/request-code': { email: 'name@example.com' },
+    'POST /auth/verify': { email: 'name@example.com', code: '123456' },
+    'POST /sync': {
+      cursor: 0,
+      operations: [{ id: 'operation', op: 'dismissNotice', payload: { noticeId: 'tip' } }],
+    },
+    'PUT /profile': FULL_PROFILE,
+    'POST /plan/override/preview': override,
+    'POST /plan/override': override,
+    'POST /checkin': {
+      weekId: TODAY,
+      effort: 6,
+      jointPain: 5,
+      painArea: 'knee',
+      completedSessionIds: [`${TODAY}/0`],
+      takesLighterWeek: true,
+    },
+    'POST /menu/dish': { date: TODAY, slot: 'lunch' },
+    'POST /menu/day': { date: TODAY },
+    'POST /assistant/coach': {
+      requestId: randomUUID(),
+      text: 'How do I squat?',
+      attachment: 'voice',
+    },
+    'POST /assistant/nutrition': { requestId: randomUUID(), text: 'What is left today?' },
+    'POST /assistant/transcribe': { requestId: randomUUID(), audioBase64: 'AAAA' },
+    'POST /photo/analyze': { requestId: randomUUID(), imageBase64: '/9j/AAAA' },
+    'POST /billing/verify': { store: 'playStore', purchaseId: 'token' },
+    'POST /support': {
+      email: 'name@example.com',
+      message: 'Help',
+      screenName: 'Today',
+      errorCode: 'timeout',
+    },
+  };
+}
