@@ -147,6 +147,25 @@ test('repeats the request id when a failed message is retried', async () => {
   expect(secondBody).toEqual(firstBody);
 });
 
+test('keeps a failed message deleted when another is sent at once', async () => {
+  const { server } = await renderChat();
+  server.setRoutes({ [CHAT_ROUTE]: rejectReply });
+  await sendMessage('A mistake');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete message' }));
+  await pressControl('What’s left today?');
+
+  expect(screen.queryByText('A mistake')).toBeNull();
+});
+
+test('opens Support with the reported reply', async () => {
+  await renderChat([CONSENT, ...buildExchangeChanges('2027-01-04')]);
+
+  await pressControl('Report this reply');
+
+  expect(screen.getByDisplayValue(/An earlier reply/)).toBeOnTheScreen();
+});
+
 test('keeps a message that was sent offline across a restart', async () => {
   const { restartApp, setIsOnline } = await renderChat();
   await setIsOnline(false);

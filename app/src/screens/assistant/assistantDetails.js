@@ -1,7 +1,7 @@
 export const ASSISTANT_DETAILS = {
   coach: {
     title: 'Coach',
-    subtitle: 'Knows your plan and what you’ve logged',
+    subtitle: 'Knows your plan and your logs',
     buttonLabel: 'Open coach',
     screenName: 'Coach',
     placeholder: 'Ask or swap an exercise',
@@ -12,7 +12,7 @@ export const ASSISTANT_DETAILS = {
   },
   nutrition: {
     title: 'Nutrition assistant',
-    subtitle: 'Knows today’s menu and your targets',
+    subtitle: 'Knows your menu and targets',
     buttonLabel: 'Open nutrition assistant',
     screenName: 'NutritionAssistant',
     placeholder: 'Ask or swap a food',

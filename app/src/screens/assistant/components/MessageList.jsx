@@ -46,8 +46,7 @@ export function MessageList({ assistant, outbox }) {
   }
 
   // A follow-up names days relative to its own, so it is offered only on that day.
-  const followUps =
-    pendingMessages.length === 0 && messages[0].date === today ? messages[0].suggestions : [];
+  const followUps = !isSending && messages[0]?.date === today ? messages[0].suggestions : [];
   const latestEntries = (
     <>
       {pendingMessages.map((message) => (

@@ -1,9 +1,9 @@
 import { getReplyId } from '@kilomile/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useLocalValue } from '../../../hooks/useLocalValue.js';
 import { useRecords } from '../../../hooks/useRecords.js';
-import { useServices, useStores, useSyncStore } from '../../../stores/AppContext.js';
+import { useServices, useSyncStore } from '../../../stores/AppContext.js';
 import { convertToAppError } from '../../../stores/errorStore.js';
 import { useModelRequest } from './useModelRequest.js';
 
@@ -13,22 +13,28 @@ import { useModelRequest } from './useModelRequest.js';
  */
 export function useOutbox(assistant) {
   const { device } = useServices();
-  const { recordStore } = useStores();
   const syncNow = useSyncStore((state) => state.syncNow);
   const sendModelRequest = useModelRequest();
-  const storageKey = `chatOutbox:${assistant}`;
-  const [storedRequests, saveRequests] = useLocalValue(storageKey);
+  const [storedRequests, storeRequests] = useLocalValue(`chatOutbox:${assistant}`);
+  // `storedRequests` lags behind a write until SQLite commits it, so each write builds on this copy.
+  const latestRequestsRef = useRef(storedRequests ?? []);
   const [deliveriesById, setDeliveriesById] = useState({});
   // A background sync can bring the reply to a request that timed out on this phone.
   const requests = useRecords((records) =>
     (storedRequests ?? []).filter(({ requestId }) => !records.chatMessage[getReplyId(requestId)]),
   );
 
-  // A delivery can last a minute, so `storedRequests` is stale by the time it ends.
-  const getLatestRequests = () => recordStore.getState().localValues[storageKey] ?? [];
+  function saveRequests(nextRequests) {
+    latestRequestsRef.current = nextRequests;
+    return storeRequests(nextRequests);
+  }
 
-  function removeRequest({ requestId }) {
-    return saveRequests(getLatestRequests().filter((request) => request.requestId !== requestId));
+  function listOtherRequests({ requestId }) {
+    return latestRequestsRef.current.filter((request) => request.requestId !== requestId);
+  }
+
+  function removeRequest(request) {
+    return saveRequests(listOtherRequests(request));
   }
 
   function setDelivery({ requestId }, delivery) {
@@ -52,10 +58,7 @@ export function useOutbox(assistant) {
   const [retryRequest] = useAsyncAction(deliverRequest);
   const [addRequest] = useAsyncAction(async (request) => {
     setDelivery(request, { isSending: true });
-    const otherRequests = getLatestRequests().filter(
-      ({ requestId }) => requestId !== request.requestId,
-    );
-    await saveRequests([...otherRequests, request]);
+    await saveRequests([...listOtherRequests(request), request]);
     await deliverRequest(request);
   });
 
