@@ -1,5 +1,6 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { listSessionOperations } from '@kilomile/dev/server/demo/trainingHistory.js';
+import { sortSessions } from '@kilomile/domain';
 import { test } from '../e2e/support/fixtures.js';
 import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { NOW, TODAY } from '../factories/athletes.js';
@@ -8,7 +9,7 @@ import { captureScreen } from './captureScreen.js';
 const IMPERIAL_UNITS = { weightUnit: 'lb', distanceUnit: 'mi' };
 
 function listLogOperations(athlete, kind) {
-  const session = Object.values(athlete.records.session).find(
+  const session = sortSessions(Object.values(athlete.records.session)).find(
     (candidate) => candidate.weekId === TODAY && candidate.kind === kind,
   );
   return listSessionOperations({ ...session, date: TODAY }, { now: new Date(NOW), weekIndex: 1 });

@@ -48,6 +48,13 @@ function describeRaceProximity({ session, followingSessions }) {
   return followingSessions.some(isRace) ? 'Keep it light: you race tomorrow.' : null;
 }
 
+function describeSecondSession({ session, sessions }) {
+  const finished = listSessionsByUrgency(sessions, session.date).find(
+    ({ state }) => state === 'done',
+  );
+  return finished ? `Go by feel after ${formatSessionReference(finished, session.date)}.` : null;
+}
+
 function describeHeavyLift({ session, sessions }) {
   if (!isHeavyLower(session)) return null;
   const keyRun = findPlannedSessionAfter(sessions.filter(isKeyRun), addDays(session.date, -1));
@@ -110,6 +117,7 @@ export function describeSessionContext({ session, sessions, week }) {
   if (session.state === 'done') return describeFinishedSession(context);
   return (
     describeRaceProximity(context) ??
+    describeSecondSession(context) ??
     describeEasierWeek(context) ??
     describeHeavyLift(context) ??
     describeLightSession(context) ??

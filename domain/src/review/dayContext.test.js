@@ -66,6 +66,12 @@ const SESSION_CASES = [
     expected: 'A lighter week: finish with plenty left.',
   },
   {
+    title: 'the second session of a day',
+    session: buildRun({ focus: 'interval', date: WEDNESDAY }),
+    others: [buildLift({ focus: 'full', date: WEDNESDAY, state: 'done' })],
+    expected: 'Go by feel after today’s full-body lift.',
+  },
+  {
     title: 'a finished session',
     session: buildLift({ date: WEDNESDAY, state: 'done' }),
     others: [buildRun({ focus: 'tempo', date: '2027-01-13' })],
