@@ -33,6 +33,6 @@ export function ExerciseCardFooter({ exercise, row, setCount, weightUnit, onSetC
 
 const styles = StyleSheet.create({
   footer: { paddingLeft: SPACING.lg, paddingVertical: 2 },
-  hint: { flex: 1 },
+  hint: { flex: 1, paddingVertical: SPACING.sm },
   button: { gap: 2, paddingLeft: SPACING.xs },
 });

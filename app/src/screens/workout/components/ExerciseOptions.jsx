@@ -44,8 +44,8 @@ export function ExerciseOptions({
 
   return (
     <DividedList>
-      <ListRow icon="timer" title="Rest" subtitle="Kept for next time" trailing={restStepper} />
-      <ListRow icon="layers" title="Sets" subtitle="This workout only" trailing={setStepper} />
+      <ListRow icon="timer" title="Rest" subtitle="From now on" trailing={restStepper} />
+      <ListRow icon="layers" title="Sets" subtitle="This workout" trailing={setStepper} />
       <ListRow icon="body" title="Technique and history" onPress={() => onShowSheet('technique')} />
       <ListRow icon="swap-horizontal" title="Swap exercise" onPress={() => onShowSheet('swap')} />
       <ListRow icon="create" title="Exercise note" onPress={() => onShowSheet('note')} />
