@@ -53,7 +53,7 @@ test.describe('on a Thursday', () => {
 });
 
 test('celebrations and their cards', async ({ phone }) => {
-  await phone.openDemoAccount('streak');
+  await phone.openDemoAccount('checkInDue');
   await completeMenu(phone);
   await captureCelebration(phone, 'meals');
   await phone.pressControl('Share');
@@ -69,6 +69,26 @@ test('celebrations and their cards', async ({ phone }) => {
   await captureCelebration(phone, 'workout');
   await phone.pressControl('Share');
   await captureShareCard(phone, { kind: 'workout', style: 'With shadow' });
+});
+
+test('run celebration', async ({ phone }) => {
+  await phone.openDemoAccount('streak', { distanceUnit: 'mi' });
+  await phone.openTab('Run');
+  await phone.pressControl('Log this run');
+  await phone.pressControl('Effort 6', 'radio');
+  await phone.pressControl('Save run');
+  await captureCelebration(phone, 'run');
+  await phone.pressControl('Share');
+  await captureShareCard(phone, { kind: 'run', style: 'Plain' });
+});
+
+test('week card', async ({ phone }) => {
+  await phone.openDemoAccount('checkInDue');
+  await phone.pressControl('Start check-in');
+  await phone.pressControl('Effort 6', 'radio');
+  await phone.pressControl('Submit check-in');
+  await phone.pressControl('Share');
+  await captureShareCard(phone, { kind: 'week', style: 'Plain' });
 });
 
 test('notices', async ({ phone, api }) => {

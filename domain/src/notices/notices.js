@@ -9,7 +9,6 @@ import { isSessionOpen, sortSessions } from '../training/sessions.js';
 // week's does not hide next week's. `date` is the day that it is about, or null.
 
 const PREMIUM_ENDING_DAY_COUNT = 7;
-const MAX_NOTICE_COUNT = 2;
 
 export function getMealDayNoticeId(date) {
   return `meal-day:${date}`;
@@ -78,15 +77,16 @@ function listRestTimerNotices({ sessions }) {
       id: 'rest-timer-tip',
       kind: 'restTimer',
       title: 'Rest your way',
-      message: 'Tap −15 or +15 on the rest timer. Your plan remembers it for that exercise.',
+      message: 'Tap −15 or +15 on the rest timer, and your plan remembers it.',
       date: null,
     },
   ];
 }
 
-const SOURCES_BY_PLACEMENT = {
-  today: [listCheckInNotices, listPremiumNotices, listRecoveryNotices],
-  workout: [listRecoveryNotices, listRestTimerNotices],
+// Further notices wait their turn, so that they never push a screen's own content out of view.
+const PLACEMENTS = {
+  today: { sources: [listCheckInNotices, listPremiumNotices, listRecoveryNotices], maxCount: 2 },
+  workout: { sources: [listRecoveryNotices, listRestTimerNotices], maxCount: 1 },
 };
 
 /**
@@ -94,8 +94,9 @@ const SOURCES_BY_PLACEMENT = {
  * `now`, `today`, `timeZone`, and `dueWeek` if a check-in is due.
  */
 export function listNotices({ placement, dismissalsById, ...state }) {
-  return SOURCES_BY_PLACEMENT[placement]
+  const { sources, maxCount } = PLACEMENTS[placement];
+  return sources
     .flatMap((listSourceNotices) => listSourceNotices(state))
     .filter((notice) => !(notice.id in dismissalsById))
-    .slice(0, MAX_NOTICE_COUNT);
+    .slice(0, maxCount);
 }

@@ -55,9 +55,14 @@ for (const [title, state, expectedKinds] of [
   ],
   ['is silent once premium has ended', { account: buildEndingAccount('2027-01-03T12:00:00Z') }, []],
   [
-    'adds the rest timer tip on Workout',
+    'puts a recovery warning before the rest timer tip on Workout',
     { placement: 'workout', sessions: CLASHING_SESSIONS },
-    ['recovery', 'restTimer'],
+    ['recovery'],
+  ],
+  [
+    'shows the rest timer tip with a workout to do',
+    { placement: 'workout', sessions: [buildDatedSession({ date: TODAY })] },
+    ['restTimer'],
   ],
   ['has no rest timer tip without a workout to do', { placement: 'workout' }, []],
   [

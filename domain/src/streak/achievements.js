@@ -5,7 +5,6 @@ import { sumEatenNutrients } from '../nutrition/meals.js';
 import { getSessionTitle } from '../training/sessionText.js';
 import { isSessionOpen, sortSessions } from '../training/sessions.js';
 import { listStreakMonths } from './streakCalendar.js';
-import { formatStreakLength } from './streakText.js';
 
 // An achievement is the content of a celebration or a share card:
 // `{ kind, title, subtitle, date, stats: [{ value, label }], highlights: [text] }`.
@@ -31,8 +30,9 @@ export function buildMealsAchievement({ date, today, meals, sessions }) {
     stats: [
       { value: formatCount(mealCount, 'meal'), label: 'logged' },
       { value: formatNumber(kcal), label: 'kcal' },
+      { value: `${formatNumber(proteinG)} g`, label: 'protein' },
     ],
-    highlights: proteinG >= 1 ? [`${formatNumber(proteinG)} g of protein`] : [],
+    highlights: [],
   };
 }
 
@@ -41,16 +41,14 @@ export function buildStreakAchievement(streak, today) {
   const activeDayCount = sumBy(listStreakMonths(streak), (month) => month.activeDayCount);
   return {
     kind: 'streak',
-    title: formatStreakLength(streak.current),
+    title: 'On a roll',
     subtitle: 'Showing up, one day at a time.',
     date: today,
     stats: [
-      { value: formatNumber(streak.current), label: 'in a row' },
-      {
-        value: formatNumber(activeDayCount),
-        label: activeDayCount === 1 ? 'active day' : 'active days',
-      },
+      { value: formatNumber(streak.current), label: 'day streak' },
+      { value: formatCount(streak.longest, 'day'), label: 'longest streak' },
+      { value: formatCount(activeDayCount, 'day'), label: 'active in total' },
     ],
-    highlights: streak.current === streak.longest ? ['Longest streak so far'] : [],
+    highlights: streak.current === streak.longest ? ['A personal best'] : [],
   };
 }

@@ -17,10 +17,11 @@ function buildMealDay({ date = TODAY, mealCount }) {
   });
 }
 
-test('counts only the meals that were eaten, and their kcal', () => {
+test('counts only the meals that were eaten, and their nutrients', () => {
   assert.deepEqual(buildMealDay({ mealCount: 3 }).stats, [
     { value: '3 meals', label: 'logged' },
     { value: '1,800', label: 'kcal' },
+    { value: '90 g', label: 'protein' },
   ]);
 });
 
@@ -40,5 +41,5 @@ test('counts the active days of earlier streaks on a streak card', () => {
 
   const { stats } = buildStreakAchievement(calculateStreak({ activeDates, today: TODAY }), TODAY);
 
-  assert.deepEqual(stats[1], { value: '7', label: 'active days' });
+  assert.deepEqual(stats[2], { value: '7 days', label: 'active in total' });
 });

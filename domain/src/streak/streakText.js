@@ -30,7 +30,7 @@ function describeFrozenGap({ current, lastActiveDate, gap }) {
 function describeLostGap({ previous, gap }, today) {
   const isRecent = countDaysBetween(gap.date, today) < DAYS_PER_WEEK;
   const day = isRecent ? formatWeekday(gap.date) : formatDate(gap.date, 'D MMMM');
-  return `With no freezes left, your ${formatStreakLength(previous)} ended on ${day}. The work you did still counts.`;
+  return `With no freezes left, your ${formatStreakLength(previous)} ended on ${day}.`;
 }
 
 function describeFreezeRefill({ gap }, today) {

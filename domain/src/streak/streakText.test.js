@@ -13,14 +13,8 @@ function describeGap(activeDates, today) {
 for (const [today, expected] of [
   ['2027-01-08', 'You missed Thursday, so a freeze kept your 5-day streak alive.'],
   ['2027-01-09', 'You missed 2 days, so freezes kept your 5-day streak alive.'],
-  [
-    '2027-01-10',
-    'With no freezes left, your 5-day streak ended on Saturday. The work you did still counts.',
-  ],
-  [
-    '2027-01-20',
-    'With no freezes left, your 5-day streak ended on 9 January. The work you did still counts.',
-  ],
+  ['2027-01-10', 'With no freezes left, your 5-day streak ended on Saturday.'],
+  ['2027-01-20', 'With no freezes left, your 5-day streak ended on 9 January.'],
 ]) {
   test(`explains the gap as seen on ${today}`, () => {
     assert.equal(describeGap(FIVE_DAYS, today).message, expected);

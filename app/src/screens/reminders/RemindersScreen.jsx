@@ -66,7 +66,7 @@ export function RemindersScreen() {
           icon="clipboard"
           color="success"
           title="Check-in due"
-          subtitle={`${formatTimeOfDay(CHECK_IN_MINUTE_OF_DAY)} on the week’s last training day`}
+          subtitle={`${formatTimeOfDay(CHECK_IN_MINUTE_OF_DAY)} on the last training day of your week`}
           {...getSwitchProps('checkIn')}
         />
         <SwitchRow
@@ -77,7 +77,7 @@ export function RemindersScreen() {
           {...getSwitchProps('streak')}
         />
       </ListCard>
-      <Note>Reminders follow your calendar, and work without a signal.</Note>
+      <Note>They follow your calendar, and work offline.</Note>
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ const MIN_LEAD_TIME_MS = 1000;
 export function createReminderScheduler({ reminders: service, clock }) {
   const scheduledById = new Map();
   let lastTask = Promise.resolve();
+  // Changes queue up behind the prompt, and on Android each of them could prompt again.
+  let isDenied = false;
 
   function enqueueTask(runTask) {
     lastTask = lastTask.then(runTask, runTask);
@@ -41,8 +43,9 @@ export function createReminderScheduler({ reminders: service, clock }) {
     replaceReminders: (reminders, { isInForeground }) =>
       enqueueTask(async () => {
         const upcomingReminders = reminders.filter(isUpcoming);
-        const canPrompt = isInForeground && upcomingReminders.length > 0;
-        if (canPrompt && !(await service.requestPermission())) return false;
+        if (upcomingReminders.length === 0) isDenied = false;
+        else if (isInForeground && !isDenied) isDenied = !(await service.requestPermission());
+        if (isDenied) return false;
 
         // In the foreground, the timer on screen announces the end of a rest.
         await replacePending(

@@ -184,6 +184,22 @@ describe('the notification permission', () => {
     expect(reminders.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  test('is requested once when its prompt sends the app to the background', async () => {
+    let answerPrompt;
+    const answer = new Promise((resolve) => (answerPrompt = resolve));
+    const { services } = await renderApp({
+      hasPlan: true,
+      setUp: (app) => app.services.reminders.requestPermission.mockReturnValue(answer),
+    });
+    await setAppState('background');
+    await setAppState('active');
+
+    answerPrompt(false);
+    await settleApp();
+
+    expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   test('once allowed in Settings, lets a switch bring its reminders back', async () => {
     const { reminders } = await renderPlannedRun({ isAllowed: false });
     await openSettings();

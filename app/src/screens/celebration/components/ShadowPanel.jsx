@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { DARK_COLORS, RADIUS, SPACING, createTint } from '../../../theme/index.js';
 
-const LAYER_COUNT = 28;
-const FIRST_OPACITY = 0.06;
-const FIRST_SPREAD = -6;
+const LAYER_COUNT = 44;
+const FIRST_OPACITY = 0.04;
+const FIRST_SPREAD = -16;
 const OFFSET_Y = 16;
 
 // Android's capture leaves out native shadows, so this one is a stack of translucent views.

@@ -2,16 +2,18 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { formatDate } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { Logo, Row } from '../../../components/index.js';
-import { DARK_COLORS, RADIUS, SPACING } from '../../../theme/index.js';
+import { DARK_COLORS, RADIUS, SPACING, createTint } from '../../../theme/index.js';
 import { ACHIEVEMENT_APPEARANCES } from '../achievementAppearances.js';
 import { CardText } from './CardText.jsx';
 
 const MAX_HIGHLIGHT_COUNT = 2;
+const MAX_LENGTH_BESIDE_WATERMARK = 4;
 
 export function ShareCardContent({ achievement }) {
   const { kind, title, subtitle, date, stats, highlights } = achievement;
   const { label, icon, color } = ACHIEVEMENT_APPEARANCES[kind];
   const [mainStat, ...otherStats] = stats;
+  const hasWatermark = String(mainStat.value).length <= MAX_LENGTH_BESIDE_WATERMARK;
 
   return (
     <>
@@ -32,7 +34,15 @@ export function ShareCardContent({ achievement }) {
           </CardText>
           <CardText color="textSecondary">{subtitle}</CardText>
         </View>
-        <View>
+        <View style={styles.mainStat}>
+          {hasWatermark && (
+            <Ionicons
+              name={icon}
+              size={104}
+              color={createTint(DARK_COLORS[color], 0.16)}
+              style={styles.watermark}
+            />
+          )}
           <CardText variant="display" color={color} adjustsFontSizeToFit style={styles.mainValue}>
             {mainStat.value}
           </CardText>
@@ -77,6 +87,8 @@ const styles = StyleSheet.create({
   },
   body: { gap: SPACING.md },
   titles: { gap: SPACING.xs },
+  mainStat: { justifyContent: 'center' },
+  watermark: { position: 'absolute', right: 0 },
   mainValue: { fontSize: 76, lineHeight: 92 },
   otherStats: {
     paddingTop: SPACING.md,
