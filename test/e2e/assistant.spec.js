@@ -1,4 +1,3 @@
-import { serveChickenLunch } from '@kilomile/dev/server/demo/chickenLunch.js';
 import { getMealId, sumNutrients } from '@kilomile/domain';
 import { TODAY } from '../factories/athletes.js';
 import { expect, test } from './support/fixtures.js';
@@ -17,7 +16,6 @@ test('acceptance 8: swapping chicken for tofu keeps lunch within 5% of its kcal'
   phone,
 }) => {
   const athlete = await phone.openDemoAccount('streak');
-  await serveChickenLunch(athlete, TODAY);
   const previousKcal = sumNutrients((await fetchLunch(athlete)).items).kcal;
   await phone.openTab('Nutrition');
   await phone.pressControl('Open nutrition assistant');

@@ -1,4 +1,3 @@
-import { serveChickenLunch } from '@kilomile/dev/server/demo/chickenLunch.js';
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { test } from '../e2e/support/fixtures.js';
 import { captureScreen } from './captureScreen.js';
@@ -31,7 +30,6 @@ async function holdRequests({ page }, url) {
 
 test('nutrition assistant', async ({ phone, api }) => {
   const athlete = await phone.openDemoAccount('streak');
-  await serveChickenLunch(athlete, TODAY);
   await phone.openTab('Nutrition');
   await captureScreen(phone, 'assistant-01-button');
   await phone.pressControl('Open nutrition assistant');

@@ -50,6 +50,7 @@ export * from './graphics/useAnimatedProgress.js';
 export * from './layout/Card.jsx';
 export * from './layout/DividedList.jsx';
 export * from './layout/Divider.jsx';
+export * from './layout/HeroCard.jsx';
 export * from './layout/ListCard.jsx';
 export * from './layout/ListRow.jsx';
 export * from './layout/Row.jsx';

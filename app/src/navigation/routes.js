@@ -14,7 +14,6 @@ import { RUN_ROUTES } from '../screens/run/routes.js';
 import { STREAK_ROUTES } from '../screens/streak/routes.js';
 import { SUBSCRIPTION_ROUTES } from '../screens/subscription/routes.js';
 import { SupportScreen } from '../screens/support/SupportScreen.jsx';
-import { WORKOUT_ROUTES } from '../screens/workout/routes.js';
 import { YOUR_DATA_ROUTES } from '../screens/yourData/routes.js';
 import { MainTabs } from './MainTabs.jsx';
 
@@ -42,7 +41,6 @@ export const ROUTES_BY_PHASE = {
     ...RUN_ROUTES,
     ...STREAK_ROUTES,
     ...SUBSCRIPTION_ROUTES,
-    ...WORKOUT_ROUTES,
     ...YOUR_DATA_ROUTES,
     SUPPORT_ROUTE,
   ],

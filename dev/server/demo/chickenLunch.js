@@ -1,12 +1,13 @@
-import { createMealItem, findRecipe, getMealId, swapMealFood } from '@kilomile/domain';
+import { PROFILE_ID, createMealItem, findRecipe, getMealId, swapMealFood } from '@kilomile/domain';
 
 const RECIPE_ID = 'chicken-rice-bowl';
 const CHICKEN_GRAMS = 110;
 
 /** Makes the planned lunch of `athlete` on `today` a chicken rice bowl, at the lunch's share of kcal. */
 export async function serveChickenLunch(athlete, today) {
-  await athlete.syncOperations();
   const lunch = athlete.records.meal[getMealId(today, 'lunch')];
+  if (!lunch || athlete.records.profile[PROFILE_ID].dietExclusions.length > 0) return;
+
   const { ingredients } = findRecipe(RECIPE_ID);
   const [{ food: chicken }] = ingredients;
   const usualItems = ingredients.map(({ food, minG, maxG }) =>

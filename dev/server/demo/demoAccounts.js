@@ -11,6 +11,7 @@ import { buildServer } from '@kilomile/server/src/buildServer.js';
 import { createApiAthlete } from '../apiAthlete.js';
 import { setPremium } from '../devPremium.js';
 import { createFakeDependencies } from '../fakeDependencies.js';
+import { serveChickenLunch } from './chickenLunch.js';
 import { createDemoProfile } from './demoProfile.js';
 import { checkInOnSunday, logDay } from './simulateDays.js';
 
@@ -93,5 +94,6 @@ export async function createDemoAccount({ pool, now, name, timeZone, profileChan
   }
   travelToDate(today);
   await athlete.syncOperations();
+  if (lastLoggedDate < today) await serveChickenLunch(athlete, today);
   return athlete.credentials;
 }

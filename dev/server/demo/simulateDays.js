@@ -12,6 +12,11 @@ const MONDAY = 0;
 const SUNDAY = 6;
 // Efforts of 6 and 7 earn an increase and 8 holds, which keeps twelve weeks below every limit.
 const WEEKLY_EFFORTS = [6, 8, 7, 8, 7, 8, 6, 8, 8, 7, 8, 6];
+const WEEKS_WITH_MISSED_RUN = [4, 9];
+
+function isMissed({ focus }, weekIndex) {
+  return focus === 'easy' && WEEKS_WITH_MISSED_RUN.includes(weekIndex);
+}
 
 function listWeighInOperations(date, weekIndex) {
   if (getWeekdayIndex(date) !== MONDAY) return [];
@@ -41,7 +46,9 @@ export async function logDay(athlete, { date, now }) {
   );
   await athlete.applyOperations([
     ...listWeighInOperations(date, weekIndex),
-    ...sessions.flatMap((session) => listSessionOperations(session, { now, weekIndex })),
+    ...sessions
+      .filter((session) => !isMissed(session, weekIndex))
+      .flatMap((session) => listSessionOperations(session, { now, weekIndex })),
     ...listRecoveryOperations(date, sessions),
     ...listMealOperations(listDayMeals(athlete.records.meal, date), now),
   ]);

@@ -32,3 +32,8 @@ export function formatPercentChange(fraction) {
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns `count` and its noun apart, as the `{ value, label }` of a figure. */
+export function createCountStat(count, noun) {
+  return { value: formatNumber(count), label: count === 1 ? noun : `${noun}s` };
+}

@@ -1,14 +1,10 @@
-import { formatNumber } from '../numbers/numberText.js';
+import { createCountStat, formatNumber } from '../numbers/numberText.js';
 import { getTypicalPace } from '../running/zones.js';
 import { countSets } from '../training/lifting/liftVolume.js';
 import { estimateSessionMinutes } from '../training/sessionDuration.js';
 import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
 import { convertFromKm } from '../units/units.js';
 import { listWorkoutStats } from '../workout/workoutSummary.js';
-
-function createCountStat(count, noun) {
-  return { value: formatNumber(count), label: count === 1 ? noun : `${noun}s` };
-}
 
 function createDistanceStat(distanceKm, distanceUnit) {
   return { value: formatNumber(convertFromKm(distanceKm, distanceUnit), 1), label: distanceUnit };

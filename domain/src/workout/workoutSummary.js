@@ -1,6 +1,6 @@
 import { findExercise } from '../catalog/exercises/index.js';
 import { sumBy } from '../collections/collections.js';
-import { formatCount, formatNumber } from '../numbers/numberText.js';
+import { createCountStat, formatCount, formatNumber } from '../numbers/numberText.js';
 import { countSets } from '../training/lifting/liftVolume.js';
 import { getSessionTitle } from '../training/sessionText.js';
 import { SEC_PER_MIN } from '../units/durations.js';
@@ -26,10 +26,6 @@ function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
 // Load times reps, as they are logged. Seconds are not reps, so a timed set adds nothing.
 function calculateSetVolumeKg({ exerciseId, loadKg, reps }) {
   return findExercise(exerciseId).repUnit === 'second' ? 0 : (loadKg ?? 0) * reps;
-}
-
-function createCountStat(count, noun) {
-  return { value: formatNumber(count), label: count === 1 ? noun : `${noun}s` };
 }
 
 /** Returns the two or three `{ value, label }` figures of a finished workout. */

@@ -103,11 +103,20 @@ function describeLoads({ exercises, change }, { weightUnit }) {
     ({ exerciseId, before, after }) =>
       `${getExerciseName(exerciseId)} ${formatWeight(before, weightUnit)} to ${formatWeight(after, weightUnit)}`,
   );
+  if (!change)
+    return {
+      title: 'New working loads',
+      ...summarizeItems(items),
+      badge: 'Loads',
+      direction: 'level',
+    };
+
+  // The increase builds up unrounded, so a visible step can be larger than the percentage.
   const text =
-    items.length > 0 ? summarizeItems(items) : { detail: 'Building toward the next weight step' };
-  if (change)
-    return { title: 'Heavier loads', ...text, badge: formatPercentChange(change), direction: 'up' };
-  return { title: 'New working loads', ...text, badge: 'Loads', direction: 'level' };
+    items.length > 0
+      ? { items, detail: `Next weight step: ${summarizeItems(items).detail}` }
+      : { detail: 'Building toward the next weight step' };
+  return { title: 'Heavier loads', ...text, badge: formatPercentChange(change), direction: 'up' };
 }
 
 function describeReps({ exercises }) {

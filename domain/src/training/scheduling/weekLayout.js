@@ -38,10 +38,10 @@ function chooseQualityFocus(week) {
   return week.index % 2 === 0 ? 'interval' : 'tempo';
 }
 
-// Before the race: at most one upper-body lift, one short quality run and one easy run.
+// Beside the race: at most one upper-body lift, one short quality run and one easy run.
 function createRaceWeekLayout(week, template) {
   const raceDay = getRaceDay(week);
-  const days = listTrainingDays(week).filter((day) => day < raceDay);
+  const days = listTrainingDays(week);
   const lift = template.find(({ focus }) => getFocusKind(focus) === 'lift');
   const qualityRun = template.find(({ focus }) => focus === 'interval');
   const easyRun = template.findLast(({ focus }) => focus === 'easy' || focus === 'long');

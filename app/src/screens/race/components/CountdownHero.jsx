@@ -5,9 +5,8 @@ import {
   formatDate,
   getRacePhase,
 } from '@kilomile/domain';
-import { AppText, Row } from '../../../components/index.js';
+import { AppText, Row, HERO_TONES, HeroCard } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { HERO_TONES, HeroCard } from '../../today/components/HeroCard.jsx';
 
 export function CountdownHero({ raceGoal }) {
   const today = useToday();

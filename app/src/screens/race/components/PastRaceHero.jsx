@@ -6,12 +6,18 @@ import {
   getWeekStart,
   listHeadlineStats,
 } from '@kilomile/domain';
-import { Button, Note, Skeleton, StatRow } from '../../../components/index.js';
+import {
+  Button,
+  Note,
+  Skeleton,
+  StatRow,
+  HERO_TONES,
+  HeroCard,
+} from '../../../components/index.js';
 import { useLoadedDateRange } from '../../../hooks/useLoadedDateRange.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useSessions } from '../../../hooks/usePlan.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { HERO_TONES, HeroCard } from '../../today/components/HeroCard.jsx';
 
 export function PastRaceHero({ raceGoal, isRecovering }) {
   const profile = useProfile();

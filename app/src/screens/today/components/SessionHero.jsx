@@ -1,10 +1,15 @@
 import { RACE_DISTANCES, getSessionTitle, listHeadlineStats } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Button, StatRow, getSessionAppearance } from '../../../components/index.js';
+import {
+  Button,
+  StatRow,
+  getSessionAppearance,
+  HERO_TONES,
+  HeroCard,
+} from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useProfile, useRecord, useRecordList, useRunZones } from '../../../hooks/useRecords.js';
 import { FinishLine } from './FinishLine.jsx';
-import { HERO_TONES, HeroCard } from './HeroCard.jsx';
 import { SetProgress } from './SetProgress.jsx';
 
 const KIND_LABELS = { lift: 'Strength', run: 'Running' };

@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon } from '../../../components/index.js';
-import { GRADIENTS, RADIUS, SPACING } from '../../../theme/index.js';
+import { GRADIENTS, RADIUS, SPACING } from '../../theme/index.js';
+import { AppText } from '../base/AppText.jsx';
+import { Icon } from '../base/Icon.jsx';
 
 export const HERO_TONES = {
   lift: {
