@@ -29,9 +29,15 @@ export const test = baseTest.extend({
   },
 
   async phone({ api, page }, provideFixture) {
-    const uncaughtErrors = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack));
+    page.on('console', (message) => {
+      // Chromium logs every 4xx and 5xx response, which tests provoke on purpose.
+      const isAppError =
+        message.type() === 'error' && !message.text().startsWith('Failed to load resource');
+      if (isAppError) pageErrors.push(message.text());
+    });
     await provideFixture(createPhone(page, api));
-    expect(uncaughtErrors).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
 });
