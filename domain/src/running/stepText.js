@@ -1,7 +1,7 @@
 import { groupBy } from '../collections/collections.js';
 import { formatNumber } from '../numbers/numberText.js';
 import { RACE_DISTANCES } from '../profile/profileOptions.js';
-import { SEC_PER_MIN, formatPace } from '../units/durations.js';
+import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
 import { convertFromKm } from '../units/units.js';
 import { estimateFinishRange } from './raceDemands.js';
 import { calculatePlannedPace } from './runResult.js';
@@ -72,7 +72,7 @@ export function listRunTargetStats({ focus, runTarget }, { thresholdPaceSecPerKm
   const distance = formatNumber(convertFromKm(distanceKm, distanceUnit), 1);
   if (focus === 'race') {
     return [
-      { value: formatNumber(durationMin), label: 'minutes, about' },
+      { value: formatDuration(durationMin * SEC_PER_MIN), label: 'predicted' },
       { value: distance, label: distanceUnit },
       {
         value: formatPace(calculatePlannedPace(runTarget), distanceUnit),
@@ -85,7 +85,7 @@ export function listRunTargetStats({ focus, runTarget }, { thresholdPaceSecPerKm
     { value: distance, label: `${distanceUnit}, about` },
     {
       value: formatPace(getTypicalPace(thresholdPaceSecPerKm, zone), distanceUnit),
-      label: `per ${distanceUnit}, Zone ${zone}`,
+      label: `per ${distanceUnit}, Z${zone}`,
     },
   ];
 }

@@ -49,6 +49,6 @@ test('gives the target in miles', () => {
   assert.deepEqual(listRunTargetStats(run, { ...SETTINGS, distanceUnit: 'mi' }), [
     { value: '40', label: 'minutes' },
     { value: '3.9', label: 'mi, about' },
-    { value: '10:17', label: 'per mi, Zone 2' },
+    { value: '10:17', label: 'per mi, Z2' },
   ]);
 });

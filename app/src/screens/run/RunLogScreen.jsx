@@ -76,10 +76,10 @@ export function RunLogScreen({ navigation, route }) {
         distanceUnit={profile.distanceUnit}
       />
       <ResultFields control={control} distanceUnit={profile.distanceUnit} />
+      <FormField as={PastDayField} control={control} name="date" label="Day you ran" />
       <Field label="How hard was it?">
         <FormField as={EffortPicker} control={control} name="effort" />
       </Field>
-      <FormField as={PastDayField} control={control} name="date" label="Day you ran" />
       {!run && (
         <Field label="Type of run">
           <FormField

@@ -20,7 +20,7 @@ export function MissedBanner({ week, nearbySessions }) {
         <Banner
           icon="shuffle"
           title={describeMissedSessions(missedSessions)}
-          message="It happens. See how the rest can still fit."
+          message="It happens. See what still fits."
         >
           <Button
             label="Rearrange my week"

@@ -9,7 +9,7 @@ import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
 import { MeasureBar } from './MeasureBar.jsx';
 import { RunCard } from './RunCard.jsx';
 
-const UNPLANNED_RUN_TEXT = { title: 'Your own run', message: 'It counts towards your week.' };
+const UNPLANNED_RUN_TEXT = { title: 'Your own run', message: 'Every run counts.' };
 
 /** A run's result against its target. */
 export function LoggedRun({ run }) {
