@@ -15,6 +15,14 @@ test('opens a run from the grid', async () => {
   expect(screen.getByRole('heading', { name: 'Long run' })).toBeOnTheScreen();
 });
 
+test('opens the check-in on the first day of the week', async () => {
+  await openCalendar();
+
+  await pressControl(/^Weekly check-in/);
+
+  expect(screen.getByRole('radio', { name: 'Effort 6' })).toBeOnTheScreen();
+});
+
 test('browses no further than next week', async () => {
   await openCalendar();
 

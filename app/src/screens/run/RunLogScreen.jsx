@@ -8,6 +8,7 @@ import {
 } from '@kilomile/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import {
   Button,
   ConfirmSheet,
@@ -30,6 +31,13 @@ import { ResultFields } from './components/ResultFields.jsx';
 import { useSaveRunLog } from './useSaveRunLog.js';
 
 const EMPTY_RESULT = { actualKm: null, actualSec: null, effort: null };
+
+// The keyboard or the footer can cover the effort's own error.
+function reportMissingEffort({ effort: effortError }) {
+  if (!effortError) return;
+  Keyboard.dismiss();
+  showToast(effortError.message, { icon: 'alert-circle', color: 'danger' });
+}
 
 /** Logs or corrects the run `route.params.sessionId`, or logs a new one from `{ date, focus }`. */
 export function RunLogScreen({ navigation, route }) {
@@ -68,7 +76,13 @@ export function RunLogScreen({ navigation, route }) {
   return (
     <Screen
       header={header}
-      footer={<Button label="Save run" variant="run" onPress={handleSubmit(saveRun)} />}
+      footer={
+        <Button
+          label="Save run"
+          variant="run"
+          onPress={handleSubmit(saveRun, reportMissingEffort)}
+        />
+      }
     >
       <PaceReadout
         control={control}

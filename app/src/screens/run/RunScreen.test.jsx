@@ -57,6 +57,26 @@ test('logs one run for a double tap on Save', async () => {
   expect(Object.values(server.records.session)).toHaveLength(1);
 });
 
+test('reports a missing effort both inline and in a toast', async () => {
+  await openRunTab({ hasPlan: true });
+  await pressControl('Log this run');
+
+  await pressControl('Save run');
+
+  expect(screen.getAllByText('Choose an effort from 1 to 10.')).toHaveLength(2);
+});
+
+test('opens the share card of a logged run', async () => {
+  await openRunTab();
+  await enterUnplannedRun({ distance: '5', minutes: '30' });
+  await pressControl('Save run');
+  await pressControl('Done');
+
+  await pressControl('Share');
+
+  expect(screen.getByRole('button', { name: 'Share card' })).toBeOnTheScreen();
+});
+
 test('asks before discarding a typed result', async () => {
   await openRunTab();
   await enterUnplannedRun({ distance: '5', minutes: '30' });
