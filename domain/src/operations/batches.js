@@ -1,8 +1,19 @@
 import { array, mixed } from 'yup';
-import { assignChanges, deduplicateByKey, readChanges, serializeKey } from '../records/records.js';
+import {
+  assignChanges,
+  createRecordSet,
+  deduplicateByKey,
+  readChanges,
+  serializeKey,
+} from '../records/records.js';
 import { AppError } from '../validation/AppError.js';
 import { createIntegerSchema, createObjectSchema, idSchema } from '../validation/fieldSchemas.js';
-import { calculateOperationChanges, listOperationKeys, validateOperation } from './operations.js';
+import {
+  calculateOperationChanges,
+  listOperationKeys,
+  listReadKeys,
+  validateOperation,
+} from './operations.js';
 
 export const MAX_BATCH_SIZE = 200;
 
@@ -42,27 +53,41 @@ export async function applyBatch({ operations, appliedIds, loadRecords }) {
       keys: validationError ? [] : listOperationKeys(operation),
     };
   });
-  const records = await loadRecords(deduplicateByKey(entries.flatMap((entry) => entry.keys)));
+  const readKeys = deduplicateByKey(
+    entries.flatMap((entry) => (entry.validationError ? [] : listReadKeys(entry.operation))),
+  );
+  const storedRecords = await loadRecords(readKeys);
+  const records = createRecordSet(readChanges(storedRecords, readKeys));
+  const knownKeys = new Set(readKeys.map(serializeKey));
   const seenIds = new Set(appliedIds);
   const blockedKeys = new Set();
   const appliedOperations = [];
 
-  function applyEntry({ operation, validationError, keys }) {
+  // A record that the batch has neither read nor written is loaded only for a refusal.
+  async function readServerRecords(keys) {
+    const missingKeys = keys.filter((key) => !knownKeys.has(serializeKey(key)));
+    assignChanges(records, readChanges(await loadRecords(missingKeys), missingKeys));
+    return readChanges(records, keys);
+  }
+
+  async function applyEntry({ operation, validationError, keys }) {
     const { id } = operation;
     if (seenIds.has(id)) return { id, status: 'applied' };
     if (keys.some((key) => blockedKeys.has(serializeKey(key)))) return { id, status: 'held' };
 
     const error = validationError ?? applyOperation(operation, records);
-    if (error) return { id, status: 'refused', error, serverRecords: readChanges(records, keys) };
+    if (error)
+      return { id, status: 'refused', error, serverRecords: await readServerRecords(keys) };
 
     seenIds.add(id);
+    keys.forEach((key) => knownKeys.add(serializeKey(key)));
     appliedOperations.push(operation);
     return { id, status: 'applied' };
   }
 
   const operationResults = [];
   for (const entry of entries) {
-    const result = applyEntry(entry);
+    const result = await applyEntry(entry);
     if (result.status !== 'applied')
       entry.keys.forEach((key) => blockedKeys.add(serializeKey(key)));
     operationResults.push(result);
@@ -70,7 +95,8 @@ export async function applyBatch({ operations, appliedIds, loadRecords }) {
 
   // Unchanged records count too: the sender may have computed a different value from stale data.
   const touchedKeys = deduplicateByKey(appliedOperations.flatMap(listOperationKeys));
-  return { operationResults, appliedOperations, changes: readChanges(records, touchedKeys) };
+  const changes = readChanges(records, touchedKeys);
+  return { operationResults, appliedOperations, changes, storedRecords };
 }
 
 /** Applies valid `operations` to `records` in place, skipping any that are no longer possible. */

@@ -56,6 +56,7 @@ export const logSet = {
     createKey('session', session.id),
     createKey('setLog', getSetLogId({ ...setLog, sessionId: session.id })),
   ],
+  listReadKeys: listShownSessionKeys,
   calculateChanges({ session, setLog }, records) {
     const startedSession = markStarted(resolveLoggedSession(records, session), {
       date: setLog.date,

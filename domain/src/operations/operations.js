@@ -11,6 +11,7 @@ import * as streakOperations from './streakOperations.js';
 // An operation is `{ id, op, payload }`, where `op` names one of these definitions:
 //   payloadSchema                      yup schema of the payload
 //   listRecordKeys(payload)            every record that it reads or writes
+//   listReadKeys(payload)              optional: those that it reads, if it always writes the rest
 //   calculateChanges(payload, records) their next values; pure, and safe to apply twice
 //   affectsPlan                        true if the server must refresh the plan afterwards
 const DEFINITIONS = new Map(
@@ -36,6 +37,11 @@ export function validateOperation({ op, payload }) {
 
 export function listOperationKeys({ op, payload }) {
   return DEFINITIONS.get(op).listRecordKeys(payload);
+}
+
+export function listReadKeys(operation) {
+  const { op, payload } = operation;
+  return DEFINITIONS.get(op).listReadKeys?.(payload) ?? listOperationKeys(operation);
 }
 
 /** Throws an AppError if `records` make the operation impossible. */

@@ -61,7 +61,8 @@ function copyValuesById(valuesById) {
 }
 
 export function createRecordSet(changes = []) {
-  const records = Object.fromEntries(RECORD_TYPES.map((type) => [type, copyValuesById({})]));
+  const records = {};
+  for (const type of RECORD_TYPES) records[type] = copyValuesById({});
   return assignChanges(records, changes);
 }
 

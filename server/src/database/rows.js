@@ -8,14 +8,23 @@ function convertToSnakeCase(field) {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-function renameKeys(object, renameKey) {
-  return Object.fromEntries(Object.entries(object).map(([key, value]) => [renameKey(key), value]));
+function convertToRow(value) {
+  return Object.fromEntries(
+    Object.entries(value).map(([field, fieldValue]) => [convertToSnakeCase(field), fieldValue]),
+  );
 }
 
 /** Runs `sql` and returns its rows with camelCase keys and without `user_id`. */
 export async function queryRows(client, sql, parameters) {
-  const { rows } = await client.query(sql, parameters);
-  return rows.map(({ user_id, ...columns }) => renameKeys(columns, convertToCamelCase));
+  const { fields, rows } = await client.query(sql, parameters);
+  const columns = fields
+    .filter(({ name }) => name !== 'user_id')
+    .map(({ name }) => ({ name, key: convertToCamelCase(name) }));
+  return rows.map((row) => {
+    const value = {};
+    for (const { name, key } of columns) value[key] = row[name];
+    return value;
+  });
 }
 
 export async function queryRow(client, sql, parameters) {
@@ -25,7 +34,5 @@ export async function queryRow(client, sql, parameters) {
 
 /** Serialises record `values` as the JSON argument of `jsonb_populate_recordset`. */
 export function serializeRows(userId, values) {
-  return JSON.stringify(
-    values.map((value) => renameKeys({ ...value, userId }, convertToSnakeCase)),
-  );
+  return JSON.stringify(values.map((value) => convertToRow({ ...value, userId })));
 }

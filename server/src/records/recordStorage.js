@@ -22,12 +22,16 @@ export async function loadRecords(client, userId, keys) {
   return records;
 }
 
-/** The only way to write records: it also advances their revisions, so that phones get them. */
-export async function saveChanges(client, userId, changes) {
+/**
+ * The only way to write records: it also advances their revisions, so that phones get them.
+ * A value that `storedRecords` already holds gets a new revision, but is not written again.
+ */
+export async function saveChanges(client, userId, changes, storedRecords = createRecordSet()) {
   const finalChanges = deduplicateByKey(changes);
   if (finalChanges.length === 0) return;
 
-  for (const [type, typeChanges] of groupBy(finalChanges, (change) => change.type)) {
+  const writes = finalChanges.filter(({ type, id, value }) => value !== storedRecords[type][id]);
+  for (const [type, typeChanges] of groupBy(writes, (change) => change.type)) {
     const repository = REPOSITORIES_BY_TYPE[type];
     const values = typeChanges.map((change) => change.value).filter(Boolean);
     const deletedIds = typeChanges

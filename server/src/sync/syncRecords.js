@@ -2,7 +2,7 @@ import { affectsPlan, applyBatch, getDateInTimeZone, readChanges } from '@kilomi
 import { refreshPlan } from '../plan/refreshPlan.js';
 import { loadRecords, saveChanges } from '../records/recordStorage.js';
 import { listRevisionsAfter } from '../records/revisionRepository.js';
-import { filterAppliedIds, insertAppliedIds } from './appliedOperationRepository.js';
+import { deleteAppliedIds, insertAppliedIds } from './appliedOperationRepository.js';
 
 export const PAGE_SIZE = 500;
 
@@ -10,16 +10,25 @@ function listIds(operations) {
   return operations.map((operation) => operation.id);
 }
 
-export async function applyOperations(client, userId, operations) {
-  if (operations.length === 0) return { operationResults: [], appliedOperations: [] };
+function subtractIds(ids, excludedIds) {
+  const excludedIdSet = new Set(excludedIds);
+  return ids.filter((id) => !excludedIdSet.has(id));
+}
 
+export async function applyOperations(client, userId, operations) {
+  if (operations.length === 0) return { operationResults: [], appliedOperations: [], changes: [] };
+
+  const operationIds = listIds(operations);
+  const newIds = await insertAppliedIds(client, userId, operationIds);
   const batch = await applyBatch({
     operations,
-    appliedIds: await filterAppliedIds(client, userId, listIds(operations)),
+    appliedIds: subtractIds(operationIds, newIds),
     loadRecords: (keys) => loadRecords(client, userId, keys),
   });
-  await saveChanges(client, userId, batch.changes);
-  await insertAppliedIds(client, userId, listIds(batch.appliedOperations));
+  await saveChanges(client, userId, batch.changes, batch.storedRecords);
+
+  const unappliedIds = subtractIds(newIds, listIds(batch.appliedOperations));
+  if (unappliedIds.length > 0) await deleteAppliedIds(client, userId, unappliedIds);
   return batch;
 }
 
@@ -40,8 +49,14 @@ async function readChangePage(client, user, cursor) {
   };
 }
 
+/** Each of `changes` has taken one revision number after `cursor`. */
+function createBatchPage(changes, cursor) {
+  const nextCursor = cursor + changes.length;
+  return { changedRecords: changes, cursor: nextCursor, latestCursor: nextCursor, hasMore: false };
+}
+
 export async function syncRecords(client, { user, cursor, operations, now }) {
-  const { operationResults, appliedOperations } = await applyOperations(
+  const { operationResults, appliedOperations, changes } = await applyOperations(
     client,
     user.id,
     operations,
@@ -49,8 +64,13 @@ export async function syncRecords(client, { user, cursor, operations, now }) {
 
   // After the operations, so that work logged offline counts before a week closes.
   const isFirstSyncToday = user.planRefreshedOn !== getDateInTimeZone(now, user.timeZone);
-  if (isFirstSyncToday || appliedOperations.some(affectsPlan))
-    await refreshPlan(client, { user, now });
+  const shouldRefreshPlan = isFirstSyncToday || appliedOperations.some(affectsPlan);
+  if (shouldRefreshPlan) await refreshPlan(client, { user, now });
 
-  return { operationResults, ...(await readChangePage(client, user, cursor)) };
+  // A phone that was up to date lacks only what its own batch changed, so nothing is read back.
+  const hasOtherChanges = shouldRefreshPlan || cursor !== user.revision;
+  const page = hasOtherChanges
+    ? await readChangePage(client, user, cursor)
+    : createBatchPage(changes, cursor);
+  return { operationResults, ...page };
 }

@@ -5,6 +5,7 @@ import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { listDates } from '@kilomile/domain';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { buildLogSetPayload, readWeekPlan } from '@kilomile/test/factories/plans.js';
+import { createAthleteWithAllData } from '@kilomile/test/server/athleteWithAllData.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
 const api = await createTestApi();
@@ -75,6 +76,47 @@ test('returns the server copies with a refusal', async () => {
   ]);
 
   assert.equal(serverRecords.find(({ type }) => type === 'profile').value.birthYear, 1997);
+});
+
+test('returns the stored set with the refusal of its correction', async () => {
+  const athlete = await api.createAthlete({ hasPlan: true });
+  const lift = findLift(athlete);
+  const run = readWeekPlan(athlete.records, TODAY).sessions.find(({ kind }) => kind === 'run');
+  await athlete.applyOperation('logSet', buildLogSetPayload(lift, { reps: 5 }));
+  await api.pool.query('DELETE FROM sessions WHERE user_id = $1', [athlete.credentials.userId]);
+  const correction = { ...buildLogSetPayload(lift, { reps: 6 }), session: { ...run, id: lift.id } };
+
+  const [{ serverRecords }] = await athlete.syncOperations([createOperation('logSet', correction)]);
+
+  assert.equal(serverRecords.find(({ type }) => type === 'setLog').value.reps, 5);
+});
+
+test('refuses an operation again when it is sent again', async () => {
+  const athlete = await api.createAthlete();
+  const operation = createOperation('skipSession', { sessionId: 'missing' });
+  await athlete.syncOperations([operation]);
+
+  const results = await athlete.syncOperations([operation]);
+
+  assert.deepEqual(listStatuses(results), ['refused']);
+});
+
+test('gives the sender of operations the same records that a new phone downloads', async () => {
+  const sender = await createAthleteWithAllData(api);
+
+  const newPhone = await openSecondPhone(sender);
+
+  assert.deepEqual(sender.records, newPhone.records);
+});
+
+test('gives the sender of operations the same cursor that another phone reaches', async () => {
+  const otherPhone = await api.createAthlete({ hasPlan: true });
+  const sender = await openSecondPhone(otherPhone);
+  await sender.applyOperation('logSet', buildLogSetPayload(findLift(sender)));
+
+  await otherPhone.syncOperations();
+
+  assert.equal(sender.getCursor(), otherPhone.getCursor());
 });
 
 test('pages a download of more than 500 records', async () => {
