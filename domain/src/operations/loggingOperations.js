@@ -1,8 +1,8 @@
 import { createDeletion, createKey, createUpsert } from '../records/records.js';
+import { runLogSchema } from '../running/runLog.js';
 import {
   effortSchema,
   noteSchema,
-  runResultSchema,
   sessionSchema,
   setLogSchema,
 } from '../training/sessionSchemas.js';
@@ -101,11 +101,7 @@ export const finishWorkout = {
 
 /** Logs or corrects the result of a run that was done on `date`. */
 export const logRun = {
-  payloadSchema: runResultSchema.shape({
-    session: sessionSchema,
-    date: dateSchema,
-    finishedAt: timestampSchema,
-  }),
+  payloadSchema: runLogSchema.shape({ session: sessionSchema, finishedAt: timestampSchema }),
   listRecordKeys: listShownSessionKeys,
   calculateChanges({ session, date, actualKm, actualSec, effort, finishedAt }, records) {
     const loggedSession = resolveLoggedSession(records, session);

@@ -156,6 +156,7 @@ for (const [op, description, payload] of [
   ['finishWorkout', 'a run', { session: buildEasyRun(), date: TODAY, effort: 6, finishedAt: NOW }],
   ['finishWorkout', 'effort 11', { session: PLANNED, date: TODAY, effort: 11, finishedAt: NOW }],
   ['logRun', 'a lift', { session: PLANNED, ...RUN_RESULT }],
+  ['logRun', 'an impossible pace', { session: buildEasyRun(), ...RUN_RESULT, actualKm: 52 }],
 ]) {
   test(`${op} refuses ${description}`, () => {
     assert.throws(() => applyToWorkouts({}, op, payload), { code: 'invalid_input' });

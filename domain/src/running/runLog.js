@@ -1,6 +1,7 @@
 import { runResultSchema } from '../training/sessionSchemas.js';
 import { RUN_FOCUSES } from '../training/sessions.js';
 import { SEC_PER_MIN, formatPaceWithUnit } from '../units/durations.js';
+import { METRIC_UNITS } from '../units/units.js';
 import { createEnumSchema, dateSchema } from '../validation/fieldSchemas.js';
 import { calculateFiveKSeconds } from './raceResult.js';
 import { calculateActualPace } from './runResult.js';
@@ -18,21 +19,25 @@ function describePaceError({ actualKm, actualSec }) {
 }
 
 function validatePace(actualSec, { parent: { actualKm }, options, createError }) {
-  if (!distanceSchema.isValidSync(actualKm) || !durationSchema.isValidSync(actualSec)) return true;
+  const isInRange =
+    distanceSchema.isValidSync(actualKm, { strict: true }) &&
+    durationSchema.isValidSync(actualSec, { strict: true });
   const result = { actualKm, actualSec };
-  const paceError = describePaceError(result);
+  const paceError = isInRange && describePaceError(result);
   if (!paceError) return true;
 
-  const pace = formatPaceWithUnit(calculateActualPace(result), options.context.distanceUnit);
+  const { distanceUnit } = { ...METRIC_UNITS, ...options.context };
+  const pace = formatPaceWithUnit(calculateActualPace(result), distanceUnit);
   return createError({ message: `${pace} is ${paceError}. Check the distance and time.` });
 }
 
-/** The run log's form. Its validation context must hold the athlete's `distanceUnit`. */
+/** The result of a run and its day, as both the form and the `logRun` operation require them. */
 export const runLogSchema = runResultSchema.shape({
   actualSec: durationSchema.test('pace', validatePace),
   date: dateSchema,
-  focus: createEnumSchema(RUN_FOCUSES),
 });
+
+export const runLogFormSchema = runLogSchema.shape({ focus: createEnumSchema(RUN_FOCUSES) });
 
 /** Prefills the form with the run's result, or else its target. No run is logged after `today`. */
 export function getRunLogDefaults({ date, focus, effort, runTarget }, today) {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DATES, buildDatedSession, buildLoggedRun } from '@kilomile/test/factories/calendar.js';
-import { getRunLogDefaults, runLogSchema } from './runLog.js';
+import { getRunLogDefaults, runLogFormSchema } from './runLog.js';
 
 function validateResult(actualKm, actualSec, distanceUnit = 'km') {
   const values = { actualKm, actualSec, effort: 5, date: DATES.monday, focus: 'easy' };
-  return runLogSchema.validateSync(values, { context: { distanceUnit } });
+  return runLogFormSchema.validateSync(values, { context: { distanceUnit } });
 }
 
 for (const [actualKm, actualSec, distanceUnit, expectedMessage] of [

@@ -4,7 +4,7 @@ import {
   getRunLogDefaults,
   getSessionTitle,
   hasRunResult,
-  runLogSchema,
+  runLogFormSchema,
 } from '@kilomile/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -50,7 +50,7 @@ export function RunLogScreen({ navigation, route }) {
   const saveRunLog = useSaveRunLog(run);
 
   const { control, formState, handleSubmit } = useForm({
-    resolver: yupResolver(runLogSchema),
+    resolver: yupResolver(runLogFormSchema),
     context: profile,
     defaultValues: run ? getRunLogDefaults(run, today) : { ...EMPTY_RESULT, date, focus },
   });
