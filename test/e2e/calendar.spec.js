@@ -30,20 +30,21 @@ async function fetchFocuses(athlete, date) {
   return sessions.map(({ focus }) => focus).sort();
 }
 
-test('a move names the rule beforehand, works offline and raises the badge', async ({ phone }) => {
+test('a swap names the rule beforehand, works offline and raises the badge', async ({ phone }) => {
   const athlete = await openCalendar(phone);
   await expect(phone.getText('Recovery looks good this week')).toBeVisible();
   await phone.updateSettings({ isOffline: true });
 
   await chooseOption(phone, 'Lower body on Thursday', 'Move to another day');
-  await phone.pressControl('Friday: Heavy legs before a key run');
+  await phone.pressControl('Friday: Swap with Upper body, Heavy legs before a key run');
 
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   await expect(
     phone.getText('Lower body on Friday leaves your legs tired for Long run on Saturday.'),
   ).toBeVisible();
   await phone.updateSettings({ isOffline: false });
-  await expect.poll(() => fetchFocuses(athlete, '2027-01-08')).toEqual(['lower', 'upper']);
+  await expect.poll(() => fetchFocuses(athlete, '2027-01-08')).toEqual(['lower']);
+  expect(await fetchFocuses(athlete, '2027-01-07')).toEqual(['upper']);
 });
 
 test('Undo restores a skipped session', async ({ phone }) => {

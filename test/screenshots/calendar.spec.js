@@ -18,15 +18,15 @@ test('planned week', async ({ phone }) => {
 
   await phone.pressControl('Options for Easy run on Wednesday');
   await phone.pressControl('Move to another day');
-  await phone.getControl('Sunday: Fine').waitFor();
+  await phone.pressControl('Swap days', 'switch');
   await captureScreen(phone, 'calendar-move-minutes');
   await phone.pressControl('Close');
   await phone.pressControl('Options for Lower body on Thursday');
   await captureScreen(phone, 'calendar-options');
   await phone.pressControl('Move to another day');
-  await phone.getControl(/^Friday: Heavy/).waitFor();
+  await phone.getControl(/^Friday: Swap/).waitFor();
   await captureScreen(phone, 'calendar-move');
-  await phone.pressControl(/^Friday: Heavy/);
+  await phone.pressControl(/^Friday: Swap/);
   await scrollToControl(phone, /^Lift, /, 'group');
   await captureScreen(phone, 'calendar-warning');
 

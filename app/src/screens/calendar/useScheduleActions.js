@@ -38,6 +38,18 @@ export function useScheduleActions() {
         undoOperations: [createMoveBack([session])],
       }),
 
+    exchangeSessions: (session, otherSession) =>
+      applyChange({
+        message: `${getSessionTitle(session)} and ${getSessionTitle(otherSession)} swapped`,
+        operations: [
+          createMove([
+            { sessionId: session.id, date: otherSession.date },
+            { sessionId: otherSession.id, date: session.date },
+          ]),
+        ],
+        undoOperations: [createMoveBack([session, otherSession])],
+      }),
+
     skipSession: (session) =>
       applyChange({
         message: `${getSessionTitle(session)} skipped`,

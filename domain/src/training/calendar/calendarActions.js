@@ -12,7 +12,7 @@ export function listSessionActions({ session, week, today }) {
   if (week && getWeekState(week, today) === 'closed') return [];
   if (session.state === 'skipped') return ['unskip'];
 
-  const isMovable = session.focus !== 'race' && listMoveDates(session, today).length > 0;
+  const isMovable = listMoveDates(session, today).length > 0;
   const dropAction = session.weekId === null ? 'remove' : 'skip';
   return isMovable ? ['move', dropAction] : [dropAction];
 }

@@ -1,4 +1,5 @@
 import { sumBy } from '../../collections/collections.js';
+import { formatWeekday } from '../../dates/dateFormats.js';
 import { getWeekdayIndex, listWeekDates } from '../../dates/dates.js';
 import { getAvailableMinutes } from '../../profile/profileOptions.js';
 import { getWeekProfile } from '../plan/planInputs.js';
@@ -7,43 +8,77 @@ import { estimateSessionMinutes } from '../sessionDuration.js';
 import { getSessionTitle } from '../sessionText.js';
 import { listEffectiveSessions } from './calendarStatus.js';
 
-/** A planned session stays in its own week, because that week's check-in scores it. */
+/** A race keeps its day, and a planned session its week, because that week's check-in scores it. */
 export function listMoveDates(session, today) {
+  if (session.state !== 'planned' || session.focus === 'race') return [];
   const dateInWeek = session.weekId ?? (session.date > today ? session.date : today);
   return listWeekDates(dateInWeek).filter((date) => date >= today && date !== session.date);
 }
 
-function describeDay(daySessions, isTrainingDay) {
+/** Returns the only session of a day if it can move to `vacatedDate`, and otherwise null. */
+function findExchangeableSession(daySessions, { vacatedDate, today }) {
+  if (daySessions.length !== 1) return null;
+  return listMoveDates(daySessions[0], today).includes(vacatedDate) ? daySessions[0] : null;
+}
+
+function describeDay({ daySessions, exchangedSession, isTrainingDay }) {
+  if (exchangedSession) return `Swap with ${getSessionTitle(exchangedSession)}`;
   if (daySessions.length > 0)
     return `Same day as ${daySessions.map(getSessionTitle).join(' and ')}`;
   return isTrainingDay ? 'Nothing else that day' : 'Usually a rest day';
 }
 
-function evaluateMove({ session, date, sessions, schedule }) {
-  const [warning] = listMoveWarnings({ session, date, sessions });
+function describeMissingMinutes(date, { sessions, schedule }) {
+  const daySessions = sessions.filter((session) => session.date === date);
+  const requiredMinutes = sumBy(daySessions, estimateSessionMinutes);
+  const availableMinutes = getAvailableMinutes(schedule, getWeekdayIndex(date));
+  if (requiredMinutes <= availableMinutes) return null;
+  return `${formatWeekday(date)} needs ${requiredMinutes} min, and you have ${availableMinutes}.`;
+}
+
+/** `movedSessions` have their new dates, and replace those of the same id in `currentSessions`. */
+function evaluateMoves(movedSessions, { currentSessions, schedule }) {
+  const movedIds = movedSessions.map(({ id }) => id);
+  const sessions = [
+    ...currentSessions.filter(({ id }) => !movedIds.includes(id)),
+    ...movedSessions,
+  ];
+
+  const [warning] = movedSessions.flatMap((session) =>
+    listMoveWarnings({ session, date: session.date, sessions }),
+  );
   if (warning) return { verdict: 'breaksRule', title: warning.title, message: warning.message };
 
-  const weekdayIndex = getWeekdayIndex(date);
-  const daySessions = sessions.filter((other) => other.date === date && other.id !== session.id);
-  const requiredMinutes = sumBy([session, ...daySessions], estimateSessionMinutes);
-  const availableMinutes = getAvailableMinutes(schedule, weekdayIndex);
-  const dayText = describeDay(daySessions, schedule.availableDays.includes(weekdayIndex));
-  if (requiredMinutes <= availableMinutes)
-    return { verdict: 'fine', title: 'Fine', message: `${dayText}.` };
-
-  const message = `${dayText}. Needs ${requiredMinutes} min, and you have ${availableMinutes}.`;
-  return { verdict: 'exceedsMinutes', title: 'Too few minutes', message };
+  const message = movedSessions
+    .map(({ date }) => describeMissingMinutes(date, { sessions, schedule }))
+    .find(Boolean);
+  if (message) return { verdict: 'exceedsMinutes', title: 'Too few minutes', message };
+  return { verdict: 'fine', title: 'Fine', message: null };
 }
 
 /**
- * Returns `{ date, verdict, title, message }` for each day that `session` can move to. `verdict` is
- * 'fine', 'breaksRule' or 'exceedsMinutes'. `sessions` should include the neighbouring weeks.
+ * Returns `{ date, dayText, exchangedSession, verdict, title, message }` for each day that `session`
+ * can move to. `verdict` is 'fine', 'breaksRule' or 'exceedsMinutes'. With `exchangesDays`, a day's
+ * `exchangedSession` moves the other way. `sessions` should include the neighbouring weeks.
  */
-export function listMoveOptions({ session, sessions, week, profile, today }) {
+export function listMoveOptions({ session, sessions, week, profile, today, exchangesDays }) {
   const schedule = week ? getWeekProfile(week) : profile;
-  const effectiveSessions = listEffectiveSessions(sessions, today);
-  return listMoveDates(session, today).map((date) => ({
-    date,
-    ...evaluateMove({ session, date, sessions: effectiveSessions, schedule }),
-  }));
+  const currentSessions = listEffectiveSessions(sessions, today);
+
+  return listMoveDates(session, today).map((date) => {
+    const daySessions = currentSessions.filter((other) => other.date === date);
+    const isTrainingDay = schedule.availableDays.includes(getWeekdayIndex(date));
+    const exchangedSession = exchangesDays
+      ? findExchangeableSession(daySessions, { vacatedDate: session.date, today })
+      : null;
+    const movedSessions = [{ ...session, date }];
+    if (exchangedSession) movedSessions.push({ ...exchangedSession, date: session.date });
+
+    return {
+      date,
+      dayText: describeDay({ daySessions, exchangedSession, isTrainingDay }),
+      exchangedSession,
+      ...evaluateMoves(movedSessions, { currentSessions, schedule }),
+    };
+  });
 }

@@ -10,6 +10,18 @@ function getFridayOption(session, otherSessions, week = WEEK) {
   return listMoveOptions({ session, sessions, week, today: DATES.friday })[0];
 }
 
+function getExchangeOption(date, session, otherSessions, week = WEEK) {
+  const sessions = [session, ...otherSessions];
+  const options = listMoveOptions({
+    session,
+    sessions,
+    week,
+    today: DATES.tuesday,
+    exchangesDays: true,
+  });
+  return options.find((option) => option.date === date);
+}
+
 test('offers the other days of the week from today', () => {
   const session = buildDatedSession('easy', DATES.saturday);
 
@@ -51,9 +63,11 @@ test('adds the minutes of the sessions already on the day', () => {
 
   assert.deepEqual(getFridayOption(buildDatedSession('easy', DATES.monday), [tempoRun]), {
     date: '2027-01-08',
+    dayText: 'Same day as Tempo run',
+    exchangedSession: null,
     verdict: 'exceedsMinutes',
     title: 'Too few minutes',
-    message: 'Same day as Tempo run. Needs 80 min, and you have 60.',
+    message: 'Friday needs 80 min, and you have 60.',
   });
 });
 
@@ -64,3 +78,66 @@ test('uses the minutes of an overridden week', () => {
 
   assert.equal(verdict, 'exceedsMinutes');
 });
+
+test('exchanges days with a planned session, without adding its minutes', () => {
+  const tempoRun = buildDatedSession('tempo', DATES.friday);
+
+  assert.deepEqual(
+    getExchangeOption(DATES.friday, buildDatedSession('easy', DATES.tuesday), [tempoRun]),
+    {
+      date: '2027-01-08',
+      dayText: 'Swap with Tempo run',
+      exchangedSession: tempoRun,
+      verdict: 'fine',
+      title: 'Fine',
+      message: null,
+    },
+  );
+});
+
+test('names the rule that the other session of an exchange breaks', () => {
+  const otherSessions = [
+    buildDatedSession('lower', DATES.tuesday),
+    buildDatedSession('long', DATES.saturday),
+  ];
+
+  const { message } = getExchangeOption(
+    DATES.tuesday,
+    buildDatedSession('upper', DATES.friday),
+    otherSessions,
+  );
+
+  assert.equal(message, 'Lower body on Friday leaves your legs tired for Long run on Saturday.');
+});
+
+test('checks the minutes of the day that the other session of an exchange gets', () => {
+  const week = buildActiveWeek({ minutesPerDay: 60, minutesByDay: { 5: 120 } });
+  const longRun = buildDatedSession('long', DATES.saturday, { durationMin: 90 });
+
+  const { message } = getExchangeOption(
+    DATES.saturday,
+    buildDatedSession('easy', DATES.tuesday),
+    [longRun],
+    week,
+  );
+
+  assert.equal(message, 'Tuesday needs 90 min, and you have 60.');
+});
+
+for (const [description, fromDate, otherSession] of [
+  ['into a day that has passed', DATES.monday, buildDatedSession('upper', DATES.tuesday)],
+  [
+    'with a started session',
+    DATES.friday,
+    buildDatedSession('upper', DATES.tuesday, { state: 'inProgress' }),
+  ],
+  ['with a race', DATES.friday, buildDatedSession('long', DATES.tuesday, { focus: 'race' })],
+]) {
+  test(`offers no exchange ${description}`, () => {
+    const option = getExchangeOption(DATES.tuesday, buildDatedSession('easy', fromDate), [
+      otherSession,
+    ]);
+
+    assert.equal(option.exchangedSession, null);
+  });
+}

@@ -5,37 +5,31 @@ import {
   getSessionTitle,
   listMoveOptions,
 } from '@kilomile/domain';
-import {
-  DividedList,
-  Icon,
-  ListRow,
-  Sheet,
-  getSessionAppearance,
-} from '../../../components/index.js';
+import { useState } from 'react';
+import { DividedList, Sheet, SwitchRow, getSessionAppearance } from '../../../components/index.js';
 import { useWeek } from '../../../hooks/usePlan.js';
 import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useScheduleActions } from '../useScheduleActions.js';
-import { DayLabel } from './DayLabel.jsx';
-
-const ICONS_BY_VERDICT = {
-  fine: { name: 'checkmark-circle', color: 'success' },
-  exceedsMinutes: { name: 'time', color: 'run' },
-  breaksRule: { name: 'warning', color: 'danger' },
-};
+import { MoveOptionRow } from './MoveOptionRow.jsx';
 
 export function MoveSheet({ isOpen, session, onClose }) {
   const today = useToday();
   const profile = useProfile();
   const week = useWeek(session.date);
   const fromDate = addDays(today, -DAYS_PER_WEEK);
-  const sessions = useRecordList('session', ({ date }) => date >= fromDate);
-  const { moveSession } = useScheduleActions();
-  const options = listMoveOptions({ session, sessions, week, profile, today });
+  // Kept from the opening, so that the rows do not change while the sheet closes after a move.
+  const [sessions] = useState(useRecordList('session', ({ date }) => date >= fromDate));
+  const { moveSession, exchangeSessions } = useScheduleActions();
+  const [exchangesDays, setExchangesDays] = useState(true);
+  const inputs = { session, sessions, week, profile, today };
+  const exchangeOptions = listMoveOptions({ ...inputs, exchangesDays: true });
+  const options = exchangesDays ? exchangeOptions : listMoveOptions(inputs);
 
-  function chooseDate(date) {
+  function applyOption({ date, exchangedSession }) {
     onClose();
-    moveSession(session, date);
+    if (exchangedSession) exchangeSessions(session, exchangedSession);
+    else moveSession(session, date);
   }
 
   return (
@@ -47,18 +41,16 @@ export function MoveSheet({ isOpen, session, onClose }) {
       onClose={onClose}
     >
       <DividedList>
-        {options.map(({ date, verdict, title, message }) => (
-          <ListRow
-            key={date}
-            aria-label={`${formatWeekday(date)}: ${title}`}
-            accessibilityHint={message}
-            leading={<DayLabel date={date} isHighlighted={date === today} />}
-            title={title}
-            titleColor={ICONS_BY_VERDICT[verdict].color}
-            subtitle={message}
-            trailing={<Icon {...ICONS_BY_VERDICT[verdict]} size={22} />}
-            onPress={() => chooseDate(date)}
+        {exchangeOptions.some(({ exchangedSession }) => exchangedSession) && (
+          <SwitchRow
+            title="Swap days"
+            subtitle={`The other day’s session moves to ${formatWeekday(session.date)}`}
+            value={exchangesDays}
+            onChange={setExchangesDays}
           />
+        )}
+        {options.map((option) => (
+          <MoveOptionRow key={option.date} option={option} onPress={() => applyOption(option)} />
         ))}
       </DividedList>
     </Sheet>
