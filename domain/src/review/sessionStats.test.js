@@ -21,7 +21,13 @@ const CASES = [
   {
     title: 'a planned run',
     session: buildRun(),
-    expected: ['8 km', '50 minutes', '6:23 per km, Z2'],
+    expected: ['50 minutes', '8 km, about', '6:23 per km, Z2'],
+  },
+  {
+    title: 'a planned run in miles',
+    session: buildRun(),
+    units: { distanceUnit: 'mi' },
+    expected: ['50 minutes', '5 mi, about', '10:17 per mi, Z2'],
   },
   {
     title: 'a logged run in miles',

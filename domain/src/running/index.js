@@ -7,6 +7,7 @@ export * from './rampLimit.js';
 export * from './runLog.js';
 export * from './runResult.js';
 export * from './runSelection.js';
+export * from './runStats.js';
 export * from './runSteps.js';
 export * from './stepText.js';
 export * from './zoneText.js';

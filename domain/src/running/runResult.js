@@ -1,7 +1,7 @@
-import { formatNumber } from '../numbers/numberText.js';
 import { getSessionTitle } from '../training/sessionText.js';
-import { SEC_PER_MIN, formatDuration, formatPace, formatPaceWithUnit } from '../units/durations.js';
-import { convertFromKm, formatDistance } from '../units/units.js';
+import { SEC_PER_MIN, formatDuration, formatPaceWithUnit } from '../units/durations.js';
+import { formatDistance } from '../units/units.js';
+import { listRunStats } from './runStats.js';
 
 const DISTANCE_TOLERANCE = 0.1;
 // Half the width of Zone 2, so an easy run anywhere in its zone is on target.
@@ -72,17 +72,6 @@ export function compareRunResult({ weekId, runTarget }, { distanceUnit }) {
   return { verdict, ...VERDICTS[verdict], measures };
 }
 
-/** Returns the distance, time and pace of a logged run as `{ value, label }`. */
-export function listRunResultStats({ runTarget }, { distanceUnit }) {
-  const distance = convertFromKm(runTarget.actualKm, distanceUnit);
-  const pace = formatPace(calculateActualPace(runTarget), distanceUnit);
-  return [
-    { value: formatNumber(distance, 2), label: distanceUnit },
-    { value: formatDuration(runTarget.actualSec), label: 'time' },
-    { value: pace, label: `per ${distanceUnit}` },
-  ];
-}
-
 /** Describes a logged run for the celebration and the share card. */
 export function createRunAchievement(session, units) {
   const comparison = compareRunResult(session, units);
@@ -91,7 +80,7 @@ export function createRunAchievement(session, units) {
     title: session.focus === 'race' ? 'Race complete' : 'Run complete',
     subtitle: getSessionTitle(session),
     date: session.date,
-    stats: listRunResultStats(session, units),
+    stats: listRunStats(session, units),
     highlights: comparison?.verdict === 'onTarget' ? [comparison.title] : [],
   };
 }

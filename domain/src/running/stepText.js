@@ -1,12 +1,10 @@
 import { groupBy } from '../collections/collections.js';
 import { formatNumber } from '../numbers/numberText.js';
 import { RACE_DISTANCES } from '../profile/profileOptions.js';
-import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
-import { convertFromKm } from '../units/units.js';
+import { SEC_PER_MIN } from '../units/durations.js';
 import { estimateFinishRange } from './raceDemands.js';
-import { calculatePlannedPace } from './runResult.js';
 import { ZONE_DESCRIPTIONS, formatZoneRange } from './zoneText.js';
-import { getTypicalPace, listZones } from './zones.js';
+import { listZones } from './zones.js';
 
 const WALKING_EFFORT = 'Brisk walk';
 
@@ -64,28 +62,4 @@ export function describeRunSteps({ focus, runTarget }, { thresholdPaceSecPerKm, 
     const paceRange = zone === null ? null : formatZoneRange(zones[zone - 1], distanceUnit);
     return { ...describeStepGroup(steps), paceRange };
   });
-}
-
-/** Returns the minutes, distance and main pace of a run as `{ value, label }`. */
-export function listRunTargetStats({ focus, runTarget }, { thresholdPaceSecPerKm, distanceUnit }) {
-  const { durationMin, distanceKm, zone } = runTarget;
-  const distance = formatNumber(convertFromKm(distanceKm, distanceUnit), 1);
-  if (focus === 'race') {
-    return [
-      { value: formatDuration(durationMin * SEC_PER_MIN), label: 'predicted' },
-      { value: distance, label: distanceUnit },
-      {
-        value: formatPace(calculatePlannedPace(runTarget), distanceUnit),
-        label: `per ${distanceUnit}`,
-      },
-    ];
-  }
-  return [
-    { value: formatNumber(durationMin), label: 'minutes' },
-    { value: distance, label: `${distanceUnit}, about` },
-    {
-      value: formatPace(getTypicalPace(thresholdPaceSecPerKm, zone), distanceUnit),
-      label: `per ${distanceUnit}, Z${zone}`,
-    },
-  ];
 }

@@ -4,7 +4,8 @@ import {
   addDays,
   formatLongDate,
   getWeekStart,
-  listHeadlineStats,
+  hasRunResult,
+  listRunStats,
 } from '@kilomile/domain';
 import {
   Button,
@@ -28,7 +29,7 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
   const session = useSessions(...dateRange).find(({ focus }) => focus === 'race');
   if (!isLoaded) return <Skeleton height={164} />;
 
-  const hasResult = Boolean(session?.runTarget.actualSec);
+  const hasResult = session !== undefined && hasRunResult(session);
   const tone = hasResult ? HERO_TONES.success : HERO_TONES.run;
 
   return (
@@ -42,7 +43,7 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
       >
         {hasResult && (
           <StatRow
-            stats={listHeadlineStats({ session, units: profile })}
+            stats={listRunStats(session, profile)}
             align="left"
             valueColor={tone.text}
             labelColor={tone.text}

@@ -1,4 +1,4 @@
-import { compareRunResult, createRunAchievement, listRunResultStats } from '@kilomile/domain';
+import { compareRunResult, createRunAchievement, listRunStats } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,7 @@ export function LoggedRun({ run }) {
 
   return (
     <>
-      <RunCard stats={listRunResultStats(run, profile)}>
+      <RunCard stats={listRunStats(run, profile)}>
         {comparison?.measures.map((measure) => (
           <MeasureBar key={measure.label} measure={measure} />
         ))}

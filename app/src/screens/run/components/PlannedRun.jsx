@@ -2,7 +2,7 @@ import {
   calculateRunFuel,
   describeRunSteps,
   getCalendarStatus,
-  listRunTargetStats,
+  listRunStats,
 } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
@@ -31,7 +31,7 @@ export function PlannedRun({ run }) {
 
   return (
     <>
-      <RunCard stats={listRunTargetStats(run, paceSettings)}>
+      <RunCard stats={listRunStats(run, paceSettings)}>
         <StepChart runTarget={run.runTarget} />
         <View>
           <Divider />
