@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Divider, IconButton, ListRow, Pill, Row } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { RADIUS, SIZES } from '../../../theme/index.js';
+import { RADIUS, SIZES, SPACING } from '../../../theme/index.js';
 import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
 import { MeasureBar } from './MeasureBar.jsx';
 import { RunCard } from './RunCard.jsx';
@@ -29,7 +29,7 @@ export function LoggedRun({ run }) {
         {comparison?.measures.map((measure) => (
           <MeasureBar key={measure.label} measure={measure} />
         ))}
-        <View>
+        <View style={styles.verdict}>
           <Divider />
           <ListRow
             icon={isOnTarget ? 'checkmark-done' : 'footsteps'}
@@ -70,6 +70,7 @@ export function LoggedRun({ run }) {
 }
 
 const styles = StyleSheet.create({
+  verdict: { marginBottom: -SPACING.md },
   button: { flex: 1 },
   deleteButton: { width: SIZES.button, height: SIZES.button, borderRadius: RADIUS.button },
 });

@@ -5,8 +5,7 @@ import {
   listRunStats,
 } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { Banner, Button, DividedList, Divider, ListRow, Note } from '../../../components/index.js';
+import { Banner, Button, ListCard, ListRow, Note } from '../../../components/index.js';
 import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { PaceText } from './PaceText.jsx';
@@ -33,27 +32,24 @@ export function PlannedRun({ run }) {
     <>
       <RunCard stats={listRunStats(run, paceSettings)}>
         <StepChart runTarget={run.runTarget} />
-        <View>
-          <Divider />
-          <DividedList>
-            {describeRunSteps(run, paceSettings).map(({ title, detail, paceRange }) => (
-              <ListRow
-                key={title}
-                accessible
-                title={title}
-                subtitle={detail}
-                trailing={paceRange && <PaceText distanceUnit={distanceUnit}>{paceRange}</PaceText>}
-              />
-            ))}
-          </DividedList>
-        </View>
+        <Button
+          label="Log this run"
+          variant="run"
+          onPress={() => navigation.navigate('RunLog', { sessionId: run.id })}
+        />
+        {note && <Note>{note}</Note>}
       </RunCard>
-      <Button
-        label="Log this run"
-        variant="run"
-        onPress={() => navigation.navigate('RunLog', { sessionId: run.id })}
-      />
-      {note && <Note>{note}</Note>}
+      <ListCard>
+        {describeRunSteps(run, paceSettings).map(({ title, detail, paceRange }) => (
+          <ListRow
+            key={title}
+            accessible
+            title={title}
+            subtitle={detail}
+            trailing={paceRange && <PaceText distanceUnit={distanceUnit}>{paceRange}</PaceText>}
+          />
+        ))}
+      </ListCard>
       {fuel && (
         <Banner icon="water" color="success" title="Fuel for this run" message={fuel.text} />
       )}

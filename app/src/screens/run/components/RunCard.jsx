@@ -27,5 +27,5 @@ export function RunCard({ stats, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xs },
+  content: { gap: SPACING.md, padding: SPACING.lg },
 });
