@@ -12,5 +12,5 @@ test('a race goal counts down on Today and becomes the session of race day', asy
   await phone.pressControl('Back');
 
   await expect(phone.getText('Race phase · 9 Jan')).toBeVisible();
-  await expect(phone.getControl('Saturday 9 January, Race day to do')).toBeVisible();
+  await expect(phone.getControl('Saturday 9 January, Race day, Planned')).toBeVisible();
 });

@@ -1,20 +1,25 @@
-import { formatLongDate, getSessionTitle, hasRunResult } from '@kilomile/domain';
-import { Button, Screen, ScreenHeader } from '../../components/index.js';
+import {
+  formatLongDate,
+  formatRelativeWeek,
+  getSessionTitle,
+  hasRunResult,
+} from '@kilomile/domain';
+import { Button, NoPlanCard, Screen, ScreenHeader } from '../../components/index.js';
+import { useHasCurrentPlan } from '../../hooks/useHasCurrentPlan.js';
 import { useToday } from '../../hooks/useToday.js';
+import { SessionList } from '../calendar/components/SessionList.jsx';
 import { LoggedRun } from './components/LoggedRun.jsx';
 import { NoRunCard } from './components/NoRunCard.jsx';
 import { PlannedRun } from './components/PlannedRun.jsx';
-import { RunList } from './components/RunList.jsx';
 import { RunPill } from './components/RunPill.jsx';
 import { RunZonesCard } from './components/RunZonesCard.jsx';
-import { UpcomingPlanPrompt } from './components/UpcomingPlanPrompt.jsx';
 import { useRuns } from './useRuns.js';
 
 /** Shows the run `route.params.sessionId`; without it, today's run or else the next. */
 export function RunScreen({ navigation, route }) {
   const today = useToday();
-  const { run, isThisWeek, otherWeekRuns, recentRuns } = useRuns(route.params?.sessionId);
-  const showRun = ({ id }) => navigation.setParams({ sessionId: id });
+  const { run, startDate, otherWeekRuns, recentRuns } = useRuns(route.params?.sessionId);
+  const hasCurrentPlan = useHasCurrentPlan();
   const logUnplannedRun = () => navigation.navigate('RunLog', { date: today, focus: 'easy' });
 
   const header = (
@@ -32,12 +37,8 @@ export function RunScreen({ navigation, route }) {
       {!run && <NoRunCard onLogRun={logUnplannedRun} />}
       {run && (hasRunResult(run) ? <LoggedRun run={run} /> : <PlannedRun run={run} />)}
       <RunZonesCard />
-      <RunList
-        title={isThisWeek ? 'This week' : 'Next week'}
-        runs={otherWeekRuns}
-        onSelect={showRun}
-      />
-      <RunList title="Recent results" runs={recentRuns} onSelect={showRun} />
+      <SessionList title={formatRelativeWeek(startDate, today)} sessions={otherWeekRuns} />
+      <SessionList title="Recent results" sessions={recentRuns} />
       {run && (
         <Button
           label="Log an unplanned run"
@@ -46,7 +47,7 @@ export function RunScreen({ navigation, route }) {
           onPress={logUnplannedRun}
         />
       )}
-      <UpcomingPlanPrompt />
+      {!hasCurrentPlan && <NoPlanCard />}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export function useRuns(sessionId) {
 
   return {
     run,
-    isThisWeek: startDate === getWeekStart(today),
+    startDate,
     otherWeekRuns: weekRuns.filter((weekRun) => weekRun !== run),
     recentRuns: listRecentRuns(runs, [run, ...weekRuns]),
   };

@@ -60,7 +60,7 @@ test('lists a second session under the main one', async () => {
     setUp: ({ server }) => server.saveChanges([createUpsert('session', run)]),
   });
 
-  expect(screen.getByText('Also today · 8 km · Zone 2')).toBeOnTheScreen();
+  expect(screen.getByText('Easy run · Today')).toBeOnTheScreen();
 });
 
 test('offers no recovery check on a day whose session was skipped', async () => {

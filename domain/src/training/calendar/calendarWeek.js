@@ -14,12 +14,16 @@ export function getWeekOffset(startDate, today) {
   return countDaysBetween(getWeekStart(today), startDate) / DAYS_PER_WEEK;
 }
 
+/** Formats as "Last week", "This week" or "Next week", and any other week as its month. */
+export function formatRelativeWeek(startDate, today) {
+  return (
+    LABELS_BY_WEEK_OFFSET[getWeekOffset(startDate, today)] ?? formatDate(startDate, 'MMMM YYYY')
+  );
+}
+
 /** Formats as "Week 6 · Build", or as "Last week" where there is no planned `week`. */
 export function describeCalendarWeek({ week, startDate, today }) {
-  if (!week) {
-    const label = LABELS_BY_WEEK_OFFSET[getWeekOffset(startDate, today)];
-    return label ?? formatDate(startDate, 'MMMM YYYY');
-  }
+  if (!week) return formatRelativeWeek(startDate, today);
   return [`Week ${week.index}`, PHASE_LABELS[week.phase], week.isLighter && 'Lighter']
     .filter(Boolean)
     .join(' · ');

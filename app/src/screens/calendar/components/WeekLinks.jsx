@@ -1,23 +1,26 @@
-import { canOverrideWeek, formatWeekRange } from '@kilomile/domain';
+import { canOverrideWeek } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ListCard, ListRow, Note } from '../../../components/index.js';
 import { useCheckInWeek } from '../../../hooks/usePlan.js';
 import { usePremiumGate } from '../../../hooks/usePremium.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { CheckInLink } from '../../checkIn/components/CheckInLink.jsx';
+import { WeekChangesLink } from '../../checkIn/components/WeekChangesLink.jsx';
 
 export function WeekLinks({ week, weekOffset }) {
   const navigation = useNavigation();
   const runWithPremium = usePremiumGate();
-  const { week: checkInWeek } = useCheckInWeek();
-  const canOverride = canOverrideWeek(week, useToday());
+  const today = useToday();
+  const { week: checkInWeek, isDue } = useCheckInWeek();
+  const canOverride = canOverrideWeek(week, today);
   // An overdue check-in also shows on the current week, which it is about to change.
-  const canCheckIn = checkInWeek !== undefined && (checkInWeek.id === week.id || weekOffset === 0);
+  const canCheckIn =
+    checkInWeek?.startDate <= today && (checkInWeek.id === week.id || weekOffset === 0);
   const hasAdjustments = week.adjustments.length > 0;
   const isProvisional = checkInWeek !== undefined && checkInWeek.id < week.id;
   if (!canOverride && !canCheckIn && !hasAdjustments) return null;
 
-  const openPremiumRoute = (routeName, weekId) =>
-    runWithPremium(() => navigation.navigate(routeName, { weekId }));
+  const openOverride = () => navigation.navigate('WeekOverride', { weekId: week.id });
 
   return (
     <>
@@ -28,26 +31,11 @@ export function WeekLinks({ week, weekOffset }) {
             color="freeze"
             title={weekOffset === 0 ? 'This week is different' : 'Next week is different'}
             subtitle="Travelling, busy or ill"
-            onPress={() => openPremiumRoute('WeekOverride', week.id)}
+            onPress={() => runWithPremium(openOverride)}
           />
         )}
-        {canCheckIn && (
-          <ListRow
-            icon="clipboard"
-            color="success"
-            title="Weekly check-in"
-            subtitle={`Tell us how ${formatWeekRange(checkInWeek.startDate)} went`}
-            onPress={() => openPremiumRoute('CheckIn', checkInWeek.id)}
-          />
-        )}
-        {hasAdjustments && (
-          <ListRow
-            icon="trending-up"
-            title="Week changes"
-            subtitle="What changed, and why"
-            onPress={() => navigation.navigate('WeekChanges', { weekId: week.id })}
-          />
-        )}
+        {canCheckIn && <CheckInLink week={checkInWeek} isDue={isDue} />}
+        {hasAdjustments && <WeekChangesLink week={week} />}
       </ListCard>
       {isProvisional && <Note>Your next check-in can still adjust these sessions.</Note>}
     </>

@@ -1,9 +1,8 @@
 import { describeSessionContext } from '@kilomile/domain';
-import { ListCard } from '../../../components/index.js';
+import { SessionList } from '../../calendar/components/SessionList.jsx';
 import { DayWithoutSession } from './DayWithoutSession.jsx';
 import { MissingWeekCard } from './MissingWeekCard.jsx';
 import { SessionHero } from './SessionHero.jsx';
-import { SessionLink } from './SessionLink.jsx';
 
 /** The day's training, or the reason why there is none. */
 export function DayPlan({ summary }) {
@@ -18,13 +17,7 @@ export function DayPlan({ summary }) {
           context={describeSessionContext({ session: mainSession, sessions, week })}
         />
       )}
-      {otherSessions.length > 0 && (
-        <ListCard>
-          {otherSessions.map((session) => (
-            <SessionLink key={session.id} session={session} dayLabel="Also today" />
-          ))}
-        </ListCard>
-      )}
+      <SessionList sessions={otherSessions} />
       {isWeekMissing && <MissingWeekCard planStatus={planStatus} />}
       {!isWeekMissing && !mainSession && <DayWithoutSession summary={summary} />}
     </>

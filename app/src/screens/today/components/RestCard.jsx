@@ -1,10 +1,8 @@
-import { formatRelativeDay } from '@kilomile/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, Illustration, Row } from '../../../components/index.js';
-import { useToday } from '../../../hooks/useToday.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
-import { SessionLink } from './SessionLink.jsx';
+import { SessionLink } from '../../calendar/components/SessionLink.jsx';
 
 /** The main card of a day without a session. `children` are its actions. */
 export function RestCard({
@@ -16,7 +14,6 @@ export function RestCard({
   children,
 }) {
   const { colors } = useTheme();
-  const today = useToday();
 
   return (
     <Card isFlush>
@@ -41,10 +38,7 @@ export function RestCard({
       {nextSession && (
         <View style={styles.footer}>
           <Divider />
-          <SessionLink
-            session={nextSession}
-            dayLabel={formatRelativeDay(nextSession.date, today)}
-          />
+          <SessionLink session={nextSession} />
         </View>
       )}
     </Card>

@@ -1,7 +1,8 @@
-import { formatDate, formatLongDate, getSessionTitle } from '@kilomile/domain';
+import { formatDate, formatLongDate, getCalendarStatus, getSessionTitle } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, PressableScale, getSessionAppearance } from '../../../components/index.js';
 import { RADIUS, useTheme } from '../../../theme/index.js';
+import { STATUS_APPEARANCES } from '../../calendar/statusAppearances.js';
 
 const MAX_MARK_COUNT = 2;
 const MAX_TEXT_SCALE = 1.4;
@@ -21,10 +22,11 @@ function listMarks({ sessions, isRestDay }, today) {
   return sessions.slice(0, MAX_MARK_COUNT).map((session) => getSessionMark(session, today));
 }
 
-function describeDay({ date, sessions, isRestDay }) {
-  const sessionLabels = sessions.map(
-    (session) => `${getSessionTitle(session)} ${session.state === 'done' ? 'done' : 'to do'}`,
-  );
+function describeDay({ date, sessions, isRestDay }, today) {
+  const sessionLabels = sessions.map((session) => {
+    const { label } = STATUS_APPEARANCES[getCalendarStatus(session, today)];
+    return `${getSessionTitle(session)}, ${label}`;
+  });
   return [formatLongDate(date), ...(isRestDay ? ['rest day'] : sessionLabels)].join(', ');
 }
 
@@ -36,7 +38,11 @@ export function WeekStripDay({ day, today, onPress }) {
       : { borderColor: colors.transparent };
 
   return (
-    <PressableScale aria-label={describeDay(day)} onPress={onPress} style={[styles.day, surface]}>
+    <PressableScale
+      aria-label={describeDay(day, today)}
+      onPress={onPress}
+      style={[styles.day, surface]}
+    >
       <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {formatDate(day.date, 'dd')[0]}
       </AppText>

@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK, addDays, formatLongDate } from '@kilomile/domain';
 import { Card, EmptyState, NoPlanCard, Screen, ScreenHeader } from '../../../components/index.js';
-import { useWeek } from '../../../hooks/usePlan.js';
+import { useHasCurrentPlan } from '../../../hooks/useHasCurrentPlan.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { Notices } from '../../notices/Notices.jsx';
 import { EmptyWorkoutButton } from './EmptyWorkoutButton.jsx';
@@ -8,8 +8,7 @@ import { OtherLifts } from './OtherLifts.jsx';
 
 export function NoWorkoutView() {
   const today = useToday();
-  const week = useWeek(today);
-  const nextWeek = useWeek(addDays(today, DAYS_PER_WEEK));
+  const hasCurrentPlan = useHasCurrentPlan();
 
   return (
     <Screen
@@ -17,7 +16,7 @@ export function NoWorkoutView() {
       header={<ScreenHeader overline={formatLongDate(today)} title="Workout" />}
     >
       <Notices placement="workout" />
-      {week || nextWeek ? (
+      {hasCurrentPlan ? (
         <Card>
           <EmptyState
             illustration="lift"
