@@ -18,9 +18,9 @@ test('planned workout', async ({ phone }) => {
   await captureScreen(phone, 'workout-planned');
   await phone.getControl('Start an empty workout').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'workout-planned-end');
-  await phone.pressControl('Skip workout');
+  await phone.pressControl('Skip this session');
   await captureScreen(phone, 'workout-skipped');
-  await phone.pressControl('Restore workout');
+  await phone.pressControl('Put back in my week');
 
   await phone.pressControl('Start');
   await logNextSet(phone);
@@ -53,7 +53,7 @@ test('planned workout', async ({ phone }) => {
   await saveWorkout(phone);
   await phone.pressControl('Done');
   await captureScreen(phone, 'workout-summary');
-  await phone.pressControl('Delete workout');
+  await phone.pressControl('Delete this log');
   await captureScreen(phone, 'workout-delete');
   await phone.pressControl('Cancel');
   await phone.pressControl('Edit sets');

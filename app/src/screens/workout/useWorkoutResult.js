@@ -5,18 +5,13 @@ import { useProfile } from '../../hooks/useRecords.js';
 import { useServices } from '../../stores/AppContext.js';
 import { useEarlierBestSets } from '../../stores/useExerciseHistory.js';
 
-/** Returns the new `records` of `session`, and the actions that finish and share it. */
+/** Returns the new `records` of `session`, and the action that finishes it. */
 export function useWorkoutResult(session, setLogs) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const dispatchOperation = useDispatchOperation();
   const { weightUnit } = useProfile();
   const records = listWorkoutRecords(setLogs, useEarlierBestSets(session));
-
-  function createAchievement(finishedAt) {
-    const finishedSession = { ...session, finishedAt };
-    return createWorkoutAchievement({ session: finishedSession, setLogs, records, weightUnit });
-  }
 
   /** Finishes the workout, or corrects the effort of a finished one. */
   async function saveEffort(effort) {
@@ -26,13 +21,10 @@ export function useWorkoutResult(session, setLogs) {
     const payload = { session, date: clock.getToday(), effort, finishedAt };
     const isSaved = await dispatchOperation('finishWorkout', payload);
     if (isSaved && session.state !== 'done') {
-      navigation.navigate('Celebration', { achievement: createAchievement(finishedAt) });
+      const result = { session: { ...session, finishedAt }, setLogs, records, weightUnit };
+      navigation.navigate('Celebration', { achievement: createWorkoutAchievement(result) });
     }
   }
 
-  function shareWorkout() {
-    navigation.navigate('ShareCard', { achievement: createAchievement(session.finishedAt) });
-  }
-
-  return { records, saveEffort, shareWorkout };
+  return { records, saveEffort };
 }

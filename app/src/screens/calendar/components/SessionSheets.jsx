@@ -1,29 +1,18 @@
-import { formatLongDate, getSessionTitle, listSessionActions } from '@kilomile/domain';
+import { formatLongDate, getSessionTitle } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { DividedList, ListRow, Sheet, getSessionAppearance } from '../../../components/index.js';
+import { DividedList, Sheet, getSessionAppearance } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
-import { useRecord } from '../../../hooks/useRecords.js';
-import { useToday } from '../../../hooks/useToday.js';
+import { useAllowedActions } from '../useAllowedActions.js';
 import { useScheduleActions } from '../useScheduleActions.js';
 import { DeleteLogSheet } from './DeleteLogSheet.jsx';
 import { MoveSheet } from './MoveSheet.jsx';
-
-const ROWS_BY_ACTION = {
-  open: { icon: 'eye', title: 'Open' },
-  move: { icon: 'swap-vertical', title: 'Move to another day' },
-  skip: { icon: 'play-skip-forward', title: 'Skip this session' },
-  unskip: { icon: 'arrow-undo', title: 'Put back in my week' },
-  correct: { icon: 'create', title: 'Correct this log' },
-  remove: { icon: 'trash', title: 'Remove', color: 'danger', titleColor: 'danger' },
-  deleteLog: { icon: 'trash', title: 'Delete this log', color: 'danger', titleColor: 'danger' },
-};
+import { SessionActionRow } from './SessionActionRow.jsx';
 
 /** The options of `session`, and the sheets that they lead to. */
 export function SessionSheets({ isOpen, session, onClose }) {
   const navigation = useNavigation();
-  const today = useToday();
-  const week = useRecord('week', session.weekId);
+  const allowedActions = useAllowedActions(session);
   const openSession = useOpenSession();
   const { skipSession, unskipSession, removeSession } = useScheduleActions();
   const [sheetName, setSheetName] = useState('options');
@@ -58,13 +47,8 @@ export function SessionSheets({ isOpen, session, onClose }) {
         onClose={onClose}
       >
         <DividedList>
-          {['open', ...listSessionActions({ session, week, today })].map((action) => (
-            <ListRow
-              key={action}
-              {...ROWS_BY_ACTION[action]}
-              trailing={null}
-              onPress={handlersByAction[action]}
-            />
+          {['open', ...allowedActions].map((action) => (
+            <SessionActionRow key={action} action={action} onPress={handlersByAction[action]} />
           ))}
         </DividedList>
       </Sheet>

@@ -1,27 +1,26 @@
-import { isSessionStarted } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmSheet, ListCard, ListRow } from '../../../components/index.js';
+import { ListCard, ListRow } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
+import { SessionActionRow } from '../../calendar/components/SessionActionRow.jsx';
+import { useAllowedActions } from '../../calendar/useAllowedActions.js';
+import { useScheduleActions } from '../../calendar/useScheduleActions.js';
 import { NoteSheet } from './NoteSheet.jsx';
 
-export function WorkoutOptions({ session, setLogs, onEditEffort }) {
+export function WorkoutOptions({ session, onEditEffort }) {
   const navigation = useNavigation();
   const dispatchOperation = useDispatchOperation();
+  const allowedActions = useAllowedActions(session);
+  const { skipSession, removeSession } = useScheduleActions();
   const [sheetName, setSheetName] = useState(null);
   const sessionId = session.id;
-  const deletionVerb = session.state === 'done' ? 'Delete' : 'Discard';
   const closeSheet = () => setSheetName(null);
 
   function skipWorkout() {
-    // The parameter keeps the skipped workout on screen, with its Restore button.
+    // The parameter keeps the skipped workout on screen, where it can be put back.
     navigation.setParams({ sessionId });
-    dispatchOperation('skipSession', { sessionId });
-  }
-
-  function deleteWorkout() {
-    closeSheet();
-    dispatchOperation('deleteSessionLog', { sessionId, setLogIds: setLogs.map(({ id }) => id) });
+    skipSession(session);
   }
 
   return (
@@ -41,23 +40,14 @@ export function WorkoutOptions({ session, setLogs, onEditEffort }) {
           subtitle={session.note}
           onPress={() => setSheetName('note')}
         />
-        {session.state === 'planned' && (
-          <ListRow
-            icon="play-skip-forward"
-            title="Skip workout"
-            trailing={null}
-            onPress={skipWorkout}
-          />
+        {allowedActions.includes('skip') && (
+          <SessionActionRow action="skip" onPress={skipWorkout} />
         )}
-        {(isSessionStarted(session) || session.weekId === null) && (
-          <ListRow
-            icon="trash"
-            color="danger"
-            title={`${deletionVerb} workout`}
-            titleColor="danger"
-            trailing={null}
-            onPress={() => setSheetName('delete')}
-          />
+        {allowedActions.includes('remove') && (
+          <SessionActionRow action="remove" onPress={() => removeSession(session)} />
+        )}
+        {allowedActions.includes('deleteLog') && (
+          <SessionActionRow action="deleteLog" onPress={() => setSheetName('deleteLog')} />
         )}
       </ListCard>
       <NoteSheet
@@ -69,18 +59,7 @@ export function WorkoutOptions({ session, setLogs, onEditEffort }) {
         onSave={(note) => dispatchOperation('updateSessionNote', { sessionId, note })}
         onClose={closeSheet}
       />
-      <ConfirmSheet
-        isOpen={sheetName === 'delete'}
-        title={`${deletionVerb} this workout?`}
-        message={
-          session.weekId
-            ? 'Its logged sets will be deleted, and it goes back into your plan as not started.'
-            : 'The workout and its logged sets will be deleted.'
-        }
-        confirmLabel={deletionVerb}
-        onConfirm={deleteWorkout}
-        onClose={closeSheet}
-      />
+      <DeleteLogSheet isOpen={sheetName === 'deleteLog'} session={session} onClose={closeSheet} />
     </>
   );
 }

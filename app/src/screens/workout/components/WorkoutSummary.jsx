@@ -1,18 +1,18 @@
 import {
+  createWorkoutAchievement,
   findExercise,
   formatSetList,
   formatSetWithUnit,
   listRepeatedSlots,
   listSlotLogs,
-  listWorkoutStats,
   summarizeSlot,
 } from '@kilomile/domain';
 import { Button, ListCard, ListRow, Pill, SectionLabel } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useStartNewWorkout } from '../useStartWorkout.js';
-import { SummaryCard } from './SummaryCard.jsx';
+import { SummaryHero } from './SummaryHero.jsx';
 
-export function WorkoutSummary({ session, setLogs, records, onShare, onEditSets }) {
+export function WorkoutSummary({ session, setLogs, records, onEditSets }) {
   const { weightUnit } = useProfile();
   const startNewWorkout = useStartNewWorkout();
   const hasExercises = session.exerciseSlots.length > 0;
@@ -42,7 +42,9 @@ export function WorkoutSummary({ session, setLogs, records, onShare, onEditSets 
 
   return (
     <>
-      <SummaryCard stats={listWorkoutStats({ session, setLogs, weightUnit })} onShare={onShare} />
+      <SummaryHero
+        achievement={createWorkoutAchievement({ session, setLogs, records, weightUnit })}
+      />
       {records.length > 0 && (
         <>
           <SectionLabel>New records</SectionLabel>

@@ -22,7 +22,7 @@ export function WorkoutView({ session }) {
   const isMotionReduced = useReducedMotion();
   const isLoaded = useLoadedDateRange(getWeekStart(session.date), getWeekEnd(session.date));
   const setLogs = useRecordList('setLog', (setLog) => setLog.sessionId === session.id);
-  const { records, saveEffort, shareWorkout } = useWorkoutResult(session, setLogs);
+  const { records, saveEffort } = useWorkoutResult(session, setLogs);
   const [isEffortOpen, setIsEffortOpen] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
   const completion = getWorkoutCompletion(session, setLogs);
@@ -60,7 +60,6 @@ export function WorkoutView({ session }) {
           session={session}
           setLogs={setLogs}
           records={records}
-          onShare={shareWorkout}
           onEditSets={() => setIsEditing(true)}
         />
       )}
@@ -70,9 +69,7 @@ export function WorkoutView({ session }) {
       {mode === 'inProgress' && completion.fraction === 1 && (
         <Button label="Finish workout" icon="checkmark" onPress={openEffortSheet} />
       )}
-      {mode !== 'editing' && (
-        <WorkoutOptions session={session} setLogs={setLogs} onEditEffort={openEffortSheet} />
-      )}
+      {mode !== 'editing' && <WorkoutOptions session={session} onEditEffort={openEffortSheet} />}
       {mode === 'done' && <Notices placement="workout" />}
       {!isLogging && <OtherLifts date={session.date} shownSessionId={session.id} />}
       {!isLogging && <EmptyWorkoutButton />}
