@@ -28,8 +28,12 @@ function calculateSetVolumeKg({ exerciseId, loadKg, reps }) {
   return findExercise(exerciseId).repUnit === 'second' ? 0 : (loadKg ?? 0) * reps;
 }
 
-/** Returns the two or three `{ value, label }` figures of a finished workout. */
+/** Returns up to three `{ value, label }` figures of a finished workout. */
 export function listWorkoutStats({ session, setLogs, weightUnit }) {
+  if (session.exerciseSlots.length === 0 && session.effort !== null) {
+    return [{ value: `${session.effort} / 10`, label: 'effort' }];
+  }
+
   const exerciseStat = createCountStat(session.exerciseSlots.length, 'exercise');
   // A workout marked done without set logs counts as done as prescribed.
   if (setLogs.length === 0) {

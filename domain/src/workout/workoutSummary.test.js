@@ -59,6 +59,12 @@ test('shows the prescription for a workout without set logs', () => {
   assert.deepEqual(listStatTexts({ setLogs: [] }), ['2 exercises', '5 sets']);
 });
 
+test('shows only the effort of a workout without exercises', () => {
+  const changes = { exerciseSlots: [], effort: 7 };
+
+  assert.deepEqual(listStatTexts({ changes, setLogs: [] }), ['7 / 10 effort']);
+});
+
 test('makes each record a highlight of the achievement', () => {
   const records = [{ exercise: findExercise('bench-press'), set: SET_LOGS[1] }];
 

@@ -30,7 +30,7 @@ export function WorkoutOptions({ session, onEditEffort }) {
           <ListRow
             icon="speedometer"
             title="Effort"
-            subtitle={session.effort ? `${session.effort} of 10` : 'Not rated'}
+            subtitle={session.effort ? `${session.effort} / 10` : 'Not rated'}
             onPress={onEditEffort}
           />
         )}
