@@ -1,5 +1,3 @@
-export * from '../notices/notices.js';
-export * from '../reminders/reminders.js';
 export * from './achievements.js';
 export * from './activeDates.js';
 export * from './recoveryChecks.js';
