@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { withAndroidDrawable } from './plugins/withAndroidDrawable.js';
 
 const APP_ID = process.env.APP_ID || 'com.kilomile.app';
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
@@ -100,6 +101,7 @@ export default {
         dark: { image: getAssetPath('splash-icon.png'), backgroundColor: DARK_BACKGROUND },
       },
     ],
+    [withAndroidDrawable, getAssetPath('ic_notification.xml')],
   ],
   extra: {
     apiUrl: process.env.EXPO_PUBLIC_API_URL,

@@ -20,12 +20,16 @@ const URGENT_CHANNEL = {
   importance: AndroidImportance.HIGH,
   sound: 'default',
 };
+// Android draws only a small icon's alpha channel, so the default launcher icon would be a blank disc.
+const SMALL_ICON = 'ic_notification';
 
+const pressedIds = new Set();
 let pressListener = null;
 // A press can launch the app, and then arrives before anything listens.
 let pendingPressId = null;
 
 function reportPress(id) {
+  pressedIds.add(id);
   if (pressListener) pressListener(id);
   else pendingPressId = id;
 }
@@ -38,9 +42,10 @@ async function handleEvent({ type, detail }) {
 notifee.onBackgroundEvent(handleEvent);
 notifee.onForegroundEvent(handleEvent);
 
+// Notifee returns the launching press on every call, also after it has arrived as an event.
 async function reportAndroidLaunchPress() {
   const launch = await notifee.getInitialNotification();
-  if (launch) reportPress(launch.notification.id);
+  if (launch && !pressedIds.has(launch.notification.id)) reportPress(launch.notification.id);
 }
 
 function isAuthorized({ authorizationStatus }) {
@@ -58,7 +63,7 @@ async function getAlarmOptions() {
 async function preparePresentation(isUrgent) {
   if (Platform.OS !== 'android') return { ios: { sound: 'default' } };
   const channelId = await notifee.createChannel(isUrgent ? URGENT_CHANNEL : DEFAULT_CHANNEL);
-  return { android: { channelId, pressAction: { id: 'default' } } };
+  return { android: { channelId, smallIcon: SMALL_ICON, pressAction: { id: 'default' } } };
 }
 
 export const reminders = {

@@ -28,6 +28,10 @@ async function collectPresses(action) {
   return ids;
 }
 
+function flushPromises() {
+  return new Promise(setImmediate);
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   notifee.getInitialNotification.mockResolvedValue(null);
@@ -106,7 +110,15 @@ describeOnPlatform('android', () => {
     await reminders.schedule(ID, WHEN, TEXT);
 
     expect(notifee.createTriggerNotification).toHaveBeenCalledWith(
-      { id: ID, ...TEXT, android: { channelId: 'reminders', pressAction: { id: 'default' } } },
+      {
+        id: ID,
+        ...TEXT,
+        android: {
+          channelId: 'reminders',
+          smallIcon: 'ic_notification',
+          pressAction: { id: 'default' },
+        },
+      },
       { ...TRIGGER, alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE } },
     );
   });
@@ -129,9 +141,19 @@ describeOnPlatform('android', () => {
     );
   });
 
-  test('reports the press that launched the app', async () => {
-    notifee.getInitialNotification.mockResolvedValueOnce({ notification: { id: ID } });
+  test('reports the press that launched the app to the first subscriber only', async () => {
+    notifee.getInitialNotification.mockResolvedValue({ notification: { id: 'session:launch' } });
 
-    expect(await collectPresses(() => new Promise(setImmediate))).toEqual([ID]);
+    const firstIds = await collectPresses(flushPromises);
+    const secondIds = await collectPresses(flushPromises);
+
+    expect([firstIds, secondIds]).toEqual([['session:launch'], []]);
+  });
+
+  test('does not repeat a launching press that also arrived as an event', async () => {
+    notifee.getInitialNotification.mockResolvedValue(PRESS_EVENT.detail);
+    await emitBackgroundEvent(PRESS_EVENT);
+
+    expect(await collectPresses(flushPromises)).toEqual([ID]);
   });
 });
