@@ -15,7 +15,14 @@ export function listExtraExclusions(dietExclusions) {
   return dietExclusions.filter((exclusion) => !presetExclusions.includes(exclusion));
 }
 
-/** Keeps the extra exclusions, because they may be allergies. */
-export function applyDietPreset(dietExclusions, preset) {
-  return [...new Set([...DIET_PRESETS[preset], ...listExtraExclusions(dietExclusions)])];
+/** Like `listExtraExclusions`, but keeps those of `previousExtras` that the preset now implies. */
+export function updateExtraExclusions(previousExtras, dietExclusions) {
+  const extras = listExtraExclusions(dietExclusions);
+  return dietExclusions.filter(
+    (exclusion) => extras.includes(exclusion) || previousExtras.includes(exclusion),
+  );
+}
+
+export function listDietExclusions(preset, extraExclusions) {
+  return [...new Set([...DIET_PRESETS[preset], ...extraExclusions])];
 }

@@ -1,18 +1,25 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { applyDietPreset, findDietPreset } from './dietPresets.js';
+import { findDietPreset, listDietExclusions, updateExtraExclusions } from './dietPresets.js';
 
 test('finds the strictest preset that the exclusions satisfy', () => {
   assert.equal(findDietPreset(['meat', 'pork', 'fish', 'shellfish', 'dairy']), 'vegetarian');
 });
 
-test('replaces the exclusions of the previous preset', () => {
-  assert.deepEqual(applyDietPreset(['meat', 'pork', 'fish', 'shellfish'], 'pescatarian'), [
+test('adds the extra exclusions to those of the preset', () => {
+  assert.deepEqual(listDietExclusions('pescatarian', ['pork', 'peanut']), [
     'meat',
     'pork',
+    'peanut',
   ]);
 });
 
-test('keeps an allergy when the preset changes', () => {
-  assert.deepEqual(applyDietPreset(['meat', 'pork', 'peanut'], 'omnivore'), ['peanut']);
+test('keeps an extra exclusion that the preset now implies', () => {
+  const extras = updateExtraExclusions(['pork'], ['meat', 'pork', 'peanut']);
+
+  assert.deepEqual(extras, ['pork', 'peanut']);
+});
+
+test('drops an extra exclusion that was unchecked', () => {
+  assert.deepEqual(updateExtraExclusions(['peanut'], ['meat', 'pork']), []);
 });
