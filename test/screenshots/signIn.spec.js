@@ -17,10 +17,19 @@ test('sign-in', async ({ phone, api }) => {
 
   await phone.updateSettings({ isOffline: false });
   await phone.pressControl('Retry');
-  await phone.typeText('Six-digit code', '000 000');
+  await phone.typeText('Six-digit code', '4821');
   await captureScreen(phone, 'sign-in-code');
+
+  await phone.typeText('Six-digit code', '000 000');
+  await captureScreen(phone, 'sign-in-code-wrong');
 
   await phone.page.route('**/sync', () => {});
   await phone.typeText('Six-digit code', api.mailer.getLatestCode());
+  await phone.getText('Getting your account ready').waitFor();
   await captureScreen(phone, 'download');
+
+  await phone.page.route('**/sync', (route) => route.abort());
+  await phone.restartApp();
+  await phone.getControl('Sign out').waitFor();
+  await captureScreen(phone, 'download-failed');
 });

@@ -6,18 +6,10 @@ import {
   normalizeSignInCode,
 } from '@kilomile/domain';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  TextField,
-  showToast,
-} from '../../components/index.js';
+import { Button, EmptyState, Screen, ScreenHeader, showToast } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useAuthStore } from '../../stores/AppContext.js';
-import { FONTS } from '../../theme/index.js';
+import { CodeField } from './components/CodeField.jsx';
 
 const INLINE_ERROR_CODES = ['code_incorrect', 'code_expired'];
 
@@ -25,7 +17,7 @@ export function SignInCodeScreen({ route }) {
   const { email } = route.params;
   const requestCode = useAuthStore((state) => state.requestCode);
   const verifyCode = useAuthStore((state) => state.verifyCode);
-  const { control, handleSubmit, setError, reset } = useForm({
+  const { control, handleSubmit, setError, clearErrors, reset } = useForm({
     resolver: yupResolver(codeVerificationSchema),
     defaultValues: { email, code: '' },
     reValidateMode: 'onSubmit',
@@ -37,6 +29,7 @@ export function SignInCodeScreen({ route }) {
       await verifyCode(values);
     } catch (error) {
       if (!INLINE_ERROR_CODES.includes(error.code)) throw error;
+      field.onChange('');
       setError('code', { message: error.message });
     }
   });
@@ -49,7 +42,9 @@ export function SignInCodeScreen({ route }) {
   });
 
   function changeCode(text) {
-    const code = normalizeSignInCode(text);
+    // A code pasted after some typed digits replaces them.
+    const code = normalizeSignInCode(text).slice(-SIGN_IN_CODE_LENGTH);
+    clearErrors();
     field.onChange(code);
     if (code.length === SIGN_IN_CODE_LENGTH && code !== field.value) submitForm();
   }
@@ -64,27 +59,13 @@ export function SignInCodeScreen({ route }) {
         title="Check your email"
         message={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MIN} minutes.`}
       />
-      <TextField
+      <CodeField
         label="Six-digit code"
         value={field.value}
         onChange={changeCode}
         error={fieldState.error?.message}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        inputStyle={styles.code}
       />
       <Button label="Send a new code" variant="text" isLoading={isResending} onPress={resendCode} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: {
-    minHeight: 64,
-    fontFamily: FONTS.figure,
-    fontSize: 32,
-    letterSpacing: 12,
-    textAlign: 'center',
-  },
-});

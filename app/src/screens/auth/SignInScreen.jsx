@@ -56,7 +56,7 @@ export function SignInScreen({ navigation }) {
       />
       <Button label="Send me a code" isLoading={isSending} onPress={submitForm} />
       <AppText variant="caption" color="textSecondary" align="center">
-        No password. New here? This creates your account.
+        No password. New here? This signs you up.
       </AppText>
     </View>
   );

@@ -1,3 +1,4 @@
+import { AppError } from '@kilomile/domain';
 import { SIGN_IN_CODE } from '@kilomile/test/app/memoryServer.js';
 import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
 import { screen } from '@testing-library/react-native';
@@ -58,6 +59,15 @@ test('shows a wrong code beside the field', async () => {
   expect(screen.getByText('That code isn’t right.')).toBeOnTheScreen();
 });
 
+test('clears a wrong code for the next attempt', async () => {
+  await renderApp({ isSignedIn: false });
+  await requestCode();
+
+  await enterCode('000000');
+
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
 test('requests the code on Retry after being offline', async () => {
   const { setIsOnline } = await renderApp({ isSignedIn: false });
   await setIsOnline(false);
@@ -67,4 +77,35 @@ test('requests the code on Retry after being offline', async () => {
   await pressControl('Retry');
 
   expect(screen.getByText('Check your email')).toBeOnTheScreen();
+});
+
+describe('a failing download', () => {
+  async function failDownload() {
+    const { server } = await renderApp({ isSignedIn: false });
+    server.setRoutes({
+      'POST /sync': () => Promise.reject(new AppError('server_error', 'That failed.')),
+    });
+    await requestCode();
+    await enterCode(SIGN_IN_CODE);
+    return server;
+  }
+
+  test('can be reported to support', async () => {
+    const server = await failDownload();
+
+    await pressControl('Contact support');
+    await pressControl('Send message');
+
+    expect(server.listRequestBodies('POST /support')).toMatchObject([
+      { screenName: 'Download', errorCode: 'server_error' },
+    ]);
+  });
+
+  test('can be left by signing out', async () => {
+    await failDownload();
+
+    await pressControl('Sign out');
+
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../../theme/index.js';
 
@@ -6,12 +5,12 @@ const LANE_RADII = [96, 120, 144, 168, 192];
 const ACCENT_RADIUS = 168;
 const BEND_CENTER = { x: 200, y: 120 };
 
-/** The bend of a running track, in the screen's top right corner. */
+/** The bend of a running track, in the screen's top right corner. It scales to stay above the text. */
 export function TrackLanes() {
   const { colors } = useTheme();
 
   return (
-    <Svg width={180} height={320} style={styles.lanes}>
+    <Svg width="100%" height="31%" viewBox="0 0 180 320" preserveAspectRatio="xMaxYMin meet">
       {LANE_RADII.map((radius) => (
         <Path
           key={radius}
@@ -25,7 +24,3 @@ export function TrackLanes() {
     </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  lanes: { position: 'absolute', top: 0, right: 0 },
-});
