@@ -15,7 +15,7 @@ export function formatFreezesUsed(freezeCount) {
 export function describeStreakStatus({ current, lastActiveDate }, today) {
   if (lastActiveDate === today) return 'Today counts. See you tomorrow.';
   const purpose = current > 0 ? 'keep it going' : 'start one';
-  return `Finish a session or check off all of today’s meals to ${purpose}.`;
+  return `Finish a session or all your meals to ${purpose}.`;
 }
 
 function describeFrozenGap({ current, lastActiveDate, gap }) {

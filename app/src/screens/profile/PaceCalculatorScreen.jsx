@@ -73,7 +73,7 @@ export function PaceCalculatorScreen({ navigation }) {
       </Card>
       {!hasTime && (
         <ZonesCard
-          title="Your current threshold"
+          title="Your threshold"
           thresholdPaceSecPerKm={currentZones.thresholdPaceSecPerKm}
           distanceUnit={distanceUnit}
         />
@@ -82,7 +82,7 @@ export function PaceCalculatorScreen({ navigation }) {
         <EmptyState
           illustration="run"
           title="No zones yet"
-          message="They appear as soon as the distance and time add up."
+          message="Check the distance and time above."
         />
       )}
       {isValid && (

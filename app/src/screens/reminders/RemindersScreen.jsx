@@ -44,7 +44,7 @@ export function RemindersScreen() {
           icon="barbell"
           color="lift"
           title="Today’s session"
-          subtitle="On days with a workout or a run"
+          subtitle="On each training day"
           {...getSwitchProps('session')}
         />
         {settings.enabledKinds.includes('session') && (
@@ -59,21 +59,21 @@ export function RemindersScreen() {
           icon="timer"
           color="assistant"
           title="Rest over"
-          subtitle="When you’re in another app, or the screen is off"
+          subtitle="When you’ve left the app"
           {...getSwitchProps('restOver')}
         />
         <SwitchRow
           icon="clipboard"
           color="success"
           title="Check-in due"
-          subtitle={`${formatTimeOfDay(CHECK_IN_MINUTE_OF_DAY)} on the last training day of your week`}
+          subtitle={`${formatTimeOfDay(CHECK_IN_MINUTE_OF_DAY)}, last training day`}
           {...getSwitchProps('checkIn')}
         />
         <SwitchRow
           icon="flame"
           color="run"
           title="Streak at risk"
-          subtitle={`${formatTimeOfDay(STREAK_MINUTE_OF_DAY)}, only if the day doesn’t count yet`}
+          subtitle={`${formatTimeOfDay(STREAK_MINUTE_OF_DAY)}, if today doesn’t count`}
           {...getSwitchProps('streak')}
         />
       </ListCard>

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import {
   ConfirmSheet,
   FormField,
-  ListRow,
+  HERO_TONES,
+  HeroCard,
   Screen,
   ScreenHeader,
   TextField,
@@ -51,10 +52,12 @@ export function SupportScreen({ navigation, route }) {
 
   return (
     <Screen header={<ScreenHeader title="Support" hasBackButton />} footer={footer}>
-      <ListRow
+      <HeroCard
+        tone={HERO_TONES.lift}
         icon="help-buoy"
+        overline="Contact us"
         title={errorCode ? 'Sorry about that' : 'How can we help?'}
-        subtitle={accountEmail ? `We’ll reply to ${accountEmail}` : 'We’ll reply by email'}
+        message={accountEmail ? `We’ll reply to ${accountEmail}` : 'We’ll reply by email'}
       />
       {!accountEmail && (
         <FormField

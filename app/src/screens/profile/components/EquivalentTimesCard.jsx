@@ -10,7 +10,7 @@ export function EquivalentTimesCard({ raceResult }) {
 
   return (
     <>
-      <SectionLabel>With the right training, that’s worth</SectionLabel>
+      <SectionLabel>Predicted race times</SectionLabel>
       <Card>
         <StatRow stats={stats} variant="figureSmall" />
       </Card>

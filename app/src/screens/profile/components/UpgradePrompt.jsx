@@ -41,10 +41,12 @@ export function UpgradePrompt() {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
   },
-  text: { flex: 1, gap: 2 },
+  // With large text the button is wide, and wraps below.
+  text: { flexGrow: 1, flexBasis: '55%', gap: 2 },
 });

@@ -16,7 +16,7 @@ export function ThresholdPaceCard({ series, distanceUnit }) {
         formatTick={formatDuration}
         describePoint={(point) => `Like a ${formatDuration(point.fiveKSec)} 5K`}
         renderChange={(changeSec) => <Pill label={formatPaceChange(changeSec)} color="run" />}
-        singlePointHint="Check-ins and new race times will move this pace."
+        singlePointHint="Check-ins and race times move this pace."
       />
     </ChartCard>
   );

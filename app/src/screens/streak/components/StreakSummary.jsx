@@ -64,7 +64,7 @@ export function StreakSummary({ streak }) {
         )}
       </Card>
       <Note icon="snow">
-        {`A freeze covers a missed day, and you get ${FREEZES_PER_MONTH} a month. On a planned rest day, the recovery check counts.`}
+        {`Freezes cover ${FREEZES_PER_MONTH} missed days a month. On a rest day, the recovery check counts.`}
       </Note>
     </View>
   );

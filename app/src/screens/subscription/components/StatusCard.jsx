@@ -1,9 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Icon, Row } from '../../../components/index.js';
+import { AppText, Card, HERO_TONES, HeroCard } from '../../../components/index.js';
 import { usePremiumState } from '../../../hooks/usePremium.js';
 import { useAccount } from '../../../hooks/useRecords.js';
-import { GRADIENTS, RADIUS, SPACING } from '../../../theme/index.js';
+import { SPACING } from '../../../theme/index.js';
 import { usePremiumEndDate } from '../usePremiumEndDate.js';
 
 export function StatusCard() {
@@ -13,25 +12,15 @@ export function StatusCard() {
 
   if (premiumState === 'premium') {
     return (
-      <LinearGradient
-        colors={GRADIENTS.hero}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.card}
-      >
-        <Row gap="xs">
-          <Icon name="checkmark-circle" size={14} color="onPrimarySecondary" />
-          <AppText variant="overline" color="onPrimarySecondary">
-            Active
-          </AppText>
-        </Row>
-        <AppText variant="title" color="onPrimary">
-          Kilomile Premium
-        </AppText>
-        <AppText color="onPrimarySecondary">
-          {premiumWillRenew ? `Renews on ${endDate}` : `Yours until ${endDate}. It won’t renew.`}
-        </AppText>
-      </LinearGradient>
+      <HeroCard
+        tone={HERO_TONES.lift}
+        icon="star"
+        overline="Active"
+        title="Kilomile Premium"
+        message={
+          premiumWillRenew ? `Renews on ${endDate}` : `Yours until ${endDate}. It won’t renew.`
+        }
+      />
     );
   }
 
@@ -52,5 +41,5 @@ export function StatusCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, padding: SPACING.xl, borderRadius: RADIUS.card },
+  card: { gap: SPACING.xs },
 });

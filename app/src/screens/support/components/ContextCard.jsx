@@ -16,7 +16,13 @@ export function ContextCard({ request }) {
             <AppText variant="caption" color="textSecondary">
               {label}
             </AppText>
-            <AppText selectable variant="captionStrong" align="right" style={styles.value}>
+            <AppText
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              variant="captionStrong"
+              align="right"
+              style={styles.value}
+            >
               {value}
             </AppText>
           </Row>
