@@ -73,7 +73,7 @@ export function RemindersScreen() {
           icon="flame"
           color="run"
           title="Streak at risk"
-          subtitle={`${formatTimeOfDay(STREAK_MINUTE_OF_DAY)}, if today doesn’t count`}
+          subtitle={`${formatTimeOfDay(STREAK_MINUTE_OF_DAY)}, only if needed`}
           {...getSwitchProps('streak')}
         />
       </ListCard>

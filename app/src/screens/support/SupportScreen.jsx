@@ -54,7 +54,7 @@ export function SupportScreen({ navigation, route }) {
     <Screen header={<ScreenHeader title="Support" hasBackButton />} footer={footer}>
       <HeroCard
         tone={HERO_TONES.lift}
-        icon="help-buoy"
+        icon="chatbubbles"
         overline="Contact us"
         title={errorCode ? 'Sorry about that' : 'How can we help?'}
         message={accountEmail ? `We’ll reply to ${accountEmail}` : 'We’ll reply by email'}

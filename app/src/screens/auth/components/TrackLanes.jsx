@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../../theme/index.js';
 
@@ -10,7 +11,13 @@ export function TrackLanes() {
   const { colors } = useTheme();
 
   return (
-    <Svg width="100%" height="31%" viewBox="0 0 180 320" preserveAspectRatio="xMaxYMin meet">
+    <Svg
+      width="100%"
+      height="31%"
+      viewBox="0 0 180 320"
+      preserveAspectRatio="xMaxYMin meet"
+      style={styles.lanes}
+    >
       {LANE_RADII.map((radius) => (
         <Path
           key={radius}
@@ -24,3 +31,7 @@ export function TrackLanes() {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  lanes: { position: 'absolute', top: 0, right: 0 },
+});
