@@ -5,6 +5,9 @@ import { listZones } from './zones.js';
 const MAX_WEEKLY_PACE_CHANGE = 0.03;
 // A planned run lasts whole minutes, so its average pace is only this exact.
 const PLANNED_PACE_TOLERANCE = 0.02;
+// The threshold paces of the 5 km times that the calculator accepts: 12 and 75 minutes.
+const MIN_THRESHOLD_SEC_PER_KM = 153;
+const MAX_THRESHOLD_SEC_PER_KM = 954;
 const MAX_EASY_EFFORT = 4;
 const MIN_LABOURED_EFFORT = 6;
 
@@ -41,5 +44,9 @@ export function calibrateThresholdPace(thresholdPaceSecPerKm, sessions) {
 
   const meanChange = sumBy(paceRatios, (ratio) => ratio - 1) / paceRatios.length;
   const change = clampNumber(meanChange, -MAX_WEEKLY_PACE_CHANGE, MAX_WEEKLY_PACE_CHANGE);
-  return thresholdPaceSecPerKm + Math.trunc(thresholdPaceSecPerKm * change);
+  return clampNumber(
+    thresholdPaceSecPerKm + Math.trunc(thresholdPaceSecPerKm * change),
+    MIN_THRESHOLD_SEC_PER_KM,
+    MAX_THRESHOLD_SEC_PER_KM,
+  );
 }

@@ -35,3 +35,9 @@ for (const [description, run, expectedPace] of [
     assert.equal(calibrateThresholdPace(THRESHOLD_PACE, [buildLoggedRun(run)]), expectedPace);
   });
 }
+
+test('never slows the threshold beyond that of a 75-minute 5 km', () => {
+  const run = buildLoggedRun({ focus: 'tempo', paceRatio: 1.1, effort: 7 });
+
+  assert.equal(calibrateThresholdPace(950, [run]), 954);
+});

@@ -81,7 +81,7 @@ function advanceRunWalkStage({ runWalkStage, template, index }) {
 }
 
 /** Returns the week that `checkIn` earns. `sessions` are the recent ones, with their final states. */
-export function progressWeek({ profile, week, sessions, setLogs, checkIn }) {
+export function progressWeek({ profile, week, sessions, setLogs, checkIn, calculatorDate = null }) {
   const weekSessions = sessions.filter((session) => session.weekId === week.id);
   const verdict = judgeWeek({ week, sessions: weekSessions, checkIn });
   const isEarned = verdict.volumeChange > 0;
@@ -101,11 +101,16 @@ export function progressWeek({ profile, week, sessions, setLogs, checkIn }) {
     nextPhase: copiedWeek.phase,
   });
 
+  // A result entered in the calculator already reflects the runs before it.
+  const calibrationSessions = weekSessions.filter(
+    ({ date }) => calculatorDate === null || date >= calculatorDate,
+  );
+
   const nextWeek = {
     ...copiedWeek,
     intensityFactor: week.intensityFactor * (isEarned ? 1 + LOAD_INCREASE : 1),
     exerciseProgress: lifting.nextProgress,
-    thresholdPaceSecPerKm: calibrateThresholdPace(week.thresholdPaceSecPerKm, weekSessions),
+    thresholdPaceSecPerKm: calibrateThresholdPace(week.thresholdPaceSecPerKm, calibrationSessions),
     rampLimitKm: calculateRampLimitKm(week, { date: copiedWeek.startDate, sessions }),
     runWalkStage: isEarned && !hasPainCut ? advanceRunWalkStage(week) : week.runWalkStage,
     painAreas: updatePainAreas(week.painAreas, checkIn),

@@ -4,7 +4,7 @@ import { PROFILE_DEFAULTS } from '../../profile/profileOptions.js';
 // A week stores the inputs that it was planned from, so its prescription is a function of the week
 // alone, and a difference from the current profile shows that it must be planned again.
 
-export const RUNNING_HISTORY_FIELDS = ['runLevel', 'weeklyRunKm', 'longestRunKm'];
+const RUNNING_HISTORY_FIELDS = ['weeklyRunKm', 'longestRunKm'];
 export const SCHEDULE_FIELDS = [
   'availableDays',
   'minutesPerDay',
@@ -12,6 +12,7 @@ export const SCHEDULE_FIELDS = [
   'trainingPriority',
   'liftLevel',
   'runLevel',
+  'raceGoal',
 ];
 
 const REPLANNING_FIELDS = [
@@ -19,7 +20,6 @@ const REPLANNING_FIELDS = [
   ...SCHEDULE_FIELDS,
   'equipment',
   'injuries',
-  'raceGoal',
   'weightUnit',
   'replacementIds',
 ];
@@ -42,6 +42,13 @@ export function createPlanInputs(profile, exercisePreferences = []) {
 
 export function haveInputsChanged(previousInputs, planInputs, fields = REPLANNING_FIELDS) {
   return fields.some((field) => !isDeepEqual(previousInputs[field], planInputs[field]));
+}
+
+/** The running level stands in for the history only where the athlete gave no distance. */
+export function hasRunningHistoryChanged(previousInputs, planInputs) {
+  const hasHistory = RUNNING_HISTORY_FIELDS.some((field) => planInputs[field] !== null);
+  const fields = hasHistory ? RUNNING_HISTORY_FIELDS : [...RUNNING_HISTORY_FIELDS, 'runLevel'];
+  return haveInputsChanged(previousInputs, planInputs, fields);
 }
 
 /** Returns the plan inputs with the week's own days, minutes and equipment in their place. */

@@ -29,13 +29,14 @@ export function listWeeks(records) {
 }
 
 export function readPlanContext(records, today) {
+  // The latest zones, also when a flight west has put their date after `today`.
+  const runZones = findEffectiveRecord(Object.values(records.runZones), addDays(today, 1));
   return {
     profile: records.profile[PROFILE_ID],
     sessions: Object.values(records.session),
     exercisePreferences: Object.values(records.exercisePreference),
-    // The latest zones, also when a flight west has put their date after `today`.
-    thresholdPaceSecPerKm: findEffectiveRecord(Object.values(records.runZones), addDays(today, 1))
-      .thresholdPaceSecPerKm,
+    thresholdPaceSecPerKm: runZones.thresholdPaceSecPerKm,
+    calculatorDate: runZones.source === 'calculator' ? runZones.effectiveDate : null,
     today,
   };
 }

@@ -1,13 +1,15 @@
 import { boolean } from 'yup';
+import { getWeekStart } from '../../dates/dates.js';
 import { profileSchema } from '../../profile/profileSchema.js';
 import { getRacePhase } from '../../running/racePhases.js';
+import { calculateRampLimitKm } from '../../running/rampLimit.js';
 import { calculateStartingRunKm } from '../../running/runVolume.js';
 import { createObjectSchema, dateSchema } from '../../validation/fieldSchemas.js';
 import { MIN_VOLUME_FACTOR } from '../volumeLimits.js';
 import { createWeekTemplate } from '../scheduling/weekTemplate.js';
 import { listReplanChanges, listValueChange } from './adjustments.js';
 import { startRunning } from './firstWeek.js';
-import { RUNNING_HISTORY_FIELDS, SCHEDULE_FIELDS, haveInputsChanged } from './planInputs.js';
+import { SCHEDULE_FIELDS, hasRunningHistoryChanged, haveInputsChanged } from './planInputs.js';
 import { limitRunVolumeFactor, progressLiftVolume } from './volumeProgression.js';
 import { summarizePrescription } from './weekPrescription.js';
 
@@ -42,8 +44,22 @@ function rescaleRunning(week) {
   return { ...week, startingRunKm, runVolumeFactor };
 }
 
+// A finished race keeps its rest days and its recovery week, also once the goal is replaced.
+function keepFinishedRace(week, planInputs, sessions) {
+  if (week.phase !== 'race' && week.phase !== 'recovery') return planInputs;
+  const { raceGoal } = week.planInputs;
+  const isFinished = sessions.some(
+    ({ focus, state, weekId }) =>
+      focus === 'race' && state === 'done' && weekId === getWeekStart(raceGoal.date),
+  );
+  const isNextRaceThisWeek =
+    week.phase === 'recovery' && getRacePhase(planInputs.raceGoal, week.startDate) === 'race';
+  return isFinished && !isNextRaceThisWeek ? { ...planInputs, raceGoal } : planInputs;
+}
+
 /** Returns `week` planned from `planInputs`, or the same object if they change nothing. */
-export function adoptPlanInputs(week, { planInputs, sessions, today }) {
+export function adoptPlanInputs(week, { planInputs: profileInputs, sessions, today }) {
+  const planInputs = keepFinishedRace(week, profileInputs, sessions);
   if (!haveInputsChanged(week.planInputs, planInputs)) return week;
 
   let changedWeek = {
@@ -51,13 +67,17 @@ export function adoptPlanInputs(week, { planInputs, sessions, today }) {
     planInputs,
     phase: getRacePhase(planInputs.raceGoal, week.startDate),
   };
+  if (planInputs.runLevel !== week.planInputs.runLevel) {
+    const rampLimitKm = calculateRampLimitKm(changedWeek, { date: today, sessions });
+    changedWeek = { ...changedWeek, rampLimitKm };
+  }
   if (haveInputsChanged(week.planInputs, planInputs, SCHEDULE_FIELDS)) {
     changedWeek = rescaleRunning({
       ...changedWeek,
       template: createWeekTemplate(planInputs, week.template),
     });
   }
-  if (haveInputsChanged(week.planInputs, planInputs, RUNNING_HISTORY_FIELDS)) {
+  if (hasRunningHistoryChanged(week.planInputs, planInputs)) {
     changedWeek = startRunning(changedWeek, { intakeDate: today, sessions });
   }
   const factors = {

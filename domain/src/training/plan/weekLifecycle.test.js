@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NOW } from '@kilomile/test/factories/athletes.js';
+import { changeProfile, findSession, submitCheckIn } from '@kilomile/test/factories/planEvents.js';
 import {
   applyOperation,
-  buildCheckIn,
   buildLogSetPayload,
   buildPlanRecords,
   findSlot,
@@ -12,7 +11,6 @@ import {
 } from '@kilomile/test/factories/plans.js';
 import {
   advancePlan,
-  closeWeek,
   findExercise,
   listPlanChanges,
   listWeeks,
@@ -25,22 +23,6 @@ const NEXT_WEEK_ID = '2027-01-11';
 
 function listStates(records) {
   return listWeeks(records).map((week) => week.state);
-}
-
-function findSession(records, weekId, focus) {
-  return readWeekPlan(records, weekId).sessions.find((session) => session.focus === focus);
-}
-
-function submitCheckIn(records, { weekId = WEEK_ID, today = '2027-01-10' } = {}) {
-  return closeWeek(records, {
-    checkIn: buildCheckIn(readWeekPlan(records, weekId).sessions),
-    today,
-    now: new Date(NOW),
-  });
-}
-
-function changeProfile(records, date, changes) {
-  return advancePlan(applyOperation(records, 'updateProfile', { date, changes }), date);
 }
 
 for (const [today, expectedStates] of [

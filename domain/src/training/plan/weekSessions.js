@@ -4,7 +4,7 @@ import { DAYS_PER_WEEK, addDays, countDaysBetween } from '../../dates/dates.js';
 import { isExerciseAllowed } from '../lifting/exerciseSelection.js';
 import { placeOnRemainingDays } from '../scheduling/remainingDays.js';
 import { createWeekLayout, getRaceDay, listTrainingDays } from '../scheduling/weekLayout.js';
-import { createSession, sortSessions } from '../sessions.js';
+import { MAX_SLOT_COUNT, createSession, isSessionStarted, sortSessions } from '../sessions.js';
 import { listReplanChanges } from './adjustments.js';
 import { getExerciseLimits } from './planInputs.js';
 import { matchSessions } from './sessionMatching.js';
@@ -18,6 +18,15 @@ function getDay(week, date) {
 function isPinnedByMove(week, session) {
   if (!session || session.date === session.plannedDate) return false;
   return week.override?.availableDays?.includes(getDay(week, session.date)) ?? true;
+}
+
+// A missed or skipped race day must not stand in for the race on its new date.
+function isOutdatedRace(week, session) {
+  return (
+    session.focus === 'race' &&
+    !isSessionStarted(session) &&
+    session.plannedDate !== week.planInputs.raceGoal?.date
+  );
 }
 
 /** Gives a day to as many of `entries` as the days from `fromDate` have room for. */
@@ -65,7 +74,8 @@ function keepAthleteSlots(week, slots, previousSlots) {
     ...(keptSlots.find(({ id }) => id === slot.id) ?? slot),
     sets: slot.sets,
   }));
-  return [...swappedSlots, ...keptSlots.filter((slot) => slot.origin === 'added')];
+  const addedSlots = keptSlots.filter((slot) => slot.origin === 'added');
+  return [...swappedSlots.slice(0, MAX_SLOT_COUNT - addedSlots.length), ...addedSlots];
 }
 
 function renewSession(week, previousSession, session) {
@@ -100,7 +110,8 @@ function recordLayout(week, { layout, placedLayout }) {
 export function planWeekSessions(week, { sessions = [], today = week.firstDate } = {}) {
   const fromDate = today > week.firstDate ? today : week.firstDate;
   const isReplaceable = (session) =>
-    session.state === 'planned' && (session.date >= today || today <= week.startDate);
+    isOutdatedRace(week, session) ||
+    (session.state === 'planned' && (session.date >= today || today <= week.startDate));
   const ownSessions = sessions.filter((session) => session.weekId === week.id);
   const keptSessions = ownSessions.filter((session) => !isReplaceable(session));
   const earlierSessions = sessions.filter(

@@ -10,11 +10,19 @@ const RULE_TITLES = {
   noRestDay: 'No rest day',
 };
 
+function describeEntry(entry) {
+  return `${getSessionTitle(entry)} on ${formatWeekday(entry.date)}`;
+}
+
+function describeHeavyBeforeKeyRun([lift, run]) {
+  if (lift.date !== run.date)
+    return `${describeEntry(lift)} leaves your legs tired for ${describeEntry(run)}.`;
+  return `${getSessionTitle(lift)} and ${getSessionTitle(run)} are both on ${formatWeekday(run.date)}, and each needs fresh legs.`;
+}
+
 function describeViolation({ rule, entries }) {
-  const [first, second, third] = entries.map(
-    (entry) => `${getSessionTitle(entry)} on ${formatWeekday(entry.date)}`,
-  );
-  if (rule === 'heavyBeforeKeyRun') return `${first} leaves your legs tired for ${second}.`;
+  if (rule === 'heavyBeforeKeyRun') return describeHeavyBeforeKeyRun(entries);
+  const [first, second, third] = entries.map(describeEntry);
   if (rule === 'heavyBeforeRace') return `${first} is within five days of your race.`;
   if (rule === 'hardStreak')
     return `${first}, ${second} and ${third} leave no easy day between them.`;

@@ -52,6 +52,15 @@ test('names the rule and both sessions', () => {
   ]);
 });
 
+test('names the day once for two sessions on the same day', () => {
+  const sessions = ['lower', 'long'].map((focus) => buildDatedSession(focus, DATES.saturday));
+
+  assert.equal(
+    listRecoveryWarnings(sessions, DATES.monday)[0].message,
+    'Lower body and Long run are both on Saturday, and each needs fresh legs.',
+  );
+});
+
 test('names a run/walk by its title in the calendar', () => {
   const sessions = [
     buildDatedSession('full', DATES.friday),

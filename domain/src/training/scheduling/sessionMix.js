@@ -41,14 +41,22 @@ function adaptLiftsToBeginner(mix, trainingPriority) {
   });
 }
 
+// Three balanced days have one run, which is too few to train for a race.
+function getMixPriority({ availableDays, trainingPriority = 'balanced', raceGoal }) {
+  const needsSecondRun = raceGoal && trainingPriority === 'balanced' && availableDays.length === 3;
+  return needsSecondRun ? 'running' : trainingPriority;
+}
+
 /** Returns the focus of each weekly session. */
-export function getSessionMix({ availableDays, liftLevel, runLevel, trainingPriority }) {
+export function getSessionMix(profile) {
+  const { availableDays, liftLevel, runLevel } = profile;
+  const trainingPriority = getMixPriority(profile);
   const isNovice = liftLevel === 'beginner' && runLevel === 'beginner';
   const sessionCount = Math.min(
     availableDays.length,
     isNovice ? MAX_NOVICE_SESSION_COUNT : MAX_SESSION_COUNT,
   );
-  const mix = MIXES_BY_PRIORITY[trainingPriority ?? 'balanced'][sessionCount - 1] ?? [];
+  const mix = MIXES_BY_PRIORITY[trainingPriority][sessionCount - 1] ?? [];
 
   const runAdaptedMix = mix.map((focus) =>
     focus === 'interval' && runLevel === 'beginner' ? 'easy' : focus,

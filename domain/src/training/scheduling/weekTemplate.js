@@ -68,34 +68,46 @@ function getPlacementCost(entries, profile, previousTemplate) {
   );
 }
 
-// Where the days leave no gap between two full-body lifts, the second one becomes an easy run.
-function placeMix(mix, profile, previousTemplate) {
-  const entries = mix.map((focus, order) => ({ order, focus }));
-  const days = [...profile.availableDays].sort();
-  const placements = listValidPlacements({ entries, days }).filter(canRepeatWeekly);
-  const template = findMinBy(placements, (placement) =>
-    getPlacementCost(placement, profile, previousTemplate),
-  );
+// Stops at the first placement that it finds, so it is fast enough to run on a tap.
+function canSpreadLifts(mix, days, placedEntries = []) {
+  const isCrowded = listConsecutivePairs(placedEntries).some(trainsSameMuscles);
+  if (isCrowded || !canRepeatWeekly(placedEntries)) return false;
+  if (mix.length === 0) return true;
 
+  const [focus, ...laterFocuses] = mix;
+  return days.some((day) =>
+    canSpreadLifts(
+      laterFocuses,
+      days.filter((otherDay) => otherDay !== day),
+      [...placedEntries, { focus, day }],
+    ),
+  );
+}
+
+// Where the days leave no gap between two full-body lifts, the second one becomes an easy run.
+function fitMixToDays(mix, days) {
   const lastFullIndex = mix.lastIndexOf('full');
   const hasSpareLift = lastFullIndex !== mix.indexOf('full');
-  const isCrowded = !template || listConsecutivePairs(template).some(trainsSameMuscles);
-  if (!isCrowded || !hasSpareLift) return template;
-  return placeMix(
+  if (!hasSpareLift || canSpreadLifts(mix, days)) return mix;
+  return fitMixToDays(
     mix.map((focus, index) => (index === lastFullIndex ? 'easy' : focus)),
-    profile,
-    previousTemplate,
+    days,
   );
 }
 
 /** Returns the athlete's usual week as `{ order, focus, day }` entries, valid when repeated. */
 export function createWeekTemplate(profile, previousTemplate = []) {
-  return placeMix(getSessionMix(profile), profile, previousTemplate);
+  const days = [...profile.availableDays].sort();
+  const mix = fitMixToDays(getSessionMix(profile), days);
+  const entries = mix.map((focus, order) => ({ order, focus }));
+  const placements = listValidPlacements({ entries, days }).filter(canRepeatWeekly);
+  return findMinBy(placements, (placement) =>
+    getPlacementCost(placement, profile, previousTemplate),
+  );
 }
 
-/** An upper estimate for the intake: it skips the placement search, which is too slow for a tap. */
 export function countWeeklySessions(profile) {
-  const mix = getSessionMix(profile);
+  const mix = fitMixToDays(getSessionMix(profile), profile.availableDays);
   const liftCount = mix.filter((focus) => isLift({ focus })).length;
   return { liftCount, runCount: mix.length - liftCount };
 }
