@@ -122,6 +122,10 @@ export function calculateRunCapacityKm(week) {
   return sumBy(listUsualRuns(week), (run) => run.maxKm);
 }
 
+function calculateMinStartingKm(week, runs) {
+  return runs.length * convertMinutesToKm(week, MIN_STARTING_RUN_MIN);
+}
+
 export function calculateStartingRunKm(week) {
   const { weeklyRunKm, runLevel } = week.planInputs;
   const runs = listUsualRuns(week, FIRST_WEEK_TIME_FRACTION);
@@ -129,7 +133,7 @@ export function calculateStartingRunKm(week) {
   if (week.runWalkStage !== null)
     return Math.min(runs.length * convertMinutesToKm(week, STARTING_RUN_WALK_MIN), capacityKm);
 
-  const minKm = runs.length * convertMinutesToKm(week, MIN_STARTING_RUN_MIN);
+  const minKm = calculateMinStartingKm(week, runs);
   return Math.min(Math.max(weeklyRunKm ?? WEEKLY_KM_BY_LEVEL[runLevel], minKm), capacityKm);
 }
 
@@ -152,12 +156,19 @@ function prescribeTrainingRun(week, { entry, maxMinutes, distanceKm: usualKm }) 
   return { ...entry, focus, exerciseSlots: [], runTarget };
 }
 
+// A week with fewer runs than usual loses their distance. Extra runs share the usual distance, which
+// grows only as far as each needs to be worth running.
+function scaleStartingKm(week, runs) {
+  const usualRuns = listUsualRuns(week);
+  if (runs.length > usualRuns.length)
+    return Math.max(week.startingRunKm, calculateMinStartingKm(week, runs));
+  return week.startingRunKm * Math.min(1, sumWeights(runs) / sumWeights(usualRuns));
+}
+
 // The week keeps the proportions that its runs have at the starting volume.
 function sizeTrainingRuns(week, layout) {
   const runs = listRuns(week, layout);
-  // A week with fewer runs than usual loses their distance; the others do not grow.
-  const startingKm =
-    week.startingRunKm * Math.min(1, sumWeights(runs) / sumWeights(listUsualRuns(week)));
+  const startingKm = scaleStartingKm(week, runs);
   const startingRuns = distributeDistance(
     listRuns(week, layout, FIRST_WEEK_TIME_FRACTION),
     startingKm,

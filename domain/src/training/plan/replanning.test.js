@@ -9,7 +9,7 @@ import {
   submitCheckIns,
 } from '@kilomile/test/factories/plans.js';
 import { changeProfile, findSession, submitCheckIn } from '@kilomile/test/factories/planEvents.js';
-import { EXERCISES, advancePlan, createAddedSlot } from '../../index.js';
+import { EXERCISES, advancePlan, createAddedSlot, overrideWeek } from '../../index.js';
 import { planWeekSessions } from './weekSessions.js';
 
 const WEEK_ID = '2027-01-04';
@@ -66,6 +66,16 @@ test('gives three balanced days a second run when a race is set', () => {
   });
 
   assert.deepEqual(listFocuses(records, WEEK_ID), ['full', 'tempo', 'long']);
+});
+
+test('plans an 18-minute run on an extra day of an athlete who usually only lifts', () => {
+  const records = overrideWeek(buildPlanRecords({ availableDays: [2] }), {
+    weekId: WEEK_ID,
+    override: { availableDays: [2, 6] },
+    today: WEEK_ID,
+  });
+
+  assert.equal(findSession(records, WEEK_ID, 'long').runTarget.durationMin, 18);
 });
 
 test('does not return to run/walk when only the running level rises', () => {
