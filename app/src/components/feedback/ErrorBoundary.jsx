@@ -1,6 +1,7 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/index.js';
+import { AppText } from '../base/AppText.jsx';
 import { Button } from '../controls/Button.jsx';
 import { ScreenFrame } from '../layout/ScreenFrame.jsx';
 import { EmptyState } from './EmptyState.jsx';
@@ -25,13 +26,16 @@ export class ErrorBoundary extends Component {
           <EmptyState
             illustration="cloud"
             title="Kilomile hit a problem"
-            message="Everything you logged is safe. Code: app_crash"
+            message="Everything you logged is safe."
           >
             <Button
               label="Retry"
               icon="refresh"
               onPress={() => this.setState({ hasFailed: false })}
             />
+            <AppText variant="caption" color="textSecondary" align="center">
+              Code: app_crash
+            </AppText>
           </EmptyState>
         </View>
       </ScreenFrame>

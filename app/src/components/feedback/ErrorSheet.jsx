@@ -4,6 +4,7 @@ import { useRetainedValue } from '../../hooks/useRetainedValue.js';
 import { useErrorStore } from '../../stores/AppContext.js';
 import { AppText } from '../base/AppText.jsx';
 import { Button } from '../controls/Button.jsx';
+import { Note } from './Note.jsx';
 import { SheetModal } from './SheetModal.jsx';
 
 function describeReport({ error, onDiscard }) {
@@ -61,6 +62,7 @@ export function ErrorSheet({ isVisible, onHidden }) {
       {...headerProps}
     >
       <AppText role="alert">{message}</AppText>
+      {onDiscard && <Note>It’s still on this phone. Discard undoes it.</Note>}
     </SheetModal>
   );
 }

@@ -51,6 +51,7 @@ export function SheetModal({
         style={[styles.keyboardArea, { paddingTop: insets.top + SPACING.xxxl }]}
       >
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             isTall && styles.fill,

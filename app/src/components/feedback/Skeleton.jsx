@@ -19,6 +19,7 @@ export function Skeleton({ height }) {
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label="Loading"
       style={[{ height, borderRadius: RADIUS.card, backgroundColor: colors.input }, opacityStyle]}

@@ -2,7 +2,7 @@ import { formatCount } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useRecordStore, useSyncStore } from '../../stores/AppContext.js';
-import { RADIUS, SPACING, useTheme } from '../../theme/index.js';
+import { RADIUS, SPACING, createTint, useTheme } from '../../theme/index.js';
 import { AppText } from '../base/AppText.jsx';
 import { Icon } from '../base/Icon.jsx';
 import { PressableScale } from '../controls/PressableScale.jsx';
@@ -28,6 +28,7 @@ export function SyncIndicator() {
 
   if (isOnline && !isFailing && !refusedOperation) return null;
 
+  const color = refusedOperation ? 'danger' : 'run';
   const reopenRefusal = () =>
     showRefusal({ id: refusedOperation.id, error: refusedOperation.refusal.error });
 
@@ -37,14 +38,14 @@ export function SyncIndicator() {
       onPress={refusedOperation ? reopenRefusal : retrySync}
       style={[
         styles.pill,
-        { backgroundColor: colors.input, borderColor: colors.border, boxShadow: shadows.floating },
+        {
+          backgroundColor: colors.card,
+          borderColor: createTint(colors[color], 0.5),
+          boxShadow: shadows.floating,
+        },
       ]}
     >
-      <Icon
-        name={refusedOperation ? 'alert-circle' : 'cloud-offline'}
-        size={16}
-        color={refusedOperation ? 'danger' : 'run'}
-      />
+      <Icon name={refusedOperation ? 'alert-circle' : 'cloud-offline'} size={16} color={color} />
       <AppText variant="captionStrong" aria-live="polite" maxFontSizeMultiplier={1.3}>
         {refusedOperation
           ? 'A change needs your attention'

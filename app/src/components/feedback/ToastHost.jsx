@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { SPACING } from '../../theme/index.js';
@@ -10,5 +11,27 @@ const TOAST_RENDERERS = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast type="message" config={TOAST_RENDERERS} topOffset={insets.top + SPACING.sm} />;
+  const visibleToastRef = useRef(null);
+
+  // A sheet's host unmounts when the sheet closes, so its toast continues in the root's host.
+  useEffect(
+    () => () => {
+      if (visibleToastRef.current) Toast.show(visibleToastRef.current);
+    },
+    [],
+  );
+
+  function setVisibleToast(toast) {
+    visibleToastRef.current = toast;
+  }
+
+  return (
+    <Toast
+      type="message"
+      config={TOAST_RENDERERS}
+      topOffset={insets.top + SPACING.sm}
+      onShow={setVisibleToast}
+      onHide={() => setVisibleToast(null)}
+    />
+  );
 }

@@ -16,7 +16,6 @@ export function ToastMessage({ message, icon, color, action, isVisible, onHide }
   return (
     <Row
       role="status"
-      aria-live="polite"
       aria-hidden={!isVisible}
       style={[
         styles.toast,

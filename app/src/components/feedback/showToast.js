@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const DURATION_MS = 2500;
@@ -5,6 +6,8 @@ const DURATION_WITH_ACTION_MS = 6000;
 
 /** `action` is an optional `{ label, onPress }`, such as Undo. */
 export function showToast(message, { icon = 'checkmark-circle', color = 'success', action } = {}) {
+  // iOS has no live regions, so VoiceOver would not read the toast by itself.
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'message',
     text1: message,

@@ -1,0 +1,168 @@
+import { AppError, PROFILE_ID, createUpsert } from '@kilomile/domain';
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const REFUSAL = { code: 'invalid_input', message: 'That change isn’t allowed.' };
+
+async function turnOnLevelDays() {
+  await pressControl('Profile', 'tab');
+  fireEvent(screen.getByLabelText('Level days'), 'valueChange', true);
+  await settleApp();
+}
+
+async function saveWeighIn() {
+  await pressControl('Profile', 'tab');
+  await pressControl('Progress');
+  await pressControl('Weigh in');
+  await typeText('Weight', '78');
+  await pressControl('Save');
+}
+
+function refuseNextOperation(server) {
+  const serverRecords = [createUpsert('profile', server.records.profile[PROFILE_ID])];
+  const createResponse = (operationResults) => ({
+    operationResults,
+    changedRecords: [],
+    cursor: 1,
+    latestCursor: 1,
+    hasMore: false,
+  });
+  const handleSync = jest
+    .fn(({ operations }) => createResponse(operations.map(({ id }) => ({ id, status: 'applied' }))))
+    .mockImplementationOnce(({ operations: [{ id }] }) =>
+      createResponse([{ id, status: 'refused', error: REFUSAL, serverRecords }]),
+    );
+  server.setRoutes({ 'POST /sync': handleSync });
+}
+
+async function renderRefusedChange() {
+  const app = await renderApp();
+  refuseNextOperation(app.server);
+  await turnOnLevelDays();
+  return app;
+}
+
+describe('a refused change', () => {
+  test('opens the Error sheet with its message and code', async () => {
+    await renderRefusedChange();
+
+    expect(screen.getByText('That change isn’t allowed.')).toBeOnTheScreen();
+    expect(screen.getByText('Code: invalid_input')).toBeOnTheScreen();
+  });
+
+  test('is sent again on Retry', async () => {
+    const { server } = await renderRefusedChange();
+
+    await pressControl('Retry');
+
+    const [refusedRequest, retriedRequest] = server.listRequestBodies('POST /sync').slice(-2);
+    expect(retriedRequest.operations).toEqual(refusedRequest.operations);
+  });
+
+  test('is undone on Discard', async () => {
+    await renderRefusedChange();
+
+    await pressControl('Discard');
+
+    expect(screen.getByLabelText('Level days')).not.toBeChecked();
+  });
+
+  test('reopens from the indicator after its sheet was closed', async () => {
+    await renderRefusedChange();
+    await pressControl('Close');
+
+    await pressControl('A change needs your attention');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+});
+
+describe('the offline indicator', () => {
+  test('counts the changes that wait on the phone', async () => {
+    const { setIsOnline } = await renderApp();
+    await setIsOnline(false);
+
+    await turnOnLevelDays();
+
+    expect(screen.getByText('Offline · 1 change saved here')).toBeOnTheScreen();
+  });
+
+  test('disappears after reconnecting', async () => {
+    const { setIsOnline } = await renderApp();
+    await setIsOnline(false);
+
+    await setIsOnline(true);
+
+    expect(screen.queryByText('Offline')).toBeNull();
+  });
+});
+
+describe('a failed SQLite write', () => {
+  test('opens the Error sheet', async () => {
+    const { services } = await renderApp();
+    services.database.isFull = true;
+
+    await turnOnLevelDays();
+
+    expect(screen.getByText('Code: device_error')).toBeOnTheScreen();
+  });
+
+  test('can be retried from inside an open sheet', async () => {
+    const { server, services } = await renderApp();
+    services.database.isFull = true;
+    await saveWeighIn();
+    services.database.isFull = false;
+
+    await pressControl('Retry');
+
+    expect(server.records.profile[PROFILE_ID].weightKg).toBe(78);
+  });
+});
+
+test('keeps showing the toast of a sheet that has closed', async () => {
+  await renderApp();
+
+  await saveWeighIn();
+
+  expect(screen.getByText(/^Saved\. Your target is/)).toBeOnTheScreen();
+});
+
+test('returns to Sign-in after a 401', async () => {
+  const { server } = await renderApp();
+  server.setRoutes({
+    'POST /sync': () => Promise.reject(new AppError('unauthorized', 'Sign in again.')),
+  });
+
+  await turnOnLevelDays();
+
+  expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+});
+
+describe('the error boundary', () => {
+  // React logs every error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => console.error.mockRestore());
+
+  function renderFailedStart() {
+    return renderApp({
+      setUp: ({ services }) =>
+        jest
+          .spyOn(services.database, 'openDatabase')
+          .mockRejectedValueOnce(new Error('database is locked')),
+    });
+  }
+
+  test('replaces an app that failed to start', async () => {
+    await renderFailedStart();
+
+    expect(screen.getByText('Kilomile hit a problem')).toBeOnTheScreen();
+  });
+
+  test('starts the app again on Retry', async () => {
+    await renderFailedStart();
+
+    await pressControl('Retry');
+
+    expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,51 @@
+import { test } from '../e2e/support/fixtures.js';
+import { captureScreen } from './captureScreen.js';
+
+const REFUSAL = { code: 'invalid_input', message: 'Weight can be 30 to 300 kg.' };
+
+function refuseOperations(route) {
+  const { cursor, operations } = route.request().postDataJSON();
+  const operationResults = operations.map(({ id }) => ({
+    id,
+    status: 'refused',
+    error: REFUSAL,
+    serverRecords: [],
+  }));
+  return route.fulfill({
+    json: { operationResults, changedRecords: [], cursor, latestCursor: cursor, hasMore: false },
+  });
+}
+
+test('toast, offline indicator and a refused change', async ({ phone }) => {
+  await phone.openDemoAccount('free');
+  await phone.openTab('Profile');
+  await phone.updateSettings({ isOffline: true });
+  await phone.pressControl('Progress');
+  await phone.pressControl('Weigh in');
+  await phone.typeText('Weight', '78');
+  await phone.pressControl('Save');
+  await phone.page.getByText(/^Saved\./).waitFor();
+  await captureScreen(phone, 'feedback-toast');
+
+  await phone.pressControl('Back');
+  await captureScreen(phone, 'feedback-offline');
+
+  await phone.page.route('**/sync', refuseOperations);
+  await phone.updateSettings({ isOffline: false });
+  await phone.getControl('Discard').waitFor();
+  await captureScreen(phone, 'feedback-refusal');
+
+  await phone.pressControl('Close');
+  await captureScreen(phone, 'feedback-refusal-indicator');
+});
+
+test('error boundary', async ({ phone }) => {
+  await phone.page.addInitScript(() => {
+    localStorage.setItem('credentials', 'invalid JSON');
+    // React logs every error that a boundary catches.
+    console.error = () => {};
+  });
+  await phone.openApp();
+  await phone.getControl('Retry').waitFor();
+  await captureScreen(phone, 'feedback-crash');
+});
