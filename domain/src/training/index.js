@@ -28,7 +28,7 @@ export { generateWeek } from './plan/firstWeek.js';
 export { generateNextWeek } from './plan/nextWeek.js';
 export * from './plan/planCommands.js';
 export { getExerciseLimits, getWeekProfile } from './plan/planInputs.js';
-export { listPlanChanges, listWeeks, sortWeeks } from './plan/planRecords.js';
+export { listPlanChanges, listWeeks } from './plan/planRecords.js';
 export { weekOverrideRequestSchema } from './plan/replanning.js';
 export * from './plan/weekLifecycle.js';
 export * from './scheduling/rearrangement.js';

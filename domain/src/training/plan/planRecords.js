@@ -20,12 +20,8 @@ import { planWeekSessions } from './weekSessions.js';
 
 const PLAN_RECORD_TYPES = ['week', 'checkIn', 'session', 'runZones'];
 
-export function sortWeeks(weeks) {
-  return sortBy(weeks, (week) => week.startDate);
-}
-
 export function listWeeks(records) {
-  return sortWeeks(Object.values(records.week));
+  return sortBy(Object.values(records.week), (week) => week.startDate);
 }
 
 export function readPlanContext(records, today) {
