@@ -33,7 +33,7 @@ function describeMissingMinutes(date, { sessions, schedule }) {
   const requiredMinutes = sumBy(daySessions, estimateSessionMinutes);
   const availableMinutes = getAvailableMinutes(schedule, getWeekdayIndex(date));
   if (requiredMinutes <= availableMinutes) return null;
-  return `${formatWeekday(date)} needs ${requiredMinutes} min, and you have ${availableMinutes}.`;
+  return `${formatWeekday(date)} needs ${requiredMinutes} min. You have ${availableMinutes}.`;
 }
 
 /** `movedSessions` have their new dates, and replace those of the same id in `currentSessions`. */

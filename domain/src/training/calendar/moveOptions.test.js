@@ -67,7 +67,7 @@ test('adds the minutes of the sessions already on the day', () => {
     exchangedSession: null,
     verdict: 'exceedsMinutes',
     title: 'Too few minutes',
-    message: 'Friday needs 80 min, and you have 60.',
+    message: 'Friday needs 80 min. You have 60.',
   });
 });
 
@@ -121,7 +121,7 @@ test('checks the minutes of the day that the other session of an exchange gets',
     week,
   );
 
-  assert.equal(message, 'Tuesday needs 90 min, and you have 60.');
+  assert.equal(message, 'Tuesday needs 90 min. You have 60.');
 });
 
 for (const [description, fromDate, otherSession] of [

@@ -37,14 +37,14 @@ export function MoveSheet({ isOpen, session, onClose }) {
       isOpen={isOpen}
       {...getSessionAppearance(session)}
       title={`Move ${getSessionTitle(session)}`}
-      subtitle={`From ${formatWeekday(session.date)} to any of these days`}
+      subtitle={`Now on ${formatWeekday(session.date)}`}
       onClose={onClose}
     >
       <DividedList>
         {exchangeOptions.some(({ exchangedSession }) => exchangedSession) && (
           <SwitchRow
             title="Swap days"
-            subtitle={`The other day’s session moves to ${formatWeekday(session.date)}`}
+            subtitle="Turn off to do both on one day"
             value={exchangesDays}
             onChange={setExchangesDays}
           />

@@ -1,4 +1,4 @@
-import { getWeekEnd, getWeekStart, getWorkoutCompletion, isSessionStarted } from '@kilomile/domain';
+import { getWeekEnd, getWeekStart, getWorkoutCompletion } from '@kilomile/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button, Screen, Skeleton } from '../../../components/index.js';
@@ -52,7 +52,7 @@ export function WorkoutView({ session }) {
   return (
     <Screen header={header} scrollRef={scrollRef} isRefreshable>
       {mode === 'inProgress' && <KeepAwake />}
-      {!isSessionStarted(session) && <Notices placement="workout" />}
+      {mode === 'planned' && <Notices placement="workout" />}
       {mode === 'skipped' && <SkippedWorkout session={session} />}
       {mode === 'done' && !isLoaded && <Skeleton height={240} />}
       {mode === 'done' && isLoaded && (
