@@ -1,6 +1,6 @@
 import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK, addDays, getWeekStart, getWeekdayIndex } from '../dates/dates.js';
-import { calculateDayTargets } from '../nutrition/dayTargets.js';
+import { resolveDayTargets } from '../nutrition/dayTargets.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { findEffectiveRecord } from '../records/records.js';
 import { listWeeks } from '../training/plan/planRecords.js';
@@ -41,7 +41,7 @@ export function getAverageTargets({ records }, date) {
   return findEffectiveRecord(Object.values(records.targets), date);
 }
 
-export function getDayTargets(context, date) {
-  const targets = getAverageTargets(context, date);
-  return calculateDayTargets({ targets, sessions: context.sessions, date });
+/** `date` must not be in the past. */
+export function getDayTargets({ records, sessions, today }, date) {
+  return resolveDayTargets({ date, today, targetsList: Object.values(records.targets), sessions });
 }

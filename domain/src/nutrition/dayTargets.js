@@ -1,6 +1,7 @@
 import { findMaxBy, sumBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, getWeekStart, getWeekdayIndex, listDates } from '../dates/dates.js';
-import { KCAL_PER_GRAM, MIN_LOSS_KCAL, calculateMinCarbsG } from './targets.js';
+import { findEffectiveRecord } from '../records/records.js';
+import { KCAL_PER_GRAM, MIN_LOSS_KCAL, areNutrientsEqual, calculateMinCarbsG } from './targets.js';
 
 const KCAL_FRACTION_PER_POINT = 0.05;
 const MAX_KCAL_FRACTION = 0.15;
@@ -56,6 +57,20 @@ function calculateCarbShifts(targets, demands) {
   return offsets.map((offset) => Math.trunc((offset * kcalPerPoint) / KCAL_PER_GRAM.carbs));
 }
 
+function shiftCarbs({ kcal, proteinG, carbsG, fatG }, carbShiftG) {
+  return {
+    kcal: kcal + carbShiftG * KCAL_PER_GRAM.carbs,
+    proteinG,
+    carbsG: carbsG + carbShiftG,
+    fatG,
+    carbShiftG,
+  };
+}
+
+function createLevelDay(targets) {
+  return { ...shiftCarbs(targets, 0), reason: null };
+}
+
 function describeShift(carbShiftG, demand) {
   if (carbShiftG > 0) return `${carbShiftG} g more carbs ${demand.purpose}.`;
   const dayName = demand === REST_DEMAND ? 'Rest day' : 'Lighter day';
@@ -68,24 +83,51 @@ function describeShift(carbShiftG, demand) {
  * its week and of the Monday after.
  */
 export function calculateDayTargets({ targets, sessions, date }) {
-  const { kcal, proteinG, carbsG, fatG } = targets;
-  const levelTargets = { kcal, proteinG, carbsG, fatG, carbShiftG: 0, reason: null };
   const dates = listDates(getWeekStart(date), DAYS_PER_WEEK + 1);
   // Without a plan, a day with no session is unknown and not a rest day.
   const isPlannedWeek = sessions.some(
     (session) => session.weekId !== null && session.date >= dates[0] && session.date < dates.at(-1),
   );
-  if (targets.hasLevelDays || !isPlannedWeek) return levelTargets;
+  if (targets.hasLevelDays || !isPlannedWeek) return createLevelDay(targets);
 
   const demands = listWeekDemands(sessions, dates);
   const dayIndex = getWeekdayIndex(date);
   const carbShiftG = calculateCarbShifts(targets, demands)[dayIndex];
-  if (carbShiftG === 0) return levelTargets;
+  if (carbShiftG === 0) return createLevelDay(targets);
   return {
-    ...levelTargets,
-    kcal: kcal + carbShiftG * KCAL_PER_GRAM.carbs,
-    carbsG: carbsG + carbShiftG,
-    carbShiftG,
+    ...shiftCarbs(targets, carbShiftG),
     reason: describeShift(carbShiftG, demands[dayIndex]),
   };
+}
+
+/** A meal's `dayTargets` stop following the calendar once it is checked or edited. */
+function getPortionedShiftG(targets, meals) {
+  const getShiftG = ({ dayTargets }) => dayTargets.carbsG - targets.carbsG;
+  // A meal that was portioned for an earlier targets record says nothing about this one's shift.
+  const portionedMeals = meals.filter(
+    (meal) =>
+      meal.dayTargets && areNutrientsEqual(meal.dayTargets, shiftCarbs(targets, getShiftG(meal))),
+  );
+  const latestMeal = portionedMeals.findLast((meal) => !meal.isEdited) ?? portionedMeals.at(-1);
+  return latestMeal ? getShiftG(latestMeal) : 0;
+}
+
+function getPastDayTargets(targets, meals) {
+  const carbShiftG = getPortionedShiftG(targets, meals);
+  if (targets.hasLevelDays || carbShiftG === 0) return createLevelDay(targets);
+  const reason =
+    carbShiftG > 0
+      ? `${carbShiftG} g more carbs for your training.`
+      : `${-carbShiftG} g of carbs moved to your harder days.`;
+  return { ...shiftCarbs(targets, carbShiftG), reason };
+}
+
+/**
+ * Returns the day targets of `date` under the record of `targetsList` in effect then. A day before
+ * `today` ignores `sessions`, which can still change, and needs its own `meals` in slot order.
+ */
+export function resolveDayTargets({ date, today, targetsList, sessions, meals }) {
+  const targets = findEffectiveRecord(targetsList, date);
+  if (date < today) return getPastDayTargets(targets, meals);
+  return calculateDayTargets({ targets, sessions, date });
 }

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildTargets } from '@kilomile/test/factories/meals.js';
+import { buildMeal, buildTargets } from '@kilomile/test/factories/meals.js';
 import fc from 'fast-check';
 import { sumBy } from '../collections/collections.js';
 import { addDays, listWeekDates } from '../dates/dates.js';
 import { LIFT_FOCUSES, RUN_FOCUSES, createSession } from '../training/sessions.js';
-import { calculateDayTargets } from './dayTargets.js';
-import { calculateRunFuel } from './runFuel.js';
+import { calculateDayTargets, resolveDayTargets } from './dayTargets.js';
 
 const MONDAY = '2027-01-04';
 const FOUR_DAY_WEEK = ['lower', null, 'tempo', 'upper', null, 'long', null];
@@ -95,19 +94,42 @@ test('keeps protein and fat level', () => {
   assertForAnyWeek((days) => days.every((day) => day.proteinG === 144 && day.fatG === 64));
 });
 
-test('needs no fuel for a run of 75 minutes', () => {
-  assert.equal(calculateRunFuel({ durationMin: 75 }), null);
+const LONG_RUN_DAY = { kcal: 2963, proteinG: 144, carbsG: 453, fatG: 64 };
+const REST_DAY = { kcal: 2555, proteinG: 144, carbsG: 351, fatG: 64 };
+
+/** The sessions as they stand give Monday 2,827 kcal. */
+function resolveMondayKcal({ today = '2027-01-05', meals }) {
+  const sessions = buildSessions(FOUR_DAY_WEEK);
+  return resolveDayTargets({ date: MONDAY, today, targetsList: [buildTargets()], sessions, meals })
+    .kcal;
+}
+
+test('lets today follow a moved session before its meals are replanned', () => {
+  const meals = [buildMeal({ dayTargets: LONG_RUN_DAY })];
+
+  assert.equal(resolveMondayKcal({ today: MONDAY, meals }), 2827);
 });
 
-const FUEL_CASES = [
-  [90, { carbsG: 50, gelCount: 2, intervalMin: 30, waterMl: 750 }],
-  [180, { carbsG: 175, gelCount: 7, intervalMin: 25, waterMl: 1500 }],
-];
+test('keeps a past day’s target after a session has moved', () => {
+  assert.equal(resolveMondayKcal({ meals: [buildMeal({ dayTargets: LONG_RUN_DAY })] }), 2963);
+});
 
-for (const [durationMin, expectedFuel] of FUEL_CASES) {
-  test(`takes ${expectedFuel.gelCount} gels on a run of ${durationMin} minutes`, () => {
-    const { text, ...fuel } = calculateRunFuel({ durationMin });
+test('gives a past day the target of its last replan', () => {
+  const meals = [
+    buildMeal({ slot: 'breakfast', dayTargets: LONG_RUN_DAY, checked: true }),
+    buildMeal({ slot: 'lunch', dayTargets: REST_DAY, checked: true }),
+    buildMeal({ slot: 'dinner', dayTargets: LONG_RUN_DAY, isEdited: true }),
+  ];
 
-    assert.deepEqual(fuel, expectedFuel);
-  });
-}
+  assert.equal(resolveMondayKcal({ meals }), 2555);
+});
+
+test('keeps a past day level that was over before the plan began', () => {
+  assert.equal(resolveMondayKcal({ meals: [buildMeal()] }), 2759);
+});
+
+test('ignores a past meal that was portioned for an earlier goal', () => {
+  const meals = [buildMeal({ dayTargets: { kcal: 2345, proteinG: 144, carbsG: 298, fatG: 64 } })];
+
+  assert.equal(resolveMondayKcal({ meals }), 2759);
+});

@@ -1,8 +1,7 @@
 import { sortBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, getWeekEnd } from '../dates/dates.js';
-import { findEffectiveRecord } from '../records/records.js';
 import { AppError } from '../validation/AppError.js';
-import { calculateDayTargets } from './dayTargets.js';
+import { resolveDayTargets } from './dayTargets.js';
 import { createDish } from './dishes.js';
 import { isItemAllowed } from './exclusions.js';
 import { MEAL_SLOTS, isMealLocked } from './meals.js';
@@ -75,11 +74,7 @@ export function planMenus({ profile, targetsList, sessions, meals, startDate, en
   const mealsById = new Map(meals.map((meal) => [meal.id, meal]));
   const plannedMeals = [];
   for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
-    const targets = calculateDayTargets({
-      targets: findEffectiveRecord(targetsList, date),
-      sessions,
-      date,
-    });
+    const targets = resolveDayTargets({ date, today: startDate, targetsList, sessions });
     for (const meal of refreshDayMenu({ date, targets, profile, meals: [...mealsById.values()] })) {
       mealsById.set(meal.id, meal);
       plannedMeals.push(meal);

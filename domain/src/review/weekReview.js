@@ -1,7 +1,7 @@
 import { sortBy, sumBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, getWeekEnd, getWeekStart, listWeekDates } from '../dates/dates.js';
-import { calculateDayTargets } from '../nutrition/dayTargets.js';
-import { isDayOfMealsComplete, listDayMeals, sumEatenNutrients } from '../nutrition/meals.js';
+import { listLoggedDays, summarizeNutritionDay } from '../nutrition/daySummary.js';
+import { listDayMeals } from '../nutrition/meals.js';
 import { calculateTargets } from '../nutrition/targets.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { findEffectiveRecord } from '../records/records.js';
@@ -29,7 +29,7 @@ function getDoneKm({ state, runTarget }) {
   return runTarget.actualKm ?? runTarget.distanceKm;
 }
 
-function measureTraining(records, startDate) {
+export function measureTraining(records, startDate) {
   const sessions = listReviewedSessions(records, startDate);
   const planSessions = sessions.filter(({ weekId }) => weekId !== null);
   const setLogs = Object.values(records.setLog);
@@ -50,23 +50,21 @@ function measureTraining(records, startDate) {
   };
 }
 
-/** Averages the days with checked meals. An unfinished `today` would pull the average down. */
 function measureIntake(records, { startDate, today }) {
-  const days = listWeekDates(startDate)
-    .map((date) => ({ date, meals: listDayMeals(records.meal, date) }))
-    .filter(({ date, meals }) => date < today || isDayOfMealsComplete(meals))
-    .map(({ date, meals }) => ({ date, kcal: sumEatenNutrients(meals).kcal }))
-    .filter(({ kcal }) => kcal > 0);
+  const targetsList = Object.values(records.targets);
+  const sessions = Object.values(records.session);
+  const weekDays = listWeekDates(startDate).map((date) => ({
+    date,
+    meals: listDayMeals(records.meal, date),
+  }));
+  const days = listLoggedDays(weekDays, today).map((day) =>
+    summarizeNutritionDay({ ...day, today, targetsList, sessions }),
+  );
   if (days.length === 0) return { actual: null, planned: null, dayCount: 0 };
 
-  const sessions = Object.values(records.session);
-  const getTargetKcal = ({ date }) => {
-    const targets = findEffectiveRecord(Object.values(records.targets), date);
-    return calculateDayTargets({ targets, sessions, date }).kcal;
-  };
   return {
-    actual: sumBy(days, ({ kcal }) => kcal) / days.length,
-    planned: sumBy(days, getTargetKcal) / days.length,
+    actual: sumBy(days, ({ eaten }) => eaten.kcal) / days.length,
+    planned: sumBy(days, ({ targets }) => targets.kcal) / days.length,
     dayCount: days.length,
   };
 }

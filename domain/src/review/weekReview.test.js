@@ -25,9 +25,9 @@ function reviewWeek(valuesByType) {
   return calculateWeekReview(createRecordSet(changes), { startDate: MONDAY, today: SUNDAY });
 }
 
-function buildMeal({ date, slot = 'lunch', kcal, checked = true }) {
+function buildMeal({ date, slot = 'lunch', kcal, checked = true, dayTargets }) {
   const items = [{ kcal, proteinG: 0, carbsG: 0, fatG: 0 }];
-  return { ...createMeal({ date, slot, items }), checked };
+  return { ...createMeal({ date, slot, items, dayTargets }), checked };
 }
 
 test('counts the logged sets against the planned ones', () => {
@@ -87,10 +87,11 @@ test('leaves an unfinished today out of the intake', () => {
   );
 });
 
-test('compares intake with the higher target of a long run’s day', () => {
+test('compares intake with the target that the day had', () => {
+  const dayTargets = { kcal: 3111, proteinG: 144, carbsG: 490, fatG: 64 };
+
   const { intakeKcal } = reviewWeek({
-    session: [buildRun({ focus: 'long', date: MONDAY })],
-    meal: [buildMeal({ date: MONDAY, kcal: 3000 })],
+    meal: [buildMeal({ date: MONDAY, kcal: 3000, dayTargets })],
   });
 
   assert.equal(intakeKcal.planned, 3111);

@@ -1,19 +1,19 @@
 import {
   AppError,
-  calculateDayTargets,
   chooseAnotherDish,
   chooseNewMenu,
   createUpsert,
-  findEffectiveRecord,
   getDateInTimeZone,
   isMenuDate,
+  resolveDayTargets,
 } from '@kilomile/domain';
 import { requireProfile } from '../profile/profiles.js';
 import { saveChanges } from '../records/recordStorage.js';
 import { loadMenuInputs } from './menuInputs.js';
 
 async function loadMenuDay(client, { user, date, now }) {
-  if (!isMenuDate(date, getDateInTimeZone(now, user.timeZone))) {
+  const today = getDateInTimeZone(now, user.timeZone);
+  if (!isMenuDate(date, today)) {
     throw new AppError('menu_date_out_of_range', 'Menus are for today and the next two weeks.');
   }
   const profile = await requireProfile(client, user.id);
@@ -21,11 +21,7 @@ async function loadMenuDay(client, { user, date, now }) {
     startDate: date,
     endDate: date,
   });
-  const targets = calculateDayTargets({
-    targets: findEffectiveRecord(targetsList, date),
-    sessions,
-    date,
-  });
+  const targets = resolveDayTargets({ date, today, targetsList, sessions });
   return { date, targets, profile, meals };
 }
 

@@ -6,10 +6,12 @@ import {
   summarizeNutritionDay,
 } from '@kilomile/domain';
 import { useRecordList } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
 import { useRecordStore } from '../../../stores/AppContext.js';
 
 /** Returns the summary of each of `dates`, which must lie in one week. */
 export function useNutritionDays(dates) {
+  const today = useToday();
   const weekStart = getWeekStart(dates[0]);
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
   const targetsList = useRecordList('targets');
@@ -19,6 +21,12 @@ export function useNutritionDays(dates) {
   );
   const mealsById = useRecordStore((state) => state.records.meal);
   return dates.map((date) =>
-    summarizeNutritionDay({ date, meals: listDayMeals(mealsById, date), targetsList, sessions }),
+    summarizeNutritionDay({
+      date,
+      today,
+      meals: listDayMeals(mealsById, date),
+      targetsList,
+      sessions,
+    }),
   );
 }
