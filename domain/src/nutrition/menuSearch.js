@@ -1,5 +1,5 @@
 import { findFood } from '../catalog/foods/index.js';
-import { findMinBy, sumBy } from '../collections/collections.js';
+import { findMinBy, sortBy, sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { sumPortionNutrient } from './dishes.js';
 import { createMealItem } from './mealItems.js';
@@ -9,6 +9,7 @@ import { solvePortions } from './portionSolver.js';
 
 // Eight attempts at a whole day, or 32 at one meal.
 const MAX_SOLVED_DISH_COUNT = 32;
+const MAX_LOOKAHEAD_COUNT = 6;
 // A small gain is not worth the loss of variety, or of a dish that the athlete has shopped for.
 const REPLACEMENT_ERROR_RATIO = 0.75;
 // The fraction of a day's macro that the open meals may add or drop to make up for the fixed ones.
@@ -178,4 +179,19 @@ export function searchMenu({ date, targets, candidateLists, fixedMeals }) {
     if (attempt.error < bestAttempt.error * REPLACEMENT_ERROR_RATIO) bestAttempt = attempt;
   }
   return bestAttempt.meals;
+}
+
+/**
+ * Returns the meal of the first of `candidates` that keeps the day on `targets`, or else of the
+ * closest. It looks only a few dishes ahead, so that repeated calls don't circle among the best fits.
+ */
+export function searchNextMeal({ date, targets, candidates, fixedMeals }) {
+  const slots = [candidates[0].slot];
+  const day = { date, targets, amounts: calculateOpenAmounts({ targets, fixedMeals, slots }) };
+  const joinableDishes = candidates.filter((dish) => canJoinDay(dish, [], fixedMeals));
+  const dishes = joinableDishes.length > 0 ? joinableDishes : candidates;
+  const attempts = dishes.slice(0, MAX_LOOKAHEAD_COUNT).map((dish) => attemptMenu([dish], day));
+  const closestFirst = sortBy(attempts, ({ error }) => error);
+  const { meals } = closestFirst.find(({ missedSlot }) => !missedSlot) ?? closestFirst[0];
+  return meals[0];
 }

@@ -5,7 +5,7 @@ import { resolveDayTargets } from './dayTargets.js';
 import { createDish } from './dishes.js';
 import { isItemAllowed } from './exclusions.js';
 import { MEAL_SLOTS, isMealLocked } from './meals.js';
-import { searchMenu } from './menuSearch.js';
+import { searchMenu, searchNextMeal } from './menuSearch.js';
 import { createRecipeRotation } from './recipeRotation.js';
 import { areNutrientsEqual } from './targets.js';
 
@@ -21,18 +21,28 @@ function findMeal(meals, date, slot) {
   return meals.find((meal) => meal.date === date && meal.slot === slot);
 }
 
+/** Keeps the order of `recipes`, but puts the current dish first and ill-sized ones last. */
+function listCandidates({ date, targets, profile, meals }, slot, recipes) {
+  const currentRecipeId = findMeal(meals, date, slot)?.recipeId;
+  const dishes = recipes.map((recipe) => ({
+    ...createDish(recipe, { slot, targets, diet: profile }),
+    isCurrent: recipe.id === currentRecipeId,
+  }));
+  return sortBy(dishes, (dish) => (dish.isCurrent ? 0 : dish.sizeError));
+}
+
+function listFixedMeals({ date, meals }, openSlots) {
+  return meals.filter((meal) => meal.date === date && !openSlots.includes(meal.slot));
+}
+
 /** `listRecipes(slot)` returns the recipes to choose from, in order of preference. */
-function planMeals({ date, targets, profile, meals }, slots, listRecipes) {
-  const candidateLists = slots.map((slot) => {
-    const currentRecipeId = findMeal(meals, date, slot)?.recipeId;
-    const dishes = listRecipes(slot).map((recipe) => ({
-      ...createDish(recipe, { slot, targets, diet: profile }),
-      isCurrent: recipe.id === currentRecipeId,
-    }));
-    return sortBy(dishes, (dish) => (dish.isCurrent ? 0 : dish.sizeError));
+function planMeals(day, slots, listRecipes) {
+  return searchMenu({
+    date: day.date,
+    targets: day.targets,
+    candidateLists: slots.map((slot) => listCandidates(day, slot, listRecipes(slot))),
+    fixedMeals: listFixedMeals(day, slots),
   });
-  const fixedMeals = meals.filter((meal) => meal.date === date && !slots.includes(meal.slot));
-  return searchMenu({ date, targets, candidateLists, fixedMeals });
 }
 
 function needsPlanning(meal, targets, profile) {
@@ -92,21 +102,18 @@ export function isMenuDate(date, today) {
   return date >= today && date <= getLastMenuDate(today);
 }
 
-function replaceDishes(day, slots) {
-  const { date, profile, meals } = day;
+/** The list starts after the current dish, so that repeated requests go through the others. */
+function listOtherRecipes({ date, profile, meals }, slot) {
   const { allowed } = createRecipeRotation(profile, date);
   const nearbyRecipeIds = listNearbyRecipeIds(meals, date);
-  return planMeals(day, slots, (slot) => {
-    // Starting after the current dish makes repeated requests go through all the others.
-    const index = allowed.findIndex(({ id }) => id === findMeal(meals, date, slot)?.recipeId);
-    const recipes = [...allowed.slice(index + 1), ...allowed.slice(0, index + 1)].filter(
-      (recipe) => recipe.slots.includes(slot) && !nearbyRecipeIds.includes(recipe.id),
-    );
-    if (recipes.length === 0) {
-      throw new AppError('no_other_dish', `No other ${slot} suits the foods that you leave out.`);
-    }
-    return recipes;
-  });
+  const index = allowed.findIndex(({ id }) => id === findMeal(meals, date, slot)?.recipeId);
+  const recipes = [...allowed.slice(index + 1), ...allowed.slice(0, index + 1)].filter(
+    (recipe) => recipe.slots.includes(slot) && !nearbyRecipeIds.includes(recipe.id),
+  );
+  if (recipes.length === 0) {
+    throw new AppError('no_other_dish', `No other ${slot} suits the foods that you leave out.`);
+  }
+  return recipes;
 }
 
 /** Returns the meal of `slot` with another dish, portioned to fit the rest of the day. */
@@ -114,7 +121,12 @@ export function chooseAnotherDish({ slot, ...day }) {
   if (findMeal(day.meals, day.date, slot)?.checked) {
     throw new AppError('meal_checked', 'You have already checked off that meal.');
   }
-  return replaceDishes(day, [slot])[0];
+  return searchNextMeal({
+    date: day.date,
+    targets: day.targets,
+    candidates: listCandidates(day, slot, listOtherRecipes(day, slot)),
+    fixedMeals: listFixedMeals(day, [slot]),
+  });
 }
 
 /** Returns another dish for each meal of `date` that is neither checked nor edited. */
@@ -123,5 +135,5 @@ export function chooseNewMenu(day) {
     const meal = findMeal(day.meals, day.date, slot);
     return !meal || !isMealLocked(meal);
   });
-  return slots.length === 0 ? [] : replaceDishes(day, slots);
+  return slots.length === 0 ? [] : planMeals(day, slots, (slot) => listOtherRecipes(day, slot));
 }

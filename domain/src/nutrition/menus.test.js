@@ -42,6 +42,15 @@ function planToday({ meals = [], targets = TARGETS, profile = {} }) {
   });
 }
 
+/** Returns the recipe of each of `requestCount` successive requests for another snack. */
+function requestSnacks({ targets, requestCount }) {
+  const meals = planToday({ targets });
+  return Array.from({ length: requestCount }, () => {
+    meals[2] = chooseAnotherDish({ date: TODAY, slot: 'snack', targets, profile: {}, meals });
+    return meals[2].recipeId;
+  });
+}
+
 for (const diet of ['omnivore', 'vegetarian', 'vegan']) {
   for (const targets of TARGET_CASES) {
     const week = generateWeekMenus({ targets, dietExclusions: DIET_PRESETS[diet] });
@@ -182,6 +191,12 @@ test('keeps the day on target with another dish', () => {
     listMenuMisses(sumMealNutrients([breakfast, newLunch, snack, dinner]), TARGETS),
     [],
   );
+});
+
+test('offers six different snacks in a row on a day that few of them fit', () => {
+  const recipeIds = requestSnacks({ targets: TARGET_CASES[0], requestCount: 6 });
+
+  assert.equal(new Set(recipeIds).size, 6);
 });
 
 test('gives a new menu none of the dishes of that day or its neighbours', () => {
