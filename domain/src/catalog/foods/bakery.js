@@ -29,7 +29,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('multigrain-bread', 'Multigrain bread', {
     usda: ['28397', 265, 13.36, 43.34, 4.23],
-    tags: ['gluten', 'sesame'],
+    tags: ['gluten', 'sesame', 'soy', 'honey'],
     portions: { slice: 26 },
     portionStep: 1,
   }),
@@ -111,7 +111,7 @@ export const BAKERY_FOODS = [
   defineFood('danish-pastry', 'Danish pastry', {
     usda: ['18244', 403, 7, 44.6, 22.4],
     aliases: ['cinnamon roll'],
-    tags: ['gluten', 'dairy', 'egg', 'soy'],
+    tags: ['gluten', 'dairy', 'egg', 'soy', 'treeNut'],
     portions: { piece: 65 },
   }),
   defineFood('banana-bread', 'Banana bread', {
@@ -138,7 +138,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('breadcrumbs', 'Breadcrumbs', {
     usda: ['18079', 395, 13.35, 71.98, 5.3],
-    tags: ['gluten'],
+    tags: ['gluten', 'dairy', 'soy', 'sesame'],
     portions: { tbsp: 7 },
   }),
 ];

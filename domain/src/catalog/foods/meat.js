@@ -224,12 +224,12 @@ export const MEAT_FOODS = [
   }),
   defineFood('chorizo', 'Chorizo', {
     usda: ['07019', 455, 24.1, 1.86, 38.27],
-    tags: ['meat', 'pork'],
+    tags: ['meat', 'pork', 'dairy'],
     portions: { link: 60 },
   }),
   defineFood('salami', 'Salami', {
     usda: ['07072', 378, 21.07, 0.72, 31.65],
-    tags: ['meat', 'pork'],
+    tags: ['meat', 'pork', 'dairy'],
     portions: { slice: 10 },
   }),
   defineFood('pepperoni', 'Pepperoni', {

@@ -33,7 +33,7 @@ export const PANTRY_FOODS = [
   }),
   defineFood('worcestershire-sauce', 'Worcestershire sauce', {
     usda: ['06971', 78, 0, 19.46, 0],
-    tags: ['fish', 'gluten'],
+    tags: ['fish', 'gluten', 'soy'],
     portions: { tbsp: 17 },
   }),
   defineFood('miso', 'Miso', {
@@ -52,6 +52,7 @@ export const PANTRY_FOODS = [
   defineFood('barbecue-sauce', 'Barbecue sauce', {
     usda: ['06150', 172, 0.82, 40.77, 0.63],
     aliases: ['bbq sauce'],
+    tags: ['fish', 'gluten', 'soy'],
     portions: { tbsp: 17 },
   }),
   defineFood('sriracha', 'Sriracha', {

@@ -31,7 +31,7 @@ export const PREPARED_FOODS = [
   defineFood('french-fries', 'French fries', {
     usda: ['21138', 312, 3.43, 41.44, 14.73],
     aliases: ['fries', 'chips'],
-    tags: ['soy'],
+    tags: ['soy', 'gluten', 'dairy'],
     portions: { 'medium serving': 117 },
   }),
   defineFood('chicken-nuggets', 'Chicken nuggets', {
@@ -41,7 +41,7 @@ export const PREPARED_FOODS = [
   }),
   defineFood('fried-chicken', 'Fried chicken', {
     usda: ['21469', 230, 23.51, 6.03, 12.44],
-    tags: ['meat', 'gluten', 'egg', 'dairy'],
+    tags: ['meat', 'gluten', 'egg', 'dairy', 'soy'],
     portions: { piece: 140 },
   }),
   defineFood('chicken-sandwich', 'Chicken sandwich', {
@@ -106,7 +106,7 @@ export const PREPARED_FOODS = [
   }),
   defineFood('kung-pao-chicken', 'Kung pao chicken', {
     usda: ['36619', 129, 9.76, 6.87, 6.98],
-    tags: ['meat', 'peanut', 'soy', 'gluten', 'sesame', 'shellfish'],
+    tags: ['meat', 'peanut', 'soy', 'gluten', 'sesame', 'shellfish', 'egg'],
     portions: { serving: 300 },
   }),
   defineFood('sweet-and-sour-chicken', 'Sweet and sour chicken', {
@@ -117,7 +117,7 @@ export const PREPARED_FOODS = [
   defineFood('egg-roll', 'Egg roll', {
     usda: ['36601', 250, 8.28, 27.29, 11.94],
     aliases: ['spring roll'],
-    tags: ['meat', 'pork', 'gluten', 'soy', 'egg', 'shellfish', 'sesame'],
+    tags: ['meat', 'pork', 'gluten', 'soy', 'egg', 'shellfish', 'sesame', 'peanut'],
     portions: { roll: 89 },
   }),
   defineFood('chili-con-carne', 'Chili con carne', {
@@ -164,7 +164,7 @@ export const PREPARED_FOODS = [
   }),
   defineFood('hash-browns', 'Hash browns', {
     usda: ['21026', 272, 2.58, 28.88, 17.04],
-    tags: ['soy'],
+    tags: ['soy', 'gluten', 'dairy'],
     portions: { piece: 53 },
   }),
   defineFood('coleslaw', 'Coleslaw', {

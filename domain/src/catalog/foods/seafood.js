@@ -145,7 +145,7 @@ export const SEAFOOD_FOODS = [
   defineFood('fried-squid', 'Fried squid', {
     usda: ['15176', 175, 17.94, 7.79, 7.48],
     aliases: ['calamari'],
-    tags: ['shellfish', 'gluten', 'egg'],
+    tags: ['shellfish', 'gluten', 'egg', 'dairy'],
     portions: { serving: 85 },
   }),
   defineFood('oysters-raw', 'Oysters, raw', {

@@ -21,7 +21,7 @@ export const SNACK_FOODS = [
   }),
   defineFood('chocolate-ice-cream', 'Chocolate ice cream', {
     usda: ['19270', 216, 3.8, 28.2, 11],
-    tags: ['dairy', 'egg'],
+    tags: ['dairy', 'egg', 'soy'],
     portions: { scoop: 66 },
   }),
   defineFood('frozen-yogurt', 'Frozen yogurt', {
@@ -42,7 +42,7 @@ export const SNACK_FOODS = [
   }),
   defineFood('cheesecake', 'Cheesecake', {
     usda: ['18147', 321, 5.5, 25.5, 22.5],
-    tags: ['gluten', 'dairy', 'egg'],
+    tags: ['gluten', 'dairy', 'egg', 'soy'],
     portions: { slice: 80 },
   }),
   defineFood('chocolate-cake', 'Chocolate cake', {
@@ -53,7 +53,7 @@ export const SNACK_FOODS = [
   }),
   defineFood('apple-pie', 'Apple pie', {
     usda: ['18301', 237, 1.9, 34, 11],
-    tags: ['gluten', 'dairy', 'egg'],
+    tags: ['gluten', 'dairy', 'egg', 'soy'],
     portions: { slice: 125 },
   }),
   defineFood('doughnut', 'Doughnut', {

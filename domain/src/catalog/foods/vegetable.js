@@ -223,7 +223,7 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('kimchi', 'Kimchi', {
     usda: ['11118', 15, 1.1, 2.4, 0.5],
-    tags: ['fish', 'shellfish', 'soy', 'gluten'],
+    tags: ['fish', 'shellfish', 'soy', 'gluten', 'sesame'],
     portions: { cup: 150 },
   }),
   defineFood('pickles', 'Pickles', {
