@@ -1,5 +1,5 @@
 import { withUserTransaction } from '../database/transactions.js';
-import { HttpError } from '../http/errors.js';
+import { HttpError, describeError } from '../http/errors.js';
 import { saveChanges } from '../records/recordStorage.js';
 import { createModelTimeoutError } from './modelErrors.js';
 import {
@@ -15,19 +15,13 @@ const RESPONSE_DEADLINE_MS = 8000;
 const CLAIM_LIFETIME_MS = 60_000;
 const RETENTION_MS = 24 * 3_600_000;
 
-async function waitAtMost(promise, timeoutMs) {
+async function waitWithTimeout(promise, timeoutMs) {
   let timeoutId;
   const timeout = new Promise((resolve) => {
     timeoutId = setTimeout(resolve, timeoutMs);
   });
   await Promise.race([promise, timeout]);
   clearTimeout(timeoutId);
-}
-
-function describeFailure(error) {
-  if (error instanceof HttpError)
-    return { statusCode: error.statusCode, code: error.code, message: error.message };
-  return { statusCode: 500, code: 'server_error', message: 'Something went wrong on our side.' };
 }
 
 function logFailure(log, error) {
@@ -65,7 +59,7 @@ export function createModelRequestRunner({ pool, clock }) {
         if (isLatestAttempt) await saveChanges(client, claim.userId, changes);
       });
     } catch (error) {
-      const failure = describeFailure(error);
+      const failure = describeError(error);
       if (failure.statusCode >= 500) logFailure(log, error);
       await settleModelRequest(pool, claim, { status: 'failed', outcome: failure });
     }
@@ -97,7 +91,7 @@ export function createModelRequestRunner({ pool, clock }) {
         .finally(() => runningAttempts.delete(runningAttempt));
       runningAttempts.add(runningAttempt);
       // The app's timeout includes the upload.
-      await waitAtMost(runningAttempt, Math.max(0, RESPONSE_DEADLINE_MS - reply.elapsedTime));
+      await waitWithTimeout(runningAttempt, Math.max(0, RESPONSE_DEADLINE_MS - reply.elapsedTime));
     }
     return sendStatus(key, reply);
   }

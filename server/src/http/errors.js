@@ -12,7 +12,7 @@ export function createUnauthorizedError() {
   return new HttpError(401, 'unauthorized', 'Please sign in again.');
 }
 
-function describeError(error) {
+export function describeError(error) {
   if (error instanceof AppError)
     return { statusCode: error.statusCode ?? 400, code: error.code, message: error.message };
   if (error.statusCode === 413)
