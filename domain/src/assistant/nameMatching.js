@@ -1,14 +1,11 @@
+import { splitWords } from '../search/catalogSearch.js';
+
 export const MAX_CHOICE_COUNT = 3;
 
 const PLURAL_ENDING = /(?:ies|es|s|y|e)$/;
 
 function normalizeName(name) {
-  const plainName = name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '');
-  const words = plainName.match(/[a-z0-9]+/g) ?? [];
-  return words
+  return splitWords(name)
     .map((word) => word.replace(PLURAL_ENDING, ''))
     .sort()
     .join(' ');

@@ -18,7 +18,8 @@ const RANKS = {
   other: 6,
 };
 
-function splitWords(text) {
+/** Returns the lower-case words of `text`, without accents or apostrophes. */
+export function splitWords(text) {
   const plainText = text.toLowerCase().normalize('NFD').replace(COMBINING_MARK_OR_APOSTROPHE, '');
   return plainText.split(WORD_SEPARATOR).filter(Boolean);
 }

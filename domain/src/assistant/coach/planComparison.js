@@ -1,6 +1,7 @@
 import { sumBy } from '../../collections/collections.js';
-import { DAYS_PER_WEEK, addDays } from '../../dates/dates.js';
+import { DAYS_PER_WEEK, addDays, getWeekStart } from '../../dates/dates.js';
 import { formatCount, formatNumber } from '../../numbers/numberText.js';
+import { measureTraining } from '../../review/weekReview.js';
 import { getSessionTitle } from '../../training/sessionText.js';
 import { isSessionOpen } from '../../training/sessions.js';
 import { formatDistance } from '../../units/units.js';
@@ -13,41 +14,24 @@ import {
   joinParagraphs,
 } from '../replyText.js';
 
-function countPlannedSets(session) {
-  return sumBy(session.exerciseSlots, (slot) => slot.sets);
-}
-
-/** A session marked done without set logs counts as done as prescribed. */
-function countDoneSets(records, session) {
-  const setLogs = Object.values(records.setLog).filter(({ sessionId }) => sessionId === session.id);
-  return setLogs.length === 0 && session.state === 'done'
-    ? countPlannedSets(session)
-    : setLogs.length;
-}
-
-/** Returns null for a week without planned sessions. */
-function describeWeek({ records, profile }, heading, sessions) {
-  const plannedSessions = sessions.filter(({ weekId }) => weekId !== null);
-  if (plannedSessions.length === 0) return null;
-
-  const doneSessions = sessions.filter(({ state }) => state === 'done');
-  const plannedSetCount = sumBy(plannedSessions, countPlannedSets);
-  const doneSetCount = sumBy(sessions, (session) => countDoneSets(records, session));
-  const plannedKm = sumBy(plannedSessions, ({ runTarget }) => runTarget?.distanceKm ?? 0);
-  const doneKm = sumBy(
-    doneSessions,
-    ({ runTarget }) => runTarget?.actualKm ?? runTarget?.distanceKm ?? 0,
-  );
-  const ratedSessions = doneSessions.filter(({ effort }) => effort !== null);
+function describeEffort(sessions) {
+  const ratedSessions = sessions.filter(({ state, effort }) => state === 'done' && effort !== null);
+  if (ratedSessions.length === 0) return null;
   const meanEffort = sumBy(ratedSessions, ({ effort }) => effort) / ratedSessions.length;
-  const { distanceUnit } = profile;
+  return `Average effort ${formatNumber(meanEffort, 1)} out of 10`;
+}
 
+/** Returns null if the week of `date` has no planned sessions. */
+function describeWeek(context, heading, date) {
+  const { sessions, sets, distanceKm } = measureTraining(context.records, getWeekStart(date));
+  if (sessions.planned === 0) return null;
+
+  const formatKm = (km) => formatDistance(km, context.profile.distanceUnit);
   const lines = [
-    `${doneSessions.length} of ${formatCount(plannedSessions.length, 'session')}`,
-    plannedSetCount > 0 && `${doneSetCount} of ${formatCount(plannedSetCount, 'set')}`,
-    plannedKm > 0 &&
-      `${formatDistance(doneKm, distanceUnit)} of ${formatDistance(plannedKm, distanceUnit)}`,
-    ratedSessions.length > 0 && `Average effort ${formatNumber(meanEffort, 1)} out of 10`,
+    `${sessions.actual} of ${formatCount(sessions.planned, 'session')}`,
+    sets.planned > 0 && `${sets.actual} of ${formatCount(sets.planned, 'set')}`,
+    distanceKm.planned > 0 && `${formatKm(distanceKm.actual)} of ${formatKm(distanceKm.planned)}`,
+    describeEffort(listWeekSessions(context, date)),
   ];
   return formatBulletList(heading, lines.filter(Boolean));
 }
@@ -71,13 +55,11 @@ function describeStanding(sessions, today) {
 
 export function compareWithPlan(context) {
   const { today } = context;
-  const sessions = listWeekSessions(context, today);
-  const previousSessions = listWeekSessions(context, addDays(today, -DAYS_PER_WEEK));
   return createReply(
     joinParagraphs([
-      describeStanding(sessions, today),
-      describeWeek(context, 'This week so far', sessions),
-      describeWeek(context, 'Last week', previousSessions),
+      describeStanding(listWeekSessions(context, today), today),
+      describeWeek(context, 'This week so far', today),
+      describeWeek(context, 'Last week', addDays(today, -DAYS_PER_WEEK)),
     ]),
   );
 }

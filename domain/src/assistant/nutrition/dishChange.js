@@ -1,11 +1,12 @@
 import { findRecipe } from '../../catalog/recipes/index.js';
+import { getMealShareKcal } from '../../nutrition/meals.js';
 import { chooseAnotherDish } from '../../nutrition/menus.js';
 import { AppError } from '../../validation/AppError.js';
 import { getDayTargets } from '../athleteContext.js';
 import { listChatMessages } from '../chatMessages.js';
 import { createReply } from '../replyText.js';
 import { formatMealName, resolveMeal } from './mealLookup.js';
-import { createMealProposal, getShareKcal, isWithinKcalTolerance } from './mealProposal.js';
+import { createMealProposal, isWithinKcalTolerance } from './mealProposal.js';
 
 /** The search starts after this recipe, so that asking again does not repeat the last offer. */
 function findLastOfferedRecipeId(records, meal) {
@@ -34,7 +35,7 @@ export function proposeAnotherDish(context, intent) {
   const targets = getDayTargets(context, meal.date);
   const mealName = formatMealName(meal, context.today);
   const nextMeal = findAnotherDish(context, meal, targets);
-  if (!nextMeal || !isWithinKcalTolerance(nextMeal.items, getShareKcal(meal, targets)))
+  if (!nextMeal || !isWithinKcalTolerance(nextMeal.items, getMealShareKcal(targets, meal.slot)))
     return createReply(`I found no other dish for ${mealName} that fits your diet and your day.`);
 
   const { name, minutes } = findRecipe(nextMeal.recipeId);

@@ -5,13 +5,14 @@ import { formatNumber } from '../../numbers/numberText.js';
 import { isFoodAllowed, listItemExclusions } from '../../nutrition/exclusions.js';
 import { addMealFood, removeMealFood, swapMealFood } from '../../nutrition/mealChanges.js';
 import { sumNutrients } from '../../nutrition/mealItems.js';
+import { getMealShareKcal } from '../../nutrition/meals.js';
 import { mealItemsSchema } from '../../nutrition/mealSchemas.js';
 import { getDayTargets } from '../athleteContext.js';
 import { createReply, joinParagraphs } from '../replyText.js';
 import { formatFoodName, resolveNewFood, suggestFoods } from './foodLookup.js';
 import { listItemChanges } from './mealComparison.js';
 import { formatMealName, resolveMeal, resolveMealItem } from './mealLookup.js';
-import { createMealProposal, getShareKcal, isWithinKcalTolerance } from './mealProposal.js';
+import { createMealProposal, isWithinKcalTolerance } from './mealProposal.js';
 
 const MIN_MENTIONED_PROTEIN_DROP_G = 8;
 
@@ -50,7 +51,7 @@ function describeProposal({ replaceMealItems: [change] }, summary) {
 /** `solveItems({ meal, targets })` returns the new items. `condition` is as in "with tofu". */
 function proposeItems(context, intent, { meal, item, condition, solveItems }) {
   const targets = getDayTargets(context, meal.date);
-  const shareKcal = getShareKcal(meal, targets);
+  const shareKcal = getMealShareKcal(targets, meal.slot);
   const items = solveItems({ meal: dropExcludedItems(meal, context.profile, item), targets });
   const mealName = formatMealName(meal, context.today);
 

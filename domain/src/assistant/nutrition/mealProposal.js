@@ -1,10 +1,5 @@
 import { sumNutrients } from '../../nutrition/mealItems.js';
-import { MEAL_KCAL_SHARES } from '../../nutrition/meals.js';
 import { MEAL_KCAL_TOLERANCE } from '../../nutrition/menuAccuracy.js';
-
-export function getShareKcal({ slot }, targets) {
-  return targets.kcal * MEAL_KCAL_SHARES[slot];
-}
 
 export function isWithinKcalTolerance(items, goalKcal) {
   return Math.abs(sumNutrients(items).kcal - goalKcal) <= goalKcal * MEAL_KCAL_TOLERANCE;
