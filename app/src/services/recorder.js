@@ -16,6 +16,11 @@ const RECORDING_OPTIONS = {
 
 let activeRecorder = null;
 
+async function releaseMicrophone(audioRecorder) {
+  audioRecorder.release();
+  await setAudioModeAsync({ allowsRecording: false });
+}
+
 /** Frees the microphone, and resolves to the recorded file. */
 async function stopActiveRecorder() {
   const audioRecorder = activeRecorder;
@@ -24,8 +29,7 @@ async function stopActiveRecorder() {
     await audioRecorder.stop();
     return new File(audioRecorder.uri);
   } finally {
-    audioRecorder.release();
-    await setAudioModeAsync({ allowsRecording: false });
+    await releaseMicrophone(audioRecorder);
   }
 }
 
@@ -42,8 +46,14 @@ export const recorder = {
       ...RECORDING_OPTIONS,
       ...RECORDING_OPTIONS[Platform.OS],
     });
-    await audioRecorder.prepareToRecordAsync();
-    audioRecorder.record();
+    try {
+      await audioRecorder.prepareToRecordAsync();
+      audioRecorder.record();
+    } catch (error) {
+      // Starting fails while a phone call holds the microphone.
+      await releaseMicrophone(audioRecorder);
+      throw error;
+    }
     activeRecorder = audioRecorder;
     return true;
   },

@@ -89,3 +89,12 @@ test('frees the microphone when stopping fails', async () => {
 
   expect(audioRecorder.release).toHaveBeenCalledTimes(1);
 });
+
+test('leaves the recording audio mode when starting fails', async () => {
+  const { audioRecorder } = mockMicrophone();
+  audioRecorder.prepareToRecordAsync.mockRejectedValue(new Error('microphone busy'));
+
+  await expect(recorder.startRecording()).rejects.toThrow('microphone busy');
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false });
+});
