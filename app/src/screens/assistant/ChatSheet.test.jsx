@@ -26,8 +26,8 @@ async function sendMessage(text = 'swap chicken at lunch for tofu') {
   await pressControl('Send');
 }
 
-function buildExchangeChanges(date) {
-  const request = { requestId: 'earlier', text: 'An earlier question' };
+function buildExchangeChanges(date, requestId = 'earlier') {
+  const request = { requestId, text: 'An earlier question' };
   const exchange = {
     assistant: 'nutrition',
     request,
@@ -177,6 +177,21 @@ test('keeps a message that was sent offline across a restart', async () => {
   await pressControl('Retry');
 
   expect(screen.getByRole('button', { name: 'Apply' })).toBeOnTheScreen();
+});
+
+test('forgets a failed message whose reply arrived by sync', async () => {
+  const { server, restartApp, setClock } = await renderChat();
+  server.setRoutes({ [CHAT_ROUTE]: rejectReply });
+  await sendMessage();
+  const [{ requestId }] = server.listRequestBodies(CHAT_ROUTE);
+  server.saveChanges(buildExchangeChanges('2027-01-04', requestId));
+  await restartApp();
+
+  await setClock({ now: '2027-01-25T09:00:00.000Z' });
+  await restartApp();
+  await openChat();
+
+  expect(screen.queryByText('This wasn’t answered.')).toBeNull();
 });
 
 test('shows the typing indicator while it polls', async () => {

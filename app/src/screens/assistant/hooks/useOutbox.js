@@ -1,7 +1,8 @@
 import { getReplyId } from '@kilomile/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useLocalValue } from '../../../hooks/useLocalValue.js';
+import { useOpenPaywall } from '../../../hooks/usePremium.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useServices, useSyncStore } from '../../../stores/AppContext.js';
 import { convertToAppError } from '../../../stores/errorStore.js';
@@ -15,14 +16,15 @@ export function useOutbox(assistant) {
   const { device } = useServices();
   const syncNow = useSyncStore((state) => state.syncNow);
   const sendModelRequest = useModelRequest();
+  const openPaywall = useOpenPaywall();
   const [storedRequests, storeRequests] = useLocalValue(`chatOutbox:${assistant}`);
   // `storedRequests` lags behind a write until SQLite commits it, so each write builds on this copy.
   const latestRequestsRef = useRef(storedRequests ?? []);
   const [deliveriesById, setDeliveriesById] = useState({});
-  // A background sync can bring the reply to a request that timed out on this phone.
   const requests = useRecords((records) =>
     (storedRequests ?? []).filter(({ requestId }) => !records.chatMessage[getReplyId(requestId)]),
   );
+  const answeredRequest = storedRequests?.find((request) => !requests.includes(request));
 
   function saveRequests(nextRequests) {
     latestRequestsRef.current = nextRequests;
@@ -37,6 +39,13 @@ export function useOutbox(assistant) {
     return saveRequests(listOtherRequests(request));
   }
 
+  // A background sync can bring the reply to a request that timed out on this phone. Left stored,
+  // the request would show as unanswered once its reply is too old to be preloaded.
+  const removeAnsweredRequest = useEffectEvent(removeRequest);
+  useEffect(() => {
+    if (answeredRequest) removeAnsweredRequest(answeredRequest);
+  }, [answeredRequest]);
+
   function setDelivery({ requestId }, delivery) {
     setDeliveriesById((deliveries) => ({ ...deliveries, [requestId]: delivery }));
   }
@@ -50,16 +59,15 @@ export function useOutbox(assistant) {
       await removeRequest(request);
     } catch (error) {
       setDelivery(request, { error: convertToAppError(error) });
-      // Any other failure is shown under its message. This one must open the Paywall.
-      if (error.code === 'premium_required') throw error;
+      if (error.code === 'premium_required') openPaywall(() => deliverRequest(request));
     }
   }
 
-  const [retryRequest] = useAsyncAction(deliverRequest);
   const [addRequest] = useAsyncAction(async (request) => {
     setDelivery(request, { isSending: true });
     await saveRequests([...listOtherRequests(request), request]);
-    await deliverRequest(request);
+    // Not awaited, because the double-tap guard would drop a message that is sent meanwhile.
+    deliverRequest(request);
   });
 
   const pendingMessages = requests.map((request) => ({
@@ -70,7 +78,7 @@ export function useOutbox(assistant) {
     pendingMessages,
     isSending: pendingMessages.some((message) => message.isSending),
     sendMessage: (message) => addRequest({ requestId: device.createId(), ...message }),
-    retryRequest,
+    retryRequest: deliverRequest,
     removeRequest,
   };
 }
