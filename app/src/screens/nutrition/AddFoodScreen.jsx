@@ -34,13 +34,13 @@ export function AddFoodScreen({ navigation, route }) {
 
   function addItem(item) {
     // The buttons of a closing sheet can still be tapped.
-    if (sheet) editor.addItem(item);
+    if (sheet) editor.addItems([item]);
     closeSheet();
     setQuery('');
   }
 
   function copyMeal(source) {
-    if (sheet) editor.copyMeal(source);
+    if (sheet) editor.replaceDish(source);
     closeSheet();
   }
 

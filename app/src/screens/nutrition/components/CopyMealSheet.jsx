@@ -1,25 +1,11 @@
-import {
-  MEAL_SLOTS,
-  MEAL_SLOT_LABELS,
-  findRecipe,
-  formatRelativeDay,
-  getMealName,
-  hasItems,
-  sortBy,
-} from '@kilomile/domain';
+import { findRecipe, formatRelativeDay, getMealName, hasItems, sortBy } from '@kilomile/domain';
 import { useState } from 'react';
-import {
-  DividedList,
-  EmptyState,
-  Icon,
-  ListRow,
-  SegmentedControl,
-  Sheet,
-} from '../../../components/index.js';
+import { DividedList, EmptyState, Icon, ListRow, Sheet } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useRecentMeals } from '../hooks/useRecentMeals.js';
 import { formatMealKcal } from '../mealText.js';
 import { DishTile } from './DishTile.jsx';
+import { MealSlotControl } from './MealSlotControl.jsx';
 
 /** Offers the meals of other recent days in place of `meal`. */
 export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
@@ -29,7 +15,6 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
     (other) => other.slot === slot && other.id !== meal.id,
   );
   const newestFirst = sortBy(otherMeals, (other) => other.date).reverse();
-  const slotOptions = MEAL_SLOTS.map((value) => ({ value, label: MEAL_SLOT_LABELS[value] }));
 
   return (
     <Sheet
@@ -41,7 +26,7 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
       }
       onClose={onClose}
     >
-      <SegmentedControl label="Meal" options={slotOptions} value={slot} onChange={setSlot} />
+      <MealSlotControl slot={slot} onChange={setSlot} />
       {newestFirst.length === 0 && (
         <EmptyState
           illustration="meal"

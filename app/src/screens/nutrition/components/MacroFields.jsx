@@ -13,7 +13,6 @@ export function MacroFields({ control }) {
           name={nutrient}
           label={label}
           unit="g"
-
           style={styles.field}
         />
       ))}

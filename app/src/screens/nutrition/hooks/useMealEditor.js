@@ -1,7 +1,7 @@
 import { showToast } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 
-/** Returns the offline edits of `meal`. Each shows a toast with Undo. */
+/** Returns the offline edits of `meal`. Each offers Undo, and resolves to whether it was saved. */
 export function useMealEditor(meal) {
   const dispatchOperation = useDispatchOperation();
   const { date, slot, recipeId, items, isEdited } = meal;
@@ -15,10 +15,11 @@ export function useMealEditor(meal) {
   async function saveEdit(changes, message) {
     const isSaved = await dispatchOperation('saveMealItems', { date, slot, recipeId, ...changes });
     if (isSaved) showToast(message, { action: { label: 'Undo', onPress: undoEdit } });
+    return isSaved;
   }
 
   return {
-    addItem: (item) => saveEdit({ items: [...items, item] }, `Added to ${slot}`),
+    addItems: (newItems) => saveEdit({ items: [...items, ...newItems] }, `Added to ${slot}`),
     replaceItem: (itemIndex, newItem) =>
       saveEdit(
         { items: items.map((item, index) => (index === itemIndex ? newItem : item)) },
@@ -26,7 +27,7 @@ export function useMealEditor(meal) {
       ),
     removeItem: (itemIndex) =>
       saveEdit({ items: items.filter((_, index) => index !== itemIndex) }, `Removed from ${slot}`),
-    copyMeal: (source) =>
-      saveEdit({ items: source.items, recipeId: source.recipeId }, `Copied to ${slot}`),
+    replaceDish: (dish) =>
+      saveEdit({ items: dish.items, recipeId: dish.recipeId }, `Saved to ${slot}`),
   };
 }
