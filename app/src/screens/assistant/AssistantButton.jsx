@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, PressableScale } from '../../components/index.js';
 import { useOpenPaywall, usePremiumState } from '../../hooks/usePremium.js';
+import { useRecordList } from '../../hooks/useRecords.js';
 import { GRADIENTS, RADIUS, SIZES, SPACING, createTint, useTheme } from '../../theme/index.js';
 import { ChatSheet } from './ChatSheet.jsx';
 import { ASSISTANT_DETAILS } from './assistantDetails.js';
@@ -23,6 +24,9 @@ export function AssistantButton({ tabName }) {
   const openPaywall = useOpenPaywall();
   const [openAssistant, setOpenAssistant] = useState(null);
   const tabAssistant = ASSISTANTS_BY_TAB[tabName];
+  const startedSessions = useRecordList('session', ({ state }) => state === 'inProgress');
+  // A set row has its fields and check box on the right, and only labels on the left.
+  const isOverSetRows = tabName === 'Workout' && startedSessions.length > 0;
 
   function openChat() {
     const showSheet = () => setOpenAssistant(tabAssistant);
@@ -38,6 +42,7 @@ export function AssistantButton({ tabName }) {
           onPress={openChat}
           style={[
             styles.button,
+            isOverSetRows && styles.compactButton,
             { boxShadow: `0 6px 18px ${createTint(colors.assistantFill, 0.4)}` },
           ]}
         >
@@ -47,7 +52,7 @@ export function AssistantButton({ tabName }) {
             end={[1, 1]}
             style={styles.gradient}
           >
-            <Icon name="sparkles" size={26} color="onPrimary" />
+            <Icon name="sparkles" size={isOverSetRows ? 22 : 26} color="onPrimary" />
           </LinearGradient>
         </PressableScale>
       )}
@@ -66,13 +71,15 @@ export function AssistantButton({ tabName }) {
 const styles = StyleSheet.create({
   button: {
     alignSelf: 'flex-end',
-    marginRight: SPACING.xs,
+    width: SIZES.floatingButton,
+    height: SIZES.floatingButton,
+    marginHorizontal: SPACING.xs,
     marginBottom: SPACING.md,
     borderRadius: RADIUS.round,
   },
+  compactButton: { alignSelf: 'flex-start', width: SIZES.touchTarget, height: SIZES.touchTarget },
   gradient: {
-    width: SIZES.floatingButton,
-    height: SIZES.floatingButton,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,

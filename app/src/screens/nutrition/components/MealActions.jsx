@@ -9,7 +9,7 @@ import { useAnotherDish } from '../hooks/useMenuRequest.js';
 import { MealActionButton } from './MealActionButton.jsx';
 import { RecipeSheet } from './RecipeSheet.jsx';
 
-/** The row of buttons at the foot of a meal's flush card. `children` join its end. */
+/** The buttons at the foot of a meal's card. `children` come first, away from the floating button. */
 export function MealActions({ meal, children }) {
   const today = useToday();
   const openPlatePhoto = useOpenPlatePhoto();
@@ -28,6 +28,7 @@ export function MealActions({ meal, children }) {
     <>
       <Divider />
       <Row gap="xs" style={styles.actions}>
+        {children}
         {recipe && (
           <MealActionButton
             icon="book-outline"
@@ -51,7 +52,6 @@ export function MealActions({ meal, children }) {
           aria-label={`Photograph ${slot}`}
           onPress={() => openPlatePhoto({ date, slot })}
         />
-        {children}
       </Row>
       {recipe && (
         <RecipeSheet
