@@ -48,6 +48,7 @@ test('nutrition assistant', async ({ phone, api }) => {
   await captureScreen(phone, 'assistant-06-applied');
 
   await askQuestion(phone, 'another dinner');
+  await captureScreen(phone, 'assistant-06-dish');
   await athlete.callRoute('/menu/dish', { date: TODAY, slot: 'dinner' });
   api.modelClient.behavior = 'unavailable';
   await askQuestion(
@@ -95,6 +96,14 @@ test('coach', async ({ phone, api }) => {
   await phone.pressControl('Open coach');
   await phone.getText('Your chat is still here to read.').waitFor();
   await captureScreen(phone, 'coach-08-lapsed');
+});
+
+test('coach button during a rest', async ({ phone }) => {
+  await phone.openDemoAccount('streak');
+  await phone.openTab('Workout');
+  await phone.pressControl('Start');
+  await phone.pressControl('Set 1 done', 'checkbox');
+  await captureScreen(phone, 'coach-09-button-during-rest');
 });
 
 test('plate photo', async ({ phone, api }) => {

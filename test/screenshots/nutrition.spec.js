@@ -121,6 +121,9 @@ test('a menu that misses its protein', async ({ phone, api }) => {
   await phone.getText('Day total').waitFor();
   await scrollToEnd(phone);
   await captureScreen(phone, 'nutrition-shortfall');
+  await phone.updateSettings({ isOffline: true });
+  await phone.pressControl('New menu');
+  await captureScreen(phone, 'nutrition-new-menu-offline');
 });
 
 test('a lapsed menu that breaks a new exclusion', async ({ phone, api }) => {

@@ -4,26 +4,15 @@ import {
   formatRelativeDay,
   getMealName,
   hasItems,
-  sumNutrients,
 } from '@kilomile/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Card,
-  EmptyState,
-  ListCard,
-  Row,
-  Screen,
-  ScreenHeader,
-} from '../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Button, EmptyState, ListCard, Row, Screen, ScreenHeader } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
-import { SPACING } from '../../theme/index.js';
 import { DishTile } from './components/DishTile.jsx';
 import { EditableItemRow } from './components/EditableItemRow.jsx';
 import { EditItemSheet } from './components/EditItemSheet.jsx';
-import { MealActions } from './components/MealActions.jsx';
-import { NutrientStats } from './components/NutrientStats.jsx';
+import { MealSummaryCard } from './components/MealSummaryCard.jsx';
 import { useMeal } from './hooks/useMeal.js';
 import { useMealEditor } from './hooks/useMealEditor.js';
 
@@ -69,12 +58,7 @@ export function MealScreen({ navigation, route }) {
     <Screen header={header} footer={footer}>
       {hasItems(meal) ? (
         <>
-          <Card isFlush>
-            <View style={styles.stats}>
-              <NutrientStats nutrients={sumNutrients(meal.items)} />
-            </View>
-            <MealActions meal={meal} />
-          </Card>
+          <MealSummaryCard meal={meal} />
           <ListCard>
             {meal.items.map((item, index) => (
               <EditableItemRow
@@ -103,6 +87,5 @@ export function MealScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  stats: { padding: SPACING.lg },
   button: { flex: 1 },
 });

@@ -1,8 +1,10 @@
 import {
   DIET_EXCLUSION_LABELS,
   formatNumber,
+  getMealShareKcal,
   hasWeight,
   listItemExclusions,
+  roundToStep,
   sumNutrients,
 } from '@kilomile/domain';
 import { MACROS } from './macros.js';
@@ -13,6 +15,10 @@ export function formatKcal({ kcal }) {
 
 export function formatMealKcal(meal) {
   return formatKcal(sumNutrients(meal.items));
+}
+
+export function formatMealShare(targets, slot) {
+  return `Aim for about ${formatKcal({ kcal: roundToStep(getMealShareKcal(targets, slot), 10) })}`;
 }
 
 export function formatMacros(nutrients) {

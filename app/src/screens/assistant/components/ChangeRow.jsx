@@ -13,7 +13,7 @@ export function ChangeRow({ name, before, after }) {
   const { label, style, ...textProps } = describeChange({ name, before, after });
 
   return (
-    <Row accessible role="group" aria-label={label}>
+    <Row isWrapping accessible role="group" aria-label={label}>
       <AppText {...textProps} style={[styles.name, style]}>
         {name}
       </AppText>
@@ -33,6 +33,6 @@ export function ChangeRow({ name, before, after }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: '40%' },
   removed: { textDecorationLine: 'line-through' },
 });

@@ -7,6 +7,7 @@ import {
 } from '@kilomile/domain';
 import { AppText, Divider, StatRow } from '../../../components/index.js';
 import { ChangeRow } from './ChangeRow.jsx';
+import { DishChange } from './DishChange.jsx';
 
 function formatGrams(grams) {
   return grams === null ? null : `${formatNumber(grams)} g`;
@@ -23,6 +24,7 @@ function createStat(name, value, previousValue) {
 export function MealChange({ change, messageDate }) {
   const before = sumNutrients(change.before.items);
   const after = sumNutrients(change.after.items);
+  const isNewDish = change.after.recipeId !== change.before.recipeId;
   const mealName =
     change.date === messageDate
       ? MEAL_SLOT_LABELS[change.slot]
@@ -31,14 +33,16 @@ export function MealChange({ change, messageDate }) {
   return (
     <>
       <AppText variant="overline" color="assistant">{`Proposed change · ${mealName}`}</AppText>
-      {listItemChanges(change).map(({ food, beforeGrams, afterGrams }, index) => (
-        <ChangeRow
-          key={index}
-          name={food}
-          before={formatGrams(beforeGrams)}
-          after={formatGrams(afterGrams)}
-        />
-      ))}
+      {isNewDish && <DishChange change={change} />}
+      {!isNewDish &&
+        listItemChanges(change).map(({ food, beforeGrams, afterGrams }, index) => (
+          <ChangeRow
+            key={index}
+            name={food}
+            before={formatGrams(beforeGrams)}
+            after={formatGrams(afterGrams)}
+          />
+        ))}
       <Divider />
       <StatRow
         align="left"

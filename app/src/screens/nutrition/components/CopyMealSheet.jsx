@@ -38,7 +38,7 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
         {newestFirst.map((other) => (
           <ListRow
             key={other.id}
-            leading={<DishTile dishType={findRecipe(other.recipeId)?.dishType} size={40} />}
+            leading={<DishTile dishType={findRecipe(other.recipeId)?.dishType} />}
             title={getMealName(other)}
             subtitle={`${formatRelativeDay(other.date, today)} · ${formatMealKcal(other)}`}
             trailing={<Icon name="copy-outline" size={18} color="textSecondary" />}

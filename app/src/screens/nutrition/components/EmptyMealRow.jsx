@@ -1,6 +1,7 @@
-import { MEAL_SLOT_LABELS, formatNumber, getMealShareKcal, roundToStep } from '@kilomile/domain';
+import { MEAL_SLOT_LABELS } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { IconTile } from '../../../components/index.js';
+import { formatMealShare } from '../mealText.js';
 import { MealHeading } from './MealHeading.jsx';
 
 export function EmptyMealRow({ meal, targets }) {
@@ -10,7 +11,7 @@ export function EmptyMealRow({ meal, targets }) {
     <MealHeading
       meal={meal}
       title={MEAL_SLOT_LABELS[slot]}
-      subtitle={`Aim for about ${formatNumber(roundToStep(getMealShareKcal(targets, slot), 10))} kcal`}
+      subtitle={formatMealShare(targets, slot)}
       icon={<IconTile icon="add" color="success" size={36} />}
       aria-label={`Add food to ${slot}`}
       onPress={() => navigation.navigate('AddFood', { date, slot })}

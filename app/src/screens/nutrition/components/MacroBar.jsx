@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, ProgressBar, Row } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 
-export function MacroBar({ label, fill, eatenG, targetG }) {
+export function MacroBar({ label, fill, amountG, targetG }) {
   return (
     <View style={styles.macro}>
       <Row justify="space-between" isWrapping gap="xs">
@@ -11,11 +11,11 @@ export function MacroBar({ label, fill, eatenG, targetG }) {
           {label}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          <AppText variant="captionStrong">{formatNumber(eatenG)}</AppText>
+          <AppText variant="captionStrong">{formatNumber(amountG)}</AppText>
           {` / ${formatNumber(targetG)} g`}
         </AppText>
       </Row>
-      <ProgressBar label={label} progress={eatenG / targetG} color={fill} />
+      <ProgressBar label={label} progress={amountG / targetG} color={fill} />
     </View>
   );
 }

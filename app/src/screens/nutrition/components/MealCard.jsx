@@ -35,7 +35,7 @@ export function MealCard({ meal, isNext }) {
           subtitle={`${MEAL_SLOT_LABELS[meal.slot]} · ${formatMealKcal(meal)}`}
           icon={
             isExpanded ? (
-              <DishTile dishType={findRecipe(meal.recipeId)?.dishType} size={40} />
+              <DishTile dishType={findRecipe(meal.recipeId)?.dishType} />
             ) : (
               <Icon name="chevron-down" size={18} color="textSecondary" />
             )

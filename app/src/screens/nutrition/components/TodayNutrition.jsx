@@ -21,7 +21,7 @@ export function TodayNutrition() {
         meal={meal}
         title={MEAL_SLOT_LABELS[meal.slot]}
         subtitle={`${getMealName(meal)} · ${formatMealKcal(meal)}`}
-        icon={<DishTile dishType={findRecipe(meal.recipeId)?.dishType} size={40} />}
+        icon={<DishTile dishType={findRecipe(meal.recipeId)?.dishType} />}
         onPress={() => navigation.navigate('Meal', { date: meal.date, slot: meal.slot })}
       />
     );

@@ -1,0 +1,19 @@
+import { findRecipe, getMealName } from '@kilomile/domain';
+import { ListRow } from '../../../components/index.js';
+import { DishTile } from '../../nutrition/components/DishTile.jsx';
+import { ItemList } from '../../nutrition/components/ItemList.jsx';
+
+/** `change` is an entry of `replaceMealItems` that replaces the whole dish. */
+export function DishChange({ change: { before, after } }) {
+  return (
+    <>
+      <ListRow
+        leading={<DishTile dishType={findRecipe(after.recipeId)?.dishType} size={48} />}
+        title={getMealName(after)}
+        titleColor="success"
+        subtitle={`replaces ${getMealName(before)}`}
+      />
+      <ItemList items={after.items} />
+    </>
+  );
+}

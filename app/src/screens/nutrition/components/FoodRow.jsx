@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, PressableScale } from '../../../components/index.js';
+import { SPACING } from '../../../theme/index.js';
+import { ExclusionWarning } from './ExclusionWarning.jsx';
+import { FoodTile } from './FoodTile.jsx';
+
+/** A button for a meal `item`. Falsy `details` are left out, and `children` end the row. */
+export function FoodRow({ item, details, onPress, children }) {
+  return (
+    <PressableScale onPress={onPress} style={styles.row}>
+      <FoodTile foodId={item.foodId} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{item.food}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+        <ExclusionWarning items={[item]} />
+      </View>
+      {children}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  text: { flex: 1 },
+});
