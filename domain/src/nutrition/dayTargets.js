@@ -100,21 +100,20 @@ export function calculateDayTargets({ targets, sessions, date }) {
   };
 }
 
-/** A meal's `dayTargets` stop following the calendar once it is checked or edited. */
-function getPortionedShiftG(targets, meals) {
-  const getShiftG = ({ dayTargets }) => dayTargets.carbsG - targets.carbsG;
-  // A meal that was portioned for an earlier targets record says nothing about this one's shift.
-  const portionedMeals = meals.filter(
-    (meal) =>
-      meal.dayTargets && areNutrientsEqual(meal.dayTargets, shiftCarbs(targets, getShiftG(meal))),
-  );
-  const latestMeal = portionedMeals.findLast((meal) => !meal.isEdited) ?? portionedMeals.at(-1);
-  return latestMeal ? getShiftG(latestMeal) : 0;
+/** A checked or edited meal is not replanned, so the last unedited one has the latest targets. */
+function findPortionedTargets(meals) {
+  const plannedMeals = meals.filter((meal) => meal.dayTargets !== null);
+  return (plannedMeals.findLast((meal) => !meal.isEdited) ?? plannedMeals.at(-1))?.dayTargets;
 }
 
 function getPastDayTargets(targets, meals) {
-  const carbShiftG = getPortionedShiftG(targets, meals);
-  if (targets.hasLevelDays || carbShiftG === 0) return createLevelDay(targets);
+  const dayTargets = findPortionedTargets(meals) ?? targets;
+  const carbShiftG = dayTargets.carbsG - targets.carbsG;
+  // The difference is not a shift if `targets` changed after the day's last meal.
+  const isShifted =
+    carbShiftG !== 0 && areNutrientsEqual(dayTargets, shiftCarbs(targets, carbShiftG));
+  if (!isShifted) return createLevelDay(dayTargets);
+
   const reason =
     carbShiftG > 0
       ? `${carbShiftG} g more carbs for your training.`

@@ -128,8 +128,8 @@ test('keeps a past day level that was over before the plan began', () => {
   assert.equal(resolveMondayKcal({ meals: [buildMeal()] }), 2759);
 });
 
-test('ignores a past meal that was portioned for an earlier goal', () => {
+test('keeps a past day’s target when the goal changed after its last meal', () => {
   const meals = [buildMeal({ dayTargets: { kcal: 2345, proteinG: 144, carbsG: 298, fatG: 64 } })];
 
-  assert.equal(resolveMondayKcal({ meals }), 2759);
+  assert.equal(resolveMondayKcal({ meals }), 2345);
 });
