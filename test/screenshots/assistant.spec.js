@@ -103,6 +103,7 @@ test('coach button during a rest', async ({ phone }) => {
   await phone.openTab('Workout');
   await phone.pressControl('Start');
   await phone.pressControl('Set 1 done', 'checkbox');
+  await phone.getControl('Skip rest').waitFor();
   await captureScreen(phone, 'coach-09-button-during-rest');
 });
 

@@ -102,6 +102,7 @@ test('nutrition by hand', async ({ phone }) => {
   await phone.pressControl('Done');
   await phone.updateSettings({ isOffline: true });
   await phone.pressControl('Lunch', 'checkbox');
+  await phone.getText('kcal over').waitFor();
   await pressRow(phone, /Lunch · /);
   await captureScreen(phone, 'nutrition-free-offline-long-text');
 
