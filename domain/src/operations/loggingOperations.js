@@ -82,6 +82,7 @@ export const deleteSetLog = {
 
 /** Finishes a workout, or corrects the effort of a finished one. */
 export const finishWorkout = {
+  affectsPlan: true,
   payloadSchema: createObjectSchema({
     session: sessionSchema,
     date: dateSchema,

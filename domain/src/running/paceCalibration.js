@@ -5,6 +5,7 @@ import { listZones } from './zones.js';
 const MAX_WEEKLY_PACE_CHANGE = 0.03;
 // A planned run lasts whole minutes, so its average pace is only this exact.
 const PLANNED_PACE_TOLERANCE = 0.02;
+const PLANNED_DISTANCE_TOLERANCE = 0.2;
 // The threshold paces of the 5 km times that the calculator accepts: 12 and 75 minutes.
 const MIN_THRESHOLD_SEC_PER_KM = 153;
 const MAX_THRESHOLD_SEC_PER_KM = 954;
@@ -12,6 +13,8 @@ const MAX_EASY_EFFORT = 4;
 const MIN_LABOURED_EFFORT = 6;
 
 function getTempoPaceRatio({ actualKm, actualSec, distanceKm, steps }) {
+  // A much shorter or longer run had another share of warm-up, so its average does not compare.
+  if (Math.abs(actualKm / distanceKm - 1) > PLANNED_DISTANCE_TOLERANCE) return null;
   const plannedPace = sumBy(steps, (step) => step.durationSec) / distanceKm;
   const paceRatio = actualSec / actualKm / plannedPace;
   return Math.abs(paceRatio - 1) <= PLANNED_PACE_TOLERANCE ? 1 : paceRatio;

@@ -41,3 +41,10 @@ test('never slows the threshold beyond that of a 75-minute 5 km', () => {
 
   assert.equal(calibrateThresholdPace(950, [run]), 954);
 });
+
+test('ignores a tempo run that was cut to half its distance', () => {
+  const run = buildLoggedRun({ focus: 'tempo', paceRatio: 0.45, effort: 7 });
+  const runTarget = { ...run.runTarget, actualKm: run.runTarget.distanceKm / 2 };
+
+  assert.equal(calibrateThresholdPace(THRESHOLD_PACE, [{ ...run, runTarget }]), THRESHOLD_PACE);
+});

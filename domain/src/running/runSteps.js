@@ -72,7 +72,7 @@ function createIntervalSteps(durationMin) {
 }
 
 function createRunWalkSteps(durationMin, { runMin, walkMin }) {
-  const warmUpMin = durationMin < 20 ? 3 : 5;
+  const warmUpMin = durationMin < 14 ? 3 : 5;
   const steps = [createStep('warmUp', null, warmUpMin)];
   let remainingMin = durationMin - warmUpMin;
   // The last run is shortened to fit, as long as it lasts three minutes or a whole repeat.

@@ -23,6 +23,7 @@ export {
   findCheckInWeek,
   isCheckInDue,
   isLighterWeekDue,
+  settleOpenWorkouts,
 } from './plan/checkIn.js';
 export { generateWeek } from './plan/firstWeek.js';
 export { generateNextWeek } from './plan/nextWeek.js';

@@ -59,6 +59,10 @@ export function isSessionOpen(session) {
   return session.state === 'planned' || session.state === 'inProgress';
 }
 
+export function filterWeekSessions(sessions, weekId) {
+  return sessions.filter((session) => session.weekId === weekId);
+}
+
 export function sortSessions(sessions) {
   return [...sessions].sort((first, second) => {
     if (first.date === second.date) return first.order - second.order;

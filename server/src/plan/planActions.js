@@ -3,29 +3,22 @@ import {
   addDays,
   closeWeek,
   createKey,
-  createUpsert,
+  filterWeekSessions,
   listWeeks,
-  mergeChanges,
   overrideWeek,
   restartLighter,
   sortSessions,
   startPlan,
 } from '@kilomile/domain';
 import { loadRecords } from '../records/recordStorage.js';
-import { setLogRepository } from '../training/setLogRepository.js';
 import { checkInRepository } from './checkInRepository.js';
 import { savePlan } from './refreshPlan.js';
 
 // Each action takes the result of `loadPlan` and the request body, and returns the response body.
 
-function listWeekSessions(records, weekId) {
-  return sortSessions(
-    Object.values(records.session).filter((session) => session.weekId === weekId),
-  );
-}
-
 function readWeek(records, weekId) {
-  return { week: records.week[weekId], sessions: listWeekSessions(records, weekId) };
+  const sessions = sortSessions(filterWeekSessions(Object.values(records.session), weekId));
+  return { week: records.week[weekId], sessions };
 }
 
 function readCurrentWeek(records) {
@@ -56,16 +49,10 @@ export async function saveWeekOverride(client, plan, { weekId, override }) {
 
 export async function submitCheckIn(client, plan, checkIn) {
   const { userId, today, now } = plan;
-  const sessionIds = listWeekSessions(plan.records, checkIn.weekId).map((session) => session.id);
-  const setLogs = await setLogRepository.listBySessionIds(client, userId, sessionIds);
   const earlierCheckIns = await checkInRepository.findByIds(client, userId, [checkIn.weekId]);
-  const loggedRecords = mergeChanges(
-    plan.records,
-    setLogs.map((setLog) => createUpsert('setLog', setLog)),
-  );
 
   const records =
-    earlierCheckIns.length > 0 ? plan.records : closeWeek(loggedRecords, { checkIn, today, now });
+    earlierCheckIns.length > 0 ? plan.records : closeWeek(plan.records, { checkIn, today, now });
   await savePlan(client, { ...plan, records });
 
   const nextWeekId = addDays(checkIn.weekId, DAYS_PER_WEEK);

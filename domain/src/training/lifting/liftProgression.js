@@ -2,11 +2,12 @@ import { findExercise } from '../../catalog/exercises/index.js';
 import { groupBy } from '../../collections/collections.js';
 import { sortSessions } from '../sessions.js';
 import { getExerciseProgress } from './liftSlots.js';
-import { isOnMaintenance } from './liftVolume.js';
+import { isLightLiftingPhase, isOnMaintenance } from './liftVolume.js';
 import { estimateCeilingLoadKg, isLoadedExercise } from './loads.js';
 import { getRepStep } from './startingProgress.js';
 
 export const LOAD_INCREASE = 0.025;
+const LOAD_FRACTION_AFTER_PAIN = 0.9;
 const LOAD_TOLERANCE_KG = 0.05;
 
 // The heaviest load lifted for all the reps, or the last one tried.
@@ -17,7 +18,7 @@ function findWorkingLoadKg(slot, setLogs) {
   return completeLoads.length > 0 ? Math.max(...completeLoads) : setLogs.at(-1)?.loadKg;
 }
 
-/** Returns, by exercise id, one `{ isMissed, changedLoadKg, lowestReps }` for each done slot. */
+/** Returns, by exercise id, one `{ slot, isMissed, changedLoadKg, lowestReps }` a done slot. */
 function listResultsByExercise(sessions, setLogs) {
   const results = sortSessions(sessions.filter((session) => session.state === 'done')).flatMap(
     (session) => {
@@ -32,7 +33,7 @@ function listResultsByExercise(sessions, setLogs) {
           slotLogs.length < slot.sets ? 0 : Math.min(...slotLogs.map((setLog) => setLog.reps));
         const isLoadChanged = loadKg > 0 && Math.abs(loadKg - slot.loadKg) > LOAD_TOLERANCE_KG;
         return {
-          exerciseId: slot.exerciseId,
+          slot,
           isMissed: lowestReps < slot.reps,
           changedLoadKg: isLoadChanged ? loadKg : null,
           lowestReps,
@@ -40,7 +41,7 @@ function listResultsByExercise(sessions, setLogs) {
       });
     },
   );
-  return groupBy(results, (result) => result.exerciseId);
+  return groupBy(results, (result) => result.slot.exerciseId);
 }
 
 function adoptResults(exercise, progress, results) {
@@ -56,16 +57,19 @@ function adoptResults(exercise, progress, results) {
 
 function findHoldReason({ exercise, progress, results, profile, nextPhase }) {
   if (results.some((result) => result.isMissed)) return 'missedReps';
-  if (isOnMaintenance(exercise, nextPhase)) return nextPhase;
+  if (isOnMaintenance(exercise, nextPhase) || isLightLiftingPhase(nextPhase)) return nextPhase;
   const isAtCeiling =
     isLoadedExercise(exercise) &&
     progress.loadKg >= estimateCeilingLoadKg(exercise, progress.reps, profile);
   return isAtCeiling ? 'loadCeiling' : null;
 }
 
+export function scaleLoad(progress, factor) {
+  return { ...progress, loadKg: progress.loadKg && progress.loadKg * factor };
+}
+
 function advanceProgress(exercise, progress) {
-  if (isLoadedExercise(exercise))
-    return { ...progress, loadKg: progress.loadKg * (1 + LOAD_INCREASE) };
+  if (isLoadedExercise(exercise)) return scaleLoad(progress, 1 + LOAD_INCREASE);
   const maxReps = exercise.repRange[1];
   if (progress.reps >= maxReps) return { ...progress, isOutgrown: true };
   return { ...progress, reps: Math.min(progress.reps + getRepStep(exercise), maxReps) };
@@ -86,25 +90,47 @@ function getSlotProgress(week, slot) {
     : getExerciseProgress(week, exercise);
 }
 
-/**
- * Progresses the exercises of `slots`. Returns `loggedProgress` (after adopting the athlete's own
- * loads), `nextProgress` (after the increase, if `isEarned`) and the `holds` that withheld one.
- */
-export function progressExercises({ week, slots, sessions, setLogs, isEarned, nextPhase }) {
-  const resultsByExercise = listResultsByExercise(sessions, setLogs);
+/** Returns the week's exercise progress with the athlete's own loads and reps as the new base. */
+export function adoptLoggedProgress({ week, sessions, setLogs }) {
   const loggedProgress = { ...week.exerciseProgress };
-  const nextProgress = { ...week.exerciseProgress };
+  for (const [exerciseId, results] of listResultsByExercise(sessions, setLogs)) {
+    const progress = getSlotProgress(week, results[0].slot);
+    loggedProgress[exerciseId] = adoptResults(findExercise(exerciseId), progress, results);
+  }
+  return loggedProgress;
+}
+
+/**
+ * Progresses the exercises of `slots`. Returns `loggedProgress` (see `adoptLoggedProgress`),
+ * `nextProgress` (after the increase, if `isEarned`) and the `holds` that withheld one. An exercise
+ * that loads `painArea` is about to be swapped out, and will return at a lower load.
+ */
+export function progressExercises({
+  week,
+  slots,
+  sessions,
+  setLogs,
+  isEarned,
+  nextPhase,
+  painArea,
+}) {
+  const resultsByExercise = listResultsByExercise(sessions, setLogs);
+  const loggedProgress = adoptLoggedProgress({ week, sessions, setLogs });
+  const nextProgress = { ...loggedProgress };
   const holds = [];
 
   for (const [exerciseId, [slot]] of groupBy(slots, (entry) => entry.exerciseId)) {
     const exercise = findExercise(exerciseId);
+    const progress = loggedProgress[exerciseId] ?? getSlotProgress(week, slot);
+    if (exercise.loadedAreas.includes(painArea)) {
+      nextProgress[exerciseId] = scaleLoad(progress, LOAD_FRACTION_AFTER_PAIN);
+      continue;
+    }
+
     const results = resultsByExercise.get(exerciseId) ?? [];
-    const progress = adoptResults(exercise, getSlotProgress(week, slot), results);
     const holdReason =
       isEarned &&
       findHoldReason({ exercise, progress, results, profile: week.planInputs, nextPhase });
-
-    loggedProgress[exerciseId] = progress;
     nextProgress[exerciseId] =
       isEarned && !holdReason ? advanceProgress(exercise, progress) : progress;
     if (holdReason) holds.push({ exerciseId, reason: holdReason });

@@ -11,10 +11,13 @@ import { isLowerBody, isPull } from './movementPatterns.js';
 
 const MAINTENANCE_SETS = 2;
 const LEG_MAINTENANCE_PHASES = ['peak', 'taper', 'race', 'recovery'];
-const LIGHTER_LIFTING_PHASES = ['race', 'recovery'];
 
 export function countSets(slots) {
   return sumBy(slots, (slot) => slot.sets);
+}
+
+export function isLightLiftingPhase(phase) {
+  return phase === 'race' || phase === 'recovery';
 }
 
 /** While running peaks, the legs only maintain their strength. */
@@ -92,7 +95,7 @@ export function measureLiftVolume(week) {
 /** Returns the lift entries of `layout`, each with its `exerciseSlots`. */
 export function prescribeLifts(week, layout) {
   const startingLifts = listStartingLifts(week, layout);
-  const isLighter = week.isLighter || LIGHTER_LIFTING_PHASES.includes(week.phase);
+  const isLighter = week.isLighter || isLightLiftingPhase(week.phase);
   const factor = week.liftVolumeFactor * (isLighter ? LIGHTER_WEEK_FRACTION : 1);
   const easeLegs = (slot) =>
     isOnMaintenance(findExercise(slot.exerciseId), week.phase)

@@ -10,12 +10,23 @@ import { roundToDecimals } from '../../numbers/numbers.js';
 import { BODY_AREA_LABELS } from '../../profile/profileOptions.js';
 import { PHASE_DESCRIPTIONS, PHASE_LABELS } from '../../running/racePhases.js';
 import { RUN_WALK_STAGES } from '../../running/runSteps.js';
-import { formatPace, formatPaceWithUnit } from '../../units/durations.js';
+import {
+  SEC_PER_MIN,
+  formatDuration,
+  formatPace,
+  formatPaceWithUnit,
+} from '../../units/durations.js';
 import { formatDistance, formatWeight } from '../../units/units.js';
 
-// In display order: what the athlete reported, what it earned, limits, then temporary changes.
+// In display order: pain, what makes the whole week easier, what was earned, then its limits.
 const REASON_HEADINGS = {
   pain: 'Because a joint hurts',
+  lighterWeek: 'Because you have earned a lighter week',
+  taper: 'Because your race is near',
+  race: 'Because it’s race week',
+  recovery: 'Because you just raced',
+  restart: 'Because you are back after a break',
+  startingFit: 'Because your usual distance doesn’t fit your days and minutes',
   painCleared: 'Because the pain has settled',
   backToUsual: 'Because last week was an exception',
   manageable: 'Because the week felt manageable',
@@ -29,31 +40,33 @@ const REASON_HEADINGS = {
   outgrown: 'Because you reached the top reps',
   loggedSets: 'Because of the sets you logged',
   loggedRuns: 'Because of the runs you logged',
-  missedReps: 'Because some reps were missed',
+  missedReps: 'Because some sets or reps were missed',
   loadCeiling: 'Because these lifts are already very heavy',
   minutes: 'Because your sessions are as long as they can be',
   ceiling: 'Because you are at this plan’s highest volume',
   floor: 'Because you are at this plan’s lowest volume',
   ramp: 'Because a run grows by 10 % at most',
-  lighterWeek: 'Because you have earned a lighter week',
   base: 'Because your race is a long way off',
   build: 'Because your race is getting closer',
   peak: 'Because your running is at its peak',
-  taper: 'Because your race is near',
-  race: 'Because it’s race week',
-  recovery: 'Because you just raced',
-  restart: 'Because you are back after a break',
   profile: 'Because you changed your settings',
   override: 'Because this week is different',
   placement: 'Because a session had to fit around recovery',
 };
 const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
+const TEMPORARY_REASONS = ['lighterWeek', 'peak', 'taper', 'race', 'recovery', 'override'];
 
 function getExerciseName(exerciseId) {
   return findExercise(exerciseId).name;
 }
 
-function describeVolume({ reason, before, after, change }, { noun, detail, amount }) {
+function describeVolume({ reason, before, after, change }, { noun, formatAmount, transition }) {
+  const [previousAmount, amount] = [before, after].map(formatAmount);
+  let detail = transition;
+  if (TEMPORARY_REASONS.includes(reason))
+    detail = `${amount} instead of your usual ${previousAmount}`;
+  if (change && amount === previousAmount) detail = `Still ${amount}; it adds up over the weeks`;
+
   if (LIMIT_REASONS.includes(reason))
     return {
       title: `A limit on ${noun}`,
@@ -76,25 +89,22 @@ function describeVolume({ reason, before, after, change }, { noun, detail, amoun
 }
 
 function describeLiftVolume(adjustment) {
-  const { before, after } = adjustment;
-  const amount = formatCount(after, 'set');
-  const detail =
-    before === after
-      ? `Still ${amount}; it adds up over the weeks`
-      : `${formatCount(before, 'set')} become ${after}`;
-  return describeVolume(adjustment, { noun: 'lifting volume', detail, amount });
+  const formatAmount = (setCount) => formatCount(setCount, 'set');
+  const transition = `${formatAmount(adjustment.before)} become ${adjustment.after}`;
+  return describeVolume(adjustment, { noun: 'lifting volume', formatAmount, transition });
 }
 
 function describeRunVolume(adjustment, { distanceUnit }) {
-  const amount = formatDistance(adjustment.after, distanceUnit);
-  const detail = `${formatDistance(adjustment.before, distanceUnit)} becomes ${amount}`;
-  return describeVolume(adjustment, { noun: 'running', detail, amount });
+  const formatAmount = (distanceKm) => formatDistance(distanceKm, distanceUnit);
+  const transition = `${formatAmount(adjustment.before)} becomes ${formatAmount(adjustment.after)}`;
+  return describeVolume(adjustment, { noun: 'running', formatAmount, transition });
 }
 
 function summarizeItems(items) {
   return {
     items,
-    detail: items.length > 1 ? `${items[0]}, and ${items.length - 1} more` : items[0],
+    detail:
+      items.length > 1 ? `${items[0]}, and ${formatCount(items.length - 1, 'other')}` : items[0],
   };
 }
 
@@ -114,7 +124,7 @@ function describeLoads({ exercises, change }, { weightUnit }) {
   // The increase builds up unrounded, so a visible step can be larger than the percentage.
   const text =
     items.length > 0
-      ? { items, detail: `Next weight step: ${summarizeItems(items).detail}` }
+      ? { items, detail: `${summarizeItems(items).detail}, in your equipment’s steps` }
       : { detail: 'Building toward the next weight step' };
   return { title: 'Heavier loads', ...text, badge: formatPercentChange(change), direction: 'up' };
 }
@@ -155,11 +165,15 @@ function describePace({ before, after }, { distanceUnit }) {
   };
 }
 
+function formatStageRun(stageIndex) {
+  return formatDuration(RUN_WALK_STAGES[stageIndex].runMin * SEC_PER_MIN);
+}
+
 function describeRunWalk({ before, after }) {
-  const nextLength = after === null ? 'the whole run' : `${RUN_WALK_STAGES[after].runMin} min`;
+  const nextLength = after === null ? 'the whole run' : formatStageRun(after);
   return {
     title: 'Less walking',
-    detail: `${RUN_WALK_STAGES[before].runMin} min at a time becomes ${nextLength}`,
+    detail: `Running ${formatStageRun(before)} at a time becomes ${nextLength}`,
     badge: 'Next step',
     direction: 'up',
   };

@@ -10,7 +10,7 @@ import {
   idSchema,
 } from '../../validation/fieldSchemas.js';
 import { effortSchema } from '../sessionSchemas.js';
-import { sortSessions } from '../sessions.js';
+import { UNSTARTED_RESULT, filterWeekSessions, sortSessions } from '../sessions.js';
 
 export const MIN_SWAP_PAIN = 5;
 
@@ -31,13 +31,19 @@ export const checkInSchema = createObjectSchema({
   takesLighterWeek: boolean(),
 });
 
-/** Marks each of the week's `sessions` done or skipped. A started session is never skipped. */
+/** A workout left in progress counts as done if it has a logged set, and otherwise as unstarted. */
+export function settleOpenWorkouts(sessions, setLogs) {
+  return sessions.map((session) => {
+    if (session.state !== 'inProgress') return session;
+    const hasLoggedSet = setLogs.some((setLog) => setLog.sessionId === session.id);
+    return hasLoggedSet ? { ...session, state: 'done' } : { ...session, ...UNSTARTED_RESULT };
+  });
+}
+
+/** Marks each of the week's `sessions` done or skipped. One that is already done stays done. */
 export function applyCompletion(sessions, { completedSessionIds }) {
   return sessions.map((session) => {
-    const isDone =
-      completedSessionIds.includes(session.id) ||
-      session.startedAt !== null ||
-      session.finishedAt !== null;
+    const isDone = session.state === 'done' || completedSessionIds.includes(session.id);
     return { ...session, state: isDone ? 'done' : 'skipped' };
   });
 }
@@ -100,8 +106,7 @@ export function findCheckInWeek(weeks) {
 
 /** The check-in of the week from `findCheckInWeek` is due from the day of its last session. */
 export function isCheckInDue({ week, sessions, today }) {
-  const lastSession = sortSessions(sessions.filter((session) => session.weekId === week.id)).at(-1);
-  return (
-    today >= getWeekEnd(week.startDate) || (lastSession !== undefined && today >= lastSession.date)
-  );
+  if (today >= getWeekEnd(week.startDate)) return true;
+  const lastSession = sortSessions(filterWeekSessions(sessions, week.id)).at(-1);
+  return !week.override?.isIll && lastSession !== undefined && today >= lastSession.date;
 }

@@ -8,6 +8,7 @@ import { createPlanInputs } from './planInputs.js';
 import { planWeekSessions } from './weekSessions.js';
 
 const FIVE_MINUTE_RUN_KM = 0.8;
+const MIN_UNEXPLAINED_RUN_FRACTION = 0.9;
 
 function needsRunWalk({ runLevel, longestRunKm, weeklyRunKm, fiveKSeconds }) {
   if (longestRunKm !== null) return longestRunKm < FIVE_MINUTE_RUN_KM;
@@ -27,6 +28,11 @@ export function startRunning(week, { intakeDate, sessions }) {
     rampLimitKm: calculateRampLimitKm(datedWeek, { date: week.startDate, sessions }),
   };
   return { ...limitedWeek, startingRunKm: calculateStartingRunKm(limitedWeek) };
+}
+
+function listStartingShortfall({ planInputs: { weeklyRunKm }, startingRunKm }) {
+  if (startingRunKm >= weeklyRunKm * MIN_UNEXPLAINED_RUN_FRACTION) return [];
+  return [{ kind: 'runVolume', reason: 'startingFit', before: weeklyRunKm, after: startingRunKm }];
 }
 
 /** Returns a plan's first `{ week, sessions }`. A midweek `startDate` schedules only the days left. */
@@ -60,5 +66,6 @@ export function generateWeek({
     canRestartLighter: false,
     adjustments: [],
   };
-  return planWeekSessions(startRunning(week, { intakeDate: startDate, sessions }));
+  const startedWeek = startRunning(week, { intakeDate: startDate, sessions });
+  return planWeekSessions({ ...startedWeek, adjustments: listStartingShortfall(startedWeek) });
 }

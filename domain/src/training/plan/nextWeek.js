@@ -3,8 +3,12 @@ import { calibrateThresholdPace } from '../../running/paceCalibration.js';
 import { getRacePhase } from '../../running/racePhases.js';
 import { calculateRampLimitKm } from '../../running/rampLimit.js';
 import { RUN_WALK_STAGES } from '../../running/runSteps.js';
-import { LOAD_INCREASE, progressExercises } from '../lifting/liftProgression.js';
-import { getFocusKind } from '../sessions.js';
+import {
+  LOAD_INCREASE,
+  adoptLoggedProgress,
+  progressExercises,
+} from '../lifting/liftProgression.js';
+import { filterWeekSessions, getFocusKind } from '../sessions.js';
 import {
   MIN_SWAP_PAIN,
   applyCompletion,
@@ -35,7 +39,7 @@ function copyWeek(week, startDate) {
     hasPainCut: false,
     isLighter: false,
     previousBuildWeekCount: countBuildWeeks(week),
-    canRestartLighter: false,
+    canRestartLighter: week.override?.isIll === true,
   };
 }
 
@@ -58,9 +62,15 @@ function applyVerdict({ week, nextWeek: unlimitedWeek, verdict, ...context }) {
 }
 
 /** Returns the week from `startDate` with no progression: a draft, or the week after an absence. */
-export function repeatWeek({ profile, week, sessions, startDate, today }) {
+export function repeatWeek({ profile, week, sessions, setLogs, startDate, today }) {
+  const loggedProgress = adoptLoggedProgress({
+    week,
+    sessions: filterWeekSessions(sessions, week.id),
+    setLogs,
+  });
   const nextWeek = {
     ...copyWeek(week, startDate),
+    exerciseProgress: loggedProgress,
     rampLimitKm: calculateRampLimitKm(week, { date: today, sessions }),
   };
   return applyVerdict({
@@ -68,7 +78,7 @@ export function repeatWeek({ profile, week, sessions, startDate, today }) {
     week,
     nextWeek,
     verdict: { volumeChange: 0, reason: null },
-    lifting: { loggedProgress: week.exerciseProgress },
+    lifting: { loggedProgress },
   });
 }
 
@@ -82,15 +92,15 @@ function advanceRunWalkStage({ runWalkStage, template, index }) {
 
 /** Returns the week that `checkIn` earns. `sessions` are the recent ones, with their final states. */
 export function progressWeek({ profile, week, sessions, setLogs, checkIn, calculatorDate = null }) {
-  const weekSessions = sessions.filter((session) => session.weekId === week.id);
+  const weekSessions = filterWeekSessions(sessions, week.id);
   const verdict = judgeWeek({ week, sessions: weekSessions, checkIn });
   const isEarned = verdict.volumeChange > 0;
   const hasPainCut = checkIn.jointPain >= MIN_SWAP_PAIN;
   const copiedWeek = copyWeek(week, addDays(week.startDate, DAYS_PER_WEEK));
 
   const slots = [
-    ...summarizePrescription(week).slots,
     ...weekSessions.flatMap((session) => session.exerciseSlots),
+    ...summarizePrescription(week).slots,
   ];
   const lifting = progressExercises({
     week,
@@ -99,6 +109,7 @@ export function progressWeek({ profile, week, sessions, setLogs, checkIn, calcul
     setLogs,
     isEarned,
     nextPhase: copiedWeek.phase,
+    painArea: hasPainCut ? checkIn.painArea : null,
   });
 
   // A result entered in the calculator already reflects the runs before it.

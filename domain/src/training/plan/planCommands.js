@@ -2,7 +2,8 @@ import { DAYS_PER_WEEK, addDays, getWeekStart } from '../../dates/dates.js';
 import { createUpsert, mergeChanges } from '../../records/records.js';
 import { createRunZonesRecord } from '../../running/zones.js';
 import { AppError } from '../../validation/AppError.js';
-import { applyCompletion } from './checkIn.js';
+import { filterWeekSessions } from '../sessions.js';
+import { applyCompletion, settleOpenWorkouts } from './checkIn.js';
 import { generateWeek } from './firstWeek.js';
 import { progressWeek } from './nextWeek.js';
 import {
@@ -59,7 +60,7 @@ function listZonesChanges({ week, nextWeek, thresholdPaceSecPerKm, today }) {
   ];
 }
 
-/** Closes the week of `checkIn` and generates the next. `records` must hold the week's set logs. */
+/** Closes the week of `checkIn` and generates the next. */
 export function closeWeek(records, { checkIn, today, now }) {
   const week = requireWeek(
     records,
@@ -67,8 +68,9 @@ export function closeWeek(records, { checkIn, today, now }) {
     ({ state }) => state === 'active' || state === 'awaitingCheckin',
   );
 
+  const { sessions, setLogs } = readPlanContext(records, today);
   const weekSessions = applyCompletion(
-    Object.values(records.session).filter(({ weekId }) => weekId === week.id),
+    settleOpenWorkouts(filterWeekSessions(sessions, week.id), setLogs),
     checkIn,
   );
   const closingWeeks = listWeeks(records).filter(({ startDate }) => startDate <= week.startDate);
@@ -87,12 +89,7 @@ export function closeWeek(records, { checkIn, today, now }) {
   ]);
 
   const context = readPlanContext(closedRecords, today);
-  const nextWeek = progressWeek({
-    ...context,
-    week,
-    setLogs: Object.values(records.setLog),
-    checkIn,
-  });
+  const nextWeek = progressWeek({ ...context, week, checkIn });
   const calibratedRecords = mergeChanges(
     closedRecords,
     listZonesChanges({ ...context, week, nextWeek }),
@@ -110,7 +107,7 @@ export function overrideWeek(records, { weekId, override, today }) {
   return week.state === 'draft' ? nextRecords : saveFollowingDraft(nextRecords, weekId, today);
 }
 
-/** Accepts the lighter restart that is offered after an absence. Repeating it changes nothing. */
+/** Accepts the lighter restart that is offered after an absence or illness, once. */
 export function restartLighter(records, { today }) {
   const week = listWeeks(records).find(
     ({ state, canRestartLighter }) => state === 'active' && canRestartLighter,

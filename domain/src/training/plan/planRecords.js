@@ -16,7 +16,7 @@ import { adoptPlanInputs, adoptThresholdPace, applyOverride } from './replanning
 import { planWeekSessions } from './weekSessions.js';
 
 // These functions take a record set with the profile, the current run zones, the exercise
-// preferences and the recent weeks and sessions, and return a new record set.
+// preferences, the recent weeks and sessions and the open weeks' set logs, and return a new one.
 
 const PLAN_RECORD_TYPES = ['week', 'checkIn', 'session', 'runZones'];
 
@@ -30,6 +30,7 @@ export function readPlanContext(records, today) {
   return {
     profile: records.profile[PROFILE_ID],
     sessions: Object.values(records.session),
+    setLogs: Object.values(records.setLog),
     exercisePreferences: Object.values(records.exercisePreference),
     thresholdPaceSecPerKm: runZones.thresholdPaceSecPerKm,
     calculatorDate: runZones.source === 'calculator' ? runZones.effectiveDate : null,

@@ -5,6 +5,7 @@ import { getRacePhase } from '../../running/racePhases.js';
 import { calculateRampLimitKm } from '../../running/rampLimit.js';
 import { calculateStartingRunKm } from '../../running/runVolume.js';
 import { createObjectSchema, dateSchema } from '../../validation/fieldSchemas.js';
+import { scaleLoad } from '../lifting/liftProgression.js';
 import { MIN_VOLUME_FACTOR } from '../volumeLimits.js';
 import { createWeekTemplate } from '../scheduling/weekTemplate.js';
 import { listReplanChanges, listValueChange } from './adjustments.js';
@@ -118,10 +119,6 @@ export function applyOverride(week, override) {
 export function applyLighterRestart(week) {
   const lowerFactor = (factor) =>
     Math.max(factor * RESTART_VOLUME_FRACTION, Math.min(factor, MIN_VOLUME_FACTOR));
-  const lowerLoad = (progress) => ({
-    ...progress,
-    loadKg: progress.loadKg && progress.loadKg * RESTART_LOAD_FRACTION,
-  });
   const slotProgress = summarizePrescription(week).slots.map(({ exerciseId, reps, loadKg }) => [
     exerciseId,
     { reps, loadKg, isOutgrown: false },
@@ -135,7 +132,10 @@ export function applyLighterRestart(week) {
     runVolumeFactor: lowerFactor(week.runVolumeFactor),
     intensityFactor: week.intensityFactor * RESTART_LOAD_FRACTION,
     exerciseProgress: Object.fromEntries(
-      progressEntries.map(([exerciseId, progress]) => [exerciseId, lowerLoad(progress)]),
+      progressEntries.map(([exerciseId, progress]) => [
+        exerciseId,
+        scaleLoad(progress, RESTART_LOAD_FRACTION),
+      ]),
     ),
   };
   return recordChanges(week, lighterWeek, 'restart');

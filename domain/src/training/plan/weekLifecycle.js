@@ -1,5 +1,8 @@
+import isDeepEqual from 'fast-deep-equal';
 import { DAYS_PER_WEEK, addDays, getWeekEnd, getWeekStart } from '../../dates/dates.js';
 import { createUpsert, mergeChanges } from '../../records/records.js';
+import { adoptLoggedProgress } from '../lifting/liftProgression.js';
+import { filterWeekSessions } from '../sessions.js';
 import { repeatWeek } from './nextWeek.js';
 import {
   adoptCurrentSettings,
@@ -55,15 +58,40 @@ function resumeAfterAbsence(records, today) {
   const startDate = getWeekStart(today);
   if (latestWeek.startDate >= startDate) return records;
 
-  const week = repeatWeek({ ...readPlanContext(records, today), week: latestWeek, startDate });
+  const context = readPlanContext(records, today);
+  const hasTrainedRecently = context.sessions.some(
+    ({ state, date }) => state === 'done' && date > addDays(today, -DAYS_PER_WEEK),
+  );
+  const week = repeatWeek({ ...context, week: latestWeek, startDate });
   const resumedWeek = {
     ...week,
     state: 'active',
     previousBuildWeekCount: 0,
-    canRestartLighter: true,
+    canRestartLighter: !hasTrainedRecently,
   };
   const closedWeek = createUpsert('week', { ...latestWeek, state: 'closed' });
   return replaceDraft(mergeChanges(records, [closedWeek]), resumedWeek, today);
+}
+
+/** Carries the loads that the athlete changed into the following week, ahead of any check-in. */
+function carryLoggedLoads(records, today) {
+  let nextRecords = records;
+  for (const { id } of listWeeks(records).filter(({ state }) => state !== 'closed')) {
+    const week = nextRecords.week[id];
+    const followingWeek = nextRecords.week[addDays(id, DAYS_PER_WEEK)];
+    // A different intensity means that the following week has had its lighter restart.
+    if (followingWeek?.intensityFactor !== week.intensityFactor) continue;
+
+    const { sessions, setLogs } = readPlanContext(nextRecords, today);
+    const progress = adoptLoggedProgress({
+      week,
+      sessions: filterWeekSessions(sessions, id),
+      setLogs,
+    });
+    if (!isDeepEqual(progress, followingWeek.exerciseProgress))
+      nextRecords = saveFollowingDraft(nextRecords, id, today);
+  }
+  return nextRecords;
 }
 
 function replanChangedWeeks(records, today) {
@@ -77,10 +105,8 @@ function replanChangedWeeks(records, today) {
 
 /** Brings an existing plan up to `today`: week states, the current week, its draft, and replans. */
 export function advancePlan(records, today) {
-  const currentRecords = replanChangedWeeks(
-    resumeAfterAbsence(advanceWeekStates(records, today), today),
-    today,
-  );
+  const advancedRecords = advanceWeekStates(carryLoggedLoads(records, today), today);
+  const currentRecords = replanChangedWeeks(resumeAfterAbsence(advancedRecords, today), today);
   const latestWeek = listWeeks(currentRecords).at(-1);
   return latestWeek.state === 'draft'
     ? currentRecords

@@ -16,6 +16,12 @@ function isMoved({ day, currentDay }) {
   return day !== currentDay;
 }
 
+// With a race ahead, the long and quality runs come before every lift.
+function getPriorityRank({ kind, focus, order }, week) {
+  const isRaceRun = week.phase !== null && kind === 'run' && focus !== 'easy';
+  return isRaceRun ? order - DAYS_PER_WEEK : order;
+}
+
 function getPlacementCost(placement, fixedEntries) {
   const legDays = [...placement, ...fixedEntries].filter(isHeavyLower).map(({ day }) => day);
   const consecutiveCount = legDays.filter((day) => legDays.includes(day + 1)).length;
@@ -43,14 +49,14 @@ export function proposeRearrangement({ week, sessions, today, usesRestDays = fal
   const isMovable = (session) =>
     session.weekId === week.id && session.state === 'planned' && session.focus !== 'race';
 
-  const candidates = sortBy(sessions.filter(isMovable), (session) => session.order).map(
-    (session) => ({
-      sessionId: session.id,
-      focus: session.focus,
-      currentDay: getDay(session.date),
-      minutes: estimateSessionMinutes(session),
-    }),
-  );
+  const candidates = sortBy(sessions.filter(isMovable), (session) =>
+    getPriorityRank(session, week),
+  ).map((session) => ({
+    sessionId: session.id,
+    focus: session.focus,
+    currentDay: getDay(session.date),
+    minutes: estimateSessionMinutes(session),
+  }));
   const fixedEntries = listEffectiveSessions(sessions, today)
     .filter((session) => !isMovable(session))
     .map(({ focus, date }) => ({ focus, day: getDay(date) }));

@@ -1,4 +1,9 @@
-import { describeEarlyClose, isLighterWeekDue, sortSessions } from '@kilomile/domain';
+import {
+  describeEarlyClose,
+  isLighterWeekDue,
+  settleOpenWorkouts,
+  sortSessions,
+} from '@kilomile/domain';
 import { useRef, useState } from 'react';
 import {
   Banner,
@@ -21,7 +26,8 @@ import { SessionChecklist } from './SessionChecklist.jsx';
 export function CheckInForm({ week, header }) {
   const today = useToday();
   const isPremium = usePremiumState() === 'premium';
-  const sessions = sortSessions(useRecordList('session', ({ weekId }) => weekId === week.id));
+  const weekSessions = useRecordList('session', ({ weekId }) => weekId === week.id);
+  const sessions = sortSessions(settleOpenWorkouts(weekSessions, useRecordList('setLog')));
   const { control, answers, handleSubmit, isSubmitting, submitCheckIn } = useCheckInForm(week.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const [effortOffset, setEffortOffset] = useState(0);
