@@ -31,5 +31,6 @@ CREATE TABLE shopping_checks (
   id text NOT NULL,
   start_date date NOT NULL,
   food_id text NOT NULL,
+  grams double precision NOT NULL,
   PRIMARY KEY (user_id, id)
 );

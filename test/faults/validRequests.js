@@ -54,7 +54,7 @@ export function buildOperationPayloads(records) {
     },
     saveCustomFood: buildCustomFood(),
     deleteCustomFood: { id: buildCustomFood().id },
-    checkShoppingItem: { startDate: date, foodId: 'broccoli', checked: true },
+    checkShoppingItem: { startDate: date, foodId: 'broccoli', grams: 300, checked: true },
     applyProposal: decision,
     undoProposal: decision,
     dismissProposal: { messageId },

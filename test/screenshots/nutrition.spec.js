@@ -101,7 +101,6 @@ test('nutrition by hand', async ({ phone }) => {
   await phone.pressControl('Back');
   await phone.pressControl('Done');
   await phone.updateSettings({ isOffline: true });
-  await phone.pressControl('Lunch', 'checkbox');
   await phone.getText('kcal over').waitFor();
   await pressRow(phone, /Lunch · /);
   await captureScreen(phone, 'nutrition-free-offline-long-text');

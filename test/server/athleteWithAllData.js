@@ -47,7 +47,12 @@ export async function createAthleteWithAllData(api) {
     changes: { restSec: 120 },
   });
   await applyOperation('saveCustomFood', CUSTOM_FOOD);
-  await applyOperation('checkShoppingItem', { startDate: TODAY, foodId: 'oats', checked: true });
+  await applyOperation('checkShoppingItem', {
+    startDate: TODAY,
+    foodId: 'oats',
+    grams: 300,
+    checked: true,
+  });
   await applyOperation('logRecoveryCheck', { date: TODAY, feeling: 'fresh' });
   await applyOperation('dismissNotice', { noticeId: 'rest-timer' });
   return athlete;

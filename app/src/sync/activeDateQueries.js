@@ -10,7 +10,8 @@ export async function selectActiveDates(connection) {
        SELECT date FROM records WHERE type = 'recoveryCheck'
        UNION
        SELECT date FROM records WHERE type = 'meal' AND json_array_length(value, '$.items') > 0
-       GROUP BY date HAVING count(*) >= 3 AND min(value ->> 'checked')
+       GROUP BY date
+       HAVING count(*) >= 2 AND max(value ->> 'slot' = 'dinner') AND min(value ->> 'checked')
      )`,
   );
   return JSON.parse(dates);

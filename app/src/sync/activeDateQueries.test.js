@@ -17,9 +17,10 @@ describe.each([
   ['a skipped session', buildSessionChanges({ date, state: 'skipped' }), []],
   ['a recovery check', buildRecoveryChanges([date]), [date]],
   ['four checked meals', buildMealChanges({ date }), [date]],
-  ['three checked meals and an empty slot', buildMealChanges({ date, mealCount: 3 }), [date]],
+  ['three checked meals and no dinner', buildMealChanges({ date, mealCount: 3 }), []],
+  ['a checked snack and dinner', buildMealChanges({ date }).slice(-2), [date]],
   ['three of four meals checked', buildMealChanges({ date, checkedCount: 3 }), []],
-  ['only two meals', buildMealChanges({ date, mealCount: 2 }), []],
+  ['only dinner', buildMealChanges({ date }).slice(-1), []],
   [
     'meals and a recovery check',
     [...buildMealChanges({ date }), ...buildRecoveryChanges([date])],

@@ -11,7 +11,7 @@ export const MEAL_SLOT_LABELS = {
 export const MEAL_SLOTS = Object.keys(MEAL_SLOT_LABELS);
 export const MEAL_KCAL_SHARES = { breakfast: 0.25, lunch: 0.3, snack: 0.15, dinner: 0.3 };
 
-const MIN_COMPLETE_MEAL_COUNT = 3;
+const MIN_COMPLETE_MEAL_COUNT = 2;
 
 export function getMealShareKcal(targets, slot) {
   return targets.kcal * MEAL_KCAL_SHARES[slot];
@@ -58,10 +58,14 @@ export function sumEatenNutrients(meals) {
   return sumMealNutrients(meals.filter((meal) => meal.checked));
 }
 
-/** `meals` are those of one date. */
+/** `meals` are those of one date. Without dinner, a day that is logged by hand is not over. */
 export function isDayOfMealsComplete(meals) {
   const filledMeals = meals.filter(hasItems);
-  return filledMeals.length >= MIN_COMPLETE_MEAL_COUNT && filledMeals.every((meal) => meal.checked);
+  return (
+    filledMeals.length >= MIN_COMPLETE_MEAL_COUNT &&
+    filledMeals.some((meal) => meal.slot === 'dinner') &&
+    filledMeals.every((meal) => meal.checked)
+  );
 }
 
 /** Returns the meal's recipe, unless an edit has removed the ingredient that defines it. */

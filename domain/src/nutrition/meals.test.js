@@ -5,7 +5,8 @@ import { sumNutrients } from './mealItems.js';
 import { getMealName, isDayOfMealsComplete } from './meals.js';
 import { formatItemCount } from './portionText.js';
 
-const CHECKED = buildMeal({ checked: true });
+const LUNCH = buildMeal({ checked: true });
+const DINNER = buildMeal({ slot: 'dinner', checked: true });
 
 test('sums the nutrients of a meal’s items', () => {
   const items = buildMealItems({ 'chicken-breast-cooked': 100, 'olive-oil': 10 });
@@ -14,14 +15,19 @@ test('sums the nutrients of a meal’s items', () => {
 });
 
 const COMPLETION_CASES = [
-  ['four checked meals complete a day', [CHECKED, CHECKED, CHECKED, CHECKED], true],
-  ['an unchecked meal keeps a day open', [CHECKED, CHECKED, CHECKED, buildMeal()], false],
+  ['a checked lunch and dinner complete a day', [LUNCH, DINNER], true],
+  ['an unchecked meal keeps a day open', [buildMeal(), DINNER], false],
   [
     'an empty meal does not keep a day open',
-    [CHECKED, CHECKED, CHECKED, buildMeal({ items: [] })],
+    [LUNCH, buildMeal({ slot: 'snack', items: [] }), DINNER],
     true,
   ],
-  ['two logged meals do not complete a day', [CHECKED, CHECKED], false],
+  [
+    'a day without dinner is not complete',
+    [buildMeal({ slot: 'breakfast', checked: true }), LUNCH],
+    false,
+  ],
+  ['dinner alone does not complete a day', [DINNER], false],
 ];
 
 for (const [title, meals, expected] of COMPLETION_CASES) {

@@ -6,9 +6,19 @@ import { formatPortionCount } from './portionText.js';
 const GRAMS_PER_KG = 1000;
 const GRAMS_PER_OUNCE = 28.35;
 const OUNCES_PER_POUND = 16;
+const ML_PER_FLUID_OUNCE = 29.57;
+const LIQUID_NAME = /(?:milk|juice|kefir)(?:,|$)/i;
+// Replanning moves most amounts by a few grams, which is no reason to shop again.
+const MAX_CHECKED_GROWTH_FACTOR = 1.1;
 
 export function getShoppingCheckId(weekStart, foodId) {
   return `${weekStart}/${foodId}`;
+}
+
+/** A check lapses when the list needs clearly more than the amount that was checked. */
+export function isShoppingEntryChecked({ food, grams }, weekStart, checksById) {
+  const check = checksById[getShoppingCheckId(weekStart, food.id)];
+  return check !== undefined && grams <= check.grams * MAX_CHECKED_GROWTH_FACTOR;
 }
 
 /** Cooking adds or removes water and fat but keeps protein, so protein gives the raw weight. */
@@ -47,12 +57,24 @@ function roundUpToTenth(value) {
   return Math.ceil(value * 10) / 10;
 }
 
-/** Rounds up, to a count or to the weights that the athlete's shops use. */
+/** Leaves out a unit that only repeats the food's name, as in "Egg, 8 eggs". */
+function formatPurchaseCount({ name, portions: [portion] }, grams) {
+  const count = Math.ceil(grams / portion.grams);
+  return name.toLowerCase().includes(portion.label)
+    ? `× ${count}`
+    : formatPortionCount(count, portion);
+}
+
+/** Takes a gram as a millilitre, which overstates milk and juice by about 3%. */
+function formatPurchaseVolume(grams, weightUnit) {
+  if (weightUnit === 'lb') return `${Math.ceil(grams / ML_PER_FLUID_OUNCE)} fl oz`;
+  return `${formatNumber(Math.ceil(grams / 10) * 10)} ml`;
+}
+
+/** Rounds up, to a count or to the measures that the athlete's shops use. */
 export function formatPurchaseAmount({ food, grams }, weightUnit) {
-  if (food.portionStep) {
-    const [portion] = food.portions;
-    return formatPortionCount(Math.ceil(grams / portion.grams), portion);
-  }
+  if (food.portionStep) return formatPurchaseCount(food, grams);
+  if (LIQUID_NAME.test(food.name)) return formatPurchaseVolume(grams, weightUnit);
   if (weightUnit === 'lb') {
     const ounces = Math.ceil(grams / GRAMS_PER_OUNCE);
     return ounces < OUNCES_PER_POUND

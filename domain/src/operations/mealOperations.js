@@ -1,4 +1,4 @@
-import { boolean } from 'yup';
+import { boolean, number } from 'yup';
 import { createMeal, getMealId, hasItems, isMealLocked } from '../nutrition/meals.js';
 import {
   customFoodSchema,
@@ -14,6 +14,8 @@ import {
   idSchema,
   timestampSchema,
 } from '../validation/fieldSchemas.js';
+
+const MAX_PURCHASE_GRAMS = 10_000_000;
 
 /**
  * A null `checkedAt` undoes the check. `meal` is the record that was on screen: it wins over one
@@ -32,7 +34,8 @@ export const checkMeal = {
 
 /**
  * Replaces all of a meal's items, and creates the meal if there is none. `recipeId` is the dish
- * that the items belong to; without it the stored one stays. Undo passes the earlier `isEdited`.
+ * that the items belong to; without it the stored one stays, and so does `checkedAt`. Undo passes
+ * the earlier `isEdited`.
  */
 export const saveMealItems = {
   payloadSchema: createObjectSchema({
@@ -41,14 +44,19 @@ export const saveMealItems = {
     items: mealItemsSchema,
     recipeId: idSchema.notRequired(),
     isEdited: boolean(),
+    checkedAt: timestampSchema.notRequired(),
   }),
   listRecordKeys: ({ date, slot }) => [createKey('meal', getMealId(date, slot))],
   calculateChanges({ date, slot, items, ...options }, records) {
     const storedMeal = records.meal[getMealId(date, slot)] ?? createMeal({ date, slot });
-    const { recipeId = storedMeal.recipeId, isEdited = true } = options;
+    const {
+      recipeId = storedMeal.recipeId,
+      checkedAt = storedMeal.checkedAt,
+      isEdited = true,
+    } = options;
     const meal =
       items.length > 0
-        ? { ...storedMeal, recipeId, items }
+        ? { ...storedMeal, recipeId, items, checked: checkedAt !== null, checkedAt }
         : createMeal({ date, slot, dayTargets: storedMeal.dayTargets });
     return [createUpsert('meal', { ...meal, isEdited })];
   },
@@ -66,19 +74,20 @@ export const deleteCustomFood = {
   calculateChanges: ({ id }) => [createDeletion('customFood', id)],
 };
 
-/** `startDate` is the Monday of the list's week. */
+/** `startDate` is the Monday of the list's week, and `grams` is the amount that the list showed. */
 export const checkShoppingItem = {
   payloadSchema: createObjectSchema({
     startDate: dateSchema,
     foodId: idSchema.max(80),
+    grams: number().min(0).max(MAX_PURCHASE_GRAMS).required(),
     checked: boolean().required(),
   }),
   listRecordKeys: ({ startDate, foodId }) => [
     createKey('shoppingCheck', getShoppingCheckId(startDate, foodId)),
   ],
-  calculateChanges({ startDate, foodId, checked }) {
+  calculateChanges({ startDate, foodId, grams, checked }) {
     const id = getShoppingCheckId(startDate, foodId);
     if (!checked) return [createDeletion('shoppingCheck', id)];
-    return [createUpsert('shoppingCheck', { id, startDate, foodId })];
+    return [createUpsert('shoppingCheck', { id, startDate, foodId, grams })];
   },
 };

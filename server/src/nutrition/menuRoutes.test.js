@@ -141,13 +141,13 @@ test('deletes a custom food', async () => {
 test('keeps only the shopping items that are still checked', async () => {
   const athlete = await createAthlete();
   const checkItem = (foodId, checked) =>
-    athlete.applyOperation('checkShoppingItem', { startDate: TODAY, foodId, checked });
+    athlete.applyOperation('checkShoppingItem', { startDate: TODAY, foodId, grams: 300, checked });
 
   await checkItem('egg', true);
   await checkItem('kale', true);
   await checkItem('egg', false);
 
   assert.deepEqual(Object.values(athlete.records.shoppingCheck), [
-    { id: '2027-01-04/kale', startDate: TODAY, foodId: 'kale' },
+    { id: '2027-01-04/kale', startDate: TODAY, foodId: 'kale', grams: 300 },
   ]);
 });

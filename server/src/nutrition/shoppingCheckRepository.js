@@ -11,7 +11,7 @@ export const shoppingCheckRepository = {
     client.query(
       `INSERT INTO shopping_checks
        SELECT * FROM jsonb_populate_recordset(NULL::shopping_checks, $1)
-       ON CONFLICT (user_id, id) DO NOTHING`,
+       ON CONFLICT (user_id, id) DO UPDATE SET grams = excluded.grams`,
       [serializeRows(userId, shoppingChecks)],
     ),
 

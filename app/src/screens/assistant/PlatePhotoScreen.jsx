@@ -3,6 +3,7 @@ import { Button, ConfirmSheet, Screen, ScreenHeader } from '../../components/ind
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useCelebrateMealDay } from '../celebration/useCelebrateMealDay.js';
 import { PhotoActions } from './components/PhotoActions.jsx';
 import { PhotoPreview } from './components/PhotoPreview.jsx';
 import { PhotoStatus } from './components/PhotoStatus.jsx';
@@ -16,12 +17,15 @@ export function PlatePhotoScreen({ navigation, route }) {
   const today = useToday();
   const { stage, imageBase64, items, pickPhoto, setItems } = usePlateAnalysis();
   const { meal, isReplacing, selectSlot, setIsReplacing, savePlate } = usePlateMeal(route.params);
+  const celebrateMealDay = useCelebrateMealDay();
   const isReviewing = stage === 'review';
   const { discardSheetProps, leaveScreen } = useDiscardGuard(isReviewing);
 
   const [saveItems] = useAsyncAction(async () => {
     // The button can still be tapped while the screen slides away.
-    if (navigation.isFocused() && (await savePlate(items))) leaveScreen();
+    if (!navigation.isFocused() || !(await savePlate(items))) return;
+    leaveScreen();
+    await celebrateMealDay(meal.date);
   });
   const addManually = () => navigation.replace('AddFood', { date: meal.date, slot: meal.slot });
 
@@ -43,9 +47,8 @@ export function PlatePhotoScreen({ navigation, route }) {
 
   return (
     <Screen header={header} footer={footer}>
-      {imageBase64 && <PhotoPreview imageBase64={imageBase64} />}
+      {imageBase64 && <PhotoPreview imageBase64={imageBase64} isCompact={isReviewing} />}
       {!isReviewing && <PhotoStatus stage={stage} />}
-      {isReviewing && <PlateItems items={items} onChange={setItems} />}
       {isReviewing && (
         <PlateMealChoice
           meal={meal}
@@ -54,6 +57,7 @@ export function PlatePhotoScreen({ navigation, route }) {
           onChangeReplacing={setIsReplacing}
         />
       )}
+      {isReviewing && <PlateItems items={items} onChange={setItems} />}
       <ConfirmSheet
         {...discardSheetProps}
         title="Discard this plate?"

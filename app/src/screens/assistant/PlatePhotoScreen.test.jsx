@@ -34,6 +34,15 @@ test('replaces the planned meal with the confirmed plate', async () => {
   expect(listFoods()).toEqual(['Salmon, cooked', 'White rice, cooked', 'Broccoli', 'Herb sauce']);
 });
 
+test('counts a saved plate as eaten', async () => {
+  const { server } = await renderPlatePhoto();
+  await pressControl('Take a photo');
+
+  await pressControl('Save as breakfast');
+
+  expect(server.records.meal['2027-01-04/breakfast'].checked).toBe(true);
+});
+
 test('keeps what the athlete has already logged', async () => {
   const { listFoods } = await renderPlatePhoto({ isEdited: true });
   await pressControl('Choose from library');

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Row, ScreenFrame, ScreenHeader, Sheet } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/index.js';
+import { useCelebrateMealDay } from '../celebration/useCelebrateMealDay.js';
 import { AddFoodSheet } from './components/AddFoodSheet.jsx';
 import { CopyMealSheet } from './components/CopyMealSheet.jsx';
 import { FoodChoiceList } from './components/FoodChoiceList.jsx';
@@ -22,6 +23,7 @@ export function AddFoodScreen({ navigation, route }) {
   const today = useToday();
   const meal = useMeal({ date, slot });
   const editor = useMealEditor(meal);
+  const celebrateMealDay = useCelebrateMealDay();
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
@@ -42,6 +44,11 @@ export function AddFoodScreen({ navigation, route }) {
   function copyMeal(source) {
     if (sheet) editor.replaceDish(source);
     closeSheet();
+  }
+
+  function finishMeal() {
+    navigation.goBack();
+    celebrateMealDay(date);
   }
 
   const shortcuts = (
@@ -81,7 +88,7 @@ export function AddFoodScreen({ navigation, route }) {
           onCreateFood={createFood}
         />
       </KeyboardAvoidingView>
-      {hasItems(meal) && <MealSummaryBar meal={meal} onDone={navigation.goBack} />}
+      {hasItems(meal) && <MealSummaryBar meal={meal} onDone={finishMeal} />}
       <AddFoodSheet choice={sheet?.choice} slot={slot} onAdd={addItem} onClose={closeSheet} />
       <Sheet
         isOpen={sheet?.name === 'quick'}

@@ -107,7 +107,9 @@ export function NutritionScreen({ navigation, route }) {
       {!isLoaded && <Skeleton height={280} />}
       {isLoaded && isDayView && <DayView date={date} />}
       {isLoaded && view === 'week' && <WeekView date={date} onOpenDay={openDay} />}
-      {isLoaded && view === 'shopping' && <ShoppingView date={date} onOpenDay={openDay} />}
+      {isLoaded && view === 'shopping' && (
+        <ShoppingView date={date} onOpenDay={openDay} onSelectDate={selectDate} />
+      )}
     </Screen>
   );
 }

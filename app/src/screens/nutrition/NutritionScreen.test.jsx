@@ -131,7 +131,30 @@ test('copies a meal from another day', async () => {
 
   await pressControl(/^Chicken rice bowl/);
 
-  expect(server.records.meal[LUNCH_ID]).toEqual(buildMeal({ isEdited: true }));
+  expect(server.records.meal[LUNCH_ID]).toMatchObject({
+    recipeId: 'chicken-rice-bowl',
+    items: buildMeal().items,
+  });
+});
+
+test('counts food that fills an empty meal as eaten', async () => {
+  const { server } = await openNutrition();
+  await chooseLunchFood('yoghurt', /^Yogurt, plain/);
+
+  await pressControl('Add to lunch');
+
+  expect(server.records.meal[LUNCH_ID].checked).toBe(true);
+});
+
+test('celebrates a day that a hand-logged dinner completes', async () => {
+  await openNutrition({ meals: [buildMeal({ checked: true })] });
+  await pressControl('Add food to dinner');
+  await pressControl(/^Banana/);
+  await pressControl('Add to dinner');
+
+  await pressControl('Done');
+
+  expect(screen.getByText('2 meals')).toBeOnTheScreen();
 });
 
 test('shows yesterday with its own target', async () => {

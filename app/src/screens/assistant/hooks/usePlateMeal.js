@@ -12,7 +12,7 @@ export function usePlateMeal({ date, slot: initialSlot }) {
   const [choice, setChoice] = useState({ slot: initialSlot ?? nextSlot });
   const { slot } = choice;
   const meal = useMeal({ date, slot });
-  const { addItems, replaceDish } = useMealEditor(meal);
+  const { addItems, replaceDish } = useMealEditor(meal, { isEaten: true });
   // What the athlete logged or edited is kept unless they ask to replace it.
   const isReplacing = choice.isReplacing ?? (hasItems(meal) && !isMealLocked(meal));
 

@@ -1,4 +1,4 @@
-import { formatCount, getShoppingCheckId } from '@kilomile/domain';
+import { formatCount, isShoppingEntryChecked } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Illustration, ProgressBar, Row } from '../../../components/index.js';
 import { useRecords } from '../../../hooks/useRecords.js';
@@ -6,7 +6,7 @@ import { useRecords } from '../../../hooks/useRecords.js';
 export function ShoppingProgress({ entries, startDate, mealCount }) {
   const checkedCount = useRecords(
     (records) =>
-      entries.filter(({ food }) => records.shoppingCheck[getShoppingCheckId(startDate, food.id)])
+      entries.filter((entry) => isShoppingEntryChecked(entry, startDate, records.shoppingCheck))
         .length,
   );
   return (

@@ -1,8 +1,8 @@
-import { formatPurchaseAmount, getShoppingCheckId } from '@kilomile/domain';
+import { formatPurchaseAmount, isShoppingEntryChecked } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CheckMark, PressableScale } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
-import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+import { useProfile, useRecords } from '../../../hooks/useRecords.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { SPACING } from '../../../theme/index.js';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
@@ -11,13 +11,20 @@ export function ShoppingRow({ entry, startDate }) {
   const dispatchOperation = useDispatchOperation();
   const { haptics } = useServices();
   const { id: foodId, name } = entry.food;
-  const isChecked = Boolean(useRecord('shoppingCheck', getShoppingCheckId(startDate, foodId)));
+  const isChecked = useRecords((records) =>
+    isShoppingEntryChecked(entry, startDate, records.shoppingCheck),
+  );
   const amount = formatPurchaseAmount(entry, useProfile().weightUnit);
   const color = isChecked ? 'textSecondary' : 'text';
 
   function toggleCheck() {
     haptics.playPulse(1);
-    dispatchOperation('checkShoppingItem', { startDate, foodId, checked: !isChecked });
+    dispatchOperation('checkShoppingItem', {
+      startDate,
+      foodId,
+      grams: entry.grams,
+      checked: !isChecked,
+    });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { createShoppingList, getWeekEnd, getWeekStart, hasItems } from '@kilomile/domain';
+import { addDays, createShoppingList, getWeekEnd, getWeekStart, hasItems } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, ListCard, Note, SectionLabel } from '../../../components/index.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
@@ -7,7 +7,7 @@ import { SPACING } from '../../../theme/index.js';
 import { ShoppingProgress } from './ShoppingProgress.jsx';
 import { ShoppingRow } from './ShoppingRow.jsx';
 
-export function ShoppingView({ date, onOpenDay }) {
+export function ShoppingView({ date, onOpenDay, onSelectDate }) {
   const today = useToday();
   const startDate = getWeekStart(date);
   const endDate = getWeekEnd(date);
@@ -36,6 +36,14 @@ export function ShoppingView({ date, onOpenDay }) {
         startDate={startDate}
         mealCount={meals.length}
       />
+      {firstDate > startDate && (
+        <Button
+          label="Shop for next week"
+          icon="calendar-outline"
+          variant="secondary"
+          onPress={() => onSelectDate(addDays(endDate, 1))}
+        />
+      )}
       {sections.map(({ group, label, entries }) => (
         <View key={group} style={styles.section}>
           <SectionLabel>{label}</SectionLabel>

@@ -1,25 +1,47 @@
+import { hasItems } from '@kilomile/domain';
+import { useRef } from 'react';
 import { showToast } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useServices, useStores } from '../../../stores/AppContext.js';
 
-/** Returns the offline edits of `meal`. Each offers Undo, and resolves to whether it was saved. */
-export function useMealEditor(meal) {
+/**
+ * Returns the offline edits of `meal`. Each offers Undo, and resolves to whether it was saved.
+ * New food that `isEaten` checks the meal off, unless its day is still to come.
+ */
+export function useMealEditor(meal, { isEaten = !hasItems(meal) } = {}) {
   const dispatchOperation = useDispatchOperation();
-  const { date, slot, recipeId, items, isEdited } = meal;
+  const { clock } = useServices();
+  const { recordStore } = useStores();
+  const today = useToday();
+  const lastSaveRef = useRef(null);
+  const { date, slot, recipeId, items, isEdited, checkedAt } = meal;
 
-  async function undoEdit() {
-    await dispatchOperation('saveMealItems', { date, slot, recipeId, items, isEdited });
-    // Removing a meal's last food also removes its check.
-    if (meal.checked) await dispatchOperation('checkMeal', { meal, checkedAt: meal.checkedAt });
+  function undoEdit() {
+    return dispatchOperation('saveMealItems', { date, slot, recipeId, items, isEdited, checkedAt });
   }
 
   async function saveEdit(changes, message) {
-    const isSaved = await dispatchOperation('saveMealItems', { date, slot, recipeId, ...changes });
+    lastSaveRef.current = dispatchOperation('saveMealItems', { date, slot, recipeId, ...changes });
+    const isSaved = await lastSaveRef.current;
     if (isSaved) showToast(message, { action: { label: 'Undo', onPress: undoEdit } });
     return isSaved;
   }
 
+  function saveNewFood(changes, message) {
+    if (!isEaten || meal.checked || date > today) return saveEdit(changes, message);
+    return saveEdit({ ...changes, checkedAt: clock.getNow().toISOString() }, `Logged as ${slot}`);
+  }
+
+  async function addItems(newItems) {
+    // `meal` lags behind the previous addition until SQLite commits it.
+    await lastSaveRef.current;
+    const storedMeal = recordStore.getState().records.meal[meal.id] ?? meal;
+    return saveNewFood({ items: [...storedMeal.items, ...newItems] }, `Added to ${slot}`);
+  }
+
   return {
-    addItems: (newItems) => saveEdit({ items: [...items, ...newItems] }, `Added to ${slot}`),
+    addItems,
     replaceItem: (itemIndex, newItem) =>
       saveEdit(
         { items: items.map((item, index) => (index === itemIndex ? newItem : item)) },
@@ -28,6 +50,6 @@ export function useMealEditor(meal) {
     removeItem: (itemIndex) =>
       saveEdit({ items: items.filter((_, index) => index !== itemIndex) }, `Removed from ${slot}`),
     replaceDish: (dish) =>
-      saveEdit({ items: dish.items, recipeId: dish.recipeId }, `Saved to ${slot}`),
+      saveNewFood({ items: dish.items, recipeId: dish.recipeId }, `Saved to ${slot}`),
   };
 }
