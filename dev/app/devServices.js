@@ -12,9 +12,13 @@ import { createFakeReminders } from './fakes/fakeReminders.js';
 import { createFakeSecureStore } from './fakes/fakeSecureStore.js';
 import { createFakeShareService } from './fakes/fakeShareService.js';
 
+const MEASUREMENT_SYSTEMS = { 'en-US': 'us', 'en-GB': 'uk' };
+
 function createBrowserServices() {
   return {
     camera: createFakeCamera(),
+    // A browser reports a language, but no measurement system.
+    device: { ...device, getMeasurementSystem: () => MEASUREMENT_SYSTEMS[navigator.language] },
     haptics: { playPulse: async () => {} },
     recorder: createFakeRecorder(),
     reminders: createFakeReminders(),

@@ -17,7 +17,7 @@ async function openCheckIn(phone) {
 async function openFifthCheckIn(phone) {
   const athlete = await phone.openDemoAccount('checkInDue');
   await dismissStreakGaps(athlete);
-  await phone.getText('How did week 3 go?').waitFor();
+  await phone.getText('Tell us how week 3 went').waitFor();
   await phone.advanceDays(7);
   await phone.getText('What’s new in week 4, and why').waitFor();
   await phone.advanceDays(8);

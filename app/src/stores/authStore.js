@@ -14,8 +14,10 @@ export function createAuthStore({ services, recordStore, syncStore }) {
         return await api.sendRequest({ ...request, token });
       } catch (error) {
         const isCurrentSession = token && token === get().credentials?.token;
-        if (error.code === 'unauthorized' && isCurrentSession)
+        if (error.code === 'unauthorized' && isCurrentSession) {
+          set({ expiredEmail: get().credentials.email });
           await get().endSession({ shouldDelete: false });
+        }
         throw error;
       }
     }
@@ -24,7 +26,7 @@ export function createAuthStore({ services, recordStore, syncStore }) {
       // Bound to this token, so that the queue can never be sent under a later account's.
       const sendRequest = (request) => sendWithToken(request, credentials.token);
       await openAccount({ userId: credentials.userId, sendRequest });
-      set({ credentials });
+      set({ credentials, expiredEmail: null });
     }
 
     // Signing out works offline, so the token waits here until the server has revoked it.
@@ -42,6 +44,8 @@ export function createAuthStore({ services, recordStore, syncStore }) {
     return {
       isRestored: false,
       credentials: null,
+      /** The address of the session that a 401 ended, until the next sign-in. */
+      expiredEmail: null,
 
       async restoreSession() {
         const storedCredentials = await readCredentials(secureStore);
