@@ -20,6 +20,10 @@ export function createSyncStore({ services, recordStore, errorStore }) {
   let localStore = null;
   let syncClient = null;
 
+  function getPreloadedRange() {
+    return { fromDate: getFirstPreloadedDate(clock.getToday()), toDate: LAST_DATE };
+  }
+
   return createStore((set, get) => {
     function handleResponse({ operationResults, cursor, latestCursor }) {
       set({ syncError: null, downloadProgress: cursor / latestCursor });
@@ -51,11 +55,13 @@ export function createSyncStore({ services, recordStore, errorStore }) {
       downloadProgress: 0,
 
       async openAccount({ userId, sendRequest }) {
-        localStore = await openLocalStore({ database, userId, onUpdate: applyUpdate });
-        await localStore.loadInitialState({
-          fromDate: getFirstPreloadedDate(clock.getToday()),
-          toDate: LAST_DATE,
+        localStore = await openLocalStore({
+          database,
+          userId,
+          getPreloadedRange,
+          onUpdate: applyUpdate,
         });
+        await localStore.loadInitialState();
         syncClient = createSyncClient({
           localStore,
           sendRequest,

@@ -14,8 +14,9 @@ import { createSerialQueue } from './serialQueue.js';
 /**
  * Opens one account's SQLite database. Each account has its own file, so no other account can
  * read or send its queue. `onUpdate` receives what each transaction changed, after its commit.
+ * `getPreloadedRange()` returns the dates whose records a start loads.
  */
-export async function openLocalStore({ database, userId, onUpdate }) {
+export async function openLocalStore({ database, userId, getPreloadedRange, onUpdate }) {
   const databaseName = `${userId}.db`;
   const connection = await database.openDatabase(databaseName);
   await connection.execAsync('PRAGMA journal_mode = WAL');
@@ -42,10 +43,10 @@ export async function openLocalStore({ database, userId, onUpdate }) {
   }
 
   return {
-    loadInitialState: (range) =>
+    loadInitialState: () =>
       runTransaction(async () => ({
         ...(await selectSyncState()),
-        changes: await selectRecordsInRange(connection, range),
+        changes: await selectRecordsInRange(connection, getPreloadedRange()),
       })),
 
     loadDateRange: (range) =>
@@ -68,6 +69,15 @@ export async function openLocalStore({ database, userId, onUpdate }) {
         await writeLocalValues(connection, localValues);
         return { localValues };
       }),
+
+    /** A first download can hold years of history, so it leaves in memory only what a start would. */
+    saveDownloadPage: (response) =>
+      runTransaction(async () => ({
+        ...(await saveSyncResponse(connection, response)),
+        changes: response.hasMore
+          ? []
+          : await selectRecordsInRange(connection, getPreloadedRange()),
+      })),
 
     saveSyncResponse: (response) => runTransaction(() => saveSyncResponse(connection, response)),
     clearRefusal: (id) => runTransaction(() => clearRefusal(connection, id)),

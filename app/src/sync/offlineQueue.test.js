@@ -204,6 +204,19 @@ test('downloads again when a reinstall keeps the token but not the database', as
   expect(getLocalRest(reinstalledSession)).toBe(45);
 });
 
+test('keeps only recent days in memory after the first download', async () => {
+  const session = await startSession();
+  await session.authStore.getState().signOut();
+  session.server.saveChanges([
+    createUpsert('recoveryCheck', { id: '2026-12-20', date: '2026-12-20', feeling: 'fresh' }),
+    createUpsert('recoveryCheck', { id: '2026-12-21', date: '2026-12-21', feeling: 'fresh' }),
+  ]);
+
+  await signIn(session);
+
+  expect(Object.keys(session.recordStore.getState().records.recoveryCheck)).toEqual(['2026-12-21']);
+});
+
 test('shows an error and no change when SQLite cannot write', async () => {
   const session = await startSession();
   session.services.database.isFull = true;

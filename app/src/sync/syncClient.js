@@ -36,7 +36,8 @@ export function createSyncClient({ localStore, sendRequest, onResponse, onFailur
 
     const response = await sendRequest({ url: '/sync', data });
     if (isStopped) return false;
-    await localStore.saveSyncResponse(response);
+    if (localValues.hasDownloaded) await localStore.saveSyncResponse(response);
+    else await localStore.saveDownloadPage(response);
     onResponse(response);
     return response.hasMore || sendableOperations.length > MAX_BATCH_SIZE;
   }
