@@ -11,7 +11,7 @@ const FALLBACK_TEXTS = {
   coach:
     'I can explain a movement, tell you why your week changed, compare your work with the plan, or swap exercises. Try “swap bench press for push-ups”.',
   nutrition:
-    'I can swap, add or remove foods, find another dish, or tell you what’s left today. Try “swap chicken at lunch for tofu”.',
+    'I can swap, add or remove foods, find another dish, or tell you what’s left today. Try “add avocado to lunch”.',
 };
 
 function parsePhrase(assistant, phrase) {

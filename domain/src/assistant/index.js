@@ -1,6 +1,7 @@
 export * from './chatMessages.js';
 export * from './chatPrompt.js';
 export { parseModelReply } from './intents.js';
+export { formatFoodName } from './nutrition/foodLookup.js';
 export * from './nutrition/mealComparison.js';
 export * from './platePhoto.js';
 export { createDecisionPayload, getProposalStatus } from './proposals.js';

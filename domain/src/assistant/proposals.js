@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { findExercise } from '../catalog/exercises/index.js';
 import { groupBy } from '../collections/collections.js';
 import { listItemExclusions } from '../nutrition/exclusions.js';
+import { createMeal } from '../nutrition/meals.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { createUpsert } from '../records/records.js';
 import { isExerciseAllowed } from '../training/lifting/exerciseSelection.js';
@@ -31,9 +32,14 @@ function isSlotUnchanged({ sessionId, before }, records) {
   return session.exerciseSlots.some((slot) => isDeepEqual(slot, before));
 }
 
-function isMealUnchanged({ mealId, before }, records) {
-  const meal = records.meal[mealId];
-  return meal !== undefined && !meal.checked && isDeepEqual(meal.items, before.items);
+/** A dish can be proposed for a slot that has no record yet. */
+function getTargetMeal({ mealId, date, slot }, records) {
+  return records.meal[mealId] ?? createMeal({ date, slot });
+}
+
+function isMealUnchanged(change, records) {
+  const meal = getTargetMeal(change, records);
+  return !meal.checked && isDeepEqual(meal.items, change.before.items);
 }
 
 /** Returns whether the proposal's sessions and meals are still as it found them. */
@@ -48,9 +54,9 @@ export function listProposalChanges({ swapExercises = [], replaceMealItems = [] 
   const sessions = [...groupBy(swapExercises, (swap) => swap.sessionId)].map(([sessionId, swaps]) =>
     applySwaps(records.session[sessionId], swaps),
   );
-  const meals = replaceMealItems.map(({ mealId, after }) => ({
-    ...records.meal[mealId],
-    ...after,
+  const meals = replaceMealItems.map((change) => ({
+    ...getTargetMeal(change, records),
+    ...change.after,
   }));
   return [
     ...sessions.map((session) => createUpsert('session', session)),

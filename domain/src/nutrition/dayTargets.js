@@ -1,10 +1,18 @@
 import { findMaxBy, sumBy } from '../collections/collections.js';
-import { DAYS_PER_WEEK, getWeekStart, getWeekdayIndex, listDates } from '../dates/dates.js';
+import {
+  DAYS_PER_WEEK,
+  getWeekStart,
+  getWeekdayIndex,
+  listDates,
+  listWeekDates,
+} from '../dates/dates.js';
 import { findEffectiveRecord } from '../records/records.js';
 import { KCAL_PER_GRAM, MIN_LOSS_KCAL, areNutrientsEqual, calculateMinCarbsG } from './targets.js';
 
 const KCAL_FRACTION_PER_POINT = 0.05;
 const MAX_KCAL_FRACTION = 0.15;
+const LONG_RUN_MINUTES_PER_POINT = 30;
+const MIN_EXPLAINED_SHIFT_G = 10;
 
 const REST_DEMAND = { points: -1 };
 const DEMANDS_BY_FOCUS = {
@@ -22,19 +30,30 @@ const DEMANDS_BY_NEXT_DAY_FOCUS = {
   long: { points: 1.5, purpose: 'ahead of your long run' },
 };
 
+function getSessionDemand({ focus, runTarget }) {
+  const demand = DEMANDS_BY_FOCUS[focus];
+  if (focus !== 'long' || !runTarget) return demand;
+  const durationPoints = runTarget.durationMin / LONG_RUN_MINUTES_PER_POINT;
+  return { ...demand, points: Math.max(demand.points, durationPoints) };
+}
+
 function listWeekDemands(sessions, dates) {
-  const focusesByDay = dates.map((date) =>
-    sessions
-      .filter((session) => session.date === date && session.state !== 'skipped')
-      .map((session) => session.focus),
+  const sessionsByDay = dates.map((date) =>
+    sessions.filter((session) => session.date === date && session.state !== 'skipped'),
   );
-  return focusesByDay.slice(0, DAYS_PER_WEEK).map((focuses, dayIndex) => {
+  return sessionsByDay.slice(0, DAYS_PER_WEEK).map((daySessions, dayIndex) => {
     const demands = [
-      ...focuses.map((focus) => DEMANDS_BY_FOCUS[focus]),
-      ...focusesByDay[dayIndex + 1].map((focus) => DEMANDS_BY_NEXT_DAY_FOCUS[focus]),
+      ...daySessions.map(getSessionDemand),
+      ...sessionsByDay[dayIndex + 1].map(({ focus }) => DEMANDS_BY_NEXT_DAY_FOCUS[focus]),
     ];
     return findMaxBy(demands.filter(Boolean), (demand) => demand.points) ?? REST_DEMAND;
   });
+}
+
+/** Returns how far a day can drop before it reaches the carb floor or the kcal floor. */
+export function calculateSpareKcal(targets) {
+  const spareCarbsKcal = (targets.carbsG - calculateMinCarbsG(targets)) * KCAL_PER_GRAM.carbs;
+  return Math.max(0, Math.min(spareCarbsKcal, targets.kcal - MIN_LOSS_KCAL));
 }
 
 /** One scale serves the whole week, so that its shifts sum to zero under every limit. */
@@ -44,11 +63,7 @@ function calculateCarbShifts(targets, demands) {
   if (offsets.every((offset) => offset === 0)) return offsets;
 
   const maxRiseKcal = targets.kcal * MAX_KCAL_FRACTION;
-  const spareCarbsKcal = (targets.carbsG - calculateMinCarbsG(targets)) * KCAL_PER_GRAM.carbs;
-  const maxDropKcal = Math.max(
-    0,
-    Math.min(maxRiseKcal, spareCarbsKcal, targets.kcal - MIN_LOSS_KCAL),
-  );
+  const maxDropKcal = Math.min(maxRiseKcal, calculateSpareKcal(targets));
   const kcalPerPoint = Math.min(
     targets.kcal * KCAL_FRACTION_PER_POINT,
     maxRiseKcal / Math.max(...offsets),
@@ -72,6 +87,7 @@ function createLevelDay(targets) {
 }
 
 function describeShift(carbShiftG, demand) {
+  if (Math.abs(carbShiftG) < MIN_EXPLAINED_SHIFT_G) return null;
   if (carbShiftG > 0) return `${carbShiftG} g more carbs ${demand.purpose}.`;
   const dayName = demand === REST_DEMAND ? 'Rest day' : 'Lighter day';
   return `${dayName}: ${-carbShiftG} g of carbs move to your harder days.`;
@@ -79,8 +95,8 @@ function describeShift(carbShiftG, demand) {
 
 /**
  * Returns `{ kcal, proteinG, carbsG, fatG, carbShiftG, reason }` for `date`, with a null `reason`
- * on a level day. `targets` is the record in effect on `date`. `sessions` must include those of
- * its week and of the Monday after.
+ * for a shift under 10 g. `targets` is the record in effect on `date`. `sessions` must include
+ * those of its week and of the Monday after.
  */
 export function calculateDayTargets({ targets, sessions, date }) {
   const dates = listDates(getWeekStart(date), DAYS_PER_WEEK + 1);
@@ -114,11 +130,22 @@ function getPastDayTargets(targets, meals) {
     carbShiftG !== 0 && areNutrientsEqual(dayTargets, shiftCarbs(targets, carbShiftG));
   if (!isShifted) return createLevelDay(dayTargets);
 
+  const shiftedTargets = shiftCarbs(targets, carbShiftG);
+  if (Math.abs(carbShiftG) < MIN_EXPLAINED_SHIFT_G) return { ...shiftedTargets, reason: null };
   const reason =
     carbShiftG > 0
       ? `${carbShiftG} g more carbs for your training.`
       : `${-carbShiftG} g of carbs moved to your harder days.`;
-  return { ...shiftCarbs(targets, carbShiftG), reason };
+  return { ...shiftedTargets, reason };
+}
+
+/** As in illness: the week of `date` ends in skipped sessions, and has no other from `today` on. */
+function isRestOfWeekSkipped({ sessions, date, today }) {
+  const weekDates = listWeekDates(getWeekStart(date));
+  const weekSessions = sessions.filter((session) => weekDates.includes(session.date));
+  const isAfterTraining = (day) =>
+    weekSessions.every((session) => session.state === 'skipped' || session.date < day);
+  return isAfterTraining(today) && weekSessions.some((session) => isAfterTraining(session.date));
 }
 
 /**
@@ -128,5 +155,6 @@ function getPastDayTargets(targets, meals) {
 export function resolveDayTargets({ date, today, targetsList, sessions, meals }) {
   const targets = findEffectiveRecord(targetsList, date);
   if (date < today) return getPastDayTargets(targets, meals);
+  if (isRestOfWeekSkipped({ sessions, date, today })) return createLevelDay(targets);
   return calculateDayTargets({ targets, sessions, date });
 }

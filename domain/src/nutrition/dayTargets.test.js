@@ -133,3 +133,29 @@ test('keeps a past day’s target when the goal changed after its last meal', ()
 
   assert.equal(resolveMondayKcal({ meals }), 2345);
 });
+
+test('gives a two-hour run the full 15% of kcal', () => {
+  const sessions = buildSessions(FOUR_DAY_WEEK);
+  sessions.at(-1).runTarget = { durationMin: 127 };
+
+  assert.equal(listShifts(sessions)[5], 103);
+});
+
+test('gives no reason for a shift under 10 g', () => {
+  const [monday] = calculateWeek(buildSessions(FOUR_DAY_WEEK), buildTargets({ carbsG: 176 }));
+
+  assert.deepEqual([monday.carbShiftG, monday.reason], [5, null]);
+});
+
+test('takes no carbs from a day once the rest of its week is skipped', () => {
+  const [lift, run] = buildSessions(['lower', null, 'long']);
+  const sessions = [
+    { ...lift, state: 'done' },
+    { ...run, state: 'skipped' },
+  ];
+  const date = '2027-01-05';
+
+  const day = resolveDayTargets({ date, today: date, targetsList: [buildTargets()], sessions });
+
+  assert.equal(day.carbShiftG, 0);
+});

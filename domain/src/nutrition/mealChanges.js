@@ -25,7 +25,7 @@ const GRAM_RANGES_BY_GROUP = {
   meat: [30, 180],
   seafood: [50, 200],
   dairy: [20, 200],
-  plantProtein: [60, 280],
+  plantProtein: [60, 250],
   bakery: [25, 150],
   grain: [30, 350],
   nut: [8, 40],

@@ -88,14 +88,23 @@ export function getMealName(meal) {
     : `${names[0]}, ${secondName} and more`;
 }
 
-/** Splits a meal's `items` into the ingredients of `recipe` and whatever is served with it. */
+/**
+ * Splits a meal's `items` into the ingredients of `recipe` and whatever is served with it.
+ * `substitutions` are `{ food, item }`: a swap leaves its `item` at the index of the missing `food`.
+ */
 export function splitRecipeItems(recipe, items) {
-  const isIngredient = (item) => recipe.ingredients.some(({ foodId }) => foodId === item.foodId);
+  const isListed = (item) => recipe.ingredients.some(({ foodId }) => foodId === item.foodId);
+  const isSubstitution = ({ item }) => item?.source === 'assistant' && !isListed(item);
+  const missingEntries = recipe.ingredients
+    .map(({ food }, index) => ({ food, item: items[index] }))
+    .filter(({ food }) => !items.some((item) => item.foodId === food.id));
+  const substitutions = missingEntries.filter(isSubstitution);
+  const isIngredient = (item) =>
+    isListed(item) || substitutions.some((entry) => entry.item === item);
   return {
     ingredients: items.filter(isIngredient),
     sides: items.filter((item) => !isIngredient(item)),
-    omittedFoods: recipe.ingredients
-      .filter(({ foodId }) => !items.some((item) => item.foodId === foodId))
-      .map(({ food }) => food),
+    substitutions,
+    omittedFoods: missingEntries.filter((entry) => !isSubstitution(entry)).map(({ food }) => food),
   };
 }

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildMeal, buildMealItems } from '@kilomile/test/factories/meals.js';
+import { findRecipe } from '../catalog/recipes/index.js';
 import { sumNutrients } from './mealItems.js';
-import { getMealName, isDayOfMealsComplete } from './meals.js';
-import { formatItemCount } from './portionText.js';
+import { getMealName, isDayOfMealsComplete, splitRecipeItems } from './meals.js';
+import { formatItemCount, formatPortionCount } from './portionText.js';
 
 const LUNCH = buildMeal({ checked: true });
 const DINNER = buildMeal({ slot: 'dinner', checked: true });
@@ -54,3 +55,15 @@ for (const [foodId, grams, expected] of COUNT_CASES) {
     assert.equal(formatItemCount({ foodId, grams }), expected);
   });
 }
+
+test('gives an abbreviated measure no plural', () => {
+  assert.equal(formatPortionCount(2, { label: 'tbsp' }), '2 tbsp');
+});
+
+test('pairs a swapped-in food with the ingredient that it replaces', () => {
+  const items = [...buildMealItems({ egg: 100 }, 'assistant'), ...buildMeal().items.slice(1)];
+
+  const [{ food, item }] = splitRecipeItems(findRecipe('chicken-rice-bowl'), items).substitutions;
+
+  assert.deepEqual([food.name, item.food], ['Chicken breast, cooked', 'Egg']);
+});

@@ -1,12 +1,18 @@
 import { findFood } from '../catalog/foods/index.js';
 import { MAX_ITEM_GRAMS } from './mealItems.js';
 
+const ABBREVIATED_LABELS = ['tbsp', 'tsp'];
+
+function pluralizeLabel(label) {
+  if (ABBREVIATED_LABELS.includes(label)) return label;
+  return /(ch|tomato)$/.test(label) ? `${label}es` : `${label}s`;
+}
+
 /** `count` must be a multiple of 0.5. */
 export function formatPortionCount(count, { label }) {
   const wholeText = count < 1 ? '' : Math.floor(count);
   const halfText = Number.isInteger(count) ? '' : '½';
-  const pluralLabel = /(ch|tomato)$/.test(label) ? `${label}es` : `${label}s`;
-  return `${wholeText}${halfText} ${count > 1 ? pluralLabel : label}`;
+  return `${wholeText}${halfText} ${count > 1 ? pluralizeLabel(label) : label}`;
 }
 
 /** Returns "2 eggs" or "1½ bananas" for a counted food in whole or half portions, or else null. */

@@ -2,11 +2,13 @@ import Fuse from 'fuse.js';
 import { sortBy } from '../collections/collections.js';
 
 const FUSE_OPTIONS = { keys: ['name', 'aliases'], threshold: 0.35, ignoreDiacritics: true };
+// Allows one wrong letter in four, at the start of a word and not in its middle.
+const WORD_FUSE_OPTIONS = { threshold: 0.3, distance: 10 };
 // Fuse's time grows with the length of the query, and no name is this long.
 const MAX_QUERY_LENGTH = 64;
 const COMBINING_MARK_OR_APOSTROPHE = /[\u0300-\u036f'’]/g;
 const WORD_SEPARATOR = /[\s,.;:!?()/&%"-]+/;
-const INFLECTED_WORD = /^(.{3,}?)(?:ies|es|s|y|e)$/;
+const INFLECTED_WORD = /^(.{2,}?)(?:ies|es|s|y|e)$/;
 
 const RANKS = {
   name: 0,
@@ -29,7 +31,7 @@ function parsePhrase(text) {
   const words = splitWords(text);
   const prefixes = words.map((word) => ` ${word}`);
   const stems = words.map((word) => ` ${word.replace(INFLECTED_WORD, '$1')} `);
-  return { prefixes, stems, prefixText: prefixes.join(''), stemText: stems.join('') };
+  return { words, prefixes, stems, prefixText: prefixes.join(''), stemText: stems.join('') };
 }
 
 function indexEntry(entry) {
@@ -59,6 +61,25 @@ function rankMatch({ name, baseName, aliases }, query) {
   return containsEveryWord(name, query) ? RANKS.namePrefixes : RANKS.other;
 }
 
+/** Matches "feta cheese" to the entry named "Feta" whose `genericName` is "cheese". */
+function isNameWithGenericName({ entry, baseName }, query) {
+  if (!entry.genericName || !query.stemText.startsWith(baseName.stemText)) return false;
+  return query.stemText === baseName.stemText + parsePhrase(entry.genericName).stemText;
+}
+
+/** Fuse alone would match "pesto sauce" to "tomato sauce", and "latte" to "chocolate". */
+function resemblesEveryWord(phrase, query) {
+  const wordFuse = new Fuse(phrase.words, WORD_FUSE_OPTIONS);
+  const unspacedText = phrase.words.join('');
+  return (
+    unspacedText.includes(query.words.join('')) ||
+    query.words.every(
+      (word, index) =>
+        phrase.stemText.includes(query.stems[index]) || wordFuse.search(word).length > 0,
+    )
+  );
+}
+
 /**
  * Returns `searchCatalog(query)` over the `name` and `aliases` of `entries`, best match first.
  * Equal matches keep the order of `entries`. Fuse runs only when no entry has the query's words.
@@ -72,12 +93,18 @@ export function createCatalogSearch(entries) {
     if (query.prefixes.length === 0) return [];
 
     indexedEntries ??= entries.map(indexEntry);
-    const matches = indexedEntries.filter(({ allWords }) => containsEveryWord(allWords, query));
+    const matches = indexedEntries.filter(
+      (candidate) =>
+        containsEveryWord(candidate.allWords, query) || isNameWithGenericName(candidate, query),
+    );
     if (matches.length > 0) {
       return sortBy(matches, (match) => rankMatch(match, query)).map((match) => match.entry);
     }
 
     fuse ??= new Fuse(entries, FUSE_OPTIONS);
-    return fuse.search(query.prefixText.trim()).map((result) => result.item);
+    return fuse
+      .search(query.prefixText.trim())
+      .filter(({ refIndex }) => resemblesEveryWord(indexedEntries[refIndex].allWords, query))
+      .map((result) => result.item);
   };
 }

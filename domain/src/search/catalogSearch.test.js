@@ -17,6 +17,7 @@ const FIRST_RESULT_CASES = [
   ['a plural without its hyphen', 'pull ups', 'Pull-up'],
   ['a name without its apostrophe', 'farmers carry', 'Farmer’s carry'],
   ['a name in another script', 'борщ', 'Борщ'],
+  ['a name without its space', 'benchpress', 'Bench press'],
   ['a misspelled name', 'bensh pres', 'Bench press'],
 ];
 
@@ -26,7 +27,7 @@ for (const [description, query, expectedName] of FIRST_RESULT_CASES) {
   });
 }
 
-for (const query of ['', '  ', '()', 'zzzzzz']) {
+for (const query of ['', '  ', '()', 'zzzzzz', 'leg press']) {
   test(`finds nothing for "${query}"`, () => {
     assert.deepEqual(searchCatalog(query), []);
   });

@@ -14,11 +14,11 @@ export const ASSISTANT_DETAILS = {
     title: 'Nutrition assistant',
     subtitle: 'Knows your menu and targets',
     buttonLabel: 'Open nutrition assistant',
-    screenName: 'NutritionAssistant',
+    screenName: 'Assistant',
     placeholder: 'Ask or swap a food',
     illustration: 'meal',
     greeting: 'Fancy something else?',
     introduction:
-      'Say “swap chicken at lunch for tofu”, and I’ll redo the grams to keep you on target.',
+      'Say “add avocado to lunch” or name a food to swap, and I’ll redo the grams to keep you on target.',
   },
 };

@@ -284,3 +284,15 @@ test('points an athlete without a plan to Today', () => {
 
   assert.match(reply.text, /^You don’t have a plan yet/);
 });
+
+test('offers only related exercises for a vague replacement', () => {
+  const reply = requestSwaps([{ name: 'bench press', replacement: 'dumbbells' }]);
+
+  assert.doesNotMatch(reply.text, /deadlift|hip thrust/);
+});
+
+test('warns that a race is too soon', () => {
+  const records = buildRecords({ raceGoal: { distance: 'marathon', date: '2027-02-14' } });
+
+  assert.match(askCoach({ type: 'explainRace' }, records).text, /That date is too soon/);
+});

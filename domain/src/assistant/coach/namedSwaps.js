@@ -63,15 +63,22 @@ function describeConflict(exercise, { session, limits }) {
 }
 
 function resolveReplacement({ session, slot, profile, limits }, name) {
+  const alternatives = rankAlternatives({ slot, session, profile, ...limits });
   if (!name) {
-    const [exercise] = rankAlternatives({ slot, session, profile, ...limits });
+    const [exercise] = alternatives;
     return exercise ? { exercise } : { problem: describeMissingAlternative(slot) };
   }
 
   const matches = narrowMatches(searchExercises(name), name);
   if (matches.length === 0) return { problem: `I don’t know an exercise called “${name}”.` };
-  const exercises = matches.filter((exercise) => !describeConflict(exercise, { session, limits }));
-  if (exercises.length === 0) return { problem: describeConflict(matches[0], { session, limits }) };
+  const allowedMatches = matches.filter(
+    (exercise) => !describeConflict(exercise, { session, limits }),
+  );
+  if (allowedMatches.length === 0)
+    return { problem: describeConflict(matches[0], { session, limits }) };
+
+  const relatedMatches = alternatives.filter((exercise) => allowedMatches.includes(exercise));
+  const exercises = relatedMatches.length > 0 ? relatedMatches : allowedMatches;
   if (exercises.length > 1) return { ambiguity: { field: 'replacement', exercises } };
   return { exercise: exercises[0] };
 }

@@ -2,12 +2,16 @@ import { formatLongDate } from '../../dates/dateFormats.js';
 import { countDaysBetween } from '../../dates/dates.js';
 import { formatCount } from '../../numbers/numberText.js';
 import { RACE_DISTANCES } from '../../profile/profileOptions.js';
-import { estimateFinishRange } from '../../running/raceDemands.js';
-import { PHASE_DESCRIPTIONS, PHASE_LABELS, getRacePhase } from '../../running/racePhases.js';
-import { listRaceWeeks } from '../../running/raceReadiness.js';
+import { describeFinishEstimate } from '../../review/raceOutlook.js';
+import {
+  PHASE_DESCRIPTIONS,
+  PHASE_LABELS,
+  getRacePhase,
+  isTapering,
+} from '../../running/racePhases.js';
+import { listRaceWeeks, listReadinessProblems } from '../../running/raceReadiness.js';
 import { describeAdjustments } from '../../training/plan/adjustmentText.js';
 import { countBuildWeeks, isLighterWeekDue } from '../../training/plan/checkIn.js';
-import { formatDuration } from '../../units/durations.js';
 import { formatDistance } from '../../units/units.js';
 import { listWeekSessions } from '../athleteContext.js';
 import { createReply, formatBulletList, joinParagraphs } from '../replyText.js';
@@ -42,7 +46,7 @@ function describeNextPhase(raceGoal, today) {
   return `${PHASE_LABELS[phase]} phase from ${formatLongDate(startDate)}`;
 }
 
-export function explainRace({ profile: { raceGoal }, week, today }) {
+export function explainRace({ profile: { raceGoal, distanceUnit }, week, today }) {
   const phase = getRacePhase(raceGoal, today);
   if (phase === null)
     return createReply(
@@ -54,10 +58,14 @@ export function explainRace({ profile: { raceGoal }, week, today }) {
     );
 
   const dayCount = countDaysBetween(today, raceGoal.date);
-  const { fastestSec, slowestSec } = estimateFinishRange(
-    raceGoal.distance,
-    week.thresholdPaceSecPerKm,
-  );
+  const { timeRange } = describeFinishEstimate({
+    distance: raceGoal.distance,
+    thresholdPaceSecPerKm: week.thresholdPaceSecPerKm,
+    distanceUnit,
+  });
+  const problems = isTapering(phase)
+    ? []
+    : listReadinessProblems({ week, raceGoal, today, distanceUnit });
   return createReply(
     joinParagraphs([
       `You’re in the ${PHASE_LABELS[phase].toLowerCase()} phase. ${PHASE_DESCRIPTIONS[phase]}.`,
@@ -65,10 +73,11 @@ export function explainRace({ profile: { raceGoal }, week, today }) {
         `${RACE_DISTANCES[raceGoal.distance].label} on ${formatLongDate(raceGoal.date)}`,
         [
           dayCount === 0 ? 'That’s today' : `${formatCount(dayCount, 'day')} to go`,
-          `Estimated finish ${formatDuration(fastestSec)} to ${formatDuration(slowestSec)}`,
+          `Estimated finish ${timeRange}`,
           describeNextPhase(raceGoal, today),
         ],
       ),
+      ...problems.map(({ title, message }) => `${title}. ${message}`),
     ]),
   );
 }

@@ -1,4 +1,5 @@
 import { formatNumber } from '../../numbers/numberText.js';
+import { calculateSpareKcal } from '../../nutrition/dayTargets.js';
 import { sumNutrients } from '../../nutrition/mealItems.js';
 import {
   MEAL_SLOT_LABELS,
@@ -42,6 +43,14 @@ export function showRemaining(context) {
   );
 }
 
+function describeShiftRule(targets) {
+  if (targets.hasLevelDays)
+    return 'You chose level days in Profile, so every day has the same target.';
+  if (calculateSpareKcal(targets) === 0)
+    return 'Your target is already as low as training allows, so no day has carbs to spare and every day is the same.';
+  return 'With a plan, carbs move from rest days to long and hard days. Protein stays level, and the week still averages out.';
+}
+
 export function explainDayTargets(context, { day }) {
   const { profile, today } = context;
   const date = resolveDate(day, today);
@@ -50,15 +59,13 @@ export function explainDayTargets(context, { day }) {
   const figures = [
     `Target: ${formatNumber(kcal)} kcal`,
     `Average day: ${formatNumber(average.kcal)} kcal`,
-    reason ?? 'No carbs move to or from this day.',
+    reason ?? 'Few or no carbs move to or from this day.',
   ];
 
   return createReply(
     joinParagraphs([
       formatBulletList(`For ${formatDayPossessive(date, today)} meals`, figures),
-      average.hasLevelDays
-        ? 'You chose level days in Profile, so every day has the same target.'
-        : 'With a plan, carbs move from rest days to long and hard days. Protein stays level, and the week still averages out.',
+      describeShiftRule(average),
       calculateTargets(profile, date).derivation.limit === 'race' &&
         'Your calorie deficit is paused for the taper and race week.',
     ]),

@@ -29,7 +29,7 @@ function findAnotherDish({ records, profile }, meal, targets) {
 }
 
 export function proposeAnotherDish(context, intent) {
-  const { meal, reply } = resolveMeal(context, intent);
+  const { meal, reply } = resolveMeal(context, intent, { allowsEmpty: true });
   if (reply) return reply;
 
   const targets = getDayTargets(context, meal.date);

@@ -11,7 +11,7 @@ import { getDayTargets } from '../athleteContext.js';
 import { createReply, joinParagraphs } from '../replyText.js';
 import { formatFoodName, resolveNewFood, suggestFoods } from './foodLookup.js';
 import { listItemChanges } from './mealComparison.js';
-import { formatMealName, resolveMeal, resolveMealItem } from './mealLookup.js';
+import { MANUAL_EDIT_HINT, formatMealName, resolveMeal, resolveMealItem } from './mealLookup.js';
 import { createMealProposal, isWithinKcalTolerance } from './mealProposal.js';
 
 const MIN_MENTIONED_PROTEIN_DROP_G = 8;
@@ -56,7 +56,7 @@ function proposeItems(context, intent, { meal, item, condition, solveItems }) {
   const mealName = formatMealName(meal, context.today);
 
   if (!keepsMealKcal(meal, items, shareKcal) || !mealItemsSchema.isValidSync(items)) {
-    const text = `I can’t keep ${mealName} near its ${formatNumber(shareKcal)} kcal ${condition}, so nothing has changed.`;
+    const text = `I can’t keep ${mealName} near its ${formatNumber(shareKcal)} kcal ${condition}, so nothing has changed. ${MANUAL_EDIT_HINT}`;
     const dishIntent = { type: 'chooseAnotherDish', day: intent.day, slot: meal.slot };
     return createReply(text, {
       suggestions: [{ text: `Another ${meal.slot}`, intent: dishIntent }],
@@ -96,7 +96,11 @@ export function swapFood(context, intent) {
       intent,
       'replacement',
     );
-    return createReply(`What would you like instead of the ${itemName}?`, { suggestions });
+    const text = joinParagraphs([
+      `What would you like instead of the ${itemName}?`,
+      'To keep a food off every menu, add it to “Foods you dislike” on the Nutrition tab.',
+    ]);
+    return createReply(text, { suggestions });
   }
 
   const { food, grams, reply: foodReply } = resolveNewFood(context, intent, 'replacement');

@@ -7,6 +7,8 @@ import { UNSPECIFIED } from '../intents.js';
 import { narrowMatches } from '../nameMatching.js';
 import { createReply, formatDayPossessive } from '../replyText.js';
 
+export const MANUAL_EDIT_HINT = 'To log exactly what you ate, open the meal on the Nutrition tab.';
+
 /** Formats as "lunch" for today, and otherwise as "tomorrow’s lunch" or "Friday’s lunch". */
 export function formatMealName({ date, slot }, today) {
   if (date !== today) return `${formatDayPossessive(date, today)} ${slot}`;
@@ -14,28 +16,32 @@ export function formatMealName({ date, slot }, today) {
 }
 
 /** Returns the unchecked `meals` that `intent` can mean, or else the `reply` that says why none. */
-function resolveOpenMeals({ records, today }, { day, slot }) {
+function resolveOpenMeals({ records, today }, { day, slot }, { allowsEmpty = false } = {}) {
   const date = resolveDate(day, today);
-  const filledMeals = listDayMeals(records.meal, date).filter(
-    (meal) => hasItems(meal) && (slot === UNSPECIFIED || meal.slot === slot),
+  const matchingMeals = listDayMeals(records.meal, date).filter(
+    (meal) => (allowsEmpty || hasItems(meal)) && (slot === UNSPECIFIED || meal.slot === slot),
   );
-  const meals = filledMeals.filter((meal) => !meal.checked);
+  const meals = matchingMeals.filter((meal) => !meal.checked);
   const scopeName =
     slot === UNSPECIFIED
       ? `${formatDayPossessive(date, today)} menu`
       : formatMealName({ date, slot }, today);
   if (meals.length > 0) return { meals, scopeName };
 
-  const text =
-    filledMeals.length > 0
-      ? `You’ve already checked off ${scopeName}. Uncheck it first, and I can change it.`
-      : `There’s nothing planned for ${scopeName} yet.`;
-  return { reply: createReply(text) };
+  if (matchingMeals.length > 0) {
+    const text = `You’ve already checked off ${scopeName}. Uncheck it first, and I can change it. ${MANUAL_EDIT_HINT}`;
+    return { reply: createReply(text) };
+  }
+  const text = `There’s nothing planned for ${scopeName} yet, but I can suggest a dish. ${MANUAL_EDIT_HINT}`;
+  const suggestions = [
+    { text: 'Suggest a dish', intent: { type: 'chooseAnotherDish', day, slot } },
+  ];
+  return { reply: createReply(text, { suggestions }) };
 }
 
 /** Returns the one `meal` that `intent` means, or else a `reply`. */
-export function resolveMeal(context, intent) {
-  const { meals, reply } = resolveOpenMeals(context, intent);
+export function resolveMeal(context, intent, options) {
+  const { meals, reply } = resolveOpenMeals(context, intent, options);
   if (reply) return { reply };
   if (meals.length === 1) return { meal: meals[0] };
 

@@ -5,7 +5,7 @@ import {
   buildChatRecords,
   buildPlannedMeal,
 } from '@kilomile/test/factories/chats.js';
-import { listItemChanges, sumNutrients } from '../../index.js';
+import { getProposalStatus, listItemChanges, sumNutrients } from '../../index.js';
 
 const TOFU_SWAP = { type: 'swapFood', food: 'chicken', replacement: 'tofu' };
 
@@ -181,4 +181,28 @@ test('lists removed, new and resized items in that order', () => {
     { food: 'Avocado', beforeGrams: null, afterGrams: 50 },
     { food: 'Olive oil', beforeGrams: 12, afterGrams: 3 },
   ]);
+});
+
+test('proposes a dish that can be applied to an empty meal', () => {
+  const records = buildRecords({ meals: [] });
+
+  const reply = askAssistant({ type: 'chooseAnotherDish', slot: 'dinner' }, records);
+
+  assert.equal(getProposalStatus(reply, records), 'open');
+});
+
+test('offers a dish when asked to add a food to an empty meal', () => {
+  const reply = askAssistant({ type: 'addFood', food: 'banana', slot: 'dinner' });
+
+  assert.equal(reply.suggestions[0].text, 'Suggest a dish');
+});
+
+test('says why no carbs move at the carb floor', () => {
+  const records = buildRecords();
+  Object.assign(records.targets['2027-01-04'], { kcal: 1700, carbsG: 160, hasLevelDays: false });
+
+  assert.match(
+    askAssistant({ type: 'explainDayTargets' }, records).text,
+    /no day has carbs to spare/,
+  );
 });

@@ -107,4 +107,19 @@ export const DRINK_FOODS = [
     aliases: ['vodka', 'gin', 'whisky', 'rum'],
     portions: { shot: 42 },
   }),
+  defineFood('cider', 'Cider', {
+    usda: ['14250', 56, 0, 5.92, 0],
+    aliases: ['hard cider'],
+    portions: { bottle: 355, pint: 568 },
+  }),
+  defineFood('fruit-smoothie', 'Fruit smoothie', {
+    usda: ['09531', 50, 0.48, 11.66, 0.27],
+    aliases: ['smoothie'],
+    portions: { cup: 228 },
+  }),
+  defineFood('yogurt-smoothie', 'Smoothie with yogurt', {
+    usda: ['21521', 65, 0.86, 15.05, 0.14],
+    tags: ['dairy'],
+    portions: { serving: 347 },
+  }),
 ];

@@ -60,10 +60,19 @@ const SEARCH_CASES = [
   ['courgette', 'Zucchini'],
   ['brocolli', 'Broccoli'],
   ['bananna', 'Banana'],
+  ['pesto sauce', 'Pesto'],
+  ['feta cheese', 'Feta'],
+  ['naan bread', 'Naan'],
 ];
 
 for (const [query, expectedName] of SEARCH_CASES) {
   test(`finds ${expectedName} first for "${query}"`, () => {
     assert.equal(searchFoods(query)[0].name, expectedName);
+  });
+}
+
+for (const query of ['paneer', 'latte', 'oat milk', 'unicorn steak']) {
+  test(`offers no other food for "${query}"`, () => {
+    assert.deepEqual(searchFoods(query), []);
   });
 }

@@ -133,4 +133,10 @@ export const PANTRY_FOODS = [
     usda: ['19165', 228, 19.6, 57.9, 13.7],
     portions: { tbsp: 5 },
   }),
+  defineFood('satay-sauce', 'Satay sauce', {
+    usda: ['27059', 257, 6.31, 22.02, 16.02],
+    aliases: ['peanut sauce'],
+    tags: ['peanut', 'soy', 'gluten'],
+    portions: { tbsp: 18 },
+  }),
 ];

@@ -2,8 +2,14 @@ import { defineFood } from './defineFood.js';
 
 export const PLANT_PROTEIN_FOODS = [
   defineFood('firm-tofu', 'Firm tofu', {
-    usda: ['16426', 144, 17.27, 2.78, 8.72],
+    usda: ['16126', 78, 9.04, 2.85, 4.17],
     aliases: ['tofu', 'bean curd'],
+    tags: ['soy'],
+    portions: { slice: 80 },
+  }),
+  defineFood('super-firm-tofu', 'Super-firm tofu', {
+    usda: ['16426', 144, 17.27, 2.78, 8.72],
+    aliases: ['high-protein tofu', 'pressed tofu'],
     tags: ['soy'],
     portions: { slice: 80 },
   }),

@@ -183,4 +183,34 @@ export const PREPARED_FOODS = [
     tags: ['egg', 'dairy'],
     portions: { omelette: 122 },
   }),
+  defineFood('turkey-sandwich', 'Turkey sandwich', {
+    usda: ['21155', 147, 9.12, 22.42, 2.31],
+    aliases: ['turkey sub'],
+    tags: ['meat', 'gluten', 'dairy', 'egg', 'soy', 'sesame'],
+    portions: { sandwich: 184 },
+  }),
+  defineFood('ham-sandwich', 'Ham sandwich', {
+    usda: ['21156', 151, 9.12, 22.91, 2.53],
+    aliases: ['ham sub'],
+    tags: ['meat', 'pork', 'gluten', 'dairy', 'egg', 'soy', 'sesame'],
+    portions: { sandwich: 184 },
+  }),
+  defineFood('tuna-sandwich', 'Tuna sandwich', {
+    usda: ['21126', 218, 12.33, 15.95, 12.04],
+    aliases: ['tuna sub'],
+    tags: ['fish', 'gluten', 'dairy', 'egg', 'soy', 'sesame'],
+    portions: { sandwich: 237 },
+  }),
+  defineFood('blt-sandwich', 'Bacon and tomato sandwich', {
+    usda: ['21162', 205, 10.06, 26.66, 6.41],
+    aliases: ['blt'],
+    tags: ['meat', 'pork', 'gluten', 'dairy', 'egg', 'soy', 'sesame'],
+    portions: { sandwich: 148 },
+  }),
+  defineFood('chicken-curry', 'Chicken curry, ready meal', {
+    usda: ['22989', 110, 5.9, 15.6, 3],
+    aliases: ['curry'],
+    tags: ['meat', 'fish', 'shellfish', 'gluten', 'soy', 'sesame'],
+    portions: { serving: 269 },
+  }),
 ];

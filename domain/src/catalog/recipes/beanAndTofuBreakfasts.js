@@ -6,7 +6,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     cuisine: 'American',
     minutes: 12,
     gramRanges: {
-      'firm-tofu': [90, 250],
+      'super-firm-tofu': [90, 250],
       'whole-wheat-bread': [35, 140],
       spinach: [30, 90],
       mushrooms: [60, 150],
@@ -25,7 +25,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
-      'firm-tofu': [90, 250],
+      'super-firm-tofu': [90, 250],
       'corn-tortilla': [50, 150],
       'black-beans-cooked': [30, 160],
       salsa: [30, 90],
@@ -44,7 +44,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     gramRanges: {
       'soy-mince-dry': [25, 70],
       'potato-cooked': [80, 400],
-      'firm-tofu': [40, 160],
+      'super-firm-tofu': [40, 160],
       'red-bell-pepper': [50, 140],
       spinach: [30, 90],
       'olive-oil': [2, 10],

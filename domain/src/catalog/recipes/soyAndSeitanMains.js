@@ -6,7 +6,7 @@ export const SOY_AND_SEITAN_MAINS = [
     cuisine: 'Chinese',
     minutes: 20,
     gramRanges: {
-      'firm-tofu': [90, 250],
+      'super-firm-tofu': [90, 250],
       'white-rice-cooked': [70, 500],
       broccoli: [80, 200],
       tamari: [8, 22],
@@ -26,7 +26,7 @@ export const SOY_AND_SEITAN_MAINS = [
     cuisine: 'Thai',
     minutes: 25,
     gramRanges: {
-      'firm-tofu': [90, 250],
+      'super-firm-tofu': [90, 250],
       'rice-noodles-cooked': [70, 480],
       'bean-sprouts': [60, 150],
       peanuts: [5, 25],
@@ -47,7 +47,7 @@ export const SOY_AND_SEITAN_MAINS = [
     cuisine: 'Chinese',
     minutes: 25,
     gramRanges: {
-      'firm-tofu': [80, 220],
+      'super-firm-tofu': [80, 220],
       'soy-mince-dry': [15, 50],
       'white-rice-cooked': [50, 450],
       'shiitake-mushrooms': [50, 120],
@@ -67,7 +67,7 @@ export const SOY_AND_SEITAN_MAINS = [
     cuisine: 'Indian',
     minutes: 25,
     gramRanges: {
-      'firm-tofu': [90, 250],
+      'super-firm-tofu': [90, 250],
       'white-rice-cooked': [70, 500],
       spinach: [120, 250],
       'tomatoes-canned': [60, 160],

@@ -110,7 +110,7 @@ export const VEGAN_SNACKS = [
     dishType: 'plate',
     cuisine: 'Japanese',
     minutes: 20,
-    gramRanges: { 'firm-tofu': [80, 200], 'teriyaki-sauce': [10, 30], cucumber: [50, 130] },
+    gramRanges: { 'super-firm-tofu': [80, 200], 'teriyaki-sauce': [10, 30], cucumber: [50, 130] },
     steps: [
       'Bake cubes of tofu in a hot oven for 18 minutes.',
       'Toss them in the sauce, and serve with cucumber sticks.',

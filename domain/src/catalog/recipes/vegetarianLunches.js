@@ -81,7 +81,7 @@ export const VEGETARIAN_LUNCHES = [
     cuisine: 'Vietnamese',
     minutes: 20,
     gramRanges: {
-      'firm-tofu': [90, 250],
+      'super-firm-tofu': [90, 250],
       'sourdough-bread': [45, 225],
       carrot: [40, 120],
       cucumber: [50, 130],
@@ -103,7 +103,7 @@ export const VEGETARIAN_LUNCHES = [
     gramRanges: {
       edamame: [70, 200],
       'soba-noodles-cooked': [70, 450],
-      'firm-tofu': [50, 200],
+      'super-firm-tofu': [50, 200],
       cucumber: [50, 130],
       'soy-sauce': [8, 22],
       'sesame-oil': [2, 8],

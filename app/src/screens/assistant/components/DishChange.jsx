@@ -1,4 +1,4 @@
-import { findRecipe, getMealName } from '@kilomile/domain';
+import { findRecipe, getMealName, hasItems } from '@kilomile/domain';
 import { ListRow } from '../../../components/index.js';
 import { DishTile } from '../../nutrition/components/DishTile.jsx';
 import { ItemList } from '../../nutrition/components/ItemList.jsx';
@@ -11,7 +11,7 @@ export function DishChange({ change: { before, after } }) {
         leading={<DishTile dishType={findRecipe(after.recipeId)?.dishType} size={48} />}
         title={getMealName(after)}
         titleColor="success"
-        subtitle={`replaces ${getMealName(before)}`}
+        subtitle={hasItems(before) ? `replaces ${getMealName(before)}` : undefined}
       />
       <ItemList items={after.items} />
     </>

@@ -1,11 +1,12 @@
 import {
   MEAL_SLOT_LABELS,
   formatNumber,
-  formatWeekday,
+  formatRelativeDay,
   listItemChanges,
   sumNutrients,
 } from '@kilomile/domain';
 import { AppText, Divider, StatRow } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
 import { ChangeRow } from './ChangeRow.jsx';
 import { DishChange } from './DishChange.jsx';
 
@@ -21,18 +22,18 @@ function createStat(name, value, previousValue) {
 }
 
 /** `change` is one entry of a proposal's `replaceMealItems`. */
-export function MealChange({ change, messageDate }) {
+export function MealChange({ change }) {
   const before = sumNutrients(change.before.items);
   const after = sumNutrients(change.after.items);
   const isNewDish = change.after.recipeId !== change.before.recipeId;
-  const mealName =
-    change.date === messageDate
-      ? MEAL_SLOT_LABELS[change.slot]
-      : `${formatWeekday(change.date)} ${change.slot}`;
+  const dayName = formatRelativeDay(change.date, useToday());
 
   return (
     <>
-      <AppText variant="overline" color="assistant">{`Proposed change · ${mealName}`}</AppText>
+      <AppText
+        variant="overline"
+        color="assistant"
+      >{`Proposal · ${dayName} · ${MEAL_SLOT_LABELS[change.slot]}`}</AppText>
       {isNewDish && <DishChange change={change} />}
       {!isNewDish &&
         listItemChanges(change).map(({ food, beforeGrams, afterGrams }, index) => (

@@ -17,7 +17,7 @@ export function ProposalCard({ message }) {
     <Card style={[styles.card, surface]}>
       {swapExercises && <ExerciseSwaps swaps={swapExercises} />}
       {replaceMealItems.map((change) => (
-        <MealChange key={change.mealId} change={change} messageDate={message.date} />
+        <MealChange key={change.mealId} change={change} />
       ))}
       <ProposalActions message={message} />
     </Card>

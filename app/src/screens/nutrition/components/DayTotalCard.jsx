@@ -15,7 +15,7 @@ export function DayTotalCard({ day: { planned, targets, misses } }) {
         <Note
           icon="alert-circle-outline"
           color="run"
-        >{`This day is ${misses.map(formatMenuMiss).join(' and ')}.`}</Note>
+        >{`Against your targets: ${misses.map(formatMenuMiss).join(', ')}.`}</Note>
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { formatNumber, splitRecipeItems, sumNutrients } from '@kilomile/domain';
+import { formatFoodName, formatNumber, splitRecipeItems, sumNutrients } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -15,7 +15,7 @@ import { ItemList } from './ItemList.jsx';
 import { RawWeightsNote } from './RawWeightsNote.jsx';
 
 export function RecipeSheet({ isOpen, recipe, items, onClose }) {
-  const { ingredients, sides, omittedFoods } = splitRecipeItems(recipe, items);
+  const { ingredients, sides, substitutions, omittedFoods } = splitRecipeItems(recipe, items);
   const nutrients = sumNutrients(items);
   return (
     <Sheet
@@ -46,6 +46,13 @@ export function RecipeSheet({ isOpen, recipe, items, onClose }) {
       {sides.length > 0 && <ItemList items={sides} />}
       <RawWeightsNote items={items} />
       <SectionLabel>Method</SectionLabel>
+      {substitutions.map(({ food, item }) => (
+        <Note
+          key={food.id}
+          icon="swap-horizontal"
+          color="assistant"
+        >{`Use ${formatFoodName(item.food)} in place of the ${formatFoodName(food.name)}, and adjust the cooking time.`}</Note>
+      ))}
       {recipe.steps.map((step, index) => (
         <Row key={step} gap="md" align="flex-start">
           <Pill label={String(index + 1)} color="success" style={styles.stepNumber} />

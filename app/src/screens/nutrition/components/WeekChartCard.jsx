@@ -42,8 +42,12 @@ export function WeekChartCard({ days }) {
             aria-label={`${formatWeekday(date)}: ${formatNumber(eaten.kcal)} of ${formatKcal(targets)}`}
             style={styles.column}
           >
-            <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={1.1}>
-              {formatNumber(targets.kcal)}
+            <AppText
+              variant="micro"
+              color={eaten.kcal > 0 ? 'success' : 'textSecondary'}
+              maxFontSizeMultiplier={1.1}
+            >
+              {eaten.kcal > 0 ? formatNumber(eaten.kcal) : NO_VALUE}
             </AppText>
             <View
               style={[

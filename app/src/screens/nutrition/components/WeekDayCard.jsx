@@ -30,7 +30,7 @@ export function WeekDayCard({ day, onPress }) {
               {subtitle}
             </AppText>
           </View>
-          {targets.carbShiftG !== 0 && (
+          {targets.reason && (
             <Pill
               label={`${formatSignedNumber(targets.carbShiftG)} g carbs`}
               color={targets.carbShiftG > 0 ? 'lift' : 'textSecondary'}
