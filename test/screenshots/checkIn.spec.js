@@ -14,12 +14,13 @@ test('a check-in with knee pain', async ({ phone }) => {
   await phone.pressControl(/^Weekly check-in/);
   await captureScreen(phone, 'check-in');
 
-  await phone.pressControl('Joint pain 6', 'radio');
+  await phone.pressControl('Joint pain 8', 'radio');
   await phone.pressControl('Submit check-in');
   await captureScreen(phone, 'check-in-invalid');
 
   await phone.pressControl('Effort 6', 'radio');
   await phone.pressControl('Knee', 'radio');
+  await phone.typeText('Weight', '78,4');
   await scrollToText(phone, /^Submitting closes/);
   await captureScreen(phone, 'check-in-pain');
 
@@ -33,7 +34,7 @@ test('a check-in with knee pain', async ({ phone }) => {
   await captureScreen(phone, 'week-changes');
 
   await phone.pressControl(/^Heavier loads/);
-  await scrollToText(phone, /^If the pain is sharp/);
+  await scrollToText(phone, /^Heavier loads/);
   await captureScreen(phone, 'week-changes-expanded');
 });
 

@@ -1,6 +1,11 @@
 import { formatCount } from '../numbers/numberText.js';
-import { applyCompletion } from '../training/plan/checkIn.js';
+import { profileSchema } from '../profile/profileSchema.js';
+import { applyCompletion, checkInSchema } from '../training/plan/checkIn.js';
 import { isSessionOpen } from '../training/sessions.js';
+
+export const checkInFormSchema = checkInSchema.shape({
+  weightKg: profileSchema.fields.weightKg.notRequired(),
+});
 
 export function createCheckInAnswers(weekId) {
   return {
@@ -10,6 +15,7 @@ export function createCheckInAnswers(weekId) {
     painArea: null,
     completedSessionIds: [],
     takesLighterWeek: true,
+    weightKg: null,
   };
 }
 

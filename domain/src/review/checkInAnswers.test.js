@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildLift, buildRun } from '@kilomile/test/factories/reviewRecords.js';
-import { createCheckInRequest, describeEarlyClose } from './checkInAnswers.js';
+import { buildRun } from '@kilomile/test/factories/reviewRecords.js';
+import {
+  checkInFormSchema,
+  createCheckInAnswers,
+  createCheckInRequest,
+  describeEarlyClose,
+} from './checkInAnswers.js';
 
 const TODAY = '2027-01-06';
 
@@ -28,3 +33,15 @@ test('does not warn of a session that is marked done', () => {
 test('sends no area without pain', () => {
   assert.equal(createCheckInRequest({ jointPain: 0, painArea: 'knee' }).painArea, null);
 });
+
+for (const [weightKg, isValid] of [
+  [null, true],
+  [82.5, true],
+  [8, false],
+]) {
+  test(`${isValid ? 'accepts' : 'rejects'} a check-in with a weight of ${weightKg}`, () => {
+    const answers = { ...createCheckInAnswers('2027-01-04'), effort: 6, weightKg };
+
+    assert.equal(checkInFormSchema.isValidSync(answers), isValid);
+  });
+}

@@ -78,9 +78,11 @@ function calculatePlannedChangeKg(records, { date, weightKg }) {
 }
 
 function measureWeight(records, startDate) {
+  // A check-in after the week's end brings its weigh-in into the week.
+  const checkInDate = records.checkIn[startDate]?.date;
   const endDate = getWeekEnd(startDate);
   const weighIn = sortBy(Object.values(records.weighIn), ({ date }) => date).findLast(
-    ({ date }) => date >= startDate && date <= endDate,
+    ({ date }) => (date >= startDate && date <= endDate) || date === checkInDate,
   );
   if (!weighIn) return { actual: null, plannedChange: null };
   return { actual: weighIn.weightKg, plannedChange: calculatePlannedChangeKg(records, weighIn) };

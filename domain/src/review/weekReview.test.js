@@ -109,6 +109,17 @@ test('takes the last weigh-in of each week', () => {
   assert.deepEqual(weightKg, { actual: 80, plannedChange: 0, previous: 81 });
 });
 
+test('counts the weigh-in of a check-in made after the week', () => {
+  const date = '2027-01-12';
+
+  const { weightKg } = reviewWeek({
+    checkIn: [{ id: MONDAY, date }],
+    weighIn: [{ id: date, date, weightKg: 79 }],
+  });
+
+  assert.equal(weightKg.actual, 79);
+});
+
 test('plans the weight change from the deficit in that week’s targets', () => {
   const { weightKg } = reviewWeek({
     targets: [createTargetsRecord(buildProfile({ goal: 'lose' }), MONDAY)],

@@ -7,6 +7,7 @@ import { MIN_SWAP_PAIN } from '../training/plan/checkIn.js';
 import { convertFromKg, convertFromKm } from '../units/units.js';
 
 const NO_VALUE = '–';
+const MIN_SEVERE_PAIN = 7;
 
 // A scale is `{ unit, convert, decimalCount }`: how a stored metric value is displayed.
 function createScales({ distanceUnit, weightUnit }) {
@@ -98,6 +99,19 @@ export function listCheckInStats({ effort, jointPain, painArea }, { sessions }) 
     { value: String(effort), label: 'effort', isWarning: false },
     { value: String(jointPain), label: `${area} pain`, isWarning: jointPain >= MIN_SWAP_PAIN },
   ];
+}
+
+/** Returns `{ title, message }` for severe pain, or for pain at two check-ins in a row, or null. */
+export function describePainWarning({ jointPain, painArea }, previousCheckIn) {
+  const isSevere = jointPain >= MIN_SEVERE_PAIN;
+  const isRepeated = jointPain >= MIN_SWAP_PAIN && previousCheckIn?.jointPain >= MIN_SWAP_PAIN;
+  if (!isSevere && !isRepeated) return null;
+
+  const cause = isSevere ? `Pain of ${jointPain} out of 10` : 'Pain two weeks in a row';
+  return {
+    title: `Get your ${BODY_AREA_LABELS[painArea].toLowerCase()} checked`,
+    message: `${cause} needs more than an easier week. Skip anything that hurts, and see a physio or a doctor.`,
+  };
 }
 
 // Only what the week earned: pain, weight and intake stay private.

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { METRIC_UNITS } from '../units/units.js';
-import { createWeekAchievement, describeWeekReview } from './weekReviewText.js';
+import {
+  createWeekAchievement,
+  describePainWarning,
+  describeWeekReview,
+} from './weekReviewText.js';
 
 const REVIEW = {
   sessions: { actual: 5, planned: 6 },
@@ -78,3 +82,26 @@ test('has nothing to share after a week without training', () => {
 
   assert.equal(createWeekAchievement({ ...ACHIEVEMENT_INPUT, review }), null);
 });
+
+for (const [jointPain, previousPain, expectedMessage] of [
+  [7, 0, /^Pain of 7 out of 10 /],
+  [5, 5, /^Pain two weeks in a row /],
+]) {
+  test(`warns of pain ${jointPain} after pain ${previousPain}`, () => {
+    const warning = describePainWarning(
+      { jointPain, painArea: 'knee' },
+      { jointPain: previousPain },
+    );
+
+    assert.match(warning.message, expectedMessage);
+  });
+}
+
+for (const [title, jointPain, previousCheckIn] of [
+  ['pain 6 at the first check-in', 6, undefined],
+  ['pain that has eased to 4', 4, { jointPain: 9 }],
+]) {
+  test(`does not warn of ${title}`, () => {
+    assert.equal(describePainWarning({ jointPain, painArea: 'knee' }, previousCheckIn), null);
+  });
+}

@@ -1,5 +1,6 @@
 import { formatWeekRange, getWeekStart } from '@kilomile/domain';
 import {
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -22,7 +23,7 @@ function getCalendarLabel(weekId, today) {
 export function WeekChangesScreen({ navigation, route }) {
   const { weekId } = route.params;
   const today = useToday();
-  const { isLoaded, week, reviewedWeek, review, checkIn, groups, achievement } =
+  const { isLoaded, week, reviewedWeek, review, checkIn, painWarning, groups, achievement } =
     useWeekChanges(weekId);
 
   const weekRange = formatWeekRange(weekId);
@@ -58,6 +59,7 @@ export function WeekChangesScreen({ navigation, route }) {
   }
   return (
     <Screen header={header} footer={footer}>
+      {painWarning && <Banner icon="medkit" color="danger" {...painWarning} />}
       {review && <ReviewCard week={reviewedWeek} review={review} checkIn={checkIn} />}
       {groups.map((group) => (
         <AdjustmentGroup key={group.heading} group={group} />
@@ -71,7 +73,7 @@ export function WeekChangesScreen({ navigation, route }) {
           />
         </Card>
       )}
-      {checkIn?.jointPain > 0 && (
+      {checkIn?.jointPain > 0 && !painWarning && (
         <Note>If the pain is sharp or lasts, see a physio or a doctor before you train on it.</Note>
       )}
     </Screen>

@@ -1,19 +1,24 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { checkInSchema, createCheckInAnswers, createCheckInRequest } from '@kilomile/domain';
+import { checkInFormSchema, createCheckInAnswers, createCheckInRequest } from '@kilomile/domain';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useLocalValue } from '../../hooks/useLocalValue.js';
 import { usePremiumGate } from '../../hooks/usePremium.js';
+import { useProfile } from '../../hooks/useRecords.js';
+import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
 import { useAuthStore } from '../../stores/AppContext.js';
 
 /** The check-in form of `weekId`. Its `answers` survive a failure, leaving and a restart. */
 export function useCheckInForm(weekId) {
   const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
   const runWithPremium = usePremiumGate();
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
   const [draft, saveDraft] = useLocalValue('checkInDraft');
   const { control, handleSubmit, subscribe } = useForm({
-    resolver: yupResolver(checkInSchema),
+    resolver: yupResolver(checkInFormSchema),
+    context: profile,
     defaultValues: draft?.weekId === weekId ? draft : createCheckInAnswers(weekId),
   });
   const answers = useWatch({ control });
@@ -23,9 +28,10 @@ export function useCheckInForm(weekId) {
     [subscribe, saveDraft],
   );
 
-  const [sendCheckIn, isSubmitting] = useAsyncAction((values) =>
-    sendSyncedRequest({ url: '/checkin', data: createCheckInRequest(values) }),
-  );
+  const [sendCheckIn, isSubmitting] = useAsyncAction(async ({ weightKg, ...values }) => {
+    if (weightKg && !(await updateProfile({ weightKg }))) return;
+    await sendSyncedRequest({ url: '/checkin', data: createCheckInRequest(values) });
+  });
 
   return {
     control,

@@ -4,6 +4,7 @@ import {
   calculateWeekReview,
   createWeekAchievement,
   describeAdjustments,
+  describePainWarning,
   getWeekEnd,
 } from '@kilomile/domain';
 import { useMemo } from 'react';
@@ -24,6 +25,8 @@ export function useWeekChanges(weekId) {
   const startDate = addDays(weekId, -DAYS_PER_WEEK);
   const week = records.week[weekId];
   const reviewedWeek = records.week[startDate];
+  const checkIn = records.checkIn[startDate];
+  const previousCheckIn = records.checkIn[addDays(startDate, -DAYS_PER_WEEK)];
   const adjustments = week?.adjustments ?? [];
   const hasReview = isLoaded && reviewedWeek !== undefined;
   const review = useMemo(
@@ -36,7 +39,8 @@ export function useWeekChanges(weekId) {
     week,
     reviewedWeek,
     review,
-    checkIn: records.checkIn[startDate],
+    checkIn,
+    painWarning: checkIn && describePainWarning(checkIn, previousCheckIn),
     groups: describeAdjustments(adjustments, profile),
     achievement:
       review &&

@@ -1,5 +1,6 @@
 import {
   describeEarlyClose,
+  filterWeekSessions,
   isLighterWeekDue,
   settleOpenWorkouts,
   sortSessions,
@@ -22,11 +23,12 @@ import { LighterWeekSwitch } from './LighterWeekSwitch.jsx';
 import { PainQuestion } from './PainQuestion.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 import { SessionChecklist } from './SessionChecklist.jsx';
+import { WeightQuestion } from './WeightQuestion.jsx';
 
 export function CheckInForm({ week, header }) {
   const today = useToday();
   const isPremium = usePremiumState() === 'premium';
-  const weekSessions = useRecordList('session', ({ weekId }) => weekId === week.id);
+  const weekSessions = filterWeekSessions(useRecordList('session'), week.id);
   const sessions = sortSessions(settleOpenWorkouts(weekSessions, useRecordList('setLog')));
   const { control, answers, handleSubmit, isSubmitting, submitCheckIn } = useCheckInForm(week.id);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -99,6 +101,7 @@ export function CheckInForm({ week, header }) {
         <FormField as={EffortPicker} control={control} name="effort" />
       </QuestionCard>
       <PainQuestion control={control} jointPain={jointPain} />
+      <WeightQuestion control={control} />
       <Note>{`Submitting closes week ${week.index} and plans the next one from your answers.`}</Note>
       <ConfirmSheet
         isOpen={isConfirming}

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListRow, Pill } from '../../../components/index.js';
-import { usePremiumGate } from '../../../hooks/usePremium.js';
+import { usePremiumGate, usePremiumState } from '../../../hooks/usePremium.js';
 
 export function CheckInLink({ week, isDue }) {
   const navigation = useNavigation();
   const runWithPremium = usePremiumGate();
+  const isPremium = usePremiumState() === 'premium';
+  const duePill = isDue ? <Pill label="Due" color="run" /> : undefined;
   const openCheckIn = () => navigation.navigate('CheckIn', { weekId: week.id });
 
   return (
@@ -12,7 +14,7 @@ export function CheckInLink({ week, isDue }) {
       icon="clipboard"
       title="Weekly check-in"
       subtitle={`Tell us how week ${week.index} went`}
-      trailing={isDue ? <Pill label="Due" color="run" /> : undefined}
+      trailing={isPremium ? duePill : <Pill label="Premium" icon="lock-closed" color="assistant" />}
       onPress={() => runWithPremium(openCheckIn)}
     />
   );

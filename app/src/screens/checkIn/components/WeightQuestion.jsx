@@ -1,0 +1,22 @@
+import { formatWeight } from '@kilomile/domain';
+import { FormField } from '../../../components/index.js';
+import { useProfile } from '../../../hooks/useRecords.js';
+import { WeightField } from '../../intake/components/WeightField.jsx';
+import { QuestionCard } from './QuestionCard.jsx';
+
+export function WeightQuestion({ control }) {
+  const { weightKg, weightUnit } = useProfile();
+
+  return (
+    <QuestionCard icon="scale" color="success" title="Weighed in today?" status="Optional">
+      <FormField
+        as={WeightField}
+        control={control}
+        name="weightKg"
+        label="Weight"
+        hint={`Last time: ${formatWeight(weightKg, weightUnit)}. Your targets follow it.`}
+        weightUnit={weightUnit}
+      />
+    </QuestionCard>
+  );
+}
