@@ -92,7 +92,11 @@ test('free, back after a break, and lapsed', async ({ api, phone }) => {
   await captureToday(phone, 'Welcome back', 'restart');
 
   await setPremium(api, { userId, isPremium: false });
-  await phone.advanceDays(21);
+  await phone.advanceDays(1);
+  await phone.getText('Premium ended').evaluate((element) => element.scrollIntoView());
+  await captureScreen(phone, 'today-premium-ended');
+
+  await phone.advanceDays(20);
   await captureToday(phone, 'Your plan is paused', 'lapsed');
 });
 
@@ -106,4 +110,14 @@ test.describe(() => {
     await phone.restartApp();
     await captureToday(phone, 'You start on Monday', 'starts-monday');
   });
+});
+
+test('logging by hand from Today', async ({ phone }) => {
+  await phone.openDemoAccount('free');
+  await phone.pressControl('Log a workout');
+  await captureScreen(phone, 'today-log-workout');
+
+  await phone.pressControl('Full body');
+  await phone.getControl(/^Add (an )?exercise/).waitFor();
+  await captureScreen(phone, 'today-workout-started');
 });

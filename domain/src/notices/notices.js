@@ -1,7 +1,8 @@
-import { hasPremium } from '../account/account.js';
+import { getPremiumState, hasPremium } from '../account/account.js';
 import { formatLongDate } from '../dates/dateFormats.js';
 import { countDaysBetween, getWeekStart } from '../dates/dates.js';
 import { getDateInTimeZone } from '../dates/timeZones.js';
+import { listEffectiveSessions } from '../training/calendar/calendarStatus.js';
 import { listRecoveryWarnings } from '../training/scheduling/recoveryWarnings.js';
 import { isSessionOpen, sortSessions } from '../training/sessions.js';
 
@@ -34,7 +35,8 @@ function listCheckInNotices({ dueWeek, account, now }) {
 
 /** A warning is a notice only while one of its sessions can still be moved. */
 function listRecoveryNotices({ sessions, today }) {
-  return listRecoveryWarnings(sessions, getWeekStart(today)).flatMap((warning) => {
+  const effectiveSessions = listEffectiveSessions(sessions, today);
+  return listRecoveryWarnings(effectiveSessions, getWeekStart(today)).flatMap((warning) => {
     const warnedSessions = sortSessions(
       sessions.filter((session) => warning.sessionIds.includes(session.id)),
     );
@@ -54,7 +56,7 @@ function listRecoveryNotices({ sessions, today }) {
   });
 }
 
-function listPremiumNotices({ account, now, today, timeZone }) {
+function listPremiumEndingNotices({ account, now, today, timeZone }) {
   if (!hasPremium(account, now) || account.premiumWillRenew) return [];
   const expiresAt = new Date(account.premiumExpiresAt);
   const endDate = getDateInTimeZone(expiresAt, timeZone);
@@ -66,6 +68,22 @@ function listPremiumNotices({ account, now, today, timeZone }) {
       title: endDate === today ? 'Premium ends today' : 'Premium ends soon',
       message: `New weeks and menus stop on ${formatLongDate(endDate)}. Your history stays.`,
       date: endDate,
+    },
+  ];
+}
+
+/** Once the last planned week is past, Today's own card says that the plan is paused. */
+function listPremiumEndedNotices({ account, now, sessions, today }) {
+  if (getPremiumState(account, now) !== 'lapsed') return [];
+  const startDate = getWeekStart(today);
+  if (!sessions.some(({ weekId }) => weekId !== null && weekId >= startDate)) return [];
+  return [
+    {
+      id: `premium-ended:${Date.parse(account.premiumExpiresAt)}`,
+      kind: 'premiumEnded',
+      title: 'Premium ended',
+      message: 'You can finish the weeks you have. Check-ins, new weeks and menus are paused.',
+      date: null,
     },
   ];
 }
@@ -85,7 +103,15 @@ function listRestTimerNotices({ sessions }) {
 
 // Further notices wait their turn, so that they never push a screen's own content out of view.
 const PLACEMENTS = {
-  today: { sources: [listCheckInNotices, listPremiumNotices, listRecoveryNotices], maxCount: 2 },
+  today: {
+    sources: [
+      listCheckInNotices,
+      listPremiumEndingNotices,
+      listPremiumEndedNotices,
+      listRecoveryNotices,
+    ],
+    maxCount: 2,
+  },
   workout: { sources: [listRecoveryNotices, listRestTimerNotices], maxCount: 1 },
 };
 

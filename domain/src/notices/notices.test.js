@@ -11,6 +11,11 @@ const CLASHING_SESSIONS = [
   buildDatedSession({ date: '2027-01-06', focus: 'long' }),
 ];
 
+const LAPSED_STATE = {
+  account: buildEndingAccount('2027-01-03T12:00:00Z'),
+  sessions: [{ ...buildDatedSession({ date: TODAY }), weekId: TODAY }],
+};
+
 function buildEndingAccount(premiumExpiresAt, premiumWillRenew = false) {
   return buildAccount({ isPremium: true, premiumExpiresAt, premiumWillRenew });
 }
@@ -33,6 +38,7 @@ for (const [title, state, expectedKinds] of [
   ['announces a due check-in', { dueWeek: DUE_WEEK }, ['checkIn']],
   ['asks for no check-in without premium', { dueWeek: DUE_WEEK, account: buildAccount() }, []],
   ['warns of a broken recovery rule', { sessions: CLASHING_SESSIONS }, ['recovery']],
+  ['does not warn of a missed lift', { sessions: CLASHING_SESSIONS, today: '2027-01-06' }, []],
   [
     'drops a warning whose sessions are past',
     { sessions: CLASHING_SESSIONS, today: '2027-01-07' },
@@ -53,7 +59,12 @@ for (const [title, state, expectedKinds] of [
     { account: buildEndingAccount('2027-01-06T12:00:00Z', true) },
     [],
   ],
-  ['is silent once premium has ended', { account: buildEndingAccount('2027-01-03T12:00:00Z') }, []],
+  ['announces that premium has ended while a planned week is left', LAPSED_STATE, ['premiumEnded']],
+  [
+    'is silent about premium once the plan has run out',
+    { ...LAPSED_STATE, today: '2027-01-11' },
+    [],
+  ],
   [
     'puts a recovery warning before the rest timer tip on Workout',
     { placement: 'workout', sessions: CLASHING_SESSIONS },
@@ -94,6 +105,7 @@ test('names the last day of premium in the athlete’s time zone', () => {
 for (const [kind, state] of [
   ['checkIn', { dueWeek: DUE_WEEK }],
   ['recovery', { sessions: CLASHING_SESSIONS }],
+  ['premiumEnded', LAPSED_STATE],
   ['premiumEnding', { account: buildEndingAccount('2027-01-08T02:00:00.000Z') }],
 ]) {
   test(`gives the ${kind} notice an id that dismissNotice accepts`, () => {

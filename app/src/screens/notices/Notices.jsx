@@ -24,6 +24,12 @@ const PRESENTATIONS_BY_KIND = {
     actionLabel: 'See subscription',
     openSubject: (navigation) => navigation.navigate('Subscription'),
   },
+  premiumEnded: {
+    icon: 'lock-closed',
+    color: 'assistant',
+    actionLabel: 'See subscription',
+    openSubject: (navigation) => navigation.navigate('Subscription'),
+  },
   restTimer: { icon: 'timer', color: 'lift' },
 };
 

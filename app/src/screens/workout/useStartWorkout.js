@@ -1,7 +1,7 @@
 import { createSession } from '@kilomile/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { useOpenSession } from '../../hooks/useOpenSession.js';
 import { useServices } from '../../stores/AppContext.js';
 
 /** Returns `startWorkout(session)`, which also moves the session to today. */
@@ -19,7 +19,7 @@ export function useStartWorkout() {
 
 /** Returns `startNewWorkout({ focus, exerciseSlots })`, for a workout outside the plan. */
 export function useStartNewWorkout() {
-  const navigation = useNavigation();
+  const openSession = useOpenSession();
   const { clock, device } = useServices();
   const dispatchOperation = useDispatchOperation();
   const startWorkout = useStartWorkout();
@@ -29,7 +29,7 @@ export function useStartNewWorkout() {
     const session = createSession({ id, date: clock.getToday(), focus, exerciseSlots });
     if (!(await dispatchOperation('addSession', { session }))) return;
     await startWorkout(session);
-    navigation.setParams({ sessionId: id });
+    openSession(session);
   });
   return startNewWorkout;
 }

@@ -3,10 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, EmptyState, NoPlanCard, Row } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { usePremiumState } from '../../../hooks/usePremium.js';
+import { useToday } from '../../../hooks/useToday.js';
 import { useSyncStore } from '../../../stores/AppContext.js';
+import { EmptyWorkoutButton } from '../../workout/components/EmptyWorkoutButton.jsx';
 
 export function MissingWeekCard({ planStatus }) {
   const navigation = useNavigation();
+  const today = useToday();
   const isPremium = usePremiumState() === 'premium';
   const [downloadWeek, isDownloading] = useAsyncAction(useSyncStore((state) => state.syncNow));
 
@@ -32,18 +35,12 @@ export function MissingWeekCard({ planStatus }) {
   return (
     <NoPlanCard>
       <Row isWrapping>
-        <Button
-          isCompact
-          label="Log a workout"
-          variant="secondary"
-          onPress={() => navigation.navigate('Workout')}
-          style={styles.button}
-        />
+        <EmptyWorkoutButton isCompact label="Log a workout" icon={null} style={styles.button} />
         <Button
           isCompact
           label="Log a run"
           variant="secondary"
-          onPress={() => navigation.navigate('Run')}
+          onPress={() => navigation.navigate('RunLog', { date: today, focus: 'easy' })}
           style={styles.button}
         />
       </Row>

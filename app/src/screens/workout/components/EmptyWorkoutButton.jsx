@@ -9,7 +9,7 @@ const FOCUS_OPTIONS = [
   { focus: 'lower', icon: 'walk', subtitle: 'Squats, hinges and lunges' },
 ];
 
-export function EmptyWorkoutButton({ variant = 'secondary' }) {
+export function EmptyWorkoutButton(buttonProps) {
   const startNewWorkout = useStartNewWorkout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -23,7 +23,8 @@ export function EmptyWorkoutButton({ variant = 'secondary' }) {
       <Button
         label="Start an empty workout"
         icon="add"
-        variant={variant}
+        variant="secondary"
+        {...buttonProps}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet
