@@ -21,13 +21,13 @@ const CASES = [
   {
     title: 'a planned run',
     session: buildRun(),
-    expected: ['50 minutes', '8 km, about', '6:23 per km, Z2'],
+    expected: ['50 minutes', '8 km, about', '6:15 per km'],
   },
   {
     title: 'a planned run in miles',
     session: buildRun(),
     units: { distanceUnit: 'mi' },
-    expected: ['50 minutes', '5 mi, about', '10:17 per mi, Z2'],
+    expected: ['50 minutes', '5 mi, about', '10:04 per mi'],
   },
   {
     title: 'a logged run in miles',

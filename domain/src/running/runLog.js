@@ -1,7 +1,8 @@
+import { roundToDecimals } from '../numbers/numbers.js';
 import { runResultSchema } from '../training/sessionSchemas.js';
 import { RUN_FOCUSES } from '../training/sessions.js';
 import { SEC_PER_MIN, formatPaceWithUnit } from '../units/durations.js';
-import { METRIC_UNITS } from '../units/units.js';
+import { METRIC_UNITS, convertFromKm, convertToKm } from '../units/units.js';
 import { createEnumSchema, dateSchema } from '../validation/fieldSchemas.js';
 import { calculateFiveKSeconds } from './raceResult.js';
 import { calculateActualPace } from './runResult.js';
@@ -9,6 +10,8 @@ import { calculateActualPace } from './runResult.js';
 // By Riegel's formula, every world record from 1 km up equals a 5 km slower than this.
 const MIN_FIVE_K_SEC = 12 * SEC_PER_MIN;
 const MAX_PACE_SEC_PER_KM = 25 * SEC_PER_MIN;
+// A larger error in the prefilled distance could recalibrate the zones after a run done as planned.
+const MAX_ROUNDING_ERROR = 0.015;
 
 const { actualKm: distanceSchema, actualSec: durationSchema } = runResultSchema.fields;
 
@@ -39,10 +42,19 @@ export const runLogSchema = runResultSchema.shape({
 
 export const runLogFormSchema = runLogSchema.shape({ focus: createEnumSchema(RUN_FOCUSES) });
 
+/** Returns the target distance as the run's card shows it. A race keeps its measured distance. */
+function roundTargetKm({ focus, runTarget: { distanceKm } }, distanceUnit) {
+  const distance = roundToDecimals(convertFromKm(distanceKm, distanceUnit), 1);
+  const roundedKm = convertToKm(distance, distanceUnit);
+  const isClose = Math.abs(roundedKm / distanceKm - 1) <= MAX_ROUNDING_ERROR;
+  return isClose && focus !== 'race' ? roundedKm : distanceKm;
+}
+
 /** Prefills the form with the run's result, or else its target. No run is logged after `today`. */
-export function getRunLogDefaults({ date, focus, effort, runTarget }, today) {
+export function getRunLogDefaults(run, today, distanceUnit) {
+  const { date, focus, effort, runTarget } = run;
   return {
-    actualKm: runTarget.actualKm ?? runTarget.distanceKm,
+    actualKm: runTarget.actualKm ?? roundTargetKm(run, distanceUnit),
     actualSec: runTarget.actualSec ?? runTarget.durationMin * SEC_PER_MIN,
     effort,
     date: date < today ? date : today,

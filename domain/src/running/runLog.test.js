@@ -53,3 +53,15 @@ test('prefills a correction with the logged result', () => {
     focus: 'easy',
   });
 });
+
+for (const [focus, distanceKm, expectedKm] of [
+  ['long', 23.69, 23.7],
+  ['tempo', 2.04, 2.04],
+  ['race', 21.0975, 21.0975],
+]) {
+  test(`prefills a ${focus} target of ${distanceKm} km as ${expectedKm} km`, () => {
+    const run = { focus, runTarget: { distanceKm, actualKm: null } };
+
+    assert.equal(getRunLogDefaults(run, DATES.tuesday, 'km').actualKm, expectedKm);
+  });
+}

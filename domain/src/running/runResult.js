@@ -1,7 +1,7 @@
 import { getSessionTitle } from '../training/sessionText.js';
 import { SEC_PER_MIN, formatDuration, formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
-import { listRunStats } from './runStats.js';
+import { calculatePlannedPace, listRunStats } from './runStats.js';
 
 const DISTANCE_TOLERANCE = 0.1;
 // Half the width of Zone 2, so an easy run anywhere in its zone is on target.
@@ -17,10 +17,6 @@ const VERDICTS = {
 
 export function hasRunResult(session) {
   return session.kind === 'run' && session.runTarget.actualKm !== null;
-}
-
-export function calculatePlannedPace({ durationMin, distanceKm }) {
-  return (durationMin * SEC_PER_MIN) / distanceKm;
 }
 
 /** Returns seconds per km, or null unless `actualKm` and `actualSec` are both positive numbers. */

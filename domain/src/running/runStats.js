@@ -3,6 +3,10 @@ import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
 import { convertFromKm } from '../units/units.js';
 import { getTypicalPace } from './zones.js';
 
+export function calculatePlannedPace({ durationMin, distanceKm }) {
+  return (durationMin * SEC_PER_MIN) / distanceKm;
+}
+
 function listTimedStats({ distanceKm, durationSec, timeLabel, distanceUnit }) {
   return [
     { value: formatNumber(convertFromKm(distanceKm, distanceUnit), 2), label: distanceUnit },
@@ -11,16 +15,23 @@ function listTimedStats({ distanceKm, durationSec, timeLabel, distanceUnit }) {
   ];
 }
 
-function listTargetStats(
-  { durationMin, distanceKm, zone },
-  { thresholdPaceSecPerKm, distanceUnit },
-) {
-  const distance = formatNumber(convertFromKm(distanceKm, distanceUnit), 1);
-  const pace = formatPace(getTypicalPace(thresholdPaceSecPerKm, zone), distanceUnit);
+// Repeats are run at the pace of their zone. Any other run shows the average that its log expects.
+function createTargetPaceStat(runTarget, { thresholdPaceSecPerKm, distanceUnit }) {
+  const { steps, zone } = runTarget;
+  const label = `per ${distanceUnit}`;
+  if (!steps.some(({ kind }) => kind === 'work'))
+    return { value: formatPace(calculatePlannedPace(runTarget), distanceUnit), label };
+
+  const zonePace = getTypicalPace(thresholdPaceSecPerKm, zone);
+  return { value: formatPace(zonePace, distanceUnit), label: `${label}, Z${zone}` };
+}
+
+function listTargetStats(runTarget, { thresholdPaceSecPerKm, distanceUnit }) {
+  const distance = formatNumber(convertFromKm(runTarget.distanceKm, distanceUnit), 1);
   return [
-    createCountStat(durationMin, 'minute'),
+    createCountStat(runTarget.durationMin, 'minute'),
     { value: distance, label: `${distanceUnit}, about` },
-    { value: pace, label: `per ${distanceUnit}, Z${zone}` },
+    createTargetPaceStat(runTarget, { thresholdPaceSecPerKm, distanceUnit }),
   ];
 }
 

@@ -13,27 +13,30 @@ export function isMainStep({ kind }) {
   return kind === 'run' || kind === 'work';
 }
 
-function formatStepMinutes(durationSec) {
-  return `${formatNumber(durationSec / SEC_PER_MIN, 1)} min`;
+function formatStepDuration(durationSec) {
+  const isShortFraction = durationSec < 2 * SEC_PER_MIN && durationSec !== SEC_PER_MIN;
+  return isShortFraction ? `${durationSec} s` : `${formatNumber(durationSec / SEC_PER_MIN, 1)} min`;
 }
 
 // Formats as "40 min", "5 × 3 min", or "2 × 8 min + 4 min" when the last repeat is shorter.
 function formatRepeats(steps) {
-  return [...groupBy(steps, (step) => formatStepMinutes(step.durationSec))]
-    .map(([minutes, repeats]) => (repeats.length > 1 ? `${repeats.length} × ${minutes}` : minutes))
+  return [...groupBy(steps, (step) => formatStepDuration(step.durationSec))]
+    .map(([duration, repeats]) =>
+      repeats.length > 1 ? `${repeats.length} × ${duration}` : duration,
+    )
     .join(' + ');
 }
 
 function describeStepGroup(steps) {
   const { kind, zone, durationSec } = steps[0];
-  const minutes = formatStepMinutes(durationSec);
+  const duration = formatStepDuration(durationSec);
   const effort = zone === null ? WALKING_EFFORT : ZONE_DESCRIPTIONS[zone].effort;
-  const timedEffort = `${minutes}, ${effort.toLowerCase()}`;
+  const timedEffort = `${duration}, ${effort.toLowerCase()}`;
 
   if (kind === 'warmUp') return { title: 'Warm up', detail: timedEffort };
   if (kind === 'coolDown') return { title: 'Cool down', detail: timedEffort };
-  if (kind === 'jog') return { title: `${minutes} jog between`, detail: effort };
-  if (kind === 'walk') return { title: `${minutes} walk between`, detail: 'Get your breath back' };
+  if (kind === 'jog') return { title: `${duration} jog between`, detail: effort };
+  if (kind === 'walk') return { title: `${duration} walk between`, detail: 'Get your breath back' };
   const zoneName = ZONE_DESCRIPTIONS[zone].name.toLowerCase();
   return { title: `${formatRepeats(steps)} ${zoneName}`, detail: effort };
 }

@@ -52,7 +52,9 @@ export function RunLogScreen({ navigation, route }) {
   const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(runLogFormSchema),
     context: profile,
-    defaultValues: run ? getRunLogDefaults(run, today) : { ...EMPTY_RESULT, date, focus },
+    defaultValues: run
+      ? getRunLogDefaults(run, today, profile.distanceUnit)
+      : { ...EMPTY_RESULT, date, focus },
   });
   const { discardSheetProps, leaveScreen } = useDiscardGuard(formState.isDirty);
 

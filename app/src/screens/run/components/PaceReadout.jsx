@@ -13,8 +13,8 @@ export function PaceReadout({ control, runTarget, distanceUnit }) {
       <ListRow
         icon="speedometer"
         color="run"
-        title="Pace"
-        subtitle={targetPace ? `Target ${targetPace}` : 'On average'}
+        title="Average pace"
+        subtitle={targetPace && `Target ${targetPace}`}
         trailing={
           <AppText variant="figure" color={pace ? 'run' : 'textSecondary'} aria-live="polite">
             {pace ? formatPaceWithUnit(pace, distanceUnit) : `– /${distanceUnit}`}
