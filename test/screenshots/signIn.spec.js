@@ -33,3 +33,14 @@ test('sign-in', async ({ phone, api }) => {
   await phone.getControl('Sign out').waitFor();
   await captureScreen(phone, 'download-failed');
 });
+
+test('sign-in after an expired session', async ({ phone }) => {
+  await phone.openDemoAccount('free');
+  await phone.getText('Generate plan').waitFor();
+  await phone.page.route('**/sync', (route) =>
+    route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+  );
+  await phone.restartApp();
+  await phone.getText('Please sign in again').waitFor();
+  await captureScreen(phone, 'sign-in-expired');
+});

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
+  Banner,
   Button,
   CornerGlows,
   FormField,
@@ -20,9 +21,10 @@ import { TrackLanes } from './components/TrackLanes.jsx';
 
 export function SignInScreen({ navigation }) {
   const requestCode = useAuthStore((state) => state.requestCode);
+  const expiredEmail = useAuthStore((state) => state.expiredEmail);
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(codeRequestSchema),
-    defaultValues: { email: '' },
+    defaultValues: { email: expiredEmail ?? '' },
   });
 
   const [sendCode, isSending] = useAsyncAction(async (values) => {
@@ -67,12 +69,20 @@ export function SignInScreen({ navigation }) {
         <Logo />
         <AppText variant="title">Kilomile</AppText>
       </Row>
-      <View style={styles.pitch}>
-        <Tagline />
-        <AppText variant="button" color="textSecondary">
-          Strength, running and meals that fit your week, and change as you do.
-        </AppText>
-      </View>
+      {expiredEmail ? (
+        <Banner
+          icon="shield-checkmark"
+          title="Please sign in again"
+          message="Your session ended. Any unsent changes are safe on this phone, and sync once you sign in with the same email."
+        />
+      ) : (
+        <View style={styles.pitch}>
+          <Tagline />
+          <AppText variant="button" color="textSecondary">
+            Strength, running and meals that fit your week, and change as you do.
+          </AppText>
+        </View>
+      )}
     </Screen>
   );
 }
