@@ -4,6 +4,7 @@ import moment from 'moment';
 
 export const DAYS_PER_WEEK = 7;
 
+const MAX_WEEKS_IN_MONTH = 6;
 const DATE_FORMAT = 'YYYY-MM-DD';
 const SUPPORTED_DATE = /^20\d\d-\d\d-\d\d$/;
 
@@ -47,4 +48,17 @@ export function listDates(startDate, dayCount) {
 
 export function listWeekDates(date) {
   return listDates(getWeekStart(date), DAYS_PER_WEEK);
+}
+
+export function getFirstOfMonth(date) {
+  return `${date.slice(0, 7)}-01`;
+}
+
+/** Returns the weeks of the month from `firstDate`, with null for each day of another month. */
+export function listMonthRows(firstDate) {
+  return Array.from({ length: MAX_WEEKS_IN_MONTH }, (_, weekIndex) =>
+    listWeekDates(addDays(getWeekStart(firstDate), weekIndex * DAYS_PER_WEEK)).map((date) =>
+      getFirstOfMonth(date) === firstDate ? date : null,
+    ),
+  ).filter((dates) => dates.some(Boolean));
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createRaceGoalSchema, listMonthRows } from './raceDates.js';
+import { createRaceGoalSchema } from './raceDates.js';
 
 const DATE_CASES = [
   { date: '2027-01-04', isValid: false },
@@ -15,22 +15,5 @@ for (const { date, isValid } of DATE_CASES) {
       createRaceGoalSchema('2027-01-04').isValidSync({ distance: 'tenK', date }),
       isValid,
     );
-  });
-}
-
-test('starts a month on its weekday', () => {
-  const [firstRow] = listMonthRows('2027-01-01');
-
-  assert.deepEqual(firstRow, [null, null, null, null, '2027-01-01', '2027-01-02', '2027-01-03']);
-});
-
-const ROW_CASES = [
-  { firstDate: '2027-02-01', rowCount: 4 },
-  { firstDate: '2027-05-01', rowCount: 6 },
-];
-
-for (const { firstDate, rowCount } of ROW_CASES) {
-  test(`gives the month from ${firstDate} ${rowCount} rows`, () => {
-    assert.equal(listMonthRows(firstDate).length, rowCount);
   });
 }

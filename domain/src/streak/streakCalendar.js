@@ -1,6 +1,5 @@
 import { groupBy } from '../collections/collections.js';
-import { listWeekDates } from '../dates/dates.js';
-import { getFirstOfMonth, listMonthRows } from '../review/raceDates.js';
+import { getFirstOfMonth, listMonthRows, listWeekDates } from '../dates/dates.js';
 
 function getStreakDay({ statusesByDate }, date) {
   return { date, status: statusesByDate[date] ?? 'inactive' };
