@@ -51,7 +51,7 @@ export function summarizeGoal({ goal, trainingPriority }) {
   return `${GOAL_LABELS[goal]} · ${TRAINING_PRIORITY_LABELS[trainingPriority]}`;
 }
 
-function summarizeEquipment(equipment) {
+export function summarizeEquipment(equipment) {
   if (equipment.length === 0) return 'Bodyweight only';
   if (equipment.length === EQUIPMENT.length) return 'Full gym';
   const labels = equipment.map((item) => EQUIPMENT_LABELS[item]);

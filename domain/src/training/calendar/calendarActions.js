@@ -1,4 +1,5 @@
 import { getWeekState } from '../plan/weekLifecycle.js';
+import { filterWeekSessions } from '../sessions.js';
 import { getCalendarStatus } from './calendarStatus.js';
 import { listMoveDates } from './moveOptions.js';
 
@@ -20,10 +21,7 @@ export function listSessionActions({ session, week, today }) {
 /** Returns the missed sessions that a rearrangement of `week` could still place. */
 export function listRecoverableSessions({ week, sessions, today }) {
   if (getWeekState(week, today) !== 'active' || week.override?.isIll) return [];
-  return sessions.filter(
-    (session) =>
-      session.weekId === week.id &&
-      session.focus !== 'race' &&
-      getCalendarStatus(session, today) === 'missed',
+  return filterWeekSessions(sessions, week.id).filter(
+    (session) => session.focus !== 'race' && getCalendarStatus(session, today) === 'missed',
   );
 }

@@ -28,7 +28,18 @@ function describeDay({ daySessions, exchangedSession, isTrainingDay }) {
   return isTrainingDay ? 'Nothing else that day' : 'Usually a rest day';
 }
 
+function describeRepeatedLift(lift, sessions) {
+  if (lift.kind !== 'lift') return null;
+  const otherLift = sessions
+    .filter(({ id, date, kind }) => id !== lift.id && date === lift.date && kind === 'lift')
+    .find(({ focus }) => focus === lift.focus || [focus, lift.focus].includes('full'));
+  if (!otherLift) return null;
+  return `${getSessionTitle(otherLift)} already works them on ${formatWeekday(lift.date)}.`;
+}
+
 function describeMissingMinutes(date, { sessions, schedule }) {
+  // The athlete gave no minutes for a rest day, so there is no limit to exceed.
+  if (!schedule.availableDays.includes(getWeekdayIndex(date))) return null;
   const daySessions = sessions.filter((session) => session.date === date);
   const requiredMinutes = sumBy(daySessions, estimateSessionMinutes);
   const availableMinutes = getAvailableMinutes(schedule, getWeekdayIndex(date));
@@ -48,6 +59,12 @@ function evaluateMoves(movedSessions, { currentSessions, schedule }) {
     listMoveWarnings({ session, date: session.date, sessions }),
   );
   if (warning) return { verdict: 'breaksRule', title: warning.title, message: warning.message };
+
+  const liftMessage = movedSessions
+    .map((session) => describeRepeatedLift(session, sessions))
+    .find(Boolean);
+  if (liftMessage)
+    return { verdict: 'breaksRule', title: 'Same muscles twice', message: liftMessage };
 
   const message = movedSessions
     .map(({ date }) => describeMissingMinutes(date, { sessions, schedule }))

@@ -141,3 +141,24 @@ for (const [description, fromDate, otherSession] of [
     assert.equal(option.exchangedSession, null);
   });
 }
+
+test('sets no limit on the minutes of a rest day', () => {
+  const week = { ...WEEK, override: { availableDays: [0, 5] } };
+  const longRun = buildDatedSession('long', DATES.saturday, { durationMin: 90 });
+
+  assert.equal(getFridayOption(longRun, [], week).verdict, 'fine');
+});
+
+for (const [focus, otherFocus, expectedTitle] of [
+  ['full', 'full', 'Same muscles twice'],
+  ['upper', 'full', 'Same muscles twice'],
+  ['upper', 'lower', 'Fine'],
+]) {
+  test(`marks ${focus} body on the day of ${otherFocus} body as "${expectedTitle}"`, () => {
+    const otherLift = buildDatedSession(otherFocus, DATES.friday, { id: 'other' });
+
+    const { title } = getFridayOption(buildDatedSession(focus, DATES.monday), [otherLift]);
+
+    assert.equal(title, expectedTitle);
+  });
+}

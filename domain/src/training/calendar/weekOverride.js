@@ -1,6 +1,5 @@
 import { pickAnswers, pickChangedAnswers } from '../../profile/answers.js';
-import { summarizeSchedule } from '../../profile/answerText.js';
-import { EQUIPMENT_LABELS } from '../../profile/profileOptions.js';
+import { summarizeEquipment, summarizeSchedule } from '../../profile/answerText.js';
 import { getWeekProfile } from '../plan/planInputs.js';
 import { getWeekState, isWeekEditable } from '../plan/weekLifecycle.js';
 
@@ -20,17 +19,13 @@ export function createWeekOverride(week, { answers, isIll }) {
   return changes.minutesPerDay ? { ...changes, minutesByDay: answers.minutesByDay } : changes;
 }
 
-function describeEquipment(equipment) {
-  return equipment.map((item) => EQUIPMENT_LABELS[item]).join(', ') || 'Bodyweight only';
-}
-
 /** Names the days, minutes and equipment that the override of `week` sets. */
 export function describeWeekOverride(week) {
   const { override } = week;
   const hasOwnSchedule = OVERRIDE_SCHEDULE_FIELDS.some((field) => field in override);
   return [
     hasOwnSchedule && summarizeSchedule(getWeekProfile(week)),
-    override.equipment && describeEquipment(override.equipment),
+    override.equipment && summarizeEquipment(override.equipment),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { formatDate } from '../../dates/dateFormats.js';
+import { proposeRearrangement } from '../scheduling/rearrangement.js';
 import { sortSessions } from '../sessions.js';
 import { getCalendarStatus } from './calendarStatus.js';
 
@@ -35,4 +36,12 @@ export function compareProposedSessions({ sessions, proposedSessions, today }) {
     (session) => isPlanned(session) && !findCounterpart(keptSessions, session),
   );
   return { entries, droppedSessions };
+}
+
+/** Returns whether a rearrangement of `week` drops fewer sessions if it may use rest days. */
+export function canRestDaysFitMore({ week, sessions, today }) {
+  const countDropped = (usesRestDays) =>
+    proposeRearrangement({ week, sessions, today, usesRestDays }).droppedSessionIds.length;
+  const droppedCount = countDropped(false);
+  return droppedCount > 0 && countDropped(true) < droppedCount;
 }

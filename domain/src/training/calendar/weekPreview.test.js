@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DATES, buildDatedSession } from '@kilomile/test/factories/calendar.js';
-import { compareProposedSessions } from './weekPreview.js';
+import { DATES, buildActiveWeek, buildDatedSession } from '@kilomile/test/factories/calendar.js';
+import { canRestDaysFitMore, compareProposedSessions } from './weekPreview.js';
 
 const RUN = buildDatedSession('easy', DATES.thursday);
 
@@ -26,3 +26,15 @@ test('lists a session that the proposal skips as dropped', () => {
     droppedSessions: [RUN],
   });
 });
+
+for (const [title, availableDays, expected] of [
+  ['suggests rest days when no training day is left for a missed run', [0], true],
+  ['suggests no rest days when a training day is free', [0, 5], false],
+]) {
+  test(title, () => {
+    const week = buildActiveWeek({ availableDays });
+    const sessions = [buildDatedSession('easy', DATES.monday)];
+
+    assert.equal(canRestDaysFitMore({ week, sessions, today: DATES.friday }), expected);
+  });
+}

@@ -1,10 +1,10 @@
-import { formatWeekRange, sortSessions } from '@kilomile/domain';
+import { filterWeekSessions, formatWeekRange, sortSessions } from '@kilomile/domain';
 import { Button, Sheet } from '../../../components/index.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
 import { WeekPreview } from './WeekPreview.jsx';
 
 export function OverridePreviewSheet({ isOpen, week, proposedSessions, onApply, onClose }) {
-  const sessions = sortSessions(useRecordList('session', ({ weekId }) => weekId === week.id));
+  const sessions = sortSessions(filterWeekSessions(useRecordList('session'), week.id));
 
   return (
     <Sheet

@@ -1,6 +1,8 @@
 import {
   DAYS_PER_WEEK,
   applyRearrangement,
+  canRestDaysFitMore,
+  filterWeekSessions,
   getWeekProfile,
   proposeRearrangement,
 } from '@kilomile/domain';
@@ -16,10 +18,14 @@ export function RearrangeSheet({ isOpen, week, sessions, onClose }) {
   const { rearrangeSessions } = useScheduleActions();
   const [usesRestDays, setUsesRestDays] = useState(false);
   const hasRestDays = getWeekProfile(week).availableDays.length < DAYS_PER_WEEK;
-  const weekSessions = sessions.filter(({ weekId }) => weekId === week.id);
+  const weekSessions = filterWeekSessions(sessions, week.id);
   const proposal = useMemo(
     () => proposeRearrangement({ week, sessions, today, usesRestDays }),
     [week, sessions, today, usesRestDays],
+  );
+  const suggestsRestDays = useMemo(
+    () => canRestDaysFitMore({ week, sessions, today }),
+    [week, sessions, today],
   );
 
   function applyProposal() {
@@ -37,7 +43,12 @@ export function RearrangeSheet({ isOpen, week, sessions, onClose }) {
       onClose={onClose}
     >
       {hasRestDays && (
-        <SwitchRow title="Use my rest days too" value={usesRestDays} onChange={setUsesRestDays} />
+        <SwitchRow
+          title="Use my rest days too"
+          subtitle={suggestsRestDays ? 'Suggested: more of your sessions fit' : null}
+          value={usesRestDays}
+          onChange={setUsesRestDays}
+        />
       )}
       <WeekPreview
         sessions={weekSessions}
