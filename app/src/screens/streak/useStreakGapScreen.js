@@ -4,7 +4,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useRecord, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useClockStore, useErrorStore, useStores, useSyncStore } from '../../stores/AppContext.js';
+import {
+  useClockStore,
+  useErrorStore,
+  useSheetStore,
+  useStores,
+  useSyncStore,
+} from '../../stores/AppContext.js';
 import {
   useReadFullStreak,
   useStreak,
@@ -39,6 +45,8 @@ export function useStreakGapScreen() {
   const unseenGapId = useUnseenGapId();
   const isOnTabs = useIsFocused();
   const isWorkingOut = useIsWorkingOut();
+  const hasOpenSheet = useSheetStore((state) => state.sheetIds.length > 0);
+  const isIdle = isOnTabs && !isWorkingOut && !hasOpenSheet;
   useStreakCheckpointUpdates();
 
   const showGapOnce = useEffectEvent((streak) => {
@@ -49,7 +57,7 @@ export function useStreakGapScreen() {
   });
 
   useEffect(() => {
-    if (!unseenGapId || !isOnTabs || isWorkingOut) return undefined;
+    if (!unseenGapId || !isIdle) return undefined;
     let isCancelled = false;
 
     // Another phone may have logged the day, or shown this gap. Offline, this phone's data decides.
@@ -66,5 +74,5 @@ export function useStreakGapScreen() {
     return () => {
       isCancelled = true;
     };
-  }, [unseenGapId, isOnTabs, isWorkingOut, syncInBackground, readFullStreak, showError]);
+  }, [unseenGapId, isIdle, syncInBackground, readFullStreak, showError]);
 }

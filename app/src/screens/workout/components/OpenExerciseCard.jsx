@@ -58,10 +58,10 @@ export function OpenExerciseCard({
     if (await logSet(row)) onSetLogged();
   }
 
-  function uncheckRow(row) {
+  async function uncheckRow(row) {
     onEditsChange({ ...edits, [row.setIndex]: { loadKg: row.loadKg, reps: row.reps } });
     onSetUnlogged();
-    unlogSet(row);
+    await unlogSet(row);
   }
 
   function logHold(heldSec) {
