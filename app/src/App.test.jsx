@@ -64,7 +64,7 @@ describe('a refused change', () => {
 
     await pressControl('Discard');
 
-    expect(screen.getByText('Off: carbs move to hard days')).toBeOnTheScreen();
+    expect(screen.getByText('Off: any spare carbs go to hard days')).toBeOnTheScreen();
   });
 
   test('reopens from the indicator after its sheet was closed', async () => {

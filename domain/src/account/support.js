@@ -24,6 +24,11 @@ export function listSupportContext(request) {
     .map(([field, label]) => ({ label, value: request[field] }));
 }
 
+/** Formats a route name for the athlete: "WeekOverride" becomes "Week override". */
+export function formatScreenName(screenName = '') {
+  return screenName.replace(/\B[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+}
+
 export function getSupportSubject({ errorCode }) {
   return errorCode ? `Kilomile support: ${errorCode}` : 'Kilomile support';
 }

@@ -6,7 +6,7 @@ import { createDatedProfileSchema, profileSchema } from './profileSchema.js';
 // Answers are the profile fields as a form holds them: possibly incomplete or invalid.
 
 const DEFAULT_MINUTES_PER_DAY = 60;
-const DAY_MINUTES_STEPS = [20, 25, 30, 35, 40, 45, 50, 60, 75, 90, 105, 120, 150, 180, 210, 240];
+const DAY_MINUTES_STEPS = [20, 25, 30, 35, 40, 45, 50, 60, 75, 90, 120, 150, 180, 210, 240];
 
 export const EQUIPMENT_PRESETS = { bodyweight: [], home: ['dumbbells', 'bands'], gym: EQUIPMENT };
 

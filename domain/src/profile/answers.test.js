@@ -50,6 +50,7 @@ test('keeps available days in weekday order', () => {
 
 for (const [minutes, direction, expected] of [
   [60, 1, 75],
+  [90, 1, 120],
   [60, -1, 50],
   [67, -1, 60],
   [20, -1, 20],

@@ -53,6 +53,6 @@ test('words a range in the units of the validation context', () => {
   const options = { context: { weightUnit: 'lb' } };
 
   assert.throws(() => schema.validateSync(buildProfile({ weightKg: 10 }), options), {
-    message: 'Weight can be 66.1 lb to 661.4 lb.',
+    message: 'Weight can be 67 lb to 661 lb.',
   });
 });

@@ -3,6 +3,8 @@ import { getWeekStart } from '../dates/dates.js';
 import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { formatWeight } from '../units/units.js';
 
+const ONE_REP_MAX_DECIMALS = { kg: 1, lb: 0 };
+
 export const LIFT_MEASURE_LABELS = {
   oneRepMax: 'Estimated 1RM',
   reps: 'Best set',
@@ -24,7 +26,8 @@ export function formatWeekSpan({ date, weekCount }, today) {
 
 /** `value` is in the unit of `measure`; see `listLiftProgress`. */
 export function formatLiftValue(value, measure, weightUnit) {
-  if (measure === 'oneRepMax') return `${formatNumber(value, 1)} ${weightUnit}`;
+  if (measure === 'oneRepMax')
+    return `${formatNumber(value, ONE_REP_MAX_DECIMALS[weightUnit])} ${weightUnit}`;
   return measure === 'reps' ? formatCount(value, 'rep') : `${formatNumber(value)} s`;
 }
 

@@ -93,6 +93,7 @@ function describeDemandingSession({ session, week, previousSessions, followingSe
 
   const advice = session.focus === 'long' ? 'Take your time' : 'Make it count';
   if (followingSessions.length === 0) return `${advice}: tomorrow is a rest day.`;
+  if (week.index === 1 && session.date <= week.firstDate) return 'Day one: start steady.';
   return `Your legs are fresh after ${previousSessions.length > 0 ? 'an easier day' : 'a day off'}.`;
 }
 

@@ -13,6 +13,13 @@ const USUAL_WEEK = { phase: null, isLighter: false };
 
 const SESSION_CASES = [
   {
+    title: 'heavy legs on the first day of the plan',
+    session: buildLift({ focus: 'lower', date: WEDNESDAY }),
+    others: [buildRun({ date: THURSDAY })],
+    week: { ...USUAL_WEEK, index: 1, firstDate: WEDNESDAY },
+    expected: 'Day one: start steady.',
+  },
+  {
     title: 'an upper-body lift before the long run',
     session: buildLift({ date: WEDNESDAY }),
     others: [buildRun({ focus: 'long', date: THURSDAY })],

@@ -1,6 +1,6 @@
 import { formatDate, formatWeekday } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK, addMonths, countDaysBetween } from '../dates/dates.js';
-import { formatNumber } from '../numbers/numberText.js';
+import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { FREEZES_PER_MONTH, getMonth } from './streak.js';
 import { listStreakWeek } from './streakCalendar.js';
 
@@ -24,13 +24,13 @@ function describeFrozenGap({ current, lastActiveDate, gap }) {
     missedDayCount === 1
       ? `You missed ${formatWeekday(gap.date)}, so a freeze`
       : `You missed ${missedDayCount} days, so freezes`;
-  return `${cause} kept your ${formatStreakLength(current)} alive.`;
+  return `${cause} kept your streak of ${formatCount(current, 'day')} alive.`;
 }
 
 function describeLostGap({ previous, gap }, today) {
   const isRecent = countDaysBetween(gap.date, today) < DAYS_PER_WEEK;
   const day = isRecent ? formatWeekday(gap.date) : formatDate(gap.date, 'D MMMM');
-  return `With no freezes left, your ${formatStreakLength(previous)} ended on ${day}.`;
+  return `With no freezes left, your streak of ${formatCount(previous, 'day')} ended on ${day}.`;
 }
 
 function describeFreezeRefill({ gap }, today) {

@@ -11,10 +11,10 @@ function describeGap(activeDates, today) {
 }
 
 for (const [today, expected] of [
-  ['2027-01-08', 'You missed Thursday, so a freeze kept your 5-day streak alive.'],
-  ['2027-01-09', 'You missed 2 days, so freezes kept your 5-day streak alive.'],
-  ['2027-01-10', 'With no freezes left, your 5-day streak ended on Saturday.'],
-  ['2027-01-20', 'With no freezes left, your 5-day streak ended on 9 January.'],
+  ['2027-01-08', 'You missed Thursday, so a freeze kept your streak of 5 days alive.'],
+  ['2027-01-09', 'You missed 2 days, so freezes kept your streak of 5 days alive.'],
+  ['2027-01-10', 'With no freezes left, your streak of 5 days ended on Saturday.'],
+  ['2027-01-20', 'With no freezes left, your streak of 5 days ended on 9 January.'],
 ]) {
   test(`explains the gap as seen on ${today}`, () => {
     assert.equal(describeGap(FIVE_DAYS, today).message, expected);

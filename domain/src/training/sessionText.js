@@ -31,7 +31,10 @@ function summarizeRun(runTarget, distanceUnit) {
 export function summarizeSession(session, { distanceUnit }) {
   if (session.kind === 'run') return summarizeRun(session.runTarget, distanceUnit);
   if (session.exerciseSlots.length === 0) return 'No exercises yet';
-  return `${formatCount(session.exerciseSlots.length, 'exercise')} · ${estimateSessionMinutes(session)} min`;
+  const exercises = formatCount(session.exerciseSlots.length, 'exercise');
+  // Beside a finished workout, the estimate would read as the time that it took.
+  if (session.state === 'done') return exercises;
+  return `${exercises} · ${estimateSessionMinutes(session)} min`;
 }
 
 /** Formats as "4 × 8 · 62.5 kg" or "3 × 30 s". */

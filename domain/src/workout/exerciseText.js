@@ -2,12 +2,10 @@ import { MUSCLE_LABELS } from '../catalog/exercises/index.js';
 import { BODY_AREA_LABELS, EQUIPMENT_LABELS } from '../profile/profileOptions.js';
 import { listConflictingAreas } from '../training/lifting/exerciseSelection.js';
 
-const PER_IMPLEMENT_LOAD_TYPES = ['dumbbell', 'kettlebell'];
-
 /** Returns the sentences, if any, that say how to read the load and reps of an exercise. */
 export function listCountingHints({ loadType, isUnilateral, repUnit }) {
   const sentences = [];
-  if (PER_IMPLEMENT_LOAD_TYPES.includes(loadType)) sentences.push(`Weight is per ${loadType}.`);
+  if (loadType === 'dumbbell') sentences.push('Log the weight of one dumbbell.');
   if (isUnilateral) sentences.push(`${repUnit === 'second' ? 'Time is' : 'Reps are'} per side.`);
   return sentences;
 }

@@ -5,7 +5,8 @@ import { describeInjuryConflict, listCountingHints } from './exerciseText.js';
 
 for (const [exerciseId, expectedHints] of [
   ['bench-press', []],
-  ['one-arm-dumbbell-row', ['Weight is per dumbbell.', 'Reps are per side.']],
+  ['kettlebell-goblet-squat', []],
+  ['one-arm-dumbbell-row', ['Log the weight of one dumbbell.', 'Reps are per side.']],
   ['side-plank', ['Time is per side.']],
 ]) {
   test(`lists the counting hints of ${exerciseId}`, () => {

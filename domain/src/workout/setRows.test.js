@@ -74,7 +74,7 @@ for (const [description, edit, field, message] of [
 test('states the load range in pounds for an athlete who chose them', () => {
   const [row] = buildRows({ edits: { 0: { loadKg: 601 } }, weightUnit: 'lb' });
 
-  assert.equal(row.error.message, 'The load can be 0 lb to 1,322.8 lb.');
+  assert.equal(row.error.message, 'The load can be 0 lb to 1,322 lb.');
 });
 
 test('accepts a bodyweight set without a load', () => {

@@ -107,7 +107,7 @@ test('asks in pounds on a phone set to US units', async () => {
 
   await pressControl('Continue');
 
-  expect(screen.getByText('Weight can be 66.1 lb to 661.4 lb.')).toBeOnTheScreen();
+  expect(screen.getByText('Weight can be 67 lb to 661 lb.')).toBeOnTheScreen();
 });
 
 test('rewords a range message after a change of unit', async () => {
@@ -117,7 +117,7 @@ test('rewords a range message after a change of unit', async () => {
 
   await pressControl('lb', 'radio');
 
-  expect(screen.getByText('Weight can be 66.1 lb to 661.4 lb.')).toBeOnTheScreen();
+  expect(screen.getByText('Weight can be 67 lb to 661 lb.')).toBeOnTheScreen();
 });
 
 test('keeps an unsubmitted answer after going back a step', async () => {

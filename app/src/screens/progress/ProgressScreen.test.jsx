@@ -79,7 +79,7 @@ test('shows the lift that the athlete chooses', async () => {
 test('shows no kg or km to an athlete who chose pounds and miles', async () => {
   await renderProgress({ profile: buildProfile({ weightUnit: 'lb', distanceUnit: 'mi' }) });
 
-  expect(screen.getByText('264.6 lb')).toBeOnTheScreen();
+  expect(screen.getByText('265 lb')).toBeOnTheScreen();
   expect(screen.queryAllByText(/\b(kg|km)\b/)).toEqual([]);
 });
 

@@ -18,7 +18,9 @@ export function SettingRows() {
         icon="reorder-two"
         color="success"
         title="Level days"
-        subtitle={hasLevelDays ? 'The same calories every day' : 'Off: carbs move to hard days'}
+        subtitle={
+          hasLevelDays ? 'The same calories every day' : 'Off: any spare carbs go to hard days'
+        }
         value={hasLevelDays}
         onChange={changeLevelDays}
       />

@@ -1,10 +1,13 @@
-import { listSupportContext } from '@kilomile/domain';
+import { formatScreenName, listSupportContext } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import { AppText, ListCard, Row, SectionLabel } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 
 export function ContextCard({ request }) {
-  const entries = listSupportContext(request);
+  const entries = listSupportContext({
+    ...request,
+    screenName: formatScreenName(request.screenName),
+  });
   if (entries.length === 0) return null;
 
   return (
