@@ -12,6 +12,8 @@ const MAX_SOLVED_DISH_COUNT = 32;
 const MAX_LOOKAHEAD_COUNT = 6;
 // A small gain is not worth the loss of variety, or of a dish that the athlete has shopped for.
 const REPLACEMENT_ERROR_RATIO = 0.75;
+// These avoid the previous day's main foods, or the densest protein would close every day's gap.
+const VARIED_REPLACEMENT_COUNT = 2;
 // The fraction of a day's macro that the open meals may add or drop to make up for the fixed ones.
 const MAX_COMPENSATION = 0.12;
 const MEAL_KCAL_GOAL = { nutrient: 'kcal', slack: 0.025, weight: 100 };
@@ -134,7 +136,7 @@ function getMainFoodId({ recipe }) {
   return recipe.ingredients[0].foodId;
 }
 
-/** Keeps a meal's current dish, and otherwise avoids serving one main food twice in a day. */
+/** Keeps a meal's current dish, and otherwise avoids a main food of this day or the one before. */
 function chooseFirstDishes(candidateLists, fixedMeals) {
   const dishes = [];
   for (const candidates of candidateLists) {
@@ -142,7 +144,10 @@ function chooseFirstDishes(candidateLists, fixedMeals) {
     const usedFoodIds = dishes.map(getMainFoodId);
     const variedDish = joinableDishes.find(
       (dish) =>
-        dish.isCurrent || (dish.sizeError === 0 && !usedFoodIds.includes(getMainFoodId(dish))),
+        dish.isCurrent ||
+        (dish.sizeError === 0 &&
+          !dish.hasRecentMainFood &&
+          !usedFoodIds.includes(getMainFoodId(dish))),
     );
     dishes.push(variedDish ?? joinableDishes[0] ?? candidates[0]);
   }
@@ -168,7 +173,11 @@ export function searchMenu({ date, targets, candidateLists, fixedMeals }) {
       .filter((dish) => dish.sizeError === 0 && !triedDishes.has(dish))
       .filter((dish) => !attempt.missedSlot || dish.slot === attempt.missedSlot)
       .filter((dish) => canJoinDay(dish, attempt.dishes, fixedMeals));
-    const replacement = findMinBy(candidates, (dish) => estimateRemainingGap(attempt, dish));
+    const variedCandidates = candidates.filter((dish) => !dish.hasRecentMainFood);
+    const prefersVariety = count <= VARIED_REPLACEMENT_COUNT && variedCandidates.length > 0;
+    const replacement = findMinBy(prefersVariety ? variedCandidates : candidates, (dish) =>
+      estimateRemainingGap(attempt, dish),
+    );
     if (!replacement) break;
 
     triedDishes.add(replacement);

@@ -24,9 +24,13 @@ function findMeal(meals, date, slot) {
 /** Keeps the order of `recipes`, but puts the current dish first and ill-sized ones last. */
 function listCandidates({ date, targets, profile, meals }, slot, recipes) {
   const currentRecipeId = findMeal(meals, date, slot)?.recipeId;
+  const recentFoodIds = meals
+    .filter((meal) => meal.date === addDays(date, -1))
+    .map((meal) => meal.items[0]?.foodId);
   const dishes = recipes.map((recipe) => ({
     ...createDish(recipe, { slot, targets, diet: profile }),
     isCurrent: recipe.id === currentRecipeId,
+    hasRecentMainFood: recentFoodIds.includes(recipe.ingredients[0].foodId),
   }));
   return sortBy(dishes, (dish) => (dish.isCurrent ? 0 : dish.sizeError));
 }

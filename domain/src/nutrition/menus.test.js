@@ -206,3 +206,20 @@ test('gives a new menu none of the dishes of that day or its neighbours', () => 
 
   assert.equal(new Set(listRecipeIds([...meals, ...newMeals])).size, 16);
 });
+
+test('avoids the main foods of the day before', () => {
+  const meals = planToday({}).map((meal) => ({
+    ...meal,
+    id: meal.slot,
+    date: '2027-01-03',
+    recipeId: null,
+  }));
+  const previousFoodIds = meals.map(({ items }) => items[0].foodId);
+
+  const foodIds = planToday({ meals }).map(({ items }) => items[0].foodId);
+
+  assert.deepEqual(
+    foodIds.filter((foodId) => previousFoodIds.includes(foodId)),
+    [],
+  );
+});
