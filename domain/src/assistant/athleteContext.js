@@ -43,5 +43,11 @@ export function getAverageTargets({ records }, date) {
 
 /** `date` must not be in the past. */
 export function getDayTargets({ records, sessions, today }, date) {
-  return resolveDayTargets({ date, today, targetsList: Object.values(records.targets), sessions });
+  return resolveDayTargets({
+    date,
+    today,
+    targetsList: Object.values(records.targets),
+    sessions,
+    weeks: Object.values(records.week),
+  });
 }

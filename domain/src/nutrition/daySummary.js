@@ -5,8 +5,8 @@ import { listMenuMisses } from './menuAccuracy.js';
 import { KCAL_PER_GRAM } from './targets.js';
 
 /** `meals` are the four of `date`. Only a full day with a planned dish has `misses`. */
-export function summarizeNutritionDay({ date, today, meals, targetsList, sessions }) {
-  const targets = resolveDayTargets({ date, today, targetsList, sessions, meals });
+export function summarizeNutritionDay({ date, today, meals, targetsList, sessions, weeks }) {
+  const targets = resolveDayTargets({ date, today, targetsList, sessions, weeks, meals });
   const planned = sumMealNutrients(meals);
   const hasMenu = meals.some((meal) => meal.dayTargets !== null);
   const misses = hasMenu && meals.every(hasItems) ? listMenuMisses(planned, targets) : [];

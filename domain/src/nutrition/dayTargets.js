@@ -1,11 +1,5 @@
 import { findMaxBy, sumBy } from '../collections/collections.js';
-import {
-  DAYS_PER_WEEK,
-  getWeekStart,
-  getWeekdayIndex,
-  listDates,
-  listWeekDates,
-} from '../dates/dates.js';
+import { DAYS_PER_WEEK, getWeekStart, getWeekdayIndex, listDates } from '../dates/dates.js';
 import { findEffectiveRecord } from '../records/records.js';
 import { KCAL_PER_GRAM, MIN_LOSS_KCAL, areNutrientsEqual, calculateMinCarbsG } from './targets.js';
 
@@ -139,22 +133,15 @@ function getPastDayTargets(targets, meals) {
   return { ...shiftedTargets, reason };
 }
 
-/** As in illness: the week of `date` ends in skipped sessions, and has no other from `today` on. */
-function isRestOfWeekSkipped({ sessions, date, today }) {
-  const weekDates = listWeekDates(getWeekStart(date));
-  const weekSessions = sessions.filter((session) => weekDates.includes(session.date));
-  const isAfterTraining = (day) =>
-    weekSessions.every((session) => session.state === 'skipped' || session.date < day);
-  return isAfterTraining(today) && weekSessions.some((session) => isAfterTraining(session.date));
-}
-
 /**
  * Returns the day targets of `date` under the record of `targetsList` in effect then. A day before
  * `today` ignores `sessions`, which can still change, and needs its own `meals` in slot order.
+ * The other days are level if their entry in `weeks` is marked as ill.
  */
-export function resolveDayTargets({ date, today, targetsList, sessions, meals }) {
+export function resolveDayTargets({ date, today, targetsList, sessions, weeks = [], meals }) {
   const targets = findEffectiveRecord(targetsList, date);
   if (date < today) return getPastDayTargets(targets, meals);
-  if (isRestOfWeekSkipped({ sessions, date, today })) return createLevelDay(targets);
+  if (weeks.some((week) => week.startDate === getWeekStart(date) && week.override?.isIll))
+    return createLevelDay(targets);
   return calculateDayTargets({ targets, sessions, date });
 }

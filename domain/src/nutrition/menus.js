@@ -84,11 +84,11 @@ export function generateDayMenu({ targets, dietExclusions, dislikedFoodIds, date
 }
 
 /** Returns the new and the replanned meals from `startDate` to `endDate`. */
-export function planMenus({ profile, targetsList, sessions, meals, startDate, endDate }) {
+export function planMenus({ profile, targetsList, sessions, weeks, meals, startDate, endDate }) {
   const mealsById = new Map(meals.map((meal) => [meal.id, meal]));
   const plannedMeals = [];
   for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
-    const targets = resolveDayTargets({ date, today: startDate, targetsList, sessions });
+    const targets = resolveDayTargets({ date, today: startDate, targetsList, sessions, weeks });
     for (const meal of refreshDayMenu({ date, targets, profile, meals: [...mealsById.values()] })) {
       mealsById.set(meal.id, meal);
       plannedMeals.push(meal);

@@ -17,11 +17,11 @@ async function loadMenuDay(client, { user, date, now }) {
     throw new AppError('menu_date_out_of_range', 'Menus are for today and the next two weeks.');
   }
   const profile = await requireProfile(client, user.id);
-  const { targetsList, sessions, meals } = await loadMenuInputs(client, user.id, {
+  const { targetsList, sessions, weeks, meals } = await loadMenuInputs(client, user.id, {
     startDate: date,
     endDate: date,
   });
-  const targets = resolveDayTargets({ date, today, targetsList, sessions });
+  const targets = resolveDayTargets({ date, today, targetsList, sessions, weeks });
   return { date, targets, profile, meals };
 }
 

@@ -15,6 +15,7 @@ export function useNutritionDays(dates) {
   const weekStart = getWeekStart(dates[0]);
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
   const targetsList = useRecordList('targets');
+  const weeks = useRecordList('week', ({ startDate }) => startDate === weekStart);
   const sessions = useRecordList(
     'session',
     ({ date }) => date >= weekStart && date <= nextWeekStart,
@@ -27,6 +28,7 @@ export function useNutritionDays(dates) {
       meals: listDayMeals(mealsById, date),
       targetsList,
       sessions,
+      weeks,
     }),
   );
 }
