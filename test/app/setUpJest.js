@@ -1,8 +1,11 @@
 import 'react-native-gesture-handler/jestSetup.js';
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock.js'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -13,7 +16,8 @@ jest.mock(
 // react-native-modal uses the deprecated InteractionManager, which would warn in every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
-setUpTests();
+// In development React captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(() => jest.useRealTimers());
