@@ -42,3 +42,9 @@ test('paces a race by its predicted finish', () => {
 
   assert.equal(describeRunSteps(race, SETTINGS)[0].paceRange, '4:54–5:09');
 });
+
+test('writes a minute and a half as 90 s', () => {
+  const run = buildDatedSession('easy', DATES.monday, { runWalkStage: 1 });
+
+  assert.equal(describeRunSteps(run, SETTINGS)[2].title, '90 s walk between');
+});

@@ -73,7 +73,7 @@ export function SignInScreen({ navigation }) {
         <Banner
           icon="shield-checkmark"
           title="Please sign in again"
-          message="Your session ended. Any unsent changes are safe on this phone, and sync once you sign in with the same email."
+          message="Any unsent changes are safe on this phone. They sync once you sign in with the same email."
         />
       ) : (
         <View style={styles.pitch}>
