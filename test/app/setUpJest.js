@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup.js';
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock.js'));
 jest.mock('react-native-reanimated', () => ({
@@ -18,6 +19,8 @@ jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 // In development React captures a stack trace for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+// Sheets open and close at once, instead of rendering every frame.
+Platform.constants.isDisableAnimations = true;
 configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(() => jest.useRealTimers());

@@ -26,10 +26,6 @@ export function useProfile() {
   return useRecord('profile', PROFILE_ID);
 }
 
-export function useTargets(date) {
-  return findEffectiveRecord(useRecordList('targets'), date);
-}
-
 export function useRunZones(date) {
   return findEffectiveRecord(useRecordList('runZones'), date);
 }

@@ -6,7 +6,7 @@ export function convertToAppError(error) {
   if (error instanceof AppError) return error;
   return new AppError(
     'device_error',
-    'Something went wrong on this phone, and nothing was saved.',
+    'This phone couldn’t finish that. Check that it has free storage.',
     { cause: error },
   );
 }

@@ -9,7 +9,7 @@ import { selectLocalValues, writeLocalValues } from './localValueTable.js';
 import { migrateDatabase } from './migrations.js';
 import { selectPendingOperations } from './pendingOperationTable.js';
 import { selectRecordsInRange } from './recordTable.js';
-import { createSerialQueue } from './serialQueue.js';
+import { createSerialQueue } from '../utils/serialQueue.js';
 
 /**
  * Opens one account's SQLite database. Each account has its own file, so no other account can

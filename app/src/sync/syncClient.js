@@ -1,5 +1,5 @@
 import { MAX_BATCH_SIZE, listOperationKeys, serializeKey } from '@kilomile/domain';
-import { createSerialQueue } from './serialQueue.js';
+import { createSerialQueue } from '../utils/serialQueue.js';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;

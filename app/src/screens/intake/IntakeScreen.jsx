@@ -34,8 +34,8 @@ export function IntakeScreen({ navigation, route }) {
 
   const { subscribe } = form;
   useEffect(() => {
-    const callback = ({ values }) => saveDraft({ ...draft, ...values });
-    return subscribe({ formState: { values: true }, callback });
+    const saveAnswers = ({ values }) => saveDraft({ ...draft, ...values });
+    return subscribe({ formState: { values: true }, callback: saveAnswers });
   }, [subscribe, draft, saveDraft]);
 
   async function openNextStep(values) {

@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import { createSerialQueue } from '../../utils/serialQueue.js';
 
 // The system refuses a time that has passed when the call reaches it.
 const MIN_LEAD_TIME_MS = 1000;
@@ -6,14 +7,9 @@ const MIN_LEAD_TIME_MS = 1000;
 /** Keeps the phone's pending notifications equal to a list of reminders, one change at a time. */
 export function createReminderScheduler({ reminders: service, clock }) {
   const scheduledById = new Map();
-  let lastTask = Promise.resolve();
+  const enqueueTask = createSerialQueue();
   // Changes queue up behind the prompt, and on Android each of them could prompt again.
   let isDenied = false;
-
-  function enqueueTask(runTask) {
-    lastTask = lastTask.then(runTask, runTask);
-    return lastTask;
-  }
 
   function isUpcoming({ dueAt }) {
     return new Date(dueAt) - clock.getNow() > MIN_LEAD_TIME_MS;
