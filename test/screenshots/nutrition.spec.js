@@ -133,3 +133,16 @@ test('a lapsed menu that breaks a new exclusion', async ({ phone, api }) => {
   await phone.openTab('Nutrition');
   await captureScreen(phone, 'nutrition-lapsed-exclusion');
 });
+
+test('a recipe after a swap', async ({ phone }) => {
+  await phone.openDemoAccount('streak');
+  await phone.openTab('Nutrition');
+  await phone.pressControl('Open nutrition assistant');
+  await phone.pressControl('Agree and continue');
+  await phone.typeText('Message', 'swap chicken at lunch for tofu');
+  await phone.pressControl('Send');
+  await phone.pressControl('Apply');
+  await phone.pressControl('Close');
+  await phone.pressControl('Recipe for lunch');
+  await captureScreen(phone, 'nutrition-recipe-swapped');
+});
