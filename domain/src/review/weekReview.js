@@ -53,12 +53,13 @@ export function measureTraining(records, startDate) {
 function measureIntake(records, { startDate, today }) {
   const targetsList = Object.values(records.targets);
   const sessions = Object.values(records.session);
+  const weeks = Object.values(records.week);
   const weekDays = listWeekDates(startDate).map((date) => ({
     date,
     meals: listDayMeals(records.meal, date),
   }));
   const days = listLoggedDays(weekDays, today).map((day) =>
-    summarizeNutritionDay({ ...day, today, targetsList, sessions }),
+    summarizeNutritionDay({ ...day, today, targetsList, sessions, weeks }),
   );
   if (days.length === 0) return { actual: null, planned: null, dayCount: 0 };
 
