@@ -12,7 +12,7 @@ async function countTodaySetLogs(athlete) {
   return Object.values(athlete.records.setLog).filter(({ date }) => date === TODAY).length;
 }
 
-test('acceptance 8: swapping chicken for tofu keeps lunch within 5% of its kcal', async ({
+test('acceptance check 8: swapping chicken for tofu keeps lunch within 5% of its kcal', async ({
   phone,
 }) => {
   const athlete = await phone.openDemoAccount('streak');
@@ -34,7 +34,7 @@ test('acceptance 8: swapping chicken for tofu keeps lunch within 5% of its kcal'
   expect(Math.abs(kcal / previousKcal - 1)).toBeLessThanOrEqual(0.05);
 });
 
-test('acceptance 11: offline, a set saves and the coach offers Retry; online, the set syncs', async ({
+test('acceptance check 11: offline, a set saves and the coach offers Retry; online, the set syncs', async ({
   phone,
 }) => {
   const athlete = await phone.openDemoAccount('streak');

@@ -6,7 +6,7 @@ async function openProfileRow(phone, name) {
   await phone.pressControl(name);
 }
 
-test('acceptance 1: the intake leads to 2,759 kcal, 144 g protein and 64 g fat', async ({
+test('acceptance check 1: the intake leads to 2,759 kcal, 144 g protein and 64 g fat', async ({
   phone,
 }) => {
   await phone.openDemoAccount('new');
@@ -25,7 +25,7 @@ test('acceptance 1: the intake leads to 2,759 kcal, 144 g protein and 64 g fat',
   await expect(phone.getControl('64 g fat', 'group')).toBeVisible();
 });
 
-test('acceptance 2: 5 km in 25:00 gives a threshold of 5:18 /km and five zones', async ({
+test('acceptance check 2: 5 km in 25:00 gives a threshold of 5:18 /km and five zones', async ({
   phone,
 }) => {
   await phone.openDemoAccount('free', { fiveKSeconds: null });
@@ -44,7 +44,9 @@ test('acceptance 2: 5 km in 25:00 gives a threshold of 5:18 /km and five zones',
   ]);
 });
 
-test('acceptance 3: Generate plan opens the Paywall for a free athlete', async ({ phone }) => {
+test('acceptance check 3: Generate plan opens the Paywall for a free athlete', async ({
+  phone,
+}) => {
   await phone.openDemoAccount('free');
   await openProfileRow(phone, 'Targets');
 

@@ -10,7 +10,9 @@ async function readPngSize(path) {
   return { width: png.readUInt32BE(16), height: png.readUInt32BE(20) };
 }
 
-test('acceptance 9: the fourth meal celebrates 4 meals and the day’s kcal', async ({ phone }) => {
+test('acceptance check 9: the fourth meal celebrates 4 meals and the day’s kcal', async ({
+  phone,
+}) => {
   const athlete = await phone.openDemoAccount('streak');
   await athlete.syncOperations();
   const { kcal } = sumMealNutrients(listDayMeals(athlete.records.meal, TODAY));
@@ -21,7 +23,9 @@ test('acceptance 9: the fourth meal celebrates 4 meals and the day’s kcal', as
   await expect(phone.getControl(`${formatNumber(kcal)} kcal`, 'group')).toBeVisible();
 });
 
-test('acceptance 10: a skipped day uses 1/2 freezes and the streak stays 5', async ({ phone }) => {
+test('acceptance check 10: a skipped day uses 1/2 freezes and the streak stays 5', async ({
+  phone,
+}) => {
   await phone.openDemoAccount('streak');
   await phone.getControl('Streak: 5 days').waitFor();
 
@@ -33,7 +37,7 @@ test('acceptance 10: a skipped day uses 1/2 freezes and the streak stays 5', asy
   await expect(phone.getControl('Streak: 5 days')).toBeVisible();
 });
 
-test('acceptance 12: a notice dismissed on Workout stays away after a restart', async ({
+test('acceptance check 12: a notice dismissed on Workout stays away after a restart', async ({
   phone,
 }) => {
   await phone.openDemoAccount('streak');

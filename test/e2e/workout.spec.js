@@ -66,7 +66,7 @@ async function swapExercise(phone, { from, to, scope }) {
   await phone.getControl(`Options for ${to}`).waitFor();
 }
 
-test('check 5: a rest changed from 90 s to 120 s shows on next week’s same exercise', async ({
+test('acceptance check 5: a rest changed from 90 s to 120 s shows on next week’s same exercise', async ({
   phone,
   api,
 }) => {
@@ -86,7 +86,7 @@ test('check 5: a rest changed from 90 s to 120 s shows on next week’s same exe
   await expect(phone.getControl(/^Romanian deadlift/)).toContainText('rest 2:00');
 });
 
-test('check 11: a set logged offline is kept, and syncs on reconnecting', async ({
+test('acceptance check 11: a set logged offline is kept, and syncs on reconnecting', async ({
   phone,
   api,
 }) => {
