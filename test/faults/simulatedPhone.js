@@ -44,6 +44,8 @@ export async function createSimulatedPhone(api, email) {
 
   async function startApp() {
     stores = createStores(services);
+    // A failed write or download waits for an answer to its Error sheet.
+    stores.errorStore.subscribe(({ dismissError }) => dismissError());
     await stores.authStore.getState().restoreSession();
   }
 
@@ -85,9 +87,8 @@ export async function createSimulatedPhone(api, email) {
     },
 
     async discardRefusals() {
-      for (const { id, refusal } of phone.getQueue().filter((operation) => operation.refusal)) {
-        stores.syncStore.getState().showRefusal({ id, error: refusal.error });
-        await stores.errorStore.getState().report.onDiscard();
+      for (const { id } of phone.getQueue().filter((operation) => operation.refusal)) {
+        await stores.syncStore.getState().discardOperation(id);
       }
     },
   };

@@ -6,7 +6,7 @@ const SIGNED_OUT_TOKEN_KEY = 'signedOutToken';
 /** `credentials` is `{ token, userId, email }`, or null when signed out. */
 export function createAuthStore({ services, recordStore, syncStore }) {
   const { api, secureStore } = services;
-  const { openAccount, closeAccount, syncNow } = syncStore.getState();
+  const { openAccount, closeAccount, syncNow, downloadChanges } = syncStore.getState();
 
   return createStore((set, get) => {
     async function sendWithToken(request, token) {
@@ -81,11 +81,16 @@ export function createAuthStore({ services, recordStore, syncStore }) {
       /** Sends `{ method = 'POST', url, data }` as the signed-in account, if there is one. */
       sendRequest: (request) => sendWithToken(request, get().credentials?.token),
 
-      /** For a route that reads or writes records: sends the queue first and downloads after. */
+      /** For a route that reads records: sends the queue first. */
+      async sendRequestAfterQueue(request) {
+        await syncNow();
+        return get().sendRequest(request);
+      },
+
+      /** For a route that writes records: also downloads them, and Retry repeats only that step. */
       async sendSyncedRequest(request) {
-        await syncNow();
-        const result = await get().sendRequest(request);
-        await syncNow();
+        const result = await get().sendRequestAfterQueue(request);
+        await downloadChanges();
         return result;
       },
     };

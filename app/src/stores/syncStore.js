@@ -16,7 +16,7 @@ export function getFirstPreloadedDate(today) {
 export function createSyncStore({ services, recordStore, errorStore }) {
   const { api, clock, database, device } = services;
   const { applyUpdate, clearRecords } = recordStore.getState();
-  const { showError } = errorStore.getState();
+  const { showError, dismissAllErrors } = errorStore.getState();
   let localStore = null;
   let syncClient = null;
 
@@ -24,26 +24,33 @@ export function createSyncStore({ services, recordStore, errorStore }) {
     return { fromDate: getFirstPreloadedDate(clock.getToday()), toDate: LAST_DATE };
   }
 
+  /** Opens the Error sheet, and resolves to whether the athlete chose Retry. */
+  function askForRetry(error) {
+    return new Promise((resolve) => {
+      showError(error, { onRetry: () => resolve(true), onDismiss: () => resolve(false) });
+    });
+  }
+
+  /** Resolves to true once `runTask` succeeds, or to false once its Error sheet is dismissed. */
+  async function runWithRetry(runTask) {
+    try {
+      await runTask();
+      return true;
+    } catch (error) {
+      if (error.code === 'unauthorized') throw error;
+      const shouldRetry = await askForRetry(error);
+      return shouldRetry && runWithRetry(runTask);
+    }
+  }
+
   return createStore((set, get) => {
     function handleResponse({ operationResults, cursor, latestCursor }) {
       set({ syncError: null, downloadProgress: cursor / latestCursor });
-      const refusedResult = operationResults.find((result) => result.status === 'refused');
-      if (refusedResult) get().showRefusal(refusedResult);
-    }
-
-    /** Resolves to whether `writeData` succeeded. A failure opens the Error sheet. */
-    async function attemptWrite(writeData) {
-      try {
-        await writeData();
-        return true;
-      } catch (error) {
-        showError(error, { onRetry: () => attemptWrite(writeData) });
-        return false;
-      }
+      operationResults.filter((result) => result.status === 'refused').forEach(get().showRefusal);
     }
 
     function changeQueue(writeData) {
-      return attemptWrite(async () => {
+      return runWithRetry(async () => {
         await writeData();
         get().syncInBackground();
       });
@@ -65,6 +72,7 @@ export function createSyncStore({ services, recordStore, errorStore }) {
         syncClient = createSyncClient({
           localStore,
           sendRequest,
+          getLastRequestId: () => api.getLastRequestId(),
           onResponse: handleResponse,
           onFailure: (error) => set({ syncError: convertToAppError(error) }),
         });
@@ -72,9 +80,14 @@ export function createSyncStore({ services, recordStore, errorStore }) {
 
       async closeAccount({ shouldDelete }) {
         syncClient.stopSyncing();
-        await localStore.closeStore({ shouldDelete });
-        clearRecords();
-        set({ syncError: null, downloadProgress: 0 });
+        try {
+          await localStore.closeStore({ shouldDelete });
+        } finally {
+          // Neither a record nor a Retry of this account may reach the next one.
+          clearRecords();
+          dismissAllErrors();
+          set({ syncError: null, downloadProgress: 0 });
+        }
       },
 
       setIsOnline: (isOnline) => set({ isOnline }),
@@ -82,9 +95,19 @@ export function createSyncStore({ services, recordStore, errorStore }) {
       syncInBackground: () => syncClient.syncInBackground(),
       loadDateRange: (range) => localStore.loadDateRange(range),
       runQuery: (query) => localStore.runQuery(query),
-      saveLocalValues: (localValues) => attemptWrite(() => localStore.saveLocalValues(localValues)),
+      saveLocalValues: (localValues) => runWithRetry(() => localStore.saveLocalValues(localValues)),
+      discardOperation: (id) => changeQueue(() => localStore.discardRefusedOperation(id)),
 
-      /** Applies and queues an operation. Resolves to whether it was saved on this phone. */
+      /** A failure opens the Error sheet. Once that is dismissed, the retries go on with backoff. */
+      async downloadChanges() {
+        const isDownloaded = await runWithRetry(get().syncNow);
+        if (!isDownloaded) get().syncInBackground();
+      },
+
+      /**
+       * Applies and queues an operation. Resolves to whether it was saved on this phone, and stays
+       * pending while the Error sheet offers Retry.
+       */
       dispatchOperation(op, payload) {
         const operation = {
           id: device.createId(),
@@ -95,10 +118,11 @@ export function createSyncStore({ services, recordStore, errorStore }) {
         return changeQueue(() => localStore.saveOperation(operation));
       },
 
-      showRefusal({ id, error }) {
-        showError(new AppError(error.code, error.message, { requestId: api.getLastRequestId() }), {
+      showRefusal({ id, error: { code, message, requestId } }) {
+        showError(new AppError(code, message, { requestId }), {
+          key: id,
           onRetry: () => changeQueue(() => localStore.clearRefusal(id)),
-          onDiscard: () => changeQueue(() => localStore.discardRefusedOperation(id)),
+          onDiscard: () => get().discardOperation(id),
         });
       },
     };

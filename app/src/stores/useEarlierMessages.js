@@ -13,9 +13,12 @@ export function useEarlierMessages(assistant) {
   const [earlierDate, setEarlierDate] = useState(null);
 
   useEffect(() => {
-    runQuery((connection) =>
-      selectEarlierChatDate(connection, { assistant, beforeDate: firstLoadedDate }),
-    ).then(setEarlierDate, showError);
+    function findEarlierDate() {
+      runQuery((connection) =>
+        selectEarlierChatDate(connection, { assistant, beforeDate: firstLoadedDate }),
+      ).then(setEarlierDate, (error) => showError(error, { onRetry: findEarlierDate }));
+    }
+    findEarlierDate();
   }, [assistant, firstLoadedDate, runQuery, showError]);
 
   async function loadEarlierMessages() {

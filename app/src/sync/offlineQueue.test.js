@@ -30,12 +30,23 @@ async function restartApp(session) {
   return { ...session, ...stores };
 }
 
-async function changeRest({ syncStore }, restSec, exerciseId = 'plank') {
-  const isSaved = await syncStore
-    .getState()
-    .dispatchOperation('updateExercisePreference', { exerciseId, changes: { restSec } });
+/** Lets `promise` run as far as it can. Returns a mock that receives its result. */
+async function observeResult(promise) {
+  const onResult = jest.fn();
+  promise.then(onResult);
   await jest.advanceTimersByTimeAsync(0);
-  return isSaved;
+  return onResult;
+}
+
+function changeRest({ syncStore }, restSec, exerciseId = 'plank') {
+  const payload = { exerciseId, changes: { restSec } };
+  return observeResult(syncStore.getState().dispatchOperation('updateExercisePreference', payload));
+}
+
+/** `actionName` is 'retryError', 'discardError' or 'dismissError'. Waits for the next report. */
+async function answerReport({ errorStore }, actionName) {
+  errorStore.getState()[actionName]();
+  await jest.advanceTimersByTimeAsync(300);
 }
 
 const getLocalRest = ({ recordStore }) =>
@@ -48,24 +59,22 @@ function failNextRequest({ services }, code) {
   jest.spyOn(services.api, 'sendRequest').mockRejectedValueOnce(new AppError(code, code));
 }
 
-function refuseNextOperation({ services }) {
+function refuseNextBatch({ services }) {
   jest.spyOn(services.api, 'sendRequest').mockImplementationOnce(async ({ data }) => ({
     cursor: data.cursor,
     changedRecords: [],
-    operationResults: [
-      {
-        id: data.operations[0].id,
-        status: 'refused',
-        error: { code: 'invalid_input', message: 'Refused.' },
-        serverRecords: [createUpsert('exercisePreference', SAVED_PREFERENCE)],
-      },
-    ],
+    operationResults: data.operations.map(({ id }) => ({
+      id,
+      status: 'refused',
+      error: { code: 'invalid_input', message: 'Refused.' },
+      serverRecords: [createUpsert('exercisePreference', SAVED_PREFERENCE)],
+    })),
   }));
 }
 
 async function startWithRefusal() {
   const session = await startSession();
-  refuseNextOperation(session);
+  refuseNextBatch(session);
   await changeRest(session, 120);
   return session;
 }
@@ -102,11 +111,39 @@ test('retries two seconds after a server error', async () => {
 
 test('reports a refusal only once', async () => {
   const session = await startWithRefusal();
-  session.errorStore.getState().dismissError();
+  await answerReport(session, 'dismissError');
 
   await session.syncStore.getState().syncNow();
 
   expect(getReport(session)).toBeNull();
+});
+
+test('reports each refusal of a batch', async () => {
+  const session = await startSession();
+  session.services.network.setIsOnline(false);
+  await changeRest(session, 120);
+  await changeRest(session, 75, 'push-up');
+  refuseNextBatch(session);
+  await session.syncStore.getState().syncNow();
+
+  await answerReport(session, 'dismissError');
+
+  expect(getReport(session).error.code).toBe('invalid_input');
+});
+
+test('reopens a refusal with the id of the request that refused it', async () => {
+  const session = await startSession();
+  const getLastRequestId = jest.spyOn(session.services.api, 'getLastRequestId');
+  getLastRequestId.mockReturnValue('refusing-request');
+  refuseNextBatch(session);
+  await changeRest(session, 120);
+  getLastRequestId.mockReturnValue('later-request');
+  const restartedSession = await restartApp(session);
+  const [{ id, refusal }] = restartedSession.recordStore.getState().pendingOperations;
+
+  restartedSession.syncStore.getState().showRefusal({ id, error: refusal.error });
+
+  expect(getReport(restartedSession).error.requestId).toBe('refusing-request');
 });
 
 test('holds back a later change to the record of a refused one', async () => {
@@ -128,8 +165,7 @@ test('sends a later change to another record after a refusal', async () => {
 test('sends a refused change again on Retry', async () => {
   const session = await startWithRefusal();
 
-  await getReport(session).onRetry();
-  await jest.advanceTimersByTimeAsync(0);
+  await answerReport(session, 'retryError');
 
   expect(getServerRest(session)).toBe(120);
 });
@@ -141,7 +177,7 @@ test('restores the latest server copy on Discard', async () => {
   ]);
   await session.syncStore.getState().syncNow();
 
-  await getReport(session).onDiscard();
+  await answerReport(session, 'discardError');
 
   expect(getLocalRest(session)).toBe(30);
 });
@@ -217,15 +253,77 @@ test('keeps only recent days in memory after the first download', async () => {
   expect(Object.keys(session.recordStore.getState().records.recoveryCheck)).toEqual(['2026-12-21']);
 });
 
-test('shows an error and no change when SQLite cannot write', async () => {
-  const session = await startSession();
-  session.services.database.isFull = true;
+describe('a change that SQLite cannot write', () => {
+  async function startWithFailedWrite() {
+    const session = await startSession();
+    session.services.database.isFull = true;
+    const onResult = await changeRest(session, 120);
+    session.services.database.isFull = false;
+    return { session, onResult };
+  }
 
-  const isSaved = await changeRest(session, 120);
+  test('shows an error and no change', async () => {
+    const { session } = await startWithFailedWrite();
 
-  expect([isSaved, getLocalRest(session), getReport(session).error.code]).toEqual([
-    false,
-    45,
-    'device_error',
-  ]);
+    expect([getReport(session).error.code, getLocalRest(session)]).toEqual(['device_error', 45]);
+  });
+
+  test('resolves as saved after Retry', async () => {
+    const { session, onResult } = await startWithFailedWrite();
+
+    await answerReport(session, 'retryError');
+
+    expect(onResult).toHaveBeenCalledWith(true);
+  });
+
+  test('resolves as unsaved when its error is dismissed', async () => {
+    const { session, onResult } = await startWithFailedWrite();
+
+    await answerReport(session, 'dismissError');
+
+    expect(onResult).toHaveBeenCalledWith(false);
+  });
+
+  test('cannot be retried after signing out', async () => {
+    const { session } = await startWithFailedWrite();
+
+    await session.authStore.getState().signOut();
+
+    expect(getReport(session)).toBeNull();
+  });
+});
+
+describe('a request whose download fails', () => {
+  async function startWithFailedDownload() {
+    const session = await startSession();
+    session.server.setRoutes({
+      'POST /plan/restart'() {
+        session.server.saveChanges([
+          createUpsert('exercisePreference', { ...SAVED_PREFERENCE, restSec: 30 }),
+        ]);
+        failNextRequest(session, 'timeout');
+        return {};
+      },
+    });
+    const { sendSyncedRequest } = session.authStore.getState();
+    const onResult = await observeResult(sendSyncedRequest({ url: '/plan/restart', data: {} }));
+    return { session, onResult };
+  }
+
+  test('succeeds on Retry without being sent again', async () => {
+    const { session, onResult } = await startWithFailedDownload();
+
+    await answerReport(session, 'retryError');
+
+    expect(onResult).toHaveBeenCalledWith({});
+    expect(session.server.listRequestBodies('POST /plan/restart')).toHaveLength(1);
+  });
+
+  test('downloads in the background when its error is dismissed', async () => {
+    const { session } = await startWithFailedDownload();
+
+    await answerReport(session, 'dismissError');
+
+    expect(getLocalRest(session)).toBe(30);
+  });
 });

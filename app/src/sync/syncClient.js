@@ -17,8 +17,22 @@ function listSendableOperations(pendingOperations) {
   return sendableOperations;
 }
 
+/** A refusal can be reopened days later, and Support needs the id of the request that refused it. */
+function addRequestIdToRefusals(response, requestId) {
+  const operationResults = response.operationResults.map((result) =>
+    result.status === 'refused' ? { ...result, error: { ...result.error, requestId } } : result,
+  );
+  return { ...response, operationResults };
+}
+
 /** `onResponse` receives each stored POST /sync response; `onFailure` each background error. */
-export function createSyncClient({ localStore, sendRequest, onResponse, onFailure }) {
+export function createSyncClient({
+  localStore,
+  sendRequest,
+  getLastRequestId,
+  onResponse,
+  onFailure,
+}) {
   const enqueueTask = createSerialQueue();
   let waitingSync = null;
   let retryTimeoutId;
@@ -34,8 +48,9 @@ export function createSyncClient({ localStore, sendRequest, onResponse, onFailur
       operations: sendableOperations.slice(0, MAX_BATCH_SIZE),
     };
 
-    const response = await sendRequest({ url: '/sync', data });
+    const responseBody = await sendRequest({ url: '/sync', data });
     if (isStopped) return false;
+    const response = addRequestIdToRefusals(responseBody, getLastRequestId());
     if (localValues.hasDownloaded) await localStore.saveSyncResponse(response);
     else await localStore.saveDownloadPage(response);
     onResponse(response);

@@ -1,19 +1,21 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useRetainedValue } from '../../hooks/useRetainedValue.js';
-import { useErrorStore } from '../../stores/AppContext.js';
+import { useAuthStore, useErrorStore } from '../../stores/AppContext.js';
 import { AppText } from '../base/AppText.jsx';
 import { Button } from '../controls/Button.jsx';
 import { Note } from './Note.jsx';
 import { SheetModal } from './SheetModal.jsx';
 
-function describeReport({ error, onDiscard }) {
+function describeReport({ error, onDiscard }, isSignedIn) {
   if (error.code === 'offline') {
     return {
       icon: 'cloud-offline',
       color: 'run',
       title: error.message,
-      message: 'This needs a connection. Everything you log is still saved on this phone.',
+      message: isSignedIn
+        ? 'This needs a connection. Everything you log is still saved on this phone.'
+        : 'Signing in needs a connection. Check your Wi-Fi or mobile data, then try again.',
     };
   }
   const title = onDiscard ? 'A change couldn’t sync' : 'That didn’t work';
@@ -23,13 +25,17 @@ function describeReport({ error, onDiscard }) {
 export function ErrorSheet({ isVisible, onHidden }) {
   const navigation = useContext(NavigationContainerRefContext);
   const report = useRetainedValue(useErrorStore((state) => state.report));
+  const retryError = useErrorStore((state) => state.retryError);
+  const discardError = useErrorStore((state) => state.discardError);
   const dismissError = useErrorStore((state) => state.dismissError);
+  const isSignedIn = useAuthStore((state) => state.credentials !== null);
   if (!report) return null;
 
   const { error, onRetry, onDiscard } = report;
-  const { message, ...headerProps } = describeReport(report);
+  const { message, ...headerProps } = describeReport(report, isSignedIn);
 
   function openSupport() {
+    dismissError();
     navigation.navigate('Support', {
       screenName: navigation.getCurrentRoute().name,
       errorCode: error.code,
@@ -37,18 +43,11 @@ export function ErrorSheet({ isVisible, onHidden }) {
     });
   }
 
-  const dismissBefore = (action) => () => {
-    dismissError();
-    action();
-  };
-
   const footer = (
     <>
-      {onRetry && <Button label="Retry" icon="refresh" onPress={dismissBefore(onRetry)} />}
-      {onDiscard && (
-        <Button label="Discard" variant="secondary" onPress={dismissBefore(onDiscard)} />
-      )}
-      <Button label="Contact support" variant="text" onPress={dismissBefore(openSupport)} />
+      {onRetry && <Button label="Retry" icon="refresh" onPress={retryError} />}
+      {onDiscard && <Button label="Discard" variant="secondary" onPress={discardError} />}
+      <Button label="Contact support" variant="text" onPress={openSupport} />
     </>
   );
 

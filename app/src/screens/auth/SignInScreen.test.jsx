@@ -68,6 +68,15 @@ test('clears a wrong code for the next attempt', async () => {
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
 });
 
+test('says that signing in needs a connection', async () => {
+  const { setIsOnline } = await renderApp({ isSignedIn: false });
+  await setIsOnline(false);
+
+  await requestCode();
+
+  expect(screen.getByText(/^Signing in needs a connection/)).toBeOnTheScreen();
+});
+
 test('requests the code on Retry after being offline', async () => {
   const { setIsOnline } = await renderApp({ isSignedIn: false });
   await setIsOnline(false);

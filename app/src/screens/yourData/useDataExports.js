@@ -7,11 +7,11 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 export function useDataExports() {
   const { shareService } = useServices();
-  const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
+  const sendRequestAfterQueue = useAuthStore((state) => state.sendRequestAfterQueue);
   const today = useToday();
 
   const [exportAccount, isExportingAccount] = useAsyncAction(async () => {
-    const accountData = await sendSyncedRequest({ method: 'GET', url: '/account/export' });
+    const accountData = await sendRequestAfterQueue({ method: 'GET', url: '/account/export' });
     await shareService.shareFile({
       fileName: `kilomile-${today}.json`,
       mimeType: 'application/json',
@@ -20,7 +20,7 @@ export function useDataExports() {
   });
 
   const [exportTrainingLog, isExportingTrainingLog] = useAsyncAction(async () => {
-    const csv = await sendSyncedRequest({ method: 'GET', url: '/account/training-log' });
+    const csv = await sendRequestAfterQueue({ method: 'GET', url: '/account/training-log' });
     await shareService.shareFile({
       fileName: `kilomile-training-log-${today}.csv`,
       mimeType: 'text/csv',
