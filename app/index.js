@@ -13,6 +13,7 @@ import { recorder } from './src/services/recorder.js';
 import { reminders } from './src/services/reminders.js';
 import { secureStore } from './src/services/secureStore.js';
 import { shareService } from './src/services/shareService.js';
+import { createStores } from './src/stores/createStores.js';
 
 const services = {
   api: createApi({ baseUrl: getBuildSettings().apiUrl, network }),
@@ -29,4 +30,8 @@ const services = {
   shareService,
 };
 
-registerRootComponent(() => <App services={services} />);
+// Android mounts the root again for each new activity, while JavaScript keeps running. A second set
+// of stores would share the SQLite connection with the first, whose sync retries go on.
+const stores = createStores(services);
+
+registerRootComponent(() => <App services={services} stores={stores} />);

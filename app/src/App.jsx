@@ -11,9 +11,12 @@ import { createStores } from './stores/createStores.js';
 
 preventAutoHideAsync();
 
-/** `services` holds one adapter for each device library and for the API; see `app/index.js`. */
-export function App({ services }) {
-  const [context] = useState(() => ({ services, stores: createStores(services) }));
+/**
+ * `services` holds one adapter for each device library and for the API; see `app/index.js`.
+ * Without `stores`, each mount creates its own.
+ */
+export function App({ services, stores }) {
+  const [context] = useState(() => ({ services, stores: stores ?? createStores(services) }));
 
   return (
     <AppContext value={context}>

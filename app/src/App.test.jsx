@@ -1,6 +1,9 @@
 import { AppError, PROFILE_ID, createUpsert } from '@kilomile/domain';
 import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestServices } from '@kilomile/test/app/testServices.js';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from './App.jsx';
+import { createStores } from './stores/createStores.js';
 
 const REFUSAL = { code: 'invalid_input', message: 'That change isn’t allowed.' };
 
@@ -136,6 +139,18 @@ test('returns to Sign-in after a 401', async () => {
   await turnOnLevelDays();
 
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+});
+
+test('updates the day of stores that were created before it mounted', async () => {
+  jest.useFakeTimers();
+  const { services } = createTestServices({ now: '2027-01-04T20:00:00Z' });
+  const stores = createStores(services);
+  services.clock.setClock({ now: '2027-01-05T07:00:00Z' });
+
+  render(<App services={services} stores={stores} />);
+  await settleApp();
+
+  expect(stores.clockStore.getState().today).toBe('2027-01-05');
 });
 
 describe('the error boundary', () => {

@@ -7,7 +7,11 @@ export function useDeviceEvents() {
   const refreshClock = useClockStore((state) => state.refreshClock);
   const setIsOnline = useSyncStore((state) => state.setIsOnline);
 
-  useEffect(() => clock.subscribeToTicks(refreshClock), [clock, refreshClock]);
+  useEffect(() => {
+    // The stores can be hours older than this mount.
+    refreshClock();
+    return clock.subscribeToTicks(refreshClock);
+  }, [clock, refreshClock]);
 
   useEffect(() => {
     network.isOnline().then(setIsOnline);

@@ -1,23 +1,39 @@
 import { createStore } from 'zustand/vanilla';
-import { deleteCredentials, readCredentials, storeCredentials } from './credentials.js';
-
-const SIGNED_OUT_TOKEN_KEY = 'signedOutToken';
+import {
+  deleteCredentials,
+  deleteSignedOutToken,
+  readCredentials,
+  readSignedOutToken,
+  storeCredentials,
+  storeSignedOutToken,
+} from './credentials.js';
 
 /** `credentials` is `{ token, userId, email }`, or null when signed out. */
 export function createAuthStore({ services, recordStore, syncStore }) {
-  const { api, secureStore } = services;
+  const { api, secureStore, shareService } = services;
   const { openAccount, closeAccount, syncNow, downloadChanges } = syncStore.getState();
+  // A background sync can meet the deleted account's 401 before, or instead of, the confirmation.
+  let isDeletionRequested = false;
 
   return createStore((set, get) => {
+    async function endSession({ shouldDelete, expiredEmail = null }) {
+      set({ credentials: null, expiredEmail });
+      await deleteCredentials(secureStore);
+      await closeAccount({ shouldDelete });
+      if (shouldDelete) shareService.deleteSharedFiles();
+    }
+
+    function endUnauthorizedSession() {
+      if (isDeletionRequested) return endSession({ shouldDelete: true });
+      return endSession({ shouldDelete: false, expiredEmail: get().credentials.email });
+    }
+
     async function sendWithToken(request, token) {
       try {
         return await api.sendRequest({ ...request, token });
       } catch (error) {
         const isCurrentSession = token && token === get().credentials?.token;
-        if (error.code === 'unauthorized' && isCurrentSession) {
-          set({ expiredEmail: get().credentials.email });
-          await get().endSession({ shouldDelete: false });
-        }
+        if (error.code === 'unauthorized' && isCurrentSession) await endUnauthorizedSession();
         throw error;
       }
     }
@@ -26,19 +42,20 @@ export function createAuthStore({ services, recordStore, syncStore }) {
       // Bound to this token, so that the queue can never be sent under a later account's.
       const sendRequest = (request) => sendWithToken(request, credentials.token);
       await openAccount({ userId: credentials.userId, sendRequest });
+      isDeletionRequested = false;
       set({ credentials, expiredEmail: null });
     }
 
     // Signing out works offline, so the token waits here until the server has revoked it.
     async function revokeSignedOutToken() {
-      const token = await secureStore.getItem(SIGNED_OUT_TOKEN_KEY);
+      const token = await readSignedOutToken(secureStore);
       if (!token) return;
       try {
         await api.sendRequest({ url: '/auth/sign-out', data: {}, token });
       } catch (error) {
         if (error.code !== 'unauthorized') return;
       }
-      await secureStore.deleteItem(SIGNED_OUT_TOKEN_KEY);
+      await deleteSignedOutToken(secureStore);
     }
 
     return {
@@ -63,19 +80,24 @@ export function createAuthStore({ services, recordStore, syncStore }) {
         await revokeSignedOutToken();
       },
 
-      async endSession({ shouldDelete }) {
-        set({ credentials: null });
-        await deleteCredentials(secureStore);
-        await closeAccount({ shouldDelete });
-      },
-
       /** Unsent changes stay on the phone for this account's next sign-in. */
       async signOut() {
-        await secureStore.setItem(SIGNED_OUT_TOKEN_KEY, get().credentials.token);
-        await get().endSession({
+        await storeSignedOutToken(secureStore, get().credentials.token);
+        await endSession({
           shouldDelete: recordStore.getState().pendingOperations.length === 0,
         });
         await revokeSignedOutToken();
+      },
+
+      async deleteAccount() {
+        isDeletionRequested = true;
+        try {
+          await get().sendRequest({ method: 'DELETE', url: '/account' });
+        } catch (error) {
+          // A 401 means that the account is already gone, as on a retry after a lost response.
+          if (error.code !== 'unauthorized') throw error;
+        }
+        if (get().credentials) await endSession({ shouldDelete: true });
       },
 
       /** Sends `{ method = 'POST', url, data }` as the signed-in account, if there is one. */

@@ -68,7 +68,6 @@ export function createSyncStore({ services, recordStore, errorStore }) {
           getPreloadedRange,
           onUpdate: applyUpdate,
         });
-        await localStore.loadInitialState();
         syncClient = createSyncClient({
           localStore,
           sendRequest,

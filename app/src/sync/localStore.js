@@ -12,15 +12,13 @@ import { selectRecordsInRange } from './recordTable.js';
 import { createSerialQueue } from '../utils/serialQueue.js';
 
 /**
- * Opens one account's SQLite database. Each account has its own file, so no other account can
- * read or send its queue. `onUpdate` receives what each transaction changed, after its commit.
- * `getPreloadedRange()` returns the dates whose records a start loads.
+ * Opens one account's SQLite database, and loads the records of `getPreloadedRange()`. Each account
+ * has its own file, so no other account can read or send its queue. `onUpdate` receives what each
+ * transaction loaded or changed, after its commit.
  */
 export async function openLocalStore({ database, userId, getPreloadedRange, onUpdate }) {
   const databaseName = `${userId}.db`;
   const connection = await database.openDatabase(databaseName);
-  await connection.execAsync('PRAGMA journal_mode = WAL');
-  await migrateDatabase(connection);
 
   // expo-sqlite lets unrelated queries join an open transaction, so all access is serialised.
   const enqueueTask = createSerialQueue();
@@ -42,13 +40,20 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
     };
   }
 
-  return {
-    loadInitialState: () =>
-      runTransaction(async () => ({
-        ...(await selectSyncState()),
-        changes: await selectRecordsInRange(connection, getPreloadedRange()),
-      })),
+  try {
+    await connection.execAsync('PRAGMA journal_mode = WAL');
+    await migrateDatabase(connection);
+    await runTransaction(async () => ({
+      ...(await selectSyncState()),
+      changes: await selectRecordsInRange(connection, getPreloadedRange()),
+    }));
+  } catch (error) {
+    // expo-sqlite counts each open, and refuses to delete the file until all of them are closed.
+    await connection.closeAsync();
+    throw error;
+  }
 
+  return {
     loadDateRange: (range) =>
       runTransaction(async () => ({ changes: await selectRecordsInRange(connection, range) })),
 

@@ -253,6 +253,54 @@ test('keeps only recent days in memory after the first download', async () => {
   expect(Object.keys(session.recordStore.getState().records.recoveryCheck)).toEqual(['2026-12-21']);
 });
 
+test('leaves no connection open after a failed start', async () => {
+  const session = await startSession();
+  const [sqlite] = session.services.database.filesByName.values();
+  sqlite.run('DROP TABLE local_values');
+
+  await expect(restartApp(session)).rejects.toThrow('no such table');
+
+  expect(session.services.database.openCount).toBe(0);
+});
+
+test('deletes the database at the next sync when the response to a deletion is lost', async () => {
+  const session = await startSession();
+  failNextRequest(session, 'timeout');
+  await expect(session.authStore.getState().deleteAccount()).rejects.toThrow('timeout');
+  failNextRequest(session, 'unauthorized');
+
+  await session.syncStore.getState().syncInBackground();
+
+  expect(session.services.database.filesByName.size).toBe(0);
+});
+
+describe.each([
+  ['throws', () => Promise.reject(new Error('Could not decrypt the value'))],
+  ['holds invalid JSON', () => Promise.resolve('{"token":')],
+])('when the secure store %s', (_title, getItem) => {
+  async function restartWithQueuedChange() {
+    const session = await startSession();
+    failNextRequest(session, 'timeout');
+    await changeRest(session, 120);
+    session.services.secureStore.getItem = getItem;
+    return restartApp(session);
+  }
+
+  test('starts signed out', async () => {
+    const { authStore } = await restartWithQueuedChange();
+
+    expect(authStore.getState()).toMatchObject({ isRestored: true, credentials: null });
+  });
+
+  test('sends the queue at the next sign-in', async () => {
+    const session = await restartWithQueuedChange();
+
+    await signIn(session);
+
+    expect(getServerRest(session)).toBe(120);
+  });
+});
+
 describe('a change that SQLite cannot write', () => {
   async function startWithFailedWrite() {
     const session = await startSession();

@@ -14,7 +14,10 @@ function createConnection(sqlite, database) {
     getAllAsync,
     getFirstAsync: async (sql, parameters) => (await getAllAsync(sql, parameters))[0] ?? null,
     execAsync: async (sql) => sqlite.exec(sql),
-    closeAsync: async () => {},
+
+    async closeAsync() {
+      database.openCount -= 1;
+    },
 
     async runAsync(sql, parameters) {
       if (database.isFull) throw new Error('database or disk is full');
@@ -38,12 +41,14 @@ function createConnection(sqlite, database) {
 export function createFakeDatabase() {
   const database = {
     isFull: false,
+    openCount: 0,
     filesByName: new Map(),
     waitUntilReady: () => sqlJsPromise,
 
     async openDatabase(name) {
       const { Database } = await sqlJsPromise;
       if (!database.filesByName.has(name)) database.filesByName.set(name, new Database());
+      database.openCount += 1;
       return createConnection(database.filesByName.get(name), database);
     },
 
