@@ -55,7 +55,11 @@ export function adoptCurrentSettings(records, week, today) {
 /** Stores `changedWeek` and plans its sessions from `today` on. */
 export function saveWeek(records, changedWeek, today) {
   const existingSessions = Object.values(records.session);
-  const { week, sessions } = planWeekSessions(changedWeek, { sessions: existingSessions, today });
+  const { week, sessions } = planWeekSessions(changedWeek, {
+    storedWeek: records.week[changedWeek.id],
+    sessions: existingSessions,
+    today,
+  });
   return mergeChanges(records, [
     createUpsert('week', week),
     ...existingSessions

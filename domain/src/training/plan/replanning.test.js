@@ -9,8 +9,7 @@ import {
   submitCheckIns,
 } from '@kilomile/test/factories/plans.js';
 import { changeProfile, findSession, submitCheckIn } from '@kilomile/test/factories/planEvents.js';
-import { EXERCISES, advancePlan, createAddedSlot, overrideWeek } from '../../index.js';
-import { planWeekSessions } from './weekSessions.js';
+import { advancePlan, overrideWeek } from '../../index.js';
 
 const WEEK_ID = '2027-01-04';
 const NEXT_WEEK_ID = '2027-01-11';
@@ -91,16 +90,4 @@ test('does not recalibrate a calculator result from the runs before it', () => {
   const records = changeProfile(loggedRecords, '2027-01-10', { fiveKSeconds: 1350 });
 
   assert.equal(submitCheckIn(records).week[NEXT_WEEK_ID].thresholdPaceSecPerKm, 286);
-});
-
-test('keeps a replanned workout with added exercises within 20 slots', () => {
-  const { profile, week, sessions } = buildPlan();
-  const exerciseSlots = EXERCISES.filter(({ equipment }) => equipment.length === 0)
-    .slice(0, 20)
-    .map((exercise) => createAddedSlot({ id: exercise.id, exercise, profile }));
-  const lift = { ...sessions.find(({ focus }) => focus === 'upper'), exerciseSlots };
-
-  const plan = planWeekSessions(week, { sessions: [lift] });
-
-  assert.equal(plan.sessions.find(({ id }) => id === lift.id).exerciseSlots.length, 20);
 });

@@ -1,14 +1,14 @@
 import isDeepEqual from 'fast-deep-equal';
-import { findExercise } from '../../catalog/exercises/index.js';
 import { DAYS_PER_WEEK, addDays, countDaysBetween } from '../../dates/dates.js';
-import { isExerciseAllowed } from '../lifting/exerciseSelection.js';
+import { prescribeLifts } from '../lifting/liftVolume.js';
 import { placeOnRemainingDays } from '../scheduling/remainingDays.js';
 import { createWeekLayout, getRaceDay, listTrainingDays } from '../scheduling/weekLayout.js';
-import { MAX_SLOT_COUNT, createSession, isSessionStarted, sortSessions } from '../sessions.js';
+import { createSession, isSessionStarted, sortSessions } from '../sessions.js';
 import { listReplanChanges } from './adjustments.js';
 import { getExerciseLimits } from './planInputs.js';
 import { matchSessions } from './sessionMatching.js';
 import { prescribeWeek, summarizePrescription } from './weekPrescription.js';
+import { applyWorkoutEdits } from './workoutEdits.js';
 
 function getDay(week, date) {
   return countDaysBetween(week.startDate, date);
@@ -61,31 +61,18 @@ function placeOpenEntries(week, { entries, sessionsByOrder, fixedSessions, fromD
   ];
 }
 
-/** Carries the athlete's swapped and added exercises into newly planned `slots`. */
-function keepAthleteSlots(week, slots, previousSlots) {
-  const limits = getExerciseLimits(week.planInputs, week);
-  const athleteSlots = previousSlots.filter(
-    (slot) => slot.origin !== 'plan' && isExerciseAllowed(findExercise(slot.exerciseId), limits),
-  );
-  const isPlanned = ({ exerciseId }) => slots.some((slot) => slot.exerciseId === exerciseId);
-  const keptSlots = athleteSlots.filter((slot) => !isPlanned(slot));
-
-  const swappedSlots = slots.map((slot) => ({
-    ...(keptSlots.find(({ id }) => id === slot.id) ?? slot),
-    sets: slot.sets,
-  }));
-  const addedSlots = keptSlots.filter((slot) => slot.origin === 'added');
-  return [...swappedSlots.slice(0, MAX_SLOT_COUNT - addedSlots.length), ...addedSlots];
-}
-
-function renewSession(week, previousSession, session) {
+/** `baseLifts` are the lifts that the week prescribed when `previousSession` was planned. */
+function renewSession(week, session, { previousSession, baseLifts }) {
   const { date, plannedDate } =
     isPinnedByMove(week, previousSession) && session.focus !== 'race' ? previousSession : session;
-  const exerciseSlots = keepAthleteSlots(
-    week,
-    session.exerciseSlots,
-    previousSession.exerciseSlots,
+  const baseLift = baseLifts.find(
+    ({ order, focus }) => order === previousSession.order && focus === previousSession.focus,
   );
+  const exerciseSlots = applyWorkoutEdits(session.exerciseSlots, {
+    baseSlots: baseLift?.exerciseSlots ?? [],
+    currentSlots: previousSession.exerciseSlots,
+    limits: getExerciseLimits(week.planInputs, week),
+  });
   return { ...session, date, plannedDate, exerciseSlots, note: previousSession.note };
 }
 
@@ -105,9 +92,10 @@ function recordLayout(week, { layout, placedLayout }) {
 /**
  * Returns `{ week, sessions }` with the week's sessions planned from `today` on. Among the existing
  * `sessions` (which should include the week before), those that are past, started or skipped stay
- * as they are; the others get the new prescription and keep their id, move, swaps and note.
+ * as they are; the others get the new prescription and keep their id, move, edits and note.
+ * `storedWeek` is the version of `week` that they were planned from.
  */
-export function planWeekSessions(week, { sessions = [], today = week.firstDate } = {}) {
+export function planWeekSessions(week, { storedWeek, sessions = [], today = week.firstDate } = {}) {
   const fromDate = today > week.firstDate ? today : week.firstDate;
   const isReplaceable = (session) =>
     isOutdatedRace(week, session) ||
@@ -135,6 +123,7 @@ export function planWeekSessions(week, { sessions = [], today = week.firstDate }
   const placedLayout = layout.map((entry) => findPlacedEntry(entry) ?? entry);
   const prescriptions = prescribeWeek(week, placedLayout).filter(findPlacedEntry);
 
+  const baseLifts = storedWeek ? prescribeLifts(storedWeek, storedWeek.layout) : [];
   let { nextSessionIndex } = week;
   const plannedSessions = prescriptions.map(({ day, ...prescription }) => {
     const previousSession = sessionsByOrder.get(prescription.order);
@@ -145,7 +134,7 @@ export function planWeekSessions(week, { sessions = [], today = week.firstDate }
       weekId: week.id,
       date: addDays(week.startDate, day),
     });
-    return previousSession ? renewSession(week, previousSession, session) : session;
+    return previousSession ? renewSession(week, session, { previousSession, baseLifts }) : session;
   });
   return {
     week: { ...recordLayout(week, { layout, placedLayout }), nextSessionIndex },
