@@ -7,9 +7,9 @@ export function findSession(records, weekId, focus) {
 }
 
 /** Closes a week with every session done. By default it is the first week, on its Sunday. */
-export function submitCheckIn(records, { weekId = TODAY, today = '2027-01-10' } = {}) {
+export function submitCheckIn(records, { weekId = TODAY, today = '2027-01-10', ...answers } = {}) {
   return closeWeek(records, {
-    checkIn: buildCheckIn(readWeekPlan(records, weekId).sessions),
+    checkIn: buildCheckIn(readWeekPlan(records, weekId).sessions, answers),
     today,
     now: new Date(NOW),
   });

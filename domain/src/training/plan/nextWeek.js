@@ -17,6 +17,7 @@ import {
   judgeWeek,
   updatePainAreas,
 } from './checkIn.js';
+import { clearEarnedVolumes } from './earnedVolume.js';
 import { createPlanInputs } from './planInputs.js';
 import { adoptPlanInputs } from './replanning.js';
 import { progressLiftVolume, progressRunVolume } from './volumeProgression.js';
@@ -96,6 +97,7 @@ export function progressWeek({ profile, week, sessions, setLogs, checkIn, calcul
   const verdict = judgeWeek({ week, sessions: weekSessions, checkIn });
   const isEarned = verdict.volumeChange > 0;
   const hasPainCut = checkIn.jointPain >= MIN_SWAP_PAIN;
+  const isCut = hasPainCut || verdict.volumeChange < 0;
   const copiedWeek = copyWeek(week, addDays(week.startDate, DAYS_PER_WEEK));
 
   const slots = [
@@ -118,7 +120,7 @@ export function progressWeek({ profile, week, sessions, setLogs, checkIn, calcul
   );
 
   const nextWeek = {
-    ...copiedWeek,
+    ...(isCut ? clearEarnedVolumes(copiedWeek) : copiedWeek),
     intensityFactor: week.intensityFactor * (isEarned ? 1 + LOAD_INCREASE : 1),
     exerciseProgress: lifting.nextProgress,
     thresholdPaceSecPerKm: calibrateThresholdPace(week.thresholdPaceSecPerKm, calibrationSessions),

@@ -9,6 +9,7 @@ import { scaleLoad } from '../lifting/liftProgression.js';
 import { MIN_VOLUME_FACTOR } from '../volumeLimits.js';
 import { createWeekTemplate } from '../scheduling/weekTemplate.js';
 import { listReplanChanges, listValueChange } from './adjustments.js';
+import { clearEarnedVolumes, restoreEarnedVolume } from './earnedVolume.js';
 import { startRunning } from './firstWeek.js';
 import { SCHEDULE_FIELDS, hasRunningHistoryChanged, haveInputsChanged } from './planInputs.js';
 import { limitRunVolumeFactor, progressLiftVolume } from './volumeProgression.js';
@@ -34,15 +35,6 @@ function recordChanges(week, changedWeek, reason) {
     reason,
   );
   return { ...changedWeek, adjustments: [...week.adjustments, ...changes] };
-}
-
-// More days or minutes bring running up to the intake's distance, but never past what was earned.
-function rescaleRunning(week) {
-  const startingRunKm = calculateStartingRunKm(week);
-  const sameDistanceFactor =
-    startingRunKm > 0 ? (week.startingRunKm * week.runVolumeFactor) / startingRunKm : 1;
-  const runVolumeFactor = Math.min(week.runVolumeFactor, Math.max(sameDistanceFactor, 1));
-  return { ...week, startingRunKm, runVolumeFactor };
 }
 
 // A finished race keeps its rest days and its recovery week, also once the goal is replaced.
@@ -73,13 +65,12 @@ export function adoptPlanInputs(week, { planInputs: profileInputs, sessions, tod
     changedWeek = { ...changedWeek, rampLimitKm };
   }
   if (haveInputsChanged(week.planInputs, planInputs, SCHEDULE_FIELDS)) {
-    changedWeek = rescaleRunning({
-      ...changedWeek,
-      template: createWeekTemplate(planInputs, week.template),
-    });
+    changedWeek = { ...changedWeek, template: createWeekTemplate(planInputs, week.template) };
+    changedWeek = { ...changedWeek, startingRunKm: calculateStartingRunKm(changedWeek) };
   }
+  changedWeek = restoreEarnedVolume(changedWeek, { week, today });
   if (hasRunningHistoryChanged(week.planInputs, planInputs)) {
-    changedWeek = startRunning(changedWeek, { intakeDate: today, sessions });
+    changedWeek = startRunning(clearEarnedVolumes(changedWeek), { intakeDate: today, sessions });
   }
   const factors = {
     liftVolumeFactor: progressLiftVolume(changedWeek, 0).factor,
@@ -126,7 +117,7 @@ export function applyLighterRestart(week) {
   const progressEntries = [...slotProgress, ...Object.entries(week.exerciseProgress)];
 
   const lighterWeek = {
-    ...week,
+    ...clearEarnedVolumes(week),
     canRestartLighter: false,
     liftVolumeFactor: lowerFactor(week.liftVolumeFactor),
     runVolumeFactor: lowerFactor(week.runVolumeFactor),
