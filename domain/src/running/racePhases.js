@@ -36,6 +36,11 @@ export function getRacePhase(raceGoal, date) {
   return weekCount <= taper + peak + build ? 'build' : 'base';
 }
 
+/** Returns `settings` (a profile or plan inputs) without a `raceGoal` that is over on `date`. */
+export function omitPastRace(settings, date) {
+  return getRacePhase(settings.raceGoal, date) ? settings : { ...settings, raceGoal: null };
+}
+
 export function isTapering(phase) {
   return phase === 'taper' || phase === 'race';
 }

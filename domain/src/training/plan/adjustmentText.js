@@ -49,6 +49,7 @@ const REASON_HEADINGS = {
   base: 'Because your race is a long way off',
   build: 'Because your race is getting closer',
   peak: 'Because your running is at its peak',
+  raceOver: 'Because your race is behind you',
   profile: 'Because you changed your settings',
   override: 'Because this week is different',
   placement: 'Because a session had to fit around recovery',

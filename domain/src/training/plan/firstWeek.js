@@ -1,5 +1,5 @@
 import { getWeekStart } from '../../dates/dates.js';
-import { getRacePhase } from '../../running/racePhases.js';
+import { getRacePhase, omitPastRace } from '../../running/racePhases.js';
 import { calculateRampLimitKm } from '../../running/rampLimit.js';
 import { calculateStartingRunKm } from '../../running/runVolume.js';
 import { calculateProfileThresholdPace } from '../../running/zones.js';
@@ -43,7 +43,7 @@ export function generateWeek({
   exercisePreferences,
   thresholdPaceSecPerKm = calculateProfileThresholdPace(profile),
 }) {
-  const planInputs = createPlanInputs(profile, exercisePreferences);
+  const planInputs = createPlanInputs(omitPastRace(profile, startDate), exercisePreferences);
   const week = {
     id: getWeekStart(startDate),
     startDate: getWeekStart(startDate),

@@ -1,7 +1,7 @@
 import { boolean } from 'yup';
 import { getWeekStart } from '../../dates/dates.js';
 import { profileSchema } from '../../profile/profileSchema.js';
-import { getRacePhase } from '../../running/racePhases.js';
+import { getRacePhase, omitPastRace } from '../../running/racePhases.js';
 import { calculateRampLimitKm } from '../../running/rampLimit.js';
 import { calculateStartingRunKm } from '../../running/runVolume.js';
 import { createObjectSchema, dateSchema } from '../../validation/fieldSchemas.js';
@@ -50,9 +50,14 @@ function keepFinishedRace(week, planInputs, sessions) {
   return isFinished && !isNextRaceThisWeek ? { ...planInputs, raceGoal } : planInputs;
 }
 
+function getReplanReason(week, planInputs) {
+  const previousInputs = omitPastRace(week.planInputs, week.startDate);
+  return haveInputsChanged(previousInputs, planInputs) ? 'profile' : 'raceOver';
+}
+
 /** Returns `week` planned from `planInputs`, or the same object if they change nothing. */
 export function adoptPlanInputs(week, { planInputs: profileInputs, sessions, today }) {
-  const planInputs = keepFinishedRace(week, profileInputs, sessions);
+  const planInputs = keepFinishedRace(week, omitPastRace(profileInputs, week.startDate), sessions);
   if (!haveInputsChanged(week.planInputs, planInputs)) return week;
 
   let changedWeek = {
@@ -76,7 +81,7 @@ export function adoptPlanInputs(week, { planInputs: profileInputs, sessions, tod
     liftVolumeFactor: progressLiftVolume(changedWeek, 0).factor,
     runVolumeFactor: limitRunVolumeFactor(changedWeek),
   };
-  return recordChanges(week, { ...changedWeek, ...factors }, 'profile');
+  return recordChanges(week, { ...changedWeek, ...factors }, getReplanReason(week, planInputs));
 }
 
 /** Returns `week` at the paces that the athlete set, or the same object if they are its own. */

@@ -37,6 +37,11 @@ function replaceFinishedRace(raceGoal) {
   return changeProfile(records, '2027-01-07', { raceGoal });
 }
 
+function advanceToRecoveryWeek() {
+  const records = buildPlanRecords({ availableDays: [0, 2, 5], raceGoal: THURSDAY_RACE });
+  return advancePlan(records, NEXT_WEEK_ID);
+}
+
 test('keeps the rest days after a finished race when its goal is removed', () => {
   assert.equal(listFocuses(replaceFinishedRace(null), WEEK_ID).at(-1), 'race');
 });
@@ -65,6 +70,36 @@ test('gives three balanced days a second run when a race is set', () => {
   });
 
   assert.deepEqual(listFocuses(records, WEEK_ID), ['full', 'tempo', 'long']);
+});
+
+test('returns three balanced days to two lifts after the recovery week of a race', () => {
+  assert.deepEqual(listFocuses(advanceToRecoveryWeek(), '2027-01-18'), ['full', 'full', 'long']);
+});
+
+test('gives the end of the race as the reason for the usual mix', () => {
+  const { adjustments } = advanceToRecoveryWeek().week['2027-01-18'];
+
+  assert.equal(adjustments.at(-1).reason, 'raceOver');
+});
+
+test('keeps the usual mix after the check-in of the recovery week', () => {
+  const records = submitCheckIn(advanceToRecoveryWeek(), {
+    weekId: NEXT_WEEK_ID,
+    today: '2027-01-17',
+  });
+
+  assert.deepEqual(listFocuses(records, '2027-01-18'), ['full', 'full', 'long']);
+});
+
+test('ignores a past race in a first week', () => {
+  const raceGoal = { distance: 'tenK', date: '2026-11-01' };
+
+  const { sessions } = buildPlan({ availableDays: [0, 2, 5], raceGoal });
+
+  assert.deepEqual(
+    sessions.map(({ focus }) => focus),
+    ['full', 'full', 'long'],
+  );
 });
 
 test('plans an 18-minute run on an extra day of an athlete who usually only lifts', () => {

@@ -1,8 +1,10 @@
-import { countWeeklySessions, formatCount } from '@kilomile/domain';
+import { countWeeklySessions, formatCount, omitPastRace } from '@kilomile/domain';
 import { AppText, Pill, Row } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
 
 export function SessionMix({ answers }) {
-  const { liftCount, runCount } = countWeeklySessions(answers);
+  const today = useToday();
+  const { liftCount, runCount } = countWeeklySessions(omitPastRace(answers, today));
   const lifts = formatCount(liftCount, 'lift');
   const runs = formatCount(runCount, 'run');
 
