@@ -1,14 +1,9 @@
-import { splitWords } from '../search/catalogSearch.js';
+import { getWordStem, splitWords } from '../search/catalogSearch.js';
 
 export const MAX_CHOICE_COUNT = 3;
 
-const PLURAL_ENDING = /(?:ies|es|s|y|e)$/;
-
 function normalizeName(name) {
-  return splitWords(name)
-    .map((word) => word.replace(PLURAL_ENDING, ''))
-    .sort()
-    .join(' ');
+  return splitWords(name).map(getWordStem).sort().join(' ');
 }
 
 /** Case, accents, plurals, word order and a suffix such as ", cooked" do not count. */

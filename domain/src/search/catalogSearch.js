@@ -1,9 +1,14 @@
 import Fuse from 'fuse.js';
 import { sortBy } from '../collections/collections.js';
+import { isOneEditApart } from './spelling.js';
 
 const FUSE_OPTIONS = { keys: ['name', 'aliases'], threshold: 0.35, ignoreDiacritics: true };
 // Allows one wrong letter in four, at the start of a word and not in its middle.
 const WORD_FUSE_OPTIONS = { threshold: 0.3, distance: 10 };
+// Fuse finds an unrelated entry for most shorter queries, such as "doughnut" for "udon".
+const MIN_FUSE_QUERY_LENGTH = 5;
+// Shorter words of a name are mostly fillers, such as "and", "raw" and "dry".
+const MIN_VOCABULARY_WORD_LENGTH = 4;
 // Fuse's time grows with the length of the query, and no name is this long.
 const MAX_QUERY_LENGTH = 64;
 const COMBINING_MARK_OR_APOSTROPHE = /[\u0300-\u036f'’]/g;
@@ -26,11 +31,16 @@ export function splitWords(text) {
   return plainText.split(WORD_SEPARATOR).filter(Boolean);
 }
 
+/** Returns `word` without a plural ending, so that "berry" and "berries" are equal. */
+export function getWordStem(word) {
+  return word.replace(INFLECTED_WORD, '$1');
+}
+
 /** A space precedes each word, and surrounds each stem, so that `includes` respects word limits. */
 function parsePhrase(text) {
   const words = splitWords(text);
   const prefixes = words.map((word) => ` ${word}`);
-  const stems = words.map((word) => ` ${word.replace(INFLECTED_WORD, '$1')} `);
+  const stems = words.map((word) => ` ${getWordStem(word)} `);
   return { words, prefixes, stems, prefixText: prefixes.join(''), stemText: stems.join('') };
 }
 
@@ -67,6 +77,24 @@ function isNameWithGenericName({ entry, baseName }, query) {
   return query.stemText === baseName.stemText + parsePhrase(entry.genericName).stemText;
 }
 
+/** Returns the entries that have every word of `query`, best match first. */
+function searchWords(indexedEntries, query) {
+  const matches = indexedEntries.filter(
+    (candidate) =>
+      containsEveryWord(candidate.allWords, query) || isNameWithGenericName(candidate, query),
+  );
+  return sortBy(matches, (match) => rankMatch(match, query)).map((match) => match.entry);
+}
+
+/** Returns what a misspelled query can be corrected to: a name, an alias or one word of a name. */
+function createVocabulary(indexedEntries) {
+  const terms = indexedEntries.flatMap(({ name, baseName, aliases }) => [
+    ...[name, baseName, ...aliases].map(({ words }) => words.join(' ')),
+    ...baseName.words.filter((word) => word.length >= MIN_VOCABULARY_WORD_LENGTH),
+  ]);
+  return [...new Set(terms)];
+}
+
 /** Fuse alone would match "pesto sauce" to "tomato sauce", and "latte" to "chocolate". */
 function resemblesEveryWord(phrase, query) {
   const wordFuse = new Fuse(phrase.words, WORD_FUSE_OPTIONS);
@@ -82,28 +110,33 @@ function resemblesEveryWord(phrase, query) {
 
 /**
  * Returns `searchCatalog(query)` over the `name` and `aliases` of `entries`, best match first.
- * Equal matches keep the order of `entries`. Fuse runs only when no entry has the query's words.
+ * Equal matches keep the order of `entries`. It tries the query's words, then its corrections by
+ * one edit, then Fuse, and stops at the first that finds an entry.
  */
 export function createCatalogSearch(entries) {
   let indexedEntries;
+  let vocabulary;
   let fuse;
 
   return function searchCatalog(queryText) {
     const query = parsePhrase(queryText.slice(0, MAX_QUERY_LENGTH));
-    if (query.prefixes.length === 0) return [];
+    if (query.words.length === 0) return [];
 
     indexedEntries ??= entries.map(indexEntry);
-    const matches = indexedEntries.filter(
-      (candidate) =>
-        containsEveryWord(candidate.allWords, query) || isNameWithGenericName(candidate, query),
-    );
-    if (matches.length > 0) {
-      return sortBy(matches, (match) => rankMatch(match, query)).map((match) => match.entry);
-    }
+    const matches = searchWords(indexedEntries, query);
+    if (matches.length > 0) return matches;
+
+    vocabulary ??= createVocabulary(indexedEntries);
+    const plainText = query.words.join(' ');
+    const correctedMatches = vocabulary
+      .filter((term) => isOneEditApart(term, plainText))
+      .flatMap((term) => searchWords(indexedEntries, parsePhrase(term)));
+    if (correctedMatches.length > 0) return [...new Set(correctedMatches)];
+    if (plainText.length < MIN_FUSE_QUERY_LENGTH) return [];
 
     fuse ??= new Fuse(entries, FUSE_OPTIONS);
     return fuse
-      .search(query.prefixText.trim())
+      .search(plainText)
       .filter(({ refIndex }) => resemblesEveryWord(indexedEntries[refIndex].allWords, query))
       .map((result) => result.item);
   };

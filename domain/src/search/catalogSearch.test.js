@@ -18,7 +18,9 @@ const FIRST_RESULT_CASES = [
   ['a name without its apostrophe', 'farmers carry', 'Farmer’s carry'],
   ['a name in another script', 'борщ', 'Борщ'],
   ['a name without its space', 'benchpress', 'Bench press'],
-  ['a misspelled name', 'bensh pres', 'Bench press'],
+  ['a name with a misspelled short word', 'pull ap', 'Pull-up'],
+  ['one word of a name with transposed letters', 'crary', 'Farmer’s carry'],
+  ['a name with two mistakes', 'bensh pres', 'Bench press'],
 ];
 
 for (const [description, query, expectedName] of FIRST_RESULT_CASES) {
@@ -26,6 +28,13 @@ for (const [description, query, expectedName] of FIRST_RESULT_CASES) {
     assert.equal(searchCatalog(query)[0].name, expectedName);
   });
 }
+
+test('finds for a misspelled query all that the correct one finds', () => {
+  assert.deepEqual(
+    searchCatalog('bnech press').map(({ name }) => name),
+    ['Bench press', 'Incline bench press'],
+  );
+});
 
 for (const query of ['', '  ', '()', 'zzzzzz', 'leg press']) {
   test(`finds nothing for "${query}"`, () => {

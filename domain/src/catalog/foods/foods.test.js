@@ -60,6 +60,9 @@ const SEARCH_CASES = [
   ['courgette', 'Zucchini'],
   ['brocolli', 'Broccoli'],
   ['bananna', 'Banana'],
+  ['white rce', 'White rice, cooked'],
+  ['olive oul', 'Olive oil'],
+  ['tmoato', 'Tomato'],
   ['pesto sauce', 'Pesto'],
   ['feta cheese', 'Feta'],
   ['naan bread', 'Naan'],
@@ -71,7 +74,7 @@ for (const [query, expectedName] of SEARCH_CASES) {
   });
 }
 
-for (const query of ['paneer', 'latte', 'oat milk', 'unicorn steak']) {
+for (const query of ['paneer', 'latte', 'oat milk', 'udon', 'unicorn steak']) {
   test(`offers no other food for "${query}"`, () => {
     assert.deepEqual(searchFoods(query), []);
   });
