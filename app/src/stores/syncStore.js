@@ -95,6 +95,7 @@ export function createSyncStore({ services, recordStore, errorStore }) {
       loadDateRange: (range) => localStore.loadDateRange(range),
       runQuery: (query) => localStore.runQuery(query),
       saveLocalValues: (localValues) => runWithRetry(() => localStore.saveLocalValues(localValues)),
+      saveStreakCheckpoint: (date) => runWithRetry(() => localStore.saveStreakCheckpoint(date)),
       discardOperation: (id) => changeQueue(() => localStore.discardRefusedOperation(id)),
 
       /** A failure opens the Error sheet. Once that is dismissed, the retries go on with backoff. */

@@ -1,18 +1,9 @@
-import {
-  calculateStreak,
-  createRecordSet,
-  createStreakCheckpoint,
-  hasActivityChangedBefore,
-  listActiveDates,
-} from '@kilomile/domain';
-import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { calculateStreak, listActiveDates } from '@kilomile/domain';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { selectActiveDates } from '../sync/activeDateQueries.js';
-import { useClockStore, useRecordStore, useStores, useSyncStore } from './AppContext.js';
+import { useClockStore, useRecordStore, useSyncStore } from './AppContext.js';
 import { getFirstPreloadedDate } from './syncStore.js';
-
-// The local value `streakCheckpoint` summarises the days before the preloaded ones. A start or a
-// tap therefore replays at most three weeks, from memory, however long the history is.
 
 function useCheckpoint(today) {
   const checkpoint = useRecordStore((state) => state.localValues.streakCheckpoint);
@@ -51,37 +42,13 @@ export function useReadFullStreak() {
   );
 }
 
-/** Rebuilds the checkpoint once a week, and when a day before it changes. Mount it once. */
+/** Builds the first checkpoint, and moves it forward once a week. Mount it once. */
 export function useStreakCheckpointUpdates() {
-  const { authStore, errorStore, recordStore, syncStore } = useStores();
   const today = useClockStore((state) => state.today);
-  const checkpoint = useCheckpoint(today);
-  const date = checkpoint?.date ?? getFirstPreloadedDate(today);
-
-  async function rebuildCheckpoint() {
-    const { runQuery, saveLocalValues } = syncStore.getState();
-    try {
-      const activeDates = await runQuery(selectActiveDates);
-      if (!authStore.getState().credentials) return;
-      await saveLocalValues({ streakCheckpoint: createStreakCheckpoint({ activeDates, date }) });
-    } catch (error) {
-      errorStore.getState().showError(error, { onRetry: rebuildCheckpoint });
-    }
-  }
-
-  const rebuildIfStale = useEffectEvent((previousRecords, records) => {
-    const isStale = !checkpoint || hasActivityChangedBefore(date, previousRecords, records);
-    if (isStale && authStore.getState().credentials) rebuildCheckpoint();
-  });
+  const saveStreakCheckpoint = useSyncStore((state) => state.saveStreakCheckpoint);
+  const hasCheckpoint = useCheckpoint(today) !== null;
 
   useEffect(() => {
-    // An older record that is already in memory may have come from a sync.
-    rebuildIfStale(createRecordSet(), recordStore.getState().records);
-
-    return recordStore.subscribe((state, previousState) => {
-      // Every write replaces the queue. Loading older days into memory does not.
-      if (state.pendingOperations !== previousState.pendingOperations)
-        rebuildIfStale(previousState.records, state.records);
-    });
-  }, [recordStore, date]);
+    if (!hasCheckpoint) saveStreakCheckpoint(getFirstPreloadedDate(today));
+  }, [hasCheckpoint, today, saveStreakCheckpoint]);
 }

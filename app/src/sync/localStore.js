@@ -1,4 +1,5 @@
 import { validateOperation } from '@kilomile/domain';
+import { createSerialQueue } from '../utils/serialQueue.js';
 import {
   clearRefusal,
   discardRefusedOperation,
@@ -9,7 +10,7 @@ import { selectLocalValues, writeLocalValues } from './localValueTable.js';
 import { migrateDatabase } from './migrations.js';
 import { selectPendingOperations } from './pendingOperationTable.js';
 import { selectRecordsInRange } from './recordTable.js';
-import { createSerialQueue } from '../utils/serialQueue.js';
+import { saveStreakCheckpoint } from './streakCheckpoint.js';
 
 /**
  * Opens one account's SQLite database, and loads the records of `getPreloadedRange()`. Each account
@@ -85,6 +86,7 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
       })),
 
     saveSyncResponse: (response) => runTransaction(() => saveSyncResponse(connection, response)),
+    saveStreakCheckpoint: (date) => runTransaction(() => saveStreakCheckpoint(connection, date)),
     clearRefusal: (id) => runTransaction(() => clearRefusal(connection, id)),
     discardRefusedOperation: (id) => runTransaction(() => discardRefusedOperation(connection, id)),
 

@@ -15,18 +15,27 @@ import {
   updateRefusal,
 } from './pendingOperationTable.js';
 import { selectRecordsByKeys, writeChanges } from './recordTable.js';
+import { saveStreakCheckpoint, selectAffectedCheckpointDate } from './streakCheckpoint.js';
 
 // Each exported function runs inside one SQLite transaction and returns what it changed:
 // any of `changes`, `localValues`, `addedOperation` and `pendingOperations`.
+
+/** Writes `changes`, and rebuilds the streak checkpoint if they affect it. */
+async function saveChanges(connection, changes) {
+  const checkpointDate = await selectAffectedCheckpointDate(connection, changes);
+  await writeChanges(connection, changes);
+  if (!checkpointDate) return { changes };
+  return { changes, ...(await saveStreakCheckpoint(connection, checkpointDate)) };
+}
 
 export async function saveOperation(connection, operation) {
   const records = createRecordSet(
     await selectRecordsByKeys(connection, listOperationKeys(operation)),
   );
   const changes = deduplicateByKey(calculateOperationChanges(operation, records));
-  await writeChanges(connection, changes);
+  const update = await saveChanges(connection, changes);
   await insertPendingOperation(connection, operation);
-  return { changes, addedOperation: { ...operation, refusal: null } };
+  return { ...update, addedOperation: { ...operation, refusal: null } };
 }
 
 /** Stores the server's copies of records, then reapplies `pendingOperations` on top of them. */
@@ -39,8 +48,7 @@ async function rebaseRecords(connection, serverRecords, pendingOperations) {
   replayOperations(pendingOperations, records);
 
   const changes = readChanges(records, deduplicateByKey([...serverRecords, ...pendingKeys]));
-  await writeChanges(connection, changes);
-  return changes;
+  return saveChanges(connection, changes);
 }
 
 // Discard restores a refusal's copies, so they must follow later changes on the server.
@@ -73,11 +81,11 @@ export async function saveSyncResponse(
   await saveOperationResults(connection, operationResults);
   const pendingOperations = await selectPendingOperations(connection);
   await refreshRefusalCopies(connection, pendingOperations, changedRecords);
-  const changes = await rebaseRecords(connection, changedRecords, pendingOperations);
+  const update = await rebaseRecords(connection, changedRecords, pendingOperations);
 
-  const localValues = hasMore ? { cursor } : { cursor, hasDownloaded: true };
-  await writeLocalValues(connection, localValues);
-  return { changes, localValues, pendingOperations };
+  const cursorValues = hasMore ? { cursor } : { cursor, hasDownloaded: true };
+  await writeLocalValues(connection, cursorValues);
+  return { ...update, localValues: { ...update.localValues, ...cursorValues }, pendingOperations };
 }
 
 export async function clearRefusal(connection, operationId) {
@@ -92,8 +100,6 @@ export async function discardRefusedOperation(connection, operationId) {
 
   await deletePendingOperations(connection, [operationId]);
   const pendingOperations = queue.filter((operation) => operation.id !== operationId);
-  return {
-    changes: await rebaseRecords(connection, refusal.serverRecords, pendingOperations),
-    pendingOperations,
-  };
+  const update = await rebaseRecords(connection, refusal.serverRecords, pendingOperations);
+  return { ...update, pendingOperations };
 }

@@ -1,7 +1,7 @@
 import { countDaysBetween, listDates } from '../dates/dates.js';
 import { isDayOfMealsComplete, listDayMeals } from '../nutrition/meals.js';
 
-const ACTIVITY_TYPES = ['session', 'meal', 'recoveryCheck'];
+export const ACTIVITY_RECORD_TYPES = ['session', 'meal', 'recoveryCheck'];
 
 /** A day counts with a finished session, a recovery check, or all of its meals checked. */
 export function listActiveDates(records, { fromDate, toDate }) {
@@ -14,16 +14,4 @@ export function listActiveDates(records, { fromDate, toDate }) {
       date in records.recoveryCheck ||
       isDayOfMealsComplete(listDayMeals(records.meal, date)),
   );
-}
-
-/** Returns whether two record sets differ in anything that decides a day before `date`. */
-export function hasActivityChangedBefore(date, previousRecords, records) {
-  return ACTIVITY_TYPES.some((type) => {
-    const previousValues = previousRecords[type];
-    const values = records[type];
-    if (values === previousValues) return false;
-    return [...Object.values(previousValues), ...Object.values(values)].some(
-      (value) => value.date < date && previousValues[value.id] !== values[value.id],
-    );
-  });
 }

@@ -58,6 +58,19 @@ describe('a missed day', () => {
     expect(getStreakPill()).toHaveAccessibleName('Streak: 6 days');
   });
 
+  test('waits for an open sheet to close', async () => {
+    const { setClock } = await renderStreak({ now: THURSDAY });
+    await pressControl('Profile', 'tab');
+    await pressControl('Sign out');
+    await setClock({ now: FRIDAY });
+    expect(screen.queryByText('Streak frozen')).toBeNull();
+
+    await pressControl('Close');
+    await settleApp();
+
+    expect(screen.getByText('Streak frozen')).toBeOnTheScreen();
+  });
+
   test('does not interrupt a workout that runs past midnight', async () => {
     const workout = { date: '2027-01-07', state: 'inProgress', startedAt: '2027-01-07T23:40:00Z' };
 

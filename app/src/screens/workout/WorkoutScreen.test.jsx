@@ -41,8 +41,8 @@ const listRenderedSlotIds = () => [
   ...new Set(ExerciseTitle.mock.calls.map(([{ slot }]) => slot.id)),
 ];
 
-async function pressTwice(name) {
-  const button = screen.getByRole('button', { name });
+async function pressTwice(name, role = 'button') {
+  const button = screen.getByRole(role, { name });
   fireEvent.press(button);
   fireEvent.press(button);
   await settleApp();
@@ -56,6 +56,15 @@ describe('logging', () => {
 
     expect(listSetLogs(server)).toEqual([buildSetLog()]);
     expect(services.haptics.playPulse.mock.calls).toEqual([[2]]);
+  });
+
+  test('a second tap during the save queues no second operation', async () => {
+    const { server } = await renderWorkout();
+
+    await pressTwice('Set 1 done', 'checkbox');
+
+    const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+    expect(operations).toMatchObject([{ op: 'logSet' }]);
   });
 
   test('one tap logs a load typed with a comma while its field has focus', async () => {
