@@ -14,7 +14,7 @@ import { useResumeBlockedAction } from './useResumeBlockedAction.js';
 
 export function PaywallScreen({ navigation }) {
   const { billing } = useServices();
-  const { price, hasFailed, reloadPrice } = usePrice();
+  const { price, errorCode, reloadPrice } = usePrice();
   const { outcome, purchasePremium, isPurchasing, restorePurchase, isRestoring } =
     usePurchaseActions();
   useResumeBlockedAction(outcome === 'active');
@@ -29,7 +29,7 @@ export function PaywallScreen({ navigation }) {
   const footer = (
     <>
       {outcome && <OutcomeBanner outcome={outcome} />}
-      <PlanCard price={price} hasFailed={hasFailed} onRetry={reloadPrice} />
+      <PlanCard price={price} errorCode={errorCode} onRetry={reloadPrice} />
       <Button
         label="Subscribe"
         isLoading={isPurchasing}

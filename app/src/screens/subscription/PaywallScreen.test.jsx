@@ -64,11 +64,12 @@ describe('Paywall', () => {
     expect(screen.getByLabelText('10,99 € a month')).toBeOnTheScreen();
   });
 
-  test('disables Subscribe when the price fails to load', async () => {
+  test('shows a code and disables Subscribe when the price fails to load', async () => {
     await openPaywall({
       setUp: ({ services }) => services.billing.storeModule.getPrice.mockRejectedValue(new Error()),
     });
 
+    expect(screen.getByText('Code: store_unreachable')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
   });
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useServices, useSyncStore } from '../../stores/AppContext.js';
 
-const LOADING = { price: null, hasFailed: false };
+const LOADING = { price: null, errorCode: null };
 
 /** Loads the store's localised `price`, again whenever the connection changes. */
 export function usePrice() {
@@ -11,8 +11,8 @@ export function usePrice() {
 
   const loadPrice = useCallback(() => {
     billing.getPrice().then(
-      (price) => setResult({ price, hasFailed: false }),
-      () => setResult(({ price }) => ({ price, hasFailed: price === null })),
+      (price) => setResult({ price, errorCode: null }),
+      ({ code }) => setResult(({ price }) => ({ price, errorCode: price === null ? code : null })),
     );
   }, [billing]);
 

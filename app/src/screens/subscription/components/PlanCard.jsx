@@ -5,20 +5,20 @@ import { SPACING, useTheme } from '../../../theme/index.js';
 
 const MIN_HEIGHT = 80;
 
-export function PlanCard({ price, hasFailed, onRetry }) {
+export function PlanCard({ price, errorCode, onRetry }) {
   const { colors } = useTheme();
   const isOnline = useSyncStore((state) => state.isOnline);
 
-  if (hasFailed) {
+  if (errorCode) {
     return (
       <Card style={styles.card}>
         <Row gap="md">
           <View role="alert" style={styles.text}>
             <AppText variant="bodyStrong">
-              {isOnline ? 'The store didn’t answer' : 'You’re offline'}
+              {isOnline ? 'The price didn’t load' : 'You’re offline'}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              We couldn’t load the price.
+              {`Code: ${errorCode}`}
             </AppText>
           </View>
           <Button label="Retry" icon="refresh" variant="secondary" isCompact onPress={onRetry} />
