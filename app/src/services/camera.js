@@ -1,4 +1,5 @@
 import { MAX_PHOTO_SIDE_PX } from '@kilomile/domain';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -17,6 +18,11 @@ async function requestPermission(source) {
   return (await requestMediaLibraryPermissionsAsync()).granted;
 }
 
+// A cached copy would outlive a deleted account. A `content:` URI is the athlete's own file.
+function deleteCachedCopy(uri) {
+  if (uri.startsWith('file:')) new File(uri).delete();
+}
+
 async function encodePhoto(uri) {
   const context = ImageManipulator.manipulate(uri);
   // The picker can report a size of 0, so the decoded image is measured instead.
@@ -26,13 +32,14 @@ async function encodePhoto(uri) {
     context.resize(width > height ? { width: MAX_PHOTO_SIDE_PX } : { height: MAX_PHOTO_SIDE_PX });
 
   const image = await context.renderAsync();
-  const { base64 } = await image.saveAsync({
+  const jpeg = await image.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
     base64: true,
   });
   [context, originalImage, image].forEach((nativeObject) => nativeObject.release());
-  return base64;
+  [uri, jpeg.uri].forEach(deleteCachedCopy);
+  return jpeg.base64;
 }
 
 export const camera = {
@@ -44,8 +51,14 @@ export const camera = {
     if (!(await requestPermission(source))) return { status: 'denied' };
 
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const { canceled, assets } = await launchPicker({ mediaTypes: ['images'] });
-    if (canceled) return { status: 'cancelled' };
-    return { status: 'picked', imageBase64: await encodePhoto(assets[0].uri) };
+    try {
+      const { canceled, assets } = await launchPicker({ mediaTypes: ['images'] });
+      if (canceled) return { status: 'cancelled' };
+      return { status: 'picked', imageBase64: await encodePhoto(assets[0].uri) };
+    } catch (error) {
+      // Before Android 10 the camera also asks for storage, and rejects if that is denied.
+      if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
+      throw error;
+    }
   },
 };

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -8,6 +9,7 @@ import {
 import { Platform } from 'react-native';
 import { camera } from './camera.js';
 
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -21,11 +23,15 @@ jest.mock('expo-image-picker', () => ({
 
 /** Returns the manipulator context of the photo that either picker will return. */
 function mockPhoto({ width = 4032, height = 3024, granted = true, canceled = false } = {}) {
-  const saveAsync = async ({ format }) => ({ base64: `${format} data` });
+  const saveAsync = async ({ format }) => ({
+    base64: `${format} data`,
+    uri: 'file:///resized.jpg',
+  });
   const renderAsync = async () => ({ width, height, saveAsync, release: jest.fn() });
   const context = { resize: jest.fn(), renderAsync, release: jest.fn() };
   const pickerResult = { canceled, assets: canceled ? null : [{ uri: 'file:///plate.heic' }] };
 
+  File.mockImplementation(() => ({ delete: jest.fn() }));
   ImageManipulator.manipulate.mockReturnValue(context);
   requestCameraPermissionsAsync.mockResolvedValue({ granted });
   requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
@@ -59,6 +65,16 @@ test('does not enlarge a small photo', async () => {
   expect(context.resize).not.toHaveBeenCalled();
 });
 
+test('deletes both cached copies of the photo', async () => {
+  mockPhoto();
+  const deletedUris = [];
+  File.mockImplementation((uri) => ({ delete: () => deletedUris.push(uri) }));
+
+  await camera.pickPhoto('camera');
+
+  expect(deletedUris).toEqual(['file:///plate.heic', 'file:///resized.jpg']);
+});
+
 test('reports a cancelled picker', async () => {
   mockPhoto({ canceled: true });
 
@@ -67,6 +83,13 @@ test('reports a cancelled picker', async () => {
 
 test('reports a denied camera', async () => {
   mockPhoto({ granted: false });
+
+  expect(await camera.pickPhoto('camera')).toEqual({ status: 'denied' });
+});
+
+test('reports a denial of the permission that the camera asks for itself', async () => {
+  mockPhoto();
+  launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   expect(await camera.pickPhoto('camera')).toEqual({ status: 'denied' });
 });

@@ -1,3 +1,4 @@
+import { AppError } from '@kilomile/domain';
 import {
   AudioModule,
   RecordingPresets,
@@ -49,10 +50,13 @@ export const recorder = {
     try {
       await audioRecorder.prepareToRecordAsync();
       audioRecorder.record();
-    } catch (error) {
-      // Starting fails while a phone call holds the microphone.
+    } catch (cause) {
       await releaseMicrophone(audioRecorder);
-      throw error;
+      throw new AppError(
+        'microphone_unavailable',
+        'The microphone didn’t start. A call or another app may be using it.',
+        { cause },
+      );
     }
     activeRecorder = audioRecorder;
     return true;

@@ -94,7 +94,7 @@ test('leaves the recording audio mode when starting fails', async () => {
   const { audioRecorder } = mockMicrophone();
   audioRecorder.prepareToRecordAsync.mockRejectedValue(new Error('microphone busy'));
 
-  await expect(recorder.startRecording()).rejects.toThrow('microphone busy');
+  await expect(recorder.startRecording()).rejects.toThrow('The microphone didn’t start');
 
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false });
 });

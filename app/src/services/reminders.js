@@ -52,12 +52,16 @@ function isAuthorized({ authorizationStatus }) {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
-// Without the permission, Android drops an exact alarm silently. The default, WorkManager, may be late.
+// Doze defers Notifee's default, WorkManager. An exact alarm needs a permission that Android 14
+// denies by default, and Notifee drops it silently without one.
 async function getAlarmOptions() {
   if (Platform.OS !== 'android') return {};
   const settings = await notifee.getNotificationSettings();
-  if (settings.android.alarm !== AndroidNotificationSetting.ENABLED) return {};
-  return { alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE } };
+  const type =
+    settings.android.alarm === AndroidNotificationSetting.ENABLED
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  return { alarmManager: { type } };
 }
 
 async function preparePresentation(isUrgent) {

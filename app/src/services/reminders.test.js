@@ -123,14 +123,17 @@ describeOnPlatform('android', () => {
     );
   });
 
-  test('asks for no exact alarm without the permission', async () => {
+  test('schedules an inexact alarm that fires in Doze when exact ones are denied', async () => {
     notifee.getNotificationSettings.mockResolvedValueOnce({
       android: { alarm: AndroidNotificationSetting.DISABLED },
     });
 
     await reminders.schedule(ID, WHEN, TEXT);
 
-    expect(notifee.createTriggerNotification).toHaveBeenCalledWith(expect.anything(), TRIGGER);
+    expect(notifee.createTriggerNotification).toHaveBeenCalledWith(expect.anything(), {
+      ...TRIGGER,
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    });
   });
 
   test('puts an urgent reminder on a channel of high importance', async () => {
