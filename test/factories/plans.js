@@ -1,4 +1,5 @@
 import {
+  createLogSetPayload,
   advancePlan,
   calculateOperationChanges,
   countSets,
@@ -63,19 +64,16 @@ export function sumTrainingKm({ sessions }) {
 /** The payload of a `logSet` for the first set of `session`, as prescribed. */
 export function buildLogSetPayload(session, overrides) {
   const { id: slotId, exerciseId, reps, loadKg } = session.exerciseSlots[0];
-  return {
-    session,
-    setLog: {
-      slotId,
-      setIndex: 0,
-      exerciseId,
-      reps,
-      loadKg,
-      date: session.date,
-      loggedAt: NOW,
-      ...overrides,
-    },
+  const setLog = {
+    slotId,
+    setIndex: 0,
+    exerciseId,
+    reps,
+    loadKg,
+    date: session.date,
+    loggedAt: NOW,
   };
+  return createLogSetPayload(session, { ...setLog, ...overrides });
 }
 
 export function applyOperation(records, op, payload) {

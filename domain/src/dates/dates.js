@@ -5,7 +5,7 @@ import moment from 'moment';
 export const DAYS_PER_WEEK = 7;
 
 const MAX_WEEKS_IN_MONTH = 6;
-const DATE_FORMAT = 'YYYY-MM-DD';
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const SUPPORTED_DATE = /^20\d\d-\d\d-\d\d$/;
 
 export function parseDate(date) {
@@ -13,16 +13,22 @@ export function parseDate(date) {
   return moment.utc(Date.parse(date));
 }
 
+function serializeDate(day) {
+  return day.toISOString().slice(0, DATE_LENGTH);
+}
+
 export function isCalendarDate(text) {
-  return SUPPORTED_DATE.test(text) && parseDate(text).format(DATE_FORMAT) === text;
+  if (!SUPPORTED_DATE.test(text)) return false;
+  const day = parseDate(text);
+  return day.isValid() && serializeDate(day) === text;
 }
 
 export function addDays(date, dayCount) {
-  return parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return serializeDate(parseDate(date).add(dayCount, 'days'));
 }
 
 export function addMonths(date, monthCount) {
-  return parseDate(date).add(monthCount, 'months').format(DATE_FORMAT);
+  return serializeDate(parseDate(date).add(monthCount, 'months'));
 }
 
 export function countDaysBetween(fromDate, toDate) {

@@ -36,6 +36,13 @@ function restoreSlot(session, { shownSession, slotId }) {
   return shownSlot ? { ...session, exerciseSlots: [...exerciseSlots, shownSlot] } : session;
 }
 
+// A started `shownSession` lists only the logged slot, so it never replaces a stored session.
+function resolveSetSession(records, shownSession) {
+  const storedSession = records.session[shownSession.id];
+  if (storedSession && isSessionStarted(shownSession)) return storedSession;
+  return resolveLoggedSession(records, shownSession);
+}
+
 export const startWorkout = {
   payloadSchema: createObjectSchema({
     session: sessionSchema,
@@ -58,7 +65,7 @@ export const logSet = {
   ],
   listReadKeys: listShownSessionKeys,
   calculateChanges({ session, setLog }, records) {
-    const startedSession = markStarted(resolveLoggedSession(records, session), {
+    const startedSession = markStarted(resolveSetSession(records, session), {
       date: setLog.date,
       startedAt: setLog.loggedAt,
     });

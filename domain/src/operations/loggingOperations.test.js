@@ -9,6 +9,7 @@ import {
   buildSlot,
   buildWorkout,
 } from '../../../test/factories/workouts.js';
+import { createLogSetPayload } from '../workout/logSetPayload.js';
 
 const LATER = '2027-01-04T10:00:00.000Z';
 const PLANNED = buildWorkout();
@@ -87,6 +88,30 @@ test('logSet restores its exercise after another phone removed it', () => {
   const records = applyToWorkouts({ sessions }, 'logSet', { session: STARTED, setLog: SET });
 
   assert.deepEqual(records.session.workout.exerciseSlots, [buildRowSlot(), buildSlot()]);
+});
+
+test('the set that starts a workout restores all its exercises', () => {
+  const exerciseSlots = [buildSlot(), buildRowSlot()];
+  const payload = createLogSetPayload({ ...PLANNED, exerciseSlots }, SET);
+
+  const records = applyToWorkouts({}, 'logSet', payload);
+
+  assert.deepEqual(records.session.workout.exerciseSlots, exerciseSlots);
+});
+
+test('a set of a started workout carries only its own exercise', () => {
+  const session = { ...STARTED, exerciseSlots: [buildSlot(), buildRowSlot()] };
+
+  assert.deepEqual(createLogSetPayload(session, SET).session.exerciseSlots, [buildSlot()]);
+});
+
+test('a set keeps the other exercises after another phone deleted the log', () => {
+  const exerciseSlots = [buildSlot(), buildRowSlot()];
+  const payload = createLogSetPayload({ ...STARTED, exerciseSlots }, SET);
+
+  const records = applyToWorkouts({ sessions: [{ ...PLANNED, exerciseSlots }] }, 'logSet', payload);
+
+  assert.deepEqual(records.session.workout, { ...STARTED, exerciseSlots });
 });
 
 test('logSet dates a late correction with its workout', () => {

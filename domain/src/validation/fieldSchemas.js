@@ -70,7 +70,10 @@ export function createNumberSchema({
   max,
   message = `\${path} must be a number from ${min} to ${max}`,
 }) {
-  return number().typeError(message).min(min, message).max(max, message).required(message);
+  return number()
+    .typeError(message)
+    .test('range', message, (value) => isAbsent(value) || (value >= min && value <= max))
+    .required(message);
 }
 
 export function createIntegerSchema({ min, max, message }) {

@@ -1,6 +1,7 @@
 export * from './exerciseHistory.js';
 export * from './exerciseText.js';
 export * from './holdTimer.js';
+export * from './logSetPayload.js';
 export * from './plates.js';
 export * from './restTimer.js';
 export * from './setRows.js';

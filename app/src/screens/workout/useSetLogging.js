@@ -1,4 +1,9 @@
-import { createRestTimer, getRestSec, getWorkoutCompletion } from '@kilomile/domain';
+import {
+  createLogSetPayload,
+  createRestTimer,
+  getRestSec,
+  getWorkoutCompletion,
+} from '@kilomile/domain';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useServices } from '../../stores/AppContext.js';
@@ -17,7 +22,7 @@ export function useSetLogging({ session, slot, setLogs }) {
   function saveSet({ setIndex, reps, loadKg }, loggedAt) {
     const date = clock.getToday();
     const setLog = { slotId: slot.id, setIndex, exerciseId, reps, loadKg, date, loggedAt };
-    return dispatchOperation('logSet', { session, setLog });
+    return dispatchOperation('logSet', createLogSetPayload(session, setLog));
   }
 
   async function logSet(row) {
