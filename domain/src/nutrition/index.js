@@ -11,6 +11,7 @@ export * from './mealSchemas.js';
 export * from './menuAccuracy.js';
 export * from './menus.js';
 export * from './portionText.js';
+export * from './purchaseAmounts.js';
 export * from './runFuel.js';
 export * from './shoppingList.js';
 export * from './targets.js';

@@ -1,5 +1,5 @@
 import { sortBy } from '../collections/collections.js';
-import { DAYS_PER_WEEK, addDays, getWeekEnd } from '../dates/dates.js';
+import { DAYS_PER_WEEK, addDays, getWeekEnd, listWeekDates } from '../dates/dates.js';
 import { AppError } from '../validation/AppError.js';
 import { resolveDayTargets } from './dayTargets.js';
 import { createDish } from './dishes.js';
@@ -7,14 +7,20 @@ import { isItemAllowed } from './exclusions.js';
 import { MEAL_SLOTS, isMealLocked } from './meals.js';
 import { searchMenu, searchNextMeal } from './menuSearch.js';
 import { createRecipeRotation } from './recipeRotation.js';
+import { sortBySharedGroceries } from './sharedGroceries.js';
 import { areNutrientsEqual } from './targets.js';
 
-// In this module `targets` are the day's targets, and `meals` are the existing meals of `date`
-// and, where there are any, of the days before and after it. Meals of other days are ignored.
+// In this module `targets` are the day's targets, and `meals` are the existing meals. Only those of
+// `date`, of the days before and after it, and of the rest of its week are read.
 
 function listNearbyRecipeIds(meals, date) {
   const dates = [addDays(date, -1), date, addDays(date, 1)];
   return meals.filter((meal) => dates.includes(meal.date)).map((meal) => meal.recipeId);
+}
+
+function listOtherWeekMeals(meals, date) {
+  const otherDates = listWeekDates(date).filter((weekDate) => weekDate !== date);
+  return meals.filter((meal) => otherDates.includes(meal.date));
 }
 
 function findMeal(meals, date, slot) {
@@ -66,6 +72,7 @@ function refreshDayMenu(day) {
 
   const { allowed, scheduled } = createRecipeRotation(profile, date);
   const nearbyRecipeIds = listNearbyRecipeIds(meals, date);
+  const weekMeals = listOtherWeekMeals(meals, date);
   return planMeals(day, slots, (slot) => {
     const suitsSlot = (recipe) => recipe.slots.includes(slot);
     const isUnused = (recipe) => suitsSlot(recipe) && !nearbyRecipeIds.includes(recipe.id);
@@ -75,12 +82,13 @@ function refreshDayMenu(day) {
       allowed.filter(isUnused),
       allowed.filter(suitsSlot),
     ];
-    return [...currentRecipes, ...fallbackLists.find((recipes) => recipes.length > 0)];
+    const otherRecipes = fallbackLists.find((recipes) => recipes.length > 0);
+    return [...currentRecipes, ...sortBySharedGroceries(otherRecipes, weekMeals)];
   });
 }
 
-export function generateDayMenu({ targets, dietExclusions, dislikedFoodIds, date }) {
-  return refreshDayMenu({ date, targets, profile: { dietExclusions, dislikedFoodIds }, meals: [] });
+export function generateDayMenu({ targets, dietExclusions, dislikedFoodIds, date, meals = [] }) {
+  return refreshDayMenu({ date, targets, profile: { dietExclusions, dislikedFoodIds }, meals });
 }
 
 /** Returns the new and the replanned meals from `startDate` to `endDate`. */

@@ -10,6 +10,7 @@ import { sumNutrients } from './mealItems.js';
 import { getMealShareKcal, sumMealNutrients } from './meals.js';
 import { formatMenuMiss, listMenuMisses } from './menuAccuracy.js';
 import { chooseAnotherDish, chooseNewMenu, generateDayMenu, planMenus } from './menus.js';
+import { createShoppingList } from './shoppingList.js';
 
 const TARGETS = buildTargets();
 const TARGET_CASES = [
@@ -20,7 +21,11 @@ const TARGET_CASES = [
 const anyDate = fc.nat(1000).map((dayCount) => addDays(TODAY, dayCount));
 
 function generateWeekMenus({ targets = TARGETS, dietExclusions }) {
-  return listWeekDates(TODAY).map((date) => generateDayMenu({ targets, dietExclusions, date }));
+  const menus = [];
+  for (const date of listWeekDates(TODAY)) {
+    menus.push(generateDayMenu({ targets, dietExclusions, date, meals: menus.flat() }));
+  }
+  return menus;
 }
 
 function listItems(meals) {
@@ -84,6 +89,16 @@ for (const dietExclusions of [[], DIET_PRESETS.vegan, DIET_EXCLUSIONS]) {
       .flatMap((ids, index) => ids.filter((id) => recipeIdsByDay[index].includes(id)));
 
     assert.deepEqual(repeats, []);
+  });
+}
+
+for (const diet of ['omnivore', 'vegan']) {
+  test(`needs at most 45 groceries for one ${diet} week`, () => {
+    const meals = generateWeekMenus({ dietExclusions: DIET_PRESETS[diet] }).flat();
+
+    const { sections } = createShoppingList(meals);
+
+    assert.ok(sections.flatMap(({ entries }) => entries).length <= 45);
   });
 }
 

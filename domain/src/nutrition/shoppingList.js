@@ -1,13 +1,7 @@
 import { FOOD_GROUP_LABELS, findFood } from '../catalog/foods/index.js';
+import { getPurchaseFood, isStaple } from '../catalog/foods/purchasing.js';
 import { groupBy, sortBy, sumBy } from '../collections/collections.js';
-import { formatNumber } from '../numbers/numberText.js';
-import { formatPortionCount } from './portionText.js';
 
-const GRAMS_PER_KG = 1000;
-const GRAMS_PER_OUNCE = 28.35;
-const OUNCES_PER_POUND = 16;
-const ML_PER_FLUID_OUNCE = 29.57;
-const LIQUID_NAME = /(?:milk|juice|kefir)(?:,|$)/i;
 // Replanning moves most amounts by a few grams, which is no reason to shop again.
 const MAX_CHECKED_GROWTH_FACTOR = 1.1;
 
@@ -24,8 +18,8 @@ export function isShoppingEntryChecked({ food, grams }, weekStart, checksById) {
 /** Cooking adds or removes water and fat but keeps protein, so protein gives the raw weight. */
 function convertToPurchase({ foodId, grams }) {
   const food = findFood(foodId);
-  if (!food.purchaseFoodId) return { food, grams };
-  const purchaseFood = findFood(food.purchaseFoodId);
+  const purchaseFood = getPurchaseFood(food);
+  if (purchaseFood === food) return { food, grams };
   return { food: purchaseFood, grams: Math.round((grams * food.proteinG) / purchaseFood.proteinG) };
 }
 
@@ -34,7 +28,17 @@ export function listRawWeights(items) {
   return items.filter((item) => findFood(item.foodId)?.purchaseFoodId).map(convertToPurchase);
 }
 
-/** Returns `{ group, label, entries: [{ food, grams }] }` for the catalog foods of `meals`. */
+function groupIntoSections(entries) {
+  const entriesByGroup = groupBy(entries, ({ food }) => food.group);
+  return Object.entries(FOOD_GROUP_LABELS)
+    .filter(([group]) => entriesByGroup.has(group))
+    .map(([group, label]) => ({ group, label, entries: entriesByGroup.get(group) }));
+}
+
+/**
+ * Adds up the catalog foods of `meals` as `{ food, grams }` entries. Returns the `staples`, and the
+ * other entries in `sections` of `{ group, label, entries }`.
+ */
 export function createShoppingList(meals) {
   const purchases = meals
     .flatMap((meal) => meal.items)
@@ -44,45 +48,9 @@ export function createShoppingList(meals) {
     food,
     grams: sumBy(uses, (use) => use.grams),
   }));
-  const entriesByGroup = groupBy(
-    sortBy(entries, ({ food }) => food.name),
-    ({ food }) => food.group,
-  );
-  return Object.entries(FOOD_GROUP_LABELS)
-    .filter(([group]) => entriesByGroup.has(group))
-    .map(([group, label]) => ({ group, label, entries: entriesByGroup.get(group) }));
-}
-
-function roundUpToTenth(value) {
-  return Math.ceil(value * 10) / 10;
-}
-
-/** Leaves out a unit that only repeats the food's name, as in "Egg, 8 eggs". */
-function formatPurchaseCount({ name, portions: [portion] }, grams) {
-  const count = Math.ceil(grams / portion.grams);
-  return name.toLowerCase().includes(portion.label)
-    ? `× ${count}`
-    : formatPortionCount(count, portion);
-}
-
-/** Takes a gram as a millilitre, which overstates milk and juice by about 3%. */
-function formatPurchaseVolume(grams, weightUnit) {
-  if (weightUnit === 'lb') return `${Math.ceil(grams / ML_PER_FLUID_OUNCE)} fl oz`;
-  return `${formatNumber(Math.ceil(grams / 10) * 10)} ml`;
-}
-
-/** Rounds up, to a count or to the measures that the athlete's shops use. */
-export function formatPurchaseAmount({ food, grams }, weightUnit) {
-  if (food.portionStep) return formatPurchaseCount(food, grams);
-  if (LIQUID_NAME.test(food.name)) return formatPurchaseVolume(grams, weightUnit);
-  if (weightUnit === 'lb') {
-    const ounces = Math.ceil(grams / GRAMS_PER_OUNCE);
-    return ounces < OUNCES_PER_POUND
-      ? `${ounces} oz`
-      : `${formatNumber(roundUpToTenth(ounces / OUNCES_PER_POUND), 1)} lb`;
-  }
-  const roundedGrams = Math.ceil(grams / 10) * 10;
-  return roundedGrams < GRAMS_PER_KG
-    ? `${roundedGrams} g`
-    : `${formatNumber(roundUpToTenth(grams / GRAMS_PER_KG), 1)} kg`;
+  const sortedEntries = sortBy(entries, ({ food }) => food.name);
+  return {
+    sections: groupIntoSections(sortedEntries.filter(({ food }) => !isStaple(food))),
+    staples: sortedEntries.filter(({ food }) => isStaple(food)),
+  };
 }

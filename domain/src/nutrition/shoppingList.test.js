@@ -1,16 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildMeal } from '@kilomile/test/factories/meals.js';
+import { buildMeal, buildMealItems } from '@kilomile/test/factories/meals.js';
 import { findFood } from '../catalog/foods/index.js';
 import { createQuickItem } from './mealItems.js';
-import {
-  createShoppingList,
-  formatPurchaseAmount,
-  isShoppingEntryChecked,
-} from './shoppingList.js';
+import { createShoppingList, isShoppingEntryChecked } from './shoppingList.js';
 
 test('adds up raw and dry weights by food group', () => {
-  const sections = createShoppingList([buildMeal(), buildMeal()]);
+  const { sections } = createShoppingList([buildMeal(), buildMeal()]);
 
   assert.deepEqual(
     sections.map(({ label, entries: [{ food, grams }] }) => [label, food.name, grams]),
@@ -18,33 +14,32 @@ test('adds up raw and dry weights by food group', () => {
       ['Vegetables', 'Broccoli', 300],
       ['Meat', 'Chicken breast, raw', 276],
       ['Grains and pasta', 'White rice, dry', 302],
-      ['Oils and spreads', 'Olive oil', 20],
     ],
   );
 });
 
-test('leaves out quick entries', () => {
+test('sets oils, seeds and condiments apart as staples', () => {
+  const items = buildMealItems({
+    'olive-oil': 10,
+    'chia-seeds': 5,
+    garlic: 3,
+    mustard: 5,
+    salsa: 80,
+  });
+
+  const { staples } = createShoppingList([buildMeal({ items })]);
+
   assert.deepEqual(
-    createShoppingList([buildMeal({ items: [createQuickItem({ kcal: 300 })] })]),
-    [],
+    staples.map(({ food }) => food.id),
+    ['chia-seeds', 'garlic', 'mustard', 'olive-oil'],
   );
 });
 
-const AMOUNT_CASES = [
-  ['egg', 260, 'kg', '× 6'],
-  ['milk', 1204, 'kg', '1,210 ml'],
-  ['milk', 1204, 'lb', '41 fl oz'],
-  ['broccoli', 301, 'kg', '310 g'],
-  ['potato-raw', 1210, 'kg', '1.3 kg'],
-  ['broccoli', 301, 'lb', '11 oz'],
-  ['potato-raw', 1210, 'lb', '2.7 lb'],
-];
+test('leaves out quick entries', () => {
+  const meal = buildMeal({ items: [createQuickItem({ kcal: 300 })] });
 
-for (const [foodId, grams, weightUnit, expected] of AMOUNT_CASES) {
-  test(`buys ${grams} g of ${foodId} as ${expected}`, () => {
-    assert.equal(formatPurchaseAmount({ food: findFood(foodId), grams }, weightUnit), expected);
-  });
-}
+  assert.deepEqual(createShoppingList([meal]), { sections: [], staples: [] });
+});
 
 const CHECK_CASES = [
   ['keeps a check when the amount grows a little', 320, true],

@@ -189,6 +189,15 @@ test('saves a disliked food to the profile', async () => {
   expect(server.records.profile.profile.dislikedFoodIds).toEqual(['chicken-breast-cooked']);
 });
 
+test('leaves cupboard staples out of the count of things to buy', async () => {
+  const items = buildMealItems({ broccoli: 150, 'olive-oil': 10 });
+  await openNutrition({ meals: [buildMeal({ items })] });
+
+  await pressControl('Shopping', 'radio');
+
+  expect(screen.getByText('0 of 1')).toBeOnTheScreen();
+});
+
 test('keeps a shopping check across a restart', async () => {
   const app = await openNutrition({ meals: [buildMeal()] });
   await pressControl('Shopping', 'radio');

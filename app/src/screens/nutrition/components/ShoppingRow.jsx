@@ -1,4 +1,4 @@
-import { formatPurchaseAmount, isShoppingEntryChecked } from '@kilomile/domain';
+import { calculatePurchaseAmount, isShoppingEntryChecked } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CheckMark, PressableScale } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
@@ -14,7 +14,7 @@ export function ShoppingRow({ entry, startDate }) {
   const isChecked = useRecords((records) =>
     isShoppingEntryChecked(entry, startDate, records.shoppingCheck),
   );
-  const amount = formatPurchaseAmount(entry, useProfile().weightUnit);
+  const amount = calculatePurchaseAmount(entry, useProfile().weightUnit);
   const color = isChecked ? 'textSecondary' : 'text';
 
   function toggleCheck() {
@@ -22,7 +22,7 @@ export function ShoppingRow({ entry, startDate }) {
     dispatchOperation('checkShoppingItem', {
       startDate,
       foodId,
-      grams: entry.grams,
+      grams: amount.grams,
       checked: !isChecked,
     });
   }
@@ -42,7 +42,7 @@ export function ShoppingRow({ entry, startDate }) {
         <ExclusionWarning items={[{ foodId }]} />
       </View>
       <AppText variant="bodyStrong" color={color}>
-        {amount}
+        {amount.text}
       </AppText>
     </PressableScale>
   );

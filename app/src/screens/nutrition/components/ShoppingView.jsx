@@ -1,11 +1,9 @@
 import { addDays, createShoppingList, getWeekEnd, getWeekStart, hasItems } from '@kilomile/domain';
-import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, ListCard, Note, SectionLabel } from '../../../components/index.js';
+import { Button, EmptyState, Note } from '../../../components/index.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { SPACING } from '../../../theme/index.js';
 import { ShoppingProgress } from './ShoppingProgress.jsx';
-import { ShoppingRow } from './ShoppingRow.jsx';
+import { ShoppingSection } from './ShoppingSection.jsx';
 
 export function ShoppingView({ date, onOpenDay, onSelectDate }) {
   const today = useToday();
@@ -16,9 +14,9 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
     'meal',
     (meal) => meal.date >= firstDate && meal.date <= endDate && hasItems(meal) && !meal.checked,
   );
-  const sections = createShoppingList(meals);
+  const { sections, staples } = createShoppingList(meals);
 
-  if (sections.length === 0) {
+  if (sections.length === 0 && staples.length === 0) {
     return (
       <EmptyState
         illustration="basket"
@@ -31,11 +29,13 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
   }
   return (
     <>
-      <ShoppingProgress
-        entries={sections.flatMap((section) => section.entries)}
-        startDate={startDate}
-        mealCount={meals.length}
-      />
+      {sections.length > 0 && (
+        <ShoppingProgress
+          entries={sections.flatMap((section) => section.entries)}
+          startDate={startDate}
+          mealCount={meals.length}
+        />
+      )}
       {firstDate > startDate && (
         <Button
           label="Shop for next week"
@@ -45,20 +45,17 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
         />
       )}
       {sections.map(({ group, label, entries }) => (
-        <View key={group} style={styles.section}>
-          <SectionLabel>{label}</SectionLabel>
-          <ListCard>
-            {entries.map((entry) => (
-              <ShoppingRow key={entry.food.id} entry={entry} startDate={startDate} />
-            ))}
-          </ListCard>
-        </View>
+        <ShoppingSection key={group} label={label} entries={entries} startDate={startDate} />
       ))}
-      <Note>Amounts are raw or dry, as you buy them. Salt, herbs and spices aren’t listed.</Note>
+      {staples.length > 0 && (
+        <ShoppingSection
+          label="Check your cupboard"
+          hint="You may have these already. The amounts are what your meals use."
+          entries={staples}
+          startDate={startDate}
+        />
+      )}
+      <Note>Amounts are raw or dry, and rounded up. Salt, herbs and spices aren’t listed.</Note>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: SPACING.md },
-});

@@ -1,0 +1,73 @@
+import { findPurchasePiece, isSoldByVolume, isStaple } from '../catalog/foods/purchasing.js';
+import { formatNumber } from '../numbers/numberText.js';
+import { formatPortionCount } from './portionText.js';
+
+// An amount is rounded up to a multiple of `step`, in the small unit while it is below one large
+// unit. A gram counts as a millilitre, which overstates milk and juice by about 3%.
+const MEASURES_BY_WEIGHT_UNIT = {
+  kg: {
+    weight: {
+      small: { label: 'g', grams: 1, step: 50 },
+      large: { label: 'kg', grams: 1000, step: 0.25 },
+    },
+    volume: {
+      small: { label: 'ml', grams: 1, step: 250 },
+      large: { label: 'L', grams: 1000, step: 0.5 },
+    },
+  },
+  lb: {
+    weight: {
+      small: { label: 'oz', grams: 28.35, step: 2 },
+      large: { label: 'lb', grams: 16 * 28.35, step: 0.25 },
+    },
+    volume: {
+      small: { label: 'fl oz', grams: 29.57, step: 8 },
+      large: { label: 'qt', grams: 32 * 29.57, step: 0.5 },
+    },
+  },
+};
+// No shop sells less of a weighed food.
+const MIN_PURCHASE_GRAMS = 100;
+const STAPLE_UNITS_BY_WEIGHT_UNIT = {
+  kg: { label: 'g', grams: 1, step: 10 },
+  lb: { label: 'oz', grams: 28.35, step: 1 },
+};
+
+function roundUpToUnit(grams, unit) {
+  const count = Math.ceil(grams / (unit.grams * unit.step)) * unit.step;
+  return { grams: count * unit.grams, text: `${formatNumber(count, 2)} ${unit.label}` };
+}
+
+function roundUpToMeasure(grams, { small, large }) {
+  const smallAmount = roundUpToUnit(grams, small);
+  return smallAmount.grams < large.grams ? smallAmount : roundUpToUnit(grams, large);
+}
+
+/** Leaves out a unit that only repeats the food's name, as in "Egg, 8 eggs". */
+function roundUpToPieces({ food, grams }, piece) {
+  const count = Math.ceil(grams / piece.grams);
+  const [baseName] = food.name.toLowerCase().split(',');
+  const repeatsName = baseName.includes(piece.label) || piece.label.includes(baseName);
+  return {
+    grams: count * piece.grams,
+    text: repeatsName ? `× ${count}` : formatPortionCount(count, piece),
+  };
+}
+
+/**
+ * Returns the `grams` to buy for a shopping list `entry`, and their `text`: whole pieces, or a round
+ * amount in the measures of the athlete's shops. For a staple it is the amount that the meals use.
+ */
+export function calculatePurchaseAmount(entry, weightUnit) {
+  const { food, grams } = entry;
+  if (isStaple(food)) return roundUpToUnit(grams, STAPLE_UNITS_BY_WEIGHT_UNIT[weightUnit]);
+
+  const piece = findPurchasePiece(food);
+  if (piece) return roundUpToPieces(entry, piece);
+
+  const { weight, volume } = MEASURES_BY_WEIGHT_UNIT[weightUnit];
+  return roundUpToMeasure(
+    Math.max(grams, MIN_PURCHASE_GRAMS),
+    isSoldByVolume(food) ? volume : weight,
+  );
+}
