@@ -62,6 +62,8 @@ test('nutrition with a menu', async ({ phone }) => {
   await phone.pressControl('Shopping', 'radio');
   await phone.page.getByRole('checkbox').first().click();
   await captureScreen(phone, 'nutrition-shopping');
+  await scrollToEnd(phone);
+  await captureScreen(phone, 'nutrition-shopping-cupboard');
 });
 
 test('nutrition by hand', async ({ phone }) => {
