@@ -1,5 +1,6 @@
 import { findMaxBy } from '../../collections/collections.js';
 import { countDaysBetween } from '../../dates/dates.js';
+import { MIN_PAIN_VOLUME_FACTOR } from '../volumeLimits.js';
 
 // A replan fits the volume to the new settings, and stores what was earned before it as
 // `planInputs.earnedVolumes`, so that a later replan with more room can return to it.
@@ -22,9 +23,11 @@ function listRecentVolumes(week, today) {
 }
 
 // More days or minutes bring running up to the intake's distance, but never past what was earned.
-function convertRunVolumeFactor(volume, startingRunKm) {
+// While a joint hurts, they add no distance.
+function convertRunVolumeFactor(volume, { startingRunKm, painAreas }) {
   const sameDistanceFactor = startingRunKm > 0 ? calculateRunKm(volume) / startingRunKm : 1;
-  return Math.min(volume.runVolumeFactor, Math.max(sameDistanceFactor, 1));
+  const minFactor = painAreas.length > 0 ? MIN_PAIN_VOLUME_FACTOR : 1;
+  return Math.min(volume.runVolumeFactor, Math.max(sameDistanceFactor, minFactor));
 }
 
 /** Returns `changedWeek` with the highest volume recently earned up to `week`, before any limit. */
@@ -32,9 +35,7 @@ export function restoreEarnedVolume(changedWeek, { week, today }) {
   const volumes = listRecentVolumes(week, today);
   const highestRunVolume = findMaxBy(volumes, calculateRunKm);
   const highestLiftVolume = findMaxBy(volumes, (volume) => volume.liftVolumeFactor);
-  const runVolumeFactors = volumes.map((volume) =>
-    convertRunVolumeFactor(volume, changedWeek.startingRunKm),
-  );
+  const runVolumeFactors = volumes.map((volume) => convertRunVolumeFactor(volume, changedWeek));
   return {
     ...changedWeek,
     planInputs: { ...changedWeek.planInputs, earnedVolumes: [highestRunVolume, highestLiftVolume] },

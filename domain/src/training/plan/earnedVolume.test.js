@@ -70,7 +70,7 @@ for (const [description, records] of [
 test('does not undo a cut for pain when the minutes return', () => {
   const records = completeWeeks(SHORT_WEEK, 1, { jointPain: 6, painArea: 'knee' });
 
-  assert.equal(readRunKm(changeSettings(records, USUAL_SETTINGS)), '19.2');
+  assert.equal(readRunKm(changeSettings(records, USUAL_SETTINGS)), '10.1');
 });
 
 test('does not undo a lighter restart when the minutes return', () => {

@@ -5,6 +5,7 @@ import {
 } from '../../running/runVolume.js';
 import { measureLiftVolume } from '../lifting/liftVolume.js';
 import { MAX_VOLUME_FACTOR, MIN_PAIN_VOLUME_FACTOR, MIN_VOLUME_FACTOR } from '../volumeLimits.js';
+import { summarizePrescription } from './weekPrescription.js';
 
 export const PAIN_RUN_CHANGE = -0.2;
 
@@ -58,12 +59,25 @@ export function limitRunVolumeFactor(week) {
   }).factor;
 }
 
+/** Returns the run volume factor that the week's own days and minutes amount to, if it had runs. */
+function calculatePrescribedRunFactor(week) {
+  if (!week.override) return week.runVolumeFactor;
+  const { runKm } = summarizePrescription(week, week.layout);
+  if (runKm === 0) return week.runVolumeFactor;
+  return Math.min(week.runVolumeFactor, runKm / getRunReduction(week) / week.startingRunKm);
+}
+
+// After an easier or shorter week, the cut for pain starts from what that week prescribed.
+function calculatePainBaseFactor(week, nextWeek) {
+  const reductionRatio = Math.min(1, getRunReduction(week) / getRunReduction(nextWeek));
+  return calculatePrescribedRunFactor(week) * reductionRatio;
+}
+
 /** `nextWeek` still holds the factor of `week`. `earnedVolume` is in kilometres. */
 export function progressRunVolume({ week, nextWeek, volumeChange }) {
-  // After an easier week, the cut for pain starts from what that week prescribed.
-  const painRatio =
-    (1 + PAIN_RUN_CHANGE) * Math.min(1, getRunReduction(week) / getRunReduction(nextWeek));
-  const earnedFactor = week.runVolumeFactor * (nextWeek.hasPainCut ? painRatio : 1 + volumeChange);
+  const earnedFactor = nextWeek.hasPainCut
+    ? calculatePainBaseFactor(week, nextWeek) * (1 + PAIN_RUN_CHANGE)
+    : week.runVolumeFactor * (1 + volumeChange);
   const limits = {
     minFactor: Math.min(
       nextWeek.hasPainCut ? MIN_PAIN_VOLUME_FACTOR : MIN_VOLUME_FACTOR,

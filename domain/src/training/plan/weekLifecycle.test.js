@@ -8,6 +8,7 @@ import {
   findSlot,
   listSlots,
   readWeekPlan,
+  sumTrainingKm,
 } from '@kilomile/test/factories/plans.js';
 import {
   advancePlan,
@@ -200,3 +201,20 @@ test('removes the remaining sessions of a week marked as ill', () => {
     ['2027-01-04', '2027-01-05'],
   );
 });
+
+for (const [description, override, expectedKm] of [
+  ['the 12.7 km of a week with fewer minutes', { minutesPerDay: 30 }, '10.1'],
+  ['the usual 20 km after a week without runs', { availableDays: [2] }, '16.0'],
+]) {
+  test(`cuts running for pain from ${description}`, () => {
+    const records = overrideWeek(buildPlanRecords({ weeklyRunKm: 20, longestRunKm: 12 }), {
+      weekId: WEEK_ID,
+      override,
+      today: WEEK_ID,
+    });
+
+    const nextRecords = submitCheckIn(records, { jointPain: 6, painArea: 'knee' });
+
+    assert.equal(sumTrainingKm(readWeekPlan(nextRecords, NEXT_WEEK_ID)).toFixed(1), expectedKm);
+  });
+}
