@@ -1,4 +1,9 @@
-import { STARTING_RUN_KM, addDays, calculateTargets, describeAdjustments } from '@kilomile/domain';
+import {
+  MIN_RAMP_LIMIT_KM,
+  addDays,
+  calculateTargets,
+  describeAdjustments,
+} from '@kilomile/domain';
 import { countPlanSets, findSlot, listSlots, sumTrainingKm } from '../factories/plans.js';
 
 // Each function returns a description of every problem that it finds.
@@ -18,7 +23,7 @@ export function listRampProblems({ profile, week, sessions, earlierSessions, pla
   const recentKm = pastRuns
     .filter(({ date }) => date >= addDays(week.startDate, -31))
     .map((run) => run.distanceKm);
-  const limitKm = Math.max(STARTING_RUN_KM[profile.runLevel], 1.1 * Math.max(...recentKm));
+  const limitKm = Math.max(MIN_RAMP_LIMIT_KM[profile.runLevel], 1.1 * Math.max(...recentKm));
 
   return sessions
     .filter(

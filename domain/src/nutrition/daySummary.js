@@ -25,14 +25,14 @@ export function summarizeNutritionWeek(days, today) {
   const loggedDays = listLoggedDays(days, today);
   // Leaving out the shifts removes their rounding error from the average.
   const getLevelKcal = ({ targets }) => targets.kcal - targets.carbShiftG * KCAL_PER_GRAM.carbs;
-  const averageEaten = (nutrient) =>
+  const calculateMeanEaten = (nutrient) =>
     loggedDays.length === 0
       ? null
       : sumBy(loggedDays, (day) => day.eaten[nutrient]) / loggedDays.length;
   return {
     targetKcal: sumBy(days, getLevelKcal) / days.length,
-    eatenKcal: averageEaten('kcal'),
-    eatenProteinG: averageEaten('proteinG'),
+    eatenKcal: calculateMeanEaten('kcal'),
+    eatenProteinG: calculateMeanEaten('proteinG'),
     maxKcal: Math.max(...days.flatMap((day) => [day.targets.kcal, day.eaten.kcal])),
   };
 }

@@ -1,6 +1,7 @@
 import { clampNumber } from '../numbers/numbers.js';
 import { calculateAge } from '../profile/profileOptions.js';
 import { getRacePhase, isTapering } from '../running/racePhases.js';
+import { NUTRIENTS } from './menuAccuracy.js';
 
 export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
 export const MIN_LOSS_KCAL = 1200;
@@ -82,7 +83,7 @@ export function createTargetsRecord(profile, effectiveDate) {
 }
 
 export function areNutrientsEqual(first, second) {
-  return ['kcal', 'proteinG', 'carbsG', 'fatG'].every((field) => first[field] === second[field]);
+  return NUTRIENTS.every((nutrient) => first[nutrient] === second[nutrient]);
 }
 
 export function areTargetsEqual(first, second) {

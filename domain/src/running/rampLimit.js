@@ -1,7 +1,7 @@
 import { addDays, getWeekEnd } from '../dates/dates.js';
 
 export const MAX_RAMP_FACTOR = 1.1;
-export const STARTING_RUN_KM = { beginner: 3.5, intermediate: 8, advanced: 12 };
+export const MIN_RAMP_LIMIT_KM = { beginner: 3.5, intermediate: 8, advanced: 12 };
 
 const RAMP_WINDOW_DAYS = 30;
 // Stands in for the longest run when the intake gives only a weekly distance.
@@ -27,5 +27,5 @@ export function calculateRampLimitKm({ planInputs, intakeDate }, { date, session
   const limits = [intakeRun, ...doneRuns]
     .filter((run) => run.date >= firstDate)
     .map((run) => run.distanceKm * MAX_RAMP_FACTOR);
-  return Math.max(STARTING_RUN_KM[planInputs.runLevel], ...limits);
+  return Math.max(MIN_RAMP_LIMIT_KM[planInputs.runLevel], ...limits);
 }

@@ -27,10 +27,10 @@ export {
 } from './plan/checkIn.js';
 export { generateWeek } from './plan/firstWeek.js';
 export { generateNextWeek } from './plan/nextWeek.js';
+export { weekOverrideRequestSchema } from './plan/overrides.js';
 export * from './plan/planCommands.js';
 export { getExerciseLimits, getWeekProfile } from './plan/planInputs.js';
 export { listPlanChanges, listWeeks } from './plan/planRecords.js';
-export { weekOverrideRequestSchema } from './plan/replanning.js';
 export * from './plan/weekLifecycle.js';
 export * from './scheduling/rearrangement.js';
 export { isHardSession, isHeavyLower, isKeyRun } from './scheduling/recoveryRules.js';

@@ -22,8 +22,12 @@ export const UNSTARTED_RESULT = {
   finishedAt: null,
 };
 
+export function isLiftFocus(focus) {
+  return LIFT_FOCUSES.includes(focus);
+}
+
 export function getFocusKind(focus) {
-  return LIFT_FOCUSES.includes(focus) ? 'lift' : 'run';
+  return isLiftFocus(focus) ? 'lift' : 'run';
 }
 
 /** A session added by hand has no `weekId` and no `plannedDate`. */

@@ -1,10 +1,10 @@
 import { MIN_RUN_MIN, createTimedRunTarget } from '../../running/runSteps.js';
 import { SEC_PER_MIN } from '../../units/durations.js';
-import { createSession, getFocusKind } from '../sessions.js';
+import { createSession, isLiftFocus } from '../sessions.js';
 
 /** Creates a session outside the plan. A lift starts without exercises and needs only its `focus`. */
 export function createUnplannedSession({ id, date, focus, durationMin, thresholdPaceSecPerKm }) {
-  if (getFocusKind(focus) === 'lift') return createSession({ id, date, focus });
+  if (isLiftFocus(focus)) return createSession({ id, date, focus });
   const runTarget = createTimedRunTarget({ focus, durationMin, thresholdPaceSecPerKm });
   return createSession({ id, date, focus, runTarget });
 }

@@ -3,12 +3,11 @@ import { groupBy } from '../../collections/collections.js';
 import { sortSessions } from '../sessions.js';
 import { getExerciseProgress } from './liftSlots.js';
 import { isLightLiftingPhase, isOnMaintenance } from './liftVolume.js';
-import { estimateCeilingLoadKg, isLoadedExercise } from './loads.js';
+import { LOAD_TOLERANCE_KG, estimateCeilingLoadKg, isLoadedExercise } from './loads.js';
 import { getRepStep } from './startingProgress.js';
 
 export const LOAD_INCREASE = 0.025;
 const LOAD_FRACTION_AFTER_PAIN = 0.9;
-const LOAD_TOLERANCE_KG = 0.05;
 
 // The heaviest load lifted for all the reps, or the last one tried.
 function findWorkingLoadKg(slot, setLogs) {

@@ -3,7 +3,7 @@ import { sumBy } from '../../collections/collections.js';
 import { getAvailableMinutes } from '../../profile/profileOptions.js';
 import { getWeekProfile } from '../plan/planInputs.js';
 import { estimateLiftMinutes } from '../sessionDuration.js';
-import { getFocusKind } from '../sessions.js';
+import { isLiftFocus } from '../sessions.js';
 import { LIGHTER_WEEK_FRACTION, MAX_VOLUME_FACTOR } from '../volumeLimits.js';
 import { createLiftSlots } from './liftSlots.js';
 import { getLiftTemplate } from './liftTemplates.js';
@@ -29,7 +29,7 @@ export function isOnMaintenance(exercise, phase) {
 function listStartingLifts(week, layout) {
   const profile = getWeekProfile(week);
   return layout
-    .filter(({ focus }) => getFocusKind(focus) === 'lift')
+    .filter(({ focus }) => isLiftFocus(focus))
     .map((entry) => {
       const minutes = getAvailableMinutes(profile, entry.day);
       return {

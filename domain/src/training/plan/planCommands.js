@@ -5,7 +5,9 @@ import { AppError } from '../../validation/AppError.js';
 import { filterWeekSessions } from '../sessions.js';
 import { applyCompletion, settleOpenWorkouts } from './checkIn.js';
 import { generateWeek } from './firstWeek.js';
+import { applyLighterRestart } from './lighterRestart.js';
 import { progressWeek } from './nextWeek.js';
+import { applyOverride } from './overrides.js';
 import {
   listWeeks,
   readPlanContext,
@@ -13,7 +15,6 @@ import {
   saveFollowingDraft,
   saveWeek,
 } from './planRecords.js';
-import { applyLighterRestart, applyOverride } from './replanning.js';
 import { isWeekEditable } from './weekLifecycle.js';
 
 // Each command takes the record set of `planRecords.js`, advanced to `today`, and returns a new one.

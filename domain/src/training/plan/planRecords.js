@@ -11,8 +11,9 @@ import {
   readChanges,
 } from '../../records/records.js';
 import { repeatWeek } from './nextWeek.js';
+import { applyOverride } from './overrides.js';
 import { createPlanInputs } from './planInputs.js';
-import { adoptPlanInputs, adoptThresholdPace, applyOverride } from './replanning.js';
+import { adoptPlanInputs, adoptThresholdPace } from './replanning.js';
 import { planWeekSessions } from './weekSessions.js';
 
 // These functions take a record set with the profile, the current run zones, the exercise

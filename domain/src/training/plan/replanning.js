@@ -1,12 +1,7 @@
-import { boolean } from 'yup';
 import { getWeekStart } from '../../dates/dates.js';
-import { profileSchema } from '../../profile/profileSchema.js';
 import { getRacePhase, omitPastRace } from '../../running/racePhases.js';
 import { calculateRampLimitKm } from '../../running/rampLimit.js';
 import { calculateStartingRunKm } from '../../running/runVolume.js';
-import { createObjectSchema, dateSchema } from '../../validation/fieldSchemas.js';
-import { scaleLoad } from '../lifting/liftProgression.js';
-import { MIN_VOLUME_FACTOR } from '../volumeLimits.js';
 import { createWeekTemplate } from '../scheduling/weekTemplate.js';
 import { listReplanChanges, listValueChange } from './adjustments.js';
 import { clearEarnedVolumes, restoreEarnedVolume } from './earnedVolume.js';
@@ -15,20 +10,8 @@ import { SCHEDULE_FIELDS, hasRunningHistoryChanged, haveInputsChanged } from './
 import { limitRunVolumeFactor, progressLiftVolume } from './volumeProgression.js';
 import { summarizePrescription } from './weekPrescription.js';
 
-const RESTART_VOLUME_FRACTION = 0.8;
-const RESTART_LOAD_FRACTION = 0.9;
-
-/** A null `override` returns the week to normal. */
-export const weekOverrideRequestSchema = createObjectSchema({
-  weekId: dateSchema,
-  override: profileSchema
-    .pick(['availableDays', 'minutesPerDay', 'minutesByDay', 'equipment'])
-    .partial()
-    .shape({ isIll: boolean() })
-    .nullable(),
-});
-
-function recordChanges(week, changedWeek, reason) {
+/** Returns `changedWeek` with its differences from `week` listed under `reason`. */
+export function recordChanges(week, changedWeek, reason) {
   const changes = listReplanChanges(
     summarizePrescription(week),
     summarizePrescription(changedWeek),
@@ -100,39 +83,4 @@ export function adoptThresholdPace(week, thresholdPaceSecPerKm) {
     { ...changedWeek, runVolumeFactor: limitRunVolumeFactor(changedWeek) },
     'profile',
   );
-}
-
-/** Replaces the week's own days, minutes, equipment or illness. */
-export function applyOverride(week, override) {
-  const usualWeek = {
-    ...week,
-    override: null,
-    adjustments: week.adjustments.filter(({ reason }) => reason !== 'override'),
-  };
-  return override ? recordChanges(usualWeek, { ...usualWeek, override }, 'override') : usualWeek;
-}
-
-export function applyLighterRestart(week) {
-  const lowerFactor = (factor) =>
-    Math.max(factor * RESTART_VOLUME_FRACTION, Math.min(factor, MIN_VOLUME_FACTOR));
-  const slotProgress = summarizePrescription(week).slots.map(({ exerciseId, reps, loadKg }) => [
-    exerciseId,
-    { reps, loadKg, isOutgrown: false },
-  ]);
-  const progressEntries = [...slotProgress, ...Object.entries(week.exerciseProgress)];
-
-  const lighterWeek = {
-    ...clearEarnedVolumes(week),
-    canRestartLighter: false,
-    liftVolumeFactor: lowerFactor(week.liftVolumeFactor),
-    runVolumeFactor: lowerFactor(week.runVolumeFactor),
-    intensityFactor: week.intensityFactor * RESTART_LOAD_FRACTION,
-    exerciseProgress: Object.fromEntries(
-      progressEntries.map(([exerciseId, progress]) => [
-        exerciseId,
-        scaleLoad(progress, RESTART_LOAD_FRACTION),
-      ]),
-    ),
-  };
-  return recordChanges(week, lighterWeek, 'restart');
 }

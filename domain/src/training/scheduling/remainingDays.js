@@ -1,12 +1,12 @@
 import { findMinBy, sumBy } from '../../collections/collections.js';
-import { getFocusKind } from '../sessions.js';
+import { isLiftFocus } from '../sessions.js';
 import { isPlacementValid, listValidPlacements } from './placement.js';
 
 const LONG_RUN_MOVE_COST = 3;
 
 // No recovery rule applies to an upper-body lift or an easy run.
 function softenEntry(entry) {
-  return { ...entry, focus: getFocusKind(entry.focus) === 'lift' ? 'upper' : 'easy' };
+  return { ...entry, focus: isLiftFocus(entry.focus) ? 'upper' : 'easy' };
 }
 
 function getMoveCost(entry, usualEntries) {

@@ -1,4 +1,4 @@
-import { getFocusKind } from '../sessions.js';
+import { isLiftFocus } from '../sessions.js';
 
 const MAX_SESSION_COUNT = 6;
 const MAX_NOVICE_SESSION_COUNT = 5;
@@ -34,10 +34,9 @@ const MIXES_BY_PRIORITY = {
 
 function adaptLiftsToBeginner(mix, trainingPriority) {
   const maxLiftCount = trainingPriority === 'strength' ? 3 : 2;
-  const isLift = (focus) => getFocusKind(focus) === 'lift';
   return mix.map((focus, index) => {
-    if (!isLift(focus)) return focus;
-    return mix.slice(0, index).filter(isLift).length < maxLiftCount ? 'full' : 'easy';
+    if (!isLiftFocus(focus)) return focus;
+    return mix.slice(0, index).filter(isLiftFocus).length < maxLiftCount ? 'full' : 'easy';
   });
 }
 

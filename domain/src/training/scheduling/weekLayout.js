@@ -1,7 +1,7 @@
 import { sortBy } from '../../collections/collections.js';
 import { countDaysBetween } from '../../dates/dates.js';
 import { getWeekProfile, listRestrictedAreas } from '../plan/planInputs.js';
-import { getFocusKind } from '../sessions.js';
+import { isLiftFocus } from '../sessions.js';
 import { createWeekTemplate } from './weekTemplate.js';
 
 const IMPACT_AREAS = ['knee', 'hip', 'ankle'];
@@ -42,7 +42,7 @@ function chooseQualityFocus(week) {
 function createRaceWeekLayout(week, template) {
   const raceDay = getRaceDay(week);
   const days = listTrainingDays(week);
-  const lift = template.find(({ focus }) => getFocusKind(focus) === 'lift');
+  const lift = template.find(({ focus }) => isLiftFocus(focus));
   const qualityRun = template.find(({ focus }) => focus === 'interval');
   const easyRun = template.findLast(({ focus }) => focus === 'easy' || focus === 'long');
   const hasTimeForQuality = raceDay - days[0] >= MIN_DAYS_FROM_QUALITY_TO_RACE;

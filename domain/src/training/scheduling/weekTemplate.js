@@ -1,7 +1,7 @@
 import { findMinBy, sumBy } from '../../collections/collections.js';
 import { DAYS_PER_WEEK } from '../../dates/dates.js';
 import { getAvailableMinutes } from '../../profile/profileOptions.js';
-import { getFocusKind } from '../sessions.js';
+import { isLiftFocus } from '../sessions.js';
 import { listValidPlacements } from './placement.js';
 import { findRuleViolations, isKeyRun } from './recoveryRules.js';
 import { getSessionMix } from './sessionMix.js';
@@ -30,7 +30,7 @@ function listConsecutivePairs(entries) {
 }
 
 function isLift({ focus }) {
-  return getFocusKind(focus) === 'lift';
+  return isLiftFocus(focus);
 }
 
 function trainsSameMuscles(pair) {
@@ -108,6 +108,6 @@ export function createWeekTemplate(profile, previousTemplate = []) {
 
 export function countWeeklySessions(profile) {
   const mix = fitMixToDays(getSessionMix(profile), profile.availableDays);
-  const liftCount = mix.filter((focus) => isLift({ focus })).length;
+  const liftCount = mix.filter(isLiftFocus).length;
   return { liftCount, runCount: mix.length - liftCount };
 }
