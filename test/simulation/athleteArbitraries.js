@@ -66,6 +66,10 @@ const weekEventArbitrary = fc.record({
     { arbitrary: fc.constant({ isIll: true }), weight: 1 },
     { arbitrary: fc.record(scheduleFields, { noNullPrototype: true }), weight: 1 },
   ),
+  profileChanges: fc.oneof(
+    { arbitrary: fc.constant(null), weight: 12 },
+    { arbitrary: fc.record(scheduleFields, { noNullPrototype: true }), weight: 1 },
+  ),
 });
 
 /** Returns `athleteCount` pairs of a profile and one event for each of `weekCount` weeks. */

@@ -10,6 +10,7 @@ import {
   restartLighter,
 } from '@kilomile/domain';
 import { NOW, TODAY } from '../factories/athletes.js';
+import { changeProfile } from '../factories/planEvents.js';
 import {
   applyOperation,
   buildLogSetPayload,
@@ -94,6 +95,7 @@ export function simulateAthlete({ profile, weekEvents }) {
     if (event.outcome === 'absent') return [];
     const today = addDays(startDate, weekIndex * DAYS_PER_WEEK);
     records = restartLighter(advancePlan(records, today), { today });
+    if (event.profileChanges) records = changeProfile(records, today, event.profileChanges);
     if (event.override)
       records = overrideWeek(records, { weekId: today, override: event.override, today });
 
