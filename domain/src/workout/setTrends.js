@@ -2,7 +2,6 @@ import { findMaxBy } from '../collections/collections.js';
 import { LOAD_TOLERANCE_KG } from '../training/lifting/loads.js';
 import { formatSetLoad, formatSetReps } from './setText.js';
 
-// Below any real plate, and above the error of a round trip between units.
 const TRENDS_BY_SIGN = { 1: 'up', 0: 'same', '-1': 'down' };
 
 function calculateLoadChangeKg(set, previousSet) {

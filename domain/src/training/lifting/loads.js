@@ -3,7 +3,7 @@ import { convertFromKg, convertToKg } from '../../units/units.js';
 import { isLowerBody } from './movementPatterns.js';
 
 export const BAR_WEIGHTS = { kg: 20, lb: 45 };
-/** Loads that differ by less than this are equal, apart from the conversion between units. */
+// Below any real plate, and above the error of a round trip between units.
 export const LOAD_TOLERANCE_KG = 0.05;
 
 // In the athlete's unit. Up to `fineLimit`, the equipment also comes in half steps.

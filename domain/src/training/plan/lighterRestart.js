@@ -1,7 +1,7 @@
 import { scaleLoad } from '../lifting/liftProgression.js';
 import { MIN_VOLUME_FACTOR } from '../volumeLimits.js';
 import { clearEarnedVolumes } from './earnedVolume.js';
-import { recordChanges } from './replanning.js';
+import { addReplanAdjustments } from './replanning.js';
 import { summarizePrescription } from './weekPrescription.js';
 
 const RESTART_VOLUME_FRACTION = 0.8;
@@ -29,5 +29,5 @@ export function applyLighterRestart(week) {
       ]),
     ),
   };
-  return recordChanges(week, lighterWeek, 'restart');
+  return addReplanAdjustments(week, lighterWeek, 'restart');
 }

@@ -1,7 +1,7 @@
 import { boolean } from 'yup';
 import { profileSchema } from '../../profile/profileSchema.js';
 import { createObjectSchema, dateSchema } from '../../validation/fieldSchemas.js';
-import { recordChanges } from './replanning.js';
+import { addReplanAdjustments } from './replanning.js';
 
 /** A null `override` returns the week to normal. */
 export const weekOverrideRequestSchema = createObjectSchema({
@@ -20,5 +20,7 @@ export function applyOverride(week, override) {
     override: null,
     adjustments: week.adjustments.filter(({ reason }) => reason !== 'override'),
   };
-  return override ? recordChanges(usualWeek, { ...usualWeek, override }, 'override') : usualWeek;
+  return override
+    ? addReplanAdjustments(usualWeek, { ...usualWeek, override }, 'override')
+    : usualWeek;
 }

@@ -11,7 +11,7 @@ import { limitRunVolumeFactor, progressLiftVolume } from './volumeProgression.js
 import { summarizePrescription } from './weekPrescription.js';
 
 /** Returns `changedWeek` with its differences from `week` listed under `reason`. */
-export function recordChanges(week, changedWeek, reason) {
+export function addReplanAdjustments(week, changedWeek, reason) {
   const changes = listReplanChanges(
     summarizePrescription(week),
     summarizePrescription(changedWeek),
@@ -64,7 +64,11 @@ export function adoptPlanInputs(week, { planInputs: profileInputs, sessions, tod
     liftVolumeFactor: progressLiftVolume(changedWeek, 0).factor,
     runVolumeFactor: limitRunVolumeFactor(changedWeek),
   };
-  return recordChanges(week, { ...changedWeek, ...factors }, getReplanReason(week, planInputs));
+  return addReplanAdjustments(
+    week,
+    { ...changedWeek, ...factors },
+    getReplanReason(week, planInputs),
+  );
 }
 
 /** Returns `week` at the paces that the athlete set, or the same object if they are its own. */
@@ -78,7 +82,7 @@ export function adoptThresholdPace(week, thresholdPaceSecPerKm) {
   });
   const explainedWeek = { ...week, adjustments: [...week.adjustments, ...paceChanges] };
   const changedWeek = { ...week, thresholdPaceSecPerKm };
-  return recordChanges(
+  return addReplanAdjustments(
     explainedWeek,
     { ...changedWeek, runVolumeFactor: limitRunVolumeFactor(changedWeek) },
     'profile',
