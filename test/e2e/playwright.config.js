@@ -4,7 +4,9 @@ import { getLaunchOptions } from './support/chromium.js';
 export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results',
-  globalSetup: './support/exportPreview.js',
+  globalSetup: './support/globalSetup.js',
+  // Node runs these as they are, without Playwright's Babel step.
+  build: { external: ['**/domain/src/**', '**/server/**'] },
   fullyParallel: true,
   workers: 3,
   reporter: 'list',

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import e2eConfig from '../e2e/playwright.config.js';
 
 export default defineConfig(e2eConfig, {
-  globalSetup: '../e2e/support/exportPreview.js',
+  globalSetup: '../e2e/support/globalSetup.js',
   timeout: 300_000,
   use: { deviceScaleFactor: 2 },
   projects: [

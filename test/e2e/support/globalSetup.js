@@ -1,0 +1,5 @@
+import exportPreview from './exportPreview.js';
+
+export default function exportUnminifiedPreview() {
+  exportPreview({ isMinified: false });
+}
