@@ -8,6 +8,7 @@ import { AppRoot } from './AppRoot.jsx';
 import { ErrorBoundary, ToastHost } from './components/index.js';
 import { AppContext } from './stores/AppContext.js';
 import { createStores } from './stores/createStores.js';
+import { ThemeProvider } from './theme/index.js';
 
 preventAutoHideAsync();
 
@@ -23,11 +24,13 @@ export function App({ services, stores }) {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <StatusBar style="auto" />
-            <ErrorBoundary onError={hideSplashScreen}>
-              <AppRoot onReady={hideSplashScreen} />
-            </ErrorBoundary>
-            <ToastHost />
+            <ThemeProvider>
+              <StatusBar style="auto" />
+              <ErrorBoundary onError={hideSplashScreen}>
+                <AppRoot onReady={hideSplashScreen} />
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

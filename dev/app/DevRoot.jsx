@@ -1,4 +1,5 @@
 import { App } from '@kilomile/app/src/App.jsx';
+import { ThemeProvider } from '@kilomile/app/src/theme/index.js';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DevPanelFrame } from './DevPanelFrame.jsx';
@@ -28,7 +29,7 @@ export function DevRoot() {
   return (
     <View style={styles.root}>
       {isConnected && <App services={devServices} />}
-      {!isPanelHidden && <DevPanelFrame />}
+      <ThemeProvider>{!isPanelHidden && <DevPanelFrame />}</ThemeProvider>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+export * from './ThemeProvider.jsx';
 export * from './colors.js';
 export * from './layout.js';
 export * from './typography.js';

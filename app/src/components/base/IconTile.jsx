@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, createTint, useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.jsx';
 
-export function IconTile({ icon, color = 'lift', size = 40 }) {
+export const IconTile = memo(function IconTile({ icon, color = 'lift', size = 40 }) {
   const { colors } = useTheme();
 
   return (
@@ -15,7 +16,7 @@ export function IconTile({ icon, color = 'lift', size = 40 }) {
       <Icon name={icon} color={color} size={size / 2} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.input },

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, createTint, useTheme } from '../../theme/index.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 
-export function Pill({ label, icon, color = 'lift', style }) {
+export const Pill = memo(function Pill({ label, icon, color = 'lift', style }) {
   const { colors } = useTheme();
 
   return (
@@ -14,7 +15,7 @@ export function Pill({ label, icon, color = 'lift', style }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useErrorStore } from '../../stores/AppContext.js';
 import { ErrorSheet } from './ErrorSheet.jsx';
 import { SheetModal } from './SheetModal.jsx';
@@ -14,6 +15,11 @@ export function Sheet({ isOpen, ...modalProps }) {
   const isFocused = useIsFocused();
   const { isVisible, onHidden } = useSheetQueue(isOpen && isFocused);
   const hasError = useErrorStore((state) => state.report !== null);
+
+  // Most of a screen's sheets are never opened, and would slow each of its renders.
+  const [hasOpened, setHasOpened] = useState(isOpen);
+  if (isOpen && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
 
   // The root's toasts and Error sheet cannot appear above a modal, so an open sheet has its own.
   const overlay = isVisible && (

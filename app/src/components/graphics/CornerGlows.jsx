@@ -1,8 +1,8 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../theme/index.js';
 
-export function CornerGlows() {
+export const CornerGlows = memo(function CornerGlows() {
   const { colors, glowOpacity } = useTheme();
   const id = useId();
   const glows = [
@@ -39,4 +39,4 @@ export function CornerGlows() {
       ))}
     </Svg>
   );
-}
+});

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme/index.js';
 import { LineDrawing } from './LineDrawing.jsx';
 import { ILLUSTRATIONS } from './illustrations.js';
 
-export function Illustration({ name, width = 150 }) {
+export const Illustration = memo(function Illustration({ name, width = 150 }) {
   const { colors } = useTheme();
   const drawing = ILLUSTRATIONS[name];
   const fill = colors[drawing.color];
@@ -16,4 +17,4 @@ export function Illustration({ name, width = 150 }) {
       <LineDrawing drawing={drawing} />
     </Svg>
   );
-}
+});

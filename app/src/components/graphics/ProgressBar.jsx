@@ -1,10 +1,11 @@
 import { clampNumber } from '@kilomile/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS, useTheme } from '../../theme/index.js';
 import { useAnimatedProgress } from './useAnimatedProgress.js';
 
-export function ProgressBar({
+export const ProgressBar = memo(function ProgressBar({
   label,
   progress,
   color = 'primary',
@@ -29,7 +30,7 @@ export function ProgressBar({
       <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, widthStyle]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { borderRadius: RADIUS.round, overflow: 'hidden' },

@@ -6,8 +6,7 @@ import {
 } from '@kilomile/domain';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useRecord } from '../../hooks/useRecords.js';
-import { useServices } from '../../stores/AppContext.js';
-import { useRestTimer } from './useRestTimer.js';
+import { useServices, useStores, useSyncStore } from '../../stores/AppContext.js';
 
 const CHECK_PULSE_INTENSITY = 2;
 
@@ -15,7 +14,8 @@ const CHECK_PULSE_INTENSITY = 2;
 export function useSetLogging({ session, slot, setLogs }) {
   const { clock, haptics } = useServices();
   const dispatchOperation = useDispatchOperation();
-  const [restTimer, saveRestTimer] = useRestTimer();
+  const { recordStore } = useStores();
+  const saveLocalValues = useSyncStore((state) => state.saveLocalValues);
   const { exerciseId } = slot;
   const restSec = getRestSec(slot, useRecord('exercisePreference', exerciseId));
 
@@ -32,13 +32,15 @@ export function useSetLogging({ session, slot, setLogs }) {
     if (isSaved && session.state !== 'done') {
       const isLastSet = getWorkoutCompletion(session, setLogs).remainingCount === 1;
       const nextTimer = createRestTimer({ sessionId: session.id, exerciseId, startedAt, restSec });
-      saveRestTimer(isLastSet ? null : nextTimer);
+      saveLocalValues({ restTimer: isLastSet ? null : nextTimer });
     }
     return isSaved;
   }
 
   function unlogSet({ setLog }) {
-    if (restTimer?.startedAt === setLog.loggedAt) saveRestTimer(null);
+    // Read here and not subscribed to, so that starting a rest does not render the card again.
+    const { restTimer } = recordStore.getState().localValues;
+    if (restTimer?.startedAt === setLog.loggedAt) saveLocalValues({ restTimer: null });
     return dispatchOperation('deleteSetLog', { setLogId: setLog.id });
   }
 

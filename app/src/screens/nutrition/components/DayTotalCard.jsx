@@ -1,9 +1,11 @@
 import { formatMenuMiss } from '@kilomile/domain';
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { AppText, Card, Note, Row } from '../../../components/index.js';
 import { formatKcal } from '../mealText.js';
 import { NutrientStats } from './NutrientStats.jsx';
 
-export function DayTotalCard({ day: { planned, targets, misses } }) {
+export const DayTotalCard = memo(function DayTotalCard({ planned, targets, misses }) {
   return (
     <Card>
       <Row justify="space-between" isWrapping>
@@ -19,4 +21,4 @@ export function DayTotalCard({ day: { planned, targets, misses } }) {
       )}
     </Card>
   );
-}
+}, isDeepEqual);

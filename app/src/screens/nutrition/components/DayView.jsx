@@ -34,7 +34,9 @@ export function DayView({ date }) {
     <>
       <DaySummaryCard day={day} />
       {day.meals.map(renderMeal)}
-      {day.meals.some(hasItems) && <DayTotalCard day={day} />}
+      {day.meals.some(hasItems) && (
+        <DayTotalCard planned={day.planned} targets={day.targets} misses={day.misses} />
+      )}
       {canPlanMenu && !day.hasMenu && <MenuOffer day={day} />}
       {canPlanMenu && day.hasMenu && (
         <Button

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { LineDrawing } from '../../../components/index.js';
 import { RADIUS, createTint, useTheme } from '../../../theme/index.js';
 
-export function DrawingTile({ drawing, size }) {
+export const DrawingTile = memo(function DrawingTile({ drawing, size }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: createTint(colors[drawing.color]) }]}>
@@ -12,7 +13,7 @@ export function DrawingTile({ drawing, size }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { borderRadius: RADIUS.button },

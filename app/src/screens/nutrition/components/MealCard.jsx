@@ -1,6 +1,6 @@
 import { MEAL_SLOT_LABELS, findRecipe, getMealName, sumNutrients } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Icon } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
@@ -15,7 +15,7 @@ import { MealHeading } from './MealHeading.jsx';
 const NEXT_MEAL_TINT_OPACITY = 0.08;
 
 /** Collapses when the meal is checked off. A tap on its heading overrides that until the next check. */
-export function MealCard({ meal, isNext }) {
+export const MealCard = memo(function MealCard({ meal, isNext }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [expansion, setExpansion] = useState({ checked: meal.checked, isExpanded: !meal.checked });
@@ -64,7 +64,7 @@ export function MealCard({ meal, isNext }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg },

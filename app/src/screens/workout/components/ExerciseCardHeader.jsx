@@ -1,4 +1,6 @@
 import { findExercise } from '@kilomile/domain';
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Pill, PressableScale, Row } from '../../../components/index.js';
 import { SIZES, SPACING, createTint, useTheme } from '../../../theme/index.js';
@@ -6,7 +8,12 @@ import { ExerciseTitle } from './ExerciseTitle.jsx';
 import { APPEARANCES_BY_TREND } from './trendAppearance.js';
 
 /** `change` is the `{ trend, text }` against last time, or null. */
-export function ExerciseCardHeader({ slot, restrictedAreas, change, onShowSheet }) {
+export const ExerciseCardHeader = memo(function ExerciseCardHeader({
+  slot,
+  restrictedAreas,
+  change,
+  onShowSheet,
+}) {
   const { colors } = useTheme();
 
   return (
@@ -34,7 +41,7 @@ export function ExerciseCardHeader({ slot, restrictedAreas, change, onShowSheet 
       />
     </Row>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   header: { paddingVertical: 10, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },

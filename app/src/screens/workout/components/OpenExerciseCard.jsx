@@ -1,6 +1,7 @@
 import { describeSlotTrend, findExercise, listSetRows } from '@kilomile/domain';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Card } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useExerciseHistory } from '../../../stores/useExerciseHistory.js';
@@ -41,16 +42,16 @@ export function OpenExerciseCard({
   }
 
   // A logged set is saved on each valid change, so no correction depends on closing the keyboard.
-  function editRow({ setIndex }, changes) {
+  const editRow = useLatestCallback(({ setIndex }, changes) => {
     const nextEdits = { ...edits, [setIndex]: { ...edits[setIndex], ...changes } };
     const editedRow = listSetRows({ ...rowInputs, edits: nextEdits })[setIndex];
     onEditsChange(nextEdits);
     if (editedRow.setLog && !editedRow.error) correctSet(editedRow);
-  }
+  });
 
-  function showStoredValues({ setIndex, setLog }) {
+  const showStoredValues = useLatestCallback(({ setIndex, setLog }) => {
     if (setLog) onEditsChange({ ...edits, [setIndex]: undefined });
-  }
+  });
 
   async function checkRow(row) {
     if (row.error) return;
@@ -64,6 +65,9 @@ export function OpenExerciseCard({
     await unlogSet(row);
   }
 
+  const toggleRow = useLatestCallback((row) => (row.setLog ? uncheckRow(row) : checkRow(row)));
+  const showSheet = useLatestCallback(onShowSheet);
+
   function logHold(heldSec) {
     editRow(nextRow, { reps: heldSec });
     checkRow({ ...nextRow, reps: heldSec });
@@ -75,7 +79,7 @@ export function OpenExerciseCard({
         slot={slot}
         restrictedAreas={restrictedAreas}
         change={describeSlotTrend({ rows, previousSets, exercise, weightUnit })}
-        onShowSheet={onShowSheet}
+        onShowSheet={showSheet}
       />
       <ExerciseHints slot={slot} firstRow={rows[0]} weightUnit={weightUnit} />
       <SetTableHeading exercise={exercise} weightUnit={weightUnit} />
@@ -86,9 +90,9 @@ export function OpenExerciseCard({
           exercise={exercise}
           weightUnit={weightUnit}
           isNext={row === nextRow}
-          onChange={(changes) => editRow(row, changes)}
-          onBlur={() => showStoredValues(row)}
-          onToggle={() => (row.setLog ? uncheckRow(row) : checkRow(row))}
+          onChange={editRow}
+          onBlur={showStoredValues}
+          onToggle={toggleRow}
         />
       ))}
       {exercise.repUnit === 'second' && nextRow?.error === null && (

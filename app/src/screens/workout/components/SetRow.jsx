@@ -1,4 +1,6 @@
 import { convertToKg } from '@kilomile/domain';
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FieldError } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
@@ -7,11 +9,13 @@ import { SetCheckButton } from './SetCheckButton.jsx';
 import { SetInput } from './SetInput.jsx';
 import { MAX_TABLE_FONT_SCALE, setTableStyles } from './setTableStyles.js';
 
-export function SetRow({ row, exercise, weightUnit, isNext, onChange, onBlur, onToggle }) {
+/** Each handler receives `row` first. Props are compared by value, because rows are derived. */
+export const SetRow = memo(function SetRow(props) {
+  const { row, exercise, weightUnit, isNext, onChange, onBlur, onToggle } = props;
   const { colors } = useTheme();
   const setNumber = row.setIndex + 1;
   const isLogged = row.setLog !== null;
-  const inputProps = { isLogged, isNext, onBlur };
+  const inputProps = { isLogged, isNext, onBlur: () => onBlur(row) };
 
   return (
     <View style={[styles.set, isLogged && { backgroundColor: createTint(colors.success, 0.09) }]}>
@@ -31,7 +35,7 @@ export function SetRow({ row, exercise, weightUnit, isNext, onChange, onBlur, on
           value={row.loadKg}
           unitSize={convertToKg(1, weightUnit)}
           isInvalid={row.error?.field === 'loadKg'}
-          onChange={(loadKg) => onChange({ loadKg })}
+          onChange={(loadKg) => onChange(row, { loadKg })}
           style={setTableStyles.load}
         />
         <SetInput
@@ -40,10 +44,14 @@ export function SetRow({ row, exercise, weightUnit, isNext, onChange, onBlur, on
           inputMode="numeric"
           value={row.reps}
           isInvalid={row.error?.field === 'reps'}
-          onChange={(reps) => onChange({ reps })}
+          onChange={(reps) => onChange(row, { reps })}
           style={setTableStyles.reps}
         />
-        <SetCheckButton label={`Set ${setNumber} done`} isChecked={isLogged} onPress={onToggle} />
+        <SetCheckButton
+          label={`Set ${setNumber} done`}
+          isChecked={isLogged}
+          onPress={() => onToggle(row)}
+        />
       </View>
       {row.error && (
         <View style={styles.error}>
@@ -52,7 +60,7 @@ export function SetRow({ row, exercise, weightUnit, isNext, onChange, onBlur, on
       )}
     </View>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   set: { paddingVertical: SPACING.xs },

@@ -1,4 +1,5 @@
 import { isLoadedExercise } from '@kilomile/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
@@ -6,7 +7,7 @@ import { setTableStyles } from './setTableStyles.js';
 
 const TEXT_PROPS = { variant: 'overline', color: 'textSecondary', maxFontSizeMultiplier: 1 };
 
-export function SetTableHeading({ exercise, weightUnit }) {
+export const SetTableHeading = memo(function SetTableHeading({ exercise, weightUnit }) {
   return (
     <View aria-hidden style={[setTableStyles.row, styles.heading]}>
       <AppText {...TEXT_PROPS} style={setTableStyles.number}>
@@ -24,7 +25,7 @@ export function SetTableHeading({ exercise, weightUnit }) {
       <View style={setTableStyles.check} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.md, paddingBottom: 6 },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ListCard, ListRow } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
@@ -8,7 +8,7 @@ import { useAllowedActions } from '../../calendar/useAllowedActions.js';
 import { useScheduleActions } from '../../calendar/useScheduleActions.js';
 import { NoteSheet } from './NoteSheet.jsx';
 
-export function WorkoutOptions({ session, onEditEffort }) {
+export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditEffort }) {
   const navigation = useNavigation();
   const dispatchOperation = useDispatchOperation();
   const allowedActions = useAllowedActions(session);
@@ -62,4 +62,4 @@ export function WorkoutOptions({ session, onEditEffort }) {
       <DeleteLogSheet isOpen={sheetName === 'deleteLog'} session={session} onClose={closeSheet} />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { getWeekEnd, getWeekStart, getWorkoutCompletion } from '@kilomile/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button, Screen, Skeleton } from '../../../components/index.js';
 import { useLoadedDateRange } from '../../../hooks/useLoadedDateRange.js';
@@ -29,7 +29,7 @@ export function WorkoutView({ session }) {
   const mode = session.state === 'done' && isEditing ? 'editing' : session.state;
   const hasExerciseList = mode !== 'done' && mode !== 'skipped';
   const isLogging = mode === 'inProgress' || mode === 'editing';
-  const openEffortSheet = () => setIsEffortOpen(true);
+  const openEffortSheet = useCallback(() => setIsEffortOpen(true), []);
 
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
