@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { AppRoot } from './AppRoot.jsx';
-import { ErrorBoundary, ToastHost } from './components/index.js';
+import { ErrorBoundary } from './components/index.js';
 import { AppContext } from './stores/AppContext.js';
 import { createStores } from './stores/createStores.js';
 import { ThemeProvider } from './theme/index.js';
@@ -29,7 +29,6 @@ export function App({ services, stores }) {
               <ErrorBoundary onError={hideSplashScreen}>
                 <AppRoot onReady={hideSplashScreen} />
               </ErrorBoundary>
-              <ToastHost />
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -115,7 +115,7 @@ test('last time, the trend, the warm-up, the plates and later sets follow a chan
 
   await expect(phone.getField('Set 3 load')).toHaveValue('55');
   await expect(phone.getControl('Last time 57.5 × 8, less today', 'group').first()).toBeVisible();
-  await expect(phone.getText('Warm up: 20 kg × 10, 30 kg × 5, 45 kg × 3')).toBeVisible();
+  await expect(phone.getText('Warm up: 20 × 10, 30 × 5, 45 × 3')).toBeVisible();
   await expect(phone.getText('Each side: 10 + 5 + 2.5 kg')).toBeVisible();
 });
 

@@ -41,11 +41,14 @@ test('toast, offline indicator and a refused change', async ({ phone }) => {
 
 test('error boundary', async ({ phone }) => {
   await phone.page.addInitScript(() => {
-    localStorage.setItem('credentials', 'invalid JSON');
+    // In a browser SQLite runs in a worker, so the database cannot open.
+    globalThis.Worker.prototype.postMessage = () => {
+      throw new Error('disk I/O error');
+    };
     // React logs every error that a boundary catches.
     console.error = () => {};
   });
-  await phone.openApp();
+  await phone.openDemoAccount('free');
   await phone.getControl('Retry').waitFor();
   await captureScreen(phone, 'feedback-crash');
 });

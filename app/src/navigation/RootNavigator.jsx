@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { RootErrorSheet } from '../components/index.js';
 import { useAuthStore, useRecordStore } from '../stores/AppContext.js';
 import { useTheme } from '../theme/index.js';
+import { RootToastHost } from './RootToastHost.jsx';
 import { ROUTES_BY_PHASE } from './routes.js';
 
 const Stack = createNativeStackNavigator();
@@ -13,6 +14,15 @@ function usePhase() {
   const hasDownloaded = useRecordStore((state) => state.localValues.hasDownloaded);
   if (!isSignedIn) return 'signedOut';
   return hasDownloaded ? 'ready' : 'downloading';
+}
+
+function renderStackLayout({ state, children }) {
+  return (
+    <>
+      {children}
+      <RootToastHost stackIndex={state.index} />
+    </>
+  );
 }
 
 export function RootNavigator({ onReady }) {
@@ -32,6 +42,7 @@ export function RootNavigator({ onReady }) {
     <NavigationContainer key={phase} theme={theme} onReady={onReady}>
       <Stack.Navigator
         initialRouteName={needsIntake ? 'Intake' : undefined}
+        layout={renderStackLayout}
         screenOptions={{ headerShown: false }}
       >
         {ROUTES_BY_PHASE[phase].map((route) => (

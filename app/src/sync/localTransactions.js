@@ -32,7 +32,9 @@ export async function saveOperation(connection, operation) {
   const records = createRecordSet(
     await selectRecordsByKeys(connection, listOperationKeys(operation)),
   );
-  const changes = deduplicateByKey(calculateOperationChanges(operation, records));
+  const changes = deduplicateByKey(calculateOperationChanges(operation, records)).filter(
+    ({ type, id, value }) => value !== records[type][id],
+  );
   const update = await saveChanges(connection, changes);
   await insertPendingOperation(connection, operation);
   return { ...update, addedOperation: { ...operation, refusal: null } };

@@ -20,19 +20,22 @@ export function listLoggedDays(days, today) {
   );
 }
 
-/** Averages what was eaten on the logged `days`; null without any. */
+function calculateMean(days, getAmount) {
+  return days.length === 0 ? null : sumBy(days, getAmount) / days.length;
+}
+
+/** Averages what is planned on the `days` with food, and eaten on the logged ones; null without any. */
 export function summarizeNutritionWeek(days, today) {
   const loggedDays = listLoggedDays(days, today);
+  const plannedDays = days.filter((day) => day.meals.some(hasItems));
   // Leaving out the shifts removes their rounding error from the average.
   const getLevelKcal = ({ targets }) => targets.kcal - targets.carbShiftG * KCAL_PER_GRAM.carbs;
-  const calculateMeanEaten = (nutrient) =>
-    loggedDays.length === 0
-      ? null
-      : sumBy(loggedDays, (day) => day.eaten[nutrient]) / loggedDays.length;
   return {
     targetKcal: sumBy(days, getLevelKcal) / days.length,
-    eatenKcal: calculateMeanEaten('kcal'),
-    eatenProteinG: calculateMeanEaten('proteinG'),
+    plannedKcal: calculateMean(plannedDays, (day) => day.planned.kcal),
+    plannedProteinG: calculateMean(plannedDays, (day) => day.planned.proteinG),
+    eatenKcal: calculateMean(loggedDays, (day) => day.eaten.kcal),
+    eatenProteinG: calculateMean(loggedDays, (day) => day.eaten.proteinG),
     maxKcal: Math.max(...days.flatMap((day) => [day.targets.kcal, day.eaten.kcal])),
   };
 }

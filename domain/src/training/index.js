@@ -11,6 +11,7 @@ export * from './calendar/restoredDate.js';
 export * from './calendar/unplannedSession.js';
 export * from './calendar/weekOverride.js';
 export * from './calendar/weekPreview.js';
+export * from './lifting/addedExercises.js';
 export { isExerciseAllowed, listConflictingAreas } from './lifting/exerciseSelection.js';
 export * from './lifting/exerciseSwaps.js';
 export { countSets } from './lifting/liftVolume.js';

@@ -1,9 +1,4 @@
 import { groupBy, sortBy } from '../collections/collections.js';
-import { formatNumber } from '../numbers/numberText.js';
-import { estimateOneRepMaxKg } from '../progress/oneRepMax.js';
-import { isLoadedExercise } from '../training/lifting/loads.js';
-import { convertFromKg } from '../units/units.js';
-import { formatSetWithUnit } from './setText.js';
 import { findTopSet, getSetTrend } from './setTrends.js';
 import { listSlotLogs } from './workoutProgress.js';
 
@@ -25,19 +20,6 @@ export function listExerciseHistory(setLogs) {
       trend: previousTopSet ? getSetTrend(topSets[index], previousTopSet) : null,
     };
   });
-}
-
-/** Returns the `{ value, label }` figures that head a `history` of at least one workout. */
-export function listExerciseHistoryStats(history, { exercise, weightUnit }) {
-  const topSet = findTopSet(history.flatMap((workout) => workout.sets));
-  const stats = [
-    { value: formatSetWithUnit(topSet, { exercise, weightUnit }), label: 'recent best' },
-  ];
-  if (isLoadedExercise(exercise) && topSet.loadKg > 0) {
-    const oneRepMax = convertFromKg(estimateOneRepMaxKg(topSet), weightUnit);
-    stats.push({ value: `${formatNumber(oneRepMax)} ${weightUnit}`, label: 'estimated 1RM' });
-  }
-  return stats;
 }
 
 /** Starts an added `slot` from last time's top set, which beats any estimate. */

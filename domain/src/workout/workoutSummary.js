@@ -10,6 +10,8 @@ import { formatSetWithUnit } from './setText.js';
 
 // A longer gap between two taps means that the workout was left open, perhaps overnight.
 const MAX_GAP_SEC = 90 * SEC_PER_MIN;
+// A quicker workout was ticked off afterwards, so its time says nothing.
+const MAX_SETS_PER_MIN = 2;
 
 function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
   const logTimes = setLogs
@@ -43,8 +45,10 @@ export function listWorkoutStats({ session, setLogs, weightUnit }) {
   // A workout recorded afterwards has no times, or two equal ones.
   const { startedAt, finishedAt } = session;
   const isTimed = startedAt !== null && finishedAt !== null && startedAt !== finishedAt;
+  const durationMin = isTimed ? calculateWorkoutMinutes(session, setLogs) : 0;
+  const isTimePlausible = setLogs.length <= durationMin * MAX_SETS_PER_MIN;
   const stats = [
-    isTimed ? createCountStat(calculateWorkoutMinutes(session, setLogs), 'minute') : exerciseStat,
+    isTimePlausible ? createCountStat(durationMin, 'minute') : exerciseStat,
     createCountStat(setLogs.length, 'set'),
   ];
   const volume = convertFromKg(sumBy(setLogs, calculateSetVolumeKg), weightUnit);

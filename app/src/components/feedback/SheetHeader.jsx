@@ -1,10 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  Directions,
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-} from 'react-native-gesture-handler';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { RADIUS, SCREEN_MARGIN, SPACING, useTheme } from '../../theme/index.js';
 import { AppText } from '../base/AppText.jsx';
 import { IconTile } from '../base/IconTile.jsx';
@@ -18,41 +13,37 @@ export function SheetHeader({ title, subtitle, icon, color, onClose }) {
     .runOnJS(true)
     .onStart(() => onClose());
 
-  // On Android a modal is a separate window, which needs its own gesture root.
   return (
-    <GestureHandlerRootView style={styles.gestureRoot}>
-      <GestureDetector gesture={swipeDown}>
-        <View collapsable={false} style={styles.header}>
-          <View style={[styles.handle, { backgroundColor: colors.muted }]} />
-          <Row gap="md">
-            {icon && <IconTile icon={icon} color={color} />}
-            <View style={styles.titles}>
-              <AppText role="heading" variant="heading">
-                {title}
+    <GestureDetector gesture={swipeDown}>
+      <View collapsable={false} style={styles.header}>
+        <View style={[styles.handle, { backgroundColor: colors.muted }]} />
+        <Row gap="md">
+          {icon && <IconTile icon={icon} color={color} />}
+          <View style={styles.titles}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {subtitle && (
+              <AppText variant="caption" color="textSecondary">
+                {subtitle}
               </AppText>
-              {subtitle && (
-                <AppText variant="caption" color="textSecondary">
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            <IconButton
-              icon="close"
-              label="Close"
-              fill="transparent"
-              color="textSecondary"
-              onPress={onClose}
-              style={styles.closeButton}
-            />
-          </Row>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+            )}
+          </View>
+          <IconButton
+            icon="close"
+            label="Close"
+            fill="transparent"
+            color="textSecondary"
+            onPress={onClose}
+            style={styles.closeButton}
+          />
+        </Row>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  gestureRoot: { flexGrow: 0 },
   header: {
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,

@@ -1,4 +1,5 @@
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -50,7 +51,8 @@ export function SheetModal({
         pointerEvents="box-none"
         style={[styles.keyboardArea, { paddingTop: insets.top + SPACING.xxxl }]}
       >
-        <View
+        {/* On Android a modal is a separate window, which needs its own gesture root. */}
+        <GestureHandlerRootView
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
@@ -67,7 +69,7 @@ export function SheetModal({
             children
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </GestureHandlerRootView>
       </KeyboardAvoidingView>
       {overlay}
     </Modal>

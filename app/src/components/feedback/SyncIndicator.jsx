@@ -2,7 +2,7 @@ import { formatCount } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useRecordStore, useSyncStore } from '../../stores/AppContext.js';
-import { RADIUS, SPACING, createTint, useTheme } from '../../theme/index.js';
+import { RADIUS, SPACING, useTheme } from '../../theme/index.js';
 import { AppText } from '../base/AppText.jsx';
 import { Icon } from '../base/Icon.jsx';
 import { PressableScale } from '../controls/PressableScale.jsx';
@@ -16,7 +16,7 @@ function describeConnection(isOnline, pendingCount) {
 
 /** Shows only while changes cannot reach the server. A tap retries, or reopens a refusal. */
 export function SyncIndicator() {
-  const { colors, shadows } = useTheme();
+  const { colors } = useTheme();
   const isOnline = useSyncStore((state) => state.isOnline);
   const isFailing = useSyncStore(
     (state) => state.syncError !== null && state.syncError.code !== 'offline',
@@ -28,25 +28,21 @@ export function SyncIndicator() {
 
   if (isOnline && !isFailing && !refusedOperation) return null;
 
-  const color = refusedOperation ? 'danger' : 'run';
+  const color = refusedOperation ? 'onPrimary' : 'text';
   const reopenRefusal = () =>
     showRefusal({ id: refusedOperation.id, error: refusedOperation.refusal.error });
 
   return (
     <PressableScale
-      hitSlop={SPACING.sm}
+      hitSlop={{ top: SPACING.lg }}
       onPress={refusedOperation ? reopenRefusal : retrySync}
       style={[
-        styles.pill,
-        {
-          backgroundColor: colors.card,
-          borderColor: createTint(colors[color], 0.5),
-          boxShadow: shadows.floating,
-        },
+        styles.strip,
+        { backgroundColor: refusedOperation ? colors.dangerFill : colors.muted },
       ]}
     >
       <Icon name={refusedOperation ? 'alert-circle' : 'cloud-offline'} size={16} color={color} />
-      <AppText variant="captionStrong" aria-live="polite" maxFontSizeMultiplier={1.3}>
+      <AppText variant="captionStrong" color={color} aria-live="polite" maxFontSizeMultiplier={1.3}>
         {refusedOperation
           ? 'A change needs your attention'
           : describeConnection(isOnline, pendingOperations.length)}
@@ -56,14 +52,16 @@ export function SyncIndicator() {
 }
 
 const styles = StyleSheet.create({
-  pill: {
+  // It runs behind the bar below it, so that the two read as one shape.
+  strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
+    justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 6,
-    borderRadius: RADIUS.round,
-    borderWidth: 1,
+    marginBottom: -RADIUS.sheet - SPACING.sm,
+    paddingTop: 6,
+    paddingBottom: RADIUS.sheet + 6,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
   },
 });

@@ -4,12 +4,8 @@ import Toast from 'react-native-toast-message';
 import { SPACING } from '../../theme/index.js';
 import { ToastMessage } from './ToastMessage.jsx';
 
-const TOAST_RENDERERS = {
-  message: ({ text1, props, isVisible, hide }) =>
-    text1 ? <ToastMessage message={text1} isVisible={isVisible} onHide={hide} {...props} /> : null,
-};
-
-export function ToastHost() {
+/** With `hasBackButton`, a toast leaves the top left corner uncovered. */
+export function ToastHost({ hasBackButton = false }) {
   const insets = useSafeAreaInsets();
   const visibleToastRef = useRef(null);
 
@@ -25,10 +21,23 @@ export function ToastHost() {
     visibleToastRef.current = toast;
   }
 
+  function renderMessage({ text1, props, isVisible, hide }) {
+    if (!text1) return null;
+    return (
+      <ToastMessage
+        message={text1}
+        isVisible={isVisible}
+        isIndented={hasBackButton}
+        onHide={hide}
+        {...props}
+      />
+    );
+  }
+
   return (
     <Toast
       type="message"
-      config={TOAST_RENDERERS}
+      config={{ message: renderMessage }}
       topOffset={insets.top + SPACING.sm}
       onShow={setVisibleToast}
       onHide={() => setVisibleToast(null)}

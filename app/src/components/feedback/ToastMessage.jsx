@@ -5,7 +5,7 @@ import { Icon } from '../base/Icon.jsx';
 import { Button } from '../controls/Button.jsx';
 import { Row } from '../layout/Row.jsx';
 
-export function ToastMessage({ message, icon, color, action, isVisible, onHide }) {
+export function ToastMessage({ message, icon, color, action, isVisible, isIndented, onHide }) {
   const { colors, shadows } = useTheme();
 
   function runAction() {
@@ -19,6 +19,7 @@ export function ToastMessage({ message, icon, color, action, isVisible, onHide }
       aria-hidden={!isVisible}
       style={[
         styles.toast,
+        isIndented && styles.indented,
         { backgroundColor: colors.card, borderColor: colors.muted, boxShadow: shadows.floating },
       ]}
     >
@@ -42,12 +43,13 @@ export function ToastMessage({ message, icon, color, action, isVisible, onHide }
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
-    minHeight: SIZES.button,
-    marginHorizontal: SCREEN_MARGIN,
+    minHeight: 56,
+    marginHorizontal: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.button,
     borderWidth: 1,
   },
+  indented: { marginLeft: SCREEN_MARGIN + SIZES.touchTarget + SPACING.sm },
   message: { flex: 1, paddingVertical: SPACING.md },
 });

@@ -1,5 +1,6 @@
 import { useEffect, useId, useRef } from 'react';
 import { useSheetStore } from '../../stores/AppContext.js';
+import { hideToast } from './toasts.js';
 
 /** Delays a sheet that `isOpen` until earlier ones have gone. Returns SheetModal's props for it. */
 export function useSheetQueue(isOpen) {
@@ -16,6 +17,11 @@ export function useSheetQueue(isOpen) {
     if (isOpen && !isQueued) enqueueSheet(id);
     if (!isOpen && isQueued && !isPresentedRef.current) dequeueSheet(id);
   }, [id, isOpen, isQueued, isVisible, enqueueSheet, dequeueSheet]);
+
+  // The backdrop would cover the toast and block its action.
+  useEffect(() => {
+    if (isOpen) hideToast();
+  }, [isOpen]);
 
   useEffect(() => () => dequeueSheet(id), [id, dequeueSheet]);
 

@@ -5,7 +5,9 @@ import { SCREEN_MARGIN, SPACING } from '../../theme/index.js';
 import { SyncRefreshControl } from '../feedback/SyncRefreshControl.jsx';
 import { ScreenFooter } from './ScreenFooter.jsx';
 import { ScreenFrame } from './ScreenFrame.jsx';
+import { ScrollEdge } from './ScrollEdge.jsx';
 import { useBottomInset } from './useBottomInset.js';
+import { useScrollEdges } from './useScrollEdges.js';
 
 /**
  * A scrolling screen. `header` stays at the top, and `footer` above the home bar or the keyboard.
@@ -22,10 +24,12 @@ export function Screen({
 }) {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollProps, hasContentAbove, hasContentBelow } = useScrollEdges();
 
   return (
     <ScreenFrame backdrop={backdrop}>
       {header}
+      {header && hasContentAbove && <ScrollEdge />}
       <KeyboardAwareScrollView
         ref={scrollRef}
         style={styles.scrollView}
@@ -38,9 +42,11 @@ export function Screen({
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+        {...scrollProps}
       >
         {children}
       </KeyboardAwareScrollView>
+      {footer && hasContentBelow && <ScrollEdge />}
       {footer && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
     </ScreenFrame>
   );

@@ -25,5 +25,5 @@ export function ScreenFooter({ onHeightChange, children }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
 });

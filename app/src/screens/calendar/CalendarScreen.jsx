@@ -49,8 +49,8 @@ export function CalendarScreen({ navigation, route }) {
   if (isLoading) {
     return (
       <Screen header={header} isRefreshable>
-        <Skeleton height={180} />
-        <Skeleton height={420} />
+        <Skeleton rowCount={0} hasChart />
+        <Skeleton rowCount={6} />
       </Screen>
     );
   }

@@ -52,8 +52,8 @@ export function WeekChangesScreen({ navigation, route }) {
   if (!isLoaded) {
     return (
       <Screen header={header} footer={footer}>
-        <Skeleton height={320} />
-        <Skeleton height={200} />
+        <Skeleton hasChart />
+        <Skeleton rowCount={3} />
       </Screen>
     );
   }

@@ -103,8 +103,8 @@ export function NutritionScreen({ navigation, route }) {
           />
         </Row>
       )}
-      {!isLoaded && <Skeleton height={140} />}
-      {!isLoaded && <Skeleton height={280} />}
+      {!isLoaded && <Skeleton rowCount={0} hasChart />}
+      {!isLoaded && <Skeleton rowCount={4} />}
       {isLoaded && isDayView && <DayView date={date} />}
       {isLoaded && view === 'week' && <WeekView date={date} onOpenDay={openDay} />}
       {isLoaded && view === 'shopping' && (

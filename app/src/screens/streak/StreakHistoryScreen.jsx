@@ -1,6 +1,5 @@
 import {
-  Button,
-  EmptyState,
+  HistoryErrorState,
   Screen,
   ScreenFrame,
   ScreenHeader,
@@ -16,21 +15,15 @@ export function StreakHistoryScreen() {
   if (error) {
     return (
       <Screen header={header}>
-        <EmptyState
-          illustration="cloud"
-          title="Your history didn’t load"
-          message="This phone couldn’t read it just now."
-        >
-          <Button label="Retry" onPress={retryQuery} />
-        </EmptyState>
+        <HistoryErrorState error={error} onRetry={retryQuery} />
       </Screen>
     );
   }
   if (!streak) {
     return (
       <Screen header={header}>
-        <Skeleton height={280} />
-        <Skeleton height={320} />
+        <Skeleton rowCount={2} />
+        <Skeleton hasChart />
       </Screen>
     );
   }

@@ -59,7 +59,7 @@ export function explainDayTargets(context, { day }) {
   const figures = [
     `Target: ${formatNumber(kcal)} kcal`,
     `Average day: ${formatNumber(average.kcal)} kcal`,
-    reason ?? 'Few or no carbs move to or from this day.',
+    reason ?? 'This is close to an average day.',
   ];
 
   return createReply(

@@ -1,13 +1,11 @@
-import { EXERCISES, findExercise, searchExercises } from '../../catalog/exercises/index.js';
+import { findExercise } from '../../catalog/exercises/index.js';
 import { sortBy } from '../../collections/collections.js';
 import {
   isExerciseAllowed,
   isExerciseSuitable,
   listRelatedExercises,
 } from './exerciseSelection.js';
-import { convertProgress, createStartingProgress, prescribeExercise } from './startingProgress.js';
-
-const ADDED_SLOT = { role: 'accessory', origin: 'added', sets: 3, restSec: 90 };
+import { convertProgress, prescribeExercise } from './startingProgress.js';
 
 /**
  * Returns the exercises that can replace `slot` in `session`, closest first. `restrictedAreas`
@@ -74,21 +72,4 @@ export function listReplacementUpdates({ fromExerciseId, toExerciseId, preferenc
     exerciseId,
     changes: { replacementExerciseId: exerciseId === toExerciseId ? null : toExerciseId },
   }));
-}
-
-/** Returns the matches for `query` that `session` lacks; without one, those within `limits`. */
-export function listAddableExercises({ session, query, limits }) {
-  const usedIds = session.exerciseSlots.map((slot) => slot.exerciseId);
-  const exercises = query.trim()
-    ? searchExercises(query)
-    : EXERCISES.filter((exercise) => isExerciseAllowed(exercise, limits));
-  return exercises.filter((exercise) => !usedIds.includes(exercise.id));
-}
-
-export function createAddedSlot({ id, exercise, profile }) {
-  return {
-    id,
-    ...ADDED_SLOT,
-    ...prescribeExercise(exercise, createStartingProgress(exercise, profile), profile),
-  };
 }

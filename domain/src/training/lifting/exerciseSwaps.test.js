@@ -4,7 +4,6 @@ import { buildProfile } from '../../../../test/factories/athletes.js';
 import { buildSlot, buildWorkout } from '../../../../test/factories/workouts.js';
 import { findExercise } from '../../catalog/exercises/index.js';
 import {
-  listAddableExercises,
   listReplacementUpdates,
   rankAlternatives,
   splitSwappedSlot,
@@ -88,16 +87,4 @@ test('clears the replacement on a swap back', () => {
   assert.deepEqual(listReplacementPairs('push-up', 'bench-press', preferences), [
     ['bench-press', null],
   ]);
-});
-
-test('offers no exercise for adding that the workout already has', () => {
-  const exerciseIds = listAddableExercises({ session, query: 'bench press' }).map(({ id }) => id);
-
-  assert.equal(exerciseIds.includes('bench-press'), false);
-});
-
-test('finds an exercise by name even without its equipment', () => {
-  const limits = { equipment: [], restrictedAreas: [] };
-
-  assert.equal(listAddableExercises({ session, query: 'deadlift', limits })[0].id, 'deadlift');
 });

@@ -8,6 +8,15 @@ const LOWER_BODY_PATTERNS = [
   'calf',
 ];
 
+export const PATTERNS_BY_MUSCLE_GROUP = {
+  legs: LOWER_BODY_PATTERNS,
+  chest: ['horizontalPush'],
+  back: ['horizontalPull', 'verticalPull'],
+  shoulders: ['verticalPush', 'sideShoulder', 'rearShoulder'],
+  arms: ['biceps', 'triceps'],
+  core: ['coreFront', 'coreSide'],
+};
+
 /** The patterns to try, in order, when the athlete can do no exercise of a pattern. */
 export const FALLBACK_PATTERNS = {
   squat: ['lunge', 'hipExtension', 'hinge', 'kneeFlexion', 'hipAbduction', 'calf'],

@@ -102,18 +102,20 @@ function describeRunVolume(adjustment, { distanceUnit }) {
 }
 
 function summarizeItems(items) {
-  return {
-    items,
-    detail:
-      items.length > 1 ? `${items[0]}, and ${formatCount(items.length - 1, 'other')}` : items[0],
-  };
+  const [{ exerciseId, before, after }, ...otherItems] = items;
+  const name = getExerciseName(exerciseId);
+  const text = after ? `${name} ${before} to ${after}` : name;
+  const detail =
+    otherItems.length > 0 ? `${text}, and ${formatCount(otherItems.length, 'other')}` : text;
+  return { items, detail };
 }
 
 function describeLoads({ exercises, change }, { weightUnit }) {
-  const items = exercises.map(
-    ({ exerciseId, before, after }) =>
-      `${getExerciseName(exerciseId)} ${formatWeight(before, weightUnit)} to ${formatWeight(after, weightUnit)}`,
-  );
+  const items = exercises.map(({ exerciseId, before, after }) => ({
+    exerciseId,
+    before: formatWeight(before, weightUnit),
+    after: formatWeight(after, weightUnit),
+  }));
   if (!change)
     return {
       title: 'New working loads',
@@ -131,10 +133,11 @@ function describeLoads({ exercises, change }, { weightUnit }) {
 }
 
 function describeReps({ exercises }) {
-  const items = exercises.map(
-    ({ exerciseId, before, after }) =>
-      `${getExerciseName(exerciseId)} ${before} to ${formatCount(after, findExercise(exerciseId).repUnit)}`,
-  );
+  const items = exercises.map(({ exerciseId, before, after }) => ({
+    exerciseId,
+    before: String(before),
+    after: formatCount(after, findExercise(exerciseId).repUnit),
+  }));
   const isRising = exercises.every(({ before, after }) => after > before);
   return {
     title: isRising ? 'More reps' : 'New rep targets',
@@ -200,13 +203,13 @@ const DESCRIBERS_BY_KIND = {
   kcal: describeKcal,
   heldLoads: ({ exerciseIds }) => ({
     title: 'Same as last week',
-    ...summarizeItems(exerciseIds.map(getExerciseName)),
+    ...summarizeItems(exerciseIds.map((exerciseId) => ({ exerciseId }))),
     badge: 'Hold',
     direction: 'level',
   }),
   newExercises: ({ exerciseIds, reason }) => ({
     title: reason === 'backToUsual' ? 'Your usual exercises return' : 'New exercises',
-    ...summarizeItems(exerciseIds.map(getExerciseName)),
+    ...summarizeItems(exerciseIds.map((exerciseId) => ({ exerciseId }))),
     badge: 'Swap',
     direction: 'level',
   }),
@@ -227,7 +230,7 @@ const DESCRIBERS_BY_KIND = {
 /**
  * Returns `{ reason, heading, lines }` groups in display order. A line has the adjustment's `kind`,
  * `title`, `detail`, `badge` and `direction` ('up', 'down' or 'level'), and `items` where `detail`
- * abbreviates a list.
+ * abbreviates a list. An item has an `exerciseId`, and may have `before` and `after` texts.
  */
 export function describeAdjustments(adjustments, units) {
   const reasons = Object.keys(REASON_HEADINGS);

@@ -43,8 +43,8 @@ export function PhotoStatus({ stage }) {
             Looking at your plate…
           </AppText>
         </Row>
-        <Skeleton height={80} />
-        <Skeleton height={200} />
+        <Skeleton />
+        <Skeleton rowCount={3} />
       </>
     );
   }

@@ -1,8 +1,9 @@
 import { formatCount } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, ListRow, Pill, Row } from '../../../components/index.js';
+import { Icon, ListRow, Pill, Row } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
+import { ExerciseChangeRow } from './ExerciseChangeRow.jsx';
 
 const APPEARANCES_BY_KIND = {
   liftVolume: { icon: 'layers', color: 'lift' },
@@ -59,11 +60,9 @@ export function AdjustmentRow({ line }) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View role="list" style={[styles.items, { backgroundColor: colors.input }]}>
+        <View role="list" style={[styles.items, { backgroundColor: colors.background }]}>
           {items.map((item, index) => (
-            <AppText key={index} role="listitem" variant="caption">
-              {item}
-            </AppText>
+            <ExerciseChangeRow key={index} {...item} />
           ))}
         </View>
       )}

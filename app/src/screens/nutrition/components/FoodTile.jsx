@@ -1,5 +1,5 @@
 import { findFood } from '@kilomile/domain';
-import { DrawingTile } from './DrawingTile.jsx';
+import { DrawingTile } from '../../../components/index.js';
 import { FOOD_GROUP_DRAWINGS } from './foodGroupDrawings.js';
 
 /** Draws the group of a catalog food. Any other food counts as a prepared dish. */

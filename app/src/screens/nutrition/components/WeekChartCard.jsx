@@ -9,30 +9,34 @@ const CHART_HEIGHT = 96;
 const TARGET_BAR_OPACITY = 0.2;
 const NO_VALUE = '–';
 
+/** Shows the menu's averages until a day has been logged. */
+function listStats({ targetKcal, plannedKcal, plannedProteinG, eatenKcal, eatenProteinG }) {
+  const isPlanned = eatenKcal === null && plannedKcal !== null;
+  const kcal = eatenKcal ?? plannedKcal;
+  const proteinG = eatenProteinG ?? plannedProteinG;
+  return [
+    { value: formatNumber(targetKcal), label: 'kcal target' },
+    {
+      value: kcal === null ? NO_VALUE : formatNumber(kcal),
+      label: isPlanned ? 'kcal planned' : 'kcal eaten',
+      color: 'success',
+    },
+    { value: proteinG === null ? NO_VALUE : `${formatNumber(proteinG)} g`, label: 'protein' },
+  ];
+}
+
 export function WeekChartCard({ days }) {
   const { colors } = useTheme();
   const today = useToday();
-  const { targetKcal, eatenKcal, eatenProteinG, maxKcal } = summarizeNutritionWeek(days, today);
-  const getBarHeight = ({ kcal }) => (kcal / maxKcal) * CHART_HEIGHT;
-  const stats = [
-    { value: formatNumber(targetKcal), label: 'kcal target' },
-    {
-      value: eatenKcal === null ? NO_VALUE : formatNumber(eatenKcal),
-      label: 'kcal eaten',
-      color: 'success',
-    },
-    {
-      value: eatenProteinG === null ? NO_VALUE : `${formatNumber(eatenProteinG)} g`,
-      label: 'protein',
-    },
-  ];
+  const summary = summarizeNutritionWeek(days, today);
+  const getBarHeight = ({ kcal }) => (kcal / summary.maxKcal) * CHART_HEIGHT;
 
   return (
     <Card>
       <AppText variant="overline" color="textSecondary">
         Daily average
       </AppText>
-      <StatRow stats={stats} align="left" />
+      <StatRow stats={listStats(summary)} align="left" />
       <Row align="flex-end" gap="xs">
         {days.map(({ date, targets, eaten }) => (
           <View
@@ -47,7 +51,7 @@ export function WeekChartCard({ days }) {
               color={eaten.kcal > 0 ? 'success' : 'textSecondary'}
               maxFontSizeMultiplier={1.1}
             >
-              {eaten.kcal > 0 ? formatNumber(eaten.kcal) : NO_VALUE}
+              {formatNumber(eaten.kcal > 0 ? eaten.kcal : targets.kcal)}
             </AppText>
             <View
               style={[

@@ -1,5 +1,5 @@
 import { LIFT_MEASURE_LABELS, formatLiftValue } from '@kilomile/domain';
-import { CheckMark, ListRow } from '../../../components/index.js';
+import { CheckMark, ExerciseTile, ListRow } from '../../../components/index.js';
 import { ChangePill } from './ChangePill.jsx';
 
 export function LiftOptionRow({ lift, periodId, weightUnit, isSelected, onPress }) {
@@ -10,7 +10,9 @@ export function LiftOptionRow({ lift, periodId, weightUnit, isSelected, onPress 
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      leading={<CheckMark isChecked={isSelected} />}
+      leading={
+        isSelected ? <CheckMark isChecked size={40} /> : <ExerciseTile exercise={lift.exercise} />
+      }
       title={lift.exercise.name}
       subtitle={`${LIFT_MEASURE_LABELS[lift.measure]} ${formatValue(points.at(-1).value)}`}
       trailing={change !== null && <ChangePill change={change} formatChange={formatValue} />}

@@ -1,4 +1,4 @@
-import { Button, EmptyState, Skeleton } from '../../../components/index.js';
+import { HistoryErrorState, Skeleton } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useTrainingProgress, useWeightProgress } from '../../../stores/useProgress.js';
 import { BodyWeightCard } from './BodyWeightCard.jsx';
@@ -8,8 +8,6 @@ import { RecordsCard } from './RecordsCard.jsx';
 import { StrengthCard } from './StrengthCard.jsx';
 import { ThresholdPaceCard } from './ThresholdPaceCard.jsx';
 import { VolumeCard } from './VolumeCard.jsx';
-
-const SKELETON_HEIGHT = 300;
 
 export function ProgressCards({ periodId }) {
   const { weightUnit, distanceUnit } = useProfile();
@@ -21,22 +19,13 @@ export function ProgressCards({ periodId }) {
     weight.retryQuery();
   }
 
-  if (training.error || weight.error) {
-    return (
-      <EmptyState
-        illustration="cloud"
-        title="Your history didn’t load"
-        message="This phone couldn’t read it just now. Nothing is lost."
-      >
-        <Button label="Retry" icon="refresh" onPress={retryQueries} />
-      </EmptyState>
-    );
-  }
+  const error = training.error ?? weight.error;
+  if (error) return <HistoryErrorState error={error} onRetry={retryQueries} />;
   if (!training.result || !weight.result) {
     return (
       <>
-        <Skeleton height={SKELETON_HEIGHT} />
-        <Skeleton height={SKELETON_HEIGHT} />
+        <Skeleton hasChart />
+        <Skeleton hasChart />
       </>
     );
   }

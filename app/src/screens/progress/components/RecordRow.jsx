@@ -2,7 +2,7 @@ import { formatHistoryDate } from '@kilomile/domain';
 import { AppText, ListRow } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 
-export function RecordRow({ title, date, value, color }) {
+export function RecordRow({ title, date, value, color, ...rowProps }) {
   const dateText = formatHistoryDate(date, useToday());
 
   return (
@@ -10,6 +10,7 @@ export function RecordRow({ title, date, value, color }) {
       accessible
       role="group"
       aria-label={`${title}: ${value}, ${dateText}`}
+      color={color}
       title={title}
       subtitle={dateText}
       trailing={
@@ -17,6 +18,7 @@ export function RecordRow({ title, date, value, color }) {
           {value}
         </AppText>
       }
+      {...rowProps}
     />
   );
 }

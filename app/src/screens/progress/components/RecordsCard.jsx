@@ -1,6 +1,6 @@
 import { formatBestSet, formatDistance, formatPaceWithUnit } from '@kilomile/domain';
 import { useState } from 'react';
-import { Button, DividedList } from '../../../components/index.js';
+import { Button, DividedList, ExerciseTile } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { ChartCard } from './ChartCard.jsx';
 import { LiftListSheet } from './LiftListSheet.jsx';
@@ -15,6 +15,7 @@ export function RecordsCard({ lifts, longestRun, fastestRun }) {
   const renderLift = ({ exercise, measure, record }) => (
     <RecordRow
       key={exercise.id}
+      leading={<ExerciseTile exercise={exercise} />}
       title={exercise.name}
       date={record.date}
       value={formatBestSet(record, measure, weightUnit)}
@@ -31,6 +32,7 @@ export function RecordsCard({ lifts, longestRun, fastestRun }) {
         {lifts.slice(0, PREVIEW_LIFT_COUNT).map(renderLift)}
         {longestRun && (
           <RecordRow
+            icon="footsteps"
             title="Longest run"
             date={longestRun.date}
             value={formatDistance(longestRun.distanceKm, distanceUnit)}
@@ -39,6 +41,7 @@ export function RecordsCard({ lifts, longestRun, fastestRun }) {
         )}
         {fastestRun && (
           <RecordRow
+            icon="flash"
             title="Fastest run"
             date={fastestRun.date}
             value={formatPaceWithUnit(fastestRun.paceSecPerKm, distanceUnit)}

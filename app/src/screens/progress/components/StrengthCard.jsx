@@ -1,11 +1,9 @@
-import { LIFT_MEASURE_LABELS, formatBestSet, formatLiftValue } from '@kilomile/domain';
 import { useState } from 'react';
 import { Button, Note } from '../../../components/index.js';
-import { ChangePill } from './ChangePill.jsx';
 import { ChartCard } from './ChartCard.jsx';
+import { LiftChart } from './LiftChart.jsx';
 import { LiftListSheet } from './LiftListSheet.jsx';
 import { LiftOptionRow } from './LiftOptionRow.jsx';
-import { SeriesReadout } from './SeriesReadout.jsx';
 
 export function StrengthCard({ lifts, periodId, weightUnit }) {
   const [exerciseId, setExerciseId] = useState(null);
@@ -26,13 +24,6 @@ export function StrengthCard({ lifts, periodId, weightUnit }) {
     setIsPickerOpen(false);
   }
 
-  function describePoint(point) {
-    const label = LIFT_MEASURE_LABELS[lift.measure];
-    if (lift.measure !== 'oneRepMax') return label;
-    return `${label} · ${formatBestSet(point, lift.measure, weightUnit)}`;
-  }
-
-  const formatValue = (value) => formatLiftValue(value, lift.measure, weightUnit);
   const pickerButton = periodLifts.length > 1 && (
     <Button
       label="All lifts"
@@ -45,15 +36,7 @@ export function StrengthCard({ lifts, periodId, weightUnit }) {
 
   return (
     <ChartCard icon="barbell" title={lift.exercise.name} action={pickerButton}>
-      <SeriesReadout
-        label="Strength chart"
-        series={lift.seriesByPeriod[periodId]}
-        color="lift"
-        formatValue={formatValue}
-        describePoint={describePoint}
-        renderChange={(change) => <ChangePill change={change} formatChange={formatValue} />}
-        singlePointHint="Log this lift on another day to see it move."
-      />
+      <LiftChart lift={lift} periodId={periodId} weightUnit={weightUnit} />
       <LiftListSheet
         isOpen={isPickerOpen}
         icon="barbell"

@@ -27,7 +27,7 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
   const dateRange = [getWeekStart(raceGoal.date), addDays(raceGoal.date, DAYS_PER_WEEK)];
   const isLoaded = useLoadedDateRange(...dateRange);
   const session = useSessions(...dateRange).find(({ focus }) => focus === 'race');
-  if (!isLoaded) return <Skeleton height={164} />;
+  if (!isLoaded) return <Skeleton rowCount={2} />;
 
   const hasResult = session !== undefined && hasRunResult(session);
   const tone = hasResult ? HERO_TONES.success : HERO_TONES.run;

@@ -26,7 +26,7 @@ export function PlanCard({ price, errorCode, onRetry }) {
       </Card>
     );
   }
-  if (price === null) return <Skeleton height={MIN_HEIGHT} />;
+  if (price === null) return <Skeleton />;
 
   return (
     <Card style={[styles.card, styles.selected, { borderColor: colors.primary }]}>

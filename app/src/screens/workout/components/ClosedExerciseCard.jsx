@@ -1,7 +1,15 @@
+import { findExercise } from '@kilomile/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Icon, IconTile, PressableScale } from '../../../components/index.js';
+import {
+  AppText,
+  Card,
+  ExerciseTile,
+  Icon,
+  IconTile,
+  PressableScale,
+} from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 import { ExerciseTitle } from './ExerciseTitle.jsx';
 
@@ -13,10 +21,11 @@ export const ClosedExerciseCard = memo(function ClosedExerciseCard(props) {
   return (
     <Card isFlush>
       <PressableScale aria-expanded={false} onPress={() => onOpen(slot.id)} style={styles.row}>
-        <IconTile
-          icon={isComplete ? 'checkmark' : 'barbell'}
-          color={isComplete ? 'success' : 'lift'}
-        />
+        {isComplete ? (
+          <IconTile icon="checkmark" color="success" />
+        ) : (
+          <ExerciseTile exercise={findExercise(slot.exerciseId)} />
+        )}
         <ExerciseTitle slot={slot} restrictedAreas={restrictedAreas} />
         <AppText variant="caption" color={isComplete ? 'success' : 'textSecondary'}>
           {`${loggedCount} / ${setCount}`}

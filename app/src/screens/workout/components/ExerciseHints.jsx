@@ -1,4 +1,4 @@
-import { findExercise, formatSetWithUnit, listWarmUpSets } from '@kilomile/domain';
+import { findExercise, formatShortSet, listWarmUpSets } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { Note } from '../../../components/index.js';
 import { useRecord } from '../../../hooks/useRecords.js';
@@ -12,7 +12,7 @@ export function ExerciseHints({ slot, firstRow, weightUnit }) {
   const typedLoadSets = firstRow.error ? [] : listSets(firstRow.loadKg);
   // Without the fallback, a half-typed load would remove the line and move the focused field.
   const warmUpSets = typedLoadSets.length > 0 ? typedLoadSets : listSets(slot.loadKg);
-  const warmUpTexts = warmUpSets.map((set) => formatSetWithUnit(set, { exercise, weightUnit }));
+  const warmUpTexts = warmUpSets.map((set) => formatShortSet(set, { exercise, weightUnit }));
   if (!note && warmUpSets.length === 0) return null;
 
   return (

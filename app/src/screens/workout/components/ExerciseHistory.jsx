@@ -1,25 +1,17 @@
-import { formatRelativeDay, formatSetList, listExerciseHistoryStats } from '@kilomile/domain';
-import {
-  Card,
-  DividedList,
-  EmptyState,
-  ListRow,
-  Skeleton,
-  StatRow,
-} from '../../../components/index.js';
+import { formatRelativeDay, formatSetList } from '@kilomile/domain';
+import { DividedList, EmptyState, ListRow, Skeleton } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useExerciseHistory } from '../../../stores/useExerciseHistory.js';
-import { useTheme } from '../../../theme/index.js';
+import { ExerciseTrendCard } from './ExerciseTrendCard.jsx';
 import { APPEARANCES_BY_TREND } from './trendAppearance.js';
 
 export function ExerciseHistory({ session, exercise }) {
-  const { colors } = useTheme();
   const today = useToday();
   const { weightUnit } = useProfile();
   const history = useExerciseHistory(session, exercise.id);
 
-  if (history === null) return <Skeleton height={180} />;
+  if (history === null) return <Skeleton hasChart />;
   if (history.length === 0) {
     return (
       <EmptyState
@@ -31,9 +23,7 @@ export function ExerciseHistory({ session, exercise }) {
   }
   return (
     <>
-      <Card style={{ backgroundColor: colors.background }}>
-        <StatRow stats={listExerciseHistoryStats(history, { exercise, weightUnit })} />
-      </Card>
+      <ExerciseTrendCard history={history} today={today} weightUnit={weightUnit} />
       <DividedList>
         {history.map(({ sessionId, date, sets, trend }) => (
           <ListRow

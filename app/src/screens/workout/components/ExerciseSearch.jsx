@@ -6,24 +6,39 @@ import {
 } from '@kilomile/domain';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Divider, EmptyState, Icon, InputBox, ListRow } from '../../../components/index.js';
+import {
+  Divider,
+  EmptyState,
+  ExerciseTile,
+  Icon,
+  IconTile,
+  InputBox,
+  ListRow,
+} from '../../../components/index.js';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
 import { useExerciseLimits } from '../useExerciseLimits.js';
+import { MuscleGroupFilter } from './MuscleGroupFilter.jsx';
 
 export function ExerciseSearch({ session, isDisabled, onSelect }) {
   const limits = useExerciseLimits(session);
   const [query, setQuery] = useState('');
+  const [muscleGroup, setMuscleGroup] = useState(null);
 
   function renderExercise({ item: exercise }) {
     const injuryConflict = describeInjuryConflict(exercise, limits.restrictedAreas);
     const description = `${formatMuscles(exercise.primaryMuscles)} · ${describeExerciseEquipment(exercise)}`;
     return (
       <ListRow
-        icon={injuryConflict ? 'warning' : 'barbell'}
-        color={injuryConflict ? 'danger' : 'lift'}
+        leading={
+          injuryConflict ? (
+            <IconTile icon="warning" color="danger" />
+          ) : (
+            <ExerciseTile exercise={exercise} />
+          )
+        }
         title={exercise.name}
         subtitle={injuryConflict ?? description}
-        trailing={<Icon name="add-circle-outline" size={24} color="lift" />}
+        trailing={<Icon name="add-circle" size={28} color="lift" />}
         disabled={isDisabled}
         onPress={() => onSelect(exercise)}
       />
@@ -42,8 +57,10 @@ export function ExerciseSearch({ session, isDisabled, onSelect }) {
         onChangeText={setQuery}
         style={styles.search}
       />
+      {query.trim() === '' && <MuscleGroupFilter value={muscleGroup} onChange={setMuscleGroup} />}
       <FlatList
-        data={listAddableExercises({ session, query, limits })}
+        key={muscleGroup}
+        data={listAddableExercises({ session, query, muscleGroup, limits })}
         renderItem={renderExercise}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={

@@ -64,7 +64,7 @@ export function ExerciseSheets({
         {...getSheetProps('swap')}
         icon="swap-horizontal"
         title={`Swap ${exercise.name}`}
-        subtitle="Closest first, for your equipment"
+        subtitle="Similar moves for your equipment"
         isTall
         isScrollable={false}
       >

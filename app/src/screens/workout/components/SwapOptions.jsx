@@ -9,6 +9,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Divider,
   EmptyState,
+  ExerciseTile,
   ListRow,
   Note,
   Pill,
@@ -35,14 +36,10 @@ export function SwapOptions({ session, slot, hasLogs, isDisabled, onSwap }) {
     const equipment = describeExerciseEquipment(exercise);
     return (
       <ListRow
+        leading={<ExerciseTile exercise={exercise} />}
         title={exercise.name}
-        subtitle={index === 0 ? `Best match · ${equipment}` : equipment}
-        trailing={
-          <Pill
-            label={summarizeSlot(swappedSlot, profile)}
-            color={index === 0 ? 'success' : 'lift'}
-          />
-        }
+        subtitle={`${summarizeSlot(swappedSlot, profile)} · ${equipment}`}
+        trailing={index === 0 ? <Pill label="Best" color="success" /> : undefined}
         disabled={isDisabled}
         onPress={() => onSwap({ slot, swappedSlot, isPermanent: scope === 'permanent' })}
       />

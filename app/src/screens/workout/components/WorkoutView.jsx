@@ -54,7 +54,7 @@ export function WorkoutView({ session }) {
       {mode === 'inProgress' && <KeepAwake />}
       {mode === 'planned' && <Notices placement="workout" />}
       {mode === 'skipped' && <SkippedWorkout session={session} />}
-      {mode === 'done' && !isLoaded && <Skeleton height={240} />}
+      {mode === 'done' && !isLoaded && <Skeleton rowCount={4} />}
       {mode === 'done' && isLoaded && (
         <WorkoutSummary
           session={session}

@@ -15,3 +15,7 @@ export function showToast(message, { icon = 'checkmark-circle', color = 'success
     visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
 }
+
+export function hideToast() {
+  Toast.hide();
+}
