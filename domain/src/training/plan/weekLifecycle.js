@@ -3,6 +3,7 @@ import { DAYS_PER_WEEK, addDays, getWeekEnd, getWeekStart } from '../../dates/da
 import { createUpsert, mergeChanges } from '../../records/records.js';
 import { adoptLoggedProgress } from '../lifting/liftProgression.js';
 import { filterWeekSessions } from '../sessions.js';
+import { listReturnedSessionChanges } from './keptSessions.js';
 import { repeatWeek } from './nextWeek.js';
 import {
   adoptCurrentSettings,
@@ -103,10 +104,18 @@ function replanChangedWeeks(records, today) {
   return nextRecords;
 }
 
+function renewReturnedSessions(records, today) {
+  const changes = listWeeks(records)
+    .filter(isWeekEditable)
+    .flatMap((week) => listReturnedSessionChanges(week, { sessionsById: records.session, today }));
+  return mergeChanges(records, changes);
+}
+
 /** Brings an existing plan up to `today`: week states, the current week, its draft, and replans. */
 export function advancePlan(records, today) {
   const advancedRecords = advanceWeekStates(carryLoggedLoads(records, today), today);
-  const currentRecords = replanChangedWeeks(resumeAfterAbsence(advancedRecords, today), today);
+  const replannedRecords = replanChangedWeeks(resumeAfterAbsence(advancedRecords, today), today);
+  const currentRecords = renewReturnedSessions(replannedRecords, today);
   const latestWeek = listWeeks(currentRecords).at(-1);
   return latestWeek.state === 'draft'
     ? currentRecords

@@ -5,6 +5,7 @@ import { placeOnRemainingDays } from '../scheduling/remainingDays.js';
 import { createWeekLayout, getRaceDay, listTrainingDays } from '../scheduling/weekLayout.js';
 import { createSession, isSessionStarted, sortSessions } from '../sessions.js';
 import { listReplanChanges } from './adjustments.js';
+import { findBaseSlots, recordKeptSessions } from './keptSessions.js';
 import { getExerciseLimits } from './planInputs.js';
 import { matchSessions } from './sessionMatching.js';
 import { prescribeWeek, summarizePrescription } from './weekPrescription.js';
@@ -61,15 +62,11 @@ function placeOpenEntries(week, { entries, sessionsByOrder, fixedSessions, fromD
   ];
 }
 
-/** `baseLifts` are the lifts that the week prescribed when `previousSession` was planned. */
-function renewSession(week, session, { previousSession, baseLifts }) {
+function renewSession(week, session, { previousSession, baseSlots }) {
   const { date, plannedDate } =
     isPinnedByMove(week, previousSession) && session.focus !== 'race' ? previousSession : session;
-  const baseLift = baseLifts.find(
-    ({ order, focus }) => order === previousSession.order && focus === previousSession.focus,
-  );
   const exerciseSlots = applyWorkoutEdits(session.exerciseSlots, {
-    baseSlots: baseLift?.exerciseSlots ?? [],
+    baseSlots,
     currentSlots: previousSession.exerciseSlots,
     limits: getExerciseLimits(week.planInputs, week),
   });
@@ -134,10 +131,13 @@ export function planWeekSessions(week, { storedWeek, sessions = [], today = week
       weekId: week.id,
       date: addDays(week.startDate, day),
     });
-    return previousSession ? renewSession(week, session, { previousSession, baseLifts }) : session;
+    if (!previousSession) return session;
+    const baseSlots = findBaseSlots(baseLifts, previousSession);
+    return renewSession(week, session, { previousSession, baseSlots });
   });
+  const plannedWeek = { ...recordLayout(week, { layout, placedLayout }), nextSessionIndex };
   return {
-    week: { ...recordLayout(week, { layout, placedLayout }), nextSessionIndex },
+    week: recordKeptSessions(plannedWeek, { keptSessionsByOrder, baseLifts }),
     sessions: sortSessions([...keptSessions, ...plannedSessions]),
   };
 }
