@@ -115,7 +115,7 @@ export function explainRampLimit(context) {
       longRun
         ? `${limit}, and your long run is ${formatDistance(longRun.runTarget.distanceKm, distanceUnit)}.`
         : `${limit}.`,
-      'No training run is more than 10 % longer than your longest of the last 30 days, though the limit never drops below your level’s starting run. Log your long runs and it rises with them.',
+      'No training run is more than 10 % longer than your longest of the last 30 days, though the limit never drops below your level’s starting run. Log your long runs, and it rises whenever a check-in steps your training up.',
     ]),
   );
 }

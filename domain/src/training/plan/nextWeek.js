@@ -44,6 +44,12 @@ function copyWeek(week, startDate) {
   };
 }
 
+// A higher limit moves distance to the long run, so only an earned week raises it.
+function updateRampLimitKm(week, { date, sessions, isEarned = false }) {
+  const limitKm = calculateRampLimitKm(week, { date, sessions });
+  return isEarned ? limitKm : Math.min(limitKm, week.rampLimitKm);
+}
+
 function applyVerdict({ week, nextWeek: unlimitedWeek, verdict, ...context }) {
   const liftVolume = progressLiftVolume(unlimitedWeek, verdict.volumeChange);
   const runVolume = progressRunVolume({
@@ -72,7 +78,7 @@ export function repeatWeek({ profile, week, sessions, setLogs, startDate, today 
   const nextWeek = {
     ...copyWeek(week, startDate),
     exerciseProgress: loggedProgress,
-    rampLimitKm: calculateRampLimitKm(week, { date: today, sessions }),
+    rampLimitKm: updateRampLimitKm(week, { date: today, sessions }),
   };
   return applyVerdict({
     profile,
@@ -124,7 +130,7 @@ export function progressWeek({ profile, week, sessions, setLogs, checkIn, calcul
     intensityFactor: week.intensityFactor * (isEarned ? 1 + LOAD_INCREASE : 1),
     exerciseProgress: lifting.nextProgress,
     thresholdPaceSecPerKm: calibrateThresholdPace(week.thresholdPaceSecPerKm, calibrationSessions),
-    rampLimitKm: calculateRampLimitKm(week, { date: copiedWeek.startDate, sessions }),
+    rampLimitKm: updateRampLimitKm(week, { date: copiedWeek.startDate, sessions, isEarned }),
     runWalkStage: isEarned && !hasPainCut ? advanceRunWalkStage(week) : week.runWalkStage,
     painAreas: updatePainAreas(week.painAreas, checkIn),
     hasPainCut,

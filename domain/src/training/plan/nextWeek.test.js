@@ -192,3 +192,12 @@ test('cuts running for pain from the distance of a lighter week', () => {
     11.2,
   );
 });
+
+test('keeps a long run at its ramp limit in a week that holds', () => {
+  const plan = buildPlan({ weeklyRunKm: 24, longestRunKm: 9 });
+
+  const { sessions } = submitCheckIns(plan, [{ effort: 8 }]);
+
+  const { runTarget } = sessions.find(({ focus }) => focus === 'long');
+  assert.equal(runTarget.distanceKm.toFixed(1), '9.9');
+});
