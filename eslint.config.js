@@ -19,16 +19,22 @@ const IMPORT_ZONES = [
   { target: APP_VIEW_LAYERS, from: ['app/src/sync', 'app/src/services'] },
 ];
 
+// Expo declares every browser global. Phones lack most of them, and eslint-plugin-import serialises
+// the whole list for each import that it follows, which doubles the time of a run.
+function removeGlobals(config) {
+  return { ...config, languageOptions: { ...config.languageOptions, globals: {} } };
+}
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'app/ios/', 'app/android/', 'test-results/']),
-  expoConfig,
+  expoConfig.map(removeGlobals),
   {
+    languageOptions: { globals: { ...globals['shared-node-browser'], require: 'readonly' } },
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
@@ -36,11 +42,24 @@ module.exports = defineConfig([
   {
     ignores: ['**/*.test.js', '**/*.test.jsx'],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
     },
   },
   {
-    files: ['*.js', '*/*.config.js', 'server/**', 'dev/server/**', 'test/**', 'bench/**'],
+    files: ['dev/app/**'],
+    languageOptions: { globals: { document: 'readonly', process: 'readonly' } },
+  },
+  {
+    files: [
+      '*.js',
+      '*/*.config.js',
+      '**/*.test.js',
+      'server/**',
+      'dev/server/**',
+      'test/**',
+      'bench/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   {
