@@ -1,8 +1,14 @@
-import { useColorScheme } from 'react-native';
+import { useMemo } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { DARK_THEME, LIGHT_THEME } from './themes.js';
 import { ThemeContext } from './useTheme.js';
 
+const LARGE_FONT_SCALE = 1.5;
+
+/** While `isLargeText` is true, layouts drop decoration to make room for words. */
 export function ThemeProvider({ children }) {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const baseTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const isLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const theme = useMemo(() => ({ ...baseTheme, isLargeText }), [baseTheme, isLargeText]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

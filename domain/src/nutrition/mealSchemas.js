@@ -22,7 +22,11 @@ const MAX_QUICK_ENTRY_KCAL = 5000;
 const MAX_QUICK_ENTRY_GRAMS = 1000;
 
 function createAmountSchema({ min = 0, max, unit }) {
-  return createNumberSchema({ min, max, message: `Enter ${min} to ${formatNumber(max)} ${unit}.` });
+  return createNumberSchema({
+    min,
+    max,
+    message: `Enter ${min} to ${formatNumber(max)}\u00a0${unit}.`,
+  });
 }
 
 function createMacroFields(schema) {

@@ -10,7 +10,12 @@ export const Pill = memo(function Pill({ label, icon, color = 'lift', style }) {
   return (
     <View style={[styles.pill, { backgroundColor: createTint(colors[color]) }, style]}>
       {icon && <Icon name={icon} color={color} size={14} />}
-      <AppText variant="captionStrong" color={color} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

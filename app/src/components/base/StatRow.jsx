@@ -20,10 +20,10 @@ export function StatRow({
           aria-label={`${value} ${label}`}
           style={styles.stat}
         >
-          <AppText variant={variant} color={color} align={align}>
+          <AppText variant={variant} color={color} align={align} maxFontSizeMultiplier={1.15}>
             {value}
           </AppText>
-          <AppText variant="caption" color={labelColor} align={align}>
+          <AppText variant="caption" color={labelColor} align={align} maxFontSizeMultiplier={1.4}>
             {label}
           </AppText>
         </View>

@@ -51,6 +51,7 @@ export function Button({
         variant={isCompact ? 'bodyStrong' : 'button'}
         color={content}
         align="center"
+        maxFontSizeMultiplier={isCompact ? 1.4 : 1.6}
         style={styles.label}
       >
         {label}

@@ -7,7 +7,7 @@ const TRACK_INSET = 3;
 
 /** `options` is a list of `{ value, label }`. `label` names the group for screen readers. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
 
   return (
     <View
@@ -23,7 +23,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isLargeText && styles.equalWidth]}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.primary }]}>
               <AppText
@@ -45,11 +45,13 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.input },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
     padding: TRACK_INSET,
   },
+  equalWidth: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

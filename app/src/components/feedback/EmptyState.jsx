@@ -7,7 +7,9 @@ import { Illustration } from '../graphics/Illustration.jsx';
 export function EmptyState({ illustration, title, message, children }) {
   return (
     <View style={styles.state}>
-      <Illustration name={illustration} />
+      <View style={styles.illustration}>
+        <Illustration name={illustration} />
+      </View>
       <AppText role="heading" aria-level={2} variant="subtitle" align="center">
         {title}
       </AppText>
@@ -20,6 +22,7 @@ export function EmptyState({ illustration, title, message, children }) {
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
-  actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.sm },
+  state: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  illustration: { alignSelf: 'center' },
+  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 });

@@ -20,11 +20,11 @@ export function SheetHeader({ title, subtitle, icon, color, onClose }) {
         <Row gap="md">
           {icon && <IconTile icon={icon} color={color} />}
           <View style={styles.titles}>
-            <AppText role="heading" variant="heading">
+            <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
               {title}
             </AppText>
             {subtitle && (
-              <AppText variant="caption" color="textSecondary">
+              <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
                 {subtitle}
               </AppText>
             )}

@@ -24,7 +24,7 @@ export function ToastMessage({ message, icon, color, action, isVisible, isIndent
       ]}
     >
       <Icon name={icon} color={color} />
-      <AppText variant="bodyStrong" style={styles.message}>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </AppText>
       {action && (

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../../theme/index.js';
+import { SIZES, SPACING, useTheme } from '../../theme/index.js';
 import { AppText } from '../base/AppText.jsx';
 import { Icon } from '../base/Icon.jsx';
 import { IconTile } from '../base/IconTile.jsx';
@@ -17,12 +17,14 @@ export function ListRow({
   onPress,
   ...viewProps
 }) {
+  const { isLargeText } = useTheme();
   const Container = onPress ? PressableScale : View;
   const hasChevron = onPress && trailing === undefined;
 
   return (
     <Container style={styles.row} onPress={onPress} {...viewProps}>
-      {icon ? <IconTile icon={icon} color={color} /> : leading}
+      {icon && !isLargeText && <IconTile icon={icon} color={color} />}
+      {leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}

@@ -21,7 +21,12 @@ export function ScreenHeader({ overline, title, hasBackButton = false, children 
           </AppText>
         )}
         {title && (
-          <AppText role="heading" variant={hasBackButton ? 'subtitle' : 'title'} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={hasBackButton ? 'subtitle' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.25}
+          >
             {title}
           </AppText>
         )}

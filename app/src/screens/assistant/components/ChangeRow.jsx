@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row } from '../../../components/index.js';
+import { useTheme } from '../../../theme/index.js';
 
 function describeChange({ name, before, after }) {
   if (!after)
@@ -10,11 +11,12 @@ function describeChange({ name, before, after }) {
 
 /** `before` and `after` are formatted amounts. A new entry has no `before`, a removed one no `after`. */
 export function ChangeRow({ name, before, after }) {
+  const { isLargeText } = useTheme();
   const { label, style, ...textProps } = describeChange({ name, before, after });
 
   return (
     <Row isWrapping accessible role="group" aria-label={label}>
-      <AppText {...textProps} style={[styles.name, style]}>
+      <AppText {...textProps} style={[styles.name, isLargeText && styles.fullWidth, style]}>
         {name}
       </AppText>
       {before && after && (
@@ -34,5 +36,6 @@ export function ChangeRow({ name, before, after }) {
 
 const styles = StyleSheet.create({
   name: { flex: 1, minWidth: '40%' },
+  fullWidth: { minWidth: '100%' },
   removed: { textDecorationLine: 'line-through' },
 });

@@ -21,7 +21,9 @@ export function GridTile({ icon, color, title, isSelected, onPress }) {
         <IconTile icon={icon} color={color} />
         <CheckMark isChecked={isSelected} />
       </Row>
-      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+        {title}
+      </AppText>
     </PressableScale>
   );
 }

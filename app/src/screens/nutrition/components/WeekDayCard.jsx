@@ -1,4 +1,5 @@
 import {
+  MEAL_SLOT_LABELS,
   findRecipe,
   formatDate,
   formatNumber,
@@ -23,8 +24,8 @@ export function WeekDayCard({ day, onPress }) {
   return (
     <PressableScale onPress={onPress}>
       <Card>
-        <Row>
-          <View style={styles.fill}>
+        <Row isWrapping>
+          <View style={styles.heading}>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="caption" color="textSecondary">
               {subtitle}
@@ -40,15 +41,16 @@ export function WeekDayCard({ day, onPress }) {
         </Row>
         {filledMeals.map((meal) => (
           <Row key={meal.id} gap="md">
-            <DishTile dishType={findRecipe(meal.recipeId)?.dishType} size={34} />
+            <DishTile dishType={findRecipe(meal.recipeId)?.dishType} />
             <View style={styles.fill}>
               <AppText numberOfLines={2}>{getMealName(meal)}</AppText>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+              >{`${MEAL_SLOT_LABELS[meal.slot]} · ${formatMealKcal(meal)}`}</AppText>
               <ExclusionWarning items={meal.items} />
             </View>
-            {meal.checked && <Icon name="checkmark-circle" size={18} color="success" />}
-            <AppText variant="caption" color="textSecondary">
-              {formatMealKcal(meal)}
-            </AppText>
+            {meal.checked && <Icon name="checkmark-circle" size={22} color="success" />}
           </Row>
         ))}
       </Card>
@@ -57,5 +59,6 @@ export function WeekDayCard({ day, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexGrow: 1 },
   fill: { flex: 1 },
 });

@@ -19,11 +19,15 @@ export function ZoneRow({ zoneRange, distanceUnit }) {
       style={styles.row}
     >
       <View style={[styles.badge, { backgroundColor: colors[`zone${zone}`] }]}>
-        <AppText variant="captionStrong" color="onRunFill">{`Z${zone}`}</AppText>
+        <AppText
+          variant="captionStrong"
+          color="onRunFill"
+          maxFontSizeMultiplier={1.2}
+        >{`Z${zone}`}</AppText>
       </View>
       <View style={styles.text}>
         <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.6}>
           {effort}
         </AppText>
       </View>

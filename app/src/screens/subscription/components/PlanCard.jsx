@@ -4,6 +4,8 @@ import { useSyncStore } from '../../../stores/AppContext.js';
 import { SPACING, useTheme } from '../../../theme/index.js';
 
 const MIN_HEIGHT = 80;
+// The card is in a footer that does not scroll.
+const MAX_FONT_SCALE = 1.3;
 
 export function PlanCard({ price, errorCode, onRetry }) {
   const { colors } = useTheme();
@@ -14,10 +16,10 @@ export function PlanCard({ price, errorCode, onRetry }) {
       <Card style={styles.card}>
         <Row gap="md">
           <View role="alert" style={styles.text}>
-            <AppText variant="bodyStrong">
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="bodyStrong">
               {isOnline ? 'The price didn’t load' : 'You’re offline'}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="textSecondary">
               {`Code: ${errorCode}`}
             </AppText>
           </View>
@@ -32,16 +34,23 @@ export function PlanCard({ price, errorCode, onRetry }) {
     <Card style={[styles.card, styles.selected, { borderColor: colors.primary }]}>
       <Row gap="md">
         <View style={styles.text}>
-          <AppText variant="bodyStrong">Kilomile Premium</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="bodyStrong">
+            Kilomile Premium
+          </AppText>
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="textSecondary">
             Renews monthly. Cancel any time.
           </AppText>
         </View>
         <View accessible role="group" aria-label={`${price} a month`}>
-          <AppText variant="figure" align="right">
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="figure" align="right">
             {price}
           </AppText>
-          <AppText variant="caption" color="textSecondary" align="right">
+          <AppText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="caption"
+            color="textSecondary"
+            align="right"
+          >
             a month
           </AppText>
         </View>

@@ -13,7 +13,7 @@ export function RestCard({
   nextSession,
   children,
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
 
   return (
     <Card isFlush>
@@ -31,7 +31,7 @@ export function RestCard({
             </AppText>
             <AppText color="textSecondary">{message}</AppText>
           </View>
-          <Illustration name={illustration} width={104} />
+          {!isLargeText && <Illustration name={illustration} width={104} />}
         </Row>
         {children}
       </LinearGradient>

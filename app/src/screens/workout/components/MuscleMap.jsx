@@ -13,7 +13,7 @@ const BODY_PARTS = [
 ];
 
 export function MuscleMap({ exercise }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { sex } = useProfile();
   const groups = [
     { label: 'Works', muscles: exercise.primaryMuscles, color: colors.lift },
@@ -25,7 +25,9 @@ export function MuscleMap({ exercise }) {
   }));
 
   return (
-    <Row style={[styles.map, { backgroundColor: colors.background }]}>
+    <Row
+      style={[styles.map, isLargeText && styles.stacked, { backgroundColor: colors.background }]}
+    >
       <View aria-hidden style={styles.bodies}>
         {['front', 'back'].map((side) => (
           <Body
@@ -38,7 +40,7 @@ export function MuscleMap({ exercise }) {
           />
         ))}
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, isLargeText ? styles.fullWidth : styles.fill]}>
         {groups.map(({ label, muscles, color }) => (
           <View key={label}>
             <Row gap="xs">
@@ -57,7 +59,10 @@ export function MuscleMap({ exercise }) {
 
 const styles = StyleSheet.create({
   map: { padding: SPACING.md, borderRadius: RADIUS.card },
+  stacked: { flexDirection: 'column' },
   bodies: { flexDirection: 'row', pointerEvents: 'none' },
-  legend: { flex: 1, gap: SPACING.md },
+  legend: { gap: SPACING.md },
+  fill: { flex: 1 },
+  fullWidth: { alignSelf: 'stretch' },
   swatch: { width: 8, height: 8, borderRadius: RADIUS.round },
 });
