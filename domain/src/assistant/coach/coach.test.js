@@ -220,6 +220,7 @@ test('names a missed session', () => {
 
 const RACE_ANSWERS = [
   ['2027-03-14', /You’re in the build phase[^]*69 days to go[^]*Peak phase from Monday 8 February/],
+  ['2027-04-11', /Taper phase from Monday 29 March/],
   ['2027-01-17', /You’re in the taper phase/],
   [TODAY, /That’s today/],
 ];

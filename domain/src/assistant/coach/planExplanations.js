@@ -2,14 +2,14 @@ import { formatLongDate } from '../../dates/dateFormats.js';
 import { countDaysBetween } from '../../dates/dates.js';
 import { formatCount } from '../../numbers/numberText.js';
 import { RACE_DISTANCES } from '../../profile/profileOptions.js';
-import { describeFinishEstimate } from '../../review/raceOutlook.js';
+import { describeFinishEstimate, listPhasePeriods } from '../../review/raceOutlook.js';
 import {
   PHASE_DESCRIPTIONS,
   PHASE_LABELS,
   getRacePhase,
   isTapering,
 } from '../../running/racePhases.js';
-import { listRaceWeeks, listReadinessProblems } from '../../running/raceReadiness.js';
+import { listReadinessProblems } from '../../running/raceReadiness.js';
 import { describeAdjustments } from '../../training/plan/adjustmentText.js';
 import { countBuildWeeks, isLighterWeekDue } from '../../training/plan/checkIn.js';
 import { formatDistance } from '../../units/units.js';
@@ -40,10 +40,12 @@ export function explainWeekChanges(context) {
   return createReply(`${state} Your next check-in decides what does.`);
 }
 
-function describeNextPhase(raceGoal, today) {
-  const [currentWeek, ...laterWeeks] = listRaceWeeks(raceGoal, today);
-  const { phase, startDate } = laterWeeks.find((week) => week.phase !== currentWeek.phase);
-  return `${PHASE_LABELS[phase]} phase from ${formatLongDate(startDate)}`;
+function describeLaterPhases(raceGoal, today) {
+  return listPhasePeriods(raceGoal, today)
+    .slice(1)
+    .map(
+      ({ phase, startDate }) => `${PHASE_LABELS[phase]} phase from ${formatLongDate(startDate)}`,
+    );
 }
 
 export function explainRace({ profile: { raceGoal, distanceUnit }, week, today }) {
@@ -74,7 +76,7 @@ export function explainRace({ profile: { raceGoal, distanceUnit }, week, today }
         [
           dayCount === 0 ? 'That’s today' : `${formatCount(dayCount, 'day')} to go`,
           `Estimated finish ${timeRange}`,
-          describeNextPhase(raceGoal, today),
+          ...describeLaterPhases(raceGoal, today),
         ],
       ),
       ...problems.map(({ title, message }) => `${title}. ${message}`),
