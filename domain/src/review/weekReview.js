@@ -1,5 +1,5 @@
 import { sortBy, sumBy } from '../collections/collections.js';
-import { DAYS_PER_WEEK, addDays, getWeekEnd, getWeekStart, listWeekDates } from '../dates/dates.js';
+import { DAYS_PER_WEEK, addDays, getWeekStart, listWeekDates } from '../dates/dates.js';
 import { listLoggedDays, summarizeNutritionDay } from '../nutrition/daySummary.js';
 import { listDayMeals } from '../nutrition/meals.js';
 import { calculateTargets } from '../nutrition/targets.js';
@@ -79,11 +79,12 @@ function calculatePlannedChangeKg(records, { date, weightKg }) {
 }
 
 function measureWeight(records, startDate) {
-  // A check-in after the week's end brings its weigh-in into the week.
+  // A check-in after a week's end moves its weigh-in into that week, and out of the next.
   const checkInDate = records.checkIn[startDate]?.date;
-  const endDate = getWeekEnd(startDate);
+  const previousCheckInDate = records.checkIn[addDays(startDate, -DAYS_PER_WEEK)]?.date;
   const weighIn = sortBy(Object.values(records.weighIn), ({ date }) => date).findLast(
-    ({ date }) => (date >= startDate && date <= endDate) || date === checkInDate,
+    ({ date }) =>
+      date === checkInDate || (getWeekStart(date) === startDate && date !== previousCheckInDate),
   );
   if (!weighIn) return { actual: null, plannedChange: null };
   return { actual: weighIn.weightKg, plannedChange: calculatePlannedChangeKg(records, weighIn) };

@@ -120,6 +120,15 @@ test('counts the weigh-in of a check-in made after the week', () => {
   assert.equal(weightKg.actual, 79);
 });
 
+test('leaves the weigh-in of a late check-in to the week before', () => {
+  const { weightKg } = reviewWeek({
+    checkIn: [{ id: LAST_MONDAY, date: MONDAY }],
+    weighIn: [{ id: MONDAY, date: MONDAY, weightKg: 79 }],
+  });
+
+  assert.deepEqual(weightKg, { actual: null, plannedChange: null, previous: 79 });
+});
+
 test('plans the weight change from the deficit in that week’s targets', () => {
   const { weightKg } = reviewWeek({
     targets: [createTargetsRecord(buildProfile({ goal: 'lose' }), MONDAY)],
