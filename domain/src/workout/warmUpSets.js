@@ -12,10 +12,10 @@ const OTHER_STEPS = [
   { loadFraction: 0.75, reps: 4 },
 ];
 
-/** Returns the `{ loadKg, reps }` that lead up to `workingLoadKg`. Only main lifts have any. */
+/** Returns the `{ loadKg, reps }` that lead up to `workingLoadKg`, for a compound main lift. */
 export function listWarmUpSets({ slot, workingLoadKg, weightUnit }) {
   const exercise = findExercise(slot.exerciseId);
-  if (slot.role !== 'main' || !isLoadedExercise(exercise)) return [];
+  if (slot.role !== 'main' || !exercise.isCompound || !isLoadedExercise(exercise)) return [];
 
   const { loadType } = exercise;
   const steps = loadType === 'barbell' ? BARBELL_STEPS : OTHER_STEPS;

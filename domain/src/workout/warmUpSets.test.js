@@ -46,3 +46,9 @@ test('suggests nothing for an accessory', () => {
 test('suggests nothing for a bodyweight main lift', () => {
   assert.deepEqual(listWarmUpTexts({ slot: buildSlot({ exerciseId: 'pull-up' }), load: 10 }), []);
 });
+
+test('suggests nothing for an isolation exercise that replaces a main lift', () => {
+  const slot = buildSlot({ exerciseId: 'cable-crunch' });
+
+  assert.deepEqual(listWarmUpTexts({ slot, load: 30 }), []);
+});
