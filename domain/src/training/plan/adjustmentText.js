@@ -75,8 +75,14 @@ function describeVolume({ reason, before, after, change }, { noun, formatAmount,
       badge: 'Limit',
       direction: 'level',
     };
+  // An exception that began midweek has a `before` that the athlete's week never had.
   if (reason === 'backToUsual')
-    return { title: `Your usual ${noun}`, detail, badge: 'Back', direction: 'level' };
+    return {
+      title: `Your usual ${noun}`,
+      detail: `${amount} a week`,
+      badge: 'Back',
+      direction: 'level',
+    };
 
   const isRising = (change ?? after - before) > 0;
   const badge =

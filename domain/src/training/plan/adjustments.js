@@ -11,6 +11,7 @@ import { groupBy } from '../../collections/collections.js';
 // The reason 'pain' also has an `area`.
 
 const MIN_LISTED_VOLUME_CHANGE = 0.005;
+const VOLUME_KINDS = ['liftVolume', 'runVolume'];
 
 /** Returns a list with one adjustment, or an empty list if `before` equals `after`. */
 export function listValueChange({ kind, before, after, ...details }) {
@@ -74,5 +75,16 @@ export function listReplanChanges(before, after, reason) {
     ...listValueChange({ kind: 'runVolume', reason, before: before.runKm, after: after.runKm }),
     ...listNewExercises(before, after, reason),
     ...listLoadAndRepChanges(before, after, reason),
+  ];
+}
+
+/** Appends `change`. If it continues a volume change with the same reason, only their net remains. */
+export function appendAdjustment(adjustments, change) {
+  const lastChange = adjustments.findLast(({ kind }) => kind === change.kind);
+  if (!VOLUME_KINDS.includes(change.kind) || lastChange?.reason !== change.reason)
+    return [...adjustments, change];
+  return [
+    ...adjustments.filter((adjustment) => adjustment !== lastChange),
+    ...listValueChange({ ...change, before: lastChange.before }),
   ];
 }

@@ -94,3 +94,21 @@ test('returns to the earned sets after fewer minutes', () => {
   // Eight increases of 5 % turn 45 sets into 66.
   assert.equal(countPlanSets(readWeekPlan(records, getActiveWeekId(records))), 66);
 });
+
+function listReplannedDistances(records) {
+  return records.week[getActiveWeekId(records)].adjustments
+    .filter(({ kind, reason }) => kind === 'runVolume' && reason === 'profile')
+    .map(({ before, after }) => [before.toFixed(1), after.toFixed(1)]);
+}
+
+test('lists two changes of minutes in one week as their net change', () => {
+  const shorterWeek = changeSettings(FIFTH_WEEK, { minutesPerDay: 20 });
+
+  const records = changeSettings(shorterWeek, { minutesPerDay: 30 });
+
+  assert.deepEqual(listReplannedDistances(records), [['24.3', '12.7']]);
+});
+
+test('lists no change of distance once the minutes are back', () => {
+  assert.deepEqual(listReplannedDistances(changeSettings(SHORT_WEEK, USUAL_SETTINGS)), []);
+});

@@ -3,7 +3,7 @@ import { getRacePhase, omitPastRace } from '../../running/racePhases.js';
 import { calculateRampLimitKm } from '../../running/rampLimit.js';
 import { calculateStartingRunKm } from '../../running/runVolume.js';
 import { createWeekTemplate } from '../scheduling/weekTemplate.js';
-import { listReplanChanges, listValueChange } from './adjustments.js';
+import { appendAdjustment, listReplanChanges, listValueChange } from './adjustments.js';
 import { clearEarnedVolumes, restoreEarnedVolume } from './earnedVolume.js';
 import { startRunning } from './firstWeek.js';
 import { SCHEDULE_FIELDS, hasRunningHistoryChanged, haveInputsChanged } from './planInputs.js';
@@ -17,7 +17,7 @@ export function addReplanAdjustments(week, changedWeek, reason) {
     summarizePrescription(changedWeek),
     reason,
   );
-  return { ...changedWeek, adjustments: [...week.adjustments, ...changes] };
+  return { ...changedWeek, adjustments: changes.reduce(appendAdjustment, week.adjustments) };
 }
 
 // A finished race keeps its rest days and its recovery week, also once the goal is replaced.
