@@ -187,12 +187,15 @@ test('a free athlete times a hold in an empty workout, and sees its rest on anot
 
 test('the summary shows time, volume and new records', async ({ phone, api }) => {
   await openBenchWorkout({ phone, api });
+  await phone.pressControl('Start');
+  await phone.getControl('Finish').waitFor();
+  await phone.advanceMinutes(20);
 
   await finishWorkout(phone);
   await expect(phone.getText('Bench press record: 60 kg × 8')).toBeVisible();
   await phone.pressControl('Done');
 
-  await expect(phone.getControl(/^\d+ minutes?$/, 'group')).toBeVisible();
+  await expect(phone.getControl(/^2\d minutes$/, 'group')).toBeVisible();
   await expect(phone.getControl('2,440 kg lifted', 'group')).toBeVisible();
   await expect(phone.getText('60 kg × 8')).toBeVisible();
 });
@@ -216,7 +219,7 @@ test('the sets, technique sheet, swaps and summary show no kg to an athlete in p
   await phone.pressControl('Close');
   await phone.pressControl('Options for Bench press');
   await phone.pressControl('Swap exercise');
-  await expectOnlyPounds(/^Best match/);
+  await expectOnlyPounds(/ lb · Dumbbells, Bench$/);
   await phone.pressControl('Close');
   await finishWorkout(phone);
   await expectOnlyPounds(/^Bench press record/);

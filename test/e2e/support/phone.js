@@ -1,6 +1,7 @@
 import { createApiAthlete } from '@kilomile/dev/server/apiAthlete.js';
 import { createDemoAccount } from '@kilomile/dev/server/demo/demoAccounts.js';
 
+const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 3_600_000;
 
 /** Drives the app in `page` against `api`, a running preview server. */
@@ -34,6 +35,7 @@ export function createPhone(page, api) {
     typeText: (label, text) => getField(label).fill(text),
     openTab: (name) => getControl(name, 'tab').click(),
     restartApp: () => page.reload(),
+    advanceMinutes: (minuteCount) => callDevControl('advanceClock', minuteCount * MINUTE_MS),
     advanceDays: (dayCount) => callDevControl('advanceClock', dayCount * DAY_MS),
 
     /** `settings` may hold `isOffline`, `purchaseOutcome` and `permissionOutcome`. */
