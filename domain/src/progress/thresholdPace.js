@@ -1,7 +1,11 @@
+import { roundToStep } from '../numbers/numbers.js';
 import { convertThresholdToFiveKSec } from '../running/zones.js';
 import { convertToKm } from '../units/units.js';
 import { mapPeriods } from './periods.js';
 import { createSeries } from './series.js';
+
+// A threshold is stored in whole seconds per km, so its 5 km time is no more precise than this.
+const FIVE_K_STEP_SEC = 5;
 
 // Zones stay in effect until they change, so the line covers the period even without a change in it.
 function listEffectivePoints(history, startDate, today) {
@@ -20,7 +24,7 @@ export function summarizeThresholdPace(paces, { today, distanceUnit }) {
   const history = paces.map(({ date, thresholdPaceSecPerKm }) => ({
     date,
     value: Math.round(thresholdPaceSecPerKm * convertToKm(1, distanceUnit)),
-    fiveKSec: convertThresholdToFiveKSec(thresholdPaceSecPerKm),
+    fiveKSec: roundToStep(convertThresholdToFiveKSec(thresholdPaceSecPerKm), FIVE_K_STEP_SEC),
   }));
   return mapPeriods(today, (startDate) =>
     createSeries(listEffectivePoints(history, startDate, today), startDate),

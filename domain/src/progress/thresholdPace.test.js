@@ -26,3 +26,11 @@ test('measures the change in seconds per mile for an athlete who uses miles', ()
 
   assert.equal(all.change, -13);
 });
+
+test('converts the rounded threshold of a 35:00 5K back to 35:00', () => {
+  const paces = [{ date: '2027-01-04', thresholdPaceSecPerKm: 445 }];
+
+  const { all } = summarizeThresholdPace(paces, { today: '2027-01-04', distanceUnit: 'km' });
+
+  assert.equal(all.points[0].fiveKSec, 35 * 60);
+});
