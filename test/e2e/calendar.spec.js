@@ -57,15 +57,19 @@ test('Undo restores a skipped session', async ({ phone }) => {
   await expect(phone.getControl('Wednesday: Easy run, Planned')).toBeVisible();
 });
 
-test('a free athlete adds a lift to come and a run from last week', async ({ phone }) => {
+test('a free athlete adds a lift to come', async ({ phone }) => {
   await openCalendar(phone, 'free');
 
   await phone.pressControl('Nothing planned. Add a session on Thursday');
   await phone.pressControl('Lift', 'radio');
   await phone.pressControl('Add to my week');
   await expect(phone.getControl('Thursday: Full body, Planned')).toBeVisible();
+});
 
+test('a free athlete adds a run from last week', async ({ phone }) => {
+  await openCalendar(phone, 'free');
   await phone.pressControl('Previous week');
+
   await phone.pressControl('Nothing logged. Add a session on Saturday');
   await phone.pressControl('Enter distance and time');
   await phone.typeText('Distance', '8');
