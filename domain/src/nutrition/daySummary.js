@@ -4,6 +4,8 @@ import { hasItems, isDayOfMealsComplete, sumEatenNutrients, sumMealNutrients } f
 import { listMenuMisses } from './menuAccuracy.js';
 import { KCAL_PER_GRAM } from './targets.js';
 
+const MIN_LOGGED_MEAL_COUNT = 3;
+
 /** `meals` are the four of `date`. Only a full day with a planned dish has `misses`. */
 export function summarizeNutritionDay({ date, today, meals, targetsList, sessions, weeks }) {
   const targets = resolveDayTargets({ date, today, targetsList, sessions, weeks, meals });
@@ -13,11 +15,15 @@ export function summarizeNutritionDay({ date, today, meals, targetsList, session
   return { date, meals, targets, planned, eaten: sumEatenNutrients(meals), hasMenu, misses };
 }
 
-/** Returns the `days` with a checked meal. An unfinished `today` would pull an average down. */
+function isDayLogged({ date, meals }, today) {
+  if (isDayOfMealsComplete(meals)) return true;
+  const checkedCount = meals.filter((meal) => meal.checked).length;
+  return date < today && checkedCount >= MIN_LOGGED_MEAL_COUNT;
+}
+
+/** Leaves out partly logged `days`, which would pull an average down. */
 export function listLoggedDays(days, today) {
-  return days.filter(({ date, meals }) =>
-    date < today ? meals.some((meal) => meal.checked) : isDayOfMealsComplete(meals),
-  );
+  return days.filter((day) => isDayLogged(day, today));
 }
 
 function calculateMean(days, getAmount) {

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { TODAY } from '../../../test/factories/athletes.js';
-import { summarizeNutritionWeek } from './daySummary.js';
+import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { buildMeal } from '@kilomile/test/factories/meals.js';
+import { listLoggedDays, summarizeNutritionWeek } from './daySummary.js';
+
+const YESTERDAY = '2027-01-03';
 
 function buildUpcomingDay(kcal) {
   return {
@@ -13,6 +16,13 @@ function buildUpcomingDay(kcal) {
   };
 }
 
+function buildDay(date, checkedBySlot) {
+  const meals = Object.entries(checkedBySlot).map(([slot, checked]) =>
+    buildMeal({ date, slot, checked }),
+  );
+  return { date, meals };
+}
+
 test('averages planned kcal over the days that have food', () => {
   const days = [2400, 2600, 0].map(buildUpcomingDay);
 
@@ -22,3 +32,24 @@ test('averages planned kcal over the days that have food', () => {
 test('has no average of eaten kcal before a day is logged', () => {
   assert.equal(summarizeNutritionWeek([buildUpcomingDay(2400)], TODAY).eatenKcal, null);
 });
+
+const THREE_OF_FOUR_CHECKED = { breakfast: true, lunch: true, snack: true, dinner: false };
+const LOGGED_DAY_CASES = [
+  ['leaves out a past day with only breakfast', YESTERDAY, { breakfast: true }, 0],
+  [
+    'leaves out a past day with two of three meals checked',
+    YESTERDAY,
+    { breakfast: true, lunch: false, dinner: true },
+    0,
+  ],
+  ['counts a past day with three of four meals checked', YESTERDAY, THREE_OF_FOUR_CHECKED, 1],
+  ['counts a complete past day of two meals', YESTERDAY, { lunch: true, dinner: true }, 1],
+  ['leaves out today with three of four meals checked', TODAY, THREE_OF_FOUR_CHECKED, 0],
+  ['counts today once it is complete', TODAY, { lunch: true, dinner: true }, 1],
+];
+
+for (const [title, date, checkedBySlot, expectedCount] of LOGGED_DAY_CASES) {
+  test(title, () => {
+    assert.equal(listLoggedDays([buildDay(date, checkedBySlot)], TODAY).length, expectedCount);
+  });
+}

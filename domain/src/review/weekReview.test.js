@@ -25,9 +25,12 @@ function reviewWeek(valuesByType) {
   return calculateWeekReview(createRecordSet(changes), { startDate: MONDAY, today: SUNDAY });
 }
 
-function buildMeal({ date, slot = 'lunch', kcal, checked = true, dayTargets }) {
-  const items = [{ kcal, proteinG: 0, carbsG: 0, fatG: 0 }];
-  return { ...createMeal({ date, slot, items, dayTargets }), checked };
+/** Returns a checked meal for each entry of `kcalBySlot`. */
+function buildMeals(date, kcalBySlot, dayTargets) {
+  return Object.entries(kcalBySlot).map(([slot, kcal]) => {
+    const items = [{ kcal, proteinG: 0, carbsG: 0, fatG: 0 }];
+    return { ...createMeal({ date, slot, items, dayTargets }), checked: true };
+  });
 }
 
 test('counts the logged sets against the planned ones', () => {
@@ -68,30 +71,40 @@ test('gives the distance of the week before', () => {
   assert.equal(reviewWeek({ session: [lastRun] }).distanceKm.previous, 7);
 });
 
-test('averages checked meals over the days that have any', () => {
+test('averages intake over the fully logged days', () => {
   const { intakeKcal } = reviewWeek({
     meal: [
-      buildMeal({ date: MONDAY, kcal: 2600 }),
-      buildMeal({ date: TUESDAY, kcal: 2800 }),
-      buildMeal({ date: TUESDAY, slot: 'dinner', kcal: 900, checked: false }),
+      ...buildMeals(MONDAY, { lunch: 1200, dinner: 1400 }),
+      ...buildMeals(TUESDAY, { lunch: 1300, dinner: 1500 }),
+      ...buildMeals('2027-01-06', { breakfast: 600 }),
     ],
   });
 
   assert.deepEqual(intakeKcal, { actual: 2700, planned: 2759, dayCount: 2, previous: null });
 });
 
+test('leaves an unchecked meal out of the intake', () => {
+  const [snack, ...meals] = buildMeals(MONDAY, {
+    snack: 400,
+    breakfast: 700,
+    lunch: 800,
+    dinner: 900,
+  });
+
+  const { intakeKcal } = reviewWeek({ meal: [{ ...snack, checked: false }, ...meals] });
+
+  assert.equal(intakeKcal.actual, 2400);
+});
+
 test('leaves an unfinished today out of the intake', () => {
-  assert.equal(
-    reviewWeek({ meal: [buildMeal({ date: SUNDAY, kcal: 600 })] }).intakeKcal.actual,
-    null,
-  );
+  assert.equal(reviewWeek({ meal: buildMeals(SUNDAY, { lunch: 600 }) }).intakeKcal.actual, null);
 });
 
 test('compares intake with the target that the day had', () => {
   const dayTargets = { kcal: 3111, proteinG: 144, carbsG: 490, fatG: 64 };
 
   const { intakeKcal } = reviewWeek({
-    meal: [buildMeal({ date: MONDAY, kcal: 3000, dayTargets })],
+    meal: buildMeals(MONDAY, { lunch: 1500, dinner: 1500 }, dayTargets),
   });
 
   assert.equal(intakeKcal.planned, 3111);

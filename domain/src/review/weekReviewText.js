@@ -57,7 +57,7 @@ function describeVolume(measure, scale) {
 function describeIntake(intake, scale) {
   const description = describeVolume(intake, scale);
   if (intake.dayCount === 0)
-    return { ...description, title: 'Intake', planText: 'No meals checked' };
+    return { ...description, title: 'Intake', planText: 'No full day logged' };
   return {
     ...description,
     title: `Intake · ${formatCount(intake.dayCount, 'day')}`,

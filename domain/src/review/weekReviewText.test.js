@@ -51,6 +51,10 @@ test('shows no change for a measure that was not logged', () => {
   assert.equal(describeMeasure('intake').changeText, null);
 });
 
+test('says when no day counts toward the intake', () => {
+  assert.equal(describeMeasure('intake').planText, 'No full day logged');
+});
+
 test('shares the week’s totals', () => {
   assert.deepEqual(createWeekAchievement(ACHIEVEMENT_INPUT), {
     kind: 'week',
