@@ -3,9 +3,10 @@ import { DAYS_PER_WEEK, addDays, countDaysBetween } from '../../dates/dates.js';
 import { prescribeLifts } from '../lifting/liftVolume.js';
 import { placeOnRemainingDays } from '../scheduling/remainingDays.js';
 import { createWeekLayout, getRaceDay, listTrainingDays } from '../scheduling/weekLayout.js';
-import { createSession, isSessionStarted, sortSessions } from '../sessions.js';
+import { createSession, filterWeekSessions, isSessionStarted, sortSessions } from '../sessions.js';
 import { listReplanChanges } from './adjustments.js';
 import { findBaseSlots, recordKeptSessions } from './keptSessions.js';
+import { limitEntries, listScheduledEntries } from './partialWeek.js';
 import { getExerciseLimits } from './planInputs.js';
 import { matchSessions } from './sessionMatching.js';
 import { prescribeWeek, summarizePrescription } from './weekPrescription.js';
@@ -53,7 +54,11 @@ function placeOpenEntries(week, { entries, sessionsByOrder, fixedSessions, fromD
   );
   const days = listTrainingDays(week).filter((day) => day >= firstDay && !busyDays.has(day));
   const entryCount = Math.min(days.length, Math.max(0, DAYS_PER_WEEK - 1 - busyDays.size));
-  const freeEntries = trainingEntries.filter((entry) => !isPinned(entry)).slice(0, entryCount);
+  const unpinnedEntries = trainingEntries.filter((entry) => !isPinned(entry));
+  const freeEntries = limitEntries(unpinnedEntries, {
+    maxCount: entryCount,
+    existingEntries: [...filterWeekSessions(fixedSessions, week.id), ...pinnedEntries, ...races],
+  });
 
   return [
     ...races,
@@ -104,7 +109,7 @@ export function planWeekSessions(week, { storedWeek, sessions = [], today = week
   );
 
   const layout = createWeekLayout(week);
-  const scheduledEntries = layout.filter(({ day }) => day >= getDay(week, week.firstDate));
+  const scheduledEntries = listScheduledEntries(week, layout);
   const keptSessionsByOrder = matchSessions(scheduledEntries, keptSessions);
   const openEntries = scheduledEntries.filter(({ order }) => !keptSessionsByOrder.has(order));
   const sessionsByOrder = matchSessions(openEntries, ownSessions.filter(isReplaceable));
