@@ -211,15 +211,15 @@ test('the sets, technique sheet, swaps and summary show no kg to an athlete in p
     await expect(phone.getText(/\b(kg|km)\b/i)).toHaveCount(0);
   }
 
-  await expectOnlyPounds(/^Each side: .* lb$/);
+  await expectOnlyPounds(/^Each side: .*\slb$/);
   await pressRow(phone, 'Bench press');
   await expectOnlyPounds('Common mistakes');
   await phone.pressControl('History', 'radio');
-  await expectOnlyPounds(/^126.77 lb × 8, 8/);
+  await expectOnlyPounds(/^126.77\slb × 8, 8/);
   await phone.pressControl('Close');
   await phone.pressControl('Options for Bench press');
   await phone.pressControl('Swap exercise');
-  await expectOnlyPounds(/ lb · Dumbbells, Bench$/);
+  await expectOnlyPounds(/\slb · Dumbbells, Bench$/);
   await phone.pressControl('Close');
   await finishWorkout(phone);
   await expectOnlyPounds(/^Bench press record/);

@@ -25,7 +25,7 @@ function createAmountSchema({ min = 0, max, unit }) {
   return createNumberSchema({
     min,
     max,
-    message: `Enter ${min} to ${formatNumber(max)}\u00a0${unit}.`,
+    message: `Enter ${min} to ${formatNumber(max)} ${unit}.`,
   });
 }
 

@@ -4,9 +4,22 @@ import { TYPOGRAPHY, useTheme } from '../../theme/index.js';
 const LARGE_FONT_SIZE = 20;
 const MAX_SCALE = 2;
 const MAX_LARGE_TEXT_SCALE = 1.4;
+const SPACE_BEFORE_UNIT = /(\d) (?=%|\/|(?:kcal|kg|lb|km|mi|min|g|s)\b)/g;
+
+// A no-break space keeps a number and its unit on one line.
+function joinUnits(text) {
+  return text.replace(SPACE_BEFORE_UNIT, '$1\u00a0');
+}
 
 /** `variant` names a TYPOGRAPHY style and `color` a theme colour. */
-export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  children,
+  ...textProps
+}) {
   const { colors } = useTheme();
   const typography = TYPOGRAPHY[variant];
 
@@ -17,6 +30,8 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
       }
       style={[typography, { color: colors[color], textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? joinUnits(children) : children}
+    </Text>
   );
 }
