@@ -7,8 +7,7 @@ import {
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useServices, useStores, useSyncStore } from '../../stores/AppContext.js';
-
-const CHECK_PULSE_INTENSITY = 2;
+import { PULSE_INTENSITY } from '../../theme/index.js';
 
 /** Returns the actions on the set rows of `slot`. Each resolves once the change is stored. */
 export function useSetLogging({ session, slot, setLogs }) {
@@ -26,7 +25,7 @@ export function useSetLogging({ session, slot, setLogs }) {
   }
 
   async function logSet(row) {
-    haptics.playPulse(CHECK_PULSE_INTENSITY);
+    haptics.playPulse(PULSE_INTENSITY.confirmation);
     const startedAt = clock.getNow().toISOString();
     const isSaved = await saveSet(row, startedAt);
     if (isSaved && session.state !== 'done') {

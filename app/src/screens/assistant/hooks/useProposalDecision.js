@@ -3,6 +3,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useServices } from '../../../stores/AppContext.js';
+import { PULSE_INTENSITY } from '../../../theme/index.js';
 
 export function useProposalDecision(message) {
   const { haptics } = useServices();
@@ -10,7 +11,7 @@ export function useProposalDecision(message) {
   const status = useRecords((records) => getProposalStatus(message, records));
 
   const [saveDecision] = useAsyncAction(async (op, payload) => {
-    if (await dispatchOperation(op, payload)) haptics.playPulse(2);
+    if (await dispatchOperation(op, payload)) haptics.playPulse(PULSE_INTENSITY.confirmation);
   });
 
   return {

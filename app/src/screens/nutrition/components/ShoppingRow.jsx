@@ -4,7 +4,7 @@ import { AppText, CheckMark, PressableScale } from '../../../components/index.js
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useProfile, useRecords } from '../../../hooks/useRecords.js';
 import { useServices } from '../../../stores/AppContext.js';
-import { SPACING } from '../../../theme/index.js';
+import { PULSE_INTENSITY, SPACING } from '../../../theme/index.js';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
 
 export function ShoppingRow({ entry, startDate }) {
@@ -18,7 +18,7 @@ export function ShoppingRow({ entry, startDate }) {
   const color = isChecked ? 'textSecondary' : 'text';
 
   function toggleCheck() {
-    haptics.playPulse(1);
+    haptics.playPulse(PULSE_INTENSITY.selection);
     dispatchOperation('checkShoppingItem', {
       startDate,
       foodId,

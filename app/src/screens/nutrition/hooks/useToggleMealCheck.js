@@ -1,5 +1,6 @@
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useServices } from '../../../stores/AppContext.js';
+import { PULSE_INTENSITY } from '../../../theme/index.js';
 import { useCelebrateMealDay } from '../../celebration/useCelebrateMealDay.js';
 
 export function useToggleMealCheck() {
@@ -11,7 +12,7 @@ export function useToggleMealCheck() {
     const checkedAt = meal.checked ? null : clock.getNow().toISOString();
     const isSaved = await dispatchOperation('checkMeal', { meal, checkedAt });
     if (!isSaved || meal.checked) return;
-    haptics.playPulse(2);
+    haptics.playPulse(PULSE_INTENSITY.confirmation);
     await celebrateMealDay(meal.date);
   };
 }

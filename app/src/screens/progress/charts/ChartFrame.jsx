@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { useServices } from '../../../stores/AppContext.js';
+import { PULSE_INTENSITY } from '../../../theme/index.js';
 import { DateAxis } from './DateAxis.jsx';
 
 const VALUE_AXIS_WIDTH = 34;
@@ -29,7 +30,7 @@ export function ChartFrame({
 
   function selectPoint(point) {
     if (point === selectedPoint) return;
-    haptics.playPulse(1);
+    haptics.playPulse(PULSE_INTENSITY.selection);
     onSelect(point);
   }
 

@@ -5,11 +5,10 @@ import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useRecord } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useServices } from '../../../stores/AppContext.js';
-import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
+import { PULSE_INTENSITY, RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 
 const QUESTION = 'How does your body feel?';
 const ICONS_BY_FEELING = { fresh: 'battery-full', okay: 'battery-half', sore: 'bandage' };
-const PULSE_INTENSITY = 2;
 
 /** One tap makes today, a planned rest day, count for the streak. */
 export function RecoveryCheck() {
@@ -20,7 +19,7 @@ export function RecoveryCheck() {
   const recoveryCheck = useRecord('recoveryCheck', date);
 
   function logFeeling(feeling) {
-    haptics.playPulse(PULSE_INTENSITY);
+    haptics.playPulse(PULSE_INTENSITY.confirmation);
     dispatchOperation('logRecoveryCheck', { date, feeling });
   }
 

@@ -3,10 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { Button } from '../../../components/index.js';
 import { useClockValue } from '../../../hooks/useClockValue.js';
 import { useServices } from '../../../stores/AppContext.js';
+import { PULSE_INTENSITY } from '../../../theme/index.js';
 import { CountdownPanel } from './CountdownPanel.jsx';
 import { KeepAwake } from './KeepAwake.jsx';
-
-const PHASE_PULSE_INTENSITY = 4;
 
 export function HoldCountdown({ startedAt, holdSec, isUnilateral, onEnd }) {
   const { haptics } = useServices();
@@ -14,7 +13,7 @@ export function HoldCountdown({ startedAt, holdSec, isUnilateral, onEnd }) {
   const phase = getHoldPhase({ holdSec, isUnilateral, elapsedSec });
 
   const handlePhaseChange = useEffectEvent(() => {
-    haptics.playPulse(PHASE_PULSE_INTENSITY);
+    haptics.playPulse(PULSE_INTENSITY.timer);
     if (!phase) onEnd(holdSec);
   });
 

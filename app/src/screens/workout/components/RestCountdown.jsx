@@ -11,11 +11,10 @@ import { Button } from '../../../components/index.js';
 import { useClockValue } from '../../../hooks/useClockValue.js';
 import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
 import { useServices } from '../../../stores/AppContext.js';
-import { SPACING, useTheme } from '../../../theme/index.js';
+import { PULSE_INTENSITY, SPACING, useTheme } from '../../../theme/index.js';
 import { useUpdateExercisePreference } from '../useUpdateExercisePreference.js';
 import { CountdownPanel } from './CountdownPanel.jsx';
 
-const END_PULSE_INTENSITY = 4;
 const ADJUSTMENTS = [
   { stepCount: -1, label: `−${REST_STEP_SEC}`, description: `Rest ${REST_STEP_SEC} seconds less` },
   { stepCount: 1, label: `+${REST_STEP_SEC}`, description: `Rest ${REST_STEP_SEC} seconds more` },
@@ -37,7 +36,7 @@ export function RestCountdown({ storedTimer, onChange }) {
   );
 
   const endRest = useEffectEvent(() => {
-    haptics.playPulse(END_PULSE_INTENSITY);
+    haptics.playPulse(PULSE_INTENSITY.timer);
     AccessibilityInfo.announceForAccessibility('Rest is over');
     onChange(null);
   });
