@@ -1,25 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS, SPACING, useTheme } from '../../theme/index.js';
+import { SPACING } from '../../theme/index.js';
 import { ListRow } from '../layout/ListRow.jsx';
 import { CheckMark } from './CheckMark.jsx';
-import { PressableScale } from './PressableScale.jsx';
+import { RadioCard } from './RadioCard.jsx';
 
-/** A large option. `role` is 'radio', or 'checkbox' where several can be chosen. */
-export function ChoiceTile({ icon, color, title, subtitle, isSelected, role = 'radio', onPress }) {
-  const { colors, shadows } = useTheme();
-  const surface = {
-    backgroundColor: colors.card,
-    borderColor: isSelected ? colors.primary : colors.border,
-    boxShadow: shadows.card,
-  };
-
+/** A radio option that fills a row. */
+export function ChoiceTile({ icon, color, title, subtitle, isSelected, onPress }) {
   return (
-    <PressableScale
-      role={role}
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-      style={[styles.tile, surface]}
-    >
+    <RadioCard isSelected={isSelected} onPress={onPress} style={styles.tile}>
       <ListRow
         icon={icon}
         color={color}
@@ -27,10 +15,10 @@ export function ChoiceTile({ icon, color, title, subtitle, isSelected, role = 'r
         subtitle={subtitle}
         trailing={<CheckMark isChecked={isSelected} />}
       />
-    </PressableScale>
+    </RadioCard>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.card, borderWidth: 2 },
+  tile: { paddingHorizontal: SPACING.lg },
 });

@@ -1,10 +1,10 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/index.js';
-import { AppText } from '../base/AppText.jsx';
 import { Button } from '../controls/Button.jsx';
 import { ScreenFrame } from '../layout/ScreenFrame.jsx';
 import { EmptyState } from './EmptyState.jsx';
+import { ErrorCode } from './ErrorCode.jsx';
 
 /** Replaces a tree that failed to render. Retry mounts it again. */
 export class ErrorBoundary extends Component {
@@ -33,9 +33,7 @@ export class ErrorBoundary extends Component {
               icon="refresh"
               onPress={() => this.setState({ hasFailed: false })}
             />
-            <AppText variant="caption" color="textSecondary" align="center">
-              Code: app_crash
-            </AppText>
+            <ErrorCode code="app_crash" align="center" />
           </EmptyState>
         </View>
       </ScreenFrame>

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { convertToAppError } from '../../stores/errorStore.js';
 import { SPACING } from '../../theme/index.js';
-import { AppText } from '../base/AppText.jsx';
 import { Button } from '../controls/Button.jsx';
 import { EmptyState } from './EmptyState.jsx';
+import { ErrorCode } from './ErrorCode.jsx';
 
 /** Fills a screen whose read of the phone's database failed with `error`. */
 export function HistoryErrorState({ error, onRetry }) {
@@ -15,9 +15,7 @@ export function HistoryErrorState({ error, onRetry }) {
         message="It’s all still saved. Try again."
       >
         <Button label="Retry" icon="refresh" onPress={onRetry} />
-        <AppText variant="caption" color="textSecondary" align="center">
-          {`Code: ${convertToAppError(error).code}`}
-        </AppText>
+        <ErrorCode code={convertToAppError(error).code} align="center" />
       </EmptyState>
     </View>
   );

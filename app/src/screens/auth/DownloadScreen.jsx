@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AppText, EmptyState, ProgressBar, Screen } from '../../components/index.js';
+import { EmptyState, ErrorCode, ProgressBar, Screen } from '../../components/index.js';
 import { useSyncStore } from '../../stores/AppContext.js';
 import { SPACING } from '../../theme/index.js';
 import { DownloadErrorActions } from './components/DownloadErrorActions.jsx';
@@ -17,9 +17,7 @@ export function DownloadScreen() {
           title={syncError.message}
           message="Your account needs to download once. It continues where it stopped."
         >
-          <AppText variant="caption" color="textSecondary" align="center">
-            {`Code: ${syncError.code}`}
-          </AppText>
+          <ErrorCode code={syncError.code} align="center" />
         </EmptyState>
       </Screen>
     );

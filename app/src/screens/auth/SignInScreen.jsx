@@ -7,11 +7,11 @@ import {
   Banner,
   Button,
   CornerGlows,
+  EmailField,
   FormField,
   Logo,
   Row,
   Screen,
-  TextField,
 } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useAuthStore } from '../../stores/AppContext.js';
@@ -43,16 +43,11 @@ export function SignInScreen({ navigation }) {
   const footer = (
     <View style={styles.form}>
       <FormField
-        as={TextField}
+        as={EmailField}
         control={control}
         name="email"
         label="Email"
-        icon="mail-outline"
-        placeholder="you@example.com"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
+
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />

@@ -1,18 +1,12 @@
-import {
-  MEAL_SLOT_LABELS,
-  findRecipe,
-  formatRelativeDay,
-  getMealName,
-  hasItems,
-} from '@kilomile/domain';
+import { MEAL_SLOT_LABELS, formatRelativeDay, getMealName, hasItems } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, ListCard, Row, Screen, ScreenHeader } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
-import { DishTile } from './components/DishTile.jsx';
 import { EditableItemRow } from './components/EditableItemRow.jsx';
 import { EditItemSheet } from './components/EditItemSheet.jsx';
 import { MealSummaryCard } from './components/MealSummaryCard.jsx';
+import { MealTile } from './components/MealTile.jsx';
 import { useMeal } from './hooks/useMeal.js';
 import { useMealEditor } from './hooks/useMealEditor.js';
 
@@ -38,7 +32,7 @@ export function MealScreen({ navigation, route }) {
       overline={`${formatRelativeDay(date, useToday())} · ${MEAL_SLOT_LABELS[slot]}`}
       title={getMealName(meal)}
     >
-      <DishTile dishType={findRecipe(meal.recipeId)?.dishType} />
+      <MealTile meal={meal} />
     </ScreenHeader>
   );
   const footer = (

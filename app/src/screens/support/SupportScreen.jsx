@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
   ConfirmSheet,
+  EmailField,
   FormField,
   HERO_TONES,
   HeroCard,
@@ -60,18 +61,7 @@ export function SupportScreen({ navigation, route }) {
         message={accountEmail ? `We’ll reply to ${accountEmail}` : 'We’ll reply by email'}
       />
       {!accountEmail && (
-        <FormField
-          as={TextField}
-          control={control}
-          name="email"
-          label="Your email"
-          icon="mail-outline"
-          placeholder="you@example.com"
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="email"
-          autoCorrect={false}
-        />
+        <FormField as={EmailField} control={control} name="email" label="Your email" />
       )}
       <FormField
         as={TextField}

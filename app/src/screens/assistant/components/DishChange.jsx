@@ -1,14 +1,14 @@
-import { findRecipe, getMealName, hasItems } from '@kilomile/domain';
+import { getMealName, hasItems } from '@kilomile/domain';
 import { ListRow } from '../../../components/index.js';
-import { DishTile } from '../../nutrition/components/DishTile.jsx';
 import { ItemList } from '../../nutrition/components/ItemList.jsx';
+import { MealTile } from '../../nutrition/components/MealTile.jsx';
 
 /** `change` is an entry of `replaceMealItems` that replaces the whole dish. */
 export function DishChange({ change: { before, after } }) {
   return (
     <>
       <ListRow
-        leading={<DishTile dishType={findRecipe(after.recipeId)?.dishType} size={48} />}
+        leading={<MealTile meal={after} size={48} />}
         title={getMealName(after)}
         titleColor="success"
         subtitle={hasItems(before) ? `replaces ${getMealName(before)}` : undefined}

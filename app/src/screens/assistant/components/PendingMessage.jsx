@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { AppText, Button, IconButton, Row } from '../../../components/index.js';
+import { AppText, Button, ErrorCode, IconButton, Row } from '../../../components/index.js';
 import { ASSISTANT_DETAILS } from '../assistantDetails.js';
 import { AthleteMessage } from './AthleteMessage.jsx';
 import { TypingIndicator } from './TypingIndicator.jsx';
@@ -29,13 +29,7 @@ export function PendingMessage({
         <AppText variant="captionStrong" color="danger" align="right">
           {error?.message ?? 'This wasn’t answered.'}
         </AppText>
-        {error && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            align="right"
-          >{`Code: ${error.code}`}</AppText>
-        )}
+        {error && <ErrorCode code={error.code} align="right" />}
       </View>
       <Row justify="flex-end" isWrapping>
         {error && (

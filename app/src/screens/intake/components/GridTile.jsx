@@ -1,22 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { AppText, CheckMark, IconTile, PressableScale, Row } from '../../../components/index.js';
-import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
+import { AppText, CheckMark, IconTile, RadioCard, Row } from '../../../components/index.js';
+import { SPACING } from '../../../theme/index.js';
 
 export function GridTile({ icon, color, title, isSelected, onPress }) {
-  const { colors, shadows } = useTheme();
-  const surface = {
-    backgroundColor: colors.card,
-    borderColor: isSelected ? colors.primary : colors.border,
-    boxShadow: shadows.card,
-  };
-
   return (
-    <PressableScale
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.tile, surface]}
-    >
+    <RadioCard isSelected={isSelected} onPress={onPress} style={styles.tile}>
       <Row justify="space-between" align="flex-start">
         <IconTile icon={icon} color={color} />
         <CheckMark isChecked={isSelected} />
@@ -24,17 +12,10 @@ export function GridTile({ icon, color, title, isSelected, onPress }) {
       <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
         {title}
       </AppText>
-    </PressableScale>
+    </RadioCard>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 2,
-  },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.sm, padding: SPACING.md },
 });

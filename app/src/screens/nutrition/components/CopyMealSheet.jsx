@@ -1,11 +1,11 @@
-import { findRecipe, formatRelativeDay, getMealName, hasItems, sortBy } from '@kilomile/domain';
+import { formatRelativeDay, getMealName, hasItems, sortBy } from '@kilomile/domain';
 import { useState } from 'react';
 import { DividedList, EmptyState, Icon, ListRow, Sheet } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useRecentMeals } from '../hooks/useRecentMeals.js';
 import { formatMealKcal } from '../mealText.js';
-import { DishTile } from './DishTile.jsx';
 import { MealSlotControl } from './MealSlotControl.jsx';
+import { MealTile } from './MealTile.jsx';
 
 /** Offers the meals of other recent days in place of `meal`. */
 export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
@@ -38,7 +38,7 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
         {newestFirst.map((other) => (
           <ListRow
             key={other.id}
-            leading={<DishTile dishType={findRecipe(other.recipeId)?.dishType} />}
+            leading={<MealTile meal={other} />}
             title={getMealName(other)}
             subtitle={`${formatRelativeDay(other.date, today)} · ${formatMealKcal(other)}`}
             trailing={<Icon name="copy-outline" size={18} color="textSecondary" />}

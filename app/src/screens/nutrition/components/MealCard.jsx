@@ -1,16 +1,16 @@
-import { MEAL_SLOT_LABELS, findRecipe, getMealName, sumNutrients } from '@kilomile/domain';
+import { MEAL_SLOT_LABELS, getMealName, sumNutrients } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Icon } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 import { formatMealKcal } from '../mealText.js';
-import { DishTile } from './DishTile.jsx';
 import { ItemList } from './ItemList.jsx';
 import { MacroPills } from './MacroPills.jsx';
 import { MealActionButton } from './MealActionButton.jsx';
 import { MealActions } from './MealActions.jsx';
 import { MealHeading } from './MealHeading.jsx';
+import { MealTile } from './MealTile.jsx';
 
 const NEXT_MEAL_TINT_OPACITY = 0.08;
 
@@ -35,7 +35,7 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
           subtitle={`${MEAL_SLOT_LABELS[meal.slot]} · ${formatMealKcal(meal)}`}
           icon={
             isExpanded ? (
-              <DishTile dishType={findRecipe(meal.recipeId)?.dishType} />
+              <MealTile meal={meal} />
             ) : (
               <Icon name="chevron-down" size={18} color="textSecondary" />
             )

@@ -1,6 +1,5 @@
 import {
   MEAL_SLOT_LABELS,
-  findRecipe,
   formatDate,
   formatNumber,
   formatSignedNumber,
@@ -11,8 +10,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, Pill, PressableScale, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { formatKcal, formatMealKcal } from '../mealText.js';
-import { DishTile } from './DishTile.jsx';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
+import { MealTile } from './MealTile.jsx';
 
 export function WeekDayCard({ day, onPress }) {
   const { date, meals, planned, targets } = day;
@@ -41,7 +40,7 @@ export function WeekDayCard({ day, onPress }) {
         </Row>
         {filledMeals.map((meal) => (
           <Row key={meal.id} gap="md">
-            <DishTile dishType={findRecipe(meal.recipeId)?.dishType} />
+            <MealTile meal={meal} />
             <View style={styles.fill}>
               <AppText numberOfLines={2}>{getMealName(meal)}</AppText>
               <AppText

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Card, Row, Skeleton } from '../../../components/index.js';
+import { AppText, Button, Card, ErrorCode, Row, Skeleton } from '../../../components/index.js';
 import { useSyncStore } from '../../../stores/AppContext.js';
 import { SPACING, useTheme } from '../../../theme/index.js';
 
@@ -19,9 +19,7 @@ export function PlanCard({ price, errorCode, onRetry }) {
             <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="bodyStrong">
               {isOnline ? 'The price didn’t load' : 'You’re offline'}
             </AppText>
-            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="textSecondary">
-              {`Code: ${errorCode}`}
-            </AppText>
+            <ErrorCode code={errorCode} maxFontSizeMultiplier={MAX_FONT_SCALE} />
           </View>
           <Button label="Retry" icon="refresh" variant="secondary" isCompact onPress={onRetry} />
         </Row>
