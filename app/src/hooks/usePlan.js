@@ -12,6 +12,12 @@ export function useHasPlan() {
   return useRecords((records) => Object.keys(records.week).length > 0);
 }
 
+/** Returns whether this week or a later one is planned. */
+export function useHasCurrentPlan() {
+  const weekStart = getWeekStart(useToday());
+  return useRecordList('week', ({ startDate }) => startDate >= weekStart).length > 0;
+}
+
 /** Returns the plan's week that contains `date`, if there is one. */
 export function useWeek(date) {
   return useRecord('week', getWeekStart(date));

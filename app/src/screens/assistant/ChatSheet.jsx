@@ -6,8 +6,8 @@ import { useToday } from '../../hooks/useToday.js';
 import { ASSISTANT_DETAILS } from './assistantDetails.js';
 import { ChatFooter } from './components/ChatFooter.jsx';
 import { MessageList } from './components/MessageList.jsx';
+import { useOpenPlatePhoto } from './hooks/useOpenPlatePhoto.js';
 import { useOutbox } from './hooks/useOutbox.js';
-import { useOpenPlatePhoto } from './useOpenPlatePhoto.js';
 
 /** The outbox and the draft live here, outside the modal, so that closing the chat loses neither. */
 export function ChatSheet({ assistant, isOpen, onClose }) {

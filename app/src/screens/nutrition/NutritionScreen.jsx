@@ -21,7 +21,7 @@ import {
 } from '../../components/index.js';
 import { useLoadedDateRange } from '../../hooks/useLoadedDateRange.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useOpenPlatePhoto } from '../assistant/useOpenPlatePhoto.js';
+import { useOpenPlatePhoto } from '../assistant/hooks/useOpenPlatePhoto.js';
 import { DayView } from './components/DayView.jsx';
 import { ShoppingView } from './components/ShoppingView.jsx';
 import { WeekView } from './components/WeekView.jsx';

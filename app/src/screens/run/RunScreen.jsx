@@ -5,7 +5,7 @@ import {
   hasRunResult,
 } from '@kilomile/domain';
 import { Button, NoPlanCard, Screen, ScreenHeader } from '../../components/index.js';
-import { useHasCurrentPlan } from '../../hooks/useHasCurrentPlan.js';
+import { useHasCurrentPlan } from '../../hooks/usePlan.js';
 import { useToday } from '../../hooks/useToday.js';
 import { SessionList } from '../calendar/components/SessionList.jsx';
 import { LoggedRun } from './components/LoggedRun.jsx';

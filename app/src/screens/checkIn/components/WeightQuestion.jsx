@@ -1,7 +1,6 @@
 import { formatWeight } from '@kilomile/domain';
-import { FormField } from '../../../components/index.js';
+import { FormField, WeightField } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { WeightField } from '../../intake/components/WeightField.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 
 export function WeightQuestion({ control }) {

@@ -1,8 +1,13 @@
 import { DISTANCE_UNITS } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
-import { DurationField, FormField, Row, SectionLabel } from '../../../components/index.js';
-import { DistanceField } from './DistanceField.jsx';
-import { UnitPicker } from './UnitPicker.jsx';
+import {
+  DistanceField,
+  DurationField,
+  FormField,
+  Row,
+  SectionLabel,
+  UnitPicker,
+} from '../../../components/index.js';
 
 export function CurrentRunningFields({ control, distanceUnit }) {
   const distanceProps = { as: DistanceField, control, distanceUnit, style: styles.distance };

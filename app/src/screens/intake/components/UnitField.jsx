@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Field } from '../../../components/index.js';
+import { Field, UnitPicker } from '../../../components/index.js';
 import { SIZES } from '../../../theme/index.js';
-import { UnitPicker } from './UnitPicker.jsx';
 
 /** A UnitPicker that lines up with the input beside it. */
 export function UnitField(pickerProps) {

@@ -1,10 +1,9 @@
 import { HEIGHT_UNITS, SEXES, SEX_LABELS, WEIGHT_UNITS } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
-import { FormField, NumberField, Row, TextField } from '../../../components/index.js';
+import { FormField, NumberField, Row, TextField, WeightField } from '../../../components/index.js';
 import { ChoiceGrid } from '../components/ChoiceGrid.jsx';
 import { HeightField } from '../components/HeightField.jsx';
 import { UnitField } from '../components/UnitField.jsx';
-import { WeightField } from '../components/WeightField.jsx';
 
 const SEX_OPTIONS = SEXES.map((sex) => ({ value: sex, icon: sex, title: SEX_LABELS[sex] }));
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ConfirmSheet, Divider, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SPACING } from '../../../theme/index.js';
-import { useOpenPlatePhoto } from '../../assistant/useOpenPlatePhoto.js';
+import { useOpenPlatePhoto } from '../../assistant/hooks/useOpenPlatePhoto.js';
 import { useAnotherDish } from '../hooks/useMenuRequest.js';
 import { MealActionButton } from './MealActionButton.jsx';
 import { RecipeSheet } from './RecipeSheet.jsx';

@@ -1,5 +1,4 @@
-import { Field, SegmentedControl } from '../../../components/index.js';
-import { DistanceField } from '../../intake/components/DistanceField.jsx';
+import { DistanceField, Field, SegmentedControl } from '../../../components/index.js';
 import { RACE_OPTIONS } from './raceOptions.js';
 
 export function RaceDistanceField({ value, onChange, ...fieldProps }) {

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AppText, Card, IconTile, Row } from '../../../components/index.js';
-import { UnitPicker } from '../../intake/components/UnitPicker.jsx';
+import { AppText, Card, IconTile, Row, UnitPicker } from '../../../components/index.js';
 
 /** Chooses one of `units`, above an `example` of the athlete's own in the chosen unit. */
 export function UnitCard({ icon, color, title, example, exampleLabel, ...pickerProps }) {

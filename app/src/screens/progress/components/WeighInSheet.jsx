@@ -1,12 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { calculateTargets, formatNumber, formatWeight, profileSchema } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
-import { Button, FormField, Sheet, showToast } from '../../../components/index.js';
+import { Button, FormField, Sheet, WeightField, showToast } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useUpdateProfile } from '../../../hooks/useUpdateProfile.js';
-import { WeightField } from '../../intake/components/WeightField.jsx';
 
 const weighInSchema = profileSchema.pick(['weightKg']);
 

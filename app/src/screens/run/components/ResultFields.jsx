@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
-import { DurationField, FormField } from '../../../components/index.js';
-import { DistanceField } from '../../intake/components/DistanceField.jsx';
+import { DistanceField, DurationField, FormField } from '../../../components/index.js';
 
 export function ResultFields({ control, distanceUnit }) {
   // The pace error belongs to the time, so a new distance must validate the time again.

@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK, addDays, formatLongDate } from '@kilomile/domain';
 import { Card, EmptyState, NoPlanCard, Screen, ScreenHeader } from '../../../components/index.js';
-import { useHasCurrentPlan } from '../../../hooks/useHasCurrentPlan.js';
+import { useHasCurrentPlan } from '../../../hooks/usePlan.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { Notices } from '../../notices/Notices.jsx';
 import { EmptyWorkoutButton } from './EmptyWorkoutButton.jsx';

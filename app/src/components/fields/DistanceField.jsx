@@ -1,5 +1,5 @@
 import { convertToKm } from '@kilomile/domain';
-import { NumberField } from '../../../components/index.js';
+import { NumberField } from './NumberField.jsx';
 
 /** `value` is in kilometres, whatever `distanceUnit` it is typed in. */
 export function DistanceField({ distanceUnit, ...fieldProps }) {

@@ -1,5 +1,5 @@
 import { convertToKg } from '@kilomile/domain';
-import { NumberField } from '../../../components/index.js';
+import { NumberField } from './NumberField.jsx';
 
 /** `value` is in kilograms, whatever `weightUnit` it is typed in. */
 export function WeightField({ weightUnit, ...fieldProps }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePremiumGate } from '../../hooks/usePremium.js';
+import { usePremiumGate } from '../../../hooks/usePremium.js';
 
 /** Returns `openPlatePhoto({ date, slot })`. Without a `slot`, the first unchecked meal is chosen. */
 export function useOpenPlatePhoto() {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SegmentedControl } from '../../../components/index.js';
+import { SegmentedControl } from './SegmentedControl.jsx';
 
 export function UnitPicker({ label, units, value, onChange, style }) {
   return (
