@@ -9,6 +9,10 @@ export function usePremiumState() {
   return useClockStore((state) => getPremiumState(account, state.now));
 }
 
+export function useIsPremium() {
+  return usePremiumState() === 'premium';
+}
+
 /** Returns `openPaywall(blockedAction)`. The optional action runs after a purchase. */
 export function useOpenPaywall() {
   const navigation = useNavigation();
@@ -22,7 +26,7 @@ export function useOpenPaywall() {
 
 /** Returns `runWithPremium(action)`, which sends an athlete without premium to the Paywall. */
 export function usePremiumGate() {
-  const isPremium = usePremiumState() === 'premium';
+  const isPremium = useIsPremium();
   const openPaywall = useOpenPaywall();
 
   return function runWithPremium(action) {

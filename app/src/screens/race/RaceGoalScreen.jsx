@@ -1,7 +1,7 @@
 import { getRacePhase, isTapering } from '@kilomile/domain';
 import { Button, NoPlanCard, Screen, ScreenHeader } from '../../components/index.js';
 import { useHasPlan } from '../../hooks/usePlan.js';
-import { usePremiumState } from '../../hooks/usePremium.js';
+import { useIsPremium } from '../../hooks/usePremium.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { CountdownHero } from './components/CountdownHero.jsx';
@@ -17,7 +17,7 @@ export function RaceGoalScreen({ navigation }) {
   const today = useToday();
   const { raceGoal } = useProfile();
   const hasPlan = useHasPlan();
-  const isPremium = usePremiumState() === 'premium';
+  const isPremium = useIsPremium();
   const problems = useReadinessProblems(raceGoal);
   if (!raceGoal) return <RaceGoalForm />;
 

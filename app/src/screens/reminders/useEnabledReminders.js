@@ -6,7 +6,7 @@ import {
 } from '@kilomile/domain';
 import { useMemo } from 'react';
 import { useLocalValue } from '../../hooks/useLocalValue.js';
-import { usePremiumState } from '../../hooks/usePremium.js';
+import { useIsPremium } from '../../hooks/usePremium.js';
 import { useProfile, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
@@ -17,7 +17,7 @@ export function useEnabledReminders({ enabledKinds, sessionMinuteOfDay: minuteOf
   const today = useToday();
   const firstDate = getFirstPreloadedDate(today);
   const sessions = useRecordList('session', (session) => session.date >= firstDate);
-  const canCheckIn = usePremiumState() === 'premium';
+  const canCheckIn = useIsPremium();
   const weeks = useRecordList('week', (week) => canCheckIn && week.startDate >= firstDate);
   const { distanceUnit } = useProfile();
   const streak = useStreak();

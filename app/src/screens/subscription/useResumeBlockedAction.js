@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { showToast } from '../../components/index.js';
-import { usePremiumState } from '../../hooks/usePremium.js';
+import { useIsPremium } from '../../hooks/usePremium.js';
 import { useStores } from '../../stores/AppContext.js';
 
 /**
@@ -12,7 +12,7 @@ export function useResumeBlockedAction(hasPurchased) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { paywallStore } = useStores();
-  const isPremium = usePremiumState() === 'premium';
+  const isPremium = useIsPremium();
   // A 402 can open the Paywall while the local account still says premium. Resuming then would loop.
   const [wasPremiumAtOpen] = useState(isPremium);
   const shouldResume = isFocused && (hasPurchased || (isPremium && !wasPremiumAtOpen));

@@ -1,12 +1,12 @@
 import { Banner, Button } from '../../../components/index.js';
-import { useOpenPaywall, usePremiumState } from '../../../hooks/usePremium.js';
+import { useIsPremium, useOpenPaywall } from '../../../hooks/usePremium.js';
 import { useSyncStore } from '../../../stores/AppContext.js';
 import { useModelConsent } from '../hooks/useModelConsent.js';
 import { Composer } from './Composer.jsx';
 import { OfflineNotice } from './OfflineNotice.jsx';
 
 export function ChatFooter({ outbox, ...composerProps }) {
-  const isPremium = usePremiumState() === 'premium';
+  const isPremium = useIsPremium();
   const isOnline = useSyncStore((state) => state.isOnline);
   const openPaywall = useOpenPaywall();
   const { hasConsented, giveConsent } = useModelConsent();

@@ -15,7 +15,7 @@ import {
   Note,
   Screen,
 } from '../../../components/index.js';
-import { usePremiumState } from '../../../hooks/usePremium.js';
+import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useCheckInForm } from '../useCheckInForm.js';
@@ -27,7 +27,7 @@ import { WeightQuestion } from './WeightQuestion.jsx';
 
 export function CheckInForm({ week, header }) {
   const today = useToday();
-  const isPremium = usePremiumState() === 'premium';
+  const isPremium = useIsPremium();
   const weekSessions = filterWeekSessions(useRecordList('session'), week.id);
   const sessions = sortSessions(settleOpenWorkouts(weekSessions, useRecordList('setLog')));
   const { control, answers, handleSubmit, isSubmitting, submitCheckIn } = useCheckInForm(week.id);

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListRow, Pill } from '../../../components/index.js';
-import { usePremiumGate, usePremiumState } from '../../../hooks/usePremium.js';
+import { useIsPremium, usePremiumGate } from '../../../hooks/usePremium.js';
 
 export function CheckInLink({ week, isDue }) {
   const navigation = useNavigation();
   const runWithPremium = usePremiumGate();
-  const isPremium = usePremiumState() === 'premium';
+  const isPremium = useIsPremium();
   const duePill = isDue ? <Pill label="Due" color="run" /> : undefined;
   const openCheckIn = () => navigation.navigate('CheckIn', { weekId: week.id });
 

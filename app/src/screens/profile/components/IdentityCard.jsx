@@ -1,7 +1,7 @@
 import { calculateTargets, convertFromKg, formatNumber, formatPace } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, Pill, Row, StatRow } from '../../../components/index.js';
-import { usePremiumState } from '../../../hooks/usePremium.js';
+import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useAccount, useProfile, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { Avatar } from './Avatar.jsx';
@@ -11,7 +11,7 @@ export function IdentityCard() {
   const { email } = useAccount();
   const profile = useProfile();
   const { thresholdPaceSecPerKm } = useRunZones(today);
-  const isPremium = usePremiumState() === 'premium';
+  const isPremium = useIsPremium();
   const { displayName, weightKg, weightUnit, distanceUnit } = profile;
 
   const stats = [

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button, Card, EmptyState, NoPlanCard, Row } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
-import { usePremiumState } from '../../../hooks/usePremium.js';
+import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useSyncStore } from '../../../stores/AppContext.js';
 import { EmptyWorkoutButton } from '../../workout/components/EmptyWorkoutButton.jsx';
@@ -10,7 +10,7 @@ import { EmptyWorkoutButton } from '../../workout/components/EmptyWorkoutButton.
 export function MissingWeekCard({ planStatus }) {
   const navigation = useNavigation();
   const today = useToday();
-  const isPremium = usePremiumState() === 'premium';
+  const isPremium = useIsPremium();
   const [downloadWeek, isDownloading] = useAsyncAction(useSyncStore((state) => state.syncNow));
 
   // The server makes a premium athlete's current week on the next sync.
