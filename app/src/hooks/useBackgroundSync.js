@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useAuthStore, useSyncStore } from '../stores/AppContext.js';
+import { subscribeToResume } from '../utils/appResume.js';
 import { useToday } from './useToday.js';
 
 /** Syncs on sign-in, on a new day, on a change of connection, and when the app resumes. */
@@ -13,9 +13,6 @@ export function useBackgroundSync() {
   useEffect(() => {
     if (!credentials) return undefined;
     syncInBackground();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') syncInBackground();
-    });
-    return () => subscription.remove();
+    return subscribeToResume(syncInBackground);
   }, [credentials, isOnline, today, syncInBackground]);
 }

@@ -6,21 +6,18 @@ import { useToday } from './useToday.js';
 /** Brings older records of a date range into memory. Returns true once they are there. */
 export function useLoadedDateRange(fromDate, toDate) {
   const loadDateRange = useSyncStore((state) => state.loadDateRange);
-  const showError = useErrorStore((state) => state.showError);
+  const runBackgroundTask = useErrorStore((state) => state.runBackgroundTask);
   const isPreloaded = fromDate >= getFirstPreloadedDate(useToday());
   const [loadedRange, setLoadedRange] = useState(null);
 
   useEffect(() => {
     if (isPreloaded) return;
     const range = { fromDate, toDate };
-    function loadRange() {
-      loadDateRange(range).then(
-        () => setLoadedRange(range),
-        (error) => showError(error, { onRetry: loadRange }),
-      );
-    }
-    loadRange();
-  }, [fromDate, toDate, isPreloaded, loadDateRange, showError]);
+    runBackgroundTask(async () => {
+      await loadDateRange(range);
+      setLoadedRange(range);
+    });
+  }, [fromDate, toDate, isPreloaded, loadDateRange, runBackgroundTask]);
 
   return isPreloaded || (loadedRange?.fromDate === fromDate && loadedRange.toDate === toDate);
 }

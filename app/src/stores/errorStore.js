@@ -48,6 +48,15 @@ export function createErrorStore() {
         showNextReport();
       },
 
+      /** Runs an async `task` that no tap started. A failure is reported, and Retry runs it again. */
+      async runBackgroundTask(task) {
+        try {
+          await task();
+        } catch (error) {
+          get().showError(error, { onRetry: () => get().runBackgroundTask(task) });
+        }
+      },
+
       retryError: () => closeReport().forEach((report) => report.onRetry?.()),
       discardError: () => closeReport().forEach((report) => report.onDiscard?.()),
       dismissError: () => closeReport().forEach((report) => report.onDismiss?.()),

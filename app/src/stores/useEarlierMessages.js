@@ -8,18 +8,18 @@ export function useEarlierMessages(assistant) {
   const today = useClockStore((state) => state.today);
   const runQuery = useSyncStore((state) => state.runQuery);
   const loadDateRange = useSyncStore((state) => state.loadDateRange);
-  const showError = useErrorStore((state) => state.showError);
+  const runBackgroundTask = useErrorStore((state) => state.runBackgroundTask);
   const [firstLoadedDate, setFirstLoadedDate] = useState(() => getFirstPreloadedDate(today));
   const [earlierDate, setEarlierDate] = useState(null);
 
   useEffect(() => {
-    function findEarlierDate() {
-      runQuery((connection) =>
+    runBackgroundTask(async () => {
+      const date = await runQuery((connection) =>
         selectEarlierChatDate(connection, { assistant, beforeDate: firstLoadedDate }),
-      ).then(setEarlierDate, (error) => showError(error, { onRetry: findEarlierDate }));
-    }
-    findEarlierDate();
-  }, [assistant, firstLoadedDate, runQuery, showError]);
+      );
+      setEarlierDate(date);
+    });
+  }, [assistant, firstLoadedDate, runQuery, runBackgroundTask]);
 
   async function loadEarlierMessages() {
     await loadDateRange({ fromDate: earlierDate, toDate: firstLoadedDate });

@@ -17,7 +17,7 @@ function useQueriedWorkout({ id, state, date, finishedAt }) {
 
 /** Returns the result of `loadResult`, or null at first. Reloads when other workouts' logs change. */
 function useLoadedResult(loadResult, sessionId) {
-  const showError = useErrorStore((state) => state.showError);
+  const runBackgroundTask = useErrorStore((state) => state.runBackgroundTask);
   const otherSetLogs = useRecordStore(
     useShallow((state) =>
       Object.values(state.records.setLog).filter((setLog) => setLog.sessionId !== sessionId),
@@ -26,11 +26,8 @@ function useLoadedResult(loadResult, sessionId) {
   const [result, setResult] = useState(null);
 
   useEffect(() => {
-    function refreshResult() {
-      loadResult().then(setResult, (error) => showError(error, { onRetry: refreshResult }));
-    }
-    refreshResult();
-  }, [loadResult, otherSetLogs, showError]);
+    runBackgroundTask(async () => setResult(await loadResult()));
+  }, [loadResult, otherSetLogs, runBackgroundTask]);
 
   return result;
 }

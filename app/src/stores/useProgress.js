@@ -4,32 +4,20 @@ import {
   summarizeThresholdPace,
   summarizeWeeklyTraining,
 } from '@kilomile/domain';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { selectTrainingHistory, selectWeighIns } from '../sync/progressQueries.js';
 import { useClockStore, useRecordStore, useSyncStore } from './AppContext.js';
+import { useQueryOutcome } from './useQueryOutcome.js';
 
-/**
- * Runs `query`, and again whenever a record of `recordTypes` changes. Returns
- * `{ result, error, retryQuery }`, where `result` is null until the first run ends.
- */
+/** Returns the outcome of `query`, which runs again whenever a record of `recordTypes` changes. */
 function useHistoryQuery(query, recordTypes) {
   const runQuery = useSyncStore((state) => state.runQuery);
   const records = useRecordStore(
     useShallow((state) => recordTypes.map((type) => state.records[type])),
   );
-  const [outcome, setOutcome] = useState({ result: null, error: null });
-  const [retryCount, setRetryCount] = useState(0);
-
-  // The local store runs queries in order, so a later result never arrives before an earlier one.
-  useEffect(() => {
-    runQuery(query).then(
-      (result) => setOutcome({ result, error: null }),
-      (error) => setOutcome({ result: null, error }),
-    );
-  }, [runQuery, query, records, retryCount]);
-
-  return { ...outcome, retryQuery: () => setRetryCount(retryCount + 1) };
+  const loadResult = useCallback(() => runQuery(query), [runQuery, query]);
+  return useQueryOutcome(loadResult, records);
 }
 
 export function useTrainingProgress({ weightUnit, distanceUnit }) {

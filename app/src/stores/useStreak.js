@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { selectActiveDates } from '../sync/activeDateQueries.js';
 import { useClockStore, useRecordStore, useSyncStore } from './AppContext.js';
 import { getFirstPreloadedDate } from './syncStore.js';
+import { useQueryOutcome } from './useQueryOutcome.js';
 
 function useCheckpoint(today) {
   const checkpoint = useRecordStore((state) => state.localValues.streakCheckpoint);
@@ -40,6 +41,11 @@ export function useReadFullStreak() {
     async () => calculateStreak({ activeDates: await runQuery(selectActiveDates), today }),
     [runQuery, today],
   );
+}
+
+/** Returns the outcome of `readFullStreak`, which runs again whenever the recent streak changes. */
+export function useStreakHistory() {
+  return useQueryOutcome(useReadFullStreak(), useStreak());
 }
 
 /** Builds the first checkpoint, and moves it forward once a week. Mount it once. */

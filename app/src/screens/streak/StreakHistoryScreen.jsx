@@ -5,11 +5,11 @@ import {
   ScreenHeader,
   Skeleton,
 } from '../../components/index.js';
+import { useStreakHistory } from '../../stores/useStreak.js';
 import { StreakMonthList } from './components/StreakMonthList.jsx';
-import { useStreakHistory } from './useStreakHistory.js';
 
 export function StreakHistoryScreen() {
-  const { streak, error, retryQuery } = useStreakHistory();
+  const { result: streak, error, retryQuery } = useStreakHistory();
   const header = <ScreenHeader title="Streak history" hasBackButton />;
 
   if (error) {

@@ -38,7 +38,7 @@ export function useStreakGapScreen() {
   const navigation = useNavigation();
   const { recordStore } = useStores();
   const syncInBackground = useSyncStore((state) => state.syncInBackground);
-  const showError = useErrorStore((state) => state.showError);
+  const runBackgroundTask = useErrorStore((state) => state.runBackgroundTask);
   const dispatchOperation = useDispatchOperation();
   const readFullStreak = useReadFullStreak();
   const today = useToday();
@@ -67,12 +67,9 @@ export function useStreakGapScreen() {
       const streak = await readFullStreak();
       if (streak.gap && !isCancelled) showGapOnce(streak);
     }
-    const runConfirmation = () =>
-      confirmGap().catch((error) => showError(error, { onRetry: runConfirmation }));
-
-    runConfirmation();
+    runBackgroundTask(confirmGap);
     return () => {
       isCancelled = true;
     };
-  }, [unseenGapId, isIdle, syncInBackground, readFullStreak, showError]);
+  }, [unseenGapId, isIdle, syncInBackground, readFullStreak, runBackgroundTask]);
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
 import { usePremiumState } from '../../hooks/usePremium.js';
 import { useServices, useSyncStore } from '../../stores/AppContext.js';
+import { subscribeToResume } from '../../utils/appResume.js';
 import { useBillingAccount } from './useBillingAccount.js';
 
 /**
@@ -25,10 +25,7 @@ export function useStorePurchases() {
   useEffect(() => {
     if (premiumState === 'premium' || !isOnline) return undefined;
     sendPurchases();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') sendPurchases();
-    });
-    return () => subscription.remove();
+    return subscribeToResume(sendPurchases);
   }, [premiumState, isOnline, sendPurchases]);
 
   // A request after the expiry makes the server ask for the renewal, also of another phone's purchase.
