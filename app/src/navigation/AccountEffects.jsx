@@ -1,13 +1,17 @@
 import { useProfileTimeZone } from '../hooks/useProfileTimeZone.js';
+import { useReminderPresses } from '../screens/reminders/useReminderPresses.js';
 import { useReminderSchedule } from '../screens/reminders/useReminderSchedule.js';
 import { useStreakGapScreen } from '../screens/streak/useStreakGapScreen.js';
 import { useStorePurchases } from '../screens/subscription/useStorePurchases.js';
+import { useStreakCheckpointUpdates } from '../stores/useStreak.js';
 
 /** Runs the signed-in account's background work. As a component, it re-renders without the tabs. */
 export function AccountEffects() {
   useProfileTimeZone();
+  useReminderPresses();
   useReminderSchedule();
   useStorePurchases();
+  useStreakCheckpointUpdates();
   useStreakGapScreen();
   return null;
 }

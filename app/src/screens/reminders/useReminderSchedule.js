@@ -4,10 +4,9 @@ import { useIsInForeground } from '../../hooks/useIsInForeground.js';
 import { useClockStore, useErrorStore, useServices, useStores } from '../../stores/AppContext.js';
 import { createReminderScheduler } from './reminderScheduler.js';
 import { useEnabledReminders } from './useEnabledReminders.js';
-import { useReminderPresses } from './useReminderPresses.js';
 import { useReminderSettings } from './useReminderSettings.js';
 
-/** Keeps the phone's reminders in step with the signed-in account, and handles their presses. */
+/** Keeps the phone's reminders in step with the signed-in account. */
 export function useReminderSchedule() {
   const services = useServices();
   const { authStore } = useStores();
@@ -17,7 +16,6 @@ export function useReminderSchedule() {
   const { settings, saveDenial } = useReminderSettings();
   const reminders = useEnabledReminders(settings);
   const [scheduler] = useState(() => createReminderScheduler(services));
-  useReminderPresses();
 
   async function scheduleReminders() {
     try {

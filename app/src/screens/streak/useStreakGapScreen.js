@@ -11,11 +11,7 @@ import {
   useStores,
   useSyncStore,
 } from '../../stores/AppContext.js';
-import {
-  useReadFullStreak,
-  useStreak,
-  useStreakCheckpointUpdates,
-} from '../../stores/useStreak.js';
+import { useReadFullStreak, useStreak } from '../../stores/useStreak.js';
 
 const MAX_WORKOUT_DURATION_MS = 4 * 3_600_000;
 
@@ -33,7 +29,7 @@ function useIsWorkingOut() {
   );
 }
 
-/** Keeps the streak up to date, and shows the frozen or the lost screen once after a missed day. */
+/** Shows the frozen or the lost screen once after a missed day. */
 export function useStreakGapScreen() {
   const navigation = useNavigation();
   const { recordStore } = useStores();
@@ -47,7 +43,6 @@ export function useStreakGapScreen() {
   const isWorkingOut = useIsWorkingOut();
   const hasOpenSheet = useSheetStore((state) => state.sheetIds.length > 0);
   const isIdle = isOnTabs && !isWorkingOut && !hasOpenSheet;
-  useStreakCheckpointUpdates();
 
   const showGapOnce = useEffectEvent((streak) => {
     const noticeId = getStreakGapNoticeId(streak.gap);
