@@ -1,11 +1,11 @@
 import { AppError, addDays, getWeekStart } from '@kilomile/domain';
 import { createStore } from 'zustand/vanilla';
 import { openLocalStore } from '../sync/localStore.js';
+import { LAST_DATE } from '../sync/recordTable.js';
 import { createSyncClient } from '../sync/syncClient.js';
 import { convertToAppError } from './errorStore.js';
 
 const PRELOADED_DAY_COUNT = 14;
-const LAST_DATE = '9999-12-31';
 
 /** Records dated from this day on are always in memory. Older ones load on demand. */
 export function getFirstPreloadedDate(today) {

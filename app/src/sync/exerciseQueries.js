@@ -1,4 +1,4 @@
-const LAST_DATE = '9999-12-31';
+import { LAST_DATE } from './recordTable.js';
 
 // Both queries read the index set_logs_by_exercise. Parameters 2 to 4 come from listSessionBounds.
 const EARLIER_SET_LOG = `type = 'setLog' AND value ->> 'sessionId' != ?2 AND date <= ?3

@@ -1,6 +1,9 @@
 import { CARRIED_FORWARD_TYPES, RECORD_TYPES, getRecordDate } from '@kilomile/domain';
 
-// Lists travel as one JSON parameter, so each function is one or two calls into native code.
+/** The upper bound of a date range that has no end. */
+export const LAST_DATE = '9999-12-31';
+
+// Lists are passed as one JSON parameter, so each function is one or two calls into native code.
 
 async function selectChanges(connection, sql, parameters) {
   const rows = await connection.getAllAsync(sql, parameters);

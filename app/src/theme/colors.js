@@ -1,5 +1,5 @@
-// Fills keep one value in both themes; each has a matching `on…` colour for its content.
-const FILLS = {
+// These have one value in both themes. An `on…` colour is for content on the fill that it names.
+const SHARED_COLORS = {
   primary: '#2563eb',
   onPrimary: '#ffffff',
   onPrimarySecondary: '#eff6ff',
@@ -23,7 +23,7 @@ const FILLS = {
 };
 
 export const DARK_COLORS = {
-  ...FILLS,
+  ...SHARED_COLORS,
   background: '#0f172a',
   card: '#192134',
   input: '#232d42',
@@ -42,7 +42,7 @@ export const DARK_COLORS = {
 };
 
 export const LIGHT_COLORS = {
-  ...FILLS,
+  ...SHARED_COLORS,
   background: '#f5f7fb',
   card: '#ffffff',
   input: '#e8edf5',

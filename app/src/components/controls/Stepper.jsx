@@ -15,7 +15,7 @@ export function Stepper({
   formatValue = String,
   onChange,
 }) {
-  const changeBy = (difference) => onChange(clampNumber(value + difference, min, max));
+  const adjustValue = (difference) => onChange(clampNumber(value + difference, min, max));
 
   return (
     <Row gap="xs">
@@ -24,7 +24,7 @@ export function Stepper({
         fill="input"
         label={`Decrease ${label}`}
         isDisabled={value <= min}
-        onPress={() => changeBy(-step)}
+        onPress={() => adjustValue(-step)}
       />
       <AppText
         variant="bodyStrong"
@@ -47,7 +47,7 @@ export function Stepper({
         fill="input"
         label={`Increase ${label}`}
         isDisabled={value >= max}
-        onPress={() => changeBy(step)}
+        onPress={() => adjustValue(step)}
       />
     </Row>
   );

@@ -5,19 +5,21 @@ import { useTheme } from '../../theme/index.js';
 import { useAnimatedProgress } from './useAnimatedProgress.js';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const SIZE = 104;
+const STROKE_WIDTH = 9;
 
 /** `children` are centred inside the ring. */
-export function ProgressRing({
-  progress,
-  color = 'successFill',
-  size = 104,
-  strokeWidth = 9,
-  children,
-}) {
+export function ProgressRing({ progress, color = 'successFill', children }) {
   const { colors } = useTheme();
-  const radius = (size - strokeWidth) / 2;
+  const radius = (SIZE - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
+  const circleProps = {
+    cx: SIZE / 2,
+    cy: SIZE / 2,
+    r: radius,
+    strokeWidth: STROKE_WIDTH,
+    fill: 'none',
+  };
 
   const animatedProgress = useAnimatedProgress(progress);
   const arcProps = useAnimatedProps(() => ({
@@ -25,9 +27,9 @@ export function ProgressRing({
   }));
 
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
+    <View style={[styles.ring, { width: SIZE, height: SIZE }]}>
       <View aria-hidden style={styles.arcs}>
-        <Svg width={size} height={size}>
+        <Svg width={SIZE} height={SIZE}>
           <Circle {...circleProps} stroke={colors.input} />
           {progress > 0 && (
             <AnimatedCircle

@@ -71,7 +71,7 @@ export function SignInScreen({ navigation }) {
           message="Any unsent changes are safe on this phone. They sync once you sign in with the same email."
         />
       ) : (
-        <View style={styles.pitch}>
+        <View style={styles.introduction}>
           <Tagline />
           <AppText variant="button" color="textSecondary">
             Strength, running and meals that fit your week, and change as you do.
@@ -85,6 +85,6 @@ export function SignInScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.xxl },
   brand: { flexGrow: 3 },
-  pitch: { flexGrow: 2, justifyContent: 'center', gap: SPACING.xs },
+  introduction: { flexGrow: 2, justifyContent: 'center', gap: SPACING.xs },
   form: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
 });

@@ -9,6 +9,8 @@ import {
 } from '@kilomile/domain';
 import { MACROS } from './macros.js';
 
+const MEAL_SHARE_STEP_KCAL = 10;
+
 export function formatKcal({ kcal }) {
   return `${formatNumber(kcal)} kcal`;
 }
@@ -18,7 +20,8 @@ export function formatMealKcal(meal) {
 }
 
 export function formatMealShare(targets, slot) {
-  return `Aim for about ${formatKcal({ kcal: roundToStep(getMealShareKcal(targets, slot), 10) })}`;
+  const kcal = roundToStep(getMealShareKcal(targets, slot), MEAL_SHARE_STEP_KCAL);
+  return `Aim for about ${formatKcal({ kcal })}`;
 }
 
 export function formatMacros(nutrients) {

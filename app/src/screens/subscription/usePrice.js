@@ -10,10 +10,11 @@ export function usePrice() {
   const [result, setResult] = useState(LOADING);
 
   const loadPrice = useCallback(() => {
-    billing.getPrice().then(
-      (price) => setResult({ price, errorCode: null }),
-      ({ code }) => setResult(({ price }) => ({ price, errorCode: price === null ? code : null })),
-    );
+    // A price that has loaded stays on screen when a later request fails.
+    function handleFailure({ code }) {
+      setResult((current) => (current.price === null ? { price: null, errorCode: code } : current));
+    }
+    billing.getPrice().then((price) => setResult({ price, errorCode: null }), handleFailure);
   }, [billing]);
 
   useEffect(loadPrice, [loadPrice, isOnline]);

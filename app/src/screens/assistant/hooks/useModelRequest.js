@@ -4,7 +4,7 @@ import { useAuthStore } from '../../../stores/AppContext.js';
 const POLL_INTERVAL_MS = 1500;
 const POLL_TIMEOUT_MS = 60_000;
 
-function waitFor(durationMs) {
+function waitForDuration(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -21,7 +21,7 @@ export function useModelRequest() {
     while (response.status === 'pending') {
       if (Date.now() >= deadlineMs)
         throw new AppError('model_timeout', 'The assistant took too long to answer.');
-      await waitFor(POLL_INTERVAL_MS);
+      await waitForDuration(POLL_INTERVAL_MS);
       response = await sendRequest({ method: 'GET', url: `/model-requests/${data.requestId}` });
     }
     return response;

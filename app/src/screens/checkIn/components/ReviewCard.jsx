@@ -7,7 +7,7 @@ import { ReviewMeasure } from './ReviewMeasure.jsx';
 
 const HEADER_TINT_OPACITY = 0.08;
 
-function colorStat({ value, label, isWarning }) {
+function addStatColor({ value, label, isWarning }) {
   return { value, label, color: isWarning ? 'danger' : 'text' };
 }
 
@@ -24,7 +24,7 @@ export function ReviewCard({ week, review, checkIn }) {
         <AppText role="heading" aria-level={2} variant="overline" color="lift" align="center">
           {`Week ${week.index} ${week.state === 'active' ? 'so far' : 'in review'}`}
         </AppText>
-        {checkIn && <StatRow stats={listCheckInStats(checkIn, review).map(colorStat)} />}
+        {checkIn && <StatRow stats={listCheckInStats(checkIn, review).map(addStatColor)} />}
       </View>
       <View style={styles.grid}>
         {describeWeekReview(review, profile).map((measure) => (

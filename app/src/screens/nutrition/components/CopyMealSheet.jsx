@@ -14,7 +14,7 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
   const otherMeals = useRecentMeals().filter(
     (other) => other.slot === slot && other.id !== meal.id,
   );
-  const newestFirst = sortBy(otherMeals, (other) => other.date).reverse();
+  const mealsNewestFirst = sortBy(otherMeals, (other) => other.date).reverse();
 
   return (
     <Sheet
@@ -27,7 +27,7 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
       onClose={onClose}
     >
       <MealSlotControl slot={slot} onChange={setSlot} />
-      {newestFirst.length === 0 && (
+      {mealsNewestFirst.length === 0 && (
         <EmptyState
           illustration="meal"
           title="Nothing to copy yet"
@@ -35,7 +35,7 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
         />
       )}
       <DividedList>
-        {newestFirst.map((other) => (
+        {mealsNewestFirst.map((other) => (
           <ListRow
             key={other.id}
             leading={<MealTile meal={other} />}

@@ -12,7 +12,7 @@ export function EmptyMealRow({ meal, targets }) {
       meal={meal}
       title={MEAL_SLOT_LABELS[slot]}
       subtitle={formatMealShare(targets, slot)}
-      icon={<IconTile icon="add" color="success" size={36} />}
+      trailing={<IconTile icon="add" color="success" size={36} />}
       aria-label={`Add food to ${slot}`}
       onPress={() => navigation.navigate('AddFood', { date, slot })}
     />

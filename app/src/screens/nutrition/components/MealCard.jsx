@@ -33,7 +33,7 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
           meal={meal}
           title={getMealName(meal)}
           subtitle={`${MEAL_SLOT_LABELS[meal.slot]} · ${formatMealKcal(meal)}`}
-          icon={
+          trailing={
             isExpanded ? (
               <MealTile meal={meal} />
             ) : (

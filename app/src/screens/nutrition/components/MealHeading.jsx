@@ -4,8 +4,15 @@ import { SPACING } from '../../../theme/index.js';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
 import { MealCheckbox } from './MealCheckbox.jsx';
 
-/** A meal's checkbox beside a button with its `title`, `subtitle` and trailing `icon`. */
-export function MealHeading({ meal, title, subtitle, icon, hasWarning = true, ...pressableProps }) {
+/** A meal's checkbox beside a button with its `title`, `subtitle` and `trailing` element. */
+export function MealHeading({
+  meal,
+  title,
+  subtitle,
+  trailing,
+  hasWarning = true,
+  ...pressableProps
+}) {
   return (
     <Row gap="xs" style={styles.heading}>
       <MealCheckbox meal={meal} />
@@ -19,7 +26,7 @@ export function MealHeading({ meal, title, subtitle, icon, hasWarning = true, ..
           </AppText>
           {hasWarning && <ExclusionWarning items={meal.items} />}
         </View>
-        {icon}
+        {trailing}
       </PressableScale>
     </Row>
   );

@@ -13,7 +13,7 @@ export const TodayMealRow = memo(function TodayMealRow({ meal }) {
       meal={meal}
       title={MEAL_SLOT_LABELS[meal.slot]}
       subtitle={`${getMealName(meal)} · ${formatMealKcal(meal)}`}
-      icon={<MealTile meal={meal} />}
+      trailing={<MealTile meal={meal} />}
       onPress={() => navigation.navigate('Meal', { date: meal.date, slot: meal.slot })}
     />
   );
