@@ -13,7 +13,7 @@ import { useProfile, useRecordList } from '../../hooks/useRecords.js';
 import { useServices } from '../../stores/AppContext.js';
 import { useLoadExerciseHistory } from '../../stores/useExerciseHistory.js';
 
-/** Returns the actions on the exercises of `session`. Adding and swapping resolve to the new slot. */
+/** Returns the actions on the exercises of `session`. Adding and swapping resolve to the slot to open. */
 export function useSlotActions(session, setLogs) {
   const { device } = useServices();
   const dispatchOperation = useDispatchOperation();
@@ -42,7 +42,10 @@ export function useSlotActions(session, setLogs) {
       loggedSetCount: hasLogs ? getMinSetCount(slot, setLogs) : 0,
       newSlotId: device.createId(),
     });
-    for (const entry of slots) await saveSlot(entry, findSlotIndex(slot) + 1);
+    for (const entry of slots) {
+      const isSaved = await saveSlot(entry, findSlotIndex(slot) + 1);
+      if (!isSaved) return slot;
+    }
 
     if (isPermanent) {
       const updates = listReplacementUpdates({

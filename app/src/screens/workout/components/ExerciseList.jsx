@@ -2,6 +2,7 @@ import { MAX_SLOT_COUNT, findCurrentSlot, getSlotCompletion } from '@kilomile/do
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, Card, EmptyState } from '../../../components/index.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useExerciseLimits } from '../useExerciseLimits.js';
 import { useSlotActions } from '../useSlotActions.js';
 import { AddExerciseSheet } from './AddExerciseSheet.jsx';
@@ -32,10 +33,10 @@ export function ExerciseList({ session, setLogs, onCardOpen }) {
     setSheet({ name, slot });
   }
 
-  async function addExercise(exercise) {
+  const [addExercise] = useAsyncAction(async (exercise) => {
     showSheet(null);
     setSelectedSlotId((await addSlot(exercise)).id);
-  }
+  });
 
   async function swapExercise(swap) {
     showSheet(null);
