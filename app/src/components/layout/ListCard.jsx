@@ -4,9 +4,9 @@ import { Card } from './Card.jsx';
 import { DividedList } from './DividedList.jsx';
 
 /** A card of rows with dividers between them. */
-export function ListCard({ children, style }) {
+export function ListCard({ children }) {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <DividedList>{children}</DividedList>
     </Card>
   );

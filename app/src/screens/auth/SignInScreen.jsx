@@ -47,7 +47,6 @@ export function SignInScreen({ navigation }) {
         control={control}
         name="email"
         label="Email"
-
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
