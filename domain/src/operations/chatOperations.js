@@ -1,5 +1,11 @@
+import isDeepEqual from 'fast-deep-equal';
 import { array } from 'yup';
-import { isProposalCurrent, listProposalChanges, reverseProposal } from '../assistant/proposals.js';
+import {
+  createDecisionPayload,
+  isProposalCurrent,
+  listProposalChanges,
+  reverseProposal,
+} from '../assistant/proposals.js';
 import { createKey, createUpsert } from '../records/records.js';
 import { AppError } from '../validation/AppError.js';
 import { createObjectSchema, idSchema } from '../validation/fieldSchemas.js';
@@ -35,6 +41,12 @@ function requireProposalMessage(records, messageId, expectedDecisions) {
   return message;
 }
 
+// The payload's ids decide which records are loaded and saved, so they must be the proposal's own.
+function requireMatchingPayload(payload, message) {
+  if (!isDeepEqual(payload, createDecisionPayload(message)))
+    throw new AppError('invalid_input', 'sessionIds and mealIds must be those of the proposal');
+}
+
 function requireCurrentChanges(proposal, records) {
   if (!isProposalCurrent(proposal, records)) {
     throw new AppError(
@@ -48,8 +60,9 @@ function requireCurrentChanges(proposal, records) {
 export const applyProposal = {
   payloadSchema: decisionSchema,
   listRecordKeys: listDecisionKeys,
-  calculateChanges({ messageId }, records) {
-    const message = requireProposalMessage(records, messageId, [null, 'applied']);
+  calculateChanges(payload, records) {
+    const message = requireProposalMessage(records, payload.messageId, [null, 'applied']);
+    requireMatchingPayload(payload, message);
     if (message.decision === 'applied') return [];
     return [
       ...requireCurrentChanges(message.proposal, records),
@@ -61,8 +74,9 @@ export const applyProposal = {
 export const undoProposal = {
   payloadSchema: decisionSchema,
   listRecordKeys: listDecisionKeys,
-  calculateChanges({ messageId }, records) {
-    const message = requireProposalMessage(records, messageId, ['applied', 'undone']);
+  calculateChanges(payload, records) {
+    const message = requireProposalMessage(records, payload.messageId, ['applied', 'undone']);
+    requireMatchingPayload(payload, message);
     if (message.decision === 'undone') return [];
     return [
       ...requireCurrentChanges(reverseProposal(message.proposal), records),

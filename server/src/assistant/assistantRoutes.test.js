@@ -68,6 +68,17 @@ test('refuses Apply after another phone has edited the meal', async () => {
   assert.equal(result.error.code, 'proposal_outdated');
 });
 
+test('refuses an Apply that names a meal outside its proposal', async () => {
+  const { athlete, payload } = await proposeTofuLunch();
+  const mealIds = [...payload.mealIds, '2030-01-01/lunch'];
+
+  const [result] = await athlete.syncOperations([
+    createOperation('applyProposal', { ...payload, mealIds }),
+  ]);
+
+  assert.equal(result.error.code, 'invalid_input');
+});
+
 test('answers a suggestion while the model is down', async () => {
   const { modelClient, postRequest } = await createChatApi();
   modelClient.behavior = 'unavailable';
