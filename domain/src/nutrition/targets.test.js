@@ -11,12 +11,12 @@ const SMALL_WOMAN = {
   activity: 'sedentary',
 };
 
-function calculateFor(overrides) {
+function calculateProfileTargets(overrides) {
   return calculateTargets(buildProfile(overrides), TODAY);
 }
 
 test('gives a moderately active man of 80 kg 2,759 kcal and his macros', () => {
-  const { derivation, ...targets } = calculateFor();
+  const { derivation, ...targets } = calculateProfileTargets();
 
   assert.deepEqual(targets, { kcal: 2759, proteinG: 144, carbsG: 402, fatG: 64 });
 });
@@ -44,20 +44,27 @@ const KCAL_CASES = [
 
 for (const [title, overrides, expectedKcal, expectedLimit] of KCAL_CASES) {
   test(title, () => {
-    const { kcal, derivation } = calculateFor(overrides);
+    const { kcal, derivation } = calculateProfileTargets(overrides);
 
     assert.deepEqual([kcal, derivation.limit], [expectedKcal, expectedLimit]);
   });
 }
 
 test('lowers fat to keep 2 g of carbs per kg', () => {
-  const { carbsG, fatG } = calculateFor({ weightKg: 90, goal: 'lose', activity: 'sedentary' });
+  const { carbsG, fatG } = calculateProfileTargets({
+    weightKg: 90,
+    goal: 'lose',
+    activity: 'sedentary',
+  });
 
   assert.deepEqual([carbsG, fatG], [180, 61]);
 });
 
 test('computes macros on a lower weight when the floors do not fit', () => {
-  assert.equal(calculateFor({ weightKg: 150, goal: 'lose', activity: 'sedentary' }).proteinG, 221);
+  assert.equal(
+    calculateProfileTargets({ weightKg: 150, goal: 'lose', activity: 'sedentary' }).proteinG,
+    221,
+  );
 });
 
 test('counts a switch to level days as new targets', () => {

@@ -7,7 +7,7 @@ import {
   buildSetLog,
   buildSlot,
   buildWorkout,
-} from '../../../test/factories/workouts.js';
+} from '@kilomile/test/factories/workouts.js';
 
 const CURL_SLOT = buildSlot({ id: 'curl', exerciseId: 'dumbbell-curl' });
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NOW, TODAY } from '../../../test/factories/athletes.js';
+import { NOW, TODAY } from '@kilomile/test/factories/athletes.js';
 import {
   applyToWorkouts,
   buildEasyRun,
@@ -8,7 +8,7 @@ import {
   buildSetLog,
   buildSlot,
   buildWorkout,
-} from '../../../test/factories/workouts.js';
+} from '@kilomile/test/factories/workouts.js';
 import { createLogSetPayload } from '../workout/logSetPayload.js';
 
 const LATER = '2027-01-04T10:00:00.000Z';

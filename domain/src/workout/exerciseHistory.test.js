@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSetLog, buildWorkout } from '../../../test/factories/workouts.js';
+import { buildSetLog, buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { listExerciseHistory, listRepeatedSlots } from './exerciseHistory.js';
 
 const HISTORY = listExerciseHistory([

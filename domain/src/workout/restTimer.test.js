@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NOW } from '../../../test/factories/athletes.js';
+import { NOW } from '@kilomile/test/factories/athletes.js';
 import { calculateRemainingRestSec, createRestTimer } from './restTimer.js';
 
 const TIMER = createRestTimer({

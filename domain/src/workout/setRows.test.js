@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSetLog, buildSlot } from '../../../test/factories/workouts.js';
+import { buildSetLog, buildSlot } from '@kilomile/test/factories/workouts.js';
 import { findExercise } from '../catalog/exercises/index.js';
 import { listSetRows } from './setRows.js';
 import { describeSlotTrend } from './setTrends.js';

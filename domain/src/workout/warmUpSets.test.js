@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSlot } from '../../../test/factories/workouts.js';
+import { buildSlot } from '@kilomile/test/factories/workouts.js';
 import { findExercise } from '../catalog/exercises/index.js';
 import { convertToKg } from '../units/units.js';
 import { formatShortSet } from './setText.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSetLog, buildWorkout } from '../../../test/factories/workouts.js';
+import { buildSetLog, buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { findCurrentSlot, getWorkoutCompletion } from './workoutProgress.js';
 
 const PRESS_LOGS = [0, 1, 2].map((setIndex) => buildSetLog({ setIndex }));

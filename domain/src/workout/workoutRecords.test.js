@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSetLog } from '../../../test/factories/workouts.js';
+import { buildSetLog } from '@kilomile/test/factories/workouts.js';
 import { listWorkoutRecords } from './workoutRecords.js';
 
 const EARLIER_SETS = [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NOW, TODAY } from '../../../test/factories/athletes.js';
-import { buildWorkout } from '../../../test/factories/workouts.js';
+import { NOW, TODAY } from '@kilomile/test/factories/athletes.js';
+import { buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { findDefaultWorkout } from './workoutSelection.js';
 
 const STARTED = buildWorkout({

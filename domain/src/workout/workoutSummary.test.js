@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NOW } from '../../../test/factories/athletes.js';
-import { buildSetLog, buildWorkout } from '../../../test/factories/workouts.js';
+import { NOW } from '@kilomile/test/factories/athletes.js';
+import { buildSetLog, buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { findExercise } from '../catalog/exercises/index.js';
 import { createWorkoutAchievement, listWorkoutStats } from './workoutSummary.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSlot, buildWorkout } from '../../../../test/factories/workouts.js';
+import { buildSlot, buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { listAddableExercises } from './addedExercises.js';
 
 const GYM_LIMITS = { equipment: ['barbell', 'bench', 'dumbbells'], restrictedAreas: [] };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildProfile } from '../../../../test/factories/athletes.js';
-import { buildSlot, buildWorkout } from '../../../../test/factories/workouts.js';
+import { buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildSlot, buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { findExercise } from '../../catalog/exercises/index.js';
 import {
   listReplacementUpdates,

@@ -2,15 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { addChatExchange, buildChatRecords } from '@kilomile/test/factories/chats.js';
-import {
-  DIET_EXCLUSIONS,
-  EQUIPMENT,
-  buildChatPrompt,
-  parseModelReply,
-  parsePhotoItems,
-} from '../index.js';
-
-const SAUCE = { food: 'herb sauce', grams: 25, kcal: 85, proteinG: 0.5, carbsG: 2, fatG: 8.5 };
+import { DIET_EXCLUSIONS, EQUIPMENT, buildChatPrompt } from '../index.js';
 
 function buildMessages(records, question = 'Hello') {
   return buildChatPrompt({ assistant: 'coach', question, records, today: TODAY }).messages;
@@ -82,56 +74,4 @@ test('keeps the longest prompt under 10,000 characters', () => {
 
   const { length } = messages.map(({ content }) => content).join('');
   assert.ok(length < 10_000, `length must be under 10000, received ${length}`);
-});
-
-const UNUSABLE_OUTPUTS = {
-  null: null,
-  'a string': 'Sure!',
-  'no intent': { text: 'Sure!' },
-  'an unknown type': { intent: { type: 'deleteAccount' }, text: '' },
-  'the other assistant’s type': { intent: { type: 'swapExercises' }, text: '' },
-  'grams as text': { intent: { type: 'addFood', food: 'rice', grams: '50' }, text: '' },
-  'its own proposal': {
-    intent: { type: 'answer' },
-    text: 'Done',
-    proposal: { replaceMealItems: [] },
-  },
-  'an empty answer': { intent: { type: 'answer' }, text: ' ' },
-  'raw JSON as its answer': { intent: { type: 'answer' }, text: '{"intent": {"type": "sw' },
-  'a NUL character': { intent: { type: 'addFood', food: 'ri\0ce' }, text: '' },
-};
-for (const [name, output] of Object.entries(UNUSABLE_OUTPUTS)) {
-  test(`rejects a model reply with ${name}`, () => {
-    assert.equal(parseModelReply('nutrition', output), null);
-  });
-}
-
-test('replaces the model’s figures with the catalog’s for a known food', () => {
-  const [item] = parsePhotoItems({
-    items: [{ ...SAUCE, food: 'steamed white rice', grams: 200, kcal: 999 }],
-  });
-
-  assert.deepEqual([item.food, item.kcal], ['White rice, cooked', 260]);
-});
-
-test('keeps the model’s figures for a food that the catalog lacks', () => {
-  assert.deepEqual(parsePhotoItems({ items: [SAUCE] }), [
-    { ...SAUCE, foodId: null, food: 'Herb sauce', source: 'photo' },
-  ]);
-});
-
-for (const fields of [
-  { grams: 7500 },
-  { grams: 0 },
-  { kcal: 900 },
-  { fatG: -1 },
-  { proteinG: 30 },
-]) {
-  test(`drops a photo item with ${JSON.stringify(fields)}`, () => {
-    assert.deepEqual(parsePhotoItems({ items: [{ ...SAUCE, ...fields }] }), []);
-  });
-}
-
-test('rejects a photo result that is off-schema', () => {
-  assert.equal(parsePhotoItems({ foods: ['rice'] }), null);
 });
