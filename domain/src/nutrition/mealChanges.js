@@ -13,7 +13,7 @@ import { getMealShareKcal } from './meals.js';
 import { MEAL_KCAL_TOLERANCE } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
 
-// Each exported function returns the meal's new items. `targets` are those of the meal's day.
+// A swap, addition or removal returns the meal's new items. `targets` are those of the meal's day.
 // None of them tests `food` against exclusions: call `isFoodAllowed` first.
 
 // A range grows by these factors only while the meal cannot reach its kcal.

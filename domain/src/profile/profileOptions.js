@@ -82,6 +82,11 @@ export const PROFILE_DEFAULTS = {
   hasLevelDays: false,
 };
 
+/** Returns the label of `bodyArea` for use inside a sentence. */
+export function getAreaName(bodyArea) {
+  return BODY_AREA_LABELS[bodyArea].toLowerCase();
+}
+
 export function getAvailableMinutes(profile, weekdayIndex) {
   return profile.minutesByDay?.[weekdayIndex] ?? profile.minutesPerDay;
 }

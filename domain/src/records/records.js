@@ -33,6 +33,13 @@ export function createUpsert(type, value) {
   return { type, id: value.id, value };
 }
 
+/** `valuesByType` maps each record type to an array of values. */
+export function createUpserts(valuesByType) {
+  return Object.entries(valuesByType).flatMap(([type, values]) =>
+    values.map((value) => createUpsert(type, value)),
+  );
+}
+
 export function createDeletion(type, id) {
   return { type, id, value: null };
 }

@@ -4,7 +4,7 @@ import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { buildLift, buildRun, buildSetLogs } from '@kilomile/test/factories/reviewRecords.js';
 import { createMeal } from '../nutrition/meals.js';
 import { createTargetsRecord } from '../nutrition/targets.js';
-import { createRecordSet, createUpsert } from '../records/records.js';
+import { createRecordSet, createUpserts } from '../records/records.js';
 import { calculateWeekReview } from './weekReview.js';
 
 const [LAST_MONDAY, MONDAY, TUESDAY, SUNDAY] = [
@@ -19,9 +19,7 @@ function reviewWeek(valuesByType) {
     profile: [buildProfile({ id: 'profile' })],
     targets: [createTargetsRecord(buildProfile(), MONDAY)],
   };
-  const changes = Object.entries({ ...defaults, ...valuesByType }).flatMap(([type, values]) =>
-    values.map((value) => createUpsert(type, value)),
-  );
+  const changes = createUpserts({ ...defaults, ...valuesByType });
   return calculateWeekReview(createRecordSet(changes), { startDate: MONDAY, today: SUNDAY });
 }
 

@@ -1,7 +1,7 @@
 import { formatWeekRange } from '../dates/dateFormats.js';
 import { getWeekEnd } from '../dates/dates.js';
 import { formatCount, formatNumber, formatSignedNumber } from '../numbers/numberText.js';
-import { BODY_AREA_LABELS } from '../profile/profileOptions.js';
+import { getAreaName } from '../profile/profileOptions.js';
 import { describeAdjustments } from '../training/plan/adjustmentText.js';
 import { MIN_SWAP_PAIN } from '../training/plan/checkIn.js';
 import { convertFromKg, convertFromKm } from '../units/units.js';
@@ -93,7 +93,7 @@ export function describeWeekReview({ sets, distanceKm, intakeKcal, weightKg }, u
 
 /** Returns the `{ value, label, isWarning }` figures of a submitted `checkIn`. */
 export function listCheckInStats({ effort, jointPain, painArea }, { sessions }) {
-  const area = painArea ? BODY_AREA_LABELS[painArea].toLowerCase() : 'joint';
+  const area = painArea ? getAreaName(painArea) : 'joint';
   return [
     { value: `${sessions.actual} / ${sessions.planned}`, label: 'sessions done', isWarning: false },
     { value: String(effort), label: 'effort', isWarning: false },
@@ -109,7 +109,7 @@ export function describePainWarning({ jointPain, painArea }, previousCheckIn) {
 
   const cause = isSevere ? `Pain of ${jointPain} out of 10` : 'Pain two weeks in a row';
   return {
-    title: `Get your ${BODY_AREA_LABELS[painArea].toLowerCase()} checked`,
+    title: `Get your ${getAreaName(painArea)} checked`,
     message: `${cause} needs more than an easier week. Skip anything that hurts, and see a physio or a doctor.`,
   };
 }

@@ -1,6 +1,7 @@
 import { DAYS_PER_WEEK, addDays, getWeekStart } from '../dates/dates.js';
 import { formatCount } from '../numbers/numberText.js';
 import { getAvailableMinutes } from '../profile/profileOptions.js';
+import { VOLUME_INCREASE } from '../training/plan/checkIn.js';
 import { getUsualWeek, prescribeWeek } from '../training/plan/weekPrescription.js';
 import { SEC_PER_MIN } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
@@ -11,7 +12,6 @@ import { RUN_WALK_STAGES } from './runSteps.js';
 import { MAX_MINUTES_BY_FOCUS } from './runVolume.js';
 import { getTypicalPace } from './zones.js';
 
-const GOOD_WEEK_GROWTH = 1.05;
 const MIN_WEEKLY_RUN_COUNT = { fiveK: 1, tenK: 2, halfMarathon: 2, marathon: 3 };
 
 /** Returns `{ startDate, phase }` for each week from `today` to the recovery week. */
@@ -63,7 +63,7 @@ export function listReadinessProblems({ week, raceGoal, today, distanceUnit }) {
   }
 
   const neededWeekCount = Math.max(
-    countGrowthWeeks(longRun.runTarget.distanceKm, readyKm, GOOD_WEEK_GROWTH),
+    countGrowthWeeks(longRun.runTarget.distanceKm, readyKm, 1 + VOLUME_INCREASE),
     countGrowthWeeks(week.rampLimitKm, readyKm, MAX_RAMP_FACTOR),
     week.runWalkStage === null ? 0 : RUN_WALK_STAGES.length - week.runWalkStage,
   );

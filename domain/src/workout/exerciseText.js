@@ -1,5 +1,5 @@
 import { MUSCLE_LABELS } from '../catalog/exercises/index.js';
-import { BODY_AREA_LABELS, EQUIPMENT_LABELS } from '../profile/profileOptions.js';
+import { EQUIPMENT_LABELS, getAreaName } from '../profile/profileOptions.js';
 import { listConflictingAreas } from '../training/lifting/exerciseSelection.js';
 
 /** Returns the sentences, if any, that say how to read the load and reps of an exercise. */
@@ -14,7 +14,7 @@ export function listCountingHints({ loadType, isUnilateral, repUnit }) {
 export function describeInjuryConflict(exercise, restrictedAreas) {
   const areas = listConflictingAreas(exercise, restrictedAreas);
   if (areas.length === 0) return null;
-  return `Loads your ${areas.map((area) => BODY_AREA_LABELS[area].toLowerCase()).join(' and ')}`;
+  return `Loads your ${areas.map(getAreaName).join(' and ')}`;
 }
 
 export function describeExerciseEquipment({ equipment }) {

@@ -3,7 +3,7 @@ import {
   PROMPT_MESSAGE_COUNT,
   addDays,
   assignChanges,
-  createUpsert,
+  createUpserts,
   getDateInTimeZone,
   getWeekStart,
 } from '@kilomile/domain';
@@ -36,8 +36,5 @@ export async function loadChatRecords(client, { userId, assistant, now }) {
       messageCount: PROMPT_MESSAGE_COUNT,
     }),
   };
-  const changes = Object.entries(valuesByType).flatMap(([type, values]) =>
-    values.map((value) => createUpsert(type, value)),
-  );
-  return { records: assignChanges(records, changes), today };
+  return { records: assignChanges(records, createUpserts(valuesByType)), today };
 }

@@ -1,5 +1,5 @@
 import { withUserTransaction } from '../database/transactions.js';
-import { HttpError, describeError } from '../http/errors.js';
+import { HttpError, describeError, logError } from '../http/errors.js';
 import { saveChanges } from '../records/recordStorage.js';
 import { createModelTimeoutError } from './modelErrors.js';
 import {
@@ -22,13 +22,6 @@ async function waitWithTimeout(promise, timeoutMs) {
   });
   await Promise.race([promise, timeout]);
   clearTimeout(timeoutId);
-}
-
-function logFailure(log, error) {
-  log.error(
-    { code: error.code, stack: error.stack, causeCode: error.cause?.code },
-    'model request failed',
-  );
 }
 
 /**
@@ -60,7 +53,7 @@ export function createModelRequestRunner({ pool, clock }) {
       });
     } catch (error) {
       const failure = describeError(error);
-      if (failure.statusCode >= 500) logFailure(log, error);
+      if (failure.statusCode >= 500) logError(log, error, 'model request failed');
       await settleModelRequest(pool, claim, { status: 'failed', outcome: failure });
     }
   }
@@ -87,7 +80,7 @@ export function createModelRequestRunner({ pool, clock }) {
     const attempt = await claimRequest(key);
     if (attempt !== undefined) {
       const runningAttempt = runAttempt({ ...key, attempt }, performWork, request.log)
-        .catch((error) => logFailure(request.log, error))
+        .catch((error) => logError(request.log, error, 'model request failed'))
         .finally(() => runningAttempts.delete(runningAttempt));
       runningAttempts.add(runningAttempt);
       // The app's timeout includes the upload.

@@ -22,14 +22,14 @@ export function describeError(error) {
   return { statusCode: 500, code: 'server_error', message: 'Something went wrong on our side.' };
 }
 
+// Only these fields are logged: a pg error's `detail` can quote the user's row.
+export function logError(log, error, message) {
+  log.error({ code: error.code, stack: error.stack, causeCode: error.cause?.code }, message);
+}
+
 export function sendError(error, request, reply) {
   const { statusCode, code, message } = describeError(error);
-  // Only these fields are logged: a pg error's `detail` can quote the user's row.
-  if (statusCode >= 500)
-    request.log.error(
-      { code: error.code, stack: error.stack, causeCode: error.cause?.code },
-      'request failed',
-    );
+  if (statusCode >= 500) logError(request.log, error, 'request failed');
   return reply
     .status(statusCode)
     .header('x-request-id', request.id)

@@ -1,4 +1,4 @@
-import { createUpsert, planMenus } from '@kilomile/domain';
+import { createUpserts, planMenus } from '@kilomile/domain';
 import { saveChanges } from '../records/recordStorage.js';
 import { loadMenuInputs } from './menuInputs.js';
 
@@ -7,9 +7,5 @@ export async function refreshMenus(client, { userId, profile, today, endDate }) 
   const dateRange = { startDate: today, endDate };
   const inputs = await loadMenuInputs(client, userId, dateRange);
   const meals = planMenus({ ...inputs, ...dateRange, profile });
-  await saveChanges(
-    client,
-    userId,
-    meals.map((meal) => createUpsert('meal', meal)),
-  );
+  await saveChanges(client, userId, createUpserts({ meal: meals }));
 }

@@ -2,7 +2,7 @@ import {
   AppError,
   chooseAnotherDish,
   chooseNewMenu,
-  createUpsert,
+  createUpserts,
   getDateInTimeZone,
   isMenuDate,
   resolveDayTargets,
@@ -26,11 +26,7 @@ async function loadMenuDay(client, { user, date, now }) {
 }
 
 async function saveMeals(client, userId, meals) {
-  await saveChanges(
-    client,
-    userId,
-    meals.map((meal) => createUpsert('meal', meal)),
-  );
+  await saveChanges(client, userId, createUpserts({ meal: meals }));
   return { meals };
 }
 

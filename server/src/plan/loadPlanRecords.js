@@ -1,4 +1,4 @@
-import { addDays, createRecordSet, createUpsert, filterWeekSessions } from '@kilomile/domain';
+import { addDays, createRecordSet, createUpserts, filterWeekSessions } from '@kilomile/domain';
 import { runZonesRepository } from '../profile/runZonesRepository.js';
 import { exercisePreferenceRepository } from '../training/exercisePreferenceRepository.js';
 import { sessionRepository } from '../training/sessionRepository.js';
@@ -28,9 +28,5 @@ export async function loadPlanRecords(client, { userId, profile, today }) {
     runZones: await runZonesRepository.listEffectiveFrom(client, userId, today),
     exercisePreference: await exercisePreferenceRepository.listAll(client, userId),
   };
-  return createRecordSet(
-    Object.entries(valuesByType).flatMap(([type, values]) =>
-      values.map((value) => createUpsert(type, value)),
-    ),
-  );
+  return createRecordSet(createUpserts(valuesByType));
 }

@@ -19,10 +19,4 @@ export const exercisePreferenceRepository = {
          replacement_exercise_id = EXCLUDED.replacement_exercise_id, note = EXCLUDED.note`,
       [serializeRows(userId, preferences)],
     ),
-
-  deleteByIds: (client, userId, ids) =>
-    client.query('DELETE FROM exercise_preferences WHERE user_id = $1 AND id = ANY($2)', [
-      userId,
-      ids,
-    ]),
 };

@@ -1,9 +1,9 @@
 import { findExercise } from '../../catalog/exercises/index.js';
+import { getAreaName } from '../../profile/profileOptions.js';
 import { isExerciseAllowed } from '../../training/lifting/exerciseSelection.js';
 import { rankAlternatives } from '../../training/lifting/exerciseSwaps.js';
 import { UNSPECIFIED } from '../intents.js';
 import { createReply, joinParagraphs } from '../replyText.js';
-import { getAreaName } from './pain.js';
 import {
   NO_WORKOUT_TEXT,
   createSwap,

@@ -1,4 +1,5 @@
 import { findExercise, searchExercises } from '../../catalog/exercises/index.js';
+import { getAreaName } from '../../profile/profileOptions.js';
 import {
   isExerciseAllowed,
   listConflictingAreas,
@@ -6,7 +7,6 @@ import {
 import { rankAlternatives } from '../../training/lifting/exerciseSwaps.js';
 import { MAX_CHOICE_COUNT, narrowMatches } from '../nameMatching.js';
 import { createReply, formatSeries } from '../replyText.js';
-import { getAreaName } from './pain.js';
 import {
   NO_WORKOUT_TEXT,
   createSwap,
@@ -24,7 +24,7 @@ function findSlot(session, exercise) {
   return session.exerciseSlots.find((slot) => slot.exerciseId === exercise.id);
 }
 
-/** A match in the workout at hand wins over an exact match later in the week. */
+/** A match in today's or a started workout wins over an exact match later in the week. */
 function resolveSlot({ records, today }, workouts, name) {
   const matches = searchExercises(name);
   const matchingWorkouts = workouts.filter((session) =>
@@ -34,8 +34,8 @@ function resolveSlot({ records, today }, workouts, name) {
     return { problem: `I can’t find “${name}” in your upcoming workouts.` };
 
   const [firstWorkout] = matchingWorkouts;
-  const isAtHand = firstWorkout.date === today || firstWorkout.state === 'inProgress';
-  const sessions = isAtHand ? [firstWorkout] : matchingWorkouts;
+  const isCurrentWorkout = firstWorkout.date === today || firstWorkout.state === 'inProgress';
+  const sessions = isCurrentWorkout ? [firstWorkout] : matchingWorkouts;
   const exercises = narrowMatches(
     matches.filter((exercise) => sessions.some((session) => findSlot(session, exercise))),
     name,

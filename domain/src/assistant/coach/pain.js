@@ -1,4 +1,4 @@
-import { BODY_AREA_LABELS } from '../../profile/profileOptions.js';
+import { getAreaName } from '../../profile/profileOptions.js';
 import { MIN_SWAP_PAIN } from '../../training/plan/checkIn.js';
 import { UNSPECIFIED } from '../intents.js';
 import { createReply, joinParagraphs } from '../replyText.js';
@@ -12,10 +12,6 @@ const PAIN_WORD =
 /** The referral must not depend on the model choosing the right intent. */
 export function mentionsPain(text) {
   return PAIN_WORD.test(text);
-}
-
-export function getAreaName(bodyArea) {
-  return BODY_AREA_LABELS[bodyArea].toLowerCase();
 }
 
 export function respondToPain(context, { bodyArea, day }) {

@@ -1,9 +1,9 @@
 import { MUSCLE_LABELS, findExercise, searchExercises } from '../../catalog/exercises/index.js';
+import { getAreaName } from '../../profile/profileOptions.js';
 import { listConflictingAreas } from '../../training/lifting/exerciseSelection.js';
 import { getExerciseLimits } from '../../training/plan/planInputs.js';
 import { MAX_CHOICE_COUNT, narrowMatches } from '../nameMatching.js';
 import { createReply, formatBulletList, formatSeries, joinParagraphs } from '../replyText.js';
-import { getAreaName } from './pain.js';
 import { listOpenWorkouts } from './workoutLookup.js';
 
 export function createTechniqueIntent({ name }) {

@@ -97,7 +97,7 @@ export function prescribeLifts(week, layout) {
   const startingLifts = listStartingLifts(week, layout);
   const isLighter = week.isLighter || isLightLiftingPhase(week.phase);
   const factor = week.liftVolumeFactor * (isLighter ? LIGHTER_WEEK_FRACTION : 1);
-  const easeLegs = (slot) =>
+  const limitMaintenanceSets = (slot) =>
     isOnMaintenance(findExercise(slot.exerciseId), week.phase)
       ? { ...slot, sets: Math.min(slot.sets, MAINTENANCE_SETS) }
       : slot;
@@ -105,7 +105,7 @@ export function prescribeLifts(week, layout) {
   return distributeSets(startingLifts, Math.round(countLiftSets(startingLifts) * factor)).map(
     ({ minutes, exerciseSlots, ...entry }) => ({
       ...entry,
-      exerciseSlots: exerciseSlots.map(easeLegs),
+      exerciseSlots: exerciseSlots.map(limitMaintenanceSets),
       runTarget: null,
     }),
   );

@@ -27,7 +27,7 @@ const AVAILABLE_LOADS = {
 const LEVEL_STRENGTH = { beginner: 0.65, intermediate: 1, advanced: 1.3 };
 const FEMALE_STRENGTH = { lowerBody: 0.75, upperBody: 0.6 };
 const CEILING_STRENGTH = 1.5;
-const STARTING_CAUTION = 0.8;
+const STARTING_LOAD_FRACTION = 0.8;
 // Weight above this body mass index adds little strength.
 const MAX_STRENGTH_BMI = 27;
 
@@ -62,7 +62,7 @@ export function estimateStartingLoadKg(exercise, reps, profile) {
   return (
     estimateTypicalLoadKg(exercise, reps, profile) *
     LEVEL_STRENGTH[profile.liftLevel] *
-    STARTING_CAUTION
+    STARTING_LOAD_FRACTION
   );
 }
 

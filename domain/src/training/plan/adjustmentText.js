@@ -7,7 +7,7 @@ import {
   formatSignedNumber,
 } from '../../numbers/numberText.js';
 import { roundToDecimals } from '../../numbers/numbers.js';
-import { BODY_AREA_LABELS } from '../../profile/profileOptions.js';
+import { getAreaName } from '../../profile/profileOptions.js';
 import { PHASE_DESCRIPTIONS, PHASE_LABELS } from '../../running/racePhases.js';
 import { RUN_WALK_STAGES } from '../../running/runSteps.js';
 import {
@@ -241,7 +241,7 @@ const DESCRIBERS_BY_KIND = {
 export function describeAdjustments(adjustments, units) {
   const reasons = Object.keys(REASON_HEADINGS);
   const getHeading = ({ reason, area }) =>
-    area ? `Because your ${BODY_AREA_LABELS[area].toLowerCase()} hurts` : REASON_HEADINGS[reason];
+    area ? `Because your ${getAreaName(area)} hurts` : REASON_HEADINGS[reason];
   const groups = groupBy(
     sortBy(adjustments, ({ reason }) => reasons.indexOf(reason)),
     getHeading,

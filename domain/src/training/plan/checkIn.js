@@ -12,6 +12,13 @@ import {
 import { effortSchema } from '../sessionSchemas.js';
 import { UNSTARTED_RESULT, filterWeekSessions, sortSessions } from '../sessions.js';
 
+export const VOLUME_INCREASE = 0.05;
+const VOLUME_DECREASE = -0.1;
+const MAX_MANAGEABLE_EFFORT = 7;
+const MIN_TOO_HARD_EFFORT = 9;
+const MIN_COMPLETION_TO_HOLD = 0.6;
+const MIN_COMPLETION_TO_INCREASE = 0.9;
+
 export const MIN_SWAP_PAIN = 5;
 
 const MAX_CLEAR_PAIN = 2;
@@ -55,11 +62,13 @@ export function judgeWeek({ week, sessions, checkIn: { effort } }) {
 
   const completion =
     sessions.filter((session) => session.state === 'done').length / sessions.length;
-  if (effort >= 9) return { volumeChange: -0.1, reason: 'tooHard' };
-  if (completion < 0.6) return { volumeChange: -0.1, reason: 'lowCompletion' };
-  if (completion < 0.9) return { volumeChange: 0, reason: 'partialCompletion' };
-  if (effort > 7) return { volumeChange: 0, reason: 'hardEnough' };
-  return { volumeChange: 0.05, reason: 'manageable' };
+  if (effort >= MIN_TOO_HARD_EFFORT) return { volumeChange: VOLUME_DECREASE, reason: 'tooHard' };
+  if (completion < MIN_COMPLETION_TO_HOLD)
+    return { volumeChange: VOLUME_DECREASE, reason: 'lowCompletion' };
+  if (completion < MIN_COMPLETION_TO_INCREASE)
+    return { volumeChange: 0, reason: 'partialCompletion' };
+  if (effort > MAX_MANAGEABLE_EFFORT) return { volumeChange: 0, reason: 'hardEnough' };
+  return { volumeChange: VOLUME_INCREASE, reason: 'manageable' };
 }
 
 export function updatePainAreas(painAreas, { jointPain, painArea }) {

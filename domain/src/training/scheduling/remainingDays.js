@@ -5,7 +5,7 @@ import { isPlacementValid, listValidPlacements } from './placement.js';
 const LONG_RUN_MOVE_COST = 3;
 
 // No recovery rule applies to an upper-body lift or an easy run.
-function softenEntry(entry) {
+function createEasierEntry(entry) {
   return { ...entry, focus: isLiftFocus(entry.focus) ? 'upper' : 'easy' };
 }
 
@@ -31,9 +31,11 @@ export function placeOnRemainingDays({ entries, days, fixedEntries }) {
     );
   }
 
-  const demandingEntry = entries.findLast((entry) => softenEntry(entry).focus !== entry.focus);
+  const demandingEntry = entries.findLast(
+    (entry) => createEasierEntry(entry).focus !== entry.focus,
+  );
   const easierEntries = entries.map((entry) =>
-    entry === demandingEntry ? softenEntry(entry) : entry,
+    entry === demandingEntry ? createEasierEntry(entry) : entry,
   );
   return placeOnRemainingDays({ entries: easierEntries, days, fixedEntries });
 }

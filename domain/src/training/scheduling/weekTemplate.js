@@ -70,8 +70,8 @@ function getPlacementCost(entries, profile, previousTemplate) {
 
 // Stops at the first placement that it finds, so it is fast enough to run on a tap.
 function canSpreadLifts(mix, days, placedEntries = []) {
-  const isCrowded = listConsecutivePairs(placedEntries).some(trainsSameMuscles);
-  if (isCrowded || !canRepeatWeekly(placedEntries)) return false;
+  const repeatsMuscles = listConsecutivePairs(placedEntries).some(trainsSameMuscles);
+  if (repeatsMuscles || !canRepeatWeekly(placedEntries)) return false;
   if (mix.length === 0) return true;
 
   const [focus, ...laterFocuses] = mix;
