@@ -24,6 +24,11 @@ export function formatSignedNumber(value, maxDecimalCount = 0) {
   return value > 0 ? `+${magnitude}` : `−${magnitude}`;
 }
 
+/** Formats the `fraction` −0.2 as "20 %", for a sentence that names the direction. */
+export function formatPercentMagnitude(fraction) {
+  return `${formatNumber(Math.abs(fraction) * 100, 1)} %`;
+}
+
 /** Formats the `fraction` 0.025 as "+2.5 %". */
 export function formatPercentChange(fraction) {
   return `${formatSignedNumber(fraction * 100, 1)} %`;

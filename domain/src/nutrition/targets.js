@@ -69,6 +69,7 @@ export function calculateTargets(profile, date) {
       restingKcal: Math.round(restingKcal),
       activityFactor,
       activityKcal: Math.round(maintenanceKcal) - Math.round(restingKcal),
+      goalChange: GOAL_FACTORS[profile.goal] - 1,
       goalKcal: Math.round(kcal) - Math.round(maintenanceKcal),
       limit,
       macroWeightKg,

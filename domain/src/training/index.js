@@ -1,3 +1,4 @@
+export { PAIN_RUN_CHANGE } from './plan/volumeProgression.js';
 export * from './rest.js';
 export * from './sessions.js';
 export * from './sessionSchemas.js';
@@ -37,3 +38,4 @@ export * from './scheduling/rearrangement.js';
 export { isHardSession, isHeavyLower, isKeyRun } from './scheduling/recoveryRules.js';
 export * from './scheduling/recoveryWarnings.js';
 export { countWeeklySessions } from './scheduling/weekTemplate.js';
+export { LIGHTER_WEEK_FRACTION } from './volumeLimits.js';

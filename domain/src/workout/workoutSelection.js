@@ -1,6 +1,12 @@
 import { sortBy } from '../collections/collections.js';
 import { sortSessions } from '../training/sessions.js';
 
+const MAX_WORKOUT_DURATION_MS = 4 * 3_600_000;
+
+export function isWorkoutAbandoned({ startedAt }, now) {
+  return now - new Date(startedAt) >= MAX_WORKOUT_DURATION_MS;
+}
+
 /** Returns the lift in progress, else today's, else the next planned one, else undefined. */
 export function findDefaultWorkout(sessions, today) {
   const lifts = sortSessions(sessions.filter((session) => session.kind === 'lift'));

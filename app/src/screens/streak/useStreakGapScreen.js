@@ -1,4 +1,4 @@
-import { describeStreakGap, getStreakGapNoticeId } from '@kilomile/domain';
+import { describeStreakGap, getStreakGapNoticeId, isWorkoutAbandoned } from '@kilomile/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
@@ -13,8 +13,6 @@ import {
 } from '../../stores/AppContext.js';
 import { useReadFullStreak, useStreak } from '../../stores/useStreak.js';
 
-const MAX_WORKOUT_DURATION_MS = 4 * 3_600_000;
-
 function useUnseenGapId() {
   const gap = useStreak()?.gap;
   const gapId = gap ? getStreakGapNoticeId(gap) : null;
@@ -25,7 +23,7 @@ function useUnseenGapId() {
 function useIsWorkingOut() {
   const startedSessions = useRecordList('session', (session) => session.state === 'inProgress');
   return useClockStore(({ now }) =>
-    startedSessions.some(({ startedAt }) => now - new Date(startedAt) < MAX_WORKOUT_DURATION_MS),
+    startedSessions.some((session) => !isWorkoutAbandoned(session, now)),
   );
 }
 

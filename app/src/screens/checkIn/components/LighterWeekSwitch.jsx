@@ -1,10 +1,11 @@
+import { LIGHTER_WEEK_FRACTION, formatPercentMagnitude } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import { SwitchRow } from '../../../components/index.js';
 import { QuestionCard } from './QuestionCard.jsx';
 
 export function LighterWeekSwitch({ value, onChange }) {
   const subtitle = value
-    ? 'About 30 % less for one week. Your progress resumes after it.'
+    ? `About ${formatPercentMagnitude(1 - LIGHTER_WEEK_FRACTION)} less for one week. Your progress resumes after it.`
     : 'You keep building, and we’ll ask again next week.';
 
   return (

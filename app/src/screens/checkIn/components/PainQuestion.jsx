@@ -1,4 +1,4 @@
-import { MIN_SWAP_PAIN } from '@kilomile/domain';
+import { MIN_SWAP_PAIN, PAIN_RUN_CHANGE, formatPercentMagnitude } from '@kilomile/domain';
 import { FormField, Note, ScalePicker } from '../../../components/index.js';
 import { PainAreaField } from './PainAreaField.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
@@ -39,7 +39,7 @@ export function PainQuestion({ control, jointPain }) {
         <FormField as={PainAreaField} control={control} name="painArea" isRequired={changesPlan} />
       )}
       {changesPlan && (
-        <Note>Next week swaps the lifts that load this area, and cuts running by 20 %.</Note>
+        <Note>{`Next week swaps the lifts that load this area, and cuts running by ${formatPercentMagnitude(PAIN_RUN_CHANGE)}.`}</Note>
       )}
     </QuestionCard>
   );

@@ -1,11 +1,21 @@
-import { ACTIVITY_LABELS, GOAL_LABELS, formatNumber, formatSignedNumber } from '@kilomile/domain';
+import {
+  ACTIVITY_LABELS,
+  GOAL_LABELS,
+  formatNumber,
+  formatPercentMagnitude,
+  formatSignedNumber,
+} from '@kilomile/domain';
 import { AppText, ListCard, ListRow } from '../../../components/index.js';
 
-const GOAL_EFFECTS = { lose: '15 % less', maintain: 'no change', gain: '10 % more' };
+function describeGoalChange(goalChange) {
+  if (goalChange === 0) return 'no change';
+  return `${formatPercentMagnitude(goalChange)} ${goalChange < 0 ? 'less' : 'more'}`;
+}
 
 export function DerivationCard({ profile, targets }) {
-  const { restingKcal, activityFactor, activityKcal, goalKcal, limit } = targets.derivation;
-  const goalEffect = limit ? 'limited' : GOAL_EFFECTS[profile.goal];
+  const { restingKcal, activityFactor, activityKcal, goalChange, goalKcal, limit } =
+    targets.derivation;
+  const goalEffect = limit ? 'limited' : describeGoalChange(goalChange);
 
   return (
     <ListCard>
