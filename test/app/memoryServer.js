@@ -87,6 +87,10 @@ export function createMemoryServer({ clock, network }) {
     handleRequest,
     listRequestBodies: (route) =>
       requests.filter((request) => request.route === route).map((request) => request.body),
+    listSyncedOperations: () =>
+      requests
+        .filter((request) => request.route === 'POST /sync')
+        .flatMap((request) => request.body.operations),
     setRoutes: (handlersByRoute) => Object.assign(routes, handlersByRoute),
   };
 }

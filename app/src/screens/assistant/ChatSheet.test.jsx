@@ -73,7 +73,7 @@ test('applies a proposal once for a double tap', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
   await pressControl('Apply');
 
-  const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+  const operations = server.listSyncedOperations();
   expect(operations.filter(({ op }) => op === 'applyProposal')).toHaveLength(1);
 });
 

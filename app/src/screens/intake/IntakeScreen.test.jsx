@@ -37,7 +37,7 @@ test('saves every answer in one operation and shows Targets', async () => {
   await pressControl('Pescatarian', 'radio');
   await pressControl('See my targets');
 
-  const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+  const operations = server.listSyncedOperations();
   expect(operations.map((operation) => operation.payload.changes)).toMatchObject([
     {
       displayName: 'Sam',

@@ -16,7 +16,7 @@ async function openRow(name, options) {
 }
 
 function listSentChanges(server) {
-  const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+  const operations = server.listSyncedOperations();
   return operations.map((operation) => operation.payload.changes);
 }
 

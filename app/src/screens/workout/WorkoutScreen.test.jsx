@@ -49,12 +49,19 @@ async function pressTwice(name, role = 'button') {
 }
 
 describe('logging', () => {
-  test('one tap logs a set as prescribed, with a pulse', async () => {
-    const { server, services } = await renderWorkout();
+  test('one tap logs a set as prescribed', async () => {
+    const { server } = await renderWorkout();
 
     await checkSet(1);
 
     expect(listSetLogs(server)).toEqual([buildSetLog()]);
+  });
+
+  test('logging a set plays one pulse', async () => {
+    const { services } = await renderWorkout();
+
+    await checkSet(1);
+
     expect(services.haptics.playPulse.mock.calls).toEqual([[2]]);
   });
 
@@ -63,7 +70,7 @@ describe('logging', () => {
 
     await pressTwice('Set 1 done', 'checkbox');
 
-    const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+    const operations = server.listSyncedOperations();
     expect(operations).toMatchObject([{ op: 'logSet' }]);
   });
 
@@ -258,7 +265,7 @@ describe('finishing', () => {
 
     await pressTwice('Save workout');
 
-    const operations = server.listRequestBodies('POST /sync').flatMap((body) => body.operations);
+    const operations = server.listSyncedOperations();
     expect(operations.filter(({ op }) => op === 'finishWorkout')).toHaveLength(1);
   });
 

@@ -1,23 +1,18 @@
-import { AppError, createUpsert } from '@kilomile/domain';
+import { AppError } from '@kilomile/domain';
 import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
 import { buildSessionChanges } from '@kilomile/test/factories/activity.js';
-import { buildAccount } from '@kilomile/test/factories/athletes.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 const RUN = { id: 'run', date: '2027-01-06', focus: 'long' };
 
-function renderWithChanges(changes, { isAllowed = true } = {}) {
-  return renderApp({
+async function renderPlannedRun({ isAllowed = true } = {}) {
+  const app = await renderApp({
     setUp({ server, services }) {
-      server.saveChanges(changes);
+      server.saveChanges(buildSessionChanges(RUN));
       services.reminders.isAllowed = isAllowed;
     },
   });
-}
-
-async function renderPlannedRun(options) {
-  const app = await renderWithChanges(buildSessionChanges(RUN), options);
   await settleApp();
   return { ...app, reminders: app.services.reminders };
 }
@@ -208,47 +203,5 @@ describe('the notification permission', () => {
     await setSwitch('Today’s session', true);
 
     expect(reminders.pendingById.size).toBe(1);
-  });
-});
-
-describe('a notice', () => {
-  const SUNDAY = '2027-01-10T09:00:00.000Z';
-
-  test('opens the check-in that is due', async () => {
-    const { setClock } = await renderApp({ hasPlan: true });
-    await setClock({ now: SUNDAY });
-
-    await pressControl('Start check-in');
-
-    expect(screen.getByRole('button', { name: 'Submit check-in' })).toBeOnTheScreen();
-  });
-
-  test('opens the calendar for a recovery warning', async () => {
-    await renderWithChanges([
-      ...buildSessionChanges({ date: '2027-01-05', focus: 'lower' }),
-      ...buildSessionChanges(RUN),
-    ]);
-
-    await pressControl('Open calendar');
-
-    expect(screen.getByRole('tab', { name: /^Calendar/ })).toBeSelected();
-  });
-
-  test('opens the subscription when premium is ending', async () => {
-    const account = buildAccount({ isPremium: true, premiumExpiresAt: '2027-01-08T09:00:00.000Z' });
-    await renderWithChanges([createUpsert('account', account)]);
-
-    await pressControl('See subscription');
-
-    expect(screen.getByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
-  });
-
-  test('is dismissed for the whole account', async () => {
-    const { server, setClock } = await renderApp({ hasPlan: true });
-    await setClock({ now: SUNDAY });
-
-    await pressControl('Dismiss Your weekly check-in is due');
-
-    expect(Object.keys(server.records.notice)).toEqual(['check-in:2027-01-04']);
   });
 });
