@@ -1,5 +1,4 @@
 import {
-  createLogSetPayload,
   advancePlan,
   calculateOperationChanges,
   countSets,
@@ -73,7 +72,7 @@ export function buildLogSetPayload(session, overrides) {
     date: session.date,
     loggedAt: NOW,
   };
-  return createLogSetPayload(session, { ...setLog, ...overrides });
+  return { session, setLog: { ...setLog, ...overrides } };
 }
 
 export function applyOperation(records, op, payload) {

@@ -1,4 +1,4 @@
-import { addDays, getSetLogId, sortBy, sortSessions } from '@kilomile/domain';
+import { addDays, createSetOperation, getSetLogId, sortBy, sortSessions } from '@kilomile/domain';
 import fc from 'fast-check';
 import { NOW, TODAY } from '../factories/athletes.js';
 import { buildLogSetPayload } from '../factories/plans.js';
@@ -24,15 +24,18 @@ function chooseSession(phone, choice, kinds = ['lift', 'run']) {
 // A command that logs work returns `{ type, id, value }`: the record, and the figure that it logged.
 const COMMANDS = {
   async logSet(phone, { choice, value }) {
-    const payload = buildLogSetPayload(chooseSession(phone, choice, ['lift']), {
+    const { session, setLog } = buildLogSetPayload(chooseSession(phone, choice, ['lift']), {
       reps: value,
       setIndex: value % 2,
       date: TODAY,
     });
-    await phone.dispatchOperation('logSet', payload);
+    const setLogs = Object.values(phone.getRecords().setLog);
+    const loggedSetCount = setLogs.filter(({ sessionId }) => sessionId === session.id).length;
+    const { op, payload } = createSetOperation(setLog, { session, loggedSetCount });
+    await phone.dispatchOperation(op, payload);
     return {
       type: 'setLog',
-      id: getSetLogId({ ...payload.setLog, sessionId: payload.session.id }),
+      id: getSetLogId({ ...setLog, sessionId: session.id }),
       value,
     };
   },

@@ -10,7 +10,7 @@ import { NOW } from '../factories/athletes.js';
 import { buildTestApi } from '../server/buildTestApi.js';
 import { createTestDatabase } from '../server/testDatabase.js';
 
-const RELEASES = [{ version: '1.0.0', queueLength: 23 }];
+const RELEASES = [{ version: '1.0.0', queueLength: 24 }];
 
 function readFixture(version, fileName) {
   return readFileSync(new URL(`../fixtures/${version}/${fileName}`, import.meta.url), 'utf8');

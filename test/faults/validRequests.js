@@ -33,6 +33,7 @@ export function buildOperationPayloads(records) {
     removeSession: { sessionId: 'added' },
     startWorkout: { session: lift, date, startedAt: NOW },
     logSet: buildLogSetPayload(lift),
+    saveSetLog: { ...buildLogSetPayload(lift, { setIndex: 1 }).setLog, sessionId },
     deleteSetLog: { setLogId },
     saveExerciseSlot: { sessionId, slot: lift.exerciseSlots[0], index: 0 },
     removeExerciseSlot: { sessionId, slotId: lift.exerciseSlots[1].id, setLogIds: [setLogId] },

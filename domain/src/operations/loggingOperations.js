@@ -6,7 +6,7 @@ import {
   sessionSchema,
   setLogSchema,
 } from '../training/sessionSchemas.js';
-import { MAX_SLOT_COUNT, getSetLogId, isSessionStarted } from '../training/sessions.js';
+import { getSetLogId, isSessionStarted } from '../training/sessions.js';
 import { AppError } from '../validation/AppError.js';
 import {
   createObjectSchema,
@@ -27,20 +27,8 @@ function markStarted(session, { date, startedAt }) {
   return { ...session, state: 'inProgress', date, startedAt };
 }
 
-// Logged work wins: the slot of a logged set returns if another phone has removed it meanwhile.
-function restoreSlot(session, { shownSession, slotId }) {
-  const { exerciseSlots } = session;
-  const isLoggedSlot = (slot) => slot.id === slotId;
-  if (exerciseSlots.some(isLoggedSlot) || exerciseSlots.length === MAX_SLOT_COUNT) return session;
-  const shownSlot = shownSession.exerciseSlots.find(isLoggedSlot);
-  return shownSlot ? { ...session, exerciseSlots: [...exerciseSlots, shownSlot] } : session;
-}
-
-// A started `shownSession` lists only the logged slot, so it never replaces a stored session.
-function resolveSetSession(records, shownSession) {
-  const storedSession = records.session[shownSession.id];
-  if (storedSession && isSessionStarted(shownSession)) return storedSession;
-  return resolveLoggedSession(records, shownSession);
+function upsertSetLog(fields) {
+  return createUpsert('setLog', { id: getSetLogId(fields), ...fields });
 }
 
 export const startWorkout = {
@@ -56,7 +44,7 @@ export const startWorkout = {
   },
 };
 
-/** Logs or corrects one set, and starts its session if that has not happened yet. */
+/** Logs the first set of a workout, and starts or restores its session if necessary. */
 export const logSet = {
   payloadSchema: createObjectSchema({ session: sessionSchema, setLog: setLogSchema }),
   listRecordKeys: ({ session, setLog }) => [
@@ -65,20 +53,22 @@ export const logSet = {
   ],
   listReadKeys: listShownSessionKeys,
   calculateChanges({ session, setLog }, records) {
-    const startedSession = markStarted(resolveSetSession(records, session), {
+    const startedSession = markStarted(resolveLoggedSession(records, session), {
       date: setLog.date,
       startedAt: setLog.loggedAt,
     });
     // A set logged after midnight, or corrected days later, belongs to the day of its workout.
     const fields = { ...setLog, sessionId: session.id, date: startedSession.date };
-    return [
-      createUpsert(
-        'session',
-        restoreSlot(startedSession, { shownSession: session, slotId: setLog.slotId }),
-      ),
-      createUpsert('setLog', { id: getSetLogId(fields), ...fields }),
-    ];
+    return [createUpsert('session', startedSession), upsertSetLog(fields)];
   },
+};
+
+/** Logs or corrects a set of a workout that already has one. It leaves the session alone. */
+export const saveSetLog = {
+  payloadSchema: setLogSchema.shape({ sessionId: sessionSchema.fields.id }),
+  listRecordKeys: (setLog) => [createKey('setLog', getSetLogId(setLog))],
+  listReadKeys: () => [],
+  calculateChanges: (setLog) => [upsertSetLog(setLog)],
 };
 
 export const deleteSetLog = {

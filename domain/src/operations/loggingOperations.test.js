@@ -4,12 +4,10 @@ import { NOW, TODAY } from '@kilomile/test/factories/athletes.js';
 import {
   applyToWorkouts,
   buildEasyRun,
-  buildRowSlot,
   buildSetLog,
   buildSlot,
   buildWorkout,
 } from '@kilomile/test/factories/workouts.js';
-import { createLogSetPayload } from '../workout/logSetPayload.js';
 
 const LATER = '2027-01-04T10:00:00.000Z';
 const PLANNED = buildWorkout();
@@ -82,36 +80,12 @@ test('logSet restores a session that a replan deleted', () => {
   assert.deepEqual(records.session.workout, STARTED);
 });
 
-test('logSet restores its exercise after another phone removed it', () => {
-  const sessions = [{ ...STARTED, exerciseSlots: [buildRowSlot()] }];
+test('logSet resumes a started workout that a check-in has skipped meanwhile', () => {
+  const sessions = [{ ...STARTED, state: 'skipped' }];
 
   const records = applyToWorkouts({ sessions }, 'logSet', { session: STARTED, setLog: SET });
 
-  assert.deepEqual(records.session.workout.exerciseSlots, [buildRowSlot(), buildSlot()]);
-});
-
-test('the set that starts a workout restores all its exercises', () => {
-  const exerciseSlots = [buildSlot(), buildRowSlot()];
-  const payload = createLogSetPayload({ ...PLANNED, exerciseSlots }, SET);
-
-  const records = applyToWorkouts({}, 'logSet', payload);
-
-  assert.deepEqual(records.session.workout.exerciseSlots, exerciseSlots);
-});
-
-test('a set of a started workout carries only its own exercise', () => {
-  const session = { ...STARTED, exerciseSlots: [buildSlot(), buildRowSlot()] };
-
-  assert.deepEqual(createLogSetPayload(session, SET).session.exerciseSlots, [buildSlot()]);
-});
-
-test('a set keeps the other exercises after another phone deleted the log', () => {
-  const exerciseSlots = [buildSlot(), buildRowSlot()];
-  const payload = createLogSetPayload({ ...STARTED, exerciseSlots }, SET);
-
-  const records = applyToWorkouts({ sessions: [{ ...PLANNED, exerciseSlots }] }, 'logSet', payload);
-
-  assert.deepEqual(records.session.workout, { ...STARTED, exerciseSlots });
+  assert.deepEqual(records.session.workout, STARTED);
 });
 
 test('logSet dates a late correction with its workout', () => {
@@ -120,6 +94,12 @@ test('logSet dates a late correction with its workout', () => {
   const records = applyToWorkouts({ sessions: [DONE] }, 'logSet', { session: DONE, setLog });
 
   assert.equal(records.setLog['workout:press:0'].date, '2027-01-04');
+});
+
+test('saveSetLog stores a set under the id that logSet gives it', () => {
+  const records = applyToWorkouts({}, 'saveSetLog', { ...SET, sessionId: 'workout' });
+
+  assert.deepEqual(Object.values(records.setLog), [buildSetLog()]);
 });
 
 test('deleteSetLog deletes only that set', () => {

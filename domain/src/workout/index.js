@@ -1,9 +1,10 @@
 export * from './exerciseHistory.js';
 export * from './exerciseText.js';
 export * from './holdTimer.js';
-export * from './logSetPayload.js';
+export * from './loggedSlots.js';
 export * from './plates.js';
 export * from './restTimer.js';
+export * from './setOperation.js';
 export * from './setRows.js';
 export * from './setText.js';
 export { describeSlotTrend } from './setTrends.js';

@@ -1,6 +1,6 @@
 import {
-  createLogSetPayload,
   createRestTimer,
+  createSetOperation,
   getRestSec,
   getWorkoutCompletion,
 } from '@kilomile/domain';
@@ -21,7 +21,8 @@ export function useSetLogging({ session, slot, setLogs }) {
   function saveSet({ setIndex, reps, loadKg }, loggedAt) {
     const date = clock.getToday();
     const setLog = { slotId: slot.id, setIndex, exerciseId, reps, loadKg, date, loggedAt };
-    return dispatchOperation('logSet', createLogSetPayload(session, setLog));
+    const { op, payload } = createSetOperation(setLog, { session, loggedSetCount: setLogs.length });
+    return dispatchOperation(op, payload);
   }
 
   async function logSet(row) {

@@ -4,7 +4,7 @@ import { isExerciseAllowed } from './exerciseSelection.js';
 import { PATTERNS_BY_MUSCLE_GROUP, isLowerBody } from './movementPatterns.js';
 import { createStartingProgress, prescribeExercise } from './startingProgress.js';
 
-const ADDED_SLOT = { role: 'accessory', origin: 'added', sets: 3, restSec: 90 };
+export const ADDED_SLOT = { role: 'accessory', origin: 'added', sets: 3, restSec: 90 };
 
 function matchesFocus(exercise, focus) {
   return focus === 'full' || isLowerBody(exercise) === (focus === 'lower');

@@ -1,4 +1,9 @@
-import { getWeekEnd, getWeekStart, getWorkoutCompletion } from '@kilomile/domain';
+import {
+  getWeekEnd,
+  getWeekStart,
+  getWorkoutCompletion,
+  restoreLoggedSlots,
+} from '@kilomile/domain';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button, Screen, Skeleton } from '../../../components/index.js';
@@ -17,11 +22,12 @@ import { WorkoutHeader } from './WorkoutHeader.jsx';
 import { WorkoutOptions } from './WorkoutOptions.jsx';
 import { WorkoutSummary } from './WorkoutSummary.jsx';
 
-export function WorkoutView({ session }) {
+export function WorkoutView({ session: storedSession }) {
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
+  const setLogs = useRecordList('setLog', (setLog) => setLog.sessionId === storedSession.id);
+  const session = restoreLoggedSlots(storedSession, setLogs);
   const isLoaded = useLoadedDateRange(getWeekStart(session.date), getWeekEnd(session.date));
-  const setLogs = useRecordList('setLog', (setLog) => setLog.sessionId === session.id);
   const { records, saveEffort } = useWorkoutResult(session, setLogs);
   const [isEffortOpen, setIsEffortOpen] = useState(false);
   const [isEditing, setIsEditing] = useState(false);

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildWorkout } from '@kilomile/test/factories/workouts.js';
+import { createSetOperation } from './setOperation.js';
+
+const SET_LOG = { slotId: 'press', setIndex: 1, date: '2027-01-05' };
+
+for (const [description, state, loggedSetCount, expectedOp] of [
+  ['the first set of a started workout', 'inProgress', 0, 'logSet'],
+  ['a set of a workout whose log another phone deleted', 'planned', 1, 'logSet'],
+  ['a later set', 'inProgress', 1, 'saveSetLog'],
+]) {
+  test(`stores ${description} with ${expectedOp}`, () => {
+    const { op } = createSetOperation(SET_LOG, {
+      session: buildWorkout({ state }),
+      loggedSetCount,
+    });
+
+    assert.equal(op, expectedOp);
+  });
+}
+
+test('dates a set after midnight with its workout', () => {
+  const session = buildWorkout({ state: 'inProgress', date: '2027-01-04' });
+
+  const { payload } = createSetOperation(SET_LOG, { session, loggedSetCount: 1 });
+
+  assert.equal(payload.date, '2027-01-04');
+});
