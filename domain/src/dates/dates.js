@@ -18,9 +18,8 @@ function serializeDate(day) {
 }
 
 export function isCalendarDate(text) {
-  if (!SUPPORTED_DATE.test(text)) return false;
-  const day = parseDate(text);
-  return day.isValid() && serializeDate(day) === text;
+  // An impossible day either rolls over into the next month, or makes `toJSON` return null.
+  return SUPPORTED_DATE.test(text) && new Date(text).toJSON() === `${text}T00:00:00.000Z`;
 }
 
 export function addDays(date, dayCount) {

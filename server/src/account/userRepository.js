@@ -4,10 +4,10 @@ import { queryRow, queryRows } from '../database/rows.js';
 export function lockUser(client, userId) {
   return queryRow(
     client,
-    `SELECT users.*, profiles.time_zone
-     FROM users LEFT JOIN profiles ON profiles.user_id = users.id
-     WHERE users.id = $1
-     FOR UPDATE OF users`,
+    `SELECT id, email, revision, plan_refreshed_on, is_premium, premium_expires_at,
+       (SELECT time_zone FROM profiles WHERE user_id = $1)
+     FROM users WHERE id = $1
+     FOR UPDATE`,
     [userId],
   );
 }

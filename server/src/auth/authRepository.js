@@ -51,10 +51,8 @@ export async function deleteToken(client, tokenHash) {
 export function findUserByToken(client, tokenHash) {
   return queryRow(
     client,
-    `SELECT users.id, users.email, users.is_premium, users.premium_expires_at,
-       users.next_verification_at
-     FROM auth_tokens JOIN users ON users.id = auth_tokens.user_id
-     WHERE token_hash = $1`,
+    `SELECT id, email, is_premium, premium_expires_at, next_verification_at
+     FROM users WHERE id = (SELECT user_id FROM auth_tokens WHERE token_hash = $1)`,
     [tokenHash],
   );
 }

@@ -6,7 +6,7 @@ import {
 } from '@kilomile/domain';
 import { string } from 'yup';
 import { savePremiumStatus } from '../account/premium.js';
-import { updateNextVerificationTime } from '../account/userRepository.js';
+import { accountRepository, updateNextVerificationTime } from '../account/userRepository.js';
 import { withUserTransaction } from '../database/transactions.js';
 import { createInvalidPurchaseError, createOtherAccountError } from './purchaseErrors.js';
 import {
@@ -30,12 +30,13 @@ async function fetchOwnPurchase({ pool, storeVerifier, clock }, { userId, store,
   return { ...purchase, store, verifiedAt: clock.getNow().toISOString() };
 }
 
-async function recalculatePremium(client, user, now) {
-  const purchases = await listPurchases(client, user.id);
+async function recalculatePremium(client, userId, now) {
+  const [account] = await accountRepository.findByIds(client, userId);
+  const purchases = await listPurchases(client, userId);
   const status = calculatePremiumStatus(purchases, now);
-  const hasChanged = Object.keys(status).some((field) => status[field] !== user[field]);
-  if (hasChanged) await savePremiumStatus(client, user.id, status);
-  await updateNextVerificationTime(client, user.id, calculateNextVerificationTime(purchases, now));
+  const hasChanged = Object.keys(status).some((field) => status[field] !== account[field]);
+  if (hasChanged) await savePremiumStatus(client, userId, status);
+  await updateNextVerificationTime(client, userId, calculateNextVerificationTime(purchases, now));
   return status;
 }
 
@@ -47,12 +48,12 @@ export async function verifyPurchase(dependencies, { userId, store, purchaseId }
   // Before the grant: the phone resends a purchase only until its account has premium.
   if (purchase.needsAcknowledgement) await storeVerifier.acknowledgePurchase(purchase);
 
-  return withUserTransaction(pool, userId, async (client, user) => {
+  return withUserTransaction(pool, userId, async (client) => {
     const isBound = await upsertPurchase(client, userId, purchase);
     if (!isBound) throw createOtherAccountError();
     if (purchase.supersededId) await deletePurchase(client, { store, id: purchase.supersededId });
 
-    const status = await recalculatePremium(client, user, clock.getNow());
+    const status = await recalculatePremium(client, userId, clock.getNow());
     return { isPremium: status.isPremium, expiresAt: status.premiumExpiresAt };
   });
 }
@@ -81,9 +82,9 @@ export async function reverifyDuePurchases(dependencies, request) {
   if (nextVerificationAt === null || new Date(nextVerificationAt) > clock.getNow()) return;
 
   const purchases = await refetchPurchases(dependencies, request);
-  const status = await withUserTransaction(pool, userId, async (client, user) => {
+  const status = await withUserTransaction(pool, userId, async (client) => {
     for (const purchase of purchases) await upsertPurchase(client, userId, purchase);
-    return recalculatePremium(client, user, clock.getNow());
+    return recalculatePremium(client, userId, clock.getNow());
   });
   request.user = { ...request.user, ...status };
 }

@@ -1,17 +1,27 @@
 // Columns are snake_case and record fields are camelCase. Keys inside jsonb values are unchanged.
 
-function convertToCamelCase(column) {
-  return column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+// Every query converts the same few names.
+function memoize(convertName) {
+  const resultsByName = new Map();
+  return (name) => {
+    if (!resultsByName.has(name)) resultsByName.set(name, convertName(name));
+    return resultsByName.get(name);
+  };
 }
 
-function convertToSnakeCase(field) {
-  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
+const convertToCamelCase = memoize((column) =>
+  column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
+);
 
-function convertToRow(value) {
-  return Object.fromEntries(
-    Object.entries(value).map(([field, fieldValue]) => [convertToSnakeCase(field), fieldValue]),
-  );
+const convertToSnakeCase = memoize((field) =>
+  field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
+);
+
+function convertToRow(userId, value) {
+  const row = {};
+  for (const field of Object.keys(value)) row[convertToSnakeCase(field)] = value[field];
+  row.user_id = userId;
+  return row;
 }
 
 /** Runs `sql` and returns its rows with camelCase keys and without `user_id`. */
@@ -34,5 +44,5 @@ export async function queryRow(client, sql, parameters) {
 
 /** Serialises record `values` as the JSON argument of `jsonb_populate_recordset`. */
 export function serializeRows(userId, values) {
-  return JSON.stringify(values.map((value) => convertToRow({ ...value, userId })));
+  return JSON.stringify(values.map((value) => convertToRow(userId, value)));
 }
