@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, PressableScale } from '../components/index.js';
 import { RADIUS, SIZES, SPACING, useTheme } from '../theme/index.js';
@@ -11,7 +12,7 @@ const ICONS_BY_TAB = {
   Profile: 'person',
 };
 
-export function TabBar({ state, navigation }) {
+export const TabBar = memo(function TabBar({ state, navigation }) {
   const { colors, shadows } = useTheme();
 
   return (
@@ -47,7 +48,7 @@ export function TabBar({ state, navigation }) {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

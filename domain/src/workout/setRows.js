@@ -42,7 +42,8 @@ export function listSetRows({ slot, setLogs, previousSets, edits, weightUnit }) 
     const previousSet = previousSets[setIndex] ?? null;
     const trend = previousSet && !error ? getSetTrend(values, previousSet) : null;
     rows.push({ setIndex, ...values, error, setLog, previousSet, trend });
-    if (!findSetError({ ...values, reps }, { exercise, weightUnit })) carriedLoadKg = values.loadKg;
+    const isLoadValid = !error || !findSetError({ ...values, reps }, { exercise, weightUnit });
+    if (isLoadValid) carriedLoadKg = values.loadKg;
   }
   return rows;
 }

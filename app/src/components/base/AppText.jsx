@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { TYPOGRAPHY, useTheme } from '../../theme/index.js';
 
@@ -12,7 +13,7 @@ function joinUnits(text) {
 }
 
 /** `variant` names a TYPOGRAPHY style and `color` a theme colour. */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   align,
@@ -34,4 +35,4 @@ export function AppText({
       {typeof children === 'string' ? joinUnits(children) : children}
     </Text>
   );
-}
+});

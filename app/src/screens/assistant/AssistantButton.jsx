@@ -1,6 +1,6 @@
 import { ASSISTANTS } from '@kilomile/domain';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, PressableScale } from '../../components/index.js';
 import { useOpenPaywall, usePremiumState } from '../../hooks/usePremium.js';
@@ -18,7 +18,7 @@ const ASSISTANTS_BY_TAB = {
 };
 
 /** The floating button of the tab's assistant. After premium lapses, the chat stays readable. */
-export function AssistantButton({ tabName }) {
+export const AssistantButton = memo(function AssistantButton({ tabName }) {
   const { colors } = useTheme();
   const premiumState = usePremiumState();
   const openPaywall = useOpenPaywall();
@@ -66,7 +66,7 @@ export function AssistantButton({ tabName }) {
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

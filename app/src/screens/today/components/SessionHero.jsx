@@ -1,16 +1,10 @@
-import { RACE_DISTANCES, getSessionTitle, listHeadlineStats } from '@kilomile/domain';
+import { RACE_DISTANCES, getSessionTitle } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
-import {
-  Button,
-  StatRow,
-  getSessionAppearance,
-  HERO_TONES,
-  HeroCard,
-} from '../../../components/index.js';
+import { Button, getSessionAppearance, HERO_TONES, HeroCard } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
-import { useProfile, useRecord, useRecordList, useRunZones } from '../../../hooks/useRecords.js';
+import { useProfile, useRecord } from '../../../hooks/useRecords.js';
 import { FinishLine } from './FinishLine.jsx';
-import { SetProgress } from './SetProgress.jsx';
+import { SessionStats } from './SessionStats.jsx';
 
 const KIND_LABELS = { lift: 'Strength', run: 'Running' };
 
@@ -40,11 +34,8 @@ export function SessionHero({ session, context }) {
   const openSession = useOpenSession();
   const profile = useProfile();
   const week = useRecord('week', session.weekId);
-  const { thresholdPaceSecPerKm } = useRunZones(session.date);
-  const setLogs = useRecordList('setLog', ({ sessionId }) => sessionId === session.id);
 
   const tone = HERO_TONES[session.state === 'done' ? 'success' : session.kind];
-  const stats = listHeadlineStats({ session, setLogs, thresholdPaceSecPerKm, units: profile });
   const { label, icon, shouldStart } = getAction(session);
 
   function runAction() {
@@ -60,11 +51,7 @@ export function SessionHero({ session, context }) {
       {...getHeadings({ session, week, raceGoal: profile.raceGoal })}
     >
       {session.focus === 'race' && <FinishLine color={tone.text} />}
-      {session.kind === 'lift' && session.state === 'inProgress' ? (
-        <SetProgress session={session} setLogs={setLogs} />
-      ) : (
-        <StatRow stats={stats} align="left" valueColor={tone.text} labelColor={tone.text} />
-      )}
+      <SessionStats session={session} color={tone.text} />
       <Button label={label} icon={icon} variant={tone.buttonVariant} onPress={runAction} />
     </HeroCard>
   );
