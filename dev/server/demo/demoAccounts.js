@@ -5,6 +5,7 @@ import {
   countDaysBetween,
   getDateInTimeZone,
   getWeekStart,
+  getWeekdayIndex,
   listDates,
 } from '@kilomile/domain';
 import { buildServer } from '@kilomile/server/src/buildServer.js';
@@ -19,7 +20,7 @@ const DAY_MS = 24 * 3_600_000;
 const DEMO_STREAK_LENGTH = 5;
 const LAST_GRACE_WEEKDAY = 2;
 
-function describeHistory({ today, weekCount }) {
+function createHistoryScenario({ today, weekCount }) {
   return {
     startDate: addDays(getWeekStart(today), -weekCount * DAYS_PER_WEEK),
     lastLoggedDate: addDays(today, -1),
@@ -27,9 +28,9 @@ function describeHistory({ today, weekCount }) {
 }
 
 // Until Wednesday, last week's check-in is still open. From Thursday, this week's training is over.
-function describeDueCheckIn({ today }) {
-  const history = describeHistory({ today, weekCount: 2 });
-  const weekdayIndex = countDaysBetween(getWeekStart(today), today);
+function createDueCheckInScenario({ today }) {
+  const history = createHistoryScenario({ today, weekCount: 2 });
+  const weekdayIndex = getWeekdayIndex(today);
   if (weekdayIndex <= LAST_GRACE_WEEKDAY)
     return { ...history, openWeekId: addDays(getWeekStart(today), -DAYS_PER_WEEK) };
 
@@ -45,8 +46,8 @@ function describeDueCheckIn({ today }) {
 const SCENARIOS = {
   new: ({ today }) => ({ startDate: today, hasProfile: false }),
   free: ({ today }) => ({ startDate: today }),
-  premium: ({ today, weekCount = 12 }) => describeHistory({ today, weekCount }),
-  checkInDue: describeDueCheckIn,
+  premium: ({ today, weekCount = 12 }) => createHistoryScenario({ today, weekCount }),
+  checkInDue: createDueCheckInScenario,
   streak: ({ today }) => ({
     startDate: addDays(today, -DEMO_STREAK_LENGTH),
     lastLoggedDate: addDays(today, -1),
@@ -54,7 +55,7 @@ const SCENARIOS = {
 };
 
 /**
- * Creates the demo account `name` by living through its history, up to `now`, on the real routes.
+ * Creates the demo account `name` by simulating its history, up to `now`, on the real routes.
  * Returns its credentials. `weekCount` sets the length of the premium account's history.
  */
 export async function createDemoAccount({ pool, now, name, timeZone, profileChanges, weekCount }) {
@@ -68,10 +69,10 @@ export async function createDemoAccount({ pool, now, name, timeZone, profileChan
     profile,
     hasProfile = true,
   } = SCENARIOS[name]({ today, weekCount });
-  const travelToDate = (date) =>
+  const setClockDate = (date) =>
     api.clock.setNow(now.getTime() + countDaysBetween(today, date) * DAY_MS);
 
-  travelToDate(startDate);
+  setClockDate(startDate);
   const athlete = await createApiAthlete(api, {
     email: `alex.${randomBytes(3).toString('hex')}@example.com`,
   });
@@ -81,18 +82,18 @@ export async function createDemoAccount({ pool, now, name, timeZone, profileChan
   }
   if (!lastLoggedDate) return athlete.credentials;
 
-  travelToDate(today);
+  setClockDate(today);
   await setPremium(api, { userId: athlete.credentials.userId, isPremium: true });
-  travelToDate(startDate);
+  setClockDate(startDate);
   await athlete.callRoute('/plan/generate');
 
   for (const date of listDates(startDate, countDaysBetween(startDate, lastLoggedDate) + 1)) {
-    travelToDate(date);
+    setClockDate(date);
     await athlete.syncOperations();
     await logDay(athlete, { date, now: api.clock.getNow() });
     if (getWeekStart(date) !== openWeekId) await checkInOnSunday(athlete, date);
   }
-  travelToDate(today);
+  setClockDate(today);
   await athlete.syncOperations();
   if (lastLoggedDate < today) await serveChickenLunch(athlete, today);
   return athlete.credentials;

@@ -4,6 +4,7 @@ import { createOperation } from '../apiAthlete.js';
 
 const MINUTE_MS = 60_000;
 const MINUTES_PER_SET = 2.5;
+const MISSED_REP_PROBABILITY = 0.12;
 
 /** Returns a number from 0 to 1 that is always the same for one `seed` text. */
 export function getSeededFraction(seed) {
@@ -18,9 +19,10 @@ function listWorkoutOperations(session, { now, seed }) {
   const sets = session.exerciseSlots.flatMap((slot) =>
     Array.from({ length: slot.sets }, (_, setIndex) => ({ slot, setIndex })),
   );
-  const setOperations = sets.map(({ slot, setIndex }, position) => {
+  const setOperations = sets.map(({ slot, setIndex }, index) => {
     const isRepMissed =
-      setIndex === slot.sets - 1 && getSeededFraction(`${seed} ${slot.id}`) < 0.12;
+      setIndex === slot.sets - 1 &&
+      getSeededFraction(`${seed} ${slot.id}`) < MISSED_REP_PROBABILITY;
     const setLog = {
       slotId: slot.id,
       setIndex,
@@ -28,7 +30,7 @@ function listWorkoutOperations(session, { now, seed }) {
       reps: isRepMissed ? slot.reps - 1 : slot.reps,
       loadKg: slot.loadKg,
       date: session.date,
-      loggedAt: addMinutes(now, position * MINUTES_PER_SET),
+      loggedAt: addMinutes(now, index * MINUTES_PER_SET),
     };
     return createOperation('logSet', { session, setLog });
   });

@@ -14,7 +14,7 @@ const PLATE_ITEMS = [
 
 /** `behavior` is 'normal', 'empty' (recognises nothing), 'unavailable' or 'slow'. */
 export function createFakeModelClient() {
-  async function playBehavior({ normal, empty }) {
+  async function resolveReply({ normal, empty }) {
     const { behavior } = modelClient;
     if (behavior === 'unavailable') throw createModelUnavailableError('http_503');
     if (behavior === 'slow') await waitFor(SLOW_REPLY_DELAY_MS);
@@ -26,13 +26,13 @@ export function createFakeModelClient() {
 
     completeChat({ messages, jsonSchema }) {
       const assistant = jsonSchema.properties.intent.properties.exercises ? 'coach' : 'nutrition';
-      return playBehavior({
+      return resolveReply({
         normal: interpretPhrase(assistant, messages.at(-1).content),
         empty: interpretPhrase(assistant, ''),
       });
     },
-    analyzeImage: () => playBehavior({ normal: { items: PLATE_ITEMS }, empty: { items: [] } }),
-    transcribeAudio: () => playBehavior({ normal: TRANSCRIPT, empty: '' }),
+    analyzeImage: () => resolveReply({ normal: { items: PLATE_ITEMS }, empty: { items: [] } }),
+    transcribeAudio: () => resolveReply({ normal: TRANSCRIPT, empty: '' }),
   };
   return modelClient;
 }
