@@ -1,4 +1,5 @@
-import { findExercise, sumBy } from '@kilomile/domain';
+import { findExercise } from '@kilomile/domain';
+import { listSlots, readWeekPlan, sumTrainingKm } from '../factories/plans.js';
 import { expect, test } from './support/fixtures.js';
 import { dismissStreakGaps } from './support/streakGaps.js';
 
@@ -37,18 +38,14 @@ async function submitCheckIn(phone, athlete) {
   await athlete.syncOperations();
 }
 
-function listWeekSessions({ records }, weekId) {
-  return Object.values(records.session).filter((session) => session.weekId === weekId);
+function countKneeLifts({ records }, weekId) {
+  return listSlots(readWeekPlan(records, weekId)).filter(({ exerciseId }) =>
+    findExercise(exerciseId).loadedAreas.includes('knee'),
+  ).length;
 }
 
-function countKneeLifts(athlete, weekId) {
-  return listWeekSessions(athlete, weekId)
-    .flatMap(({ exerciseSlots }) => exerciseSlots)
-    .filter(({ exerciseId }) => findExercise(exerciseId).loadedAreas.includes('knee')).length;
-}
-
-function sumRunKm(athlete, weekId) {
-  return sumBy(listWeekSessions(athlete, weekId), ({ runTarget }) => runTarget?.distanceKm ?? 0);
+function sumRunKm({ records }, weekId) {
+  return sumTrainingKm(readWeekPlan(records, weekId));
 }
 
 test('acceptance check 6: a full week at effort 6 adds 5 % to next week', async ({ phone }) => {
@@ -59,7 +56,7 @@ test('acceptance check 6: a full week at effort 6 adds 5 % to next week', async 
   await expect(phone.getControl('6 / 6 sessions done', 'group')).toBeVisible();
   await expect(phone.getControl(/^More lifting volume, .*, \+5 %$/, 'group')).toBeVisible();
   await expect(phone.getControl(/^More running, .*, \+5 %$/, 'group')).toBeVisible();
-  expect(listWeekSessions(athlete, NEXT_WEEK_ID)).toHaveLength(6);
+  expect(readWeekPlan(athlete.records, NEXT_WEEK_ID).sessions).toHaveLength(6);
 
   await phone.pressControl('See next week');
 

@@ -1,10 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { completeIntake } from './support/intake.js';
-
-async function openProfileRow(phone, name) {
-  await phone.openTab('Profile');
-  await phone.pressControl(name);
-}
+import { openProfileRow } from './support/profileRows.js';
 
 test('acceptance check 1: the intake leads to 2,759 kcal, 144 g protein and 64 g fat', async ({
   phone,

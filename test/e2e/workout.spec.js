@@ -146,10 +146,7 @@ test('changes to sets, exercises and notes reach the server', async ({ phone, ap
   ]);
 });
 
-test('next week follows each swap from now on, and no swap for one workout', async ({
-  phone,
-  api,
-}) => {
+test('next week follows each swap from now on', async ({ phone, api }) => {
   const athlete = await openPlannedWorkout({ phone, api });
   const scope = 'From now on';
 
@@ -159,6 +156,10 @@ test('next week follows each swap from now on, and no swap for one workout', asy
   await expect.poll(() => findNextWeekSquatId(athlete)).toBe('leg-press');
   await swapExercise(phone, { from: 'Leg press', to: 'Back squat', scope });
   await expect.poll(() => findNextWeekSquatId(athlete)).toBe('back-squat');
+});
+
+test('next week ignores a swap for one workout', async ({ phone, api }) => {
+  const athlete = await openPlannedWorkout({ phone, api });
 
   await swapExercise(phone, { from: 'Back squat', to: 'Goblet squat', scope: 'This workout' });
   await phone.pressControl('Set 1 done', 'checkbox');
@@ -178,7 +179,7 @@ test('a free athlete times a hold in an empty workout, and sees its rest on anot
   await addExercise(phone, 'Plank');
 
   await pressRow(phone, 'Start \\d+ s hold');
-  await phone.page.evaluate(() => globalThis.kilomileDev.advanceClock(120_000));
+  await phone.advanceMinutes(2);
   await expect(phone.getControl('Set 1 done', 'checkbox')).toBeChecked();
   await phone.openTab('Profile');
 

@@ -3,15 +3,13 @@ import {
   calculateOperationChanges,
   createAssistantReply,
   createChatExchange,
-  createMeal,
-  createMealItem,
   createRecordSet,
   createUpsert,
-  findFood,
   planMenus,
   startPlan,
 } from '@kilomile/domain';
 import { TODAY, buildProfile } from './athletes.js';
+import { buildMeal, buildMealItems } from './meals.js';
 
 /** 822 kcal: within 1 % of lunch's share of the default athlete's 2,759 kcal. */
 const CHICKEN_LUNCH_GRAMS = {
@@ -26,13 +24,7 @@ export function buildPlannedMeal({
   gramsByFoodId = CHICKEN_LUNCH_GRAMS,
   ...overrides
 } = {}) {
-  const items = Object.entries(gramsByFoodId).map(([foodId, grams]) =>
-    createMealItem(findFood(foodId), grams, 'plan'),
-  );
-  return {
-    ...createMeal({ date: TODAY, slot, recipeId: 'chicken-rice-bowl', items }),
-    ...overrides,
-  };
+  return { ...buildMeal({ slot, items: buildMealItems(gramsByFoodId) }), ...overrides };
 }
 
 /** Returns the records of an athlete with a first week and level days. `meals` default to a generated menu. */

@@ -14,6 +14,15 @@ async function sendEveryOperation(athlete, records) {
   }
 }
 
+/** Returns the free athlete's records afterwards. The payloads come from another athlete's plan. */
+async function sendEveryOperationAsFreeAthlete() {
+  const api = await createTestApi();
+  const { records } = await api.createAthlete({ hasPlan: true });
+  const freeAthlete = await api.createAthlete();
+  await sendEveryOperation(freeAthlete, records);
+  return freeAthlete.records;
+}
+
 async function callEveryRoute(athlete) {
   for (const [route, body] of Object.entries(buildRouteBodies())) {
     await athlete.sendRequest(...route.split(' '), body);
@@ -49,32 +58,29 @@ test('returns no copy of another athlete’s session with a refusal', async () =
   assert.deepEqual(serverRecords, [{ type: 'session', id: sessionId, value: null }]);
 });
 
-test('grants no premium and generates no week through any operation', async () => {
-  const api = await createTestApi();
-  const { records } = await api.createAthlete({ hasPlan: true });
-  const freeAthlete = await api.createAthlete();
+test('grants no premium through any operation', async () => {
+  const records = await sendEveryOperationAsFreeAthlete();
 
-  await sendEveryOperation(freeAthlete, records);
+  assert.equal(records.account.account.isPremium, false);
+});
 
-  assert.deepEqual(
-    [freeAthlete.records.account.account.isPremium, Object.keys(freeAthlete.records.week)],
-    [false, []],
-  );
+test('generates no week through any operation of a free athlete', async () => {
+  const records = await sendEveryOperationAsFreeAthlete();
+
+  assert.deepEqual(Object.keys(records.week), []);
 });
 
 test('generates no menu through any operation of a free athlete', async () => {
-  const api = await createTestApi();
-  const { records } = await api.createAthlete({ hasPlan: true });
-  const freeAthlete = await api.createAthlete();
+  const records = await sendEveryOperationAsFreeAthlete();
 
-  await sendEveryOperation(freeAthlete, records);
-
-  assert.deepEqual(Object.keys(freeAthlete.records.meal), [`${TODAY}/lunch`, `${TODAY}/dinner`]);
+  assert.deepEqual(Object.keys(records.meal), [`${TODAY}/lunch`, `${TODAY}/dinner`]);
 });
 
-for (const [route, body] of Object.entries(buildRouteBodies()).filter(([name]) =>
-  PREMIUM_ROUTE.test(name),
-)) {
+const premiumRequests = Object.entries(buildRouteBodies()).filter(([route]) =>
+  PREMIUM_ROUTE.test(route),
+);
+
+for (const [route, body] of premiumRequests) {
   test(`${route} needs premium`, async () => {
     const freeAthlete = await (await createTestApi()).createAthlete();
 

@@ -1,28 +1,13 @@
 import { NOW, TODAY } from '../factories/athletes.js';
-
-const CUSTOM_FOOD = {
-  id: 'custom-bar',
-  name: 'Oat bar',
-  servingGrams: 50,
-  kcal: 400,
-  proteinG: 10,
-  carbsG: 60,
-  fatG: 12,
-};
+import { buildCustomFood } from '../factories/meals.js';
+import { buildLogSetPayload } from '../factories/plans.js';
 
 async function logFirstSet(athlete) {
   const session = Object.values(athlete.records.session).find(({ kind }) => kind === 'lift');
-  const [{ id: slotId, exerciseId }] = session.exerciseSlots;
-  const setLog = {
-    slotId,
-    exerciseId,
-    setIndex: 0,
-    reps: 5,
-    loadKg: 60,
-    date: TODAY,
-    loggedAt: NOW,
-  };
-  await athlete.applyOperation('logSet', { session, setLog });
+  await athlete.applyOperation(
+    'logSet',
+    buildLogSetPayload(session, { reps: 5, loadKg: 60, date: TODAY }),
+  );
 }
 
 /** Uses every feature that stores data. A new table needs its feature added here. */
@@ -46,7 +31,7 @@ export async function createAthleteWithAllData(api) {
     exerciseId: 'back-squat',
     changes: { restSec: 120 },
   });
-  await applyOperation('saveCustomFood', CUSTOM_FOOD);
+  await applyOperation('saveCustomFood', buildCustomFood());
   await applyOperation('checkShoppingItem', {
     startDate: TODAY,
     foodId: 'oats',
