@@ -68,7 +68,8 @@ export function createMemoryServer({ clock, network }) {
     const path = config.url.replace(/^\/model-requests\/.+/, '/model-requests/:requestId');
     const route = `${config.method.toUpperCase()} ${path}`;
     const body = config.data && JSON.parse(config.data);
-    const headers = { 'x-request-id': `request-${requests.push({ route, body })}` };
+    requests.push({ route, body });
+    const headers = { 'x-request-id': `request-${requests.length}` };
     try {
       return { status: 200, headers, data: JSON.stringify(await routes[route](body)) };
     } catch (error) {

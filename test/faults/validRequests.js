@@ -19,7 +19,8 @@ export function buildOperationPayloads(records) {
   const sessions = Object.values(records.session);
   const lift = sessions.find(({ kind }) => kind === 'lift');
   const run = sessions.find(({ kind }) => kind === 'run');
-  const [sessionId, date] = [lift.id, TODAY];
+  const sessionId = lift.id;
+  const date = TODAY;
   const [messageId = 'message'] = Object.keys(records.chatMessage);
   const [setLogId = 'set'] = Object.keys(records.setLog);
   const decision = { messageId, sessionIds: [sessionId], mealIds: [buildMeal().id] };

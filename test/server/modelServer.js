@@ -7,7 +7,7 @@ export function buildCompletion(content, finishReason = 'stop') {
 }
 
 /**
- * Starts a model server on a free loopback port for the test `context`. It plays `responses`
+ * Starts a model server on a free loopback port for the test `context`. It sends `responses`
  * (`{ status, headers, body }`) in order and repeats the last; null never answers. `requests` holds
  * what it received, as Fetch API requests.
  */

@@ -6,7 +6,7 @@ import {
 } from '@kilomile/domain';
 import { countPlanSets, findSlot, listSlots, sumTrainingKm } from '../factories/plans.js';
 
-// Each function returns a description of every problem that it finds.
+// Each exported function returns a description of every problem that it finds.
 
 const TOLERANCE_KM = 0.01;
 
@@ -30,6 +30,11 @@ export function listRampProblems({ profile, week, sessions, earlierSessions, pla
       ({ focus, runTarget }) => focus !== 'race' && runTarget?.distanceKm > limitKm + TOLERANCE_KM,
     )
     .map(({ id }) => `${id} exceeds the ramp limit of ${limitKm} km`);
+}
+
+function hasMissingValue(descriptions) {
+  const texts = descriptions.map(({ heading, lines }) => [String(heading), lines]);
+  return /undefined|NaN|null/.test(JSON.stringify(texts));
 }
 
 /** Compares two consecutive weeks, and finds every difference that has no adjustment. */
@@ -75,14 +80,7 @@ export function listUnexplainedChanges({ profile, previousPlan, plan }) {
       calculateTargets(profile, previousPlan.week.startDate).kcal,
       calculateTargets(profile, startDate).kcal,
     ),
-    wording: !/undefined|NaN|null/.test(
-      JSON.stringify(
-        describeAdjustments(adjustments, profile).map(({ heading, lines }) => [
-          `${heading}`,
-          lines,
-        ]),
-      ),
-    ),
+    wording: !hasMissingValue(describeAdjustments(adjustments, profile)),
     ...Object.fromEntries(listSlots(plan).map((slot) => [slot.exerciseId, isSlotExplained(slot)])),
   };
   return Object.keys(resultsByChange)

@@ -59,7 +59,8 @@ function trainWeek(records, { week, sessions }, event) {
   const doneSessions = sessions.slice(skippedCount);
   let loggedRecords = records;
   for (const session of doneSessions) {
-    loggedRecords = (session.kind === 'run' ? logRun : logLift)(loggedRecords, session, event);
+    const logSession = session.kind === 'run' ? logRun : logLift;
+    loggedRecords = logSession(loggedRecords, session, event);
   }
   const checkIn = {
     ...answers,
@@ -86,7 +87,7 @@ function listProblems(records, weekId) {
   ];
 }
 
-/** Lives through one week for each of `weekEvents`, and returns every problem in those weeks. */
+/** Simulates one week for each of `weekEvents`, and returns every problem in those weeks. */
 export function simulateAthlete({ profile, weekEvents }) {
   let records = buildPlanRecords(profile);
   const [{ startDate }] = listWeeks(records);

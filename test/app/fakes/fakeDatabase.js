@@ -4,7 +4,9 @@ const sqlJsPromise = initSqlJs();
 
 function createConnection(sqlite, database) {
   async function getAllAsync(sql, parameters) {
-    const [{ columns, values } = { values: [] }] = sqlite.exec(sql, parameters);
+    const [result] = sqlite.exec(sql, parameters);
+    if (!result) return [];
+    const { columns, values } = result;
     return values.map((row) =>
       Object.fromEntries(row.map((value, index) => [columns[index], value])),
     );
