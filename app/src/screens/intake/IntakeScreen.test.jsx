@@ -15,12 +15,7 @@ async function selectAndContinue(name) {
   await pressControl('Continue');
 }
 
-test('saves every answer in one operation and shows Targets', async () => {
-  const { server } = await renderApp({
-    profile: null,
-    setUp: ({ services }) => services.clock.setClock({ timeZone: 'Europe/Dublin' }),
-  });
-
+async function completeIntake() {
   await typeText('Name (optional)', ' Sam ');
   await answerBody();
   await selectAndContinue(/^Maintain/);
@@ -36,6 +31,15 @@ test('saves every answer in one operation and shows Targets', async () => {
   await pressControl('Continue');
   await pressControl('Pescatarian', 'radio');
   await pressControl('See my targets');
+}
+
+test('saves every answer in one operation', async () => {
+  const { server } = await renderApp({
+    profile: null,
+    setUp: ({ services }) => services.clock.setClock({ timeZone: 'Europe/Dublin' }),
+  });
+
+  await completeIntake();
 
   const operations = server.listSyncedOperations();
   expect(operations.map((operation) => operation.payload.changes)).toMatchObject([
@@ -62,6 +66,13 @@ test('saves every answer in one operation and shows Targets', async () => {
       timeZone: 'Europe/Dublin',
     },
   ]);
+});
+
+test('shows the daily kcal target after the last step', async () => {
+  await renderApp({ profile: null });
+
+  await completeIntake();
+
   expect(screen.getByText('2,759')).toBeOnTheScreen();
 });
 
