@@ -1,37 +1,7 @@
-import {
-  FOODS,
-  MEAL_SLOTS,
-  createMeal,
-  createMealItem,
-  createSession,
-  createUpsert,
-  getFocusKind,
-  getWeekStart,
-} from '@kilomile/domain';
+import { FOODS, MEAL_SLOTS, createMeal, createMealItem, createUpsert } from '@kilomile/domain';
+import { buildDatedSession } from './calendar.js';
 
 export const MEAL_ITEM = { ...createMealItem(FOODS[0], 100, 'manual'), kcal: 600, proteinG: 30 };
-const RUN_TARGET = {
-  zone: 2,
-  distanceKm: 8,
-  durationMin: 50,
-  steps: [{ kind: 'run', zone: 2, durationSec: 3000 }],
-  actualKm: null,
-  actualSec: null,
-};
-
-export function buildDatedSession({ date, focus = 'upper', ...overrides }) {
-  const runTarget = getFocusKind(focus) === 'run' ? RUN_TARGET : null;
-  return {
-    ...createSession({
-      id: `${focus}-${date}`,
-      weekId: getWeekStart(date),
-      date,
-      focus,
-      runTarget,
-    }),
-    ...overrides,
-  };
-}
 
 /** Each meal has 600 kcal and 30 g of protein. The first `checkedCount` are checked. */
 export function buildDayMeals({ date, mealCount = 4, checkedCount = mealCount }) {
@@ -42,8 +12,8 @@ export function buildDayMeals({ date, mealCount = 4, checkedCount = mealCount })
   }));
 }
 
-export function buildSessionChanges(options) {
-  return [createUpsert('session', buildDatedSession(options))];
+export function buildSessionChanges({ date, focus = 'upper', ...overrides }) {
+  return [createUpsert('session', buildDatedSession(focus, date, overrides))];
 }
 
 export function buildMealChanges(options) {

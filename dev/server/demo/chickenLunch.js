@@ -4,7 +4,7 @@ const RECIPE_ID = 'chicken-rice-bowl';
 const CHICKEN_GRAMS = 110;
 
 /** Makes the planned lunch of `athlete` on `today` a chicken rice bowl, at the lunch's share of kcal. */
-export async function serveChickenLunch(athlete, today) {
+export async function saveChickenLunch(athlete, today) {
   const lunch = athlete.records.meal[getMealId(today, 'lunch')];
   if (!lunch || athlete.records.profile[PROFILE_ID].dietExclusions.length > 0) return;
 

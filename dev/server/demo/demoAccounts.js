@@ -12,7 +12,7 @@ import { buildServer } from '@kilomile/server/src/buildServer.js';
 import { createApiAthlete } from '../apiAthlete.js';
 import { setPremium } from '../devPremium.js';
 import { createFakeDependencies } from '../fakeDependencies.js';
-import { serveChickenLunch } from './chickenLunch.js';
+import { saveChickenLunch } from './chickenLunch.js';
 import { createDemoProfile } from './demoProfile.js';
 import { checkInOnSunday, logDay } from './simulateDays.js';
 
@@ -95,6 +95,6 @@ export async function createDemoAccount({ pool, now, name, timeZone, profileChan
   }
   setClockDate(today);
   await athlete.syncOperations();
-  if (lastLoggedDate < today) await serveChickenLunch(athlete, today);
+  if (lastLoggedDate < today) await saveChickenLunch(athlete, today);
   return athlete.credentials;
 }

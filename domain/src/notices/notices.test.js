@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildDatedSession } from '@kilomile/test/factories/activity.js';
 import { NOW, TODAY, buildAccount } from '@kilomile/test/factories/athletes.js';
+import { buildDatedSession } from '@kilomile/test/factories/calendar.js';
 import { validateOperation } from '../operations/operations.js';
 import { listNotices } from './notices.js';
 
 const DUE_WEEK = { id: '2026-12-28', startDate: '2026-12-28' };
 const CLASHING_SESSIONS = [
-  buildDatedSession({ date: '2027-01-05', focus: 'lower' }),
-  buildDatedSession({ date: '2027-01-06', focus: 'long' }),
+  buildDatedSession('lower', '2027-01-05'),
+  buildDatedSession('long', '2027-01-06'),
 ];
 
 const LAPSED_STATE = {
   account: buildEndingAccount('2027-01-03T12:00:00Z'),
-  sessions: [{ ...buildDatedSession({ date: TODAY }), weekId: TODAY }],
+  sessions: [{ ...buildDatedSession('upper', TODAY), weekId: TODAY }],
 };
 
 function buildEndingAccount(premiumExpiresAt, premiumWillRenew = false) {
@@ -72,7 +72,7 @@ for (const [title, state, expectedKinds] of [
   ],
   [
     'shows the rest timer tip with a workout to do',
-    { placement: 'workout', sessions: [buildDatedSession({ date: TODAY })] },
+    { placement: 'workout', sessions: [buildDatedSession('upper', TODAY)] },
     ['restTimer'],
   ],
   ['has no rest timer tip without a workout to do', { placement: 'workout' }, []],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildDatedSession } from '@kilomile/test/factories/activity.js';
+import { buildDatedSession } from '@kilomile/test/factories/calendar.js';
 import { listDates } from '../dates/dates.js';
 import { calculateStreak } from '../streak/streak.js';
 import {
@@ -23,11 +23,14 @@ function listDueTimes(reminders) {
 }
 
 test('describes a planned session at the chosen time, in the athlete’s units', () => {
-  const reminders = listMorningReminders([buildDatedSession({ date: TODAY, focus: 'long' })]);
+  const longRun = buildDatedSession('long', TODAY);
+  longRun.runTarget.distanceKm = 8;
+
+  const reminders = listMorningReminders([longRun]);
 
   assert.deepEqual(reminders, [
     {
-      id: 'session:long-2027-01-06',
+      id: 'session:long',
       kind: 'session',
       dueAt: '2027-01-06T07:30:00',
       text: { title: 'Today: Long run', body: '5 mi · Zone 2' },
@@ -37,18 +40,18 @@ test('describes a planned session at the chosen time, in the athlete’s units',
 
 for (const state of ['inProgress', 'done', 'skipped']) {
   test(`has no reminder for a session that is ${state}`, () => {
-    assert.deepEqual(listMorningReminders([buildDatedSession({ date: TODAY, state })]), []);
+    assert.deepEqual(listMorningReminders([buildDatedSession('upper', TODAY, { state })]), []);
   });
 }
 
 test('has one reminder for two sessions on one day', () => {
-  const sessions = ['upper', 'easy'].map((focus) => buildDatedSession({ date: TODAY, focus }));
+  const sessions = ['upper', 'easy'].map((focus) => buildDatedSession(focus, TODAY));
 
   assert.equal(listMorningReminders(sessions).length, 1);
 });
 
 test('keeps only the next 28 session reminders', () => {
-  const sessions = listDates(TODAY, 70).map((date) => buildDatedSession({ date }));
+  const sessions = listDates(TODAY, 70).map((date) => buildDatedSession('upper', date));
 
   assert.equal(listMorningReminders(sessions).at(-1).dueAt, '2027-02-02T07:30:00');
 });
@@ -59,7 +62,7 @@ for (const [title, week, dates, expected] of [
   ['at no time once the week is closed', { ...WEEK, state: 'closed' }, [TODAY], []],
 ]) {
   test(`asks for the check-in ${title}`, () => {
-    const sessions = dates.map((date) => buildDatedSession({ date }));
+    const sessions = dates.map((date) => buildDatedSession('upper', date));
 
     const reminders = listCheckInReminders({ weeks: [week], sessions, today: TODAY });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildDatedSession, buildDayMeals } from '@kilomile/test/factories/activity.js';
+import { buildDayMeals } from '@kilomile/test/factories/activity.js';
+import { buildDatedSession } from '@kilomile/test/factories/calendar.js';
 import { listDates } from '../dates/dates.js';
 import { buildMealsAchievement, buildStreakAchievement } from './achievements.js';
 import { calculateStreak } from './streak.js';
@@ -8,7 +9,7 @@ import { calculateStreak } from './streak.js';
 const TODAY = '2027-01-08';
 
 function buildMealDay({ date = TODAY, mealCount }) {
-  const sessions = [buildDatedSession({ date: '2027-01-09', focus: 'long' })];
+  const sessions = [buildDatedSession('long', '2027-01-09')];
   return buildMealsAchievement({
     date,
     today: TODAY,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
-import { serveChickenLunch } from '@kilomile/dev/server/demo/chickenLunch.js';
+import { saveChickenLunch } from '@kilomile/dev/server/demo/chickenLunch.js';
 import { createDecisionPayload, listChatMessages } from '@kilomile/domain';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
@@ -23,7 +23,7 @@ async function createChatApi(athleteOptions = { isPremium: true }) {
 
 async function proposeTofuLunch() {
   const { athlete } = await createChatApi({ hasPlan: true });
-  await serveChickenLunch(athlete, TODAY);
+  await saveChickenLunch(athlete, TODAY);
   await athlete.callRoute('/assistant/nutrition', {
     requestId: 'first',
     text: 'swap chicken at lunch for tofu',

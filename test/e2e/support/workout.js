@@ -27,14 +27,14 @@ export async function logRemainingSets(phone) {
 }
 
 /** Finishes the workout in progress as it stands. Ends on the Celebration. */
-export async function saveWorkout(phone, { effort = 6 } = {}) {
+export async function saveWorkout(phone) {
   await phone.pressControl('Finish');
-  await phone.pressControl(`Effort ${effort}`, 'radio');
+  await phone.pressControl('Effort 6', 'radio');
   await phone.pressControl('Save workout');
 }
 
 /** Logs every set of the open workout, started or not, and finishes it. Ends on the Celebration. */
-export async function finishWorkout(phone, options) {
+export async function finishWorkout(phone) {
   const startButton = phone.getControl('Start');
   await startButton.or(phone.getControl('Finish')).waitFor();
   // Checking a set starts the workout, and cannot race with a start that is already under way.
@@ -43,7 +43,7 @@ export async function finishWorkout(phone, options) {
     await phone.getText(/^1 of \d+ sets?$/).waitFor();
   }
   await logRemainingSets(phone);
-  await saveWorkout(phone, options);
+  await saveWorkout(phone);
 }
 
 export async function addExercise(phone, name) {
