@@ -18,6 +18,7 @@ import {
   Screen,
   ScreenHeader,
   SegmentedControl,
+  hideToast,
   showToast,
 } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -61,6 +62,8 @@ export function RunLogScreen({ navigation, route }) {
   const [saveRun] = useAsyncAction(async (values) => {
     const loggedRun = await saveRunLog(values);
     if (!loggedRun) return;
+    // The toast of `reportMissingEffort` can still be visible.
+    hideToast();
     leaveScreen();
     if (isCorrection) showToast('Run corrected');
     else

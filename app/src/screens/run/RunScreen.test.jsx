@@ -66,6 +66,17 @@ test('reports a missing effort both inline and in a toast', async () => {
   expect(screen.getAllByText('Choose an effort from 1 to 10.')).toHaveLength(2);
 });
 
+test('hides the toast of a missing effort once the run is saved', async () => {
+  await openRunTab({ hasPlan: true });
+  await pressControl('Log this run');
+  await pressControl('Save run');
+  await pressControl('Effort 5', 'radio');
+
+  await pressControl('Save run');
+
+  expect(screen.queryByText('Choose an effort from 1 to 10.')).toBeNull();
+});
+
 test('opens the share card of a logged run', async () => {
   await openRunTab();
   await enterUnplannedRun({ distance: '5', minutes: '30' });
