@@ -20,6 +20,6 @@ export function calculateRunFuel({ durationMin }) {
   const carbsG = gelCount * GEL_CARBS_G;
   const waterMl = roundToStep(WATER_ML_PER_HOUR * hours, 250);
   const intervalMin = roundToStep(durationMin / (gelCount + 1), 5);
-  const text = `Take ${gelCount} gels or bananas (${carbsG} g of carbs), one every ${intervalMin} minutes, and about ${formatNumber(waterMl)} ml of water.`;
+  const text = `Take ${gelCount} energy gels (${carbsG} g of carbs), one every ${intervalMin} minutes, and about ${formatNumber(waterMl)} ml of water.`;
   return { carbsG, gelCount, intervalMin, waterMl, text };
 }
