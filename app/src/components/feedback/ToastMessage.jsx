@@ -19,6 +19,7 @@ export function ToastMessage({ message, icon, color, action, isVisible, isIndent
       aria-hidden={!isVisible}
       style={[
         styles.toast,
+        action && styles.withAction,
         isIndented && styles.indented,
         { backgroundColor: colors.card, borderColor: colors.muted, boxShadow: shadows.floating },
       ]}
@@ -45,11 +46,11 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     minHeight: 56,
     marginHorizontal: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.button,
     borderWidth: 1,
   },
+  withAction: { paddingRight: SPACING.xs },
   indented: { marginLeft: SCREEN_MARGIN + SIZES.touchTarget + SPACING.sm },
   message: { flex: 1, paddingVertical: SPACING.md },
 });

@@ -18,7 +18,7 @@ export function InputBox({
 }) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const focusColor = isFocused ? colors.lift : colors.transparent;
+  const focusColor = isFocused ? colors.lift : colors.inputBorder;
 
   function handleBlur() {
     setIsFocused(false);

@@ -9,7 +9,7 @@ export function CodeField({ label, value, error, onChange }) {
 
   function getBorderColor(digitIndex) {
     if (error) return colors.danger;
-    return digitIndex === value.length ? colors.lift : colors.input;
+    return digitIndex === value.length ? colors.lift : colors.inputBorder;
   }
 
   return (
