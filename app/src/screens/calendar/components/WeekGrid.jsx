@@ -72,6 +72,7 @@ export function WeekGrid({ days, totals, children }) {
 const styles = StyleSheet.create({
   card: { padding: 14 },
   grid: { gap: SPACING.xs },
-  rowHeading: { width: 56 },
+  // Fits "104.5 km" at MAX_FONT_SCALE.
+  rowHeading: { width: 68 },
   weekday: { flex: 1 },
 });

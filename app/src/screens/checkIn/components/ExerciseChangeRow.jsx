@@ -2,6 +2,9 @@ import { findExercise } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ExerciseTile, Row } from '../../../components/index.js';
 
+// The values do not wrap, and at a larger scale would leave no width for the name.
+const MAX_VALUE_FONT_SCALE = 1.3;
+
 /** `before` and `after` are optional texts. */
 export function ExerciseChangeRow({ exerciseId, before, after }) {
   const exercise = findExercise(exerciseId);
@@ -14,10 +17,15 @@ export function ExerciseChangeRow({ exerciseId, before, after }) {
       </AppText>
       {after && (
         <View>
-          <AppText variant="bodyStrong" align="right">
+          <AppText variant="bodyStrong" align="right" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
             {after}
           </AppText>
-          <AppText variant="caption" color="textSecondary" align="right">{`was ${before}`}</AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="right"
+            maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+          >{`was ${before}`}</AppText>
         </View>
       )}
     </Row>
