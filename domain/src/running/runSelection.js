@@ -1,3 +1,4 @@
+import { findNextSession } from '../training/calendar/nextSession.js';
 import { hasRunResult } from './runResult.js';
 
 const MAX_RECENT_RUN_COUNT = 5;
@@ -6,10 +7,12 @@ const MAX_RECENT_RUN_COUNT = 5;
 
 /** Returns the run of `today`, one still to do before a finished one, or else the next run. */
 export function findCurrentRun(sessions, today) {
-  const runs = sessions.filter(
-    ({ kind, state, date }) => kind === 'run' && state !== 'skipped' && date >= today,
+  const runs = sessions.filter(({ kind, state }) => kind === 'run' && state !== 'skipped');
+  return (
+    runs.find(({ date, state }) => date === today && state === 'planned') ??
+    runs.find(({ date }) => date === today) ??
+    findNextSession(runs, today)
   );
-  return runs.find(({ date, state }) => date === today && state === 'planned') ?? runs[0];
 }
 
 /** Returns the latest logged runs, newest first, without `excludedRuns`. */

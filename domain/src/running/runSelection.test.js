@@ -14,7 +14,7 @@ for (const [title, sessions, expectedId] of [
     'tempo',
   ],
   [
-    'the next run over a missed one',
+    'the next run over one missed last week',
     [buildDatedSession('tempo', DATES.lastSunday), LONG_RUN],
     'long',
   ],
@@ -28,6 +28,12 @@ for (const [title, sessions, expectedId] of [
     assert.equal(findCurrentRun(sessions, DATES.monday).id, expectedId);
   });
 }
+
+test('prefers this week’s missed run over next week’s run', () => {
+  const sessions = [LONG_RUN, buildDatedSession('tempo', DATES.nextMonday)];
+
+  assert.equal(findCurrentRun(sessions, DATES.sunday).id, 'long');
+});
 
 test('lists only logged runs as recent, newest first', () => {
   const earlierRun = buildLoggedRun({ date: DATES.lastSunday });

@@ -22,7 +22,7 @@ for (const [title, sessions, expectedId] of [
   ['prefers today’s planned workout to today’s finished one', [DONE, PLANNED], 'planned'],
   ['prefers today’s finished workout to the next', [NEXT, DONE], 'done'],
   ['falls back to the next planned lift', [LATER, RUN, MISSED, NEXT], 'next'],
-  ['finds nothing when every lift is past', [MISSED, RUN], undefined],
+  ['finds nothing when every lift is from an earlier week', [MISSED, RUN], undefined],
 ]) {
   test(title, () => {
     assert.equal(findDefaultWorkout(sessions, TODAY)?.id, expectedId);

@@ -306,3 +306,14 @@ describe('finishing', () => {
     expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
 });
+
+test('labels yesterday’s unstarted workout as missed', async () => {
+  await renderApp({
+    now: '2027-01-05T09:00:00Z',
+    setUp: ({ server }) => server.saveChanges([createUpsert('session', buildWorkout())]),
+  });
+
+  await pressControl('Workout', 'tab');
+
+  expect(screen.getByText('Missed · Yesterday')).toBeOnTheScreen();
+});

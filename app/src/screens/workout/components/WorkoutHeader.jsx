@@ -2,6 +2,7 @@ import {
   formatCount,
   formatLongDate,
   formatRelativeDay,
+  getCalendarStatus,
   getSessionTitle,
   summarizeSession,
 } from '@kilomile/domain';
@@ -13,7 +14,10 @@ import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
 import { useStartWorkout } from '../useStartWorkout.js';
 import { ElapsedTime } from './ElapsedTime.jsx';
 
-function renderOverline({ state, date, startedAt }, today) {
+function renderOverline(session, today) {
+  const { state, date, startedAt } = session;
+  if (getCalendarStatus(session, today) === 'missed')
+    return `Missed · ${formatRelativeDay(date, today)}`;
   if (state !== 'inProgress') return date === today ? 'Today' : formatLongDate(date);
   if (date !== today) return `In progress · ${formatRelativeDay(date, today)}`;
   return (
