@@ -1,7 +1,7 @@
 // Columns are snake_case and record fields are camelCase. Keys inside jsonb values are unchanged.
 
 // Every query converts the same few names.
-function memoize(convertName) {
+function memoizeConversion(convertName) {
   const resultsByName = new Map();
   return (name) => {
     if (!resultsByName.has(name)) resultsByName.set(name, convertName(name));
@@ -9,11 +9,11 @@ function memoize(convertName) {
   };
 }
 
-const convertToCamelCase = memoize((column) =>
+const convertToCamelCase = memoizeConversion((column) =>
   column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
 );
 
-const convertToSnakeCase = memoize((field) =>
+const convertToSnakeCase = memoizeConversion((field) =>
   field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
 );
 
