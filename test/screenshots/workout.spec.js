@@ -1,4 +1,5 @@
 import { test } from '../e2e/support/fixtures.js';
+import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import {
   addExercise,
   logNextSet,
@@ -91,4 +92,12 @@ test('workout by hand', async ({ phone }) => {
   await captureScreen(phone, 'workout-hold');
   await pressRow(phone, 'Start \\d+ s hold');
   await captureScreen(phone, 'workout-hold-running');
+});
+
+test('missed workout', async ({ phone }) => {
+  await dismissStreakGaps(await phone.openDemoAccount('premium'));
+  await phone.advanceDays(5);
+  await phone.openTab('Workout');
+  await phone.getText('Missed · Yesterday').waitFor();
+  await captureScreen(phone, 'workout-missed');
 });
