@@ -1,6 +1,7 @@
-import { convertToKg, createUpsert } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
-import { NOW, buildProfile } from '@kilomile/test/factories/athletes.js';
+import { convertToKg } from '@kilomile/domain';
+import { pressControl, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { checkSet, renderWorkout } from '@kilomile/test/app/renderWorkout.js';
+import { NOW } from '@kilomile/test/factories/athletes.js';
 import { buildSetLog, buildSlot, buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -22,20 +23,6 @@ const PLANK_WORKOUT = {
   }),
 };
 
-async function renderWorkout({ session = buildWorkout(), setLogs = [], profile } = {}) {
-  const changes = [
-    createUpsert('session', session),
-    ...setLogs.map((setLog) => createUpsert('setLog', setLog)),
-  ];
-  const app = await renderApp({
-    profile: buildProfile(profile),
-    setUp: ({ server }) => server.saveChanges(changes),
-  });
-  await pressControl('Workout', 'tab');
-  return app;
-}
-
-const checkSet = (setNumber) => pressControl(`Set ${setNumber} done`, 'checkbox');
 const listSetLogs = (server) => Object.values(server.records.setLog);
 const listRenderedSlotIds = () => [
   ...new Set(ExerciseTitle.mock.calls.map(([{ slot }]) => slot.id)),
@@ -118,41 +105,6 @@ describe('logging', () => {
     expect(listSetLogs(server)).toMatchObject([{ reps: 22 }]);
   });
 
-  test('a swap after one set leaves that set with the old exercise', async () => {
-    const { server } = await renderWorkout();
-    await checkSet(1);
-    await pressControl('Options for Bench press');
-    await pressControl('Swap exercise');
-
-    await pressControl(/^Dumbbell bench press/);
-
-    expect(server.records.session.workout.exerciseSlots).toMatchObject([
-      { exerciseId: 'bench-press', sets: 1 },
-      { exerciseId: 'dumbbell-bench-press', sets: 2 },
-      { exerciseId: 'barbell-row' },
-    ]);
-  });
-
-  test('the rest of an unstarted workout can be changed', async () => {
-    await renderWorkout();
-    await pressControl('Options for Bench press');
-
-    await pressControl('Increase rest');
-    await pressControl('Close');
-
-    expect(screen.getByText('3 × 8 · 60 kg · rest 1:45')).toBeOnTheScreen();
-  });
-
-  test('Undo puts a removed exercise back at its index', async () => {
-    const { server } = await renderWorkout();
-    await pressControl('Options for Bench press');
-    await pressControl('Remove exercise');
-
-    await pressControl('Undo');
-
-    expect(server.records.session.workout).toEqual(buildWorkout());
-  });
-
   test('the screen stays awake from the start of the workout', async () => {
     useKeepAwake.mockClear();
     await renderWorkout();
@@ -161,12 +113,6 @@ describe('logging', () => {
     await pressControl('Start');
 
     expect(useKeepAwake).toHaveBeenCalled();
-  });
-
-  test('an exercise that loads an injured area is flagged', async () => {
-    await renderWorkout({ profile: { injuries: ['lowerBack'] } });
-
-    expect(screen.getByText('Loads your lower back')).toBeOnTheScreen();
   });
 });
 
@@ -308,12 +254,7 @@ describe('finishing', () => {
 });
 
 test('labels yesterday’s unstarted workout as missed', async () => {
-  await renderApp({
-    now: '2027-01-05T09:00:00Z',
-    setUp: ({ server }) => server.saveChanges([createUpsert('session', buildWorkout())]),
-  });
-
-  await pressControl('Workout', 'tab');
+  await renderWorkout({ now: '2027-01-05T09:00:00Z' });
 
   expect(screen.getByText('Missed · Yesterday')).toBeOnTheScreen();
 });

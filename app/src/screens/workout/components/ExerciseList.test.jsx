@@ -1,15 +1,7 @@
-import { createUpsert } from '@kilomile/domain';
-import { pressControl, renderApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { checkSet, renderWorkout } from '@kilomile/test/app/renderWorkout.js';
 import { buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { screen } from '@testing-library/react-native';
-
-async function renderWorkout() {
-  const app = await renderApp({
-    setUp: ({ server }) => server.saveChanges([createUpsert('session', buildWorkout())]),
-  });
-  await pressControl('Workout', 'tab');
-  return app;
-}
 
 async function removeBenchPress() {
   await pressControl('Options for Bench press');
@@ -22,6 +14,46 @@ function failNextQuery({ database }) {
     throw new Error('disk I/O error');
   });
 }
+
+test('a swap after one set leaves that set with the old exercise', async () => {
+  const { server } = await renderWorkout();
+  await checkSet(1);
+  await pressControl('Options for Bench press');
+  await pressControl('Swap exercise');
+
+  await pressControl(/^Dumbbell bench press/);
+
+  expect(server.records.session.workout.exerciseSlots).toMatchObject([
+    { exerciseId: 'bench-press', sets: 1 },
+    { exerciseId: 'dumbbell-bench-press', sets: 2 },
+    { exerciseId: 'barbell-row' },
+  ]);
+});
+
+test('the rest of an unstarted workout can be changed', async () => {
+  await renderWorkout();
+  await pressControl('Options for Bench press');
+
+  await pressControl('Increase rest');
+  await pressControl('Close');
+
+  expect(screen.getByText('3 × 8 · 60 kg · rest 1:45')).toBeOnTheScreen();
+});
+
+test('Undo puts a removed exercise back at its index', async () => {
+  const { server } = await renderWorkout();
+  await removeBenchPress();
+
+  await pressControl('Undo');
+
+  expect(server.records.session.workout).toEqual(buildWorkout());
+});
+
+test('an exercise that loads an injured area is flagged', async () => {
+  await renderWorkout({ profile: { injuries: ['lowerBack'] } });
+
+  expect(screen.getByText('Loads your lower back')).toBeOnTheScreen();
+});
 
 test('lists only the exercises of the selected muscle group', async () => {
   await renderWorkout();
