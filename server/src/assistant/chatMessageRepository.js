@@ -1,27 +1,30 @@
-import { queryRows, serializeRows } from '../database/rows.js';
+import { createRecordRepository } from '../records/createRecordRepository.js';
+
+const repository = createRecordRepository({
+  table: 'chat_messages',
+  columns: [
+    'assistant',
+    'role',
+    'text',
+    'attachment',
+    'proposal',
+    'decision',
+    'suggestions',
+    'date',
+    'created_at',
+  ],
+  // Only the decision of a stored message can change, and never back to undecided.
+  updateSql: 'decision = coalesce(EXCLUDED.decision, chat_messages.decision)',
+});
 
 export const chatMessageRepository = {
-  findByIds: (client, userId, ids) =>
-    queryRows(client, 'SELECT * FROM chat_messages WHERE user_id = $1 AND id = ANY($2)', [
-      userId,
-      ids,
-    ]),
+  ...repository,
 
   listLatest: (client, userId, { assistant, messageCount }) =>
-    queryRows(
+    repository.listWhere(
       client,
-      `SELECT * FROM chat_messages WHERE user_id = $1 AND assistant = $2
-       ORDER BY created_at DESC, id DESC LIMIT $3`,
-      [userId, assistant, messageCount],
-    ),
-
-  /** Only the decision of a stored message can change, and never back to undecided. */
-  saveAll: (client, userId, messages) =>
-    client.query(
-      `INSERT INTO chat_messages
-       SELECT * FROM jsonb_populate_recordset(NULL::chat_messages, $1)
-       ON CONFLICT (user_id, id) DO UPDATE
-       SET decision = coalesce(EXCLUDED.decision, chat_messages.decision)`,
-      [serializeRows(userId, messages)],
+      userId,
+      'assistant = $2 ORDER BY created_at DESC, id DESC LIMIT $3',
+      [assistant, messageCount],
     ),
 };

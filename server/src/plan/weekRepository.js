@@ -1,28 +1,39 @@
-import { queryRows, serializeRows } from '../database/rows.js';
+import { createRecordRepository } from '../records/createRecordRepository.js';
+
+const repository = createRecordRepository({
+  table: 'weeks',
+  keyColumn: 'start_date',
+  columns: [
+    'first_date',
+    'index',
+    'state',
+    'phase',
+    'plan_inputs',
+    'override',
+    'template',
+    'layout',
+    'next_session_index',
+    'lift_volume_factor',
+    'intensity_factor',
+    'exercise_progress',
+    'run_volume_factor',
+    'starting_run_km',
+    'ramp_limit_km',
+    'intake_date',
+    'run_walk_stage',
+    'threshold_pace_sec_per_km',
+    'pain_areas',
+    'has_pain_cut',
+    'is_lighter',
+    'previous_build_week_count',
+    'can_restart_lighter',
+    'adjustments',
+  ],
+});
 
 export const weekRepository = {
-  findByIds: (client, userId, ids) =>
-    queryRows(
-      client,
-      'SELECT start_date AS id, * FROM weeks WHERE user_id = $1 AND start_date = ANY($2)',
-      [userId, ids],
-    ),
+  ...repository,
 
   listLatest: (client, userId, weekCount) =>
-    queryRows(
-      client,
-      'SELECT start_date AS id, * FROM weeks WHERE user_id = $1 ORDER BY start_date DESC LIMIT $2',
-      [userId, weekCount],
-    ),
-
-  async saveAll(client, userId, weeks) {
-    await client.query('DELETE FROM weeks WHERE user_id = $1 AND start_date = ANY($2)', [
-      userId,
-      weeks.map((week) => week.id),
-    ]);
-    await client.query(
-      'INSERT INTO weeks SELECT * FROM jsonb_populate_recordset(NULL::weeks, $1)',
-      [serializeRows(userId, weeks)],
-    );
-  },
+    repository.listWhere(client, userId, 'true ORDER BY start_date DESC LIMIT $2', [weekCount]),
 };

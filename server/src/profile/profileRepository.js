@@ -1,19 +1,45 @@
 import { PROFILE_ID } from '@kilomile/domain';
-import { queryRows, serializeRows } from '../database/rows.js';
+import { createRecordRepository } from '../records/createRecordRepository.js';
+
+const repository = createRecordRepository({
+  table: 'profiles',
+  keyColumn: 'user_id',
+  columns: [
+    'display_name',
+    'sex',
+    'birth_year',
+    'height_cm',
+    'weight_kg',
+    'goal',
+    'activity',
+    'lift_level',
+    'run_level',
+    'training_priority',
+    'five_k_seconds',
+    'weekly_run_km',
+    'longest_run_km',
+    'available_days',
+    'minutes_per_day',
+    'minutes_by_day',
+    'equipment',
+    'injuries',
+    'diet_exclusions',
+    'disliked_food_ids',
+    'weight_unit',
+    'distance_unit',
+    'height_unit',
+    'time_zone',
+    'race_goal',
+    'has_level_days',
+  ],
+});
 
 export const profileRepository = {
-  findByIds: (client, userId) =>
-    queryRows(client, 'SELECT $2::text AS id, * FROM profiles WHERE user_id = $1', [
-      userId,
-      PROFILE_ID,
-    ]),
+  ...repository,
 
-  async saveAll(client, userId, profiles) {
-    await client.query('DELETE FROM profiles WHERE user_id = $1', [userId]);
-    await client.query(
-      'INSERT INTO profiles SELECT * FROM jsonb_populate_recordset(NULL::profiles, $1)',
-      [serializeRows(userId, profiles)],
-    );
+  async findByIds(client, userId) {
+    const profiles = await repository.listAll(client, userId);
+    return profiles.map((profile) => ({ ...profile, id: PROFILE_ID }));
   },
 };
 

@@ -15,7 +15,7 @@ import { exercisePreferenceRepository } from '../training/exercisePreferenceRepo
 import { sessionRepository } from '../training/sessionRepository.js';
 import { setLogRepository } from '../training/setLogRepository.js';
 
-/** Each has `findByIds`, and `saveAll` and `deleteByIds` where its records allow them. */
+/** Each comes from `createRecordRepository`, except the read-only `accountRepository`. */
 export const REPOSITORIES_BY_TYPE = {
   account: accountRepository,
   profile: profileRepository,

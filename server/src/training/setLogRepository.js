@@ -1,25 +1,22 @@
-import { queryRows, serializeRows } from '../database/rows.js';
+import { createRecordRepository } from '../records/createRecordRepository.js';
+
+const repository = createRecordRepository({
+  table: 'set_logs',
+  columns: [
+    'session_id',
+    'slot_id',
+    'set_index',
+    'exercise_id',
+    'reps',
+    'load_kg',
+    'date',
+    'logged_at',
+  ],
+});
 
 export const setLogRepository = {
-  findByIds: (client, userId, ids) =>
-    queryRows(client, 'SELECT * FROM set_logs WHERE user_id = $1 AND id = ANY($2)', [userId, ids]),
+  ...repository,
 
   listBySessionIds: (client, userId, sessionIds) =>
-    queryRows(client, 'SELECT * FROM set_logs WHERE user_id = $1 AND session_id = ANY($2)', [
-      userId,
-      sessionIds,
-    ]),
-
-  saveAll: (client, userId, setLogs) =>
-    client.query(
-      `INSERT INTO set_logs
-       SELECT * FROM jsonb_populate_recordset(NULL::set_logs, $1)
-       ON CONFLICT (user_id, id) DO UPDATE
-       SET exercise_id = EXCLUDED.exercise_id, reps = EXCLUDED.reps, load_kg = EXCLUDED.load_kg,
-         date = EXCLUDED.date, logged_at = EXCLUDED.logged_at`,
-      [serializeRows(userId, setLogs)],
-    ),
-
-  deleteByIds: (client, userId, ids) =>
-    client.query('DELETE FROM set_logs WHERE user_id = $1 AND id = ANY($2)', [userId, ids]),
+    repository.listWhere(client, userId, 'session_id = ANY($2)', [sessionIds]),
 };

@@ -1,0 +1,43 @@
+import { queryRows, serializeRows } from '../database/rows.js';
+
+function joinColumns(columns) {
+  return [...new Set(columns)].map((column) => `"${column}"`).join(', ');
+}
+
+/**
+ * Returns the queries that all record tables share. `keyColumn` holds the record's id, and
+ * `columns` lists the others except `user_id`. Every statement names its columns, so a migration
+ * can add one while instances of the previous release still run.
+ */
+export function createRecordRepository({
+  table,
+  keyColumn = 'id',
+  columns,
+  updateSql = columns.map((column) => `"${column}" = EXCLUDED."${column}"`).join(', '),
+}) {
+  const fieldColumns = [keyColumn, ...columns].filter((column) => column !== 'id');
+  // The subquery limits every condition to the user's rows, also one that contains OR.
+  const selectSql = `SELECT "${keyColumn}" AS id, ${joinColumns(fieldColumns)}
+    FROM (SELECT * FROM ${table} WHERE user_id = $1) AS ${table}`;
+
+  const insertedColumns = joinColumns(['user_id', keyColumn, ...columns]);
+  const upsertSql = `INSERT INTO ${table} (${insertedColumns})
+    SELECT ${insertedColumns} FROM jsonb_populate_recordset(NULL::${table}, $1)
+    ON CONFLICT (${joinColumns(['user_id', keyColumn])}) DO UPDATE SET ${updateSql}`;
+
+  const deleteSql = `DELETE FROM ${table} WHERE user_id = $1 AND "${keyColumn}" = ANY($2)`;
+
+  /** `conditionSql` numbers its `parameters` from $2, and may end in ORDER BY and LIMIT. */
+  function listWhere(client, userId, conditionSql, parameters = []) {
+    return queryRows(client, `${selectSql} WHERE ${conditionSql}`, [userId, ...parameters]);
+  }
+
+  return {
+    listWhere,
+    listAll: (client, userId) => queryRows(client, selectSql, [userId]),
+    findByIds: (client, userId, ids) =>
+      listWhere(client, userId, `"${keyColumn}" = ANY($2)`, [ids]),
+    saveAll: (client, userId, values) => client.query(upsertSql, [serializeRows(userId, values)]),
+    deleteByIds: (client, userId, ids) => client.query(deleteSql, [userId, ids]),
+  };
+}
