@@ -6,7 +6,7 @@ import {
   buildSessionChanges,
 } from '@kilomile/test/factories/activity.js';
 import { selectActiveDates } from './activeDateQueries.js';
-import { migrateDatabase } from './migrations.js';
+import { migrateDatabase } from './migrations/index.js';
 import { writeChanges } from './recordTable.js';
 
 const date = '2027-01-07';

@@ -2,7 +2,7 @@ import { createUpsert } from '@kilomile/domain';
 import { createFakeDatabase } from '@kilomile/test/app/fakes/fakeDatabase.js';
 import { buildSetLog } from '@kilomile/test/factories/workouts.js';
 import { selectEarlierBestSets, selectEarlierSetLogs } from './exerciseQueries.js';
-import { migrateDatabase } from './migrations.js';
+import { migrateDatabase } from './migrations/index.js';
 import { writeChanges } from './recordTable.js';
 
 const OPTIONS = {

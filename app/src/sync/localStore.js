@@ -7,7 +7,7 @@ import {
   saveSyncResponse,
 } from './localTransactions.js';
 import { selectLocalValues, writeLocalValues } from './localValueTable.js';
-import { migrateDatabase } from './migrations.js';
+import { migrateDatabase } from './migrations/index.js';
 import { selectPendingOperations } from './pendingOperationTable.js';
 import { selectRecordsInRange } from './recordTable.js';
 import { saveStreakCheckpoint } from './streakCheckpoint.js';

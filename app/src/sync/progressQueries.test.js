@@ -1,6 +1,6 @@
 import { createFakeDatabase } from '@kilomile/test/app/fakes/fakeDatabase.js';
 import { buildRunChanges, buildWorkoutChanges } from '@kilomile/test/factories/progressHistory.js';
-import { migrateDatabase } from './migrations.js';
+import { migrateDatabase } from './migrations/index.js';
 import { selectTrainingHistory } from './progressQueries.js';
 import { writeChanges } from './recordTable.js';
 

@@ -2,7 +2,7 @@ import { createDeletion } from '@kilomile/domain';
 import { createFakeDatabase } from '@kilomile/test/app/fakes/fakeDatabase.js';
 import { buildSessionChanges } from '@kilomile/test/factories/activity.js';
 import { saveOperation, saveSyncResponse } from './localTransactions.js';
-import { migrateDatabase } from './migrations.js';
+import { migrateDatabase } from './migrations/index.js';
 import { writeChanges } from './recordTable.js';
 import { saveStreakCheckpoint } from './streakCheckpoint.js';
 

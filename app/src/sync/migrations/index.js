@@ -1,0 +1,17 @@
+import { CREATE_TABLES } from './001_tables.js';
+
+// Append only: entry N takes the database from `user_version` N to N + 1. An entry is SQL, or an
+// async function of the connection.
+const MIGRATIONS = [CREATE_TABLES];
+
+export async function migrateDatabase(connection) {
+  const { user_version: currentVersion } = await connection.getFirstAsync('PRAGMA user_version');
+  for (let version = currentVersion; version < MIGRATIONS.length; version += 1) {
+    const migration = MIGRATIONS[version];
+    await connection.withTransactionAsync(async () => {
+      if (typeof migration === 'string') await connection.execAsync(migration);
+      else await migration(connection);
+      await connection.execAsync(`PRAGMA user_version = ${version + 1}`);
+    });
+  }
+}
