@@ -12,28 +12,43 @@ import { createTestDatabase } from '../server/testDatabase.js';
 
 const RELEASES = [{ version: '1.0.0', queueLength: 24 }];
 
+// The fields that migrations add to every fixture record of a type.
+const ADDED_FIELDS_BY_TYPE = {
+  profile: { dietPreset: 'omnivore', ownExclusions: [] },
+};
+
 function readFixture(version, fileName) {
   return readFileSync(new URL(`../fixtures/${version}/${fileName}`, import.meta.url), 'utf8');
 }
 
 function readExpectedRecords(version) {
   const lines = readFixture(version, 'records.jsonl').trim().split('\n');
-  return createRecordSet(lines.map((line) => JSON.parse(line)));
+  return createRecordSet(
+    lines
+      .map((line) => JSON.parse(line))
+      .map(({ type, id, value }) => ({
+        type,
+        id,
+        value: value && { ...ADDED_FIELDS_BY_TYPE[type], ...value },
+      })),
+  );
 }
 
-async function openServerFixture(context, version) {
+/** `editSql` changes the fixture before its migration. */
+async function openServerFixture(context, version, editSql = '') {
   const database = await createTestDatabase({ isMigrated: false });
   context.after(database.dropTestDatabase);
-  await database.pool.query(readFixture(version, 'postgres.sql'));
+  await database.pool.query(readFixture(version, 'postgres.sql') + editSql);
   await migrateDatabase(database.databaseUrl);
 
   const { rows } = await database.pool.query('SELECT email FROM users');
   return buildTestApi(database).createAthlete({ email: rows[0].email, profile: null });
 }
 
-async function openPhoneFixture(version) {
+async function openPhoneFixture(version, editSql = '') {
   const database = createFakeDatabase();
-  await (await database.openDatabase('user.db')).execAsync(readFixture(version, 'sqlite.sql'));
+  const connection = await database.openDatabase('user.db');
+  await connection.execAsync(readFixture(version, 'sqlite.sql') + editSql);
 
   const { syncStore, recordStore } = createStores({
     database,
@@ -70,3 +85,53 @@ for (const { version, queueLength } of RELEASES) {
     );
   });
 }
+
+const DIET_CASES = [
+  [['pork', 'peanut'], 'omnivore', ['pork', 'peanut']],
+  [['meat', 'pork', 'shellfish'], 'pescatarian', ['shellfish']],
+  [['honey', 'meat', 'pork', 'fish', 'shellfish'], 'vegetarian', ['honey', 'fish', 'shellfish']],
+  [
+    ['meat', 'pork', 'fish', 'shellfish', 'dairy', 'egg', 'honey'],
+    'vegan',
+    ['fish', 'shellfish', 'dairy', 'egg'],
+  ],
+];
+
+function pickDiet({ dietExclusions, dietPreset, ownExclusions }) {
+  return [dietExclusions, dietPreset, ownExclusions];
+}
+
+for (const expectedDiet of DIET_CASES) {
+  const [dietExclusions, dietPreset] = expectedDiet;
+
+  test(`keeps a 1.0.0 ${dietPreset}'s allergens as their own on the server`, async (context) => {
+    const editSql = `UPDATE profiles SET diet_exclusions = '{${dietExclusions}}'`;
+
+    const { records } = await openServerFixture(context, '1.0.0', editSql);
+
+    assert.deepEqual(pickDiet(records.profile.profile), expectedDiet);
+  });
+
+  test(`keeps a 1.0.0 ${dietPreset}'s allergens as their own on the phone`, async () => {
+    const patch = JSON.stringify({ dietExclusions });
+    const editSql = `UPDATE records SET value = json_patch(value, '${patch}') WHERE type = 'profile';
+      DELETE FROM pending_operations`;
+
+    const { records } = await openPhoneFixture('1.0.0', editSql);
+
+    assert.deepEqual(pickDiet(records.profile.profile), expectedDiet);
+  });
+}
+
+test('keeps the exclusions of an unfinished 1.0.0 intake', async () => {
+  const draft = JSON.stringify({ goal: 'lose', dietExclusions: ['meat', 'pork', 'egg'] });
+  const editSql = `INSERT INTO local_values VALUES ('intakeDraft', '${draft}')`;
+
+  const { localValues } = await openPhoneFixture('1.0.0', editSql);
+
+  assert.deepEqual(localValues.intakeDraft, {
+    goal: 'lose',
+    dietPreset: 'pescatarian',
+    ownExclusions: ['egg'],
+  });
+});

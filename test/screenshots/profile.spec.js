@@ -50,7 +50,8 @@ test('intake', async ({ phone }) => {
   await captureScreen(phone, 'intake-7-injuries');
 
   await phone.pressControl('Continue');
-  await phone.pressControl('Pescatarian', 'radio');
+  await phone.pressControl(/^Vegetarian/, 'radio');
+  await phone.pressControl('Shellfish', 'checkbox');
   await captureScreen(phone, 'intake-8-diet');
 
   await phone.pressControl('See my targets');

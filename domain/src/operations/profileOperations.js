@@ -1,4 +1,5 @@
 import { areTargetsEqual, createTargetsRecord } from '../nutrition/targets.js';
+import { applyDietChanges } from '../profile/dietPresets.js';
 import { PROFILE_DEFAULTS, PROFILE_ID } from '../profile/profileOptions.js';
 import { createDatedProfileSchema, profileSchema } from '../profile/profileSchema.js';
 import { createKey, createUpsert } from '../records/records.js';
@@ -47,7 +48,8 @@ export const updateProfile = {
     const datedSchema = createDatedProfileSchema(date);
     validateInput(previousProfile ? datedSchema.partial() : datedSchema, changes);
 
-    const profile = { id: PROFILE_ID, ...PROFILE_DEFAULTS, ...previousProfile, ...changes };
+    const baseProfile = { id: PROFILE_ID, ...PROFILE_DEFAULTS, ...previousProfile };
+    const profile = { ...baseProfile, ...changes, ...applyDietChanges(baseProfile, changes) };
     return [
       createUpsert('profile', profile),
       ...listTargetsChanges(previousProfile, profile, date),

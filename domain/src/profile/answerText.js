@@ -1,7 +1,6 @@
 import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
 import { formatDistance, formatHeight, formatWeight } from '../units/units.js';
 import { isNonRunner } from './answers.js';
-import { findDietPreset, listExtraExclusions } from './dietPresets.js';
 import {
   BODY_AREA_LABELS,
   DIET_EXCLUSION_LABELS,
@@ -87,12 +86,12 @@ export function summarizeInjuries({ injuries }) {
   return injuries.map((area) => BODY_AREA_LABELS[area]).join(', ') || 'None';
 }
 
-export function summarizeDiet({ dietExclusions }) {
-  const preset = DIET_PRESET_LABELS[findDietPreset(dietExclusions)];
-  const extraLabels = listExtraExclusions(dietExclusions).map((exclusion) =>
+export function summarizeDiet({ dietPreset, ownExclusions }) {
+  const preset = DIET_PRESET_LABELS[dietPreset];
+  const ownLabels = ownExclusions.map((exclusion) =>
     DIET_EXCLUSION_LABELS[exclusion].toLowerCase(),
   );
-  return extraLabels.length === 0 ? preset : `${preset} · No ${extraLabels.join(', ')}`;
+  return ownLabels.length === 0 ? preset : `${preset} · No ${ownLabels.join(', ')}`;
 }
 
 export function summarizeUnits({ weightUnit, distanceUnit, heightUnit }) {

@@ -34,9 +34,9 @@ test('summarises weekly running in the athlete’s unit', () => {
   assert.equal(summary, 'Advanced · 30 mi a week');
 });
 
-test('summarises a diet as its preset and the extra exclusions', () => {
+test('summarises a diet as its preset and the own exclusions', () => {
   assert.equal(
-    summarizeDiet({ dietExclusions: ['meat', 'pork', 'treeNut'] }),
+    summarizeDiet({ dietPreset: 'pescatarian', ownExclusions: ['treeNut'] }),
     'Pescatarian · No tree nuts',
   );
 });

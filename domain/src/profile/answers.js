@@ -23,8 +23,10 @@ export function isNonRunner({ weeklyRunKm, longestRunKm }) {
 }
 
 export function createInitialAnswers(measurementSystem) {
+  // `dietExclusions` is derived from two other answers.
+  const { dietExclusions, ...defaultAnswers } = PROFILE_DEFAULTS;
   return {
-    ...PROFILE_DEFAULTS,
+    ...defaultAnswers,
     ...getDefaultUnits(measurementSystem),
     availableDays: [],
     minutesPerDay: DEFAULT_MINUTES_PER_DAY,

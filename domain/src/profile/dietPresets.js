@@ -1,28 +1,60 @@
 import { findMaxBy } from '../collections/collections.js';
-import { DIET_PRESETS } from './profileOptions.js';
+import { DIET_EXCLUSIONS, DIET_PRESETS } from './profileOptions.js';
 
-/** Returns the strictest key of DIET_PRESETS that `dietExclusions` satisfies. */
-export function findDietPreset(dietExclusions) {
+// A diet is `{ dietPreset, ownExclusions, dietExclusions }`, where the last is the union of the
+// first two. An own exclusion may be an allergy, so no change of preset removes it.
+
+const ALLERGENS = omitExclusions(DIET_EXCLUSIONS, ['meat', 'pork', 'honey']);
+
+function omitExclusions(exclusions, omittedExclusions) {
+  return exclusions.filter((exclusion) => !omittedExclusions.includes(exclusion));
+}
+
+function includesAll(exclusions, subset) {
+  return subset.every((exclusion) => exclusions.includes(exclusion));
+}
+
+function areSetsEqual(first, second) {
+  return includesAll(first, second) && includesAll(second, first);
+}
+
+function findStrictestPreset(dietExclusions) {
   const satisfiedPresets = Object.keys(DIET_PRESETS).filter((preset) =>
-    DIET_PRESETS[preset].every((exclusion) => dietExclusions.includes(exclusion)),
+    includesAll(dietExclusions, DIET_PRESETS[preset]),
   );
   return findMaxBy(satisfiedPresets, (preset) => DIET_PRESETS[preset].length);
 }
 
-/** Returns the `dietExclusions` that their preset does not imply. */
-export function listExtraExclusions(dietExclusions) {
-  const presetExclusions = DIET_PRESETS[findDietPreset(dietExclusions)];
-  return dietExclusions.filter((exclusion) => !presetExclusions.includes(exclusion));
-}
-
-/** Like `listExtraExclusions`, but keeps those of `previousExtras` that the preset now implies. */
-export function updateExtraExclusions(previousExtras, dietExclusions) {
-  const extras = listExtraExclusions(dietExclusions);
-  return dietExclusions.filter(
-    (exclusion) => extras.includes(exclusion) || previousExtras.includes(exclusion),
+function createDietFromList(dietExclusions, knownOwnExclusions) {
+  const dietPreset = findStrictestPreset(dietExclusions);
+  const ownExclusions = dietExclusions.filter(
+    (exclusion) =>
+      knownOwnExclusions.includes(exclusion) || !DIET_PRESETS[dietPreset].includes(exclusion),
   );
+  return { dietPreset, ownExclusions, dietExclusions };
 }
 
-export function listDietExclusions(preset, extraExclusions) {
-  return [...new Set([...DIET_PRESETS[preset], ...extraExclusions])];
+function createDietFromParts(dietPreset, exclusions) {
+  const ownExclusions = [...new Set(exclusions)];
+  const dietExclusions = [...new Set([...DIET_PRESETS[dietPreset], ...ownExclusions])];
+  return { dietPreset, ownExclusions, dietExclusions };
+}
+
+/**
+ * Returns `diet` after a profile's `changes`. If `dietExclusions` alone differs, it is the exact
+ * result. Beside a different preset or own list it can only add exclusions.
+ */
+export function applyDietChanges(diet, changes) {
+  const { dietPreset, ownExclusions, dietExclusions } = { ...diet, ...changes };
+  const addedExclusions = omitExclusions(dietExclusions, diet.dietExclusions);
+
+  if (dietPreset !== diet.dietPreset || !areSetsEqual(ownExclusions, diet.ownExclusions)) {
+    const addedOwnExclusions = omitExclusions(addedExclusions, DIET_PRESETS[dietPreset]);
+    return createDietFromParts(dietPreset, [...ownExclusions, ...addedOwnExclusions]);
+  }
+  if (!areSetsEqual(dietExclusions, diet.dietExclusions)) {
+    const addedAllergens = addedExclusions.filter((exclusion) => ALLERGENS.includes(exclusion));
+    return createDietFromList(dietExclusions, [...ownExclusions, ...addedAllergens]);
+  }
+  return { dietPreset, ownExclusions, dietExclusions };
 }

@@ -73,6 +73,8 @@ export const PROFILE_DEFAULTS = {
   minutesByDay: {},
   equipment: [],
   injuries: [],
+  dietPreset: 'omnivore',
+  ownExclusions: [],
   dietExclusions: [],
   dislikedFoodIds: [],
   weeklyRunKm: null,

@@ -26,6 +26,7 @@ import {
   ACTIVITY_LEVELS,
   BODY_AREAS,
   DIET_EXCLUSIONS,
+  DIET_PRESETS,
   EQUIPMENT,
   GOALS,
   LEVELS,
@@ -97,6 +98,8 @@ export const profileSchema = createObjectSchema({
   ).optional(),
   equipment: createEnumListSchema(EQUIPMENT).optional(),
   injuries: createEnumListSchema(BODY_AREAS).optional(),
+  dietPreset: createEnumSchema(Object.keys(DIET_PRESETS)).optional(),
+  ownExclusions: createEnumListSchema(DIET_EXCLUSIONS).optional(),
   dietExclusions: createEnumListSchema(DIET_EXCLUSIONS).optional(),
   dislikedFoodIds: array(idSchema).max(
     MAX_DISLIKED_FOOD_COUNT,

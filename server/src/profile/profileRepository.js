@@ -23,6 +23,8 @@ const repository = createRecordRepository({
     'minutes_by_day',
     'equipment',
     'injuries',
+    'diet_preset',
+    'own_exclusions',
     'diet_exclusions',
     'disliked_food_ids',
     'weight_unit',

@@ -29,7 +29,7 @@ async function completeIntake() {
   await pressControl('Continue');
   await pressControl('Knee', 'checkbox');
   await pressControl('Continue');
-  await pressControl('Pescatarian', 'radio');
+  await pressControl(/^Pescatarian/, 'radio');
   await pressControl('See my targets');
 }
 
@@ -62,7 +62,8 @@ test('saves every answer in one operation', async () => {
       minutesPerDay: 60,
       minutesByDay: { 5: 75 },
       injuries: ['knee'],
-      dietExclusions: ['meat', 'pork'],
+      dietPreset: 'pescatarian',
+      ownExclusions: [],
       timeZone: 'Europe/Dublin',
     },
   ]);

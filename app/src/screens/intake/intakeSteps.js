@@ -101,7 +101,7 @@ export const INTAKE_STEPS = [
     id: 'diet',
     question: 'How do you eat?',
     explanation: 'Your menus skip whatever you leave out.',
-    fields: ['dietExclusions'],
+    fields: ['dietPreset', 'ownExclusions'],
     Fields: DietStep,
     title: 'Diet',
     icon: 'restaurant',

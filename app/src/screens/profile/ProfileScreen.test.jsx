@@ -74,15 +74,17 @@ describe('editing answers', () => {
     expect(server.records.profile.profile).toMatchObject({ heightCm: 182, weightKg: 77 });
   });
 
-  test('keeps an allergy through a diet that implies it', async () => {
+  test('keeps an allergy through a saved diet that implies it', async () => {
     const { server } = await openRow('Diet');
     await pressControl('Shellfish', 'checkbox');
+    await pressControl(/^Vegetarian/, 'radio');
+    await pressControl('Save');
+    await pressControl('Diet');
 
-    await pressControl('Vegetarian', 'radio');
-    await pressControl('Pescatarian', 'radio');
+    await pressControl(/^Pescatarian/, 'radio');
     await pressControl('Save');
 
-    expect(listSentChanges(server)).toEqual([{ dietExclusions: ['meat', 'pork', 'shellfish'] }]);
+    expect(server.records.profile.profile.dietExclusions).toEqual(['meat', 'pork', 'shellfish']);
   });
 
   test('shows how many lifts and runs the days have room for', async () => {

@@ -1,8 +1,9 @@
 import { CREATE_TABLES } from './001_tables.js';
+import { splitDiets } from './002_diet.js';
 
 // Append only: entry N takes the database from `user_version` N to N + 1. An entry is SQL, or an
 // async function of the connection.
-const MIGRATIONS = [CREATE_TABLES];
+const MIGRATIONS = [CREATE_TABLES, splitDiets];
 
 export async function migrateDatabase(connection) {
   const { user_version: currentVersion } = await connection.getFirstAsync('PRAGMA user_version');

@@ -1,7 +1,7 @@
 import { Field, Row } from '../../../components/index.js';
 import { GridTile } from './GridTile.jsx';
 
-/** Chooses one of `options` (`{ value, title, icon }`), laid out two to a row. */
+/** Chooses one of `options` (`{ value, title, subtitle, icon }`), laid out two to a row. */
 export function ChoiceGrid({ label, options, color, value, error, onChange }) {
   return (
     <Field error={error}>
@@ -12,6 +12,7 @@ export function ChoiceGrid({ label, options, color, value, error, onChange }) {
             icon={option.icon}
             color={color}
             title={option.title}
+            subtitle={option.subtitle}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />

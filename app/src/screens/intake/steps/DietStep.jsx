@@ -1,47 +1,36 @@
-import {
-  DIET_EXCLUSION_LABELS,
-  DIET_PRESET_LABELS,
-  findDietPreset,
-  listDietExclusions,
-  listExtraExclusions,
-  updateExtraExclusions,
-} from '@kilomile/domain';
-import { useState } from 'react';
+import { DIET_EXCLUSION_LABELS, DIET_PRESET_LABELS } from '@kilomile/domain';
 import { useController } from 'react-hook-form';
-import { ChipGroup, Note, SectionLabel } from '../../../components/index.js';
+import { AppText, ChipGroup, FormField, Note, SectionLabel } from '../../../components/index.js';
 import { ChoiceGrid } from '../components/ChoiceGrid.jsx';
 
 const PRESET_OPTIONS = [
-  { value: 'omnivore', icon: 'restaurant' },
-  { value: 'pescatarian', icon: 'fish' },
-  { value: 'vegetarian', icon: 'egg' },
-  { value: 'vegan', icon: 'leaf' },
+  { value: 'omnivore', icon: 'restaurant', subtitle: 'A bit of everything' },
+  { value: 'pescatarian', icon: 'fish', subtitle: 'No meat' },
+  { value: 'vegetarian', icon: 'egg', subtitle: 'No meat or seafood' },
+  { value: 'vegan', icon: 'leaf', subtitle: 'No animal foods' },
 ].map((option) => ({ ...option, title: DIET_PRESET_LABELS[option.value] }));
 
 export function DietStep({ form: { control } }) {
-  const { field: exclusions } = useController({ control, name: 'dietExclusions' });
-  // An extra may be an allergy, so it must survive a change to a preset that implies it, and back.
-  const [extras, setExtras] = useState(listExtraExclusions(exclusions.value));
-
-  function changeExclusions(dietExclusions) {
-    setExtras(updateExtraExclusions(extras, dietExclusions));
-    exclusions.onChange(dietExclusions);
-  }
+  const { field: ownExclusions } = useController({ control, name: 'ownExclusions' });
 
   return (
     <>
-      <ChoiceGrid
+      <FormField
+        as={ChoiceGrid}
+        control={control}
+        name="dietPreset"
         label="Diet"
         color="success"
         options={PRESET_OPTIONS}
-        value={findDietPreset(exclusions.value)}
-        onChange={(preset) => exclusions.onChange(listDietExclusions(preset, extras))}
       />
-      <SectionLabel>Leave out</SectionLabel>
+      <SectionLabel>Always leave out</SectionLabel>
+      <AppText variant="caption" color="textSecondary">
+        Tick every allergy, even one that your diet covers. These stay out if your diet changes.
+      </AppText>
       <ChipGroup
         labelsByValue={DIET_EXCLUSION_LABELS}
-        values={exclusions.value}
-        onChange={changeExclusions}
+        values={ownExclusions.value}
+        onChange={ownExclusions.onChange}
       />
       <Note>With an allergy, always check food labels too.</Note>
     </>
