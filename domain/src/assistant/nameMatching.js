@@ -1,4 +1,4 @@
-import { getWordStem, splitWords } from '../search/catalogSearch.js';
+import { getWordStem, splitWords } from '../search/words.js';
 
 export const MAX_CHOICE_COUNT = 3;
 

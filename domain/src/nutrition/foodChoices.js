@@ -1,4 +1,4 @@
-import { FOODS, findFood } from '../catalog/foods/index.js';
+import { findFood, searchFoods } from '../catalog/foods/index.js';
 import { sortBy } from '../collections/collections.js';
 import { createCatalogSearch } from '../search/catalogSearch.js';
 
@@ -46,11 +46,11 @@ function listRecentChoices(meals, ownFoods) {
 export function createFoodChoices({ recentMeals, customFoods }) {
   const ownFoods = sortBy(customFoods, ({ name }) => name.toLowerCase()).map(convertCustomFood);
   const recent = listRecentChoices(recentMeals, ownFoods);
-  const searchAllFoods = createCatalogSearch([...ownFoods, ...FOODS]);
+  const searchOwnFoods = createCatalogSearch(ownFoods);
 
   /** Recent foods come first, after any food whose name is exactly `query`. */
   function searchChoices(query) {
-    const choices = searchAllFoods(query).map(
+    const choices = [...searchOwnFoods(query), ...searchFoods(query)].map(
       (food) => recent.find((choice) => choice.food === food) ?? createChoice(food),
     );
     return sortBy(choices, (choice) => {

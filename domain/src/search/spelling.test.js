@@ -1,18 +1,35 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isOneEditApart } from './spelling.js';
+import { findCorrection } from './spelling.js';
 
-for (const [description, text, expected] of [
-  ['a missing letter', 'mik', true],
-  ['a missing last letter', 'mil', true],
-  ['an extra letter', 'millk', true],
-  ['a wrong letter', 'nilk', true],
-  ['two transposed letters', 'mlik', true],
-  ['two wrong letters', 'malt', false],
-  ['a missing and a wrong letter', 'mlc', false],
-  ['no difference', 'milk', false],
+for (const [description, typed, expected] of [
+  ['a wrongly doubled letter', 'brocolli', 'broccoli'],
+  ['another spelling of one sound', 'yoghurt', 'yogurt'],
+  ['two transposed letters', 'mlik', 'milk'],
+  ['a missing letter', 'samon', 'salmon'],
+  ['an adjacent key', 'salmin', 'salmon'],
+  ['an extra adjacent key', 'salmonm', 'salmon'],
+  ['a wrong vowel', 'avacado', 'avocado'],
+  ['a mistake in a plural', 'avacados', 'avocado'],
+  ['two mistakes in a long word', 'mozerella', 'mozzarella'],
 ]) {
-  test(`${expected ? 'counts' : 'does not count'} ${description} as one edit`, () => {
-    assert.equal(isOneEditApart(text, 'milk'), expected);
+  test(`corrects ${description}`, () => {
+    assert.equal(findCorrection(typed, [expected]), expected);
+  });
+}
+
+for (const [typed, word] of [
+  ['coke', 'cake'],
+  ['bull', 'bell'],
+  ['sake', 'shake'],
+  ['batter', 'butter'],
+  ['macaroons', 'macaroni'],
+  ['custard', 'mustard'],
+  ['decline', 'incline'],
+  ['adduction', 'abduction'],
+  ['internal', 'external'],
+]) {
+  test(`does not correct ${typed} to ${word}`, () => {
+    assert.equal(findCorrection(typed, [word]), undefined);
   });
 }

@@ -35,6 +35,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('pumpernickel', 'Pumpernickel', {
     usda: ['18044', 250, 8.7, 47.5, 3.1, 6.5],
+    aliases: ['pumpernickel bread'],
     tags: ['gluten'],
     portions: { slice: 32 },
     portionStep: 1,
@@ -53,7 +54,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('whole-wheat-pita', 'Whole-wheat pita', {
     usda: ['18042', 262, 9.8, 55.89, 1.71, 6.1],
-    aliases: ['pita', 'pitta'],
+    aliases: ['pita', 'pitta', 'pita bread', 'flatbread'],
     tags: ['gluten'],
     portions: { pita: 64 },
     portionStep: 0.5,
@@ -72,6 +73,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('naan', 'Naan', {
     usda: ['28307', 291, 9.62, 50.43, 5.65, 2.2],
+    aliases: ['naan bread', 'garlic naan'],
     tags: ['gluten', 'dairy', 'egg'],
     portions: { piece: 90 },
   }),

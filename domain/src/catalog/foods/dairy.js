@@ -98,23 +98,25 @@ export const DAIRY_FOODS = [
   }),
   defineFood('cheddar', 'Cheddar', {
     usda: ['01009', 404, 22.87, 3.09, 33.31, 0],
-    aliases: ['cheese'],
+    aliases: ['cheese', 'cheddar cheese'],
     tags: ['dairy'],
     portions: { slice: 28 },
   }),
   defineFood('mozzarella', 'Mozzarella', {
     usda: ['01028', 254, 24.26, 2.77, 15.92, 0],
+    aliases: ['mozzarella cheese'],
     tags: ['dairy'],
     portions: { slice: 28 },
   }),
   defineFood('parmesan', 'Parmesan', {
     usda: ['01033', 392, 35.75, 3.22, 25.83, 0],
-    aliases: ['parmigiano'],
+    aliases: ['parmigiano', 'parmesan cheese'],
     tags: ['dairy'],
     portions: { tbsp: 5 },
   }),
   defineFood('feta', 'Feta', {
     usda: ['01019', 264, 14.21, 4.09, 21.28, 0],
+    aliases: ['feta cheese'],
     tags: ['dairy'],
     portions: { cup: 150 },
   }),
@@ -126,11 +128,13 @@ export const DAIRY_FOODS = [
   }),
   defineFood('gouda', 'Gouda', {
     usda: ['01022', 356, 24.94, 2.22, 27.44, 0],
+    aliases: ['gouda cheese'],
     tags: ['dairy'],
     portions: { slice: 28 },
   }),
   defineFood('brie', 'Brie', {
     usda: ['01006', 334, 20.75, 0.45, 27.68, 0],
+    aliases: ['brie cheese'],
     tags: ['dairy'],
     portions: { wedge: 30 },
   }),
@@ -148,6 +152,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('ricotta', 'Ricotta', {
     usda: ['01037', 138, 11.39, 5.14, 7.91, 0],
+    aliases: ['ricotta cheese'],
     tags: ['dairy'],
     portions: { cup: 246 },
   }),

@@ -71,7 +71,7 @@ export const FRUIT_FOODS = [
   }),
   defineFood('kiwi', 'Kiwi', {
     usda: ['09148', 61, 1.14, 14.66, 0.52, 3],
-    aliases: ['kiwifruit'],
+    aliases: ['kiwifruit', 'kiwi fruit'],
     portions: { kiwi: 70 },
     portionStep: 1,
   }),

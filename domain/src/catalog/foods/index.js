@@ -52,19 +52,8 @@ const FOODS_BY_GROUP = {
   prepared: PREPARED_FOODS,
 };
 
-// Words that people add to a food's name, as in "naan bread".
-const GENERIC_NAMES_BY_GROUP = {
-  fruit: 'fruit',
-  seafood: 'fish',
-  dairy: 'cheese',
-  plantProtein: 'beans',
-  bakery: 'bread',
-  nut: 'nuts',
-  pantry: 'sauce',
-};
-
 export const FOODS = Object.entries(FOODS_BY_GROUP).flatMap(([group, foods]) =>
-  foods.map((food) => ({ ...food, group, genericName: GENERIC_NAMES_BY_GROUP[group] })),
+  foods.map((food) => ({ ...food, group })),
 );
 
 const FOODS_BY_ID = new Map(FOODS.map((food) => [food.id, food]));

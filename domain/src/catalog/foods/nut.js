@@ -14,11 +14,13 @@ export const NUT_FOODS = [
   }),
   defineFood('cashews', 'Cashews', {
     usda: ['12087', 553, 18.22, 30.19, 43.85, 3.3],
+    aliases: ['cashew nuts'],
     tags: ['treeNut'],
     portions: { handful: 28 },
   }),
   defineFood('pistachios', 'Pistachios', {
     usda: ['12151', 560, 20.16, 27.17, 45.32, 10.6],
+    aliases: ['pistachio nuts'],
     tags: ['treeNut'],
     portions: { handful: 28 },
   }),
@@ -29,6 +31,7 @@ export const NUT_FOODS = [
   }),
   defineFood('pecans', 'Pecans', {
     usda: ['12142', 691, 9.17, 13.86, 71.97, 9.6],
+    aliases: ['pecan nuts'],
     tags: ['treeNut'],
     portions: { handful: 28 },
   }),
@@ -39,6 +42,7 @@ export const NUT_FOODS = [
   }),
   defineFood('macadamias', 'Macadamias', {
     usda: ['12131', 718, 7.91, 13.82, 75.77, 8.6],
+    aliases: ['macadamia nuts'],
     tags: ['treeNut'],
     portions: { handful: 28 },
   }),

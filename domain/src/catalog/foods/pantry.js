@@ -8,6 +8,7 @@ export const PANTRY_FOODS = [
   }),
   defineFood('tamari', 'Tamari', {
     usda: ['16124', 60, 10.51, 5.57, 0.1, 0.8],
+    aliases: ['tamari sauce'],
     tags: ['soy'],
     portions: { tbsp: 18 },
   }),
@@ -57,7 +58,7 @@ export const PANTRY_FOODS = [
   }),
   defineFood('sriracha', 'Sriracha', {
     usda: ['06631', 93, 1.93, 19.16, 0.93, 2.2],
-    aliases: ['hot sauce'],
+    aliases: ['hot sauce', 'sriracha sauce', 'chili sauce', 'tabasco'],
     portions: { tsp: 6 },
   }),
   defineFood('salsa', 'Salsa', {
@@ -76,6 +77,7 @@ export const PANTRY_FOODS = [
   }),
   defineFood('pesto', 'Pesto', {
     usda: ['06626', 418, 9.83, 10.09, 37.6, 1.8],
+    aliases: ['pesto sauce'],
     tags: ['dairy', 'treeNut'],
     portions: { tbsp: 16 },
   }),

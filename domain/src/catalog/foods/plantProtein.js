@@ -26,7 +26,7 @@ export const PLANT_PROTEIN_FOODS = [
   }),
   defineFood('edamame', 'Edamame', {
     usda: ['11212', 121, 11.91, 8.91, 5.2, 5.2],
-    aliases: ['soybeans'],
+    aliases: ['soybeans', 'edamame beans'],
     tags: ['soy'],
     portions: { cup: 155 },
   }),
@@ -111,7 +111,7 @@ export const PLANT_PROTEIN_FOODS = [
   }),
   defineFood('white-beans-cooked', 'White beans, cooked', {
     usda: ['16050', 139, 9.73, 25.09, 0.35, 6.3],
-    aliases: ['cannellini'],
+    aliases: ['cannellini', 'cannellini beans', 'navy beans', 'haricot beans'],
     portions: { cup: 179 },
     purchaseFoodId: 'white-beans-dry',
   }),

@@ -22,7 +22,7 @@ export const SEAFOOD_FOODS = [
   }),
   defineFood('tuna-canned', 'Tuna, canned in water', {
     usda: ['15121', 86, 19.44, 0, 0.96, 0],
-    aliases: ['tuna', 'tinned tuna'],
+    aliases: ['tuna', 'tinned tuna', 'tuna fish'],
     tags: ['fish'],
     portions: { can: 120 },
   }),
@@ -45,7 +45,7 @@ export const SEAFOOD_FOODS = [
   }),
   defineFood('cod-cooked', 'Cod, cooked', {
     usda: ['15016', 105, 22.83, 0, 0.86, 0],
-    aliases: ['white fish', 'fish'],
+    aliases: ['white fish', 'fish', 'cod fish'],
     tags: ['fish'],
     portions: { fillet: 180 },
     purchaseFoodId: 'cod-raw',
