@@ -1,4 +1,5 @@
 import { findFood } from '../catalog/foods/index.js';
+import { isSameFood } from '../catalog/foods/purchasing.js';
 
 /** Returns those of `dietExclusions` that the catalog `food` breaks. */
 export function listBrokenExclusions(food, dietExclusions = []) {
@@ -9,15 +10,6 @@ export function listBrokenExclusions(food, dietExclusions = []) {
 export function listItemExclusions(item, dietExclusions) {
   const food = findFood(item.foodId);
   return food ? listBrokenExclusions(food, dietExclusions) : [];
-}
-
-function getPurchaseFoodId(foodId) {
-  return findFood(foodId)?.purchaseFoodId ?? foodId;
-}
-
-/** The raw and the cooked form of a food count as one. */
-function isSameFood(firstFoodId, secondFoodId) {
-  return getPurchaseFoodId(firstFoodId) === getPurchaseFoodId(secondFoodId);
 }
 
 export function isFoodDisliked(food, dislikedFoodIds = []) {

@@ -1,4 +1,5 @@
 export * from '../catalog/foods/index.js';
+export * from '../catalog/recipes/foodSafety.js';
 export * from '../catalog/recipes/index.js';
 export * from './daySummary.js';
 export * from './dayTargets.js';

@@ -1,4 +1,5 @@
 import { findFood } from '../catalog/foods/index.js';
+import { isSameFood } from '../catalog/foods/purchasing.js';
 import { findRecipe } from '../catalog/recipes/index.js';
 import { sumNutrients } from './mealItems.js';
 
@@ -69,9 +70,10 @@ export function isDayOfMealsComplete(meals) {
 }
 
 /** Returns the meal's recipe, unless an edit has removed the ingredient that defines it. */
-function findMealRecipe({ recipeId, items }) {
+export function findMealRecipe({ recipeId, items }) {
   const recipe = findRecipe(recipeId);
-  const isIntact = recipe && items.some((item) => item.foodId === recipe.ingredients[0].foodId);
+  const isIntact =
+    recipe && items.some((item) => isSameFood(item.foodId, recipe.ingredients[0].foodId));
   return isIntact ? recipe : undefined;
 }
 
@@ -93,11 +95,12 @@ export function getMealName(meal) {
  * `substitutions` are `{ food, item }`: a swap leaves its `item` at the index of the missing `food`.
  */
 export function splitRecipeItems(recipe, items) {
-  const isListed = (item) => recipe.ingredients.some(({ foodId }) => foodId === item.foodId);
+  const isListed = (item) =>
+    recipe.ingredients.some(({ foodId }) => isSameFood(foodId, item.foodId));
   const isSubstitution = ({ item }) => item?.source === 'assistant' && !isListed(item);
   const missingEntries = recipe.ingredients
     .map(({ food }, index) => ({ food, item: items[index] }))
-    .filter(({ food }) => !items.some((item) => item.foodId === food.id));
+    .filter(({ food }) => !items.some((item) => isSameFood(item.foodId, food.id)));
   const substitutions = missingEntries.filter(isSubstitution);
   const isIngredient = (item) =>
     isListed(item) || substitutions.some((entry) => entry.item === item);

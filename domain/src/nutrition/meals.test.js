@@ -42,6 +42,15 @@ test('names a meal after its foods once its main ingredient is gone', () => {
   assert.equal(getMealName(meal), 'Firm tofu and white rice');
 });
 
+test('keeps the recipe of a meal that was stored with cooked beans', () => {
+  const items = buildMealItems({ 'kidney-beans-cooked': 200 });
+
+  assert.equal(
+    getMealName(buildMeal({ recipeId: 'red-beans-and-rice', items })),
+    'Red beans and rice',
+  );
+});
+
 test('pairs a swapped-in food with the ingredient that it replaces', () => {
   const items = [...buildMealItems({ egg: 100 }, 'assistant'), ...buildMeal().items.slice(1)];
 

@@ -1,5 +1,5 @@
 import { findFood } from '../catalog/foods/index.js';
-import { getPurchaseFood, isStaple } from '../catalog/foods/purchasing.js';
+import { getPurchaseFoodId, isStaple } from '../catalog/foods/purchasing.js';
 import { sortBy } from '../collections/collections.js';
 
 const MAX_WEEKLY_SERVING_COUNT = 2;
@@ -9,7 +9,7 @@ function listGroceries(items) {
   return items
     .map(({ foodId }) => findFood(foodId))
     .filter((food) => food && !isStaple(food))
-    .map(getPurchaseFood);
+    .map((food) => getPurchaseFoodId(food.id));
 }
 
 /**

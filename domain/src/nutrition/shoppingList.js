@@ -1,5 +1,5 @@
 import { FOOD_GROUP_LABELS, findFood } from '../catalog/foods/index.js';
-import { getPurchaseFood, isStaple } from '../catalog/foods/purchasing.js';
+import { convertToPurchase, getPurchaseFoodId, isStaple } from '../catalog/foods/purchasing.js';
 import { groupBy, sortBy, sumBy } from '../collections/collections.js';
 
 // Replanning moves most amounts by a few grams, which is no reason to shop again.
@@ -15,17 +15,9 @@ export function isShoppingEntryChecked({ food, grams }, weekStart, checksById) {
   return check !== undefined && grams <= check.grams * MAX_CHECKED_GROWTH_FACTOR;
 }
 
-/** Cooking adds or removes water and fat but keeps protein, so protein gives the raw weight. */
-function convertToPurchase({ foodId, grams }) {
-  const food = findFood(foodId);
-  const purchaseFood = getPurchaseFood(food);
-  if (purchaseFood === food) return { food, grams };
-  return { food: purchaseFood, grams: Math.round((grams * food.proteinG) / purchaseFood.proteinG) };
-}
-
-/** Returns the raw or dry `{ food, grams }` of each cooked food in `items`. */
+/** Returns the `{ food, grams }` to start with for each of `items` that is bought in another form. */
 export function listRawWeights(items) {
-  return items.filter((item) => findFood(item.foodId)?.purchaseFoodId).map(convertToPurchase);
+  return items.filter(({ foodId }) => getPurchaseFoodId(foodId) !== foodId).map(convertToPurchase);
 }
 
 function groupIntoSections(entries) {

@@ -59,6 +59,11 @@ export const PLANT_PROTEIN_FOODS = [
     portions: { cup: 192 },
     isIngredientOnly: true,
   }),
+  // USDA has no drained row for lentils or fava beans, so theirs is the row boiled with salt.
+  defineFood('lentils-canned', 'Lentils, canned and drained', {
+    usda: ['16370', 114, 9.02, 19.54, 0.38, 7.9],
+    portions: { can: 240 },
+  }),
   defineFood('red-lentils-dry', 'Red lentils, dry', {
     usda: ['16144', 358, 23.91, 63.1, 2.17, 10.8],
     aliases: ['dal'],
@@ -147,6 +152,10 @@ export const PLANT_PROTEIN_FOODS = [
     usda: ['16052', 341, 26.12, 58.29, 1.53, 25],
     portions: { cup: 150 },
     isIngredientOnly: true,
+  }),
+  defineFood('fava-beans-canned', 'Fava beans, canned and drained', {
+    usda: ['16353', 110, 7.6, 19.65, 0.4, 5.4],
+    portions: { can: 240 },
   }),
   defineFood('lupini-beans', 'Lupini beans, jarred', {
     usda: ['16077', 119, 15.57, 9.88, 2.92, 2.8],

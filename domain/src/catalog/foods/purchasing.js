@@ -29,18 +29,46 @@ const PIECE_LABELS_BY_FOOD_ID = {
   'green-bell-pepper': 'pepper',
   'red-bell-pepper': 'pepper',
   'spring-onion': 'onion',
-  'chickpeas-canned': 'can',
-  'sardines-canned': 'can',
-  'tomatoes-canned': 'can',
-  'tuna-canned': 'can',
-  'tuna-canned-in-oil': 'can',
+};
+
+// Undercooked dry beans are toxic, and no recipe's steps cook them. Every meal, whenever it was
+// stored, therefore buys these instead.
+const SUBSTITUTE_IDS_BY_DRY_FOOD_ID = {
+  'black-beans-dry': 'black-beans-canned',
+  'chickpeas-dry': 'chickpeas-canned',
+  'fava-beans-dry': 'fava-beans-canned',
+  'kidney-beans-dry': 'kidney-beans-canned',
+  'lentils-dry': 'lentils-canned',
+  'mung-beans-dry': 'red-lentils-dry',
+  'white-beans-dry': 'white-beans-canned',
 };
 
 const LIQUID_NAME = /(?:milk|juice|kefir)(?:,|$)/i;
 
-/** Returns the raw or dry food that one buys for a cooked `food`, and otherwise `food`. */
-export function getPurchaseFood(food) {
-  return findFood(food.purchaseFoodId) ?? food;
+/** Returns the id of the raw, dry or canned food that one buys for `foodId`. */
+export function getPurchaseFoodId(foodId) {
+  const food = findFood(foodId);
+  if (!food) return foodId;
+  const uncookedId = food.purchaseFoodId ?? foodId;
+  return SUBSTITUTE_IDS_BY_DRY_FOOD_ID[uncookedId] ?? uncookedId;
+}
+
+/** The raw, the cooked and the canned form of a food count as one. */
+export function isSameFood(firstFoodId, secondFoodId) {
+  return getPurchaseFoodId(firstFoodId) === getPurchaseFoodId(secondFoodId);
+}
+
+/**
+ * Returns the `{ food, grams }` to buy for an item of a catalog food. Cooking changes water and
+ * fat but keeps protein and carbs, so their sum gives the weight.
+ */
+export function convertToPurchase({ foodId, grams }) {
+  const food = findFood(foodId);
+  const purchaseFood = findFood(getPurchaseFoodId(foodId));
+  if (purchaseFood === food) return { food, grams };
+
+  const ratio = (food.proteinG + food.carbsG) / (purchaseFood.proteinG + purchaseFood.carbsG);
+  return { food: purchaseFood, grams: Math.round(grams * ratio) };
 }
 
 /** A staple keeps for weeks and is used a little at a time, so it is rarely bought for one menu. */
@@ -53,7 +81,8 @@ export function isStaple({ id, group }) {
 /** Returns the portion that `food` is bought by, or undefined if it is weighed or measured. */
 export function findPurchasePiece({ id, portions, portionStep }) {
   if (portionStep) return portions[0];
-  return portions.find(({ label }) => label === PIECE_LABELS_BY_FOOD_ID[id]);
+  const pieceLabel = id.includes('-canned') ? 'can' : PIECE_LABELS_BY_FOOD_ID[id];
+  return portions.find(({ label }) => label === pieceLabel);
 }
 
 export function isSoldByVolume(food) {

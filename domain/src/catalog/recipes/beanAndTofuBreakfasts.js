@@ -27,12 +27,12 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     gramRanges: {
       'super-firm-tofu': [90, 250],
       'corn-tortilla': [50, 150],
-      'black-beans-cooked': [30, 160],
+      'black-beans-canned': [30, 160],
       salsa: [30, 90],
     },
     steps: [
       'Crumble the tofu into a hot non-stick pan with cumin and paprika, and brown it.',
-      'Stir in the beans, and pile into warm tortillas with the salsa.',
+      'Stir in the canned beans, and pile into warm tortillas with the salsa.',
     ],
   },
   {
@@ -50,9 +50,9 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
       'olive-oil': [2, 10],
     },
     steps: [
-      'Soak the soy mince in hot water for 5 minutes, and drain.',
+      'Boil the diced potato for 8 minutes. Soak the soy mince in hot water, and drain.',
       'Fry it in the oil with the crumbled tofu, pepper and smoked paprika.',
-      'Add the cooked potato, let it crisp, and wilt in the spinach.',
+      'Add the potato, let it crisp, and wilt in the spinach.',
     ],
   },
   {
@@ -124,7 +124,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     steps: [
       'Whisk the flour with the same volume of water, cumin, turmeric and salt.',
       'Stir in the peas and chopped vegetables.',
-      'Fry thin pancakes in the oil, 3 minutes a side.',
+      'Fry thin pancakes in the oil, 3 minutes a side, until no wet batter is left.',
     ],
   },
   {
@@ -132,16 +132,16 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     name: 'Ful medames',
     dishType: 'bowl',
     cuisine: 'Egyptian',
-    minutes: 15,
+    minutes: 10,
     gramRanges: {
-      'fava-beans-cooked': [170, 400],
+      'fava-beans-canned': [170, 400],
       tomato: [60, 160],
       cucumber: [50, 130],
       'lemon-juice': [8, 20],
       'olive-oil': [3, 18],
     },
     steps: [
-      'Warm the beans with cumin and a splash of water, and crush them lightly.',
+      'Warm the canned beans with cumin and a splash of water, and crush them lightly.',
       'Top with the diced vegetables, lemon juice and oil.',
     ],
   },
@@ -150,17 +150,17 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     name: 'Gallo pinto',
     dishType: 'plate',
     cuisine: 'Costa Rican',
-    minutes: 15,
+    minutes: 20,
     gramRanges: {
-      'black-beans-cooked': [100, 280],
+      'black-beans-canned': [100, 280],
       'white-rice-cooked': [50, 280],
       'red-bell-pepper': [50, 140],
       avocado: [15, 80],
       'canola-oil': [2, 8],
     },
     steps: [
-      'Soften the pepper in the oil with cumin.',
-      'Add the beans and cooked rice, and fry until hot.',
+      'Boil the rice. Soften the pepper in the oil with cumin.',
+      'Add the canned beans and rice, and fry until steaming hot.',
       'Serve with the avocado.',
     ],
   },

@@ -4,7 +4,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     name: 'Chicken and hummus wrap',
     dishType: 'wrap',
     cuisine: 'Lebanese',
-    minutes: 10,
+    minutes: 15,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
       'flour-tortilla': [50, 150],
@@ -13,8 +13,9 @@ export const MEAT_AND_FISH_LUNCHES = [
       tomato: [60, 160],
     },
     steps: [
+      'Fry thin strips of chicken in a non-stick pan for 7 minutes, until cooked through.',
       'Spread the hummus over the tortillas.',
-      'Add the cooked, sliced chicken and the salad, and roll up tightly.',
+      'Add the chicken and the salad, and roll up tightly.',
     ],
   },
   {
@@ -33,9 +34,10 @@ export const MEAT_AND_FISH_LUNCHES = [
       'olive-oil': [3, 18],
     },
     steps: [
+      'Grill the chicken for 6 minutes a side, until cooked through.',
       'Toast the bread with the oil, and cut a slice of it into croutons.',
       'Stir the yogurt, lemon juice and parmesan into a dressing.',
-      'Toss with the lettuce, croutons and grilled chicken. Serve with the toast.',
+      'Toss with the lettuce, croutons and sliced chicken. Serve with the toast.',
     ],
   },
   {
@@ -49,13 +51,14 @@ export const MEAT_AND_FISH_LUNCHES = [
       'bulgur-cooked': [80, 420],
       tomato: [60, 160],
       cucumber: [50, 130],
-      'chickpeas-cooked': [30, 160],
+      'chickpeas-canned': [30, 160],
       'lemon-juice': [8, 20],
       'olive-oil': [3, 18],
     },
     steps: [
-      'Toss the cooked bulgur and chickpeas with the diced vegetables and plenty of parsley.',
-      'Dress with the lemon juice and oil, and top with grilled chicken.',
+      'Boil the bulgur for 10 minutes. Grill the chicken for 6 minutes a side, until cooked through.',
+      'Toss the bulgur and canned chickpeas with the diced vegetables and plenty of parsley.',
+      'Dress with the lemon juice and oil, and top with the sliced chicken.',
     ],
   },
   {
@@ -63,7 +66,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     name: 'Turkey and avocado sandwich',
     dishType: 'sandwich',
     cuisine: 'American',
-    minutes: 5,
+    minutes: 15,
     gramRanges: {
       'turkey-breast-cooked': [60, 210],
       'whole-wheat-bread': [70, 140],
@@ -73,6 +76,7 @@ export const MEAT_AND_FISH_LUNCHES = [
       mustard: [5, 15],
     },
     steps: [
+      'Fry thin turkey steaks in a non-stick pan for 4 minutes a side, until cooked through.',
       'Mash the avocado onto the bread with the mustard.',
       'Fill with the sliced turkey, tomato and lettuce.',
     ],
@@ -110,7 +114,7 @@ export const MEAT_AND_FISH_LUNCHES = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Boil the potatoes, adding the egg for the last 8 minutes and the beans for the last 4.',
+      'Boil the potatoes, adding the egg for the last 9 minutes, until set, and the beans for the last 4.',
       'Arrange with the tuna and olives, and dress with the oil.',
     ],
   },
@@ -124,13 +128,13 @@ export const MEAT_AND_FISH_LUNCHES = [
       'tuna-canned': [70, 200],
       'pasta-cooked': [70, 480],
       tomato: [60, 160],
-      'white-beans-cooked': [30, 150],
+      'white-beans-canned': [30, 150],
       rocket: [20, 50],
       'olive-oil': [3, 18],
     },
     steps: [
       'Boil the pasta and cool it under the tap.',
-      'Toss with the tuna, beans, tomato, rocket and oil.',
+      'Toss with the tuna, canned beans, tomato, rocket and oil.',
     ],
   },
   {
@@ -150,7 +154,8 @@ export const MEAT_AND_FISH_LUNCHES = [
     },
     steps: [
       'Soak the noodles, cool them, and shred the vegetables.',
-      'Toss with the cooked shrimp, lime juice, fish sauce and mint.',
+      'Boil the shrimp for 3 minutes, until opaque.',
+      'Toss everything with the lime juice, fish sauce and mint.',
       'Top with crushed peanuts.',
     ],
   },
@@ -169,7 +174,7 @@ export const MEAT_AND_FISH_LUNCHES = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Sear the steak and onion in the oil, and rest the meat for 5 minutes.',
+      'Sear the steak and onion in the oil for 3 minutes a side, and rest the meat for 5 minutes.',
       'Slice it into toasted bread with the mustard and rocket.',
     ],
   },

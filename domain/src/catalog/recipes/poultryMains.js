@@ -52,7 +52,7 @@ export const POULTRY_MAINS = [
     },
     steps: [
       'Coat the chicken in half of the yogurt with garam masala, and brown it in the oil with the onion.',
-      'Add the passata and simmer for 15 minutes.',
+      'Add the passata and simmer for 15 minutes, until the chicken is cooked through. Boil the rice meanwhile.',
       'Stir in the rest of the yogurt, and serve with the rice.',
     ],
   },
@@ -129,8 +129,8 @@ export const POULTRY_MAINS = [
     },
     steps: [
       'Brown the chicken in the oil with cumin, cinnamon and ginger.',
-      'Add the carrot, apricots and tomatoes, and simmer for 25 minutes.',
-      'Serve over the couscous.',
+      'Add the carrot, apricots and tomatoes, and simmer for 25 minutes, until the chicken is cooked through.',
+      'Soak the couscous in boiling water for 5 minutes, and serve the tagine over it.',
     ],
   },
   {
@@ -148,8 +148,8 @@ export const POULTRY_MAINS = [
       'lime-juice': [8, 20],
     },
     steps: [
-      'Simmer the coconut milk and a cup of water with lemongrass, ginger and chili.',
-      'Add the sliced chicken and vegetables, and cook for 10 minutes.',
+      'Boil the rice. Simmer the coconut milk and a cup of water with lemongrass, ginger and chili.',
+      'Add the sliced chicken and vegetables, and simmer for 10 minutes, until cooked through.',
       'Finish with lime juice and basil, and serve with the rice.',
     ],
   },
@@ -168,7 +168,7 @@ export const POULTRY_MAINS = [
     },
     steps: [
       'Roll the turkey into balls with oregano and salt, and brown them.',
-      'Add the sauce and diced zucchini, and simmer for 15 minutes.',
+      'Add the sauce and diced zucchini, and simmer for 15 minutes, until cooked through. Boil the pasta meanwhile.',
       'Serve over the pasta with the parmesan.',
     ],
   },

@@ -38,6 +38,36 @@ test('bounds a counted food by whole steps', () => {
   assert.deepEqual(listIngredientsWhere(hasPartialStep), []);
 });
 
+test('starts from no dry beans or chickpeas', () => {
+  const isDryBean = ({ food }) => /(beans|chickpeas)-dry/.test(food.purchaseFoodId ?? food.id);
+
+  assert.deepEqual(listIngredientsWhere(isDryBean), []);
+});
+
+const DONENESS_CASES = [
+  ['poultry, mince and pork', /^(chicken|turkey|pork|.*ground).*-cooked$/, /cooked through/],
+  ['fish', /^(salmon|cod|trout|tuna-steak)-cooked$/, /flakes/],
+  ['shrimp', /^shrimp-cooked$/, /opaque/],
+  ['eggs', /^(egg|egg-whites|boiled-egg)$/, /until set/],
+  ['dry lentils and peas', /(lentils|peas)-dry$/, /[Bb]oil.* 10 minutes.* soft/],
+  ['canned pulses', /(beans|chickpeas|lentils)-canned$/, /canned/],
+];
+
+for (const [foodName, foodIdPattern, stepPattern] of DONENESS_CASES) {
+  test(`says how to make ${foodName} safe to eat`, () => {
+    const unsafeRecipes = RECIPES.filter(
+      ({ ingredients, steps }) =>
+        ingredients.some(({ foodId }) => foodIdPattern.test(foodId)) &&
+        !stepPattern.test(steps.join(' ')),
+    );
+
+    assert.deepEqual(
+      unsafeRecipes.map(({ id }) => id),
+      [],
+    );
+  });
+}
+
 for (const course of ['breakfast', 'lunch', 'main', 'snack']) {
   test(`has at least four ${course} recipes that break no exclusion`, () => {
     const untaggedRecipes = RECIPES.filter(

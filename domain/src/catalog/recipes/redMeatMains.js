@@ -14,9 +14,9 @@ export const RED_MEAT_MAINS = [
       parmesan: [5, 25],
     },
     steps: [
-      'Brown the beef with the finely chopped onion and carrot.',
+      'Brown the beef with the finely chopped onion and carrot, until cooked through.',
       'Add the passata and oregano, and simmer for 20 minutes.',
-      'Toss with the pasta, and top with the parmesan.',
+      'Toss with the boiled pasta, and top with the parmesan.',
     ],
   },
   {
@@ -27,16 +27,16 @@ export const RED_MEAT_MAINS = [
     minutes: 40,
     gramRanges: {
       'lean-ground-beef-cooked': [60, 190],
-      'kidney-beans-cooked': [40, 180],
+      'kidney-beans-canned': [40, 180],
       'white-rice-cooked': [50, 400],
       'tomatoes-canned': [100, 250],
       'red-bell-pepper': [50, 140],
       'olive-oil': [2, 10],
     },
     steps: [
-      'Brown the beef and pepper in the oil with cumin and chili.',
-      'Add the tomatoes and beans, and simmer for 25 minutes.',
-      'Serve with the rice.',
+      'Brown the beef and pepper in the oil with cumin and chili, until cooked through.',
+      'Add the tomatoes and the rinsed canned beans, and simmer for 25 minutes.',
+      'Boil the rice, and serve the chili with it.',
     ],
   },
   {
@@ -55,7 +55,7 @@ export const RED_MEAT_MAINS = [
     },
     steps: [
       'Boil the noodles.',
-      'Stir-fry thin slices of steak in the oil, then the broccoli and ginger.',
+      'Stir-fry thin slices of steak in the oil until browned all over, then the broccoli and ginger.',
       'Toss everything with the soy sauce.',
     ],
   },
@@ -86,13 +86,13 @@ export const RED_MEAT_MAINS = [
     gramRanges: {
       'lean-ground-beef-cooked': [60, 190],
       'corn-tortilla': [50, 150],
-      'black-beans-cooked': [30, 180],
+      'black-beans-canned': [30, 180],
       salsa: [30, 90],
       'romaine-lettuce': [25, 70],
       avocado: [15, 80],
     },
     steps: [
-      'Brown the beef with cumin and paprika, and stir in the beans.',
+      'Brown the beef with cumin and paprika until cooked through, and stir in the canned beans.',
       'Fill warm tortillas with it, and top with the lettuce, salsa and avocado.',
     ],
   },
@@ -112,8 +112,8 @@ export const RED_MEAT_MAINS = [
       'sesame-oil': [2, 8],
     },
     steps: [
-      'Brown the beef with the soy sauce.',
-      'Stir-fry the carrot and spinach in the oil, and fry the egg.',
+      'Boil the rice. Brown the beef with the soy sauce until cooked through.',
+      'Stir-fry the carrot and spinach in the oil, and fry the egg until set.',
       'Arrange everything on the hot rice.',
     ],
   },
@@ -131,7 +131,7 @@ export const RED_MEAT_MAINS = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Brown the pork in the oil, then roast it with the potatoes for 20 minutes, until cooked through.',
+      'Brown the pork in the oil, then roast it with the diced potatoes in a hot oven for 25 minutes, until cooked through. Rest it for 3 minutes.',
       'Braise the cabbage and apple with a splash of water until soft.',
     ],
   },
@@ -140,7 +140,7 @@ export const RED_MEAT_MAINS = [
     name: 'Pork and pineapple fried rice',
     dishType: 'bowl',
     cuisine: 'Thai',
-    minutes: 20,
+    minutes: 25,
     gramRanges: {
       'pork-tenderloin-cooked': [70, 220],
       'white-rice-cooked': [70, 500],
@@ -150,8 +150,8 @@ export const RED_MEAT_MAINS = [
       'canola-oil': [3, 16],
     },
     steps: [
-      'Stir-fry the diced pork in the oil until cooked through.',
-      'Add the cooked rice, peas and pineapple, and fry until hot.',
+      'Boil the rice, and let it steam dry. Stir-fry the diced pork in the oil until cooked through.',
+      'Add the rice, peas and pineapple, and fry until steaming hot.',
       'Season with the tamari.',
     ],
   },
@@ -169,8 +169,8 @@ export const RED_MEAT_MAINS = [
       'greek-yogurt': [30, 100],
     },
     steps: [
-      'Rub the lamb with cumin and coriander, and grill it with the zucchini.',
-      'Slice over the couscous, and top with the yogurt and pomegranate.',
+      'Rub the lamb with cumin and coriander, and grill it with the zucchini for 5 minutes a side. Rest it for 3 minutes.',
+      'Soak the couscous in boiling water. Slice the lamb over it, and top with the yogurt and pomegranate.',
     ],
   },
 ];

@@ -14,7 +14,7 @@ export const SAVOURY_BREAKFASTS = [
     },
     steps: [
       'Whisk the eggs and whites with salt and pepper.',
-      'Stir them in the butter over a low heat until just set.',
+      'Stir them in the butter over a low heat until set.',
       'Serve on toast with sliced tomato.',
     ],
   },
@@ -34,7 +34,7 @@ export const SAVOURY_BREAKFASTS = [
     },
     steps: [
       'Wilt the spinach in the oil.',
-      'Pour in the whisked eggs and whites, add the feta, and fold when set.',
+      'Pour in the whisked eggs and whites, add the feta, cook until set, and fold.',
       'Serve with toast.',
     ],
   },
@@ -63,16 +63,16 @@ export const SAVOURY_BREAKFASTS = [
     name: 'Breakfast burrito',
     dishType: 'wrap',
     cuisine: 'Mexican',
-    minutes: 15,
+    minutes: 10,
     gramRanges: {
       egg: [50, 150],
       'egg-whites': [40, 200],
       'flour-tortilla': [50, 150],
-      'black-beans-cooked': [30, 160],
+      'black-beans-canned': [30, 160],
       salsa: [30, 90],
     },
     steps: [
-      'Scramble the eggs and whites, and warm the beans.',
+      'Scramble the eggs and whites until set, and warm the canned beans.',
       'Roll them in the warm tortillas with the salsa.',
     ],
   },
@@ -85,13 +85,13 @@ export const SAVOURY_BREAKFASTS = [
     gramRanges: {
       egg: [50, 150],
       'corn-tortilla': [25, 125],
-      'black-beans-cooked': [60, 220],
+      'black-beans-canned': [60, 220],
       salsa: [50, 120],
       avocado: [15, 80],
     },
     steps: [
-      'Warm the tortillas, and crush the beans in a pan with cumin.',
-      'Fry the eggs in a non-stick pan.',
+      'Warm the tortillas, and crush the canned beans in a pan with cumin.',
+      'Fry the eggs in a non-stick pan until set.',
       'Stack them up, and top with the salsa and avocado.',
     ],
   },
@@ -126,7 +126,7 @@ export const SAVOURY_BREAKFASTS = [
       tomato: [60, 160],
     },
     steps: [
-      'Fry the egg and warm the ham in a non-stick pan.',
+      'Fry the egg in a non-stick pan until set, and warm the ham beside it.',
       'Stack in the toasted muffin with the cheese and tomato.',
     ],
   },
@@ -144,9 +144,10 @@ export const SAVOURY_BREAKFASTS = [
       egg: [50, 100],
     },
     steps: [
-      'Brown the turkey with the onion, pepper and smoked paprika.',
-      'Add the cooked, diced sweet potato and fry until crisp.',
-      'Top with a fried egg.',
+      'Microwave the diced sweet potato for 6 minutes.',
+      'Brown the turkey with the onion, pepper and smoked paprika, until cooked through.',
+      'Add the sweet potato and fry until crisp.',
+      'Fry the egg until set, and put it on top.',
     ],
   },
   {
@@ -164,9 +165,9 @@ export const SAVOURY_BREAKFASTS = [
       'olive-oil': [2, 8],
     },
     steps: [
-      'Fry the cooked, sliced potato and the peas in the oil.',
+      'Boil the sliced potato for 8 minutes, then fry it with the peas in the oil.',
       'Pour in the eggs and whites, whisked with the grated cheddar.',
-      'Cook gently for 8 minutes, then finish under the grill.',
+      'Cook gently for 8 minutes, then grill until set.',
     ],
   },
 ];

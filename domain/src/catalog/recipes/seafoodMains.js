@@ -14,7 +14,7 @@ export const SEAFOOD_MAINS = [
     },
     steps: [
       'Boil the potatoes.',
-      'Bake the salmon and asparagus in a hot oven for 12 minutes.',
+      'Bake the salmon and asparagus in a hot oven for 12 minutes, until the fish flakes.',
       'Stir the lemon juice and some dill into the yogurt for a sauce.',
     ],
   },
@@ -32,8 +32,9 @@ export const SEAFOOD_MAINS = [
       miso: [8, 20],
     },
     steps: [
-      'Spread the miso over the salmon, and grill it for 8 minutes.',
-      'Serve on the rice with the edamame and cucumber.',
+      'Boil the rice, adding the edamame for the last 4 minutes.',
+      'Spread the miso over the salmon, and grill it for 8 minutes, until it flakes.',
+      'Serve on the rice with the cucumber.',
     ],
   },
   {
@@ -51,7 +52,7 @@ export const SEAFOOD_MAINS = [
       'lime-juice': [8, 20],
     },
     steps: [
-      'Season the cod with cumin and paprika, and bake it for 10 minutes.',
+      'Season the cod with cumin and paprika, and bake it for 10 minutes, until it flakes.',
       'Toss the shredded cabbage and mango in the lime juice.',
       'Pile into warm tortillas with the avocado.',
     ],
@@ -72,8 +73,8 @@ export const SEAFOOD_MAINS = [
     },
     steps: [
       'Simmer the tomatoes with the oil, garlic and olives for 10 minutes.',
-      'Add the cod, cover, and cook for 8 minutes.',
-      'Serve over the couscous.',
+      'Add the cod, cover, and cook for 8 minutes, until it flakes.',
+      'Soak the couscous in boiling water for 5 minutes, and serve the fish over it.',
     ],
   },
   {
@@ -92,7 +93,7 @@ export const SEAFOOD_MAINS = [
     },
     steps: [
       'Boil the pasta.',
-      'Fry the garlic, shrimp and tomato in the oil for 4 minutes.',
+      'Fry the garlic, shrimp and tomato in the oil for 4 minutes, until the shrimp are opaque.',
       'Toss with the pasta, lemon juice and parsley.',
     ],
   },
@@ -113,7 +114,7 @@ export const SEAFOOD_MAINS = [
     steps: [
       'Soften the pepper in the oil with smoked paprika and saffron.',
       'Add the rice, tomatoes and water, and simmer without stirring for 15 minutes.',
-      'Add the shrimp and peas for 5 minutes more.',
+      'Add the shrimp and peas for 5 minutes more, until the shrimp are opaque.',
     ],
   },
   {
@@ -131,8 +132,8 @@ export const SEAFOOD_MAINS = [
       'lime-juice': [8, 20],
     },
     steps: [
-      'Toss the cooked quinoa with the sweetcorn, tomato, avocado and lime juice.',
-      'Sear the tuna for 2 minutes a side, and slice it on top.',
+      'Boil the quinoa for 12 minutes, and toss it with the sweetcorn, tomato, avocado and lime juice.',
+      'Sear the tuna for 3 minutes a side, until it flakes, and slice it on top.',
     ],
   },
   {
@@ -150,7 +151,7 @@ export const SEAFOOD_MAINS = [
     },
     steps: [
       'Cook the rice, and stir in the lemon juice.',
-      'Bake the trout for 12 minutes, and steam the beans.',
+      'Bake the trout for 12 minutes, until it flakes, and steam the beans.',
       'Scatter with toasted almonds.',
     ],
   },

@@ -66,7 +66,7 @@ export const SNACKS = [
     minutes: 10,
     gramRanges: { 'boiled-egg': [50, 150], grapes: [40, 280], 'rice-cakes': [9, 45] },
     steps: [
-      'Boil the eggs for 9 minutes, and cool them in cold water.',
+      'Boil the eggs for 9 minutes, until set, and cool them in cold water.',
       'Eat with the grapes and rice cakes.',
     ],
   },

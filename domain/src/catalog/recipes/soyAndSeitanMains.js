@@ -14,7 +14,7 @@ export const SOY_AND_SEITAN_MAINS = [
       'canola-oil': [2, 8],
     },
     steps: [
-      'Brown cubes of tofu in the oil.',
+      'Boil the rice. Brown cubes of tofu in the oil.',
       'Add the broccoli, ginger and a splash of water, and cook for 4 minutes.',
       'Season with the tamari, and serve with the rice.',
     ],
@@ -57,7 +57,7 @@ export const SOY_AND_SEITAN_MAINS = [
     steps: [
       'Soak the soy mince, then fry it with the mushrooms, chili and Sichuan pepper.',
       'Add the tofu, tamari and a cup of water, and simmer for 8 minutes.',
-      'Serve over the rice with the spring onion.',
+      'Serve over the boiled rice with the spring onion.',
     ],
   },
   {
@@ -77,7 +77,7 @@ export const SOY_AND_SEITAN_MAINS = [
     steps: [
       'Brown cubes of tofu in the oil with the garlic and garam masala.',
       'Add the tomatoes and chopped spinach, and simmer for 10 minutes.',
-      'Serve with the rice.',
+      'Serve with the boiled rice.',
     ],
   },
   {
@@ -95,7 +95,7 @@ export const SOY_AND_SEITAN_MAINS = [
       'lime-juice': [8, 20],
     },
     steps: [
-      'Brown the tempeh, and steam the beans.',
+      'Boil the rice, brown the tempeh, and steam the beans.',
       'Thin the peanut butter with the tamari, lime juice and hot water.',
       'Serve on the rice with the sauce.',
     ],
@@ -146,7 +146,7 @@ export const SOY_AND_SEITAN_MAINS = [
     minutes: 30,
     gramRanges: {
       'soy-mince-dry': [30, 85],
-      'kidney-beans-cooked': [40, 180],
+      'kidney-beans-canned': [40, 180],
       'white-rice-cooked': [40, 380],
       'tomatoes-canned': [100, 250],
       'red-bell-pepper': [50, 140],
@@ -154,8 +154,8 @@ export const SOY_AND_SEITAN_MAINS = [
     },
     steps: [
       'Fry the pepper in the oil with cumin and chili.',
-      'Add the soy mince, beans, tomatoes and a cup of water, and simmer for 20 minutes.',
-      'Serve with the rice.',
+      'Add the soy mince, rinsed canned beans, tomatoes and a cup of water, and simmer for 20 minutes.',
+      'Boil the rice, and serve the chili with it.',
     ],
   },
   {
@@ -206,14 +206,14 @@ export const SOY_AND_SEITAN_MAINS = [
       'wheat-gluten-dry': [30, 80],
       'corn-tortilla': [50, 175],
       'red-bell-pepper': [80, 200],
-      'black-beans-cooked': [30, 180],
+      'black-beans-canned': [30, 180],
       salsa: [30, 90],
       avocado: [15, 80],
     },
     steps: [
       'Knead the gluten with the same weight of salted water, and simmer it for 25 minutes to make seitan.',
       'Sear strips of it with the pepper, cumin and paprika.',
-      'Serve in warm tortillas with the beans, salsa and avocado.',
+      'Serve in warm tortillas with the canned beans, salsa and avocado.',
     ],
   },
   {
@@ -233,7 +233,7 @@ export const SOY_AND_SEITAN_MAINS = [
     steps: [
       'Knead the gluten with the same weight of salted water, and simmer it for 25 minutes to make seitan.',
       'Dice it, and stir-fry in the oil with the zucchini, peanuts and dried chili.',
-      'Add the soy sauce, and serve with the rice.',
+      'Add the soy sauce, and serve with the boiled rice.',
     ],
   },
 ];

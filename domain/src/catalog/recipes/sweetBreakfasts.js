@@ -85,7 +85,7 @@ export const SWEET_BREAKFASTS = [
     },
     steps: [
       'Blend the cottage cheese, oats and egg with a teaspoon of baking powder.',
-      'Cook small pancakes in a non-stick pan, 2 minutes a side.',
+      'Cook small pancakes in a non-stick pan, 2 minutes a side, until set.',
       'Serve with the berries and syrup.',
     ],
   },
@@ -105,7 +105,7 @@ export const SWEET_BREAKFASTS = [
     },
     steps: [
       'Whisk the egg and milk with cinnamon, and soak the bread in it.',
-      'Brown in a non-stick pan, 2 minutes a side.',
+      'Brown in a non-stick pan, 3 minutes a side, until set.',
       'Serve with the yogurt, berries and syrup.',
     ],
   },
@@ -150,7 +150,7 @@ export const SWEET_BREAKFASTS = [
     name: 'Cinnamon rice porridge',
     dishType: 'bowl',
     cuisine: 'Nordic',
-    minutes: 15,
+    minutes: 25,
     gramRanges: {
       'white-rice-cooked': [80, 320],
       milk: [120, 350],
@@ -159,7 +159,7 @@ export const SWEET_BREAKFASTS = [
       'maple-syrup': [5, 40],
     },
     steps: [
-      'Simmer the cooked rice in the milk with cinnamon for 10 minutes, until creamy.',
+      'Boil the rice for 10 minutes and drain it. Simmer it in the milk with cinnamon for 10 minutes, until creamy.',
       'Top with the yogurt, berries and syrup.',
     ],
   },
@@ -246,7 +246,7 @@ export const SWEET_BREAKFASTS = [
     name: 'Quinoa porridge with blueberries',
     dishType: 'bowl',
     cuisine: 'Peruvian',
-    minutes: 10,
+    minutes: 15,
     gramRanges: {
       'quinoa-cooked': [100, 380],
       'rice-milk': [80, 250],
@@ -255,7 +255,7 @@ export const SWEET_BREAKFASTS = [
       'maple-syrup': [5, 40],
     },
     steps: [
-      'Warm the cooked quinoa in the rice milk with cinnamon for 5 minutes.',
+      'Simmer the rinsed quinoa in the rice milk with cinnamon and a splash of water for 13 minutes.',
       'Top with the berries, hemp seeds and syrup.',
     ],
   },
@@ -273,7 +273,7 @@ export const SWEET_BREAKFASTS = [
       'maple-syrup': [5, 40],
     },
     steps: [
-      'Warm the cooked buckwheat with the diced pear, raisins and a splash of water.',
+      'Simmer the buckwheat with the diced pear, raisins and twice its volume of water for 12 minutes.',
       'Top with toasted pumpkin seeds and the syrup.',
     ],
   },

@@ -122,9 +122,9 @@ export const VEGAN_SNACKS = [
     dishType: 'bowl',
     cuisine: 'Turkish',
     minutes: 30,
-    gramRanges: { 'chickpeas-cooked': [70, 200], 'dried-apricots': [10, 60], 'olive-oil': [2, 6] },
+    gramRanges: { 'chickpeas-canned': [70, 200], 'dried-apricots': [10, 60], 'olive-oil': [2, 6] },
     steps: [
-      'Dry the chickpeas, and toss them with the oil, paprika and salt.',
+      'Dry the canned chickpeas, and toss them with the oil, paprika and salt.',
       'Roast in a hot oven for 25 minutes, and eat with the apricots.',
     ],
   },
@@ -144,14 +144,14 @@ export const VEGAN_SNACKS = [
     cuisine: 'Italian',
     minutes: 6,
     gramRanges: {
-      'white-beans-cooked': [70, 200],
+      'white-beans-canned': [70, 200],
       'red-bell-pepper': [60, 150],
       'rice-cakes': [9, 45],
       'lemon-juice': [8, 20],
       'olive-oil': [2, 8],
     },
     steps: [
-      'Blend the beans with the lemon juice, oil and salt.',
+      'Blend the rinsed canned beans with the lemon juice, oil and salt.',
       'Serve with strips of pepper and the rice cakes.',
     ],
   },

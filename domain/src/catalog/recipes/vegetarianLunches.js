@@ -13,7 +13,7 @@ export const VEGETARIAN_LUNCHES = [
       mustard: [5, 10],
     },
     steps: [
-      'Boil the eggs for 9 minutes, cool and chop them.',
+      'Boil the eggs for 9 minutes, until set, then cool and chop them.',
       'Fold into the cottage cheese and mustard, and pile on the bread with sliced radish.',
     ],
   },
@@ -40,9 +40,9 @@ export const VEGETARIAN_LUNCHES = [
     name: 'Greek chickpea salad with tzatziki',
     dishType: 'salad',
     cuisine: 'Greek',
-    minutes: 12,
+    minutes: 10,
     gramRanges: {
-      'chickpeas-cooked': [60, 260],
+      'chickpeas-canned': [60, 260],
       'greek-yogurt': [80, 250],
       feta: [15, 55],
       cucumber: [50, 130],
@@ -51,7 +51,7 @@ export const VEGETARIAN_LUNCHES = [
     },
     steps: [
       'Grate half of the cucumber into the yogurt, with salt and dill.',
-      'Toss the rest with the chickpeas, tomato, feta and oregano.',
+      'Toss the rest with the canned chickpeas, tomato, feta and oregano.',
       'Serve both with warm pita.',
     ],
   },
@@ -62,7 +62,7 @@ export const VEGETARIAN_LUNCHES = [
     cuisine: 'French',
     minutes: 10,
     gramRanges: {
-      'lentils-cooked': [100, 320],
+      'lentils-canned': [100, 320],
       'beetroot-cooked': [60, 160],
       'goat-cheese': [15, 60],
       rocket: [20, 50],
@@ -70,7 +70,7 @@ export const VEGETARIAN_LUNCHES = [
       'balsamic-vinegar': [8, 20],
     },
     steps: [
-      'Toss the lentils, diced beetroot and rocket with the vinegar.',
+      'Toss the rinsed canned lentils, diced beetroot and rocket with the vinegar.',
       'Crumble the cheese on top, and serve with the bread.',
     ],
   },
@@ -158,7 +158,7 @@ export const VEGETARIAN_LUNCHES = [
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
-      'black-beans-cooked': [100, 280],
+      'black-beans-canned': [100, 280],
       'quinoa-cooked': [60, 470],
       sweetcorn: [30, 130],
       'red-bell-pepper': [50, 140],
@@ -166,7 +166,7 @@ export const VEGETARIAN_LUNCHES = [
       'lime-juice': [8, 20],
     },
     steps: [
-      'Toss the cooked quinoa with the beans, sweetcorn and diced pepper.',
+      'Boil the quinoa for 12 minutes, and toss it with the canned beans, sweetcorn and diced pepper.',
       'Season with lime juice, cumin and salt, and top with the avocado.',
     ],
   },
@@ -177,7 +177,7 @@ export const VEGETARIAN_LUNCHES = [
     cuisine: 'French',
     minutes: 25,
     gramRanges: {
-      'lentils-cooked': [150, 380],
+      'lentils-canned': [150, 380],
       'potato-cooked': [60, 400],
       'green-beans': [80, 180],
       'hemp-seeds': [5, 30],
@@ -185,8 +185,8 @@ export const VEGETARIAN_LUNCHES = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Boil the potatoes, adding the beans for the last 4 minutes.',
-      'Toss with the warm lentils, mustard and oil, and scatter with the seeds.',
+      'Boil the potatoes, adding the green beans and canned lentils for the last 4 minutes.',
+      'Toss with the mustard and oil, and scatter with the seeds.',
     ],
   },
   {
@@ -196,7 +196,7 @@ export const VEGETARIAN_LUNCHES = [
     cuisine: 'Italian',
     minutes: 30,
     gramRanges: {
-      'white-beans-cooked': [150, 380],
+      'white-beans-canned': [150, 380],
       'potato-cooked': [50, 350],
       kale: [50, 120],
       'tomatoes-canned': [100, 250],
@@ -205,7 +205,7 @@ export const VEGETARIAN_LUNCHES = [
     },
     steps: [
       'Soften the carrot in the oil with rosemary.',
-      'Add the tomatoes, beans, diced potato and water to cover, and simmer for 20 minutes.',
+      'Add the tomatoes, canned beans, diced potato and water to cover, and simmer for 20 minutes.',
       'Stir in the kale for the last 5.',
     ],
   },
@@ -225,7 +225,7 @@ export const VEGETARIAN_LUNCHES = [
     steps: [
       'Soften the leek and carrot in the oil.',
       'Add the peas, diced potato, a bay leaf and plenty of water.',
-      'Simmer for 45 minutes, until thick.',
+      'Boil for 10 minutes, then simmer for 35, until the peas are soft.',
     ],
   },
 ];

@@ -4,7 +4,7 @@ export const VEGETARIAN_MAINS = [
     name: 'Egg fried rice with edamame',
     dishType: 'bowl',
     cuisine: 'Chinese',
-    minutes: 15,
+    minutes: 20,
     gramRanges: {
       egg: [50, 150],
       'egg-whites': [40, 200],
@@ -15,8 +15,9 @@ export const VEGETARIAN_MAINS = [
       'canola-oil': [2, 10],
     },
     steps: [
-      'Scramble the eggs and whites in the oil.',
-      'Add the cooked rice and edamame, and fry until hot.',
+      'Boil the rice, adding the edamame for the last 4 minutes, and let it steam dry.',
+      'Scramble the eggs and whites in the oil until set.',
+      'Add the rice, and fry until steaming hot.',
       'Finish with the tamari and spring onion.',
     ],
   },
@@ -45,14 +46,14 @@ export const VEGETARIAN_MAINS = [
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
-      'black-beans-cooked': [50, 220],
+      'black-beans-canned': [50, 220],
       'flour-tortilla': [50, 150],
       mozzarella: [20, 80],
       'greek-yogurt': [60, 200],
       salsa: [30, 90],
     },
     steps: [
-      'Crush the beans over the tortillas, add the cheese, and fold.',
+      'Crush the canned beans over the tortillas, add the cheese, and fold.',
       'Toast in a dry pan for 3 minutes a side.',
       'Serve with the yogurt and salsa for dipping.',
     ],
@@ -64,15 +65,15 @@ export const VEGETARIAN_MAINS = [
     cuisine: 'Lebanese',
     minutes: 35,
     gramRanges: {
-      'lentils-cooked': [100, 320],
+      'lentils-canned': [100, 320],
       'white-rice-cooked': [40, 320],
       'greek-yogurt': [100, 260],
       onion: [60, 150],
       'olive-oil': [3, 18],
     },
     steps: [
-      'Fry the sliced onion slowly in the oil until deep brown.',
-      'Fold in the cooked lentils and rice with cumin and cinnamon.',
+      'Boil the rice. Fry the sliced onion slowly in the oil until deep brown.',
+      'Fold in the canned lentils and rice with cumin and cinnamon, and heat through.',
       'Serve with the yogurt.',
     ],
   },
@@ -90,9 +91,9 @@ export const VEGETARIAN_MAINS = [
       'canola-oil': [3, 16],
     },
     steps: [
-      'Simmer the lentils and tomatoes in water with turmeric for 20 minutes, then wilt in the spinach.',
+      'Boil the rinsed lentils in water with turmeric for 10 minutes. Add the tomatoes, simmer until the lentils are soft, and wilt in the spinach.',
       'Sizzle cumin seeds in the oil and stir them in.',
-      'Serve with the rice.',
+      'Serve with the boiled rice.',
     ],
   },
   {
@@ -102,7 +103,7 @@ export const VEGETARIAN_MAINS = [
     cuisine: 'Indian',
     minutes: 30,
     gramRanges: {
-      'chickpeas-cooked': [110, 300],
+      'chickpeas-canned': [110, 300],
       'white-rice-cooked': [40, 350],
       'tomatoes-canned': [100, 250],
       onion: [30, 90],
@@ -111,18 +112,18 @@ export const VEGETARIAN_MAINS = [
     },
     steps: [
       'Fry the onion and ginger in the oil with garam masala.',
-      'Add the tomatoes and chickpeas, and simmer for 20 minutes.',
-      'Serve with the rice.',
+      'Add the tomatoes and canned chickpeas, and simmer for 20 minutes.',
+      'Serve with the boiled rice.',
     ],
   },
   {
     id: 'mung-bean-khichdi',
-    name: 'Mung bean khichdi',
+    name: 'Lentil khichdi',
     dishType: 'bowl',
     cuisine: 'Indian',
-    minutes: 40,
+    minutes: 30,
     gramRanges: {
-      'mung-beans-dry': [50, 140],
+      'red-lentils-dry': [50, 140],
       'white-rice-cooked': [40, 330],
       cauliflower: [80, 200],
       peas: [40, 120],
@@ -130,8 +131,8 @@ export const VEGETARIAN_MAINS = [
     },
     steps: [
       'Fry cumin, turmeric and ginger in the oil.',
-      'Add the soaked beans and water, and simmer for 20 minutes.',
-      'Add the vegetables and cooked rice, and cook until soft.',
+      'Add the rinsed lentils, the rice and four times as much water, and boil for 10 minutes.',
+      'Add the vegetables, and simmer until the lentils are soft.',
     ],
   },
   {
@@ -141,7 +142,7 @@ export const VEGETARIAN_MAINS = [
     cuisine: 'British',
     minutes: 45,
     gramRanges: {
-      'lentils-cooked': [140, 360],
+      'lentils-canned': [140, 360],
       'potato-cooked': [80, 500],
       peas: [40, 120],
       mushrooms: [60, 150],
@@ -149,7 +150,7 @@ export const VEGETARIAN_MAINS = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Fry the mushrooms in half of the oil, then simmer with the lentils, peas, tomato paste and thyme.',
+      'Fry the mushrooms in half of the oil, then simmer with the canned lentils, peas, tomato paste and thyme.',
       'Mash the boiled potatoes with the rest of the oil, and spread on top.',
       'Bake in a hot oven for 20 minutes.',
     ],
@@ -161,7 +162,7 @@ export const VEGETARIAN_MAINS = [
     cuisine: 'Mexican',
     minutes: 40,
     gramRanges: {
-      'black-beans-cooked': [110, 300],
+      'black-beans-canned': [110, 300],
       'sweet-potato-cooked': [100, 450],
       sweetcorn: [30, 130],
       salsa: [30, 90],
@@ -169,7 +170,7 @@ export const VEGETARIAN_MAINS = [
     },
     steps: [
       'Bake the sweet potato in a hot oven for 35 minutes.',
-      'Warm the beans and sweetcorn with cumin.',
+      'Warm the canned beans and sweetcorn with cumin.',
       'Split the potato, fill it, and top with the salsa and seeds.',
     ],
   },
@@ -180,7 +181,7 @@ export const VEGETARIAN_MAINS = [
     cuisine: 'Creole',
     minutes: 30,
     gramRanges: {
-      'kidney-beans-cooked': [140, 350],
+      'kidney-beans-canned': [140, 350],
       'white-rice-cooked': [40, 380],
       celery: [40, 100],
       'red-bell-pepper': [50, 140],
@@ -188,8 +189,8 @@ export const VEGETARIAN_MAINS = [
     },
     steps: [
       'Soften the celery and pepper in the oil with thyme and cayenne.',
-      'Add the beans and a cup of water, and simmer for 20 minutes.',
-      'Serve over the rice.',
+      'Add the rinsed canned beans and a cup of water, and simmer for 20 minutes.',
+      'Serve over the boiled rice.',
     ],
   },
   {
@@ -199,7 +200,7 @@ export const VEGETARIAN_MAINS = [
     cuisine: 'Italian',
     minutes: 30,
     gramRanges: {
-      'lentils-cooked': [140, 360],
+      'lentils-canned': [140, 360],
       'polenta-dry': [20, 120],
       passata: [80, 220],
       mushrooms: [60, 150],
@@ -207,7 +208,7 @@ export const VEGETARIAN_MAINS = [
       'olive-oil': [2, 12],
     },
     steps: [
-      'Fry the mushrooms in the oil, add the lentils and passata, and simmer for 15 minutes.',
+      'Fry the mushrooms in the oil, add the canned lentils and passata, and simmer for 15 minutes.',
       'Whisk the polenta into four times as much boiling water, and stir until thick.',
       'Top with the ragù and the seeds.',
     ],
@@ -219,7 +220,7 @@ export const VEGETARIAN_MAINS = [
     cuisine: 'Italian',
     minutes: 35,
     gramRanges: {
-      'white-beans-cooked': [120, 320],
+      'white-beans-canned': [120, 320],
       'quinoa-cooked': [50, 380],
       'butternut-squash': [80, 250],
       kale: [40, 100],
@@ -227,8 +228,8 @@ export const VEGETARIAN_MAINS = [
       'olive-oil': [2, 10],
     },
     steps: [
-      'Roast the squash with the oil and sage for 25 minutes, adding the beans and kale for the last 8.',
-      'Serve on the quinoa with the seeds.',
+      'Roast the squash with the oil and sage for 25 minutes, adding the canned beans and kale for the last 8.',
+      'Serve on the boiled quinoa with the seeds.',
     ],
   },
 ];

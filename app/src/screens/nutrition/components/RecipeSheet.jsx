@@ -1,4 +1,10 @@
-import { formatFoodName, formatNumber, splitRecipeItems, sumNutrients } from '@kilomile/domain';
+import {
+  formatFoodName,
+  formatNumber,
+  listSafetyNotes,
+  splitRecipeItems,
+  sumNutrients,
+} from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -58,6 +64,11 @@ export function RecipeSheet({ isOpen, recipe, items, onClose }) {
           <Pill label={String(index + 1)} color="success" style={styles.stepNumber} />
           <AppText style={styles.step}>{step}</AppText>
         </Row>
+      ))}
+      {listSafetyNotes(items).map((note) => (
+        <Note key={note} icon="thermometer-outline">
+          {note}
+        </Note>
       ))}
     </Sheet>
   );
