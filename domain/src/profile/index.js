@@ -3,3 +3,4 @@ export * from './answerText.js';
 export * from './macroBreakdown.js';
 export * from './profileOptions.js';
 export * from './profileSchema.js';
+export * from './unitChanges.js';

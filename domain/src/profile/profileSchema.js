@@ -3,14 +3,8 @@ import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK } from '../dates/dates.js';
 import { isTimeZone } from '../dates/timeZones.js';
 import { fiveKSecondsSchema } from '../running/raceResult.js';
-import {
-  DISTANCE_UNITS,
-  HEIGHT_UNITS,
-  WEIGHT_UNITS,
-  formatDistance,
-  formatHeight,
-  formatWeight,
-} from '../units/units.js';
+import { formatDistanceLimit, formatHeightLimit, formatWeightLimit } from '../units/limitText.js';
+import { DISTANCE_UNITS, HEIGHT_UNITS, WEIGHT_UNITS } from '../units/units.js';
 import {
   createEnumListSchema,
   createEnumSchema,
@@ -49,8 +43,12 @@ const minutesSchema = createIntegerSchema({
 });
 
 function createRunDistanceSchema(label, max) {
-  const formatQuantity = (distanceKm, units) => formatDistance(distanceKm, units.distanceUnit);
-  return createQuantitySchema({ label, min: 0, max, formatQuantity }).notRequired();
+  return createQuantitySchema({
+    label,
+    min: 0,
+    max,
+    formatQuantity: formatDistanceLimit,
+  }).notRequired();
 }
 
 export const profileSchema = createObjectSchema({
@@ -65,13 +63,13 @@ export const profileSchema = createObjectSchema({
     label: 'Height',
     min: 120,
     max: 230,
-    formatQuantity: (heightCm, units) => formatHeight(heightCm, units.heightUnit),
+    formatQuantity: formatHeightLimit,
   }),
   weightKg: createQuantitySchema({
     label: 'Weight',
     min: 30,
     max: 300,
-    formatQuantity: (weightKg, units) => formatWeight(weightKg, units.weightUnit),
+    formatQuantity: formatWeightLimit,
   }),
   goal: createEnumSchema(GOALS, 'Choose a goal.'),
   activity: createEnumSchema(ACTIVITY_LEVELS, 'Choose an activity level.'),

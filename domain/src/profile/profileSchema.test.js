@@ -56,3 +56,11 @@ test('words a range in the units of the validation context', () => {
     message: 'Weight can be 67 lb to 661 lb.',
   });
 });
+
+test('states the whole inches that lie within 120 to 230 cm', () => {
+  const options = { context: { heightUnit: 'ft' } };
+
+  assert.throws(() => schema.validateSync(buildProfile({ heightCm: 10 }), options), {
+    message: 'Height can be 4 ft 0 in to 7 ft 6 in.',
+  });
+});

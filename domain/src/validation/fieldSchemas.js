@@ -90,7 +90,7 @@ function roundBoundText(boundText, roundNumber) {
 
 /**
  * A metric quantity whose range error is written in the units of the validation context
- * (`{ weightUnit, distanceUnit, heightUnit }`) by `formatQuantity(value, units)`.
+ * (`{ weightUnit, distanceUnit, heightUnit }`) by `formatQuantity`, from `limitText.js`.
  */
 export function createQuantitySchema({ label, min, max, formatQuantity }) {
   const numberMessage = `Enter ${label.toLowerCase()} as a number.`;
@@ -99,8 +99,8 @@ export function createQuantitySchema({ label, min, max, formatQuantity }) {
     .test('range', (value, { options, createError }) => {
       if (isAbsent(value) || (value >= min && value <= max)) return true;
       const units = { ...METRIC_UNITS, ...options.context };
-      const minText = roundBoundText(formatQuantity(min, units), Math.ceil);
-      const maxText = roundBoundText(formatQuantity(max, units), Math.floor);
+      const minText = roundBoundText(formatQuantity(min, units, Math.ceil), Math.ceil);
+      const maxText = roundBoundText(formatQuantity(max, units, Math.floor), Math.floor);
       return createError({ message: `${label} can be ${minText} to ${maxText}.` });
     })
     .required(numberMessage);

@@ -4,7 +4,13 @@ import { Field } from './Field.jsx';
 import { InputBox } from './InputBox.jsx';
 import { parseNumberText, useDraft } from './useDraft.js';
 
-/** One number typed in several `parts` (`{ name, unit }`), such as feet and inches. */
+/** The first filled part has no limit: "90 min" is a time, but "25 min 99 sec" is a typing error. */
+function findOverflowingPart(parts, texts) {
+  const filledParts = parts.filter(({ name }) => parseNumberText(texts[name]) > 0);
+  return filledParts.slice(1).find(({ name, limit }) => parseNumberText(texts[name]) >= limit);
+}
+
+/** One number typed in several `parts` (`{ name, unit, limit }`), such as feet and inches. */
 export function CompoundNumberField({
   label,
   hint,
@@ -27,15 +33,20 @@ export function CompoundNumberField({
   }
 
   function parseDraft(draft) {
+    if (findOverflowingPart(parts, draft)) return NaN;
     const numbers = mapParts((name) => parseNumberText(draft[name]));
     const isEmpty = Object.values(numbers).every((number) => number === null);
     return isEmpty ? null : joinParts(mapParts((name) => numbers[name] ?? 0));
   }
 
   const [texts, changeTexts] = useDraft({ value, formatValue, parseDraft, onChange });
+  const overflowingPart = findOverflowingPart(parts, texts);
+  const message = overflowingPart
+    ? `The ${overflowingPart.name} must be under ${overflowingPart.limit}.`
+    : error;
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={message} style={style}>
       <Row>
         {parts.map(({ name, unit }) => (
           <InputBox
@@ -46,7 +57,7 @@ export function CompoundNumberField({
             inputMode="numeric"
             returnKeyType="done"
             maxLength={6}
-            isInvalid={Boolean(error)}
+            isInvalid={Boolean(message)}
             value={texts[name]}
             onChangeText={(text) => changeTexts({ ...texts, [name]: text })}
             onBlur={onBlur}

@@ -3,8 +3,8 @@ import { CompoundNumberField } from './CompoundNumberField.jsx';
 
 const PARTS = [
   { name: 'hours', unit: 'h' },
-  { name: 'minutes', unit: 'min' },
-  { name: 'seconds', unit: 'sec' },
+  { name: 'minutes', unit: 'min', limit: 60 },
+  { name: 'seconds', unit: 'sec', limit: 60 },
 ];
 
 /** `value` is in seconds. Number pads have no colon, so each part has its own input. */

@@ -132,6 +132,16 @@ test('rewords a range message after a change of unit', async () => {
   expect(screen.getByText('Weight can be 67 lb to 661 lb.')).toBeOnTheScreen();
 });
 
+test('keeps the typed number when its unit is corrected', async () => {
+  await renderApp({ profile: null });
+  await pressControl('lb', 'radio');
+  await typeText('Weight', '80');
+
+  await pressControl('kg', 'radio');
+
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('80');
+});
+
 test('keeps an unsubmitted answer after going back a step', async () => {
   await renderApp({ profile: null });
   await answerBody();

@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { createAnswersSchema, pickAnswers } from '@kilomile/domain';
-import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useToday } from '../../hooks/useToday.js';
 
@@ -19,15 +18,6 @@ export function useAnswersForm(fields, savedAnswers) {
     resolver: resolveValues,
   });
   const currentValues = useWatch({ control: form.control });
-  const answers = { ...savedAnswers, ...currentValues };
 
-  // Rewords the messages on screen after a change of unit.
-  const { getFieldState, trigger } = form;
-  const { weightUnit, heightUnit, distanceUnit } = answers;
-  useEffect(() => {
-    const invalidFields = fields.filter((field) => getFieldState(field).invalid);
-    if (invalidFields.length > 0) trigger(invalidFields);
-  }, [weightUnit, heightUnit, distanceUnit, fields, getFieldState, trigger]);
-
-  return { form, answers };
+  return { form, answers: { ...savedAnswers, ...currentValues } };
 }

@@ -60,6 +60,24 @@ describe('editing answers', () => {
     expect(listSentChanges(server)).toEqual([{ weeklyRunKm: 25 }]);
   });
 
+  test('restores the running answers after a tap on Just starting', async () => {
+    await openRow('Running');
+    await pressControl(/^Just starting/, 'radio');
+
+    await pressControl(/^Intermediate/, 'radio');
+
+    expect(screen.getByLabelText('Recent 5K time, minutes')).toHaveDisplayValue('25');
+  });
+
+  test('does not save a time with 99 seconds', async () => {
+    await openRow('Running');
+    await typeText('Recent 5K time, seconds', '99');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('The seconds must be under 60.')).toBeOnTheScreen();
+  });
+
   test('keeps a change that another phone makes while the form is open', async () => {
     const { server, setIsOnline } = await openRow('About you');
     await setIsOnline(false);

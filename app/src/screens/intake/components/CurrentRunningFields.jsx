@@ -6,19 +6,19 @@ import {
   FormField,
   Row,
   SectionLabel,
-  UnitPicker,
 } from '../../../components/index.js';
+import { AnswerUnitPicker } from './AnswerUnitPicker.jsx';
 
-export function CurrentRunningFields({ control, distanceUnit }) {
+export function CurrentRunningFields({ form, distanceUnit }) {
+  const { control } = form;
   const distanceProps = { as: DistanceField, control, distanceUnit, style: styles.distance };
 
   return (
     <>
       <Row isWrapping justify="space-between">
         <SectionLabel>The last month (optional)</SectionLabel>
-        <FormField
-          as={UnitPicker}
-          control={control}
+        <AnswerUnitPicker
+          form={form}
           name="distanceUnit"
           label="Distance unit"
           units={DISTANCE_UNITS}

@@ -3,7 +3,7 @@ import { CompoundNumberField, NumberField } from '../../../components/index.js';
 
 const IMPERIAL_PARTS = [
   { name: 'feet', unit: 'ft' },
-  { name: 'inches', unit: 'in' },
+  { name: 'inches', unit: 'in', limit: 12 },
 ];
 
 /** `value` is in centimetres, whatever `heightUnit` it is typed in. */

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { Field, UnitPicker } from '../../../components/index.js';
+import { Field } from '../../../components/index.js';
 import { SIZES } from '../../../theme/index.js';
+import { AnswerUnitPicker } from './AnswerUnitPicker.jsx';
 
-/** A UnitPicker that lines up with the input beside it. */
+/** A unit picker that lines up with the input beside it. */
 export function UnitField(pickerProps) {
   return (
     <Field label="Unit">
-      <UnitPicker style={styles.picker} {...pickerProps} />
+      <AnswerUnitPicker style={styles.picker} {...pickerProps} />
     </Field>
   );
 }

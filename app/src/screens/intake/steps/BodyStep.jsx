@@ -7,7 +7,9 @@ import { UnitField } from '../components/UnitField.jsx';
 
 const SEX_OPTIONS = SEXES.map((sex) => ({ value: sex, icon: sex, title: SEX_LABELS[sex] }));
 
-export function BodyStep({ form: { control }, answers }) {
+export function BodyStep({ form, answers }) {
+  const { control } = form;
+
   return (
     <>
       <FormField
@@ -40,13 +42,7 @@ export function BodyStep({ form: { control }, answers }) {
           heightUnit={answers.heightUnit}
           style={styles.quantity}
         />
-        <FormField
-          as={UnitField}
-          control={control}
-          name="heightUnit"
-          label="Height unit"
-          units={HEIGHT_UNITS}
-        />
+        <UnitField form={form} name="heightUnit" label="Height unit" units={HEIGHT_UNITS} />
       </Row>
       <Row align="flex-start">
         <FormField
@@ -57,13 +53,7 @@ export function BodyStep({ form: { control }, answers }) {
           weightUnit={answers.weightUnit}
           style={styles.quantity}
         />
-        <FormField
-          as={UnitField}
-          control={control}
-          name="weightUnit"
-          label="Weight unit"
-          units={WEIGHT_UNITS}
-        />
+        <UnitField form={form} name="weightUnit" label="Weight unit" units={WEIGHT_UNITS} />
       </Row>
     </>
   );

@@ -1,9 +1,10 @@
-import { LEVEL_LABELS, NON_RUNNER_ANSWERS, isNonRunner } from '@kilomile/domain';
+import { LEVEL_LABELS, NON_RUNNER_ANSWERS, isNonRunner, pickAnswers } from '@kilomile/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Note } from '../../../components/index.js';
 import { ChoiceList } from '../components/ChoiceList.jsx';
 import { CurrentRunningFields } from '../components/CurrentRunningFields.jsx';
+import { setAnswers } from '../setAnswers.js';
 
 const NON_RUNNER_OPTION = {
   value: 'nonRunner',
@@ -18,23 +19,25 @@ const LEVEL_OPTIONS = [
   { value: 'advanced', icon: 'trophy', subtitle: 'I do long runs and speed work' },
 ].map((option) => ({ ...option, title: LEVEL_LABELS[option.value] }));
 
-export function RunningStep({ form: { control, setValue }, answers }) {
-  const runLevel = useController({ control, name: 'runLevel' });
-  // Derived from the distances, this would hide them while "0.5" is being typed.
-  const [isStarting, setIsStarting] = useState(isNonRunner(answers));
+const BLANK_DISTANCES = { weeklyRunKm: null, longestRunKm: null };
 
-  function setAnswers(changes) {
-    for (const [field, value] of Object.entries(changes)) {
-      setValue(field, value, { shouldValidate: true });
-    }
-  }
+export function RunningStep({ form, answers }) {
+  const runLevel = useController({ control: form.control, name: 'runLevel' });
+  // The answers that "Just starting" has replaced, or null while another option is chosen. Derived
+  // from the distances, the choice would hide them while "0.5" is being typed.
+  const [replacedAnswers, setReplacedAnswers] = useState(
+    isNonRunner(answers) ? BLANK_DISTANCES : null,
+  );
+  const isStarting = replacedAnswers !== null;
 
   function selectOption(value) {
-    const willBeStarting = value === NON_RUNNER_OPTION.value;
-    if (willBeStarting) setAnswers(NON_RUNNER_ANSWERS);
-    else if (isStarting) setAnswers({ runLevel: value, weeklyRunKm: null, longestRunKm: null });
-    else setAnswers({ runLevel: value });
-    setIsStarting(willBeStarting);
+    if (value === NON_RUNNER_OPTION.value) {
+      setReplacedAnswers(replacedAnswers ?? pickAnswers(answers, Object.keys(NON_RUNNER_ANSWERS)));
+      setAnswers(form, NON_RUNNER_ANSWERS);
+    } else {
+      setReplacedAnswers(null);
+      setAnswers(form, { ...replacedAnswers, runLevel: value });
+    }
   }
 
   return (
@@ -50,7 +53,7 @@ export function RunningStep({ form: { control, setValue }, answers }) {
       {isStarting ? (
         <Note>You’ll start with short jogs between walks, and the jogs grow week by week.</Note>
       ) : (
-        <CurrentRunningFields control={control} distanceUnit={answers.distanceUnit} />
+        <CurrentRunningFields form={form} distanceUnit={answers.distanceUnit} />
       )}
       {!isStarting && answers.runLevel === 'beginner' && (
         <Note>Leave all three blank to ease in with run/walk sessions.</Note>

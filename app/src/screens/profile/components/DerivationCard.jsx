@@ -1,9 +1,11 @@
 import {
   ACTIVITY_LABELS,
   GOAL_LABELS,
+  formatHeight,
   formatNumber,
   formatPercentMagnitude,
   formatSignedNumber,
+  formatWeight,
 } from '@kilomile/domain';
 import { AppText, ListCard, ListRow } from '../../../components/index.js';
 
@@ -16,13 +18,15 @@ export function DerivationCard({ profile, targets }) {
   const { restingKcal, activityFactor, activityKcal, goalChange, goalKcal, limit } =
     targets.derivation;
   const goalEffect = limit ? 'limited' : describeGoalChange(goalChange);
+  const weight = formatWeight(profile.weightKg, profile.weightUnit);
+  const height = formatHeight(profile.heightCm, profile.heightUnit);
 
   return (
     <ListCard>
       <ListRow
         icon="moon"
         title="At rest"
-        subtitle="Mifflin–St Jeor formula"
+        subtitle={`${weight} and ${height}, by the Mifflin–St Jeor formula`}
         trailing={<AppText variant="figureSmall">{formatNumber(restingKcal)}</AppText>}
       />
       <ListRow
