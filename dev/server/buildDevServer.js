@@ -11,7 +11,7 @@ export function buildDevServer(dependencies) {
   const server = buildServer(dependencies);
   server.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['x-request-id'],
+    exposedHeaders: ['retry-after', 'x-request-id'],
     maxAge: 600,
   });
 

@@ -34,7 +34,7 @@ function serializeRequest({ method, url }) {
 
 /** `dependencies` is `{ pool, mailer, modelClient, storeVerifier, clock, config }`. */
 export function buildServer(dependencies) {
-  const { pool, clock, config } = dependencies;
+  const { clock, config } = dependencies;
   const server = Fastify({
     logger: { level: config.logLevel, serializers: { req: serializeRequest } },
     trustProxy: config.trustProxy,
@@ -55,7 +55,7 @@ export function buildServer(dependencies) {
   // Every route needs a session token unless it sets `config.isPublic`.
   server.addHook('preParsing', async (request) => {
     if (request.is404 || request.routeOptions.config.isPublic) return;
-    await authenticateRequest(pool, request);
+    await authenticateRequest(dependencies, request);
     await reverifyDuePurchases(dependencies, request);
   });
 

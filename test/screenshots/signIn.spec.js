@@ -1,4 +1,5 @@
 import { test } from '../e2e/support/fixtures.js';
+import { openProfileRow } from '../e2e/support/profileRows.js';
 import { captureScreen } from './captureScreen.js';
 
 test('sign-in', async ({ phone, api }) => {
@@ -43,4 +44,28 @@ test('sign-in after an expired session', async ({ phone }) => {
   await phone.restartApp();
   await phone.getText('Please sign in again').waitFor();
   await captureScreen(phone, 'sign-in-expired');
+});
+
+test('sign-in after a deletion on another phone', async ({ phone }) => {
+  const otherPhone = await phone.openDemoAccount('free');
+  await phone.getText('Generate plan').waitFor();
+  await otherPhone.sendRequest('DELETE', '/account');
+  await phone.restartApp();
+  await phone.getText('Your account has been deleted').waitFor();
+  await captureScreen(phone, 'sign-in-deleted');
+});
+
+test('signing out other phones', async ({ phone }) => {
+  await phone.openDemoAccount('free');
+  await openProfileRow(phone, 'Sign out other phones');
+  await captureScreen(phone, 'sign-out-others');
+
+  await phone.updateSettings({ isOffline: true });
+  await phone.pressControl('Yes, sign them out');
+  await captureScreen(phone, 'sign-out-others-offline');
+
+  await phone.updateSettings({ isOffline: false });
+  await phone.pressControl('Retry');
+  await phone.getText('Signed out 1 other phone').waitFor();
+  await captureScreen(phone, 'sign-out-others-done');
 });

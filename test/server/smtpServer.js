@@ -2,13 +2,18 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** Starts an SMTP server on a free loopback port. `messages` holds what it received, parsed. */
-export async function startSmtpServer() {
+/**
+ * Starts an SMTP server on a free loopback port. `messages` holds what it received, parsed.
+ * `delayMs` precedes its answers to the sender and to the recipient.
+ */
+export async function startSmtpServer({ delayMs = 0 } = {}) {
   const messages = [];
   const smtpServer = new SMTPServer({
     allowInsecureAuth: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onMailFrom: (address, session, callback) => setTimeout(callback, delayMs),
+    onRcptTo: (address, session, callback) => setTimeout(callback, delayMs),
 
     onAuth({ username, password }, session, callback) {
       if (password === 'smtp-password') callback(null, { user: username });

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useErrorStore } from '../stores/AppContext.js';
+import { isSessionEnded } from '../stores/credentials.js';
 import { useOpenPaywall } from './usePremium.js';
 
 /**
@@ -15,7 +16,7 @@ export function useAsyncAction(action) {
 
   function reportFailure(error, onRetry) {
     if (error.code === 'premium_required') openPaywall(onRetry);
-    else if (error.code !== 'unauthorized') showError(error, { onRetry });
+    else if (!isSessionEnded(error)) showError(error, { onRetry });
   }
 
   async function runAction(...actionArguments) {

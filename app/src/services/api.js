@@ -2,6 +2,8 @@ import { AppError } from '@kilomile/domain';
 import axios from 'axios';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const MAX_ATTEMPT_COUNT = 3;
+const MAX_RETRY_DELAY_MS = 10_000;
 
 /** `adapter` replaces axios's transport; it is undefined in production. */
 export function createApi({ baseUrl, network, adapter }) {
@@ -12,6 +14,20 @@ export function createApi({ baseUrl, network, adapter }) {
     adapter,
   });
   let lastRequestId = null;
+
+  // The server answers 429 before it does anything, so every request is safe to repeat.
+  async function requestWithRetry(config) {
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      try {
+        return await client.request(config);
+      } catch (error) {
+        const delayMs = Number(error.response?.headers['retry-after']) * 1000;
+        const canRetry = error.response?.status === 429 && delayMs <= MAX_RETRY_DELAY_MS;
+        if (!canRetry || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+      }
+    }
+  }
 
   async function describeFailure({ response, code }) {
     if (response?.data?.error?.code) return response.data.error;
@@ -29,7 +45,7 @@ export function createApi({ baseUrl, network, adapter }) {
     async sendRequest({ method = 'POST', url, data, token }) {
       const headers = token ? { Authorization: `Bearer ${token}` } : {};
       try {
-        const response = await client.request({ method, url, data, headers });
+        const response = await requestWithRetry({ method, url, data, headers });
         lastRequestId = response.headers['x-request-id'] ?? lastRequestId;
         return response.data;
       } catch (error) {

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   deleteCredentials,
   deleteSignedOutToken,
+  isSessionEnded,
   readCredentials,
   readSignedOutToken,
   storeCredentials,
@@ -12,20 +13,22 @@ import {
 export function createAuthStore({ services, recordStore, syncStore }) {
   const { api, secureStore, shareService } = services;
   const { openAccount, closeAccount, syncNow, downloadChanges } = syncStore.getState();
-  // A background sync can meet the deleted account's 401 before, or instead of, the confirmation.
-  let isDeletionRequested = false;
 
   return createStore((set, get) => {
-    async function endSession({ shouldDelete, expiredEmail = null }) {
-      set({ credentials: null, expiredEmail });
+    async function endSession({ shouldDelete, endedSession = null }) {
+      set({ credentials: null, endedSession });
       await deleteCredentials(secureStore);
       await closeAccount({ shouldDelete });
       if (shouldDelete) shareService.deleteSharedFiles();
     }
 
+    function endDeletedSession() {
+      return endSession({ shouldDelete: true, endedSession: { code: 'account_deleted' } });
+    }
+
     function endUnauthorizedSession() {
-      if (isDeletionRequested) return endSession({ shouldDelete: true });
-      return endSession({ shouldDelete: false, expiredEmail: get().credentials.email });
+      const { email } = get().credentials;
+      return endSession({ shouldDelete: false, endedSession: { code: 'unauthorized', email } });
     }
 
     async function sendWithToken(request, token) {
@@ -33,6 +36,7 @@ export function createAuthStore({ services, recordStore, syncStore }) {
         return await api.sendRequest({ ...request, token });
       } catch (error) {
         const isCurrentSession = token && token === get().credentials?.token;
+        if (error.code === 'account_deleted' && isCurrentSession) await endDeletedSession();
         if (error.code === 'unauthorized' && isCurrentSession) await endUnauthorizedSession();
         throw error;
       }
@@ -42,8 +46,7 @@ export function createAuthStore({ services, recordStore, syncStore }) {
       // Bound to this token, so that the queue can never be sent under a later account's.
       const sendRequest = (request) => sendWithToken(request, credentials.token);
       await openAccount({ userId: credentials.userId, sendRequest });
-      isDeletionRequested = false;
-      set({ credentials, expiredEmail: null });
+      set({ credentials, endedSession: null });
     }
 
     // Signing out works offline, so the token waits here until the server has revoked it.
@@ -53,7 +56,7 @@ export function createAuthStore({ services, recordStore, syncStore }) {
       try {
         await api.sendRequest({ url: '/auth/sign-out', data: {}, token });
       } catch (error) {
-        if (error.code !== 'unauthorized') return;
+        if (!isSessionEnded(error)) return;
       }
       await deleteSignedOutToken(secureStore);
     }
@@ -61,8 +64,8 @@ export function createAuthStore({ services, recordStore, syncStore }) {
     return {
       isRestored: false,
       credentials: null,
-      /** The address of the session that a 401 ended, until the next sign-in. */
-      expiredEmail: null,
+      /** Why the server ended the last session, as `{ code, email }`, until the next sign-in. */
+      endedSession: null,
 
       async restoreSession() {
         const storedCredentials = await readCredentials(secureStore);
@@ -90,14 +93,13 @@ export function createAuthStore({ services, recordStore, syncStore }) {
       },
 
       async deleteAccount() {
-        isDeletionRequested = true;
         try {
           await get().sendRequest({ method: 'DELETE', url: '/account' });
         } catch (error) {
-          // A 401 means that the account is already gone, as on a retry after a lost response.
-          if (error.code !== 'unauthorized') throw error;
+          // The account is already gone, as on a retry after a lost response.
+          if (error.code !== 'account_deleted') throw error;
         }
-        if (get().credentials) await endSession({ shouldDelete: true });
+        if (get().credentials) await endDeletedSession();
       },
 
       /** Sends `{ method = 'POST', url, data }` as the signed-in account, if there is one. */

@@ -68,15 +68,22 @@ test('leaves no connection open after a failed start', async () => {
   expect(session.services.database.openCount).toBe(0);
 });
 
-test('deletes the database at the next sync when the response to a deletion is lost', async () => {
+test('deletes the database when a sync finds the account deleted', async () => {
   const session = await startSession();
-  failNextRequest(session, 'timeout');
-  await expect(session.authStore.getState().deleteAccount()).rejects.toThrow('timeout');
-  failNextRequest(session, 'unauthorized');
+  failNextRequest(session, 'account_deleted');
 
-  await session.syncStore.getState().syncInBackground();
+  await changeRest(session, 120);
 
   expect(session.services.database.filesByName.size).toBe(0);
+});
+
+test('keeps the database when a deletion meets an expired token', async () => {
+  const session = await startSession();
+  failNextRequest(session, 'unauthorized');
+
+  await expect(session.authStore.getState().deleteAccount()).rejects.toThrow('unauthorized');
+
+  expect(session.services.database.filesByName.size).toBe(1);
 });
 
 describe.each([

@@ -33,3 +33,8 @@ export function storeSignedOutToken(secureStore, token) {
 export function deleteSignedOutToken(secureStore) {
   return secureStore.deleteItem(SIGNED_OUT_TOKEN_KEY);
 }
+
+/** Whether `error` is a 401, which returns the app to Sign-in in place of the Error sheet. */
+export function isSessionEnded(error) {
+  return error.code === 'unauthorized' || error.code === 'account_deleted';
+}

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { openLocalStore } from '../sync/localStore.js';
 import { LAST_DATE } from '../sync/recordTable.js';
 import { createSyncClient } from '../sync/syncClient.js';
+import { isSessionEnded } from './credentials.js';
 import { convertToAppError } from './errorStore.js';
 
 const PRELOADED_DAY_COUNT = 14;
@@ -37,7 +38,7 @@ export function createSyncStore({ services, recordStore, errorStore }) {
       await runTask();
       return true;
     } catch (error) {
-      if (error.code === 'unauthorized') throw error;
+      if (isSessionEnded(error)) throw error;
       const shouldRetry = await askForRetry(error);
       return shouldRetry && runWithRetry(runTask);
     }

@@ -1,7 +1,7 @@
 import { PROFILE_ID, buildTrainingLog, sortBy } from '@kilomile/domain';
 import { stringify } from 'csv-stringify/sync';
-import { deleteSignInCode } from '../auth/authRepository.js';
 import { hashWithSecret } from '../auth/signIn.js';
+import { deleteSignInCodes } from '../auth/signInCodeRepository.js';
 import { listPurchases } from '../billing/purchaseRepository.js';
 import { loadRecords } from '../records/recordStorage.js';
 import { REPOSITORIES_BY_TYPE } from '../records/repositoriesByType.js';
@@ -42,6 +42,6 @@ export async function exportTrainingLog(client, userId) {
 export async function deleteAccount(client, { user, authSecret }) {
   const emailHash = hashWithSecret(authSecret, user.email);
   await deleteUser(client, user.id);
-  await deleteSignInCode(client, emailHash);
+  await deleteSignInCodes(client, emailHash);
   await deleteRateLimits(client, [user.id, hashWithSecret(authSecret, user.id), emailHash]);
 }

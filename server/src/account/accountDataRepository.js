@@ -13,7 +13,7 @@ export async function deleteUser(client, userId) {
   await client.query('DELETE FROM users WHERE id = $1', [userId]);
 }
 
-/** A stored key is `<limit name>:<key>`. */
+/** A stored key is `<limit name>:<key>`, followed by `:<network hash>` for some limits. */
 export async function deleteRateLimits(client, keys) {
   await client.query("DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)", [keys]);
 }

@@ -12,14 +12,23 @@ export function lockUser(client, userId) {
   );
 }
 
-export function upsertUser(client, { email, now }) {
+export function upsertUser(client, { email, networkHash, now }) {
   return queryRow(
     client,
-    `INSERT INTO users (auth_subject, email, created_at) VALUES ('email:' || $1, $1, $2)
-     ON CONFLICT (auth_subject) DO UPDATE SET email = EXCLUDED.email
-     RETURNING *`,
-    [email, now],
+    `INSERT INTO users (auth_subject, email, sign_in_network_hash, created_at)
+     VALUES ('email:' || $1, $1, $2, $3)
+     ON CONFLICT (auth_subject) DO UPDATE SET sign_in_network_hash = $2
+     RETURNING id`,
+    [email, networkHash, now],
   );
+}
+
+export async function isLastSignInNetwork(client, { email, networkHash }) {
+  const { rowCount } = await client.query(
+    "SELECT FROM users WHERE auth_subject = 'email:' || $1 AND sign_in_network_hash = $2",
+    [email, networkHash],
+  );
+  return rowCount === 1;
 }
 
 /** Also clears `plan_refreshed_on`, so that the next sync generates what a lapse left out. */

@@ -6,8 +6,9 @@ import { createSmtpMailer } from './smtpMailer.js';
 const smtpServer = await startSmtpServer();
 after(smtpServer.closeServer);
 
-async function deliverMail({ smtpUrl = smtpServer.url, ...overrides }) {
-  const mailer = createSmtpMailer({ smtpUrl, mailFrom: 'Kilomile <hello@kilomile.example>' });
+async function deliverMail({ smtpUrl = smtpServer.url, timeoutMs, ...overrides }) {
+  const mailFrom = 'Kilomile <hello@kilomile.example>';
+  const mailer = createSmtpMailer({ smtpUrl, mailFrom, timeoutMs });
   await mailer.sendMail({
     to: 'support@kilomile.example',
     subject: 'Hi',
@@ -41,4 +42,13 @@ test('rejects with mail_failed when the server refuses the login', async () => {
   const smtpUrl = smtpServer.url.replace('smtp-password', 'wrong-password');
 
   await assert.rejects(deliverMail({ smtpUrl }), { code: 'mail_failed', statusCode: 503 });
+});
+
+test('rejects with mail_failed when the steps together exceed the timeout', async (context) => {
+  const slowServer = await startSmtpServer({ delayMs: 200 });
+  context.after(slowServer.closeServer);
+
+  const delivery = deliverMail({ smtpUrl: slowServer.url, timeoutMs: 350 });
+
+  await assert.rejects(delivery, { code: 'mail_failed' });
 });

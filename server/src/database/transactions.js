@@ -1,5 +1,5 @@
 import { lockUser } from '../account/userRepository.js';
-import { createUnauthorizedError } from '../http/errors.js';
+import { createAccountDeletedError } from '../http/errors.js';
 
 export async function withTransaction(pool, runQueries) {
   const client = await pool.connect();
@@ -23,7 +23,7 @@ export async function withTransaction(pool, runQueries) {
 export function withUserTransaction(pool, userId, runQueries) {
   return withTransaction(pool, async (client) => {
     const user = await lockUser(client, userId);
-    if (!user) throw createUnauthorizedError();
+    if (!user) throw createAccountDeletedError();
     return runQueries(client, user);
   });
 }

@@ -2,14 +2,19 @@ import { AppError } from '@kilomile/domain';
 
 /** An AppError with an HTTP status. A plain AppError answers 400. */
 export class HttpError extends AppError {
-  constructor(statusCode, code, message, options) {
-    super(code, message, options);
+  constructor(statusCode, code, message, { cause, retryAfterSec } = {}) {
+    super(code, message, { cause });
     this.statusCode = statusCode;
+    this.retryAfterSec = retryAfterSec;
   }
 }
 
 export function createUnauthorizedError() {
   return new HttpError(401, 'unauthorized', 'Please sign in again.');
+}
+
+export function createAccountDeletedError() {
+  return new HttpError(401, 'account_deleted', 'This account has been deleted.');
 }
 
 export function describeError(error) {
@@ -30,6 +35,7 @@ export function logError(log, error, message) {
 export function sendError(error, request, reply) {
   const { statusCode, code, message } = describeError(error);
   if (statusCode >= 500) logError(request.log, error, 'request failed');
+  if (error.retryAfterSec) reply.header('retry-after', error.retryAfterSec);
   return reply
     .status(statusCode)
     .header('x-request-id', request.id)

@@ -7,7 +7,8 @@ import {
 } from '@kilomile/domain';
 import { hashWithSecret } from '../auth/signIn.js';
 import { findRequestUser } from '../auth/tokens.js';
-import { createRateLimit } from '../http/rateLimits.js';
+import { getNetwork } from '../http/networks.js';
+import { createLimiter, withRateLimits } from '../http/rateLimits.js';
 
 const windowSec = SEC_PER_HOUR;
 
@@ -15,27 +16,34 @@ function describeSender(user) {
   return user ? `Account: ${user.id}` : 'Account: signed out, so the reply address is unverified';
 }
 
-export function registerSupportRoutes(server, { pool, mailer, config }) {
-  const limitBySender = createRateLimit(pool, { name: 'support-sender', maxCount: 5, windowSec });
-  const limitByIp = createRateLimit(pool, { name: 'support-ip', maxCount: 20, windowSec });
+export function registerSupportRoutes(server, dependencies) {
+  const { pool, mailer, config } = dependencies;
+  const senderLimiter = createLimiter(pool, { name: 'support-sender', maxCount: 5, windowSec });
+  const networkLimiter = createLimiter(pool, { name: 'support-network', maxCount: 20, windowSec });
   const hashKey = (key) => hashWithSecret(config.authSecret, key);
 
   server.post(
     '/support',
     { config: { isPublic: true }, schema: { body: supportRequestSchema } },
     async (request) => {
-      await limitByIp(hashKey(request.ip));
-      const user = await findRequestUser(pool, request);
+      const networkHash = hashKey(getNetwork(request.ip));
+      const user = await findRequestUser(dependencies, request);
       const email = user?.email ?? normalizeEmail(request.body.email);
-      // By id when signed in, so that a stranger who types the address cannot use up its limit.
-      await limitBySender(hashKey(user?.id ?? email));
+      // Never the address alone, so that a stranger who types it cannot use up its owner's limit.
+      const senderKey = user ? hashKey(user.id) : `${hashKey(email)}:${networkHash}`;
+      const limits = [
+        [networkLimiter, networkHash],
+        [senderLimiter, senderKey],
+      ];
 
-      await mailer.sendMail({
-        to: config.supportEmail,
-        replyTo: email,
-        subject: getSupportSubject(request.body),
-        text: `${describeSender(user)}\n${formatSupportText(request.body)}`,
-      });
+      await withRateLimits(limits, () =>
+        mailer.sendMail({
+          to: config.supportEmail,
+          replyTo: email,
+          subject: getSupportSubject(request.body),
+          text: `${describeSender(user)}\n${formatSupportText(request.body)}`,
+        }),
+      );
       return {};
     },
   );

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { repeatInParallel } from '@kilomile/test/server/repeatInParallel.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
 function buildRequest(overrides) {
@@ -7,9 +8,7 @@ function buildRequest(overrides) {
 }
 
 function sendRequests(api, count, buildBody) {
-  return Promise.all(
-    Array.from({ length: count }, (_, index) => api.postJson('/support', buildBody(index))),
-  );
+  return repeatInParallel(count, (index) => api.postJson('/support', buildBody(index)));
 }
 
 test('mails the operator the context and the message of a signed-out athlete', async () => {
@@ -81,6 +80,31 @@ test('limits one sender to 5 requests', async () => {
   const response = await api.postJson('/support', buildRequest());
 
   assert.equal(response.statusCode, 429);
+});
+
+test('does not count failed mails against the limit', async (context) => {
+  const api = await createTestApi({ config: { logLevel: 'silent' } });
+  const rejectMail = () => Promise.reject(new Error('connection refused'));
+  context.mock.method(api.mailer, 'sendMail', rejectMail, { times: 5 });
+  await sendRequests(api, 5, () => buildRequest());
+
+  const response = await api.postJson('/support', buildRequest());
+
+  assert.equal(response.statusCode, 200);
+});
+
+test('accepts a request after a stranger elsewhere has sent 5 with the same address', async () => {
+  const api = await createTestApi();
+  await sendRequests(api, 5, () => buildRequest());
+
+  const response = await api.server.inject({
+    method: 'POST',
+    url: '/support',
+    remoteAddress: '192.0.2.1',
+    payload: buildRequest(),
+  });
+
+  assert.equal(response.statusCode, 200);
 });
 
 const PROXY_CASES = [

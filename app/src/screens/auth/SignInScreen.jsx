@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
-  Banner,
   Button,
   CornerGlows,
   EmailField,
@@ -16,15 +15,16 @@ import {
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useAuthStore } from '../../stores/AppContext.js';
 import { SPACING } from '../../theme/index.js';
+import { EndedSessionBanner } from './components/EndedSessionBanner.jsx';
 import { Tagline } from './components/Tagline.jsx';
 import { TrackLanes } from './components/TrackLanes.jsx';
 
 export function SignInScreen({ navigation }) {
   const requestCode = useAuthStore((state) => state.requestCode);
-  const expiredEmail = useAuthStore((state) => state.expiredEmail);
+  const endedSession = useAuthStore((state) => state.endedSession);
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(codeRequestSchema),
-    defaultValues: { email: expiredEmail ?? '' },
+    defaultValues: { email: endedSession?.email ?? '' },
   });
 
   const [sendCode, isSending] = useAsyncAction(async (values) => {
@@ -63,12 +63,8 @@ export function SignInScreen({ navigation }) {
         <Logo />
         <AppText variant="title">Kilomile</AppText>
       </Row>
-      {expiredEmail ? (
-        <Banner
-          icon="shield-checkmark"
-          title="Please sign in again"
-          message="Any unsent changes are safe on this phone. They sync once you sign in with the same email."
-        />
+      {endedSession ? (
+        <EndedSessionBanner code={endedSession.code} />
       ) : (
         <View style={styles.introduction}>
           <Tagline />

@@ -185,6 +185,15 @@ describe('signing out', () => {
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
   });
 
+  test('says how many other phones were signed out', async () => {
+    const { server } = await openRow(/^Sign out other phones/);
+    server.setRoutes({ 'POST /auth/sign-out-others': () => ({ signedOutCount: 2 }) });
+
+    await pressControl('Yes, sign them out');
+
+    expect(screen.getByText('Signed out 2 other phones')).toBeOnTheScreen();
+  });
+
   test('warns with the count of unsent changes', async () => {
     const { setIsOnline } = await openRow('Units');
     await setIsOnline(false);

@@ -107,7 +107,7 @@ describe('a session reminder', () => {
     const { reminders } = await renderPlannedRun();
     await pressControl('Profile', 'tab');
 
-    await pressControl(/Sign out/);
+    await pressControl('Sign out');
     await pressControl('Yes, sign out');
 
     expect(reminders.pendingById.size).toBe(0);

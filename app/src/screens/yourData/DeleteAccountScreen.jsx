@@ -9,10 +9,11 @@ import {
   ScreenHeader,
   SectionLabel,
 } from '../../components/index.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useAccount } from '../../hooks/useRecords.js';
+import { useAuthStore } from '../../stores/AppContext.js';
 import { SubscriptionWarning } from './components/SubscriptionWarning.jsx';
 import { useDataExports } from './useDataExports.js';
-import { useDeleteAccount } from './useDeleteAccount.js';
 
 const DELETED_DATA = [
   { icon: 'person', color: 'freeze', title: 'Your email, profile and targets' },
@@ -24,7 +25,7 @@ const DELETED_DATA = [
 export function DeleteAccountScreen() {
   const { email } = useAccount();
   const { exportAccount, isExportingAccount } = useDataExports();
-  const [deleteAccount, isDeleting] = useDeleteAccount();
+  const [deleteAccount, isDeleting] = useAsyncAction(useAuthStore((state) => state.deleteAccount));
   const [isConfirming, setIsConfirming] = useState(false);
 
   const footer = (
@@ -48,7 +49,7 @@ export function DeleteAccountScreen() {
   return (
     <Screen header={<ScreenHeader title="Delete account" hasBackButton />} footer={footer}>
       <AppText color="textSecondary">
-        This removes your data from our servers and from this phone. It can’t be undone.
+        This removes your data from our servers and from every signed-in phone. It can’t be undone.
       </AppText>
       <SubscriptionWarning />
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ListCard, ListRow } from '../../../components/index.js';
 import { usePremiumState } from '../../../hooks/usePremium.js';
 import { RouteRow } from './RouteRow.jsx';
+import { SignOutOthersSheet } from './SignOutOthersSheet.jsx';
 import { SignOutSheet } from './SignOutSheet.jsx';
 
 const SUBSCRIPTION_SUMMARIES = { premium: 'Kilomile Premium', lapsed: 'Ended', free: 'Free plan' };
@@ -9,6 +10,7 @@ const SUBSCRIPTION_SUMMARIES = { premium: 'Kilomile Premium', lapsed: 'Ended', f
 export function AccountRows() {
   const premiumState = usePremiumState();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const [isSignOutOthersOpen, setIsSignOutOthersOpen] = useState(false);
 
   return (
     <>
@@ -35,6 +37,13 @@ export function AccountRows() {
           subtitle="Export everything you’ve logged"
         />
         <ListRow
+          icon="phone-portrait"
+          color="assistant"
+          title="Sign out other phones"
+          subtitle="If one is lost or passed on"
+          onPress={() => setIsSignOutOthersOpen(true)}
+        />
+        <ListRow
           icon="log-out"
           color="textSecondary"
           title="Sign out"
@@ -48,6 +57,10 @@ export function AccountRows() {
           titleColor="danger"
         />
       </ListCard>
+      <SignOutOthersSheet
+        isOpen={isSignOutOthersOpen}
+        onClose={() => setIsSignOutOthersOpen(false)}
+      />
       <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </>
   );
