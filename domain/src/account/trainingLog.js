@@ -5,20 +5,28 @@ import { FOCUS_LABELS } from '../training/sessions.js';
 import { METRIC_UNITS, convertFromKg, convertFromKm } from '../units/units.js';
 
 const DECIMAL_COUNT = 2;
+// Resolves one metre in kilometres and in miles.
+const SET_DISTANCE_DECIMAL_COUNT = 4;
 
 function describeSession(session) {
   return { session: FOCUS_LABELS[session.focus], effort: session.effort, note: session.note };
 }
 
-function createSetRow(setLog, session, { weightUnit }) {
+function describeReps(reps, repUnit, distanceUnit) {
+  if (repUnit === 'rep') return { reps };
+  if (repUnit === 'second') return { durationSec: reps };
+  const distance = convertFromKm(reps / 1000, distanceUnit);
+  return { distance: roundToDecimals(distance, SET_DISTANCE_DECIMAL_COUNT) };
+}
+
+function createSetRow(setLog, session, { weightUnit, distanceUnit }) {
   const exercise = findExercise(setLog.exerciseId);
-  const repsField = exercise.repUnit === 'second' ? 'durationSec' : 'reps';
   const row = {
     ...(session && describeSession(session)),
     date: setLog.date,
     exercise: exercise.name,
     setNumber: setLog.setIndex + 1,
-    [repsField]: setLog.reps,
+    ...describeReps(setLog.reps, exercise.repUnit, distanceUnit),
   };
   if (setLog.loadKg === null) return row;
   return { ...row, load: roundToDecimals(convertFromKg(setLog.loadKg, weightUnit), DECIMAL_COUNT) };

@@ -39,6 +39,18 @@ test('gives a timed hold a duration in place of reps', () => {
   assert.deepEqual({ reps, durationSec }, { reps: undefined, durationSec: 45 });
 });
 
+test('gives a carry a distance in place of reps', () => {
+  const changes = buildWorkoutChanges({
+    date,
+    exerciseId: 'farmers-carry',
+    sets: [{ reps: 25, loadKg: 24 }],
+  });
+
+  const [{ reps, distance }] = listRows(changes);
+
+  assert.deepEqual({ reps, distance }, { reps: undefined, distance: 0.025 });
+});
+
 test('lists a workout that was marked done without sets', () => {
   assert.equal(listRows(buildWorkoutChanges({ date })).length, 1);
 });

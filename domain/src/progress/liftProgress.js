@@ -7,6 +7,7 @@ import { createSeries } from './series.js';
 
 function selectMeasure(exercise, sets) {
   if (exercise.repUnit === 'second') return 'seconds';
+  if (exercise.repUnit === 'metre') return 'metres';
   const hasLoads = exercise.loadType !== 'bodyweight' && sets.some((set) => set.loadKg > 0);
   return hasLoads ? 'oneRepMax' : 'reps';
 }
@@ -41,8 +42,8 @@ function getDisplayRank({ exercise }) {
 
 /**
  * Summarises `sets` (`{ exerciseId, date, loadKg, reps }`, oldest first) for each exercise, with
- * the big lifts first. Values are in the lift's `measure`: 'oneRepMax' (in `weightUnit`), 'reps'
- * or 'seconds'.
+ * the big lifts first. Values are in the lift's `measure`: 'oneRepMax' (in `weightUnit`), 'reps',
+ * 'seconds' or 'metres'.
  */
 export function listLiftProgress(sets, { today, weightUnit }) {
   const lifts = [...groupBy(sets, (set) => set.exerciseId)].map(([exerciseId, exerciseSets]) =>

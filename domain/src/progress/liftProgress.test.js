@@ -44,6 +44,7 @@ test('dates a record by the day it was first set', () => {
 for (const [exerciseId, expected] of [
   ['push-up', 'reps'],
   ['plank', 'seconds'],
+  ['rowing-machine', 'metres'],
 ]) {
   test(`measures ${exerciseId} in ${expected}`, () => {
     const [lift] = listLiftProgress([buildSet({ exerciseId, loadKg: null })], OPTIONS);

@@ -9,6 +9,7 @@ export const LIFT_MEASURE_LABELS = {
   oneRepMax: 'Estimated 1RM',
   reps: 'Best set',
   seconds: 'Longest hold',
+  metres: 'Longest distance',
 };
 
 /** Adds the year to a `date` outside `today`'s year. */
@@ -28,7 +29,8 @@ export function formatWeekSpan({ date, weekCount }, today) {
 export function formatLiftValue(value, measure, weightUnit) {
   if (measure === 'oneRepMax')
     return `${formatNumber(value, ONE_REP_MAX_DECIMALS[weightUnit])} ${weightUnit}`;
-  return measure === 'reps' ? formatCount(value, 'rep') : `${formatNumber(value)} s`;
+  if (measure === 'reps') return formatCount(value, 'rep');
+  return `${formatNumber(value)} ${measure === 'seconds' ? 's' : 'm'}`;
 }
 
 export function formatBestSet({ loadKg, reps }, measure, weightUnit) {

@@ -1,4 +1,4 @@
-import { findExercise } from '../catalog/exercises/index.js';
+import { REP_UNIT_SUFFIXES, findExercise } from '../catalog/exercises/index.js';
 import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { SEC_PER_MIN, formatDuration } from '../units/durations.js';
 import { formatDistance, formatWeight } from '../units/units.js';
@@ -39,6 +39,6 @@ export function summarizeSession(session, { distanceUnit }) {
 
 /** Formats as "4 × 8 · 62.5 kg" or "3 × 30 s". */
 export function summarizeSlot({ exerciseId, sets, reps, loadKg }, { weightUnit }) {
-  const scheme = `${sets} × ${reps}${findExercise(exerciseId).repUnit === 'second' ? ' s' : ''}`;
+  const scheme = `${sets} × ${reps}${REP_UNIT_SUFFIXES[findExercise(exerciseId).repUnit]}`;
   return loadKg ? `${scheme} · ${formatWeight(loadKg, weightUnit)}` : scheme;
 }

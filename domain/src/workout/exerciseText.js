@@ -2,11 +2,18 @@ import { MUSCLE_LABELS } from '../catalog/exercises/index.js';
 import { EQUIPMENT_LABELS, getAreaName } from '../profile/profileOptions.js';
 import { listConflictingAreas } from '../training/lifting/exerciseSelection.js';
 
+const PER_SIDE_HINTS = {
+  rep: 'Reps are per side.',
+  second: 'Time is per side.',
+  metre: 'Distance is per side.',
+};
+
 /** Returns the sentences, if any, that say how to read the load and reps of an exercise. */
-export function listCountingHints({ loadType, isUnilateral, repUnit }) {
+export function listCountingHints({ loadType, implementCount, isUnilateral, repUnit }) {
   const sentences = [];
   if (loadType === 'dumbbell') sentences.push('Log the weight of one dumbbell.');
-  if (isUnilateral) sentences.push(`${repUnit === 'second' ? 'Time is' : 'Reps are'} per side.`);
+  else if (implementCount === 2) sentences.push('Log the weight in one hand.');
+  if (isUnilateral) sentences.push(PER_SIDE_HINTS[repUnit]);
   return sentences;
 }
 
@@ -17,7 +24,8 @@ export function describeInjuryConflict(exercise, restrictedAreas) {
   return `Loads your ${areas.map(getAreaName).join(' and ')}`;
 }
 
-export function describeExerciseEquipment({ equipment }) {
+export function describeExerciseEquipment({ equipment, equipmentLabel }) {
+  if (equipmentLabel) return equipmentLabel;
   return equipment.map((item) => EQUIPMENT_LABELS[item]).join(', ') || 'Bodyweight';
 }
 

@@ -1,16 +1,32 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findExercise } from '../catalog/exercises/index.js';
-import { describeInjuryConflict, listCountingHints } from './exerciseText.js';
+import {
+  describeExerciseEquipment,
+  describeInjuryConflict,
+  listCountingHints,
+} from './exerciseText.js';
 
 for (const [exerciseId, expectedHints] of [
   ['bench-press', []],
   ['kettlebell-goblet-squat', []],
   ['one-arm-dumbbell-row', ['Log the weight of one dumbbell.', 'Reps are per side.']],
   ['side-plank', ['Time is per side.']],
+  ['cable-fly', ['Log the weight in one hand.']],
+  ['suitcase-carry', ['Log the weight of one dumbbell.', 'Distance is per side.']],
 ]) {
   test(`lists the counting hints of ${exerciseId}`, () => {
     assert.deepEqual(listCountingHints(findExercise(exerciseId)), expectedHints);
+  });
+}
+
+for (const [exerciseId, expectedText] of [
+  ['dumbbell-bench-press', 'Dumbbells, Bench'],
+  ['push-up', 'Bodyweight'],
+  ['sled-push', 'Sled'],
+]) {
+  test(`describes the equipment of ${exerciseId}`, () => {
+    assert.equal(describeExerciseEquipment(findExercise(exerciseId)), expectedText);
   });
 }
 

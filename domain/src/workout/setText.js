@@ -1,3 +1,4 @@
+import { REP_UNIT_SUFFIXES } from '../catalog/exercises/index.js';
 import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { convertFromKg } from '../units/units.js';
 
@@ -11,11 +12,11 @@ export function formatSetLoad(loadKg, weightUnit) {
 }
 
 export function formatSetReps(reps, { repUnit }) {
-  return repUnit === 'second' ? `${reps} s` : formatCount(reps, 'rep');
+  return repUnit === 'rep' ? formatCount(reps, 'rep') : `${reps}${REP_UNIT_SUFFIXES[repUnit]}`;
 }
 
 function joinLoadAndReps(loadText, reps, { repUnit }) {
-  return `${loadText} × ${reps}${repUnit === 'second' ? ' s' : ''}`;
+  return `${loadText} × ${reps}${REP_UNIT_SUFFIXES[repUnit]}`;
 }
 
 /** Formats as "60 kg × 8", "12 reps" or "30 s". */
@@ -46,7 +47,7 @@ export function formatSetList(sets, { exercise, weightUnit }) {
   const groupTexts = groupConsecutiveLoads(sets).map(({ loadKg, repCounts }) => {
     const repsText = repCounts.join(', ');
     if (loadKg) return joinLoadAndReps(formatSetLoad(loadKg, weightUnit), repsText, exercise);
-    return `${repsText} ${exercise.repUnit === 'second' ? 's' : 'reps'}`;
+    return `${repsText}${REP_UNIT_SUFFIXES[exercise.repUnit] || ' reps'}`;
   });
   return groupTexts.join(' · ');
 }

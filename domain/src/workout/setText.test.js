@@ -12,6 +12,8 @@ for (const [exerciseId, sets, expectedText] of [
   ['pull-up', buildSets(null, [1]), '1 rep'],
   ['plank', buildSets(null, [30, 25]), '30, 25 s'],
   ['plank', buildSets(10, [30]), '10 kg × 30 s'],
+  ['rowing-machine', buildSets(null, [500]), '500 m'],
+  ['sled-push', buildSets(100, [25, 20]), '100 kg × 25, 20 m'],
 ]) {
   test(`formats sets as "${expectedText}"`, () => {
     assert.equal(

@@ -12,7 +12,7 @@ function getStrengthKg(set) {
 function findRecordSet(exercise, sets, earlierSets) {
   const topSet = findTopSet(sets);
   if (getSetTrend(topSet, findTopSet(earlierSets)) === 'up') return topSet;
-  if (exercise.repUnit === 'second') return null;
+  if (exercise.repUnit !== 'rep') return null;
 
   const strongestSet = findMaxBy(sets, getStrengthKg);
   const gainKg = getStrengthKg(strongestSet) - Math.max(...earlierSets.map(getStrengthKg));

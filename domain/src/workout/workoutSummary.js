@@ -27,7 +27,7 @@ function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
 
 // Load times reps, as they are logged. Seconds are not reps, so a timed set adds nothing.
 function calculateSetVolumeKg({ exerciseId, loadKg, reps }) {
-  return findExercise(exerciseId).repUnit === 'second' ? 0 : (loadKg ?? 0) * reps;
+  return findExercise(exerciseId).repUnit === 'rep' ? (loadKg ?? 0) * reps : 0;
 }
 
 /** Returns up to three `{ value, label }` figures of a finished workout. */

@@ -22,7 +22,7 @@ function createFigure({ head, body, weights = [], equipment }) {
   return { color: 'lift', shapes };
 }
 
-export const MOVEMENT_DRAWINGS = {
+const FIGURES = {
   squat: createFigure({
     head: [24, 8],
     body: 'M21 16 12 30H27L21 43H27M21 17 29 21 33 18',
@@ -119,4 +119,18 @@ export const MOVEMENT_DRAWINGS = {
     body: 'M33 24 6 37M33 24V37H40M32 23 26 7',
     equipment: 'M3 42H45',
   }),
+};
+
+export const MOVEMENT_DRAWINGS = {
+  ...FIGURES,
+  kneeExtension: FIGURES.squat,
+  hipAdduction: FIGURES.hipAbduction,
+  chestFly: FIGURES.horizontalPush,
+  frontShoulder: FIGURES.sideShoulder,
+  shrug: FIGURES.calf,
+  forearm: FIGURES.biceps,
+  olympic: FIGURES.verticalPush,
+  carry: FIGURES.calf,
+  jump: FIGURES.squat,
+  conditioning: FIGURES.lunge,
 };

@@ -16,7 +16,20 @@ export const MOVEMENT_PATTERN_LABELS = {
   triceps: 'Triceps',
   coreFront: 'Front core',
   coreSide: 'Side core',
+  kneeExtension: 'Leg extension',
+  hipAdduction: 'Inner thighs',
+  chestFly: 'Chest fly',
+  frontShoulder: 'Front shoulders',
+  shrug: 'Shrug',
+  forearm: 'Forearms',
+  olympic: 'Olympic lift',
+  carry: 'Carry',
+  jump: 'Jump',
+  conditioning: 'Conditioning',
 };
+
+/** Follows the count in text such as "3 × 8" or "3 × 30 s". */
+export const REP_UNIT_SUFFIXES = { rep: '', second: ' s', metre: ' m' };
 
 /** The keys are body part slugs of react-native-body-highlighter. */
 export const MUSCLE_LABELS = {

@@ -10,6 +10,20 @@ import {
 } from './index.js';
 
 const PATTERNS = Object.keys(MOVEMENT_PATTERN_LABELS);
+// A session template can depend on any other pattern, whatever the athlete's equipment.
+const OPTIONAL_PATTERNS = [
+  'kneeExtension',
+  'hipAdduction',
+  'chestFly',
+  'frontShoulder',
+  'shrug',
+  'forearm',
+  'olympic',
+  'carry',
+  'jump',
+  'conditioning',
+];
+const REQUIRED_PATTERNS = PATTERNS.filter((pattern) => !OPTIONAL_PATTERNS.includes(pattern));
 const MAIN_PATTERNS = [
   'squat',
   'hinge',
@@ -19,8 +33,19 @@ const MAIN_PATTERNS = [
   'horizontalPull',
   'verticalPull',
 ];
-const KNEE_PATTERNS = ['squat', 'lunge', 'kneeFlexion'];
+const KNEE_PATTERNS = ['squat', 'lunge', 'kneeFlexion', 'kneeExtension', 'jump'];
 const LOWER_BODY_PATTERNS = [...KNEE_PATTERNS, 'hinge', 'hipExtension', 'hipAbduction', 'calf'];
+const MAJOR_MUSCLES = [
+  'quadriceps',
+  'hamstring',
+  'gluteal',
+  'calves',
+  'chest',
+  'upper-back',
+  'deltoids',
+  'biceps',
+  'triceps',
+];
 const WEIGHTED_LOAD_TYPES = ['barbell', 'dumbbell', 'kettlebell', 'stack'];
 const LOAD_TYPES = [...WEIGHTED_LOAD_TYPES, 'band', 'bodyweight'];
 
@@ -35,6 +60,11 @@ function listPatternsWithout(patterns, isMatch) {
 
 function isBeginnerWithoutEquipment({ level, equipment }) {
   return level === 'beginner' && equipment.length === 0;
+}
+
+function hasLighterVariant({ harderVariantId, strengthRatio }) {
+  const variant = findExercise(harderVariantId);
+  return variant.loadType === 'dumbbell' && variant.strengthRatio < strengthRatio;
 }
 
 function hasFiniteProgression(exercise, visitedIds = []) {
@@ -62,16 +92,25 @@ describe('every exercise', () => {
     'has 2 or 3 mistakes': ({ mistakes }) => hasLengthBetween(mistakes, 2, 3),
     'has a strength ratio exactly when it is weighted': (exercise) =>
       isWeighted(exercise) ? exercise.strengthRatio > 0 : exercise.strengthRatio === null,
-    'has no harder variant when it is weighted': (exercise) =>
-      !isWeighted(exercise) || exercise.harderVariantId === null,
-    'progresses within its pattern': ({ harderVariantId, pattern }) =>
-      harderVariantId === null || findExercise(harderVariantId)?.pattern === pattern,
+    'has a known rep unit': ({ repUnit }) => ['rep', 'second', 'metre'].includes(repUnit),
+    'has a body weight fraction only when it is a bodyweight exercise': (exercise) =>
+      exercise.bodyWeightFraction === null || exercise.loadType === 'bodyweight',
+    'counts two implements when its steps name two dumbbells': ({ steps, implementCount }) =>
+      !/dumbbells|dumbbell (at|in|on) each/.test(steps.join(' ')) || implementCount === 2,
+    'progresses to a lighter dumbbell, if at all, when it is weighted': (exercise) =>
+      !isWeighted(exercise) || exercise.harderVariantId === null || hasLighterVariant(exercise),
+    'progresses to a plannable exercise': ({ harderVariantId }) =>
+      harderVariantId === null || findExercise(harderVariantId).isPlannable,
+    'progresses with the same first muscle': ({ harderVariantId, primaryMuscles: [muscle] }) =>
+      harderVariantId === null || findExercise(harderVariantId).primaryMuscles.includes(muscle),
     'progresses without extra equipment': ({ harderVariantId, equipment }) =>
       harderVariantId === null ||
       findExercise(harderVariantId).equipment.every((item) => equipment.includes(item)),
     'progresses without a cycle': hasFiniteProgression,
-    'loads the knee when it is a squat, lunge or leg curl': ({ pattern, loadedAreas }) =>
-      !KNEE_PATTERNS.includes(pattern) || loadedAreas.includes('knee'),
+    'loads the knee when it is a squat, lunge, jump, leg curl or leg extension': ({
+      pattern,
+      loadedAreas,
+    }) => !KNEE_PATTERNS.includes(pattern) || loadedAreas.includes('knee'),
   };
 
   for (const [description, isValid] of Object.entries(invariants)) {
@@ -83,8 +122,8 @@ describe('every exercise', () => {
 });
 
 describe('EXERCISES', () => {
-  test('has at least 140 entries', () => {
-    assert.ok(EXERCISES.length >= 140);
+  test('has at least 300 entries', () => {
+    assert.ok(EXERCISES.length >= 300);
   });
 
   test('has unique ids', () => {
@@ -101,15 +140,25 @@ describe('EXERCISES', () => {
     );
   });
 
-  test('has a beginner option without equipment in every pattern', () => {
-    assert.deepEqual(listPatternsWithout(PATTERNS, isBeginnerWithoutEquipment), []);
+  test('has a beginner option without equipment in every required pattern', () => {
+    assert.deepEqual(listPatternsWithout(REQUIRED_PATTERNS, isBeginnerWithoutEquipment), []);
   });
 
-  test('has a dumbbells-only option below advanced level in every pattern', () => {
+  test('has a dumbbells-only option below advanced level in every required pattern', () => {
     const isMatch = ({ equipment, level }) =>
       equipment.join() === 'dumbbells' && level !== 'advanced';
-    assert.deepEqual(listPatternsWithout(PATTERNS, isMatch), []);
+    assert.deepEqual(listPatternsWithout(REQUIRED_PATTERNS, isMatch), []);
   });
+
+  for (const muscle of MAJOR_MUSCLES) {
+    test(`has at least 3 plannable dumbbells-only options for ${muscle}`, () => {
+      const options = EXERCISES.filter(
+        ({ equipment, isPlannable, primaryMuscles }) =>
+          equipment.join() === 'dumbbells' && isPlannable && primaryMuscles.includes(muscle),
+      );
+      assert.ok(options.length >= 3);
+    });
+  }
 
   for (const item of ['kettlebell', 'bands']) {
     test(`has a ${item}-only option in every main pattern`, () => {

@@ -40,5 +40,5 @@ test('suggests upper-body exercises first for an upper-body workout', () => {
 test('suggests only exercises of the chosen muscle group', () => {
   const patterns = listExercises({ muscleGroup: 'arms' }).map((exercise) => exercise.pattern);
 
-  assert.deepEqual([...new Set(patterns)].sort(), ['biceps', 'triceps']);
+  assert.deepEqual([...new Set(patterns)].sort(), ['biceps', 'forearm', 'triceps']);
 });

@@ -18,6 +18,7 @@ export function isExerciseAllowed(exercise, { equipment, restrictedAreas }) {
 }
 
 export function isExerciseSuitable(exercise, profile) {
+  if (!exercise.isPlannable) return false;
   if (LEVELS.indexOf(exercise.level) > LEVELS.indexOf(profile.liftLevel)) return false;
   return (
     exercise.loadType !== 'barbell' ||

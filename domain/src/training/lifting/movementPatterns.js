@@ -6,28 +6,33 @@ const LOWER_BODY_PATTERNS = [
   'kneeFlexion',
   'hipAbduction',
   'calf',
+  'kneeExtension',
+  'hipAdduction',
+  'olympic',
+  'jump',
+  'conditioning',
 ];
 
 export const PATTERNS_BY_MUSCLE_GROUP = {
   legs: LOWER_BODY_PATTERNS,
-  chest: ['horizontalPush'],
-  back: ['horizontalPull', 'verticalPull'],
-  shoulders: ['verticalPush', 'sideShoulder', 'rearShoulder'],
-  arms: ['biceps', 'triceps'],
-  core: ['coreFront', 'coreSide'],
+  chest: ['horizontalPush', 'chestFly'],
+  back: ['horizontalPull', 'verticalPull', 'shrug'],
+  shoulders: ['verticalPush', 'sideShoulder', 'rearShoulder', 'frontShoulder'],
+  arms: ['biceps', 'triceps', 'forearm'],
+  core: ['coreFront', 'coreSide', 'carry'],
 };
 
 /** The patterns to try, in order, when the athlete can do no exercise of a pattern. */
 export const FALLBACK_PATTERNS = {
-  squat: ['lunge', 'hipExtension', 'hinge', 'kneeFlexion', 'hipAbduction', 'calf'],
+  squat: ['kneeExtension', 'lunge', 'hipExtension', 'hinge', 'kneeFlexion', 'hipAbduction', 'calf'],
   hinge: ['hipExtension', 'kneeFlexion', 'lunge', 'calf'],
-  lunge: ['squat', 'hipExtension', 'hipAbduction', 'kneeFlexion', 'coreSide'],
+  lunge: ['squat', 'kneeExtension', 'hipExtension', 'hipAbduction', 'kneeFlexion', 'coreSide'],
   hipExtension: ['hinge', 'kneeFlexion', 'hipAbduction', 'calf'],
   kneeFlexion: ['hipAbduction', 'hipExtension', 'coreSide'],
   hipAbduction: ['calf', 'coreSide'],
   calf: ['hipAbduction', 'coreSide'],
-  horizontalPush: ['verticalPush', 'triceps', 'sideShoulder', 'coreFront'],
-  verticalPush: ['horizontalPush', 'sideShoulder', 'triceps', 'coreFront'],
+  horizontalPush: ['chestFly', 'verticalPush', 'triceps', 'sideShoulder', 'coreFront'],
+  verticalPush: ['horizontalPush', 'chestFly', 'sideShoulder', 'triceps', 'coreFront'],
   horizontalPull: ['verticalPull', 'rearShoulder', 'biceps', 'coreSide'],
   verticalPull: ['horizontalPull', 'rearShoulder', 'biceps', 'coreSide'],
   rearShoulder: ['biceps', 'coreSide'],
@@ -36,6 +41,16 @@ export const FALLBACK_PATTERNS = {
   triceps: ['sideShoulder', 'coreFront'],
   coreFront: ['coreSide'],
   coreSide: ['coreFront'],
+  kneeExtension: ['squat', 'lunge', 'hipExtension', 'calf'],
+  hipAdduction: ['lunge', 'coreSide'],
+  chestFly: ['horizontalPush', 'triceps', 'coreFront'],
+  frontShoulder: ['sideShoulder', 'verticalPush', 'coreFront'],
+  shrug: ['rearShoulder', 'horizontalPull', 'coreSide'],
+  forearm: ['biceps', 'coreSide'],
+  olympic: ['jump', 'hinge', 'squat', 'coreFront'],
+  carry: ['coreSide', 'forearm', 'coreFront'],
+  jump: ['squat', 'calf', 'hipExtension'],
+  conditioning: ['jump', 'lunge', 'coreFront'],
 };
 
 export function isLowerBody(exercise) {

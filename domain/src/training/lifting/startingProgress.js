@@ -10,7 +10,7 @@ const ISOLATION_REPS = 12;
 const RANGE_FRACTIONS = { beginner: 0, intermediate: 0.25, advanced: 0.5 };
 
 export function getRepStep(exercise) {
-  return exercise.repUnit === 'second' ? 5 : 1;
+  return exercise.repUnit === 'rep' ? 1 : 5;
 }
 
 function getStartingReps(exercise, { liftLevel }) {

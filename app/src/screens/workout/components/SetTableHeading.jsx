@@ -5,6 +5,7 @@ import { AppText } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 import { setTableStyles } from './setTableStyles.js';
 
+const REP_UNIT_HEADINGS = { rep: 'Reps', second: 'Sec', metre: 'Metres' };
 const TEXT_PROPS = { variant: 'overline', color: 'textSecondary', maxFontSizeMultiplier: 1 };
 
 export const SetTableHeading = memo(function SetTableHeading({ exercise, weightUnit }) {
@@ -20,7 +21,7 @@ export const SetTableHeading = memo(function SetTableHeading({ exercise, weightU
         {isLoadedExercise(exercise) ? weightUnit : `+ ${weightUnit}`}
       </AppText>
       <AppText {...TEXT_PROPS} align="center" style={setTableStyles.reps}>
-        {exercise.repUnit === 'second' ? 'Sec' : 'Reps'}
+        {REP_UNIT_HEADINGS[exercise.repUnit]}
       </AppText>
       <View style={setTableStyles.check} />
     </View>
