@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = [
+const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
   'expo',
@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@notifee',
+  '@lobehub',
 ];
 
 function createProject(platform) {
@@ -15,7 +16,7 @@ function createProject(platform) {
     testMatch: ['<rootDir>/app/**/*.test.{js,jsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/app/setUpJest.js'],
     transformIgnorePatterns: [
-      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
   };

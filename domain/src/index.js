@@ -2,6 +2,7 @@ export * from './account/index.js';
 export * from './assistant/index.js';
 export * from './billing/index.js';
 export * from './catalog/exercises/index.js';
+export * from './catalog/pictures/index.js';
 export * from './collections/collections.js';
 export * from './dates/dateFormats.js';
 export * from './dates/dates.js';

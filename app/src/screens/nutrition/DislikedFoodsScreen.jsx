@@ -1,9 +1,15 @@
 import { FOOD_GROUP_LABELS, searchFoods } from '@kilomile/domain';
 import { useState } from 'react';
-import { EmptyState, ListCard, Note, Screen, ScreenHeader } from '../../components/index.js';
+import {
+  EmptyState,
+  FoodPicture,
+  ListCard,
+  Note,
+  Screen,
+  ScreenHeader,
+} from '../../components/index.js';
 import { DislikeSwitch } from './components/DislikeSwitch.jsx';
 import { FoodSearchBox } from './components/FoodSearchBox.jsx';
-import { FoodTile } from './components/FoodTile.jsx';
 import { useDislikedFoods } from './hooks/useDislikedFoods.js';
 
 const MAX_RESULT_COUNT = 20;
@@ -32,7 +38,7 @@ export function DislikedFoodsScreen() {
             <DislikeSwitch
               key={food.id}
               food={food}
-              leading={<FoodTile foodId={food.id} />}
+              leading={<FoodPicture foodId={food.id} />}
               title={food.name}
               subtitle={FOOD_GROUP_LABELS[food.group]}
             />

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, PressableScale } from '../../../components/index.js';
+import { AppText, FoodPicture, PressableScale } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
-import { FoodTile } from './FoodTile.jsx';
 
 /** A button for a meal `item`. Falsy `details` are left out, and `children` end the row. */
 export function FoodRow({ item, details, onPress, children }) {
   return (
     <PressableScale onPress={onPress} style={styles.row}>
-      <FoodTile foodId={item.foodId} />
+      <FoodPicture foodId={item.foodId} name={item.food} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{item.food}</AppText>
         <AppText variant="caption" color="textSecondary">

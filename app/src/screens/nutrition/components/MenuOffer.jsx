@@ -1,17 +1,16 @@
 import { MEAL_SLOTS, MEAL_SLOT_LABELS } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Card, Pill, Row } from '../../../components/index.js';
+import { AppText, Button, Card, FoodImage, Pill, Row } from '../../../components/index.js';
 import { usePremiumState } from '../../../hooks/usePremium.js';
 import { SPACING } from '../../../theme/index.js';
 import { useNewMenu } from '../hooks/useMenuRequest.js';
 import { formatKcal } from '../mealText.js';
-import { DishTile } from './DishTile.jsx';
 
-const PREVIEW_DISH_TYPES = {
+const PREVIEW_PICTURES = {
   breakfast: 'pancakes',
   lunch: 'salad',
-  snack: 'smoothie',
-  dinner: 'noodles',
+  snack: 'strawberry',
+  dinner: 'pasta',
 };
 const BUTTON_LABELS = {
   free: 'Unlock daily menus',
@@ -32,7 +31,7 @@ export function MenuOffer({ day }) {
       <Row align="flex-start">
         {MEAL_SLOTS.map((slot) => (
           <View key={slot} style={styles.dish}>
-            <DishTile dishType={PREVIEW_DISH_TYPES[slot]} size={56} />
+            <FoodImage picture={PREVIEW_PICTURES[slot]} size={56} />
             <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={1.3}>
               {MEAL_SLOT_LABELS[slot]}
             </AppText>

@@ -8,6 +8,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
+  DishPicture,
   Note,
   Pill,
   Row,
@@ -16,7 +17,6 @@ import {
   StatRow,
 } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
-import { DishTile } from './DishTile.jsx';
 import { ItemList } from './ItemList.jsx';
 import { RawWeightsNote } from './RawWeightsNote.jsx';
 
@@ -31,7 +31,7 @@ export function RecipeSheet({ isOpen, recipe, items, onClose }) {
       onClose={onClose}
     >
       <Row gap="lg">
-        <DishTile dishType={recipe.dishType} size={76} />
+        <DishPicture meal={{ recipeId: recipe.id, items }} size={76} />
         <View style={styles.fill}>
           <StatRow
             align="left"
