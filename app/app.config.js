@@ -79,7 +79,14 @@ export default {
   },
   plugins: [
     ['expo-audio', { microphonePermission: MICROPHONE_TEXT, enableBackgroundPlayback: false }],
-    ['expo-build-properties', { android: { extraMavenRepos: [findNotifeeRepository()] } }],
+    [
+      'expo-build-properties',
+      {
+        android: { extraMavenRepos: [findNotifeeRepository()] },
+        // The iOS 27 SDK requires the scene lifecycle, which Expo SDK 57's template lacks.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-dev-client', { addGeneratedScheme: false }],
     [
       'expo-image-picker',

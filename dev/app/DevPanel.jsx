@@ -67,6 +67,12 @@ export function DevPanel() {
         onUpdate={updateSettings}
       />
       <DevSetting
+        label="Exact alarms in the browser"
+        name="hasExactAlarms"
+        valuesByLabel={{ Allowed: true, Blocked: false }}
+        onUpdate={updateSettings}
+      />
+      <DevSetting
         label="Stand-in model"
         name="modelBehavior"
         valuesByLabel={{ Normal: 'normal', Empty: 'empty', Down: 'unavailable', Slow: 'slow' }}

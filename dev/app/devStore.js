@@ -4,6 +4,7 @@ export const useDevStore = create(() => ({
   isOffline: false,
   purchaseOutcome: 'grant',
   permissionOutcome: 'granted',
+  hasExactAlarms: true,
   // Copied from the dev server.
   isConnected: false,
   clockOffsetMs: 0,

@@ -14,6 +14,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakes/FakeModal.js'));
 // react-native-modal uses the deprecated InteractionManager, which would warn in every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 

@@ -5,17 +5,16 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 const JPEG_QUALITY = 0.8;
+const PICKER_DISMISSAL_MS = 600;
 
-async function requestPermission(source) {
-  if (source === 'camera') return (await requestCameraPermissionsAsync()).granted;
-  // Android's photo picker needs no permission, and the app declares none for storage.
-  if (Platform.OS === 'android') return true;
-  return (await requestMediaLibraryPermissionsAsync()).granted;
+// On iOS the picker resolves before its closing animation, and sends no event after it.
+async function waitForPickerDismissal() {
+  if (Platform.OS === 'ios')
+    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
 }
 
 // A cached copy would outlive a deleted account. A `content:` URI is the athlete's own file.
@@ -45,10 +44,11 @@ async function encodePhoto(uri) {
 export const camera = {
   /**
    * `source` is 'camera' or 'library'. Resolves to a `status` of 'denied', 'cancelled' or 'picked',
-   * the last with the `imageBase64` of a JPEG.
+   * the last with the `imageBase64` of a JPEG. The system's photo picker needs no permission.
    */
   async pickPhoto(source) {
-    if (!(await requestPermission(source))) return { status: 'denied' };
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
+      return { status: 'denied' };
 
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     try {
@@ -59,6 +59,8 @@ export const camera = {
       // Before Android 10 the camera also asks for storage, and rejects if that is denied.
       if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
       throw error;
+    } finally {
+      await waitForPickerDismissal();
     }
   },
 };

@@ -1,12 +1,11 @@
+import { describeOnPlatform } from '@kilomile/test/app/platformTests.js';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 import { camera } from './camera.js';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
@@ -18,7 +17,6 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
-  requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 
 /** Returns the manipulator context of the photo that either picker will return. */
@@ -34,16 +32,22 @@ function mockPhoto({ width = 4032, height = 3024, granted = true, canceled = fal
   File.mockImplementation(() => ({ delete: jest.fn() }));
   ImageManipulator.manipulate.mockReturnValue(context);
   requestCameraPermissionsAsync.mockResolvedValue({ granted });
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
   launchCameraAsync.mockResolvedValue(pickerResult);
   launchImageLibraryAsync.mockResolvedValue(pickerResult);
   return context;
 }
 
+async function pickPhoto(source) {
+  const [result] = await Promise.all([camera.pickPhoto(source), jest.runAllTimersAsync()]);
+  return result;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
 test('returns the photo as a JPEG', async () => {
   mockPhoto();
 
-  expect(await camera.pickPhoto('camera')).toEqual({ status: 'picked', imageBase64: 'jpeg data' });
+  expect(await pickPhoto('camera')).toEqual({ status: 'picked', imageBase64: 'jpeg data' });
 });
 
 test.each([
@@ -52,7 +56,7 @@ test.each([
 ])('shrinks the longer side of a %i × %i photo to 1024 px', async (width, height, expectedSize) => {
   const context = mockPhoto({ width, height });
 
-  await camera.pickPhoto('library');
+  await pickPhoto('library');
 
   expect(context.resize).toHaveBeenCalledWith(expectedSize);
 });
@@ -60,7 +64,7 @@ test.each([
 test('does not enlarge a small photo', async () => {
   const context = mockPhoto({ width: 800, height: 600 });
 
-  await camera.pickPhoto('library');
+  await pickPhoto('library');
 
   expect(context.resize).not.toHaveBeenCalled();
 });
@@ -70,7 +74,7 @@ test('deletes both cached copies of the photo', async () => {
   const deletedUris = [];
   File.mockImplementation((uri) => ({ delete: () => deletedUris.push(uri) }));
 
-  await camera.pickPhoto('camera');
+  await pickPhoto('camera');
 
   expect(deletedUris).toEqual(['file:///plate.heic', 'file:///resized.jpg']);
 });
@@ -78,26 +82,38 @@ test('deletes both cached copies of the photo', async () => {
 test('reports a cancelled picker', async () => {
   mockPhoto({ canceled: true });
 
-  expect(await camera.pickPhoto('camera')).toEqual({ status: 'cancelled' });
+  expect(await pickPhoto('camera')).toEqual({ status: 'cancelled' });
 });
 
 test('reports a denied camera', async () => {
   mockPhoto({ granted: false });
 
-  expect(await camera.pickPhoto('camera')).toEqual({ status: 'denied' });
+  expect(await pickPhoto('camera')).toEqual({ status: 'denied' });
 });
 
 test('reports a denial of the permission that the camera asks for itself', async () => {
   mockPhoto();
   launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
-  expect(await camera.pickPhoto('camera')).toEqual({ status: 'denied' });
+  expect(await pickPhoto('camera')).toEqual({ status: 'denied' });
 });
 
-test('needs the library permission on iOS only', async () => {
+test('picks from the library without any permission', async () => {
   mockPhoto({ granted: false });
 
-  const { status } = await camera.pickPhoto('library');
+  const { status } = await pickPhoto('library');
 
-  expect(status).toBe(Platform.select({ ios: 'denied', android: 'picked' }));
+  expect(status).toBe('picked');
+});
+
+describeOnPlatform('ios', () => {
+  test('stays pending during the closing animation of the picker', async () => {
+    mockPhoto();
+    const onResolve = jest.fn();
+
+    camera.pickPhoto('library').then(onResolve);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(onResolve).not.toHaveBeenCalled();
+  });
 });

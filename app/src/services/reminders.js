@@ -52,15 +52,19 @@ function isAuthorized({ authorizationStatus }) {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+async function hasExactAlarms() {
+  if (Platform.OS !== 'android') return true;
+  const settings = await notifee.getNotificationSettings();
+  return settings.android.alarm === AndroidNotificationSetting.ENABLED;
+}
+
 // Doze defers Notifee's default, WorkManager. An exact alarm needs a permission that Android 14
 // denies by default, and Notifee drops it silently without one.
 async function getAlarmOptions() {
   if (Platform.OS !== 'android') return {};
-  const settings = await notifee.getNotificationSettings();
-  const type =
-    settings.android.alarm === AndroidNotificationSetting.ENABLED
-      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  const type = (await hasExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   return { alarmManager: { type } };
 }
 
@@ -76,6 +80,9 @@ export const reminders = {
     if (isAuthorized(await notifee.getNotificationSettings())) return true;
     return isAuthorized(await notifee.requestPermission());
   },
+
+  hasExactAlarms,
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
   /** `when` is a future Date and `text` is `{ title, body }`. A pending `id` is replaced. */
   async schedule(id, when, text, { isUrgent = false } = {}) {

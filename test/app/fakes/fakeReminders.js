@@ -11,6 +11,8 @@ export function createFakeReminders() {
     pressReminder: notifyListeners,
 
     requestPermission: jest.fn(async () => reminders.isAllowed),
+    hasExactAlarms: jest.fn(async () => true),
+    openAlarmSettings: jest.fn(),
     schedule: jest.fn(async (id, when, text) => pendingById.set(id, { when, text })),
     cancel: jest.fn(async (id) => pendingById.delete(id)),
     cancelAll: jest.fn(async () => pendingById.clear()),

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SCREEN_MARGIN, SPACING, useTheme } from '../../theme/index.js';
 import { SheetHeader } from './SheetHeader.jsx';
+import { IsPresentedContext, useModalLifecycle } from './useModalLifecycle.js';
 
 /** The presentation of a bottom sheet. Screens use `Sheet`, which also queues it. */
 export function SheetModal({
@@ -22,13 +23,13 @@ export function SheetModal({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const { isPresented, lifecycleProps } = useModalLifecycle({ isVisible, onHidden });
 
   return (
     <Modal
-      isVisible={isVisible}
+      {...lifecycleProps}
       aria-label={headerProps.title}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
       customBackdrop={
         <Pressable
           aria-hidden
@@ -46,32 +47,37 @@ export function SheetModal({
       navigationBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={[styles.keyboardArea, { paddingTop: insets.top + SPACING.xxxl }]}
-      >
-        {/* On Android a modal is a separate window, which needs its own gesture root. */}
-        <GestureHandlerRootView
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            isTall && styles.fill,
-            { backgroundColor: colors.card, paddingBottom: insets.bottom + SPACING.sm },
-          ]}
+      <IsPresentedContext value={isPresented}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={[styles.keyboardArea, { paddingTop: insets.top + SPACING.xxxl }]}
         >
-          <SheetHeader onClose={onClose} {...headerProps} />
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
-      {overlay}
+          {/* On Android a modal is a separate window, which needs its own gesture root. */}
+          <GestureHandlerRootView
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              isTall && styles.fill,
+              { backgroundColor: colors.card, paddingBottom: insets.bottom + SPACING.sm },
+            ]}
+          >
+            <SheetHeader onClose={onClose} {...headerProps} />
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </GestureHandlerRootView>
+        </KeyboardAvoidingView>
+        {overlay}
+      </IsPresentedContext>
     </Modal>
   );
 }

@@ -2,6 +2,9 @@ import { useEffect, useId, useRef } from 'react';
 import { useSheetStore } from '../../stores/AppContext.js';
 import { hideToast } from './toasts.js';
 
+// An unmounted modal sends no dismissal event. Its native dismissal has no animation.
+const UNMOUNT_DISMISSAL_MS = 100;
+
 /** Delays a sheet that `isOpen` until earlier ones have gone. Returns SheetModal's props for it. */
 export function useSheetQueue(isOpen) {
   const id = useId();
@@ -9,7 +12,7 @@ export function useSheetQueue(isOpen) {
   const dequeueSheet = useSheetStore((state) => state.dequeueSheet);
   const isQueued = useSheetStore((state) => state.sheetIds.includes(id));
   const isVisible = useSheetStore((state) => isOpen && state.sheetIds[0] === id);
-  // A presented sheet keeps its turn until its closing animation ends.
+  // A presented sheet keeps its turn until it has been dismissed.
   const isPresentedRef = useRef(false);
 
   useEffect(() => {
@@ -23,7 +26,13 @@ export function useSheetQueue(isOpen) {
     if (isOpen) hideToast();
   }, [isOpen]);
 
-  useEffect(() => () => dequeueSheet(id), [id, dequeueSheet]);
+  useEffect(
+    () => () => {
+      if (isPresentedRef.current) setTimeout(() => dequeueSheet(id), UNMOUNT_DISMISSAL_MS);
+      else dequeueSheet(id);
+    },
+    [id, dequeueSheet],
+  );
 
   function handleHidden() {
     isPresentedRef.current = false;

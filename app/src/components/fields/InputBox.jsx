@@ -1,16 +1,19 @@
-import { useState } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FONTS, RADIUS, SIZES, SPACING, useTheme } from '../../theme/index.js';
 import { AppText } from '../base/AppText.jsx';
 import { Icon } from '../base/Icon.jsx';
+import { IsPresentedContext } from '../feedback/useModalLifecycle.js';
 
 const BORDER_WIDTH = 1.5;
 
 /** A text input without a visible label. `unit` is shown after the text. */
 export function InputBox({
+  ref,
   icon,
   unit,
   isInvalid = false,
+  autoFocus = false,
   style,
   inputStyle,
   onBlur,
@@ -19,6 +22,14 @@ export function InputBox({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.lift : colors.inputBorder;
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current);
+
+  // The native `autoFocus` runs before an Android modal's window is focusable, and opens no keyboard.
+  const isPresented = useContext(IsPresentedContext);
+  useEffect(() => {
+    if (autoFocus && isPresented) inputRef.current.focus();
+  }, [autoFocus, isPresented]);
 
   function handleBlur() {
     setIsFocused(false);
@@ -35,6 +46,7 @@ export function InputBox({
     >
       {icon && <Icon name={icon} color="textSecondary" />}
       <TextInput
+        ref={inputRef}
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={1.6}
         onFocus={() => setIsFocused(true)}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Banner, Button } from '../../components/index.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { ExactAlarmBanner } from '../reminders/components/ExactAlarmBanner.jsx';
 import { useNotices } from './useNotices.js';
 
 const PRESENTATIONS_BY_KIND = {
@@ -37,8 +38,10 @@ const PRESENTATIONS_BY_KIND = {
 export const Notices = memo(function Notices({ placement }) {
   const navigation = useNavigation();
   const dispatchOperation = useDispatchOperation();
+  const notices = useNotices(placement);
 
-  return useNotices(placement).map((notice) => {
+  if (placement === 'workout' && notices.length === 0) return <ExactAlarmBanner isDismissible />;
+  return notices.map((notice) => {
     const { icon, color, actionLabel, openSubject } = PRESENTATIONS_BY_KIND[notice.kind];
     return (
       <Banner

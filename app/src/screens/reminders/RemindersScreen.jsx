@@ -9,6 +9,7 @@ import {
   SwitchRow,
 } from '../../components/index.js';
 import { useServices } from '../../stores/AppContext.js';
+import { ExactAlarmBanner } from './components/ExactAlarmBanner.jsx';
 import { SessionTimePicker } from './components/SessionTimePicker.jsx';
 import { useReminderSettings } from './useReminderSettings.js';
 import { useToggleReminder } from './useToggleReminder.js';
@@ -39,6 +40,7 @@ export function RemindersScreen() {
           />
         </Banner>
       )}
+      <ExactAlarmBanner />
       <ListCard>
         <SwitchRow
           icon="barbell"

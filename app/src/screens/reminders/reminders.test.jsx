@@ -205,3 +205,30 @@ describe('the notification permission', () => {
     expect(reminders.pendingById.size).toBe(1);
   });
 });
+
+describe('without exact alarms', () => {
+  async function openAlarmOffer() {
+    const { reminders } = await renderPlannedRun();
+    reminders.hasExactAlarms.mockResolvedValue(false);
+    await openSettings();
+    return reminders;
+  }
+
+  test('opens the system setting', async () => {
+    const reminders = await openAlarmOffer();
+
+    await pressControl('Allow alarms');
+
+    expect(reminders.openAlarmSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('withdraws the offer on return with the permission', async () => {
+    const reminders = await openAlarmOffer();
+    await setAppState('background');
+    reminders.hasExactAlarms.mockResolvedValue(true);
+
+    await setAppState('active');
+
+    expect(screen.queryByText('Allow alarms')).toBeNull();
+  });
+});

@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useNumberText } from '../../../components/index.js';
 import { FONTS, RADIUS, SIZES, useTheme } from '../../../theme/index.js';
 import { MAX_TABLE_FONT_SCALE } from './setTableStyles.js';
+
+// On Android a centred single-line input counts as scrollable, and keeps a drag from the list.
+const IS_MULTILINE = Platform.OS === 'android';
 
 /** A cell of the set table. Focus selects its text, so typing replaces the value. */
 export function SetInput({
@@ -36,7 +39,9 @@ export function SetInput({
     <TextInput
       aria-label={label}
       inputMode={inputMode}
+      multiline={IS_MULTILINE}
       returnKeyType="done"
+      submitBehavior="blurAndSubmit"
       selectTextOnFocus
       maxLength={7}
       maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
@@ -60,6 +65,7 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.semiBold,
     fontSize: 16,
     textAlign: 'center',
+    textAlignVertical: 'center',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
