@@ -1,5 +1,5 @@
 import { SEC_PER_HOUR, SEC_PER_MIN } from '../units/durations.js';
-import { formatDistance } from '../units/units.js';
+import { formatDistanceLimit } from '../units/limitText.js';
 import {
   createIntegerSchema,
   createObjectSchema,
@@ -27,7 +27,7 @@ const distanceSchema = createQuantitySchema({
   label: 'Distance',
   min: 1,
   max: 42.2,
-  formatQuantity: (distanceKm, units) => formatDistance(distanceKm, units.distanceUnit),
+  formatQuantity: formatDistanceLimit,
 });
 
 const durationSchema = createIntegerSchema({

@@ -36,3 +36,14 @@ for (const [distanceKm, durationSec, message] of [
     assert.throws(() => raceResultSchema.validateSync({ distanceKm, durationSec }), { message });
   });
 }
+
+test('states limits in miles that lie within 1 to 42.2 km', () => {
+  const options = { context: { distanceUnit: 'mi' } };
+
+  assert.throws(
+    () => raceResultSchema.validateSync({ distanceKm: 0.5, durationSec: 600 }, options),
+    {
+      message: 'Distance can be 0.7 mi to 26.2 mi.',
+    },
+  );
+});

@@ -1,7 +1,7 @@
 import { array } from 'yup';
 import { findExercise } from '../catalog/exercises/index.js';
 import { SEC_PER_HOUR } from '../units/durations.js';
-import { formatDistance, formatWeight } from '../units/units.js';
+import { formatDistanceLimit, formatWeightLimit } from '../units/limitText.js';
 import {
   createEnumSchema,
   createIntegerSchema,
@@ -51,7 +51,7 @@ export const loadKgSchema = createQuantitySchema({
   label: 'The load',
   min: 0,
   max: 600,
-  formatQuantity: (loadKg, units) => formatWeight(loadKg, units.weightUnit),
+  formatQuantity: formatWeightLimit,
 }).nullable();
 
 export const runResultSchema = createObjectSchema({
@@ -59,7 +59,7 @@ export const runResultSchema = createObjectSchema({
     label: 'Distance',
     min: 0.1,
     max: 250,
-    formatQuantity: (distanceKm, units) => formatDistance(distanceKm, units.distanceUnit),
+    formatQuantity: formatDistanceLimit,
   }),
   actualSec: createIntegerSchema({
     min: 60,

@@ -1,6 +1,5 @@
 import { array, number, object, setLocale, string } from 'yup';
 import { isCalendarDate } from '../dates/dates.js';
-import { formatNumber } from '../numbers/numberText.js';
 import { METRIC_UNITS } from '../units/units.js';
 
 // yup's default message serialises the rejected value, which may be huge or deeply nested.
@@ -9,7 +8,6 @@ setLocale({ mixed: { notType: ({ path, type }) => `${path} must be of type ${typ
 // PostgreSQL stores neither NUL characters nor unpaired UTF-16 surrogates.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const TIME_OF_DAY_UTC = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,3})?Z$/;
-const MIN_ROUNDED_BOUND = 50;
 
 export function isAbsent(value) {
   return value === undefined || value === null;
@@ -80,14 +78,6 @@ export function createIntegerSchema({ min, max, message }) {
   return createNumberSchema({ min, max, message }).integer(message);
 }
 
-/** Drops the decimal that conversion adds, as in "1,322.8 lb". A small bound (26.2 mi) keeps it. */
-function roundBoundText(boundText, roundNumber) {
-  return boundText.replace(/[\d,]+\.\d+/, (numberText) => {
-    const bound = Number(numberText.replace(',', ''));
-    return bound < MIN_ROUNDED_BOUND ? numberText : formatNumber(roundNumber(bound));
-  });
-}
-
 /**
  * A metric quantity whose range error is written in the units of the validation context
  * (`{ weightUnit, distanceUnit, heightUnit }`) by `formatQuantity`, from `limitText.js`.
@@ -99,8 +89,8 @@ export function createQuantitySchema({ label, min, max, formatQuantity }) {
     .test('range', (value, { options, createError }) => {
       if (isAbsent(value) || (value >= min && value <= max)) return true;
       const units = { ...METRIC_UNITS, ...options.context };
-      const minText = roundBoundText(formatQuantity(min, units, Math.ceil), Math.ceil);
-      const maxText = roundBoundText(formatQuantity(max, units, Math.floor), Math.floor);
+      const minText = formatQuantity(min, units, Math.ceil);
+      const maxText = formatQuantity(max, units, Math.floor);
       return createError({ message: `${label} can be ${minText} to ${maxText}.` });
     })
     .required(numberMessage);
