@@ -1,4 +1,4 @@
-import { createMeal, createMealItem, findFood } from '@kilomile/domain';
+import { assignItemIds, createMeal, createMealItem, findFood } from '@kilomile/domain';
 import { NOW, TODAY } from './athletes.js';
 
 /** The targets record of `buildProfile()`. */
@@ -8,9 +8,10 @@ export function buildTargets(overrides) {
 }
 
 export function buildMealItems(gramsByFoodId, source = 'plan') {
-  return Object.entries(gramsByFoodId).map(([foodId, grams]) =>
+  const items = Object.entries(gramsByFoodId).map(([foodId, grams]) =>
     createMealItem(findFood(foodId), grams, source),
   );
+  return assignItemIds(items);
 }
 
 /** By default today's lunch: an unchecked chicken rice bowl of 824 kcal. */
@@ -28,4 +29,11 @@ export function buildMeal({ date = TODAY, slot = 'lunch', checked = false, ...ov
 export function buildCustomFood(overrides) {
   const nutrients = { kcal: 450, proteinG: 4, carbsG: 65, fatG: 19.5 };
   return { id: 'custom-1', name: 'Stroopwafel', servingGrams: 30, ...nutrients, ...overrides };
+}
+
+/** Four servings of 425 kcal. */
+export function buildCustomRecipe(overrides) {
+  const gramsByFoodId = { 'chicken-breast-cooked': 400, 'white-rice-cooked': 800 };
+  const ingredients = buildMealItems(gramsByFoodId, 'manual');
+  return { id: 'recipe-1', name: 'My pilaf', servingCount: 4, ingredients, ...overrides };
 }

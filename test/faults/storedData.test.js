@@ -14,6 +14,7 @@ const RELEASES = [{ version: '1.0.0', queueLength: 24 }];
 
 // The fields that migrations add to every fixture record of a type.
 const ADDED_FIELDS_BY_TYPE = {
+  meal: { isSkipped: false },
   profile: { dietPreset: 'omnivore', ownExclusions: [] },
 };
 
@@ -21,11 +22,18 @@ function readFixture(version, fileName) {
   return readFileSync(new URL(`../fixtures/${version}/${fileName}`, import.meta.url), 'utf8');
 }
 
+function addMealItemIds({ type, id, value }) {
+  if (type !== 'meal') return { type, id, value };
+  const items = value.items.map((item, index) => ({ ...item, id: `${index}:${item.foodId}` }));
+  return { type, id, value: { ...value, items } };
+}
+
 function readExpectedRecords(version) {
   const lines = readFixture(version, 'records.jsonl').trim().split('\n');
   return createRecordSet(
     lines
       .map((line) => JSON.parse(line))
+      .map(addMealItemIds)
       .map(({ type, id, value }) => ({
         type,
         id,

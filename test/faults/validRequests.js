@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createSession } from '@kilomile/domain';
 import { NOW, TODAY, buildProfile } from '../factories/athletes.js';
-import { buildCustomFood, buildMeal } from '../factories/meals.js';
+import { buildCustomFood, buildCustomRecipe, buildMeal } from '../factories/meals.js';
 import { buildLogSetPayload } from '../factories/plans.js';
 
 const FULL_PROFILE = buildProfile({
@@ -23,6 +23,8 @@ export function buildOperationPayloads(records) {
   const date = TODAY;
   const [messageId = 'message'] = Object.keys(records.chatMessage);
   const [setLogId = 'set'] = Object.keys(records.setLog);
+  const [item] = buildMeal().items;
+  const smallMeal = buildMeal({ items: [item] });
   const decision = { messageId, sessionIds: [sessionId], mealIds: [buildMeal().id] };
 
   return {
@@ -54,6 +56,14 @@ export function buildOperationPayloads(records) {
       recipeId: null,
       isEdited: true,
     },
+    logMealItems: { date, slot: 'lunch', items: [item], checkedAt: NOW, recipeId: null },
+    unlogMealItems: { date, slot: 'lunch', itemIds: ['logged'], replacedMeal: smallMeal },
+    saveMealItem: { meal: smallMeal, item, index: 0 },
+    removeMealItem: { meal: smallMeal, itemId: item.id },
+    resizeMealItems: { meal: smallMeal, items: [item] },
+    skipMeal: { meal: smallMeal, isSkipped: true },
+    saveCustomRecipe: buildCustomRecipe(),
+    deleteCustomRecipe: { id: buildCustomRecipe().id },
     saveCustomFood: buildCustomFood(),
     deleteCustomFood: { id: buildCustomFood().id },
     checkShoppingItem: { startDate: date, foodId: 'broccoli', grams: 300, checked: true },

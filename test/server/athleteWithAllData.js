@@ -1,5 +1,5 @@
 import { NOW, TODAY } from '../factories/athletes.js';
-import { buildCustomFood } from '../factories/meals.js';
+import { buildCustomFood, buildCustomRecipe } from '../factories/meals.js';
 import { buildLogSetPayload } from '../factories/plans.js';
 
 async function logFirstSet(athlete) {
@@ -32,6 +32,7 @@ export async function createAthleteWithAllData(api) {
     changes: { restSec: 120 },
   });
   await applyOperation('saveCustomFood', buildCustomFood());
+  await applyOperation('saveCustomRecipe', buildCustomRecipe());
   await applyOperation('checkShoppingItem', {
     startDate: TODAY,
     foodId: 'oats',

@@ -9,9 +9,13 @@ export async function selectActiveDates(connection) {
        UNION
        SELECT date FROM records WHERE type = 'recoveryCheck'
        UNION
-       SELECT date FROM records WHERE type = 'meal' AND json_array_length(value, '$.items') > 0
+       SELECT date FROM records
+       WHERE type = 'meal' AND value ->> 'slot' <> 'extras'
+         AND (json_array_length(value, '$.items') > 0 OR value ->> 'isSkipped')
        GROUP BY date
-       HAVING count(*) >= 2 AND max(value ->> 'slot' = 'dinner') AND min(value ->> 'checked')
+       HAVING max(value ->> 'slot' = 'dinner')
+         AND min(value ->> 'checked' OR value ->> 'isSkipped')
+         AND sum(value ->> 'checked') >= iif(count(*) = 4, 1, 2)
      )`,
   );
   return JSON.parse(dates);

@@ -1,7 +1,7 @@
 import { findExercise } from '../catalog/exercises/index.js';
 import { formatLongDate, formatWeekday } from '../dates/dateFormats.js';
 import { sumNutrients } from '../nutrition/mealItems.js';
-import { hasItems, listDayMeals } from '../nutrition/meals.js';
+import { hasItems, listMealsAndExtras } from '../nutrition/meals.js';
 import { calculateAge } from '../profile/profileOptions.js';
 import { countBuildWeeks } from '../training/plan/checkIn.js';
 import { getExerciseLimits } from '../training/plan/planInputs.js';
@@ -66,15 +66,18 @@ function summarizePlan(context) {
   ].join('\n');
 }
 
-function summarizeMealLine({ slot, items, checked }) {
-  const foods = items.map(({ food, grams }) => `${food} ${Math.round(grams)} g`);
+function summarizeMealLine({ slot, items, checked, isSkipped }) {
+  if (isSkipped) return `${slot} (skipped)`;
+  const foods = items.map(({ food, grams }) =>
+    grams > 0 ? `${food} ${Math.round(grams)} g` : food,
+  );
   return `${slot} (${checked ? 'eaten' : 'planned'}, ${sumNutrients(items).kcal} kcal): ${foods.join('; ')}`;
 }
 
 function summarizeNutrition(context) {
   const { records, today } = context;
   const { kcal, proteinG, carbsG, fatG, reason } = getDayTargets(context, today);
-  const mealLines = listDayMeals(records.meal, today).filter(hasItems).map(summarizeMealLine);
+  const mealLines = listMealsAndExtras(records.meal, today).filter(hasItems).map(summarizeMealLine);
   return [
     `Targets today: ${kcal} kcal, ${proteinG} g protein, ${carbsG} g carbs, ${fatG} g fat. Average day: ${getAverageTargets(context, today).kcal} kcal. ${reason ?? ''}`,
     truncateText(mealLines.join('\n'), MAX_MEALS_LENGTH),

@@ -1,6 +1,6 @@
 import { array, number } from 'yup';
 import { searchFoods } from '../catalog/foods/index.js';
-import { MAX_ITEM_GRAMS, createMealItem, scaleNutrients } from '../nutrition/mealItems.js';
+import { MAX_ITEM_GRAMS, createMealItem, roundNutrients } from '../nutrition/mealItems.js';
 import { mealItemSchema } from '../nutrition/mealSchemas.js';
 import { createObjectSchema } from '../validation/fieldSchemas.js';
 import { JSON_NUMBER, JSON_STRING, createJsonArray, createJsonObject } from './jsonSchemas.js';
@@ -69,7 +69,7 @@ function createPhotoItem(estimate) {
     foodId: null,
     food: capitalizedName,
     grams,
-    ...scaleNutrients(estimate, 1),
+    ...roundNutrients(estimate),
     source: 'photo',
   };
 }

@@ -2,7 +2,8 @@ import isDeepEqual from 'fast-deep-equal';
 import { findExercise } from '../catalog/exercises/index.js';
 import { groupBy } from '../collections/collections.js';
 import { listItemExclusions } from '../nutrition/exclusions.js';
-import { createMeal } from '../nutrition/meals.js';
+import { assignItemIds } from '../nutrition/mealItems.js';
+import { getMeal, isMealSettled } from '../nutrition/meals.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { createUpsert } from '../records/records.js';
 import { isExerciseAllowed } from '../training/lifting/exerciseSelection.js';
@@ -32,14 +33,9 @@ function isSlotUnchanged({ sessionId, before }, records) {
   return session.exerciseSlots.some((slot) => isDeepEqual(slot, before));
 }
 
-/** A dish can be proposed for a slot that has no record yet. */
-function getTargetMeal({ mealId, date, slot }, records) {
-  return records.meal[mealId] ?? createMeal({ date, slot });
-}
-
 function isMealUnchanged(change, records) {
-  const meal = getTargetMeal(change, records);
-  return !meal.checked && isDeepEqual(meal.items, change.before.items);
+  const meal = getMeal(records.meal, change);
+  return !isMealSettled(meal) && isDeepEqual(meal.items, assignItemIds(change.before.items));
 }
 
 /** Returns whether the proposal's sessions and meals are still as it found them. */
@@ -55,8 +51,9 @@ export function listProposalChanges({ swapExercises = [], replaceMealItems = [] 
     applySwaps(records.session[sessionId], swaps),
   );
   const meals = replaceMealItems.map((change) => ({
-    ...getTargetMeal(change, records),
+    ...getMeal(records.meal, change),
     ...change.after,
+    items: assignItemIds(change.after.items),
   }));
   return [
     ...sessions.map((session) => createUpsert('session', session)),

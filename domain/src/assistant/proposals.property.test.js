@@ -19,7 +19,7 @@ import {
   exerciseSlotSchema,
   findExercise,
   findFood,
-  mealItemsSchema,
+  wholeMealItemsSchema,
   parseModelReply,
   sumNutrients,
 } from '../index.js';
@@ -196,7 +196,10 @@ test('no model output takes a meal more than 5% from its share', () => {
 
 test('no model output yields invalid meal items', () => {
   assert.deepEqual(
-    listViolations(mealChanges, ({ entry }) => !mealItemsSchema.isValidSync(entry.after.items)),
+    listViolations(
+      mealChanges,
+      ({ entry }) => !wholeMealItemsSchema.isValidSync(entry.after.items),
+    ),
     [],
   );
 });

@@ -1,5 +1,5 @@
 import { findExercise } from '../catalog/exercises/index.js';
-import { hasItems, listDayMeals } from '../nutrition/meals.js';
+import { isMealPending, listDayMeals } from '../nutrition/meals.js';
 import { getRacePhase } from '../running/racePhases.js';
 import { createAthleteContext, getDayTargets } from './athleteContext.js';
 import { createTechniqueIntent } from './coach/technique.js';
@@ -37,9 +37,7 @@ function listCoachSuggestions(context) {
 }
 
 function listNutritionSuggestions({ records, today }) {
-  const openMeals = listDayMeals(records.meal, today).filter(
-    (meal) => hasItems(meal) && !meal.checked,
-  );
+  const openMeals = listDayMeals(records.meal, today).filter(isMealPending);
   return [
     createSuggestion('What’s left today?', 'showRemaining'),
     ...openMeals.map(({ slot }) =>

@@ -1,24 +1,45 @@
 import { sumBy } from '../collections/collections.js';
+import { DAYS_PER_WEEK } from '../dates/dates.js';
 import { resolveDayTargets } from './dayTargets.js';
-import { hasItems, isDayOfMealsComplete, sumEatenNutrients, sumMealNutrients } from './meals.js';
+import {
+  hasItems,
+  isDayOfMealsComplete,
+  isExtras,
+  isMealPending,
+  listEatenMeals,
+  sumEatenNutrients,
+  sumMealNutrients,
+} from './meals.js';
 import { listMenuMisses } from './menuAccuracy.js';
 import { KCAL_PER_GRAM } from './targets.js';
 
 const MIN_LOGGED_MEAL_COUNT = 3;
 
-/** `meals` are the four of `date`. Only a full day with a planned dish has `misses`. */
-export function summarizeNutritionDay({ date, today, meals, targetsList, sessions, weeks }) {
-  const targets = resolveDayTargets({ date, today, targetsList, sessions, weeks, meals });
-  const planned = sumMealNutrients(meals);
+/**
+ * Takes the `meals` from `listMealsAndExtras`, and returns the four `meals` and the `extras` apart.
+ * Only a full menu with a meal still to eat has `misses`.
+ */
+export function summarizeNutritionDay({ date, meals: mealsAndExtras, ...targetInputs }) {
+  const meals = mealsAndExtras.filter((meal) => !isExtras(meal));
+  const targets = resolveDayTargets({ ...targetInputs, date, meals });
+  const planned = sumMealNutrients(mealsAndExtras);
   const hasMenu = meals.some((meal) => meal.dayTargets !== null);
-  const misses = hasMenu && meals.every(hasItems) ? listMenuMisses(planned, targets) : [];
-  return { date, meals, targets, planned, eaten: sumEatenNutrients(meals), hasMenu, misses };
+  const isOpenMenu = hasMenu && meals.every(hasItems) && meals.some(isMealPending);
+  return {
+    date,
+    meals,
+    extras: mealsAndExtras.find(isExtras),
+    targets,
+    planned,
+    eaten: sumEatenNutrients(mealsAndExtras),
+    hasMenu,
+    misses: isOpenMenu ? listMenuMisses(planned, targets) : [],
+  };
 }
 
 function isDayLogged({ date, meals }, today) {
   if (isDayOfMealsComplete(meals)) return true;
-  const checkedCount = meals.filter((meal) => meal.checked).length;
-  return date < today && checkedCount >= MIN_LOGGED_MEAL_COUNT;
+  return date < today && listEatenMeals(meals).length >= MIN_LOGGED_MEAL_COUNT;
 }
 
 /** Leaves out partly logged `days`, which would pull an average down. */
@@ -30,14 +51,26 @@ function calculateMean(days, getAmount) {
   return days.length === 0 ? null : sumBy(days, getAmount) / days.length;
 }
 
-/** Averages what is planned on the `days` with food, and eaten on the logged ones; null without any. */
+function calculateMeanTargetKcal(days) {
+  if (days.length < DAYS_PER_WEEK) return calculateMean(days, (day) => day.targets.kcal);
+  // Over a whole week, leaving out the shifts removes their rounding error.
+  return calculateMean(
+    days,
+    ({ targets }) => targets.kcal - targets.carbShiftG * KCAL_PER_GRAM.carbs,
+  );
+}
+
+/**
+ * Averages what is planned on the `days` with food, and eaten on the logged ones; null without any.
+ * `targetKcal` covers the `dayCount` days that it is compared with: logged, or else planned.
+ */
 export function summarizeNutritionWeek(days, today) {
   const loggedDays = listLoggedDays(days, today);
   const plannedDays = days.filter((day) => day.meals.some(hasItems));
-  // Leaving out the shifts removes their rounding error from the average.
-  const getLevelKcal = ({ targets }) => targets.kcal - targets.carbShiftG * KCAL_PER_GRAM.carbs;
+  const comparedDays = [loggedDays, plannedDays, days].find((list) => list.length > 0);
   return {
-    targetKcal: sumBy(days, getLevelKcal) / days.length,
+    dayCount: comparedDays.length,
+    targetKcal: calculateMeanTargetKcal(comparedDays),
     plannedKcal: calculateMean(plannedDays, (day) => day.planned.kcal),
     plannedProteinG: calculateMean(plannedDays, (day) => day.planned.proteinG),
     eatenKcal: calculateMean(loggedDays, (day) => day.eaten.kcal),

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
-import { buildMeal } from '@kilomile/test/factories/meals.js';
-import { listLoggedDays, summarizeNutritionWeek } from './daySummary.js';
+import { buildMeal, buildTargets } from '@kilomile/test/factories/meals.js';
+import { listLoggedDays, summarizeNutritionDay, summarizeNutritionWeek } from './daySummary.js';
 
 const YESTERDAY = '2027-01-03';
 
@@ -27,6 +27,20 @@ test('averages planned kcal over the days that have food', () => {
   const days = [2400, 2600, 0].map(buildUpcomingDay);
 
   assert.equal(summarizeNutritionWeek(days, TODAY).plannedKcal, 2500);
+});
+
+test('compares a part week with the targets of its own days', () => {
+  const longRunDay = { ...buildUpcomingDay(2900), targets: { kcal: 2900, carbShiftG: 100 } };
+  const days = [...[0, 0, 0, 0, 0, 2500].map(buildUpcomingDay), longRunDay];
+
+  assert.equal(summarizeNutritionWeek(days, TODAY).targetKcal, 2700);
+});
+
+test('counts extras as eaten while no meal is checked', () => {
+  const meals = [buildMeal(), buildMeal({ slot: 'extras', checked: true })];
+  const inputs = { date: TODAY, today: TODAY, targetsList: [buildTargets()], sessions: [] };
+
+  assert.equal(summarizeNutritionDay({ ...inputs, meals }).eaten.kcal, 824);
 });
 
 test('has no average of eaten kcal before a day is logged', () => {

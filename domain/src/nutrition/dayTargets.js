@@ -110,20 +110,23 @@ export function calculateDayTargets({ targets, sessions, date }) {
   };
 }
 
-/** A checked or edited meal is not replanned, so the last unedited one has the latest targets. */
-function findPortionedTargets(meals) {
-  const plannedMeals = meals.filter((meal) => meal.dayTargets !== null);
-  return (plannedMeals.findLast((meal) => !meal.isEdited) ?? plannedMeals.at(-1))?.dayTargets;
+/** Returns the shift of `targets` that `meal` was portioned for, or null if they were others. */
+function getPortionedShiftG({ dayTargets }, targets) {
+  if (dayTargets === null) return null;
+  const { carbShiftG = dayTargets.carbsG - targets.carbsG } = dayTargets;
+  return areNutrientsEqual(dayTargets, shiftCarbs(targets, carbShiftG)) ? carbShiftG : null;
 }
 
-function getPastDayTargets(targets, meals) {
-  const dayTargets = findPortionedTargets(meals) ?? targets;
-  const carbShiftG = dayTargets.carbsG - targets.carbsG;
-  // The difference is not a shift if `targets` changed after the day's last meal.
-  const isShifted =
-    carbShiftG !== 0 && areNutrientsEqual(dayTargets, shiftCarbs(targets, carbShiftG));
-  if (!isShifted) return createLevelDay(dayTargets);
+/** An edited or skipped meal is not replanned, so the last other one has the latest shift. */
+function findPortionedMeal(meals, targets) {
+  const portionedMeals = meals.filter((meal) => getPortionedShiftG(meal, targets) !== null);
+  return (
+    portionedMeals.findLast((meal) => !meal.isEdited && !meal.isSkipped) ?? portionedMeals.at(-1)
+  );
+}
 
+function getPortionedTargets(meal, targets) {
+  const carbShiftG = getPortionedShiftG(meal, targets);
   const shiftedTargets = shiftCarbs(targets, carbShiftG);
   if (Math.abs(carbShiftG) < MIN_EXPLAINED_SHIFT_G) return { ...shiftedTargets, reason: null };
   const reason =
@@ -135,12 +138,16 @@ function getPastDayTargets(targets, meals) {
 
 /**
  * Returns the day targets of `date` under the record of `targetsList` in effect then. A day before
- * `today` ignores `sessions`, which can still change, and needs its own `meals` in slot order.
- * The other days are level if their entry in `weeks` is marked as ill.
+ * `today` needs its own `meals` in slot order. It ignores `sessions`, which can still change, unless
+ * its menu predates that record. A day is level if its entry in `weeks` is marked as ill.
  */
 export function resolveDayTargets({ date, today, targetsList, sessions, weeks = [], meals }) {
   const targets = findEffectiveRecord(targetsList, date);
-  if (date < today) return getPastDayTargets(targets, meals);
+  if (date < today) {
+    if (meals.every((meal) => meal.dayTargets === null)) return createLevelDay(targets);
+    const portionedMeal = findPortionedMeal(meals, targets);
+    if (portionedMeal) return getPortionedTargets(portionedMeal, targets);
+  }
   if (weeks.some((week) => week.startDate === getWeekStart(date) && week.override?.isIll))
     return createLevelDay(targets);
   return calculateDayTargets({ targets, sessions, date });

@@ -7,6 +7,8 @@ export * from './exclusions.js';
 export * from './foodChoices.js';
 export * from './mealChanges.js';
 export * from './mealItems.js';
+export * from './mealLogging.js';
+export * from './mealNames.js';
 export * from './meals.js';
 export * from './mealSchemas.js';
 export * from './menuAccuracy.js';

@@ -1,4 +1,4 @@
-import { array, boolean } from 'yup';
+import { array, boolean, string } from 'yup';
 import { formatNumber } from '../numbers/numberText.js';
 import {
   createEnumSchema,
@@ -10,18 +10,21 @@ import {
   isAbsent,
   timestampSchema,
 } from '../validation/fieldSchemas.js';
-import { MAX_ITEM_GRAMS } from './mealItems.js';
-import { MEAL_SLOTS, getMealId } from './meals.js';
+import { MAX_ITEM_GRAMS, assignItemIds, sumNutrients } from './mealItems.js';
+import { EXTRAS_SLOT, MEAL_SLOTS, getMealId, isExtras } from './meals.js';
 
-const MAX_MEAL_ITEM_COUNT = 40;
+export const MAX_MEAL_ITEM_COUNT = 40;
+export const FULL_MEAL_MESSAGE = `A meal can have up to ${MAX_MEAL_ITEM_COUNT} foods.`;
 
-// Pure fat has 902 kcal per 100 g.
-const MAX_KCAL_PER_100_G = 910;
+// Pure fat has 902 kcal per 100 g, and the label of a small serving rounds that up.
+export const MAX_KCAL_PER_100_G = 950;
 const MAX_ITEM_KCAL = (MAX_KCAL_PER_100_G * MAX_ITEM_GRAMS) / 100;
-const MAX_QUICK_ENTRY_KCAL = 5000;
+const MAX_ENTRY_KCAL = 5000;
 const MAX_QUICK_ENTRY_GRAMS = 1000;
+const MIN_SERVING_COUNT = 0.1;
+const MAX_SERVING_COUNT = 100;
 
-function createAmountSchema({ min = 0, max, unit }) {
+export function createAmountSchema({ min = 0, max, unit }) {
   return createNumberSchema({
     min,
     max,
@@ -29,7 +32,7 @@ function createAmountSchema({ min = 0, max, unit }) {
   });
 }
 
-function createMacroFields(schema) {
+export function createMacroFields(schema) {
   return { proteinG: schema, carbsG: schema, fatG: schema };
 }
 
@@ -40,18 +43,43 @@ const nutrientFields = {
 };
 
 export const mealSlotSchema = createEnumSchema(MEAL_SLOTS);
+export const loggedSlotSchema = createEnumSchema([...MEAL_SLOTS, EXTRAS_SLOT]);
+
+// Longer than `idSchema` allows, because `assignItemIds` prefixes a food's id.
+export const itemIdSchema = string()
+  .matches(/^[\w:/-]{1,170}$/, '${path} must be 1 to 170 letters, digits or _ : / -')
+  .required();
 
 export const mealItemSchema = createObjectSchema({
+  id: itemIdSchema,
   foodId: idSchema.nullable(),
   food: foodNameSchema,
   grams: createNumberSchema({ min: 0, max: MAX_ITEM_GRAMS }),
+  servingCount: createNumberSchema({ min: MIN_SERVING_COUNT, max: MAX_SERVING_COUNT }).optional(),
   ...nutrientFields,
   source: createEnumSchema(['plan', 'assistant', 'photo', 'manual']),
 });
 
-export const mealItemsSchema = array(mealItemSchema)
-  .max(MAX_MEAL_ITEM_COUNT, `A meal can have up to ${MAX_MEAL_ITEM_COUNT} foods.`)
-  .required();
+// yup runs a list's test before it checks the types of its entries.
+function hasUniqueIds(items) {
+  const hasTextIds = (item) =>
+    !isAbsent(item) && [item.id, item.foodId].every((id) => isAbsent(id) || typeof id === 'string');
+  if (isAbsent(items) || !items.every(hasTextIds)) return true;
+  return new Set(assignItemIds(items).map(({ id }) => id)).size === items.length;
+}
+
+function createItemListSchema(itemSchema) {
+  return array(itemSchema)
+    .max(MAX_MEAL_ITEM_COUNT, FULL_MEAL_MESSAGE)
+    .test('ids', '${path} must have unique ids', hasUniqueIds)
+    .required();
+}
+
+export const mealItemsSchema = createItemListSchema(mealItemSchema);
+/** For a whole meal's items, which get their missing ids from `assignItemIds`. */
+export const wholeMealItemsSchema = createItemListSchema(
+  mealItemSchema.shape({ id: itemIdSchema.optional() }),
+);
 
 // yup runs an object's test before it checks the types of its fields.
 function hasMatchingId(meal) {
@@ -63,14 +91,27 @@ function hasMatchingId(meal) {
 export const mealSchema = createObjectSchema({
   id: idSchema,
   date: dateSchema,
-  slot: mealSlotSchema,
+  slot: loggedSlotSchema,
   recipeId: idSchema.nullable(),
-  items: mealItemsSchema,
-  dayTargets: createObjectSchema(nutrientFields).nullable(),
+  items: wholeMealItemsSchema,
+  dayTargets: createObjectSchema({
+    ...nutrientFields,
+    carbShiftG: createNumberSchema({ min: -MAX_ITEM_GRAMS, max: MAX_ITEM_GRAMS }).optional(),
+  }).nullable(),
   checked: boolean().required(),
   checkedAt: timestampSchema.nullable(),
   isEdited: boolean().required(),
-}).test('id', '${path} must have an id made of its date and slot', hasMatchingId);
+  isSkipped: boolean(),
+})
+  .test('id', '${path} must have an id made of its date and slot', hasMatchingId)
+  .test(
+    'extras',
+    '${path} must have a checkedAt if its slot is extras',
+    (meal) => isAbsent(meal) || !isExtras(meal) || meal.checkedAt !== null,
+  );
+
+/** One of the day's four meals. */
+export const dayMealSchema = mealSchema.shape({ slot: mealSlotSchema });
 
 export const portionFormSchema = createObjectSchema({
   grams: createAmountSchema({ min: 1, max: MAX_ITEM_GRAMS, unit: 'g' }),
@@ -78,7 +119,7 @@ export const portionFormSchema = createObjectSchema({
 
 export const quickEntryFormSchema = createObjectSchema({
   name: foodNameSchema.trim().notRequired(),
-  kcal: createAmountSchema({ min: 1, max: MAX_QUICK_ENTRY_KCAL, unit: 'kcal' }),
+  kcal: createAmountSchema({ min: 1, max: MAX_ENTRY_KCAL, unit: 'kcal' }),
   ...createMacroFields(createAmountSchema({ max: MAX_QUICK_ENTRY_GRAMS, unit: 'g' }).notRequired()),
 });
 
@@ -89,6 +130,38 @@ export const customFoodSchema = createObjectSchema({
   servingGrams: portionFormSchema.fields.grams,
   kcal: createAmountSchema({ max: MAX_KCAL_PER_100_G, unit: 'kcal' }),
   ...createMacroFields(createAmountSchema({ max: 100, unit: 'g' })),
+});
+
+export const customRecipeSchema = createObjectSchema({
+  id: idSchema,
+  name: foodNameSchema.trim(),
+  servingCount: createAmountSchema({ min: 1, max: MAX_SERVING_COUNT, unit: 'servings' }),
+  ingredients: mealItemsSchema
+    .min(1, 'Add at least one ingredient.')
+    .max(MAX_MEAL_ITEM_COUNT, `A recipe can have up to ${MAX_MEAL_ITEM_COUNT} ingredients.`),
+});
+
+export const customRecipeFormSchema = customRecipeSchema.shape({
+  servingCount: customRecipeSchema.fields.servingCount.test(
+    'size',
+    `One serving can have up to ${formatNumber(MAX_ENTRY_KCAL)} kcal.`,
+    (count, { parent }) =>
+      !(count >= 1) || sumNutrients(parent.ingredients).kcal / count <= MAX_ENTRY_KCAL,
+  ),
+});
+
+/** The validation context is `{ item }`, whose servings are being changed. */
+export const servingFormSchema = createObjectSchema({
+  servingCount: createAmountSchema({
+    min: MIN_SERVING_COUNT,
+    max: MAX_SERVING_COUNT,
+    unit: 'servings',
+  }).test(
+    'size',
+    `One entry can have up to ${formatNumber(MAX_ENTRY_KCAL)} kcal.`,
+    (count, { options: { context } }) =>
+      !(count > 0) || (context.item.kcal * count) / context.item.servingCount <= MAX_ENTRY_KCAL,
+  ),
 });
 
 export const anotherDishRequestSchema = createObjectSchema({

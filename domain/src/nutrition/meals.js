@@ -1,15 +1,17 @@
-import { findFood } from '../catalog/foods/index.js';
 import { isSameFood } from '../catalog/foods/purchasing.js';
 import { findRecipe } from '../catalog/recipes/index.js';
-import { sumNutrients } from './mealItems.js';
+import { assignItemIds, sumNutrients } from './mealItems.js';
 
+export const MEAL_SLOTS = ['breakfast', 'lunch', 'snack', 'dinner'];
+/** The slot of what is eaten outside the four meals. It is never planned. */
+export const EXTRAS_SLOT = 'extras';
 export const MEAL_SLOT_LABELS = {
   breakfast: 'Breakfast',
   lunch: 'Lunch',
   snack: 'Snack',
   dinner: 'Dinner',
+  extras: 'Extras',
 };
-export const MEAL_SLOTS = Object.keys(MEAL_SLOT_LABELS);
 export const MEAL_KCAL_SHARES = { breakfast: 0.25, lunch: 0.3, snack: 0.15, dinner: 0.3 };
 
 const MIN_COMPLETE_MEAL_COUNT = 2;
@@ -29,44 +31,77 @@ export function createMeal({ date, slot, recipeId = null, items = [], dayTargets
     date,
     slot,
     recipeId,
-    items,
+    items: assignItemIds(items),
     dayTargets,
     checked: false,
     checkedAt: null,
     isEdited: false,
+    isSkipped: false,
   };
 }
 
 /** The server never replans a locked meal by itself. */
 export function isMealLocked(meal) {
-  return meal.checked || meal.isEdited;
+  return meal.checked || meal.isEdited || meal.isSkipped;
 }
 
 export function hasItems(meal) {
   return meal.items.length > 0;
 }
 
-/** Returns the four meals of `date` in order, with an empty one for a slot that has no record. */
+export function isExtras(meal) {
+  return meal.slot === EXTRAS_SLOT;
+}
+
+export function isMealSettled(meal) {
+  return meal.checked || meal.isSkipped;
+}
+
+/** A pending meal is planned and still to be eaten. */
+export function isMealPending(meal) {
+  return hasItems(meal) && !isMealSettled(meal);
+}
+
+/** Returns the meal's record, or an empty meal if there is none. */
+export function getMeal(mealsById, { date, slot }) {
+  return mealsById[getMealId(date, slot)] ?? createMeal({ date, slot });
+}
+
+/** Returns the four meals of `date` in order. */
 export function listDayMeals(mealsById, date) {
-  return MEAL_SLOTS.map((slot) => mealsById[getMealId(date, slot)] ?? createMeal({ date, slot }));
+  return MEAL_SLOTS.map((slot) => getMeal(mealsById, { date, slot }));
+}
+
+/** Returns all that counts toward the totals of `date`: its four meals, then its extras. */
+export function listMealsAndExtras(mealsById, date) {
+  return [...listDayMeals(mealsById, date), getMeal(mealsById, { date, slot: EXTRAS_SLOT })];
 }
 
 export function sumMealNutrients(meals) {
-  return sumNutrients(meals.flatMap((meal) => meal.items));
+  return sumNutrients(meals.flatMap((meal) => (meal.isSkipped ? [] : meal.items)));
 }
 
 export function sumEatenNutrients(meals) {
   return sumMealNutrients(meals.filter((meal) => meal.checked));
 }
 
+export function listEatenMeals(meals) {
+  return meals.filter((meal) => meal.checked && !isExtras(meal));
+}
+
+/** Prefers a meal after the last settled one of a day's four `meals` to one left unchecked. */
+export function findNextMeal(meals) {
+  const laterMeals = meals.slice(meals.findLastIndex(isMealSettled) + 1);
+  return laterMeals.find(isMealPending) ?? meals.find(isMealPending);
+}
+
 /** `meals` are those of one date. Without dinner, a day that is logged by hand is not over. */
 export function isDayOfMealsComplete(meals) {
-  const filledMeals = meals.filter(hasItems);
-  return (
-    filledMeals.length >= MIN_COMPLETE_MEAL_COUNT &&
-    filledMeals.some((meal) => meal.slot === 'dinner') &&
-    filledMeals.every((meal) => meal.checked)
-  );
+  const isSlotSettled = (slot) => meals.some((meal) => meal.slot === slot && isMealSettled(meal));
+  if (meals.some(isMealPending) || !isSlotSettled('dinner')) return false;
+
+  const minEatenCount = MEAL_SLOTS.every(isSlotSettled) ? 1 : MIN_COMPLETE_MEAL_COUNT;
+  return listEatenMeals(meals).length >= minEatenCount;
 }
 
 /** Returns the meal's recipe, unless an edit has removed the ingredient that defines it. */
@@ -75,19 +110,6 @@ export function findMealRecipe({ recipeId, items }) {
   const isIntact =
     recipe && items.some((item) => isSameFood(item.foodId, recipe.ingredients[0].foodId));
   return isIntact ? recipe : undefined;
-}
-
-/** Returns the name of the dish, or else one made of the meal's first foods. */
-export function getMealName(meal) {
-  const recipe = findMealRecipe(meal);
-  if (recipe) return recipe.name;
-
-  const names = meal.items.map((item) => item.food.split(', ')[0]);
-  if (names.length <= 1) return names[0] ?? MEAL_SLOT_LABELS[meal.slot];
-  const secondName = findFood(meal.items[1].foodId) ? names[1].toLowerCase() : names[1];
-  return names.length === 2
-    ? `${names[0]} and ${secondName}`
-    : `${names[0]}, ${secondName} and more`;
 }
 
 /**

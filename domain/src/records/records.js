@@ -16,6 +16,7 @@ export const RECORD_TYPES = [
   'exercisePreference',
   'meal',
   'customFood',
+  'customRecipe',
   'shoppingCheck',
   'chatMessage',
   'recoveryCheck',

@@ -1,7 +1,13 @@
+import { formatSeries } from '../assistant/replyText.js';
 import { sumBy } from '../collections/collections.js';
 import { addDays } from '../dates/dates.js';
 import { formatCount, formatNumber } from '../numbers/numberText.js';
-import { sumEatenNutrients } from '../nutrition/meals.js';
+import {
+  MEAL_SLOTS,
+  MEAL_SLOT_LABELS,
+  listEatenMeals,
+  sumEatenNutrients,
+} from '../nutrition/meals.js';
 import { getSessionTitle } from '../training/sessionText.js';
 import { isSessionOpen, sortSessions } from '../training/sessions.js';
 import { listStreakMonths } from './streakCalendar.js';
@@ -9,7 +15,7 @@ import { listStreakMonths } from './streakCalendar.js';
 // An achievement is the content of a celebration or a share card:
 // `{ kind, title, subtitle, date, stats: [{ value, label }], highlights: [text] }`.
 
-function describeMealDay({ date, today, sessions }) {
+function describeFullDay({ date, today, sessions }) {
   const nextSession = sortSessions(sessions).find(
     (session) => session.date === addDays(today, 1) && isSessionOpen(session),
   );
@@ -18,17 +24,25 @@ function describeMealDay({ date, today, sessions }) {
   return `Fuelled for tomorrow’s ${name}.`;
 }
 
-/** `meals` are those of `date`. */
+function describePartialDay([firstMeal, ...otherMeals]) {
+  const names = [MEAL_SLOT_LABELS[firstMeal.slot], ...otherMeals.map((meal) => meal.slot)];
+  return `${formatSeries(names)}, logged.`;
+}
+
+/** `meals` are those of `date`. Its extras add to the nutrients, but not to the count of meals. */
 export function buildMealsAchievement({ date, today, meals, sessions }) {
   const { kcal, proteinG } = sumEatenNutrients(meals);
-  const mealCount = meals.filter((meal) => meal.checked).length;
+  const eatenMeals = listEatenMeals(meals);
+  const isFullDay = eatenMeals.length === MEAL_SLOTS.length;
   return {
     kind: 'meals',
-    title: 'Menu complete',
-    subtitle: describeMealDay({ date, today, sessions }),
+    title: isFullDay ? 'Menu complete' : 'Day logged',
+    subtitle: isFullDay
+      ? describeFullDay({ date, today, sessions })
+      : describePartialDay(eatenMeals),
     date,
     stats: [
-      { value: formatCount(mealCount, 'meal'), label: 'logged' },
+      { value: formatCount(eatenMeals.length, 'meal'), label: 'logged' },
       { value: formatNumber(kcal), label: 'kcal' },
       { value: `${formatNumber(proteinG)} g`, label: 'protein' },
     ],

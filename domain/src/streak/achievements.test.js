@@ -26,6 +26,15 @@ test('counts only the meals that were eaten, and their nutrients', () => {
   ]);
 });
 
+test('names the meals of a day that had only some', () => {
+  const [breakfast, , , dinner] = buildDayMeals({ date: TODAY });
+  const meals = [breakfast, dinner, { ...dinner, slot: 'extras' }];
+
+  const { subtitle } = buildMealsAchievement({ date: TODAY, today: TODAY, meals, sessions: [] });
+
+  assert.equal(subtitle, 'Breakfast and dinner, logged.');
+});
+
 test('ties today’s meals to tomorrow’s session', () => {
   assert.equal(buildMealDay({}).subtitle, 'Fuelled for tomorrow’s long run.');
 });

@@ -11,6 +11,7 @@ const repository = createRecordRepository({
     'checked',
     'checked_at',
     'is_edited',
+    'is_skipped',
   ],
 });
 

@@ -1,6 +1,7 @@
 import { accountRepository } from '../account/userRepository.js';
 import { chatMessageRepository } from '../assistant/chatMessageRepository.js';
 import { customFoodRepository } from '../nutrition/customFoodRepository.js';
+import { customRecipeRepository } from '../nutrition/customRecipeRepository.js';
 import { mealRepository } from '../nutrition/mealRepository.js';
 import { shoppingCheckRepository } from '../nutrition/shoppingCheckRepository.js';
 import { checkInRepository } from '../plan/checkInRepository.js';
@@ -29,6 +30,7 @@ export const REPOSITORIES_BY_TYPE = {
   exercisePreference: exercisePreferenceRepository,
   meal: mealRepository,
   customFood: customFoodRepository,
+  customRecipe: customRecipeRepository,
   shoppingCheck: shoppingCheckRepository,
   chatMessage: chatMessageRepository,
   recoveryCheck: recoveryCheckRepository,

@@ -3,8 +3,8 @@ import { calculateSpareKcal } from '../../nutrition/dayTargets.js';
 import { sumNutrients } from '../../nutrition/mealItems.js';
 import {
   MEAL_SLOT_LABELS,
-  hasItems,
-  listDayMeals,
+  isMealPending,
+  listMealsAndExtras,
   sumEatenNutrients,
 } from '../../nutrition/meals.js';
 import { calculateTargets } from '../../nutrition/targets.js';
@@ -21,7 +21,7 @@ const NUTRIENT_UNITS = { kcal: 'kcal', proteinG: 'g protein', carbsG: 'g carbs',
 export function showRemaining(context) {
   const { records, today } = context;
   const targets = getDayTargets(context, today);
-  const meals = listDayMeals(records.meal, today);
+  const meals = listMealsAndExtras(records.meal, today);
   const eaten = sumEatenNutrients(meals);
 
   const amounts = Object.entries(NUTRIENT_UNITS).map(([nutrient, unit]) => {
@@ -30,7 +30,7 @@ export function showRemaining(context) {
     return `${formatNumber(remainder)} of ${formatNumber(targets[nutrient])} ${unit}`;
   });
   const openMeals = meals
-    .filter((meal) => hasItems(meal) && !meal.checked)
+    .filter(isMealPending)
     .map(
       (meal) =>
         `${MEAL_SLOT_LABELS[meal.slot]}: ${formatNumber(sumNutrients(meal.items).kcal)} kcal`,

@@ -6,7 +6,7 @@ import { isFoodAllowed, listItemExclusions } from '../../nutrition/exclusions.js
 import { addMealFood, removeMealFood, swapMealFood } from '../../nutrition/mealChanges.js';
 import { sumNutrients } from '../../nutrition/mealItems.js';
 import { getMealShareKcal } from '../../nutrition/meals.js';
-import { mealItemsSchema } from '../../nutrition/mealSchemas.js';
+import { wholeMealItemsSchema } from '../../nutrition/mealSchemas.js';
 import { getDayTargets } from '../athleteContext.js';
 import { createReply, joinParagraphs } from '../replyText.js';
 import { formatFoodName, resolveNewFood, suggestFoods } from './foodLookup.js';
@@ -55,7 +55,7 @@ function proposeItems(context, intent, { meal, item, condition, solveItems }) {
   const items = solveItems({ meal: dropExcludedItems(meal, context.profile, item), targets });
   const mealName = formatMealName(meal, context.today);
 
-  if (!keepsMealKcal(meal, items, shareKcal) || !mealItemsSchema.isValidSync(items)) {
+  if (!keepsMealKcal(meal, items, shareKcal) || !wholeMealItemsSchema.isValidSync(items)) {
     const text = `I can’t keep ${mealName} near its ${formatNumber(shareKcal)} kcal ${condition}, so nothing has changed. ${MANUAL_EDIT_HINT}`;
     const dishIntent = { type: 'chooseAnotherDish', day: intent.day, slot: meal.slot };
     return createReply(text, {

@@ -1,6 +1,6 @@
 import { findFood, searchFoods } from '../../catalog/foods/index.js';
 import { hasWeight } from '../../nutrition/mealItems.js';
-import { MEAL_SLOT_LABELS, hasItems, listDayMeals } from '../../nutrition/meals.js';
+import { MEAL_SLOT_LABELS, hasItems, isMealSettled, listDayMeals } from '../../nutrition/meals.js';
 import { createCatalogSearch } from '../../search/catalogSearch.js';
 import { resolveDate } from '../athleteContext.js';
 import { UNSPECIFIED } from '../intents.js';
@@ -21,15 +21,19 @@ function resolveOpenMeals({ records, today }, { day, slot }, { allowsEmpty = fal
   const matchingMeals = listDayMeals(records.meal, date).filter(
     (meal) => (allowsEmpty || hasItems(meal)) && (slot === UNSPECIFIED || meal.slot === slot),
   );
-  const meals = matchingMeals.filter((meal) => !meal.checked);
+  const meals = matchingMeals.filter((meal) => !isMealSettled(meal));
   const scopeName =
     slot === UNSPECIFIED
       ? `${formatDayPossessive(date, today)} menu`
       : formatMealName({ date, slot }, today);
   if (meals.length > 0) return { meals, scopeName };
 
-  if (matchingMeals.length > 0) {
+  if (matchingMeals.some((meal) => meal.checked)) {
     const text = `You’ve already checked off ${scopeName}. Uncheck it first, and I can change it. ${MANUAL_EDIT_HINT}`;
+    return { reply: createReply(text) };
+  }
+  if (matchingMeals.length > 0) {
+    const text = `You’ve skipped ${scopeName}. Bring it back on the Nutrition tab, and I can change it.`;
     return { reply: createReply(text) };
   }
   const text = `There’s nothing planned for ${scopeName} yet, but I can suggest a dish. ${MANUAL_EDIT_HINT}`;
