@@ -6,7 +6,16 @@ export const BICEPS_EXERCISES = [
   {
     id: 'dumbbell-curl',
     name: 'Dumbbell curl',
-    aliases: ['curl', 'biceps curl', 'bicep curl'],
+    aliases: [
+      'curl',
+      'biceps curl',
+      'bicep curl',
+      'seated curl',
+      'standing curl',
+      'seated dumbbell curl',
+      'standing dumbbell curl',
+      'arm curl',
+    ],
     primaryMuscles: ['biceps'],
     secondaryMuscles: ['forearm'],
     equipment: ['dumbbells'],
@@ -28,7 +37,7 @@ export const BICEPS_EXERCISES = [
   {
     id: 'hammer-curl',
     name: 'Hammer curl',
-    aliases: ['neutral-grip curl'],
+    aliases: ['neutral-grip curl', 'cross-body curl'],
     primaryMuscles: ['biceps', 'forearm'],
     secondaryMuscles: [],
     equipment: ['dumbbells'],
@@ -258,7 +267,7 @@ export const BICEPS_EXERCISES = [
   {
     id: 'machine-curl',
     name: 'Machine curl',
-    aliases: ['machine biceps curl'],
+    aliases: ['machine biceps curl', 'biceps machine'],
     primaryMuscles: ['biceps'],
     secondaryMuscles: ['forearm'],
     equipment: ['machine'],
@@ -298,7 +307,7 @@ export const BICEPS_EXERCISES = [
   {
     id: 'one-arm-cable-curl',
     name: 'One-arm cable curl',
-    aliases: [],
+    aliases: ['Bayesian curl'],
     primaryMuscles: ['biceps'],
     secondaryMuscles: ['forearm'],
     equipment: ['cable'],

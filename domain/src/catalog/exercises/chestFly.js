@@ -6,7 +6,7 @@ export const CHEST_FLY_EXERCISES = [
   {
     id: 'cable-fly',
     name: 'Cable fly',
-    aliases: ['cable crossover', 'chest fly'],
+    aliases: ['cable crossover', 'chest fly', 'cable chest fly', 'high-to-low cable fly'],
     primaryMuscles: ['chest'],
     secondaryMuscles: ['deltoids'],
     equipment: ['cable'],
@@ -27,7 +27,7 @@ export const CHEST_FLY_EXERCISES = [
   {
     id: 'dumbbell-fly',
     name: 'Dumbbell fly',
-    aliases: ['dumbbell flye'],
+    aliases: ['dumbbell chest fly', 'fly'],
     primaryMuscles: ['chest'],
     secondaryMuscles: ['deltoids'],
     equipment: ['dumbbells', 'bench'],
@@ -89,7 +89,7 @@ export const CHEST_FLY_EXERCISES = [
   {
     id: 'low-cable-fly',
     name: 'Low cable fly',
-    aliases: ['low-to-high cable fly', 'low cable crossover'],
+    aliases: ['low cable crossover', 'low-to-high fly'],
     primaryMuscles: ['chest'],
     secondaryMuscles: ['deltoids'],
     equipment: ['cable'],

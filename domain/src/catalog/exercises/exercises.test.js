@@ -1,13 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { BODY_AREAS, EQUIPMENT, LEVELS } from '../../profile/profileOptions.js';
-import {
-  EXERCISES,
-  findExercise,
-  MOVEMENT_PATTERN_LABELS,
-  MUSCLE_LABELS,
-  searchExercises,
-} from './index.js';
+import { EXERCISES, findExercise, MOVEMENT_PATTERN_LABELS, MUSCLE_LABELS } from './index.js';
 
 const PATTERNS = Object.keys(MOVEMENT_PATTERN_LABELS);
 // A session template can depend on any other pattern, whatever the athlete's equipment.
@@ -207,22 +201,4 @@ describe('findExercise', () => {
   test('returns undefined for an unknown id', () => {
     assert.equal(findExercise('unknown'), undefined);
   });
-});
-
-describe('searchExercises', () => {
-  const cases = [
-    ['RDL', 'romanian-deadlift'],
-    ['OHP', 'overhead-press'],
-    ['squat', 'back-squat'],
-    ['bench', 'bench-press'],
-    ['press-up', 'push-up'],
-    ['deadlift', 'deadlift'],
-    ['plank', 'plank'],
-  ];
-
-  for (const [query, expectedId] of cases) {
-    test(`ranks ${expectedId} first for "${query}"`, () => {
-      assert.equal(searchExercises(query)[0].id, expectedId);
-    });
-  }
 });

@@ -89,7 +89,7 @@ export const HINGE_EXERCISES = [
   {
     id: 'dumbbell-single-leg-romanian-deadlift',
     name: 'Dumbbell single-leg Romanian deadlift',
-    aliases: ['single-leg RDL', 'single-leg deadlift'],
+    aliases: ['single-leg RDL', 'single-leg deadlift', 'SL RDL'],
     primaryMuscles: ['hamstring', 'gluteal'],
     secondaryMuscles: ['lower-back', 'calves'],
     equipment: ['dumbbells'],

@@ -6,7 +6,7 @@ export const HIP_ABDUCTION_EXERCISES = [
   {
     id: 'machine-hip-abduction',
     name: 'Machine hip abduction',
-    aliases: ['abductor machine', 'hip abduction'],
+    aliases: ['abductor machine', 'hip abduction', 'abductor', 'outer thigh machine'],
     primaryMuscles: ['gluteal'],
     secondaryMuscles: [],
     equipment: ['machine'],

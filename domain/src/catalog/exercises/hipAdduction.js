@@ -6,7 +6,7 @@ export const HIP_ADDUCTION_EXERCISES = [
   {
     id: 'machine-hip-adduction',
     name: 'Machine hip adduction',
-    aliases: ['hip adduction', 'adductor machine', 'inner thigh machine'],
+    aliases: ['hip adduction', 'adductor machine', 'inner thigh machine', 'adductor'],
     primaryMuscles: ['adductors'],
     secondaryMuscles: [],
     equipment: ['machine'],

@@ -68,7 +68,7 @@ export const HIP_EXTENSION_EXERCISES = [
   {
     id: 'back-extension',
     name: 'Back extension',
-    aliases: ['hyperextension', 'Roman chair'],
+    aliases: ['hyperextension', 'Roman chair', 'hip extension'],
     primaryMuscles: ['gluteal', 'lower-back'],
     secondaryMuscles: ['hamstring'],
     equipment: ['machine'],

@@ -69,7 +69,7 @@ export const HORIZONTAL_PULL_EXERCISES = [
   {
     id: 'seated-cable-row',
     name: 'Seated cable row',
-    aliases: ['cable row', 'seated row', 'low row'],
+    aliases: ['cable row', 'seated row', 'low row', 'V-grip row', 'close-grip row'],
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['biceps', 'trapezius'],
     equipment: ['cable'],
@@ -89,7 +89,7 @@ export const HORIZONTAL_PULL_EXERCISES = [
   {
     id: 'machine-row',
     name: 'Machine row',
-    aliases: ['chest-supported machine row'],
+    aliases: ['chest-supported machine row', 'seated machine row', 'iso-lateral row'],
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['biceps', 'trapezius'],
     equipment: ['machine'],
@@ -130,7 +130,7 @@ export const HORIZONTAL_PULL_EXERCISES = [
   {
     id: 'kettlebell-row',
     name: 'Kettlebell row',
-    aliases: ['KB row'],
+    aliases: ['KB row', 'one-arm kettlebell row'],
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['biceps', 'trapezius'],
     equipment: ['kettlebell'],
@@ -170,7 +170,7 @@ export const HORIZONTAL_PULL_EXERCISES = [
   {
     id: 'inverted-row',
     name: 'Inverted row',
-    aliases: ['Australian pull-up', 'body row'],
+    aliases: ['Australian pull-up', 'body row', 'bodyweight row'],
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['biceps', 'trapezius', 'abs'],
     equipment: ['barbell'],

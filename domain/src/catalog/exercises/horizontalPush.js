@@ -26,7 +26,7 @@ export const HORIZONTAL_PUSH_EXERCISES = [
   {
     id: 'dumbbell-bench-press',
     name: 'Dumbbell bench press',
-    aliases: ['DB bench', 'dumbbell chest press'],
+    aliases: ['DB bench', 'dumbbell chest press', 'dumbbell press'],
     primaryMuscles: ['chest'],
     secondaryMuscles: ['triceps', 'deltoids'],
     equipment: ['dumbbells', 'bench'],
@@ -48,7 +48,7 @@ export const HORIZONTAL_PUSH_EXERCISES = [
   {
     id: 'incline-dumbbell-press',
     name: 'Incline dumbbell press',
-    aliases: ['incline DB press'],
+    aliases: ['incline dumbbell bench press', 'incline dumbbell chest press'],
     primaryMuscles: ['chest', 'deltoids'],
     secondaryMuscles: ['triceps'],
     equipment: ['dumbbells', 'bench'],
@@ -111,7 +111,7 @@ export const HORIZONTAL_PUSH_EXERCISES = [
   {
     id: 'machine-chest-press',
     name: 'Machine chest press',
-    aliases: ['chest press'],
+    aliases: ['chest press', 'machine press', 'machine bench press'],
     primaryMuscles: ['chest'],
     secondaryMuscles: ['triceps', 'deltoids'],
     equipment: ['machine'],
@@ -380,7 +380,12 @@ export const HORIZONTAL_PUSH_EXERCISES = [
   {
     id: 'machine-incline-press',
     name: 'Machine incline press',
-    aliases: ['incline chest press', 'machine incline chest press'],
+    aliases: [
+      'incline chest press',
+      'machine incline chest press',
+      'machine incline',
+      'machine incline bench press',
+    ],
     primaryMuscles: ['chest', 'deltoids'],
     secondaryMuscles: ['triceps'],
     equipment: ['machine'],
@@ -417,6 +422,28 @@ export const HORIZONTAL_PUSH_EXERCISES = [
     ],
     cues: ['Back on the pad', 'Chest up'],
     mistakes: ['Shoulders rolling forward', 'Cutting the range'],
+  },
+  {
+    id: 'cable-chest-press',
+    name: 'Cable chest press',
+    aliases: ['cable press', 'cable bench press'],
+    isPlannable: false,
+    primaryMuscles: ['chest'],
+    secondaryMuscles: ['triceps', 'deltoids'],
+    equipment: ['cable', 'bench'],
+    loadedAreas: ['shoulder', 'elbow', 'wrist'],
+    level: 'beginner',
+    loadType: 'stack',
+    implementCount: 2,
+    strengthRatio: 0.37,
+    repRange: [8, 15],
+    steps: [
+      'Lie on a flat bench between two low pulleys.',
+      'Press the handles up and together.',
+      'Lower them beside your ribs.',
+    ],
+    cues: ['Wrists over elbows', 'Shoulder blades back'],
+    mistakes: ['Elbows flaring', 'Arms moving unevenly'],
   },
   {
     id: 'incline-cable-press',
@@ -464,7 +491,7 @@ export const HORIZONTAL_PUSH_EXERCISES = [
   {
     id: 'chest-dip',
     name: 'Chest dip',
-    aliases: ['dip', 'parallel bar dip', 'weighted dip', 'assisted dip'],
+    aliases: ['dip', 'parallel bar dip', 'weighted dip', 'assisted dip', 'assisted dip machine'],
     primaryMuscles: ['chest', 'triceps'],
     secondaryMuscles: ['deltoids'],
     equipment: ['machine'],

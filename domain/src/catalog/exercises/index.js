@@ -1,4 +1,3 @@
-import { createCatalogSearch } from '../../search/catalogSearch.js';
 import { BICEPS_EXERCISES } from './biceps.js';
 import { CALF_EXERCISES } from './calf.js';
 import { CARRY_EXERCISES } from './carry.js';
@@ -6,6 +5,7 @@ import { CHEST_FLY_EXERCISES } from './chestFly.js';
 import { CONDITIONING_EXERCISES } from './conditioning.js';
 import { CORE_FRONT_EXERCISES } from './coreFront.js';
 import { CORE_SIDE_EXERCISES } from './coreSide.js';
+import { createExerciseSearch } from './exerciseSearch.js';
 import { FOREARM_EXERCISES } from './forearm.js';
 import { FRONT_SHOULDER_EXERCISES } from './frontShoulder.js';
 import { HINGE_EXERCISES } from './hinge.js';
@@ -69,4 +69,4 @@ export function findExercise(exerciseId) {
   return EXERCISES_BY_ID.get(exerciseId);
 }
 
-export const searchExercises = createCatalogSearch(EXERCISES);
+export const searchExercises = createExerciseSearch(EXERCISES);

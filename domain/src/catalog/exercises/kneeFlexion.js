@@ -6,7 +6,7 @@ export const KNEE_FLEXION_EXERCISES = [
   {
     id: 'seated-leg-curl',
     name: 'Seated leg curl',
-    aliases: ['leg curl', 'hamstring curl'],
+    aliases: ['leg curl', 'hamstring curl', 'seated hamstring curl'],
     primaryMuscles: ['hamstring'],
     secondaryMuscles: ['calves'],
     equipment: ['machine'],
@@ -26,7 +26,7 @@ export const KNEE_FLEXION_EXERCISES = [
   {
     id: 'lying-leg-curl',
     name: 'Lying leg curl',
-    aliases: ['prone leg curl'],
+    aliases: ['prone leg curl', 'lying hamstring curl'],
     primaryMuscles: ['hamstring'],
     secondaryMuscles: ['calves'],
     equipment: ['machine'],

@@ -6,7 +6,13 @@ export const REAR_SHOULDER_EXERCISES = [
   {
     id: 'dumbbell-reverse-fly',
     name: 'Dumbbell reverse fly',
-    aliases: ['rear delt fly', 'reverse fly'],
+    aliases: [
+      'rear delt fly',
+      'reverse fly',
+      'bent-over lateral raise',
+      'rear delt raise',
+      'bent-over fly',
+    ],
     primaryMuscles: ['deltoids'],
     secondaryMuscles: ['trapezius', 'upper-back'],
     equipment: ['dumbbells'],
@@ -27,7 +33,7 @@ export const REAR_SHOULDER_EXERCISES = [
   {
     id: 'face-pull',
     name: 'Face pull',
-    aliases: ['cable face pull'],
+    aliases: ['cable face pull', 'rope face pull'],
     primaryMuscles: ['deltoids', 'trapezius'],
     secondaryMuscles: ['upper-back'],
     equipment: ['cable'],
@@ -47,7 +53,7 @@ export const REAR_SHOULDER_EXERCISES = [
   {
     id: 'machine-reverse-fly',
     name: 'Machine reverse fly',
-    aliases: ['reverse pec deck'],
+    aliases: ['reverse pec deck', 'machine rear delt fly'],
     primaryMuscles: ['deltoids'],
     secondaryMuscles: ['trapezius', 'upper-back'],
     equipment: ['machine'],

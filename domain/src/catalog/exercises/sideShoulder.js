@@ -6,7 +6,13 @@ export const SIDE_SHOULDER_EXERCISES = [
   {
     id: 'lateral-raise',
     name: 'Lateral raise',
-    aliases: ['side raise', 'dumbbell lateral raise'],
+    aliases: [
+      'side raise',
+      'dumbbell lateral raise',
+      'side lateral raise',
+      'side delt raise',
+      'shoulder raise',
+    ],
     primaryMuscles: ['deltoids'],
     secondaryMuscles: ['trapezius'],
     equipment: ['dumbbells'],
@@ -27,7 +33,7 @@ export const SIDE_SHOULDER_EXERCISES = [
   {
     id: 'cable-lateral-raise',
     name: 'Cable lateral raise',
-    aliases: ['cable side raise'],
+    aliases: ['cable side raise', 'one-arm cable lateral raise'],
     primaryMuscles: ['deltoids'],
     secondaryMuscles: ['trapezius'],
     equipment: ['cable'],

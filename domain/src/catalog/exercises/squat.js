@@ -6,7 +6,7 @@ export const SQUAT_EXERCISES = [
   {
     id: 'back-squat',
     name: 'Back squat',
-    aliases: ['squat', 'barbell squat'],
+    aliases: ['squat', 'barbell squat', 'high-bar squat', 'low-bar squat'],
     primaryMuscles: ['quadriceps', 'gluteal'],
     secondaryMuscles: ['adductors', 'lower-back'],
     equipment: ['barbell'],

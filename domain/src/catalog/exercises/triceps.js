@@ -6,7 +6,14 @@ export const TRICEPS_EXERCISES = [
   {
     id: 'triceps-pushdown',
     name: 'Triceps pushdown',
-    aliases: ['pushdown', 'tricep pressdown'],
+    aliases: [
+      'pushdown',
+      'tricep pressdown',
+      'triceps extension',
+      'cable triceps extension',
+      'triceps pulldown',
+      'straight-bar pushdown',
+    ],
     primaryMuscles: ['triceps'],
     secondaryMuscles: [],
     equipment: ['cable'],
@@ -323,7 +330,7 @@ export const TRICEPS_EXERCISES = [
   {
     id: 'rope-pushdown',
     name: 'Rope pushdown',
-    aliases: ['triceps rope pushdown', 'rope triceps extension'],
+    aliases: ['triceps rope pushdown', 'rope triceps extension', 'triceps rope pulldown'],
     primaryMuscles: ['triceps'],
     secondaryMuscles: [],
     equipment: ['cable'],

@@ -6,7 +6,13 @@ export const VERTICAL_PULL_EXERCISES = [
   {
     id: 'pull-up',
     name: 'Pull-up',
-    aliases: ['pullup', 'overhand pull-up', 'weighted pull-up', 'assisted pull-up'],
+    aliases: [
+      'pullup',
+      'overhand pull-up',
+      'weighted pull-up',
+      'assisted pull-up',
+      'assisted pull-up machine',
+    ],
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['biceps', 'forearm'],
     equipment: ['pullUpBar'],
@@ -27,7 +33,7 @@ export const VERTICAL_PULL_EXERCISES = [
   {
     id: 'lat-pulldown',
     name: 'Lat pulldown',
-    aliases: ['pulldown', 'cable pulldown'],
+    aliases: ['pulldown', 'cable pulldown', 'wide-grip lat pulldown'],
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['biceps', 'forearm'],
     equipment: ['cable'],
@@ -68,7 +74,7 @@ export const VERTICAL_PULL_EXERCISES = [
   {
     id: 'machine-pulldown',
     name: 'Machine pulldown',
-    aliases: ['lever pulldown', 'high row'],
+    aliases: ['lever pulldown', 'high row', 'machine lat pulldown'],
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['biceps'],
     equipment: ['machine'],
@@ -95,6 +101,7 @@ export const VERTICAL_PULL_EXERCISES = [
     loadedAreas: ['shoulder', 'elbow', 'wrist'],
     level: 'intermediate',
     loadType: 'bodyweight',
+    bodyWeightFraction: 1,
     repRange: [5, 10],
     harderVariantId: 'chin-up',
     steps: [
@@ -167,7 +174,7 @@ export const VERTICAL_PULL_EXERCISES = [
   {
     id: 'chest-to-bar-pull-up',
     name: 'Chest-to-bar pull-up',
-    aliases: ['high pull-up'],
+    aliases: ['C2B'],
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['biceps', 'trapezius', 'forearm'],
     equipment: ['pullUpBar'],
@@ -287,7 +294,7 @@ export const VERTICAL_PULL_EXERCISES = [
   {
     id: 'straight-arm-pulldown',
     name: 'Straight-arm pulldown',
-    aliases: ['cable pullover'],
+    aliases: ['cable pullover', 'lat pushdown', 'straight-arm lat pulldown', 'lat prayer'],
     isCompound: false,
     primaryMuscles: ['upper-back'],
     secondaryMuscles: ['triceps', 'abs'],

@@ -6,7 +6,7 @@ export const VERTICAL_PUSH_EXERCISES = [
   {
     id: 'overhead-press',
     name: 'Overhead press',
-    aliases: ['OHP', 'military press', 'barbell shoulder press'],
+    aliases: ['OHP', 'military press', 'barbell shoulder press', 'press', 'strict press'],
     primaryMuscles: ['deltoids'],
     secondaryMuscles: ['triceps', 'trapezius', 'abs'],
     equipment: ['barbell'],
@@ -48,7 +48,7 @@ export const VERTICAL_PUSH_EXERCISES = [
   {
     id: 'seated-dumbbell-press',
     name: 'Seated dumbbell press',
-    aliases: ['seated shoulder press'],
+    aliases: ['seated shoulder press', 'seated dumbbell overhead press'],
     primaryMuscles: ['deltoids'],
     secondaryMuscles: ['triceps', 'trapezius'],
     equipment: ['dumbbells', 'bench'],
@@ -111,7 +111,7 @@ export const VERTICAL_PUSH_EXERCISES = [
   {
     id: 'kettlebell-overhead-press',
     name: 'Kettlebell overhead press',
-    aliases: ['KB press'],
+    aliases: ['KB press', 'one-arm kettlebell press'],
     primaryMuscles: ['deltoids'],
     secondaryMuscles: ['triceps', 'obliques'],
     equipment: ['kettlebell'],
