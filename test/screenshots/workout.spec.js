@@ -94,6 +94,20 @@ test('workout by hand', async ({ phone }) => {
   await captureScreen(phone, 'workout-hold-running');
 });
 
+test('workout with a distance exercise', async ({ phone }) => {
+  await openWorkoutTab(phone, 'free');
+  await phone.pressControl('Start an empty workout');
+  await phone.pressControl('Full body');
+  await phone.pressControl('Add exercise');
+  await phone.typeText('Search exercises', 'bb curl');
+  await captureScreen(phone, 'workout-add-matches');
+  await phone.pressControl('Close');
+
+  await addExercise(phone, 'Sled push');
+  await logNextSet(phone);
+  await captureScreen(phone, 'workout-distance');
+});
+
 test('missed workout', async ({ phone }) => {
   await dismissStreakGaps(await phone.openDemoAccount('premium'));
   await phone.advanceDays(5);
