@@ -26,7 +26,7 @@ export const HORIZONTAL_PUSH_EXERCISES = [
   {
     id: 'dumbbell-bench-press',
     name: 'Dumbbell bench press',
-    aliases: ['DB bench', 'dumbbell chest press', 'dumbbell press'],
+    aliases: ['DB bench', 'dumbbell chest press'],
     primaryMuscles: ['chest'],
     secondaryMuscles: ['triceps', 'deltoids'],
     equipment: ['dumbbells', 'bench'],

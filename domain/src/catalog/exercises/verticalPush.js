@@ -6,7 +6,7 @@ export const VERTICAL_PUSH_EXERCISES = [
   {
     id: 'overhead-press',
     name: 'Overhead press',
-    aliases: ['OHP', 'military press', 'barbell shoulder press', 'press', 'strict press'],
+    aliases: ['OHP', 'military press', 'barbell shoulder press', 'strict press'],
     primaryMuscles: ['deltoids'],
     secondaryMuscles: ['triceps', 'trapezius', 'abs'],
     equipment: ['barbell'],
