@@ -5,7 +5,7 @@ import { AppText } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 import { setTableStyles } from './setTableStyles.js';
 
-const REP_UNIT_HEADINGS = { rep: 'Reps', second: 'Sec', metre: 'Metres' };
+const REP_UNIT_HEADINGS = { rep: 'Reps', second: 'Sec', metre: 'm' };
 const TEXT_PROPS = { variant: 'overline', color: 'textSecondary', maxFontSizeMultiplier: 1 };
 
 export const SetTableHeading = memo(function SetTableHeading({ exercise, weightUnit }) {
