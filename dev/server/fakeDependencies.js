@@ -7,6 +7,8 @@ const DEV_CONFIG = {
   authSecret: 'kilomile-development-secret',
   supportEmail: 'support@kilomile.example',
   logLevel: 'error',
+  // Demo accounts, tests and benchmarks replay months of requests in seconds.
+  accountRequestsPerSec: 1_000_000,
 };
 
 /** Returns `buildServer`'s argument: the real `pool`, and a fake for all that is not overridden. */

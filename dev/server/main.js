@@ -1,6 +1,7 @@
 import { createModelClient } from '@kilomile/server/src/adapters/modelClient.js';
 import { readModelConfig } from '@kilomile/server/src/config.js';
 import { createPool } from '@kilomile/server/src/database/pool.js';
+import { DEFAULT_ACCOUNT_REQUESTS_PER_SEC } from '@kilomile/server/src/http/accountLimits.js';
 import { buildDevServer } from './buildDevServer.js';
 import { DEV_DATABASE_URL } from './databases.js';
 import { createFakeDependencies } from './fakeDependencies.js';
@@ -13,6 +14,7 @@ function printMessage({ to, text }) {
 
 const dependencies = createFakeDependencies({
   pool: createPool(DEV_DATABASE_URL),
+  config: { accountRequestsPerSec: DEFAULT_ACCOUNT_REQUESTS_PER_SEC },
   mailer: createFakeMailer({ onSend: printMessage }),
   modelClient: process.env.MODEL_URL
     ? createModelClient(readModelConfig(process.env))

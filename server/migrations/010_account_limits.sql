@@ -25,3 +25,6 @@ END
 $$;
 CREATE TRIGGER keep_tokens BEFORE DELETE ON users
   FOR EACH ROW EXECUTE FUNCTION keep_deleted_account_tokens();
+
+-- The order in which the training log is exported, page by page.
+CREATE INDEX ON set_logs (user_id, date, logged_at, id);

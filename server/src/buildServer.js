@@ -8,6 +8,7 @@ import { authenticateRequest } from './auth/tokens.js';
 import { registerBillingRoutes } from './billing/billingRoutes.js';
 import { reverifyDuePurchases } from './billing/purchases.js';
 import { registerHealthRoutes } from './health/healthRoutes.js';
+import { createAccountLimit } from './http/accountLimits.js';
 import { rejectUnknownRoute, sendError } from './http/errors.js';
 import { registerMenuRoutes } from './nutrition/menuRoutes.js';
 import { registerPlanRoutes } from './plan/planRoutes.js';
@@ -16,6 +17,7 @@ import { registerSupportRoutes } from './support/supportRoutes.js';
 import { registerSyncRoutes } from './sync/syncRoutes.js';
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 function compileValidator({ schema }) {
   return (value) => {
@@ -32,6 +34,16 @@ function serializeRequest({ method, url }) {
   return { method, path: url.split('?')[0] };
 }
 
+/** A request has `timeoutMs` to arrive, and its connection may then be silent for as long. */
+function createTimeoutOptions(timeoutMs = REQUEST_TIMEOUT_MS) {
+  return {
+    requestTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    // Node enforces no request timeout below its headers timeout, which defaults to 60 s.
+    http: { headersTimeout: timeoutMs, connectionsCheckingInterval: timeoutMs / 10 },
+  };
+}
+
 /** `dependencies` is `{ pool, mailer, modelClient, storeVerifier, clock, config }`. */
 export function buildServer(dependencies) {
   const { clock, config } = dependencies;
@@ -41,7 +53,9 @@ export function buildServer(dependencies) {
     genReqId: () => randomUUID(),
     bodyLimit: DEFAULT_MAX_BODY_BYTES,
     frameworkErrors: sendError,
+    ...createTimeoutOptions(config.requestTimeoutMs),
   });
+  const limitAccount = createAccountLimit(config);
 
   server.decorate('clock', clock);
   server.decorateRequest('user', null);
@@ -50,12 +64,13 @@ export function buildServer(dependencies) {
   server.setNotFoundHandler(rejectUnknownRoute);
 
   server.addHook('onRequest', async (request, reply) => {
-    reply.header('x-request-id', request.id);
+    reply.header('x-request-id', request.id).header('cache-control', 'no-store');
   });
   // Every route needs a session token unless it sets `config.isPublic`.
-  server.addHook('preParsing', async (request) => {
+  server.addHook('preParsing', async (request, reply) => {
     if (request.is404 || request.routeOptions.config.isPublic) return;
     await authenticateRequest(dependencies, request);
+    await limitAccount(request, reply);
     await reverifyDuePurchases(dependencies, request);
   });
 

@@ -1,8 +1,10 @@
 import { createPrivateKey } from 'node:crypto';
 import { ValidationError, boolean, number, object, string } from 'yup';
+import { DEFAULT_ACCOUNT_REQUESTS_PER_SEC } from './http/accountLimits.js';
 
 const MISSING = '${path} is missing';
 const requiredTextSchema = string().required(MISSING);
+const integerSchema = number().typeError('${path} must be a number').integer();
 const urlSchema = string()
   .transform((url) => url.replace(/\/+$/, ''))
   .matches(/^https?:\/\//, '${path} must start with http:// or https://')
@@ -38,13 +40,14 @@ const SERVER_VARIABLES = {
   ),
   MAIL_FROM: requiredTextSchema,
   SUPPORT_EMAIL: requiredTextSchema.email(),
-  HOST: string().default('0.0.0.0'),
-  PORT: number().typeError('${path} must be a number').integer().min(0).max(65535).default(3000),
-  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  TRUSTED_PROXIES: string().matches(
+  TRUSTED_PROXIES: requiredTextSchema.matches(
     /^(\s*(loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:]*(\/\d+)?)\s*(,|$))+$/i,
     '${path} must be a comma-separated list of IP addresses or CIDR ranges',
   ),
+  HOST: string().default('0.0.0.0'),
+  PORT: integerSchema.min(0).max(65535).default(3000),
+  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ACCOUNT_REQUESTS_PER_SEC: integerSchema.min(1).default(DEFAULT_ACCOUNT_REQUESTS_PER_SEC),
   APP_ID: string().default('com.kilomile.app'),
   ACCEPT_TEST_PURCHASES: boolean().typeError('${path} must be true or false').default(true),
 };
@@ -146,6 +149,7 @@ export function readConfig(environment) {
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,
     trustProxy: variables.TRUSTED_PROXIES,
+    accountRequestsPerSec: variables.ACCOUNT_REQUESTS_PER_SEC,
     model: readModelConfig(environment),
     stores: {
       appId: variables.APP_ID,

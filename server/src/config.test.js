@@ -10,6 +10,7 @@ test('names every required variable of an empty environment', () => {
     'SMTP_URL',
     'MAIL_FROM',
     'SUPPORT_EMAIL',
+    'TRUSTED_PROXIES',
     'MODEL_URL',
     'MODEL_CHAT',
     'MODEL_VISION',

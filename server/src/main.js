@@ -8,14 +8,21 @@ import { migrateDatabase } from './database/migrateDatabase.js';
 import { createPool } from './database/pool.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+// Leaves time for running model requests, which are awaited after the last connection has closed.
+const CONNECTION_CLOSE_TIMEOUT_MS = 12_000;
 const IDLE_POLL_INTERVAL_MS = 100;
 
 async function closeServer(server) {
   // `close` ends only the connections that are idle at that moment. One with a request in flight
   // would otherwise stay open for the whole keep-alive timeout.
   const intervalId = setInterval(() => server.server.closeIdleConnections(), IDLE_POLL_INTERVAL_MS);
+  const timeoutId = setTimeout(
+    () => server.server.closeAllConnections(),
+    CONNECTION_CLOSE_TIMEOUT_MS,
+  );
   await server.close();
   clearInterval(intervalId);
+  clearTimeout(timeoutId);
 }
 
 async function startServer() {

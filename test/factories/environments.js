@@ -8,6 +8,7 @@ export function buildEnvironment({ serviceUrl = 'http://services.invalid', ...ov
     SMTP_URL: 'smtp://mail.invalid',
     MAIL_FROM: 'Kilomile <hello@kilomile.example>',
     SUPPORT_EMAIL: 'support@kilomile.example',
+    TRUSTED_PROXIES: 'loopback',
     MODEL_URL: serviceUrl,
     MODEL_CHAT: 'chat-model',
     MODEL_VISION: 'vision-model',

@@ -1,3 +1,6 @@
+// A phone without a named zone reports an offset, such as GMT+05:30, which Intl rejects.
+const OFFSET_PATTERN = /^(?:GMT|UTC)?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?$/;
+
 // Constructing an Intl.DateTimeFormat costs far more than using one.
 const formattersByTimeZone = new Map();
 
@@ -10,8 +13,15 @@ function getFormatter(timeZone) {
   return formattersByTimeZone.get(cacheKey);
 }
 
-/** Returns the calendar day of the Date `instant` in the IANA `timeZone` (UTC when null). */
+function getDateAtOffset(instant, offset) {
+  const [, sign, hours, minutes = 0] = offset.match(OFFSET_PATTERN);
+  const offsetMin = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  return new Date(Number(instant) + offsetMin * 60_000).toISOString().slice(0, 10);
+}
+
+/** Returns the calendar day of the Date `instant` in `timeZone`: an IANA name, an offset, or null for UTC. */
 export function getDateInTimeZone(instant, timeZone) {
+  if (OFFSET_PATTERN.test(timeZone)) return getDateAtOffset(instant, timeZone);
   const [month, day, year] = getFormatter(timeZone ?? 'UTC')
     .format(instant)
     .split('/');
@@ -19,6 +29,7 @@ export function getDateInTimeZone(instant, timeZone) {
 }
 
 export function isTimeZone(timeZone) {
+  if (OFFSET_PATTERN.test(timeZone)) return true;
   try {
     getFormatter(timeZone);
     return true;

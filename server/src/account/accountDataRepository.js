@@ -1,16 +1,50 @@
 import { queryRows } from '../database/rows.js';
 
-export function listRecordKeys(client, userId, types) {
+// An account at its storage quota has millions of rows.
+const DELETION_TIMEOUT_MS = 120_000;
+const TRAINING_LOG_START = { date: '-infinity', time: '-infinity', id: '' };
+
+export function listRecordKeysAfter(client, userId, { type, lastEntry, limit }) {
   return queryRows(
     client,
-    'SELECT type, id FROM record_revisions WHERE user_id = $1 AND type = ANY($2) AND NOT is_deleted',
-    [userId, types],
+    `SELECT type, id FROM record_revisions
+     WHERE user_id = $1 AND type = $2 AND id > $3 AND NOT is_deleted
+     ORDER BY id LIMIT $4`,
+    [userId, type, lastEntry?.id ?? '', limit],
+  );
+}
+
+/** Lists the training log's rows in order: a day's sets, then its done sessions without any. */
+export function listTrainingEntriesAfter(
+  client,
+  userId,
+  { lastEntry = TRAINING_LOG_START, limit },
+) {
+  return queryRows(
+    client,
+    `SELECT type, id, session_id, date, logged_at::text AS time FROM (
+       (SELECT 'setLog' AS type, id, session_id, date, logged_at FROM set_logs
+        WHERE user_id = $1 AND (date, logged_at, id) > ($2, $3, $4)
+        ORDER BY date, logged_at, id LIMIT $5)
+       UNION ALL
+       (SELECT 'session', id, id, date, 'infinity'::timestamptz FROM sessions
+        WHERE user_id = $1 AND (date, 'infinity'::timestamptz, id) > ($2, $3, $4) AND state = 'done'
+          AND NOT EXISTS (SELECT FROM set_logs WHERE user_id = $1 AND session_id = sessions.id)
+        ORDER BY date, sessions.id LIMIT $5)
+     ) AS entries
+     ORDER BY date, logged_at, id LIMIT $5`,
+    [userId, lastEntry.date, lastEntry.time, lastEntry.id, limit],
   );
 }
 
 /** Every table with a `user_id` cascades from this row. */
 export async function deleteUser(client, userId) {
-  await client.query('DELETE FROM users WHERE id = $1', [userId]);
+  await client.query(`SET LOCAL statement_timeout = ${DELETION_TIMEOUT_MS}`);
+  await client.query({
+    text: 'DELETE FROM users WHERE id = $1',
+    values: [userId],
+    query_timeout: DELETION_TIMEOUT_MS,
+  });
 }
 
 /** A stored key is `<limit name>:<key>`, followed by `:<network hash>` for some limits. */

@@ -23,7 +23,7 @@ function calculateBodyLimit(maxFileBytes) {
 
 export function registerAssistantRoutes(server, dependencies) {
   const { pool, modelClient } = dependencies;
-  const { runRequest, sendStatus, waitUntilIdle } = createModelRequestRunner(dependencies);
+  const { runRequest, sendStatus, settleRunningAttempts } = createModelRequestRunner(dependencies);
   const consumeRequest = createRateLimit(pool, {
     name: 'assistant',
     maxCount: MAX_HOURLY_REQUEST_COUNT,
@@ -67,5 +67,5 @@ export function registerAssistantRoutes(server, dependencies) {
     ({ user, params }, reply) =>
       sendStatus({ userId: user.id, requestId: params.requestId }, reply),
   );
-  server.addHook('onClose', waitUntilIdle);
+  server.addHook('onClose', settleRunningAttempts);
 }

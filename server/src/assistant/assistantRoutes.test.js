@@ -4,6 +4,7 @@ import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
 import { saveChickenLunch } from '@kilomile/dev/server/demo/chickenLunch.js';
 import { createDecisionPayload, listChatMessages } from '@kilomile/domain';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { repeatInSequence } from '@kilomile/test/server/repeatInSequence.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -126,7 +127,7 @@ test('refuses a message of 1,001 characters', async () => {
 test('refuses the 61st request in an hour', async () => {
   const { postRequest } = await createChatApi();
   const postRecording = () => postRequest('/assistant/transcribe', { audioBase64: 'AAAA' });
-  await Promise.all(Array.from({ length: 60 }, postRecording));
+  await repeatInSequence(60, postRecording);
 
   assert.equal((await postRecording()).error.code, 'rate_limited');
 });

@@ -1,7 +1,8 @@
+import pTimeout from 'p-timeout';
 import { withUserTransaction } from '../database/transactions.js';
 import { HttpError, describeError, logError } from '../http/errors.js';
 import { saveChanges } from '../records/recordStorage.js';
-import { createModelTimeoutError } from './modelErrors.js';
+import { createModelTimeoutError, createModelUnavailableError } from './modelErrors.js';
 import {
   claimModelRequest,
   deleteModelRequests,
@@ -14,14 +15,10 @@ const RESPONSE_DEADLINE_MS = 8000;
 // Above the model client's timeout, so a claim expires only if its server instance has died.
 const CLAIM_LIFETIME_MS = 60_000;
 const RETENTION_MS = 24 * 3_600_000;
+const SHUTDOWN_WAIT_MS = 8000;
 
-async function waitWithTimeout(promise, timeoutMs) {
-  let timeoutId;
-  const timeout = new Promise((resolve) => {
-    timeoutId = setTimeout(resolve, timeoutMs);
-  });
-  await Promise.race([promise, timeout]);
-  clearTimeout(timeoutId);
+function waitWithTimeout(promise, timeoutMs) {
+  return pTimeout(promise, { milliseconds: timeoutMs, fallback: () => {} });
 }
 
 /**
@@ -29,7 +26,7 @@ async function waitWithTimeout(promise, timeoutMs) {
  * answer a poll or a retry.
  */
 export function createModelRequestRunner({ pool, clock }) {
-  const runningAttempts = new Set();
+  const claimsByRunningAttempt = new Map();
 
   function claimRequest(key) {
     const now = clock.getNow();
@@ -79,15 +76,24 @@ export function createModelRequestRunner({ pool, clock }) {
     const key = { userId: request.user.id, requestId: request.body.requestId };
     const attempt = await claimRequest(key);
     if (attempt !== undefined) {
-      const runningAttempt = runAttempt({ ...key, attempt }, performWork, request.log)
+      const claim = { ...key, attempt };
+      const runningAttempt = runAttempt(claim, performWork, request.log)
         .catch((error) => logError(request.log, error, 'model request failed'))
-        .finally(() => runningAttempts.delete(runningAttempt));
-      runningAttempts.add(runningAttempt);
+        .finally(() => claimsByRunningAttempt.delete(runningAttempt));
+      claimsByRunningAttempt.set(runningAttempt, claim);
       // The app's timeout includes the upload.
       await waitWithTimeout(runningAttempt, Math.max(0, RESPONSE_DEADLINE_MS - reply.elapsedTime));
     }
     return sendStatus(key, reply);
   }
 
-  return { runRequest, sendStatus, waitUntilIdle: () => Promise.all(runningAttempts) };
+  /** Fails the attempts that outlast the wait, so that Retry can claim them at once. */
+  async function settleRunningAttempts() {
+    await waitWithTimeout(Promise.all(claimsByRunningAttempt.keys()), SHUTDOWN_WAIT_MS);
+    const outcome = describeError(createModelUnavailableError());
+    for (const claim of claimsByRunningAttempt.values())
+      await settleModelRequest(pool, claim, { status: 'failed', outcome });
+  }
+
+  return { runRequest, sendStatus, settleRunningAttempts };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
+import { setTimeout as setRealTimeout } from 'node:timers';
 import { listChatMessages } from '@kilomile/domain';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
@@ -51,7 +52,14 @@ async function startSlowRequest(context) {
     resolveModelCall(output);
     await slowApi.server.close();
   }
-  return { api, athlete, response: await pendingResponse, finishModelCall };
+
+  function closeSlowServer() {
+    setTimeoutSpy.mock.mockImplementation((callback, delayMs) =>
+      setRealTimeout(callback, delayMs === 8000 ? 0 : delayMs),
+    );
+    return slowApi.server.close();
+  }
+  return { api, athlete, response: await pendingResponse, finishModelCall, closeSlowServer };
 }
 
 test('answers 202 when the model has no reply after 8 s', async (context) => {
@@ -108,6 +116,14 @@ test('reclaims a failed request on Retry', async (context) => {
   await postQuestion(athlete);
 
   assert.deepEqual(await listMessageTexts(athlete), ['Hello', 'Fast']);
+});
+
+test('answers a poll with a failure once the working instance has shut down', async (context) => {
+  const { athlete, closeSlowServer } = await startSlowRequest(context);
+
+  await closeSlowServer();
+
+  assert.equal((await pollRequest(athlete)).json().error.code, 'model_unavailable');
 });
 
 test('answers a poll with a timeout once the claim has expired', async (context) => {

@@ -1,6 +1,14 @@
 import pg from 'pg';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+const TIMEOUTS_MS = {
+  connectionTimeoutMillis: 5000,
+  lock_timeout: 5000,
+  statement_timeout: 8000,
+  // Measured by pg itself, for a database that has gone silent.
+  query_timeout: 9000,
+  // Frees the locks of a server instance that froze in a transaction.
+  idle_in_transaction_session_timeout: 10_000,
+};
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 
 function createTypeParsers() {
@@ -13,11 +21,12 @@ function createTypeParsers() {
   return types;
 }
 
-export function createPool(databaseUrl) {
+export function createPool(databaseUrl, timeoutsMs) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
+    ...TIMEOUTS_MS,
+    ...timeoutsMs,
   });
   // A dropped connection emits 'error', which ends the process if nothing listens. The pool
   // discards that client, and a query that was using it rejects with the same error.

@@ -1,29 +1,56 @@
+import AsyncLock from 'async-lock';
 import { lockUser } from '../account/userRepository.js';
 import { createAccountDeletedError } from '../http/errors.js';
+import { createRateLimitError } from '../http/rateLimits.js';
+import { isDatabaseUnavailable } from './databaseErrors.js';
+
+// Twice an account's concurrent requests, so only a client that abandons requests can fill it.
+const MAX_WAITING_TRANSACTION_COUNT = 20;
+
+const userLock = new AsyncLock({ maxPending: MAX_WAITING_TRANSACTION_COUNT });
+
+/** Returns whether the connection can be used again. */
+async function rollBackTransaction(client) {
+  try {
+    await client.query('ROLLBACK');
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 export async function withTransaction(pool, runQueries) {
   const client = await pool.connect();
+  let isBroken = false;
   try {
     await client.query('BEGIN');
     const result = await runQueries(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // A ROLLBACK would wait behind an unanswered query. Closing the connection rolls back too.
+    isBroken = isDatabaseUnavailable(error) || !(await rollBackTransaction(client));
     throw error;
   } finally {
-    client.release();
+    client.release(isBroken);
   }
 }
 
 /**
  * Calls `runQueries(client, user)` in a transaction that holds the lock on the user's row, so
- * that one user's writes run one at a time on all server instances.
+ * that one user's writes run one at a time on all server instances. They first wait in memory, so
+ * that one user holds at most one of this instance's connections.
  */
-export function withUserTransaction(pool, userId, runQueries) {
-  return withTransaction(pool, async (client) => {
+export async function withUserTransaction(pool, userId, runQueries) {
+  async function runLockedQueries(client) {
     const user = await lockUser(client, userId);
     if (!user) throw createAccountDeletedError();
     return runQueries(client, user);
-  });
+  }
+
+  try {
+    return await userLock.acquire(userId, () => withTransaction(pool, runLockedQueries));
+  } catch (error) {
+    throw error instanceof AsyncLock.AsyncLockMaxPendingError ? createRateLimitError() : error;
+  }
 }

@@ -10,12 +10,35 @@ test('answers ok without a token', async () => {
   assert.deepEqual(response.json(), { status: 'ok' });
 });
 
+function createApiWithQuery(query) {
+  return createTestApi({ pool: { query }, config: { logLevel: 'silent' } });
+}
+
+function rejectQuery() {
+  return Promise.reject(new Error('connection lost'));
+}
+
 test('answers 503 when the database fails', async () => {
-  const api = await createTestApi({
-    pool: { query: () => Promise.reject(new Error('connection lost')) },
-  });
+  const api = await createApiWithQuery(rejectQuery);
 
   const response = await api.server.inject('/health');
 
   assert.equal(response.statusCode, 503);
+});
+
+test('answers 503 when the database is silent', async () => {
+  const api = await createApiWithQuery(() => new Promise(() => {}));
+
+  const response = await api.server.inject('/health');
+
+  assert.equal(response.statusCode, 503);
+});
+
+test('logs the cause of a failure', async (context) => {
+  const api = await createApiWithQuery(rejectQuery);
+  const logSpy = context.mock.method(api.server.log, 'error');
+
+  await api.server.inject('/health');
+
+  assert.match(logSpy.mock.calls[0].arguments[0].stack, /connection lost/);
 });

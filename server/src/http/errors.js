@@ -1,4 +1,5 @@
 import { AppError } from '@kilomile/domain';
+import { isDatabaseUnavailable } from '../database/databaseErrors.js';
 
 /** An AppError with an HTTP status. A plain AppError answers 400. */
 export class HttpError extends AppError {
@@ -17,6 +18,10 @@ export function createAccountDeletedError() {
   return new HttpError(401, 'account_deleted', 'This account has been deleted.');
 }
 
+export function createDatabaseUnavailableError() {
+  return new HttpError(503, 'database_unavailable', 'Kilomile isn’t available right now.');
+}
+
 export function describeError(error) {
   if (error instanceof AppError)
     return { statusCode: error.statusCode ?? 400, code: error.code, message: error.message };
@@ -24,6 +29,7 @@ export function describeError(error) {
     return { statusCode: 413, code: 'too_large', message: 'That is too large to send.' };
   if (error.statusCode < 500)
     return { statusCode: error.statusCode, code: 'bad_request', message: error.message };
+  if (isDatabaseUnavailable(error)) return describeError(createDatabaseUnavailableError());
   return { statusCode: 500, code: 'server_error', message: 'Something went wrong on our side.' };
 }
 
@@ -36,8 +42,11 @@ export function sendError(error, request, reply) {
   const { statusCode, code, message } = describeError(error);
   if (statusCode >= 500) logError(request.log, error, 'request failed');
   if (error.retryAfterSec) reply.header('retry-after', error.retryAfterSec);
+  // A stream that fails before its first byte has already set its own type and encoding.
   return reply
     .status(statusCode)
+    .type('application/json')
+    .removeHeader('content-encoding')
     .header('x-request-id', request.id)
     .send({ error: { code, message }, requestId: request.id });
 }

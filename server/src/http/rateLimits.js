@@ -8,7 +8,7 @@ function formatDelay(delaySec) {
   return formatCount(Math.ceil(delaySec / SEC_PER_HOUR), 'hour');
 }
 
-export function createRateLimitError(delayMs) {
+export function createRateLimitError(delayMs = 0) {
   const retryAfterSec = Math.max(1, Math.ceil(delayMs / 1000));
   const message = `Too many tries. Try again in ${formatDelay(retryAfterSec)}.`;
   return new HttpError(429, 'rate_limited', message, { retryAfterSec });

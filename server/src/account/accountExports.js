@@ -1,0 +1,85 @@
+import { PROFILE_ID, buildTrainingLog } from '@kilomile/domain';
+import { stringify } from 'csv-stringify/sync';
+import { listPurchases } from '../billing/purchaseRepository.js';
+import { withUserTransaction } from '../database/transactions.js';
+import { loadRecords } from '../records/recordStorage.js';
+import { REPOSITORIES_BY_TYPE } from '../records/repositoriesByType.js';
+import { listRecordKeysAfter, listTrainingEntriesAfter } from './accountDataRepository.js';
+
+const PAGE_SIZE = 500;
+
+/**
+ * Yields `{ entries, records }` for each page of `listEntries(client, { lastEntry, limit })`, the
+ * last of which may be empty. Each page has its own transaction, so that a slow reader holds
+ * neither a connection nor the user's lock.
+ */
+async function* readPages(pool, userId, { listEntries, listKeys }) {
+  let lastEntry;
+  do {
+    const page = await withUserTransaction(pool, userId, async (client) => {
+      const entries = await listEntries(client, { lastEntry, limit: PAGE_SIZE });
+      return { entries, records: await loadRecords(client, userId, listKeys(entries)) };
+    });
+    yield page;
+    lastEntry = page.entries[PAGE_SIZE - 1];
+  } while (lastEntry);
+}
+
+async function* exportRecordArray(pool, userId, type) {
+  const pages = readPages(pool, userId, {
+    listEntries: (client, range) => listRecordKeysAfter(client, userId, { type, ...range }),
+    listKeys: (entries) => entries,
+  });
+  let separator = '';
+
+  yield '[';
+  for await (const { entries, records } of pages) {
+    if (entries.length === 0) break;
+    yield separator + entries.map(({ id }) => JSON.stringify(records[type][id])).join(',');
+    separator = ',';
+  }
+  yield ']';
+}
+
+/** Yields the JSON text of `{ exportedAt, records, storePurchases }` in parts. */
+export async function* exportAccount(pool, { userId, now }) {
+  yield `{"exportedAt":${JSON.stringify(now)},"records":{`;
+  for (const [index, type] of Object.keys(REPOSITORIES_BY_TYPE).entries()) {
+    yield `${index === 0 ? '' : ','}"${type}":`;
+    yield* exportRecordArray(pool, userId, type);
+  }
+  yield `},"storePurchases":${JSON.stringify(await listPurchases(pool, userId))}}`;
+}
+
+function listTrainingKeys({ type, id, sessionId }) {
+  return [
+    { type, id },
+    { type: 'session', id: sessionId },
+  ];
+}
+
+/** Yields the training log's CSV text in parts. */
+export async function* exportTrainingLog(pool, userId) {
+  const { profile } = await loadRecords(pool, userId, [{ type: 'profile', id: PROFILE_ID }]);
+  const pages = readPages(pool, userId, {
+    listEntries: (client, range) => listTrainingEntriesAfter(client, userId, range),
+    listKeys: (entries) => entries.flatMap(listTrainingKeys),
+  });
+  let isFirstPage = true;
+
+  for await (const { records } of pages) {
+    const { headersByField, rows } = buildTrainingLog({
+      sessions: Object.values(records.session),
+      setLogs: Object.values(records.setLog),
+      units: profile[PROFILE_ID],
+    });
+    yield stringify(rows, {
+      header: isFirstPage,
+      columns: headersByField,
+      // A spreadsheet runs a cell that starts with =, +, - or @, and may also split on ; or a tab.
+      escape_formulas: true,
+      quoted_match: /[;\t]/,
+    });
+    isFirstPage = false;
+  }
+}
