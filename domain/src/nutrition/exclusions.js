@@ -1,5 +1,5 @@
 import { findFood } from '../catalog/foods/index.js';
-import { isSameFood } from '../catalog/foods/purchasing.js';
+import { getBaseFoodId } from '../catalog/foods/variants.js';
 
 /** Returns those of `dietExclusions` that the catalog `food` breaks. */
 export function listBrokenExclusions(food, dietExclusions = []) {
@@ -13,17 +13,18 @@ export function listItemExclusions(item, dietExclusions) {
 }
 
 export function isFoodDisliked(food, dislikedFoodIds = []) {
-  return dislikedFoodIds.some((foodId) => isSameFood(foodId, food.id));
+  return dislikedFoodIds.some((foodId) => getBaseFoodId(foodId) === getBaseFoodId(food.id));
 }
 
 export function toggleDislikedFood(food, dislikedFoodIds) {
   if (!isFoodDisliked(food, dislikedFoodIds)) return [...dislikedFoodIds, food.id];
-  return dislikedFoodIds.filter((foodId) => !isSameFood(foodId, food.id));
+  return dislikedFoodIds.filter((foodId) => getBaseFoodId(foodId) !== getBaseFoodId(food.id));
 }
 
-/** The second argument is a profile, or those two of its fields. */
+/** Returns whether a menu may hold `food`. The second argument is a profile, or part of one. */
 export function isFoodAllowed(food, { dietExclusions, dislikedFoodIds }) {
   return (
+    !food.hasUnknownAllergens &&
     listBrokenExclusions(food, dietExclusions).length === 0 &&
     !isFoodDisliked(food, dislikedFoodIds)
   );

@@ -1,15 +1,17 @@
 import { findFood } from '../catalog/foods/index.js';
 import { MAX_ITEM_GRAMS } from './mealItems.js';
 
-const ABBREVIATED_LABELS = ['tbsp', 'tsp'];
+const ABBREVIATED_LABELS = ['tbsp', 'tsp', 'fl oz'];
 
 function pluralizeLabel(label) {
   if (ABBREVIATED_LABELS.includes(label)) return label;
-  return /(ch|tomato)$/.test(label) ? `${label}es` : `${label}s`;
+  if (/[^aeou]y$/.test(label)) return `${label.slice(0, -1)}ies`;
+  return /(ch|ss|ato)$/.test(label) ? `${label}es` : `${label}s`;
 }
 
-/** `count` must be a multiple of 0.5. */
-export function formatPortionCount(count, { label }) {
+/** `portionCount` must be a multiple of 0.5. A portion of "8 pieces" has a `unitCount` of 8. */
+export function formatPortionCount(portionCount, { label, unitCount = 1 }) {
+  const count = portionCount * unitCount;
   const wholeText = count < 1 ? '' : Math.floor(count);
   const halfText = Number.isInteger(count) ? '' : '½';
   return `${wholeText}${halfText} ${count > 1 ? pluralizeLabel(label) : label}`;

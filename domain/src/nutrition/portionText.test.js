@@ -18,3 +18,15 @@ for (const [foodId, grams, expected] of COUNT_CASES) {
 test('gives an abbreviated measure no plural', () => {
   assert.equal(formatPortionCount(2, { label: 'tbsp' }), '2 tbsp');
 });
+
+for (const [count, portion, expected] of [
+  [1, { label: 'fl oz', unitCount: 16 }, '16 fl oz'],
+  [0.5, { label: 'piece', unitCount: 8 }, '4 pieces'],
+  [0.5, { label: 'slice', unitCount: 2 }, '1 slice'],
+  [2, { label: 'patty' }, '2 patties'],
+  [2, { label: 'glass' }, '2 glasses'],
+]) {
+  test(`formats a portion as ${expected}`, () => {
+    assert.equal(formatPortionCount(count, portion), expected);
+  });
+}

@@ -3,7 +3,7 @@ import { isLookalikeWord } from './lookalikeWords.js';
 import { listWordForms } from './words.js';
 
 // The shorter a word, the likelier that one edit makes another real word, as with coke and cake.
-const MIN_LENGTHS = { transposition: 4, omission: 5, keySlip: 5, vowel: 6, fuse: 8 };
+const MIN_LENGTHS = { transposition: 4, omission: 5, keySlip: 6, vowel: 6, fuse: 8 };
 const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 const VOWELS = 'aeiouy';
 // Allows two wrong letters in eight.

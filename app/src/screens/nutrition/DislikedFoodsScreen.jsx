@@ -1,4 +1,4 @@
-import { FOOD_GROUP_LABELS, searchFoods } from '@kilomile/domain';
+import { FOOD_GROUP_LABELS, searchMenuFoods } from '@kilomile/domain';
 import { useState } from 'react';
 import {
   EmptyState,
@@ -18,7 +18,7 @@ export function DislikedFoodsScreen() {
   const { dislikedFoods } = useDislikedFoods();
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  const foods = isSearching ? searchFoods(query).slice(0, MAX_RESULT_COUNT) : dislikedFoods;
+  const foods = isSearching ? searchMenuFoods(query).slice(0, MAX_RESULT_COUNT) : dislikedFoods;
   const emptyState = isSearching
     ? { illustration: 'search', title: 'No such food', message: 'Try a simpler word.' }
     : {

@@ -1,4 +1,4 @@
-import { searchFoods } from '../../catalog/foods/index.js';
+import { searchFoods, searchMenuFoods } from '../../catalog/foods/index.js';
 import { formatNumber } from '../../numbers/numberText.js';
 import { isFoodAllowed, listBrokenExclusions } from '../../nutrition/exclusions.js';
 import { getPortionRange } from '../../nutrition/mealChanges.js';
@@ -34,17 +34,20 @@ function describeExclusion(food, profile) {
   return `I can’t use ${formatFoodName(food.name)}, because ${reason}. Nothing has changed.`;
 }
 
+function describeUnknownFood(name) {
+  return searchFoods(name).length > 0
+    ? `I don’t know everything that goes into “${name}”, so I can’t plan with it and nothing has changed. You can log it from the meal on the Nutrition tab.`
+    : `I don’t have figures for “${name}”, so nothing has changed. You can add it to the meal as your own food.`;
+}
+
 /**
  * Returns the allowed catalog `food` that `intent[field]` names and its requested `grams` (undefined
  * for a usual portion), or else the `reply` that says why not.
  */
 export function resolveNewFood({ profile }, intent, field) {
   const name = intent[field];
-  const matches = narrowMatches(searchFoods(name), name);
-  if (matches.length === 0) {
-    const text = `I don’t have figures for “${name}”, so nothing has changed. You can add it to the meal as your own food.`;
-    return { reply: createReply(text) };
-  }
+  const matches = narrowMatches(searchMenuFoods(name), name);
+  if (matches.length === 0) return { reply: createReply(describeUnknownFood(name)) };
 
   const foods = matches.filter((food) => isFoodAllowed(food, profile));
   if (foods.length === 0) return { reply: createReply(describeExclusion(matches[0], profile)) };

@@ -66,6 +66,11 @@ const REFUSED_SWAPS = [
     /don’t have figures for “unicorn steak”, so nothing has changed/,
   ],
   [
+    'a food with unknown allergens',
+    { replacement: 'pad thai' },
+    /^I don’t know everything that goes into “pad thai”/,
+  ],
+  [
     'an excluded food',
     { replacement: 'prawns' },
     /^I can’t use shrimp, because you leave out shellfish. Nothing has changed/,

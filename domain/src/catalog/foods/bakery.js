@@ -3,7 +3,14 @@ import { defineFood } from './defineFood.js';
 export const BAKERY_FOODS = [
   defineFood('whole-wheat-bread', 'Whole-wheat bread', {
     usda: ['18075', 252, 12.45, 42.71, 3.5, 6],
-    aliases: ['bread', 'toast', 'wholemeal bread'],
+    aliases: [
+      'bread',
+      'toast',
+      'wholemeal bread',
+      'brown bread',
+      'wheat toast',
+      'whole grain bread',
+    ],
     tags: ['gluten'],
     portions: { slice: 35 },
     portionStep: 1,
@@ -16,7 +23,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('sourdough-bread', 'Sourdough bread', {
     usda: ['18029', 272, 10.75, 51.88, 2.42, 2.2],
-    aliases: ['baguette', 'french bread'],
+    aliases: ['baguette', 'french bread', 'sourdough toast'],
     tags: ['gluten'],
     portions: { slice: 45 },
     portionStep: 1,
@@ -112,7 +119,6 @@ export const BAKERY_FOODS = [
   }),
   defineFood('danish-pastry', 'Danish pastry', {
     usda: ['18244', 403, 7, 44.6, 22.4, 1.3],
-    aliases: ['cinnamon roll'],
     tags: ['gluten', 'dairy', 'egg', 'soy', 'treeNut'],
     portions: { piece: 65 },
   }),

@@ -15,6 +15,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('boiled-egg', 'Boiled egg', {
     usda: ['01129', 155, 12.58, 1.12, 10.61, 0],
+    aliases: ['poached egg', 'hard boiled egg', 'soft boiled egg'],
     tags: ['egg'],
     portions: { egg: 50 },
     portionStep: 1,
@@ -40,6 +41,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('whole-milk', 'Whole milk', {
     usda: ['01077', 61, 3.15, 4.8, 3.25, 0],
+    aliases: ['full cream milk', 'full fat milk'],
     tags: ['dairy'],
     portions: { cup: 244 },
   }),
@@ -66,7 +68,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('yogurt', 'Yogurt, plain', {
     usda: ['01116', 61, 3.47, 4.66, 3.25, 0],
-    aliases: ['yoghurt', 'natural yogurt'],
+    aliases: ['yoghurt', 'natural yogurt', 'dahi', 'curd'],
     tags: ['dairy'],
     portions: { pot: 170 },
   }),
@@ -98,7 +100,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('cheddar', 'Cheddar', {
     usda: ['01009', 404, 22.87, 3.09, 33.31, 0],
-    aliases: ['cheese', 'cheddar cheese'],
+    aliases: ['cheese', 'cheddar cheese', 'tasty cheese'],
     tags: ['dairy'],
     portions: { slice: 28 },
   }),

@@ -1,5 +1,9 @@
 const NDB_NUMBER_LENGTH = 5;
 
+export function isNdbNumber(usdaCode) {
+  return usdaCode.length === NDB_NUMBER_LENGTH;
+}
+
 /**
  * usda                 [code, kcal, protein, carbs, fat, fibre], per 100 g. The code is an NDB
  *                      number of USDA SR28 (5 digits) or a food code of USDA FNDDS (8 digits)
@@ -8,18 +12,16 @@ const NDB_NUMBER_LENGTH = 5;
  * portionStep          for a food that is counted and not weighed: 1, or 0.5 if halves are usual
  * purchaseFoodId       the raw or dry food that one buys to make a cooked one
  * isIngredientOnly     for a dry or raw food that is never served as it is
- * hasUnknownAllergens  for a food that is logged and never planned, because `tags` is incomplete
  */
 export function defineFood(id, name, details) {
   const [usdaCode, kcal, proteinG, carbsG, fatG, fibreG] = details.usda;
-  const isNdbNumber = usdaCode.length === NDB_NUMBER_LENGTH;
   return {
     id,
     name,
     aliases: details.aliases ?? [],
     tags: details.tags ?? [],
-    ndbNumber: isNdbNumber ? usdaCode : null,
-    fnddsCode: isNdbNumber ? null : usdaCode,
+    ndbNumber: isNdbNumber(usdaCode) ? usdaCode : null,
+    fnddsCode: isNdbNumber(usdaCode) ? null : usdaCode,
     kcal,
     proteinG,
     carbsG,
@@ -29,6 +31,6 @@ export function defineFood(id, name, details) {
     portionStep: details.portionStep ?? null,
     purchaseFoodId: details.purchaseFoodId ?? null,
     isIngredientOnly: details.isIngredientOnly ?? false,
-    hasUnknownAllergens: details.hasUnknownAllergens ?? false,
+    hasUnknownAllergens: false,
   };
 }

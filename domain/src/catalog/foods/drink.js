@@ -7,7 +7,7 @@ export const DRINK_FOODS = [
   }),
   defineFood('coffee', 'Coffee, black', {
     usda: ['14209', 1, 0.12, 0, 0.02, 0],
-    aliases: ['americano'],
+    aliases: ['americano', 'black coffee', 'long black', 'filter coffee'],
     portions: { cup: 237 },
   }),
   defineFood('espresso', 'Espresso', {
@@ -16,11 +16,12 @@ export const DRINK_FOODS = [
   }),
   defineFood('tea', 'Tea', {
     usda: ['14355', 1, 0, 0.3, 0, 0],
-    aliases: ['black tea'],
+    aliases: ['black tea', 'english breakfast tea', 'earl grey'],
     portions: { cup: 237 },
   }),
   defineFood('green-tea', 'Green tea', {
     usda: ['14278', 1, 0.22, 0, 0, 0],
+    aliases: ['matcha'],
     portions: { cup: 245 },
   }),
   defineFood('hot-chocolate', 'Hot chocolate', {
@@ -31,7 +32,7 @@ export const DRINK_FOODS = [
   }),
   defineFood('orange-juice', 'Orange juice', {
     usda: ['09206', 45, 0.7, 10.4, 0.2, 0.2],
-    aliases: ['juice'],
+    aliases: ['juice', 'oj'],
     portions: { cup: 248 },
   }),
   defineFood('apple-juice', 'Apple juice', {
@@ -67,11 +68,12 @@ export const DRINK_FOODS = [
   }),
   defineFood('cola', 'Cola', {
     usda: ['14148', 42, 0, 10.36, 0.25, 0],
-    aliases: ['soda', 'soft drink'],
+    aliases: ['soda', 'soft drink', 'coke', 'coca cola', 'pepsi', 'thums up', 'pop'],
     portions: { can: 370 },
   }),
   defineFood('diet-cola', 'Diet cola', {
     usda: ['14416', 2, 0.11, 0.29, 0.03, 0],
+    aliases: ['diet coke', 'coke zero', 'pepsi max', 'diet pepsi', 'diet soda'],
     portions: { can: 355 },
   }),
   defineFood('lemonade', 'Lemonade', {
@@ -85,21 +87,23 @@ export const DRINK_FOODS = [
   }),
   defineFood('energy-drink', 'Energy drink', {
     usda: ['14154', 43, 0.46, 10.23, 0, 0],
+    aliases: ['red bull'],
     portions: { can: 258 },
   }),
   defineFood('beer', 'Beer', {
     usda: ['14003', 43, 0.46, 3.55, 0, 0],
-    aliases: ['lager'],
+    aliases: ['lager', 'stout', 'guinness', 'ale', 'corona', 'heineken', 'budweiser'],
     tags: ['gluten'],
     portions: { can: 356, pint: 475 },
   }),
   defineFood('red-wine', 'Red wine', {
     usda: ['14096', 85, 0.07, 2.61, 0, 0],
-    aliases: ['wine'],
+    aliases: ['wine', 'merlot', 'cabernet', 'pinot noir', 'shiraz'],
     portions: { serving: 147 },
   }),
   defineFood('white-wine', 'White wine', {
     usda: ['14106', 82, 0.07, 2.6, 0, 0],
+    aliases: ['chardonnay', 'sauvignon blanc', 'pinot grigio'],
     portions: { serving: 147 },
   }),
   defineFood('spirits', 'Spirits', {

@@ -51,12 +51,12 @@ export const FRUIT_FOODS = [
   }),
   defineFood('strawberries', 'Strawberries', {
     usda: ['09316', 32, 0.67, 7.68, 0.3, 2],
-    aliases: ['strawberry'],
+    aliases: ['strawberry', 'berries'],
     portions: { cup: 152 },
   }),
   defineFood('blueberries', 'Blueberries', {
     usda: ['09050', 57, 0.74, 14.49, 0.33, 2.4],
-    aliases: ['blueberry', 'berries'],
+    aliases: ['blueberry'],
     portions: { cup: 148 },
   }),
   defineFood('raspberries', 'Raspberries', {

@@ -1,3 +1,4 @@
+import { createLazyArray } from '../../collections/lazyArray.js';
 import { createCatalogSearch } from '../../search/catalogSearch.js';
 import { BAKERY_FOODS } from './bakery.js';
 import { DAIRY_FOODS } from './dairy.js';
@@ -5,15 +6,21 @@ import { DRINK_FOODS } from './drink.js';
 import { FAT_FOODS } from './fat.js';
 import { FRUIT_FOODS } from './fruit.js';
 import { GRAIN_FOODS } from './grain.js';
+import { LOGGING_FOOD_ID_PREFIX } from './logging/foodTable.js';
+import { createLoggingFoods } from './logging/index.js';
 import { MEAT_FOODS } from './meat.js';
 import { NUT_FOODS } from './nut.js';
 import { PANTRY_FOODS } from './pantry.js';
 import { PLANT_PROTEIN_FOODS } from './plantProtein.js';
 import { PREPARED_FOODS } from './prepared.js';
 import { SEAFOOD_FOODS } from './seafood.js';
+import { FOOD_SEARCH_OPTIONS } from './searchOptions.js';
 import { SNACK_FOODS } from './snack.js';
 import { SUPPLEMENT_FOODS } from './supplement.js';
 import { VEGETABLE_FOODS } from './vegetable.js';
+
+const PART_SEPARATOR = / (?:and|with|on|&) | (?=toast$)/i;
+const MAX_PART_COUNT = 3;
 
 /** In the order of a walk through a shop. */
 export const FOOD_GROUP_LABELS = {
@@ -52,14 +59,36 @@ const FOODS_BY_GROUP = {
   prepared: PREPARED_FOODS,
 };
 
-export const FOODS = Object.entries(FOODS_BY_GROUP).flatMap(([group, foods]) =>
+// The foods whose tags are complete, so that a menu can hold them.
+const MENU_FOODS = Object.entries(FOODS_BY_GROUP).flatMap(([group, foods]) =>
   foods.map((food) => ({ ...food, group })),
 );
 
-const FOODS_BY_ID = new Map(FOODS.map((food) => [food.id, food]));
+// The app evaluates this module at start-up, and most starts need no logging food.
+export const FOODS = createLazyArray(() => [...MENU_FOODS, ...createLoggingFoods()]);
 
-export function findFood(foodId) {
-  return FOODS_BY_ID.get(foodId);
+function indexById(foods) {
+  return new Map(foods.map((food) => [food.id, food]));
 }
 
-export const searchFoods = createCatalogSearch(FOODS);
+const MENU_FOODS_BY_ID = indexById(MENU_FOODS);
+let allFoodsById;
+
+export function findFood(foodId) {
+  if (!foodId?.startsWith(LOGGING_FOOD_ID_PREFIX)) return MENU_FOODS_BY_ID.get(foodId);
+  allFoodsById ??= indexById(FOODS);
+  return allFoodsById.get(foodId);
+}
+
+const searchAllFoods = createCatalogSearch(FOODS, FOOD_SEARCH_OPTIONS);
+export const searchMenuFoods = createCatalogSearch(MENU_FOODS, FOOD_SEARCH_OPTIONS);
+
+/** A combination that is no food of its own, such as "beans on toast", finds each of its parts. */
+export function searchFoods(query) {
+  const foods = searchAllFoods(query);
+  const parts = query.trim().split(PART_SEPARATOR, MAX_PART_COUNT);
+  if (foods.length > 0 || parts.length === 1) return foods;
+
+  const partFoods = parts.map((part) => searchAllFoods(part)[0]);
+  return partFoods.every(Boolean) ? [...new Set(partFoods)] : [];
+}

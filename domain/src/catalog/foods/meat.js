@@ -95,7 +95,7 @@ export const MEAT_FOODS = [
   }),
   defineFood('lean-ground-beef-cooked', 'Lean ground beef, cooked', {
     usda: ['23560', 193, 29.17, 0, 7.58, 0],
-    aliases: ['beef', 'beef mince', 'minced beef'],
+    aliases: ['beef', 'beef mince', 'minced beef', 'ground beef'],
     tags: ['meat'],
     portions: { serving: 85 },
     purchaseFoodId: 'lean-ground-beef-raw',

@@ -129,6 +129,7 @@ export const PANTRY_FOODS = [
   }),
   defineFood('chocolate-hazelnut-spread', 'Chocolate hazelnut spread', {
     usda: ['19125', 541, 5.41, 62.16, 29.73, 5.4],
+    aliases: ['nutella'],
     tags: ['treeNut', 'dairy', 'soy'],
     portions: { tbsp: 19 },
   }),

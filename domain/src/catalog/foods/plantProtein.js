@@ -72,7 +72,7 @@ export const PLANT_PROTEIN_FOODS = [
   }),
   defineFood('chickpeas-cooked', 'Chickpeas, cooked', {
     usda: ['16057', 164, 8.86, 27.42, 2.59, 7.6],
-    aliases: ['garbanzo beans'],
+    aliases: ['garbanzo beans', 'chana'],
     portions: { cup: 164 },
     purchaseFoodId: 'chickpeas-dry',
   }),

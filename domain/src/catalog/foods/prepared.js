@@ -30,17 +30,19 @@ export const PREPARED_FOODS = [
   }),
   defineFood('french-fries', 'French fries', {
     usda: ['21138', 312, 3.43, 41.44, 14.73, 3.8],
-    aliases: ['fries', 'chips'],
+    aliases: ['fries', 'chips', 'mcdonalds fries'],
     tags: ['soy', 'gluten', 'dairy'],
     portions: { 'medium serving': 117 },
   }),
   defineFood('chicken-nuggets', 'Chicken nuggets', {
     usda: ['21229', 307, 15.92, 14.93, 20.36, 0.9],
+    aliases: ['mcnuggets'],
     tags: ['meat', 'gluten', 'egg', 'soy', 'dairy'],
     portions: { nugget: 16 },
   }),
   defineFood('fried-chicken', 'Fried chicken', {
     usda: ['21469', 230, 23.51, 6.03, 12.44, 0.1],
+    aliases: ['kfc'],
     tags: ['meat', 'gluten', 'egg', 'dairy', 'soy'],
     portions: { piece: 140 },
   }),
@@ -96,6 +98,7 @@ export const PREPARED_FOODS = [
   }),
   defineFood('fried-rice', 'Fried rice', {
     usda: ['36602', 174, 4.05, 32.79, 2.96, 1.1],
+    aliases: ['egg fried rice', 'vegetable fried rice'],
     tags: ['egg', 'soy', 'gluten', 'sesame', 'shellfish'],
     portions: { cup: 137 },
   }),
@@ -116,12 +119,12 @@ export const PREPARED_FOODS = [
   }),
   defineFood('egg-roll', 'Egg roll', {
     usda: ['36601', 250, 8.28, 27.29, 11.94, 2.6],
-    aliases: ['spring roll'],
     tags: ['meat', 'pork', 'gluten', 'soy', 'egg', 'shellfish', 'sesame', 'peanut'],
     portions: { roll: 89 },
   }),
   defineFood('chili-con-carne', 'Chili con carne', {
     usda: ['22904', 107, 5.8, 13.1, 3.47, 3.3],
+    aliases: ['chili', 'beef chili'],
     tags: ['meat', 'soy', 'gluten'],
     portions: { cup: 242 },
   }),
@@ -164,6 +167,7 @@ export const PREPARED_FOODS = [
   }),
   defineFood('hash-browns', 'Hash browns', {
     usda: ['21026', 272, 2.58, 28.88, 17.04, 2.7],
+    aliases: ['hashbrowns'],
     tags: ['soy', 'gluten', 'dairy'],
     portions: { piece: 53 },
   }),
@@ -209,7 +213,6 @@ export const PREPARED_FOODS = [
   }),
   defineFood('chicken-curry', 'Chicken curry, ready meal', {
     usda: ['22989', 110, 5.9, 15.6, 3, 2.3],
-    aliases: ['curry'],
     tags: ['meat', 'fish', 'shellfish', 'gluten', 'soy', 'sesame'],
     portions: { serving: 269 },
   }),

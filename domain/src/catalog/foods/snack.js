@@ -10,6 +10,7 @@ export const SNACK_FOODS = [
   }),
   defineFood('milk-chocolate', 'Milk chocolate', {
     usda: ['19120', 535, 7.65, 59.4, 29.66, 3.4],
+    aliases: ['chocolate bar', 'dairy milk', 'cadbury', 'hersheys'],
     tags: ['dairy', 'soy'],
     portions: { bar: 44 },
   }),
@@ -69,7 +70,15 @@ export const SNACK_FOODS = [
   }),
   defineFood('gummy-sweets', 'Gummy sweets', {
     usda: ['19106', 396, 0, 98.9, 0, 0.1],
-    aliases: ['candy', 'gumdrops'],
+    aliases: [
+      'candy',
+      'gumdrops',
+      'haribo',
+      'gummy bears',
+      'lollies',
+      'jelly babies',
+      'sour patch kids',
+    ],
     tags: ['meat', 'pork'],
     portions: { piece: 4 },
   }),

@@ -17,6 +17,7 @@ export const SUPPLEMENT_FOODS = [
   }),
   defineFood('protein-bar', 'Protein bar', {
     usda: ['25067', 412, 30.34, 38.4, 15.17, 7.3],
+    aliases: ['quest bar', 'barebells', 'grenade bar'],
     tags: ['dairy', 'soy', 'peanut', 'treeNut', 'gluten'],
     portions: { bar: 60 },
   }),

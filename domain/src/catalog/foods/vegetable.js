@@ -7,6 +7,7 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('spinach', 'Spinach', {
     usda: ['11457', 23, 2.86, 3.63, 0.39, 2.2],
+    aliases: ['baby spinach', 'palak'],
     portions: { handful: 30 },
   }),
   defineFood('kale', 'Kale', {
@@ -52,6 +53,7 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('carrot', 'Carrot', {
     usda: ['11124', 41, 0.93, 9.58, 0.24, 2.8],
+    aliases: ['baby carrots', 'carrot sticks'],
     portions: { carrot: 61 },
   }),
   defineFood('red-bell-pepper', 'Red bell pepper', {
@@ -203,10 +205,12 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('okra', 'Okra', {
     usda: ['11278', 33, 1.93, 7.45, 0.19, 3.2],
+    aliases: ['bhindi'],
     portions: { cup: 100 },
   }),
   defineFood('swiss-chard', 'Swiss chard', {
     usda: ['11147', 19, 1.8, 3.74, 0.2, 1.6],
+    aliases: ['silverbeet'],
     portions: { cup: 36 },
   }),
   defineFood('bean-sprouts', 'Bean sprouts', {
