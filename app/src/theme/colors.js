@@ -40,6 +40,12 @@ export const DARK_COLORS = {
   freeze: '#67e8f9',
   successFill: '#10b981',
   onSuccessFill: '#052e22',
+  figureBody: '#dbe4f3',
+  figureFarSide: '#7f8ea8',
+  figureMuscle: '#60a5fa',
+  figureLoad: '#fbbf24',
+  figureFrame: '#4c5b78',
+  figureOutline: '#192134',
 };
 
 export const LIGHT_COLORS = {
@@ -60,6 +66,12 @@ export const LIGHT_COLORS = {
   freeze: '#0e6a82',
   successFill: '#047857',
   onSuccessFill: '#ffffff',
+  figureBody: '#475569',
+  figureFarSide: '#8794aa',
+  figureMuscle: '#3b82f6',
+  figureLoad: '#e98c07',
+  figureFrame: '#b0bcd0',
+  figureOutline: '#f5f7fb',
 };
 
 export const GRADIENTS = {

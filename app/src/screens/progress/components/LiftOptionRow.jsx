@@ -11,7 +11,7 @@ export function LiftOptionRow({ lift, periodId, weightUnit, isSelected, onPress 
       role="radio"
       aria-checked={isSelected}
       leading={
-        isSelected ? <CheckMark isChecked size={40} /> : <ExerciseTile exercise={lift.exercise} />
+        isSelected ? <CheckMark isChecked size={48} /> : <ExerciseTile exercise={lift.exercise} />
       }
       title={lift.exercise.name}
       subtitle={`${LIFT_MEASURE_LABELS[lift.measure]} ${formatValue(points.at(-1).value)}`}

@@ -22,7 +22,7 @@ export const ClosedExerciseCard = memo(function ClosedExerciseCard(props) {
     <Card isFlush>
       <PressableScale aria-expanded={false} onPress={() => onOpen(slot.id)} style={styles.row}>
         {isComplete ? (
-          <IconTile icon="checkmark" color="success" />
+          <IconTile icon="checkmark" color="success" size={48} />
         ) : (
           <ExerciseTile exercise={findExercise(slot.exerciseId)} />
         )}

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Row, SectionLabel } from '../../../components/index.js';
+import { AppText, Icon, MovingFigure, Row, SectionLabel } from '../../../components/index.js';
 import { RADIUS, createTint, useTheme } from '../../../theme/index.js';
 import { MuscleMap } from './MuscleMap.jsx';
 
-const MARKER_SIZE = 22;
+const MARKER_SIZE = 28;
 
 function renderLine(text, marker) {
   return (
-    <Row key={text} gap="md" align="flex-start">
+    <Row key={text} gap="md">
       {marker}
       <AppText style={styles.text}>{text}</AppText>
     </Row>
@@ -29,13 +29,15 @@ export function TechniqueGuide({ exercise }) {
 
   return (
     <>
-      <MuscleMap exercise={exercise} />
+      <MovingFigure key={exercise.id} exercise={exercise} />
       <SectionLabel>How to do it</SectionLabel>
       {exercise.steps.map((step, index) => renderLine(step, renderStepMarker(index + 1)))}
       <SectionLabel>Cues</SectionLabel>
       {exercise.cues.map((cue) => renderLine(cue, cueMarker))}
       <SectionLabel>Common mistakes</SectionLabel>
       {exercise.mistakes.map((mistake) => renderLine(mistake, mistakeMarker))}
+      <SectionLabel>Muscles</SectionLabel>
+      <MuscleMap exercise={exercise} />
     </>
   );
 }
