@@ -57,6 +57,7 @@ const MODEL_VARIABLES = {
   MODEL_API_KEY: string(),
   MODEL_CHAT: requiredTextSchema,
   MODEL_VISION: requiredTextSchema,
+  MODEL_REASONING_EFFORT: string().oneOf(['none', 'minimal', 'low', 'medium', 'high']),
   TRANSCRIPTION_URL: urlSchema,
   TRANSCRIPTION_MODEL: requiredTextSchema,
 };
@@ -122,6 +123,7 @@ export function readModelConfig(environment) {
     apiKey: variables.MODEL_API_KEY,
     chatModel: variables.MODEL_CHAT,
     visionModel: variables.MODEL_VISION,
+    reasoningEffort: variables.MODEL_REASONING_EFFORT,
     transcriptionUrl: variables.TRANSCRIPTION_URL,
     transcriptionModel: variables.TRANSCRIPTION_MODEL,
   };

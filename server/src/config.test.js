@@ -27,6 +27,7 @@ test('names every required variable of an empty environment', () => {
 });
 
 const INVALID_CASES = [
+  ['MODEL_REASONING_EFFORT', 'off', /MODEL_REASONING_EFFORT must be one of/],
   ['DATABASE_URL', '', /DATABASE_URL is missing/],
   ['AUTH_SECRET', 'short', /AUTH_SECRET must have at least 32 characters/],
   ['PORT', 'eighty', /PORT must be a number/],

@@ -14,6 +14,7 @@ import {
   createJsonArray,
   createJsonEnum,
   createJsonObject,
+  createJsonString,
 } from './jsonSchemas.js';
 
 // An intent is what the athlete asks for: a `type` and that assistant's fields. Model servers
@@ -86,16 +87,21 @@ export const INTENT_SCHEMAS = {
   }),
 };
 
+const JSON_NAME = createJsonString({ maxLength: MAX_NAME_LENGTH });
+
 const INTENT_JSON_PROPERTIES = {
   coach: {
-    exercises: createJsonArray(createJsonObject({ name: JSON_STRING, replacement: JSON_STRING })),
-    equipment: createJsonArray(createJsonEnum(EQUIPMENT)),
+    exercises: createJsonArray(
+      createJsonObject({ name: JSON_NAME, replacement: JSON_NAME }),
+      MAX_EXERCISE_COUNT,
+    ),
+    equipment: createJsonArray(createJsonEnum(EQUIPMENT), EQUIPMENT.length),
     bodyArea: createJsonEnum(AREAS),
   },
   nutrition: {
     slot: createJsonEnum(SLOTS),
-    food: JSON_STRING,
-    replacement: JSON_STRING,
+    food: JSON_NAME,
+    replacement: JSON_NAME,
     grams: JSON_NUMBER,
   },
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { parseModelReply } from './intents.js';
+import { createReplyJsonSchema, parseModelReply } from './intents.js';
 
 const UNUSABLE_OUTPUTS = {
   null: null,
@@ -23,3 +23,9 @@ for (const [name, output] of Object.entries(UNUSABLE_OUTPUTS)) {
     assert.equal(parseModelReply('nutrition', output), null);
   });
 }
+
+test('limits a model to the 12 exercises and 80 characters that a reply may have', () => {
+  const { exercises } = createReplyJsonSchema('coach').properties.intent.properties;
+
+  assert.deepEqual([exercises.maxItems, exercises.items.properties.name.maxLength], [12, 80]);
+});

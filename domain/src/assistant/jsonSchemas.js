@@ -3,12 +3,16 @@
 export const JSON_STRING = { type: 'string' };
 export const JSON_NUMBER = { type: 'number' };
 
+export function createJsonString({ minLength = 0, maxLength }) {
+  return { type: 'string', minLength, maxLength };
+}
+
 export function createJsonEnum(values) {
   return { type: 'string', enum: values };
 }
 
-export function createJsonArray(items) {
-  return { type: 'array', items };
+export function createJsonArray(items, maxItems) {
+  return { type: 'array', items, maxItems };
 }
 
 export function createJsonObject(properties) {

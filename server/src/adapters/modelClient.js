@@ -14,6 +14,7 @@ const DEFAULT_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 5000;
 const RETRYABLE_STATUSES = [429, 503];
 const UNDECODABLE_AUDIO_STATUSES = [400, 415];
+const MAX_LOGGED_BODY_LENGTH = 200;
 const MAX_REPLY_TOKENS = 700;
 const TEMPERATURE = 0.2;
 
@@ -76,6 +77,7 @@ export function createModelClient({
   apiKey,
   chatModel,
   visionModel,
+  reasoningEffort,
   transcriptionUrl,
   transcriptionModel,
   timeoutMs = MODEL_TIMEOUT_MS,
@@ -90,10 +92,11 @@ export function createModelClient({
         messages,
         temperature: TEMPERATURE,
         max_tokens: MAX_REPLY_TOKENS,
+        reasoning_effort: reasoningEffort,
         stream: false,
         response_format: {
           type: 'json_schema',
-          json_schema: { name: 'reply', schema: jsonSchema },
+          json_schema: { name: 'reply', strict: true, schema: jsonSchema },
         },
       }),
       timeoutMs,
@@ -125,7 +128,11 @@ export function createModelClient({
 
       const endpointUrl = buildEndpointUrl(transcriptionUrl, 'audio/transcriptions');
       const response = await postWithRetry(endpointUrl, { headers: authHeaders, body, timeoutMs });
-      if (UNDECODABLE_AUDIO_STATUSES.includes(response.status)) throw createNoSpeechError();
+      if (UNDECODABLE_AUDIO_STATUSES.includes(response.status)) {
+        // The body tells empty audio from an unsupported format or model. No prompt is sent to quote.
+        const reason = response.text.slice(0, MAX_LOGGED_BODY_LENGTH);
+        throw createNoSpeechError(`http_${response.status}: ${reason}`);
+      }
 
       const text = parseResponseBody(response)?.text;
       if (typeof text !== 'string') throw createInvalidReplyError('no_transcript');

@@ -38,8 +38,21 @@ test('posts a chat in the portable subset of the protocol', async (context) => {
     temperature: 0.2,
     max_tokens: 700,
     stream: false,
-    response_format: { type: 'json_schema', json_schema: { name: 'reply', schema: JSON_SCHEMA } },
+    response_format: {
+      type: 'json_schema',
+      json_schema: { name: 'reply', strict: true, schema: JSON_SCHEMA },
+    },
   });
+});
+
+test('sends the configured reasoning effort', async (context) => {
+  const { client, requests } = await connectClient(context, [GREETING], {
+    reasoningEffort: 'none',
+  });
+
+  await client.completeChat(CHAT);
+
+  assert.equal((await requests[0].json()).reasoning_effort, 'none');
 });
 
 test('parses the content of the first choice', async (context) => {
@@ -179,4 +192,12 @@ test('reports a server that has stopped as unavailable', async (context) => {
   await closeServer();
 
   await assert.rejects(client.completeChat(CHAT), { code: 'model_unavailable' });
+});
+
+test('gives the body of a refused transcription as its cause', async (context) => {
+  const { client } = await connectClient(context, [{ status: 400, body: 'unsupported format' }]);
+
+  await assert.rejects(client.transcribeAudio(AUDIO), {
+    cause: { code: 'http_400: unsupported format' },
+  });
 });

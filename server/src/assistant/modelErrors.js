@@ -1,6 +1,6 @@
 import { HttpError } from '../http/errors.js';
 
-// `causeCode` reaches the log. A model server's error body does not, because it can quote the prompt.
+// `causeCode` reaches the log. A completion's error body does not, because it can quote the prompt.
 
 export function createModelUnavailableError(causeCode) {
   const message = 'The assistant isn’t available right now.';
@@ -16,6 +16,7 @@ export function createInvalidReplyError(causeCode) {
   return new HttpError(502, 'model_invalid_reply', message, { cause: { code: causeCode } });
 }
 
-export function createNoSpeechError() {
-  return new HttpError(422, 'no_speech', 'We couldn’t make out any words. Try again, or type it.');
+export function createNoSpeechError(causeCode) {
+  const message = 'We couldn’t make out any words. Try again, or type it.';
+  return new HttpError(422, 'no_speech', message, { cause: { code: causeCode } });
 }

@@ -50,7 +50,8 @@ export function createModelRequestRunner({ pool, clock }) {
       });
     } catch (error) {
       const failure = describeError(error);
-      if (failure.statusCode >= 500) logError(log, error, 'model request failed');
+      if (failure.statusCode >= 500 || error.cause?.code)
+        logError(log, error, 'model request failed');
       await settleModelRequest(pool, claim, { status: 'failed', outcome: failure });
     }
   }
