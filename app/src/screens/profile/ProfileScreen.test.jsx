@@ -148,6 +148,23 @@ describe('targets', () => {
     expect(screen.getByText('No calorie cut under 18')).toBeOnTheScreen();
   });
 
+  test('shows the weight that the formula used', async () => {
+    await openRow('Targets', { profile: buildProfile({ weightUnit: 'lb' }) });
+
+    expect(screen.getByText(/^176.4 lb and 180 cm/)).toBeOnTheScreen();
+  });
+
+  test('links to the source of the formula', async () => {
+    const { services } = await openRow('Targets');
+    await pressControl('See the sources');
+
+    await pressControl(/^Calories at rest/, 'link');
+
+    expect(services.device.openUrl).toHaveBeenCalledWith(
+      'https://pubmed.ncbi.nlm.nih.gov/2305711/',
+    );
+  });
+
   test('offers neither Upgrade nor Generate plan to a premium athlete with a plan', async () => {
     await openRow('Targets', { hasPlan: true });
 

@@ -44,6 +44,12 @@ export function TargetsScreen({ navigation, route }) {
         Protein and fat follow your weight, and carbs fill the rest. These are estimates for healthy
         people, not medical advice. Each weigh-in updates them.
       </Note>
+      <Button
+        label="See the sources"
+        variant="text"
+        isCompact
+        onPress={() => navigation.navigate('Sources')}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { IntakeScreen } from '../intake/IntakeScreen.jsx';
+import { SourcesScreen } from '../sources/SourcesScreen.jsx';
 import { EditAnswersScreen } from './EditAnswersScreen.jsx';
 import { PaceCalculatorScreen } from './PaceCalculatorScreen.jsx';
 import { TargetsScreen } from './TargetsScreen.jsx';
@@ -15,4 +16,5 @@ export const PROFILE_ROUTES = [
   { name: 'PaceCalculator', component: PaceCalculatorScreen },
   { name: 'EditAnswers', component: EditAnswersScreen },
   { name: 'Units', component: UnitsScreen },
+  { name: 'Sources', component: SourcesScreen },
 ];

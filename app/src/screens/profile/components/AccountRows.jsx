@@ -36,6 +36,13 @@ export function AccountRows() {
           title="Your data"
           subtitle="Export everything you’ve logged"
         />
+        <RouteRow
+          routeName="Sources"
+          icon="library"
+          color="assistant"
+          title="Sources"
+          subtitle="Formulas, data and credits"
+        />
         <ListRow
           icon="phone-portrait"
           color="assistant"
