@@ -6,6 +6,7 @@ export function buildPurchase(overrides) {
   return {
     store: 'appStore',
     isActive: true,
+    isInGrace: false,
     willRenew: true,
     expiresAt: EXPIRES_AT,
     verifiedAt: '2027-01-04T09:00:00.000Z',

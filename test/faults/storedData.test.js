@@ -14,6 +14,7 @@ const RELEASES = [{ version: '1.0.0', queueLength: 24 }];
 
 // The fields that migrations add to every fixture record of a type.
 const ADDED_FIELDS_BY_TYPE = {
+  account: { premiumIsInGrace: false },
   meal: { isSkipped: false },
   profile: { dietPreset: 'omnivore', ownExclusions: [] },
 };

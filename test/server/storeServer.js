@@ -90,19 +90,22 @@ function registerPlayStoreRoutes(server, store) {
   server.post(
     `${PLAY_PATH}/subscriptions/kilomile.premium.monthly/tokens/:action`,
     options,
-    ({ params }, reply) => {
+    async ({ params }, reply) => {
       const subscription = store.subscriptionsById.get(
         params.action.match(/^(.+):acknowledge$/)[1],
       );
+      if (subscription.acknowledgementState !== 'ACKNOWLEDGEMENT_STATE_PENDING')
+        return reply.status(409).send();
       subscription.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
-      reply.status(204).send();
+      return reply.status(204).send();
     },
   );
 }
 
 /**
  * Starts both stores' APIs, as documented, on a free loopback port. A test fills
- * `subscriptionsById`, and may set `onRequest(request)` to observe, delay or fail each request.
+ * `subscriptionsById`, and may set `onRequest(request, reply)` to observe, delay, fail or answer
+ * each request.
  */
 export async function startStoreServer() {
   const server = Fastify({ forceCloseConnections: true });
@@ -112,8 +115,8 @@ export async function startStoreServer() {
     closeServer: () => server.close(),
   };
 
-  server.addHook('onRequest', async (request) => {
-    await store.onRequest?.(request);
+  server.addHook('onRequest', async (request, reply) => {
+    await store.onRequest?.(request, reply);
   });
   registerAppStoreRoutes(server, store);
   registerPlayStoreRoutes(server, store);

@@ -20,8 +20,9 @@ function throwPurchaseRefused(cause) {
  */
 export function createBilling(storeModule) {
   const { store } = storeModule;
+  const pendingVerifications = new Map();
 
-  async function verifyPurchase(account, purchaseId) {
+  async function sendPurchase(account, purchaseId) {
     const status = await account.sendRequest({
       url: '/billing/verify',
       data: { store, purchaseId },
@@ -29,6 +30,19 @@ export function createBilling(storeModule) {
     // The store delivers an unfinished purchase again, so it is finished only once the server has it.
     await storeModule.finishPurchase(purchaseId);
     return status;
+  }
+
+  // On Android the app resumes as the payment ends, so the Paywall and the resume both verify it.
+  function verifyPurchase(account, purchaseId) {
+    const key = `${account.userId}:${purchaseId}`;
+    if (!pendingVerifications.has(key)) {
+      const verification = sendPurchase(account, purchaseId);
+      pendingVerifications.set(
+        key,
+        verification.finally(() => pendingVerifications.delete(key)),
+      );
+    }
+    return pendingVerifications.get(key);
   }
 
   /** Sends this phone's purchases to the server. Never prompts the athlete. */

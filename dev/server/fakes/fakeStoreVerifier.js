@@ -30,6 +30,7 @@ export function createFakeStoreVerifier({ clock }) {
         accountId: match.groups.accountId,
         productId: PREMIUM_PRODUCT_ID,
         isActive: !endTime,
+        isInGrace: false,
         willRenew: !endTime,
         expiresAt: (endTime ?? periodEnd).toISOString(),
       };

@@ -1,6 +1,7 @@
 import { findMaxBy } from '../collections/collections.js';
 
-// A purchase is the store's last answer: `{ store, isActive, willRenew, expiresAt, verifiedAt }`.
+// A purchase is the store's last answer:
+// `{ store, isActive, isInGrace, willRenew, expiresAt, verifiedAt }`.
 
 const DAY_MS = 24 * 3_600_000;
 const RETRY_DELAY_MS = 15 * 60_000;
@@ -13,6 +14,7 @@ const FREE_STATUS = {
   premiumExpiresAt: null,
   premiumStore: null,
   premiumWillRenew: false,
+  premiumIsInGrace: false,
 };
 
 function calculateAccessEndMs({ isActive, willRenew, expiresAt }, nowMs) {
@@ -30,11 +32,14 @@ export function calculatePremiumStatus(purchases, now) {
 
   const accessEndMs = calculateAccessEndMs(latestPurchase, nowMs);
   const isPremium = accessEndMs > nowMs;
+  const isRenewalOverdue =
+    latestPurchase.isInGrace || Date.parse(latestPurchase.expiresAt) <= nowMs;
   return {
     isPremium,
     premiumExpiresAt: new Date(accessEndMs).toISOString(),
     premiumStore: latestPurchase.store,
     premiumWillRenew: isPremium && latestPurchase.willRenew,
+    premiumIsInGrace: isPremium && isRenewalOverdue,
   };
 }
 

@@ -25,6 +25,7 @@ test('prefers an active purchase to a refunded one with a later expiry', () => {
     premiumExpiresAt: '2027-02-04T09:00:00.000Z',
     premiumStore: 'playStore',
     premiumWillRenew: true,
+    premiumIsInGrace: false,
   });
 });
 
@@ -35,6 +36,12 @@ test('extends an unconfirmed renewal by three days', () => {
     calculatePremiumStatus([purchase], NOW).premiumExpiresAt,
     '2027-01-07T08:00:00.000Z',
   );
+});
+
+test('reports an unconfirmed renewal as a grace period', () => {
+  const purchase = buildPurchase({ expiresAt: '2027-01-04T08:00:00.000Z' });
+
+  assert.equal(calculatePremiumStatus([purchase], NOW).premiumIsInGrace, true);
 });
 
 test('does not extend a cancelled subscription', () => {

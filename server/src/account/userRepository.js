@@ -33,13 +33,14 @@ export async function isLastSignInNetwork(client, { email, networkHash }) {
 
 /** Also clears `plan_refreshed_on`, so that the next sync generates what a lapse left out. */
 export async function updatePremium(client, userId, status) {
-  const { isPremium, premiumExpiresAt, premiumStore = null, premiumWillRenew = false } = status;
+  const { isPremium, premiumExpiresAt, premiumStore = null } = status;
+  const { premiumWillRenew = false, premiumIsInGrace = false } = status;
   await client.query(
     `UPDATE users
      SET is_premium = $2, premium_expires_at = $3, premium_store = $4, premium_will_renew = $5,
-       plan_refreshed_on = NULL
+       premium_is_in_grace = $6, plan_refreshed_on = NULL
      WHERE id = $1`,
-    [userId, isPremium, premiumExpiresAt, premiumStore, premiumWillRenew],
+    [userId, isPremium, premiumExpiresAt, premiumStore, premiumWillRenew, premiumIsInGrace],
   );
 }
 
@@ -57,7 +58,7 @@ export const accountRepository = {
     queryRows(
       client,
       `SELECT $2::text AS id, email, created_at, is_premium, premium_expires_at, premium_store,
-         premium_will_renew
+         premium_will_renew, premium_is_in_grace
        FROM users WHERE users.id = $1`,
       [userId, ACCOUNT_ID],
     ),

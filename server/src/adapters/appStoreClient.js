@@ -1,7 +1,7 @@
 import { findMaxBy } from '@kilomile/domain';
 import { SignJWT, decodeJwt } from 'jose';
 import { createInvalidPurchaseError } from '../billing/purchaseErrors.js';
-import { requireBody, sendStoreRequest } from './storeHttp.js';
+import { parseStoreResponse, sendStoreRequest } from './storeHttp.js';
 
 const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;
@@ -24,9 +24,16 @@ function parseSubscription({ status, signedTransactionInfo, signedRenewalInfo })
     accountId: transaction.appAccountToken?.toLowerCase() || null,
     isTest: transaction.environment !== 'Production',
     isActive: status === STATUS_ACTIVE || status === STATUS_GRACE_PERIOD,
+    isInGrace: status === STATUS_GRACE_PERIOD,
     willRenew: renewal.autoRenewStatus === AUTO_RENEW_ON,
     expiresAt: new Date(transaction.revocationDate ?? periodEndMs).toISOString(),
   };
+}
+
+function parseLatestSubscription({ data }) {
+  const subscriptions = data.flatMap((group) => group.lastTransactions);
+  if (subscriptions.length === 0) throw createInvalidPurchaseError();
+  return findMaxBy(subscriptions.map(parseSubscription), ({ expiresAt }) => Date.parse(expiresAt));
 }
 
 /** A client of the App Store Server API. The app has one subscription group. */
@@ -52,11 +59,7 @@ export function createAppStoreClient({ appId, issuerId, keyId, privateKey, url, 
       if (UNKNOWN_TRANSACTION_STATUSES.includes(response.status))
         throw createInvalidPurchaseError();
 
-      const subscriptions = requireBody(response).data.flatMap((group) => group.lastTransactions);
-      if (subscriptions.length === 0) throw createInvalidPurchaseError();
-      return findMaxBy(subscriptions.map(parseSubscription), ({ expiresAt }) =>
-        Date.parse(expiresAt),
-      );
+      return parseStoreResponse(response, parseLatestSubscription);
     },
   };
 }

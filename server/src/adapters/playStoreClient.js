@@ -1,9 +1,10 @@
 import { SignJWT } from 'jose';
+import { number, object, string } from 'yup';
 import {
   createInvalidPurchaseError,
   createPendingPurchaseError,
 } from '../billing/purchaseErrors.js';
-import { requireBody, sendStoreRequest } from './storeHttp.js';
+import { parseStoreResponse, requireSuccess, sendStoreRequest } from './storeHttp.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const GRANT_TYPE = 'urn:ietf:params:oauth:grant-type:jwt-bearer';
@@ -15,6 +16,8 @@ const ACTIVE_STATES = [
   'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
   'SUBSCRIPTION_STATE_CANCELED',
 ];
+
+const grantSchema = object({ access_token: string().required(), expires_in: number().required() });
 
 function parseSubscription(subscription) {
   if (subscription.subscriptionState === 'SUBSCRIPTION_STATE_PENDING')
@@ -29,6 +32,7 @@ function parseSubscription(subscription) {
     accountId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
     isTest: Boolean(subscription.testPurchase),
     isActive,
+    isInGrace: subscription.subscriptionState === 'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
     willRenew: lineItem.autoRenewingPlan?.autoRenewEnabled === true,
     expiresAt: new Date(lineItem.expiryTime).toISOString(),
     needsAcknowledgement:
@@ -51,7 +55,8 @@ export function createPlayStoreClient({ appId, clientEmail, privateKey, url, tok
       .setExpirationTime('1h')
       .sign(privateKey);
     const body = new URLSearchParams({ grant_type: GRANT_TYPE, assertion });
-    const grant = requireBody(await sendStoreRequest(tokenUrl, { method: 'POST', body, signal }));
+    const response = await sendStoreRequest(tokenUrl, { method: 'POST', body, signal });
+    const grant = parseStoreResponse(response, (json) => grantSchema.validateSync(json));
     const lifetimeMs = (grant.expires_in - TOKEN_EXPIRY_MARGIN_SEC) * 1000;
     return { value: grant.access_token, expiresAtMs: Date.now() + lifetimeMs };
   }
@@ -62,18 +67,22 @@ export function createPlayStoreClient({ appId, clientEmail, privateKey, url, tok
     return sendStoreRequest(purchasesUrl + path, { method, headers, signal });
   }
 
-  return {
-    async fetchPurchase(purchaseToken, signal) {
-      const path = `/subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`;
-      const response = await sendAuthorizedRequest('GET', path, signal);
-      if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) throw createInvalidPurchaseError();
-      // Google answers only for a token of the `appId` in the URL.
-      return { id: purchaseToken, appId, ...parseSubscription(requireBody(response)) };
-    },
+  async function fetchPurchase(purchaseToken, signal) {
+    const path = `/subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`;
+    const response = await sendAuthorizedRequest('GET', path, signal);
+    if (UNKNOWN_TOKEN_STATUSES.includes(response.status)) throw createInvalidPurchaseError();
+    // Google answers only for a token of the `appId` in the URL.
+    return { id: purchaseToken, appId, ...parseStoreResponse(response, parseSubscription) };
+  }
 
-    async acknowledgePurchase({ id, productId }, signal) {
-      const path = `/subscriptions/${productId}/tokens/${encodeURIComponent(id)}:acknowledge`;
-      requireBody(await sendAuthorizedRequest('POST', path, signal));
-    },
-  };
+  async function acknowledgePurchase({ id, productId }, signal) {
+    const path = `/subscriptions/${productId}/tokens/${encodeURIComponent(id)}:acknowledge`;
+    const response = await sendAuthorizedRequest('POST', path, signal);
+    if (response.ok) return;
+    // Google refuses the later of two simultaneous acknowledgements.
+    const { needsAcknowledgement } = await fetchPurchase(id, signal);
+    if (needsAcknowledgement) requireSuccess(response);
+  }
+
+  return { fetchPurchase, acknowledgePurchase };
 }

@@ -1,17 +1,27 @@
 import { createStoreUnavailableError } from '../billing/purchaseErrors.js';
+import { HttpError } from '../http/errors.js';
 
-/** Resolves to `{ status, body }`, with the JSON `body` only for a 2xx status. */
+/** Resolves to `{ status, ok, text }`. */
 export async function sendStoreRequest(url, options) {
   try {
     const response = await fetch(url, options);
-    const text = await response.text();
-    return { status: response.status, body: response.ok ? JSON.parse(text || '{}') : null };
+    return { status: response.status, ok: response.ok, text: await response.text() };
   } catch (error) {
     throw createStoreUnavailableError({ code: error.cause?.code ?? error.name });
   }
 }
 
-export function requireBody({ status, body }) {
-  if (!body) throw createStoreUnavailableError({ code: `http_${status}` });
-  return body;
+export function requireSuccess({ status, ok }) {
+  if (!ok) throw createStoreUnavailableError({ code: `http_${status}` });
+}
+
+/** Returns `parseBody` of the JSON in `response`. A body that it cannot read is a store outage. */
+export function parseStoreResponse(response, parseBody) {
+  requireSuccess(response);
+  try {
+    return parseBody(JSON.parse(response.text));
+  } catch (error) {
+    if (error instanceof HttpError) throw error;
+    throw createStoreUnavailableError({ code: 'malformed_body' });
+  }
 }

@@ -5,8 +5,9 @@ import {
 import { createAppStoreClient } from './appStoreClient.js';
 import { createPlayStoreClient } from './playStoreClient.js';
 
-// A lookup and an acknowledgement together stay below the app's 10 s request timeout.
-const DEFAULT_TIMEOUT_MS = 4000;
+// A verification stays below the app's 10 s request timeout. Apple's lookup may ask production and
+// then the sandbox. Google's is followed by an acknowledgement with a timeout of its own.
+const TIMEOUTS_MS = { appStore: 8000, playStore: 4000 };
 
 /** `appStore` or `playStore` is null where the app is not sold in that store. */
 export function createStoreVerifier({
@@ -14,7 +15,7 @@ export function createStoreVerifier({
   acceptsTestPurchases,
   appStore,
   playStore,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
+  timeoutsMs = TIMEOUTS_MS,
 }) {
   const clientsByStore = {
     appStore: appStore && createAppStoreClient({ appId, ...appStore }),
@@ -28,11 +29,11 @@ export function createStoreVerifier({
 
   return {
     /**
-     * Resolves to `{ id, productId, accountId, isActive, willRenew, expiresAt }`. A Google Play
-     * purchase also has `needsAcknowledgement` and `supersededId`.
+     * Resolves to `{ id, productId, accountId, isActive, isInGrace, willRenew, expiresAt }`. A
+     * Google Play purchase also has `needsAcknowledgement` and `supersededId`.
      */
     async fetchPurchase({ store, purchaseId }) {
-      const signal = AbortSignal.timeout(timeoutMs);
+      const signal = AbortSignal.timeout(timeoutsMs[store]);
       const purchase = await getClient(store).fetchPurchase(purchaseId, signal);
       if (purchase.appId !== appId) throw createInvalidPurchaseError();
       if (purchase.isTest && !acceptsTestPurchases) throw createInvalidPurchaseError();
@@ -40,6 +41,9 @@ export function createStoreVerifier({
     },
 
     acknowledgePurchase: (purchase) =>
-      getClient(purchase.store).acknowledgePurchase(purchase, AbortSignal.timeout(timeoutMs)),
+      getClient(purchase.store).acknowledgePurchase(
+        purchase,
+        AbortSignal.timeout(timeoutsMs[purchase.store]),
+      ),
   };
 }

@@ -40,6 +40,31 @@ for (const store of ['appStore', 'playStore']) {
   });
 }
 
+for (const store of ['appStore', 'playStore']) {
+  for (const body of ['', '{}', 'null', '<html>', '{"data":[{}],"lineItems":[]}']) {
+    test(`${store}: reports a store outage for a 200 with the body "${body}"`, async () => {
+      const api = await createBillingApi({ store });
+      await api.sendPurchase();
+      api.storeServer.onRequest = (request, reply) => reply.send(body);
+
+      const response = await api.sendPurchase();
+
+      assert.equal(response.json().error.code, 'store_unavailable');
+    });
+  }
+}
+
+test('playStore: asks for an access token again after an empty grant', async () => {
+  const api = await createBillingApi({ store: 'playStore' });
+  api.storeServer.onRequest = (request, reply) => reply.send({});
+  await api.sendPurchase();
+  api.storeServer.onRequest = null;
+
+  const response = await api.sendPurchase();
+
+  assert.equal(response.json().isPremium, true);
+});
+
 const STATE_CASES = [
   ['appStore', 'a sandbox purchase', { transaction: { environment: 'Sandbox' } }, true],
   ['appStore', 'an expired subscription', { status: 2 }, false],
@@ -107,6 +132,29 @@ test('playStore: acknowledges a new purchase', async () => {
   assert.equal(subscription.acknowledgementState, 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
 });
 
+test('playStore: grants a purchase that is acknowledged after its lookup', async () => {
+  const { storeServer, setSubscription, sendPurchase } = await createBillingApi({
+    store: 'playStore',
+  });
+  storeServer.onRequest = ({ url }) =>
+    url.endsWith(':acknowledge') &&
+    setSubscription({ acknowledgementState: 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED' });
+
+  const response = await sendPurchase();
+
+  assert.equal(response.json().isPremium, true);
+});
+
+test('playStore: does not grant a purchase whose acknowledgement fails', async () => {
+  const { storeServer, sendPurchase } = await createBillingApi({ store: 'playStore' });
+  storeServer.onRequest = ({ url }, reply) =>
+    url.endsWith(':acknowledge') && reply.status(500).send();
+
+  const response = await sendPurchase();
+
+  assert.equal(response.json().error.code, 'store_unavailable');
+});
+
 test('playStore: replaces the purchase that a new token supersedes', async () => {
   const api = await createBillingApi({ store: 'playStore' });
   await api.sendPurchase();
@@ -152,7 +200,7 @@ test('moves a subscription that is bought again for another account', async () =
 });
 
 test('times out on a store that never answers', async () => {
-  const api = await createBillingApi({ verifierOptions: { timeoutMs: 20 } });
+  const api = await createBillingApi({ verifierOptions: { timeoutsMs: { appStore: 20 } } });
   api.storeServer.onRequest = () => new Promise(() => {});
 
   const response = await api.sendPurchase();

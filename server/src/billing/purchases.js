@@ -12,6 +12,7 @@ import { createInvalidPurchaseError, createOtherAccountError } from './purchaseE
 import {
   deletePurchase,
   findOwnerId,
+  isVerificationDue,
   listPurchases,
   upsertPurchase,
 } from './purchaseRepository.js';
@@ -75,11 +76,26 @@ async function refetchPurchases(dependencies, request) {
   return results.filter((result) => result.status === 'fulfilled').map((result) => result.value);
 }
 
+/**
+ * Resolves to true for one of simultaneous requests. The recalculation postpones the verification
+ * for the others, and gives them the grace period of an unconfirmed renewal meanwhile.
+ */
+function claimVerification({ pool, clock }, request) {
+  const userId = request.user.id;
+  return withUserTransaction(pool, userId, async (client) => {
+    const now = clock.getNow();
+    const isDue = await isVerificationDue(client, userId, now);
+    request.user = { ...request.user, ...(await recalculatePremium(client, userId, now)) };
+    return isDue;
+  });
+}
+
 /** Brings in renewals and refunds when a verification is due, and updates `request.user`. */
 export async function reverifyDuePurchases(dependencies, request) {
   const { pool, clock } = dependencies;
   const { id: userId, nextVerificationAt } = request.user;
   if (nextVerificationAt === null || new Date(nextVerificationAt) > clock.getNow()) return;
+  if (!(await claimVerification(dependencies, request))) return;
 
   const purchases = await refetchPurchases(dependencies, request);
   const status = await withUserTransaction(pool, userId, async (client) => {

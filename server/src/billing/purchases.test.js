@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 import { createBillingApi } from '@kilomile/test/server/billingApi.js';
+import { repeatInParallel } from '@kilomile/test/server/repeatInParallel.js';
 
 const SAME_DAY = '2027-01-04T23:00:00Z';
 const NEXT_DAY = '2027-01-05T10:00:00Z';
@@ -68,6 +69,44 @@ test('does not ask the store again within a day', async () => {
 
   assert.equal(api.storeServer.onRequest.mock.callCount(), 0);
 });
+
+test('asks the store once for simultaneous requests', async () => {
+  const api = await createSubscribedApi();
+  api.clock.setNow(NEXT_DAY);
+  api.storeServer.onRequest = mock.fn();
+
+  await repeatInParallel(10, () => api.athlete.sendRequest('GET', '/profile'));
+
+  assert.equal(api.storeServer.onRequest.mock.callCount(), 1);
+});
+
+test('keeps premium for a request that arrives while the store confirms a renewal', async () => {
+  const api = await createSubscribedApi();
+  const accounts = [];
+  api.storeServer.onRequest = async () => accounts.push(await api.syncAccountAt(AFTER_EXPIRY));
+
+  await api.syncAccountAt(AFTER_EXPIRY);
+
+  assert.deepEqual(
+    accounts.map((account) => account.isPremium),
+    [true],
+  );
+});
+
+const GRACE_SUBSCRIPTIONS = {
+  appStore: { status: 4, renewal: { gracePeriodExpiresDate: Date.parse(AFTER_EXPIRY) } },
+  playStore: { state: 'IN_GRACE_PERIOD' },
+};
+
+for (const [store, subscription] of Object.entries(GRACE_SUBSCRIPTIONS)) {
+  test(`${store}: tells the phone of a grace period`, async () => {
+    const api = await createSubscribedApi({ store, subscription });
+
+    const account = await api.syncAccountAt(SAME_DAY);
+
+    assert.equal(account.premiumIsInGrace, true);
+  });
+}
 
 test('holds no database connection while the store answers', async () => {
   const { pool, storeServer, syncAccountAt } = await createSubscribedApi();

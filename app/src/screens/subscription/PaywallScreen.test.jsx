@@ -224,6 +224,7 @@ describe('Subscription', () => {
   test.each([
     [{ isPremium: true, premiumWillRenew: true }, 'Renews on 4 January 2028'],
     [{ isPremium: true, premiumWillRenew: false }, 'Yours until 4 January 2028. It won’t renew.'],
+    [{ isPremium: true, premiumWillRenew: true, premiumIsInGrace: true }, 'Renewal pending'],
     [{ premiumExpiresAt: '2027-01-02T09:00:00.000Z' }, 'Premium ended on 2 January 2027'],
     [{}, 'Kilomile Free'],
   ])('describes the account %j as "%s"', async (accountOverrides, expectedText) => {

@@ -5,9 +5,19 @@ import { useAccount } from '../../../hooks/useRecords.js';
 import { SPACING } from '../../../theme/index.js';
 import { usePremiumEndDate } from '../usePremiumEndDate.js';
 
+function describeRenewal({ premiumWillRenew, premiumIsInGrace }, endDate) {
+  if (!premiumWillRenew)
+    return { overline: 'Active', message: `Yours until ${endDate}. It won’t renew.` };
+  if (!premiumIsInGrace) return { overline: 'Active', message: `Renews on ${endDate}` };
+  return {
+    overline: 'Renewal pending',
+    message: `The store hasn’t confirmed your payment. You keep Premium until ${endDate} while we wait.`,
+  };
+}
+
 export function StatusCard() {
   const premiumState = usePremiumState();
-  const { premiumWillRenew } = useAccount();
+  const account = useAccount();
   const endDate = usePremiumEndDate();
 
   if (premiumState === 'premium') {
@@ -15,11 +25,8 @@ export function StatusCard() {
       <HeroCard
         tone={HERO_TONES.lift}
         icon="star"
-        overline="Active"
         title="Kilomile Premium"
-        message={
-          premiumWillRenew ? `Renews on ${endDate}` : `Yours until ${endDate}. It won’t renew.`
-        }
+        {...describeRenewal(account, endDate)}
       />
     );
   }

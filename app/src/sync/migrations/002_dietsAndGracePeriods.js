@@ -39,8 +39,12 @@ async function splitIntakeDraftDiet(connection) {
   ]);
 }
 
-/** Derives `dietPreset` and `ownExclusions` from each stored `dietExclusions`. */
-export async function splitDiets(connection) {
+/** Splits each stored `dietExclusions`, and adds `premiumIsInGrace`. */
+export async function addDietsAndGracePeriods(connection) {
   await splitProfileDiet(connection);
   await splitIntakeDraftDiet(connection);
+  await connection.execAsync(
+    `UPDATE records SET value = json_insert(value, '$.premiumIsInGrace', json('false'))
+     WHERE type = 'account'`,
+  );
 }

@@ -17,3 +17,7 @@ UPDATE profiles SET own_exclusions = CASE diet_preset
   WHEN 'vegan' THEN array_remove(array_remove(array_remove(diet_exclusions, 'meat'), 'pork'), 'honey')
   ELSE array_remove(array_remove(diet_exclusions, 'meat'), 'pork')
 END;
+
+-- During a grace period, the expiry is the end of that period and not a renewal date.
+ALTER TABLE store_purchases ADD COLUMN is_in_grace boolean NOT NULL DEFAULT false;
+ALTER TABLE users ADD COLUMN premium_is_in_grace boolean NOT NULL DEFAULT false;
