@@ -9,6 +9,7 @@ import { registerBillingRoutes } from './billing/billingRoutes.js';
 import { reverifyDuePurchases } from './billing/purchases.js';
 import { registerHealthRoutes } from './health/healthRoutes.js';
 import { createAccountLimit } from './http/accountLimits.js';
+import { requireCurrentApp } from './http/appVersion.js';
 import { rejectUnknownRoute, sendError } from './http/errors.js';
 import { registerMenuRoutes } from './nutrition/menuRoutes.js';
 import { registerPlanRoutes } from './plan/planRoutes.js';
@@ -66,6 +67,7 @@ export function buildServer(dependencies) {
   server.addHook('onRequest', async (request, reply) => {
     reply.header('x-request-id', request.id).header('cache-control', 'no-store');
   });
+  server.addHook('preParsing', requireCurrentApp);
   // Every route needs a session token unless it sets `config.isPublic`.
   server.addHook('preParsing', async (request, reply) => {
     if (request.is404 || request.routeOptions.config.isPublic) return;

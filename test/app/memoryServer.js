@@ -49,7 +49,12 @@ export function createMemoryServer({ clock, network }) {
       return records.profile[PROFILE_ID];
     },
     async 'POST /sync'({ cursor, operations }) {
-      const batch = await applyBatch({ operations, appliedIds, loadRecords: () => records });
+      const batch = await applyBatch({
+        operations,
+        appliedIds,
+        loadRecords: () => records,
+        now: clock.getNow(),
+      });
       saveChanges(batch.changes);
       appliedIds.push(...batch.appliedOperations.map((operation) => operation.id));
       return {

@@ -33,8 +33,8 @@ async function createTextClient() {
   return { athlete, sendText, listMishandledTexts };
 }
 
-function wrapOperation(op, payloadText, index) {
-  return `{"cursor":1000000,"operations":[{"id":"${index}","op":"${op}","payload":${payloadText}}]}`;
+function wrapOperation({ cursor, op, payloadText, index }) {
+  return `{"cursor":${cursor},"operations":[{"id":"${index}","op":"${op}","payload":${payloadText}}]}`;
 }
 
 for (const [route, body] of Object.entries(buildRouteBodies())) {
@@ -50,7 +50,9 @@ for (const op of OPERATION_NAMES) {
     const { athlete, listMishandledTexts } = await createTextClient();
     const payloadTexts = listMalformedTexts(buildOperationPayloads(athlete.records)[op]);
 
-    const texts = payloadTexts.map((payloadText, index) => wrapOperation(op, payloadText, index));
+    const texts = payloadTexts.map((payloadText, index) =>
+      wrapOperation({ cursor: athlete.getCursor(), op, payloadText, index }),
+    );
 
     assert.deepEqual(await listMishandledTexts('POST /sync', texts), []);
   });

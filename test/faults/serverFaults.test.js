@@ -22,12 +22,12 @@ function repeatInParallel(count, action) {
   return Promise.all(Array.from({ length: count }, (_, index) => action(index)));
 }
 
-async function sendSessionBatch(server, { credentials }) {
+async function sendSessionBatch(server, { credentials, getCursor }) {
   const sessions = Array.from({ length: BATCH_SIZE }, () =>
     createSession({ id: randomUUID(), date: TODAY, focus: 'full' }),
   );
   const body = {
-    cursor: Number.MAX_SAFE_INTEGER,
+    cursor: getCursor(),
     operations: sessions.map((session) => createOperation('addSession', { session })),
   };
   const [result] = await Promise.allSettled([server.postJson('/sync', body, credentials.token)]);

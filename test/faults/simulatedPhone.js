@@ -10,8 +10,9 @@ import { createFakeSecureStore } from '../app/fakes/fakeSecureStore.js';
 const NETWORK_ERROR = new AppError('unreachable', 'We couldn’t reach Kilomile.');
 
 /** `connection.mode` is 'offline', 'online', 'loseResponse', 'repeatRequest' or 'revokeToken'. */
-function createFaultyApi(server, connection) {
+function createFaultyApi(api, connection) {
   async function sendRequest({ method = 'POST', url, data, token }) {
+    const { server } = api;
     const { mode } = connection;
     const headers = { authorization: `Bearer ${token}` };
     if (mode === 'offline') throw NETWORK_ERROR;
@@ -31,12 +32,12 @@ function createFaultyApi(server, connection) {
 }
 
 /** The app's real stores and SQLite store, without screens. It is offline between calls. */
-export async function createSimulatedPhone(api, email) {
+export async function createSimulatedPhone(api, email, database = createFakeDatabase()) {
   const connection = { mode: 'offline' };
   const services = {
-    api: createFaultyApi(api.server, connection),
+    api: createFaultyApi(api, connection),
     clock: createFakeClock({ now: api.clock.getNow() }),
-    database: createFakeDatabase(),
+    database,
     device: { createId: randomUUID },
     secureStore: createFakeSecureStore(),
   };

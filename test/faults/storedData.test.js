@@ -6,9 +6,10 @@ import { createRecordSet, replayOperations } from '@kilomile/domain';
 import { migrateDatabase } from '@kilomile/server/src/database/migrateDatabase.js';
 import { createFakeClock } from '../app/fakes/fakeClock.js';
 import { createFakeDatabase } from '../app/fakes/fakeDatabase.js';
-import { NOW } from '../factories/athletes.js';
+import { NOW, buildProfile } from '../factories/athletes.js';
 import { buildTestApi } from '../server/buildTestApi.js';
 import { createTestDatabase } from '../server/testDatabase.js';
+import { createSimulatedPhone } from './simulatedPhone.js';
 
 const RELEASES = [{ version: '1.0.0', queueLength: 24 }];
 
@@ -51,7 +52,8 @@ async function openServerFixture(context, version, editSql = '') {
   await migrateDatabase(database.databaseUrl);
 
   const { rows } = await database.pool.query('SELECT email FROM users');
-  return buildTestApi(database).createAthlete({ email: rows[0].email, profile: null });
+  const api = buildTestApi(database);
+  return { api, ...(await api.createAthlete({ email: rows[0].email, profile: null })) };
 }
 
 async function openPhoneFixture(version, editSql = '') {
@@ -67,6 +69,20 @@ async function openPhoneFixture(version, editSql = '') {
   return recordStore.getState();
 }
 
+/** Syncs the phone's fixture, after `editSql`, with the server's. Returns the records of both. */
+async function syncFixtures(context, version, editSql = '') {
+  const athlete = await openServerFixture(context, version);
+  const { userId, email } = athlete.credentials;
+  const database = createFakeDatabase();
+  const connection = await database.openDatabase(`${userId}.db`);
+  await connection.execAsync(readFixture(version, 'sqlite.sql') + editSql);
+
+  const phone = await createSimulatedPhone(athlete.api, email, database);
+  context.after(() => phone.closeApp({ shouldDelete: true }));
+  await athlete.syncOperations();
+  return { phoneRecords: phone.getRecords(), serverRecords: athlete.records };
+}
+
 for (const { version, queueLength } of RELEASES) {
   test(`serves every record of a ${version} PostgreSQL database`, async (context) => {
     const athlete = await openServerFixture(context, version);
@@ -78,6 +94,12 @@ for (const { version, queueLength } of RELEASES) {
     const { records, pendingOperations } = await openPhoneFixture(version);
 
     assert.deepEqual(records, replayOperations(pendingOperations, readExpectedRecords(version)));
+  });
+
+  test(`leaves a ${version} phone with the server's records after its first sync`, async (context) => {
+    const { phoneRecords, serverRecords } = await syncFixtures(context, version);
+
+    assert.deepEqual(phoneRecords, serverRecords);
   });
 
   test(`applies every operation that a ${version} phone had queued`, async (context) => {
@@ -94,6 +116,20 @@ for (const { version, queueLength } of RELEASES) {
     );
   });
 }
+
+test('keeps the finished profile when a 1.0.0 phone had queued its own intake', async (context) => {
+  const payload = JSON.stringify({ date: '2027-01-04', changes: buildProfile({ goal: 'gain' }) });
+  const editSql = `DELETE FROM pending_operations WHERE op <> 'updateProfile';
+    UPDATE pending_operations SET payload = '${payload}';
+    UPDATE records SET value = json_set(value, '$.goal', 'gain') WHERE type = 'profile'`;
+
+  const { phoneRecords, serverRecords } = await syncFixtures(context, '1.0.0', editSql);
+
+  assert.deepEqual(
+    [phoneRecords.profile.profile.goal, serverRecords.profile.profile.goal],
+    ['maintain', 'maintain'],
+  );
+});
 
 const DIET_CASES = [
   [['pork', 'peanut'], 'omnivore', ['pork', 'peanut']],

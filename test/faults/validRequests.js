@@ -28,7 +28,10 @@ export function buildOperationPayloads(records) {
   const decision = { messageId, sessionIds: [sessionId], mealIds: [buildMeal().id] };
 
   return {
+    createProfile: { date, changes: buildProfile() },
     updateProfile: { date, changes: FULL_PROFILE },
+    saveWeighIn: { date, weightKg: 79, previousDate: date, today: date },
+    deleteWeighIn: { date, today: date },
     moveSessions: { moves: [{ sessionId, date }] },
     skipSession: { sessionId },
     unskipSession: { sessionId },
@@ -84,7 +87,11 @@ export function buildRouteBodies() {
   return {
     'POST /auth/request-code': { email: 'name@example.com' },
     'POST /auth/verify': { email: 'name@example.com', code: '123456' },
+    'POST /sync/restore': {
+      receipts: [{ issuedAt: NOW, signature: '0'.repeat(64), recordsJson: '[]' }],
+    },
     'POST /sync': {
+      clientId: randomUUID(),
       cursor: 0,
       operations: [{ id: 'operation', op: 'dismissNotice', payload: { noticeId: 'tip' } }],
     },

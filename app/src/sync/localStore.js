@@ -1,4 +1,4 @@
-import { validateOperation } from '@kilomile/domain';
+import { prepareOperation } from '@kilomile/domain';
 import { createSerialQueue } from '../utils/serialQueue.js';
 import {
   clearRefusal,
@@ -34,18 +34,12 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
     });
   }
 
-  async function selectSyncState() {
-    return {
-      localValues: await selectLocalValues(connection),
-      pendingOperations: await selectPendingOperations(connection),
-    };
-  }
-
   try {
     await connection.execAsync('PRAGMA journal_mode = WAL');
     await migrateDatabase(connection);
     await runTransaction(async () => ({
-      ...(await selectSyncState()),
+      localValues: await selectLocalValues(connection),
+      pendingOperations: await selectPendingOperations(connection),
       changes: await selectRecordsInRange(connection, getPreloadedRange()),
     }));
   } catch (error) {
@@ -58,15 +52,11 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
     loadDateRange: (range) =>
       runTransaction(async () => ({ changes: await selectRecordsInRange(connection, range) })),
 
-    readSyncState: () => enqueueTask(selectSyncState),
-
     /** Runs the read-only `query(connection)` and returns its result. */
     runQuery: (query) => enqueueTask(() => query(connection)),
 
     async saveOperation(operation) {
-      // The round trip drops undefined fields, so the phone applies exactly what the server will.
-      const storedOperation = JSON.parse(JSON.stringify(operation));
-      validateOperation(storedOperation);
+      const storedOperation = prepareOperation(operation);
       await runTransaction(() => saveOperation(connection, storedOperation));
     },
 
@@ -76,16 +66,19 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
         return { localValues };
       }),
 
-    /** A first download can hold years of history, so it leaves in memory only what a start would. */
-    saveDownloadPage: (response) =>
-      runTransaction(async () => ({
-        ...(await saveSyncResponse(connection, response)),
-        changes: response.hasMore
-          ? []
-          : await selectRecordsInRange(connection, getPreloadedRange()),
-      })),
+    saveSyncResponse: (response) =>
+      runTransaction(async () => {
+        const { hasDownloaded } = await selectLocalValues(connection);
+        const update = await saveSyncResponse(connection, response);
+        if (hasDownloaded) return update;
 
-    saveSyncResponse: (response) => runTransaction(() => saveSyncResponse(connection, response)),
+        // A first download can hold years of history, so it leaves in memory only what a start would.
+        const changes = response.hasMore
+          ? []
+          : await selectRecordsInRange(connection, getPreloadedRange());
+        return { ...update, changes };
+      }),
+
     saveStreakCheckpoint: (date) => runTransaction(() => saveStreakCheckpoint(connection, date)),
     clearRefusal: (id) => runTransaction(() => clearRefusal(connection, id)),
     discardRefusedOperation: (id) => runTransaction(() => discardRefusedOperation(connection, id)),

@@ -1,8 +1,10 @@
 import {
   calculateOperationChanges,
+  copyRecordSet,
   createRecordSet,
   deduplicateByKey,
   listOperationKeys,
+  listReadKeys,
   readChanges,
   replayOperations,
   serializeKey,
@@ -10,15 +12,36 @@ import {
 import { writeLocalValues } from './localValueTable.js';
 import {
   deletePendingOperations,
+  deleteRefusedOperation,
   insertPendingOperation,
   selectPendingOperations,
   updateRefusal,
 } from './pendingOperationTable.js';
+import { insertReceipt } from './receiptTable.js';
 import { selectRecordsByKeys, writeChanges } from './recordTable.js';
+import {
+  deleteServerCopies,
+  insertMissingServerCopies,
+  selectCopiedKeys,
+  selectServerCopies,
+  writeServerCopies,
+} from './serverCopyTable.js';
 import { saveStreakCheckpoint, selectAffectedCheckpointDate } from './streakCheckpoint.js';
 
-// Each exported function runs inside one SQLite transaction and returns what it changed:
-// any of `changes`, `localValues`, `addedOperation` and `pendingOperations`.
+// Each exported function runs inside one SQLite transaction and returns what it changed: any of
+// `changes`, `localValues`, `addedOperation`, `operationResults` and `pendingOperations`.
+
+function mergeUpdates(...updates) {
+  return {
+    ...Object.assign({}, ...updates),
+    changes: deduplicateByKey(updates.flatMap((update) => update.changes ?? [])),
+    localValues: Object.assign({}, ...updates.map((update) => update.localValues)),
+  };
+}
+
+function listLoadedKeys(operation) {
+  return [...listOperationKeys(operation), ...listReadKeys(operation)];
+}
 
 /** Writes `changes`, and rebuilds the streak checkpoint if they affect it. */
 async function saveChanges(connection, changes) {
@@ -29,39 +52,46 @@ async function saveChanges(connection, changes) {
 }
 
 export async function saveOperation(connection, operation) {
-  const records = createRecordSet(
-    await selectRecordsByKeys(connection, listOperationKeys(operation)),
-  );
+  const keys = deduplicateByKey(listLoadedKeys(operation));
+  const records = createRecordSet(await selectRecordsByKeys(connection, keys));
   const changes = deduplicateByKey(calculateOperationChanges(operation, records)).filter(
-    ({ type, id, value }) => value !== records[type][id],
+    ({ type, id, value }) => value !== (records[type][id] ?? null),
   );
+  await insertMissingServerCopies(connection, readChanges(records, changes));
   const update = await saveChanges(connection, changes);
   await insertPendingOperation(connection, operation);
   return { ...update, addedOperation: { ...operation, refusal: null } };
 }
 
-/** Stores the server's copies of records, then reapplies `pendingOperations` on top of them. */
-async function rebaseRecords(connection, serverRecords, pendingOperations) {
-  const pendingKeys = deduplicateByKey(pendingOperations.flatMap(listOperationKeys));
-  const records = createRecordSet([
-    ...(await selectRecordsByKeys(connection, pendingKeys)),
-    ...serverRecords,
-  ]);
-  replayOperations(pendingOperations, records);
+/** Puts the server's copies back, then applies the operations that are still queued on top. */
+async function rebaseRecords(connection) {
+  const pendingOperations = await selectPendingOperations(connection);
+  const serverCopies = await selectServerCopies(connection);
+  const keys = deduplicateByKey([...serverCopies, ...pendingOperations.flatMap(listLoadedKeys)]);
+  if (keys.length === 0) return { pendingOperations };
 
-  const changes = readChanges(records, deduplicateByKey([...serverRecords, ...pendingKeys]));
-  return saveChanges(connection, changes);
+  const serverRecords = createRecordSet([
+    ...(await selectRecordsByKeys(connection, keys)),
+    ...serverCopies,
+  ]);
+  const records = replayOperations(pendingOperations, copyRecordSet(serverRecords));
+  const changedKeys = keys.filter(({ type, id }) => records[type][id] !== serverRecords[type][id]);
+
+  await deleteServerCopies(connection);
+  await writeServerCopies(connection, readChanges(serverRecords, changedKeys));
+  const changes = readChanges(records, deduplicateByKey([...serverCopies, ...changedKeys]));
+  return { ...(await saveChanges(connection, changes)), pendingOperations };
 }
 
-// Discard restores a refusal's copies, so they must follow later changes on the server.
-async function refreshRefusalCopies(connection, pendingOperations, changedRecords) {
-  const changesByKey = new Map(changedRecords.map((change) => [serializeKey(change), change]));
-  for (const { id, refusal } of pendingOperations.filter((operation) => operation.refusal)) {
-    const serverRecords = refusal.serverRecords.map(
-      (copy) => changesByKey.get(serializeKey(copy)) ?? copy,
-    );
-    await updateRefusal(connection, id, { ...refusal, serverRecords });
-  }
+/** A record that queued operations have changed gets its new server copy, and waits for the rebase. */
+async function saveServerRecords(connection, serverRecords) {
+  const copiedKeys = new Set((await selectCopiedKeys(connection, serverRecords)).map(serializeKey));
+  const isCopied = (change) => copiedKeys.has(serializeKey(change));
+  await writeServerCopies(connection, serverRecords.filter(isCopied));
+  return saveChanges(
+    connection,
+    serverRecords.filter((change) => !isCopied(change)),
+  );
 }
 
 async function saveOperationResults(connection, operationResults) {
@@ -71,23 +101,32 @@ async function saveOperationResults(connection, operationResults) {
     connection,
     appliedResults.map((result) => result.id),
   );
-  for (const { id, error, serverRecords } of refusedResults) {
-    await updateRefusal(connection, id, { error, serverRecords });
-  }
+  for (const { id, error } of refusedResults) await updateRefusal(connection, id, { error });
 }
 
-export async function saveSyncResponse(
-  connection,
-  { operationResults, changedRecords, cursor, hasMore },
-) {
-  await saveOperationResults(connection, operationResults);
-  const pendingOperations = await selectPendingOperations(connection);
-  await refreshRefusalCopies(connection, pendingOperations, changedRecords);
-  const update = await rebaseRecords(connection, changedRecords, pendingOperations);
+async function saveCursor(connection, response) {
+  const { cursor, clientId, hasMore, receipt } = response;
+  const localValues = {
+    cursor,
+    ...(clientId && { clientId }),
+    ...(!hasMore && { hasDownloaded: true }),
+  };
+  await writeLocalValues(connection, localValues);
+  if (receipt) await insertReceipt(connection, response);
+  return { localValues };
+}
 
-  const cursorValues = hasMore ? { cursor } : { cursor, hasDownloaded: true };
-  await writeLocalValues(connection, cursorValues);
-  return { ...update, localValues: { ...update.localValues, ...cursorValues }, pendingOperations };
+/** Only the response that `isLast` in a sync replays the queue, so draining it takes linear time. */
+export async function saveSyncResponse(connection, response) {
+  const { operationResults, changedRecords, isLast } = response;
+  const refusalCopies = operationResults.flatMap((result) => result.serverRecords ?? []);
+
+  await saveOperationResults(connection, operationResults);
+  return mergeUpdates(
+    await saveServerRecords(connection, deduplicateByKey([...refusalCopies, ...changedRecords])),
+    await saveCursor(connection, response),
+    isLast ? await rebaseRecords(connection) : { operationResults },
+  );
 }
 
 export async function clearRefusal(connection, operationId) {
@@ -96,12 +135,6 @@ export async function clearRefusal(connection, operationId) {
 }
 
 export async function discardRefusedOperation(connection, operationId) {
-  const queue = await selectPendingOperations(connection);
-  const refusal = queue.find((operation) => operation.id === operationId)?.refusal;
-  if (!refusal) return {};
-
-  await deletePendingOperations(connection, [operationId]);
-  const pendingOperations = queue.filter((operation) => operation.id !== operationId);
-  const update = await rebaseRecords(connection, refusal.serverRecords, pendingOperations);
-  return { ...update, pendingOperations };
+  await deleteRefusedOperation(connection, operationId);
+  return rebaseRecords(connection);
 }

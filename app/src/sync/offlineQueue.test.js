@@ -12,6 +12,7 @@ import {
   startSession,
 } from '@kilomile/test/app/storeSession.js';
 
+/** Refuses as the server does a payload that fails validation: without its copies of the records. */
 function refuseNextBatch({ services }) {
   jest.spyOn(services.api, 'sendRequest').mockImplementationOnce(async ({ data }) => ({
     cursor: data.cursor,
@@ -20,7 +21,7 @@ function refuseNextBatch({ services }) {
       id,
       status: 'refused',
       error: { code: 'invalid_input', message: 'Refused.' },
-      serverRecords: [createUpsert('exercisePreference', SAVED_PREFERENCE)],
+      serverRecords: [],
     })),
   }));
 }
@@ -121,6 +122,97 @@ test('sends a refused change again on Retry', async () => {
   await answerReport(session, 'retryError');
 
   expect(getServerRest(session)).toBe(120);
+});
+
+test("restores the server's copy on Discard, without a connection", async () => {
+  const session = await startWithRefusal();
+  session.services.network.setIsOnline(false);
+
+  await answerReport(session, 'discardError');
+
+  expect(getLocalRest(session)).toBe(45);
+});
+
+test('removes a record that the server never had on Discard', async () => {
+  const session = await startSession();
+  refuseNextBatch(session);
+  await changeRest(session, 75, 'push-up');
+
+  await answerReport(session, 'discardError');
+
+  expect(Object.keys(session.recordStore.getState().records.exercisePreference)).toEqual(['plank']);
+});
+
+test('stores a record of a type that it does not know', async () => {
+  const { services, syncStore } = await startSession();
+  jest.spyOn(services.api, 'sendRequest').mockResolvedValueOnce({
+    cursor: 2,
+    operationResults: [],
+    changedRecords: [createUpsert('swimLog', { id: 'first', lapCount: 40 })],
+  });
+
+  await syncStore.getState().syncNow();
+
+  const rows = await syncStore
+    .getState()
+    .runQuery((connection) =>
+      connection.getAllAsync("SELECT value FROM records WHERE type = 'swimLog'"),
+    );
+  expect(rows).toEqual([{ value: '{"id":"first","lapCount":40}' }]);
+});
+
+test('syncs again two seconds after the server left the plan due', async () => {
+  const session = await startSession();
+  jest.spyOn(session.services.api, 'sendRequest').mockResolvedValueOnce({
+    cursor: 1,
+    operationResults: [],
+    changedRecords: [],
+    isPlanDue: true,
+  });
+  await session.syncStore.getState().syncNow();
+  session.server.saveChanges([
+    createUpsert('exercisePreference', { ...SAVED_PREFERENCE, restSec: 30 }),
+  ]);
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(getLocalRest(session)).toBe(30);
+});
+
+describe('a queue of more than one batch', () => {
+  async function startWithLongQueue() {
+    const session = await startSession();
+    session.services.network.setIsOnline(false);
+    for (let restSec = 100; restSec <= 300; restSec += 1) await changeRest(session, restSec);
+    session.services.network.setIsOnline(true);
+    return session;
+  }
+
+  test('is sent in order by one sync', async () => {
+    const session = await startWithLongQueue();
+
+    await session.syncStore.getState().syncNow();
+
+    expect(getServerRest(session)).toBe(300);
+  });
+
+  test('is held back by a refusal in its first batch', async () => {
+    const session = await startWithLongQueue();
+    refuseNextBatch(session);
+
+    await session.syncStore.getState().syncNow();
+
+    expect(getServerRest(session)).toBe(45);
+  });
+
+  test('still shows its last change when the connection drops between batches', async () => {
+    const session = await startWithLongQueue();
+    session.recordStore.subscribe(() => session.services.network.setIsOnline(false));
+
+    await session.syncStore.getState().syncInBackground();
+
+    expect([getServerRest(session), getLocalRest(session)]).toEqual([299, 300]);
+  });
 });
 
 test('restores the latest server copy on Discard', async () => {

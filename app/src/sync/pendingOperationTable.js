@@ -5,15 +5,30 @@ export function insertPendingOperation(connection, { id, op, payload, createdAt 
   );
 }
 
-/** Returns the queue in order. `refusal` is null, or `{ error, serverRecords }`. */
+function parseRow({ id, op, payload, refusal }) {
+  return { id, op, payload: JSON.parse(payload), refusal: JSON.parse(refusal) };
+}
+
+/** Returns the queue in order. `refusal` is null, or `{ error }`. */
 export async function selectPendingOperations(connection) {
   const rows = await connection.getAllAsync('SELECT * FROM pending_operations ORDER BY position');
-  return rows.map(({ id, op, payload, refusal }) => ({
-    id,
-    op,
-    payload: JSON.parse(payload),
-    refusal: JSON.parse(refusal),
-  }));
+  return rows.map(parseRow);
+}
+
+/** Returns up to `limit` operations after `afterPosition`, each with its `position`. */
+export async function selectQueuePage(connection, { afterPosition, limit }) {
+  const rows = await connection.getAllAsync(
+    'SELECT * FROM pending_operations WHERE position > ? ORDER BY position LIMIT ?',
+    [afterPosition, limit],
+  );
+  return rows.map((row) => ({ ...parseRow(row), position: row.position }));
+}
+
+export function deleteRefusedOperation(connection, id) {
+  return connection.runAsync(
+    'DELETE FROM pending_operations WHERE id = ? AND refusal IS NOT NULL',
+    [id],
+  );
 }
 
 export function deletePendingOperations(connection, ids) {

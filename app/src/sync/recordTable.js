@@ -1,4 +1,4 @@
-import { CARRIED_FORWARD_TYPES, RECORD_TYPES, getRecordDate } from '@kilomile/domain';
+import { CARRIED_FORWARD_TYPES, LATEST_ID, RECORD_TYPES, getRecordDate } from '@kilomile/domain';
 
 /** The upper bound of a date range that has no end. */
 export const LAST_DATE = '9999-12-31';
@@ -10,13 +10,26 @@ async function selectChanges(connection, sql, parameters) {
   return rows.map(({ type, id, value }) => ({ type, id, value: JSON.parse(value) }));
 }
 
-export function selectRecordsByKeys(connection, keys) {
+function selectLatestExcept(connection, type, keys) {
+  const ids = keys.filter((key) => key.type === type).map((key) => key.id);
   return selectChanges(
     connection,
-    `SELECT records.* FROM json_each(?) AS entry
-     CROSS JOIN records ON records.type = entry.value ->> 'type' AND records.id = entry.value ->> 'id'`,
-    [JSON.stringify(keys)],
+    `SELECT * FROM records WHERE type = ? AND id NOT IN (SELECT value FROM json_each(?))
+     ORDER BY date DESC LIMIT 1`,
+    [type, JSON.stringify(ids)],
   );
+}
+
+export async function selectRecordsByKeys(connection, keys) {
+  const changes = await selectChanges(
+    connection,
+    `SELECT records.* FROM json_each(?) AS entry
+     CROSS JOIN records ON records.type = entry.value ->> 0 AND records.id = entry.value ->> 1`,
+    [JSON.stringify(keys.map(({ type, id }) => [type, id]))],
+  );
+  for (const { type } of keys.filter((key) => key.id === LATEST_ID))
+    changes.push(...(await selectLatestExcept(connection, type, keys)));
+  return changes;
 }
 
 /** Also returns undated records, and earlier ones that are still in effect on `fromDate`. */

@@ -1,21 +1,10 @@
-import { MAX_BATCH_SIZE, listOperationKeys, serializeKey } from '@kilomile/domain';
 import { createSerialQueue } from '../utils/serialQueue.js';
+import { selectLocalValues } from './localValueTable.js';
+import { createQueueReader } from './queueReader.js';
+import { selectReceiptBatch } from './receiptTable.js';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;
-
-/** Leaves out refused operations, and later ones on the same records. */
-function listSendableOperations(pendingOperations) {
-  const blockedKeys = new Set();
-  const sendableOperations = [];
-  for (const { refusal, ...operation } of pendingOperations) {
-    const keys = listOperationKeys(operation).map(serializeKey);
-    if (refusal || keys.some((key) => blockedKeys.has(key)))
-      keys.forEach((key) => blockedKeys.add(key));
-    else sendableOperations.push(operation);
-  }
-  return sendableOperations;
-}
 
 /** A refusal can be reopened days later, and Support needs the id of the request that refused it. */
 function addRequestIdToRefusals(response, requestId) {
@@ -39,32 +28,72 @@ export function createSyncClient({
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isStopped = false;
 
-  /** Returns true while there is more to send or to download. */
-  async function exchangeBatch() {
-    const { localValues, pendingOperations } = await localStore.readSyncState();
-    const sendableOperations = listSendableOperations(pendingOperations);
-    const data = {
-      cursor: localValues.cursor ?? 0,
-      operations: sendableOperations.slice(0, MAX_BATCH_SIZE),
-    };
+  function scheduleRetry() {
+    clearTimeout(retryTimeoutId);
+    retryTimeoutId = setTimeout(syncInBackground, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
 
-    const responseBody = await sendRequest({ url: '/sync', data });
-    if (isStopped) return false;
-    const response = addRequestIdToRefusals(responseBody, getLastRequestId());
-    if (localValues.hasDownloaded) await localStore.saveSyncResponse(response);
-    else await localStore.saveDownloadPage(response);
-    onResponse(response);
-    return response.hasMore || sendableOperations.length > MAX_BATCH_SIZE;
+  function cancelRetry() {
+    clearTimeout(retryTimeoutId);
+    retryDelayMs = FIRST_RETRY_DELAY_MS;
+  }
+
+  /** Sends back what a restored server has lost after `cursor`, and continues from there. */
+  async function sendReceipts(cursor, position = 0) {
+    const rows = await localStore.runQuery((connection) =>
+      selectReceiptBatch(connection, { cursor, position }),
+    );
+    if (rows.length === 0) return localStore.saveLocalValues({ cursor });
+
+    const receipts = rows.map(({ issuedAt, signature, recordsJson }) => ({
+      issuedAt,
+      signature,
+      recordsJson,
+    }));
+    await sendRequest({ url: '/sync/restore', data: { receipts } });
+    if (!isStopped) await sendReceipts(cursor, rows.at(-1).position);
+  }
+
+  /** Sends the next batch of `queue`. The response `isLast` once all is sent and downloaded. */
+  async function sendBatch(queue) {
+    const { clientId = null, cursor = 0 } = await localStore.runQuery(selectLocalValues);
+    const { operations, hasMore } = await localStore.runQuery(queue.readBatch);
+    const body = await sendRequest({ url: '/sync', data: { clientId, cursor, operations } });
+
+    body.operationResults.forEach(({ status }, index) => {
+      if (status !== 'applied') queue.blockOperation(operations[index]);
+    });
+    return {
+      ...addRequestIdToRefusals(body, getLastRequestId()),
+      isLast: !hasMore && !body.hasMore,
+    };
+  }
+
+  /** Resolves to the last response, or to undefined if syncing stops first. */
+  async function exchangeBatches() {
+    const queue = createQueueReader();
+    while (!isStopped) {
+      const response = await sendBatch(queue);
+      if (isStopped) break;
+      if (response.isRestored) {
+        await sendReceipts(response.cursor);
+        return exchangeBatches();
+      }
+
+      await localStore.saveSyncResponse(response);
+      onResponse(response);
+      if (response.isLast) return response;
+    }
   }
 
   /** Sends the queue and downloads all changes. Callers share a sync that has not begun yet. */
   function syncNow() {
     waitingSync ??= enqueueTask(async () => {
       waitingSync = null;
-      let hasMore = true;
-      while (hasMore && !isStopped) hasMore = await exchangeBatch();
-      clearTimeout(retryTimeoutId);
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      const response = await exchangeBatches();
+      if (response?.isPlanDue) scheduleRetry();
+      else cancelRetry();
     });
     return waitingSync;
   }
@@ -76,9 +105,7 @@ export function createSyncClient({
     } catch (error) {
       if (isStopped) return;
       onFailure(error);
-      clearTimeout(retryTimeoutId);
-      retryTimeoutId = setTimeout(syncInBackground, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      scheduleRetry();
     }
   }
 

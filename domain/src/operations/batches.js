@@ -1,29 +1,20 @@
-import { array, mixed } from 'yup';
 import {
   assignChanges,
-  createRecordSet,
+  copyRecordSet,
   deduplicateByKey,
   readChanges,
   serializeKey,
 } from '../records/records.js';
 import { AppError } from '../validation/AppError.js';
-import { createIntegerSchema, createObjectSchema, idSchema } from '../validation/fieldSchemas.js';
 import {
   calculateOperationChanges,
   listOperationKeys,
   listReadKeys,
+  requirePlausibleClock,
   validateOperation,
 } from './operations.js';
 
 export const MAX_BATCH_SIZE = 200;
-
-export const syncRequestSchema = createObjectSchema({
-  cursor: createIntegerSchema({ min: 0, max: Number.MAX_SAFE_INTEGER }),
-  // Payloads are validated one by one, so that an invalid one refuses only its own operation.
-  operations: array(createObjectSchema({ id: idSchema, op: idSchema, payload: mixed().required() }))
-    .max(MAX_BATCH_SIZE)
-    .required(),
-});
 
 /** Runs `action` and returns the `{ code, message }` of the AppError that it throws, or null. */
 function catchRefusal(action) {
@@ -36,15 +27,11 @@ function catchRefusal(action) {
   }
 }
 
-function applyOperation(operation, records) {
-  return catchRefusal(() => assignChanges(records, calculateOperationChanges(operation, records)));
-}
-
 /**
  * Applies `operations` in order, once per id, to the record set that `loadRecords(keys)` returns.
  * A refused operation holds back later ones on the same records and no others.
  */
-export async function applyBatch({ operations, appliedIds, loadRecords }) {
+export async function applyBatch({ operations, appliedIds, loadRecords, now }) {
   const entries = operations.map((operation) => {
     const validationError = catchRefusal(() => validateOperation(operation));
     return {
@@ -57,11 +44,19 @@ export async function applyBatch({ operations, appliedIds, loadRecords }) {
     entries.flatMap((entry) => (entry.validationError ? [] : listReadKeys(entry.operation))),
   );
   const storedRecords = await loadRecords(readKeys);
-  const records = createRecordSet(readChanges(storedRecords, readKeys));
+  const records = copyRecordSet(storedRecords);
   const knownKeys = new Set(readKeys.map(serializeKey));
   const seenIds = new Set(appliedIds);
   const blockedKeys = new Set();
   const appliedOperations = [];
+  const changes = [];
+
+  function applyOperation(operation) {
+    requirePlausibleClock(operation, now);
+    const operationChanges = calculateOperationChanges(operation, records);
+    assignChanges(records, operationChanges);
+    changes.push(...operationChanges);
+  }
 
   // A record that the batch has neither read nor written is loaded only for a refusal.
   async function readServerRecords(keys) {
@@ -75,7 +70,7 @@ export async function applyBatch({ operations, appliedIds, loadRecords }) {
     if (seenIds.has(id)) return { id, status: 'applied' };
     if (keys.some((key) => blockedKeys.has(serializeKey(key)))) return { id, status: 'held' };
 
-    const error = validationError ?? applyOperation(operation, records);
+    const error = validationError ?? catchRefusal(() => applyOperation(operation));
     if (error)
       return { id, status: 'refused', error, serverRecords: await readServerRecords(keys) };
 
@@ -93,14 +88,12 @@ export async function applyBatch({ operations, appliedIds, loadRecords }) {
     operationResults.push(result);
   }
 
-  // Unchanged records count too: the sender may have computed a different value from stale data.
-  const touchedKeys = deduplicateByKey(appliedOperations.flatMap(listOperationKeys));
-  const changes = readChanges(records, touchedKeys);
   return { operationResults, appliedOperations, changes, storedRecords };
 }
 
 /** Applies valid `operations` to `records` in place, skipping any that are no longer possible. */
 export function replayOperations(operations, records) {
-  operations.forEach((operation) => applyOperation(operation, records));
+  for (const operation of operations)
+    catchRefusal(() => assignChanges(records, calculateOperationChanges(operation, records)));
   return records;
 }

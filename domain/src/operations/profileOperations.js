@@ -1,4 +1,3 @@
-import { areTargetsEqual, createTargetsRecord } from '../nutrition/targets.js';
 import { applyDietChanges } from '../profile/dietPresets.js';
 import { PROFILE_DEFAULTS, PROFILE_ID } from '../profile/profileOptions.js';
 import { createDatedProfileSchema, profileSchema } from '../profile/profileSchema.js';
@@ -6,15 +5,14 @@ import { createKey, createUpsert } from '../records/records.js';
 import { calculateProfileThresholdPace, createRunZonesRecord } from '../running/zones.js';
 import { createObjectSchema, dateSchema } from '../validation/fieldSchemas.js';
 import { validateInput } from '../validation/validateInput.js';
+import {
+  LATEST_WEIGH_IN_KEY,
+  createWeighInUpsert,
+  findCurrentWeightKg,
+  listTargetsChanges,
+} from './profileChanges.js';
 
 export const profileChangesSchema = profileSchema.partial();
-
-function listTargetsChanges(previousProfile, profile, date) {
-  const targets = createTargetsRecord(profile, date);
-  const isUnchanged =
-    previousProfile && areTargetsEqual(targets, createTargetsRecord(previousProfile, date));
-  return isUnchanged ? [] : [createUpsert('targets', targets)];
-}
 
 function listZonesChanges(changes, profile, date) {
   const isEstimated = profile.fiveKSeconds === null;
@@ -30,31 +28,54 @@ function listZonesChanges(changes, profile, date) {
 }
 
 function listWeighInChanges({ weightKg }, date) {
-  return weightKg === undefined ? [] : [createUpsert('weighIn', { id: date, date, weightKg })];
+  return weightKg === undefined ? [] : [createWeighInUpsert(date, weightKg)];
 }
 
-/** Creates the profile, or changes some of its fields, with effect from `date`. */
-export const updateProfile = {
-  affectsPlan: true,
-  payloadSchema: createObjectSchema({ date: dateSchema, changes: profileChangesSchema }),
-  listRecordKeys: ({ date }) => [
+function listKeys({ date }) {
+  return [
     createKey('profile', PROFILE_ID),
     createKey('targets', date),
     createKey('runZones', date),
     createKey('weighIn', date),
-  ],
+  ];
+}
+
+/**
+ * Creates the profile, or changes some of its fields, with effect from `date`. A `weightKg` is that
+ * day's weigh-in, and becomes the profile's weight unless there is a later one.
+ */
+export const updateProfile = {
+  affectsPlan: true,
+  payloadSchema: createObjectSchema({ date: dateSchema, changes: profileChangesSchema }),
+  listRecordKeys: listKeys,
+  listReadKeys: (payload) => [...listKeys(payload), LATEST_WEIGH_IN_KEY],
+  getClockReading: ({ date }) => date,
   calculateChanges({ date, changes }, records) {
     const previousProfile = records.profile[PROFILE_ID];
     const datedSchema = createDatedProfileSchema(date);
     validateInput(previousProfile ? datedSchema.partial() : datedSchema, changes);
 
     const baseProfile = { id: PROFILE_ID, ...PROFILE_DEFAULTS, ...previousProfile };
-    const profile = { ...baseProfile, ...changes, ...applyDietChanges(baseProfile, changes) };
+    const weighInChanges = listWeighInChanges(changes, date);
+    const profile = {
+      ...baseProfile,
+      ...changes,
+      ...applyDietChanges(baseProfile, changes),
+      weightKg: findCurrentWeightKg(records, weighInChanges) ?? baseProfile.weightKg,
+    };
     return [
       createUpsert('profile', profile),
       ...listTargetsChanges(previousProfile, profile, date),
       ...listZonesChanges(changes, profile, date),
-      ...listWeighInChanges(changes, date),
+      ...weighInChanges,
     ];
   },
+};
+
+/** Saves the intake's answers, unless another phone has finished the intake first. */
+export const createProfile = {
+  ...updateProfile,
+  payloadSchema: createObjectSchema({ date: dateSchema, changes: profileSchema }),
+  calculateChanges: (payload, records) =>
+    records.profile[PROFILE_ID] ? [] : updateProfile.calculateChanges(payload, records),
 };

@@ -14,6 +14,7 @@ export const logRecoveryCheck = {
     feeling: createEnumSchema(Object.keys(RECOVERY_FEELINGS)),
   }),
   listRecordKeys: ({ date }) => [createKey('recoveryCheck', date)],
+  getClockReading: ({ date }) => date,
   calculateChanges: ({ date, feeling }) => [
     createUpsert('recoveryCheck', { id: date, date, feeling }),
   ],

@@ -26,6 +26,12 @@ export const RECORD_TYPES = [
 /** Types whose latest record still applies after its own date. */
 export const CARRIED_FORWARD_TYPES = ['targets', 'runZones', 'weighIn', 'week'];
 
+/**
+ * As the id of a key to load, this stands for the type's latest dated record among those that the
+ * other keys don't name. Whatever an operation does to those, the latest record is then loaded.
+ */
+export const LATEST_ID = '(latest)';
+
 export function createKey(type, id) {
   return { type, id };
 }
@@ -72,6 +78,10 @@ export function createRecordSet(changes = []) {
   const records = {};
   for (const type of RECORD_TYPES) records[type] = copyValuesById({});
   return assignChanges(records, changes);
+}
+
+export function copyRecordSet(records) {
+  return Object.fromEntries(RECORD_TYPES.map((type) => [type, copyValuesById(records[type])]));
 }
 
 /** Returns a new record set. Types and values that `changes` does not touch keep their identity. */

@@ -12,7 +12,7 @@ export async function requirePremium(request) {
 
 /** Makes every phone download the account record again. */
 export function publishAccount(client, userId) {
-  return advanceRevisions(client, userId, [{ type: 'account', id: ACCOUNT_ID, isDeleted: false }]);
+  return advanceRevisions(client, userId, [{ type: 'account', id: ACCOUNT_ID }]);
 }
 
 export async function savePremiumStatus(client, userId, status) {

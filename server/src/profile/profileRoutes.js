@@ -1,21 +1,23 @@
 import { idSchema, profileChangesSchema } from '@kilomile/domain';
 import { withUserTransaction } from '../database/transactions.js';
-import { refreshPlan } from '../plan/refreshPlan.js';
+import { markPlanDue, refreshDuePlan } from '../sync/planRefresh.js';
 import { requireProfile, updateProfile } from './profiles.js';
 
 // `id` is accepted and ignored, so that a client can send back what GET returned.
 const profileBodySchema = profileChangesSchema.shape({ id: idSchema.optional() });
 
-export function registerProfileRoutes(server, { pool, clock }) {
+export function registerProfileRoutes(server, dependencies) {
+  const { pool, clock } = dependencies;
+
   server.get('/profile', (request) => requireProfile(pool, request.user.id));
 
-  server.put('/profile', { schema: { body: profileBodySchema } }, (request) =>
-    withUserTransaction(pool, request.user.id, async (client, user) => {
-      const { id, ...changes } = request.body;
-      const now = clock.getNow();
-      await updateProfile(client, { user, changes, now });
-      await refreshPlan(client, { user, now });
-      return requireProfile(client, user.id);
-    }),
-  );
+  server.put('/profile', { schema: { body: profileBodySchema } }, async (request) => {
+    const { id, ...changes } = request.body;
+    await withUserTransaction(pool, request.user.id, async (client, user) => {
+      await updateProfile(client, { user, changes, now: clock.getNow() });
+      await markPlanDue(client, user.id);
+    });
+    await refreshDuePlan(dependencies, request, { canWait: true });
+    return requireProfile(pool, request.user.id);
+  });
 }

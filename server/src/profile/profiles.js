@@ -1,4 +1,4 @@
-import { calculateOperationChanges, getDateInTimeZone, listOperationKeys } from '@kilomile/domain';
+import { calculateOperationChanges, getDateInTimeZone, listReadKeys } from '@kilomile/domain';
 import { HttpError } from '../http/errors.js';
 import { loadRecords, saveChanges } from '../records/recordStorage.js';
 import { findProfile } from './profileRepository.js';
@@ -12,6 +12,6 @@ export async function requireProfile(client, userId) {
 export async function updateProfile(client, { user, changes, now }) {
   const date = getDateInTimeZone(now, changes.timeZone ?? user.timeZone);
   const operation = { op: 'updateProfile', payload: { date, changes } };
-  const records = await loadRecords(client, user.id, listOperationKeys(operation));
+  const records = await loadRecords(client, user.id, listReadKeys(operation));
   await saveChanges(client, user.id, calculateOperationChanges(operation, records));
 }

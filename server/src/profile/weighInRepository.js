@@ -1,7 +1,14 @@
 import { createRecordRepository } from '../records/createRecordRepository.js';
 
-export const weighInRepository = createRecordRepository({
+const repository = createRecordRepository({
   table: 'weigh_ins',
   keyColumn: 'date',
   columns: ['weight_kg'],
 });
+
+export const weighInRepository = {
+  ...repository,
+
+  listLatestExcept: (client, userId, dates) =>
+    repository.listWhere(client, userId, 'date <> ALL($2) ORDER BY date DESC LIMIT 1', [dates]),
+};

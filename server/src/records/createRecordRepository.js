@@ -25,7 +25,8 @@ export function createRecordRepository({
     SELECT ${insertedColumns} FROM jsonb_populate_recordset(NULL::${table}, $1)
     ON CONFLICT (${joinColumns(['user_id', keyColumn])}) DO UPDATE SET ${updateSql}`;
 
-  const deleteSql = `DELETE FROM ${table} WHERE user_id = $1 AND "${keyColumn}" = ANY($2)`;
+  const deleteSql = `DELETE FROM ${table} WHERE user_id = $1 AND "${keyColumn}" = ANY($2)
+    RETURNING "${keyColumn}" AS id`;
 
   /** `conditionSql` numbers its `parameters` from $2, and may end in ORDER BY and LIMIT. */
   function listWhere(client, userId, conditionSql, parameters = []) {
@@ -38,6 +39,11 @@ export function createRecordRepository({
     findByIds: (client, userId, ids) =>
       listWhere(client, userId, `"${keyColumn}" = ANY($2)`, [ids]),
     saveAll: (client, userId, values) => client.query(upsertSql, [serializeRows(userId, values)]),
-    deleteByIds: (client, userId, ids) => client.query(deleteSql, [userId, ids]),
+
+    /** Returns the ids of the rows that existed. */
+    async deleteByIds(client, userId, ids) {
+      const rows = await queryRows(client, deleteSql, [userId, ids]);
+      return rows.map((row) => row.id);
+    },
   };
 }

@@ -1,19 +1,29 @@
 import {
+  LATEST_ID,
   assignChanges,
   createRecordSet,
   createUpsert,
   deduplicateByKey,
   groupBy,
+  serializeKey,
 } from '@kilomile/domain';
 import { REPOSITORIES_BY_TYPE } from './repositoriesByType.js';
 import { advanceRevisions } from './revisionRepository.js';
 
-/** Returns a record set with those of `keys` that exist. Runs one query for each record type. */
+async function loadValues(client, userId, type, keyIds) {
+  const repository = REPOSITORIES_BY_TYPE[type];
+  const ids = keyIds.filter((id) => id !== LATEST_ID);
+  const values = await repository.findByIds(client, userId, ids);
+  if (!keyIds.includes(LATEST_ID)) return values;
+  return [...values, ...(await repository.listLatestExcept(client, userId, ids))];
+}
+
+/** Returns a record set with those of `keys` that exist. Its queries are per record type. */
 export async function loadRecords(client, userId, keys) {
   const records = createRecordSet();
   for (const [type, typeKeys] of groupBy(keys, (key) => key.type)) {
     const ids = typeKeys.map((key) => key.id);
-    const values = await REPOSITORIES_BY_TYPE[type].findByIds(client, userId, ids);
+    const values = await loadValues(client, userId, type, ids);
     assignChanges(
       records,
       values.map((value) => createUpsert(type, value)),
@@ -22,29 +32,30 @@ export async function loadRecords(client, userId, keys) {
   return records;
 }
 
-/**
- * The only way to write records: it also advances their revisions, so that phones get them.
- * A value that `storedRecords` already holds gets a new revision, but is not written again.
- */
-export async function saveChanges(client, userId, changes, storedRecords = createRecordSet()) {
-  const finalChanges = deduplicateByKey(changes);
-  if (finalChanges.length === 0) return;
-
-  const writes = finalChanges.filter(({ type, id, value }) => value !== storedRecords[type][id]);
-  for (const [type, typeChanges] of groupBy(writes, (change) => change.type)) {
+/** Writes the rows of `changes`, one for each key. Returns them without deletions that found no row. */
+export async function writeValues(client, userId, changes) {
+  const deletedKeys = new Set();
+  for (const [type, typeChanges] of groupBy(changes, (change) => change.type)) {
     const repository = REPOSITORIES_BY_TYPE[type];
     const values = typeChanges.map((change) => change.value).filter(Boolean);
-    const deletedIds = typeChanges
-      .filter((change) => change.value === null)
-      .map((change) => change.id);
+    const ids = typeChanges.filter((change) => change.value === null).map((change) => change.id);
     if (values.length > 0) await repository.saveAll(client, userId, values);
-    if (deletedIds.length > 0) await repository.deleteByIds(client, userId, deletedIds);
+    const deletedIds = ids.length > 0 ? await repository.deleteByIds(client, userId, ids) : [];
+    for (const id of deletedIds) deletedKeys.add(serializeKey({ type, id }));
   }
+  return changes.filter((change) => change.value !== null || deletedKeys.has(serializeKey(change)));
+}
 
-  const entries = finalChanges.map(({ type, id, value }) => ({
-    type,
-    id,
-    isDeleted: value === null,
-  }));
-  await advanceRevisions(client, userId, entries);
+/**
+ * Writes records and advances their revisions, so that phones get them. Returns the changes that
+ * took a revision: not a value that `storedRecords` holds, nor the deletion of a missing record.
+ */
+export async function saveChanges(client, userId, changes, storedRecords = createRecordSet()) {
+  const savedChanges = await writeValues(
+    client,
+    userId,
+    deduplicateByKey(changes).filter(({ type, id, value }) => value !== storedRecords[type][id]),
+  );
+  if (savedChanges.length > 0) await advanceRevisions(client, userId, savedChanges);
+  return savedChanges;
 }

@@ -1,76 +1,64 @@
-import { affectsPlan, applyBatch, getDateInTimeZone, readChanges } from '@kilomile/domain';
-import { refreshPlan } from '../plan/refreshPlan.js';
-import { loadRecords, saveChanges } from '../records/recordStorage.js';
-import { listRevisionsAfter } from '../records/revisionRepository.js';
-import { deleteAppliedIds, insertAppliedIds } from './appliedOperationRepository.js';
+import { affectsPlan } from '@kilomile/domain';
+import { withUserTransaction } from '../database/transactions.js';
+import { applyOperations } from './applyOperations.js';
+import { createBatchPage, readChangePage } from './changePages.js';
+import { isPlanDue, markPlanDue, refreshDuePlan } from './planRefresh.js';
+import { getIssuedCursor, issuePage } from './syncClients.js';
 
-export const PAGE_SIZE = 500;
-
-function listIds(operations) {
-  return operations.map((operation) => operation.id);
+/** Asks the phone for its receipts after `cursor`, before any of its operations apply. */
+function createRestoreResponse(cursor) {
+  return { operationResults: [], ...createBatchPage([], cursor), hasMore: true, isRestored: true };
 }
 
-function subtractIds(ids, excludedIds) {
-  const excludedIdSet = new Set(excludedIds);
-  return ids.filter((id) => !excludedIdSet.has(id));
-}
+/** Returns the whole `response`, or else what it needs after the plan's refresh. */
+async function commitBatch(client, { user, body, now, secret }) {
+  const { clientId, operations } = body;
+  if (clientId && body.cursor > getIssuedCursor(user, clientId))
+    return { response: createRestoreResponse(getIssuedCursor(user, clientId)) };
 
-export async function applyOperations(client, userId, operations) {
-  if (operations.length === 0) return { operationResults: [], appliedOperations: [], changes: [] };
-
-  const operationIds = listIds(operations);
-  const newIds = await insertAppliedIds(client, userId, operationIds);
-  const batch = await applyBatch({
+  // A cursor beyond the last revision comes from before a restore, so the download starts again.
+  const cursor = body.cursor > user.revision ? 0 : body.cursor;
+  const { operationResults, appliedOperations, savedChanges } = await applyOperations(client, {
+    user,
     operations,
-    appliedIds: subtractIds(operationIds, newIds),
-    loadRecords: (keys) => loadRecords(client, userId, keys),
+    now,
   });
-  await saveChanges(client, userId, batch.changes, batch.storedRecords);
 
-  const unappliedIds = subtractIds(newIds, listIds(batch.appliedOperations));
-  if (unappliedIds.length > 0) await deleteAppliedIds(client, userId, unappliedIds);
-  return batch;
-}
+  const hasPlanChanges = appliedOperations.some(affectsPlan);
+  if (hasPlanChanges) await markPlanDue(client, user.id);
+  if (hasPlanChanges || isPlanDue(user, now))
+    return { operationResults, cursor, canWait: hasPlanChanges || operations.length === 0 };
 
-async function readChangePage(client, user, cursor) {
-  const revisions = await listRevisionsAfter(client, user.id, { cursor, limit: PAGE_SIZE + 1 });
-  const page = revisions.slice(0, PAGE_SIZE);
-  const records = await loadRecords(
-    client,
-    user.id,
-    page.filter((entry) => !entry.isDeleted),
-  );
-  const nextCursor = page.at(-1)?.revision ?? cursor;
+  // A phone that was up to date lacks only what its own batch changed, so nothing is read back.
+  const page =
+    cursor === user.revision
+      ? createBatchPage(savedChanges, cursor)
+      : await readChangePage(client, user, cursor);
   return {
-    changedRecords: readChanges(records, page),
-    cursor: nextCursor,
-    latestCursor: Math.max(user.revision, nextCursor),
-    hasMore: revisions.length > PAGE_SIZE,
+    response: { operationResults, ...(await issuePage(client, page, { user, clientId, secret })) },
   };
 }
 
-/** Each of `changes` has taken one revision number after `cursor`. */
-function createBatchPage(changes, cursor) {
-  const nextCursor = cursor + changes.length;
-  return { changedRecords: changes, cursor: nextCursor, latestCursor: nextCursor, hasMore: false };
-}
+/** The batch commits first, so offline work counts before a week closes, and no planner error undoes it. */
+export async function syncRecords(dependencies, request) {
+  const { pool, clock, config } = dependencies;
+  const { body } = request;
+  const secret = config.authSecret;
 
-export async function syncRecords(client, { user, cursor, operations, now }) {
-  const { operationResults, appliedOperations, changes } = await applyOperations(
-    client,
-    user.id,
-    operations,
+  const { response, operationResults, cursor, canWait } = await withUserTransaction(
+    pool,
+    request.user.id,
+    (client, user) => commitBatch(client, { user, body, now: clock.getNow(), secret }),
   );
+  if (response) return response;
 
-  // After the operations, so that work logged offline counts before a week closes.
-  const isFirstSyncToday = user.planRefreshedOn !== getDateInTimeZone(now, user.timeZone);
-  const shouldRefreshPlan = isFirstSyncToday || appliedOperations.some(affectsPlan);
-  if (shouldRefreshPlan) await refreshPlan(client, { user, now });
-
-  // A phone that was up to date lacks only what its own batch changed, so nothing is read back.
-  const hasOtherChanges = shouldRefreshPlan || cursor !== user.revision;
-  const page = hasOtherChanges
-    ? await readChangePage(client, user, cursor)
-    : createBatchPage(changes, cursor);
-  return { operationResults, ...page };
+  const isRefreshed = await refreshDuePlan(dependencies, request, { canWait });
+  const page = await withUserTransaction(pool, request.user.id, async (client, user) =>
+    issuePage(client, await readChangePage(client, user, cursor), {
+      user,
+      clientId: body.clientId,
+      secret,
+    }),
+  );
+  return { operationResults, ...page, isPlanDue: !isRefreshed };
 }

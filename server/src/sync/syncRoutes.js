@@ -1,16 +1,64 @@
-import { syncRequestSchema } from '@kilomile/domain';
+import {
+  MAX_BATCH_SIZE,
+  createIntegerSchema,
+  createObjectSchema,
+  idSchema,
+  timestampSchema,
+} from '@kilomile/domain';
+import { array, mixed, string } from 'yup';
 import { withUserTransaction } from '../database/transactions.js';
+import { isReceiptValid } from './receipts.js';
+import { restoreRecords } from './restoreRecords.js';
 import { syncRecords } from './syncRecords.js';
 
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
+// One receipt can hold a whole page of the largest records.
+const MAX_RESTORE_BODY_BYTES = 16 * 1024 * 1024;
 
-export function registerSyncRoutes(server, { pool, clock }) {
+const syncRequestSchema = createObjectSchema({
+  clientId: string().uuid().nullable(),
+  cursor: createIntegerSchema({ min: 0, max: Number.MAX_SAFE_INTEGER }),
+  // Payloads are validated one by one, so that an invalid one refuses only its own operation.
+  operations: array(createObjectSchema({ id: idSchema, op: idSchema, payload: mixed().required() }))
+    .max(MAX_BATCH_SIZE)
+    .required(),
+});
+
+const receiptSchema = createObjectSchema({
+  issuedAt: timestampSchema,
+  signature: string()
+    .matches(/^[0-9a-f]{64}$/)
+    .required(),
+  recordsJson: string().required(),
+});
+
+const restoreRequestSchema = createObjectSchema({
+  receipts: array(receiptSchema).max(MAX_BATCH_SIZE).required(),
+});
+
+export function registerSyncRoutes(server, dependencies) {
+  const { pool, config } = dependencies;
+
   server.post(
     '/sync',
     { schema: { body: syncRequestSchema }, bodyLimit: MAX_BODY_BYTES },
-    (request) =>
-      withUserTransaction(pool, request.user.id, (client, user) =>
-        syncRecords(client, { ...request.body, user, now: clock.getNow() }),
-      ),
+    (request) => syncRecords(dependencies, request),
+  );
+
+  server.post(
+    '/sync/restore',
+    { schema: { body: restoreRequestSchema }, bodyLimit: MAX_RESTORE_BODY_BYTES },
+    async ({ body, user: { id: userId }, log }) => {
+      const receipts = body.receipts.filter((receipt) =>
+        isReceiptValid(config.authSecret, { ...receipt, userId }),
+      );
+      const invalidCount = body.receipts.length - receipts.length;
+      if (invalidCount > 0) log.warn({ invalidCount }, 'receipts do not match AUTH_SECRET');
+
+      await withUserTransaction(pool, userId, (client) =>
+        restoreRecords(client, { userId, receipts, log }),
+      );
+      return { invalidCount };
+    },
   );
 }

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { Screen } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useLocalValue } from '../../hooks/useLocalValue.js';
-import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
 import { useClockStore, useServices } from '../../stores/AppContext.js';
 import { IntakeHeader } from './components/IntakeHeader.jsx';
 import { StepTitle } from './components/StepTitle.jsx';
@@ -11,8 +10,7 @@ import { SubmitButton } from './components/SubmitButton.jsx';
 import { SwitchAccountButton } from './components/SwitchAccountButton.jsx';
 import { INTAKE_STEPS } from './intakeSteps.js';
 import { useAnswersForm } from './useAnswersForm.js';
-
-const ROUTES_AFTER_INTAKE = [{ name: 'Tabs' }, { name: 'Targets', params: { isFirstVisit: true } }];
+import { useIntakeExit } from './useIntakeExit.js';
 
 /**
  * One step of the intake. Each step is its own entry in the stack, so Android back and the iOS
@@ -25,7 +23,7 @@ export function IntakeScreen({ navigation, route }) {
 
   const { device } = useServices();
   const timeZone = useClockStore((state) => state.timeZone);
-  const updateProfile = useUpdateProfile();
+  const createProfile = useIntakeExit();
   const [draft, saveDraft] = useLocalValue('intakeDraft');
   const { form, answers } = useAnswersForm(step.fields, {
     ...createInitialAnswers(device.getMeasurementSystem()),
@@ -43,13 +41,7 @@ export function IntakeScreen({ navigation, route }) {
     if (isSaved) navigation.navigate('Intake', { stepIndex: stepIndex + 1 });
   }
 
-  async function finishIntake(values) {
-    const isSaved = await updateProfile({ ...answers, ...values, timeZone });
-    if (!isSaved) return;
-    navigation.reset({ index: 1, routes: ROUTES_AFTER_INTAKE });
-    await saveDraft(null);
-  }
-
+  const finishIntake = (values) => createProfile({ ...answers, ...values, timeZone });
   const [submitStep] = useAsyncAction(isLastStep ? finishIntake : openNextStep);
 
   return (

@@ -1,4 +1,5 @@
 import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
@@ -172,4 +173,15 @@ test('goes one step back on Android back', async () => {
   await settleApp();
 
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('80');
+});
+
+test('leaves for Today when another phone has finished the intake', async () => {
+  const { services, setIsOnline } = await renderApp({ profile: null });
+  await answerBody();
+  await services.api.sendRequest({ method: 'PUT', url: '/profile', data: buildProfile() });
+  await setIsOnline(false);
+
+  await setIsOnline(true);
+
+  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
 });

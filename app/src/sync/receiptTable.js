@@ -1,0 +1,34 @@
+import { MAX_BATCH_SIZE } from '@kilomile/domain';
+
+// A receipt is a page of downloaded records with the server's signature. After the server's
+// database is restored from a backup, the phone sends back the receipts that are newer than it.
+
+const RETENTION_DAY_COUNT = 90;
+const MAX_BATCH_JSON_LENGTH = 1024 * 1024;
+
+export async function insertReceipt(connection, { cursor, receipt, changedRecords }) {
+  const recordsJson = JSON.stringify(changedRecords);
+  await connection.runAsync(
+    `INSERT INTO receipts (cursor, issued_at, signature, json_length, records_json)
+     VALUES (?, ?, ?, ?, ?)`,
+    [cursor, receipt.issuedAt, receipt.signature, recordsJson.length, recordsJson],
+  );
+  await connection.runAsync(
+    `DELETE FROM receipts WHERE issued_at < date(?, '-${RETENTION_DAY_COUNT} days')`,
+    [receipt.issuedAt],
+  );
+}
+
+/** Returns as many of the receipts after `cursor` and `position` as fit in one request, in order. */
+export function selectReceiptBatch(connection, { cursor, position }) {
+  return connection.getAllAsync(
+    `WITH candidates AS (
+       SELECT position, sum(json_length) OVER (ORDER BY position) - json_length AS preceding_length
+       FROM receipts WHERE cursor > ? AND position > ? ORDER BY position LIMIT ?
+     )
+     SELECT position, issued_at AS issuedAt, signature, records_json AS recordsJson
+     FROM candidates JOIN receipts USING (position)
+     WHERE preceding_length < ? ORDER BY position`,
+    [cursor, position, MAX_BATCH_SIZE, MAX_BATCH_JSON_LENGTH],
+  );
+}

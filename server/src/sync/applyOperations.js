@@ -1,0 +1,32 @@
+import { applyBatch } from '@kilomile/domain';
+import { loadRecords, saveChanges } from '../records/recordStorage.js';
+import { deleteAppliedIds, insertAppliedIds } from './appliedOperationRepository.js';
+
+function listIds(operations) {
+  return operations.map((operation) => operation.id);
+}
+
+function subtractIds(ids, excludedIds) {
+  const excludedIdSet = new Set(excludedIds);
+  return ids.filter((id) => !excludedIdSet.has(id));
+}
+
+/** Returns the batch's `operationResults`, its `appliedOperations` and the `savedChanges`. */
+export async function applyOperations(client, { user, operations, now }) {
+  if (operations.length === 0)
+    return { operationResults: [], appliedOperations: [], savedChanges: [] };
+
+  const operationIds = listIds(operations);
+  const newIds = await insertAppliedIds(client, user.id, operationIds);
+  const { operationResults, appliedOperations, changes, storedRecords } = await applyBatch({
+    operations,
+    appliedIds: subtractIds(operationIds, newIds),
+    loadRecords: (keys) => loadRecords(client, user.id, keys),
+    now,
+  });
+  const savedChanges = await saveChanges(client, user.id, changes, storedRecords);
+
+  const unappliedIds = subtractIds(newIds, listIds(appliedOperations));
+  if (unappliedIds.length > 0) await deleteAppliedIds(client, user.id, unappliedIds);
+  return { operationResults, appliedOperations, savedChanges };
+}

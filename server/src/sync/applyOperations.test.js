@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
+import { createTestApi } from '@kilomile/test/server/testApi.js';
+import { insertAppliedIds } from './appliedOperationRepository.js';
+
+const NEXT_YEAR = '2028-01-04';
+
+const api = await createTestApi();
+
+async function selectIds({ credentials }, tableAndCondition) {
+  const { rows } = await api.pool.query(`SELECT id FROM ${tableAndCondition} AND user_id = $1`, [
+    credentials.userId,
+  ]);
+  return rows.map((row) => row.id);
+}
+
+test('stores no tombstone for a record that never existed', async () => {
+  const athlete = await api.createAthlete();
+
+  await athlete.applyOperation('deleteCustomFood', { id: 'missing' });
+  await athlete.applyOperation('updateProfile', { date: '2027-01-03', changes: { injuries: [] } });
+
+  assert.deepEqual(await selectIds(athlete, 'record_revisions WHERE is_deleted'), []);
+});
+
+test('forgets an operation id after 10,000 later ones', async () => {
+  const athlete = await api.createAthlete();
+  const ids = Array.from({ length: 10_001 }, (_, index) => `id-${index}`);
+  await insertAppliedIds(api.pool, athlete.credentials.userId, ids);
+
+  await athlete.applyOperation('dismissNotice', { noticeId: 'tip' });
+
+  assert.deepEqual(await selectIds(athlete, "applied_operations WHERE id IN ('id-0', 'id-1')"), [
+    'id-1',
+  ]);
+});
+
+for (const [op, payload] of [
+  ['saveWeighIn', { date: NEXT_YEAR, weightKg: 79 }],
+  ['deleteWeighIn', { date: '2027-01-04', today: NEXT_YEAR }],
+  ['updateProfile', { date: NEXT_YEAR, changes: { fiveKSeconds: 1400 } }],
+  ['logRecoveryCheck', { date: NEXT_YEAR, feeling: 'fresh' }],
+]) {
+  test(`refuses ${op} from a clock that is a year ahead, and names the date`, async () => {
+    const athlete = await api.createAthlete();
+
+    const [{ error }] = await athlete.syncOperations([createOperation(op, payload)]);
+
+    assert.match(`${error.code} ${error.message}`, /^future_date .*4 January 2028/);
+  });
+}
+
+test("accepts tomorrow's date, which it already is in some time zones", async () => {
+  const athlete = await api.createAthlete();
+
+  await athlete.applyOperation('saveWeighIn', { date: '2027-01-05', weightKg: 79 });
+
+  assert.equal(athlete.records.profile.profile.weightKg, 79);
+});
+
+test('returns to the third latest weight when one batch deletes the latest two', async () => {
+  const athlete = await api.createAthlete();
+  await athlete.applyOperations([
+    createOperation('saveWeighIn', { date: '2026-12-01', weightKg: 81 }),
+    createOperation('saveWeighIn', { date: '2026-06-01', weightKg: 82 }),
+    createOperation('saveWeighIn', { date: '2026-01-01', weightKg: 83 }),
+  ]);
+
+  await athlete.applyOperations([
+    createOperation('deleteWeighIn', { date: '2027-01-04' }),
+    createOperation('deleteWeighIn', { date: '2026-12-01' }),
+  ]);
+
+  assert.equal(athlete.records.profile.profile.weightKg, 82);
+});
