@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { RADIUS, createTint, useTheme } from '../../theme/index.js';
-import { drawTile } from './figureDrawing.js';
 import { getLayerPaint } from './layerPaint.js';
 import { getFigure } from './poses/index.js';
+import { drawTile } from './tileDrawing.js';
 
 const drawingsByExercise = new WeakMap();
 

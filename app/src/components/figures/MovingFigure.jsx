@@ -8,7 +8,7 @@ import { Pill } from '../base/Pill.jsx';
 import { IconButton } from '../controls/IconButton.jsx';
 import { Row } from '../layout/Row.jsx';
 import { AnimatedLayer } from './AnimatedLayer.jsx';
-import { drawAnimation } from './figureDrawing.js';
+import { drawAnimation } from './animationDrawing.js';
 import { getFigure } from './poses/index.js';
 import { usePlayback } from './usePlayback.js';
 

@@ -20,6 +20,10 @@ const PART_BY_MUSCLE = {
   'upper-back': 'chest',
 };
 
+export function hasLegMuscle(muscles) {
+  return muscles.some((muscle) => ['hip', 'thigh', 'shin'].includes(PART_BY_MUSCLE[muscle]));
+}
+
 /** Returns the capsules of each part of one side of the body. */
 function createParts(skeleton, side, hipRadius) {
   const { shoulder, elbow, wrist, hand, hip, knee, ankle, heel, toe } = side;
@@ -65,7 +69,10 @@ export function listBodyLayers(skeleton, { isFront, poses }, muscles) {
     capsules: parts.filter((part) => workedParts.includes(part)).flatMap(listCapsules),
   });
 
-  const farLimbs = isFront ? [] : [far.thigh, far.shin, far.upperArm, far.forearm, far.hand].flat();
+  // From the side, a far limb without a pose of its own is hidden behind the near one.
+  const isFarLimbVisible = (limbName) => !isFront && poses.some((pose) => pose[limbName]);
+  const farLeg = isFarLimbVisible('farLeg') ? [...far.thigh, ...far.shin] : [];
+  const farArm = isFarLimbVisible('farArm') ? [...far.upperArm, ...far.forearm, ...far.hand] : [];
   const neck = createCapsule(skeleton.shoulder, skeleton.head, 2);
   const head = createCapsule(skeleton.head, skeleton.head, 5.2);
   const trunkLayers = [
@@ -80,7 +87,7 @@ export function listBodyLayers(skeleton, { isFront, poses }, muscles) {
   const isTrunkNearer = poses.some((pose) => pose.lean >= MIN_LEAN_OVER_LEGS);
 
   return [
-    { color: 'figureFarSide', capsules: farLimbs },
+    { color: 'figureFarSide', capsules: [...farLeg, ...farArm] },
     ...(isTrunkNearer ? [...legLayers, ...trunkLayers] : [...trunkLayers, ...legLayers]),
     { color: 'figureBody', capsules: [head], isOutlined: true },
     createLayer('upperArm'),

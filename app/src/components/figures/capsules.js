@@ -19,8 +19,24 @@ function formatCircle([x, y], radius) {
   return `M${formatPoint(x - radius, y)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
-/** Returns SVG path data. It always winds clockwise, so that overlapping capsules fill as one. */
-export function formatCapsule({ start, end, startRadius, endRadius }) {
+function formatRimPoint(centre, radius, radians) {
+  return formatPoint(
+    centre[0] + radius * Math.cos(radians),
+    centre[1] + radius * Math.sin(radians),
+  );
+}
+
+// A cap is two arcs, because rounding would shift the centre of one arc of about 180 degrees.
+function formatCap(centre, radius, tipRadians, halfSpanRadians) {
+  const arc = `A${radius} ${radius} 0 0 1 `;
+  const first = formatRimPoint(centre, radius, tipRadians + halfSpanRadians);
+  const tip = formatRimPoint(centre, radius, tipRadians);
+  const last = formatRimPoint(centre, radius, tipRadians - halfSpanRadians);
+  return `${first}${arc}${tip}${arc}${last}`;
+}
+
+// Every capsule winds clockwise, so that overlapping ones fill as one shape.
+function formatCapsule({ start, end, startRadius, endRadius }) {
   const length = getDistance(start, end);
   if (length <= Math.abs(startRadius - endRadius) + 0.05) {
     return startRadius > endRadius
@@ -30,15 +46,14 @@ export function formatCapsule({ start, end, startRadius, endRadius }) {
 
   const axis = Math.atan2(end[1] - start[1], end[0] - start[0]);
   const tangent = Math.acos((startRadius - endRadius) / length);
-  const formatRimPoint = ([x, y], radius, angle) =>
-    formatPoint(x + radius * Math.cos(axis + angle), y + radius * Math.sin(axis + angle));
-  // Each cap is two arcs, because rounding shifts the centre of a single arc of about 180 degrees.
-  const formatCap = (centre, radius, startAngle, tipAngle) =>
-    [startAngle, tipAngle, -startAngle]
-      .map((angle) => formatRimPoint(centre, radius, angle))
-      .join(`A${radius} ${radius} 0 0 1 `);
+  const endCap = formatCap(end, endRadius, axis, tangent);
+  const startCap = formatCap(start, startRadius, axis + Math.PI, Math.PI - tangent);
+  return `M${endCap}L${startCap}Z`;
+}
 
-  return `M${formatCap(end, endRadius, tangent, 0)}L${formatCap(start, startRadius, -tangent, Math.PI)}Z`;
+/** Returns SVG path data. */
+export function formatPath(capsules) {
+  return capsules.map(formatCapsule).join('');
 }
 
 export function calculateBounds(capsules) {

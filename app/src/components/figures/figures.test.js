@@ -1,8 +1,9 @@
 import { EXERCISES } from '@kilomile/domain';
-import { drawAnimation, drawTile } from './figureDrawing.js';
+import { drawAnimation } from './animationDrawing.js';
 import { solveLimb } from './limbs.js';
 import { getFigure } from './poses/index.js';
 import { solveSkeleton } from './skeleton.js';
+import { drawTile } from './tileDrawing.js';
 import { listFrames } from './timeline.js';
 import { getDistance, interpolatePoint } from './vectors.js';
 
@@ -93,6 +94,15 @@ describe('the catalog’s figures', () => {
     expect(Math.min(...barPositions)).toBeGreaterThan(0);
     expect(Math.max(...barPositions)).toBeLessThan(6);
   });
+
+  test.each(['clean-and-jerk', 'snatch'])(
+    'the bar of %s does not swing away from the body',
+    (exerciseId) => {
+      const barPositions = solveRepetition(exerciseId).map(({ near }) => near.hand[0]);
+
+      expect(Math.max(...barPositions)).toBeLessThan(10);
+    },
+  );
 });
 
 describe('an exercise outside the catalog', () => {

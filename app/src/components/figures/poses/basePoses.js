@@ -5,9 +5,9 @@ export const TIPTOE_LEG = { at: [2.7, 6.8], foot: 40 };
 
 export const HANGING_ARM = { angles: [0, 2] };
 export const FORWARD_ARM = { angles: [88, 92] };
-export const OVERHEAD_ARM = { angles: [180], depth: [10] };
+export const OVERHEAD_ARM = { angles: [180], depth: [10], swivel: 90 };
 export const BACK_RACK_ARM = { onChest: [-4, 1.5, 14], swivel: 180 };
-export const FRONT_RACK_ARM = { angles: [80, 246], depth: [10, 40] };
+export const FRONT_RACK_ARM = { offset: [4, 2.2, 9], swivel: -50 };
 export const SHOULDER_RACK_ARM = { onChest: [6.5, 2.5, 3] };
 export const GOBLET_ARM = { onChest: [10.5, -3] };
 export const CROSSED_ARM = { onChest: [5.5, -1.5, -8] };
@@ -69,8 +69,17 @@ export const UNDER_BAR = { ...STANDING, hip: [2, 43.9], torso: 8, arm: BACK_RACK
 export const FRONT_RACK = { ...STANDING, hip: [0.5, 43.9], torso: -3, arm: FRONT_RACK_ARM };
 export const SQUAT = { ...STANDING, hip: [-9.5, 19.5], torso: 35, head: -12 };
 export const UPRIGHT_SQUAT = { ...STANDING, hip: [-8.8, 18.5], torso: 19, head: -10 };
-export const BAR_OVERHEAD = { ...STANDING, torso: 3, head: 8, arm: { angles: [181], depth: [28] } };
-export const OVERHEAD_SQUAT = { ...UPRIGHT_SQUAT, torso: 29, arm: { angles: [182], depth: [28] } };
+export const BAR_OVERHEAD = {
+  ...STANDING,
+  torso: 3,
+  head: 8,
+  arm: { angles: [181], depth: [28], swivel: 90 },
+};
+export const OVERHEAD_SQUAT = {
+  ...UPRIGHT_SQUAT,
+  torso: 29,
+  arm: { angles: [182], depth: [28], swivel: 90 },
+};
 
 // In these three, the hands are over the midfoot.
 export const BAR_ON_FLOOR = {

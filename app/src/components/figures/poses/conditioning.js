@@ -114,7 +114,7 @@ const CLIMBER = {
 };
 
 const BALL = drawDisc('load', 5.5, ['hand', 0, -3]);
-const BALL_AT_CHEST = { angles: [20, 160] };
+const BALL_AT_CHEST = { offset: [11, 0] };
 
 function createLoop(poses, stepMs, tileIndex, ...equipment) {
   return { poses, isLoop: true, stepMs, tileIndex, equipment };
@@ -173,6 +173,13 @@ export const CONDITIONING_FIGURES = {
       }),
       shiftPose(LANDING, 32, 21),
       { ...shiftPose(STANDING, 32, 21), pauseMs: 500 },
+      passThrough({
+        ...STANDING,
+        hip: [24, 58],
+        torso: 14,
+        leg: { at: [32, 24] },
+        farLeg: { at: [13, 25], foot: 25 },
+      }),
       { ...STANDING, hip: [14, 43], torso: 18, leg: { at: [32, 24] }, farLeg: { at: [6, 3] } },
       passThrough({
         ...STANDING,
@@ -214,7 +221,7 @@ export const CONDITIONING_FIGURES = {
   thruster: {
     poses: [
       { ...UPRIGHT_SQUAT, arm: FRONT_RACK_ARM },
-      passThrough({ ...FRONT_RACK, head: -10, arm: { angles: [60, 205], depth: [35, 15] } }),
+      passThrough({ ...FRONT_RACK, head: -10, arm: { offset: [6, 6, 8], swivel: 0 } }),
       { ...STANDING, head: 14, arm: OVERHEAD_ARM },
     ],
     stepMs: 550,
@@ -224,8 +231,19 @@ export const CONDITIONING_FIGURES = {
     poses: [
       { ...UPRIGHT_SQUAT, arm: BALL_AT_CHEST, prop: [12, 47] },
       passThrough({ ...STANDING, arm: BALL_AT_CHEST, prop: [14, 74] }),
-      passThrough({ ...TAKEOFF, head: -18, arm: { angles: [150, 160] }, prop: [21, 104] }),
-      { ...STANDING, head: -22, arm: { angles: [140, 160] }, prop: [30, 122], pauseMs: 20 },
+      passThrough({
+        ...TAKEOFF,
+        head: -18,
+        arm: { offset: [12.5, 27], swivel: 50 },
+        prop: [21, 104],
+      }),
+      {
+        ...STANDING,
+        head: -22,
+        arm: { offset: [14, 25], swivel: 50 },
+        prop: [30, 122],
+        pauseMs: 20,
+      },
     ],
     stepMs: 380,
     tileIndex: 0,

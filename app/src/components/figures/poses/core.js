@@ -81,8 +81,8 @@ function joinHands(x, y, z, twist = 0) {
 
 const WIDE_STANCE = { hip: [0, 42.5], leg: { at: [11, 3], swivel: 70 } };
 const PALLOF_PRESS = [
-  { ...WIDE_STANCE, arm: { offset: [-8.5, -5, 7], swivel: 165 } },
-  { ...WIDE_STANCE, arm: { offset: [-8.5, -14, 25], swivel: 165 }, pauseMs: 1000 },
+  { ...WIDE_STANCE, arm: { offset: [-8.5, -6, 7], swivel: 200 } },
+  { ...WIDE_STANCE, arm: { offset: [-8.5, -9, 27.3], swivel: 200 }, pauseMs: 1000 },
 ];
 const RECLINED_SEAT = { hip: [0, 5.4], torso: -40, head: 16, leg: { at: [32, 3.2], foot: -35 } };
 
@@ -359,22 +359,17 @@ export const CORE_FIGURES = {
       {
         ...WIDE_STANCE,
         torso: -6,
-        twist: 60,
-        arm: { angles: [-124] },
-        farArm: { angles: [-118, -152] },
+        ...joinHands(-21, 15, 10, 75),
       },
       passThrough({
         ...WIDE_STANCE,
-        arm: { angles: [-48], depth: [58] },
-        farArm: { angles: [22], depth: [66] },
+        ...joinHands(-3, -6, 27),
       }),
       {
         ...WIDE_STANCE,
         hip: [3, 39],
         torso: 12,
-        twist: 60,
-        arm: { angles: [22] },
-        farArm: { angles: [36] },
+        ...joinHands(14, -24, 6, 75),
       },
     ],
     stepMs: 550,

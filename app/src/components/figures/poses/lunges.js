@@ -45,11 +45,23 @@ const MID_STRIDE = passThrough({
   leg: { at: [-18, 3] },
   farLeg: { at: [-19, 13], foot: 25 },
 });
+const LUNGE_STEP = [
+  passThrough(SPLIT_SQUAT[0]),
+  LUNGE,
+  passThrough({
+    ...LUNGE,
+    hip: [-16, 37],
+    torso: 10,
+    leg: { at: [-8, 3] },
+    farLeg: { ...REAR_LEG, at: [-42, 7.9] },
+  }),
+  MID_STRIDE,
+];
 const WALKING_LUNGE = {
-  poses: [LUNGE, MID_STRIDE, swapLegs(LUNGE), swapLegs(MID_STRIDE)],
+  poses: [...LUNGE_STEP, ...LUNGE_STEP.map(swapLegs)],
   isLoop: true,
-  stepMs: 700,
-  tileIndex: 0,
+  stepMs: 450,
+  tileIndex: 1,
 };
 
 const RAISED_REAR_LEG = { at: [-39, 24.5], foot: 150 };

@@ -1,4 +1,4 @@
-import { DUMBBELL, FLOOR_BARBELL, KETTLEBELL } from '../loads.js';
+import { DUMBBELL, FLOOR_BARBELL, drawKettlebell } from '../loads.js';
 import {
   BAR_AT_KNEES,
   BAR_ON_FLOOR,
@@ -22,20 +22,20 @@ const EXTENSION = passThrough({
   torso: -8,
   shrug: 2,
   leg: TIPTOE_LEG,
-  arm: { angles: [15] },
+  arm: { angles: [15], swivel: 80 },
 });
 // The elbows rise outside the bar, which keeps it close to the body.
 const HIGH_PULL = passThrough({
   ...EXTENSION,
   hip: [1, 45],
   torso: -6,
-  arm: { angles: [-15, 40], depth: [68, -30] },
+  arm: { offset: [7.5, -14, 6], swivel: 70 },
 });
 const TURNOVER = passThrough({
   ...STANDING,
   hip: [-4, 38],
   torso: 6,
-  arm: { angles: [20, 165], depth: [35, 40] },
+  arm: { offset: [6.5, -1, 8], swivel: 35 },
 });
 const POWER_CATCH = { ...FRONT_RACK, hip: [-7, 34], torso: 14 };
 const SQUAT_CATCH = { ...UPRIGHT_SQUAT, arm: FRONT_RACK_ARM };
@@ -47,7 +47,7 @@ const LOWERING = [
   LOCKOUT,
 ];
 
-const WIDE_ARM = { angles: [-4], depth: [28] };
+const WIDE_ARM = { angles: [-4], depth: [28], swivel: 80 };
 const SNATCH_PULL = [
   { ...BAR_ON_FLOOR, hip: [-15, 24.5], torso: 60, arm: WIDE_ARM },
   { ...AT_KNEES, hip: [-14, 37], torso: 55, arm: WIDE_ARM },
@@ -58,7 +58,8 @@ const BAR_PAST_FACE = passThrough({
   ...STANDING,
   hip: [-4, 37],
   torso: 4,
-  arm: { angles: [90, 165], depth: [75, 10] },
+  head: -8,
+  arm: { offset: [7.5, 9, 14], swivel: 80 },
 });
 const SNATCH_FINISH = [
   { ...BAR_OVERHEAD, pauseMs: 600 },
@@ -67,7 +68,7 @@ const SNATCH_FINISH = [
   AT_KNEES,
 ];
 
-const JERK_ARM = { angles: [50, 208], depth: [20, 25] };
+const JERK_ARM = { offset: [5, 2, 8], swivel: -20 };
 
 const JERK_RACK = { ...FRONT_RACK, head: -10, arm: JERK_ARM };
 const SPLIT = {
@@ -86,10 +87,11 @@ const JERK = [
     torso: -5,
     head: -12,
     leg: TIPTOE_LEG,
-    arm: { angles: [80, 200], depth: [42, 0] },
+    arm: { offset: [6, 11, 7], swivel: 35 },
   }),
   SPLIT,
   { ...STANDING, head: 14, arm: OVERHEAD_ARM, pauseMs: 500 },
+  passThrough({ ...JERK_RACK, arm: { offset: [6, 14, 7], swivel: 45 } }),
 ];
 
 const FREE_ARM = { onChest: [-8, -26, 10] };
@@ -111,15 +113,27 @@ function createOneArmSnatch(poses, tilePose, load) {
 }
 
 const POWER_SNATCH_CATCH = { ...OVERHEAD_SQUAT, hip: [-7, 33], torso: 23 };
-const BELL_AT_HIPS = passThrough({ ...STANDING, hip: [-1, 43.4], torso: 8, arm: { angles: [20] } });
+const BELL_AT_HIPS = passThrough({
+  ...STANDING,
+  hip: [-1, 43.4],
+  torso: 8,
+  arm: { angles: [20], swivel: 70 },
+  prop: [2.4, -6.6],
+});
 const BELL_AT_CHEST = passThrough({
   ...STANDING,
   torso: -4,
-  arm: { angles: [85, 110], depth: [45, -20] },
+  arm: { offset: [19, 1], swivel: 85 },
+  prop: [7, 1],
 });
 
-const BELL_OVERHEAD = { ...ONE_ARM_OVERHEAD, arm: { ...OVERHEAD_ARM, wrist: 105 } };
+const BELL_OVERHEAD = { ...ONE_ARM_OVERHEAD, prop: [-5, -4] };
 const DUMBBELL_CATCH = { ...POWER_SNATCH_CATCH, arm: OVERHEAD_ARM };
+
+/** The pose's `prop` leads from the hand to the bell. */
+function drawSwingingBell(skeleton) {
+  return drawKettlebell('grip', ...skeleton.prop)(skeleton);
+}
 
 export const OLYMPIC_LIFT_FIGURES = {
   'power-clean': createLift(
@@ -160,7 +174,7 @@ export const OLYMPIC_LIFT_FIGURES = {
   ),
   'kettlebell-snatch': createOneArmSnatch(
     [
-      { ...BAR_AT_KNEES, torso: 64, arm: { angles: [-40] }, pauseMs: 30 },
+      { ...BAR_AT_KNEES, torso: 64, arm: { angles: [-40] }, prop: [-4.5, -5.4], pauseMs: 30 },
       BELL_AT_HIPS,
       BELL_AT_CHEST,
       BELL_OVERHEAD,
@@ -168,7 +182,7 @@ export const OLYMPIC_LIFT_FIGURES = {
       BELL_AT_HIPS,
     ],
     BELL_OVERHEAD,
-    KETTLEBELL,
+    drawSwingingBell,
   ),
   'dumbbell-snatch': createOneArmSnatch(
     [

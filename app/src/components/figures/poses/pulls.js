@@ -126,7 +126,7 @@ const FRONT_STATION = [
   drawLine('frontFrame', 2.2, [-14, 31], [14, 31]),
   drawFrame([-32, 0.4], [-32, 94], [32, 94], [32, 0.4]),
 ];
-const TOWEL = drawLine('load', 1.2, 'hand', 'farHand');
+
 const PULLOVER = moveArm(SUPINE, { angles: [174, 184] }, { angles: [246, 266] });
 
 function createPronePull(poses, ...equipment) {
@@ -354,9 +354,12 @@ export const PULL_FIGURES = {
   'towel-pulldown': {
     isFront: true,
     poses: moveArm(FRONT_STANDING, ...WIDE_PULL_ARMS),
-    equipment: [TOWEL],
+    equipment: [drawLine('load', 1.2, 'hand', 'farHand')],
   },
-  'prone-towel-pulldown': createPronePull(moveArm(PRONE_FROM_ABOVE, ...WIDE_PULL_ARMS), TOWEL),
+  'prone-towel-pulldown': createPronePull(
+    moveArm(PRONE_FROM_ABOVE, ...WIDE_PULL_ARMS),
+    drawLine('rearLoad', 1.2, 'hand', 'farHand'),
+  ),
   'sliding-floor-pulldown': createPronePull(
     [0, 25].map((x) => ({
       ...PRONE_FROM_ABOVE,

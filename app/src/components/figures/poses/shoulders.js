@@ -205,7 +205,7 @@ export const SHOULDER_FIGURES = {
       TIPTOE_LEG,
       [52, 23],
       { hip: [3.2, 47.7], torso: 117 },
-      { hip: [24, 41.7], torso: 108 },
+      { hip: [28.5, 38.6], torso: 98 },
     ),
     equipment: [drawChair(71, 52)],
   },
