@@ -8,16 +8,20 @@ const MARGIN = 5;
 const MIN_SIZE = 64;
 // A load within this distance of the body is in the tile. Distant pulleys and levers are cropped.
 const LOAD_RANGE = 14;
-const STANDING_HEIGHT = 78;
+const MIN_UPRIGHT_HIP_HEIGHT = 41;
+const MAX_UPRIGHT_ANGLE = 30;
 const MID_THIGH_HEIGHT = 32;
 
-function calculateCrop(layers, skeleton, muscles) {
+function calculateCrop(layers, skeleton, areLegsIdle) {
   const movingLayers = layers.filter((layer) => layer.color !== 'figureFrame');
   const loaded = calculateLayerBounds(movingLayers);
   const body = calculateLayerBounds(movingLayers.filter((layer) => layer.color !== 'figureLoad'));
-  // Idle legs would make the rest of an upright figure too small to read.
-  const isUpright = body.top - body.bottom > STANDING_HEIGHT && skeleton.head[1] > skeleton.hip[1];
-  const croppedHeight = isUpright && !hasLegMuscle(muscles) ? MID_THIGH_HEIGHT : 0;
+  const isUpright =
+    skeleton.hip[1] - body.bottom > MIN_UPRIGHT_HIP_HEIGHT &&
+    Math.abs(skeleton.torsoAngle) < MAX_UPRIGHT_ANGLE;
+  const isNarrow = body.right - body.left < MIN_SIZE - 2 * MARGIN;
+  // Idle legs would make the rest of a tall figure too small to read.
+  const croppedHeight = areLegsIdle && isUpright && isNarrow ? MID_THIGH_HEIGHT : 0;
 
   return {
     left: Math.max(loaded.left, body.left - LOAD_RANGE),
@@ -49,7 +53,9 @@ export function getTilePose({ poses, tileIndex = -1 }) {
 export function drawTile(figure, muscles) {
   const skeleton = solveSkeleton(createStillFrame(getTilePose(figure)), figure.isFront);
   const layers = listLayers(skeleton, figure, muscles);
-  const crop = calculateCrop(layers, skeleton, muscles);
+  const areLegsIdle =
+    !hasLegMuscle(muscles) && figure.poses.every(({ leg }) => leg === figure.poses[0].leg);
+  const crop = calculateCrop(layers, skeleton, areLegsIdle);
   const size = Math.max(
     MIN_SIZE,
     Math.max(crop.right - crop.left, crop.top - crop.bottom) + 2 * MARGIN,

@@ -128,6 +128,7 @@ export const CHEST_PRESS_FIGURES = {
   ),
   'incline-bench-press': createPress(INCLINE_PRESS, BENCH_WITH_BACKREST, BARBELL),
   'incline-dumbbell-press': createPress(INCLINE_PRESS, BENCH_WITH_BACKREST, DUMBBELL),
+  'cable-chest-press': createPress(BENCH_PRESS, FLAT_BENCH, drawCable([-24, 5], 'hand', -50)),
   'incline-cable-press': createPress(
     INCLINE_PRESS,
     BENCH_WITH_BACKREST,

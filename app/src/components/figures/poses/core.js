@@ -359,11 +359,11 @@ export const CORE_FIGURES = {
       {
         ...WIDE_STANCE,
         torso: -6,
-        ...joinHands(-21, 15, 10, 75),
+        ...joinHands(-21, 14, 12, 75),
       },
       passThrough({
         ...WIDE_STANCE,
-        ...joinHands(-3, -6, 27),
+        ...joinHands(-3, -14, 23.5),
       }),
       {
         ...WIDE_STANCE,
