@@ -20,6 +20,23 @@ export function createCatalogIndex(entries) {
   return { entries, fullText, entryTexts: fullText.split(ENTRY_SEPARATOR) };
 }
 
+/** Returns the index of each entry whose text includes `part`, without reading the others. */
+export function listEntryIndexes({ fullText, entryTexts }, part) {
+  const indexes = [];
+  let index = -1;
+  let nextEntryOffset = 0;
+  let matchOffset = fullText.indexOf(part);
+  while (matchOffset !== -1) {
+    while (nextEntryOffset <= matchOffset) {
+      index += 1;
+      nextEntryOffset += entryTexts[index].length + ENTRY_SEPARATOR.length;
+    }
+    indexes.push(index);
+    matchOffset = fullText.indexOf(part, nextEntryOffset);
+  }
+  return indexes;
+}
+
 /** Returns the name and then the aliases in `entryText`, each with a space at both ends. */
 export function splitPhrases(entryText) {
   return entryText.slice(1, -1).split('|');

@@ -1,4 +1,5 @@
-import { splitPhrases } from './catalogIndex.js';
+import { findMaxBy } from '../collections/collections.js';
+import { listEntryIndexes, splitPhrases } from './catalogIndex.js';
 import { listWordForms } from './words.js';
 
 export const FILLER_WORDS = [',', 'a', 'an', 'and', 'in', 'n', 'of', 'on', 'the', 'w', 'with'];
@@ -65,16 +66,24 @@ function rankPartialMatch(entryText, terms, phraseStart) {
   return phrases.some((alias) => hasEveryTerm(phrases[0] + alias)) ? RANKS.other : undefined;
 }
 
+function listTermIndexes(catalogIndex, { prefix, wholeWords }) {
+  const parts = [prefix, ...wholeWords.filter((wholeWord) => !wholeWord.startsWith(prefix))];
+  const indexes = parts.flatMap((part) => listEntryIndexes(catalogIndex, part));
+  return [...new Set(indexes)].sort((first, second) => first - second);
+}
+
 /** Returns the entries that have every one of `terms`, best match first. */
-export function listMatches({ entries, entryTexts }, terms) {
+export function listMatches(catalogIndex, terms) {
   const phraseStart = `|${terms.map((term) => term.prefix).join('')}`;
+  const longestTerm = findMaxBy(terms, (term) => term.prefix.length);
   const entriesByRank = Object.values(RANKS).map(() => []);
-  entryTexts.forEach((entryText, index) => {
-    if (!terms.every((term) => hasTerm(entryText, term))) return;
+  for (const index of listTermIndexes(catalogIndex, longestTerm)) {
+    const entryText = catalogIndex.entryTexts[index];
+    if (!terms.every((term) => hasTerm(entryText, term))) continue;
     const hasWholeWords = terms.every((term) => hasWholeWord(entryText, term));
     const wholeWordRank = hasWholeWords ? rankWholeWordMatch(splitPhrases(entryText), terms) : null;
     const rank = wholeWordRank ?? rankPartialMatch(entryText, terms, phraseStart);
-    if (rank !== undefined) entriesByRank[rank].push(entries[index]);
-  });
+    if (rank !== undefined) entriesByRank[rank].push(catalogIndex.entries[index]);
+  }
   return entriesByRank.flat();
 }

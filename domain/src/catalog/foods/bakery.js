@@ -36,6 +36,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('multigrain-bread', 'Multigrain bread', {
     usda: ['28397', 265, 13.36, 43.34, 4.23, 7.4],
+    aliases: ['seeded bread', 'granary bread'],
     tags: ['gluten', 'sesame', 'soy', 'honey'],
     portions: { slice: 26 },
     portionStep: 1,
@@ -86,7 +87,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('chapati', 'Chapati', {
     usda: ['28285', 299, 7.85, 46.13, 9.2, 9.7],
-    aliases: ['roti'],
+    aliases: ['roti', 'phulka'],
     tags: ['gluten'],
     portions: { piece: 68 },
   }),
@@ -129,6 +130,7 @@ export const BAKERY_FOODS = [
   }),
   defineFood('rye-crispbread', 'Rye crispbread', {
     usda: ['18216', 366, 7.9, 82.2, 1.3, 16.5],
+    aliases: ['ryvita', 'wasa'],
     tags: ['gluten'],
     portions: { slice: 10 },
     portionStep: 1,

@@ -23,6 +23,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('fried-egg', 'Fried egg', {
     usda: ['01128', 196, 13.61, 0.83, 14.84, 0],
+    aliases: ['sunny side up egg', 'over easy egg'],
     tags: ['egg'],
     portions: { egg: 46 },
     portionStep: 1,
@@ -79,7 +80,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('greek-yogurt', 'Greek yogurt, nonfat', {
     usda: ['01256', 59, 10.19, 3.6, 0.39, 0],
-    aliases: ['greek yoghurt', 'skyr'],
+    aliases: ['greek yoghurt', 'skyr', 'quark'],
     tags: ['dairy'],
     portions: { pot: 170 },
   }),
@@ -90,6 +91,13 @@ export const DAIRY_FOODS = [
   }),
   defineFood('fruit-yogurt', 'Fruit yogurt', {
     usda: ['01121', 102, 4.37, 19.05, 1.08, 0],
+    aliases: [
+      'strawberry yogurt',
+      'raspberry yogurt',
+      'blueberry yogurt',
+      'peach yogurt',
+      'mango yogurt',
+    ],
     tags: ['dairy'],
     portions: { pot: 170 },
   }),
@@ -106,13 +114,13 @@ export const DAIRY_FOODS = [
   }),
   defineFood('mozzarella', 'Mozzarella', {
     usda: ['01028', 254, 24.26, 2.77, 15.92, 0],
-    aliases: ['mozzarella cheese'],
+    aliases: ['mozzarella cheese', 'burrata', 'bocconcini'],
     tags: ['dairy'],
     portions: { slice: 28 },
   }),
   defineFood('parmesan', 'Parmesan', {
     usda: ['01033', 392, 35.75, 3.22, 25.83, 0],
-    aliases: ['parmigiano', 'parmesan cheese'],
+    aliases: ['parmigiano', 'parmesan cheese', 'pecorino', 'grana padano'],
     tags: ['dairy'],
     portions: { tbsp: 5 },
   }),
@@ -130,7 +138,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('gouda', 'Gouda', {
     usda: ['01022', 356, 24.94, 2.22, 27.44, 0],
-    aliases: ['gouda cheese'],
+    aliases: ['gouda cheese', 'edam', 'babybel'],
     tags: ['dairy'],
     portions: { slice: 28 },
   }),
@@ -142,7 +150,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('blue-cheese', 'Blue cheese', {
     usda: ['01004', 353, 21.4, 2.34, 28.74, 0],
-    aliases: ['gorgonzola'],
+    aliases: ['gorgonzola', 'stilton', 'roquefort'],
     tags: ['dairy'],
     portions: { wedge: 30 },
   }),
@@ -160,6 +168,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('cream-cheese', 'Cream cheese', {
     usda: ['01017', 350, 6.15, 5.52, 34.44, 0],
+    aliases: ['philadelphia', 'soft cheese'],
     tags: ['dairy'],
     portions: { tbsp: 15 },
   }),
@@ -176,7 +185,7 @@ export const DAIRY_FOODS = [
   }),
   defineFood('heavy-cream', 'Heavy cream', {
     usda: ['01053', 340, 2.84, 2.74, 36.08, 0],
-    aliases: ['double cream', 'whipping cream'],
+    aliases: ['double cream', 'whipping cream', 'cream', 'thickened cream'],
     tags: ['dairy'],
     portions: { tbsp: 15 },
   }),

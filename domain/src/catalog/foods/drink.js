@@ -3,6 +3,7 @@ import { defineFood } from './defineFood.js';
 export const DRINK_FOODS = [
   defineFood('water', 'Water', {
     usda: ['14411', 0, 0, 0, 0, 0],
+    aliases: ['mineral water', 'tap water'],
     portions: { cup: 237 },
   }),
   defineFood('coffee', 'Coffee, black', {
@@ -12,6 +13,7 @@ export const DRINK_FOODS = [
   }),
   defineFood('espresso', 'Espresso', {
     usda: ['14210', 9, 0.12, 1.67, 0.18, 0],
+    aliases: ['doppio'],
     portions: { shot: 30 },
   }),
   defineFood('tea', 'Tea', {
@@ -26,7 +28,7 @@ export const DRINK_FOODS = [
   }),
   defineFood('hot-chocolate', 'Hot chocolate', {
     usda: ['01105', 77, 3.52, 10.74, 2.34, 1],
-    aliases: ['cocoa'],
+    aliases: ['cocoa', 'hot cocoa'],
     tags: ['dairy'],
     portions: { cup: 250 },
   }),
@@ -37,6 +39,7 @@ export const DRINK_FOODS = [
   }),
   defineFood('apple-juice', 'Apple juice', {
     usda: ['09016', 46, 0.1, 11.3, 0.13, 0.2],
+    aliases: ['apple cider'],
     portions: { cup: 248 },
   }),
   defineFood('cranberry-juice', 'Cranberry juice', {
@@ -59,6 +62,7 @@ export const DRINK_FOODS = [
   }),
   defineFood('almond-milk', 'Almond milk', {
     usda: ['14091', 15, 0.59, 0.58, 1.1, 0],
+    aliases: ['nut milk', 'cashew milk', 'unsweetened almond milk'],
     tags: ['treeNut'],
     portions: { cup: 262 },
   }),
@@ -73,7 +77,7 @@ export const DRINK_FOODS = [
   }),
   defineFood('diet-cola', 'Diet cola', {
     usda: ['14416', 2, 0.11, 0.29, 0.03, 0],
-    aliases: ['diet coke', 'coke zero', 'pepsi max', 'diet pepsi', 'diet soda'],
+    aliases: ['diet coke', 'coke zero', 'pepsi max', 'diet pepsi', 'diet soda', 'pepsi zero'],
     portions: { can: 355 },
   }),
   defineFood('lemonade', 'Lemonade', {
@@ -92,7 +96,19 @@ export const DRINK_FOODS = [
   }),
   defineFood('beer', 'Beer', {
     usda: ['14003', 43, 0.46, 3.55, 0, 0],
-    aliases: ['lager', 'stout', 'guinness', 'ale', 'corona', 'heineken', 'budweiser'],
+    aliases: [
+      'lager',
+      'stout',
+      'guinness',
+      'ale',
+      'corona',
+      'heineken',
+      'budweiser',
+      'pale ale',
+      'pilsner',
+      'wheat beer',
+      'stella',
+    ],
     tags: ['gluten'],
     portions: { can: 356, pint: 475 },
   }),

@@ -3,12 +3,12 @@ import { defineFood } from './defineFood.js';
 export const FAT_FOODS = [
   defineFood('olive-oil', 'Olive oil', {
     usda: ['04053', 884, 0, 0, 100, 0],
-    aliases: ['oil'],
+    aliases: ['oil', 'extra virgin olive oil', 'evoo'],
     portions: { tbsp: 14, tsp: 5 },
   }),
   defineFood('canola-oil', 'Canola oil', {
     usda: ['04582', 884, 0, 0, 100, 0],
-    aliases: ['rapeseed oil', 'vegetable oil'],
+    aliases: ['rapeseed oil', 'vegetable oil', 'cooking oil', 'avocado oil'],
     portions: { tbsp: 14, tsp: 5 },
   }),
   defineFood('sunflower-oil', 'Sunflower oil', {

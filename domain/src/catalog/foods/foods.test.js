@@ -122,6 +122,9 @@ const SEARCH_CASES = [
   ['prawn pad thai', 'Shrimp pad thai'],
   ['oatmeal', 'Porridge, made with water'],
   ['dal', 'Dal'],
+  ['red onion', 'Onion'],
+  ['tomato basil soup', 'Tomato soup'],
+  ['kimchi fried rice', 'Fried rice'],
   ['polenta', 'Polenta, cooked'],
   ['protein shake', 'Protein shake'],
 ];
@@ -144,7 +147,7 @@ for (const [query, expectedNames] of [
   });
 }
 
-for (const query of ['unicorn steak', 'horse meat', 'fried banana', 'creatine']) {
+for (const query of ['unicorn steak', 'horse meat', 'fried banana', 'almond flour']) {
   test(`offers no other food for "${query}"`, () => {
     assert.deepEqual(searchFoods(query), []);
   });

@@ -3,6 +3,7 @@ import { defineFood } from './defineFood.js';
 export const FRUIT_FOODS = [
   defineFood('apple', 'Apple', {
     usda: ['09003', 52, 0.26, 13.81, 0.17, 2.4],
+    aliases: ['granny smith', 'honeycrisp', 'pink lady'],
     portions: { apple: 180 },
     portionStep: 0.5,
   }),
@@ -85,6 +86,7 @@ export const FRUIT_FOODS = [
   }),
   defineFood('papaya', 'Papaya', {
     usda: ['09226', 43, 0.47, 10.82, 0.26, 1.7],
+    aliases: ['pawpaw'],
     portions: { cup: 145 },
   }),
   defineFood('watermelon', 'Watermelon', {
@@ -93,7 +95,7 @@ export const FRUIT_FOODS = [
   }),
   defineFood('cantaloupe', 'Cantaloupe', {
     usda: ['09181', 34, 0.84, 8.16, 0.19, 0.9],
-    aliases: ['melon'],
+    aliases: ['melon', 'rockmelon', 'muskmelon'],
     portions: { cup: 160 },
   }),
   defineFood('honeydew-melon', 'Honeydew melon', {

@@ -3,7 +3,7 @@ import { defineFood } from './defineFood.js';
 export const GRAIN_FOODS = [
   defineFood('white-rice-cooked', 'White rice, cooked', {
     usda: ['20045', 130, 2.69, 28.17, 0.28, 0.4],
-    aliases: ['rice', 'basmati', 'jasmine rice'],
+    aliases: ['rice', 'basmati', 'jasmine rice', 'steamed rice', 'long grain rice'],
     portions: { cup: 158 },
     purchaseFoodId: 'white-rice-dry',
   }),
@@ -63,7 +63,7 @@ export const GRAIN_FOODS = [
   }),
   defineFood('egg-noodles-cooked', 'Egg noodles, cooked', {
     usda: ['20110', 138, 4.54, 25.16, 2.07, 1.2],
-    aliases: ['noodles'],
+    aliases: ['noodles', 'udon noodles'],
     tags: ['gluten', 'egg'],
     portions: { cup: 160 },
     purchaseFoodId: 'egg-noodles-dry',
@@ -76,6 +76,7 @@ export const GRAIN_FOODS = [
   }),
   defineFood('rice-noodles-cooked', 'Rice noodles, cooked', {
     usda: ['20134', 108, 1.79, 24.01, 0.2, 1],
+    aliases: ['vermicelli'],
     portions: { cup: 176 },
     purchaseFoodId: 'rice-noodles-dry',
   }),
@@ -132,6 +133,7 @@ export const GRAIN_FOODS = [
   }),
   defineFood('pearl-barley-cooked', 'Pearl barley, cooked', {
     usda: ['20006', 123, 2.26, 28.22, 0.44, 3.8],
+    aliases: ['farro'],
     tags: ['gluten'],
     portions: { cup: 157 },
   }),

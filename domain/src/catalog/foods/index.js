@@ -6,6 +6,7 @@ import { DRINK_FOODS } from './drink.js';
 import { FAT_FOODS } from './fat.js';
 import { FRUIT_FOODS } from './fruit.js';
 import { GRAIN_FOODS } from './grain.js';
+import { createLenientSearch } from './lenientSearch.js';
 import { LOGGING_FOOD_ID_PREFIX } from './logging/foodTable.js';
 import { createLoggingFoods } from './logging/index.js';
 import { MEAT_FOODS } from './meat.js';
@@ -18,9 +19,6 @@ import { FOOD_SEARCH_OPTIONS } from './searchOptions.js';
 import { SNACK_FOODS } from './snack.js';
 import { SUPPLEMENT_FOODS } from './supplement.js';
 import { VEGETABLE_FOODS } from './vegetable.js';
-
-const PART_SEPARATOR = / (?:and|with|on|&) | (?=toast$)/i;
-const MAX_PART_COUNT = 3;
 
 /** In the order of a walk through a shop. */
 export const FOOD_GROUP_LABELS = {
@@ -80,15 +78,10 @@ export function findFood(foodId) {
   return allFoodsById.get(foodId);
 }
 
-const searchAllFoods = createCatalogSearch(FOODS, FOOD_SEARCH_OPTIONS);
+export const searchFoods = createLenientSearch(createCatalogSearch(FOODS, FOOD_SEARCH_OPTIONS));
 export const searchMenuFoods = createCatalogSearch(MENU_FOODS, FOOD_SEARCH_OPTIONS);
 
-/** A combination that is no food of its own, such as "beans on toast", finds each of its parts. */
-export function searchFoods(query) {
-  const foods = searchAllFoods(query);
-  const parts = query.trim().split(PART_SEPARATOR, MAX_PART_COUNT);
-  if (foods.length > 0 || parts.length === 1) return foods;
-
-  const partFoods = parts.map((part) => searchAllFoods(part)[0]);
-  return partFoods.every(Boolean) ? [...new Set(partFoods)] : [];
+/** Builds the logging foods and the search index, so that the first keystroke need not. */
+export function prepareFoodSearch() {
+  searchFoods('');
 }

@@ -3,7 +3,7 @@ import { defineFood } from './defineFood.js';
 export const MEAT_FOODS = [
   defineFood('chicken-breast-cooked', 'Chicken breast, cooked', {
     usda: ['05064', 165, 31.02, 0, 3.57, 0],
-    aliases: ['chicken', 'grilled chicken'],
+    aliases: ['chicken', 'grilled chicken', 'shredded chicken', 'chicken fillet'],
     tags: ['meat'],
     portions: { breast: 172 },
     purchaseFoodId: 'chicken-breast-raw',
@@ -114,7 +114,7 @@ export const MEAT_FOODS = [
   }),
   defineFood('sirloin-steak-cooked', 'Sirloin steak, cooked', {
     usda: ['13454', 183, 30.55, 0, 5.79, 0],
-    aliases: ['steak', 'beef steak'],
+    aliases: ['steak', 'beef steak', 'minute steak'],
     tags: ['meat'],
     portions: { steak: 170 },
     purchaseFoodId: 'sirloin-steak-raw',
@@ -147,6 +147,7 @@ export const MEAT_FOODS = [
   }),
   defineFood('beef-jerky', 'Beef jerky', {
     usda: ['19002', 410, 33.2, 11, 25.6, 1.8],
+    aliases: ['biltong'],
     tags: ['meat', 'soy', 'gluten'],
     portions: { piece: 20 },
   }),
@@ -217,12 +218,20 @@ export const MEAT_FOODS = [
   }),
   defineFood('ham', 'Ham', {
     usda: ['07028', 100, 16.9, 0.55, 3.4, 0],
+    aliases: ['deli ham'],
     tags: ['meat', 'pork'],
     portions: { slice: 25 },
   }),
   defineFood('pork-sausage-cooked', 'Pork sausage, cooked', {
     usda: ['07064', 325, 18.53, 1.42, 27.25, 0],
-    aliases: ['sausage'],
+    aliases: [
+      'sausage',
+      'bangers',
+      'breakfast sausage',
+      'sausage links',
+      'sausage patty',
+      'chipolata',
+    ],
     tags: ['meat', 'pork', 'gluten'],
     portions: { link: 23 },
   }),

@@ -95,7 +95,7 @@ export const NUT_FOODS = [
   }),
   defineFood('flaxseed', 'Flaxseed', {
     usda: ['12220', 534, 18.29, 28.88, 42.16, 27.3],
-    aliases: ['linseed'],
+    aliases: ['linseed', 'ground flaxseed', 'flax meal'],
     portions: { tbsp: 7 },
   }),
   defineFood('hemp-seeds', 'Hemp seeds', {
@@ -110,6 +110,7 @@ export const NUT_FOODS = [
   }),
   defineFood('desiccated-coconut', 'Desiccated coconut', {
     usda: ['12108', 660, 6.88, 23.65, 64.53, 16.3],
+    aliases: ['shredded coconut', 'coconut flakes'],
     portions: { tbsp: 6 },
   }),
 ];

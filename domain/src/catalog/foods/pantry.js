@@ -48,6 +48,7 @@ export const PANTRY_FOODS = [
   }),
   defineFood('mustard', 'Mustard', {
     usda: ['02046', 60, 3.74, 5.83, 3.34, 4],
+    aliases: ['dijon mustard'],
     portions: { tsp: 5 },
   }),
   defineFood('barbecue-sauce', 'Barbecue sauce', {
@@ -120,6 +121,7 @@ export const PANTRY_FOODS = [
   }),
   defineFood('sugar', 'Sugar', {
     usda: ['19335', 387, 0, 99.98, 0, 0],
+    aliases: ['white sugar', 'caster sugar'],
     portions: { tsp: 4 },
   }),
   defineFood('jam', 'Jam', {
@@ -135,6 +137,7 @@ export const PANTRY_FOODS = [
   }),
   defineFood('cocoa-powder', 'Cocoa powder', {
     usda: ['19165', 228, 19.6, 57.9, 13.7, 37],
+    aliases: ['cacao powder'],
     portions: { tbsp: 5 },
     isIngredientOnly: true,
   }),

@@ -176,6 +176,7 @@ export const PLANT_PROTEIN_FOODS = [
   }),
   defineFood('baked-beans', 'Baked beans', {
     usda: ['16006', 94, 4.75, 21.14, 0.37, 4.1],
+    aliases: ['heinz beans'],
     portions: { cup: 254 },
   }),
   defineFood('refried-beans', 'Refried beans', {

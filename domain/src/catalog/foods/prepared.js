@@ -3,7 +3,7 @@ import { defineFood } from './defineFood.js';
 export const PREPARED_FOODS = [
   defineFood('cheese-pizza', 'Cheese pizza', {
     usda: ['21299', 266, 11.39, 33.33, 9.69, 2.3],
-    aliases: ['pizza', 'margherita'],
+    aliases: ['pizza', 'margherita', 'margarita pizza'],
     tags: ['gluten', 'dairy', 'soy'],
     portions: { slice: 107 },
   }),
@@ -151,6 +151,7 @@ export const PREPARED_FOODS = [
   }),
   defineFood('minestrone', 'Minestrone', {
     usda: ['06440', 34, 1.77, 4.66, 1.04, 0.4],
+    aliases: ['minestrone soup'],
     tags: ['gluten', 'dairy', 'egg', 'meat'],
     portions: { cup: 241 },
   }),

@@ -45,7 +45,7 @@ export const SEAFOOD_FOODS = [
   }),
   defineFood('cod-cooked', 'Cod, cooked', {
     usda: ['15016', 105, 22.83, 0, 0.86, 0],
-    aliases: ['white fish', 'fish', 'cod fish'],
+    aliases: ['white fish', 'fish', 'cod fish', 'whitefish'],
     tags: ['fish'],
     portions: { fillet: 180 },
     purchaseFoodId: 'cod-raw',
@@ -85,6 +85,7 @@ export const SEAFOOD_FOODS = [
   }),
   defineFood('sea-bass-cooked', 'Sea bass, cooked', {
     usda: ['15092', 124, 23.63, 0, 2.56, 0],
+    aliases: ['branzino'],
     tags: ['fish'],
     portions: { fillet: 101 },
   }),

@@ -1,5 +1,6 @@
 const SYNONYM_GROUPS = [
   ['barbecue', 'bbq', 'barbeque'],
+  ['canned', 'tinned'],
   ['chili', 'chilli', 'chile'],
   ['chocolate', 'choc'],
   ['dal', 'daal', 'dhal', 'dahl'],
@@ -22,11 +23,13 @@ const SYNONYM_GROUPS = [
 
 // None of these changes which food is meant. "Fried" does, so it is not among them.
 const OPTIONAL_WORDS = `
-  small medium large big regular mini tall grande venti half one two three
+  small medium large big regular mini tall grande venti half one two three single double
   bag bottle bowl can cup glass handful mug packet piece pieces pint plate scoop serving shot side
-  slice slices fillet fillets g ml oz
+  slice slices fillet fillets chunks cubes florets sticks spears halves g ml oz tbsp tsp
   fresh frozen homemade leftover organic plain restaurant takeaway takeout
-  baked boiled chopped cooked grilled raw roast roasted sliced steamed toasted
+  boneless skinless ripe seedless salted unsalted smooth crunchy spicy mild decaf natural
+  baked boiled chopped cooked diced grated grilled poached raw roast roasted seared shredded
+  sliced steamed toasted
   costa dominos dunkin greggs kelloggs kfc maccas mcdonalds nandos starbucks subway wendys
 `;
 

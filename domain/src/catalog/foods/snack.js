@@ -27,6 +27,7 @@ export const SNACK_FOODS = [
   }),
   defineFood('frozen-yogurt', 'Frozen yogurt', {
     usda: ['19293', 159, 4, 24.2, 5.6, 0],
+    aliases: ['froyo'],
     tags: ['dairy'],
     portions: { cup: 144 },
   }),
@@ -78,6 +79,9 @@ export const SNACK_FOODS = [
       'lollies',
       'jelly babies',
       'sour patch kids',
+      'gummy worms',
+      'wine gums',
+      'gummies',
     ],
     tags: ['meat', 'pork'],
     portions: { piece: 4 },
@@ -90,11 +94,12 @@ export const SNACK_FOODS = [
   }),
   defineFood('potato-chips', 'Potato chips', {
     usda: ['19411', 532, 6.39, 53.83, 33.98, 3.1],
-    aliases: ['crisps'],
+    aliases: ['crisps', 'lays', 'walkers', 'kettle chips'],
     portions: { 'small bag': 28 },
   }),
   defineFood('tortilla-chips', 'Tortilla chips', {
     usda: ['19056', 472, 7.1, 67.78, 20.68, 5.4],
+    aliases: ['tostitos'],
     portions: { handful: 28 },
   }),
   defineFood('popcorn', 'Popcorn', {

@@ -16,7 +16,7 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('romaine-lettuce', 'Romaine lettuce', {
     usda: ['11251', 17, 1.23, 3.29, 0.3, 2.1],
-    aliases: ['lettuce', 'salad', 'cos'],
+    aliases: ['lettuce', 'cos', 'little gem', 'salad leaves'],
     portions: { cup: 47 },
   }),
   defineFood('iceberg-lettuce', 'Iceberg lettuce', {
@@ -101,6 +101,7 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('mushrooms', 'Mushrooms', {
     usda: ['11260', 22, 3.09, 3.26, 0.34, 1],
+    aliases: ['portobello', 'cremini'],
     portions: { cup: 70 },
   }),
   defineFood('shiitake-mushrooms', 'Shiitake mushrooms', {
@@ -155,7 +156,7 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('sweetcorn', 'Sweetcorn', {
     usda: ['11178', 88, 3.02, 20.71, 0.78, 2.1],
-    aliases: ['corn', 'maize'],
+    aliases: ['corn', 'maize', 'sweet corn'],
     portions: { cup: 136 },
   }),
   defineFood('corn-on-the-cob-cooked', 'Corn on the cob, cooked', {
@@ -232,11 +233,12 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('pickles', 'Pickles', {
     usda: ['11937', 12, 0.5, 2.41, 0.3, 1],
-    aliases: ['gherkins'],
+    aliases: ['gherkins', 'dill pickle'],
     portions: { spear: 35 },
   }),
   defineFood('olives', 'Olives', {
     usda: ['09193', 115, 0.84, 6.26, 10.68, 3.2],
+    aliases: ['kalamata olives'],
     portions: { olive: 4 },
   }),
   defineFood('potato-raw', 'Potato, raw', {
@@ -246,7 +248,7 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('potato-cooked', 'Potato, cooked', {
     usda: ['11367', 86, 1.71, 20.01, 0.1, 1.8],
-    aliases: ['potatoes', 'boiled potato'],
+    aliases: ['potatoes', 'boiled potato', 'new potatoes', 'baby potatoes', 'aloo'],
     portions: { 'medium piece': 167 },
     purchaseFoodId: 'potato-raw',
   }),
@@ -263,7 +265,7 @@ export const VEGETABLE_FOODS = [
   }),
   defineFood('sweet-potato-cooked', 'Sweet potato, cooked', {
     usda: ['11508', 90, 2.01, 20.71, 0.15, 3.3],
-    aliases: ['yam'],
+    aliases: ['yam', 'kumara', 'sweet potato'],
     portions: { 'medium piece': 114 },
     purchaseFoodId: 'sweet-potato-raw',
   }),

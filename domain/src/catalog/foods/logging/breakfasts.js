@@ -45,6 +45,7 @@ Vegetable omelette|masala omelette,egg bhurji,mushroom omelette,spinach omelette
 Frittata|egg bites,egg muffins|32130610 154 12 1.9 10.9 0.2|1:slice:160|friedEgg|egg
 Spanish omelette|tortilla espanola|32131210 134 11 3.1 8.7 0.3|1:slice:140|friedEgg|egg
 Egg white omelette||32400300 92 9.1 2.5 5.1 0.2|1:omelette:150|friedEgg|egg
+Bacon or ham omelette|scrambled eggs with bacon|32130270 157 13.5 1 11 0|1:omelette:160|friedEgg|meat pork egg
 Eggs Benedict|eggs benny|32101500 288 13.8 8.5 22.1 0.6|2:egg:310|friedEgg|egg
 Huevos rancheros||32105180 121 6.7 8.8 6.7 1.7|1:plate:236|friedEgg|egg
 Breakfast casserole|strata|32105190 175 11.4 10.2 9.8 0.4|1:piece:165|friedEgg|egg
@@ -76,6 +77,6 @@ Griddle cake sandwich|mcgriddle|34001710 287 11.7 15.6 19.8 0.5|1:sandwich:180|s
 Egg white sandwich||34002010 196 11.1 21.2 7.5 1.5|1:sandwich:135|sandwich|egg gluten
 Egg bagel sandwich|egg and cheese bagel|34001600 251 12 31.8 8.4 0.9|1:sandwich:185|bagel|egg gluten
 Bacon and egg bagel||34001620 268 13.7 29.4 10.5 0.9|1:sandwich:200|bagel|meat pork egg gluten
-Egg burrito|egg wrap|34003100 249 10.9 20.1 13.7 1.4|1:burrito:180|burrito|egg gluten
+Egg burrito|egg wrap,breakfast taco|34003100 249 10.9 20.1 13.7 1.4|1:burrito:180|burrito|egg gluten
 Breakfast burrito with sausage|breakfast burrito,breakfast wrap|34003120 257 11.3 18.9 15 1.3|1:burrito:190|burrito|meat egg gluten
 `;

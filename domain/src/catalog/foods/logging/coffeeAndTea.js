@@ -35,6 +35,6 @@ Herbal tea|peppermint tea,mint tea,rooibos,fruit tea|92306000 1 0 0.2 0 0|1:mug:
 Chamomile tea||92306700 1 0 0.2 0 0|1:mug:300|tea|
 Ginger tea||92306850 1 0 0.2 0 0|1:mug:300|tea|
 Oolong tea||92304100 1 0 0.1 0 0|1:mug:300|tea|
-Chai latte|masala chai,chai,chai tea,tea with milk and sugar|92306800 51 1.6 8.9 1.1 0.1|12:fl oz:360,1:small cup:150|tea|dairy
-Bubble tea|boba,boba milk tea|92306910 55 0.4 10.3 1.4 0.1|16:fl oz:480|bubbleTea|
+Chai latte|masala chai,chai,chai tea|92306800 51 1.6 8.9 1.1 0.1|12:fl oz:360,1:small cup:150|tea|dairy
+Bubble tea|boba,boba tea|92306910 55 0.4 10.3 1.4 0.1|16:fl oz:480|bubbleTea|
 `;

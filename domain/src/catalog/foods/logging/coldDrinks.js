@@ -1,7 +1,8 @@
 export const COLD_DRINKS_TABLE = `
-Fruit soda, like Sprite or Fanta|sprite,7up,7 up,fanta,limca,solo,irn bru|92410510 40 0.1 10.1 0 0|12:fl oz:372,20:fl oz:620|cup|
+Fruit soda, like Sprite or Fanta|sprite,7up,7 up,fanta,fanta orange,orange soda,lemon lime soda,limca,solo,irn bru|92410510 40 0.1 10.1 0 0|12:fl oz:372,20:fl oz:620|cup|
 Diet lemon-lime or orange soda|sprite zero,diet 7up,fanta zero|92410520 0 0.1 0 0 0|12:fl oz:360,20:fl oz:600|cup|
 Citrus soda, like Mountain Dew|mountain dew,mtn dew,citrus soda with caffeine|92410550 49 0 12.8 0 0|12:fl oz:372,20:fl oz:620|cup|
+Diet citrus soda|diet mountain dew|92410560 0 0.1 0 0 0|12:fl oz:360,20:fl oz:600|cup|
 Dr Pepper|pibb,pepper soda|92410360 42 0 10.4 0.2 0|12:fl oz:372,20:fl oz:620|cup|
 Diet Dr Pepper|dr pepper zero,diet pepper soda|92410370 2 0.1 0.3 0 0|12:fl oz:360,20:fl oz:600|cup|
 Ginger ale|ginger beer,canada dry|92410610 34 0 8.8 0 0|12:fl oz:372,20:fl oz:620|cup|

@@ -27,6 +27,7 @@ Blueberry pie||53304000 300 2.8 38 15.5 2.5|1:slice:150|pie|gluten
 Key lime pie||53305800 322 5.8 42.2 14.9 0.3|1:slice:150|pie|gluten
 Lemon meringue pie||53381000 294 4.5 43.7 11.3 1.1|1:slice:150|pie|egg gluten
 Banana cream pie|banoffee pie|53341000 284 2.4 32.4 16.2 0.7|1:slice:150|pie|dairy gluten
+Lemon tart|lemon pie|53305700 280 2.4 31.5 16.2 0.7|1:slice:110|pie|gluten
 Custard tart|egg tart|53344000 210 5.5 20.8 11.6 1.6|1:tart:90|pie|dairy gluten
 Fruit tart||53300200 316 3 42.6 16.1 2.6|1:tart:125|pie|gluten
 Apple crumble|apple crisp|53415100 215 2.8 30.2 9.6 2.7|1:serving:125|pie|gluten
@@ -46,6 +47,7 @@ Ginger biscuit|gingersnap,ginger nut,biscoff|53223000 416 5.6 76.9 9.8 2.2|3:bis
 Biscotti||53203500 373 7.6 67 8.4 1.4|1:piece:32|cookie|gluten
 Fig roll|fig newton,fig bar|53220030 348 3.7 70.9 7.3 4.6|2:piece:32|cookie|gluten
 Coconut macaroon||53225000 460 3 61.2 22.6 5.1|1:piece:24|cookie|
+Almond cookie|macaron,amaretti|53202000 514 5.4 63.8 26.2 1.3|2:piece:28|cookie|treeNut
 Wafer biscuit||53242000 502 3.8 70.6 23.2 1.6|3:wafer:27|cookie|gluten
 Animal crackers||53240000 446 6.9 74.1 13.8 1.1|1:handful:30|cookie|gluten
 Fortune cookie||53222010 378 4.2 84 2.7 1.6|1:cookie:8|cookie|gluten
@@ -55,6 +57,7 @@ Crisped rice treat|rice krispies treat,lcm bar|53226500 417 3.4 80.5 9 0|1:bar:2
 Cookie dough||53200100 435 5 54.5 22.4 0.9|2:tbsp:32|cookie|gluten
 Meringue|pavlova shell|32401000 324 7.2 75.3 0 0|1:piece:22|plate|egg
 Ice cream with mix-ins|cookie dough ice cream,cookies and cream ice cream,mint chocolate chip ice cream,ben and jerrys|13110102 242 3.7 30.5 11.8 1|2:scoop:135|iceCream|dairy
+Strawberry ice cream||19271 192 3.2 27.6 8.4 0.9|2:scoop:135|iceCream|dairy
 Light ice cream||13130100 174 4.4 25.4 6.1 0.2|2:scoop:135|iceCream|dairy
 Gelato|kulfi|13110460 249 3.5 22.3 16.2 0|2:scoop:135|iceCream|dairy
 Hot fudge sundae||13121300 243 3.7 31.9 11.2 1.1|1:sundae:180|iceCream|dairy

@@ -3,6 +3,7 @@ Chicken tenders|chicken strips,chicken fingers,goujons,popcorn chicken|24198741 
 Breaded chicken fillet|chicken schnitzel,chicken katsu,chicken cutlet,milanesa|24198677 240 14.6 14.9 13.6 1.7|1:fillet:150|poultry|meat
 Buffalo wings|hot wings,buffalo chicken wings|24168000 272 16.8 6.2 20.2 0.1|6:wing:210|poultry|meat
 Barbecue wings||24168001 276 16.9 13.1 17.4 0.2|6:wing:210|poultry|meat
+Fried chicken wings||24167220 323 17.8 15 21.3 0.3|4:wing:140|poultry|meat
 Boneless wings||24168030 282 12.4 20 16.9 0.9|6:piece:180|poultry|meat
 Fried chicken breast|kfc chicken breast|24127220 273 19.3 10.7 16.9 0.3|1:piece:175|poultry|meat
 Fried chicken thigh|kfc thigh,karaage|24157320 294 16.3 13 19.7 0.3|1:piece:110|poultry|meat

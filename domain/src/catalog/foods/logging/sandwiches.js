@@ -15,7 +15,7 @@ Chicken and cheese sub|subway chicken,chicken panini|27540090 208 14.9 20.9 7.2 
 Cheesesteak|philly cheese steak,steak and cheese sub|27514030 270 18.4 21.5 12 1|1:sandwich:290|sandwich|meat dairy gluten
 Steak sandwich||27514010 249 17.9 25.4 8.1 1.2|1:sandwich:230|sandwich|meat gluten
 Club sandwich|turkey club,chicken club|27540127 234 16 18.4 10.6 0.8|1:sandwich:270|sandwich|meat gluten
-Roast beef sandwich||27513010 194 13.9 25.8 3.6 1.2|1:sandwich:115|sandwich|meat gluten
+Roast beef sandwich|roast beef sub|27513010 194 13.9 25.8 3.6 1.2|1:sandwich:115|sandwich|meat gluten
 French dip sandwich||27513070 184 13.2 24.5 3.5 1.1|1:sandwich:185|sandwich|meat gluten
 Reuben sandwich||27510950 282 10 16.4 19.4 2.2|1:sandwich:215|sandwich|meat gluten
 Corned beef sandwich|pastrami sandwich,salt beef sandwich|27510910 259 13.7 25.7 11 1.2|1:sandwich:115|sandwich|meat gluten

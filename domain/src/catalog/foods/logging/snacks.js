@@ -63,6 +63,7 @@ Baked potato chips||71200400 469 5 71.4 18.2 4.8|1:small bag:28|potato|
 Vegetable chips|veggie straws|71220000 495 4.7 59.2 26.6 7.8|1:small bag:28|carrot|
 Plantain chips||71905410 531 2.3 63.8 29.6 3.5|1:small bag:28|banana|
 Lentil or bean chips||41310900 448 14.6 53.1 21.6 9.7|1:small bag:28|beans|
+Pork rinds|pork scratchings,chicharrones,crackling|22709010 544 61.3 0 31.3 0|1:small bag:28|meat|meat pork
 Prawn crackers||54406200 426 7.1 59.1 17.9 5.6|1:small bag:28|shrimp|shellfish
 Wasabi peas||41304000 432 14.1 62.2 14.1 3.8|1:handful:30|peas|
 Cinema popcorn with butter|movie popcorn|54403005 656 5 31.6 58.8 5.4|1:tub:130|popcorn|

@@ -44,7 +44,7 @@ Asian chicken salad, no dressing||27446355 116 10.2 8.1 5.3 1.8|1:bowl:300|salad
 Spinach salad, no dressing||75147000 84 7 2.1 5.1 1.2|1:bowl:150|salad|
 Avocado salad, no dressing||75143100 54 1.3 5.5 3.4 2.7|1:bowl:175|salad|
 Shrimp salad, no dressing||27450110 65 8.3 2.8 2 0.8|1:bowl:300|salad|shellfish
-Chicken salad with mayonnaise|chicken mayo,coronation chicken|27446200 235 13.9 2.9 18.8 0.4|1:cup:226|salad|meat egg
+Chicken salad with mayonnaise|chicken salad,chicken mayo,coronation chicken|27446200 235 13.9 2.9 18.8 0.4|1:cup:226|salad|meat egg
 Caprese salad|tomato and mozzarella|14670000 139 7.2 3.9 10.9 0.8|1:cup:160|salad|dairy
 Tomato and cucumber salad|kachumber,shirazi salad|74506000 122 0.5 6.3 10.2 0.6|1:cup:159|salad|
 Cucumber salad||75142600 34 0.5 6.8 0.1 0.5|1:cup:159|salad|
