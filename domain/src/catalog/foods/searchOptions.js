@@ -6,6 +6,7 @@ const SYNONYM_GROUPS = [
   ['dal', 'daal', 'dhal', 'dahl'],
   ['doughnut', 'donut'],
   ['eggplant', 'aubergine', 'brinjal'],
+  ['espresso', 'expresso'],
   ['fiber', 'fibre'],
   ['flavored', 'flavoured'],
   ['kebab', 'kabob', 'kabab'],

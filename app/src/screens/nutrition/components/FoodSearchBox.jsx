@@ -1,6 +1,10 @@
+import { prepareFoodSearch } from '@kilomile/domain';
+import { useEffect } from 'react';
 import { InputBox } from '../../../components/index.js';
 
 export function FoodSearchBox({ query, onChange }) {
+  useEffect(prepareFoodSearch, []);
+
   return (
     <InputBox
       aria-label="Search foods"
