@@ -28,6 +28,7 @@ export const devControls = {
     const credentials = await readCredentials(devServices.secureStore);
     if (!credentials) return;
     await callDevRoute('premium', { userId: credentials.userId, isPremium });
+    await devServices.billing.clearPurchases();
     await reloadAppAsync();
   },
 };

@@ -40,13 +40,14 @@ function loadPhoneServices() {
 }
 
 const network = createFakeNetwork();
+const platformServices = Platform.OS === 'web' ? createBrowserServices() : loadPhoneServices();
 
 export const devServices = {
   api: createApi({ baseUrl: API_URL, network, adapter: sendUnlessOffline }),
-  billing: createFakeBilling(),
+  billing: createFakeBilling(platformServices.secureStore),
   clock: createFakeClock(),
   database,
   device,
   network,
-  ...(Platform.OS === 'web' ? createBrowserServices() : loadPhoneServices()),
+  ...platformServices,
 };

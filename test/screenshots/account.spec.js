@@ -91,3 +91,25 @@ test('your data', async ({ phone, api }) => {
   await phone.getText('Your account has been deleted').waitFor();
   await captureScreen(phone, 'your-data-deleted');
 });
+
+test('subscription in a grace period', async ({ phone, api }) => {
+  await phone.openDemoAccount('free');
+  await openProfileRow(phone, 'Subscription');
+  await phone.pressControl('See Premium');
+  await phone.pressControl('Subscribe');
+  await phone.getControl('Manage subscription').waitFor();
+  api.storeVerifier.fetchPurchase = () => Promise.reject(new Error('store outage'));
+  await phone.advanceDays(31);
+  await phone.getText('Renewal pending').waitFor();
+  await captureScreen(phone, 'subscription-grace');
+});
+
+test('sources', async ({ phone }) => {
+  await phone.openDemoAccount('free');
+  await openProfileRow(phone, 'Sources');
+  await captureScreen(phone, 'sources');
+  await phone.getControl('Read the MIT licence').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'sources-credits');
+  await phone.pressControl('Read the MIT licence');
+  await captureScreen(phone, 'sources-license');
+});

@@ -9,6 +9,8 @@ test('intake', async ({ phone }) => {
 
   await phone.pressControl('ft', 'radio');
   await phone.pressControl('lb', 'radio');
+  await phone.typeText('Height, feet', '5');
+  await phone.typeText('Height, inches', '20');
   await phone.typeText('Weight', '20');
   await phone.pressControl('Continue');
   await captureScreen(phone, 'intake-1-invalid');

@@ -125,10 +125,27 @@ test('first use and reminders', async ({ phone }) => {
   await phone.openTab('Profile');
   await phone.pressControl(/^Reminders/);
   await captureScreen(phone, 'reminders');
+  await phone.pressControl('Back');
+  await phone.updateSettings({ hasExactAlarms: false });
+  await phone.pressControl(/^Reminders/);
+  await phone.getControl('Allow alarms').waitFor();
+  await captureScreen(phone, 'reminders-inexact-alarms');
   await phone.updateSettings({ permissionOutcome: 'denied' });
   await phone.pressControl('Rest over', 'switch');
   await phone.page.getByRole('switch', { name: 'Rest over', checked: false }).waitFor();
   await phone.pressControl('Rest over', 'switch');
   await phone.getText('Notifications are off').waitFor();
   await captureScreen(phone, 'reminders-denied');
+});
+
+test('exact alarm offer before a workout', async ({ phone }) => {
+  await phone.openDemoAccount('premium');
+  await phone.getControl('Workout', 'tab').waitFor();
+  await phone.updateSettings({ hasExactAlarms: false });
+  await phone.openTab('Workout');
+  await phone.pressControl('Dismiss Rest your way');
+  await phone.getControl('Allow alarms').waitFor();
+  await captureScreen(phone, 'workout-inexact-alarms');
+  await phone.pressControl(/^Dismiss “Rest over”/);
+  await phone.getControl('Allow alarms').waitFor({ state: 'hidden' });
 });

@@ -1,35 +1,55 @@
 import { createBilling } from '@kilomile/app/src/services/billing.js';
+import { readCredentials } from '@kilomile/app/src/stores/credentials.js';
 import { Platform } from 'react-native';
 import { useDevStore } from '../devStore.js';
 
-/** Follows the panel's "Next purchase". Switching it to Grant approves a pending purchase. */
-function createFakeStoreModule() {
+const PURCHASES_KEY = 'fakeStorePurchases';
+
+/**
+ * Follows the panel's "Next purchase". Switching it to Grant approves a pending purchase. Each email
+ * address has its own store account, whose purchase outlives a restart and an account's deletion.
+ */
+function createFakeStoreModule(secureStore) {
   const listeners = new Set();
-  let purchaseIds = [];
   let pendingAccountId = null;
 
-  function completePurchase(accountId) {
+  async function readStoreAccount() {
+    const credentials = await readCredentials(secureStore);
+    const purchaseIdsByEmail = JSON.parse(await secureStore.getItem(PURCHASES_KEY)) ?? {};
+    return { email: credentials?.email, purchaseIdsByEmail };
+  }
+
+  async function savePurchaseIds(purchaseIds) {
+    const { email, purchaseIdsByEmail } = await readStoreAccount();
+    await secureStore.setItem(
+      PURCHASES_KEY,
+      JSON.stringify({ ...purchaseIdsByEmail, [email]: purchaseIds }),
+    );
+  }
+
+  async function completePurchase(accountId) {
     // The format that the dev server's fake store verifier reads.
     const purchaseId = `${accountId}.${Date.now() + useDevStore.getState().clockOffsetMs}`;
-    purchaseIds = [purchaseId];
     pendingAccountId = null;
+    await savePurchaseIds([purchaseId]);
     return purchaseId;
   }
 
-  useDevStore.subscribe(({ purchaseOutcome }) => {
+  useDevStore.subscribe(async ({ purchaseOutcome }) => {
     if (!pendingAccountId || purchaseOutcome !== 'grant') return;
-    completePurchase(pendingAccountId);
+    await completePurchase(pendingAccountId);
     listeners.forEach((listener) => listener());
   });
 
   return {
     store: Platform.OS === 'android' ? 'playStore' : 'appStore',
-    listPurchaseIds: async () => purchaseIds,
     syncPurchases: async () => {},
+    finishPurchase: async () => {},
+    clearPurchases: () => savePurchaseIds([]),
 
-    // Forgotten once verified, so that the next account on this device can subscribe too.
-    async finishPurchase() {
-      purchaseIds = [];
+    async listPurchaseIds() {
+      const { email, purchaseIdsByEmail } = await readStoreAccount();
+      return purchaseIdsByEmail[email] ?? [];
     },
 
     async getPrice() {
@@ -45,7 +65,7 @@ function createFakeStoreModule() {
         pendingAccountId = accountId;
         return { outcome: 'pending' };
       }
-      return { outcome: 'purchased', purchaseId: completePurchase(accountId) };
+      return { outcome: 'purchased', purchaseId: await completePurchase(accountId) };
     },
 
     addListener(eventName, listener) {
@@ -55,7 +75,8 @@ function createFakeStoreModule() {
   };
 }
 
-/** The real billing adapter over a fake native module. */
-export function createFakeBilling() {
-  return createBilling(createFakeStoreModule());
+/** The real billing adapter over a fake native module, which keeps its purchases in `secureStore`. */
+export function createFakeBilling(secureStore) {
+  const storeModule = createFakeStoreModule(secureStore);
+  return { ...createBilling(storeModule), clearPurchases: storeModule.clearPurchases };
 }

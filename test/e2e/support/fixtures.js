@@ -9,6 +9,7 @@ export { expect };
 /** Each test has its own server and clock. `test.use({ now })` sets the starting time. */
 export const test = baseTest.extend({
   now: [NOW, { option: true }],
+  apiOverrides: [{}, { option: true }],
 
   pool: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
@@ -20,8 +21,8 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
-  async api({ pool, now }, provideFixture) {
-    const api = await startPreviewServer({ pool, now });
+  async api({ pool, now, apiOverrides }, provideFixture) {
+    const api = await startPreviewServer({ pool, now, ...apiOverrides });
     await provideFixture(api);
     const closing = api.server.close();
     api.server.server.closeAllConnections();

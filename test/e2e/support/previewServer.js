@@ -3,9 +3,9 @@ import { buildDevServer } from '@kilomile/dev/server/buildDevServer.js';
 import { createFakeDependencies } from '@kilomile/dev/server/fakeDependencies.js';
 import { PREVIEW_DIRECTORY } from './exportPreview.js';
 
-/** Serves the real API and the exported app from one free loopback port. */
-export async function startPreviewServer({ pool, now }) {
-  const dependencies = createFakeDependencies({ pool });
+/** Serves the real API and the exported app from one free loopback port. `overrides` replace fakes. */
+export async function startPreviewServer({ pool, now, ...overrides }) {
+  const dependencies = createFakeDependencies({ pool, ...overrides });
   dependencies.clock.setNow(now);
 
   const server = buildDevServer(dependencies);
