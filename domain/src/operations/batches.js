@@ -30,8 +30,9 @@ function catchRefusal(action) {
 /**
  * Applies `operations` in order, once per id, to the record set that `loadRecords(keys)` returns.
  * A refused operation holds back later ones on the same records and no others.
+ * `checkChanges(changes, records)` may refuse one by throwing an AppError.
  */
-export async function applyBatch({ operations, appliedIds, loadRecords, now }) {
+export async function applyBatch({ operations, appliedIds, loadRecords, now, checkChanges }) {
   const entries = operations.map((operation) => {
     const validationError = catchRefusal(() => validateOperation(operation));
     return {
@@ -54,6 +55,7 @@ export async function applyBatch({ operations, appliedIds, loadRecords, now }) {
   function applyOperation(operation) {
     requirePlausibleClock(operation, now);
     const operationChanges = calculateOperationChanges(operation, records);
+    checkChanges?.(operationChanges, records);
     assignChanges(records, operationChanges);
     changes.push(...operationChanges);
   }

@@ -5,7 +5,7 @@ export function lockUser(client, userId) {
   return queryRow(
     client,
     `SELECT id, email, revision, sync_clients, plan_refreshed_on, is_premium, premium_expires_at,
-       (SELECT time_zone FROM profiles WHERE user_id = $1)
+       stored_bytes, (SELECT time_zone FROM profiles WHERE user_id = $1)
      FROM users WHERE id = $1
      FOR UPDATE`,
     [userId],

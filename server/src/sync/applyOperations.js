@@ -1,4 +1,5 @@
 import { applyBatch } from '@kilomile/domain';
+import { requireStorage } from '../account/storageQuota.js';
 import { loadRecords, saveChanges } from '../records/recordStorage.js';
 import { deleteAppliedIds, insertAppliedIds } from './appliedOperationRepository.js';
 
@@ -23,6 +24,7 @@ export async function applyOperations(client, { user, operations, now }) {
     appliedIds: subtractIds(operationIds, newIds),
     loadRecords: (keys) => loadRecords(client, user.id, keys),
     now,
+    checkChanges: (operationChanges, records) => requireStorage(user, operationChanges, records),
   });
   const savedChanges = await saveChanges(client, user.id, changes, storedRecords);
 
