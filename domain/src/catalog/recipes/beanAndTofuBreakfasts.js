@@ -4,7 +4,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     name: 'Tofu scramble on toast',
     dishType: 'toast',
     cuisine: 'American',
-    minutes: 12,
+    minutes: 10,
     gramRanges: {
       'super-firm-tofu': [90, 250],
       'whole-wheat-bread': [35, 140],
@@ -60,7 +60,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     name: 'Tempeh breakfast bagel',
     dishType: 'sandwich',
     cuisine: 'American',
-    minutes: 12,
+    minutes: 10,
     gramRanges: {
       tempeh: [70, 190],
       bagel: [50, 200],

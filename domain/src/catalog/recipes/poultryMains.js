@@ -5,6 +5,7 @@ export const POULTRY_MAINS = [
     dishType: 'bowl',
     cuisine: 'American',
     minutes: 25,
+    isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
       'white-rice-cooked': [70, 500],
@@ -23,6 +24,7 @@ export const POULTRY_MAINS = [
     dishType: 'bowl',
     cuisine: 'Japanese',
     minutes: 25,
+    isBatchable: true,
     gramRanges: {
       'chicken-thigh-cooked': [70, 220],
       'white-rice-cooked': [70, 500],
@@ -42,6 +44,7 @@ export const POULTRY_MAINS = [
     dishType: 'soup',
     cuisine: 'Indian',
     minutes: 35,
+    isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
       'white-rice-cooked': [70, 500],
@@ -81,6 +84,7 @@ export const POULTRY_MAINS = [
     dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 20,
+    isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
       'pasta-cooked': [70, 480],
@@ -99,6 +103,7 @@ export const POULTRY_MAINS = [
     dishType: 'plate',
     cuisine: 'Greek',
     minutes: 40,
+    isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
       'potato-cooked': [120, 500],
@@ -119,6 +124,7 @@ export const POULTRY_MAINS = [
     dishType: 'soup',
     cuisine: 'Moroccan',
     minutes: 40,
+    isBatchable: true,
     gramRanges: {
       'chicken-thigh-cooked': [70, 220],
       'couscous-cooked': [70, 500],
@@ -139,6 +145,7 @@ export const POULTRY_MAINS = [
     dishType: 'soup',
     cuisine: 'Thai',
     minutes: 25,
+    isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
       'white-rice-cooked': [70, 500],
@@ -159,6 +166,7 @@ export const POULTRY_MAINS = [
     dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'ground-turkey-cooked': [60, 180],
       'pasta-cooked': [70, 480],

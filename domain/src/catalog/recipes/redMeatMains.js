@@ -5,6 +5,7 @@ export const RED_MEAT_MAINS = [
     dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 35,
+    isBatchable: true,
     gramRanges: {
       'lean-ground-beef-cooked': [60, 190],
       'pasta-cooked': [70, 480],
@@ -25,6 +26,7 @@ export const RED_MEAT_MAINS = [
     dishType: 'soup',
     cuisine: 'Mexican',
     minutes: 40,
+    isBatchable: true,
     gramRanges: {
       'lean-ground-beef-cooked': [60, 190],
       'kidney-beans-canned': [40, 180],
@@ -45,6 +47,7 @@ export const RED_MEAT_MAINS = [
     dishType: 'noodles',
     cuisine: 'Chinese',
     minutes: 20,
+    isBatchable: true,
     gramRanges: {
       'sirloin-steak-cooked': [70, 220],
       'egg-noodles-cooked': [70, 430],
@@ -161,6 +164,7 @@ export const RED_MEAT_MAINS = [
     dishType: 'plate',
     cuisine: 'Moroccan',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'lamb-leg-cooked': [60, 190],
       'couscous-cooked': [70, 500],

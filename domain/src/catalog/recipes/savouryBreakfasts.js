@@ -23,7 +23,7 @@ export const SAVOURY_BREAKFASTS = [
     name: 'Spinach and feta omelette',
     dishType: 'egg',
     cuisine: 'Greek',
-    minutes: 12,
+    minutes: 10,
     gramRanges: {
       egg: [100, 200],
       'egg-whites': [40, 200],

@@ -5,6 +5,7 @@ export const SEAFOOD_MAINS = [
     dishType: 'plate',
     cuisine: 'Nordic',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'salmon-cooked': [70, 200],
       'potato-cooked': [120, 500],
@@ -63,6 +64,7 @@ export const SEAFOOD_MAINS = [
     dishType: 'plate',
     cuisine: 'Italian',
     minutes: 25,
+    isBatchable: true,
     gramRanges: {
       'cod-cooked': [90, 250],
       'couscous-cooked': [70, 500],

@@ -113,4 +113,13 @@ export const SNACKS = [
       'Scoop it up with warm pita.',
     ],
   },
+  {
+    id: 'yogurt-with-apricots-and-almonds',
+    name: 'Yogurt with apricots and almonds',
+    dishType: 'bowl',
+    cuisine: 'Turkish',
+    minutes: 3,
+    gramRanges: { 'greek-yogurt': [100, 350], 'dried-apricots': [15, 70], almonds: [4, 25] },
+    steps: ['Chop the apricots and almonds over the yogurt.'],
+  },
 ];

@@ -5,6 +5,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'bowl',
     cuisine: 'Chinese',
     minutes: 20,
+    isBatchable: true,
     gramRanges: {
       'super-firm-tofu': [90, 250],
       'white-rice-cooked': [70, 500],
@@ -46,6 +47,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'soup',
     cuisine: 'Chinese',
     minutes: 25,
+    isBatchable: true,
     gramRanges: {
       'super-firm-tofu': [80, 220],
       'soy-mince-dry': [15, 50],
@@ -66,6 +68,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'soup',
     cuisine: 'Indian',
     minutes: 25,
+    isBatchable: true,
     gramRanges: {
       'super-firm-tofu': [90, 250],
       'white-rice-cooked': [70, 500],
@@ -86,6 +89,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'bowl',
     cuisine: 'Indonesian',
     minutes: 25,
+    isBatchable: true,
     gramRanges: {
       tempeh: [70, 200],
       'white-rice-cooked': [70, 500],
@@ -106,6 +110,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'plate',
     cuisine: 'American',
     minutes: 35,
+    isBatchable: true,
     gramRanges: {
       tempeh: [70, 200],
       'sweet-potato-cooked': [100, 500],
@@ -125,6 +130,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 25,
+    isBatchable: true,
     gramRanges: {
       'soy-mince-dry': [30, 85],
       'pasta-cooked': [50, 420],
@@ -144,6 +150,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'soup',
     cuisine: 'Mexican',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'soy-mince-dry': [30, 85],
       'kidney-beans-canned': [40, 180],
@@ -164,6 +171,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'noodles',
     cuisine: 'Chinese',
     minutes: 40,
+    isBatchable: true,
     gramRanges: {
       'wheat-gluten-dry': [30, 80],
       'rice-noodles-cooked': [70, 480],
@@ -222,6 +230,7 @@ export const SOY_AND_SEITAN_MAINS = [
     dishType: 'bowl',
     cuisine: 'Chinese',
     minutes: 40,
+    isBatchable: true,
     gramRanges: {
       'wheat-gluten-dry': [30, 80],
       'white-rice-cooked': [70, 500],

@@ -190,4 +190,13 @@ export const VEGAN_SNACKS = [
     gramRanges: { 'lupini-beans': [80, 200], olives: [10, 40], grapes: [50, 220] },
     steps: ['Rinse ready-to-eat lupini beans, and serve with the olives and grapes.'],
   },
+  {
+    id: 'peanut-butter-and-jam-toast',
+    name: 'Peanut butter and jam toast',
+    dishType: 'toast',
+    cuisine: 'American',
+    minutes: 4,
+    gramRanges: { 'whole-wheat-bread': [35, 105], 'peanut-butter': [8, 35], jam: [8, 45] },
+    steps: ['Toast the bread, and spread it with the peanut butter and jam.'],
+  },
 ];

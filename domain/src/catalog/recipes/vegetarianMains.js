@@ -27,6 +27,7 @@ export const VEGETARIAN_MAINS = [
     dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 35,
+    isBatchable: true,
     gramRanges: {
       'cottage-cheese': [100, 280],
       'pasta-cooked': [70, 480],
@@ -64,6 +65,7 @@ export const VEGETARIAN_MAINS = [
     dishType: 'bowl',
     cuisine: 'Lebanese',
     minutes: 35,
+    isBatchable: true,
     gramRanges: {
       'lentils-canned': [100, 320],
       'white-rice-cooked': [40, 320],
@@ -83,6 +85,7 @@ export const VEGETARIAN_MAINS = [
     dishType: 'soup',
     cuisine: 'Indian',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'red-lentils-dry': [50, 140],
       'white-rice-cooked': [40, 350],
@@ -102,6 +105,7 @@ export const VEGETARIAN_MAINS = [
     dishType: 'soup',
     cuisine: 'Indian',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'chickpeas-canned': [110, 300],
       'white-rice-cooked': [40, 350],
@@ -122,6 +126,7 @@ export const VEGETARIAN_MAINS = [
     dishType: 'bowl',
     cuisine: 'Indian',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'red-lentils-dry': [50, 140],
       'white-rice-cooked': [40, 330],
@@ -180,6 +185,7 @@ export const VEGETARIAN_MAINS = [
     dishType: 'bowl',
     cuisine: 'Creole',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'kidney-beans-canned': [140, 350],
       'white-rice-cooked': [40, 380],
@@ -199,6 +205,7 @@ export const VEGETARIAN_MAINS = [
     dishType: 'soup',
     cuisine: 'Italian',
     minutes: 30,
+    isBatchable: true,
     gramRanges: {
       'lentils-canned': [140, 360],
       'polenta-dry': [20, 120],
@@ -219,6 +226,7 @@ export const VEGETARIAN_MAINS = [
     dishType: 'bowl',
     cuisine: 'Italian',
     minutes: 35,
+    isBatchable: true,
     gramRanges: {
       'white-beans-canned': [120, 320],
       'quinoa-cooked': [50, 380],
