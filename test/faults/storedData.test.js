@@ -16,8 +16,14 @@ const RELEASES = [{ version: '1.0.0', queueLength: 24 }];
 // The fields that migrations add to every fixture record of a type.
 const ADDED_FIELDS_BY_TYPE = {
   account: { premiumIsInGrace: false },
-  meal: { isSkipped: false },
-  profile: { dietPreset: 'omnivore', ownExclusions: [] },
+  meal: { isSkipped: false, menuRule: null, batch: null },
+  profile: {
+    dietPreset: 'omnivore',
+    ownExclusions: [],
+    menuStyle: 'varied',
+    favouriteRecipeIds: [],
+    pinnedBreakfastId: null,
+  },
 };
 
 function readFixture(version, fileName) {

@@ -23,9 +23,11 @@ async function shareContent({ fileName, mimeType, content, encoding }) {
   await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
 }
 
-/** Both share functions resolve when the share sheet closes, also if it was cancelled. */
+/** Each share function resolves when the share sheet closes, also if it was cancelled. */
 export const shareService = {
   deleteSharedFiles,
+
+  shareText: (message) => Share.open({ message, failOnCancel: false }),
 
   shareFile: ({ fileName, mimeType, text }) =>
     shareContent({ fileName, mimeType, content: text, encoding: 'utf8' }),

@@ -48,6 +48,12 @@ test('shares from the internal cache, and lets a cancellation resolve', async ()
   });
 });
 
+test('shares text as a message', async () => {
+  await shareService.shareText('- Kale: 100 g');
+
+  expect(Share.open).toHaveBeenCalledWith({ message: '- Kale: 100 g', failOnCancel: false });
+});
+
 test('deletes the files of earlier shares', async () => {
   await shareService.shareFile(TEXT_FILE);
 

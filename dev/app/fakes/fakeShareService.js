@@ -9,6 +9,10 @@ export function createFakeShareService() {
   return {
     deleteSharedFiles() {},
 
+    async shareText(text) {
+      downloadFile('message.txt', URL.createObjectURL(new Blob([text], { type: 'text/plain' })));
+    },
+
     async shareFile({ fileName, mimeType, text }) {
       downloadFile(fileName, URL.createObjectURL(new Blob([text], { type: mimeType })));
     },

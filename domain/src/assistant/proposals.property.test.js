@@ -27,7 +27,7 @@ import { INTENT_TYPES } from './intents.js';
 
 const SEED = 20270104;
 const ATHLETE_COUNT = 16;
-const OUTPUTS_PER_ATHLETE = 40;
+const OUTPUTS_PER_ATHLETE = 50;
 
 const profileArbitrary = fc.record({
   sex: fc.constantFrom(...SEXES),

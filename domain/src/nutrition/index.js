@@ -1,6 +1,7 @@
 export * from '../catalog/foods/index.js';
 export * from '../catalog/recipes/foodSafety.js';
 export * from '../catalog/recipes/index.js';
+export * from '../menus/index.js';
 export * from './daySummary.js';
 export * from './dayTargets.js';
 export * from './exclusions.js';
@@ -12,7 +13,6 @@ export * from './mealNames.js';
 export * from './meals.js';
 export * from './mealSchemas.js';
 export * from './menuAccuracy.js';
-export * from './menus.js';
 export * from './portionText.js';
 export * from './purchaseAmounts.js';
 export * from './runFuel.js';

@@ -2,14 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { buildMeal, buildMealItems, buildTargets } from '@kilomile/test/factories/meals.js';
+import { buildMenuInputs, planWeekMeals } from '@kilomile/test/factories/menus.js';
 import { findFood } from '../catalog/foods/index.js';
 import { RECIPES } from '../catalog/recipes/index.js';
-import { createDish } from './dishes.js';
+import { replaceMenuDish } from '../menus/dishChoices.js';
 import { addMealFood, removeMealFood, swapMealFood } from './mealChanges.js';
 import { createQuickItem, sumNutrients } from './mealItems.js';
-import { searchMenu } from './menuSearch.js';
 
 const targets = buildTargets();
+const WEEK_MEALS = planWeekMeals();
 const LUNCH_SHARE_KCAL = 828;
 
 function assertNearShare(items) {
@@ -20,9 +21,10 @@ function assertNearShare(items) {
   );
 }
 
-function planLunch(recipe) {
-  const candidateLists = [[createDish(recipe, { slot: 'lunch', targets, diet: {} })]];
-  return searchMenu({ date: TODAY, targets, candidateLists, fixedMeals: [] })[0];
+function planLunch({ id }) {
+  return replaceMenuDish(
+    buildMenuInputs({ date: TODAY, slot: 'lunch', recipeId: id, meals: WEEK_MEALS }),
+  )[0];
 }
 
 function swapChickenForTofu(meal, grams) {

@@ -98,6 +98,8 @@ export const mealSchema = createObjectSchema({
     ...nutrientFields,
     carbShiftG: createNumberSchema({ min: -MAX_ITEM_GRAMS, max: MAX_ITEM_GRAMS }).optional(),
   }).nullable(),
+  menuRule: idSchema.notRequired(),
+  batch: createObjectSchema({ id: idSchema }).notRequired(),
   checked: boolean().required(),
   checkedAt: timestampSchema.nullable(),
   isEdited: boolean().required(),
@@ -167,5 +169,7 @@ export const servingFormSchema = createObjectSchema({
 export const anotherDishRequestSchema = createObjectSchema({
   date: dateSchema,
   slot: mealSlotSchema,
+  recipeId: idSchema.notRequired(),
+  isBatch: boolean(),
 });
 export const newMenuRequestSchema = createObjectSchema({ date: dateSchema });

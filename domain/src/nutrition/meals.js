@@ -25,7 +25,15 @@ export function getMealId(date, slot) {
 }
 
 /** `dayTargets` are the targets that a generated meal was portioned for; null for any other. */
-export function createMeal({ date, slot, recipeId = null, items = [], dayTargets = null }) {
+export function createMeal({
+  date,
+  slot,
+  recipeId = null,
+  items = [],
+  dayTargets = null,
+  menuRule = null,
+  batch = null,
+}) {
   return {
     id: getMealId(date, slot),
     date,
@@ -33,6 +41,8 @@ export function createMeal({ date, slot, recipeId = null, items = [], dayTargets
     recipeId,
     items: assignItemIds(items),
     dayTargets,
+    menuRule,
+    batch,
     checked: false,
     checkedAt: null,
     isEdited: false,

@@ -3,6 +3,8 @@ import { sumBy } from '../collections/collections.js';
 import { clampNumber, roundToStep } from '../numbers/numbers.js';
 
 // A portion is `{ food, slot, grams, minG, maxG }`, where `grams` is the amount to stay close to.
+// It may have a `changeCostFactor` and a rounding `stepG`. An optional one is left out below
+// `minKeptG`, and otherwise raised to `minServedG`.
 // A goal is `{ nutrient, slot, amount, slack, weight }`. It counts the portions of its `slot`, or
 // all without one. Each unit of relative error beyond `slack` costs `weight`.
 
@@ -14,6 +16,8 @@ const COARSE_STEP_G = 5;
 const SMALL_CHANGE_FRACTION = 0.25;
 const SMALL_CHANGE_COST = 0.1;
 const LARGE_CHANGE_COST = 0.5;
+// A food is added only after those on the plate have changed.
+const ADDITION_COST = 0.9;
 
 /** Returns the fraction of `goal` that one gram of `portion` supplies. */
 function getGoalFractionPerGram(portion, goal) {
@@ -21,14 +25,17 @@ function getGoalFractionPerGram(portion, goal) {
   return portion.food[goal.nutrient] / 100 / goal.amount;
 }
 
-function listPossibleChanges({ grams, minG, maxG }, portionIndex) {
+function listPossibleChanges({ grams, minG, maxG, changeCostFactor = 1 }, portionIndex) {
   const rangeG = maxG - minG;
+  if (grams === 0) return [{ portionIndex, deltaG: maxG, costPerGram: ADDITION_COST / maxG }];
+
+  const costFactor = changeCostFactor / rangeG;
   const changes = [maxG - grams, minG - grams].flatMap((limitG) => {
     const smallLimitG = rangeG * SMALL_CHANGE_FRACTION;
     const smallG = clampNumber(limitG, -smallLimitG, smallLimitG);
     return [
-      { portionIndex, deltaG: smallG, costPerGram: SMALL_CHANGE_COST / rangeG },
-      { portionIndex, deltaG: limitG - smallG, costPerGram: LARGE_CHANGE_COST / rangeG },
+      { portionIndex, deltaG: smallG, costPerGram: SMALL_CHANGE_COST * costFactor },
+      { portionIndex, deltaG: limitG - smallG, costPerGram: LARGE_CHANGE_COST * costFactor },
     ];
   });
   return changes.filter((change) => change.deltaG !== 0);
@@ -88,26 +95,52 @@ function optimizePortions(portions, goals) {
   return portions.map((portion, index) => ({ ...portion, grams: gramsByIndex[index] }));
 }
 
+function isTooSmallToServe({ grams, minKeptG = 0 }) {
+  return grams < minKeptG;
+}
+
 function fixCountedPortion(portion) {
-  const { food, minG, maxG } = portion;
-  if (!food.portionStep || minG === maxG) return portion;
+  const { food, minG, maxG, minServedG = 0 } = portion;
+  if (!food.portionStep || minG === maxG) return [portion];
+  if (isTooSmallToServe(portion)) return [];
 
   const stepG = food.portions[0].grams * food.portionStep;
-  const grams = Math.max(stepG, roundToStep(portion.grams, stepG));
-  return { ...portion, grams, minG: grams, maxG: grams };
+  const grams = Math.max(stepG, minServedG, roundToStep(portion.grams, stepG));
+  return [{ ...portion, grams, minG: grams, maxG: grams }];
+}
+
+function isPartlyServed({ grams, minServedG }) {
+  return grams >= 1 && grams < minServedG;
+}
+
+function raiseToServedSize(portion) {
+  const minG = Math.max(portion.minG, portion.minServedG ?? 0);
+  return { ...portion, minG, grams: Math.max(portion.grams, minG) };
+}
+
+export function roundGrams(grams) {
+  return roundToStep(grams, grams >= MIN_COARSE_STEP_GRAMS ? COARSE_STEP_G : 1);
 }
 
 function roundWeighedPortion(portion) {
-  if (portion.minG === portion.maxG) return portion;
-  const stepG = portion.grams >= MIN_COARSE_STEP_GRAMS ? COARSE_STEP_G : 1;
-  return { ...portion, grams: roundToStep(portion.grams, stepG) };
+  const { grams, minG, maxG, stepG } = portion;
+  if (minG === maxG) return portion;
+  return { ...portion, grams: stepG ? roundToStep(grams, stepG) : roundGrams(grams) };
 }
 
 /**
- * Returns `portions` with the grams that best meet `goals`. Counted foods, such as eggs, are
- * rounded first, and a second pass lets the weighed foods make up the difference.
+ * Returns the served `portions` with the grams that best meet `goals`. Counted foods, such as eggs,
+ * are rounded first, and a second pass lets the weighed foods make up the difference. A third does
+ * the same for portions that came out below their `minServedG`.
  */
 export function solvePortions(portions, goals) {
-  const countedPortions = optimizePortions(portions, goals).map(fixCountedPortion);
-  return optimizePortions(countedPortions, goals).map(roundWeighedPortion);
+  const countedPortions = optimizePortions(portions, goals).flatMap(fixCountedPortion);
+  const weighedPortions = optimizePortions(countedPortions, goals);
+  const servedPortions = weighedPortions
+    .filter((portion) => !isTooSmallToServe(portion))
+    .map(raiseToServedSize);
+  const solvedPortions = weighedPortions.some(isPartlyServed)
+    ? optimizePortions(servedPortions, goals)
+    : servedPortions;
+  return solvedPortions.map(roundWeighedPortion);
 }

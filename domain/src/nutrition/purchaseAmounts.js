@@ -34,40 +34,46 @@ const STAPLE_UNITS_BY_WEIGHT_UNIT = {
 };
 
 function roundUpToUnit(grams, unit) {
-  const count = Math.ceil(grams / (unit.grams * unit.step)) * unit.step;
-  return { grams: count * unit.grams, text: `${formatNumber(count, 2)} ${unit.label}` };
+  const stepGrams = unit.grams * unit.step;
+  return Math.ceil(grams / stepGrams) * stepGrams;
 }
 
-function roundUpToMeasure(grams, { small, large }) {
-  const smallAmount = roundUpToUnit(grams, small);
-  return smallAmount.grams < large.grams ? smallAmount : roundUpToUnit(grams, large);
-}
-
-/** Leaves out a unit that only repeats the food's name, as in "Egg, 8 eggs". */
-function roundUpToPieces({ food, grams }, piece) {
-  const count = Math.ceil(grams / piece.grams);
-  const [baseName] = food.name.toLowerCase().split(',');
-  const repeatsName = baseName.includes(piece.label) || piece.label.includes(baseName);
-  return {
-    grams: count * piece.grams,
-    text: repeatsName ? `× ${count}` : formatPortionCount(count, piece),
-  };
+function getMeasure(food, weightUnit) {
+  return MEASURES_BY_WEIGHT_UNIT[weightUnit][isSoldByVolume(food) ? 'volume' : 'weight'];
 }
 
 /**
- * Returns the `grams` to buy for a shopping list `entry`, and their `text`: whole pieces, or a round
- * amount in the measures of the athlete's shops. For a staple it is the amount that the meals use.
+ * Returns the grams to buy for `grams` of `food`: whole pieces, or a round amount in the measures of
+ * the athlete's shops. For a staple it is about the amount that the meals use.
  */
-export function calculatePurchaseAmount(entry, weightUnit) {
-  const { food, grams } = entry;
+export function calculatePurchaseGrams({ food, grams }, weightUnit) {
   if (isStaple(food)) return roundUpToUnit(grams, STAPLE_UNITS_BY_WEIGHT_UNIT[weightUnit]);
 
   const piece = findPurchasePiece(food);
-  if (piece) return roundUpToPieces(entry, piece);
+  if (piece) return roundUpToUnit(grams, { ...piece, step: 1 });
 
-  const { weight, volume } = MEASURES_BY_WEIGHT_UNIT[weightUnit];
-  return roundUpToMeasure(
-    Math.max(grams, MIN_PURCHASE_GRAMS),
-    isSoldByVolume(food) ? volume : weight,
-  );
+  const { small, large } = getMeasure(food, weightUnit);
+  const smallGrams = roundUpToUnit(Math.max(grams, MIN_PURCHASE_GRAMS), small);
+  return smallGrams < large.grams ? smallGrams : roundUpToUnit(grams, large);
+}
+
+/** Leaves out a unit that only repeats the food's name, as in "Egg, 8 eggs". */
+function formatPieces({ food, grams }, piece) {
+  const count = Math.ceil(grams / piece.grams);
+  const [baseName] = food.name.toLowerCase().split(',');
+  const repeatsName = baseName.includes(piece.label) || piece.label.includes(baseName);
+  return repeatsName ? `× ${count}` : formatPortionCount(count, piece);
+}
+
+export function formatPurchaseAmount(entry, weightUnit) {
+  const { food, grams } = entry;
+  const formatInUnit = (unit, decimalCount) =>
+    `${formatNumber(grams / unit.grams, decimalCount)} ${unit.label}`;
+  if (isStaple(food)) return formatInUnit(STAPLE_UNITS_BY_WEIGHT_UNIT[weightUnit], 0);
+
+  const piece = findPurchasePiece(food);
+  if (piece) return formatPieces(entry, piece);
+
+  const { small, large } = getMeasure(food, weightUnit);
+  return grams < large.grams ? formatInUnit(small, 0) : formatInUnit(large, 2);
 }

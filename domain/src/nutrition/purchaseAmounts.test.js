@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findFood } from '../catalog/foods/index.js';
-import { calculatePurchaseAmount } from './purchaseAmounts.js';
+import { calculatePurchaseGrams, formatPurchaseAmount } from './purchaseAmounts.js';
 
 const AMOUNT_CASES = [
   ['egg', 260, 'kg', '× 6'],
@@ -23,14 +23,16 @@ const AMOUNT_CASES = [
 
 for (const [foodId, grams, weightUnit, expected] of AMOUNT_CASES) {
   test(`lists ${grams} g of ${foodId} as ${expected}`, () => {
-    const { text } = calculatePurchaseAmount({ food: findFood(foodId), grams }, weightUnit);
+    const food = findFood(foodId);
 
-    assert.equal(text, expected);
+    const purchaseGrams = calculatePurchaseGrams({ food, grams }, weightUnit);
+
+    assert.equal(formatPurchaseAmount({ food, grams: purchaseGrams }, weightUnit), expected);
   });
 }
 
 test('counts the whole can as bought', () => {
   const entry = { food: findFood('tomatoes-canned'), grams: 150 };
 
-  assert.equal(calculatePurchaseAmount(entry, 'kg').grams, 400);
+  assert.equal(calculatePurchaseGrams(entry, 'kg'), 400);
 });

@@ -54,6 +54,9 @@ export const DIET_PRESETS = {
   vegan: ['meat', 'pork', 'fish', 'shellfish', 'dairy', 'egg', 'honey'],
 };
 
+export const MENU_STYLE_LABELS = { batch: 'Batch cooking', quick: 'Quick', varied: 'Varied' };
+export const MENU_STYLES = Object.keys(MENU_STYLE_LABELS);
+
 export const RACE_DISTANCES = {
   fiveK: { label: '5K', distanceKm: 5 },
   tenK: { label: '10K', distanceKm: 10 },
@@ -77,6 +80,9 @@ export const PROFILE_DEFAULTS = {
   ownExclusions: [],
   dietExclusions: [],
   dislikedFoodIds: [],
+  menuStyle: 'batch',
+  favouriteRecipeIds: [],
+  pinnedBreakfastId: null,
   weeklyRunKm: null,
   longestRunKm: null,
   trainingPriority: 'balanced',

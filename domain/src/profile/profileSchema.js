@@ -25,6 +25,7 @@ import {
   GOALS,
   LEVELS,
   MAX_MINUTES_PER_DAY,
+  MENU_STYLES,
   MIN_MINUTES_PER_DAY,
   RACE_DISTANCES,
   SEXES,
@@ -35,6 +36,7 @@ import {
 const MIN_AGE = 16;
 const MAX_AGE = 100;
 const MAX_DISLIKED_FOOD_COUNT = 200;
+const MAX_FAVOURITE_COUNT = 300;
 
 const minutesSchema = createIntegerSchema({
   min: MIN_MINUTES_PER_DAY,
@@ -103,6 +105,9 @@ export const profileSchema = createObjectSchema({
     MAX_DISLIKED_FOOD_COUNT,
     `You can leave out up to ${MAX_DISLIKED_FOOD_COUNT} foods.`,
   ),
+  menuStyle: createEnumSchema(MENU_STYLES).optional(),
+  favouriteRecipeIds: array(idSchema).max(MAX_FAVOURITE_COUNT),
+  pinnedBreakfastId: idSchema.notRequired(),
   weightUnit: createEnumSchema(WEIGHT_UNITS).optional(),
   distanceUnit: createEnumSchema(DISTANCE_UNITS).optional(),
   heightUnit: createEnumSchema(HEIGHT_UNITS).optional(),

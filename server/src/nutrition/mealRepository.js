@@ -8,6 +8,8 @@ const repository = createRecordRepository({
     'recipe_id',
     'items',
     'day_targets',
+    'menu_rule',
+    'batch',
     'checked',
     'checked_at',
     'is_edited',

@@ -1,4 +1,4 @@
-import { addDays, getWeekStart } from '@kilomile/domain';
+import { addDays, getWeekEnd, getWeekStart } from '@kilomile/domain';
 import { weekRepository } from '../plan/weekRepository.js';
 import { targetsRepository } from '../profile/targetsRepository.js';
 import { sessionRepository } from '../training/sessionRepository.js';
@@ -14,8 +14,8 @@ export async function loadMenuInputs(client, userId, { startDate, endDate }) {
     sessions: await sessionRepository.listFrom(client, userId, getWeekStart(startDate)),
     weeks: await weekRepository.listLatest(client, userId, MAX_MENU_WEEK_COUNT),
     meals: await mealRepository.listBetween(client, userId, {
-      startDate: addDays(startDate, -1),
-      endDate: addDays(endDate, 1),
+      startDate: addDays(getWeekStart(startDate), -1),
+      endDate: addDays(getWeekEnd(endDate), 1),
     }),
   };
 }

@@ -1,41 +1,20 @@
-import {
-  AppError,
-  chooseAnotherDish,
-  chooseNewMenu,
-  createUpserts,
-  getDateInTimeZone,
-  isMenuDate,
-  resolveDayTargets,
-} from '@kilomile/domain';
+import { AppError, createUpserts, getDateInTimeZone, isMenuDate } from '@kilomile/domain';
 import { requireProfile } from '../profile/profiles.js';
 import { saveChanges } from '../records/recordStorage.js';
 import { loadMenuInputs } from './menuInputs.js';
 
-async function loadMenuDay(client, { user, date, now }) {
+/** Saves the meals that the domain function `chooseMeals` returns for the request's `body`. */
+export async function replaceMeals(client, { user, body, now, chooseMeals }) {
   const today = getDateInTimeZone(now, user.timeZone);
-  if (!isMenuDate(date, today)) {
+  if (!isMenuDate(body.date, today)) {
     throw new AppError('menu_date_out_of_range', 'Menus are for today and the next two weeks.');
   }
   const profile = await requireProfile(client, user.id);
-  const { targetsList, sessions, weeks, meals } = await loadMenuInputs(client, user.id, {
-    startDate: date,
-    endDate: date,
+  const inputs = await loadMenuInputs(client, user.id, {
+    startDate: body.date,
+    endDate: body.date,
   });
-  const targets = resolveDayTargets({ date, today, targetsList, sessions, weeks });
-  return { date, targets, profile, meals };
-}
-
-async function saveMeals(client, userId, meals) {
-  await saveChanges(client, userId, createUpserts({ meal: meals }));
+  const meals = chooseMeals({ ...body, ...inputs, profile, today });
+  await saveChanges(client, user.id, createUpserts({ meal: meals }));
   return { meals };
-}
-
-export async function replaceDish(client, { user, date, slot, now }) {
-  const day = await loadMenuDay(client, { user, date, now });
-  return saveMeals(client, user.id, [chooseAnotherDish({ ...day, slot })]);
-}
-
-export async function replaceDayMenu(client, { user, date, now }) {
-  const day = await loadMenuDay(client, { user, date, now });
-  return saveMeals(client, user.id, chooseNewMenu(day));
 }

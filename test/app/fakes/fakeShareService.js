@@ -1,3 +1,8 @@
 export function createFakeShareService() {
-  return { deleteSharedFiles: jest.fn(), shareFile: jest.fn(), shareView: jest.fn() };
+  return {
+    deleteSharedFiles: jest.fn(),
+    shareText: jest.fn(),
+    shareFile: jest.fn(),
+    shareView: jest.fn(),
+  };
 }

@@ -2,10 +2,17 @@ import { CREATE_TABLES } from './001_tables.js';
 import { addDietsAndGracePeriods } from './002_dietsAndGracePeriods.js';
 import { ADD_MEAL_ITEM_IDS } from './003_meal_logging.js';
 import { ADD_SERVER_COPIES } from './004_server_copies.js';
+import { ADD_MENU_FIELDS } from './005_menus.js';
 
 // Append only: entry N takes the database from `user_version` N to N + 1. An entry is SQL, or an
 // async function of the connection.
-const MIGRATIONS = [CREATE_TABLES, addDietsAndGracePeriods, ADD_MEAL_ITEM_IDS, ADD_SERVER_COPIES];
+const MIGRATIONS = [
+  CREATE_TABLES,
+  addDietsAndGracePeriods,
+  ADD_MEAL_ITEM_IDS,
+  ADD_SERVER_COPIES,
+  ADD_MENU_FIELDS,
+];
 
 export async function migrateDatabase(connection) {
   const { user_version: currentVersion } = await connection.getFirstAsync('PRAGMA user_version');

@@ -1,6 +1,6 @@
 import { findRecipe } from '../../catalog/recipes/index.js';
 import { getMealShareKcal } from '../../nutrition/meals.js';
-import { chooseAnotherDish } from '../../nutrition/menus.js';
+import { chooseAnotherDish } from '../../menus/dishChoices.js';
 import { AppError } from '../../validation/AppError.js';
 import { getDayTargets } from '../athleteContext.js';
 import { listChatMessages } from '../chatMessages.js';
@@ -17,11 +17,11 @@ function findLastOfferedRecipeId(records, meal) {
 }
 
 /** Returns undefined if no other dish suits the athlete's diet. */
-function findAnotherDish({ records, profile }, meal, targets) {
+function findAnotherDish({ records, profile, today }, meal, targets) {
   const offeredMeal = { ...meal, recipeId: findLastOfferedRecipeId(records, meal) };
   const meals = Object.values({ ...records.meal, [meal.id]: offeredMeal });
   try {
-    return chooseAnotherDish({ date: meal.date, slot: meal.slot, targets, profile, meals });
+    return chooseAnotherDish({ date: meal.date, slot: meal.slot, targets, profile, meals, today });
   } catch (error) {
     if (error instanceof AppError) return undefined;
     throw error;

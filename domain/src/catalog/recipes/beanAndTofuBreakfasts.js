@@ -2,7 +2,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'tofu-scramble-on-toast',
     name: 'Tofu scramble on toast',
-    dishType: 'toast',
     cuisine: 'American',
     minutes: 10,
     gramRanges: {
@@ -21,7 +20,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'tofu-breakfast-tacos',
     name: 'Tofu breakfast tacos',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
@@ -38,7 +36,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'smoky-soy-and-potato-hash',
     name: 'Smoky soy and potato hash',
-    dishType: 'plate',
     cuisine: 'American',
     minutes: 20,
     gramRanges: {
@@ -58,7 +55,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'tempeh-breakfast-bagel',
     name: 'Tempeh breakfast bagel',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 10,
     gramRanges: {
@@ -76,7 +72,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'soy-chorizo-burrito',
     name: 'Soy chorizo burrito',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
@@ -94,7 +89,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'beans-on-toast',
     name: 'Beans on toast',
-    dishType: 'toast',
     cuisine: 'British',
     minutes: 8,
     gramRanges: {
@@ -111,7 +105,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'chickpea-pancakes',
     name: 'Chickpea pancakes',
-    dishType: 'pancakes',
     cuisine: 'Indian',
     minutes: 20,
     gramRanges: {
@@ -130,7 +123,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'ful-medames',
     name: 'Ful medames',
-    dishType: 'bowl',
     cuisine: 'Egyptian',
     minutes: 10,
     gramRanges: {
@@ -148,7 +140,6 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
   {
     id: 'gallo-pinto',
     name: 'Gallo pinto',
-    dishType: 'plate',
     cuisine: 'Costa Rican',
     minutes: 20,
     gramRanges: {

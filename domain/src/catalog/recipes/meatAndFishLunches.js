@@ -2,7 +2,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'chicken-and-hummus-wrap',
     name: 'Chicken and hummus wrap',
-    dishType: 'wrap',
     cuisine: 'Lebanese',
     minutes: 15,
     gramRanges: {
@@ -21,7 +20,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'chicken-caesar-salad',
     name: 'Chicken Caesar salad',
-    dishType: 'salad',
     cuisine: 'American',
     minutes: 20,
     gramRanges: {
@@ -43,7 +41,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'chicken-tabbouleh',
     name: 'Chicken tabbouleh',
-    dishType: 'salad',
     cuisine: 'Lebanese',
     minutes: 20,
     gramRanges: {
@@ -64,7 +61,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'turkey-and-avocado-sandwich',
     name: 'Turkey and avocado sandwich',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 15,
     gramRanges: {
@@ -84,7 +80,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'tuna-and-sweetcorn-jacket-potato',
     name: 'Tuna and sweetcorn jacket potato',
-    dishType: 'plate',
     cuisine: 'British',
     minutes: 15,
     gramRanges: {
@@ -102,7 +97,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'salade-nicoise',
     name: 'Salade niçoise',
-    dishType: 'salad',
     cuisine: 'French',
     minutes: 25,
     gramRanges: {
@@ -121,7 +115,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'tuna-pasta-salad',
     name: 'Tuna pasta salad',
-    dishType: 'salad',
     cuisine: 'Italian',
     minutes: 15,
     gramRanges: {
@@ -140,7 +133,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'shrimp-noodle-salad',
     name: 'Shrimp noodle salad',
-    dishType: 'noodles',
     cuisine: 'Vietnamese',
     minutes: 20,
     gramRanges: {
@@ -162,7 +154,6 @@ export const MEAT_AND_FISH_LUNCHES = [
   {
     id: 'steak-sandwich',
     name: 'Steak sandwich',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 15,
     gramRanges: {

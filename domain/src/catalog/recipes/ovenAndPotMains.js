@@ -2,7 +2,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'chicken-and-potato-traybake',
     name: 'Chicken and potato traybake',
-    dishType: 'plate',
     cuisine: 'Spanish',
     minutes: 40,
     isBatchable: true,
@@ -21,7 +20,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'mexican-chicken-and-quinoa-pot',
     name: 'Mexican chicken and quinoa pot',
-    dishType: 'bowl',
     cuisine: 'Mexican',
     minutes: 25,
     isBatchable: true,
@@ -42,7 +40,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'turkey-and-sweet-potato-chili',
     name: 'Turkey and sweet potato chili',
-    dishType: 'soup',
     cuisine: 'American',
     minutes: 35,
     isBatchable: true,
@@ -61,7 +58,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'cottage-pie',
     name: 'Cottage pie',
-    dishType: 'plate',
     cuisine: 'British',
     minutes: 40,
     isBatchable: true,
@@ -82,7 +78,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'pork-goulash-with-potatoes',
     name: 'Pork goulash with potatoes',
-    dishType: 'soup',
     cuisine: 'Hungarian',
     minutes: 35,
     isBatchable: true,
@@ -102,7 +97,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'cod-and-potato-stew',
     name: 'Cod and potato stew',
-    dishType: 'soup',
     cuisine: 'Portuguese',
     minutes: 30,
     isBatchable: true,
@@ -123,7 +117,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'tuna-and-broccoli-pasta-bake',
     name: 'Tuna and broccoli pasta bake',
-    dishType: 'noodles',
     cuisine: 'British',
     minutes: 30,
     isBatchable: true,
@@ -143,7 +136,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'lentil-and-potato-moussaka',
     name: 'Lentil and potato moussaka',
-    dishType: 'plate',
     cuisine: 'Greek',
     minutes: 40,
     isBatchable: true,
@@ -163,7 +155,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'potato-spinach-and-feta-bake',
     name: 'Potato, spinach and feta bake',
-    dishType: 'egg',
     cuisine: 'Greek',
     minutes: 35,
     isBatchable: true,
@@ -183,7 +174,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'sweet-potato-and-black-bean-bowl-with-lime-yogurt',
     name: 'Sweet potato and black bean bowl with lime yogurt',
-    dishType: 'bowl',
     cuisine: 'Mexican',
     minutes: 35,
     isBatchable: true,
@@ -204,7 +194,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'seitan-and-potato-stew',
     name: 'Seitan and potato stew',
-    dishType: 'soup',
     cuisine: 'Irish',
     minutes: 35,
     isBatchable: true,
@@ -225,7 +214,6 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'roast-tofu-and-broccoli-with-quinoa',
     name: 'Roast tofu and broccoli with quinoa',
-    dishType: 'bowl',
     cuisine: 'American',
     minutes: 30,
     isBatchable: true,

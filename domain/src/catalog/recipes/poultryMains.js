@@ -2,7 +2,6 @@ export const POULTRY_MAINS = [
   {
     id: 'chicken-rice-bowl',
     name: 'Chicken rice bowl',
-    dishType: 'bowl',
     cuisine: 'American',
     minutes: 25,
     isBatchable: true,
@@ -21,7 +20,6 @@ export const POULTRY_MAINS = [
   {
     id: 'chicken-teriyaki',
     name: 'Chicken teriyaki',
-    dishType: 'bowl',
     cuisine: 'Japanese',
     minutes: 25,
     isBatchable: true,
@@ -41,7 +39,6 @@ export const POULTRY_MAINS = [
   {
     id: 'chicken-tikka-masala',
     name: 'Chicken tikka masala',
-    dishType: 'soup',
     cuisine: 'Indian',
     minutes: 35,
     isBatchable: true,
@@ -62,7 +59,6 @@ export const POULTRY_MAINS = [
   {
     id: 'chicken-fajitas',
     name: 'Chicken fajitas',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 25,
     gramRanges: {
@@ -81,7 +77,6 @@ export const POULTRY_MAINS = [
   {
     id: 'pesto-chicken-pasta',
     name: 'Pesto chicken pasta',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 20,
     isBatchable: true,
@@ -100,7 +95,6 @@ export const POULTRY_MAINS = [
   {
     id: 'chicken-souvlaki-with-lemon-potatoes',
     name: 'Chicken souvlaki with lemon potatoes',
-    dishType: 'plate',
     cuisine: 'Greek',
     minutes: 40,
     isBatchable: true,
@@ -121,7 +115,6 @@ export const POULTRY_MAINS = [
   {
     id: 'chicken-and-apricot-tagine',
     name: 'Chicken and apricot tagine',
-    dishType: 'soup',
     cuisine: 'Moroccan',
     minutes: 40,
     isBatchable: true,
@@ -142,7 +135,6 @@ export const POULTRY_MAINS = [
   {
     id: 'thai-coconut-chicken-curry',
     name: 'Thai coconut chicken curry',
-    dishType: 'soup',
     cuisine: 'Thai',
     minutes: 25,
     isBatchable: true,
@@ -163,7 +155,6 @@ export const POULTRY_MAINS = [
   {
     id: 'turkey-meatballs-with-spaghetti',
     name: 'Turkey meatballs with spaghetti',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 30,
     isBatchable: true,
@@ -183,7 +174,6 @@ export const POULTRY_MAINS = [
   {
     id: 'roast-turkey-with-sweet-potato',
     name: 'Roast turkey with sweet potato',
-    dishType: 'plate',
     cuisine: 'American',
     minutes: 45,
     gramRanges: {

@@ -2,7 +2,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'lemon-chicken-couscous',
     name: 'Lemon chicken couscous',
-    dishType: 'bowl',
     cuisine: 'Moroccan',
     minutes: 15,
     isBatchable: true,
@@ -23,7 +22,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'chicken-chow-mein',
     name: 'Chicken chow mein',
-    dishType: 'noodles',
     cuisine: 'Chinese',
     minutes: 15,
     isBatchable: true,
@@ -44,7 +42,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'chicken-and-white-bean-skillet',
     name: 'Chicken and white bean skillet',
-    dishType: 'plate',
     cuisine: 'Italian',
     minutes: 15,
     isBatchable: true,
@@ -65,7 +62,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'turkey-and-tomato-penne',
     name: 'Turkey and tomato penne',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 15,
     isBatchable: true,
@@ -85,7 +81,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'beef-kofta-pitas',
     name: 'Beef kofta pitas',
-    dishType: 'wrap',
     cuisine: 'Turkish',
     minutes: 15,
     gramRanges: {
@@ -105,7 +100,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'steak-and-pepper-tacos',
     name: 'Steak and pepper tacos',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
@@ -125,7 +119,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'ginger-pork-noodles',
     name: 'Ginger pork noodles',
-    dishType: 'noodles',
     cuisine: 'Vietnamese',
     minutes: 15,
     isBatchable: true,
@@ -146,7 +139,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'tuna-and-tomato-spaghetti',
     name: 'Tuna and tomato spaghetti',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 15,
     isBatchable: true,
@@ -167,7 +159,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'pan-fried-salmon-with-pea-couscous',
     name: 'Pan-fried salmon with pea couscous',
-    dishType: 'plate',
     cuisine: 'French',
     minutes: 15,
     isBatchable: true,
@@ -186,7 +177,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'shrimp-and-broccoli-noodles',
     name: 'Shrimp and broccoli noodles',
-    dishType: 'noodles',
     cuisine: 'Thai',
     minutes: 12,
     gramRanges: {
@@ -206,7 +196,6 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'cod-with-crushed-potatoes-and-peas',
     name: 'Cod with crushed potatoes and peas',
-    dishType: 'plate',
     cuisine: 'British',
     minutes: 15,
     gramRanges: {

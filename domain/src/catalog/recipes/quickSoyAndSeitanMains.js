@@ -2,7 +2,6 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'soy-mince-tacos',
     name: 'Soy mince tacos',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 12,
     gramRanges: {
@@ -21,7 +20,6 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'dan-dan-noodles',
     name: 'Dan dan noodles',
-    dishType: 'noodles',
     cuisine: 'Chinese',
     minutes: 15,
     isBatchable: true,
@@ -42,7 +40,6 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'tofu-and-edamame-noodles',
     name: 'Tofu and edamame noodles',
-    dishType: 'noodles',
     cuisine: 'Japanese',
     minutes: 15,
     isBatchable: true,
@@ -63,7 +60,6 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'harissa-tofu-with-couscous',
     name: 'Harissa tofu with couscous',
-    dishType: 'bowl',
     cuisine: 'Tunisian',
     minutes: 15,
     isBatchable: true,
@@ -84,7 +80,6 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'soy-keema-with-potatoes-and-peas',
     name: 'Soy keema with potatoes and peas',
-    dishType: 'bowl',
     cuisine: 'Indian',
     minutes: 15,
     isBatchable: true,
@@ -104,7 +99,6 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'sticky-tempeh-wraps',
     name: 'Sticky tempeh wraps',
-    dishType: 'wrap',
     cuisine: 'Indonesian',
     minutes: 12,
     gramRanges: {
@@ -123,7 +117,6 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'seitan-gyros',
     name: 'Seitan gyros',
-    dishType: 'wrap',
     cuisine: 'Greek',
     minutes: 15,
     gramRanges: {
@@ -143,7 +136,6 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'black-pepper-seitan-noodles',
     name: 'Black pepper seitan noodles',
-    dishType: 'noodles',
     cuisine: 'Chinese',
     minutes: 15,
     isBatchable: true,

@@ -2,7 +2,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'creamy-tomato-pasta',
     name: 'Creamy tomato pasta',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 15,
     isBatchable: true,
@@ -23,7 +22,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'cheesy-broccoli-pasta',
     name: 'Cheesy broccoli pasta',
-    dishType: 'noodles',
     cuisine: 'American',
     minutes: 15,
     isBatchable: true,
@@ -43,7 +41,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'egg-and-pea-noodles',
     name: 'Egg and pea noodles',
-    dishType: 'noodles',
     cuisine: 'Chinese',
     minutes: 12,
     gramRanges: {
@@ -63,7 +60,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'quick-spanish-omelette',
     name: 'Quick Spanish omelette',
-    dishType: 'egg',
     cuisine: 'Spanish',
     minutes: 15,
     gramRanges: {
@@ -82,7 +78,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'chickpea-couscous-with-mint-yogurt',
     name: 'Chickpea couscous with mint yogurt',
-    dishType: 'bowl',
     cuisine: 'Moroccan',
     minutes: 12,
     isBatchable: true,
@@ -102,7 +97,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'lentil-bolognese',
     name: 'Lentil bolognese',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 15,
     isBatchable: true,
@@ -122,7 +116,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'black-bean-and-pepper-tacos',
     name: 'Black bean and pepper tacos',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 12,
     gramRanges: {
@@ -141,7 +134,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'lentil-and-potato-curry',
     name: 'Lentil and potato curry',
-    dishType: 'soup',
     cuisine: 'Indian',
     minutes: 15,
     isBatchable: true,
@@ -161,7 +153,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'smoky-white-beans-with-polenta',
     name: 'Smoky white beans with polenta',
-    dishType: 'soup',
     cuisine: 'Italian',
     minutes: 15,
     isBatchable: true,
@@ -182,7 +173,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'coconut-chickpea-noodles',
     name: 'Coconut chickpea noodles',
-    dishType: 'noodles',
     cuisine: 'Thai',
     minutes: 12,
     isBatchable: true,
@@ -202,7 +192,6 @@ export const QUICK_VEGETARIAN_MAINS = [
   {
     id: 'sweet-potato-and-kidney-bean-skillet',
     name: 'Sweet potato and kidney bean skillet',
-    dishType: 'plate',
     cuisine: 'Mexican',
     minutes: 15,
     isBatchable: true,

@@ -2,7 +2,6 @@ export const RACE_BREAKFASTS = [
   {
     id: 'white-toast-with-jam-and-banana',
     name: 'White toast with jam and banana',
-    dishType: 'toast',
     cuisine: 'British',
     minutes: 4,
     isPlain: true,
@@ -12,7 +11,6 @@ export const RACE_BREAKFASTS = [
   {
     id: 'bagel-with-honey',
     name: 'Bagel with honey',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 4,
     isPlain: true,
@@ -22,7 +20,6 @@ export const RACE_BREAKFASTS = [
   {
     id: 'maple-rice-porridge',
     name: 'Maple rice porridge',
-    dishType: 'bowl',
     cuisine: 'Nordic',
     minutes: 15,
     isPlain: true,
@@ -35,7 +32,6 @@ export const RACE_BREAKFASTS = [
   {
     id: 'corn-flakes-with-banana',
     name: 'Corn flakes with banana',
-    dishType: 'bowl',
     cuisine: 'American',
     minutes: 3,
     gramRanges: {
@@ -49,7 +45,6 @@ export const RACE_BREAKFASTS = [
   {
     id: 'scrambled-eggs-with-white-toast-and-jam',
     name: 'Scrambled eggs with white toast and jam',
-    dishType: 'egg',
     cuisine: 'British',
     minutes: 8,
     gramRanges: { egg: [50, 150], 'white-bread': [58, 174], jam: [15, 60] },
@@ -61,7 +56,6 @@ export const RACE_BREAKFASTS = [
   {
     id: 'rice-cakes-with-sunflower-butter-and-syrup',
     name: 'Rice cakes with sunflower butter and syrup',
-    dishType: 'toast',
     cuisine: 'American',
     minutes: 3,
     gramRanges: {
@@ -73,5 +67,14 @@ export const RACE_BREAKFASTS = [
     steps: [
       'Spread the rice cakes with the sunflower butter, and top with sliced banana and the syrup.',
     ],
+  },
+  {
+    id: 'rice-cakes-with-jam-and-banana',
+    name: 'Rice cakes with jam and banana',
+    cuisine: 'British',
+    minutes: 3,
+    isPlain: true,
+    gramRanges: { 'rice-cakes': [27, 81], jam: [20, 70], banana: [60, 120] },
+    steps: ['Spread the rice cakes with a seedless jam, and slice the banana on top.'],
   },
 ];

@@ -2,7 +2,6 @@ export const RACE_MAINS = [
   {
     id: 'lemon-chicken-with-white-rice',
     name: 'Lemon chicken with white rice',
-    dishType: 'bowl',
     cuisine: 'Greek',
     minutes: 15,
     gramRanges: {
@@ -19,7 +18,6 @@ export const RACE_MAINS = [
   {
     id: 'chicken-and-tomato-pasta',
     name: 'Chicken and tomato pasta',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 15,
     gramRanges: {
@@ -37,7 +35,6 @@ export const RACE_MAINS = [
   {
     id: 'cod-with-lemon-rice',
     name: 'Cod with lemon rice',
-    dishType: 'plate',
     cuisine: 'Portuguese',
     minutes: 15,
     gramRanges: {
@@ -54,7 +51,6 @@ export const RACE_MAINS = [
   {
     id: 'omelette-with-white-rice',
     name: 'Omelette with white rice',
-    dishType: 'egg',
     cuisine: 'Japanese',
     minutes: 15,
     gramRanges: {
@@ -73,7 +69,6 @@ export const RACE_MAINS = [
   {
     id: 'tomato-and-mozzarella-pasta',
     name: 'Tomato and mozzarella pasta',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 15,
     gramRanges: {
@@ -90,7 +85,6 @@ export const RACE_MAINS = [
   {
     id: 'maple-tofu-with-white-rice',
     name: 'Maple tofu with white rice',
-    dishType: 'bowl',
     cuisine: 'Japanese',
     minutes: 15,
     gramRanges: {
@@ -107,11 +101,10 @@ export const RACE_MAINS = [
   {
     id: 'tofu-noodle-broth',
     name: 'Tofu noodle broth',
-    dishType: 'noodles',
     cuisine: 'Vietnamese',
-    minutes: 12,
+    minutes: 10,
     gramRanges: {
-      'firm-tofu': [120, 300],
+      'firm-tofu': [60, 250],
       'rice-noodles-cooked': [140, 480],
       tamari: [8, 22],
       ginger: [3, 8],
@@ -125,7 +118,6 @@ export const RACE_MAINS = [
   {
     id: 'tomato-rice-with-hemp-seeds',
     name: 'Tomato rice with hemp seeds',
-    dishType: 'bowl',
     cuisine: 'Spanish',
     minutes: 15,
     gramRanges: { 'white-rice-cooked': [140, 450], passata: [50, 100], 'hemp-seeds': [15, 50] },
@@ -137,7 +129,6 @@ export const RACE_MAINS = [
   {
     id: 'lime-noodles-with-pumpkin-seeds',
     name: 'Lime noodles with pumpkin seeds',
-    dishType: 'noodles',
     cuisine: 'Thai',
     minutes: 10,
     gramRanges: {
@@ -149,6 +140,35 @@ export const RACE_MAINS = [
     steps: [
       'Soak the noodles in boiling water until soft, and toast the seeds.',
       'Toss with the lime juice, syrup and salt.',
+    ],
+  },
+  {
+    id: 'turkey-on-white-bread',
+    name: 'Turkey on white bread',
+    cuisine: 'American',
+    minutes: 4,
+    gramRanges: {
+      'sliced-turkey': [70, 180],
+      'white-bread': [87, 174],
+      'light-mayonnaise': [8, 45],
+    },
+    steps: ['Spread the bread with the mayonnaise, and fill it with the turkey.'],
+  },
+  {
+    id: 'egg-drop-noodle-soup',
+    name: 'Egg drop noodle soup',
+    cuisine: 'Chinese',
+    minutes: 10,
+    gramRanges: {
+      egg: [50, 150],
+      'egg-whites': [40, 160],
+      'rice-noodles-cooked': [140, 480],
+      ginger: [3, 8],
+      'canola-oil': [2, 10],
+    },
+    steps: [
+      'Simmer the noodles with the ginger and oil in two cups of salted water for 4 minutes.',
+      'Pour in the whisked eggs and whites, and simmer until set.',
     ],
   },
 ];

@@ -2,7 +2,6 @@ export const RACE_SNACKS = [
   {
     id: 'yogurt-with-honey-and-corn-flakes',
     name: 'Yogurt with honey and corn flakes',
-    dishType: 'bowl',
     cuisine: 'Greek',
     minutes: 2,
     gramRanges: { 'greek-yogurt': [80, 300], 'corn-flakes': [15, 60], honey: [8, 45] },
@@ -11,7 +10,6 @@ export const RACE_SNACKS = [
   {
     id: 'pretzels-and-a-sports-drink',
     name: 'Pretzels and a sports drink',
-    dishType: 'smoothie',
     cuisine: 'American',
     minutes: 1,
     gramRanges: { pretzels: [25, 90], 'sports-drink': [250, 500] },
@@ -20,7 +18,6 @@ export const RACE_SNACKS = [
   {
     id: 'maple-soy-shake',
     name: 'Maple soy shake',
-    dishType: 'smoothie',
     cuisine: 'Canadian',
     minutes: 3,
     gramRanges: { 'soy-milk': [150, 400], 'soy-protein-powder': [10, 40], 'maple-syrup': [12, 55] },
@@ -29,7 +26,6 @@ export const RACE_SNACKS = [
   {
     id: 'rice-cakes-with-jam',
     name: 'Rice cakes with jam',
-    dishType: 'toast',
     cuisine: 'British',
     minutes: 2,
     gramRanges: { 'rice-cakes': [18, 63], jam: [20, 70] },

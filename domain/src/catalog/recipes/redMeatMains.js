@@ -2,7 +2,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'spaghetti-bolognese',
     name: 'Spaghetti bolognese',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 35,
     isBatchable: true,
@@ -23,7 +22,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'beef-chili-with-rice',
     name: 'Beef chili with rice',
-    dishType: 'soup',
     cuisine: 'Mexican',
     minutes: 40,
     isBatchable: true,
@@ -44,7 +42,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'beef-and-broccoli-noodles',
     name: 'Beef and broccoli noodles',
-    dishType: 'noodles',
     cuisine: 'Chinese',
     minutes: 20,
     isBatchable: true,
@@ -65,7 +62,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'steak-with-potatoes-and-green-beans',
     name: 'Steak with potatoes and green beans',
-    dishType: 'plate',
     cuisine: 'French',
     minutes: 30,
     gramRanges: {
@@ -83,7 +79,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'beef-tacos',
     name: 'Beef tacos',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 20,
     gramRanges: {
@@ -102,7 +97,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'bibimbap',
     name: 'Bibimbap',
-    dishType: 'bowl',
     cuisine: 'Korean',
     minutes: 30,
     gramRanges: {
@@ -123,7 +117,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'pork-tenderloin-with-apple-and-potatoes',
     name: 'Pork tenderloin with apple and potatoes',
-    dishType: 'plate',
     cuisine: 'German',
     minutes: 35,
     gramRanges: {
@@ -141,7 +134,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'pork-and-pineapple-fried-rice',
     name: 'Pork and pineapple fried rice',
-    dishType: 'bowl',
     cuisine: 'Thai',
     minutes: 25,
     gramRanges: {
@@ -161,7 +153,6 @@ export const RED_MEAT_MAINS = [
   {
     id: 'spiced-lamb-with-couscous',
     name: 'Spiced lamb with couscous',
-    dishType: 'plate',
     cuisine: 'Moroccan',
     minutes: 30,
     isBatchable: true,

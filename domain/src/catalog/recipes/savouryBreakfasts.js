@@ -2,7 +2,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'scrambled-eggs-on-toast',
     name: 'Scrambled eggs on toast',
-    dishType: 'egg',
     cuisine: 'British',
     minutes: 10,
     gramRanges: {
@@ -21,7 +20,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'spinach-and-feta-omelette',
     name: 'Spinach and feta omelette',
-    dishType: 'egg',
     cuisine: 'Greek',
     minutes: 10,
     gramRanges: {
@@ -41,7 +39,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'shakshuka',
     name: 'Shakshuka',
-    dishType: 'egg',
     cuisine: 'Tunisian',
     minutes: 20,
     gramRanges: {
@@ -61,7 +58,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'breakfast-burrito',
     name: 'Breakfast burrito',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 10,
     gramRanges: {
@@ -79,7 +75,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'huevos-rancheros',
     name: 'Huevos rancheros',
-    dishType: 'egg',
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
@@ -98,7 +93,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'smoked-salmon-bagel',
     name: 'Smoked salmon bagel',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 5,
     gramRanges: {
@@ -115,7 +109,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'ham-and-egg-muffin',
     name: 'Ham and egg muffin',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 10,
     gramRanges: {
@@ -133,7 +126,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'turkey-and-sweet-potato-hash',
     name: 'Turkey and sweet potato hash',
-    dishType: 'plate',
     cuisine: 'American',
     minutes: 20,
     gramRanges: {
@@ -153,7 +145,6 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'potato-and-pea-frittata',
     name: 'Potato and pea frittata',
-    dishType: 'egg',
     cuisine: 'Italian',
     minutes: 25,
     gramRanges: {

@@ -2,7 +2,6 @@ export const SEAFOOD_MAINS = [
   {
     id: 'baked-salmon-with-potatoes-and-asparagus',
     name: 'Baked salmon with potatoes and asparagus',
-    dishType: 'plate',
     cuisine: 'Nordic',
     minutes: 30,
     isBatchable: true,
@@ -22,7 +21,6 @@ export const SEAFOOD_MAINS = [
   {
     id: 'miso-salmon-bowl',
     name: 'Miso salmon bowl',
-    dishType: 'bowl',
     cuisine: 'Japanese',
     minutes: 25,
     gramRanges: {
@@ -41,7 +39,6 @@ export const SEAFOOD_MAINS = [
   {
     id: 'fish-tacos',
     name: 'Fish tacos',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 20,
     gramRanges: {
@@ -61,7 +58,6 @@ export const SEAFOOD_MAINS = [
   {
     id: 'mediterranean-cod-with-couscous',
     name: 'Mediterranean cod with couscous',
-    dishType: 'plate',
     cuisine: 'Italian',
     minutes: 25,
     isBatchable: true,
@@ -82,7 +78,6 @@ export const SEAFOOD_MAINS = [
   {
     id: 'garlic-shrimp-linguine',
     name: 'Garlic shrimp linguine',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 20,
     gramRanges: {
@@ -102,7 +97,6 @@ export const SEAFOOD_MAINS = [
   {
     id: 'shrimp-paella',
     name: 'Shrimp paella',
-    dishType: 'bowl',
     cuisine: 'Spanish',
     minutes: 35,
     gramRanges: {
@@ -122,7 +116,6 @@ export const SEAFOOD_MAINS = [
   {
     id: 'seared-tuna-with-quinoa',
     name: 'Seared tuna with quinoa',
-    dishType: 'plate',
     cuisine: 'Peruvian',
     minutes: 20,
     gramRanges: {
@@ -141,7 +134,6 @@ export const SEAFOOD_MAINS = [
   {
     id: 'trout-with-lemon-rice',
     name: 'Trout with lemon rice',
-    dishType: 'plate',
     cuisine: 'French',
     minutes: 30,
     gramRanges: {

@@ -2,7 +2,6 @@ export const SNACKS = [
   {
     id: 'yogurt-and-banana',
     name: 'Yogurt and banana',
-    dishType: 'bowl',
     cuisine: 'Greek',
     minutes: 3,
     gramRanges: { 'greek-yogurt': [100, 350], banana: [60, 180], honey: [3, 30], walnuts: [4, 25] },
@@ -11,7 +10,6 @@ export const SNACKS = [
   {
     id: 'yogurt-with-raspberries-and-dark-chocolate',
     name: 'Yogurt with raspberries and dark chocolate',
-    dishType: 'bowl',
     cuisine: 'American',
     minutes: 3,
     gramRanges: {
@@ -25,7 +23,6 @@ export const SNACKS = [
   {
     id: 'cottage-cheese-with-pineapple',
     name: 'Cottage cheese with pineapple',
-    dishType: 'bowl',
     cuisine: 'American',
     minutes: 3,
     gramRanges: { 'cottage-cheese': [100, 300], pineapple: [70, 280], 'sunflower-seeds': [4, 20] },
@@ -34,7 +31,6 @@ export const SNACKS = [
   {
     id: 'crispbread-with-cottage-cheese',
     name: 'Crispbread with cottage cheese',
-    dishType: 'toast',
     cuisine: 'Nordic',
     minutes: 3,
     gramRanges: { 'cottage-cheese': [80, 250], 'rye-crispbread': [20, 60], cucumber: [50, 130] },
@@ -43,7 +39,6 @@ export const SNACKS = [
   {
     id: 'mango-lassi',
     name: 'Mango lassi',
-    dishType: 'smoothie',
     cuisine: 'Indian',
     minutes: 5,
     gramRanges: { 'low-fat-yogurt': [150, 380], mango: [70, 280], honey: [3, 25] },
@@ -52,7 +47,6 @@ export const SNACKS = [
   {
     id: 'banana-recovery-shake',
     name: 'Banana recovery shake',
-    dishType: 'smoothie',
     cuisine: 'American',
     minutes: 3,
     gramRanges: { banana: [60, 240], milk: [120, 400], 'whey-protein-powder': [10, 40] },
@@ -61,7 +55,6 @@ export const SNACKS = [
   {
     id: 'boiled-eggs-and-grapes',
     name: 'Boiled eggs and grapes',
-    dishType: 'egg',
     cuisine: 'French',
     minutes: 10,
     gramRanges: { 'boiled-egg': [50, 150], grapes: [40, 280], 'rice-cakes': [9, 45] },
@@ -73,7 +66,6 @@ export const SNACKS = [
   {
     id: 'turkey-on-rice-cakes',
     name: 'Turkey on rice cakes',
-    dishType: 'toast',
     cuisine: 'American',
     minutes: 3,
     gramRanges: { 'sliced-turkey': [50, 140], 'rice-cakes': [18, 63], avocado: [15, 60] },
@@ -82,7 +74,6 @@ export const SNACKS = [
   {
     id: 'tuna-on-crispbread',
     name: 'Tuna on crispbread',
-    dishType: 'toast',
     cuisine: 'Nordic',
     minutes: 5,
     gramRanges: {
@@ -99,7 +90,6 @@ export const SNACKS = [
   {
     id: 'tzatziki-with-pita',
     name: 'Tzatziki with pita',
-    dishType: 'bowl',
     cuisine: 'Greek',
     minutes: 5,
     gramRanges: {
@@ -116,7 +106,6 @@ export const SNACKS = [
   {
     id: 'yogurt-with-apricots-and-almonds',
     name: 'Yogurt with apricots and almonds',
-    dishType: 'bowl',
     cuisine: 'Turkish',
     minutes: 3,
     gramRanges: { 'greek-yogurt': [100, 350], 'dried-apricots': [15, 70], almonds: [4, 25] },

@@ -2,7 +2,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'tofu-and-broccoli-stir-fry',
     name: 'Tofu and broccoli stir-fry',
-    dishType: 'bowl',
     cuisine: 'Chinese',
     minutes: 20,
     isBatchable: true,
@@ -23,7 +22,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'tofu-pad-thai',
     name: 'Tofu pad thai',
-    dishType: 'noodles',
     cuisine: 'Thai',
     minutes: 25,
     gramRanges: {
@@ -44,7 +42,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'mapo-tofu',
     name: 'Mapo tofu',
-    dishType: 'soup',
     cuisine: 'Chinese',
     minutes: 25,
     isBatchable: true,
@@ -65,7 +62,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'saag-tofu',
     name: 'Saag tofu',
-    dishType: 'soup',
     cuisine: 'Indian',
     minutes: 25,
     isBatchable: true,
@@ -86,7 +82,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'tempeh-satay-bowl',
     name: 'Tempeh satay bowl',
-    dishType: 'bowl',
     cuisine: 'Indonesian',
     minutes: 25,
     isBatchable: true,
@@ -107,7 +102,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'maple-tempeh-with-sweet-potato',
     name: 'Maple tempeh with sweet potato',
-    dishType: 'plate',
     cuisine: 'American',
     minutes: 35,
     isBatchable: true,
@@ -127,7 +121,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'soy-mince-bolognese',
     name: 'Soy mince bolognese',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 25,
     isBatchable: true,
@@ -147,7 +140,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'chili-sin-carne',
     name: 'Chili sin carne',
-    dishType: 'soup',
     cuisine: 'Mexican',
     minutes: 30,
     isBatchable: true,
@@ -168,7 +160,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'seitan-and-snow-pea-noodles',
     name: 'Seitan and snow pea noodles',
-    dishType: 'noodles',
     cuisine: 'Chinese',
     minutes: 40,
     isBatchable: true,
@@ -188,7 +179,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'seitan-steak-with-potatoes',
     name: 'Seitan steak with potatoes',
-    dishType: 'plate',
     cuisine: 'French',
     minutes: 45,
     gramRanges: {
@@ -207,7 +197,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'seitan-fajitas',
     name: 'Seitan fajitas',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 40,
     gramRanges: {
@@ -227,7 +216,6 @@ export const SOY_AND_SEITAN_MAINS = [
   {
     id: 'kung-pao-seitan',
     name: 'Kung pao seitan',
-    dishType: 'bowl',
     cuisine: 'Chinese',
     minutes: 40,
     isBatchable: true,

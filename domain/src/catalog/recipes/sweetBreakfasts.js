@@ -2,7 +2,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'berry-oats',
     name: 'Berry oats',
-    dishType: 'bowl',
     cuisine: 'British',
     minutes: 10,
     gramRanges: {
@@ -21,7 +20,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'peanut-butter-banana-porridge',
     name: 'Peanut butter banana porridge',
-    dishType: 'bowl',
     cuisine: 'American',
     minutes: 10,
     gramRanges: {
@@ -40,7 +38,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'bircher-muesli',
     name: 'Bircher muesli',
-    dishType: 'bowl',
     cuisine: 'Swiss',
     minutes: 5,
     gramRanges: {
@@ -58,7 +55,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'yogurt-and-granola-parfait',
     name: 'Yogurt and granola parfait',
-    dishType: 'bowl',
     cuisine: 'American',
     minutes: 5,
     gramRanges: {
@@ -73,7 +69,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'cottage-cheese-pancakes',
     name: 'Cottage cheese pancakes',
-    dishType: 'pancakes',
     cuisine: 'American',
     minutes: 15,
     gramRanges: {
@@ -92,7 +87,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'french-toast-with-strawberries',
     name: 'French toast with strawberries',
-    dishType: 'toast',
     cuisine: 'French',
     minutes: 15,
     gramRanges: {
@@ -112,7 +106,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'mango-yogurt-bowl',
     name: 'Mango yogurt bowl',
-    dishType: 'bowl',
     cuisine: 'Indian',
     minutes: 5,
     gramRanges: {
@@ -130,7 +123,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'peach-and-cottage-cheese-toast',
     name: 'Peach and cottage cheese toast',
-    dishType: 'toast',
     cuisine: 'American',
     minutes: 5,
     gramRanges: {
@@ -148,7 +140,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'cinnamon-rice-porridge',
     name: 'Cinnamon rice porridge',
-    dishType: 'bowl',
     cuisine: 'Nordic',
     minutes: 25,
     gramRanges: {
@@ -166,7 +157,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'chocolate-overnight-oats',
     name: 'Chocolate overnight oats',
-    dishType: 'bowl',
     cuisine: 'American',
     minutes: 5,
     gramRanges: {
@@ -185,7 +175,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'apple-cinnamon-porridge',
     name: 'Apple cinnamon porridge',
-    dishType: 'bowl',
     cuisine: 'British',
     minutes: 10,
     gramRanges: {
@@ -205,7 +194,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'berry-smoothie-bowl',
     name: 'Berry smoothie bowl',
-    dishType: 'smoothie',
     cuisine: 'American',
     minutes: 5,
     gramRanges: {
@@ -224,7 +212,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'banana-oat-pancakes',
     name: 'Banana oat pancakes',
-    dishType: 'pancakes',
     cuisine: 'American',
     minutes: 20,
     gramRanges: {
@@ -244,7 +231,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'quinoa-porridge-with-blueberries',
     name: 'Quinoa porridge with blueberries',
-    dishType: 'bowl',
     cuisine: 'Peruvian',
     minutes: 15,
     gramRanges: {
@@ -262,7 +248,6 @@ export const SWEET_BREAKFASTS = [
   {
     id: 'buckwheat-porridge-with-pear',
     name: 'Buckwheat porridge with pear',
-    dishType: 'bowl',
     cuisine: 'Polish',
     minutes: 15,
     gramRanges: {

@@ -2,7 +2,6 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'banana-overnight-oats',
     name: 'Banana overnight oats',
-    dishType: 'bowl',
     cuisine: 'British',
     minutes: 5,
     gramRanges: {
@@ -20,7 +19,6 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'yogurt-with-apple-and-walnuts',
     name: 'Yogurt with apple and walnuts',
-    dishType: 'bowl',
     cuisine: 'Greek',
     minutes: 4,
     gramRanges: {
@@ -37,7 +35,6 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'eggs-and-spinach-on-toast',
     name: 'Eggs and spinach on toast',
-    dishType: 'egg',
     cuisine: 'British',
     minutes: 8,
     gramRanges: {
@@ -54,7 +51,6 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'scrambled-egg-tacos',
     name: 'Scrambled egg tacos',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 8,
     gramRanges: {
@@ -71,7 +67,6 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'black-bean-breakfast-tacos',
     name: 'Black bean breakfast tacos',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 8,
     gramRanges: {
@@ -88,7 +83,6 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'smoky-breakfast-beans',
     name: 'Smoky breakfast beans',
-    dishType: 'bowl',
     cuisine: 'British',
     minutes: 10,
     gramRanges: {
@@ -106,7 +100,6 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'banana-polenta-porridge',
     name: 'Banana polenta porridge',
-    dishType: 'bowl',
     cuisine: 'Jamaican',
     minutes: 8,
     gramRanges: {
@@ -123,7 +116,6 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'tofu-and-banana-smoothie',
     name: 'Tofu and banana smoothie',
-    dishType: 'smoothie',
     cuisine: 'American',
     minutes: 4,
     gramRanges: {

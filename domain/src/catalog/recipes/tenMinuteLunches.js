@@ -2,7 +2,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'turkey-salad-sandwich',
     name: 'Turkey salad sandwich',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 5,
     gramRanges: {
@@ -19,7 +18,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'ham-and-cheese-toastie',
     name: 'Ham and cheese toastie',
-    dishType: 'sandwich',
     cuisine: 'French',
     minutes: 8,
     gramRanges: {
@@ -37,7 +35,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'roast-beef-and-mustard-sandwich',
     name: 'Roast beef and mustard sandwich',
-    dishType: 'sandwich',
     cuisine: 'British',
     minutes: 5,
     gramRanges: {
@@ -54,7 +51,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'turkey-and-black-bean-salad',
     name: 'Turkey and black bean salad',
-    dishType: 'salad',
     cuisine: 'Mexican',
     minutes: 7,
     gramRanges: {
@@ -72,7 +68,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'tuna-and-cucumber-sandwich',
     name: 'Tuna and cucumber sandwich',
-    dishType: 'sandwich',
     cuisine: 'British',
     minutes: 5,
     gramRanges: {
@@ -89,7 +84,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'tuna-and-white-bean-salad',
     name: 'Tuna and white bean salad',
-    dishType: 'salad',
     cuisine: 'Italian',
     minutes: 7,
     gramRanges: {
@@ -107,7 +101,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'cottage-cheese-and-tomato-toast',
     name: 'Cottage cheese and tomato toast',
-    dishType: 'toast',
     cuisine: 'Nordic',
     minutes: 5,
     gramRanges: {
@@ -125,7 +118,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'cheese-omelette-with-toast',
     name: 'Cheese omelette with toast',
-    dishType: 'egg',
     cuisine: 'French',
     minutes: 8,
     gramRanges: {
@@ -143,7 +135,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'tofu-salad-sandwich',
     name: 'Tofu salad sandwich',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 7,
     gramRanges: {
@@ -161,7 +152,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'edamame-couscous-salad',
     name: 'Edamame couscous salad',
-    dishType: 'salad',
     cuisine: 'Lebanese',
     minutes: 10,
     gramRanges: {
@@ -179,7 +169,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'soy-sloppy-joes',
     name: 'Soy sloppy joes',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 10,
     gramRanges: {
@@ -197,7 +186,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'warm-taco-salad',
     name: 'Warm taco salad',
-    dishType: 'salad',
     cuisine: 'Mexican',
     minutes: 10,
     gramRanges: {
@@ -216,7 +204,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'lentil-and-tomato-salad',
     name: 'Lentil and tomato salad',
-    dishType: 'salad',
     cuisine: 'French',
     minutes: 7,
     gramRanges: {
@@ -235,7 +222,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'chickpea-and-pepper-salad',
     name: 'Chickpea and pepper salad',
-    dishType: 'salad',
     cuisine: 'Spanish',
     minutes: 7,
     gramRanges: {
@@ -253,7 +239,6 @@ export const TEN_MINUTE_LUNCHES = [
   {
     id: 'pea-and-white-bean-soup',
     name: 'Pea and white bean soup',
-    dishType: 'soup',
     cuisine: 'British',
     minutes: 10,
     gramRanges: {

@@ -2,7 +2,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'apple-with-peanut-butter',
     name: 'Apple with peanut butter',
-    dishType: 'fruit',
     cuisine: 'American',
     minutes: 3,
     gramRanges: { apple: [180, 360], 'peanut-butter': [10, 35], raisins: [5, 50] },
@@ -11,7 +10,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'almond-butter-and-banana-toast',
     name: 'Almond butter and banana toast',
-    dishType: 'toast',
     cuisine: 'American',
     minutes: 4,
     gramRanges: {
@@ -27,7 +25,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'hummus-with-carrots-and-pita',
     name: 'Hummus with carrots and pita',
-    dishType: 'bowl',
     cuisine: 'Lebanese',
     minutes: 4,
     gramRanges: { hummus: [30, 110], 'whole-wheat-pita': [32, 128], carrot: [60, 160] },
@@ -36,7 +33,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'edamame-and-clementines',
     name: 'Edamame and clementines',
-    dishType: 'fruit',
     cuisine: 'Japanese',
     minutes: 5,
     gramRanges: { edamame: [90, 250], clementine: [75, 225] },
@@ -48,7 +44,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'strawberry-soy-shake',
     name: 'Strawberry soy shake',
-    dishType: 'smoothie',
     cuisine: 'American',
     minutes: 3,
     gramRanges: {
@@ -62,7 +57,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'chocolate-banana-shake',
     name: 'Chocolate banana shake',
-    dishType: 'smoothie',
     cuisine: 'American',
     minutes: 3,
     gramRanges: {
@@ -76,7 +70,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'mango-protein-smoothie',
     name: 'Mango protein smoothie',
-    dishType: 'smoothie',
     cuisine: 'American',
     minutes: 4,
     gramRanges: {
@@ -90,7 +83,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'smashed-edamame-toast',
     name: 'Smashed edamame toast',
-    dishType: 'toast',
     cuisine: 'Japanese',
     minutes: 8,
     gramRanges: {
@@ -107,7 +99,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'crispy-tofu-bites',
     name: 'Crispy tofu bites',
-    dishType: 'plate',
     cuisine: 'Japanese',
     minutes: 20,
     gramRanges: { 'super-firm-tofu': [80, 200], 'teriyaki-sauce': [10, 30], cucumber: [50, 130] },
@@ -119,7 +110,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'roasted-chickpeas',
     name: 'Roasted chickpeas',
-    dishType: 'bowl',
     cuisine: 'Turkish',
     minutes: 30,
     gramRanges: { 'chickpeas-canned': [70, 200], 'dried-apricots': [10, 60], 'olive-oil': [2, 6] },
@@ -131,7 +121,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'dates-and-pumpkin-seeds',
     name: 'Dates and pumpkin seeds',
-    dishType: 'fruit',
     cuisine: 'Moroccan',
     minutes: 2,
     gramRanges: { dates: [24, 120], 'pumpkin-seeds': [12, 40] },
@@ -140,7 +129,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'white-bean-dip-with-peppers',
     name: 'White bean dip with peppers',
-    dishType: 'bowl',
     cuisine: 'Italian',
     minutes: 6,
     gramRanges: {
@@ -158,7 +146,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'fruit-salad-with-hemp-seeds',
     name: 'Fruit salad with hemp seeds',
-    dishType: 'fruit',
     cuisine: 'American',
     minutes: 6,
     gramRanges: { orange: [130, 260], kiwi: [70, 140], grapes: [40, 220], 'hemp-seeds': [8, 35] },
@@ -167,7 +154,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'minted-pea-rice-cakes',
     name: 'Minted pea rice cakes',
-    dishType: 'toast',
     cuisine: 'British',
     minutes: 6,
     gramRanges: {
@@ -184,7 +170,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'lupini-beans-and-olives',
     name: 'Lupini beans and olives',
-    dishType: 'bowl',
     cuisine: 'Portuguese',
     minutes: 2,
     gramRanges: { 'lupini-beans': [80, 200], olives: [10, 40], grapes: [50, 220] },
@@ -193,7 +178,6 @@ export const VEGAN_SNACKS = [
   {
     id: 'peanut-butter-and-jam-toast',
     name: 'Peanut butter and jam toast',
-    dishType: 'toast',
     cuisine: 'American',
     minutes: 4,
     gramRanges: { 'whole-wheat-bread': [35, 105], 'peanut-butter': [8, 35], jam: [8, 45] },

@@ -2,7 +2,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'egg-salad-on-rye',
     name: 'Egg salad on rye',
-    dishType: 'sandwich',
     cuisine: 'Nordic',
     minutes: 15,
     gramRanges: {
@@ -20,7 +19,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'cottage-cheese-jacket-potato',
     name: 'Cottage cheese jacket potato',
-    dishType: 'plate',
     cuisine: 'British',
     minutes: 15,
     gramRanges: {
@@ -38,7 +36,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'greek-chickpea-salad-with-tzatziki',
     name: 'Greek chickpea salad with tzatziki',
-    dishType: 'salad',
     cuisine: 'Greek',
     minutes: 10,
     gramRanges: {
@@ -58,7 +55,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'lentil-beetroot-and-goat-cheese-salad',
     name: 'Lentil, beetroot and goat cheese salad',
-    dishType: 'salad',
     cuisine: 'French',
     minutes: 10,
     gramRanges: {
@@ -77,7 +73,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'tofu-banh-mi',
     name: 'Tofu bánh mì',
-    dishType: 'sandwich',
     cuisine: 'Vietnamese',
     minutes: 20,
     gramRanges: {
@@ -97,7 +92,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'edamame-soba-salad',
     name: 'Edamame soba salad',
-    dishType: 'noodles',
     cuisine: 'Japanese',
     minutes: 15,
     gramRanges: {
@@ -116,7 +110,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'seitan-shawarma-wrap',
     name: 'Seitan shawarma wrap',
-    dishType: 'wrap',
     cuisine: 'Lebanese',
     minutes: 35,
     gramRanges: {
@@ -136,7 +129,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'smoky-tempeh-sandwich',
     name: 'Smoky tempeh sandwich',
-    dishType: 'sandwich',
     cuisine: 'American',
     minutes: 15,
     gramRanges: {
@@ -154,7 +146,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'black-bean-and-quinoa-salad',
     name: 'Black bean and quinoa salad',
-    dishType: 'salad',
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
@@ -173,7 +164,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'warm-lentil-and-potato-salad',
     name: 'Warm lentil and potato salad',
-    dishType: 'salad',
     cuisine: 'French',
     minutes: 25,
     gramRanges: {
@@ -192,7 +182,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'tuscan-white-bean-soup',
     name: 'Tuscan white bean soup',
-    dishType: 'soup',
     cuisine: 'Italian',
     minutes: 30,
     gramRanges: {
@@ -212,7 +201,6 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'split-pea-soup',
     name: 'Split pea soup',
-    dishType: 'soup',
     cuisine: 'Dutch',
     minutes: 55,
     gramRanges: {

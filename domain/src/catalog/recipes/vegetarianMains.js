@@ -2,7 +2,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'egg-fried-rice-with-edamame',
     name: 'Egg fried rice with edamame',
-    dishType: 'bowl',
     cuisine: 'Chinese',
     minutes: 20,
     gramRanges: {
@@ -24,7 +23,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'spinach-and-cheese-pasta-bake',
     name: 'Spinach and cheese pasta bake',
-    dishType: 'noodles',
     cuisine: 'Italian',
     minutes: 35,
     isBatchable: true,
@@ -43,7 +41,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'black-bean-quesadillas',
     name: 'Black bean quesadillas',
-    dishType: 'wrap',
     cuisine: 'Mexican',
     minutes: 15,
     gramRanges: {
@@ -62,7 +59,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'mujaddara-with-yogurt',
     name: 'Mujaddara with yogurt',
-    dishType: 'bowl',
     cuisine: 'Lebanese',
     minutes: 35,
     isBatchable: true,
@@ -82,7 +78,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'red-lentil-dal',
     name: 'Red lentil dal',
-    dishType: 'soup',
     cuisine: 'Indian',
     minutes: 30,
     isBatchable: true,
@@ -102,7 +97,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'chana-masala',
     name: 'Chana masala',
-    dishType: 'soup',
     cuisine: 'Indian',
     minutes: 30,
     isBatchable: true,
@@ -123,7 +117,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'mung-bean-khichdi',
     name: 'Lentil khichdi',
-    dishType: 'bowl',
     cuisine: 'Indian',
     minutes: 30,
     isBatchable: true,
@@ -143,7 +136,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'lentil-shepherds-pie',
     name: 'Lentil shepherd’s pie',
-    dishType: 'plate',
     cuisine: 'British',
     minutes: 45,
     gramRanges: {
@@ -163,7 +155,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'black-bean-stuffed-sweet-potato',
     name: 'Black bean stuffed sweet potato',
-    dishType: 'plate',
     cuisine: 'Mexican',
     minutes: 40,
     gramRanges: {
@@ -182,7 +173,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'red-beans-and-rice',
     name: 'Red beans and rice',
-    dishType: 'bowl',
     cuisine: 'Creole',
     minutes: 30,
     isBatchable: true,
@@ -202,7 +192,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'lentil-ragu-with-polenta',
     name: 'Lentil ragù with polenta',
-    dishType: 'soup',
     cuisine: 'Italian',
     minutes: 30,
     isBatchable: true,
@@ -223,7 +212,6 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'roast-squash-and-white-bean-bowl',
     name: 'Roast squash and white bean bowl',
-    dishType: 'bowl',
     cuisine: 'Italian',
     minutes: 35,
     isBatchable: true,

@@ -1,29 +1,44 @@
-import { formatCount, isShoppingEntryChecked } from '@kilomile/domain';
+import { formatCount } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Illustration, ProgressBar, Row } from '../../../components/index.js';
-import { useRecords } from '../../../hooks/useRecords.js';
+import {
+  AppText,
+  Card,
+  IconButton,
+  Illustration,
+  ProgressBar,
+  Row,
+} from '../../../components/index.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useServices } from '../../../stores/AppContext.js';
 
-export function ShoppingProgress({ entries, startDate, mealCount }) {
-  const checkedCount = useRecords(
-    (records) =>
-      entries.filter((entry) => isShoppingEntryChecked(entry, startDate, records.shoppingCheck))
-        .length,
-  );
+/** `listText` is null when nothing is left to buy. */
+export function ShoppingProgress({ rows, mealCount, listText }) {
+  const { shareService } = useServices();
+  const [shareList] = useAsyncAction(() => shareService.shareText(listText));
+  const checkedCount = rows.filter(({ isChecked }) => isChecked).length;
   return (
     <Card>
       <Row gap="md">
         <Illustration name="basket" width={76} />
         <View style={styles.text}>
-          <AppText variant="figure">{`${checkedCount} of ${entries.length}`}</AppText>
+          <AppText variant="figure">{`${checkedCount} of ${rows.length}`}</AppText>
           <AppText
             variant="caption"
             color="textSecondary"
           >{`in the basket, for ${formatCount(mealCount, 'meal')} to come`}</AppText>
         </View>
+        {listText && (
+          <IconButton
+            icon="share-outline"
+            label="Share the list"
+            fill="input"
+            onPress={shareList}
+          />
+        )}
       </Row>
       <ProgressBar
         label="Shopping done"
-        progress={checkedCount / entries.length}
+        progress={checkedCount / rows.length}
         color="successFill"
       />
     </Card>

@@ -1,28 +1,30 @@
-import { calculatePurchaseAmount, isShoppingEntryChecked } from '@kilomile/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CheckMark, PressableScale } from '../../../components/index.js';
+import { AppText, CheckMark, FoodPicture, PressableScale } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
-import { useProfile, useRecords } from '../../../hooks/useRecords.js';
 import { useServices } from '../../../stores/AppContext.js';
-import { PULSE_INTENSITY, SPACING } from '../../../theme/index.js';
+import { PULSE_INTENSITY, SPACING, useTheme } from '../../../theme/index.js';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
 
-export function ShoppingRow({ entry, startDate }) {
+export const ShoppingRow = memo(function ShoppingRow({
+  food,
+  isChecked,
+  amountText,
+  stockText,
+  checkGrams,
+  startDate,
+}) {
   const dispatchOperation = useDispatchOperation();
   const { haptics } = useServices();
-  const { id: foodId, name } = entry.food;
-  const isChecked = useRecords((records) =>
-    isShoppingEntryChecked(entry, startDate, records.shoppingCheck),
-  );
-  const amount = calculatePurchaseAmount(entry, useProfile().weightUnit);
+  const { isLargeText } = useTheme();
   const color = isChecked ? 'textSecondary' : 'text';
 
   function toggleCheck() {
     haptics.playPulse(PULSE_INTENSITY.selection);
     dispatchOperation('checkShoppingItem', {
       startDate,
-      foodId,
-      grams: amount.grams,
+      foodId: food.id,
+      grams: checkGrams,
       checked: !isChecked,
     });
   }
@@ -35,18 +37,22 @@ export function ShoppingRow({ entry, startDate }) {
       style={styles.row}
     >
       <CheckMark isChecked={isChecked} fill="successFill" />
+      {!isLargeText && <FoodPicture foodId={food.id} size={28} />}
       <View style={styles.name}>
         <AppText color={color} style={isChecked && styles.checkedName}>
-          {name}
+          {food.name}
         </AppText>
-        <ExclusionWarning items={[{ foodId }]} />
+        {stockText && (
+          <AppText variant="caption" color="run">{`More to buy. You have ${stockText}.`}</AppText>
+        )}
+        <ExclusionWarning items={[{ foodId: food.id }]} />
       </View>
       <AppText variant="bodyStrong" color={color}>
-        {amount.text}
+        {amountText}
       </AppText>
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },

@@ -3,7 +3,7 @@ import { AppText, ListCard, SectionLabel } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 import { ShoppingRow } from './ShoppingRow.jsx';
 
-export function ShoppingSection({ label, hint, entries, startDate }) {
+export function ShoppingSection({ label, hint, rows, startDate }) {
   return (
     <View style={styles.section}>
       <SectionLabel>{label}</SectionLabel>
@@ -13,8 +13,8 @@ export function ShoppingSection({ label, hint, entries, startDate }) {
         </AppText>
       )}
       <ListCard>
-        {entries.map((entry) => (
-          <ShoppingRow key={entry.food.id} entry={entry} startDate={startDate} />
+        {rows.map((row) => (
+          <ShoppingRow key={row.food.id} {...row} startDate={startDate} />
         ))}
       </ListCard>
     </View>

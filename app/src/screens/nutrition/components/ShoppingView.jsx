@@ -1,22 +1,29 @@
-import { addDays, createShoppingList, getWeekEnd, getWeekStart, hasItems } from '@kilomile/domain';
+import {
+  addDays,
+  createWeekShoppingList,
+  formatShoppingList,
+  getWeekEnd,
+  getWeekStart,
+} from '@kilomile/domain';
 import { Button, EmptyState, Note } from '../../../components/index.js';
-import { useRecordList } from '../../../hooks/useRecords.js';
+import { useProfile, useRecordList, useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { ShoppingProgress } from './ShoppingProgress.jsx';
 import { ShoppingSection } from './ShoppingSection.jsx';
 
 export function ShoppingView({ date, onOpenDay, onSelectDate }) {
   const today = useToday();
+  const { weightUnit } = useProfile();
   const startDate = getWeekStart(date);
   const endDate = getWeekEnd(date);
   const firstDate = today > startDate ? today : startDate;
-  const meals = useRecordList(
-    'meal',
-    (meal) => meal.date >= firstDate && meal.date <= endDate && hasItems(meal) && !meal.checked,
-  );
-  const { sections, staples } = createShoppingList(meals);
+  const meals = useRecordList('meal', (meal) => meal.date >= startDate && meal.date <= endDate);
+  const checksById = useRecords((records) => records.shoppingCheck);
+  const list = createWeekShoppingList({ meals, checksById, startDate, today, weightUnit });
+  const { sections, staples, mealCount } = list;
+  const groceryRows = sections.flatMap(({ rows }) => rows);
 
-  if (sections.length === 0 && staples.length === 0) {
+  if (groceryRows.length === 0 && staples.rows.length === 0) {
     return (
       <EmptyState
         illustration="basket"
@@ -29,13 +36,11 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
   }
   return (
     <>
-      {sections.length > 0 && (
-        <ShoppingProgress
-          entries={sections.flatMap((section) => section.entries)}
-          startDate={startDate}
-          mealCount={meals.length}
-        />
-      )}
+      <ShoppingProgress
+        rows={groceryRows.length > 0 ? groceryRows : staples.rows}
+        mealCount={mealCount}
+        listText={formatShoppingList(list, startDate)}
+      />
       {firstDate > startDate && (
         <Button
           label="Shop for next week"
@@ -44,18 +49,19 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
           onPress={() => onSelectDate(addDays(endDate, 1))}
         />
       )}
-      {sections.map(({ group, label, entries }) => (
-        <ShoppingSection key={group} label={label} entries={entries} startDate={startDate} />
+      {sections.map((section) => (
+        <ShoppingSection key={section.label} {...section} startDate={startDate} />
       ))}
-      {staples.length > 0 && (
+      {staples.rows.length > 0 && (
         <ShoppingSection
-          label="Check your cupboard"
+          {...staples}
           hint="You may have these already. The amounts are what your meals use."
-          entries={staples}
           startDate={startDate}
         />
       )}
-      <Note>Amounts are raw or dry, and rounded up. Salt, herbs and spices aren’t listed.</Note>
+      <Note>
+        Amounts are raw, dry or canned, and rounded up. Salt, herbs and spices aren’t listed.
+      </Note>
     </>
   );
 }

@@ -1,0 +1,68 @@
+import { groupBy, sortBy, sumBy } from '../collections/collections.js';
+import { resizeMealItem } from '../nutrition/mealItems.js';
+import { MEAL_SLOTS, findMealRecipe, splitRecipeItems } from '../nutrition/meals.js';
+
+// A batch is one cooking of a dish. Each of its portions is an ordinary meal, and what to cook is
+// derived from them, so it stays right when one of them is edited, replaced or skipped.
+
+function sortByTime(meals) {
+  return sortBy(meals, ({ date, slot }) => `${date} ${MEAL_SLOTS.indexOf(slot)}`);
+}
+
+/** A meal that was given another dish on the phone still has its old `batch.id`. */
+function getBatchKey({ batch, recipeId }) {
+  return `${batch.id} ${recipeId}`;
+}
+
+function isPortion(meal) {
+  return Boolean(meal.batch) && !meal.isSkipped && findMealRecipe(meal) !== undefined;
+}
+
+/** Returns the portions of `meal`'s batch among `meals`, the one at which it is cooked first. */
+export function listBatchPortions(meals, meal) {
+  if (!isPortion(meal)) return [];
+  const batchKey = getBatchKey(meal);
+  return sortByTime(
+    meals.filter((other) => other.batch && getBatchKey(other) === batchKey && isPortion(other)),
+  );
+}
+
+export function isBatchCooked(portions, today) {
+  return portions.some((portion) => portion.checked || portion.date < today);
+}
+
+/** Returns the items of a portion that come out of the pot, without its sides. */
+export function listDishItems(portion) {
+  return splitRecipeItems(findMealRecipe(portion), portion.items).ingredients;
+}
+
+/**
+ * Returns the `items` to cook for the batch of `meal`, and its `portions` as `{ meal, grams, share }`.
+ * Returns null if no other meal shares the batch.
+ */
+export function summarizeBatch(meals, meal) {
+  const portionMeals = listBatchPortions(meals, meal);
+  if (portionMeals.length < 2) return null;
+
+  const sumGrams = (items) => sumBy(items, ({ grams }) => grams);
+  const dishItems = portionMeals.flatMap(listDishItems);
+  const items = [...groupBy(dishItems, ({ foodId }) => foodId).values()].map((foodItems) =>
+    resizeMealItem(foodItems[0], sumGrams(foodItems)),
+  );
+  const portions = portionMeals.map((portionMeal) => {
+    const grams = sumGrams(listDishItems(portionMeal));
+    return { meal: portionMeal, grams, share: grams / sumGrams(dishItems) };
+  });
+  return { items, portions };
+}
+
+/** Returns the meals whose batch lost its cooking meal, with the id of their first one instead. */
+export function reassignBatchIds(meals) {
+  const batchMeals = meals.filter((meal) => meal.batch);
+  return [...groupBy(batchMeals, getBatchKey).values()].flatMap((members) => {
+    const { id } = sortByTime(members)[0];
+    return members
+      .filter((meal) => meal.batch.id !== id)
+      .map((meal) => ({ ...meal, batch: { id } }));
+  });
+}

@@ -1,0 +1,138 @@
+import { findMinBy } from '../collections/collections.js';
+import { MEAL_KCAL_SHARES, getMealShareKcal } from '../nutrition/meals.js';
+import { attemptMenu } from './dayPortions.js';
+import { calculateReach, createDish } from './dishes.js';
+import { rankRecipes } from './recipeRanking.js';
+
+// An open meal is `{ slot, recipes, isBatch, currentDish }`. It starts with `currentDish`, if it has
+// one, and may be given any of `recipes`.
+
+// Each further replacement is tried only on a day that is this close, in tolerances. A diet that
+// cannot reach its macros therefore gives up early.
+const MAX_ERRORS_BY_REPLACEMENT = [Infinity, 4, 2, 1.5, 1, 0.5];
+// A small gain is not worth the loss of variety, or of a dish that the athlete has shopped for.
+const REPLACEMENT_ERROR_RATIO = 0.75;
+// Dinner has the most groceries, so the other meals are chosen around it.
+const SLOTS_IN_CHOICE_ORDER = ['dinner', 'lunch', 'breakfast', 'snack'];
+// The other meals can make up for this fraction of one meal's protein or fat.
+const FREE_MISFIT = 0.15;
+const MISFIT_COST = 6;
+const SIZE_ERROR_COST = 30;
+// In tolerances, as a day's error is.
+const REPLACEMENT_MARGIN = 1;
+const ERROR_PER_COST = 0.4;
+const CURRENT_DISH_COST = 3;
+
+// More protein, less protein, less fat, more fat, and protein without fat.
+const MISFIT_SIGNS = [
+  [1, 0],
+  [-1, 0],
+  [0, -1],
+  [0, 0.5],
+  [1, -1],
+];
+
+/** Returns the cost of how far `dish` stays from its share of the macros that the day needs. */
+export function calculateMisfitCost(day, dish) {
+  const kcal = getMealShareKcal(day.targets, dish.slot);
+  const share = kcal / day.openAmounts.kcal;
+  const shortfalls = MISFIT_SIGNS.map(([proteinSign, fatSign]) => {
+    const weights = {
+      proteinG: proteinSign / (day.openAmounts.proteinG * share),
+      carbsG: 0,
+      fatG: fatSign / (day.openAmounts.fatG * share),
+    };
+    return proteinSign + fatSign - calculateReach(dish, kcal, weights);
+  });
+  const misfit = Math.max(0, Math.max(...shortfalls) - FREE_MISFIT);
+  const slotWeight = MEAL_KCAL_SHARES[dish.slot] / MEAL_KCAL_SHARES.dinner;
+  return misfit * slotWeight * MISFIT_COST + dish.sizeError * SIZE_ERROR_COST;
+}
+
+function listOtherRecipes(dishes, slot) {
+  return dishes.filter((dish) => dish.slot !== slot).map((dish) => dish.recipe);
+}
+
+/** A misfit only adds to a recipe's cost, so the recipes after the best total need no sizing. */
+function chooseDish(day, openMeal, dishes) {
+  let best = { totalCost: Infinity };
+  for (const { recipe, cost } of rankRecipes(
+    day,
+    openMeal.recipes,
+    listOtherRecipes(dishes, openMeal.slot),
+  )) {
+    if (cost >= best.totalCost) break;
+    const dish = createDish(day, openMeal, recipe);
+    const totalCost = cost + calculateMisfitCost(day, dish);
+    if (totalCost < best.totalCost) best = { dish, totalCost };
+  }
+  return best.dish;
+}
+
+function chooseFirstDishes(day, openMeals) {
+  const dishes = openMeals.map(({ currentDish }) => currentDish).filter(Boolean);
+  for (const slot of SLOTS_IN_CHOICE_ORDER) {
+    const openMeal = openMeals.find((meal) => meal.slot === slot && !meal.currentDish);
+    if (openMeal) dishes.push(chooseDish(day, openMeal, dishes));
+  }
+  return dishes;
+}
+
+/** Returns the untried dish that promises to close the gaps of `attempt` at the lowest cost. */
+function findReplacement(day, { openMeals, attempt, triedRecipes }) {
+  const weights = Object.fromEntries(
+    attempt.gaps.map(({ nutrient, shortfall, tolerance }) => [
+      nutrient,
+      Math.abs(shortfall) > tolerance / 2 ? Math.sign(shortfall) / tolerance : 0,
+    ]),
+  );
+  const replaceableMeals = openMeals.filter(
+    ({ slot }) => !attempt.missedSlot || slot === attempt.missedSlot,
+  );
+  const candidates = replaceableMeals.flatMap((openMeal) => {
+    const { slot, recipes, currentDish } = openMeal;
+    const kcal = getMealShareKcal(day.targets, slot);
+    const replacedDish = attempt.dishes.find((dish) => dish.slot === slot);
+    const replacedReach = calculateReach(replacedDish, kcal, weights);
+    const lossCost =
+      replacedDish === currentDish
+        ? (CURRENT_DISH_COST * MEAL_KCAL_SHARES[slot]) / MEAL_KCAL_SHARES.snack
+        : 0;
+    return rankRecipes(day, recipes, listOtherRecipes(attempt.dishes, slot))
+      .filter(({ recipe, isOverLimit }) => !isOverLimit && !triedRecipes.has(recipe))
+      .map(({ recipe, cost }) => {
+        const dish = createDish(day, openMeal, recipe);
+        const gain = calculateReach(dish, kcal, weights) - replacedReach;
+        const remainingError = Math.max(0, attempt.error + REPLACEMENT_MARGIN - gain);
+        return { dish, gain, score: remainingError + (cost + lossCost) * ERROR_PER_COST };
+      });
+  });
+  const usefulCandidates = candidates.filter(
+    ({ dish, gain }) => dish.sizeError === 0 && (gain > 0 || attempt.missedSlot),
+  );
+  return findMinBy(usefulCandidates, ({ score }) => score)?.dish;
+}
+
+/**
+ * Returns a meal for each of `openMeals`. It starts with the best dish of each, and replaces one
+ * dish at a time while the day misses its targets.
+ */
+export function searchMenu(day, openMeals) {
+  let attempt = attemptMenu(day, chooseFirstDishes(day, openMeals));
+  let bestAttempt = attempt;
+  const triedRecipes = new Set(attempt.dishes.map(({ recipe }) => recipe));
+
+  for (const maxError of MAX_ERRORS_BY_REPLACEMENT) {
+    if (bestAttempt.error === 0 || (bestAttempt.error > maxError && !attempt.missedSlot)) break;
+    const replacement = findReplacement(day, { openMeals, attempt, triedRecipes });
+    if (!replacement) break;
+
+    triedRecipes.add(replacement.recipe);
+    const dishes = attempt.dishes.map((dish) =>
+      dish.slot === replacement.slot ? replacement : dish,
+    );
+    attempt = attemptMenu(day, dishes);
+    if (attempt.error < bestAttempt.error * REPLACEMENT_ERROR_RATIO) bestAttempt = attempt;
+  }
+  return bestAttempt.meals;
+}

@@ -1,0 +1,186 @@
+import { findRecipe } from '../catalog/recipes/index.js';
+import { RACE_SIDES_BY_SLOT, SIDES_BY_SLOT } from '../catalog/recipes/sides.js';
+import { sumBy } from '../collections/collections.js';
+import { DAYS_PER_WEEK, addDays, getWeekStart, listDates } from '../dates/dates.js';
+import { isFoodAllowed, isItemAllowed } from '../nutrition/exclusions.js';
+import { MEAL_SLOTS, getMealId, isMealLocked } from '../nutrition/meals.js';
+import { isBatchCooked, listBatchPortions } from './batches.js';
+import { calculateOpenAmounts } from './dayPortions.js';
+import {
+  getMenuRules,
+  isPinnedBy,
+  isRaceRule,
+  listAllowedRecipes,
+  suitsMenuStyle,
+  suitsOccasion,
+} from './menuRules.js';
+import { listGroceryIds } from './recipeTraits.js';
+import { shuffleBySeed } from './seededShuffle.js';
+
+const MAX_GROCERY_COUNTS = { batch: 25, quick: 40, varied: 45 };
+// The new groceries that the earlier days of a week leave for each day, from Monday.
+const RESERVED_GROCERY_COUNTS = [0, 3, 1, 3, 2, 2, 0];
+
+// The meals that the dinner of each weekday supplies in a batch week, as weekdays by slot. In a whole
+// week Wednesday's dinner is itself a leftover and Saturday's lunch is taken, so the entries of
+// Wednesday and Friday serve a week that starts late.
+const LEFTOVER_WEEKDAYS = [
+  { lunch: [1], dinner: [2] },
+  { lunch: [2, 3] },
+  { lunch: [3] },
+  { lunch: [4, 5] },
+  { lunch: [5] },
+  { dinner: [6] },
+  {},
+];
+
+function chooseSides(sides, { profile, seed }) {
+  const chooseFood = ({ options, isRotated }) =>
+    (isRotated ? shuffleBySeed(options, seed, ({ foodId }) => foodId) : options).find(({ food }) =>
+      isFoodAllowed(food, profile),
+    );
+  return {
+    energy: sides.energy.map(chooseFood).filter(Boolean),
+    balance: sides.balance.map(chooseFood).filter(Boolean),
+  };
+}
+
+/**
+ * Returns what planning needs to know about the week of `date`. `mealsById` holds its meals and
+ * those of the day on either side, and planning adds to it.
+ */
+export function createMenuWeek({ profile, meals, date, today }) {
+  const paddedDates = listDates(addDays(getWeekStart(date), -1), DAYS_PER_WEEK + 2);
+  const dates = paddedDates.slice(1, -1);
+  const menuMeals = meals.filter(
+    (meal) => MEAL_SLOTS.includes(meal.slot) && paddedDates.includes(meal.date),
+  );
+  return {
+    profile,
+    today,
+    dates,
+    paddedDates,
+    rulesByDate: new Map(dates.map((weekDate) => [weekDate, getMenuRules(profile, weekDate)])),
+    recipes: listAllowedRecipes(profile),
+    mealsById: new Map(menuMeals.map((meal) => [meal.id, meal])),
+  };
+}
+
+export function findWeekMeal(week, date, slot) {
+  return week.mealsById.get(getMealId(date, slot));
+}
+
+export function listWeekPortions(week, meal) {
+  return listBatchPortions([...week.mealsById.values()], meal);
+}
+
+/** Meals from before menu styles have no rule, and were all varied. */
+export function hasCurrentRule(week, { date, slot, menuRule }) {
+  return (menuRule ?? 'varied') === week.rulesByDate.get(date)[slot];
+}
+
+/** A dish stays while the diet allows it and its rule applies. A cooked one outlasts its rule. */
+export function keepsDish(week, meal) {
+  if (!meal) return false;
+  if (isMealLocked(meal)) return true;
+  if (!week.recipes.includes(findRecipe(meal.recipeId))) return false;
+  return hasCurrentRule(week, meal) || isBatchCooked(listWeekPortions(week, meal), week.today);
+}
+
+/** Returns the `{ date, slot }` of the undecided meals that the dinner of `date` could supply. */
+export function listFreeLeftoverSlots(week, date) {
+  if (week.rulesByDate.get(date).dinner !== 'batch') return [];
+  return Object.entries(LEFTOVER_WEEKDAYS[week.dates.indexOf(date)])
+    .flatMap(([slot, weekdays]) => weekdays.map((weekday) => ({ date: week.dates[weekday], slot })))
+    .filter((leftover) => week.rulesByDate.get(leftover.date)[leftover.slot] === 'batch')
+    .filter((leftover) => !keepsDish(week, findWeekMeal(week, leftover.date, leftover.slot)));
+}
+
+/** Race fuel is planned first, and takes what it needs. */
+function calculateMaxGroceryCount(week, date) {
+  if (isRaceRule(week.rulesByDate.get(date).dinner)) return Infinity;
+  const isUndecided = (weekDate) =>
+    weekDate > date &&
+    MEAL_SLOTS.some((slot) => !keepsDish(week, findWeekMeal(week, weekDate, slot)));
+  const reservedCount = sumBy(
+    week.dates.filter(isUndecided),
+    (weekDate) => RESERVED_GROCERY_COUNTS[week.dates.indexOf(weekDate)],
+  );
+  return MAX_GROCERY_COUNTS[week.profile.menuStyle] - reservedCount;
+}
+
+/** Returns what choosing and portioning the meals of `openSlots` on `date` depends on. */
+export function createMenuDay(week, { date, targets, openSlots }) {
+  const { profile, dates, paddedDates } = week;
+  const rules = week.rulesByDate.get(date);
+  const otherMeals = [...week.mealsById.values()].filter(
+    (meal) => meal.date !== date || !openSlots.includes(meal.slot),
+  );
+  const decidedMeals = otherMeals.filter(
+    (meal) => meal.date <= date || !dates.includes(meal.date) || keepsDish(week, meal),
+  );
+  const servings = decidedMeals
+    .map((meal) => ({
+      recipe: findRecipe(meal.recipeId),
+      dayDistance: Math.abs(paddedDates.indexOf(meal.date) - paddedDates.indexOf(date)),
+    }))
+    .filter(({ recipe }) => recipe);
+
+  // A batch week has groceries for one set of sides. Other weeks alternate between two.
+  const seed = profile.menuStyle === 'batch' ? dates[0] : dates[dates.indexOf(date) % 2];
+  const sidesBySlot = Object.fromEntries(
+    MEAL_SLOTS.map((slot) => {
+      const sides = isRaceRule(rules[slot]) ? RACE_SIDES_BY_SLOT : SIDES_BY_SLOT;
+      return [slot, chooseSides(sides[slot], { profile, seed })];
+    }),
+  );
+  const plannedItems = decidedMeals
+    .filter((meal) => dates.includes(meal.date))
+    .flatMap((meal) => meal.items)
+    .filter((item) => item.source === 'plan' && isItemAllowed(item, profile));
+  // Any side may yet be needed, so all of them count as bought.
+  const sides = Object.values(sidesBySlot).flatMap(({ energy, balance }) => [
+    ...energy,
+    ...balance,
+  ]);
+
+  const fixedMeals = otherMeals.filter((meal) => meal.date === date);
+  return {
+    date,
+    targets,
+    profile,
+    rules,
+    servings,
+    sidesBySlot,
+    groceryIds: new Set(listGroceryIds([...plannedItems, ...sides])),
+    maxGroceryCount: calculateMaxGroceryCount(week, date),
+    openAmounts: calculateOpenAmounts({ targets, fixedMeals, openSlots }),
+  };
+}
+
+/** Applies each of `preferences` in turn, unless it would leave no recipe. */
+export function narrowRecipes(recipes, preferences) {
+  let remainingRecipes = recipes;
+  for (const isPreferred of preferences) {
+    const preferredRecipes = remainingRecipes.filter(isPreferred);
+    if (preferredRecipes.length > 0) remainingRecipes = preferredRecipes;
+  }
+  return remainingRecipes;
+}
+
+/** Only a batch week serves a dish on two days running. */
+export function listSlotRecipes(week, day, { slot, isBatch }) {
+  const nearbyRecipes = day.servings
+    .filter(({ dayDistance }) => dayDistance <= 1)
+    .map(({ recipe }) => recipe);
+  return narrowRecipes(
+    week.recipes.filter((recipe) => recipe.slots.includes(slot)),
+    [
+      (recipe) => isPinnedBy(recipe, day.rules[slot]),
+      (recipe) => suitsOccasion(recipe, day.rules[slot]),
+      (recipe) => suitsMenuStyle(recipe, week.profile, slot),
+      (recipe) => !isBatch || recipe.isBatchable,
+      (recipe) => week.profile.menuStyle === 'batch' || !nearbyRecipes.includes(recipe),
+    ],
+  );
+}
