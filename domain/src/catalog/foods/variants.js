@@ -4,7 +4,8 @@ import { findFood } from './index.js';
 // need not be listed if its `purchaseFoodId` is.
 const VARIANT_GROUPS = [
   ['firm-tofu', 'super-firm-tofu', 'soft-tofu'],
-  ['lentils-dry', 'red-lentils-dry'],
+  ['lentils-dry', 'red-lentils-dry', 'lentils-canned'],
+  ['fava-beans-dry', 'fava-beans-canned'],
   ['chickpeas-dry', 'chickpeas-canned'],
   ['black-beans-dry', 'black-beans-canned'],
   ['kidney-beans-dry', 'kidney-beans-canned'],
