@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { withAndroidDrawable } from './plugins/withAndroidDrawable.js';
+import { APP_VERSION } from './src/appVersion.js';
 
 const APP_ID = process.env.APP_ID || 'com.kilomile.app';
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
@@ -44,7 +45,7 @@ export default {
   name: 'Kilomile',
   slug: 'kilomile',
   scheme: 'kilomile',
-  version: '1.0.0',
+  version: APP_VERSION,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -116,5 +117,9 @@ export default {
     privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
     accountDeletionUrl: process.env.EXPO_PUBLIC_ACCOUNT_DELETION_URL,
     supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+    storeUrls: {
+      ios: process.env.EXPO_PUBLIC_APP_STORE_URL || 'itms-apps://apps.apple.com',
+      android: `https://play.google.com/store/apps/details?id=${APP_ID}`,
+    },
   },
 };

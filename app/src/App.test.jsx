@@ -181,3 +181,32 @@ describe('the error boundary', () => {
     expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
   });
 });
+
+describe('a server that needs a newer app', () => {
+  function requireUpgrade({ server }) {
+    const error = new AppError('upgrade_required', 'Update Kilomile to continue.');
+    server.setRoutes({ 'POST /sync': () => Promise.reject(error) });
+  }
+
+  async function restartOutdatedApp() {
+    const app = await renderApp();
+    requireUpgrade(app);
+    await app.restartApp();
+  }
+
+  test('asks for the update in place of the first download', async () => {
+    await renderApp({ setUp: requireUpgrade });
+
+    expect(screen.getByRole('heading', { name: 'Update Kilomile' })).toBeOnTheScreen();
+  });
+
+  test('keeps a change made after Not now for the updated app', async () => {
+    await restartOutdatedApp();
+    await pressControl('Not now');
+    await turnOnLevelDays();
+
+    await pressControl('Update Kilomile to sync');
+
+    expect(screen.getByText('1 change will sync after the update')).toBeOnTheScreen();
+  });
+});

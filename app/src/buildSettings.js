@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-/** Returns `{ apiUrl, termsUrl, privacyUrl, accountDeletionUrl, supportEmail }` from app.config.js. */
+/** Returns the `extra` settings of app.config.js, such as `apiUrl`. */
 export function getBuildSettings() {
   return Constants.expoConfig.extra;
 }

@@ -39,6 +39,20 @@ test('toast, offline indicator and a refused change', async ({ phone }) => {
   await captureScreen(phone, 'feedback-refusal-indicator');
 });
 
+test('update required', async ({ phone }) => {
+  await phone.openDemoAccount('free');
+  await phone.openTab('Profile');
+  await phone.page.route('**/sync', (route) =>
+    route.continue({ headers: { ...route.request().headers(), 'x-app-version': '1.0.0' } }),
+  );
+  await phone.pressControl('Level days', 'switch');
+  await phone.getControl('Update now').waitFor();
+  await captureScreen(phone, 'feedback-update');
+
+  await phone.pressControl('Not now');
+  await captureScreen(phone, 'feedback-update-indicator');
+});
+
 test('error boundary', async ({ phone }) => {
   await phone.page.addInitScript(() => {
     // In a browser SQLite runs in a worker, so the database cannot open.

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useErrorStore } from '../stores/AppContext.js';
 import { isSessionEnded } from '../stores/credentials.js';
@@ -5,9 +6,10 @@ import { useOpenPaywall } from './usePremium.js';
 
 /**
  * Wraps the async `action` of a button as `[runAction, isRunning]`. A second tap while it runs
- * does nothing. A failure opens the Error sheet with Retry, or the Paywall for `premium_required`.
+ * does nothing. A failure opens the Error sheet with Retry, the Paywall or the Update screen.
  */
 export function useAsyncAction(action) {
+  const navigation = useNavigation();
   const showError = useErrorStore((state) => state.showError);
   const openPaywall = useOpenPaywall();
   const [isRunning, setIsRunning] = useState(false);
@@ -16,6 +18,7 @@ export function useAsyncAction(action) {
 
   function reportFailure(error, onRetry) {
     if (error.code === 'premium_required') openPaywall(onRetry);
+    else if (error.code === 'upgrade_required') navigation.navigate('Update');
     else if (!isSessionEnded(error)) showError(error, { onRetry });
   }
 

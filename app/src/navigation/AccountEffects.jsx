@@ -3,6 +3,7 @@ import { useReminderPresses } from '../screens/reminders/useReminderPresses.js';
 import { useReminderSchedule } from '../screens/reminders/useReminderSchedule.js';
 import { useStreakGapScreen } from '../screens/streak/useStreakGapScreen.js';
 import { useStorePurchases } from '../screens/subscription/useStorePurchases.js';
+import { useUpdatePrompt } from '../screens/update/useUpdatePrompt.js';
 import { useStreakCheckpointUpdates } from '../stores/useStreak.js';
 
 /** Runs the signed-in account's background work. As a component, it re-renders without the tabs. */
@@ -13,5 +14,6 @@ export function AccountEffects() {
   useStorePurchases();
   useStreakCheckpointUpdates();
   useStreakGapScreen();
+  useUpdatePrompt();
   return null;
 }

@@ -14,19 +14,23 @@ import { RUN_ROUTES } from '../screens/run/routes.js';
 import { STREAK_ROUTES } from '../screens/streak/routes.js';
 import { SUBSCRIPTION_ROUTES } from '../screens/subscription/routes.js';
 import { SupportScreen } from '../screens/support/SupportScreen.jsx';
+import { UpdateScreen } from '../screens/update/UpdateScreen.jsx';
 import { YOUR_DATA_ROUTES } from '../screens/yourData/routes.js';
 import { MainTabs } from './MainTabs.jsx';
 
 // A route is the props of a Stack.Screen: `{ name, component, options }`.
-const SUPPORT_ROUTE = { name: 'Support', component: SupportScreen };
+const COMMON_ROUTES = [
+  { name: 'Support', component: SupportScreen },
+  { name: 'Update', component: UpdateScreen },
+];
 
 export const ROUTES_BY_PHASE = {
   signedOut: [
     { name: 'SignIn', component: SignInScreen },
     { name: 'SignInCode', component: SignInCodeScreen },
-    SUPPORT_ROUTE,
+    ...COMMON_ROUTES,
   ],
-  downloading: [{ name: 'Download', component: DownloadScreen }, SUPPORT_ROUTE],
+  downloading: [{ name: 'Download', component: DownloadScreen }, ...COMMON_ROUTES],
   ready: [
     { name: 'Tabs', component: MainTabs },
     ...ASSISTANT_ROUTES,
@@ -42,6 +46,6 @@ export const ROUTES_BY_PHASE = {
     ...STREAK_ROUTES,
     ...SUBSCRIPTION_ROUTES,
     ...YOUR_DATA_ROUTES,
-    SUPPORT_ROUTE,
+    ...COMMON_ROUTES,
   ],
 };

@@ -1,5 +1,6 @@
 import { AppError } from '@kilomile/domain';
 import axios from 'axios';
+import { APP_VERSION } from '../appVersion.js';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const MAX_ATTEMPT_COUNT = 3;
@@ -9,6 +10,7 @@ const MAX_RETRY_DELAY_MS = 10_000;
 export function createApi({ baseUrl, network, adapter }) {
   const client = axios.create({
     baseURL: baseUrl,
+    headers: { 'x-app-version': APP_VERSION },
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     adapter,

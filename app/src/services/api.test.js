@@ -52,3 +52,11 @@ test('reports a 429 at once when its delay is over 10 seconds', async () => {
 
   expect(onOutcome).toHaveBeenCalledWith(expect.objectContaining({ code: 'rate_limited' }));
 });
+
+test("sends the app's version with a request", async () => {
+  const adapter = jest.fn(async () => SUCCESS);
+
+  await createApi({ adapter }).sendRequest({ url: '/sync', token: 'token' });
+
+  expect(adapter.mock.calls[0][0].headers['x-app-version']).toMatch(/^\d+\.\d+\.\d+$/);
+});

@@ -121,7 +121,8 @@ export function createSyncStore({ services, recordStore, errorStore }) {
 
       showRefusal({ id, error: { code, message, requestId } }) {
         showError(new AppError(code, message, { requestId }), {
-          key: id,
+          // A wrong clock refuses every set of a workout, so one answer covers a whole date.
+          key: code === 'future_date' ? message : id,
           onRetry: () => changeQueue(() => localStore.clearRefusal(id)),
           onDiscard: () => get().discardOperation(id),
         });

@@ -7,7 +7,8 @@ import { AppText } from '../base/AppText.jsx';
 import { Icon } from '../base/Icon.jsx';
 import { PressableScale } from '../controls/PressableScale.jsx';
 
-function describeConnection(isOnline, pendingCount) {
+function describeConnection({ isOnline, errorCode, pendingCount }) {
+  if (errorCode === 'upgrade_required') return 'Update Kilomile to sync';
   const status = isOnline ? 'Can’t sync' : 'Offline';
   return pendingCount === 0
     ? status
@@ -18,9 +19,8 @@ function describeConnection(isOnline, pendingCount) {
 export function SyncIndicator() {
   const { colors } = useTheme();
   const isOnline = useSyncStore((state) => state.isOnline);
-  const isFailing = useSyncStore(
-    (state) => state.syncError !== null && state.syncError.code !== 'offline',
-  );
+  const errorCode = useSyncStore((state) => state.syncError?.code);
+  const isFailing = errorCode !== undefined && errorCode !== 'offline';
   const showRefusal = useSyncStore((state) => state.showRefusal);
   const [retrySync] = useAsyncAction(useSyncStore((state) => state.syncNow));
   const pendingOperations = useRecordStore((state) => state.pendingOperations);
@@ -45,7 +45,7 @@ export function SyncIndicator() {
       <AppText variant="captionStrong" color={color} aria-live="polite" maxFontSizeMultiplier={1.3}>
         {refusedOperation
           ? 'A change needs your attention'
-          : describeConnection(isOnline, pendingOperations.length)}
+          : describeConnection({ isOnline, errorCode, pendingCount: pendingOperations.length })}
       </AppText>
     </PressableScale>
   );

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState, ErrorCode, ProgressBar, Screen } from '../../components/index.js';
 import { useSyncStore } from '../../stores/AppContext.js';
 import { SPACING } from '../../theme/index.js';
+import { UpdateScreen } from '../update/UpdateScreen.jsx';
 import { DownloadErrorActions } from './components/DownloadErrorActions.jsx';
 
 /** Shown on a new phone until the account's last page of records has arrived. */
@@ -9,6 +10,7 @@ export function DownloadScreen() {
   const progress = useSyncStore((state) => state.downloadProgress);
   const syncError = useSyncStore((state) => state.syncError);
 
+  if (syncError?.code === 'upgrade_required') return <UpdateScreen />;
   if (syncError) {
     return (
       <Screen footer={<DownloadErrorActions error={syncError} />} contentStyle={styles.content}>
