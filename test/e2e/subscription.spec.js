@@ -4,6 +4,7 @@ import { buildEnvironment } from '../factories/environments.js';
 import { buildAppStoreSubscription } from '../factories/subscriptions.js';
 import { startStoreServer } from '../server/storeServer.js';
 import { test as baseTest, expect } from './support/fixtures.js';
+import { openProfileRow } from './support/profileRows.js';
 
 const STATUS_BILLING_RETRY = 3;
 
@@ -32,8 +33,7 @@ test('follows a subscription through purchase, renewal, lapse and restore', asyn
   storeServer,
 }) => {
   await phone.openDemoAccount('free');
-  await phone.openTab('Profile');
-  await phone.pressControl('Subscription');
+  await openProfileRow(phone, 'Subscription');
 
   await test.step('purchase', async () => {
     setSubscription(storeServer, { expiresAt: '2027-02-04T09:00:00Z' });
@@ -45,6 +45,8 @@ test('follows a subscription through purchase, renewal, lapse and restore', asyn
   await test.step('renewal', async () => {
     setSubscription(storeServer, { expiresAt: '2027-03-04T09:00:00Z' });
     await phone.advanceDays(32);
+    await phone.restartApp();
+    await openProfileRow(phone, 'Subscription');
     await expect(phone.getText('Renews on 4 March 2027')).toBeVisible();
   });
 
