@@ -6,8 +6,18 @@ const APP_VIEW_LAYERS = ['screens', 'navigation', 'components', 'hooks'].map(
   (layer) => `app/src/${layer}`,
 );
 
+const listDomainPaths = (directories) => directories.map((directory) => `domain/src/${directory}`);
+const DISCIPLINES = ['lifting', 'running', 'scheduling'];
+
+// `planning` may import the disciplines, and they may import only `sessions`.
+const PLANNER_ZONES = ['sessions', ...DISCIPLINES].map((directory) => ({
+  target: `domain/src/${directory}`,
+  from: listDomainPaths(['planning', ...DISCIPLINES].filter((other) => other !== directory)),
+}));
+
 // Each `target` may not import from its `from` paths.
 const IMPORT_ZONES = [
+  ...PLANNER_ZONES,
   { target: 'domain', from: ['app', 'server', 'dev', 'test', 'bench'] },
   { target: 'server', from: ['app', 'dev', 'test', 'bench'] },
   { target: 'app', from: ['server', 'dev', 'test', 'bench'] },

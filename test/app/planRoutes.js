@@ -1,7 +1,7 @@
 import {
   DAYS_PER_WEEK,
   addDays,
-  advanceWeekStates,
+  reconcilePlan,
   closeWeek,
   listPlanChanges,
   overrideWeek,
@@ -13,7 +13,7 @@ import {
 export function createPlanRoutes({ records, saveChanges, clock }) {
   function previewCommand(command, options) {
     const today = clock.getToday();
-    return command(advanceWeekStates(records, today), { ...options, today, now: clock.getNow() });
+    return command(reconcilePlan(records, today), { ...options, today, now: clock.getNow() });
   }
 
   function runCommand(command, options) {

@@ -1,5 +1,5 @@
-import { findExercise } from '@kilomile/domain';
-import { listSlots, readWeekPlan, sumTrainingKm } from '../factories/plans.js';
+import { findExercise, readWeekPlan } from '@kilomile/domain';
+import { listSlots, sumTrainingKm } from '../factories/plans.js';
 import { expect, test } from './support/fixtures.js';
 import { dismissStreakGaps } from './support/streakGaps.js';
 

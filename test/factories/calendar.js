@@ -1,7 +1,9 @@
 import {
+  createRunLog,
   createSession,
   createTimedRunTarget,
   generateWeek,
+  getDefaultWorkoutType,
   getFocusKind,
   getWeekStart,
 } from '@kilomile/domain';
@@ -39,25 +41,43 @@ export function buildDatedSession(
   date,
   { durationMin = 40, runWalkStage, ...overrides } = {},
 ) {
-  const runOptions = {
-    focus,
-    durationMin,
-    runWalkStage,
-    thresholdPaceSecPerKm: THRESHOLD_PACE_SEC_PER_KM,
-  };
+  const workoutType = runWalkStage === undefined ? getDefaultWorkoutType(focus) : 'runWalk';
+  const runner = { runWalkStage, thresholdPaceSecPerKm: THRESHOLD_PACE_SEC_PER_KM };
   const prescription =
     getFocusKind(focus) === 'lift'
       ? { exerciseSlots: [PUSH_UP_SLOT] }
-      : { runTarget: createTimedRunTarget(runOptions) };
+      : { runTarget: createTimedRunTarget(workoutType, { durationMin, runner }) };
   const weekId = getWeekStart(date);
   return { ...createSession({ id: focus, weekId, date, focus, ...prescription }), ...overrides };
 }
 
-/** A finished easy run whose target was 6 km in 36 minutes. */
-export function buildLoggedRun({ actualKm = 6, actualSec = 2160, ...overrides } = {}) {
+/** The `{ session, runLog }` of a finished easy run whose target was 6 km in 36 minutes. */
+export function buildLoggedRun({ distanceKm = 6, durationSec = 2160, ...overrides } = {}) {
   const run = buildDatedSession('easy', TODAY, { durationMin: 36 });
-  const runTarget = { ...run.runTarget, distanceKm: 6, actualKm, actualSec };
-  return { ...run, runTarget, state: 'done', effort: 4, finishedAt: NOW, ...overrides };
+  const result = { state: 'done', logState: 'recorded', effort: 4, finishedAt: NOW };
+  const session = {
+    ...run,
+    runTarget: { ...run.runTarget, distanceKm: 6 },
+    ...result,
+    ...overrides,
+  };
+  return { session, runLog: buildRunLog(session, { distanceKm, durationSec }) };
+}
+
+/** The log of the run `session`, by default as prescribed. */
+export function buildRunLog({ id, date, focus, workoutType, effort, runTarget }, overrides) {
+  const result = { distanceKm: runTarget.distanceKm, durationSec: runTarget.durationMin * 60 };
+  return createRunLog({
+    id,
+    sessionId: id,
+    date,
+    focus,
+    workoutType,
+    effort,
+    loggedAt: NOW,
+    ...result,
+    ...overrides,
+  });
 }
 
 /** The active week of TODAY, for an athlete with 90 minutes on each day from Monday to Saturday. */

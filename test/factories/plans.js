@@ -1,12 +1,10 @@
 import {
-  advancePlan,
   calculateOperationChanges,
   countSets,
   createRecordSet,
   generateNextWeek,
   generateWeek,
   mergeChanges,
-  sortSessions,
   startPlan,
   sumBy,
 } from '@kilomile/domain';
@@ -26,17 +24,10 @@ export function buildCheckIn(sessions, overrides) {
 
 /** Returns the plan after one check-in for each of `answersList`. */
 export function submitCheckIns(firstPlan, answersList) {
-  let plan = { earlierSessions: [], ...firstPlan };
+  let plan = firstPlan;
   for (const { setLogs, ...answers } of answersList) {
     const checkIn = buildCheckIn(plan.sessions, answers);
-    const doneSessions = plan.sessions
-      .filter(({ id }) => checkIn.completedSessionIds.includes(id))
-      .map((session) => ({ ...session, state: 'done' }));
-    plan = {
-      ...plan,
-      ...generateNextWeek({ ...plan, checkIn, setLogs }),
-      earlierSessions: [...plan.earlierSessions, ...doneSessions],
-    };
+    plan = { ...plan, ...generateNextWeek({ ...plan, checkIn, setLogs }) };
   }
   return plan;
 }
@@ -85,10 +76,5 @@ export function buildPlanRecords({ today = TODAY, ...profileOverrides } = {}) {
     date: today,
     changes: buildProfile(profileOverrides),
   });
-  return advancePlan(startPlan(records, { today }), today);
-}
-
-export function readWeekPlan(records, weekId) {
-  const sessions = Object.values(records.session).filter((session) => session.weekId === weekId);
-  return { week: records.week[weekId], sessions: sortSessions(sessions) };
+  return startPlan(records, { today });
 }

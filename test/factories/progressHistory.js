@@ -1,4 +1,10 @@
-import { createSession, createUpsert, getSetLogId, getWeekStart } from '@kilomile/domain';
+import {
+  createRunLog,
+  createSession,
+  createSetLog,
+  createUpsert,
+  getWeekStart,
+} from '@kilomile/domain';
 
 /** Returns the changes of a planned workout of three sets, with a log for each of `sets`. */
 export function buildWorkoutChanges({
@@ -26,14 +32,7 @@ export function buildWorkoutChanges({
   });
   const setLogs = sets.map((set, setIndex) => {
     const key = { sessionId: session.id, slotId: slot.id, setIndex };
-    return {
-      id: getSetLogId(key),
-      ...key,
-      exerciseId,
-      date,
-      loggedAt: `${date}T08:00:00.000Z`,
-      ...set,
-    };
+    return createSetLog({ ...key, exerciseId, date, loggedAt: `${date}T08:00:00.000Z`, ...set });
   });
   return [
     createUpsert('session', { ...session, state }),
@@ -41,10 +40,8 @@ export function buildWorkoutChanges({
   ];
 }
 
-/** Returns the changes of a run that was logged by hand. */
-export function buildRunChanges({ date, actualKm, actualSec }) {
-  const steps = [{ kind: 'run', zone: 2, durationSec: 1800 }];
-  const runTarget = { zone: 2, distanceKm: 5, durationMin: 30, steps, actualKm, actualSec };
-  const session = createSession({ id: `run-${date}`, date, focus: 'easy', runTarget });
-  return [createUpsert('session', { ...session, state: 'done' })];
+/** Returns the changes of an unplanned run. */
+export function buildRunChanges({ date, distanceKm, durationSec }) {
+  const fields = { id: `run-${date}`, date, focus: 'easy', loggedAt: `${date}T08:00:00.000Z` };
+  return [createUpsert('runLog', createRunLog({ ...fields, distanceKm, durationSec }))];
 }

@@ -22,9 +22,9 @@ export function buildLift(overrides) {
 }
 
 /** A session of the week from TODAY with 8 km in 50 minutes. */
-export function buildRun({ actualKm = null, actualSec = null, ...overrides } = {}) {
+export function buildRun(overrides) {
   const steps = [{ kind: 'run', zone: 2, durationSec: 3000 }];
-  const runTarget = { zone: 2, distanceKm: 8, durationMin: 50, steps, actualKm, actualSec };
+  const runTarget = { zone: 2, distanceKm: 8, durationMin: 50, steps };
   return buildSession({ focus: 'easy', runTarget, ...overrides });
 }
 

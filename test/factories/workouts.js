@@ -3,8 +3,8 @@ import {
   calculateOperationChanges,
   createRecordSet,
   createSession,
+  createSetLog,
   createUpsert,
-  getSetLogId,
   validateOperation,
 } from '@kilomile/domain';
 import { NOW, TODAY } from './athletes.js';
@@ -53,8 +53,6 @@ export function buildEasyRun() {
     distanceKm: 5,
     durationMin: 30,
     steps,
-    actualKm: null,
-    actualSec: null,
   };
   return createSession({ id: 'run', weekId: TODAY, date: TODAY, focus: 'easy', runTarget });
 }
@@ -72,7 +70,7 @@ export function buildSetLog(overrides) {
     loggedAt: NOW,
     ...overrides,
   };
-  return { id: getSetLogId(fields), ...fields };
+  return createSetLog(fields);
 }
 
 /** Returns the record set that results from validating and applying one operation. */

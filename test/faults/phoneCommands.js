@@ -50,7 +50,7 @@ const COMMANDS = {
       effort: 5,
       finishedAt: NOW,
     });
-    return { type: 'session', id: session.id, value };
+    return { type: 'runLog', id: session.id, value };
   },
 
   async checkMeal(phone, { choice }) {

@@ -102,7 +102,7 @@ test('makes one next week from simultaneous check-ins on two instances', async (
   await athlete.syncOperations();
 
   assert.deepEqual(
-    listWeeks(athlete.records).map((week) => week.liftVolumeFactor),
+    listWeeks(athlete.records).map((week) => week.trainingState.liftVolumeFactor),
     [1, 0.9],
   );
 });

@@ -9,7 +9,7 @@ import { createSimulatedPhone } from './simulatedPhone.js';
 
 const READERS_BY_TYPE = {
   setLog: (setLog) => setLog?.reps,
-  session: (session) => session?.runTarget.actualKm,
+  runLog: (runLog) => runLog?.distanceKm,
   meal: (meal) => meal?.checked,
 };
 

@@ -2,6 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { createSession } from '@kilomile/domain';
 import { NOW, TODAY, buildProfile } from '../factories/athletes.js';
 import { buildCustomFood, buildCustomRecipe, buildMeal } from '../factories/meals.js';
+import {
+  buildActivityLog,
+  buildActivityPlan,
+  buildCustomExercise,
+  buildRoutine,
+  buildUnplannedRun,
+} from '../factories/ownTraining.js';
 import { buildLogSetPayload } from '../factories/plans.js';
 
 const FULL_PROFILE = buildProfile({
@@ -37,6 +44,11 @@ export function buildOperationPayloads(records) {
     unskipSession: { sessionId },
     addSession: { session: createSession({ id: 'added', date, focus: 'full' }) },
     removeSession: { sessionId: 'added' },
+    adjustSession: {
+      sessionId: run.id,
+      adjustment: { maxMinutes: 20, isEasier: true, workoutType: null, thresholdPaceSecPerKm: 318 },
+    },
+    reorderExerciseSlots: { sessionId, slotIds: [lift.exerciseSlots[1].id] },
     startWorkout: { session: lift, date, startedAt: NOW },
     logSet: buildLogSetPayload(lift),
     saveSetLog: { ...buildLogSetPayload(lift, { setIndex: 1 }).setLog, sessionId },
@@ -45,8 +57,16 @@ export function buildOperationPayloads(records) {
     removeExerciseSlot: { sessionId, slotId: lift.exerciseSlots[1].id, setLogIds: [setLogId] },
     updateSessionNote: { sessionId, note: 'Felt strong' },
     finishWorkout: { session: lift, date, effort: 6, finishedAt: NOW },
+    changeWorkoutDate: { sessionId, date, setLogIds: [setLogId] },
     deleteSessionLog: { sessionId, setLogIds: [setLogId] },
     logRun: { session: run, date, actualKm: 5, actualSec: 1800, effort: 5, finishedAt: NOW },
+    saveRunLog: buildUnplannedRun(),
+    saveActivityLog: buildActivityLog(),
+    saveActivityPlan: buildActivityPlan(),
+    deleteActivityPlan: { id: buildActivityPlan().id },
+    saveRoutine: buildRoutine(),
+    deleteRoutine: { id: buildRoutine().id },
+    saveCustomExercise: buildCustomExercise(),
     updateExercisePreference: {
       exerciseId: 'plank',
       changes: { restSec: 60, replacementExerciseId: 'dead-bug', note: 'Elbows in' },

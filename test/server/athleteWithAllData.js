@@ -1,5 +1,12 @@
 import { NOW, TODAY } from '../factories/athletes.js';
 import { buildCustomFood, buildCustomRecipe } from '../factories/meals.js';
+import {
+  buildActivityLog,
+  buildActivityPlan,
+  buildCustomExercise,
+  buildRoutine,
+  buildUnplannedRun,
+} from '../factories/ownTraining.js';
 import { buildLogSetPayload } from '../factories/plans.js';
 
 async function logFirstSet(athlete) {
@@ -31,6 +38,11 @@ export async function createAthleteWithAllData(api) {
     exerciseId: 'back-squat',
     changes: { restSec: 120 },
   });
+  await applyOperation('saveRunLog', buildUnplannedRun());
+  await applyOperation('saveActivityLog', buildActivityLog());
+  await applyOperation('saveActivityPlan', buildActivityPlan());
+  await applyOperation('saveRoutine', buildRoutine());
+  await applyOperation('saveCustomExercise', buildCustomExercise());
   await applyOperation('saveCustomFood', buildCustomFood());
   await applyOperation('saveCustomRecipe', buildCustomRecipe());
   await applyOperation('checkShoppingItem', {

@@ -18,8 +18,10 @@ export function useStreak() {
   const today = useClockStore((state) => state.today);
   const checkpoint = useCheckpoint(today);
   const records = useRecordStore(
-    useShallow(({ records: { session, meal, recoveryCheck } }) => ({
+    useShallow(({ records: { session, runLog, activityLog, meal, recoveryCheck } }) => ({
       session,
+      runLog,
+      activityLog,
       meal,
       recoveryCheck,
     })),

@@ -5,9 +5,10 @@
 export async function selectActiveDates(connection) {
   const { dates } = await connection.getFirstAsync(
     `SELECT json_group_array(date) AS dates FROM (
-       SELECT date FROM records WHERE type = 'session' AND value ->> 'state' = 'done'
+       SELECT date FROM records WHERE type = 'session'
+         AND (value ->> 'state' = 'done' OR value ->> 'logState' = 'recorded')
        UNION
-       SELECT date FROM records WHERE type = 'recoveryCheck'
+       SELECT date FROM records WHERE type IN ('runLog', 'activityLog', 'recoveryCheck')
        UNION
        SELECT date FROM records
        WHERE type = 'meal' AND value ->> 'slot' <> 'extras'

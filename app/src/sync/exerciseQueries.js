@@ -26,7 +26,7 @@ export async function selectEarlierSetLogs(connection, { exerciseId, dayCount, w
 export function selectEarlierBestSets(connection, { exerciseId, workout }) {
   return connection.getAllAsync(
     `SELECT ?1 AS exerciseId, value ->> 'loadKg' AS loadKg, max(value ->> 'reps') AS reps
-     FROM records WHERE value ->> 'exerciseId' = ?1 AND ${EARLIER_SET_LOG}
+     FROM records WHERE value ->> 'exerciseId' = ?1 AND ${EARLIER_SET_LOG} AND NOT value ->> 'isAssumed'
      GROUP BY loadKg`,
     [exerciseId, ...listSessionBounds(workout)],
   );

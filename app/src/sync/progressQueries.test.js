@@ -24,7 +24,6 @@ test('keeps the most reps at each load of a day', async () => {
 
 test.each([
   ['the logged sets of a workout', { sets: [SET, SET] }, 2],
-  ['the prescribed sets of a workout that is done without logs', { sets: [] }, 3],
   ['no sets for a skipped workout', { state: 'skipped' }, 0],
 ])('counts %s', async (_title, workout, expectedCount) => {
   const { weekTotals } = await readHistory(buildWorkoutChanges({ date: TODAY, ...workout }));
@@ -34,8 +33,8 @@ test.each([
 
 test('ends a week on Sunday', async () => {
   const { weekTotals } = await readHistory(
-    buildRunChanges({ date: '2027-01-03', actualKm: 12, actualSec: 4400 }),
-    buildRunChanges({ date: '2027-01-04', actualKm: 4.5, actualSec: 1700 }),
+    buildRunChanges({ date: '2027-01-03', distanceKm: 12, durationSec: 4400 }),
+    buildRunChanges({ date: '2027-01-04', distanceKm: 4.5, durationSec: 1700 }),
   );
 
   expect(weekTotals).toMatchObject([
@@ -48,7 +47,7 @@ test.each([
   ['a missed session', buildWorkoutChanges({ date: '2027-01-05', state: 'planned' }), 1, 0],
   ['today’s open session', buildWorkoutChanges({ date: TODAY, state: 'planned' }), 0, 0],
   ['today’s finished session', buildWorkoutChanges({ date: TODAY }), 1, 1],
-  ['an unplanned run', buildRunChanges({ date: TODAY, actualKm: 5, actualSec: 1800 }), 0, 0],
+  ['an unplanned run', buildRunChanges({ date: TODAY, distanceKm: 5, durationSec: 1800 }), 0, 0],
 ])('scores the completion of %s', async (_title, changes, dueCount, doneCount) => {
   const { weekTotals } = await readHistory(changes);
 
@@ -57,8 +56,8 @@ test.each([
 
 test('finds the run records', async () => {
   const history = await readHistory(
-    buildRunChanges({ date: '2027-01-03', actualKm: 12, actualSec: 4400 }),
-    buildRunChanges({ date: '2027-01-05', actualKm: 4, actualSec: 1202 }),
+    buildRunChanges({ date: '2027-01-03', distanceKm: 12, durationSec: 4400 }),
+    buildRunChanges({ date: '2027-01-05', distanceKm: 4, durationSec: 1202 }),
   );
 
   expect(history).toMatchObject({

@@ -1,7 +1,9 @@
-import { findExercise } from '../catalog/exercises/index.js';
 import { sortBy } from '../collections/collections.js';
 import { roundToDecimals } from '../numbers/numbers.js';
-import { FOCUS_LABELS } from '../training/sessions.js';
+import { ACTIVITY_TYPE_LABELS } from '../sessions/activities.js';
+import { getExercise } from '../sessions/exercises.js';
+import { getSessionTitle } from '../sessions/sessionText.js';
+import { SEC_PER_MIN } from '../units/durations.js';
 import { METRIC_UNITS, convertFromKg, convertFromKm } from '../units/units.js';
 
 const DECIMAL_COUNT = 2;
@@ -9,7 +11,7 @@ const DECIMAL_COUNT = 2;
 const SET_DISTANCE_DECIMAL_COUNT = 4;
 
 function describeSession(session) {
-  return { session: FOCUS_LABELS[session.focus], effort: session.effort, note: session.note };
+  return { session: getSessionTitle(session), effort: session.effort, note: session.note };
 }
 
 function describeReps(reps, repUnit, distanceUnit) {
@@ -19,8 +21,9 @@ function describeReps(reps, repUnit, distanceUnit) {
   return { distance: roundToDecimals(distance, SET_DISTANCE_DECIMAL_COUNT) };
 }
 
-function createSetRow(setLog, session, { weightUnit, distanceUnit }) {
-  const exercise = findExercise(setLog.exerciseId);
+function createSetRow(setLog, records, { weightUnit, distanceUnit }) {
+  const session = records.session[setLog.sessionId];
+  const exercise = getExercise(setLog.exerciseId, records.customExercise);
   const row = {
     ...(session && describeSession(session)),
     date: setLog.date,
@@ -32,26 +35,41 @@ function createSetRow(setLog, session, { weightUnit, distanceUnit }) {
   return { ...row, load: roundToDecimals(convertFromKg(setLog.loadKg, weightUnit), DECIMAL_COUNT) };
 }
 
-function createSessionRow(session, { distanceUnit }) {
-  const row = { ...describeSession(session), date: session.date };
-  if (!session.runTarget?.actualKm) return row;
-
-  const { actualKm, actualSec } = session.runTarget;
-  const distance = roundToDecimals(convertFromKm(actualKm, distanceUnit), DECIMAL_COUNT);
-  return { ...row, distance, durationSec: actualSec };
+function createRunRow(runLog, records, { distanceUnit }) {
+  const { date, distanceKm, durationSec, sessionId } = runLog;
+  const distance = roundToDecimals(convertFromKm(distanceKm, distanceUnit), DECIMAL_COUNT);
+  const note = runLog.note ?? records.session[sessionId]?.note;
+  return { ...describeSession(runLog), date, distance, durationSec, note };
 }
 
-/** Returns a table, oldest first: one row a logged set, and one a done session without any. */
-export function buildTrainingLog({ sessions, setLogs, units = METRIC_UNITS }) {
-  const sessionsById = new Map(sessions.map((session) => [session.id, session]));
-  const loggedSessionIds = new Set(setLogs.map((setLog) => setLog.sessionId));
+function createActivityRow({ date, type, durationMin, effort, note }) {
+  return {
+    date,
+    session: ACTIVITY_TYPE_LABELS[type],
+    durationSec: durationMin * SEC_PER_MIN,
+    effort,
+    note,
+  };
+}
 
-  const setRows = sortBy(setLogs, (setLog) => `${setLog.loggedAt} ${setLog.id}`).map((setLog) =>
-    createSetRow(setLog, sessionsById.get(setLog.sessionId), units),
+/** Returns a table, oldest first: one row a real log, and one a done session without any. */
+export function buildTrainingLog(records, units = METRIC_UNITS) {
+  const [setLogs, runLogs, activityLogs] = ['setLog', 'runLog', 'activityLog'].map((type) =>
+    sortBy(Object.values(records[type]), (log) => `${log.loggedAt} ${log.id}`).filter(
+      (log) => !log.isAssumed,
+    ),
   );
-  const sessionRows = sessions
+  const loggedSessionIds = new Set(
+    [...setLogs, ...runLogs, ...activityLogs].map((log) => log.sessionId),
+  );
+  const sessionRows = Object.values(records.session)
     .filter((session) => session.state === 'done' && !loggedSessionIds.has(session.id))
-    .map((session) => createSessionRow(session, units));
+    .map((session) => ({ ...describeSession(session), date: session.date }));
+  const logRows = [
+    ...setLogs.map((setLog) => createSetRow(setLog, records, units)),
+    ...runLogs.map((runLog) => createRunRow(runLog, records, units)),
+    ...activityLogs.map(createActivityRow),
+  ];
 
   return {
     headersByField: {
@@ -66,6 +84,6 @@ export function buildTrainingLog({ sessions, setLogs, units = METRIC_UNITS }) {
       effort: 'Effort',
       note: 'Note',
     },
-    rows: sortBy([...setRows, ...sessionRows], (row) => row.date),
+    rows: sortBy([...logRows, ...sessionRows], (row) => row.date),
   };
 }

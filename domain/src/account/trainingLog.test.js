@@ -7,12 +7,7 @@ import { buildTrainingLog } from './trainingLog.js';
 const date = '2027-01-04';
 
 function listRows(changes, units) {
-  const { session, setLog } = createRecordSet(changes);
-  return buildTrainingLog({
-    sessions: Object.values(session),
-    setLogs: Object.values(setLog),
-    units,
-  }).rows;
+  return buildTrainingLog(createRecordSet(changes), units).rows;
 }
 
 test('gives a load in the athlete’s unit', () => {
@@ -22,7 +17,7 @@ test('gives a load in the athlete’s unit', () => {
 });
 
 test('gives a distance in the athlete’s unit', () => {
-  const changes = buildRunChanges({ date, actualKm: 8.04672, actualSec: 3000 });
+  const changes = buildRunChanges({ date, distanceKm: 8.04672, durationSec: 3000 });
 
   assert.equal(listRows(changes, { distanceUnit: 'mi' })[0].distance, 5);
 });

@@ -1,10 +1,10 @@
 import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK, addDays, getWeekStart, getWeekdayIndex } from '../dates/dates.js';
 import { resolveDayTargets } from '../nutrition/dayTargets.js';
+import { listWeeks } from '../planning/weekLifecycle.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { findEffectiveRecord } from '../records/records.js';
-import { listWeeks } from '../training/plan/planRecords.js';
-import { sortSessions } from '../training/sessions.js';
+import { sortSessions } from '../sessions/sessions.js';
 import { UNSPECIFIED } from './intents.js';
 
 /**

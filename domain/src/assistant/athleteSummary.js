@@ -1,11 +1,11 @@
-import { findExercise } from '../catalog/exercises/index.js';
 import { formatLongDate, formatWeekday } from '../dates/dateFormats.js';
 import { sumNutrients } from '../nutrition/mealItems.js';
 import { hasItems, listMealsAndExtras } from '../nutrition/meals.js';
+import { countBuildWeeks } from '../planning/blockProgression.js';
+import { getExerciseLimits } from '../planning/pain.js';
 import { calculateAge } from '../profile/profileOptions.js';
-import { countBuildWeeks } from '../training/plan/checkIn.js';
-import { getExerciseLimits } from '../training/plan/planInputs.js';
-import { getSessionTitle, summarizeSession, summarizeSlot } from '../training/sessionText.js';
+import { getExercise } from '../sessions/exercises.js';
+import { getSessionTitle, summarizeSession, summarizeSlot } from '../sessions/sessionText.js';
 import { formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance, formatHeight, formatWeight } from '../units/units.js';
 import { getAverageTargets, getDayTargets, listWeekSessions } from './athleteContext.js';
@@ -43,7 +43,7 @@ function summarizeProfile({ profile, week, today }) {
 
 function summarizeSessionLine(session, profile) {
   const exercises = session.exerciseSlots.map(
-    (slot) => `${findExercise(slot.exerciseId).name} ${summarizeSlot(slot, profile)}`,
+    (slot) => `${getExercise(slot.exerciseId).name} ${summarizeSlot(slot, profile)}`,
   );
   const details = exercises.join('; ') || summarizeSession(session, profile);
   return `${formatWeekday(session.date)}, ${getSessionTitle(session)} (${session.state}): ${details}`;
@@ -58,8 +58,8 @@ function summarizePlan(context) {
     summarizeSessionLine(session, profile),
   );
   return [
-    `Plan week ${week.index}. Lighter week: ${week.isLighter ? 'yes' : 'no'}. Build weeks in a row: ${countBuildWeeks(week)}; a lighter week follows 5.`,
-    `Longest run allowed: ${formatDistance(week.rampLimitKm, distanceUnit)} (110% of the longest in 30 days). Threshold pace: ${formatPaceWithUnit(week.thresholdPaceSecPerKm, distanceUnit)}.`,
+    `Plan week ${week.index}. Lighter week: ${week.trainingState.isLighter ? 'yes' : 'no'}. Build weeks in a row: ${countBuildWeeks(week)}; a lighter week follows 5.`,
+    `Longest run allowed: ${formatDistance(week.trainingState.rampLimitKm, distanceUnit)} (110% of the longest in 30 days). Threshold pace: ${formatPaceWithUnit(week.trainingState.thresholdPaceSecPerKm, distanceUnit)}.`,
     profile.raceGoal ? explainRace(context).text : 'No race goal.',
     truncateText(sessionLines.join('\n'), MAX_SESSIONS_LENGTH),
     truncateText(explainWeekChanges(context).text, MAX_ADJUSTMENTS_LENGTH),

@@ -1,13 +1,13 @@
 import isDeepEqual from 'fast-deep-equal';
-import { findExercise } from '../catalog/exercises/index.js';
 import { groupBy } from '../collections/collections.js';
+import { isExerciseAllowed } from '../lifting/exerciseSelection.js';
 import { listItemExclusions } from '../nutrition/exclusions.js';
 import { assignItemIds } from '../nutrition/mealItems.js';
 import { getMeal, isMealSettled } from '../nutrition/meals.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { createUpsert } from '../records/records.js';
-import { isExerciseAllowed } from '../training/lifting/exerciseSelection.js';
-import { isSessionOpen } from '../training/sessions.js';
+import { getExercise } from '../sessions/exercises.js';
+import { isSessionOpen } from '../sessions/sessions.js';
 import { applySwaps } from './coach/swapProposal.js';
 import { getWorkoutLimits, hasLoggedSets } from './coach/workoutLookup.js';
 
@@ -67,7 +67,7 @@ function isProposalAllowed({ swapExercises = [], replaceMealItems = [] }, record
   const isSwapAllowed = ({ sessionId, after }) =>
     !hasLoggedSets(records, sessionId, after) &&
     isExerciseAllowed(
-      findExercise(after.exerciseId),
+      getExercise(after.exerciseId),
       getWorkoutLimits({ records, profile }, records.session[sessionId]),
     );
   const items = replaceMealItems.flatMap(({ after }) => after.items);

@@ -1,6 +1,6 @@
-import { findExercise } from '../catalog/exercises/index.js';
 import { isMealPending, listDayMeals } from '../nutrition/meals.js';
 import { getRacePhase } from '../running/racePhases.js';
+import { getExercise } from '../sessions/exercises.js';
 import { createAthleteContext, getDayTargets } from './athleteContext.js';
 import { createTechniqueIntent } from './coach/technique.js';
 import { getWorkoutLimits, listOpenWorkouts } from './coach/workoutLookup.js';
@@ -13,7 +13,7 @@ function listWorkoutSuggestions(context) {
   const [workout] = listOpenWorkouts(context);
   if (!workout) return [];
 
-  const exercise = findExercise(workout.exerciseSlots[0].exerciseId);
+  const exercise = getExercise(workout.exerciseSlots[0].exerciseId);
   const { equipment } = getWorkoutLimits(context, workout);
   return [
     createSuggestion('Swap an exercise', 'swapExercises'),

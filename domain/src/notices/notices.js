@@ -2,9 +2,9 @@ import { getPremiumState, hasPremium } from '../account/account.js';
 import { formatLongDate } from '../dates/dateFormats.js';
 import { countDaysBetween, getWeekStart } from '../dates/dates.js';
 import { getDateInTimeZone } from '../dates/timeZones.js';
-import { listEffectiveSessions } from '../training/calendar/calendarStatus.js';
-import { listRecoveryWarnings } from '../training/scheduling/recoveryWarnings.js';
-import { isSessionOpen, sortSessions } from '../training/sessions.js';
+import { listRecoveryWarnings } from '../scheduling/recoveryWarnings.js';
+import { listEffectiveSessions } from '../sessions/calendarStatus.js';
+import { isSessionOpen, sortSessions } from '../sessions/sessions.js';
 
 // A notice is `{ id, kind, title, message, date }`. Its `id` names one occasion, so dismissing this
 // week's does not hide next week's. `date` is the day that it is about, or null.

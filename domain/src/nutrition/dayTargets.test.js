@@ -4,7 +4,8 @@ import { buildMeal, buildTargets } from '@kilomile/test/factories/meals.js';
 import fc from 'fast-check';
 import { sumBy } from '../collections/collections.js';
 import { addDays, listWeekDates } from '../dates/dates.js';
-import { LIFT_FOCUSES, RUN_FOCUSES, createSession } from '../training/sessions.js';
+import { LIFT_FOCUSES, RUN_FOCUSES } from '../sessions/sessionTypes.js';
+import { createSession } from '../sessions/sessions.js';
 import { calculateDayTargets, resolveDayTargets } from './dayTargets.js';
 
 const MONDAY = '2027-01-04';
@@ -12,11 +13,11 @@ const FOUR_DAY_WEEK = ['lower', null, 'tempo', 'upper', null, 'long', null];
 
 /** `focuses` has one entry a day from Monday, with null for rest. */
 function buildSessions(focuses) {
-  return focuses
-    .map((focus, index) =>
-      createSession({ id: `s${index}`, weekId: MONDAY, date: addDays(MONDAY, index), focus }),
-    )
-    .filter((session) => session.focus !== null);
+  return focuses.flatMap((focus, index) =>
+    focus
+      ? [createSession({ id: `s${index}`, weekId: MONDAY, date: addDays(MONDAY, index), focus })]
+      : [],
+  );
 }
 
 function calculateWeek(sessions, targets = buildTargets()) {

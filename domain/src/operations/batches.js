@@ -7,6 +7,7 @@ import {
 } from '../records/records.js';
 import { AppError } from '../validation/AppError.js';
 import {
+  affectsPlan,
   calculateOperationChanges,
   listOperationKeys,
   listReadKeys,
@@ -90,7 +91,10 @@ export async function applyBatch({ operations, appliedIds, loadRecords, now, che
     operationResults.push(result);
   }
 
-  return { operationResults, appliedOperations, changes, storedRecords };
+  const hasPlanChanges = appliedOperations.some((operation) =>
+    affectsPlan(operation, storedRecords),
+  );
+  return { operationResults, appliedOperations, hasPlanChanges, changes, storedRecords };
 }
 
 /** Applies valid `operations` to `records` in place, skipping any that are no longer possible. */

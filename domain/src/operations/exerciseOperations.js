@@ -1,20 +1,14 @@
 import { array } from 'yup';
 import { createDeletion, createKey, createUpsert } from '../records/records.js';
-import { restSecSchema } from '../training/rest.js';
-import { exerciseIdSchema, exerciseSlotSchema, noteSchema } from '../training/sessionSchemas.js';
-import { MAX_SET_COUNT, MAX_SLOT_COUNT } from '../training/sessions.js';
+import { restSecSchema } from '../sessions/rest.js';
+import { exerciseIdSchema, exerciseSlotSchema, noteSchema } from '../sessions/sessionSchemas.js';
+import { MAX_SET_COUNT, MAX_SLOT_COUNT } from '../sessions/sessions.js';
+import { removeSessionSlot, reorderSessionSlots, saveSessionSlot } from '../sessions/slotEdits.js';
 import { AppError } from '../validation/AppError.js';
 import { createIntegerSchema, createObjectSchema, idSchema } from '../validation/fieldSchemas.js';
-import { requireSession } from './sessionLookup.js';
+import { requireKind, requireSession } from './sessionLookup.js';
 
 const EMPTY_PREFERENCE = { restSec: null, replacementExerciseId: null, note: null };
-
-function upsertSlot(slots, slot, index = slots.length) {
-  if (slots.some(({ id }) => id === slot.id)) {
-    return slots.map((entry) => (entry.id === slot.id ? slot : entry));
-  }
-  return [...slots.slice(0, index), slot, ...slots.slice(index)];
-}
 
 /** Replaces the session's slot that has the same id, or inserts `slot` at `index` or at the end. */
 export const saveExerciseSlot = {
@@ -28,11 +22,11 @@ export const saveExerciseSlot = {
     const session = requireSession(records, sessionId);
     if (session.kind !== 'lift') throw new AppError('invalid_input', 'A run can’t have exercises.');
 
-    const exerciseSlots = upsertSlot(session.exerciseSlots, slot, index);
-    if (exerciseSlots.length > MAX_SLOT_COUNT) {
+    const editedSession = saveSessionSlot(session, slot, index);
+    if (editedSession.exerciseSlots.length > MAX_SLOT_COUNT) {
       throw new AppError('invalid_input', `A workout can have up to ${MAX_SLOT_COUNT} exercises.`);
     }
-    return [createUpsert('session', { ...session, exerciseSlots })];
+    return [createUpsert('session', editedSession)];
   },
 };
 
@@ -47,12 +41,22 @@ export const removeExerciseSlot = {
     ...setLogIds.map((id) => createKey('setLog', id)),
   ],
   calculateChanges({ sessionId, slotId, setLogIds }, records) {
-    const session = requireSession(records, sessionId);
-    const exerciseSlots = session.exerciseSlots.filter((slot) => slot.id !== slotId);
     return [
-      createUpsert('session', { ...session, exerciseSlots }),
+      createUpsert('session', removeSessionSlot(requireSession(records, sessionId), slotId)),
       ...setLogIds.map((id) => createDeletion('setLog', id)),
     ];
+  },
+};
+
+export const reorderExerciseSlots = {
+  payloadSchema: createObjectSchema({
+    sessionId: idSchema,
+    slotIds: array(idSchema).max(MAX_SLOT_COUNT).required(),
+  }),
+  listRecordKeys: ({ sessionId }) => [createKey('session', sessionId)],
+  calculateChanges({ sessionId, slotIds }, records) {
+    const session = requireKind(requireSession(records, sessionId), 'lift');
+    return [createUpsert('session', reorderSessionSlots(session, slotIds))];
   },
 };
 

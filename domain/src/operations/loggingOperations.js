@@ -1,83 +1,131 @@
-import { createDeletion, createKey, createUpsert } from '../records/records.js';
-import { runLogSchema } from '../running/runLog.js';
+import { createDeletion, createKey, createUpsert, createUpserts } from '../records/records.js';
+import {
+  createSetLog,
+  findSetTarget,
+  getSetLogId,
+  listPrescribedSets,
+  markSessionDone,
+} from '../sessions/logs.js';
 import {
   effortSchema,
   noteSchema,
   sessionSchema,
+  setLogIdsSchema,
   setLogSchema,
-} from '../training/sessionSchemas.js';
-import { getSetLogId, isSessionStarted } from '../training/sessions.js';
-import { AppError } from '../validation/AppError.js';
+} from '../sessions/sessionSchemas.js';
+import { isSessionOpen, isSessionStarted } from '../sessions/sessions.js';
 import {
   createObjectSchema,
   dateSchema,
   idSchema,
   timestampSchema,
 } from '../validation/fieldSchemas.js';
-import { requireSession, resolveLoggedSession } from './sessionLookup.js';
+import {
+  parsePayloadSession,
+  requireKind,
+  requireSession,
+  resolveLoggedSession,
+} from './sessionLookup.js';
 
-function listShownSessionKeys({ session }) {
-  return [createKey('session', session.id)];
+// A tap on Start that is this long before the first set was not the start of this workout.
+const MAX_START_GAP_MS = 4 * 3_600_000;
+
+function listSetKeys({ sessionId, ...setLog }) {
+  return [
+    createKey('session', sessionId),
+    createKey('setLog', getSetLogId({ sessionId, ...setLog })),
+  ];
 }
 
-// A session started early or late moves to the day on which it was done.
-function markStarted(session, { date, startedAt }) {
-  if (session.kind !== 'lift') throw new AppError('invalid_input', 'That session is not a lift.');
-  if (isSessionStarted(session)) return session;
-  return { ...session, state: 'inProgress', date, startedAt };
+function resolveWorkout(records, shownSession) {
+  return requireKind(resolveLoggedSession(records, shownSession), 'lift');
 }
 
-function upsertSetLog(fields) {
-  return createUpsert('setLog', { id: getSetLogId(fields), ...fields });
+/** A workout takes its date from its first set. */
+function recordFirstSet(session, { date, loggedAt }) {
+  const isRecentStart = Date.parse(loggedAt) - Date.parse(session.startedAt) < MAX_START_GAP_MS;
+  const state = session.state === 'done' ? 'done' : 'inProgress';
+  return {
+    ...session,
+    state,
+    logState: 'recorded',
+    date,
+    startedAt: isRecentStart ? session.startedAt : loggedAt,
+  };
+}
+
+// A set logged after midnight, or corrected days later, belongs to the day of its workout.
+function listSetChanges(session, setLog) {
+  const loggedSession = session.logState === 'none' ? recordFirstSet(session, setLog) : session;
+  const fields = {
+    sessionId: session.id,
+    date: loggedSession.date,
+    target: findSetTarget(session, setLog),
+  };
+  const setChange = createUpsert(
+    'setLog',
+    createSetLog({ ...setLog, ...fields, isAssumed: false }),
+  );
+  return loggedSession === session
+    ? [setChange]
+    : [createUpsert('session', loggedSession), setChange];
+}
+
+// The sets of a workout in progress reach the plan when it is finished.
+function isLiveSet(storedSession, { date }) {
+  return storedSession !== undefined && isSessionOpen(storedSession) && storedSession.date === date;
 }
 
 export const startWorkout = {
   payloadSchema: createObjectSchema({
     session: sessionSchema,
-    date: dateSchema,
+    date: dateSchema.optional(),
     startedAt: timestampSchema,
   }),
-  listRecordKeys: listShownSessionKeys,
-  calculateChanges({ session, date, startedAt }, records) {
-    const loggedSession = resolveLoggedSession(records, session);
-    return [createUpsert('session', markStarted(loggedSession, { date, startedAt }))];
+  getClockReading: ({ startedAt }) => startedAt,
+  listRecordKeys: ({ session }) => [createKey('session', session.id)],
+  calculateChanges({ session, startedAt }, records) {
+    const workout = resolveWorkout(records, session);
+    return isSessionStarted(workout)
+      ? []
+      : [createUpsert('session', { ...workout, state: 'inProgress', startedAt })];
   },
 };
 
 /** Logs the first set of a workout, and starts or restores its session if necessary. */
 export const logSet = {
+  affectsPlan: ({ session, setLog }, records) => !isLiveSet(records.session[session.id], setLog),
   payloadSchema: createObjectSchema({ session: sessionSchema, setLog: setLogSchema }),
-  listRecordKeys: ({ session, setLog }) => [
-    createKey('session', session.id),
-    createKey('setLog', getSetLogId({ ...setLog, sessionId: session.id })),
-  ],
-  listReadKeys: listShownSessionKeys,
-  calculateChanges({ session, setLog }, records) {
-    const startedSession = markStarted(resolveLoggedSession(records, session), {
-      date: setLog.date,
-      startedAt: setLog.loggedAt,
-    });
-    // A set logged after midnight, or corrected days later, belongs to the day of its workout.
-    const fields = { ...setLog, sessionId: session.id, date: startedSession.date };
-    return [createUpsert('session', startedSession), upsertSetLog(fields)];
+  getClockReading: ({ setLog }) => setLog.loggedAt,
+  listRecordKeys: ({ session, setLog }) => listSetKeys({ ...setLog, sessionId: session.id }),
+  listReadKeys: ({ session }) => [createKey('session', session.id)],
+  calculateChanges: ({ session, setLog }, records) =>
+    listSetChanges(resolveWorkout(records, session), setLog),
+};
+
+/** Logs or corrects a set of a workout that already has one. */
+export const saveSetLog = {
+  affectsPlan: (setLog, records) => !isLiveSet(records.session[setLog.sessionId], setLog),
+  payloadSchema: setLogSchema.shape({ sessionId: sessionSchema.fields.id }),
+  getClockReading: ({ loggedAt }) => loggedAt,
+  listRecordKeys: listSetKeys,
+  listReadKeys: ({ sessionId }) => [createKey('session', sessionId)],
+  calculateChanges(setLog, records) {
+    const session = records.session[setLog.sessionId];
+    return session?.kind === 'lift'
+      ? listSetChanges(session, setLog)
+      : [createUpsert('setLog', createSetLog(setLog))];
   },
 };
 
-/** Logs or corrects a set of a workout that already has one. It leaves the session alone. */
-export const saveSetLog = {
-  payloadSchema: setLogSchema.shape({ sessionId: sessionSchema.fields.id }),
-  listRecordKeys: (setLog) => [createKey('setLog', getSetLogId(setLog))],
-  listReadKeys: () => [],
-  calculateChanges: (setLog) => [upsertSetLog(setLog)],
-};
-
 export const deleteSetLog = {
+  affectsPlan: true,
   payloadSchema: createObjectSchema({ setLogId: idSchema }),
   listRecordKeys: ({ setLogId }) => [createKey('setLog', setLogId)],
   calculateChanges: ({ setLogId }) => [createDeletion('setLog', setLogId)],
 };
 
-/** Finishes a workout, or corrects the effort of a finished one. */
+/** Finishes a workout, or corrects the effort of a finished one. Without a set, it is marked done on `date`. */
 export const finishWorkout = {
   affectsPlan: true,
   payloadSchema: createObjectSchema({
@@ -86,34 +134,48 @@ export const finishWorkout = {
     effort: effortSchema,
     finishedAt: timestampSchema,
   }),
-  listRecordKeys: listShownSessionKeys,
+  getClockReading: ({ finishedAt }) => finishedAt,
+  listRecordKeys: ({ session }) => [
+    createKey('session', session.id),
+    ...listPrescribedSets(session).map(({ id }) => createKey('setLog', id)),
+  ],
+  listReadKeys: ({ session }) => [createKey('session', session.id)],
   calculateChanges({ session, date, effort, finishedAt }, records) {
-    const startedSession = markStarted(resolveLoggedSession(records, session), {
-      date,
-      startedAt: finishedAt,
-    });
-    const result = { state: 'done', effort, finishedAt: startedSession.finishedAt ?? finishedAt };
-    return [createUpsert('session', { ...startedSession, ...result })];
+    const workout = requireKind(
+      records.session[session.id] ?? parsePayloadSession(session),
+      'lift',
+    );
+    const result = { state: 'done', effort, finishedAt: workout.finishedAt ?? finishedAt };
+    if (workout.logState !== 'none') return [createUpsert('session', { ...workout, ...result })];
+
+    const { focus, exerciseSlots } = requireKind(session, 'lift');
+    return markSessionDone({ ...workout, ...result, focus, exerciseSlots, date }, finishedAt);
   },
 };
 
-/** Logs or corrects the result of a run that was done on `date`. */
-export const logRun = {
-  payloadSchema: runLogSchema.shape({ session: sessionSchema, finishedAt: timestampSchema }),
-  listRecordKeys: listShownSessionKeys,
-  calculateChanges({ session, date, actualKm, actualSec, effort, finishedAt }, records) {
-    const loggedSession = resolveLoggedSession(records, session);
-    if (loggedSession.kind !== 'run')
-      throw new AppError('invalid_input', 'That session is not a run.');
-
-    const runTarget = { ...loggedSession.runTarget, actualKm, actualSec };
-    const result = {
-      state: 'done',
-      date,
-      effort,
-      finishedAt: loggedSession.finishedAt ?? finishedAt,
-    };
-    return [createUpsert('session', { ...loggedSession, ...result, runTarget })];
+/** Corrects the day on which a workout was done, with its `setLogIds`. */
+export const changeWorkoutDate = {
+  affectsPlan: true,
+  payloadSchema: createObjectSchema({
+    sessionId: idSchema,
+    date: dateSchema,
+    setLogIds: setLogIdsSchema,
+  }),
+  getClockReading: ({ date }) => date,
+  listRecordKeys: ({ sessionId, setLogIds }) => [
+    createKey('session', sessionId),
+    ...setLogIds.map((id) => createKey('setLog', id)),
+  ],
+  calculateChanges({ sessionId, date, setLogIds }, records) {
+    const session = requireKind(requireSession(records, sessionId), 'lift');
+    if (!isSessionStarted(session)) return [];
+    const setLogs = setLogIds
+      .map((id) => records.setLog[id])
+      .filter((setLog) => setLog?.sessionId === sessionId);
+    return createUpserts({
+      session: [{ ...session, date }],
+      setLog: setLogs.map((setLog) => ({ ...setLog, date })),
+    });
   },
 };
 

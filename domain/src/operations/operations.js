@@ -7,6 +7,8 @@ import * as loggingOperations from './loggingOperations.js';
 import * as mealOperations from './mealOperations.js';
 import { removeUnknownFields, restoreOmittedFields } from './payloadFields.js';
 import { createProfile, updateProfile } from './profileOperations.js';
+import * as routineOperations from './routineOperations.js';
+import * as runOperations from './runOperations.js';
 import * as scheduleOperations from './scheduleOperations.js';
 import * as streakOperations from './streakOperations.js';
 import * as weighInOperations from './weighInOperations.js';
@@ -17,7 +19,8 @@ import * as weighInOperations from './weighInOperations.js';
 //   listReadKeys(payload)              optional: the records that it reads, if they are not the same
 //   calculateChanges(payload, records) their next values; pure, and safe to apply twice
 //   getClockReading(payload)           if it logs a fact: the date or time from the phone's clock
-//   affectsPlan                        true if the server must refresh the plan afterwards
+//   affectsPlan                        true if the server must refresh the plan afterwards, or a
+//                                      function of the payload and the earlier records that tells
 const DEFINITIONS = new Map(
   Object.entries({
     createProfile,
@@ -26,6 +29,8 @@ const DEFINITIONS = new Map(
     ...exerciseOperations,
     ...loggingOperations,
     ...mealOperations,
+    ...routineOperations,
+    ...runOperations,
     ...scheduleOperations,
     ...streakOperations,
     ...weighInOperations,
@@ -82,6 +87,8 @@ export function calculateOperationChanges(operation, records) {
   return DEFINITIONS.get(operation.op).calculateChanges(payload, records);
 }
 
-export function affectsPlan({ op }) {
-  return DEFINITIONS.get(op).affectsPlan === true;
+/** `records` are those from before the operation's batch. */
+export function affectsPlan({ op, payload }, records) {
+  const { affectsPlan: condition = false } = DEFINITIONS.get(op);
+  return typeof condition === 'function' ? condition(payload, records) : condition;
 }

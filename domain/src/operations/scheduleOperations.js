@@ -1,16 +1,12 @@
 import { array } from 'yup';
+import { getRestoredDate } from '../calendar/restoredDate.js';
+import { adjustmentSchema, applyAdjustment } from '../planning/sessionAdjustment.js';
 import { createDeletion, createKey, createUpsert } from '../records/records.js';
-import { getRestoredDate } from '../training/calendar/restoredDate.js';
-import { sessionSchema } from '../training/sessionSchemas.js';
-import {
-  MAX_SET_COUNT,
-  MAX_SLOT_COUNT,
-  UNSTARTED_RESULT,
-  isSessionStarted,
-} from '../training/sessions.js';
+import { sessionSchema, setLogIdsSchema } from '../sessions/sessionSchemas.js';
+import { UNSTARTED_RESULT, isSessionStarted } from '../sessions/sessions.js';
 import { AppError } from '../validation/AppError.js';
 import { createObjectSchema, dateSchema, idSchema } from '../validation/fieldSchemas.js';
-import { requireSession } from './sessionLookup.js';
+import { parsePayloadSession, requireSession } from './sessionLookup.js';
 
 const MAX_MOVE_COUNT = 14;
 
@@ -21,9 +17,17 @@ function listSessionKeys({ sessionId }) {
 }
 
 // Logged work wins: a session that another phone has started meanwhile stays as it is.
-function updateUnstartedSession(records, sessionId, changes) {
+function updateUnstartedSession(records, sessionId, updateSession) {
   const session = requireSession(records, sessionId);
-  return isSessionStarted(session) ? [] : [createUpsert('session', { ...session, ...changes })];
+  return isSessionStarted(session) ? [] : [createUpsert('session', updateSession(session))];
+}
+
+function setSkipped(session, isSkipped) {
+  return {
+    ...session,
+    state: isSkipped ? 'skipped' : 'planned',
+    edits: { ...session.edits, isSkipped },
+  };
 }
 
 export const moveSessions = {
@@ -35,7 +39,9 @@ export const moveSessions = {
   }),
   listRecordKeys: ({ moves }) => moves.flatMap(listSessionKeys),
   calculateChanges: ({ moves }, records) =>
-    moves.flatMap(({ sessionId, date }) => updateUnstartedSession(records, sessionId, { date })),
+    moves.flatMap(({ sessionId, date }) =>
+      updateUnstartedSession(records, sessionId, (session) => ({ ...session, date })),
+    ),
 };
 
 export const skipSession = {
@@ -43,7 +49,7 @@ export const skipSession = {
   payloadSchema: sessionIdPayloadSchema,
   listRecordKeys: listSessionKeys,
   calculateChanges: ({ sessionId }, records) =>
-    updateUnstartedSession(records, sessionId, { state: 'skipped' }),
+    updateUnstartedSession(records, sessionId, (session) => setSkipped(session, true)),
 };
 
 export const unskipSession = {
@@ -51,7 +57,16 @@ export const unskipSession = {
   payloadSchema: sessionIdPayloadSchema,
   listRecordKeys: listSessionKeys,
   calculateChanges: ({ sessionId }, records) =>
-    updateUnstartedSession(records, sessionId, { state: 'planned' }),
+    updateUnstartedSession(records, sessionId, (session) => setSkipped(session, false)),
+};
+
+/** Makes an unstarted session shorter, easier, or a walk or ride. A null `adjustment` restores it. */
+export const adjustSession = {
+  affectsPlan: true,
+  payloadSchema: sessionIdPayloadSchema.shape({ adjustment: adjustmentSchema.nullable() }),
+  listRecordKeys: listSessionKeys,
+  calculateChanges: ({ sessionId, adjustment }, records) =>
+    updateUnstartedSession(records, sessionId, (session) => applyAdjustment(session, adjustment)),
 };
 
 function requireUnplanned({ weekId }) {
@@ -65,7 +80,9 @@ export const addSession = {
   listRecordKeys: ({ session }) => [createKey('session', session.id)],
   calculateChanges({ session }, records) {
     requireUnplanned(session);
-    return records.session[session.id] ? [] : [createUpsert('session', session)];
+    return records.session[session.id]
+      ? []
+      : [createUpsert('session', parsePayloadSession(session))];
   },
 };
 
@@ -83,20 +100,19 @@ export const removeSession = {
 };
 
 function clearResult(session) {
-  const runTarget = session.runTarget && { ...session.runTarget, actualKm: null, actualSec: null };
-  return { ...session, ...UNSTARTED_RESULT, date: getRestoredDate(session), runTarget };
+  return setSkipped({ ...session, ...UNSTARTED_RESULT, date: getRestoredDate(session) }, false);
 }
 
 /** Deletes what was logged. A planned session returns to the plan; an added one is removed. */
 export const deleteSessionLog = {
   affectsPlan: true,
   payloadSchema: sessionIdPayloadSchema.shape({
-    setLogIds: array(idSchema)
-      .max(MAX_SLOT_COUNT * MAX_SET_COUNT)
-      .required(),
+    setLogIds: setLogIdsSchema,
   }),
   listRecordKeys: ({ sessionId, setLogIds }) => [
     createKey('session', sessionId),
+    createKey('runLog', sessionId),
+    createKey('activityLog', sessionId),
     ...setLogIds.map((id) => createKey('setLog', id)),
   ],
   calculateChanges({ sessionId, setLogIds }, records) {
@@ -104,6 +120,11 @@ export const deleteSessionLog = {
     const sessionChange = session?.weekId
       ? createUpsert('session', clearResult(session))
       : createDeletion('session', sessionId);
-    return [sessionChange, ...setLogIds.map((id) => createDeletion('setLog', id))];
+    return [
+      sessionChange,
+      createDeletion('runLog', sessionId),
+      createDeletion('activityLog', sessionId),
+      ...setLogIds.map((id) => createDeletion('setLog', id)),
+    ];
   },
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DATES, buildDatedSession, buildLoggedRun } from '@kilomile/test/factories/calendar.js';
 import { applyOperation, buildLogSetPayload } from '@kilomile/test/factories/plans.js';
-import { createRecordSet, createUpsert } from '../records/records.js';
+import { createRecordSet, createUpsert, createUpserts } from '../records/records.js';
 
 const PLANNED_RUN = buildDatedSession('easy', DATES.monday);
 const UNPLANNED_FIELDS = { weekId: null, plannedDate: null };
@@ -46,7 +46,7 @@ for (const [op, payload] of [
   ['removeSession', { sessionId: 'easy' }],
 ]) {
   test(`${op} leaves a session that another phone has logged`, () => {
-    const loggedRun = buildLoggedRun(UNPLANNED_FIELDS);
+    const { session: loggedRun } = buildLoggedRun(UNPLANNED_FIELDS);
 
     assert.deepEqual(applyToSession(loggedRun, op, payload), loggedRun);
   });
@@ -73,16 +73,12 @@ test('removeSession refuses a session of the plan', () => {
 });
 
 test('deleteSessionLog clears the result of a planned run', () => {
-  const { state, effort, runTarget } = applyToSession(
-    buildLoggedRun(),
-    'deleteSessionLog',
-    RUN_LOG,
-  );
+  const { session, runLog } = buildLoggedRun();
+  const storedRecords = createRecordSet(createUpserts({ session: [session], runLog: [runLog] }));
 
-  assert.deepEqual(
-    [state, effort, runTarget.actualKm, runTarget.actualSec],
-    ['planned', null, null, null],
-  );
+  const records = applyOperation(storedRecords, 'deleteSessionLog', RUN_LOG);
+
+  assert.deepEqual([records.session.easy.state, records.runLog.easy], ['planned', undefined]);
 });
 
 for (const [title, date, expectedDate] of [
@@ -91,14 +87,14 @@ for (const [title, date, expectedDate] of [
   ['returns a session done in the next week to its own week', DATES.nextMonday, '2027-01-06'],
 ]) {
   test(`deleteSessionLog ${title}`, () => {
-    const loggedRun = buildLoggedRun({ plannedDate: DATES.wednesday, date });
+    const { session: loggedRun } = buildLoggedRun({ plannedDate: DATES.wednesday, date });
 
     assert.equal(applyToSession(loggedRun, 'deleteSessionLog', RUN_LOG).date, expectedDate);
   });
 }
 
 test('deleteSessionLog removes an unplanned run', () => {
-  const loggedRun = buildLoggedRun(UNPLANNED_FIELDS);
+  const { session: loggedRun } = buildLoggedRun(UNPLANNED_FIELDS);
 
   assert.equal(applyToSession(loggedRun, 'deleteSessionLog', RUN_LOG), undefined);
 });

@@ -3,6 +3,8 @@ import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK } from '../dates/dates.js';
 import { isTimeZone } from '../dates/timeZones.js';
 import { fiveKSecondsSchema } from '../running/raceResult.js';
+import { exerciseSlotSchema } from '../sessions/sessionSchemas.js';
+import { SEC_PER_HOUR, SEC_PER_MIN } from '../units/durations.js';
 import { formatDistanceLimit, formatHeightLimit, formatWeightLimit } from '../units/limitText.js';
 import { DISTANCE_UNITS, HEIGHT_UNITS, WEIGHT_UNITS } from '../units/units.js';
 import {
@@ -35,6 +37,8 @@ import {
 
 const MIN_AGE = 16;
 const MAX_AGE = 100;
+const MAX_KNOWN_LIFT_COUNT = 30;
+const MAX_PLATE_SIZE_COUNT = 20;
 const MAX_DISLIKED_FOOD_COUNT = 200;
 const MAX_FAVOURITE_COUNT = 300;
 
@@ -52,6 +56,24 @@ function createRunDistanceSchema(label, max) {
     formatQuantity: formatDistanceLimit,
   }).notRequired();
 }
+
+function createEquipmentWeightSchema(label, { min, max }) {
+  return createQuantitySchema({ label, min, max, formatQuantity: formatWeightLimit });
+}
+
+const weekdaysSchema = array(createIntegerSchema({ min: 0, max: DAYS_PER_WEEK - 1 }))
+  .max(DAYS_PER_WEEK)
+  .test(
+    'unique',
+    '${path} must not repeat a day',
+    (days) => !days || new Set(days).size === days.length,
+  );
+
+const sessionCountSchema = createIntegerSchema({ min: 0, max: DAYS_PER_WEEK }).notRequired();
+
+const knownLiftSchema = exerciseSlotSchema.pick(['exerciseId', 'loadKg']).shape({
+  reps: createIntegerSchema({ min: 1, max: 30, message: 'Enter 1 to 30 reps.' }),
+});
 
 export const profileSchema = createObjectSchema({
   displayName: createTextSchema({ label: 'Your name', maxLength: 60 }).notRequired(),
@@ -81,22 +103,24 @@ export const profileSchema = createObjectSchema({
   fiveKSeconds: fiveKSecondsSchema.notRequired(),
   weeklyRunKm: createRunDistanceSchema('Weekly distance', 250),
   longestRunKm: createRunDistanceSchema('Your longest run', 100),
-  availableDays: array(createIntegerSchema({ min: 0, max: DAYS_PER_WEEK - 1 }))
-    .min(1, 'Choose at least one day.')
-    .max(DAYS_PER_WEEK)
-    .test(
-      'unique',
-      '${path} must not repeat a day',
-      (days) => !days || new Set(days).size === days.length,
-    )
-    .required(),
+  availableDays: weekdaysSchema.min(1, 'Choose at least one day.').required(),
+  doubleSessionDays: weekdaysSchema,
+  liftsPerWeek: sessionCountSchema,
+  runsPerWeek: sessionCountSchema,
   minutesPerDay: minutesSchema,
   minutesByDay: createObjectSchema(
     Object.fromEntries(
       WEEKDAY_NAMES.map((_, weekdayIndex) => [weekdayIndex, minutesSchema.optional()]),
     ),
   ).optional(),
+  knownLifts: array(knownLiftSchema).max(MAX_KNOWN_LIFT_COUNT),
   equipment: createEnumListSchema(EQUIPMENT).optional(),
+  maxDumbbellKg: createEquipmentWeightSchema('A dumbbell', { min: 2, max: 100 }).notRequired(),
+  barWeightKg: createEquipmentWeightSchema('A bar', { min: 5, max: 35 }).notRequired(),
+  plateWeightsKg: array(createEquipmentWeightSchema('A plate', { min: 0.1, max: 50 }))
+    .min(1, 'Choose at least one plate.')
+    .max(MAX_PLATE_SIZE_COUNT)
+    .notRequired(),
   injuries: createEnumListSchema(BODY_AREAS).optional(),
   dietPreset: createEnumSchema(Object.keys(DIET_PRESETS)).optional(),
   ownExclusions: createEnumListSchema(DIET_EXCLUSIONS).optional(),
@@ -119,6 +143,11 @@ export const profileSchema = createObjectSchema({
   raceGoal: createObjectSchema({
     distance: createEnumSchema(Object.keys(RACE_DISTANCES), 'Choose a race distance.'),
     date: dateSchema,
+    goalTimeSec: createIntegerSchema({
+      min: 12 * SEC_PER_MIN,
+      max: 9 * SEC_PER_HOUR,
+      message: 'A goal time can be 12 minutes to 9 hours.',
+    }).notRequired(),
   }).notRequired(),
   hasLevelDays: boolean(),
 });

@@ -1,7 +1,6 @@
 export * from './bodyWeight.js';
 export * from './chartScale.js';
 export * from './liftProgress.js';
-export * from './oneRepMax.js';
 export { PROGRESS_PERIODS } from './periods.js';
 export * from './progressText.js';
 export * from './thresholdPace.js';

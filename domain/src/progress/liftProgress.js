@@ -1,7 +1,7 @@
-import { findExercise } from '../catalog/exercises/index.js';
 import { findMaxBy, groupBy, sortBy } from '../collections/collections.js';
+import { estimateOneRepMaxKg } from '../lifting/oneRepMax.js';
+import { getExercise } from '../sessions/exercises.js';
 import { convertFromKg } from '../units/units.js';
-import { estimateOneRepMaxKg } from './oneRepMax.js';
 import { mapPeriods } from './periods.js';
 import { createSeries } from './series.js';
 
@@ -47,7 +47,7 @@ function getDisplayRank({ exercise }) {
  */
 export function listLiftProgress(sets, { today, weightUnit }) {
   const lifts = [...groupBy(sets, (set) => set.exerciseId)].map(([exerciseId, exerciseSets]) =>
-    summarizeLift(findExercise(exerciseId), exerciseSets, { today, weightUnit }),
+    summarizeLift(getExercise(exerciseId), exerciseSets, { today, weightUnit }),
   );
   const liftsByName = sortBy(lifts, (lift) => lift.exercise.name);
   return sortBy(liftsByName, getDisplayRank);

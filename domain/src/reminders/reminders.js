@@ -1,10 +1,10 @@
 import { groupBy } from '../collections/collections.js';
 import { addDays, getWeekEnd, parseDate } from '../dates/dates.js';
+import { getWeekState } from '../planning/weekLifecycle.js';
+import { getSessionTitle, summarizeSession } from '../sessions/sessionText.js';
+import { sortSessions } from '../sessions/sessions.js';
 import { countFreezesLeft } from '../streak/streak.js';
 import { formatStreakLength } from '../streak/streakText.js';
-import { getWeekState } from '../training/plan/weekLifecycle.js';
-import { getSessionTitle, summarizeSession } from '../training/sessionText.js';
-import { sortSessions } from '../training/sessions.js';
 
 // A reminder is `{ id, kind, dueAt, text: { title, body } }`. `dueAt` is an ISO 8601 time, and
 // without an offset it is the phone's local time.

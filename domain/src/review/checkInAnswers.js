@@ -1,7 +1,7 @@
 import { formatCount } from '../numbers/numberText.js';
+import { checkInSchema } from '../planning/checkIn.js';
 import { profileSchema } from '../profile/profileSchema.js';
-import { applyCompletion, checkInSchema } from '../training/plan/checkIn.js';
-import { isSessionOpen } from '../training/sessions.js';
+import { isSessionCompleted, isSessionOpen } from '../sessions/sessions.js';
 
 export const checkInFormSchema = checkInSchema.shape({
   weightKg: profileSchema.fields.weightKg.notRequired(),
@@ -15,6 +15,7 @@ export function createCheckInAnswers(weekId) {
     painArea: null,
     completedSessionIds: [],
     takesLighterWeek: true,
+    continuesRunning: false,
     weightKg: null,
   };
 }
@@ -25,8 +26,9 @@ export function createCheckInRequest(answers) {
 }
 
 export function countCompletedSessions(sessions, completedSessionIds) {
-  return applyCompletion(sessions, { completedSessionIds }).filter(({ state }) => state === 'done')
-    .length;
+  return sessions.filter(
+    (session) => isSessionCompleted(session) || completedSessionIds.includes(session.id),
+  ).length;
 }
 
 /** Warns that a check-in would skip sessions that are still ahead. Returns null if none is. */

@@ -1,9 +1,9 @@
 import { formatWeekday } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK, addDays, countDaysBetween, getWeekStart } from '../dates/dates.js';
 import { isTapering } from '../running/racePhases.js';
-import { isHardSession, isHeavyLower, isKeyRun } from '../training/scheduling/recoveryRules.js';
-import { getSessionTitle } from '../training/sessionText.js';
-import { sortSessions } from '../training/sessions.js';
+import { getSessionTitle } from '../sessions/sessionText.js';
+import { isDemanding, isHeavyLower, isKeyRun, isRace } from '../sessions/sessionTypes.js';
+import { sortSessions } from '../sessions/sessions.js';
 import { findPlannedSessionAfter, listSessionsByUrgency } from './daySummary.js';
 
 const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -34,15 +34,6 @@ function listAdjacentSessions(sessions, date) {
   };
 }
 
-function isRace({ focus }) {
-  return focus === 'race';
-}
-
-// The recovery rules do not count the long run as hard, but it still tires the legs.
-function isDemanding(session) {
-  return isHardSession(session) || isKeyRun(session);
-}
-
 function describeRaceProximity({ session, followingSessions }) {
   if (isRace(session)) return 'The work is done. Start easy and finish strong.';
   return followingSessions.some(isRace) ? 'Keep it light: you race tomorrow.' : null;
@@ -69,8 +60,9 @@ function describeHeavyLift({ session, sessions }) {
 }
 
 function describeEasierWeek({ week }) {
-  if (week?.canRestartLighter) return 'First week back: stop while it still feels good.';
-  if (week?.isLighter) return 'A lighter week: finish with plenty left.';
+  if (week?.trainingState?.isReturning && week.state === 'active')
+    return 'First week back: stop while it still feels good.';
+  if (week?.trainingState?.isLighter) return 'A lighter week: finish with plenty left.';
   if (isTapering(week?.phase)) return 'Less work now, so you reach race day fresh.';
   return week?.phase === 'recovery' ? 'Keep it gentle while you recover from your race.' : null;
 }

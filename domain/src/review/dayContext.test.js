@@ -9,7 +9,7 @@ const [TUESDAY, WEDNESDAY, THURSDAY, SATURDAY] = [
   '2027-01-07',
   '2027-01-09',
 ];
-const USUAL_WEEK = { phase: null, isLighter: false };
+const USUAL_WEEK = { phase: null };
 
 const SESSION_CASES = [
   {
@@ -69,7 +69,7 @@ const SESSION_CASES = [
   {
     title: 'a hard session in a lighter week',
     session: buildRun({ focus: 'tempo', date: WEDNESDAY }),
-    week: { ...USUAL_WEEK, isLighter: true },
+    week: { ...USUAL_WEEK, trainingState: { isLighter: true } },
     expected: 'A lighter week: finish with plenty left.',
   },
   {

@@ -1,6 +1,6 @@
 import { sortBy } from '../collections/collections.js';
 import { addDays, getWeekStart, listWeekDates } from '../dates/dates.js';
-import { sortSessions } from '../training/sessions.js';
+import { sortSessions } from '../sessions/sessions.js';
 
 const STATES_BY_URGENCY = ['inProgress', 'planned', 'done'];
 

@@ -3,7 +3,7 @@ import { countDaysBetween, getWeekEnd } from '../dates/dates.js';
 import { roundToStep } from '../numbers/numbers.js';
 import { RACE_DISTANCES } from '../profile/profileOptions.js';
 import { estimateFinishRange } from '../running/raceDemands.js';
-import { listRaceWeeks } from '../running/raceReadiness.js';
+import { listRaceWeeks } from '../running/racePhases.js';
 import { SEC_PER_HOUR, SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
 
 const SHORT_RACE_STEP_SEC = 15;

@@ -1,7 +1,7 @@
 import { createCountStat } from '../numbers/numberText.js';
-import { listRunStats } from '../running/runStats.js';
-import { countSets } from '../training/lifting/liftVolume.js';
-import { estimateSessionMinutes } from '../training/sessionDuration.js';
+import { listRunLogStats, listRunStats } from '../running/runStats.js';
+import { estimateSessionMinutes } from '../sessions/sessionDuration.js';
+import { countSets } from '../sessions/sessions.js';
 import { listWorkoutStats } from '../workout/workoutSummary.js';
 
 function listPlannedLiftStats(session) {
@@ -14,8 +14,9 @@ function listPlannedLiftStats(session) {
 }
 
 /** Returns up to three `{ value, label }`: the result of a logged `session`, or its prescription. */
-export function listHeadlineStats({ session, setLogs, thresholdPaceSecPerKm, units }) {
+export function listHeadlineStats({ session, setLogs, runLog, thresholdPaceSecPerKm, units }) {
   const { distanceUnit, weightUnit } = units;
+  if (runLog) return listRunLogStats(runLog, units);
   if (session.kind === 'run') return listRunStats(session, { thresholdPaceSecPerKm, distanceUnit });
   return session.state === 'done'
     ? listWorkoutStats({ session, setLogs, weightUnit })

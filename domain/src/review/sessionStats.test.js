@@ -31,7 +31,8 @@ const CASES = [
   },
   {
     title: 'a logged run in miles',
-    session: buildRun({ state: 'done', actualKm: 8.04672, actualSec: 3000 }),
+    session: buildRun({ state: 'done' }),
+    runLog: { distanceKm: 8.04672, durationSec: 3000 },
     units: { distanceUnit: 'mi' },
     expected: ['5 mi', '50:00 time', '10:00 per mi'],
   },
@@ -42,9 +43,15 @@ const CASES = [
   },
 ];
 
-for (const { title, session, setLogs = [], units = METRIC_UNITS, expected } of CASES) {
+for (const { title, session, runLog, setLogs = [], units = METRIC_UNITS, expected } of CASES) {
   test(`lists the figures of ${title}`, () => {
-    const stats = listHeadlineStats({ session, setLogs, thresholdPaceSecPerKm: 318, units });
+    const stats = listHeadlineStats({
+      session,
+      setLogs,
+      runLog,
+      thresholdPaceSecPerKm: 318,
+      units,
+    });
 
     assert.deepEqual(
       stats.map(({ value, label }) => `${value} ${label}`),

@@ -3,48 +3,44 @@ import { DAYS_PER_WEEK, addDays, getWeekStart, listWeekDates } from '../dates/da
 import { listLoggedDays, summarizeNutritionDay } from '../nutrition/daySummary.js';
 import { listDayMeals } from '../nutrition/meals.js';
 import { calculateTargets } from '../nutrition/targets.js';
+import { scoreWeek } from '../planning/weekScore.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { findEffectiveRecord } from '../records/records.js';
-import { countSets } from '../training/lifting/liftVolume.js';
+import { listSessions } from '../sessions/sessionList.js';
+import { countSets } from '../sessions/sessions.js';
 
 const KCAL_PER_BODY_KG = 7700;
 
 // A plan's session belongs to its own week, also when it was done early or late.
 function listReviewedSessions(records, startDate) {
-  return Object.values(records.session).filter(
+  return listSessions(records).filter(
     ({ weekId, date }) => (weekId ?? getWeekStart(date)) === startDate,
   );
-}
-
-// A session marked done without a log counts as done as prescribed.
-function countDoneSets(session, setLogs) {
-  const loggedCount = setLogs.filter(({ sessionId }) => sessionId === session.id).length;
-  return loggedCount === 0 && session.state === 'done'
-    ? countSets(session.exerciseSlots)
-    : loggedCount;
-}
-
-function getDoneKm({ state, runTarget }) {
-  if (state !== 'done' || runTarget === null) return 0;
-  return runTarget.actualKm ?? runTarget.distanceKm;
 }
 
 export function measureTraining(records, startDate) {
   const sessions = listReviewedSessions(records, startDate);
   const planSessions = sessions.filter(({ weekId }) => weekId !== null);
-  const setLogs = Object.values(records.setLog);
+  const sessionIds = sessions.map(({ id }) => id);
+  const score = scoreWeek({
+    week: records.week[startDate] ?? { id: startDate },
+    sessions: Object.values(records.session),
+    runLogs: Object.values(records.runLog),
+  });
   return {
     hasSessions: sessions.length > 0,
     sessions: {
-      actual: planSessions.filter(({ state }) => state === 'done').length,
-      planned: planSessions.length,
+      actual: score.all.doneCount,
+      planned: score.all.dueCount,
     },
     sets: {
-      actual: sumBy(sessions, (session) => countDoneSets(session, setLogs)),
+      actual: Object.values(records.setLog).filter(({ sessionId }) =>
+        sessionIds.includes(sessionId),
+      ).length,
       planned: sumBy(planSessions, ({ exerciseSlots }) => countSets(exerciseSlots)),
     },
     distanceKm: {
-      actual: sumBy(sessions, getDoneKm),
+      actual: sumBy(sessionIds, (id) => records.runLog[id]?.distanceKm ?? 0),
       planned: sumBy(planSessions, ({ runTarget }) => runTarget?.distanceKm ?? 0),
     },
   };

@@ -1,9 +1,9 @@
 import { formatWeekRange } from '../dates/dateFormats.js';
 import { getWeekEnd } from '../dates/dates.js';
 import { formatCount, formatNumber, formatSignedNumber } from '../numbers/numberText.js';
+import { describeAdjustments } from '../planning/adjustmentText.js';
+import { MIN_SWAP_PAIN } from '../planning/pain.js';
 import { getAreaName } from '../profile/profileOptions.js';
-import { describeAdjustments } from '../training/plan/adjustmentText.js';
-import { MIN_SWAP_PAIN } from '../training/plan/checkIn.js';
 import { convertFromKg, convertFromKm } from '../units/units.js';
 
 const NO_VALUE = '–';

@@ -1,22 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createRunLog } from '../sessions/logs.js';
+import { getDefaultWorkoutType } from '../sessions/workoutTypes.js';
 import { calibrateThresholdPace } from './paceCalibration.js';
 import { createTimedRunTarget } from './runSteps.js';
 
 const THRESHOLD_PACE = 318;
 
 /** `paceRatio` is the logged pace divided by the planned average pace. */
-function buildLoggedRun({ focus, paceRatio, effort }) {
-  const target = createTimedRunTarget({
-    focus,
-    durationMin: 40,
-    thresholdPaceSecPerKm: THRESHOLD_PACE,
-  });
-  return {
-    focus,
-    effort,
-    runTarget: { ...target, actualKm: target.distanceKm, actualSec: 2400 * paceRatio },
-  };
+function buildLoggedRun({
+  focus,
+  workoutType = getDefaultWorkoutType(focus),
+  paceRatio,
+  ...fields
+}) {
+  const runner = { thresholdPaceSecPerKm: THRESHOLD_PACE };
+  const runTarget = createTimedRunTarget(workoutType, { durationMin: 40, runner });
+  const result = { distanceKm: runTarget.distanceKm, durationSec: 2400 * paceRatio };
+  return { runTarget, runLog: createRunLog({ focus, workoutType, ...result, ...fields }) };
 }
 
 for (const [description, run, expectedPace] of [
@@ -29,6 +30,8 @@ for (const [description, run, expectedPace] of [
   ['a slow easy run that felt hard', { focus: 'easy', paceRatio: 1.2, effort: 6 }, 327],
   ['a fast long run that felt easy', { focus: 'long', paceRatio: 0.85, effort: 4 }, 309],
   ['a fast long run that felt hard', { focus: 'long', paceRatio: 0.85, effort: 7 }, 318],
+  ['an assumed tempo run', { focus: 'tempo', paceRatio: 0.9, isAssumed: true }, 318],
+  ['a time trial 10% faster', { focus: 'interval', workoutType: 'timeTrial', paceRatio: 0.9 }, 287],
   ['fast intervals', { focus: 'interval', paceRatio: 0.85, effort: 8 }, 318],
 ]) {
   test(`sets the threshold to ${expectedPace} s/km after ${description}`, () => {
@@ -44,7 +47,13 @@ test('never slows the threshold beyond that of a 75-minute 5 km', () => {
 
 test('ignores a tempo run that was cut to half its distance', () => {
   const run = buildLoggedRun({ focus: 'tempo', paceRatio: 0.45, effort: 7 });
-  const runTarget = { ...run.runTarget, actualKm: run.runTarget.distanceKm / 2 };
+  const runLog = { ...run.runLog, distanceKm: run.runLog.distanceKm / 2 };
 
-  assert.equal(calibrateThresholdPace(THRESHOLD_PACE, [{ ...run, runTarget }]), THRESHOLD_PACE);
+  assert.equal(calibrateThresholdPace(THRESHOLD_PACE, [{ ...run, runLog }]), THRESHOLD_PACE);
+});
+
+test('moves the threshold by more than 3% after a 5K race in 23:00', () => {
+  const runLog = createRunLog({ focus: 'race', distanceKm: 5, durationSec: 1380 });
+
+  assert.equal(calibrateThresholdPace(THRESHOLD_PACE, [{ runLog }]), 292);
 });

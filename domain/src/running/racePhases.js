@@ -1,11 +1,11 @@
-import { DAYS_PER_WEEK, countDaysBetween, getWeekStart } from '../dates/dates.js';
+import { DAYS_PER_WEEK, addDays, countDaysBetween, getWeekStart } from '../dates/dates.js';
 
-// Counted back from race week. Every earlier week is base.
+// Counted back from race week, and for recovery forward from it. Every earlier week is base.
 const PHASE_WEEK_COUNTS = {
-  fiveK: { taper: 1, peak: 2, build: 4 },
-  tenK: { taper: 1, peak: 2, build: 5 },
-  halfMarathon: { taper: 1, peak: 3, build: 6 },
-  marathon: { taper: 2, peak: 4, build: 8 },
+  fiveK: { taper: 1, peak: 2, build: 4, recovery: 1 },
+  tenK: { taper: 1, peak: 2, build: 5, recovery: 1 },
+  halfMarathon: { taper: 1, peak: 3, build: 6, recovery: 2 },
+  marathon: { taper: 2, peak: 4, build: 8, recovery: 4 },
 };
 
 export const PHASE_LABELS = {
@@ -26,19 +26,23 @@ export function countWeeksToRace(raceGoal, date) {
 export function getRacePhase(raceGoal, date) {
   if (!raceGoal) return null;
   const weekCount = countWeeksToRace(raceGoal, date);
-  const { taper, peak, build } = PHASE_WEEK_COUNTS[raceGoal.distance];
-
-  if (weekCount < -1) return null;
-  if (weekCount === -1) return 'recovery';
+  const { taper, peak, build, recovery } = PHASE_WEEK_COUNTS[raceGoal.distance];
+  if (weekCount < -recovery) return null;
+  if (weekCount < 0) return 'recovery';
   if (weekCount === 0) return 'race';
   if (weekCount <= taper) return 'taper';
   if (weekCount <= taper + peak) return 'peak';
   return weekCount <= taper + peak + build ? 'build' : 'base';
 }
 
-/** Returns `settings` (a profile or plan inputs) without a `raceGoal` that is over on `date`. */
-export function omitPastRace(settings, date) {
-  return getRacePhase(settings.raceGoal, date) ? settings : { ...settings, raceGoal: null };
+/** Returns `{ startDate, phase }` for each week from `today` to the end of the race's recovery. */
+export function listRaceWeeks(raceGoal, today) {
+  const weekCount =
+    countWeeksToRace(raceGoal, today) + 1 + PHASE_WEEK_COUNTS[raceGoal.distance].recovery;
+  return Array.from({ length: Math.max(0, weekCount) }, (_, weekIndex) => {
+    const startDate = addDays(getWeekStart(today), weekIndex * DAYS_PER_WEEK);
+    return { startDate, phase: getRacePhase(raceGoal, startDate) };
+  });
 }
 
 export function isTapering(phase) {
@@ -46,10 +50,10 @@ export function isTapering(phase) {
 }
 
 export const PHASE_DESCRIPTIONS = {
-  base: 'Easy distance and steady tempo runs',
+  base: 'Easy distance, with hills and steady efforts',
   build: 'Longer runs, with tempo and intervals in turn',
-  peak: 'Your biggest runs, while leg work eases off',
+  peak: 'Your biggest runs, and practice at race pace',
   taper: 'About half the distance, at the same paces',
   race: 'Short, fresh sessions and no heavy legs',
-  recovery: 'Easy running and light lifting only',
+  recovery: 'A gradual return to your usual training',
 };

@@ -1,46 +1,81 @@
+import { array } from 'yup';
 import { roundToDecimals } from '../numbers/numbers.js';
-import { runResultSchema } from '../training/sessionSchemas.js';
-import { RUN_FOCUSES } from '../training/sessions.js';
-import { SEC_PER_MIN, formatPaceWithUnit } from '../units/durations.js';
+import {
+  logSchema,
+  runResultSchema,
+  runStepSchema,
+  workoutTypeSchema,
+} from '../sessions/sessionSchemas.js';
+import { RUN_FOCUSES } from '../sessions/sessionTypes.js';
+import { SEC_PER_HOUR, SEC_PER_MIN, formatPaceWithUnit } from '../units/durations.js';
 import { METRIC_UNITS, convertFromKm, convertToKm } from '../units/units.js';
-import { createEnumSchema, dateSchema } from '../validation/fieldSchemas.js';
+import {
+  createEnumSchema,
+  createNumberSchema,
+  createObjectSchema,
+  dateSchema,
+} from '../validation/fieldSchemas.js';
 import { calculateFiveKSeconds } from './raceResult.js';
-import { calculateActualPace } from './runResult.js';
 
 // By Riegel's formula, every world record from 1 km up equals a 5 km slower than this.
 const MIN_FIVE_K_SEC = 12 * SEC_PER_MIN;
 const MAX_PACE_SEC_PER_KM = 25 * SEC_PER_MIN;
 // A larger error in the prefilled distance could recalibrate the zones after a run done as planned.
 const MAX_ROUNDING_ERROR = 0.015;
+const MAX_RECORDED_STEP_COUNT = 120;
 
 const { actualKm: distanceSchema, actualSec: durationSchema } = runResultSchema.fields;
 
-function describePaceError({ actualKm, actualSec }) {
-  if (calculateFiveKSeconds({ distanceKm: actualKm, durationSec: actualSec }) < MIN_FIVE_K_SEC)
-    return 'faster than the world record';
-  return actualSec / actualKm > MAX_PACE_SEC_PER_KM ? 'slower than a stroll' : null;
+/** Returns seconds per km, or null unless `distanceKm` and `durationSec` are both positive numbers. */
+export function calculateRunPace({ distanceKm, durationSec }) {
+  return distanceKm > 0 && durationSec > 0 ? durationSec / distanceKm : null;
 }
 
-function validatePace(actualSec, { parent: { actualKm }, options, createError }) {
-  const isInRange =
-    distanceSchema.isValidSync(actualKm, { strict: true }) &&
-    durationSchema.isValidSync(actualSec, { strict: true });
-  const result = { actualKm, actualSec };
-  const paceError = isInRange && describePaceError(result);
-  if (!paceError) return true;
-
-  const { distanceUnit } = { ...METRIC_UNITS, ...options.context };
-  const pace = formatPaceWithUnit(calculateActualPace(result), distanceUnit);
-  return createError({ message: `${pace} is ${paceError}. Check the distance and time.` });
+function describePaceError(result) {
+  if (calculateFiveKSeconds(result) < MIN_FIVE_K_SEC) return 'faster than the world record';
+  return calculateRunPace(result) > MAX_PACE_SEC_PER_KM ? 'slower than a stroll' : null;
 }
 
-/** The result of a run and its day, as both the form and the `logRun` operation require them. */
-export const runLogSchema = runResultSchema.shape({
-  actualSec: durationSchema.test('pace', validatePace),
+/** Returns the schema of a duration that makes a possible pace with its sibling `distanceField`. */
+function createPacedDurationSchema(distanceField) {
+  return durationSchema.test('pace', (durationSec, { parent, options, createError }) => {
+    const result = { distanceKm: parent[distanceField], durationSec };
+    const isInRange =
+      distanceSchema.isValidSync(result.distanceKm, { strict: true }) &&
+      durationSchema.isValidSync(durationSec, { strict: true });
+    const paceError = isInRange && describePaceError(result);
+    if (!paceError) return true;
+
+    const { distanceUnit } = { ...METRIC_UNITS, ...options.context };
+    const pace = formatPaceWithUnit(calculateRunPace(result), distanceUnit);
+    return createError({ message: `${pace} is ${paceError}. Check the distance and time.` });
+  });
+}
+
+/** A typed result and its day, as both the form and the `logRun` operation require them. */
+export const runEntrySchema = runResultSchema.shape({
+  actualSec: createPacedDurationSchema('actualKm'),
   date: dateSchema,
 });
 
-export const runLogFormSchema = runLogSchema.shape({ focus: createEnumSchema(RUN_FOCUSES) });
+export const runLogFormSchema = runEntrySchema.shape({ focus: createEnumSchema(RUN_FOCUSES) });
+
+const recordedStepSchema = createObjectSchema({
+  kind: runStepSchema.fields.kind,
+  distanceKm: createNumberSchema({ min: 0, max: 250 }),
+  durationSec: createNumberSchema({ min: 0, max: 24 * SEC_PER_HOUR }),
+});
+
+/** `recording` holds what a device measured beyond distance and time. */
+export const runLogSchema = logSchema.shape({
+  focus: createEnumSchema(RUN_FOCUSES),
+  workoutType: workoutTypeSchema.optional(),
+  distanceKm: distanceSchema,
+  durationSec: createPacedDurationSchema('distanceKm'),
+  recording: createObjectSchema({
+    steps: array(recordedStepSchema).max(MAX_RECORDED_STEP_COUNT),
+  }).notRequired(),
+});
 
 /** Returns the target distance as the run's card shows it. A race keeps its measured distance. */
 function roundTargetKm({ focus, runTarget: { distanceKm } }, distanceUnit) {
@@ -50,12 +85,12 @@ function roundTargetKm({ focus, runTarget: { distanceKm } }, distanceUnit) {
   return isClose && focus !== 'race' ? roundedKm : distanceKm;
 }
 
-/** Prefills the form with the run's result, or else its target. No run is logged after `today`. */
-export function getRunLogDefaults(run, today, distanceUnit) {
-  const { date, focus, effort, runTarget } = run;
+/** Prefills the form with `runLog`, or else with the target of `session`. No run is logged after `today`. */
+export function getRunLogDefaults({ session, runLog }, { today, distanceUnit }) {
+  const { date, focus, effort } = runLog ?? session;
   return {
-    actualKm: runTarget.actualKm ?? roundTargetKm(run, distanceUnit),
-    actualSec: runTarget.actualSec ?? runTarget.durationMin * SEC_PER_MIN,
+    actualKm: runLog?.distanceKm ?? roundTargetKm(session, distanceUnit),
+    actualSec: runLog?.durationSec ?? session.runTarget.durationMin * SEC_PER_MIN,
     effort,
     date: date < today ? date : today,
     focus,

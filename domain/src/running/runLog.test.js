@@ -36,16 +36,17 @@ for (const [title, date, expectedDate] of [
 ]) {
   test(`dates ${title}`, () => {
     assert.equal(
-      getRunLogDefaults(buildDatedSession('easy', date), DATES.tuesday).date,
+      getRunLogDefaults({ session: buildDatedSession('easy', date) }, { today: DATES.tuesday })
+        .date,
       expectedDate,
     );
   });
 }
 
 test('prefills a correction with the logged result', () => {
-  const run = buildLoggedRun({ actualKm: 5, actualSec: 1700 });
+  const run = buildLoggedRun({ distanceKm: 5, durationSec: 1700 });
 
-  assert.deepEqual(getRunLogDefaults(run, DATES.tuesday), {
+  assert.deepEqual(getRunLogDefaults(run, { today: DATES.tuesday }), {
     actualKm: 5,
     actualSec: 1700,
     effort: 4,
@@ -60,8 +61,8 @@ for (const [focus, distanceKm, expectedKm] of [
   ['race', 21.0975, 21.0975],
 ]) {
   test(`prefills a ${focus} target of ${distanceKm} km as ${expectedKm} km`, () => {
-    const run = { focus, runTarget: { distanceKm, actualKm: null } };
+    const session = { focus, runTarget: { distanceKm } };
 
-    assert.equal(getRunLogDefaults(run, DATES.tuesday, 'km').actualKm, expectedKm);
+    assert.equal(getRunLogDefaults({ session }, { distanceUnit: 'km' }).actualKm, expectedKm);
   });
 }

@@ -1,7 +1,9 @@
-import { getSessionTitle } from '../training/sessionText.js';
+import { getSessionTitle } from '../sessions/sessionText.js';
+import { isRace } from '../sessions/sessionTypes.js';
 import { SEC_PER_MIN, formatDuration, formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
-import { calculatePlannedPace, listRunStats } from './runStats.js';
+import { calculateRunPace } from './runLog.js';
+import { calculatePlannedPace, listRunLogStats } from './runStats.js';
 
 const DISTANCE_TOLERANCE = 0.1;
 // Half the width of Zone 2, so an easy run anywhere in its zone is on target.
@@ -15,18 +17,9 @@ const VERDICTS = {
   shorter: { title: 'Shorter than planned', message: 'A short run beats a missed one.' },
 };
 
-export function hasRunResult(session) {
-  return session.kind === 'run' && session.runTarget.actualKm !== null;
-}
-
-/** Returns seconds per km, or null unless `actualKm` and `actualSec` are both positive numbers. */
-export function calculateActualPace({ actualKm, actualSec }) {
-  return actualKm > 0 && actualSec > 0 ? actualSec / actualKm : null;
-}
-
-function getVerdict(runTarget) {
-  const distanceChange = runTarget.actualKm / runTarget.distanceKm - 1;
-  const paceChange = calculateActualPace(runTarget) / calculatePlannedPace(runTarget) - 1;
+function getVerdict(runLog, runTarget) {
+  const distanceChange = runLog.distanceKm / runTarget.distanceKm - 1;
+  const paceChange = calculateRunPace(runLog) / calculatePlannedPace(runTarget) - 1;
   if (distanceChange < -DISTANCE_TOLERANCE) return 'shorter';
   if (distanceChange > DISTANCE_TOLERANCE) return 'longer';
   if (paceChange < -PACE_TOLERANCE) return 'faster';
@@ -37,12 +30,14 @@ function getVerdict(runTarget) {
  * Returns `{ verdict, title, message, measures }` for a logged run of the plan, and null for an
  * unplanned one. A measure's `ratio` is 1 on target, and higher for further, longer or faster.
  */
-export function compareRunResult({ weekId, runTarget }, { distanceUnit }) {
-  if (weekId === null) return null;
+export function compareRunResult({ session, runLog }, { distanceUnit }) {
+  if (!session?.weekId || !session.runTarget.distanceKm) return null;
 
-  const { actualKm, actualSec, distanceKm } = runTarget;
+  const { runTarget } = session;
+  const { distanceKm } = runTarget;
+  const { distanceKm: actualKm, durationSec: actualSec } = runLog;
   const plannedSec = runTarget.durationMin * SEC_PER_MIN;
-  const actualPace = calculateActualPace(runTarget);
+  const actualPace = calculateRunPace(runLog);
   const plannedPace = calculatePlannedPace(runTarget);
   const measures = [
     {
@@ -64,19 +59,19 @@ export function compareRunResult({ weekId, runTarget }, { distanceUnit }) {
       ratio: plannedPace / actualPace,
     },
   ];
-  const verdict = getVerdict(runTarget);
+  const verdict = getVerdict(runLog, runTarget);
   return { verdict, ...VERDICTS[verdict], measures };
 }
 
 /** Describes a logged run for the celebration and the share card. */
-export function createRunAchievement(session, units) {
-  const comparison = compareRunResult(session, units);
+export function createRunAchievement({ session, runLog }, units) {
+  const comparison = compareRunResult({ session, runLog }, units);
   return {
     kind: 'run',
-    title: session.focus === 'race' ? 'Race complete' : 'Run complete',
-    subtitle: getSessionTitle(session),
-    date: session.date,
-    stats: listRunStats(session, units),
+    title: isRace(runLog) ? 'Race complete' : 'Run complete',
+    subtitle: getSessionTitle(runLog),
+    date: runLog.date,
+    stats: listRunLogStats(runLog, units),
     highlights: comparison?.verdict === 'onTarget' ? [comparison.title] : [],
   };
 }

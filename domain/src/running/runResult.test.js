@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildLoggedRun } from '@kilomile/test/factories/calendar.js';
 import { METRIC_UNITS, convertToKm } from '../units/units.js';
-import { calculateActualPace, compareRunResult, createRunAchievement } from './runResult.js';
+import { calculateRunPace } from './runLog.js';
+import { compareRunResult, createRunAchievement } from './runResult.js';
 
-for (const [actualKm, actualSec, expectedVerdict] of [
+for (const [distanceKm, durationSec, expectedVerdict] of [
   [6, 2160, 'onTarget'],
   [6.3, 2200, 'onTarget'],
   [5, 1800, 'shorter'],
@@ -12,15 +13,15 @@ for (const [actualKm, actualSec, expectedVerdict] of [
   [6, 1980, 'faster'],
   [6, 2340, 'slower'],
 ]) {
-  test(`judges ${actualKm} km in ${actualSec} s as ${expectedVerdict} for 6 km in 36 min`, () => {
-    const { verdict } = compareRunResult(buildLoggedRun({ actualKm, actualSec }), METRIC_UNITS);
+  test(`judges ${distanceKm} km in ${durationSec} s as ${expectedVerdict} for 6 km in 36 min`, () => {
+    const { verdict } = compareRunResult(buildLoggedRun({ distanceKm, durationSec }), METRIC_UNITS);
 
     assert.equal(verdict, expectedVerdict);
   });
 }
 
 test('compares distance, time and pace with the target', () => {
-  const run = buildLoggedRun({ actualKm: 4.5, actualSec: 1350 });
+  const run = buildLoggedRun({ distanceKm: 4.5, durationSec: 1350 });
 
   assert.deepEqual(compareRunResult(run, METRIC_UNITS).measures, [
     { label: 'Distance', actual: '4.5 km', target: '6 km', ratio: 0.75 },
@@ -33,14 +34,14 @@ test('has no comparison for an unplanned run', () => {
   assert.equal(compareRunResult(buildLoggedRun({ weekId: null }), METRIC_UNITS), null);
 });
 
-for (const actualKm of [null, NaN, 0]) {
-  test(`has no pace for a distance of ${actualKm}`, () => {
-    assert.equal(calculateActualPace({ actualKm, actualSec: 1500 }), null);
+for (const distanceKm of [null, NaN, 0]) {
+  test(`has no pace for a distance of ${distanceKm}`, () => {
+    assert.equal(calculateRunPace({ distanceKm, durationSec: 1500 }), null);
   });
 }
 
 test('describes an achievement in the athlete’s unit', () => {
-  const run = buildLoggedRun({ actualKm: convertToKm(5, 'mi'), actualSec: 3000 });
+  const run = buildLoggedRun({ distanceKm: convertToKm(5, 'mi'), durationSec: 3000 });
 
   assert.deepEqual(createRunAchievement(run, { distanceUnit: 'mi' }).stats, [
     { value: '5', label: 'mi' },

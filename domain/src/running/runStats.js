@@ -1,7 +1,7 @@
 import { createCountStat, formatNumber } from '../numbers/numberText.js';
 import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
 import { convertFromKm } from '../units/units.js';
-import { getTypicalPace } from './zones.js';
+import { getStepPace } from './runSteps.js';
 
 export function calculatePlannedPace({ durationMin, distanceKm }) {
   return (durationMin * SEC_PER_MIN) / distanceKm;
@@ -19,10 +19,10 @@ function listTimedStats({ distanceKm, durationSec, timeLabel, distanceUnit }) {
 function createTargetPaceStat(runTarget, { thresholdPaceSecPerKm, distanceUnit }) {
   const { steps, zone } = runTarget;
   const label = `per ${distanceUnit}`;
-  if (!steps.some(({ kind }) => kind === 'work'))
-    return { value: formatPace(calculatePlannedPace(runTarget), distanceUnit), label };
+  const workStep = steps.findLast((step) => step.kind === 'work' && step.zone === zone);
+  if (!workStep) return { value: formatPace(calculatePlannedPace(runTarget), distanceUnit), label };
 
-  const zonePace = getTypicalPace(thresholdPaceSecPerKm, zone);
+  const zonePace = getStepPace(thresholdPaceSecPerKm, workStep);
   return { value: formatPace(zonePace, distanceUnit), label: `${label}, Z${zone}` };
 }
 
@@ -35,17 +35,14 @@ function listTargetStats(runTarget, { thresholdPaceSecPerKm, distanceUnit }) {
   ];
 }
 
-/** Returns three `{ value, label }`: the result of a logged run, or else its target. */
+/** Returns three `{ value, label }`. */
+export function listRunLogStats({ distanceKm, durationSec }, { distanceUnit }) {
+  return listTimedStats({ distanceKm, durationSec, timeLabel: 'time', distanceUnit });
+}
+
+/** Returns three `{ value, label }` for the target of a run. */
 export function listRunStats({ focus, runTarget }, { thresholdPaceSecPerKm, distanceUnit }) {
-  const { actualKm, actualSec, distanceKm, durationMin } = runTarget;
-  if (actualKm !== null) {
-    return listTimedStats({
-      distanceKm: actualKm,
-      durationSec: actualSec,
-      timeLabel: 'time',
-      distanceUnit,
-    });
-  }
+  const { distanceKm, durationMin } = runTarget;
   if (focus === 'race') {
     const durationSec = durationMin * SEC_PER_MIN;
     return listTimedStats({ distanceKm, durationSec, timeLabel: 'estimated', distanceUnit });

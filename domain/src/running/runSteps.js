@@ -1,128 +1,94 @@
 import { findMinBy, sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
+import { isQualityRun } from '../sessions/sessionTypes.js';
+import { WORKOUT_TYPES, isRunning } from '../sessions/workoutTypes.js';
 import { SEC_PER_MIN } from '../units/durations.js';
+import { createRunWalkSteps } from './runWalk.js';
+import { RUN_WORKOUTS, createStep } from './runWorkouts.js';
 import { getTypicalPace } from './zones.js';
 
+// A runner is `{ thresholdPaceSecPerKm, runWalkStage, workoutLevels, race }`. Only the pace is required.
+
 export const MIN_RUN_MIN = 10;
-export const MIN_QUALITY_RUN_MIN = 16;
-
-export const RUN_WALK_STAGES = [
-  { runMin: 1, walkMin: 2 },
-  { runMin: 1.5, walkMin: 1.5 },
-  { runMin: 2, walkMin: 1.5 },
-  { runMin: 3, walkMin: 1.5 },
-  { runMin: 4, walkMin: 1.5 },
-  { runMin: 5, walkMin: 1 },
-  { runMin: 8, walkMin: 1 },
-  { runMin: 12, walkMin: 1 },
-  { runMin: 16, walkMin: 1 },
-];
-
-const ZONES_BY_FOCUS = { easy: 2, long: 2, tempo: 4, interval: 5 };
 const BRISK_WALK_SEC_PER_KM = 630;
-const TEMPO = { workFraction: 0.45, maxWorkMin: 36, maxBlockMin: 12, jogMin: 2 };
-const INTERVALS = { repeatFraction: 0.6, minCount: 3, maxCount: 7 };
-
-function createStep(kind, zone, durationMin) {
-  return { kind, zone, durationSec: durationMin * SEC_PER_MIN };
-}
+const WARM_UP_SHARE = 0.6;
+const MAX_COOL_DOWN_MIN = 10;
+const SHORT_COOL_DOWN_MIN = 3;
+// The main steps keep this much time, however little hard running the week has room for.
+const MIN_HARD_MIN = 8;
 
 /** A null `zone` is walking. */
-export function getStepPace(thresholdPaceSecPerKm, zone) {
-  if (zone !== null) return getTypicalPace(thresholdPaceSecPerKm, zone);
+export function getStepPace(thresholdPaceSecPerKm, { zone, paceSecPerKm }) {
+  if (zone !== null) return paceSecPerKm ?? getTypicalPace(thresholdPaceSecPerKm, zone);
   return Math.max(BRISK_WALK_SEC_PER_KM, getTypicalPace(thresholdPaceSecPerKm, 1));
 }
 
-// The warm-up and cool-down share the minutes that the repeats leave.
-function createRepeatSteps(durationMin, { count, workMin, jogMin, zone }) {
-  const repeats = Array.from({ length: count }, () => [
-    createStep('jog', 1, jogMin),
-    createStep('work', zone, workMin),
-  ]);
-  const easyMin = durationMin - count * workMin - (count - 1) * jogMin;
-  const warmUpMin = Math.ceil(easyMin * 0.55);
+export function sumStepsKm(steps, thresholdPaceSecPerKm) {
+  return sumBy(steps, (step) => step.durationSec / getStepPace(thresholdPaceSecPerKm, step));
+}
+
+export function sumStepsSec(steps) {
+  return sumBy(steps, (step) => step.durationSec);
+}
+
+function createMainSteps(workoutType, { maxMin, maxHardMin, runner }) {
+  const level = runner.workoutLevels?.[workoutType] ?? 0;
+  const steps = RUN_WORKOUTS[workoutType].createSteps({ ...runner, level, maxMin });
+  const hardMin = sumStepsSec(steps.filter(({ kind }) => kind === 'work')) / SEC_PER_MIN;
+  if (hardMin <= maxHardMin || maxMin <= MIN_HARD_MIN) return steps;
+  return createMainSteps(workoutType, { maxMin: maxMin - 1, maxHardMin, runner });
+}
+
+// The easy running before and after shares the time that the main steps leave.
+function createWorkoutSteps(workoutType, { durationMin, maxHardMin = Infinity, runner }) {
+  const maxMin = Math.floor(durationMin * RUN_WORKOUTS[workoutType].share);
+  const mainSteps = createMainSteps(workoutType, { maxMin, maxHardMin, runner });
+  const easyMin = durationMin - Math.round(sumStepsSec(mainSteps) / SEC_PER_MIN);
+
+  const isQuality = isQualityRun(WORKOUT_TYPES[workoutType]);
+  const maxCoolDownMin = isQuality ? MAX_COOL_DOWN_MIN : SHORT_COOL_DOWN_MIN;
+  const coolDownMin = clampNumber(Math.floor(easyMin * (1 - WARM_UP_SHARE)), 1, maxCoolDownMin);
   return [
-    createStep('warmUp', 2, warmUpMin),
-    ...repeats.flat().slice(1),
-    createStep('coolDown', 1, easyMin - warmUpMin),
+    createStep(isQuality ? 'warmUp' : 'run', 2, easyMin - coolDownMin),
+    ...mainSteps,
+    createStep('coolDown', 1, coolDownMin),
   ];
 }
 
-function createTempoSteps(durationMin) {
-  const totalWorkMin = Math.min(durationMin * TEMPO.workFraction, TEMPO.maxWorkMin);
-  const count = Math.ceil(totalWorkMin / TEMPO.maxBlockMin);
-  return createRepeatSteps(durationMin, {
-    count,
-    workMin: Math.floor(totalWorkMin / count),
-    jogMin: TEMPO.jogMin,
-    zone: 4,
-  });
+function createSteps(workoutType, options) {
+  const { durationMin, runner } = options;
+  if (workoutType in RUN_WORKOUTS) return createWorkoutSteps(workoutType, options);
+  if (workoutType === 'runWalk') return createRunWalkSteps(durationMin, runner.runWalkStage);
+  if (!isRunning({ workoutType })) return [createStep('run', null, durationMin)];
+  return [createStep('run', workoutType === 'recovery' ? 1 : 2, durationMin)];
 }
 
-function getIntervalLengths(durationMin) {
-  if (durationMin < 28) return { workMin: 1, jogMin: 1 };
-  return durationMin < 42 ? { workMin: 2, jogMin: 2 } : { workMin: 3, jogMin: 2 };
+function getMainZone(workoutType, steps) {
+  if (!isQualityRun(WORKOUT_TYPES[workoutType]))
+    return steps.find(({ kind }) => kind === 'run').zone ?? 1;
+  return steps.findLast(({ kind }) => kind === 'work').zone;
 }
 
-function createIntervalSteps(durationMin) {
-  const { workMin, jogMin } = getIntervalLengths(durationMin);
-  const fittingCount = Math.floor((durationMin * INTERVALS.repeatFraction) / (workMin + jogMin));
-  const count = clampNumber(fittingCount, INTERVALS.minCount, INTERVALS.maxCount);
-  return createRepeatSteps(durationMin, { count, workMin, jogMin, zone: 5 });
-}
-
-function createRunWalkSteps(durationMin, { runMin, walkMin }) {
-  const warmUpMin = durationMin < 14 ? 3 : 5;
-  const steps = [createStep('warmUp', null, warmUpMin)];
-  let remainingMin = durationMin - warmUpMin;
-  // The last run is shortened to fit, as long as it lasts three minutes or a whole repeat.
-  while (remainingMin - walkMin >= Math.min(runMin, 3)) {
-    const repeatRunMin = Math.min(runMin, remainingMin - walkMin);
-    steps.push(createStep('run', 2, repeatRunMin), createStep('walk', null, walkMin));
-    remainingMin -= repeatRunMin + walkMin;
-  }
-  return [...steps.slice(0, -1), createStep('coolDown', null, walkMin + remainingMin)];
-}
-
-function createSteps({ focus, durationMin, runWalkStage }) {
-  if (runWalkStage !== null) return createRunWalkSteps(durationMin, RUN_WALK_STAGES[runWalkStage]);
-  if (focus === 'tempo') return createTempoSteps(durationMin);
-  if (focus === 'interval') return createIntervalSteps(durationMin);
-  return [createStep('run', 2, durationMin)];
-}
-
-/** A tempo or interval run needs a whole `durationMin` of at least MIN_RUN_MIN. */
-export function createTimedRunTarget({
-  focus,
-  durationMin,
-  thresholdPaceSecPerKm,
-  runWalkStage = null,
-}) {
-  const steps = createSteps({ focus, durationMin, runWalkStage });
-  const distanceKm = sumBy(
-    steps,
-    (step) => step.durationSec / getStepPace(thresholdPaceSecPerKm, step.zone),
-  );
-  return {
-    zone: ZONES_BY_FOCUS[focus],
-    distanceKm,
-    durationMin,
-    steps,
-    actualKm: null,
-    actualSec: null,
-  };
+/** `durationMin` is whole and at least MIN_RUN_MIN. `maxHardMin` limits the time of the work steps. */
+export function createTimedRunTarget(workoutType, { durationMin, maxHardMin, runner }) {
+  const steps = createSteps(workoutType, { durationMin, maxHardMin, runner });
+  const distanceKm = workoutType === 'ride' ? 0 : sumStepsKm(steps, runner.thresholdPaceSecPerKm);
+  return { zone: getMainZone(workoutType, steps), distanceKm, durationMin, steps };
 }
 
 /** Returns the run of at most `maxMinutes` whose steps come closest to `distanceKm`. */
-export function createRunTarget({ distanceKm, maxMinutes, ...runOptions }) {
+export function createRunTarget(workoutType, { distanceKm, maxMinutes, ...options }) {
   const createTarget = (minutes) =>
-    createTimedRunTarget({
-      ...runOptions,
+    createTimedRunTarget(workoutType, {
+      ...options,
       durationMin: clampNumber(minutes, MIN_RUN_MIN, maxMinutes),
     });
-  // The average pace varies a little with the duration, so the estimate's neighbours are tried too.
-  const estimatedMin = Math.round((maxMinutes * distanceKm) / createTarget(maxMinutes).distanceKm);
-  const targets = [-2, -1, 0, 1, 2].map((offset) => createTarget(estimatedMin + offset));
+  const estimateMinutes = (target) =>
+    Math.round((target.durationMin * distanceKm) / target.distanceKm);
+
+  // The average pace varies a little with the duration, so the first estimate is refined.
+  const minutes = estimateMinutes(createTarget(estimateMinutes(createTarget(maxMinutes))));
+  const targets = [minutes - 1, minutes, minutes + 1].map(createTarget);
   return {
     ...findMinBy(targets, (target) => Math.abs(target.distanceKm - distanceKm)),
     distanceKm,

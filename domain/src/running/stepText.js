@@ -1,33 +1,63 @@
 import { groupBy } from '../collections/collections.js';
 import { formatNumber } from '../numbers/numberText.js';
 import { RACE_DISTANCES } from '../profile/profileOptions.js';
-import { SEC_PER_MIN } from '../units/durations.js';
-import { estimateFinishRange } from './raceDemands.js';
+import { formatRepeats, formatStepDuration } from '../sessions/sessionText.js';
+import { findNearestRaceDistance } from './raceDemands.js';
+import { calculatePlannedPace } from './runStats.js';
 import { ZONE_DESCRIPTIONS, formatZoneRange } from './zoneText.js';
 import { listZones } from './zones.js';
 
 const WALKING_EFFORT = 'Brisk walk';
+const RACE_PACE_MARGIN = 0.015;
+// Zones 1 and 5 are open-ended. These fractions of threshold speed close them for a step's target.
+const SLOWEST_SPEED = 0.7;
+const FASTEST_SPEED = 1.1;
 
 /** Distinguishes the running that a session is for from its warm-up, breaks and cool-down. */
 export function isMainStep({ kind }) {
   return kind === 'run' || kind === 'work';
 }
 
-function formatStepDuration(durationSec) {
-  const isShortFraction = durationSec < 2 * SEC_PER_MIN && durationSec !== SEC_PER_MIN;
-  return isShortFraction ? `${durationSec} s` : `${formatNumber(durationSec / SEC_PER_MIN, 1)} min`;
+/** Returns `{ minSec, maxSec }` per km, or null for walking and for work that goes by effort. */
+export function getStepPaceRange(
+  { kind, zone, paceSecPerKm },
+  { workoutType, thresholdPaceSecPerKm },
+) {
+  if (zone === null || (workoutType === 'hills' && kind === 'work')) return null;
+  if (paceSecPerKm)
+    return {
+      minSec: paceSecPerKm * (1 - RACE_PACE_MARGIN),
+      maxSec: paceSecPerKm * (1 + RACE_PACE_MARGIN),
+    };
+
+  const { minSec, maxSec } = listZones(thresholdPaceSecPerKm)[zone - 1];
+  return {
+    minSec: minSec ?? thresholdPaceSecPerKm / FASTEST_SPEED,
+    maxSec: maxSec ?? thresholdPaceSecPerKm / SLOWEST_SPEED,
+  };
 }
 
-// Formats as "40 min", "5 × 3 min", or "2 × 8 min + 4 min" when the last repeat is shorter.
-function formatRepeats(steps) {
-  return [...groupBy(steps, (step) => formatStepDuration(step.durationSec))]
-    .map(([duration, repeats]) =>
-      repeats.length > 1 ? `${repeats.length} × ${duration}` : duration,
-    )
-    .join(' + ');
+function describeMainSteps(steps, { workoutType, effort }) {
+  const { kind, zone, durationSec, paceSecPerKm } = steps[0];
+  const repeats = formatRepeats(steps);
+  if (workoutType === 'walk')
+    return { title: `${repeats} walk`, detail: 'Brisk, but easy enough to talk' };
+  if (workoutType === 'ride')
+    return { title: `${repeats} ride`, detail: ZONE_DESCRIPTIONS[2].effort };
+  if (kind === 'work' && workoutType === 'hills')
+    return { title: `${repeats} uphill`, detail: 'Strong and tall, by effort' };
+  if (kind === 'work' && workoutType === 'strides')
+    return { title: `${repeats} strides`, detail: 'Quick and relaxed, not a sprint' };
+  if (paceSecPerKm && workoutType === 'timeTrial')
+    return {
+      title: `${formatNumber(durationSec / paceSecPerKm)}K time trial`,
+      detail: 'Your best even effort',
+    };
+  if (paceSecPerKm) return { title: `${repeats} at race pace`, detail: effort };
+  return { title: `${repeats} ${ZONE_DESCRIPTIONS[zone ?? 1].name.toLowerCase()}`, detail: effort };
 }
 
-function describeStepGroup(steps) {
+function describeStepGroup(steps, workoutType) {
   const { kind, zone, durationSec } = steps[0];
   const duration = formatStepDuration(durationSec);
   const effort = zone === null ? WALKING_EFFORT : ZONE_DESCRIPTIONS[zone].effort;
@@ -37,32 +67,33 @@ function describeStepGroup(steps) {
   if (kind === 'coolDown') return { title: 'Cool down', detail: timedEffort };
   if (kind === 'jog') return { title: `${duration} jog between`, detail: effort };
   if (kind === 'walk') return { title: `${duration} walk between`, detail: 'Get your breath back' };
-  const zoneName = ZONE_DESCRIPTIONS[zone].name.toLowerCase();
-  return { title: `${formatRepeats(steps)} ${zoneName}`, detail: effort };
+  return describeMainSteps(steps, { workoutType, effort });
 }
 
-// A race is paced by its predicted finish, which can lie outside the zone of its step.
-function describeRace({ distanceKm, zone }, { thresholdPaceSecPerKm, distanceUnit }) {
-  const distance = Object.keys(RACE_DISTANCES).find(
-    (key) => RACE_DISTANCES[key].distanceKm === distanceKm,
-  );
-  const { fastestSec, slowestSec } = estimateFinishRange(distance, thresholdPaceSecPerKm);
-  const paces = { minSec: fastestSec / distanceKm, maxSec: slowestSec / distanceKm };
+function describeRace(runTarget, distanceUnit) {
+  const { distanceKm, zone, steps } = runTarget;
+  const paceSecPerKm = steps[0].paceSecPerKm ?? calculatePlannedPace(runTarget);
   return {
-    title: `${RACE_DISTANCES[distance].label} pace`,
+    title: `${RACE_DISTANCES[findNearestRaceDistance(distanceKm)].label} pace`,
     detail: `${ZONE_DESCRIPTIONS[zone].effort}. Start at the slower end.`,
-    paceRange: formatZoneRange(paces, distanceUnit),
+    paceRange: formatZoneRange(getStepPaceRange({ zone, paceSecPerKm }, {}), distanceUnit),
   };
 }
 
-/** Returns `{ title, detail, paceRange }` for each kind of step. Walking has a null `paceRange`. */
-export function describeRunSteps({ focus, runTarget }, { thresholdPaceSecPerKm, distanceUnit }) {
-  if (focus === 'race') return [describeRace(runTarget, { thresholdPaceSecPerKm, distanceUnit })];
+/** Returns `{ title, detail, paceRange }` for each kind of step. `paceRange` can be null. */
+export function describeRunSteps(
+  { focus, workoutType, runTarget },
+  { thresholdPaceSecPerKm, distanceUnit },
+) {
+  if (focus === 'race') return [describeRace(runTarget, distanceUnit)];
 
-  const zones = listZones(thresholdPaceSecPerKm);
-  return [...groupBy(runTarget.steps, (step) => step.kind).values()].map((steps) => {
-    const { zone } = steps[0];
-    const paceRange = zone === null ? null : formatZoneRange(zones[zone - 1], distanceUnit);
-    return { ...describeStepGroup(steps), paceRange };
-  });
+  return [...groupBy(runTarget.steps, ({ kind, zone }) => `${kind} ${zone}`).values()].map(
+    (steps) => {
+      const range = getStepPaceRange(steps[0], { workoutType, thresholdPaceSecPerKm });
+      return {
+        ...describeStepGroup(steps, workoutType),
+        paceRange: range && formatZoneRange(range, distanceUnit),
+      };
+    },
+  );
 }

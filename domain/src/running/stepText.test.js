@@ -5,7 +5,7 @@ import {
   THRESHOLD_PACE_SEC_PER_KM,
   buildDatedSession,
 } from '@kilomile/test/factories/calendar.js';
-import { createRaceTarget } from './raceDemands.js';
+import { createRaceTarget, planRace } from './raceDemands.js';
 import { describeRunSteps } from './stepText.js';
 
 const SETTINGS = { thresholdPaceSecPerKm: THRESHOLD_PACE_SEC_PER_KM, distanceUnit: 'km' };
@@ -14,10 +14,10 @@ test('gives each step of an interval run its effort and pace range', () => {
   const run = buildDatedSession('interval', DATES.monday, { durationMin: 43 });
 
   assert.deepEqual(describeRunSteps(run, SETTINGS), [
-    { title: 'Warm up', detail: '11 min, easy enough to talk', paceRange: '6:01–6:48' },
-    { title: '5 × 3 min fast', detail: 'Hard, a word at a time', paceRange: 'under 5:12' },
-    { title: '2 min jog between', detail: 'Very light, barely working', paceRange: 'over 6:48' },
-    { title: 'Cool down', detail: '9 min, very light, barely working', paceRange: 'over 6:48' },
+    { title: 'Warm up', detail: '15 min, easy enough to talk', paceRange: '6:01–6:48' },
+    { title: '4 × 3 min fast', detail: 'Hard, a word at a time', paceRange: '4:49–5:12' },
+    { title: '2 min jog between', detail: 'Very light, barely working', paceRange: '6:48–7:34' },
+    { title: 'Cool down', detail: '10 min, very light, barely working', paceRange: '6:48–7:34' },
   ]);
 });
 
@@ -32,15 +32,18 @@ test('gives a walking step no pace range', () => {
 });
 
 test('lists the shorter last repeat of a run/walk', () => {
-  const run = buildDatedSession('easy', DATES.monday, { durationMin: 28, runWalkStage: 6 });
+  const run = buildDatedSession('easy', DATES.monday, { durationMin: 31, runWalkStage: 4 });
 
   assert.equal(describeRunSteps(run, SETTINGS)[1].title, '2 × 8 min + 4 min easy');
 });
 
 test('paces a race by its predicted finish', () => {
-  const race = { focus: 'race', runTarget: createRaceTarget('fiveK', THRESHOLD_PACE_SEC_PER_KM) };
+  const race = {
+    focus: 'race',
+    runTarget: createRaceTarget(planRace({ distance: 'fiveK' }, THRESHOLD_PACE_SEC_PER_KM)),
+  };
 
-  assert.equal(describeRunSteps(race, SETTINGS)[0].paceRange, '4:54–5:09');
+  assert.equal(describeRunSteps(race, SETTINGS)[0].paceRange, '4:57–5:06');
 });
 
 test('writes a minute and a half as 90 s', () => {

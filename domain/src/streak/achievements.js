@@ -8,8 +8,8 @@ import {
   listEatenMeals,
   sumEatenNutrients,
 } from '../nutrition/meals.js';
-import { getSessionTitle } from '../training/sessionText.js';
-import { isSessionOpen, sortSessions } from '../training/sessions.js';
+import { getSessionTitle } from '../sessions/sessionText.js';
+import { isSessionOpen, sortSessions } from '../sessions/sessions.js';
 import { listStreakMonths } from './streakCalendar.js';
 
 // An achievement is the content of a celebration or a share card:

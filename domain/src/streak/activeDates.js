@@ -1,17 +1,18 @@
 import { countDaysBetween, listDates } from '../dates/dates.js';
 import { isDayOfMealsComplete, listDayMeals } from '../nutrition/meals.js';
+import { isSessionCompleted } from '../sessions/sessions.js';
 
-export const ACTIVITY_RECORD_TYPES = ['session', 'meal', 'recoveryCheck'];
+const LOG_TYPES = ['runLog', 'activityLog', 'recoveryCheck'];
 
-/** A day counts with a finished session, a recovery check, or all of its meals checked. */
+export const ACTIVITY_RECORD_TYPES = [...LOG_TYPES, 'session', 'meal'];
+
+/** A day counts with a logged set, run or activity, a done session, a recovery check, or all of its meals checked. */
 export function listActiveDates(records, { fromDate, toDate }) {
-  const doneSessions = Object.values(records.session).filter(({ state }) => state === 'done');
-  const sessionDates = new Set(doneSessions.map((session) => session.date));
+  const doneSessions = Object.values(records.session).filter(isSessionCompleted);
+  const logs = LOG_TYPES.flatMap((type) => Object.values(records[type]));
+  const loggedDates = new Set([...doneSessions, ...logs].map(({ date }) => date));
 
   return listDates(fromDate, countDaysBetween(fromDate, toDate) + 1).filter(
-    (date) =>
-      sessionDates.has(date) ||
-      date in records.recoveryCheck ||
-      isDayOfMealsComplete(listDayMeals(records.meal, date)),
+    (date) => loggedDates.has(date) || isDayOfMealsComplete(listDayMeals(records.meal, date)),
   );
 }

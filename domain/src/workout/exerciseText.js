@@ -1,6 +1,6 @@
 import { MUSCLE_LABELS } from '../catalog/exercises/index.js';
+import { listConflictingAreas } from '../lifting/exerciseSelection.js';
 import { EQUIPMENT_LABELS, getAreaName } from '../profile/profileOptions.js';
-import { listConflictingAreas } from '../training/lifting/exerciseSelection.js';
 
 const PER_SIDE_HINTS = {
   rep: 'Reps are per side.',

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections/collections.js';
-import { ADDED_SLOT } from '../training/lifting/addedExercises.js';
-import { MAX_SLOT_COUNT } from '../training/sessions.js';
+import { ADDED_SLOT } from '../lifting/addedExercises.js';
+import { MAX_SLOT_COUNT } from '../sessions/sessions.js';
 
 /** Returns `session` with a slot for any of its `setLogs` whose exercise another phone removed. */
 export function restoreLoggedSlots(session, setLogs) {

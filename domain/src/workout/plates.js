@@ -1,4 +1,4 @@
-import { BAR_WEIGHTS } from '../training/lifting/loads.js';
+import { BAR_WEIGHTS } from '../lifting/loads.js';
 import { convertFromKg } from '../units/units.js';
 
 // The sizes that nearly every gym has, heaviest first.

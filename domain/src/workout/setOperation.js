@@ -1,4 +1,4 @@
-import { isSessionStarted } from '../training/sessions.js';
+import { isSessionStarted } from '../sessions/sessions.js';
 
 /**
  * Returns the `{ op, payload }` that stores `setLog`. Only a workout's first set carries `session`:

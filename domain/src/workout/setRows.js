@@ -1,7 +1,6 @@
 import { ValidationError } from 'yup';
-import { findExercise } from '../catalog/exercises/index.js';
-import { isLoadedExercise } from '../training/lifting/loads.js';
-import { loadKgSchema, repsSchema } from '../training/sessionSchemas.js';
+import { getExercise, isLoadedExercise } from '../sessions/exercises.js';
+import { loadKgSchema, repsSchema } from '../sessions/sessionSchemas.js';
 import { createObjectSchema } from '../validation/fieldSchemas.js';
 import { getSetTrend } from './setTrends.js';
 import { getSlotCompletion, listSlotLogs } from './workoutProgress.js';
@@ -28,7 +27,7 @@ function findSetError(values, { exercise, weightUnit }) {
  * edited has the prescribed reps, and the load of the set before it.
  */
 export function listSetRows({ slot, setLogs, previousSets, edits, weightUnit }) {
-  const exercise = findExercise(slot.exerciseId);
+  const exercise = getExercise(slot.exerciseId);
   const slotLogs = listSlotLogs(slot, setLogs);
   const { setCount } = getSlotCompletion(slot, setLogs);
   const rows = [];

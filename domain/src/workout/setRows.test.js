@@ -62,9 +62,9 @@ for (const [description, edit, field, message] of [
   ['an empty load', { loadKg: null }, 'loadKg', 'Enter the load as a number.'],
   ['a load that is not a number', { loadKg: NaN }, 'loadKg', 'Enter the load as a number.'],
   ['a load above the range', { loadKg: 601 }, 'loadKg', 'The load can be 0 kg to 600 kg.'],
-  ['empty reps', { reps: null }, 'reps', 'Enter a whole number from 1 to 999.'],
-  ['zero reps', { reps: 0 }, 'reps', 'Enter a whole number from 1 to 999.'],
-  ['fractional reps', { reps: 7.5 }, 'reps', 'Enter a whole number from 1 to 999.'],
+  ['empty reps', { reps: null }, 'reps', 'Enter a whole number from 1 to 9,999.'],
+  ['zero reps', { reps: 0 }, 'reps', 'Enter a whole number from 1 to 9,999.'],
+  ['fractional reps', { reps: 7.5 }, 'reps', 'Enter a whole number from 1 to 9,999.'],
 ]) {
   test(`rejects ${description}`, () => {
     assert.deepEqual(buildRows({ edits: { 0: edit } })[0].error, { field, message });

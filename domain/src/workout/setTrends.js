@@ -1,5 +1,5 @@
 import { findMaxBy } from '../collections/collections.js';
-import { LOAD_TOLERANCE_KG } from '../training/lifting/loads.js';
+import { LOAD_TOLERANCE_KG } from '../lifting/loads.js';
 import { formatSetLoad, formatSetReps } from './setText.js';
 
 const TRENDS_BY_SIGN = { 1: 'up', 0: 'same', '-1': 'down' };

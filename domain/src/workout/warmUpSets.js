@@ -1,5 +1,5 @@
-import { findExercise } from '../catalog/exercises/index.js';
-import { isLoadedExercise, roundLoadKg } from '../training/lifting/loads.js';
+import { getBarWeightKg, roundLoadKg } from '../lifting/loads.js';
+import { getExercise, isLoadedExercise } from '../sessions/exercises.js';
 
 // A `loadFraction` of 0 rounds up to the empty bar.
 const BARBELL_STEPS = [
@@ -13,14 +13,15 @@ const OTHER_STEPS = [
 ];
 
 /** Returns the `{ loadKg, reps }` that lead up to `workingLoadKg`, for a compound main lift. */
-export function listWarmUpSets({ slot, workingLoadKg, weightUnit }) {
-  const exercise = findExercise(slot.exerciseId);
+export function listWarmUpSets({ slot, workingLoadKg, profile }) {
+  const exercise = getExercise(slot.exerciseId);
   if (slot.role !== 'main' || !exercise.isCompound || !isLoadedExercise(exercise)) return [];
 
   const { loadType } = exercise;
   const steps = loadType === 'barbell' ? BARBELL_STEPS : OTHER_STEPS;
+  const minLoadKg = loadType === 'barbell' ? getBarWeightKg(profile) : 0;
   const sets = steps.map(({ loadFraction, reps }) => ({
-    loadKg: roundLoadKg(workingLoadKg * loadFraction, { loadType, weightUnit }),
+    loadKg: roundLoadKg(Math.max(workingLoadKg * loadFraction, minLoadKg), { loadType, profile }),
     reps,
   }));
   return sets.filter(

@@ -7,7 +7,11 @@ import { formatShortSet } from './setText.js';
 import { listWarmUpSets } from './warmUpSets.js';
 
 function listWarmUpTexts({ slot = buildSlot(), load, weightUnit = 'kg' }) {
-  const sets = listWarmUpSets({ slot, workingLoadKg: convertToKg(load, weightUnit), weightUnit });
+  const sets = listWarmUpSets({
+    slot,
+    workingLoadKg: convertToKg(load, weightUnit),
+    profile: { weightUnit },
+  });
   return sets.map((set) =>
     formatShortSet(set, { exercise: findExercise(slot.exerciseId), weightUnit }),
   );

@@ -1,6 +1,6 @@
-import { findExercise } from '../catalog/exercises/index.js';
 import { findMaxBy, groupBy } from '../collections/collections.js';
-import { estimateOneRepMaxKg } from '../progress/oneRepMax.js';
+import { estimateOneRepMaxKg } from '../lifting/oneRepMax.js';
+import { getExercise } from '../sessions/exercises.js';
 import { findTopSet, getSetTrend } from './setTrends.js';
 
 const ONE_REP_MAX_TOLERANCE_KG = 0.1;
@@ -25,10 +25,11 @@ function findRecordSet(exercise, sets, earlierSets) {
  */
 export function listWorkoutRecords(setLogs, earlierSets) {
   const earlierSetsByExerciseId = groupBy(earlierSets, (set) => set.exerciseId);
-  return [...groupBy(setLogs, (setLog) => setLog.exerciseId)]
+  const realSetLogs = setLogs.filter((setLog) => !setLog.isAssumed);
+  return [...groupBy(realSetLogs, (setLog) => setLog.exerciseId)]
     .filter(([exerciseId]) => earlierSetsByExerciseId.has(exerciseId))
     .flatMap(([exerciseId, sets]) => {
-      const exercise = findExercise(exerciseId);
+      const exercise = getExercise(exerciseId);
       const set = findRecordSet(exercise, sets, earlierSetsByExerciseId.get(exerciseId));
       return set ? [{ exercise, set }] : [];
     });

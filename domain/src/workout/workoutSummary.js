@@ -1,8 +1,7 @@
-import { findExercise } from '../catalog/exercises/index.js';
 import { sumBy } from '../collections/collections.js';
 import { createCountStat, formatCount, formatNumber } from '../numbers/numberText.js';
-import { countSets } from '../training/lifting/liftVolume.js';
-import { getSessionTitle } from '../training/sessionText.js';
+import { getExercise } from '../sessions/exercises.js';
+import { getSessionTitle } from '../sessions/sessionText.js';
 import { SEC_PER_MIN } from '../units/durations.js';
 import { convertFromKg } from '../units/units.js';
 import { calculateElapsedSec } from './restTimer.js';
@@ -27,7 +26,7 @@ function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
 
 // Load times reps, as they are logged. Seconds are not reps, so a timed set adds nothing.
 function calculateSetVolumeKg({ exerciseId, loadKg, reps }) {
-  return findExercise(exerciseId).repUnit === 'rep' ? (loadKg ?? 0) * reps : 0;
+  return getExercise(exerciseId).repUnit === 'rep' ? (loadKg ?? 0) * reps : 0;
 }
 
 /** Returns up to three `{ value, label }` figures of a finished workout. */
@@ -36,11 +35,10 @@ export function listWorkoutStats({ session, setLogs, weightUnit }) {
     return [{ value: `${session.effort} / 10`, label: 'effort' }];
   }
 
-  const exerciseStat = createCountStat(session.exerciseSlots.length, 'exercise');
-  // A workout marked done without set logs counts as done as prescribed.
-  if (setLogs.length === 0) {
-    return [exerciseStat, createCountStat(countSets(session.exerciseSlots), 'set')];
-  }
+  const exerciseStat = createCountStat(
+    new Set(setLogs.map((setLog) => setLog.exerciseId)).size,
+    'exercise',
+  );
 
   // A workout recorded afterwards has no times, or two equal ones.
   const { startedAt, finishedAt } = session;

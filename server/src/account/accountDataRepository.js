@@ -14,7 +14,7 @@ export function listRecordKeysAfter(client, userId, { type, lastEntry, limit }) 
   );
 }
 
-/** Lists the training log's rows in order: a day's sets, then its done sessions without any. */
+/** Lists the training log's rows in order: a day's real logs, then its done sessions without any. */
 export function listTrainingEntriesAfter(
   client,
   userId,
@@ -24,12 +24,23 @@ export function listTrainingEntriesAfter(
     client,
     `SELECT type, id, session_id, date, logged_at::text AS time FROM (
        (SELECT 'setLog' AS type, id, session_id, date, logged_at FROM set_logs
+        WHERE user_id = $1 AND (date, logged_at, id) > ($2, $3, $4) AND NOT is_assumed
+        ORDER BY date, logged_at, id LIMIT $5)
+       UNION ALL
+       (SELECT 'runLog', id, id, date, logged_at FROM run_logs
+        WHERE user_id = $1 AND (date, logged_at, id) > ($2, $3, $4) AND NOT is_assumed
+        ORDER BY date, logged_at, run_logs.id LIMIT $5)
+       UNION ALL
+       (SELECT 'activityLog', id, id AS session_id, date, logged_at FROM activity_logs
         WHERE user_id = $1 AND (date, logged_at, id) > ($2, $3, $4)
         ORDER BY date, logged_at, id LIMIT $5)
        UNION ALL
        (SELECT 'session', id, id, date, 'infinity'::timestamptz FROM sessions
         WHERE user_id = $1 AND (date, 'infinity'::timestamptz, id) > ($2, $3, $4) AND state = 'done'
-          AND NOT EXISTS (SELECT FROM set_logs WHERE user_id = $1 AND session_id = sessions.id)
+          AND NOT (kind = 'run' AND log_state = 'recorded')
+          AND NOT EXISTS (
+            SELECT FROM set_logs WHERE user_id = $1 AND session_id = sessions.id AND NOT is_assumed
+          )
         ORDER BY date, sessions.id LIMIT $5)
      ) AS entries
      ORDER BY date, logged_at, id LIMIT $5`,

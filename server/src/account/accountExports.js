@@ -1,4 +1,4 @@
-import { PROFILE_ID, buildTrainingLog } from '@kilomile/domain';
+import { PROFILE_ID, buildTrainingLog, createUpserts, mergeChanges } from '@kilomile/domain';
 import { stringify } from 'csv-stringify/sync';
 import { listPurchases } from '../billing/purchaseRepository.js';
 import { withUserTransaction } from '../database/transactions.js';
@@ -61,6 +61,7 @@ function listTrainingKeys({ type, id, sessionId }) {
 /** Yields the training log's CSV text in parts. */
 export async function* exportTrainingLog(pool, userId) {
   const { profile } = await loadRecords(pool, userId, [{ type: 'profile', id: PROFILE_ID }]);
+  const customExercise = await REPOSITORIES_BY_TYPE.customExercise.listAll(pool, userId);
   const pages = readPages(pool, userId, {
     listEntries: (client, range) => listTrainingEntriesAfter(client, userId, range),
     listKeys: (entries) => entries.flatMap(listTrainingKeys),
@@ -68,11 +69,10 @@ export async function* exportTrainingLog(pool, userId) {
   let isFirstPage = true;
 
   for await (const { records } of pages) {
-    const { headersByField, rows } = buildTrainingLog({
-      sessions: Object.values(records.session),
-      setLogs: Object.values(records.setLog),
-      units: profile[PROFILE_ID],
-    });
+    const { headersByField, rows } = buildTrainingLog(
+      mergeChanges(records, createUpserts({ customExercise })),
+      profile[PROFILE_ID],
+    );
     yield stringify(rows, {
       header: isFirstPage,
       columns: headersByField,

@@ -7,6 +7,7 @@ import { createAthleteWithAllData } from '@kilomile/test/server/athleteWithAllDa
 import { repeatInSequence } from '@kilomile/test/server/repeatInSequence.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 import pg from 'pg';
+import { buildUnplannedRun } from '../../../test/factories/ownTraining.js';
 import { hashWithSecret } from '../auth/signIn.js';
 import { profileRepository } from '../profile/profileRepository.js';
 import { saveChanges } from '../records/recordStorage.js';
@@ -38,7 +39,7 @@ async function createAthleteWithChanges(changes) {
 }
 
 function buildRunOn(date) {
-  return buildRunChanges({ date, actualKm: 5, actualSec: 1800 });
+  return buildRunChanges({ date, distanceKm: 5, durationSec: 1800 });
 }
 
 async function exportRecords(athlete) {
@@ -109,7 +110,7 @@ test('compresses the export for a client that accepts gzip', async () => {
 test('exports sets and runs as CSV, oldest first', async () => {
   const athlete = await createAthleteWithChanges([
     ...buildWorkoutChanges({ date: '2027-01-04', sets: [{ reps: 5, loadKg: 82.5 }] }),
-    ...buildRunChanges({ date: '2027-01-03', actualKm: 5.2, actualSec: 1800 }),
+    ...buildRunChanges({ date: '2027-01-03', distanceKm: 5.2, durationSec: 1800 }),
   ]);
 
   const response = await athlete.sendRequest('GET', '/account/training-log');
@@ -122,14 +123,14 @@ test('exports sets and runs as CSV, oldest first', async () => {
 });
 
 for (const runCount of [500, 1001]) {
-  test(`exports each of ${runCount} sessions once`, async () => {
+  test(`exports each of ${runCount} runs once`, async () => {
     const dates = listDates('2020-01-01', runCount);
     const athlete = await createAthleteWithChanges(dates.flatMap(buildRunOn));
 
     const records = await exportRecords(athlete);
 
     assert.deepEqual(
-      records.session.map((session) => session.date),
+      records.runLog.map((runLog) => runLog.date),
       dates,
     );
   });
@@ -204,9 +205,9 @@ const NOTE_CASES = [
 
 for (const [note, expectedCell] of NOTE_CASES) {
   test(`keeps the note ${JSON.stringify(note)} as one text cell`, async () => {
-    const changes = buildRunOn('2027-01-03');
-    const athlete = await createAthleteWithChanges(changes);
-    await athlete.applyOperation('updateSessionNote', { sessionId: changes[0].id, note });
+    const athlete = await createAthleteWithChanges([]);
+    const run = buildUnplannedRun({ date: '2027-01-03', durationSec: 1800, effort: null, note });
+    await athlete.applyOperation('saveRunLog', run);
 
     const response = await athlete.sendRequest('GET', '/account/training-log');
 

@@ -5,12 +5,10 @@ import {
   assignChanges,
   createUpserts,
   getDateInTimeZone,
-  getWeekStart,
 } from '@kilomile/domain';
 import { loadMenuInputs } from '../nutrition/menuInputs.js';
 import { loadPlanRecords } from '../plan/loadPlanRecords.js';
 import { requireProfile } from '../profile/profiles.js';
-import { setLogRepository } from '../training/setLogRepository.js';
 import { chatMessageRepository } from './chatMessageRepository.js';
 
 /** Returns the athlete's `today` and the `records` that an assistant reads. Their number is bounded. */
@@ -22,15 +20,11 @@ export async function loadChatRecords(client, { userId, assistant, now }) {
     startDate: today,
     endDate: addDays(today, DAYS_PER_WEEK - 1),
   });
-  const lastWeekStart = addDays(getWeekStart(today), -DAYS_PER_WEEK);
-  const recentSessionIds = Object.values(records.session)
-    .filter((session) => session.date >= lastWeekStart)
-    .map((session) => session.id);
 
   const valuesByType = {
     targets: targetsList,
     meal: meals,
-    setLog: await setLogRepository.listBySessionIds(client, userId, recentSessionIds),
+
     chatMessage: await chatMessageRepository.listLatest(client, userId, {
       assistant,
       messageCount: PROMPT_MESSAGE_COUNT,

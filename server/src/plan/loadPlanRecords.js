@@ -1,32 +1,51 @@
-import { addDays, createRecordSet, createUpserts, filterWeekSessions } from '@kilomile/domain';
+import {
+  HISTORY_DAY_COUNT,
+  REPLAYED_WEEK_COUNT,
+  addDays,
+  createRecordSet,
+  createUpserts,
+  getWeekStart,
+} from '@kilomile/domain';
 import { runZonesRepository } from '../profile/runZonesRepository.js';
+import { activityLogRepository, activityPlanRepository } from '../training/activityRepositories.js';
 import { exercisePreferenceRepository } from '../training/exercisePreferenceRepository.js';
+import { customExerciseRepository, routineRepository } from '../training/routineRepositories.js';
+import { runLogRepository } from '../training/runLogRepository.js';
 import { sessionRepository } from '../training/sessionRepository.js';
 import { setLogRepository } from '../training/setLogRepository.js';
+import { checkInRepository } from './checkInRepository.js';
 import { weekRepository } from './weekRepository.js';
 
-// At most one week awaits its check-in, one is active and one is a draft.
-const OPEN_WEEK_COUNT = 3;
-// The ramp limit looks back 30 days from the week before the draft.
-const SESSION_HISTORY_DAYS = 42;
+// A draft's session can be done this long before its week.
+const EARLY_START_DAY_COUNT = 14;
+
+function getFirstLoadedDate(firstWeek, today) {
+  const dayCount = firstWeek?.index > 1 ? EARLY_START_DAY_COUNT : HISTORY_DAY_COUNT;
+  return addDays(firstWeek?.startDate ?? getWeekStart(today), -dayCount);
+}
 
 /** Loads the record set that the planner works on. Its size does not grow with the history. */
 export async function loadPlanRecords(client, { userId, profile, today }) {
-  const weeks = await weekRepository.listLatest(client, userId, OPEN_WEEK_COUNT);
-  const firstSessionDate = addDays(weeks[0]?.startDate ?? today, -SESSION_HISTORY_DAYS);
-  const sessions = await sessionRepository.listFrom(client, userId, firstSessionDate);
-  const openSessionIds = weeks
-    .filter((week) => week.state !== 'closed')
-    .flatMap((week) => filterWeekSessions(sessions, week.id))
-    .map((session) => session.id);
+  const weeks = await weekRepository.listLatest(client, userId, REPLAYED_WEEK_COUNT);
+  const firstDate = getFirstLoadedDate(weeks.at(-1), today);
 
   const valuesByType = {
     profile: [profile],
     week: weeks,
-    session: sessions,
-    setLog: await setLogRepository.listBySessionIds(client, userId, openSessionIds),
+    checkIn: await checkInRepository.findByIds(
+      client,
+      userId,
+      weeks.map((week) => week.id),
+    ),
+    session: await sessionRepository.listFrom(client, userId, firstDate),
+    setLog: await setLogRepository.listFrom(client, userId, firstDate),
+    runLog: await runLogRepository.listFrom(client, userId, firstDate),
+    activityLog: await activityLogRepository.listFrom(client, userId, firstDate),
+    activityPlan: await activityPlanRepository.listAll(client, userId),
     runZones: await runZonesRepository.listEffectiveFrom(client, userId, today),
     exercisePreference: await exercisePreferenceRepository.listAll(client, userId),
+    routine: await routineRepository.listAll(client, userId),
+    customExercise: await customExerciseRepository.listAll(client, userId),
   };
   return createRecordSet(createUpserts(valuesByType));
 }

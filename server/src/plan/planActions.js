@@ -3,11 +3,10 @@ import {
   addDays,
   closeWeek,
   createKey,
-  filterWeekSessions,
   listWeeks,
   overrideWeek,
+  readWeekPlan,
   restartLighter,
-  sortSessions,
   startPlan,
 } from '@kilomile/domain';
 import { loadRecords } from '../records/recordStorage.js';
@@ -16,13 +15,8 @@ import { savePlan } from './refreshPlan.js';
 
 // Each action takes the result of `loadPlan` and the request body, and returns the response body.
 
-function readWeek(records, weekId) {
-  const sessions = sortSessions(filterWeekSessions(Object.values(records.session), weekId));
-  return { week: records.week[weekId], sessions };
-}
-
 function readCurrentWeek(records) {
-  return readWeek(records, listWeeks(records).findLast((week) => week.state !== 'draft')?.id);
+  return readWeekPlan(records, listWeeks(records).findLast((week) => week.state !== 'draft')?.id);
 }
 
 export async function generatePlan(client, plan) {
@@ -38,13 +32,13 @@ export async function restartPlanLighter(client, plan) {
 }
 
 export function previewWeekOverride(client, plan, { weekId, override }) {
-  return readWeek(overrideWeek(plan.records, { weekId, override, today: plan.today }), weekId);
+  return readWeekPlan(overrideWeek(plan.records, { weekId, override, today: plan.today }), weekId);
 }
 
 export async function saveWeekOverride(client, plan, { weekId, override }) {
   const records = overrideWeek(plan.records, { weekId, override, today: plan.today });
   await savePlan(client, { ...plan, records });
-  return readWeek(records, weekId);
+  return readWeekPlan(records, weekId);
 }
 
 export async function submitCheckIn(client, plan, checkIn) {

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
-import { listWeeks } from '@kilomile/domain';
+import { listWeeks, readWeekPlan } from '@kilomile/domain';
 import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
-import { buildCheckIn, readWeekPlan } from '@kilomile/test/factories/plans.js';
+import { buildCheckIn } from '@kilomile/test/factories/plans.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
 async function createPlannedAthlete(options) {

@@ -1,11 +1,11 @@
 import {
-  advancePlan,
-  advanceWeekStates,
   getDateInTimeZone,
   getWeekEnd,
   hasPremium,
   listPlanChanges,
   listWeeks,
+  reconcilePlan,
+  replayPlan,
 } from '@kilomile/domain';
 import { updatePlanRefreshDate } from '../account/userRepository.js';
 import { refreshMenus } from '../nutrition/refreshMenus.js';
@@ -21,8 +21,8 @@ export async function loadPlan(client, { user, profile, now }) {
   const storedRecords = await loadPlanRecords(client, { userId: user.id, profile, today });
   const canGenerate = isPremium && listWeeks(storedRecords).length > 0;
   const records = canGenerate
-    ? advancePlan(storedRecords, today)
-    : advanceWeekStates(storedRecords, today);
+    ? replayPlan(storedRecords, { today })
+    : reconcilePlan(storedRecords, today);
   return { userId: user.id, profile, now, today, isPremium, storedRecords, records };
 }
 

@@ -12,7 +12,10 @@ import { targetsRepository } from '../profile/targetsRepository.js';
 import { weighInRepository } from '../profile/weighInRepository.js';
 import { noticeRepository } from '../streak/noticeRepository.js';
 import { recoveryCheckRepository } from '../streak/recoveryCheckRepository.js';
+import { activityLogRepository, activityPlanRepository } from '../training/activityRepositories.js';
 import { exercisePreferenceRepository } from '../training/exercisePreferenceRepository.js';
+import { customExerciseRepository, routineRepository } from '../training/routineRepositories.js';
+import { runLogRepository } from '../training/runLogRepository.js';
 import { sessionRepository } from '../training/sessionRepository.js';
 import { setLogRepository } from '../training/setLogRepository.js';
 
@@ -27,6 +30,11 @@ export const REPOSITORIES_BY_TYPE = {
   checkIn: checkInRepository,
   session: sessionRepository,
   setLog: setLogRepository,
+  runLog: runLogRepository,
+  activityLog: activityLogRepository,
+  activityPlan: activityPlanRepository,
+  routine: routineRepository,
+  customExercise: customExerciseRepository,
   exercisePreference: exercisePreferenceRepository,
   meal: mealRepository,
   customFood: customFoodRepository,

@@ -12,14 +12,14 @@ function subtractIds(ids, excludedIds) {
   return ids.filter((id) => !excludedIdSet.has(id));
 }
 
-/** Returns the batch's `operationResults`, its `appliedOperations` and the `savedChanges`. */
+/** Returns the batch's `operationResults`, whether it `hasPlanChanges`, and the `savedChanges`. */
 export async function applyOperations(client, { user, operations, now }) {
   if (operations.length === 0)
-    return { operationResults: [], appliedOperations: [], savedChanges: [] };
+    return { operationResults: [], hasPlanChanges: false, savedChanges: [] };
 
   const operationIds = listIds(operations);
   const newIds = await insertAppliedIds(client, user.id, operationIds);
-  const { operationResults, appliedOperations, changes, storedRecords } = await applyBatch({
+  const { operationResults, appliedOperations, hasPlanChanges, changes, storedRecords } = await applyBatch({
     operations,
     appliedIds: subtractIds(operationIds, newIds),
     loadRecords: (keys) => loadRecords(client, user.id, keys),
@@ -30,5 +30,5 @@ export async function applyOperations(client, { user, operations, now }) {
 
   const unappliedIds = subtractIds(newIds, listIds(appliedOperations));
   if (unappliedIds.length > 0) await deleteAppliedIds(client, user.id, unappliedIds);
-  return { operationResults, appliedOperations, savedChanges };
+  return { operationResults, hasPlanChanges, savedChanges };
 }

@@ -1,4 +1,3 @@
-import { affectsPlan } from '@kilomile/domain';
 import { withUserTransaction } from '../database/transactions.js';
 import { applyOperations } from './applyOperations.js';
 import { createBatchPage, readChangePage } from './changePages.js';
@@ -18,13 +17,12 @@ async function commitBatch(client, { user, body, now, secret }) {
 
   // A cursor beyond the last revision comes from before a restore, so the download starts again.
   const cursor = body.cursor > user.revision ? 0 : body.cursor;
-  const { operationResults, appliedOperations, savedChanges } = await applyOperations(client, {
+  const { operationResults, hasPlanChanges, savedChanges } = await applyOperations(client, {
     user,
     operations,
     now,
   });
 
-  const hasPlanChanges = appliedOperations.some(affectsPlan);
   if (hasPlanChanges) await markPlanDue(client, user.id);
   if (hasPlanChanges || isPlanDue(user, now))
     return { operationResults, cursor, canWait: hasPlanChanges || operations.length === 0 };

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
-import { listDates } from '@kilomile/domain';
+import { listDates, readWeekPlan } from '@kilomile/domain';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
-import { buildLogSetPayload, readWeekPlan } from '@kilomile/test/factories/plans.js';
+import { buildLogSetPayload } from '@kilomile/test/factories/plans.js';
 import { createAthleteWithAllData } from '@kilomile/test/server/athleteWithAllData.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 

@@ -7,8 +7,12 @@ const repository = createRecordRepository({
     'slot_id',
     'set_index',
     'exercise_id',
+    'set_type',
     'reps',
+    'reps_in_reserve',
     'load_kg',
+    'target',
+    'is_assumed',
     'date',
     'logged_at',
   ],
@@ -17,6 +21,5 @@ const repository = createRecordRepository({
 export const setLogRepository = {
   ...repository,
 
-  listBySessionIds: (client, userId, sessionIds) =>
-    repository.listWhere(client, userId, 'session_id = ANY($2)', [sessionIds]),
+  listFrom: (client, userId, date) => repository.listWhere(client, userId, 'date >= $2', [date]),
 };

@@ -10,7 +10,7 @@ async function openCalendar(options) {
 test('opens a run from the grid', async () => {
   await openCalendar();
 
-  await pressControl('Friday: Long run, Planned');
+  await pressControl('Saturday: Long run, Planned');
 
   expect(screen.getByRole('heading', { name: 'Long run' })).toBeOnTheScreen();
 });

@@ -27,6 +27,7 @@ export function useCalendarWeek(startDate) {
   // Only finished workouts, so that logging a set does not render the calendar again.
   const doneIds = new Set(sessions.filter(({ state }) => state === 'done').map(({ id }) => id));
   const setLogs = useRecordList('setLog', ({ sessionId }) => doneIds.has(sessionId));
+  const runLogs = useRecordList('runLog', ({ id }) => doneIds.has(id));
 
   return {
     // Browsing loads one week ahead, so a week that already has sessions shows at once.
@@ -34,8 +35,8 @@ export function useCalendarWeek(startDate) {
     week,
     nearbySessions,
     hasTraining: listEffectiveSessions(sessions, today).length > 0,
-    days: listCalendarDays({ startDate, sessions, setLogs, today, units: profile }),
-    totals: calculateCalendarTotals({ sessions, setLogs, today }),
+    days: listCalendarDays({ startDate, sessions, setLogs, runLogs, today, units: profile }),
+    totals: calculateCalendarTotals({ sessions, setLogs, runLogs, today }),
     warnings: listRecoveryWarnings(listEffectiveSessions(nearbySessions, today), startDate),
   };
 }

@@ -13,7 +13,7 @@ const HISTORY = [
     sets: [{ loadKg: null, reps: 45 }],
   }),
   // Dated yesterday, so that no lost-streak screen covers the tabs.
-  ...buildRunChanges({ date: '2027-01-03', actualKm: 10, actualSec: 3600 }),
+  ...buildRunChanges({ date: '2027-01-03', distanceKm: 10, durationSec: 3600 }),
 ];
 
 async function openProgress() {

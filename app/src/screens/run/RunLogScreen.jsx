@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
   createRunAchievement,
+  findSession,
   getRunLogDefaults,
   getSessionTitle,
-  hasRunResult,
   runLogFormSchema,
 } from '@kilomile/domain';
 import { useState } from 'react';
@@ -23,7 +23,7 @@ import {
 } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useProfile, useRecord } from '../../hooks/useRecords.js';
+import { useProfile, useRecord, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { FOCUS_OPTIONS_BY_KIND } from '../calendar/focusOptions.js';
 import { PaceReadout } from './components/PaceReadout.jsx';
@@ -46,28 +46,29 @@ export function RunLogScreen({ navigation, route }) {
   const today = useToday();
   const profile = useProfile();
   // The log belongs to the prescription on screen, even if a sync replaces it meanwhile.
-  const [run] = useState(useRecord('session', sessionId));
-  const isCorrection = run !== undefined && hasRunResult(run);
+  const [run] = useState(useRecords((records) => findSession(records, sessionId)));
+  const runLog = useRecord('runLog', sessionId);
+  const [isCorrection] = useState(runLog !== undefined);
   const saveRunLog = useSaveRunLog(run);
 
   const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(runLogFormSchema),
     context: profile,
     defaultValues: run
-      ? getRunLogDefaults(run, today, profile.distanceUnit)
+      ? getRunLogDefaults({ session: run, runLog }, { today, distanceUnit: profile.distanceUnit })
       : { ...EMPTY_RESULT, date, focus },
   });
   const { discardSheetProps, leaveScreen } = useDiscardGuard(formState.isDirty);
 
   const [saveRun] = useAsyncAction(async (values) => {
-    const loggedRun = await saveRunLog(values);
-    if (!loggedRun) return;
+    const savedLog = await saveRunLog(values);
+    if (!savedLog) return;
     // The toast of `reportMissingEffort` can still be visible.
     hideToast();
     leaveScreen();
+    const achievement = createRunAchievement({ session: run, runLog: savedLog }, profile);
     if (isCorrection) showToast('Run corrected');
-    else
-      navigation.navigate('Celebration', { achievement: createRunAchievement(loggedRun, profile) });
+    else navigation.navigate('Celebration', { achievement });
   });
 
   const header = (

@@ -1,11 +1,7 @@
-import {
-  formatLongDate,
-  formatRelativeWeek,
-  getSessionTitle,
-  hasRunResult,
-} from '@kilomile/domain';
+import { formatLongDate, formatRelativeWeek, getSessionTitle } from '@kilomile/domain';
 import { Button, NoPlanCard, Screen, ScreenHeader } from '../../components/index.js';
 import { useHasCurrentPlan } from '../../hooks/usePlan.js';
+import { useRecord } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { SessionList } from '../calendar/components/SessionList.jsx';
 import { LoggedRun } from './components/LoggedRun.jsx';
@@ -19,6 +15,7 @@ import { useRuns } from './useRuns.js';
 export function RunScreen({ navigation, route }) {
   const today = useToday();
   const { run, startDate, otherWeekRuns, recentRuns } = useRuns(route.params?.sessionId);
+  const runLog = useRecord('runLog', run?.id);
   const hasCurrentPlan = useHasCurrentPlan();
   const logUnplannedRun = () => navigation.navigate('RunLog', { date: today, focus: 'easy' });
 
@@ -35,7 +32,7 @@ export function RunScreen({ navigation, route }) {
   return (
     <Screen key={run?.id} header={header} isRefreshable>
       {!run && <NoRunCard onLogRun={logUnplannedRun} />}
-      {run && (hasRunResult(run) ? <LoggedRun run={run} /> : <PlannedRun run={run} />)}
+      {run && (runLog ? <LoggedRun run={run} runLog={runLog} /> : <PlannedRun run={run} />)}
       <RunZonesCard />
       <SessionList title={formatRelativeWeek(startDate, today)} sessions={otherWeekRuns} />
       <SessionList title="Recent results" sessions={recentRuns} />

@@ -54,7 +54,7 @@ test('logs one run for a double tap on Save', async () => {
   fireEvent.press(saveButton);
   await settleApp();
 
-  expect(Object.values(server.records.session)).toHaveLength(1);
+  expect(Object.values(server.records.runLog)).toHaveLength(1);
 });
 
 test('reports a missing effort both inline and in a toast', async () => {

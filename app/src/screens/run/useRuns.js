@@ -1,5 +1,12 @@
-import { findCurrentRun, getWeekStart, listRecentRuns, sortSessions } from '@kilomile/domain';
-import { useRecord, useRecordList } from '../../hooks/useRecords.js';
+import {
+  findCurrentSession,
+  findSession,
+  getWeekStart,
+  listRecentRuns,
+  listSessions,
+  sortSessions,
+} from '@kilomile/domain';
+import { useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
 
@@ -7,10 +14,13 @@ import { getFirstPreloadedDate } from '../../stores/syncStore.js';
 export function useRuns(sessionId) {
   const today = useToday();
   const firstDate = getFirstPreloadedDate(today);
-  const runs = sortSessions(
-    useRecordList('session', ({ kind, date }) => kind === 'run' && date >= firstDate),
+  const runs = useRecords((records) =>
+    sortSessions(
+      listSessions(records).filter(({ kind, date }) => kind === 'run' && date >= firstDate),
+    ),
   );
-  const run = useRecord('session', sessionId) ?? findCurrentRun(runs, today);
+  const run =
+    useRecords((records) => findSession(records, sessionId)) ?? findCurrentSession(runs, { today });
 
   // A run of an earlier week is followed by this week's runs, which lead back to the present.
   const startDate = getWeekStart(run && run.date > today ? run.date : today);

@@ -24,7 +24,7 @@ export function TodayScreen() {
   return (
     <Screen isRefreshable header={header}>
       <WeekStrip today={today} week={week} sessions={sessions} />
-      {week?.canRestartLighter && week.state === 'active' && <RestartOffer weekId={week.id} />}
+      {week && <RestartOffer week={week} />}
       <DayPlan summary={summary} />
       {unfinishedSession && <UnfinishedWorkout session={unfinishedSession} />}
       <Notices placement="today" />

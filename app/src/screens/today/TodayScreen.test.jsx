@@ -14,9 +14,9 @@ function renderMondayPlan(options) {
 }
 
 function offerRestart({ server }) {
-  server.saveChanges([
-    createUpsert('week', { ...server.records.week[TODAY], canRestartLighter: true }),
-  ]);
+  const week = server.records.week[TODAY];
+  const trainingState = { ...week.trainingState, isReturning: true };
+  server.saveChanges([createUpsert('week', { ...week, trainingState })]);
 }
 
 function findMondaySession(server) {
@@ -82,7 +82,8 @@ test('says that a plan with no day left starts on Monday', async () => {
 });
 
 test('still opens a due check-in after its notice is dismissed', async () => {
-  await renderMondayPlan();
+  const { setClock } = await renderMondayPlan();
+  await setClock({ now: '2027-01-05T09:00:00.000Z' });
 
   await pressControl('Dismiss Your weekly check-in is due');
   await pressControl('Weekly check-in');

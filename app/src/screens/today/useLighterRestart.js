@@ -1,13 +1,17 @@
+import { canRestartLighter } from '@kilomile/domain';
 import { showToast } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { usePremiumGate } from '../../hooks/usePremium.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRecord, useRecords } from '../../hooks/useRecords.js';
 import { useAuthStore } from '../../stores/AppContext.js';
 
-/** Accepts or declines the lighter restart that the week `weekId` offers after an absence. */
-export function useLighterRestart(weekId) {
-  const noticeId = `lighter-restart:${weekId}`;
+/** Accepts or declines the lighter restart that `week` offers after an absence. */
+export function useLighterRestart(week) {
+  const canRestart = useRecords(({ session, runLog }) =>
+    canRestartLighter({ week, sessions: Object.values(session), runLogs: Object.values(runLog) }),
+  );
+  const noticeId = `lighter-restart:${week.id}`;
   const isDeclined = useRecord('notice', noticeId) !== undefined;
   const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
   const dispatchOperation = useDispatchOperation();
@@ -19,9 +23,9 @@ export function useLighterRestart(weekId) {
   });
 
   return {
-    isDeclined,
+    isOffered: canRestart && !isDeclined,
     isRestarting,
     acceptRestart: () => runWithPremium(requestRestart),
-    declineRestart: () => dispatchOperation('dismissNotice', { noticeId, date: weekId }),
+    declineRestart: () => dispatchOperation('dismissNotice', { noticeId, date: week.id }),
   };
 }

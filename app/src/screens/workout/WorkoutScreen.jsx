@@ -1,4 +1,4 @@
-import { findDefaultWorkout } from '@kilomile/domain';
+import { findCurrentSession } from '@kilomile/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -13,7 +13,8 @@ export function WorkoutScreen({ navigation, route }) {
   const startWorkout = useStartWorkout();
   const session = useRecords(
     (records) =>
-      records.session[sessionId] ?? findDefaultWorkout(Object.values(records.session), today),
+      records.session[sessionId] ??
+      findCurrentSession(Object.values(records.session), { today, kind: 'lift' }),
   );
 
   const handleStartRequest = useEffectEvent(() => {

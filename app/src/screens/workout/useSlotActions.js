@@ -1,16 +1,18 @@
 import {
-  adoptPreviousSets,
   createAddedSlot,
+  createUpserts,
   findExercise,
   getMinSetCount,
   listReplacementUpdates,
   listSlotLogs,
+  mergeChanges,
+  readLiftingContext,
   splitSwappedSlot,
 } from '@kilomile/domain';
 import { showToast } from '../../components/index.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
-import { useProfile, useRecordList } from '../../hooks/useRecords.js';
-import { useServices } from '../../stores/AppContext.js';
+import { useRecordList } from '../../hooks/useRecords.js';
+import { useServices, useStores } from '../../stores/AppContext.js';
 import { useLoadExerciseHistory } from '../../stores/useExerciseHistory.js';
 
 /** Returns the actions on the exercises of `session`. Adding and swapping resolve to the slot to open. */
@@ -18,7 +20,7 @@ export function useSlotActions(session, setLogs) {
   const { device } = useServices();
   const dispatchOperation = useDispatchOperation();
   const loadHistory = useLoadExerciseHistory(session);
-  const profile = useProfile();
+  const { recordStore } = useStores();
   const preferences = useRecordList('exercisePreference');
   const sessionId = session.id;
 
@@ -27,9 +29,11 @@ export function useSlotActions(session, setLogs) {
     dispatchOperation('saveExerciseSlot', { sessionId, slot, index });
 
   async function addSlot(exercise) {
-    const [lastWorkout] = await loadHistory(exercise.id);
-    const estimatedSlot = createAddedSlot({ id: device.createId(), exercise, profile });
-    const slot = adoptPreviousSets(estimatedSlot, lastWorkout?.sets ?? []);
+    // The exercise's last workouts can be older than the records in memory.
+    const setLog = (await loadHistory(exercise.id)).flatMap((workout) => workout.sets);
+    const records = mergeChanges(recordStore.getState().records, createUpserts({ setLog }));
+    const liftingContext = readLiftingContext(records, session.date);
+    const slot = createAddedSlot({ id: device.createId(), exercise, liftingContext });
     await saveSlot(slot);
     return slot;
   }

@@ -3,6 +3,8 @@ import { addDietsAndGracePeriods } from './002_dietsAndGracePeriods.js';
 import { ADD_MEAL_ITEM_IDS } from './003_meal_logging.js';
 import { ADD_SERVER_COPIES } from './004_server_copies.js';
 import { ADD_MENU_FIELDS } from './005_menus.js';
+import { ADD_TRAINING_LOGS } from './006_training_logs.js';
+import { addTrainingState } from './007_training_state.js';
 
 // Append only: entry N takes the database from `user_version` N to N + 1. An entry is SQL, or an
 // async function of the connection.
@@ -12,6 +14,8 @@ const MIGRATIONS = [
   ADD_MEAL_ITEM_IDS,
   ADD_SERVER_COPIES,
   ADD_MENU_FIELDS,
+  ADD_TRAINING_LOGS,
+  addTrainingState,
 ];
 
 export async function migrateDatabase(connection) {

@@ -1,17 +1,17 @@
-import { findExercise } from '../../catalog/exercises/index.js';
+import { isExerciseAllowed } from '../../lifting/exerciseSelection.js';
+import { rankAlternatives } from '../../lifting/exerciseSwaps.js';
 import { getAreaName } from '../../profile/profileOptions.js';
-import { isExerciseAllowed } from '../../training/lifting/exerciseSelection.js';
-import { rankAlternatives } from '../../training/lifting/exerciseSwaps.js';
+import { getExercise } from '../../sessions/exercises.js';
 import { UNSPECIFIED } from '../intents.js';
 import { createReply, joinParagraphs } from '../replyText.js';
 import {
   NO_WORKOUT_TEXT,
+  applySwaps,
   createSwap,
   createSwapReply,
   describeMissingAlternative,
   formatEquipment,
   formatWorkoutName,
-  applySwaps,
 } from './swapProposal.js';
 import { getWorkoutLimits, hasLoggedSets, listOpenWorkouts } from './workoutLookup.js';
 
@@ -20,7 +20,7 @@ function fitWorkout({ records, profile, today }, { session, limits, condition })
   const workoutName = formatWorkoutName(session, today);
   const slots = session.exerciseSlots.filter(
     (slot) =>
-      !isExerciseAllowed(findExercise(slot.exerciseId), limits) &&
+      !isExerciseAllowed(getExercise(slot.exerciseId), limits) &&
       !hasLoggedSets(records, session.id, slot),
   );
   if (slots.length === 0)
@@ -35,7 +35,7 @@ function fitWorkout({ records, profile, today }, { session, limits, condition })
       profile,
       ...limits,
     });
-    if (exercise) swaps.push(createSwap({ session, slot, exercise, profile }));
+    if (exercise) swaps.push(createSwap({ session, slot, exercise, records }));
     else problems.push(describeMissingAlternative(slot));
   }
   return createSwapReply({ introduction: `Here’s ${workoutName} ${condition}.`, swaps, problems });

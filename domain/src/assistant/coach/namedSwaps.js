@@ -1,20 +1,18 @@
-import { findExercise, searchExercises } from '../../catalog/exercises/index.js';
+import { searchExercises } from '../../catalog/exercises/index.js';
+import { isExerciseAllowed, listConflictingAreas } from '../../lifting/exerciseSelection.js';
+import { rankAlternatives } from '../../lifting/exerciseSwaps.js';
 import { getAreaName } from '../../profile/profileOptions.js';
-import {
-  isExerciseAllowed,
-  listConflictingAreas,
-} from '../../training/lifting/exerciseSelection.js';
-import { rankAlternatives } from '../../training/lifting/exerciseSwaps.js';
+import { getExercise } from '../../sessions/exercises.js';
 import { MAX_CHOICE_COUNT, narrowMatches } from '../nameMatching.js';
 import { createReply, formatSeries } from '../replyText.js';
 import {
   NO_WORKOUT_TEXT,
+  applySwaps,
   createSwap,
   createSwapReply,
   describeMissingAlternative,
   formatEquipment,
   formatWorkoutName,
-  applySwaps,
 } from './swapProposal.js';
 import { getWorkoutLimits, hasLoggedSets, listOpenWorkouts } from './workoutLookup.js';
 
@@ -95,7 +93,9 @@ function resolveSwap(context, { workouts, earlierSwaps }, { name, replacement })
     { session: applySwaps(session, earlierSwaps), slot, profile, limits },
     replacement,
   );
-  return exercise ? { swap: createSwap({ session, slot, exercise, profile }) } : replacementFailure;
+  return exercise
+    ? { swap: createSwap({ session, slot, exercise, records: context.records }) }
+    : replacementFailure;
 }
 
 /** Each suggestion repeats the whole `intent`, with the ambiguous name of `request` made exact. */
@@ -117,7 +117,7 @@ function askWhichExercise(intent, request, { field, exercises }) {
 
 function askWhatToSwap({ today }, intent, session) {
   const suggestions = session.exerciseSlots.map(({ exerciseId }) => {
-    const { name } = findExercise(exerciseId);
+    const { name } = getExercise(exerciseId);
     return { text: name, intent: { ...intent, exercises: [{ name }] } };
   });
   return createReply(`Which exercise in ${formatWorkoutName(session, today)} shall I swap?`, {

@@ -1,5 +1,5 @@
+import { MIN_SWAP_PAIN } from '../../planning/pain.js';
 import { getAreaName } from '../../profile/profileOptions.js';
-import { MIN_SWAP_PAIN } from '../../training/plan/checkIn.js';
 import { UNSPECIFIED } from '../intents.js';
 import { createReply, joinParagraphs } from '../replyText.js';
 

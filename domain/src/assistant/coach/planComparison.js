@@ -2,8 +2,8 @@ import { sumBy } from '../../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, getWeekStart } from '../../dates/dates.js';
 import { formatCount, formatNumber } from '../../numbers/numberText.js';
 import { measureTraining } from '../../review/weekReview.js';
-import { getSessionTitle } from '../../training/sessionText.js';
-import { isSessionOpen } from '../../training/sessions.js';
+import { getSessionTitle } from '../../sessions/sessionText.js';
+import { isSessionOpen } from '../../sessions/sessions.js';
 import { formatDistance } from '../../units/units.js';
 import { listWeekSessions } from '../athleteContext.js';
 import {

@@ -1,6 +1,9 @@
 import { formatLongDate } from '../../dates/dateFormats.js';
 import { countDaysBetween } from '../../dates/dates.js';
 import { formatCount } from '../../numbers/numberText.js';
+import { describeAdjustments } from '../../planning/adjustmentText.js';
+import { countBuildWeeks, isLighterWeekDue } from '../../planning/blockProgression.js';
+import { listReadinessProblems } from '../../planning/raceReadiness.js';
 import { RACE_DISTANCES } from '../../profile/profileOptions.js';
 import { describeFinishEstimate, listPhasePeriods } from '../../review/raceOutlook.js';
 import {
@@ -9,9 +12,6 @@ import {
   getRacePhase,
   isTapering,
 } from '../../running/racePhases.js';
-import { listReadinessProblems } from '../../running/raceReadiness.js';
-import { describeAdjustments } from '../../training/plan/adjustmentText.js';
-import { countBuildWeeks, isLighterWeekDue } from '../../training/plan/checkIn.js';
 import { formatDistance } from '../../units/units.js';
 import { listWeekSessions } from '../athleteContext.js';
 import { createReply, formatBulletList, joinParagraphs } from '../replyText.js';
@@ -22,11 +22,12 @@ function getWeekName({ week, today }) {
 
 export function explainWeekChanges(context) {
   const { week, profile } = context;
-  const groups = describeAdjustments(week.adjustments, profile).map(({ heading, lines }) =>
-    formatBulletList(
-      heading,
-      lines.map(({ kind, title, detail }) => `${title}${kind === 'swap' ? '' : ':'} ${detail}`),
-    ),
+  const groups = describeAdjustments(week.adjustments, profile, context.records.customExercise).map(
+    ({ heading, lines }) =>
+      formatBulletList(
+        heading,
+        lines.map(({ kind, title, detail }) => `${title}${kind === 'swap' ? '' : ':'} ${detail}`),
+      ),
   );
   if (groups.length > 0)
     return createReply(
@@ -48,7 +49,7 @@ function describeLaterPhases(raceGoal, today) {
     );
 }
 
-export function explainRace({ profile: { raceGoal, distanceUnit }, week, today }) {
+export function explainRace({ records, profile: { raceGoal, distanceUnit }, week, today }) {
   const phase = getRacePhase(raceGoal, today);
   if (phase === null)
     return createReply(
@@ -56,18 +57,16 @@ export function explainRace({ profile: { raceGoal, distanceUnit }, week, today }
     );
   if (raceGoal.date < today)
     return createReply(
-      `Your race is behind you, and a recovery week follows it. ${PHASE_DESCRIPTIONS.recovery}.`,
+      `Your race is behind you, and recovery follows if you ran it. ${PHASE_DESCRIPTIONS.recovery}.`,
     );
 
   const dayCount = countDaysBetween(today, raceGoal.date);
   const { timeRange } = describeFinishEstimate({
     distance: raceGoal.distance,
-    thresholdPaceSecPerKm: week.thresholdPaceSecPerKm,
+    thresholdPaceSecPerKm: week.trainingState.thresholdPaceSecPerKm,
     distanceUnit,
   });
-  const problems = isTapering(phase)
-    ? []
-    : listReadinessProblems({ week, raceGoal, today, distanceUnit });
+  const problems = isTapering(phase) ? [] : listReadinessProblems(records, { raceGoal, today });
   return createReply(
     joinParagraphs([
       `You’re in the ${PHASE_LABELS[phase].toLowerCase()} phase. ${PHASE_DESCRIPTIONS[phase]}.`,
@@ -86,7 +85,7 @@ export function explainRace({ profile: { raceGoal, distanceUnit }, week, today }
 
 function describeBuildState(context) {
   const { week } = context;
-  if (week.isLighter) return `You have a lighter week ${getWeekName(context)}.`;
+  if (week.trainingState.isLighter) return `You have a lighter week ${getWeekName(context)}.`;
   const buildWeekCount = countBuildWeeks(week);
   if (buildWeekCount === 0) return `Your plan already eases off ${getWeekName(context)}.`;
 
@@ -111,7 +110,7 @@ export function explainRampLimit(context) {
     profile: { distanceUnit },
   } = context;
   const longRun = listWeekSessions(context, week.startDate).find(({ focus }) => focus === 'long');
-  const limit = `Your limit for one run ${getWeekName(context)} is ${formatDistance(week.rampLimitKm, distanceUnit)}`;
+  const limit = `Your limit for one run ${getWeekName(context)} is ${formatDistance(week.trainingState.rampLimitKm, distanceUnit)}`;
   return createReply(
     joinParagraphs([
       longRun

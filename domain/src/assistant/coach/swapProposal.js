@@ -1,6 +1,8 @@
-import { findExercise } from '../../catalog/exercises/index.js';
+import { swapSlotExercise } from '../../lifting/exerciseSwaps.js';
+import { readLiftingContext } from '../../planning/liftingContext.js';
 import { EQUIPMENT_LABELS } from '../../profile/profileOptions.js';
-import { swapSlotExercise } from '../../training/lifting/exerciseSwaps.js';
+import { getExercise } from '../../sessions/exercises.js';
+import { saveSessionSlot } from '../../sessions/slotEdits.js';
 import { createReply, formatDayPossessive, formatSeries, joinParagraphs } from '../replyText.js';
 
 export const NO_WORKOUT_TEXT = 'I can’t find an upcoming workout to change.';
@@ -14,21 +16,23 @@ export function formatWorkoutName(session, today) {
 }
 
 export function describeMissingAlternative(slot) {
-  return `I found nothing suitable to replace ${findExercise(slot.exerciseId).name}.`;
+  return `I found nothing suitable to replace ${getExercise(slot.exerciseId).name}.`;
 }
 
 /** Returns one entry of a `swapExercises` proposal. */
-export function createSwap({ session, slot, exercise, profile }) {
-  const after = swapSlotExercise({ slot, exercise, profile });
+export function createSwap({ session, slot, exercise, records }) {
+  const after = swapSlotExercise({
+    slot,
+    exercise,
+    liftingContext: readLiftingContext(records, session.date),
+  });
   return { sessionId: session.id, date: session.date, focus: session.focus, before: slot, after };
 }
 
 /** Returns `session` after those of `swaps` that belong to it. */
 export function applySwaps(session, swaps) {
-  const findSwap = (slot) =>
-    swaps.find(({ sessionId, after }) => sessionId === session.id && after.id === slot.id);
-  const exerciseSlots = session.exerciseSlots.map((slot) => findSwap(slot)?.after ?? slot);
-  return { ...session, exerciseSlots };
+  const slots = swaps.filter(({ sessionId }) => sessionId === session.id).map((swap) => swap.after);
+  return slots.reduce((editedSession, slot) => saveSessionSlot(editedSession, slot), session);
 }
 
 /** `problems` are sentences about what could not be swapped. */

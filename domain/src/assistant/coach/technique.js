@@ -1,7 +1,8 @@
-import { MUSCLE_LABELS, findExercise, searchExercises } from '../../catalog/exercises/index.js';
+import { MUSCLE_LABELS, searchExercises } from '../../catalog/exercises/index.js';
+import { listConflictingAreas } from '../../lifting/exerciseSelection.js';
+import { getExerciseLimits } from '../../planning/pain.js';
 import { getAreaName } from '../../profile/profileOptions.js';
-import { listConflictingAreas } from '../../training/lifting/exerciseSelection.js';
-import { getExerciseLimits } from '../../training/plan/planInputs.js';
+import { getExercise } from '../../sessions/exercises.js';
 import { MAX_CHOICE_COUNT, narrowMatches } from '../nameMatching.js';
 import { createReply, formatBulletList, formatSeries, joinParagraphs } from '../replyText.js';
 import { listOpenWorkouts } from './workoutLookup.js';
@@ -39,6 +40,6 @@ export function explainExercise(context, { exercises }) {
   const slots = listOpenWorkouts(context)[0]?.exerciseSlots ?? [];
   return offerExercises(
     name ? `I don’t know an exercise called “${name}”.` : 'Which exercise shall I explain?',
-    slots.map((slot) => findExercise(slot.exerciseId)),
+    slots.map((slot) => getExercise(slot.exerciseId)),
   );
 }

@@ -1,6 +1,6 @@
 import { getWeekStart } from '../../dates/dates.js';
-import { getExerciseLimits } from '../../training/plan/planInputs.js';
-import { getSetLogId } from '../../training/sessions.js';
+import { getExerciseLimits } from '../../planning/pain.js';
+import { getSetLogId } from '../../sessions/logs.js';
 import { resolveDate } from '../athleteContext.js';
 import { UNSPECIFIED } from '../intents.js';
 

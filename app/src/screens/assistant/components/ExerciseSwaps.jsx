@@ -1,7 +1,7 @@
 import {
-  FOCUS_LABELS,
   findExercise,
   formatWeekday,
+  getFocusLabel,
   groupBy,
   summarizeSlot,
 } from '@kilomile/domain';
@@ -22,7 +22,7 @@ export function ExerciseSwaps({ swaps }) {
         <AppText
           variant="overline"
           color="assistant"
-        >{`${formatWeekday(date)} · ${FOCUS_LABELS[focus]}`}</AppText>
+        >{`${formatWeekday(date)} · ${getFocusLabel(focus)}`}</AppText>
         <DividedList>
           {sessionSwaps.map(({ before, after }) => (
             <View key={before.id} style={styles.swap}>

@@ -1,8 +1,10 @@
 import {
+  countCompletedSessions,
   describeEarlyClose,
   filterWeekSessions,
+  findStandIns,
   isLighterWeekDue,
-  settleOpenWorkouts,
+  isWeekTrained,
   sortSessions,
 } from '@kilomile/domain';
 import { useRef, useState } from 'react';
@@ -28,14 +30,23 @@ import { WeightQuestion } from './WeightQuestion.jsx';
 export function CheckInForm({ week, header }) {
   const today = useToday();
   const isPremium = useIsPremium();
-  const weekSessions = filterWeekSessions(useRecordList('session'), week.id);
-  const sessions = sortSessions(settleOpenWorkouts(weekSessions, useRecordList('setLog')));
+  const allSessions = useRecordList('session');
+  const sessions = sortSessions(filterWeekSessions(allSessions, week.id));
+  const standIns = findStandIns({
+    weekId: week.id,
+    sessions: allSessions,
+    runLogs: useRecordList('runLog'),
+  });
   const { control, answers, handleSubmit, isSubmitting, submitCheckIn } = useCheckInForm(week.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const [effortOffset, setEffortOffset] = useState(0);
   const scrollRef = useRef(null);
 
-  const { completedSessionIds, effort, jointPain } = answers;
+  const { effort } = answers;
+  const completedSessionIds = [...answers.completedSessionIds, ...standIns.keys()];
+  const doneCount = countCompletedSessions(sessions, completedSessionIds);
+  const offersLighterWeek =
+    isLighterWeekDue(week) && isWeekTrained({ dueCount: sessions.length, doneCount });
   const earlyCloseWarning = describeEarlyClose({ sessions, completedSessionIds, today });
 
   function scrollToError(errors) {
@@ -86,9 +97,11 @@ export function CheckInForm({ week, header }) {
           control={control}
           name="completedSessionIds"
           sessions={sessions}
+          standIns={standIns}
+          doneCount={doneCount}
         />
       )}
-      {isLighterWeekDue(week) && (
+      {offersLighterWeek && (
         <FormField as={LighterWeekSwitch} control={control} name="takesLighterWeek" />
       )}
       <QuestionCard
@@ -100,7 +113,7 @@ export function CheckInForm({ week, header }) {
       >
         <FormField as={EffortPicker} control={control} name="effort" />
       </QuestionCard>
-      <PainQuestion control={control} jointPain={jointPain} />
+      <PainQuestion control={control} answers={answers} trainingState={week.trainingState} />
       <WeightQuestion control={control} />
       <Note>{`Submitting closes week ${week.index} and plans the next one from your answers.`}</Note>
       <ConfirmSheet

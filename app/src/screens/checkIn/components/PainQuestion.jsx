@@ -1,5 +1,10 @@
-import { MIN_SWAP_PAIN, PAIN_RUN_CHANGE, formatPercentMagnitude } from '@kilomile/domain';
-import { FormField, Note, ScalePicker } from '../../../components/index.js';
+import {
+  MIN_SWAP_PAIN,
+  PAIN_RUN_CHANGE,
+  formatPercentMagnitude,
+  shouldPauseRunning,
+} from '@kilomile/domain';
+import { FormField, Note, ScalePicker, SwitchRow } from '../../../components/index.js';
 import { PainAreaField } from './PainAreaField.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 
@@ -17,7 +22,15 @@ const PAIN_DESCRIPTIONS = {
   10: 'The worst I can imagine',
 };
 
-export function PainQuestion({ control, jointPain }) {
+const RUN_CUT = formatPercentMagnitude(PAIN_RUN_CHANGE);
+
+export function PainQuestion({ control, answers, trainingState }) {
+  const { jointPain, continuesRunning } = answers;
+  const offersPause = shouldPauseRunning(trainingState, answers);
+  const runningChange =
+    offersPause && !continuesRunning
+      ? `pauses running until you check in with pain below ${MIN_SWAP_PAIN}`
+      : `cuts running by ${RUN_CUT}`;
   const changesPlan = jointPain >= MIN_SWAP_PAIN;
 
   return (
@@ -39,7 +52,16 @@ export function PainQuestion({ control, jointPain }) {
         <FormField as={PainAreaField} control={control} name="painArea" isRequired={changesPlan} />
       )}
       {changesPlan && (
-        <Note>{`Next week swaps the lifts that load this area, and cuts running by ${formatPercentMagnitude(PAIN_RUN_CHANGE)}.`}</Note>
+        <Note>{`Next week swaps the lifts that load this area, and ${runningChange}.`}</Note>
+      )}
+      {offersPause && (
+        <FormField
+          as={SwitchRow}
+          control={control}
+          name="continuesRunning"
+          title="Keep running anyway"
+          subtitle={`${RUN_CUT} less, in place of a pause`}
+        />
       )}
     </QuestionCard>
   );

@@ -1,4 +1,4 @@
-import { formatWeekday, getSessionTitle, isSessionStarted } from '@kilomile/domain';
+import { formatWeekday, getSessionTitle, isSessionCompleted } from '@kilomile/domain';
 import {
   AppText,
   CheckMark,
@@ -8,17 +8,18 @@ import {
   getSessionAppearance,
 } from '../../../components/index.js';
 
-export function SessionCheckRow({ session, isMarked, onToggle }) {
+export function SessionCheckRow({ session, standIn, isMarked, onToggle }) {
   const title = getSessionTitle(session);
   const weekday = formatWeekday(session.date);
   const appearance = getSessionAppearance(session);
 
-  if (isSessionStarted(session)) {
+  if (standIn || isSessionCompleted(session)) {
+    const result = standIn ? `Made up on ${formatWeekday(standIn.date)}` : 'Logged';
     return (
       <ListRow
         {...appearance}
         title={title}
-        subtitle={`${weekday} · Logged`}
+        subtitle={`${weekday} · ${result}`}
         trailing={<Pill label="Done" icon="checkmark" color="success" />}
       />
     );

@@ -1,4 +1,4 @@
-import { countCompletedSessions, isSessionStarted, toggleItem } from '@kilomile/domain';
+import { isSessionCompleted, toggleItem } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, DividedList } from '../../../components/index.js';
@@ -7,8 +7,10 @@ import { QuestionCard } from './QuestionCard.jsx';
 import { SessionCheckRow } from './SessionCheckRow.jsx';
 
 /** `value` holds the ids of the sessions that the athlete marked done without logging them. */
-export function SessionChecklist({ sessions, value, onChange }) {
-  const hasUnloggedSession = !sessions.every(isSessionStarted);
+export function SessionChecklist({ sessions, standIns, doneCount, value, onChange }) {
+  const hasUnloggedSession = sessions.some(
+    (session) => !isSessionCompleted(session) && !standIns.has(session.id),
+  );
   const [isExpanded, setIsExpanded] = useState(hasUnloggedSession);
 
   return (
@@ -16,7 +18,7 @@ export function SessionChecklist({ sessions, value, onChange }) {
       icon="checkmark-done"
       color="success"
       title="Your sessions"
-      status={`${countCompletedSessions(sessions, value)} of ${sessions.length} done`}
+      status={`${doneCount} of ${sessions.length} done`}
       isExpanded={isExpanded}
       onToggle={() => setIsExpanded(!isExpanded)}
       contentStyle={styles.content}
@@ -31,6 +33,7 @@ export function SessionChecklist({ sessions, value, onChange }) {
           <SessionCheckRow
             key={session.id}
             session={session}
+            standIn={standIns.get(session.id)}
             isMarked={value.includes(session.id)}
             onToggle={() => onChange(toggleItem(value, session.id))}
           />

@@ -1,10 +1,11 @@
-import { countWeeklySessions, formatCount, omitPastRace } from '@kilomile/domain';
+import { formatCount, getSessionCounts } from '@kilomile/domain';
 import { AppText, Pill, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 
 export function SessionMix({ answers }) {
   const today = useToday();
-  const { liftCount, runCount } = countWeeklySessions(omitPastRace(answers, today));
+  const raceGoal = answers.raceGoal?.date >= today ? answers.raceGoal : null;
+  const { liftCount, runCount } = getSessionCounts({ ...answers, raceGoal });
   const lifts = formatCount(liftCount, 'lift');
   const runs = formatCount(runCount, 'run');
 

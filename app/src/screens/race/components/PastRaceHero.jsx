@@ -4,21 +4,28 @@ import {
   addDays,
   formatLongDate,
   getWeekStart,
-  hasRunResult,
-  listRunStats,
+  listRunLogStats,
 } from '@kilomile/domain';
 import {
   Button,
+  HERO_TONES,
+  HeroCard,
   Note,
   Skeleton,
   StatRow,
-  HERO_TONES,
-  HeroCard,
 } from '../../../components/index.js';
 import { useLoadedDateRange } from '../../../hooks/useLoadedDateRange.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useSessions } from '../../../hooks/usePlan.js';
-import { useProfile } from '../../../hooks/useRecords.js';
+import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+
+function describeRecovery({ hasResult, isRecovering }) {
+  if (!hasResult)
+    return 'Recovery follows only a race that you ran. If you didn’t, skip it in the calendar.';
+  return isRecovering
+    ? 'Your recovery continues, even if you choose another race or remove this one.'
+    : 'Your recovery is over, and your usual training has resumed.';
+}
 
 export function PastRaceHero({ raceGoal, isRecovering }) {
   const profile = useProfile();
@@ -27,9 +34,10 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
   const dateRange = [getWeekStart(raceGoal.date), addDays(raceGoal.date, DAYS_PER_WEEK)];
   const isLoaded = useLoadedDateRange(...dateRange);
   const session = useSessions(...dateRange).find(({ focus }) => focus === 'race');
+  const runLog = useRecord('runLog', session?.id);
   if (!isLoaded) return <Skeleton rowCount={2} />;
 
-  const hasResult = session !== undefined && hasRunResult(session);
+  const hasResult = runLog !== undefined;
   const tone = hasResult ? HERO_TONES.success : HERO_TONES.run;
 
   return (
@@ -43,7 +51,7 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
       >
         {hasResult && (
           <StatRow
-            stats={listRunStats(session, profile)}
+            stats={listRunLogStats(runLog, profile)}
             align="left"
             valueColor={tone.text}
             labelColor={tone.text}
@@ -57,11 +65,7 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
           />
         )}
       </HeroCard>
-      <Note>
-        {isRecovering
-          ? 'Recover first: choosing another race or removing this one ends your recovery early.'
-          : 'Your recovery is over, and your usual training has resumed.'}
-      </Note>
+      <Note>{describeRecovery({ hasResult, isRecovering })}</Note>
     </>
   );
 }

@@ -29,7 +29,7 @@ export function RemoveRaceButton() {
         icon="flag"
         color="danger"
         title="Remove this race goal?"
-        message="From today your plan goes back to usual training. Everything you logged stays."
+        message="Your plan stops building toward it. If you have already run it, your recovery and everything you logged stay."
         confirmLabel="Remove race"
         cancelLabel="Keep it"
         onConfirm={removeGoal}

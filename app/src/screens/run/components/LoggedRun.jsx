@@ -1,4 +1,4 @@
-import { compareRunResult, createRunAchievement, listRunStats } from '@kilomile/domain';
+import { compareRunResult, createRunAchievement, listRunLogStats } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,21 +11,25 @@ import { RunCard } from './RunCard.jsx';
 
 const UNPLANNED_RUN_TEXT = { title: 'Your own run', message: 'Every run counts.' };
 
+const ASSUMED_RUN_TEXT = { title: 'Marked as done', message: 'Counted as planned.' };
+
 /** A run's result against its target. */
-export function LoggedRun({ run }) {
+export function LoggedRun({ run, runLog }) {
   const navigation = useNavigation();
   const profile = useProfile();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const comparison = compareRunResult(run, profile);
-  const { title, message } = comparison ?? UNPLANNED_RUN_TEXT;
+  const result = { session: run, runLog };
+  const comparison = runLog.isAssumed ? null : compareRunResult(result, profile);
+  const { title, message } =
+    comparison ?? (runLog.isAssumed ? ASSUMED_RUN_TEXT : UNPLANNED_RUN_TEXT);
   const isOnTarget = comparison?.verdict === 'onTarget';
 
   const shareRun = () =>
-    navigation.navigate('ShareCard', { achievement: createRunAchievement(run, profile) });
+    navigation.navigate('ShareCard', { achievement: createRunAchievement(result, profile) });
 
   return (
     <>
-      <RunCard stats={listRunStats(run, profile)}>
+      <RunCard stats={listRunLogStats(runLog, profile)}>
         {comparison?.measures.map((measure) => (
           <MeasureBar key={measure.label} measure={measure} />
         ))}
@@ -36,7 +40,7 @@ export function LoggedRun({ run }) {
             color={isOnTarget ? 'success' : 'run'}
             title={title}
             subtitle={message}
-            trailing={<Pill label={`Effort ${run.effort}`} color="run" />}
+            trailing={runLog.effort && <Pill label={`Effort ${runLog.effort}`} color="run" />}
           />
         </View>
       </RunCard>

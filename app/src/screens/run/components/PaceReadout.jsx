@@ -1,11 +1,11 @@
-import { calculateActualPace, calculatePlannedPace, formatPaceWithUnit } from '@kilomile/domain';
+import { calculatePlannedPace, calculateRunPace, formatPaceWithUnit } from '@kilomile/domain';
 import { useWatch } from 'react-hook-form';
 import { AppText, ListCard, ListRow } from '../../../components/index.js';
 
 /** The average pace of the form's distance and time, as they are typed. */
 export function PaceReadout({ control, runTarget, distanceUnit }) {
   const [actualKm, actualSec] = useWatch({ control, name: ['actualKm', 'actualSec'] });
-  const pace = calculateActualPace({ actualKm, actualSec });
+  const pace = calculateRunPace({ distanceKm: actualKm, durationSec: actualSec });
   const targetPace = runTarget && formatPaceWithUnit(calculatePlannedPace(runTarget), distanceUnit);
 
   return (

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import { Banner, Button, Row } from '../../../components/index.js';
 import { useLighterRestart } from '../useLighterRestart.js';
 
-export function RestartOffer({ weekId }) {
-  const { isDeclined, isRestarting, acceptRestart, declineRestart } = useLighterRestart(weekId);
-  if (isDeclined) return null;
+export function RestartOffer({ week }) {
+  const { isOffered, isRestarting, acceptRestart, declineRestart } = useLighterRestart(week);
+  if (!isOffered) return null;
 
   return (
     <Banner

@@ -1,15 +1,22 @@
 import { listHeadlineStats } from '@kilomile/domain';
 import { StatRow } from '../../../components/index.js';
-import { useProfile, useRecordList, useRunZones } from '../../../hooks/useRecords.js';
+import { useProfile, useRecord, useRecordList, useRunZones } from '../../../hooks/useRecords.js';
 import { SetProgress } from './SetProgress.jsx';
 
 export function SessionStats({ session, color }) {
   const profile = useProfile();
   const { thresholdPaceSecPerKm } = useRunZones(session.date);
   const setLogs = useRecordList('setLog', ({ sessionId }) => sessionId === session.id);
+  const runLog = useRecord('runLog', session.id);
   if (session.kind === 'lift' && session.state === 'inProgress')
     return <SetProgress session={session} setLogs={setLogs} />;
 
-  const stats = listHeadlineStats({ session, setLogs, thresholdPaceSecPerKm, units: profile });
+  const stats = listHeadlineStats({
+    session,
+    setLogs,
+    runLog,
+    thresholdPaceSecPerKm,
+    units: profile,
+  });
   return <StatRow stats={stats} align="left" valueColor={color} labelColor={color} />;
 }

@@ -1,4 +1,4 @@
-import { FOCUS_LABELS } from '@kilomile/domain';
+import { getFocusLabel } from '@kilomile/domain';
 import { useState } from 'react';
 import { Button, DividedList, ListRow, Sheet } from '../../../components/index.js';
 import { useStartNewWorkout } from '../useStartWorkout.js';
@@ -36,9 +36,9 @@ export function EmptyWorkoutButton(buttonProps) {
           {FOCUS_OPTIONS.map(({ focus, icon, subtitle }) => (
             <ListRow
               key={focus}
-              aria-label={FOCUS_LABELS[focus]}
+              aria-label={getFocusLabel(focus)}
               icon={icon}
-              title={FOCUS_LABELS[focus]}
+              title={getFocusLabel(focus)}
               subtitle={subtitle}
               onPress={() => startEmptyWorkout(focus)}
             />

@@ -15,6 +15,7 @@ import {
   Pill,
   SegmentedControl,
 } from '../../../components/index.js';
+import { useLiftingContext } from '../../../hooks/usePlan.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
 import { useExerciseLimits } from '../useExerciseLimits.js';
@@ -27,12 +28,13 @@ const SCOPE_OPTIONS = [
 export function SwapOptions({ session, slot, hasLogs, isDisabled, onSwap }) {
   const profile = useProfile();
   const limits = useExerciseLimits(session);
+  const liftingContext = useLiftingContext(session.date);
   const [scope, setScope] = useState('once');
   const alternatives = rankAlternatives({ slot, session, profile, ...limits });
   const isPlanned = session.weekId !== null && slot.origin !== 'added';
 
   function renderAlternative({ item: exercise, index }) {
-    const swappedSlot = swapSlotExercise({ slot, exercise, profile });
+    const swappedSlot = swapSlotExercise({ slot, exercise, liftingContext });
     const equipment = describeExerciseEquipment(exercise);
     return (
       <ListRow

@@ -1,0 +1,70 @@
+import { sortBy } from '../collections/collections.js';
+import { getExercise } from '../sessions/exercises.js';
+import {
+  isExerciseAllowed,
+  isExerciseSuitable,
+  listRelatedExercises,
+} from './exerciseSelection.js';
+import { prescribeSlot } from './prescribeLifts.js';
+
+/**
+ * Returns the exercises that can replace `slot` in `session`, closest first. `restrictedAreas`
+ * are the injured and painful areas; `equipment` defaults to the profile's.
+ */
+export function rankAlternatives({
+  slot,
+  session,
+  profile,
+  equipment = profile.equipment,
+  restrictedAreas,
+}) {
+  const { pattern, isCompound } = getExercise(slot.exerciseId);
+  const usedIds = session.exerciseSlots.map((entry) => entry.exerciseId);
+  const alternatives = listRelatedExercises(pattern).filter(
+    (exercise) =>
+      !usedIds.includes(exercise.id) && isExerciseAllowed(exercise, { equipment, restrictedAreas }),
+  );
+
+  function getDistance(exercise) {
+    if (!isExerciseSuitable(exercise, profile)) return exercise.pattern === pattern ? 2 : 4;
+    if (exercise.pattern !== pattern) return 3;
+    return exercise.isCompound === isCompound ? 0 : 1;
+  }
+  return sortBy(alternatives, getDistance);
+}
+
+/** Returns `slot` with `exercise` in place of its own, at that exercise's estimate. */
+export function swapSlotExercise({ slot, exercise, liftingContext }) {
+  const origin = slot.origin === 'added' ? 'added' : 'swap';
+  return prescribeSlot(
+    { ...slot, exerciseId: exercise.id, origin, repRange: null },
+    liftingContext,
+  );
+}
+
+/**
+ * Returns the slots that take the place of `slot` when it becomes `swappedSlot`. The first
+ * `loggedSetCount` sets stay with the old exercise, and the rest move to a slot with `newSlotId`.
+ */
+export function splitSwappedSlot({ slot, swappedSlot, loggedSetCount, newSlotId }) {
+  if (loggedSetCount === 0) return [swappedSlot];
+  return [
+    { ...slot, sets: loggedSetCount },
+    { ...swappedSlot, id: newSlotId, sets: Math.max(1, slot.sets - loggedSetCount) },
+  ];
+}
+
+/**
+ * Returns the `updateExercisePreference` payloads that replace `fromExerciseId` from now on. The
+ * planner follows one replacement, not a chain, so those that led to it are redirected too.
+ */
+export function listReplacementUpdates({ fromExerciseId, toExerciseId, preferences }) {
+  const replacedIds = preferences
+    .filter((preference) => preference.replacementExerciseId === fromExerciseId)
+    .map((preference) => preference.id);
+  const isSwapBack = replacedIds.includes(toExerciseId);
+  return (isSwapBack ? replacedIds : [...replacedIds, fromExerciseId]).map((exerciseId) => ({
+    exerciseId,
+    changes: { replacementExerciseId: exerciseId === toExerciseId ? null : toExerciseId },
+  }));
+}

@@ -1,0 +1,300 @@
+import { groupBy, sortBy } from '../collections/collections.js';
+import {
+  formatCount,
+  formatNumber,
+  formatPercentChange,
+  formatSignedNumber,
+} from '../numbers/numberText.js';
+import { roundToDecimals } from '../numbers/numbers.js';
+import { getAreaName } from '../profile/profileOptions.js';
+import { PHASE_DESCRIPTIONS, PHASE_LABELS } from '../running/racePhases.js';
+import { getExercise } from '../sessions/exercises.js';
+import { formatDuration, formatPace, formatPaceWithUnit } from '../units/durations.js';
+import { formatDistance, formatWeight } from '../units/units.js';
+
+// In display order: pain, what makes the whole week different, limits, and then what was earned.
+const REASON_HEADINGS = {
+  paused: 'Because running is paused for pain',
+  illNow: 'Because you are ill',
+  lighterWeek: 'Because you have earned a lighter week',
+  taper: 'Because your race is near',
+  race: 'Because it’s race week',
+  recovery: 'Because you just raced',
+  restart: 'Because you are back after a break',
+  override: 'Because this week is different',
+  partWeek: 'Because only part of the week is left',
+  fullWeek: 'Because last week was a part week',
+  backToUsual: 'Because last week was an exception',
+  pain: 'Because a joint hurts',
+  injuries: 'Because of your injuries',
+  painSwaps: 'Because pain changed your exercises',
+  painCleared: 'Because the pain has settled',
+  startingFit: 'Because your usual distance doesn’t fit your days and minutes',
+  profile: 'Because you changed your settings',
+  placement: 'Because a session had to fit around others',
+  edits: 'Because of your own changes',
+  minutes: 'Because your sessions are as long as they can be',
+  ceiling: 'Because you are at this plan’s highest volume',
+  floor: 'Because you are at this plan’s lowest volume',
+  ramp: 'Because a run grows by 10 % at most',
+  newBlock: 'Because a new lifting block begins',
+  actual: 'As your sessions add up',
+  manageable: 'Because the week felt manageable',
+  hardEnough: 'Because the week was hard enough',
+  tooHard: 'Because the week felt too hard',
+  partialCompletion: 'Because some sessions were missed',
+  lowCompletion: 'Because many sessions were missed',
+  ill: 'Because you were ill',
+  noSessions: 'Because the week had no sessions',
+  noCheckIn: 'Because there was no check-in',
+  outgrown: 'Because you reached the top reps',
+  stalled: 'Because reps were missed three workouts running',
+  loggedSets: 'Because of the sets you logged',
+  loggedRuns: 'Because of the runs you logged',
+  missedReps: 'Because some sets or reps were missed',
+  lowReserve: 'Because you had few reps left',
+  assumedLogs: 'Because these lifts need a logged workout to rise again',
+  loadCeiling: 'Because these lifts are already very heavy',
+  base: 'Because your race is a long way off',
+  build: 'Because your race is getting closer',
+  peak: 'Because your running is at its peak',
+  raceOver: 'Because your race is behind you',
+};
+const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
+const VOLUME_NOUNS = { liftVolume: 'lifting volume', runVolume: 'running' };
+const HOLD_NOUNS = { lift: 'lifting', run: 'running' };
+
+const NOTES = {
+  painLifts: {
+    title: 'Lifts that spare it',
+    detail: 'Until two check-ins in a row are nearly free of pain',
+  },
+  fewExercises: {
+    title: 'Gentle, limited lifting',
+    detail: 'Few exercises spare those joints. A physio can tell you what else is safe',
+  },
+  walking: {
+    title: 'Walks in place of runs',
+    detail: 'Running starts once no leg injury is listed in Profile',
+  },
+};
+
+function describeDirection(noun, change) {
+  const isRising = change > 0;
+  return { title: `${isRising ? 'More' : 'Less'} ${noun}`, direction: isRising ? 'up' : 'down' };
+}
+
+function describeEarnedVolume({ kind, change }) {
+  return {
+    ...describeDirection(VOLUME_NOUNS[kind], change),
+    title: `Your usual ${VOLUME_NOUNS[kind]}`,
+    detail:
+      change > 0
+        ? 'Earned; it shows in ordinary weeks, as far as limits allow'
+        : 'Lower in the weeks that follow too',
+    badge: formatPercentChange(change),
+  };
+}
+
+function describeVolume(adjustment, { formatAmount, formatTransition }) {
+  const { kind, reason, before, after, change } = adjustment;
+  const noun = VOLUME_NOUNS[kind];
+  if (after === undefined) return describeEarnedVolume(adjustment);
+  if (!before)
+    return {
+      title: `Your ${noun}`,
+      detail: `${formatAmount(after)} this week`,
+      badge: 'New',
+      direction: 'level',
+    };
+
+  const isSame = formatAmount(before) === formatAmount(after);
+  if (LIMIT_REASONS.includes(reason)) {
+    const detail = isSame ? `Kept to ${formatAmount(after)}` : formatTransition();
+    return { title: `A limit on ${noun}`, detail, badge: 'Limit', direction: 'level' };
+  }
+  return {
+    ...describeDirection(noun, change ?? after - before),
+    detail: isSame ? `Still ${formatAmount(after)}; it adds up over the weeks` : formatTransition(),
+    badge: formatPercentChange(change ?? roundToDecimals(after / before - 1, 2)),
+  };
+}
+
+function describeLiftVolume(adjustment) {
+  const formatAmount = (setCount) => formatCount(setCount, 'set');
+  const formatTransition = () => `${formatAmount(adjustment.before)} become ${adjustment.after}`;
+  return describeVolume(adjustment, { formatAmount, formatTransition });
+}
+
+function describeRunVolume(adjustment, { distanceUnit }) {
+  const formatAmount = (distanceKm) => formatDistance(distanceKm, distanceUnit);
+  const formatTransition = () =>
+    `${formatAmount(adjustment.before)} becomes ${formatAmount(adjustment.after)}`;
+  return describeVolume(adjustment, { formatAmount, formatTransition });
+}
+
+function summarizeItems(items, customExercises) {
+  const [{ exerciseId, before, after }, ...otherItems] = items;
+  const name = getExercise(exerciseId, customExercises).name;
+  const text = after ? `${name} ${before} to ${after}` : name;
+  const detail =
+    otherItems.length > 0 ? `${text}, and ${formatCount(otherItems.length, 'other')}` : text;
+  return { items, detail };
+}
+
+function describeLoads({ exercises, change }, { weightUnit, customExercises }) {
+  const items = exercises.map(({ exerciseId, before, after }) => ({
+    exerciseId,
+    before: formatWeight(before, weightUnit),
+    after: formatWeight(after, weightUnit),
+  }));
+  if (!change)
+    return {
+      title: 'New working loads',
+      ...summarizeItems(items, customExercises),
+      badge: 'Loads',
+      direction: 'level',
+    };
+
+  // The increase builds up unrounded, so a visible step can be larger than the percentage.
+  const text =
+    items.length > 0
+      ? {
+          items,
+          detail: `${summarizeItems(items, customExercises).detail}, in your equipment’s steps`,
+        }
+      : { detail: 'Earned; it shows as extra reps or in a later week' };
+  return { title: 'Heavier loads', ...text, badge: formatPercentChange(change), direction: 'up' };
+}
+
+function describeReps({ exercises }, { customExercises }) {
+  const items = exercises.map(({ exerciseId, before, after }) => ({
+    exerciseId,
+    before: String(before),
+    after: formatCount(after, getExercise(exerciseId, customExercises).repUnit),
+  }));
+  const isRising = exercises.every(({ before, after }) => after > before);
+  return {
+    title: isRising ? 'More reps' : 'New rep targets',
+    ...summarizeItems(items, customExercises),
+    badge: 'Reps',
+    direction: isRising ? 'up' : 'level',
+  };
+}
+
+function describeSwap({ before, after }, { customExercises }) {
+  const getExerciseName = (exerciseId) => getExercise(exerciseId, customExercises).name;
+  if (after === null)
+    return {
+      title: getExerciseName(before),
+      detail: 'is left out for now',
+      badge: 'Out',
+      direction: 'level',
+    };
+  const detail = before === null ? 'is back in your plan' : `replaces ${getExerciseName(before)}`;
+  return { title: getExerciseName(after), detail, badge: 'Swap', direction: 'level' };
+}
+
+function describePace({ before, after }, { distanceUnit }) {
+  const isFaster = after < before;
+  return {
+    title: isFaster ? 'Faster paces' : 'Easier paces',
+    detail: `Threshold ${formatPace(before, distanceUnit)} becomes ${formatPaceWithUnit(after, distanceUnit)}`,
+    badge: formatPercentChange(1 - after / before),
+    direction: isFaster ? 'up' : 'down',
+  };
+}
+
+function describeRunLength({ before, after }) {
+  const nextLength = after ? formatDuration(after) : 'the whole run';
+  return {
+    title: 'Less walking',
+    detail: `Running ${formatDuration(before)} at a time becomes ${nextLength}`,
+    badge: 'Next step',
+    direction: 'up',
+  };
+}
+
+// Weeks stored by release 1.0.0 name its run/walk stages by index.
+function describeRunWalk({ before, after }) {
+  const runLengthsSec = [60, 90, 120, 180, 240, 300, 480, 720, 960];
+  return describeRunLength({ before: runLengthsSec[before], after: runLengthsSec[after] });
+}
+
+function describeKcal({ before, after }) {
+  return {
+    title: after > before ? 'No calorie deficit' : 'Your deficit returns',
+    detail: `${formatNumber(before)} kcal becomes ${formatNumber(after)}`,
+    badge: formatSignedNumber(after - before),
+    direction: after > before ? 'up' : 'down',
+  };
+}
+
+const DESCRIBERS_BY_KIND = {
+  liftVolume: describeLiftVolume,
+  runVolume: describeRunVolume,
+  loads: describeLoads,
+  reps: describeReps,
+  swap: describeSwap,
+  pace: describePace,
+  runLength: describeRunLength,
+  runWalk: describeRunWalk,
+  note: ({ topic }) => ({ ...NOTES[topic], badge: 'Care', direction: 'level' }),
+  kcal: describeKcal,
+  heldLoads: ({ exerciseIds }, { customExercises }) => ({
+    title: 'Same as last week',
+    ...summarizeItems(
+      exerciseIds.map((exerciseId) => ({ exerciseId })),
+      customExercises,
+    ),
+    badge: 'Hold',
+    direction: 'level',
+  }),
+  newExercises: ({ exerciseIds, reason }, { customExercises }) => ({
+    title: ['backToUsual', 'painCleared'].includes(reason)
+      ? 'Your usual exercises return'
+      : 'New exercises',
+    ...summarizeItems(
+      exerciseIds.map((exerciseId) => ({ exerciseId })),
+      customExercises,
+    ),
+    badge: 'Swap',
+    direction: 'level',
+  }),
+  phase: ({ after }) => ({
+    title: `${PHASE_LABELS[after]} phase`,
+    detail: PHASE_DESCRIPTIONS[after],
+    badge: 'New',
+    direction: 'level',
+  }),
+  hold: ({ discipline }) => ({
+    title: `Your ${HOLD_NOUNS[discipline] ?? 'training'} holds`,
+    detail: 'No step up this week',
+    badge: 'Hold',
+    direction: 'level',
+  }),
+};
+
+/**
+ * Returns `{ reason, heading, lines }` groups in display order. A line has the adjustment's `kind`,
+ * `title`, `detail`, `badge` and `direction` ('up', 'down' or 'level'), and `items` where `detail`
+ * abbreviates a list. An item has an `exerciseId`, and may have `before` and `after` texts.
+ */
+export function describeAdjustments(adjustments, units, customExercises) {
+  const reasons = Object.keys(REASON_HEADINGS);
+  const getHeading = ({ reason, area }) =>
+    area ? `Because your ${getAreaName(area)} hurts` : REASON_HEADINGS[reason];
+  const groups = groupBy(
+    sortBy(adjustments, ({ reason }) => reasons.indexOf(reason)),
+    getHeading,
+  );
+
+  return [...groups].map(([heading, group]) => ({
+    reason: group[0].reason,
+    heading,
+    lines: group.map((adjustment) => ({
+      kind: adjustment.kind,
+      ...DESCRIBERS_BY_KIND[adjustment.kind](adjustment, { ...units, customExercises }),
+    })),
+  }));
+}

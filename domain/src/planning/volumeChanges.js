@@ -1,0 +1,94 @@
+import isDeepEqual from 'fast-deep-equal';
+import { NO_EDITS, countPrescribedSets, sumPrescribedKm } from '../sessions/sessions.js';
+
+// Rounding to whole sets and round distances moves a week's total by up to this much.
+const MAX_ROUNDING = { liftVolume: 1.05, runVolume: 0.021 };
+
+const MEASURES = {
+  liftVolume: {
+    measureVolume: countPrescribedSets,
+    factorName: 'setCountFactor',
+    kindName: 'lift',
+  },
+  runVolume: { measureVolume: sumPrescribedKm, factorName: 'runDistanceFactor', kindName: 'run' },
+};
+
+/** Returns the reason of the reduction that acts on `factorName` in `week`, or undefined. */
+export function findReductionReason(week, factorName) {
+  return week.reductions.find((reduction) => reduction[factorName] < 1)?.reason;
+}
+
+function findTemporaryReason({ week }, kind) {
+  if (week.override?.isIll) return 'illNow';
+  if (kind === 'runVolume' && week.trainingState.isRunningPaused) return 'paused';
+  return (
+    findReductionReason(week, MEASURES[kind].factorName) ?? (week.override ? 'override' : undefined)
+  );
+}
+
+function isPartlyPlaced({ week }) {
+  return week.layout.some(
+    ({ focus, minutes, placement }) =>
+      placement === null ||
+      (placement && (placement.focus !== focus || placement.minutes !== minutes)),
+  );
+}
+
+function hasEdits({ sessions }) {
+  return sessions.some(
+    ({ edits, exerciseSlots }) =>
+      !isDeepEqual({ ...edits, isSkipped: false }, NO_EDITS) ||
+      exerciseSlots.some(({ origin }) => origin === 'added'),
+  );
+}
+
+/** Returns why `plan` differs from `previousPlan` where its check-in does not explain it. */
+export function findChangeCause({ previousPlan, plan }, { kind, limit }) {
+  const { week } = plan;
+  const { week: previousWeek } = previousPlan;
+  const [previousState, state] = [previousWeek.trainingState, week.trainingState];
+
+  const temporaryReason = findTemporaryReason(plan, kind);
+  if (temporaryReason) return temporaryReason;
+  if (week.firstDate !== week.startDate) return 'partWeek';
+  if (previousWeek.firstDate !== previousWeek.startDate) return 'fullWeek';
+  if (findTemporaryReason(previousPlan, kind) || previousWeek.wasIll) return 'backToUsual';
+  if (!isDeepEqual(previousWeek.planInputs, week.planInputs)) return 'profile';
+  if (isPartlyPlaced(plan)) return 'placement';
+  if (limit) return limit;
+  if (isPartlyPlaced(previousPlan) || (kind === 'runVolume' && previousState.painCut))
+    return 'backToUsual';
+  if (hasEdits(plan) || hasEdits(previousPlan)) return 'edits';
+  if (kind === 'liftVolume' && state.painAreas.length !== previousState.painAreas.length)
+    return 'painSwaps';
+  return kind === 'liftVolume' && state.blockIndex !== previousState.blockIndex
+    ? 'newBlock'
+    : 'actual';
+}
+
+/**
+ * Lists the real change in the sets or distance of `kind`. Where the earned change is not what the
+ * sessions show, the real change comes first with its own cause, and the earned one has no figures.
+ */
+export function listVolumeChanges(kind, { previousPlan, plan, progression }) {
+  const { measureVolume, kindName } = MEASURES[kind];
+  const { limit, ...earned } = progression[kindName];
+  const [before, after] = [previousPlan, plan].map(({ sessions }) => measureVolume(sessions));
+  if (before === 0 && after === 0) return [];
+
+  const tolerance = MAX_ROUNDING[kind] * (kind === 'runVolume' ? before : 1);
+  const isAsEarned =
+    Math.abs(after - before * (1 + earned.change)) <= tolerance &&
+    (after - before) * earned.change >= 0;
+  const isUnchanged = Math.abs(after - before) < 0.005;
+  if (earned.change === 0 && isUnchanged) return [];
+  if (earned.change !== 0 && isAsEarned && !limit) return [{ kind, ...earned, before, after }];
+
+  const realChange = {
+    kind,
+    reason: findChangeCause({ previousPlan, plan }, { kind, limit }),
+    before,
+    after,
+  };
+  return earned.change === 0 ? [realChange] : [realChange, { kind, ...earned }];
+}

@@ -1,0 +1,97 @@
+import { sortBy } from '../collections/collections.js';
+import { getWeekEnd } from '../dates/dates.js';
+import { isLift, isRace } from '../sessions/sessionTypes.js';
+import { filterWeekSessions, isSessionCompleted, sortSessions } from '../sessions/sessions.js';
+
+export const VOLUME_INCREASE = 0.05;
+
+const VOLUME_DECREASE = -0.1;
+const MAX_MANAGEABLE_EFFORT = 7;
+const MIN_TOO_HARD_EFFORT = 9;
+const MIN_COMPLETION_TO_HOLD = 0.6;
+const MIN_COMPLETION_TO_INCREASE = 0.9;
+
+/** Returns `{ id, date, focus }` for each workout and run outside the plan in the week from `startDate`. */
+function listUnplannedTraining({ sessions, runLogs }, startDate) {
+  const endDate = getWeekEnd(startDate);
+  const training = [
+    ...sessions.filter((session) => session.weekId === null && isSessionCompleted(session)),
+    ...runLogs.filter((runLog) => runLog.sessionId === null),
+  ];
+  return sortBy(training, ({ date, id }) => `${date} ${id}`).filter(
+    ({ date }) => date >= startDate && date <= endDate,
+  );
+}
+
+/**
+ * Pairs the week's sessions that `isMissing` with unplanned training of their kind, each at most
+ * once. Returns a Map from a session's id to the unplanned session or run log that stands in for it.
+ */
+export function findStandIns({
+  weekId,
+  sessions,
+  runLogs,
+  isMissing = (session) => !isSessionCompleted(session),
+}) {
+  const missingSessions = sortSessions(filterWeekSessions(sessions, weekId)).filter(isMissing);
+  const standIns = new Map();
+
+  for (const training of listUnplannedTraining({ sessions, runLogs }, weekId)) {
+    const candidates = missingSessions.filter(
+      (session) =>
+        !standIns.has(session.id) &&
+        isLift(session) === isLift(training) &&
+        (!isRace(session) || isRace(training)),
+    );
+    const dueCandidates = candidates.filter(
+      ({ date, edits }) => date <= training.date || edits.isSkipped,
+    );
+    const session =
+      dueCandidates.find(({ focus }) => focus === training.focus) ??
+      dueCandidates[0] ??
+      candidates[0];
+    if (session) standIns.set(session.id, training);
+  }
+  return standIns;
+}
+
+/** Returns `{ dueCount, doneCount }` for `all` of the week's sessions, and for each `lift` and `run`. */
+export function scoreWeek({ week, sessions, runLogs }) {
+  const standIns = findStandIns({ weekId: week.id, sessions, runLogs });
+  const isDone = (session) => isSessionCompleted(session) || standIns.has(session.id);
+  // A late check-in can pause running after a run's day has passed.
+  const dueSessions = filterWeekSessions(sessions, week.id).filter(
+    (session) => isLift(session) || !week.trainingState?.isRunningPaused,
+  );
+  const countSessions = (counted) => ({
+    dueCount: counted.length,
+    doneCount: counted.filter(isDone).length,
+  });
+  return {
+    all: countSessions(dueSessions),
+    lift: countSessions(dueSessions.filter(isLift)),
+    run: countSessions(dueSessions.filter((session) => !isLift(session))),
+  };
+}
+
+function getCompletion({ dueCount, doneCount }) {
+  return dueCount === 0 ? 0 : doneCount / dueCount;
+}
+
+export function isWeekTrained(sessionCounts) {
+  return getCompletion(sessionCounts) >= MIN_COMPLETION_TO_HOLD;
+}
+
+/** Returns the `{ change, reason }` that a week earned for the volume of `kind`. */
+export function calculateEarnedChange({ score, checkIn, isIll }, kind) {
+  if (!checkIn) return { change: 0, reason: 'noCheckIn' };
+  if (isIll) return { change: 0, reason: 'ill' };
+  if (score.all.dueCount === 0) return { change: 0, reason: 'noSessions' };
+  if (checkIn.effort >= MIN_TOO_HARD_EFFORT) return { change: VOLUME_DECREASE, reason: 'tooHard' };
+  if (!isWeekTrained(score.all)) return { change: VOLUME_DECREASE, reason: 'lowCompletion' };
+
+  const completion = Math.max(getCompletion(score.all), getCompletion(score[kind]));
+  if (completion < MIN_COMPLETION_TO_INCREASE) return { change: 0, reason: 'partialCompletion' };
+  if (checkIn.effort > MAX_MANAGEABLE_EFFORT) return { change: 0, reason: 'hardEnough' };
+  return { change: VOLUME_INCREASE, reason: 'manageable' };
+}

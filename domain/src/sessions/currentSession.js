@@ -1,0 +1,35 @@
+import { sortBy } from '../collections/collections.js';
+import { getWeekEnd, getWeekStart } from '../dates/dates.js';
+import { sortSessions } from './sessions.js';
+
+/**
+ * A session missed this week precedes those of later weeks: it counts at this week's check-in,
+ * whereas a later week's session counts for its own week even when it is done early.
+ */
+function findNextSession(sessions, today) {
+  const plannedSessions = sessions.filter(({ state }) => state === 'planned');
+  const upcomingSession = plannedSessions.find(({ date }) => date > today);
+  if (upcomingSession && upcomingSession.date <= getWeekEnd(today)) return upcomingSession;
+
+  const weekStart = getWeekStart(today);
+  const missedSession = plannedSessions.findLast(({ date }) => date >= weekStart && date < today);
+  return missedSession ?? upcomingSession;
+}
+
+/**
+ * Returns the session of `kind` (of either, if absent) that is in progress, else today's, else the
+ * next one to do, else one that was skipped today, else undefined.
+ */
+export function findCurrentSession(sessions, { today, kind }) {
+  const candidates = sortSessions(sessions).filter(
+    (session) => session.kind === (kind ?? session.kind),
+  );
+  const latestStartedLast = sortBy(candidates, (session) => session.startedAt ?? '');
+  return (
+    latestStartedLast.findLast(({ state }) => state === 'inProgress') ??
+    candidates.find(({ state, date }) => state === 'planned' && date === today) ??
+    latestStartedLast.findLast(({ state, date }) => state === 'done' && date === today) ??
+    findNextSession(candidates, today) ??
+    candidates.find(({ date }) => date === today)
+  );
+}

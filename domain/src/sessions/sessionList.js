@@ -1,0 +1,26 @@
+import { createSession } from './sessions.js';
+
+// Selectors compare by identity, so one log must always give the same object.
+const sessionsByRunLog = new WeakMap();
+
+/** Returns an unplanned run as a done session without a `runTarget`. It is for display, and is never stored. */
+function getRunLogSession(runLog) {
+  if (!sessionsByRunLog.has(runLog)) {
+    const { id, date, focus, workoutType, effort, note, loggedAt } = runLog;
+    const result = { state: 'done', logState: 'recorded', effort, note, finishedAt: loggedAt };
+    sessionsByRunLog.set(runLog, { ...createSession({ id, date, focus, workoutType }), ...result });
+  }
+  return sessionsByRunLog.get(runLog);
+}
+
+/** Returns the stored sessions of `records`, and one for each run that was logged without one. */
+export function listSessions(records) {
+  const unplannedLogs = Object.values(records.runLog).filter(({ sessionId }) => sessionId === null);
+  return [...Object.values(records.session), ...unplannedLogs.map(getRunLogSession)];
+}
+
+/** Returns the entry of `listSessions` with `id`, or undefined. */
+export function findSession(records, id) {
+  const runLog = records.runLog[id];
+  return records.session[id] ?? (runLog && getRunLogSession(runLog));
+}

@@ -1,0 +1,59 @@
+import { findExercise } from '../catalog/exercises/index.js';
+import { groupBy } from '../collections/collections.js';
+import { formatCount, formatNumber } from '../numbers/numberText.js';
+import { SEC_PER_MIN, formatDuration } from '../units/durations.js';
+import { formatDistance, formatWeight } from '../units/units.js';
+import { estimateSessionMinutes } from './sessionDuration.js';
+import { getFocusLabel, isQualityRun } from './sessionTypes.js';
+import { WORKOUT_TYPES, isRunning } from './workoutTypes.js';
+
+export function getSessionTitle({ name, workoutType, focus }) {
+  return name ?? WORKOUT_TYPES[workoutType]?.label ?? getFocusLabel(focus);
+}
+
+export function formatStepDuration(durationSec) {
+  const isShortFraction = durationSec < 2 * SEC_PER_MIN && durationSec !== SEC_PER_MIN;
+  return isShortFraction ? `${durationSec} s` : `${formatNumber(durationSec / SEC_PER_MIN, 1)} min`;
+}
+
+/** Formats as "40 min", "5 × 3 min", or "2 × 8 min + 4 min" when the last repeat is shorter. */
+export function formatRepeats(steps) {
+  return [...groupBy(steps, (step) => formatStepDuration(step.durationSec))]
+    .map(([duration, repeats]) =>
+      repeats.length > 1 ? `${repeats.length} × ${duration}` : duration,
+    )
+    .join(' + ');
+}
+
+function summarizeRunTarget(session, distanceUnit) {
+  const { distanceKm, durationMin, steps, zone } = session.runTarget;
+  if (session.workoutType === 'runWalk') return `${durationMin} min, with walking breaks`;
+  if (!isRunning(session)) return `${durationMin} min`;
+
+  const workSteps = steps.filter((step) => step.kind === 'work');
+  const hasOneWorkZone = isQualityRun(session) && workSteps.every((step) => step.zone === zone);
+  const amount = hasOneWorkZone
+    ? formatRepeats(workSteps)
+    : formatDistance(distanceKm, distanceUnit);
+  return `${amount} · Zone ${zone}`;
+}
+
+export function summarizeRunLog({ distanceKm, durationSec }, { distanceUnit }) {
+  return `${formatDistance(distanceKm, distanceUnit)} · ${formatDuration(durationSec)}`;
+}
+
+/** One line on the prescription of `session`: "5 exercises · 52 min" or "6 km · Zone 2". */
+export function summarizeSession(session, { distanceUnit }) {
+  if (session.kind === 'run') return summarizeRunTarget(session, distanceUnit);
+  if (session.exerciseSlots.length === 0) return 'No exercises yet';
+  const exercises = formatCount(session.exerciseSlots.length, 'exercise');
+  // Beside a finished workout, the estimate would read as the time that it took.
+  if (session.state === 'done') return exercises;
+  return `${exercises} · ${estimateSessionMinutes(session)} min`;
+}
+
+/** Formats as "4 × 8 · 62.5 kg" or "3 × 30 s". */
+export function summarizeSlot({ exerciseId, sets, reps, loadKg }, { weightUnit }) {
+  const scheme = `${sets} × ${reps}${findExercise(exerciseId).repUnit === 'second' ? ' s' : ''}`;
+  return loadKg ? `${scheme} · ${formatWeight(loadKg, weightUnit)}` : scheme;
+}
