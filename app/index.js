@@ -7,6 +7,7 @@ import { camera } from './src/services/camera.js';
 import { clock } from './src/services/clock.js';
 import { database } from './src/services/database.js';
 import { device } from './src/services/device.js';
+import { filePicker } from './src/services/filePicker.js';
 import { haptics } from './src/services/haptics.js';
 import { network } from './src/services/network.js';
 import { recorder } from './src/services/recorder.js';
@@ -22,6 +23,7 @@ const services = {
   clock,
   database,
   device,
+  filePicker,
   haptics,
   network,
   recorder,

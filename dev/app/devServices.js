@@ -6,6 +6,7 @@ import { API_URL } from './devApi.js';
 import { createFakeBilling } from './fakes/fakeBilling.js';
 import { createFakeCamera } from './fakes/fakeCamera.js';
 import { createFakeClock } from './fakes/fakeClock.js';
+import { createFakeFilePicker } from './fakes/fakeFilePicker.js';
 import { createFakeNetwork, sendUnlessOffline } from './fakes/fakeNetwork.js';
 import { createFakeRecorder } from './fakes/fakeRecorder.js';
 import { createFakeReminders } from './fakes/fakeReminders.js';
@@ -19,6 +20,7 @@ function createBrowserServices() {
     camera: createFakeCamera(),
     // A browser reports a language, but no measurement system.
     device: { ...device, getMeasurementSystem: () => MEASUREMENT_SYSTEMS[navigator.language] },
+    filePicker: createFakeFilePicker(),
     haptics: { playPulse: async () => {} },
     recorder: createFakeRecorder(),
     reminders: createFakeReminders(),
@@ -31,6 +33,7 @@ function createBrowserServices() {
 function loadPhoneServices() {
   return {
     camera: require('@kilomile/app/src/services/camera.js').camera,
+    filePicker: require('@kilomile/app/src/services/filePicker.js').filePicker,
     haptics: require('@kilomile/app/src/services/haptics.js').haptics,
     recorder: require('@kilomile/app/src/services/recorder.js').recorder,
     reminders: require('@kilomile/app/src/services/reminders.js').reminders,

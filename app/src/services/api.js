@@ -5,6 +5,17 @@ import { APP_VERSION } from '../appVersion.js';
 const REQUEST_TIMEOUT_MS = 10_000;
 const MAX_ATTEMPT_COUNT = 3;
 const MAX_RETRY_DELAY_MS = 10_000;
+const BYTES_PER_MB = 1024 * 1024;
+
+/** A file gets the usual timeout for each started megabyte, so that a slow connection can send it. */
+function createUploadConfig({ bytes, onProgress }, headers) {
+  return {
+    data: bytes,
+    headers: { ...headers, 'Content-Type': 'application/octet-stream' },
+    timeout: REQUEST_TIMEOUT_MS * (1 + Math.floor(bytes.byteLength / BYTES_PER_MB)),
+    onUploadProgress: ({ loaded }) => onProgress?.(loaded / bytes.byteLength),
+  };
+}
 
 /** `adapter` replaces axios's transport; it is undefined in production. */
 export function createApi({ baseUrl, network, adapter }) {
@@ -43,11 +54,15 @@ export function createApi({ baseUrl, network, adapter }) {
   return {
     getLastRequestId: () => lastRequestId,
 
-    /** Resolves to the response body, or rejects with an AppError. */
-    async sendRequest({ method = 'POST', url, data, token }) {
+    /**
+     * Resolves to the response body, or rejects with an AppError. `params` is the query, and
+     * `upload` (`{ bytes, onProgress }`) sends an ArrayBuffer in place of `data`.
+     */
+    async sendRequest({ method = 'POST', url, params, data, upload, token }) {
       const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      const content = upload ? createUploadConfig(upload, headers) : { data, headers };
       try {
-        const response = await requestWithRetry({ method, url, data, headers });
+        const response = await requestWithRetry({ method, url, params, ...content });
         lastRequestId = response.headers['x-request-id'] ?? lastRequestId;
         return response.data;
       } catch (error) {

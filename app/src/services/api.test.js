@@ -60,3 +60,12 @@ test("sends the app's version with a request", async () => {
 
   expect(adapter.mock.calls[0][0].headers['x-app-version']).toMatch(/^\d+\.\d+\.\d+$/);
 });
+
+test('allows an upload of 2.5 MB three times the usual timeout', async () => {
+  const adapter = jest.fn(async () => SUCCESS);
+  const bytes = new ArrayBuffer(2.5 * 1024 * 1024);
+
+  await createApi({ adapter }).sendRequest({ url: '/import', upload: { bytes } });
+
+  expect(adapter.mock.calls[0][0].timeout).toBe(30_000);
+});

@@ -6,8 +6,9 @@ import {
 
 function normalizeName(name) {
   return name
+    .normalize('NFKC')
     .toLowerCase()
-    .replace(/['’]/g, '')
+    .replace(/['’.]/g, '')
     .replace(/[\s-]+/g, ' ')
     .trim();
 }
@@ -25,7 +26,7 @@ const MATCHES_BY_NAME = new Map(EXERCISES.flatMap(listNameEntries));
 
 /**
  * Returns `{ exerciseId, isAssisted }` for an exercise name in a Strong or Hevy export, or undefined.
- * Only case, spacing, hyphens and apostrophes may differ. If `isAssisted` is true, a set's `loadKg`
+ * Only case, spacing and punctuation in words may differ. If `isAssisted` is true, a set's `loadKg`
  * is the negative of its exported weight.
  */
 export function findExerciseByExportName(sourceName) {
