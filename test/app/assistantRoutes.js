@@ -1,9 +1,14 @@
 import { createFakeModelClient } from '@kilomile/dev/server/fakes/fakeModelClient.js';
 import {
+  LABEL_PROMPT,
+  PHOTO_PROMPT,
   buildChatPrompt,
+  buildMealDescriptionPrompt,
   createAssistantReply,
   createChatExchange,
   createUpsert,
+  parseDescribedFoods,
+  parseLabelPhoto,
   parsePhotoItems,
 } from '@kilomile/domain';
 
@@ -37,7 +42,15 @@ export function createAssistantRoutes({ records, saveChanges, clock }) {
     }),
     'POST /photo/analyze': async () => ({
       status: 'done',
-      items: parsePhotoItems(await modelClient.analyzeImage()),
+      items: parsePhotoItems(await modelClient.analyzeImage(PHOTO_PROMPT)),
+    }),
+    'POST /photo/label': async () => ({
+      status: 'done',
+      ...parseLabelPhoto(await modelClient.analyzeImage(LABEL_PROMPT)),
+    }),
+    'POST /assistant/meal-description': async ({ text }) => ({
+      status: 'done',
+      foods: parseDescribedFoods(await modelClient.completeChat(buildMealDescriptionPrompt(text))),
     }),
     'GET /model-requests/:requestId': () => ({ status: 'pending' }),
   };

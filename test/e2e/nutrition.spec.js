@@ -17,12 +17,13 @@ test('a shopping check, edited grams and a checked meal sync after being offline
 }) => {
   const athlete = await phone.openDemoAccount('streak');
   await phone.openTab('Nutrition');
-  await phone.getControl('Edit lunch').waitFor();
+  await phone.getControl('Edit breakfast').waitFor();
   await phone.updateSettings({ isOffline: true });
 
   await phone.pressControl('Shopping', 'radio');
   await phone.pressControl(/^Broccoli/, 'checkbox');
   await phone.pressControl('Day', 'radio');
+  await phone.pressControl(/Lunch · /);
   await phone.pressControl('Edit lunch');
   await phone.pressControl(/^Chicken breast/);
   await phone.typeText('Amount', '200');
@@ -42,4 +43,22 @@ test('a shopping check, edited grams and a checked meal sync after being offline
   await expect
     .poll(() => fetchNutritionState(athlete))
     .toEqual({ chickenGrams: 200, isLunchChecked: true, boughtFoodIds: ['broccoli'] });
+});
+
+test('a restaurant lunch replaces the planned one in five taps from Today', async ({ phone }) => {
+  const athlete = await phone.openDemoAccount('streak');
+  const fetchLunch = async () => {
+    await athlete.syncOperations();
+    return athlete.records.meal[getMealId(TODAY, 'lunch')];
+  };
+
+  await phone.pressControl(/Lunch · /);
+  await phone.pressControl('I had something else for lunch');
+  await phone.typeText('Search foods', 'chicken burrito');
+  await phone.pressControl('Chicken burrito', 'checkbox');
+  await phone.pressControl('Log lunch');
+
+  await expect
+    .poll(fetchLunch)
+    .toMatchObject({ checked: true, items: [{ food: 'Chicken burrito' }] });
 });

@@ -136,6 +136,8 @@ export function buildRouteBodies() {
     'POST /assistant/nutrition': { requestId: randomUUID(), text: 'What is left today?' },
     'POST /assistant/transcribe': { requestId: randomUUID(), audioBase64: 'AAAA' },
     'POST /photo/analyze': { requestId: randomUUID(), imageBase64: '/9j/AAAA' },
+    'POST /photo/label': { requestId: randomUUID(), imageBase64: '/9j/AAAA' },
+    'POST /assistant/meal-description': { requestId: randomUUID(), text: 'Two eggs' },
     'POST /billing/verify': { store: 'playStore', purchaseId: 'token' },
     'POST /support': {
       email: 'name@example.com',

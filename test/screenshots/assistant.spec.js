@@ -110,7 +110,7 @@ test('coach button during a rest', async ({ phone }) => {
 test('plate photo', async ({ phone, api }) => {
   await phone.openDemoAccount('streak');
   await phone.openTab('Nutrition');
-  await phone.pressControl('Photograph a plate');
+  await phone.pressControl('Photograph breakfast');
   await captureScreen(phone, 'photo-00-consent');
   await phone.pressControl('Agree and continue');
   await captureScreen(phone, 'photo-01-start');
@@ -118,8 +118,6 @@ test('plate photo', async ({ phone, api }) => {
   await phone.updateSettings({ permissionOutcome: 'denied' });
   await phone.pressControl('Take a photo');
   await captureScreen(phone, 'photo-02-camera-denied');
-  await phone.pressControl('Library');
-  await captureScreen(phone, 'photo-03-library-denied');
 
   await phone.updateSettings({ permissionOutcome: 'granted' });
   api.modelClient.behavior = 'empty';

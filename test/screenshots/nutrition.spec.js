@@ -42,8 +42,8 @@ test('nutrition with a menu', async ({ phone }) => {
   await pressRow(phone, /kcal \d+ g$/);
   await captureScreen(phone, 'nutrition-meal-item');
   await phone.pressControl('Close');
-  await phone.pressControl('Add food');
-  await phone.pressControl('Copy a meal');
+  await phone.pressControl('Add to plan');
+  await phone.pressControl(/^Copy a meal/);
   await phone.pressControl('Dinner', 'radio');
   await captureScreen(phone, 'nutrition-meal-copy');
   await phone.pressControl('Close');
@@ -82,26 +82,33 @@ test('nutrition by hand', async ({ phone }) => {
   await captureScreen(phone, 'nutrition-add-results');
   await pressRow(phone, /^Egg noodles, cooked/);
   await captureScreen(phone, 'nutrition-add-portion');
-  await phone.pressControl('Add to lunch');
+  await phone.pressControl('Use this amount');
+  await phone.pressControl('Log lunch');
 
+  await pressRow(phone, /Lunch · /);
+  await phone.pressControl('Add to lunch');
+  await phone.pressControl('Banana', 'checkbox');
+  await captureScreen(phone, 'nutrition-add-more');
+  await phone.pressControl('Banana', 'checkbox');
   await phone.pressControl('Quick kcal');
   await phone.typeText('Calories', '7a');
-  await phone.pressControl('Add to lunch');
+  await phone.pressControl('Log lunch');
   await captureScreen(phone, 'nutrition-add-quick');
   await phone.typeText('Calories', '3200');
   await phone.typeText(
     'Name (optional)',
     'The seven-course tasting menu at Aunt Wilhelmina’s eightieth birthday party',
   );
-  await phone.pressControl('Add to lunch');
+  await phone.pressControl('Log lunch');
 
-  await phone.typeText('Search foods', 'Stroopwafel');
+  await phone.pressControl('Add food to snack');
+  await phone.typeText('Search foods', 'Kletskoppen');
   await captureScreen(phone, 'nutrition-add-unknown');
-  await phone.pressControl('Create this food');
+  await phone.pressControl(/^New food/);
   await phone.pressControl('Save food');
   await captureScreen(phone, 'nutrition-custom-food');
   await phone.pressControl('Back');
-  await phone.pressControl('Done');
+  await phone.pressControl('Back');
   await phone.updateSettings({ isOffline: true });
   await phone.getText('kcal over').waitFor();
   await pressRow(phone, /Lunch · /);
@@ -145,6 +152,7 @@ test('a recipe after a swap', async ({ phone }) => {
   await phone.pressControl('Send');
   await phone.pressControl('Apply');
   await phone.pressControl('Close');
+  await pressRow(phone, /Lunch · /);
   await phone.pressControl('Recipe for lunch');
   await captureScreen(phone, 'nutrition-recipe-swapped');
 });

@@ -12,6 +12,28 @@ const PLATE_ITEMS = [
   { food: 'herb sauce', grams: 25, kcal: 85, proteinG: 0.5, carbsG: 2, fatG: 8.5 },
 ];
 
+const LABEL = {
+  name: 'Oat bar',
+  basis: 'serving',
+  servingGrams: 45,
+  kcal: 190,
+  proteinG: 4,
+  carbsG: 28,
+  fatG: 7,
+};
+// The fixed transcript names no food, so a spoken meal is understood as this one.
+const SPOKEN_MEAL = 'two eggs, a slice of whole wheat bread and a banana';
+const DESCRIBED_FOOD =
+  /^(?:I (?:had|ate) )?(?:(.+) of |((?:[\d.]+ ?(?:g|oz|ml)?|half an?|an?|one|two|three|four)(?: large| small)?) )?(.+)$/i;
+
+function listDescribedFoods(text) {
+  const phrases = (text === TRANSCRIPT ? SPOKEN_MEAL : text).split(/,|\n| and | with /);
+  return phrases
+    .map((phrase) => phrase.trim().match(DESCRIBED_FOOD))
+    .filter(Boolean)
+    .map(([, measure, count, food]) => ({ food, amount: measure ?? count ?? '' }));
+}
+
 /** `behavior` is 'normal', 'empty' (recognises nothing), 'unavailable' or 'slow'. */
 export function createFakeModelClient() {
   async function resolveReply({ normal, empty }) {
@@ -25,13 +47,20 @@ export function createFakeModelClient() {
     behavior: 'normal',
 
     completeChat({ messages, jsonSchema }) {
+      if (jsonSchema.properties.foods) {
+        const foods = listDescribedFoods(messages.at(-1).content);
+        return resolveReply({ normal: { foods }, empty: { foods: [] } });
+      }
       const assistant = jsonSchema.properties.intent.properties.exercises ? 'coach' : 'nutrition';
       return resolveReply({
         normal: interpretPhrase(assistant, messages.at(-1).content),
         empty: interpretPhrase(assistant, ''),
       });
     },
-    analyzeImage: () => resolveReply({ normal: { items: PLATE_ITEMS }, empty: { items: [] } }),
+    analyzeImage: ({ jsonSchema }) =>
+      jsonSchema.properties.labels
+        ? resolveReply({ normal: { labels: [LABEL] }, empty: { labels: [] } })
+        : resolveReply({ normal: { items: PLATE_ITEMS }, empty: { items: [] } }),
     transcribeAudio: () => resolveReply({ normal: TRANSCRIPT, empty: '' }),
   };
   return modelClient;

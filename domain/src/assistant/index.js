@@ -1,6 +1,8 @@
 export * from './chatMessages.js';
 export * from './chatPrompt.js';
 export { parseModelReply } from './intents.js';
+export * from './labelPhoto.js';
+export * from './mealDescription.js';
 export { formatFoodName } from './nutrition/foodLookup.js';
 export * from './nutrition/mealComparison.js';
 export * from './platePhoto.js';

@@ -23,3 +23,5 @@ export function createJsonObject(properties) {
     additionalProperties: false,
   };
 }
+
+export const JSON_FOOD_NAME = createJsonString({ minLength: 1, maxLength: 80 });

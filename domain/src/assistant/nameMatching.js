@@ -2,6 +2,10 @@ import { getWordStem, splitWords } from '../search/words.js';
 
 export const MAX_CHOICE_COUNT = 3;
 
+// Frying is not listed, because it adds fat that the catalog's plain food lacks.
+const PREPARATION_WORD =
+  /\b(?:cooked|grilled|steamed|boiled|baked|roasted|fresh|sliced|chopped)\b/gi;
+
 function normalizeName(name) {
   return splitWords(name).map(getWordStem).sort().join(' ');
 }
@@ -19,4 +23,8 @@ export function isExactMatch(entry, name) {
 export function narrowMatches(matches, name) {
   const exactMatch = matches.find((entry) => isExactMatch(entry, name));
   return exactMatch ? [exactMatch] : matches;
+}
+
+export function removePreparationWords(foodName) {
+  return foodName.replace(PREPARATION_WORD, '');
 }

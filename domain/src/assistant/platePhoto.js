@@ -3,16 +3,15 @@ import { searchFoods } from '../catalog/foods/index.js';
 import { MAX_ITEM_GRAMS, createMealItem, roundNutrients } from '../nutrition/mealItems.js';
 import { mealItemSchema } from '../nutrition/mealSchemas.js';
 import { createObjectSchema } from '../validation/fieldSchemas.js';
-import { JSON_NUMBER, JSON_STRING, createJsonArray, createJsonObject } from './jsonSchemas.js';
-import { isExactMatch } from './nameMatching.js';
+import { JSON_FOOD_NAME, JSON_NUMBER, createJsonArray, createJsonObject } from './jsonSchemas.js';
+import { isExactMatch, removePreparationWords } from './nameMatching.js';
 
 const MAX_PHOTO_ITEM_COUNT = 10;
 // Pure fat has 9.02 kcal per gram.
 const MAX_KCAL_PER_GRAM = 9.1;
+const MAX_MATCH_ERROR_FRACTION = 0.35;
+const MIN_MATCH_TOLERANCE_KCAL = 25;
 const AMOUNT_FIELDS = ['grams', 'kcal', 'proteinG', 'carbsG', 'fatG'];
-// Frying is not listed, because it adds fat that the catalog's plain food lacks.
-const PREPARATION_WORD =
-  /\b(?:cooked|grilled|steamed|boiled|baked|roasted|fresh|sliced|chopped)\b/gi;
 
 function mapAmountFields(value) {
   return Object.fromEntries(AMOUNT_FIELDS.map((field) => [field, value]));
@@ -27,7 +26,8 @@ export const PHOTO_PROMPT = {
   ].join('\n'),
   jsonSchema: createJsonObject({
     items: createJsonArray(
-      createJsonObject({ food: JSON_STRING, ...mapAmountFields(JSON_NUMBER) }),
+      createJsonObject({ food: JSON_FOOD_NAME, ...mapAmountFields(JSON_NUMBER) }),
+      MAX_PHOTO_ITEM_COUNT,
     ),
   }),
 };
@@ -41,10 +41,16 @@ const modelOutputSchema = createObjectSchema({
   ).required(),
 });
 
-/** Food on a plate is cooked, so the cooked form wins where the catalog has both. */
-function findServedFood(name) {
-  const foods = searchFoods(name).filter((food) => isExactMatch(food, name));
-  return foods.find((food) => food.purchaseFoodId !== null) ?? foods[0];
+/** A name alone is no match: "oatmeal" is also the dry oats, with five times the energy. */
+function findServedFood(name, { grams, kcal }) {
+  const getErrorKcal = (food) => Math.abs((food.kcal * grams) / 100 - kcal);
+  const maxErrorKcal = Math.max(kcal * MAX_MATCH_ERROR_FRACTION, MIN_MATCH_TOLERANCE_KCAL);
+  const foods = searchFoods(name).filter(
+    (food) =>
+      !food.isIngredientOnly && getErrorKcal(food) <= maxErrorKcal && isExactMatch(food, name),
+  );
+  // Food on a plate is cooked, so the cooked form wins where the catalog has both.
+  return foods.find((food) => food.purchaseFoodId) ?? foods[0];
 }
 
 function arePossibleNutrients({ grams, kcal, proteinG, carbsG, fatG }) {
@@ -61,7 +67,8 @@ function createPhotoItem(estimate) {
   const grams = Math.round(estimate.grams);
   if (name === '' || grams < 1 || grams > MAX_ITEM_GRAMS) return null;
 
-  const food = findServedFood(name) ?? findServedFood(name.replace(PREPARATION_WORD, ''));
+  const food =
+    findServedFood(name, estimate) ?? findServedFood(removePreparationWords(name), estimate);
   if (food) return createMealItem(food, grams, 'photo');
   if (!arePossibleNutrients(estimate)) return null;
   const capitalizedName = name.replace(/^[a-z]/, (letter) => letter.toUpperCase());

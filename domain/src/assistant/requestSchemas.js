@@ -31,6 +31,14 @@ export function createChatRequestSchema(assistant) {
   });
 }
 
+export const mealDescriptionFormSchema = createObjectSchema({
+  text: createTextSchema({ label: 'A description', maxLength: MAX_CHAT_TEXT_LENGTH }).trim(),
+});
+
+export const mealDescriptionRequestSchema = mealDescriptionFormSchema.shape({
+  requestId: requestIdSchema,
+});
+
 export const transcriptionRequestSchema = createObjectSchema({
   requestId: requestIdSchema,
   audioBase64: base64Schema,

@@ -75,6 +75,6 @@ export function summarizeNutritionWeek(days, today) {
     plannedProteinG: calculateMean(plannedDays, (day) => day.planned.proteinG),
     eatenKcal: calculateMean(loggedDays, (day) => day.eaten.kcal),
     eatenProteinG: calculateMean(loggedDays, (day) => day.eaten.proteinG),
-    maxKcal: Math.max(...days.flatMap((day) => [day.targets.kcal, day.eaten.kcal])),
+    maxKcal: Math.max(...days.flatMap((day) => [day.targets.kcal, day.planned.kcal])),
   };
 }

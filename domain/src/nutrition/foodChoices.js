@@ -1,10 +1,14 @@
 import { findFood, searchFoods } from '../catalog/foods/index.js';
 import { sortBy } from '../collections/collections.js';
 import { createCatalogSearch } from '../search/catalogSearch.js';
+import { createMealItem, findItem } from './mealItems.js';
+import { convertCustomFood, createRecipeItem } from './ownFoods.js';
 
-// A choice is `{ food, grams }`: a food to add to a meal, with the amount to suggest.
+// A choice is a meal item with the amount to suggest. Its `id` is the same in every list.
 
-const MAX_RECENT_COUNT = 12;
+const MAX_RECENT_COUNT = 20;
+const MAX_RESULT_COUNT = 50;
+const OWN_SOURCES = ['manual', 'photo'];
 const COMMON_FOOD_IDS = [
   'egg',
   'banana',
@@ -18,54 +22,61 @@ const COMMON_FOOD_IDS = [
   'coffee',
 ];
 
-/** Gives a custom food record the shape of a catalog food. */
-function convertCustomFood({ servingGrams, ...customFood }) {
-  const portions = [{ label: 'serving', grams: servingGrams }];
-  return { ...customFood, tags: [], portions, isCustom: true };
+function createChoice(item) {
+  return { ...item, id: item.foodId ?? `${item.food} ${item.kcal}`, source: 'manual' };
 }
 
-function createChoice(food) {
-  return { food, grams: food.portions[0].grams };
+function createFoodChoice(food) {
+  return createChoice(createMealItem(food, food.portions[0].grams, 'manual'));
 }
 
-function listRecentChoices(meals, ownFoods) {
-  const choicesByFoodId = new Map();
-  const newestFirst = sortBy(meals, (meal) => meal.date)
+function listRecentChoices(meals, customRecipes) {
+  const choicesById = new Map();
+  const newestFirst = sortBy(meals, (meal) => `${meal.date} ${meal.checkedAt}`)
     .flatMap((meal) => meal.items)
+    .filter((item) => OWN_SOURCES.includes(item.source))
     .reverse();
-  for (const { foodId, grams, source } of newestFirst) {
-    const food = findFood(foodId) ?? ownFoods.find(({ id }) => id === foodId);
-    if (food && source !== 'plan' && !choicesByFoodId.has(foodId)) {
-      choicesByFoodId.set(foodId, { food, grams });
-    }
+  for (const item of newestFirst) {
+    const recipe = customRecipes.find(({ id }) => id === item.foodId);
+    const choice = createChoice(recipe ? createRecipeItem(recipe, item.servingCount) : item);
+    if (!choicesById.has(choice.id)) choicesById.set(choice.id, choice);
   }
-  return [...choicesByFoodId.values()].slice(0, MAX_RECENT_COUNT);
+  return [...choicesById.values()];
+}
+
+function sortByName(choices) {
+  return sortBy(choices, (choice) => choice.food.toLowerCase());
 }
 
 /** Recent foods are those that the athlete added to `recentMeals`, with the amount used last. */
-export function createFoodChoices({ recentMeals, customFoods }) {
-  const ownFoods = sortBy(customFoods, ({ name }) => name.toLowerCase()).map(convertCustomFood);
-  const recent = listRecentChoices(recentMeals, ownFoods);
-  const searchOwnFoods = createCatalogSearch(ownFoods);
+export function createFoodChoices({ recentMeals, customFoods, customRecipes }) {
+  const ownFoods = sortByName(customFoods.map(convertCustomFood).map(createFoodChoice));
+  const ownRecipes = sortByName(
+    customRecipes.map((recipe) => createChoice(createRecipeItem(recipe, 1))),
+  );
+  const ownChoices = [...ownFoods, ...ownRecipes];
+  const isDeleted = ({ foodId }) => foodId && !findItem(ownChoices, foodId) && !findFood(foodId);
+  const recent = listRecentChoices(recentMeals, customRecipes)
+    .filter((choice) => !isDeleted(choice))
+    .slice(0, MAX_RECENT_COUNT);
+  const searchOwnEntries = createCatalogSearch(
+    ownChoices.map((choice) => ({ name: choice.food, choice })),
+  );
 
   /** Recent foods come first, after any food whose name is exactly `query`. */
   function searchChoices(query) {
-    const choices = [...searchOwnFoods(query), ...searchFoods(query)].map(
-      (food) => recent.find((choice) => choice.food === food) ?? createChoice(food),
-    );
+    const choices = [
+      ...searchOwnEntries(query).map((entry) => entry.choice),
+      ...searchFoods(query).slice(0, MAX_RESULT_COUNT).map(createFoodChoice),
+    ].map((choice) => findItem(recent, choice.id) ?? choice);
     return sortBy(choices, (choice) => {
-      if (choice.food.name.toLowerCase() === query.trim().toLowerCase()) return 0;
+      if (choice.food.toLowerCase() === query.trim().toLowerCase()) return 0;
       return recent.includes(choice) ? 1 : 2;
     });
   }
 
-  const isRecent = (food) => recent.some((choice) => choice.food === food);
-  return {
-    recent,
-    own: ownFoods.filter((food) => !isRecent(food)).map(createChoice),
-    common: COMMON_FOOD_IDS.map(findFood)
-      .filter((food) => !isRecent(food))
-      .map(createChoice),
-    searchChoices,
-  };
+  const common = COMMON_FOOD_IDS.filter((foodId) => !findItem(recent, foodId))
+    .map(findFood)
+    .map(createFoodChoice);
+  return { recent, ownFoods, ownRecipes, common, searchChoices };
 }

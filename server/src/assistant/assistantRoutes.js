@@ -4,6 +4,7 @@ import {
   MAX_RECORDING_BYTES,
   SEC_PER_HOUR,
   createChatRequestSchema,
+  mealDescriptionRequestSchema,
   modelRequestParamsSchema,
   photoRequestSchema,
   transcriptionRequestSchema,
@@ -11,7 +12,13 @@ import {
 import { requirePremium } from '../account/premium.js';
 import { createRateLimit } from '../http/rateLimits.js';
 import { createModelRequestRunner } from './modelRequests.js';
-import { analyzePhoto, answerChatRequest, transcribeRecording } from './modelTasks.js';
+import {
+  analyzePhoto,
+  answerChatRequest,
+  interpretMealDescription,
+  readLabelPhoto,
+  transcribeRecording,
+} from './modelTasks.js';
 
 const MAX_HOURLY_REQUEST_COUNT = 60;
 const JSON_ENVELOPE_BYTES = 256;
@@ -56,10 +63,16 @@ export function registerAssistantRoutes(server, dependencies) {
     ({ body }) => transcribeRecording(modelClient, body),
   );
   addModelRoute(
-    '/photo/analyze',
-    { bodySchema: photoRequestSchema, bodyLimit: calculateBodyLimit(MAX_PHOTO_BYTES) },
-    ({ body }) => analyzePhoto(modelClient, body),
+    '/assistant/meal-description',
+    { bodySchema: mealDescriptionRequestSchema },
+    ({ body }) => interpretMealDescription(modelClient, body),
   );
+  const photoOptions = {
+    bodySchema: photoRequestSchema,
+    bodyLimit: calculateBodyLimit(MAX_PHOTO_BYTES),
+  };
+  addModelRoute('/photo/analyze', photoOptions, ({ body }) => analyzePhoto(modelClient, body));
+  addModelRoute('/photo/label', photoOptions, ({ body }) => readLabelPhoto(modelClient, body));
 
   server.get(
     '/model-requests/:requestId',

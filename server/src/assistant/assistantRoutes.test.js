@@ -205,3 +205,19 @@ test('does not store the photo with its request', async () => {
   const { rows } = await pool.query('SELECT * FROM model_requests');
   assert.doesNotMatch(JSON.stringify(rows), /\/9j\//);
 });
+
+test('returns the foods and amounts of a described meal', async () => {
+  const { postRequest } = await createChatApi();
+
+  const { foods } = await postRequest('/assistant/meal-description', { text: 'Two eggs' });
+
+  assert.deepEqual(foods, [{ food: 'eggs', amount: 'Two' }]);
+});
+
+test('returns the figures of a photographed label', async () => {
+  const { postRequest } = await createChatApi();
+
+  const { label } = await postRequest('/photo/label', { imageBase64: buildJpegBase64(30) });
+
+  assert.deepEqual([label.servingGrams, label.kcal], [45, 190]);
+});

@@ -1,10 +1,14 @@
 import {
+  LABEL_PROMPT,
   PHOTO_PROMPT,
   buildChatPrompt,
+  buildMealDescriptionPrompt,
   chatFormSchema,
   createAssistantReply,
   createChatExchange,
   createUpsert,
+  parseDescribedFoods,
+  parseLabelPhoto,
   parseModelReply,
   parsePhotoItems,
 } from '@kilomile/domain';
@@ -59,4 +63,18 @@ export async function analyzePhoto(modelClient, { imageBase64 }) {
   const items = parsePhotoItems(await modelClient.analyzeImage({ ...PHOTO_PROMPT, imageBase64 }));
   if (!items) throw createInvalidReplyError('off_schema');
   return { result: { items } };
+}
+
+export async function readLabelPhoto(modelClient, { imageBase64 }) {
+  const result = parseLabelPhoto(await modelClient.analyzeImage({ ...LABEL_PROMPT, imageBase64 }));
+  if (!result) throw createInvalidReplyError('off_schema');
+  return { result };
+}
+
+export async function interpretMealDescription(modelClient, { text }) {
+  const foods = parseDescribedFoods(
+    await modelClient.completeChat(buildMealDescriptionPrompt(text)),
+  );
+  if (!foods) throw createInvalidReplyError('off_schema');
+  return { result: { foods } };
 }

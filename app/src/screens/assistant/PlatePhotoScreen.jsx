@@ -1,62 +1,69 @@
-import { formatRelativeDay } from '@kilomile/domain';
-import { Button, ConfirmSheet, Screen, ScreenHeader } from '../../components/index.js';
+import {
+  EXTRAS_SLOT,
+  assignItemIds,
+  findNextMeal,
+  isMealSettled,
+  listDayMeals,
+} from '@kilomile/domain';
+import { useState } from 'react';
+import { ConfirmSheet, Screen, ScreenHeader } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useCelebrateMealDay } from '../celebration/useCelebrateMealDay.js';
+import { LogBar } from '../nutrition/components/LogBar.jsx';
+import { MealSlotControl } from '../nutrition/components/MealSlotControl.jsx';
+import { useMeal } from '../nutrition/hooks/useMeal.js';
+import { useMealEditor } from '../nutrition/hooks/useMealEditor.js';
+import { describeLogTarget } from '../nutrition/mealText.js';
 import { PhotoActions } from './components/PhotoActions.jsx';
 import { PhotoPreview } from './components/PhotoPreview.jsx';
 import { PhotoStatus } from './components/PhotoStatus.jsx';
 import { PlateItems } from './components/PlateItems.jsx';
-import { PlateMealChoice } from './components/PlateMealChoice.jsx';
-import { usePlateAnalysis } from './hooks/usePlateAnalysis.js';
-import { usePlateMeal } from './hooks/usePlateMeal.js';
+import { usePhotoAnalysis } from './hooks/usePhotoAnalysis.js';
+
+function chooseSlot(meals) {
+  const meal = findNextMeal(meals) ?? meals.find((other) => !isMealSettled(other));
+  return meal?.slot ?? EXTRAS_SLOT;
+}
 
 /** Takes the params `{ date, slot }`, where `slot` is optional. */
 export function PlatePhotoScreen({ navigation, route }) {
+  const { date } = route.params;
   const today = useToday();
-  const { stage, imageBase64, items, pickPhoto, setItems } = usePlateAnalysis();
-  const { meal, isReplacing, selectSlot, setIsReplacing, savePlate } = usePlateMeal(route.params);
-  const celebrateMealDay = useCelebrateMealDay();
-  const isReviewing = stage === 'review';
+  const nextSlot = useRecords((records) => chooseSlot(listDayMeals(records.meal, date)));
+  const [slot, setSlot] = useState(route.params.slot ?? nextSlot);
+  const meal = useMeal({ date, slot });
+  const { logDish } = useMealEditor(meal);
+  const [items, setItems] = useState([]);
+  const { stage, imageBase64, pickPhoto } = usePhotoAnalysis('/photo/analyze', (result) =>
+    setItems(assignItemIds(result.items)),
+  );
+  const isReviewing = items.length > 0;
   const { discardSheetProps, leaveScreen } = useDiscardGuard(isReviewing);
 
   const [saveItems] = useAsyncAction(async () => {
     // The button can still be tapped while the screen slides away.
-    if (!navigation.isFocused() || !(await savePlate(items))) return;
-    leaveScreen();
-    await celebrateMealDay(meal.date);
+    if (navigation.isFocused()) await logDish({ items }, leaveScreen);
   });
-  const addManually = () => navigation.replace('AddFood', { date: meal.date, slot: meal.slot });
+  const addManually = () => navigation.popTo('AddFood', { date, slot });
 
   const header = (
-    <ScreenHeader
-      hasBackButton
-      overline={formatRelativeDay(meal.date, today)}
-      title="Plate photo"
-    />
+    <ScreenHeader hasBackButton overline={describeLogTarget(meal, { today })} title="Plate photo" />
   );
   const footer = isReviewing ? (
-    <Button
-      label={isReplacing ? `Save as ${meal.slot}` : `Add to ${meal.slot}`}
-      onPress={saveItems}
-    />
+    <LogBar meal={meal} items={items} isPlanning={date > today} onSave={saveItems} />
   ) : (
     <PhotoActions stage={stage} onPickPhoto={pickPhoto} onAddManually={addManually} />
   );
 
   return (
     <Screen header={header} footer={footer}>
-      {imageBase64 && <PhotoPreview imageBase64={imageBase64} isCompact={isReviewing} />}
-      {!isReviewing && <PhotoStatus stage={stage} />}
-      {isReviewing && (
-        <PlateMealChoice
-          meal={meal}
-          isReplacing={isReplacing}
-          onSelectSlot={selectSlot}
-          onChangeReplacing={setIsReplacing}
-        />
+      {imageBase64 && (
+        <PhotoPreview subject="plate" imageBase64={imageBase64} isCompact={isReviewing} />
       )}
+      {!isReviewing && <PhotoStatus subject="plate" stage={stage} />}
+      {isReviewing && <MealSlotControl slot={slot} onChange={setSlot} />}
       {isReviewing && <PlateItems items={items} onChange={setItems} />}
       <ConfirmSheet
         {...discardSheetProps}

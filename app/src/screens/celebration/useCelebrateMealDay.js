@@ -2,7 +2,7 @@ import {
   buildMealsAchievement,
   getMealDayNoticeId,
   isDayOfMealsComplete,
-  listDayMeals,
+  listMealsAndExtras,
 } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
@@ -19,7 +19,7 @@ export function useCelebrateMealDay() {
 
   return async function celebrateMealDay(date) {
     const { records } = recordStore.getState();
-    const meals = listDayMeals(records.meal, date);
+    const meals = listMealsAndExtras(records.meal, date);
     const noticeId = getMealDayNoticeId(date);
     if (!isDayOfMealsComplete(meals) || records.notice[noticeId]) return;
 

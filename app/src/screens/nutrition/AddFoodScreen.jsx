@@ -1,95 +1,159 @@
-import { MEAL_SLOT_LABELS, formatRelativeDay, hasItems } from '@kilomile/domain';
+import { hasItems, isExtras } from '@kilomile/domain';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Row, ScreenFrame, ScreenHeader, Sheet } from '../../components/index.js';
+import {
+  Button,
+  ConfirmSheet,
+  IconButton,
+  ScreenFrame,
+  ScreenHeader,
+  Sheet,
+  useBottomInset,
+} from '../../components/index.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { usePremiumGate } from '../../hooks/usePremium.js';
 import { useToday } from '../../hooks/useToday.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/index.js';
-import { useCelebrateMealDay } from '../celebration/useCelebrateMealDay.js';
-import { AddFoodSheet } from './components/AddFoodSheet.jsx';
+import { DescribeMealSheet } from '../assistant/components/DescribeMealSheet.jsx';
+import { ChoiceSheet } from './components/ChoiceSheet.jsx';
 import { CopyMealSheet } from './components/CopyMealSheet.jsx';
 import { FoodChoiceList } from './components/FoodChoiceList.jsx';
+import { FoodListTabs } from './components/FoodListTabs.jsx';
 import { FoodSearchBox } from './components/FoodSearchBox.jsx';
-import { MealSummaryBar } from './components/MealSummaryBar.jsx';
+import { LogBar } from './components/LogBar.jsx';
 import { QuickEntryForm } from './components/QuickEntryForm.jsx';
-import { ShortcutTile } from './components/ShortcutTile.jsx';
+import { useFoodSelection } from './hooks/useFoodSelection.js';
 import { useMeal } from './hooks/useMeal.js';
 import { useMealEditor } from './hooks/useMealEditor.js';
-import { formatMealKcal } from './mealText.js';
+import { describeLogTarget, formatLogAction } from './mealText.js';
 
-/** Adds foods to the meal that the route's `date` and `slot` name. */
+/** Logs foods as the meal of the route's `date` and `slot`, or with `isPlanning` adds to its plan. */
 export function AddFoodScreen({ navigation, route }) {
-  const { date, slot } = route.params;
   const today = useToday();
+  const { date, slot } = route.params;
+  const isPlanning = route.params.isPlanning || date > today;
   const meal = useMeal({ date, slot });
   const editor = useMealEditor(meal);
-  const celebrateMealDay = useCelebrateMealDay();
+  const selection = useFoodSelection();
+  const hasSelection = hasItems(selection.dish);
+  const { discardSheetProps, leaveScreen } = useDiscardGuard(hasSelection);
+  const runWithPremium = usePremiumGate();
+  const bottomInset = useBottomInset();
   const [query, setQuery] = useState('');
+  const [listName, setListName] = useState('recent');
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const createFood = () => navigation.navigate('CustomFood', { name: query.trim() });
 
   function openSheet(name, choice) {
     Keyboard.dismiss();
     setSheet({ name, choice });
   }
 
-  function addItem(item) {
-    // The buttons of a closing sheet can still be tapped.
-    if (sheet) editor.addItems([item]);
-    closeSheet();
+  function showList(name) {
     setQuery('');
+    setListName(name);
   }
 
-  function copyMeal(source) {
-    if (sheet) editor.replaceDish(source);
+  const [saveSelection] = useAsyncAction(async (...lastItems) => {
+    // The buttons can still be tapped while the screen slides away.
+    if (!navigation.isFocused()) return;
+    closeSheet();
+    const dish = { ...selection.dish, items: [...selection.dish.items, ...lastItems] };
+    if (!isPlanning) await editor.logDish(dish, leaveScreen);
+    else if (selection.copiedMeal) await editor.replacePlan(dish, leaveScreen);
+    else await editor.addToPlan(dish.items, leaveScreen);
+  });
+
+  const [toggleSkip] = useAsyncAction(async () => {
+    if (navigation.isFocused()) await editor.toggleSkip(leaveScreen);
+  });
+
+  function openPlatePhoto() {
+    // Foods that are already selected wait here until the plate is logged.
+    if (hasSelection) navigation.navigate('PlatePhoto', { date, slot });
+    else navigation.replace('PlatePhoto', { date, slot });
+  }
+
+  function selectChoice(choice) {
+    selection.saveChoice(choice);
     closeSheet();
   }
 
-  function finishMeal() {
-    navigation.goBack();
-    celebrateMealDay(date);
+  function selectDescribedItems(items) {
+    items.forEach(selection.saveChoice);
+    showList('recent');
   }
 
-  const shortcuts = (
-    <Row align="stretch" style={styles.shortcuts}>
-      <ShortcutTile
-        icon="flash"
-        color="run"
-        label="Quick kcal"
-        onPress={() => openSheet('quick')}
-      />
-      <ShortcutTile
-        icon="copy"
-        color="lift"
-        label="Copy a meal"
-        onPress={() => openSheet('copy')}
-      />
-      <ShortcutTile icon="pricetag" color="success" label="New food" onPress={createFood} />
-    </Row>
-  );
-  const overline = [formatRelativeDay(date, today), hasItems(meal) && formatMealKcal(meal)];
+  function selectMeal(copiedMeal) {
+    selection.setCopiedMeal(copiedMeal);
+    closeSheet();
+  }
+
+  const describeMeal = () => runWithPremium(() => openSheet('words'));
+  const canSkip = !hasSelection && !isPlanning && !meal.checked && !isExtras(meal) && query === '';
 
   return (
     <ScreenFrame>
       <ScreenHeader
         hasBackButton
-        overline={overline.filter(Boolean).join(' · ')}
-        title={MEAL_SLOT_LABELS[slot]}
+        overline={describeLogTarget(meal, { today, isPlanning })}
+        title={isPlanning ? 'Add to the plan' : 'What did you have?'}
       />
       <View style={styles.search}>
-        <FoodSearchBox query={query} onChange={setQuery} />
+        <FoodSearchBox query={query} onChange={setQuery}>
+          <IconButton
+            icon="mic-outline"
+            label="Say or type it"
+            fill="transparent"
+            onPress={describeMeal}
+          />
+          {!isPlanning && (
+            <IconButton
+              icon="camera-outline"
+              label="Photograph the plate"
+              fill="transparent"
+              onPress={() => runWithPremium(openPlatePhoto)}
+            />
+          )}
+        </FoodSearchBox>
       </View>
+      <FoodListTabs
+        listName={query.trim() === '' ? listName : null}
+        onChange={showList}
+        onQuickEntry={() => openSheet('quick')}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.list}>
         <FoodChoiceList
-          query={query}
-          header={query === '' ? shortcuts : null}
-          onChoose={(choice) => openSheet('food', choice)}
-          onCreateFood={createFood}
+          meal={meal}
+          query={query.trim()}
+          listName={listName}
+          selection={selection}
+          onEditChoice={(choice) => openSheet('choice', choice)}
+          onCopyMeal={() => openSheet('copy')}
+          onDescribeMeal={describeMeal}
         />
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          {hasSelection && (
+            <LogBar
+              meal={meal}
+              items={selection.dish.items}
+              isPlanning={isPlanning}
+              onSave={saveSelection}
+            />
+          )}
+          {canSkip && (
+            <Button
+              label={meal.isSkipped ? `Don’t skip ${slot}` : `Skip ${slot}`}
+              variant="secondary"
+              isCompact
+              onPress={toggleSkip}
+            />
+          )}
+        </View>
       </KeyboardAvoidingView>
-      {hasItems(meal) && <MealSummaryBar meal={meal} onDone={finishMeal} />}
-      <AddFoodSheet choice={sheet?.choice} slot={slot} onAdd={addItem} onClose={closeSheet} />
+      <ChoiceSheet choice={sheet?.choice} onSave={selectChoice} onClose={closeSheet} />
       <Sheet
         isOpen={sheet?.name === 'quick'}
         icon="flash"
@@ -98,13 +162,25 @@ export function AddFoodScreen({ navigation, route }) {
         subtitle="Macros are optional"
         onClose={closeSheet}
       >
-        <QuickEntryForm submitLabel={`Add to ${slot}`} onSubmit={addItem} />
+        <QuickEntryForm submitLabel={formatLogAction(meal, isPlanning)} onSubmit={saveSelection} />
       </Sheet>
       <CopyMealSheet
         isOpen={sheet?.name === 'copy'}
         meal={meal}
-        onCopy={copyMeal}
+        onCopy={selectMeal}
         onClose={closeSheet}
+      />
+      <DescribeMealSheet
+        isOpen={sheet?.name === 'words'}
+        initialText={query}
+        onFindItems={selectDescribedItems}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        {...discardSheetProps}
+        title="Discard these foods?"
+        message="They haven’t been saved to a meal."
+        confirmLabel="Discard foods"
       />
     </ScreenFrame>
   );
@@ -113,5 +189,5 @@ export function AddFoodScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
   list: { flex: 1 },
-  shortcuts: { paddingVertical: SPACING.sm },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
 });

@@ -1,66 +1,118 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { customFoodSchema } from '@kilomile/domain';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import {
+  NUTRIENT_BASIS_LABELS,
+  areNutrientsEqual,
+  convertFormToCustomFood,
+  customFoodFormSchema,
+  getBasisNutrients,
+  listCustomFoodOperations,
+} from '@kilomile/domain';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import {
   Button,
   Card,
   ConfirmSheet,
+  FieldError,
   FormField,
   IconButton,
+  ListCard,
+  ListRow,
   Note,
   NumberField,
   Screen,
   ScreenHeader,
-  SectionLabel,
+  SegmentedControl,
   TextField,
-  showToast,
 } from '../../components/index.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { usePremiumGate } from '../../hooks/usePremium.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useServices } from '../../stores/AppContext.js';
+import { FoodWeightField } from './components/FoodWeightField.jsx';
 import { MacroFields } from './components/MacroFields.jsx';
+import { useOwnFoodEditor } from './hooks/useOwnFoodEditor.js';
 
-const NEW_FOOD = { servingGrams: 100, kcal: null, proteinG: null, carbsG: null, fatG: null };
+const NEW_FOOD = {
+  basis: 'serving',
+  servingGrams: null,
+  kcal: null,
+  proteinG: null,
+  carbsG: null,
+  fatG: null,
+};
+const BASIS_OPTIONS = Object.entries(NUTRIENT_BASIS_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 
-/** Edits the food with the route's `customFoodId`, or creates one with its `name`. */
-export function CustomFoodScreen({ route }) {
-  const { customFoodId, name = '' } = route.params;
+/** Edits the food with the route's `customFoodId`, or creates one with its `name` or `label`. */
+export function CustomFoodScreen({ navigation, route }) {
+  const { customFoodId, name = '', label } = route.params ?? {};
   const { device } = useServices();
-  const dispatchOperation = useDispatchOperation();
+  const runWithPremium = usePremiumGate();
   const [id] = useState(() => customFoodId ?? device.createId());
-  const customFood = useRecord('customFood', id);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(customFoodSchema),
-    defaultValues: customFood ?? { ...NEW_FOOD, id, name },
+  const customFood = useRecord('customFood', customFoodId);
+  const { control, handleSubmit, formState, getValues, reset, trigger } = useForm({
+    resolver: yupResolver(customFoodFormSchema),
+    defaultValues: customFood
+      ? { ...customFood, ...getBasisNutrients(customFood, 'serving'), basis: 'serving' }
+      : { ...NEW_FOOD, id, name },
   });
-  const { discardSheetProps, leaveScreen } = useDiscardGuard(formState.isDirty);
+  const { errors, isDirty, isSubmitted } = formState;
+  const { saveRecord, deleteRecord, discardSheetProps } = useOwnFoodEditor({
+    record: customFood,
+    noun: 'Food',
+    hasChanges: isDirty,
+    listSaveOperations: listCustomFoodOperations,
+    deleteOp: 'deleteCustomFood',
+  });
 
-  const [saveFood] = useAsyncAction(async (values) => {
-    if (!(await dispatchOperation('saveCustomFood', values))) return;
-    showToast('Saved to your foods');
-    leaveScreen();
-  });
+  // The figures are checked against each other, so a change to one can clear another's error.
+  const values = useWatch({ control });
+  useEffect(() => {
+    if (isSubmitted) trigger();
+  }, [values, isSubmitted, trigger]);
 
-  const [deleteFood] = useAsyncAction(async () => {
-    if (!(await dispatchOperation('deleteCustomFood', { id }))) return;
-    const undoDeletion = () => dispatchOperation('saveCustomFood', customFood);
-    showToast('Food deleted', { action: { label: 'Undo', onPress: undoDeletion } });
-    leaveScreen();
-  });
+  useEffect(() => {
+    if (label)
+      reset({ ...label, id, name: getValues('name') || label.name }, { keepDefaultValues: true });
+  }, [label, id, getValues, reset]);
+
+  /** Saved figures are converted. Typed ones stay, since the basis is what was wrong with them. */
+  function changeBasis(basis) {
+    const isSaved =
+      customFood && areNutrientsEqual(values, getBasisNutrients(customFood, values.basis));
+    const nutrients = isSaved ? getBasisNutrients(customFood, basis) : {};
+    reset({ ...values, ...nutrients, basis }, { keepDefaultValues: true });
+  }
 
   const header = (
     <ScreenHeader hasBackButton title={customFoodId ? 'Edit food' : 'New food'}>
-      {customFoodId && customFood && (
-        <IconButton icon="trash-outline" color="danger" label="Delete food" onPress={deleteFood} />
+      {customFood && (
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label="Delete food"
+          onPress={deleteRecord}
+        />
       )}
     </ScreenHeader>
   );
+  const saveFood = handleSubmit((validValues) => saveRecord(convertFormToCustomFood(validValues)));
 
   return (
-    <Screen header={header} footer={<Button label="Save food" onPress={handleSubmit(saveFood)} />}>
+    <Screen header={header} footer={<Button label="Save food" onPress={saveFood} />}>
+      <ListCard>
+        <ListRow
+          icon="scan"
+          color="assistant"
+          title="Photograph the label"
+          subtitle={
+            label ? 'Check what was read against the pack' : 'It fills in the figures for you'
+          }
+          onPress={() => runWithPremium(() => navigation.navigate('LabelPhoto'))}
+        />
+      </ListCard>
       <Card>
         <FormField
           as={TextField}
@@ -70,17 +122,23 @@ export function CustomFoodScreen({ route }) {
           placeholder="Grandma’s granola"
         />
         <FormField
-          as={NumberField}
+          as={FoodWeightField}
           control={control}
           name="servingGrams"
-          label="Usual serving"
-          unit="g"
+          label="Serving size"
+          hint="For a drink, count 1 ml as 1 g."
         />
       </Card>
-      <SectionLabel>Per 100 g</SectionLabel>
       <Card>
+        <SegmentedControl
+          label="The figures are"
+          options={BASIS_OPTIONS}
+          value={values.basis}
+          onChange={changeBasis}
+        />
         <FormField as={NumberField} control={control} name="kcal" label="Calories" unit="kcal" />
         <MacroFields control={control} />
+        <FieldError message={errors.basis?.message} />
       </Card>
       <Note>Your own foods aren’t checked against the foods that you exclude.</Note>
       <ConfirmSheet {...discardSheetProps} />

@@ -21,7 +21,7 @@ import {
 } from '../../components/index.js';
 import { useLoadedDateRange } from '../../hooks/useLoadedDateRange.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useOpenPlatePhoto } from '../assistant/hooks/useOpenPlatePhoto.js';
+import { QuickAddButton } from '../quickAdd/QuickAddButton.jsx';
 import { DayView } from './components/DayView.jsx';
 import { ShoppingView } from './components/ShoppingView.jsx';
 import { WeekView } from './components/WeekView.jsx';
@@ -36,7 +36,6 @@ const VIEW_OPTIONS = [
 export function NutritionScreen({ navigation, route }) {
   const today = useToday();
   const { view = 'day', date = today } = route.params ?? {};
-  const openPlatePhoto = useOpenPlatePhoto();
   const scrollRef = useRef(null);
   const weekStart = getWeekStart(date);
   const isLoaded = useLoadedDateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK));
@@ -73,11 +72,7 @@ export function NutritionScreen({ navigation, route }) {
         isDisabled={nextDate > getLastMenuDate(today)}
         onPress={() => selectDate(nextDate)}
       />
-      <IconButton
-        icon="camera-outline"
-        label="Photograph a plate"
-        onPress={() => openPlatePhoto({ date: isDayView ? date : today })}
-      />
+      <QuickAddButton date={isDayView && date < today ? date : today} />
     </ScreenHeader>
   );
 

@@ -1,5 +1,6 @@
 import { AddFoodScreen } from './AddFoodScreen.jsx';
 import { CustomFoodScreen } from './CustomFoodScreen.jsx';
+import { CustomRecipeScreen } from './CustomRecipeScreen.jsx';
 import { DislikedFoodsScreen } from './DislikedFoodsScreen.jsx';
 import { MealScreen } from './MealScreen.jsx';
 
@@ -7,5 +8,6 @@ export const NUTRITION_ROUTES = [
   { name: 'Meal', component: MealScreen },
   { name: 'AddFood', component: AddFoodScreen },
   { name: 'CustomFood', component: CustomFoodScreen },
+  { name: 'CustomRecipe', component: CustomRecipeScreen },
   { name: 'DislikedFoods', component: DislikedFoodsScreen },
 ];

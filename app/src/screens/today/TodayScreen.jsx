@@ -2,6 +2,7 @@ import { formatLongDate } from '@kilomile/domain';
 import { Screen, ScreenHeader } from '../../components/index.js';
 import { Notices } from '../notices/Notices.jsx';
 import { TodayNutrition } from '../nutrition/components/TodayNutrition.jsx';
+import { QuickAddButton } from '../quickAdd/QuickAddButton.jsx';
 import { StreakPill } from '../streak/components/StreakPill.jsx';
 import { DayPlan } from './components/DayPlan.jsx';
 import { PlanLinks } from './components/PlanLinks.jsx';
@@ -18,6 +19,7 @@ export function TodayScreen() {
   const header = (
     <ScreenHeader overline={formatLongDate(today)} title="Today">
       <StreakPill />
+      <QuickAddButton date={today} />
     </ScreenHeader>
   );
 

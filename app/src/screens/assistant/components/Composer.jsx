@@ -1,18 +1,16 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, FieldError, InputBox, Row } from '../../../components/index.js';
-import { useServices } from '../../../stores/AppContext.js';
+import { FieldError, InputBox, Row } from '../../../components/index.js';
 import { RADIUS, SIZES } from '../../../theme/index.js';
 import { ASSISTANT_DETAILS } from '../assistantDetails.js';
 import { useVoiceInput } from '../hooks/useVoiceInput.js';
 import { CommonQuestions } from './CommonQuestions.jsx';
-import { InlineNotice } from './InlineNotice.jsx';
+import { MicrophoneNotice } from './MicrophoneNotice.jsx';
 import { RecorderBar } from './RecorderBar.jsx';
 import { RoundButton } from './RoundButton.jsx';
 
 /** Shows a camera button only with `onOpenCamera`. */
 export function Composer({ assistant, outbox, form, onOpenCamera }) {
-  const { device } = useServices();
   const { sendMessage, isSending } = outbox;
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
   const voiceInput = useVoiceInput((text) => sendMessage({ text, attachment: 'voice' }));
@@ -32,11 +30,7 @@ export function Composer({ assistant, outbox, form, onOpenCamera }) {
 
   return (
     <>
-      {voiceInput.status === 'denied' && !hasText && (
-        <InlineNotice icon="mic-off" title="Microphone is off" message="Type your message instead.">
-          <Button label="Settings" variant="secondary" isCompact onPress={device.openSettings} />
-        </InlineNotice>
-      )}
+      {voiceInput.status === 'denied' && !hasText && <MicrophoneNotice />}
       {!hasText && (
         <CommonQuestions assistant={assistant} isDisabled={isSending} onSend={sendMessage} />
       )}

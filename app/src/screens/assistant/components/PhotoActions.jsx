@@ -3,7 +3,7 @@ import { Button, Row } from '../../../components/index.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { useModelConsent } from '../hooks/useModelConsent.js';
 
-/** The buttons of each `stage` of `usePlateAnalysis` that has no items to review. */
+/** The buttons of each `stage` of `usePhotoAnalysis` that has nothing to review. */
 export function PhotoActions({ stage, onPickPhoto, onAddManually }) {
   const { device } = useServices();
   const { hasConsented, giveConsent } = useModelConsent();
@@ -55,7 +55,7 @@ export function PhotoActions({ stage, onPickPhoto, onAddManually }) {
       />
     </Row>
   );
-  if (stage === 'empty') {
+  if (stage === 'analyzed') {
     return (
       <>
         <Button label="Add manually" onPress={onAddManually} />

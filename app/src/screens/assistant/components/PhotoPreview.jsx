@@ -1,10 +1,10 @@
 import { Image, StyleSheet } from 'react-native';
 import { RADIUS } from '../../../theme/index.js';
 
-export function PhotoPreview({ imageBase64, isCompact }) {
+export function PhotoPreview({ subject, imageBase64, isCompact = false }) {
   return (
     <Image
-      alt="Your plate"
+      alt={`Your ${subject}`}
       source={{ uri: `data:image/jpeg;base64,${imageBase64}` }}
       style={[styles.photo, isCompact && styles.compactPhoto]}
     />

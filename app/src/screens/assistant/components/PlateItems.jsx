@@ -1,24 +1,16 @@
-import { sumNutrients } from '@kilomile/domain';
-import { useState } from 'react';
-import { Card, ListCard, Note } from '../../../components/index.js';
-import { EditableItemRow } from '../../nutrition/components/EditableItemRow.jsx';
+import { hasUncheckedAllergens, sumNutrients } from '@kilomile/domain';
+import { Card, Note } from '../../../components/index.js';
+import { DraftItemList } from '../../nutrition/components/DraftItemList.jsx';
 import { NutrientStats } from '../../nutrition/components/NutrientStats.jsx';
-import { PlateItemSheet } from './PlateItemSheet.jsx';
+
+function describeAllergenCheck(items) {
+  const names = items.filter(hasUncheckedAllergens).map((item) => item.food);
+  return names.length > 0
+    ? `Not checked for allergens: ${names.join('; ')}, and anything a photo can’t show.`
+    : 'Not checked for allergens: anything a photo can’t show.';
+}
 
 export function PlateItems({ items, onChange }) {
-  const [editedItem, setEditedItem] = useState(null);
-  const closeSheet = () => setEditedItem(null);
-
-  function replaceItem(newItem) {
-    onChange(items.map((item) => (item === editedItem ? newItem : item)));
-    closeSheet();
-  }
-
-  function removeItem() {
-    onChange(items.filter((item) => item !== editedItem));
-    closeSheet();
-  }
-
   return (
     <>
       <Card>
@@ -26,17 +18,13 @@ export function PlateItems({ items, onChange }) {
         <Note icon="sparkles" color="assistant">
           Estimates. Tap a food to correct it.
         </Note>
+        <Note>{describeAllergenCheck(items)}</Note>
       </Card>
-      <ListCard>
-        {items.map((item, index) => (
-          <EditableItemRow key={index} item={item} onPress={() => setEditedItem(item)} />
-        ))}
-      </ListCard>
-      <PlateItemSheet
-        item={editedItem}
-        onSave={replaceItem}
-        onRemove={removeItem}
-        onClose={closeSheet}
+      <DraftItemList
+        value={items}
+        addLabel="Add a missed food"
+        removeLabel="Remove from the plate"
+        onChange={onChange}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePremiumGate } from '../../../hooks/usePremium.js';
 
-/** Returns `openPlatePhoto({ date, slot })`. Without a `slot`, the first unchecked meal is chosen. */
+/** Returns `openPlatePhoto({ date, slot })`. Without a `slot`, the next meal is chosen. */
 export function useOpenPlatePhoto() {
   const navigation = useNavigation();
   const runWithPremium = usePremiumGate();

@@ -1,13 +1,19 @@
-import { formatRelativeDay, getMealName, hasItems, sortBy } from '@kilomile/domain';
+import { formatRelativeDay, getMealName, sortBy } from '@kilomile/domain';
 import { useState } from 'react';
-import { DividedList, EmptyState, Icon, ListRow, Sheet } from '../../../components/index.js';
+import {
+  DishPicture,
+  DividedList,
+  EmptyState,
+  Icon,
+  ListRow,
+  Sheet,
+} from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useRecentMeals } from '../hooks/useRecentMeals.js';
 import { formatMealKcal } from '../mealText.js';
 import { MealSlotControl } from './MealSlotControl.jsx';
-import { MealTile } from './MealTile.jsx';
 
-/** Offers the meals of other recent days in place of `meal`. */
+/** Offers the recent meals other than `meal`. */
 export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
   const today = useToday();
   const [slot, setSlot] = useState(meal.slot);
@@ -21,9 +27,7 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
       isOpen={isOpen}
       isTall
       title="Copy a meal"
-      subtitle={
-        hasItems(meal) ? `It replaces what is in this ${meal.slot}` : 'From the last two weeks'
-      }
+      subtitle="From the last two weeks"
       onClose={onClose}
     >
       <MealSlotControl slot={slot} onChange={setSlot} />
@@ -31,14 +35,14 @@ export function CopyMealSheet({ isOpen, meal, onCopy, onClose }) {
         <EmptyState
           illustration="meal"
           title="Nothing to copy yet"
-          message={`Each ${slot} that you log stays here for two weeks.`}
+          message="What you log stays here for two weeks."
         />
       )}
       <DividedList>
         {mealsNewestFirst.map((other) => (
           <ListRow
             key={other.id}
-            leading={<MealTile meal={other} />}
+            leading={<DishPicture meal={other} />}
             title={getMealName(other)}
             subtitle={`${formatRelativeDay(other.date, today)} · ${formatMealKcal(other)}`}
             trailing={<Icon name="copy-outline" size={18} color="textSecondary" />}

@@ -1,4 +1,11 @@
-import { formatCount, hasItems, isMealLocked, isMenuDate } from '@kilomile/domain';
+import {
+  findNextMeal,
+  formatCount,
+  hasItems,
+  isExtras,
+  isMealLocked,
+  isMenuDate,
+} from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button, Card, ListCard, ListRow } from '../../../components/index.js';
@@ -9,7 +16,9 @@ import { useNutritionDays } from '../hooks/useNutritionDays.js';
 import { DaySummaryCard } from './DaySummaryCard.jsx';
 import { DayTotalCard } from './DayTotalCard.jsx';
 import { EmptyMealRow } from './EmptyMealRow.jsx';
+import { FitOffer } from './FitOffer.jsx';
 import { MealCard } from './MealCard.jsx';
+import { MealRow } from './MealRow.jsx';
 import { MenuOffer } from './MenuOffer.jsx';
 
 export function DayView({ date }) {
@@ -18,14 +27,19 @@ export function DayView({ date }) {
   const [day] = useNutritionDays([date]);
   const { dislikedFoods } = useDislikedFoods();
   const [requestNewMenu, isLoading] = useNewMenu(date);
-  const nextMeal = day.meals.find((meal) => date === today && hasItems(meal) && !meal.checked);
+  const nextMeal = date === today ? findNextMeal(day.meals) : undefined;
   const canPlanMenu = isMenuDate(date, today) && !day.meals.every(isMealLocked);
 
   function renderMeal(meal) {
-    if (hasItems(meal)) return <MealCard key={meal.id} meal={meal} isNext={meal === nextMeal} />;
+    if (hasItems(meal) && !isExtras(meal))
+      return <MealCard key={meal.id} meal={meal} isNext={meal === nextMeal} />;
     return (
-      <Card key={meal.id} style={styles.emptyMeal}>
-        <EmptyMealRow meal={meal} targets={day.targets} />
+      <Card key={meal.id} style={styles.rowCard}>
+        {hasItems(meal) ? (
+          <MealRow meal={meal} />
+        ) : (
+          <EmptyMealRow meal={meal} targets={day.targets} />
+        )}
       </Card>
     );
   }
@@ -33,7 +47,8 @@ export function DayView({ date }) {
   return (
     <>
       <DaySummaryCard day={day} />
-      {day.meals.map(renderMeal)}
+      {date === today && <FitOffer day={day} />}
+      {[...day.meals, day.extras].map(renderMeal)}
       {day.meals.some(hasItems) && (
         <DayTotalCard planned={day.planned} targets={day.targets} misses={day.misses} />
       )}
@@ -65,5 +80,5 @@ export function DayView({ date }) {
 }
 
 const styles = StyleSheet.create({
-  emptyMeal: { paddingVertical: 0 },
+  rowCard: { paddingVertical: 0 },
 });

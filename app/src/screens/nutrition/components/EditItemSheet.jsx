@@ -1,9 +1,8 @@
-import { findFood, hasWeight } from '@kilomile/domain';
+import { findFood } from '@kilomile/domain';
 import { Button, Divider, Sheet } from '../../../components/index.js';
 import { useRetainedValue } from '../../../hooks/useRetainedValue.js';
 import { DislikeSwitch } from './DislikeSwitch.jsx';
-import { PortionForm } from './PortionForm.jsx';
-import { QuickEntryForm } from './QuickEntryForm.jsx';
+import { ItemForm } from './ItemForm.jsx';
 
 /** Open while there is an `item`. */
 export function EditItemSheet({ item, onSave, onRemove, onClose }) {
@@ -11,16 +10,13 @@ export function EditItemSheet({ item, onSave, onRemove, onClose }) {
   if (!shownItem) return null;
 
   const food = findFood(shownItem.foodId);
+  const isMenuFood = food !== undefined && !food.hasUnknownAllergens;
   return (
     <Sheet isOpen={Boolean(item)} title={shownItem.food} onClose={onClose}>
-      {hasWeight(shownItem) ? (
-        <PortionForm item={shownItem} food={food} submitLabel="Save" onSubmit={onSave} />
-      ) : (
-        <QuickEntryForm item={shownItem} submitLabel="Save" onSubmit={onSave} />
-      )}
+      <ItemForm item={shownItem} submitLabel="Save" onSubmit={onSave} />
       <Button label="Remove from this meal" variant="dangerText" isCompact onPress={onRemove} />
-      {food && <Divider />}
-      {food && (
+      {isMenuFood && <Divider />}
+      {isMenuFood && (
         <DislikeSwitch food={food} title="I dislike this food" subtitle="Keeps it off your menus" />
       )}
     </Sheet>

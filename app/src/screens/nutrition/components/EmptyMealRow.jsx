@@ -1,8 +1,13 @@
-import { MEAL_SLOT_LABELS } from '@kilomile/domain';
+import { MEAL_SLOT_LABELS, isExtras } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { IconTile } from '../../../components/index.js';
 import { formatMealShare } from '../mealText.js';
 import { MealHeading } from './MealHeading.jsx';
+
+function describeEmptyMeal(meal, targets) {
+  if (isExtras(meal)) return 'Anything between meals';
+  return meal.isSkipped ? 'Skipped' : formatMealShare(targets, meal.slot);
+}
 
 export function EmptyMealRow({ meal, targets }) {
   const navigation = useNavigation();
@@ -11,7 +16,7 @@ export function EmptyMealRow({ meal, targets }) {
     <MealHeading
       meal={meal}
       title={MEAL_SLOT_LABELS[slot]}
-      subtitle={formatMealShare(targets, slot)}
+      subtitle={describeEmptyMeal(meal, targets)}
       trailing={<IconTile icon="add" color="success" size={36} />}
       aria-label={`Add food to ${slot}`}
       onPress={() => navigation.navigate('AddFood', { date, slot })}

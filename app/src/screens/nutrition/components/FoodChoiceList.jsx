@@ -1,70 +1,83 @@
-import { createFoodChoices, isFoodAllowed } from '@kilomile/domain';
+import { findItem, isItemAllowed } from '@kilomile/domain';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import {
-  Button,
-  Divider,
-  EmptyState,
-  SectionLabel,
-  useBottomInset,
-} from '../../../components/index.js';
-import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
-import { SCREEN_MARGIN } from '../../../theme/index.js';
-import { useRecentMeals } from '../hooks/useRecentMeals.js';
+import { Divider, SectionLabel } from '../../../components/index.js';
+import { useProfile } from '../../../hooks/useRecords.js';
+import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
+import { useFoodChoices } from '../hooks/useFoodChoices.js';
+import { CopiedMealCard } from './CopiedMealCard.jsx';
 import { FoodChoiceRow } from './FoodChoiceRow.jsx';
+import { FoodListFooter } from './FoodListFooter.jsx';
 
-function listSections(foodChoices, query, profile) {
-  if (query.trim() !== '') return [{ title: 'Results', data: foodChoices.searchChoices(query) }];
+function listSections(foodChoices, { query, listName, profile }) {
+  if (query !== '') return [{ key: 'results', data: foodChoices.searchChoices(query) }];
+  if (listName !== 'recent') return [{ key: listName, data: foodChoices[listName] }];
+  const commonChoices = foodChoices.common.filter((choice) => isItemAllowed(choice, profile));
   return [
-    { title: 'Recent', data: foodChoices.recent },
-    { title: 'Your foods', data: foodChoices.own },
-    {
-      title: 'Everyday foods',
-      data: foodChoices.common.filter(({ food }) => isFoodAllowed(food, profile)),
-    },
+    { key: 'recent', data: foodChoices.recent },
+    { key: 'common', title: 'Everyday foods', data: commonChoices },
   ];
 }
 
-export function FoodChoiceList({ query, header, onChoose, onCreateFood }) {
+/** Shows the results of `query`, or else the list `listName` after the selected foods that it lacks. */
+export function FoodChoiceList({ meal, query, listName, selection, onEditChoice, ...footerProps }) {
   const profile = useProfile();
-  const recentMeals = useRecentMeals();
-  const customFoods = useRecordList('customFood');
-  const foodChoices = useMemo(
-    () => createFoodChoices({ recentMeals, customFoods }),
-    [recentMeals, customFoods],
+  const foodChoices = useFoodChoices();
+  const listedSections = useMemo(
+    () => listSections(foodChoices, { query, listName, profile }),
+    [foodChoices, query, listName, profile],
   );
-  const sections = useMemo(
-    () => listSections(foodChoices, query, profile).filter((section) => section.data.length > 0),
-    [foodChoices, query, profile],
-  );
+  const isSearching = query !== '';
+  const listedChoices = listedSections.flatMap((section) => section.data);
+  const otherSelectedChoices = selection.choices.filter(({ id }) => !findItem(listedChoices, id));
+  const sections = [
+    { key: 'selected', data: isSearching ? [] : otherSelectedChoices },
+    ...listedSections,
+  ].filter((section) => section.data.length > 0);
 
-  const emptyState = (
-    <EmptyState
-      illustration="search"
-      title="No such food yet"
-      message="Try a simpler word, or add it from its label."
-    >
-      <Button label="Create this food" onPress={onCreateFood} />
-    </EmptyState>
-  );
+  function renderChoice({ item }) {
+    const selectedChoice = findItem(selection.choices, item.id);
+    const choice = selectedChoice ?? item;
+    return (
+      <FoodChoiceRow
+        choice={choice}
+        isSelected={selectedChoice !== undefined}
+        onToggle={() => selection.toggleChoice(choice)}
+        onEdit={() => onEditChoice(choice)}
+      />
+    );
+  }
 
   return (
     <SectionList
       sections={sections}
-      keyExtractor={(choice) => choice.food.id}
-      renderItem={({ item }) => <FoodChoiceRow choice={item} onPress={() => onChoose(item)} />}
-      renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
+      keyExtractor={(choice) => choice.id}
+      renderItem={renderChoice}
+      renderSectionHeader={({ section }) =>
+        section.title && <SectionLabel>{section.title}</SectionLabel>
+      }
       ItemSeparatorComponent={Divider}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListHeaderComponent={
+        !isSearching && listName === 'recent' ? (
+          <CopiedMealCard meal={meal} selection={selection} />
+        ) : null
+      }
+      ListFooterComponent={
+        <FoodListFooter
+          query={query}
+          listName={listName}
+          isEmpty={listedChoices.length === 0}
+          {...footerProps}
+        />
+      }
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() }]}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
 });

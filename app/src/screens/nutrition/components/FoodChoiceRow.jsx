@@ -1,19 +1,30 @@
-import { createMealItem, formatPortionCount } from '@kilomile/domain';
-import { Icon } from '../../../components/index.js';
-import { formatItemAmount, formatKcal } from '../mealText.js';
-import { FoodRow } from './FoodRow.jsx';
+import { StyleSheet, View } from 'react-native';
+import { PressableScale, Row } from '../../../components/index.js';
+import { SIZES } from '../../../theme/index.js';
+import { PortionRow } from './PortionRow.jsx';
+import { SelectionMark } from './SelectionMark.jsx';
 
-export function FoodChoiceRow({ choice: { food, grams }, onPress }) {
-  const item = createMealItem(food, grams, 'manual');
-  const portion = food.portions.find((option) => option.grams === grams);
-  const details = [
-    portion && formatPortionCount(1, portion),
-    formatItemAmount(item),
-    formatKcal(item),
-  ];
+/** The mark at the end selects `choice` as it is, and the rest of the row opens its amount. */
+export function FoodChoiceRow({ choice, isSelected, onToggle, onEdit }) {
   return (
-    <FoodRow item={item} details={details} onPress={onPress}>
-      <Icon name="add-circle" size={28} color="success" />
-    </FoodRow>
+    <Row gap="xs" align="stretch">
+      <View style={styles.food}>
+        <PortionRow item={choice} onPress={onEdit} />
+      </View>
+      <PressableScale
+        role="checkbox"
+        aria-label={choice.food}
+        aria-checked={isSelected}
+        onPress={onToggle}
+        style={styles.mark}
+      >
+        <SelectionMark isSelected={isSelected} />
+      </PressableScale>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  food: { flex: 1 },
+  mark: { width: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+});

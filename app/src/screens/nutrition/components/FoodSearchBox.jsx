@@ -1,22 +1,46 @@
 import { prepareFoodSearch } from '@kilomile/domain';
 import { useEffect } from 'react';
-import { InputBox } from '../../../components/index.js';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, InputBox } from '../../../components/index.js';
+import { SIZES, SPACING } from '../../../theme/index.js';
 
-export function FoodSearchBox({ query, onChange }) {
+/** `children` are icon buttons at the end of the box. A clear button replaces them while typing. */
+export function FoodSearchBox({ query, onChange, children }) {
   useEffect(prepareFoodSearch, []);
 
   return (
-    <InputBox
-      aria-label="Search foods"
-      icon="search"
-      placeholder="Search foods"
-      value={query}
-      onChangeText={onChange}
-      autoCapitalize="none"
-      autoCorrect={false}
-      clearButtonMode="while-editing"
-      returnKeyType="search"
-      maxLength={60}
-    />
+    <View style={styles.container}>
+      <InputBox
+        aria-label="Search foods"
+        icon="search"
+        placeholder="Search foods"
+        value={query}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={80}
+        style={styles.box}
+      />
+      <View style={styles.buttons}>
+        {query === '' ? (
+          children
+        ) : (
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            fill="transparent"
+            color="textSecondary"
+            onPress={() => onChange('')}
+          />
+        )}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center' },
+  box: { paddingRight: SIZES.touchTarget },
+  buttons: { position: 'absolute', right: SPACING.xs, flexDirection: 'row' },
+});

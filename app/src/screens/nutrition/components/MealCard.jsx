@@ -1,29 +1,28 @@
-import { MEAL_SLOT_LABELS, getMealName, sumNutrients } from '@kilomile/domain';
+import { getMealName, sumNutrients } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, Icon } from '../../../components/index.js';
+import { Button, Card, Divider, Icon } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
-import { formatMealKcal } from '../mealText.js';
+import { formatMealStatus } from '../mealText.js';
 import { ItemList } from './ItemList.jsx';
 import { MacroPills } from './MacroPills.jsx';
 import { MealActionButton } from './MealActionButton.jsx';
 import { MealActions } from './MealActions.jsx';
+import { MealAlternatives } from './MealAlternatives.jsx';
 import { MealHeading } from './MealHeading.jsx';
-import { MealTile } from './MealTile.jsx';
 
 const NEXT_MEAL_TINT_OPACITY = 0.08;
 
-/** Collapses when the meal is checked off. A tap on its heading overrides that until the next check. */
+/** Only the next meal is expanded. A tap on the heading overrides that until the meal's state changes. */
 export const MealCard = memo(function MealCard({ meal, isNext }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const [expansion, setExpansion] = useState({ checked: meal.checked, isExpanded: !meal.checked });
-  if (expansion.checked !== meal.checked) {
-    setExpansion({ checked: meal.checked, isExpanded: !meal.checked });
-  }
+  const { date, slot, checked, isSkipped } = meal;
+  const stateKey = [isNext, checked, isSkipped].join();
+  const [expansion, setExpansion] = useState({ stateKey, isExpanded: isNext });
+  if (expansion.stateKey !== stateKey) setExpansion({ stateKey, isExpanded: isNext });
   const { isExpanded } = expansion;
-  const openMeal = () => navigation.navigate('Meal', { date: meal.date, slot: meal.slot });
   const tint = { backgroundColor: createTint(colors.successFill, NEXT_MEAL_TINT_OPACITY) };
 
   return (
@@ -32,17 +31,17 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
         <MealHeading
           meal={meal}
           title={getMealName(meal)}
-          subtitle={`${MEAL_SLOT_LABELS[meal.slot]} · ${formatMealKcal(meal)}`}
+          subtitle={formatMealStatus(meal)}
           trailing={
-            isExpanded ? (
-              <MealTile meal={meal} />
-            ) : (
-              <Icon name="chevron-down" size={18} color="textSecondary" />
-            )
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={18}
+              color="textSecondary"
+            />
           }
           hasWarning={!isExpanded}
           aria-expanded={isExpanded}
-          onPress={() => setExpansion({ ...expansion, isExpanded: !isExpanded })}
+          onPress={() => setExpansion({ stateKey, isExpanded: !isExpanded })}
         />
       </View>
       {isExpanded && !isNext && <Divider />}
@@ -50,6 +49,17 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
         <View style={styles.body}>
           <ItemList items={meal.items} />
           <MacroPills nutrients={sumNutrients(meal.items)} />
+          {checked ? (
+            <Button
+              label={`Add to ${slot}`}
+              icon="add"
+              variant="secondary"
+              isCompact
+              onPress={() => navigation.navigate('AddFood', { date, slot })}
+            />
+          ) : (
+            <MealAlternatives meal={meal} />
+          )}
         </View>
       )}
       {isExpanded && (
@@ -57,8 +67,8 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
           <MealActionButton
             icon="create-outline"
             label="Edit"
-            aria-label={`Edit ${meal.slot}`}
-            onPress={openMeal}
+            aria-label={`Edit ${slot}`}
+            onPress={() => navigation.navigate('Meal', { date, slot })}
           />
         </MealActions>
       )}

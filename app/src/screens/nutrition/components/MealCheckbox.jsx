@@ -1,4 +1,4 @@
-import { MEAL_SLOT_LABELS, hasItems } from '@kilomile/domain';
+import { MEAL_SLOT_LABELS, hasItems, isExtras } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { CheckMark, Icon, PressableScale } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -10,17 +10,22 @@ const SLOT_ICONS = {
   lunch: 'sunny-outline',
   snack: 'nutrition-outline',
   dinner: 'moon-outline',
+  extras: 'ice-cream-outline',
 };
 
-/** A meal can be checked off once it has food and its day has come. */
+/** An unskipped meal can be checked off once it has food and its day has come. */
 export function MealCheckbox({ meal }) {
   const toggleMealCheck = useToggleMealCheck();
   const isUpcoming = meal.date > useToday() && !meal.checked;
 
-  if (isUpcoming || !hasItems(meal)) {
+  if (isUpcoming || !hasItems(meal) || meal.isSkipped || isExtras(meal)) {
     return (
       <View style={styles.target}>
-        <Icon name={SLOT_ICONS[meal.slot]} size={22} color="textSecondary" />
+        <Icon
+          name={meal.isSkipped ? 'remove-circle-outline' : SLOT_ICONS[meal.slot]}
+          size={22}
+          color="textSecondary"
+        />
       </View>
     );
   }

@@ -1,24 +1,37 @@
+import { hasItems } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, PressableScale, Row } from '../../../components/index.js';
-import { SPACING } from '../../../theme/index.js';
+import { AppText, DishPicture, PressableScale, Row } from '../../../components/index.js';
+import { SPACING, useTheme } from '../../../theme/index.js';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
 import { MealCheckbox } from './MealCheckbox.jsx';
 
-/** A meal's checkbox beside a button with its `title`, `subtitle` and `trailing` element. */
+/** A meal's checkbox beside a button with its `title`, `subtitle` and `trailing`, then `children`. */
 export function MealHeading({
   meal,
   title,
   subtitle,
   trailing,
   hasWarning = true,
+  children,
   ...pressableProps
 }) {
+  const { isLargeText } = useTheme();
+
   return (
     <Row gap="xs" style={styles.heading}>
       <MealCheckbox meal={meal} />
       <PressableScale style={styles.button} {...pressableProps}>
+        {hasItems(meal) && !isLargeText && (
+          <View style={meal.isSkipped && styles.skippedPicture}>
+            <DishPicture meal={meal} />
+          </View>
+        )}
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText
+            variant="bodyStrong"
+            color={meal.isSkipped ? 'textSecondary' : 'text'}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
@@ -28,6 +41,7 @@ export function MealHeading({
         </View>
         {trailing}
       </PressableScale>
+      {children}
     </Row>
   );
 }
@@ -41,5 +55,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  skippedPicture: { opacity: 0.4 },
   text: { flex: 1 },
 });

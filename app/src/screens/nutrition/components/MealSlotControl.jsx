@@ -1,8 +1,18 @@
-import { MEAL_SLOTS, MEAL_SLOT_LABELS } from '@kilomile/domain';
-import { SegmentedControl } from '../../../components/index.js';
-
-const SLOT_OPTIONS = MEAL_SLOTS.map((slot) => ({ value: slot, label: MEAL_SLOT_LABELS[slot] }));
+import { MEAL_SLOT_LABELS } from '@kilomile/domain';
+import { Row } from '../../../components/index.js';
+import { OptionPill } from './OptionPill.jsx';
 
 export function MealSlotControl({ slot, onChange }) {
-  return <SegmentedControl label="Meal" options={SLOT_OPTIONS} value={slot} onChange={onChange} />;
+  return (
+    <Row isWrapping gap="xs" role="radiogroup" aria-label="Meal">
+      {Object.entries(MEAL_SLOT_LABELS).map(([value, label]) => (
+        <OptionPill
+          key={value}
+          label={label}
+          isSelected={value === slot}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </Row>
+  );
 }

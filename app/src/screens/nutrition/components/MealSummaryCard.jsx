@@ -2,6 +2,7 @@ import {
   MEAL_KCAL_TOLERANCE,
   formatNumber,
   getMealShareKcal,
+  isExtras,
   sumNutrients,
 } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
@@ -11,11 +12,20 @@ import { useNutritionDays } from '../hooks/useNutritionDays.js';
 import { formatMealShare } from '../mealText.js';
 import { MealActions } from './MealActions.jsx';
 import { NutrientProgress } from './NutrientProgress.jsx';
+import { NutrientStats } from './NutrientStats.jsx';
 
 /** Compares the meal's kcal with its share, and its macros with the whole day's targets. */
 export function MealSummaryCard({ meal }) {
   const [{ targets }] = useNutritionDays([meal.date]);
   const nutrients = sumNutrients(meal.items);
+  if (isExtras(meal)) {
+    return (
+      <Card>
+        <NutrientStats nutrients={nutrients} />
+      </Card>
+    );
+  }
+
   return (
     <Card isFlush>
       <View style={styles.body}>

@@ -1,13 +1,22 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { listPortionOptions, portionFormSchema, resizeMealItem } from '@kilomile/domain';
+import { listPortionOptions, portionFormSchema, resizeMealItem, sortBy } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { Button, Chip, FormField, NumberField, Row } from '../../../components/index.js';
+import { Button, FormField, Note } from '../../../components/index.js';
+import { useItemFood } from '../hooks/useItemFood.js';
+import { AmountChips } from './AmountChips.jsx';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
+import { FoodWeightField } from './FoodWeightField.jsx';
 import { NutrientStats } from './NutrientStats.jsx';
 
-/** Chooses the grams of `item`. `food` supplies household portions, where there is one. */
-export function PortionForm({ item, food, submitLabel, onSubmit }) {
-  const { control, handleSubmit, setValue } = useForm({
+function listAmountOptions(food) {
+  const options = listPortionOptions(food).map(({ label, grams }) => ({ label, value: grams }));
+  return sortBy(options, (option) => option.value);
+}
+
+/** Chooses the weight of `item`. */
+export function PortionForm({ item, submitLabel, onSubmit }) {
+  const food = useItemFood(item);
+  const { control, handleSubmit } = useForm({
     resolver: yupResolver(portionFormSchema),
     defaultValues: { grams: item.grams },
   });
@@ -19,27 +28,24 @@ export function PortionForm({ item, food, submitLabel, onSubmit }) {
     <>
       <NutrientStats nutrients={resizeMealItem(item, shownGrams, food)} />
       <ExclusionWarning items={[item]} />
+      {food?.hasUnknownAllergens && (
+        <Note>Its allergens are unknown, because recipes and brands differ.</Note>
+      )}
       <FormField
-        as={NumberField}
+        as={FoodWeightField}
         control={control}
         name="grams"
         label="Amount"
-        unit="g"
         selectTextOnFocus
         onSubmitEditing={submitForm}
       />
       {food && (
-        <Row isWrapping role="radiogroup" aria-label="Usual amounts">
-          {listPortionOptions(food).map((option) => (
-            <Chip
-              key={option.label}
-              role="radio"
-              label={option.label}
-              isSelected={option.grams === grams}
-              onPress={() => setValue('grams', option.grams, { shouldValidate: true })}
-            />
-          ))}
-        </Row>
+        <FormField
+          as={AmountChips}
+          control={control}
+          name="grams"
+          options={listAmountOptions(food)}
+        />
       )}
       <Button label={submitLabel} onPress={submitForm} />
     </>

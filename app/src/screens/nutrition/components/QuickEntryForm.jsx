@@ -15,7 +15,14 @@ export function QuickEntryForm({ item = EMPTY_ITEM, submitLabel, onSubmit }) {
 
   return (
     <>
-      <FormField as={NumberField} control={control} name="kcal" label="Calories" unit="kcal" />
+      <FormField
+        as={NumberField}
+        control={control}
+        name="kcal"
+        label="Calories"
+        unit="kcal"
+        autoFocus={item === EMPTY_ITEM}
+      />
       <MacroFields control={control} />
       <FormField
         as={TextField}
@@ -26,7 +33,7 @@ export function QuickEntryForm({ item = EMPTY_ITEM, submitLabel, onSubmit }) {
       />
       <Button
         label={submitLabel}
-        onPress={handleSubmit((values) => onSubmit(createQuickItem(values)))}
+        onPress={handleSubmit((values) => onSubmit({ ...item, ...createQuickItem(values) }))}
       />
     </>
   );

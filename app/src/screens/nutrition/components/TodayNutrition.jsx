@@ -1,23 +1,26 @@
-import { hasItems } from '@kilomile/domain';
+import { findNextMeal, hasItems } from '@kilomile/domain';
 import { ListCard } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useNutritionDays } from '../hooks/useNutritionDays.js';
 import { DaySummaryCard } from './DaySummaryCard.jsx';
 import { EmptyMealRow } from './EmptyMealRow.jsx';
-import { TodayMealRow } from './TodayMealRow.jsx';
+import { FitOffer } from './FitOffer.jsx';
+import { MealRow } from './MealRow.jsx';
 
 export function TodayNutrition() {
   const [day] = useNutritionDays([useToday()]);
+  const nextMeal = findNextMeal(day.meals);
 
   function renderMeal(meal) {
-    if (hasItems(meal)) return <TodayMealRow key={meal.id} meal={meal} />;
+    if (hasItems(meal)) return <MealRow key={meal.id} meal={meal} isNext={meal === nextMeal} />;
     return <EmptyMealRow key={meal.id} meal={meal} targets={day.targets} />;
   }
 
   return (
     <>
       <DaySummaryCard day={day} />
-      <ListCard>{day.meals.map(renderMeal)}</ListCard>
+      <FitOffer day={day} />
+      <ListCard>{[...day.meals, day.extras].map(renderMeal)}</ListCard>
     </>
   );
 }

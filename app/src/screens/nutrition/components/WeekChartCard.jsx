@@ -1,4 +1,10 @@
-import { formatDate, formatNumber, formatWeekday, summarizeNutritionWeek } from '@kilomile/domain';
+import {
+  formatCount,
+  formatDate,
+  formatNumber,
+  formatWeekday,
+  summarizeNutritionWeek,
+} from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Row, StatRow } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -6,7 +12,8 @@ import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 import { formatKcal } from '../mealText.js';
 
 const CHART_HEIGHT = 96;
-const TARGET_BAR_OPACITY = 0.2;
+const LINE_WIDTH = 2;
+const PLANNED_BAR_OPACITY = 0.2;
 const NO_VALUE = '–';
 
 /** Shows the menu's averages until a day has been logged. */
@@ -33,12 +40,22 @@ export function WeekChartCard({ days }) {
 
   return (
     <Card>
-      <AppText variant="overline" color="textSecondary">
-        Daily average
-      </AppText>
+      <Row justify="space-between" isWrapping>
+        <AppText variant="overline" color="textSecondary">
+          {summary.dayCount < days.length
+            ? `Average of ${formatCount(summary.dayCount, 'day')}`
+            : 'Daily average'}
+        </AppText>
+        <Row gap="xs">
+          <View style={[styles.legendLine, { backgroundColor: colors.text }]} />
+          <AppText variant="micro" color="textSecondary">
+            Target
+          </AppText>
+        </Row>
+      </Row>
       <StatRow stats={listStats(summary)} align="left" />
-      <Row align="flex-end" gap="xs">
-        {days.map(({ date, targets, eaten }) => (
+      <View style={styles.chart}>
+        {days.map(({ date, targets, planned, eaten }) => (
           <View
             key={date}
             accessible
@@ -53,19 +70,27 @@ export function WeekChartCard({ days }) {
             >
               {formatNumber(eaten.kcal > 0 ? eaten.kcal : targets.kcal)}
             </AppText>
-            <View
-              style={[
-                styles.bar,
-                {
-                  minHeight: getBarHeight(targets),
-                  backgroundColor: createTint(colors.successFill, TARGET_BAR_OPACITY),
-                },
-              ]}
-            >
+            <View style={[styles.plot, { minHeight: getBarHeight(targets) }]}>
               <View
                 style={[
                   styles.bar,
-                  { height: getBarHeight(eaten), backgroundColor: colors.successFill },
+                  {
+                    height: getBarHeight(planned),
+                    backgroundColor: createTint(colors.successFill, PLANNED_BAR_OPACITY),
+                  },
+                ]}
+              >
+                <View
+                  style={[
+                    styles.bar,
+                    { height: getBarHeight(eaten), backgroundColor: colors.successFill },
+                  ]}
+                />
+              </View>
+              <View
+                style={[
+                  styles.targetLine,
+                  { bottom: getBarHeight(targets) - LINE_WIDTH, backgroundColor: colors.text },
                 ]}
               />
             </View>
@@ -78,12 +103,16 @@ export function WeekChartCard({ days }) {
             </AppText>
           </View>
         ))}
-      </Row>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  plot: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'flex-end' },
+  targetLine: { position: 'absolute', left: 0, right: 0, height: LINE_WIDTH },
+  legendLine: { width: SPACING.lg, height: LINE_WIDTH },
   bar: { width: 26, justifyContent: 'flex-end', borderRadius: SPACING.sm },
 });

@@ -1,5 +1,4 @@
 import {
-  MEAL_SLOT_LABELS,
   formatDate,
   formatNumber,
   formatSignedNumber,
@@ -7,15 +6,22 @@ import {
   hasItems,
 } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, Pill, PressableScale, Row } from '../../../components/index.js';
+import {
+  AppText,
+  Card,
+  DishPicture,
+  Icon,
+  Pill,
+  PressableScale,
+  Row,
+} from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { formatKcal, formatMealKcal } from '../mealText.js';
+import { formatKcal, formatMealStatus } from '../mealText.js';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
-import { MealTile } from './MealTile.jsx';
 
 export function WeekDayCard({ day, onPress }) {
-  const { date, meals, planned, targets } = day;
-  const filledMeals = meals.filter(hasItems);
+  const { date, meals, extras, planned, targets } = day;
+  const filledMeals = [...meals, extras].filter(hasItems);
   const title = date === useToday() ? 'Today' : formatDate(date, 'dddd D');
   const subtitle =
     filledMeals.length > 0 ? `${formatNumber(planned.kcal)} of ${formatKcal(targets)}` : 'No meals';
@@ -40,13 +46,12 @@ export function WeekDayCard({ day, onPress }) {
         </Row>
         {filledMeals.map((meal) => (
           <Row key={meal.id} gap="md">
-            <MealTile meal={meal} />
+            <DishPicture meal={meal} />
             <View style={styles.fill}>
               <AppText numberOfLines={2}>{getMealName(meal)}</AppText>
-              <AppText
-                variant="caption"
-                color="textSecondary"
-              >{`${MEAL_SLOT_LABELS[meal.slot]} · ${formatMealKcal(meal)}`}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {formatMealStatus(meal)}
+              </AppText>
               <ExclusionWarning items={meal.items} />
             </View>
             {meal.checked && <Icon name="checkmark-circle" size={22} color="success" />}

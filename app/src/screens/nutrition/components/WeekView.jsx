@@ -7,7 +7,9 @@ import { WeekDayCard } from './WeekDayCard.jsx';
 export function WeekView({ date, onOpenDay }) {
   const days = useNutritionDays(listWeekDates(date));
   const today = useToday();
-  const listedDays = days.filter((day) => day.date >= today || day.meals.some(hasItems));
+  const listedDays = days.filter(
+    (day) => day.date >= today || [...day.meals, day.extras].some(hasItems),
+  );
   return (
     <>
       <WeekChartCard days={days} />

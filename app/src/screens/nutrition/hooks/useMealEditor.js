@@ -1,55 +1,102 @@
-import { hasItems } from '@kilomile/domain';
-import { useRef } from 'react';
+import { MEAL_SLOT_LABELS, isExtras, logItems } from '@kilomile/domain';
 import { showToast } from '../../../components/index.js';
-import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { useServices, useStores } from '../../../stores/AppContext.js';
+import { useServices } from '../../../stores/AppContext.js';
+import { PULSE_INTENSITY } from '../../../theme/index.js';
+import { useCelebrateMealDay } from '../../celebration/useCelebrateMealDay.js';
+import { formatMealKcal } from '../mealText.js';
+import { useDispatchOperations } from './useDispatchOperations.js';
 
-/**
- * Returns the offline edits of `meal`. Each offers Undo, and resolves to whether it was saved.
- * New food that `isEaten` checks the meal off, unless its day is still to come.
- */
-export function useMealEditor(meal, { isEaten = !hasItems(meal) } = {}) {
-  const dispatchOperation = useDispatchOperation();
-  const { clock } = useServices();
-  const { recordStore } = useStores();
+/** Returns the offline changes of `meal`. Each offers an Undo that reverts only that change. */
+export function useMealEditor(meal) {
+  const dispatchOperations = useDispatchOperations();
+  const celebrateMealDay = useCelebrateMealDay();
+  const { clock, device, haptics } = useServices();
   const today = useToday();
-  const lastSaveRef = useRef(null);
-  const { date, slot, recipeId, items, isEdited, checkedAt } = meal;
+  const { date, slot } = meal;
+  const label = MEAL_SLOT_LABELS[slot];
 
-  function undoEdit() {
-    return dispatchOperation('saveMealItems', { date, slot, recipeId, items, isEdited, checkedAt });
+  /** `onSaved` runs before a celebration opens, so that a screen can leave first. */
+  async function saveChange({ operations, undoOperations, message, onSaved }) {
+    if (!(await dispatchOperations(operations))) return;
+    const undoChange = () => dispatchOperations(undoOperations);
+    showToast(message, { action: { label: 'Undo', onPress: undoChange } });
+    onSaved?.();
+    if (!meal.checked && !isExtras(meal)) await celebrateMealDay(date);
   }
 
-  async function saveEdit(changes, message) {
-    lastSaveRef.current = dispatchOperation('saveMealItems', { date, slot, recipeId, ...changes });
-    const isSaved = await lastSaveRef.current;
-    if (isSaved) showToast(message, { action: { label: 'Undo', onPress: undoEdit } });
-    return isSaved;
+  function assignNewIds(items) {
+    return items.map((item) => ({ ...item, id: device.createId() }));
   }
 
-  function saveNewFood(changes, message) {
-    if (!isEaten || meal.checked || date > today) return saveEdit(changes, message);
-    return saveEdit({ ...changes, checkedAt: clock.getNow().toISOString() }, `Logged as ${slot}`);
+  function replacePlan({ items, recipeId = null }, onSaved) {
+    const previousPlan = { items: meal.items, recipeId: meal.recipeId, isEdited: meal.isEdited };
+    return saveChange({
+      operations: [
+        { op: 'saveMealItems', payload: { date, slot, recipeId, items: assignNewIds(items) } },
+      ],
+      undoOperations: [{ op: 'saveMealItems', payload: { date, slot, ...previousPlan } }],
+      message: `${label} planned`,
+      onSaved,
+    });
   }
 
-  async function addItems(newItems) {
-    // `meal` lags behind the previous addition until SQLite commits it.
-    await lastSaveRef.current;
-    const storedMeal = recordStore.getState().records.meal[meal.id] ?? meal;
-    return saveNewFood({ items: [...storedMeal.items, ...newItems] }, `Added to ${slot}`);
+  /** On a day still to come, `dish` becomes the plan instead. */
+  function logDish(dish, onSaved) {
+    if (date > today) return replacePlan(dish, onSaved);
+
+    const items = assignNewIds(dish.items);
+    const log = { ...dish, date, slot, items, checkedAt: clock.getNow().toISOString() };
+    const itemIds = items.map(({ id }) => id);
+    const replacedMeal = meal.checked || isExtras(meal) ? null : meal;
+    haptics.playPulse(PULSE_INTENSITY.confirmation);
+    return saveChange({
+      operations: [{ op: 'logMealItems', payload: log }],
+      undoOperations: [{ op: 'unlogMealItems', payload: { date, slot, itemIds, replacedMeal } }],
+      message: `${label} logged: ${formatMealKcal(logItems(meal, log))}`,
+      onSaved,
+    });
   }
 
-  return {
-    addItems,
-    replaceItem: (itemIndex, newItem) =>
-      saveEdit(
-        { items: items.map((item, index) => (index === itemIndex ? newItem : item)) },
-        `Updated ${slot}`,
-      ),
-    removeItem: (itemIndex) =>
-      saveEdit({ items: items.filter((_, index) => index !== itemIndex) }, `Removed from ${slot}`),
-    replaceDish: (dish) =>
-      saveNewFood({ items: dish.items, recipeId: dish.recipeId }, `Saved to ${slot}`),
-  };
+  function addToPlan(choices, onSaved) {
+    const items = assignNewIds(choices);
+    return saveChange({
+      operations: items.map((item) => ({ op: 'saveMealItem', payload: { meal, item } })),
+      undoOperations: items.map(({ id }) => ({
+        op: 'removeMealItem',
+        payload: { meal, itemId: id },
+      })),
+      message: `Added to ${slot}`,
+      onSaved,
+    });
+  }
+
+  function changeItem(item, changedItem) {
+    return saveChange({
+      operations: [{ op: 'saveMealItem', payload: { meal, item: changedItem } }],
+      undoOperations: [{ op: 'saveMealItem', payload: { meal, item } }],
+      message: `Updated ${slot}`,
+    });
+  }
+
+  function removeItem(item) {
+    const index = meal.items.indexOf(item);
+    return saveChange({
+      operations: [{ op: 'removeMealItem', payload: { meal, itemId: item.id } }],
+      undoOperations: [{ op: 'saveMealItem', payload: { meal, item, index } }],
+      message: `Removed from ${slot}`,
+    });
+  }
+
+  function toggleSkip(onSaved) {
+    const { isSkipped } = meal;
+    return saveChange({
+      operations: [{ op: 'skipMeal', payload: { meal, isSkipped: !isSkipped } }],
+      undoOperations: [{ op: 'skipMeal', payload: { meal, isSkipped } }],
+      message: isSkipped ? `${label} is back` : `${label} skipped`,
+      onSaved,
+    });
+  }
+
+  return { logDish, replacePlan, addToPlan, changeItem, removeItem, toggleSkip };
 }

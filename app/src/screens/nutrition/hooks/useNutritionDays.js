@@ -2,7 +2,7 @@ import {
   DAYS_PER_WEEK,
   addDays,
   getWeekStart,
-  listDayMeals,
+  listMealsAndExtras,
   summarizeNutritionDay,
 } from '@kilomile/domain';
 import { useRecordList } from '../../../hooks/useRecords.js';
@@ -25,7 +25,7 @@ export function useNutritionDays(dates) {
     summarizeNutritionDay({
       date,
       today,
-      meals: listDayMeals(mealsById, date),
+      meals: listMealsAndExtras(mealsById, date),
       targetsList,
       sessions,
       weeks,

@@ -1,1 +1,0 @@
-export { DishPicture as MealTile } from '../../../components/index.js';

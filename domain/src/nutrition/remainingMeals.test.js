@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildMeal, buildMealItems } from '@kilomile/test/factories/meals.js';
+import { createQuickItem, sumNutrients } from './mealItems.js';
+import { fitRemainingMeals } from './remainingMeals.js';
+
+const TARGETS = { kcal: 2000, proteinG: 110, carbsG: 260, fatG: 55 };
+const DINNER = buildMeal({ slot: 'dinner' });
+
+function fitAfterEating(kcal, dinner = DINNER) {
+  const items = [createQuickItem({ kcal, proteinG: 65, fatG: 40 })];
+  const extras = buildMeal({ slot: 'extras', items, checked: true });
+  return fitRemainingMeals({ meals: [dinner, extras], targets: TARGETS });
+}
+
+for (const [eatenKcal, expectedKcal] of [
+  [1400, 600],
+  [1105, 895],
+]) {
+  test(`resizes an 824 kcal dinner to the ${expectedKcal} kcal that are left`, () => {
+    const [{ items }] = fitAfterEating(eatenKcal);
+
+    assert.ok(Math.abs(sumNutrients(items).kcal - expectedKcal) <= 20);
+  });
+}
+
+test('changes nothing on a day within 3% of its target', () => {
+  assert.deepEqual(fitAfterEating(1220), []);
+});
+
+test('keeps every food of a meal when nothing is left', () => {
+  const [{ items }] = fitAfterEating(3000);
+
+  assert.deepEqual(
+    items.map((item) => item.grams > 0),
+    [true, true, true, true],
+  );
+});
+
+test('keeps 60% of dinner’s 600 kcal share when nothing is left', () => {
+  const [{ items }] = fitAfterEating(3000);
+
+  assert.ok(Math.abs(sumNutrients(items).kcal - 360) <= 10);
+});
+
+test('does not shrink the smallest portions again', () => {
+  const [{ items }] = fitAfterEating(3000);
+
+  assert.deepEqual(fitAfterEating(3000, { ...DINNER, items }), []);
+});
+
+test('leaves a skipped meal as it is', () => {
+  assert.deepEqual(fitAfterEating(1400, { ...DINNER, isSkipped: true }), []);
+});
+
+test('resizes only the sides of a meal from a batch', () => {
+  const sides = buildMealItems({ 'whole-wheat-bread': 128 });
+
+  const [{ items }] = fitAfterEating(1400, {
+    ...DINNER,
+    batch: {},
+    items: [...DINNER.items, ...sides],
+  });
+
+  assert.deepEqual(items.slice(0, -1), DINNER.items);
+});
+
+test('changes nothing when no food of the plan can be resized', () => {
+  const items = [createQuickItem({ kcal: 900 })];
+
+  assert.deepEqual(fitAfterEating(1400, { ...DINNER, items }), []);
+});
