@@ -14,7 +14,7 @@ export function listRecordKeysAfter(client, userId, { type, lastEntry, limit }) 
   );
 }
 
-/** Lists the training log's rows in order: a day's real logs, then its done sessions without any. */
+/** Lists each day's real logs, then its done sessions. `isRow` is false for a session with such sets. */
 export function listTrainingEntriesAfter(
   client,
   userId,
@@ -22,7 +22,12 @@ export function listTrainingEntriesAfter(
 ) {
   return queryRows(
     client,
-    `SELECT type, id, session_id, date, logged_at::text AS time FROM (
+    `SELECT type, id, session_id, date, logged_at::text AS time,
+       type = 'setLog' OR 0 = (
+         SELECT count(*) FROM set_logs
+         WHERE user_id = $1 AND session_id = entries.id AND NOT is_assumed
+       ) AS is_row
+     FROM (
        (SELECT 'setLog' AS type, id, session_id, date, logged_at FROM set_logs
         WHERE user_id = $1 AND (date, logged_at, id) > ($2, $3, $4) AND NOT is_assumed
         ORDER BY date, logged_at, id LIMIT $5)
@@ -38,9 +43,6 @@ export function listTrainingEntriesAfter(
        (SELECT 'session', id, id, date, 'infinity'::timestamptz FROM sessions
         WHERE user_id = $1 AND (date, 'infinity'::timestamptz, id) > ($2, $3, $4) AND state = 'done'
           AND NOT (kind = 'run' AND log_state = 'recorded')
-          AND NOT EXISTS (
-            SELECT FROM set_logs WHERE user_id = $1 AND session_id = sessions.id AND NOT is_assumed
-          )
         ORDER BY date, sessions.id LIMIT $5)
      ) AS entries
      ORDER BY date, logged_at, id LIMIT $5`,
