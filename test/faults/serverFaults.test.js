@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
 import { createSession, listWeeks } from '@kilomile/domain';
 import { TODAY } from '../factories/athletes.js';
+import { repeatInParallel } from '../server/repeatInParallel.js';
 import { startServerProcess } from '../server/serverProcess.js';
 import { createTestApi } from '../server/testApi.js';
 
@@ -16,10 +17,6 @@ async function startServers(context, count) {
   const servers = await repeatInParallel(count, () => startServerProcess(api));
   context.after(() => servers.forEach((server) => server.killProcess()));
   return servers;
-}
-
-function repeatInParallel(count, action) {
-  return Promise.all(Array.from({ length: count }, (_, index) => action(index)));
 }
 
 async function sendSessionBatch(server, { credentials, getCursor }) {
