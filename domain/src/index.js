@@ -8,6 +8,7 @@ export * from './collections/collections.js';
 export * from './dates/dateFormats.js';
 export * from './dates/dates.js';
 export * from './dates/timeZones.js';
+export * from './import/index.js';
 export * from './lifting/index.js';
 export * from './notices/notices.js';
 export * from './numbers/numberText.js';
@@ -27,6 +28,7 @@ export * from './scheduling/index.js';
 export * from './sessions/index.js';
 export * from './streak/index.js';
 
+export * from './units/coordinates.js';
 export * from './units/durations.js';
 export * from './units/units.js';
 export * from './validation/AppError.js';

@@ -11,6 +11,7 @@ import { registerHealthRoutes } from './health/healthRoutes.js';
 import { createAccountLimit } from './http/accountLimits.js';
 import { requireCurrentApp } from './http/appVersion.js';
 import { rejectUnknownRoute, sendError } from './http/errors.js';
+import { registerImportRoutes } from './import/importRoutes.js';
 import { registerMenuRoutes } from './nutrition/menuRoutes.js';
 import { registerPlanRoutes } from './plan/planRoutes.js';
 import { registerProfileRoutes } from './profile/profileRoutes.js';
@@ -81,6 +82,7 @@ export function buildServer(dependencies) {
   registerAuthRoutes(server, dependencies);
   registerBillingRoutes(server, dependencies);
   registerHealthRoutes(server, dependencies);
+  registerImportRoutes(server, dependencies);
   registerMenuRoutes(server, dependencies);
   registerPlanRoutes(server, dependencies);
   registerProfileRoutes(server, dependencies);

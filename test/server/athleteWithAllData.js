@@ -1,4 +1,5 @@
 import { NOW, TODAY } from '../factories/athletes.js';
+import { buildStrongCsv } from '../factories/historyFiles.js';
 import { buildCustomFood, buildCustomRecipe } from '../factories/meals.js';
 import {
   buildActivityLog,
@@ -8,6 +9,7 @@ import {
   buildUnplannedRun,
 } from '../factories/ownTraining.js';
 import { buildLogSetPayload } from '../factories/plans.js';
+import { importFile } from './importRequests.js';
 
 async function logFirstSet(athlete) {
   const session = Object.values(athlete.records.session).find(({ kind }) => kind === 'lift');
@@ -53,5 +55,6 @@ export async function createAthleteWithAllData(api) {
   });
   await applyOperation('logRecoveryCheck', { date: TODAY, feeling: 'fresh' });
   await applyOperation('dismissNotice', { noticeId: 'rest-timer' });
+  await importFile(api, athlete, buildStrongCsv());
   return athlete;
 }

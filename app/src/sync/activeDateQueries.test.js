@@ -26,6 +26,12 @@ describe.each([
   ['a finished session', buildSessionChanges({ date, state: 'done' }), [date]],
   ['an unfinished session', buildSessionChanges({ date, state: 'inProgress' }), []],
   ['a skipped session', buildSessionChanges({ date, state: 'skipped' }), []],
+  [
+    'an imported workout',
+    createUpserts({ session: [{ id: 'import-1', date, state: 'done' }] }),
+    [],
+  ],
+  ['an imported run', createUpserts({ runLog: [{ id: 'import-1-run', date }] }), []],
   ['a recovery check', buildRecoveryChanges([date]), [date]],
   ['four checked meals', buildMealChanges({ date }), [date]],
   ['three checked meals and no dinner', buildMealChanges({ date, mealCount: 3 }), []],

@@ -13,15 +13,17 @@ function getFormatter(timeZone) {
   return formattersByTimeZone.get(cacheKey);
 }
 
-function getDateAtOffset(instant, offset) {
-  const [, sign, hours, minutes = 0] = offset.match(OFFSET_PATTERN);
-  const offsetMin = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
-  return new Date(Number(instant) + offsetMin * 60_000).toISOString().slice(0, 10);
+/** Returns undefined unless `timeZone` is an offset. */
+export function findUtcOffsetMin(timeZone) {
+  const [, sign, hours, minutes = 0] = OFFSET_PATTERN.exec(timeZone) ?? [];
+  return sign && (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 
 /** Returns the calendar day of the Date `instant` in `timeZone`: an IANA name, an offset, or null for UTC. */
 export function getDateInTimeZone(instant, timeZone) {
-  if (OFFSET_PATTERN.test(timeZone)) return getDateAtOffset(instant, timeZone);
+  const offsetMin = findUtcOffsetMin(timeZone);
+  if (offsetMin !== undefined)
+    return new Date(Number(instant) + offsetMin * 60_000).toISOString().slice(0, 10);
   const [month, day, year] = getFormatter(timeZone ?? 'UTC')
     .format(instant)
     .split('/');

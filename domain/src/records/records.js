@@ -26,6 +26,7 @@ export const RECORD_TYPES = [
   'chatMessage',
   'recoveryCheck',
   'notice',
+  'import',
 ];
 
 /** Types whose latest record still applies after its own date. */

@@ -11,6 +11,7 @@ import { SEC_PER_HOUR, SEC_PER_MIN, formatPaceWithUnit } from '../units/duration
 import { METRIC_UNITS, convertFromKm, convertToKm } from '../units/units.js';
 import {
   createEnumSchema,
+  createIntegerSchema,
   createNumberSchema,
   createObjectSchema,
   dateSchema,
@@ -66,6 +67,8 @@ const recordedStepSchema = createObjectSchema({
   durationSec: createNumberSchema({ min: 0, max: 24 * SEC_PER_HOUR }),
 });
 
+export const heartRateSchema = createIntegerSchema({ min: 30, max: 250 });
+
 /** `recording` holds what a device measured beyond distance and time. */
 export const runLogSchema = logSchema.shape({
   focus: createEnumSchema(RUN_FOCUSES),
@@ -73,6 +76,7 @@ export const runLogSchema = logSchema.shape({
   distanceKm: distanceSchema,
   durationSec: createPacedDurationSchema('distanceKm'),
   recording: createObjectSchema({
+    averageHeartRateBpm: heartRateSchema.optional(),
     steps: array(recordedStepSchema).max(MAX_RECORDED_STEP_COUNT),
   }).notRequired(),
 });

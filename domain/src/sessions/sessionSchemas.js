@@ -113,6 +113,7 @@ export const exerciseSlotSchema = createObjectSchema({
   loadKg: exerciseLoadKgSchema,
   restSec: restSecSchema,
   supersetId: idSchema.max(40).notRequired(),
+  note: noteSchema,
 });
 
 const zoneSchema = createIntegerSchema({ min: 1, max: 5 });

@@ -1,4 +1,5 @@
 import { countDaysBetween, listDates } from '../dates/dates.js';
+import { IMPORTED_ID_PREFIX } from '../import/importRequests.js';
 import { isDayOfMealsComplete, listDayMeals } from '../nutrition/meals.js';
 import { isSessionCompleted } from '../sessions/sessions.js';
 
@@ -10,7 +11,9 @@ export const ACTIVITY_RECORD_TYPES = [...LOG_TYPES, 'session', 'meal'];
 export function listActiveDates(records, { fromDate, toDate }) {
   const doneSessions = Object.values(records.session).filter(isSessionCompleted);
   const logs = LOG_TYPES.flatMap((type) => Object.values(records[type]));
-  const loggedDates = new Set([...doneSessions, ...logs].map(({ date }) => date));
+  // The gaps in an imported history would spend freezes, and end a streak that never began.
+  const ownLogs = [...doneSessions, ...logs].filter(({ id }) => !id.startsWith(IMPORTED_ID_PREFIX));
+  const loggedDates = new Set(ownLogs.map(({ date }) => date));
 
   return listDates(fromDate, countDaysBetween(fromDate, toDate) + 1).filter(
     (date) => loggedDates.has(date) || isDayOfMealsComplete(listDayMeals(records.meal, date)),

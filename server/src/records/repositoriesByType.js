@@ -1,5 +1,6 @@
 import { accountRepository } from '../account/userRepository.js';
 import { chatMessageRepository } from '../assistant/chatMessageRepository.js';
+import { importRepository } from '../import/importRepository.js';
 import { customFoodRepository } from '../nutrition/customFoodRepository.js';
 import { customRecipeRepository } from '../nutrition/customRecipeRepository.js';
 import { mealRepository } from '../nutrition/mealRepository.js';
@@ -43,4 +44,5 @@ export const REPOSITORIES_BY_TYPE = {
   chatMessage: chatMessageRepository,
   recoveryCheck: recoveryCheckRepository,
   notice: noticeRepository,
+  import: importRepository,
 };
