@@ -14,6 +14,11 @@ function scrollToCard(phone, title) {
     .evaluate((heading) => heading.parentElement.parentElement.scrollIntoView());
 }
 
+async function pressAndCapture(phone, controlName, fileName) {
+  await phone.pressControl(controlName);
+  await captureScreen(phone, fileName);
+}
+
 test.use({ now: '2027-01-08T09:00:00.000Z' });
 
 test('progress with history', async ({ phone }) => {
@@ -46,4 +51,20 @@ test('progress without history', async ({ phone }) => {
   await phone.typeText('Weight', '18');
   await phone.pressControl('Save');
   await captureScreen(phone, 'progress-8-weigh-in');
+});
+
+test('weigh-ins', async ({ phone }) => {
+  await openProgress(phone, 'premium');
+  await pressAndCapture(phone, 'Edit weigh-ins', 'weigh-ins-1-list');
+  await pressAndCapture(phone, /^Monday 28 December/, 'weigh-ins-2-edit');
+  await pressAndCapture(phone, 'Delete weigh-in', 'weigh-ins-3-deleted');
+
+  await phone.pressControl('Add a weigh-in');
+  await phone.typeText('Weight', '89.5');
+  await pressAndCapture(phone, 'Choose from a calendar', 'weigh-ins-4-calendar');
+  await phone.pressControl('Monday 4 January', 'radio');
+  await captureScreen(phone, 'weigh-ins-5-backdated');
+  await phone.pressControl('Save');
+  await phone.getControl('Change it').waitFor();
+  await captureScreen(phone, 'weigh-ins-6-jump');
 });

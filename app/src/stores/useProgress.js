@@ -6,7 +6,11 @@ import {
 } from '@kilomile/domain';
 import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { selectTrainingHistory, selectWeighIns } from '../sync/progressQueries.js';
+import {
+  selectNearbyWeighIns,
+  selectTrainingHistory,
+  selectWeighIns,
+} from '../sync/progressQueries.js';
 import { useClockStore, useRecordStore, useSyncStore } from './AppContext.js';
 import { useQueryOutcome } from './useQueryOutcome.js';
 
@@ -47,4 +51,13 @@ export function useWeightProgress({ weightUnit }) {
     [today, weightUnit],
   );
   return useHistoryQuery(query, ['weighIn']);
+}
+
+export function useWeighIns() {
+  return useHistoryQuery(selectWeighIns, ['weighIn']);
+}
+
+export function useNearbyWeighIns(date) {
+  const query = useCallback((connection) => selectNearbyWeighIns(connection, date), [date]);
+  return useHistoryQuery(query, ['weighIn']).result ?? [];
 }

@@ -64,8 +64,18 @@ export async function selectTrainingHistory(connection, today) {
   };
 }
 
+const WEIGH_INS_SQL = `SELECT date, value ->> 'weightKg' AS weightKg FROM records WHERE type = 'weighIn'`;
+
 export function selectWeighIns(connection) {
+  return connection.getAllAsync(`${WEIGH_INS_SQL} ORDER BY date`);
+}
+
+/** Three on each side of `date`: an edit can replace two of them. */
+export function selectNearbyWeighIns(connection, date) {
   return connection.getAllAsync(
-    `SELECT date, value ->> 'weightKg' AS weightKg FROM records WHERE type = 'weighIn' ORDER BY date`,
+    `SELECT * FROM (${WEIGH_INS_SQL} AND date <= ?1 ORDER BY date DESC LIMIT 3)
+     UNION ALL
+     SELECT * FROM (${WEIGH_INS_SQL} AND date > ?1 ORDER BY date LIMIT 3)`,
+    [date],
   );
 }

@@ -5,3 +5,4 @@ export { PROGRESS_PERIODS } from './periods.js';
 export * from './progressText.js';
 export * from './thresholdPace.js';
 export * from './weeklyTraining.js';
+export * from './weighIns.js';

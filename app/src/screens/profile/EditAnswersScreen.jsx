@@ -4,10 +4,12 @@ import { AppText, ConfirmSheet, Screen, ScreenHeader, showToast } from '../../co
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useProfile } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
 import { SubmitButton } from '../intake/components/SubmitButton.jsx';
 import { INTAKE_STEPS } from '../intake/intakeSteps.js';
 import { useAnswersForm } from '../intake/useAnswersForm.js';
+import { useWeightJumpGuard } from '../progress/useWeightJumpGuard.js';
 
 /** Edits the answers of the intake step `route.params.stepId`. */
 export function EditAnswersScreen({ route }) {
@@ -18,10 +20,12 @@ export function EditAnswersScreen({ route }) {
   const { form, answers } = useAnswersForm(step.fields, initialAnswers);
   const hasChanges = Object.keys(pickChangedAnswers(initialAnswers, answers)).length > 0;
   const { discardSheetProps, leaveScreen } = useDiscardGuard(hasChanges);
+  const { confirmWeight, jumpSheetProps } = useWeightJumpGuard(useToday());
 
   const [saveAnswers] = useAsyncAction(async (values) => {
     if (hasChanges) {
-      const isSaved = await updateProfile(pickChangedAnswers(initialAnswers, values));
+      const changes = pickChangedAnswers(initialAnswers, values);
+      const isSaved = (await confirmWeight(changes)) && (await updateProfile(changes));
       if (!isSaved) return;
       showToast('Saved, from today on');
     }
@@ -36,6 +40,7 @@ export function EditAnswersScreen({ route }) {
       <AppText color="textSecondary">{step.explanation}</AppText>
       <step.Fields form={form} answers={answers} />
       <ConfirmSheet {...discardSheetProps} />
+      <ConfirmSheet {...jumpSheetProps} />
     </Screen>
   );
 }

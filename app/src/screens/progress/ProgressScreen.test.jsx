@@ -1,3 +1,4 @@
+import { createUpserts } from '@kilomile/domain';
 import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
 import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { buildRunChanges, buildWorkoutChanges } from '@kilomile/test/factories/progressHistory.js';
@@ -93,6 +94,68 @@ test('adds a weigh-in to the chart while offline', async () => {
   await pressControl('Save');
 
   expect(screen.getByText('−1.5 kg')).toBeOnTheScreen();
+});
+
+describe('weigh-ins', () => {
+  const OLD_WEIGH_INS = createUpserts({
+    weighIn: [
+      { id: '2026-09-07', date: '2026-09-07', weightKg: 83 },
+      { id: '2026-10-05', date: '2026-10-05', weightKg: 82 },
+    ],
+  });
+
+  async function renderWeighIns() {
+    const app = await renderProgress({ history: OLD_WEIGH_INS });
+    await pressControl('Edit weigh-ins');
+    return app;
+  }
+
+  async function deleteWeighIn(name) {
+    await pressControl(name);
+    await pressControl('Delete weigh-in');
+  }
+
+  test('moves one to the day before', async () => {
+    const { server } = await renderWeighIns();
+    await pressControl('Monday 5 October, 82 kg');
+    await pressControl('Day before');
+
+    await pressControl('Save');
+
+    expect(Object.keys(server.records.weighIn).sort()).toEqual([
+      '2026-09-07',
+      '2026-10-04',
+      '2027-01-04',
+    ]);
+  });
+
+  test('returns to a weight from months ago while offline, when the later ones are deleted', async () => {
+    const { setIsOnline } = await renderWeighIns();
+    await setIsOnline(false);
+    await deleteWeighIn('Monday 5 October, 82 kg');
+    await deleteWeighIn('Monday 4 January, 80 kg');
+
+    await pressControl('Add a weigh-in');
+
+    expect(screen.getByText('Latest: 83 kg')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Change it', 80],
+    ['Yes, save 180 kg', 180],
+  ])(
+    'questions a big jump, and after "%s" the weight is %d kg',
+    async (answer, expectedWeightKg) => {
+      const { server } = await renderProgress({ history: OLD_WEIGH_INS });
+      await pressControl('Weigh in');
+      await typeText('Weight', '180');
+      await pressControl('Save');
+
+      await pressControl(answer);
+
+      expect(server.records.profile.profile.weightKg).toBe(expectedWeightKg);
+    },
+  );
 });
 
 test('loads the history on Retry after a failed read', async () => {

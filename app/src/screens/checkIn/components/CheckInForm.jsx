@@ -20,6 +20,7 @@ import {
 import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useWeightJumpGuard } from '../../progress/useWeightJumpGuard.js';
 import { useCheckInForm } from '../useCheckInForm.js';
 import { LighterWeekSwitch } from './LighterWeekSwitch.jsx';
 import { PainQuestion } from './PainQuestion.jsx';
@@ -41,6 +42,7 @@ export function CheckInForm({ week, header }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const [effortOffset, setEffortOffset] = useState(0);
   const scrollRef = useRef(null);
+  const { confirmWeight, jumpSheetProps } = useWeightJumpGuard(today);
 
   const { effort } = answers;
   const completedSessionIds = [...answers.completedSessionIds, ...standIns.keys()];
@@ -54,7 +56,8 @@ export function CheckInForm({ week, header }) {
     else scrollRef.current.scrollToEnd();
   }
 
-  function requestSubmission() {
+  async function requestSubmission() {
+    if (!(await confirmWeight(answers))) return;
     if (earlyCloseWarning) setIsConfirming(true);
     else submitCheckIn();
   }
@@ -128,6 +131,7 @@ export function CheckInForm({ week, header }) {
         onConfirm={confirmEarlyClose}
         onClose={() => setIsConfirming(false)}
       />
+      <ConfirmSheet {...jumpSheetProps} />
     </Screen>
   );
 }

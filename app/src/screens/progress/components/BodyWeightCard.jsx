@@ -1,14 +1,26 @@
 import { formatNumber } from '@kilomile/domain';
-import { Note } from '../../../components/index.js';
+import { useNavigation } from '@react-navigation/native';
+import { Button, Note } from '../../../components/index.js';
 import { ChangePill } from './ChangePill.jsx';
 import { ChartCard } from './ChartCard.jsx';
 import { SeriesReadout } from './SeriesReadout.jsx';
 
 export function BodyWeightCard({ series, weightUnit }) {
+  const navigation = useNavigation();
   const formatValue = (weight) => `${formatNumber(weight, 1)} ${weightUnit}`;
 
+  const listButton = (
+    <Button
+      label="Edit"
+      aria-label="Edit weigh-ins"
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.navigate('WeighIns')}
+    />
+  );
+
   return (
-    <ChartCard icon="scale" color="success" title="Body weight">
+    <ChartCard icon="scale" color="success" title="Body weight" action={listButton}>
       {series ? (
         <SeriesReadout
           label="Body weight chart"
