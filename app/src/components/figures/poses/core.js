@@ -88,8 +88,7 @@ const RECLINED_SEAT = { hip: [0, 5.4], torso: -40, head: 16, leg: { at: [32, 3.2
 
 const SUPINE_FROM_ABOVE = {
   hip: [12, 30],
-  arm: { angles: [100] },
-  farArm: { angles: [80] },
+
   leg: { at: [29, 37], swivel: 82, foot: -130 },
   farLeg: { at: [29, 23], swivel: 82, foot: -50 },
 };
@@ -402,6 +401,8 @@ export const CORE_FIGURES = {
       ...SUPINE_FROM_ABOVE,
       torso: -90 + 10 * sign,
       curl: 20 * sign,
+      arm: { angles: [100 - 16 * sign] },
+      farArm: { angles: [80 - 16 * sign] },
     })),
     stepMs: 800,
   },
