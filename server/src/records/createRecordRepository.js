@@ -20,6 +20,10 @@ export function createRecordRepository({
   const selectSql = `SELECT "${keyColumn}" AS id, ${joinColumns(fieldColumns)}
     FROM (SELECT * FROM ${table} WHERE user_id = $1) AS ${table}`;
 
+  // One lookup for each id. With `= ANY`, outdated statistics make PostgreSQL read all the user's rows.
+  const findSql = `SELECT found.* FROM jsonb_populate_recordset(NULL::${table}, $2) AS entry,
+    LATERAL (${selectSql} WHERE "${keyColumn}" = entry."${keyColumn}" LIMIT 1) AS found`;
+
   const insertedColumns = joinColumns(['user_id', keyColumn, ...columns]);
   const upsertSql = `INSERT INTO ${table} (${insertedColumns})
     SELECT ${insertedColumns} FROM jsonb_populate_recordset(NULL::${table}, $1)
@@ -37,7 +41,10 @@ export function createRecordRepository({
     listWhere,
     listAll: (client, userId) => queryRows(client, selectSql, [userId]),
     findByIds: (client, userId, ids) =>
-      listWhere(client, userId, `"${keyColumn}" = ANY($2)`, [ids]),
+      queryRows(client, findSql, [
+        userId,
+        JSON.stringify([...new Set(ids)].map((id) => ({ [keyColumn]: id }))),
+      ]),
     saveAll: (client, userId, values) => client.query(upsertSql, [serializeRows(userId, values)]),
 
     /** Returns the ids of the rows that existed. */
