@@ -14,9 +14,13 @@ function countValueBytes(values) {
   return Buffer.byteLength(JSON.stringify(values));
 }
 
+export function isStorageFull(user) {
+  return user.storedBytes >= QUOTA_BYTES;
+}
+
 /** Once `user` has reached the quota, refuses `changes` that would make `records` larger. */
 export function requireStorage(user, changes, records) {
-  if (user.storedBytes < QUOTA_BYTES) return;
+  if (!isStorageFull(user)) return;
 
   const previousValues = changes.map(({ type, id }) => records[type][id] ?? null);
   const nextValues = changes.map((change) => change.value);

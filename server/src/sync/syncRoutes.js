@@ -6,6 +6,7 @@ import {
   timestampSchema,
 } from '@kilomile/domain';
 import { array, mixed, string } from 'yup';
+import { isStorageFull } from '../account/storageQuota.js';
 import { withUserTransaction } from '../database/transactions.js';
 import { isReceiptValid } from './receipts.js';
 import { restoreRecords } from './restoreRecords.js';
@@ -48,17 +49,18 @@ export function registerSyncRoutes(server, dependencies) {
   server.post(
     '/sync/restore',
     { schema: { body: restoreRequestSchema }, bodyLimit: MAX_RESTORE_BODY_BYTES },
-    async ({ body, user: { id: userId }, log }) => {
-      const receipts = body.receipts.filter((receipt) =>
-        isReceiptValid(config.authSecret, { ...receipt, userId }),
-      );
-      const invalidCount = body.receipts.length - receipts.length;
-      if (invalidCount > 0) log.warn({ invalidCount }, 'receipts do not match AUTH_SECRET');
+    ({ body, user: { id: userId }, log }) =>
+      withUserTransaction(pool, userId, async (client, user) => {
+        // A receipt is ignored and not refused, because a refusal would stop that phone's sync.
+        const receipts = body.receipts.filter(
+          (receipt) =>
+            !isStorageFull(user) && isReceiptValid(config.authSecret, { ...receipt, userId }),
+        );
+        const ignoredCount = body.receipts.length - receipts.length;
+        if (ignoredCount > 0) log.warn({ ignoredCount }, 'receipts ignored');
 
-      await withUserTransaction(pool, userId, (client) =>
-        restoreRecords(client, { userId, receipts, log }),
-      );
-      return { invalidCount };
-    },
+        await restoreRecords(client, { userId, receipts, log });
+        return { ignoredCount };
+      }),
   );
 }

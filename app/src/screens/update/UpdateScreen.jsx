@@ -56,7 +56,7 @@ export function UpdateScreen() {
             icon="barbell"
             color="lift"
             title="You can keep training"
-            subtitle="New weeks and the coach wait until then"
+            subtitle="New plans wait until you update"
           />
         </ListCard>
       )}
