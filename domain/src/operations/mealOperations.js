@@ -205,9 +205,10 @@ export const saveMealItems = {
       checkedAt = storedMeal.checkedAt,
       isEdited = true,
     } = options;
+    const batch = recipeId === storedMeal.recipeId ? storedMeal.batch : null;
     const meal =
       items.length > 0
-        ? setCheck({ ...storedMeal, recipeId, items: assignItemIds(items) }, checkedAt)
+        ? setCheck({ ...storedMeal, recipeId, batch, items: assignItemIds(items) }, checkedAt)
         : createEmptyMeal(storedMeal);
     return listMealChanges({ ...meal, isEdited, isSkipped: false });
   },

@@ -193,6 +193,14 @@ test('gives ids to the items of a payload that has none', () => {
   );
 });
 
+test('takes a meal out of its batch when another dish replaces it', () => {
+  const payload = { ...LUNCH, items: [APPLE], recipeId: null };
+
+  const meal = applyToMeal('saveMealItems', payload, [buildMeal({ batch: { id: 'batch' } })]);
+
+  assert.equal(meal.batch, null);
+});
+
 test('refuses a 41st food in a meal', () => {
   const items = Array.from({ length: 40 }, (_, index) => ({ ...KIWI, id: `kiwi-${index}` }));
 

@@ -63,7 +63,7 @@ export function PlatePhotoScreen({ navigation, route }) {
         <PhotoPreview subject="plate" imageBase64={imageBase64} isCompact={isReviewing} />
       )}
       {!isReviewing && <PhotoStatus subject="plate" stage={stage} />}
-      {isReviewing && <MealSlotControl slot={slot} onChange={setSlot} />}
+      {isReviewing && date <= today && <MealSlotControl slot={slot} onChange={setSlot} />}
       {isReviewing && <PlateItems items={items} onChange={setItems} />}
       <ConfirmSheet
         {...discardSheetProps}

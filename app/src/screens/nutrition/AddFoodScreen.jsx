@@ -98,7 +98,10 @@ export function AddFoodScreen({ navigation, route }) {
     <ScreenFrame>
       <ScreenHeader
         hasBackButton
-        overline={describeLogTarget(meal, { today, isPlanning })}
+        overline={describeLogTarget(meal, {
+          today,
+          isPlanning: isPlanning && !selection.copiedMeal,
+        })}
         title={isPlanning ? 'Add to the plan' : 'What did you have?'}
       />
       <View style={styles.search}>

@@ -32,7 +32,13 @@ export function MenuOffer({ day }) {
         {MEAL_SLOTS.map((slot) => (
           <View key={slot} style={styles.dish}>
             <FoodImage picture={PREVIEW_PICTURES[slot]} size={56} />
-            <AppText variant="micro" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="micro"
+              color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
               {MEAL_SLOT_LABELS[slot]}
             </AppText>
           </View>

@@ -29,13 +29,17 @@ export function useMealEditor(meal) {
     return items.map((item) => ({ ...item, id: device.createId() }));
   }
 
-  function replacePlan({ items, recipeId = null }, onSaved) {
-    const previousPlan = { items: meal.items, recipeId: meal.recipeId, isEdited: meal.isEdited };
+  function createUnlogOperation(items) {
+    const itemIds = items.map(({ id }) => id);
+    const replacedMeal = meal.checked || isExtras(meal) ? null : meal;
+    return { op: 'unlogMealItems', payload: { date, slot, itemIds, replacedMeal } };
+  }
+
+  function replacePlan({ items: choices, recipeId = null }, onSaved) {
+    const items = assignNewIds(choices);
     return saveChange({
-      operations: [
-        { op: 'saveMealItems', payload: { date, slot, recipeId, items: assignNewIds(items) } },
-      ],
-      undoOperations: [{ op: 'saveMealItems', payload: { date, slot, ...previousPlan } }],
+      operations: [{ op: 'saveMealItems', payload: { date, slot, recipeId, items } }],
+      undoOperations: [createUnlogOperation(items)],
       message: `${label} planned`,
       onSaved,
     });
@@ -47,12 +51,10 @@ export function useMealEditor(meal) {
 
     const items = assignNewIds(dish.items);
     const log = { ...dish, date, slot, items, checkedAt: clock.getNow().toISOString() };
-    const itemIds = items.map(({ id }) => id);
-    const replacedMeal = meal.checked || isExtras(meal) ? null : meal;
     haptics.playPulse(PULSE_INTENSITY.confirmation);
     return saveChange({
       operations: [{ op: 'logMealItems', payload: log }],
-      undoOperations: [{ op: 'unlogMealItems', payload: { date, slot, itemIds, replacedMeal } }],
+      undoOperations: [createUnlogOperation(items)],
       message: `${label} logged: ${formatMealKcal(logItems(meal, log))}`,
       onSaved,
     });
