@@ -62,6 +62,18 @@ const COMMANDS = {
     return { type: 'meal', id: meal.id, value: true };
   },
 
+  async saveWeighIn(phone, { choice, value }) {
+    const date = addDays(TODAY, -(choice % 3));
+    await phone.dispatchOperation('saveWeighIn', { date, weightKg: 60 + value, today: TODAY });
+  },
+
+  async deleteWeighIn(phone, { choice }) {
+    await phone.dispatchOperation('deleteWeighIn', {
+      date: addDays(TODAY, -(choice % 3)),
+      today: TODAY,
+    });
+  },
+
   async moveSession(phone, { choice, value }) {
     const move = { sessionId: chooseSession(phone, choice).id, date: addDays(TODAY, value % 14) };
     await phone.dispatchOperation('moveSessions', { moves: [move] });
