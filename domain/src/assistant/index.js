@@ -8,5 +8,6 @@ export * from './nutrition/mealComparison.js';
 export * from './platePhoto.js';
 export { createDecisionPayload, getProposalStatus } from './proposals.js';
 export * from './replies.js';
+export { formatSeries } from './replyText.js';
 export * from './requestSchemas.js';
 export * from './suggestions.js';

@@ -1,9 +1,14 @@
+import { isRice } from '../catalog/recipes/foodSafety.js';
 import { groupBy, sortBy, sumBy } from '../collections/collections.js';
+import { countDaysBetween } from '../dates/dates.js';
 import { resizeMealItem } from '../nutrition/mealItems.js';
 import { MEAL_SLOTS, findMealRecipe, splitRecipeItems } from '../nutrition/meals.js';
 
 // A batch is one cooking of a dish. Each of its portions is an ordinary meal, and what to cook is
 // derived from them, so it stays right when one of them is edited, replaced or skipped.
+
+// Cooked rice can carry Bacillus cereus spores, so it keeps for less than other leftovers.
+const MAX_CHILLED_RICE_DAY_COUNT = 1;
 
 function sortByTime(meals) {
   return sortBy(meals, ({ date, slot }) => `${date} ${MEAL_SLOTS.indexOf(slot)}`);
@@ -36,24 +41,36 @@ export function listDishItems(portion) {
   return splitRecipeItems(findMealRecipe(portion), portion.items).ingredients;
 }
 
+function sumGrams(items) {
+  return sumBy(items, ({ grams }) => grams);
+}
+
 /**
- * Returns the `items` to cook for the batch of `meal`, and its `portions` as `{ meal, grams, share }`.
+ * Returns the `items` to cook for the batch of `meal`, whether it `hasRice` and `isCooked`, and its
+ * `portions` as `{ meal, items, percent, needsFreezing }`.
  * Returns null if no other meal shares the batch.
  */
-export function summarizeBatch(meals, meal) {
+export function summarizeBatch({ meals, meal, today }) {
   const portionMeals = listBatchPortions(meals, meal);
   if (portionMeals.length < 2) return null;
 
-  const sumGrams = (items) => sumBy(items, ({ grams }) => grams);
-  const dishItems = portionMeals.flatMap(listDishItems);
-  const items = [...groupBy(dishItems, ({ foodId }) => foodId).values()].map((foodItems) =>
+  const itemLists = portionMeals.map(listDishItems);
+  const items = [...groupBy(itemLists.flat(), ({ foodId }) => foodId).values()].map((foodItems) =>
     resizeMealItem(foodItems[0], sumGrams(foodItems)),
   );
-  const portions = portionMeals.map((portionMeal) => {
-    const grams = sumGrams(listDishItems(portionMeal));
-    return { meal: portionMeal, grams, share: grams / sumGrams(dishItems) };
-  });
-  return { items, portions };
+  const hasRice = items.some(({ foodId }) => isRice(foodId));
+  // Rounding the running total makes the percentages add up to 100.
+  const getPercentBefore = (index) =>
+    Math.round((100 * sumGrams(itemLists.slice(0, index).flat())) / sumGrams(items));
+  const portions = portionMeals.map((portionMeal, index) => ({
+    meal: portionMeal,
+    items: itemLists[index],
+    percent: getPercentBefore(index + 1) - getPercentBefore(index),
+    needsFreezing:
+      hasRice &&
+      countDaysBetween(portionMeals[0].date, portionMeal.date) > MAX_CHILLED_RICE_DAY_COUNT,
+  }));
+  return { items, portions, hasRice, isCooked: isBatchCooked(portionMeals, today) };
 }
 
 /** Returns the meals whose batch lost its cooking meal, with the id of their first one instead. */

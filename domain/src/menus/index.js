@@ -1,5 +1,6 @@
-export { isBatchCooked, listBatchPortions, summarizeBatch } from './batches.js';
+export { convertToPurchase, isBoughtInOtherForm } from '../catalog/foods/purchasing.js';
+export { summarizeBatch } from './batches.js';
 export { listDishChoices, replaceDayMenu, replaceMenuDish } from './dishChoices.js';
-export { findPinnedBreakfast } from './menuRules.js';
+export { findPinnedBreakfast, listPinnableBreakfasts } from './menuRules.js';
 export { getLastMenuDate, isMenuDate, planMenus } from './menus.js';
 export * from './weekShopping.js';

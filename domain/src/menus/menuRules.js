@@ -22,13 +22,22 @@ function createPinnedRule(recipeId) {
   return `pinned/${recipeId}`;
 }
 
+function isPinnable(recipe, profile) {
+  return (
+    recipe.course === 'breakfast' &&
+    recipe.ingredients.every(({ food }) => isFoodAllowed(food, profile))
+  );
+}
+
+export function listPinnableBreakfasts(profile) {
+  const recipes = RECIPES.filter((recipe) => !recipe.isRaceFuel && isPinnable(recipe, profile));
+  return sortBy(recipes, ({ minutes }) => minutes);
+}
+
 /** Returns the pinned breakfast, unless the athlete has since left out one of its foods. */
 export function findPinnedBreakfast(profile) {
   const recipe = findRecipe(profile.pinnedBreakfastId);
-  const isServable =
-    recipe?.course === 'breakfast' &&
-    recipe.ingredients.every(({ food }) => isFoodAllowed(food, profile));
-  return isServable ? recipe : undefined;
+  return recipe && isPinnable(recipe, profile) ? recipe : undefined;
 }
 
 /** Returns the menu rule of each slot of `date`. */

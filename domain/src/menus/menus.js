@@ -31,12 +31,11 @@ function needsPlanning(week, meal, targets) {
   );
 }
 
-/** A cooked portion keeps its own amounts. Any other takes the ratio of the cooking meal. */
+/** A cooked portion keeps its own amounts. Any other takes the ratio of the first unedited one. */
 function createOpenLeftover(week, day, { meal, portions }) {
   const isCooked = isBatchCooked(portions, week.today);
-  const items = listDishItems(isCooked ? meal : portions[0]).filter((item) =>
-    isItemAllowed(item, week.profile),
-  );
+  const sourcePortion = isCooked ? meal : portions.find(({ isEdited }) => !isEdited);
+  const items = listDishItems(sourcePortion).filter((item) => isItemAllowed(item, week.profile));
   const { slot, recipeId } = meal;
   const currentDish = createLeftoverDish(day, {
     slot,

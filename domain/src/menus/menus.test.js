@@ -165,6 +165,15 @@ test('serves no disliked food, however many there are', () => {
   );
 });
 
+test('serves no canned lentils to an athlete who dislikes cooked ones', () => {
+  const meals = planFourWeeks({
+    dietExclusions: DIET_EXCLUSIONS,
+    dislikedFoodIds: ['lentils-cooked'],
+  });
+
+  assert.equal(countMealsWith(meals, /lentils/), 0);
+});
+
 test('serves whole eggs', () => {
   const meals = planFourWeeks({ menuStyle: 'varied', dietExclusions: DIET_PRESETS.vegetarian });
 

@@ -1,14 +1,9 @@
 import { FOOD_GROUP_LABELS, findFood } from '../catalog/foods/index.js';
-import { convertToPurchase, getPurchaseFoodId, isStaple } from '../catalog/foods/purchasing.js';
+import { convertToPurchase, isStaple } from '../catalog/foods/purchasing.js';
 import { groupBy, sortBy, sumBy } from '../collections/collections.js';
 
 export function getShoppingCheckId(weekStart, foodId) {
   return `${weekStart}/${foodId}`;
-}
-
-/** Returns the `{ food, grams }` to start with for each of `items` that is bought in another form. */
-export function listRawWeights(items) {
-  return items.filter(({ foodId }) => getPurchaseFoodId(foodId) !== foodId).map(convertToPurchase);
 }
 
 function groupIntoSections(entries) {

@@ -228,17 +228,51 @@ test('keeps a shopping check across a restart', async () => {
   expect(screen.getByRole('checkbox', { name: /^White rice, dry/ })).toBeChecked();
 });
 
-test('shows the dish that the server chose instead', async () => {
-  const { server } = await openNutrition({ meals: [buildMeal()], isPremium: true });
-  const dal = buildMeal({
-    recipeId: 'red-lentil-dal',
-    items: buildMealItems({ 'red-lentils-dry': 90 }),
-  });
-  server.setRoutes({ 'POST /menu/dish': () => server.saveChanges([createUpsert('meal', dal)]) });
+test('shares the shopping list as text', async () => {
+  const { services } = await openNutrition({ meals: [buildMeal()] });
+  await pressControl('Shopping', 'radio');
 
+  await pressControl('Share the list');
+
+  expect(services.shareService.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('- Broccoli: 150 g'),
+  );
+});
+
+test('replaces a meal with the dish that the athlete chooses', async () => {
+  const profile = buildProfile({ favouriteRecipeIds: ['red-lentil-dal'] });
+  const { server } = await openNutrition({ meals: [buildMeal()], profile, isPremium: true });
+  const items = buildMealItems({ 'red-lentils-dry': 90 });
+  server.setRoutes({
+    'POST /menu/dish': ({ recipeId }) =>
+      server.saveChanges([createUpsert('meal', buildMeal({ recipeId, items }))]),
+  });
   await pressControl('Another dish for lunch');
 
-  expect(screen.getByText('Red lentil dal')).toBeOnTheScreen();
+  await pressControl(/^Red lentil dal, 30 min/);
+  await settleApp();
+
+  expect(screen.getByText('Red lentils, dry')).toBeOnTheScreen();
+});
+
+test('says what to cook for all portions of a batch', async () => {
+  const batch = { id: LUNCH_ID };
+
+  await openNutrition({ meals: [buildMeal({ batch }), buildMeal({ date: '2027-01-05', batch })] });
+
+  expect(
+    screen.getByText(/^Start with 276 g raw chicken breast, 284 g dry white rice/),
+  ).toBeOnTheScreen();
+});
+
+test('saves a menu style after a confirmation', async () => {
+  await openNutrition();
+  await pressControl(/^Menu settings/);
+  await pressControl(/^Quick/, 'radio');
+
+  await pressControl('Switch');
+
+  expect(screen.getByRole('radio', { name: /^Quick/ })).toBeChecked();
 });
 
 test('sends a free athlete who wants a menu to the Paywall', async () => {

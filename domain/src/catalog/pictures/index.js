@@ -77,3 +77,10 @@ export function getMealPicture({ recipeId, items }) {
   const mainItem = findMaxBy(items, (item) => item.kcal);
   return findNamedPicture(recipe?.name ?? '') ?? getFoodPicture(mainItem?.foodId, mainItem?.food);
 }
+
+/** Returns the distinct pictures of those of `items` that add something to the picture of `meal`. */
+export function listIngredientPictures(meal, items) {
+  const omittedPictures = [getMealPicture(meal), DEFAULT_PICTURE, 'jar', 'spoon'];
+  const pictures = new Set(items.map(({ foodId, food }) => getFoodPicture(foodId, food)));
+  return [...pictures].filter((picture) => !omittedPictures.includes(picture));
+}

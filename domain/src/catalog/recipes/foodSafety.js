@@ -9,6 +9,10 @@ function isCookedAtHome({ id }) {
   return /-(?:raw|cooked)$/.test(id);
 }
 
+export function isRice(foodId) {
+  return /rice-(?:dry|cooked)$/.test(foodId);
+}
+
 function getMeatNote(food) {
   if (POULTRY_ID.test(food.id)) return 'Poultry is done at 74 °C (165 °F) in the middle.';
   if (MINCE_ID.test(food.id)) return 'Mince is done at 71 °C (160 °F).';
@@ -21,7 +25,7 @@ function findSafetyNote(food) {
     return 'Fish and seafood are done at 63 °C (145 °F), when they are opaque.';
   if (food.id === 'egg' || food.id === 'egg-whites')
     return 'Cook eggs until white and yolk are firm.';
-  if (food.id.endsWith('rice-dry'))
+  if (isRice(food.id))
     return 'Chill spare rice within an hour. Eat it the next day or freeze it, and reheat it only once.';
   if (/(?:lentils|peas)-dry$/.test(food.id))
     return 'Boil dry lentils and split peas for at least 10 minutes, and eat them only when soft.';

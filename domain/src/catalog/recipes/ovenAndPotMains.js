@@ -20,6 +20,7 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'mexican-chicken-and-quinoa-pot',
     name: 'Mexican chicken and quinoa pot',
+    picture: 'pan',
     cuisine: 'Mexican',
     minutes: 25,
     isBatchable: true,
@@ -40,6 +41,7 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'turkey-and-sweet-potato-chili',
     name: 'Turkey and sweet potato chili',
+    picture: 'soup',
     cuisine: 'American',
     minutes: 35,
     isBatchable: true,
@@ -136,6 +138,7 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'lentil-and-potato-moussaka',
     name: 'Lentil and potato moussaka',
+    picture: 'pie',
     cuisine: 'Greek',
     minutes: 40,
     isBatchable: true,
@@ -155,6 +158,7 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'potato-spinach-and-feta-bake',
     name: 'Potato, spinach and feta bake',
+    picture: 'pie',
     cuisine: 'Greek',
     minutes: 35,
     isBatchable: true,
@@ -174,6 +178,7 @@ export const OVEN_AND_POT_MAINS = [
   {
     id: 'sweet-potato-and-black-bean-bowl-with-lime-yogurt',
     name: 'Sweet potato and black bean bowl with lime yogurt',
+    picture: 'sweetPotato',
     cuisine: 'Mexican',
     minutes: 35,
     isBatchable: true,

@@ -155,6 +155,7 @@ export const POULTRY_MAINS = [
   {
     id: 'turkey-meatballs-with-spaghetti',
     name: 'Turkey meatballs with spaghetti',
+    picture: 'pasta',
     cuisine: 'Italian',
     minutes: 30,
     isBatchable: true,

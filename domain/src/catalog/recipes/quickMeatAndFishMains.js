@@ -81,6 +81,7 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
   {
     id: 'beef-kofta-pitas',
     name: 'Beef kofta pitas',
+    picture: 'pita',
     cuisine: 'Turkish',
     minutes: 15,
     gramRanges: {

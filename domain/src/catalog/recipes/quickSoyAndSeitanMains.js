@@ -60,6 +60,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'harissa-tofu-with-couscous',
     name: 'Harissa tofu with couscous',
+    picture: 'pan',
     cuisine: 'Tunisian',
     minutes: 15,
     isBatchable: true,
@@ -80,6 +81,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'soy-keema-with-potatoes-and-peas',
     name: 'Soy keema with potatoes and peas',
+    picture: 'curry',
     cuisine: 'Indian',
     minutes: 15,
     isBatchable: true,

@@ -56,6 +56,7 @@ export const RACE_BREAKFASTS = [
   {
     id: 'rice-cakes-with-sunflower-butter-and-syrup',
     name: 'Rice cakes with sunflower butter and syrup',
+    picture: 'banana',
     cuisine: 'American',
     minutes: 3,
     gramRanges: {
@@ -71,6 +72,7 @@ export const RACE_BREAKFASTS = [
   {
     id: 'rice-cakes-with-jam-and-banana',
     name: 'Rice cakes with jam and banana',
+    picture: 'banana',
     cuisine: 'British',
     minutes: 3,
     isPlain: true,

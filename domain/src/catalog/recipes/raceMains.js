@@ -145,6 +145,7 @@ export const RACE_MAINS = [
   {
     id: 'turkey-on-white-bread',
     name: 'Turkey on white bread',
+    picture: 'sandwich',
     cuisine: 'American',
     minutes: 4,
     gramRanges: {

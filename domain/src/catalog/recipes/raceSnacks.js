@@ -26,6 +26,7 @@ export const RACE_SNACKS = [
   {
     id: 'rice-cakes-with-jam',
     name: 'Rice cakes with jam',
+    picture: 'jar',
     cuisine: 'British',
     minutes: 2,
     gramRanges: { 'rice-cakes': [18, 63], jam: [20, 70] },

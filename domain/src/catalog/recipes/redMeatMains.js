@@ -22,6 +22,7 @@ export const RED_MEAT_MAINS = [
   {
     id: 'beef-chili-with-rice',
     name: 'Beef chili with rice',
+    picture: 'soup',
     cuisine: 'Mexican',
     minutes: 40,
     isBatchable: true,

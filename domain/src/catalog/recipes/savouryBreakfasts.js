@@ -2,6 +2,7 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'scrambled-eggs-on-toast',
     name: 'Scrambled eggs on toast',
+    picture: 'friedEgg',
     cuisine: 'British',
     minutes: 10,
     gramRanges: {
@@ -109,6 +110,7 @@ export const SAVOURY_BREAKFASTS = [
   {
     id: 'ham-and-egg-muffin',
     name: 'Ham and egg muffin',
+    picture: 'sandwich',
     cuisine: 'American',
     minutes: 10,
     gramRanges: {

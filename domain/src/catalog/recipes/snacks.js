@@ -66,6 +66,7 @@ export const SNACKS = [
   {
     id: 'turkey-on-rice-cakes',
     name: 'Turkey on rice cakes',
+    picture: 'poultry',
     cuisine: 'American',
     minutes: 3,
     gramRanges: { 'sliced-turkey': [50, 140], 'rice-cakes': [18, 63], avocado: [15, 60] },

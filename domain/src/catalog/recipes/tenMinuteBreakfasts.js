@@ -35,6 +35,7 @@ export const TEN_MINUTE_BREAKFASTS = [
   {
     id: 'eggs-and-spinach-on-toast',
     name: 'Eggs and spinach on toast',
+    picture: 'friedEgg',
     cuisine: 'British',
     minutes: 8,
     gramRanges: {

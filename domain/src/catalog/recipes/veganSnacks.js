@@ -99,6 +99,7 @@ export const VEGAN_SNACKS = [
   {
     id: 'crispy-tofu-bites',
     name: 'Crispy tofu bites',
+    picture: 'plate',
     cuisine: 'Japanese',
     minutes: 20,
     gramRanges: { 'super-firm-tofu': [80, 200], 'teriyaki-sauce': [10, 30], cucumber: [50, 130] },
@@ -146,6 +147,7 @@ export const VEGAN_SNACKS = [
   {
     id: 'fruit-salad-with-hemp-seeds',
     name: 'Fruit salad with hemp seeds',
+    picture: 'orange',
     cuisine: 'American',
     minutes: 6,
     gramRanges: { orange: [130, 260], kiwi: [70, 140], grapes: [40, 220], 'hemp-seeds': [8, 35] },
@@ -154,6 +156,7 @@ export const VEGAN_SNACKS = [
   {
     id: 'minted-pea-rice-cakes',
     name: 'Minted pea rice cakes',
+    picture: 'peas',
     cuisine: 'British',
     minutes: 6,
     gramRanges: {

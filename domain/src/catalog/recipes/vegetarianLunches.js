@@ -2,6 +2,7 @@ export const VEGETARIAN_LUNCHES = [
   {
     id: 'egg-salad-on-rye',
     name: 'Egg salad on rye',
+    picture: 'sandwich',
     cuisine: 'Nordic',
     minutes: 15,
     gramRanges: {

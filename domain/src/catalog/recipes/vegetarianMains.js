@@ -155,6 +155,7 @@ export const VEGETARIAN_MAINS = [
   {
     id: 'black-bean-stuffed-sweet-potato',
     name: 'Black bean stuffed sweet potato',
+    picture: 'sweetPotato',
     cuisine: 'Mexican',
     minutes: 40,
     gramRanges: {

@@ -13,6 +13,7 @@ import { useToday } from '../../../hooks/useToday.js';
 import { useDislikedFoods } from '../hooks/useDislikedFoods.js';
 import { useNewMenu } from '../hooks/useMenuRequest.js';
 import { useNutritionDays } from '../hooks/useNutritionDays.js';
+import { MenuSettingsRow } from '../menus/MenuSettingsRow.jsx';
 import { DaySummaryCard } from './DaySummaryCard.jsx';
 import { DayTotalCard } from './DayTotalCard.jsx';
 import { EmptyMealRow } from './EmptyMealRow.jsx';
@@ -63,6 +64,7 @@ export function DayView({ date }) {
         />
       )}
       <ListCard>
+        <MenuSettingsRow />
         <ListRow
           icon="thumbs-down-outline"
           color="success"

@@ -1,31 +1,27 @@
 import { findRecipe, isMenuDate } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ConfirmSheet, Divider, Row } from '../../../components/index.js';
+import { Divider, Row, Sheet } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SPACING } from '../../../theme/index.js';
 import { useOpenPlatePhoto } from '../../assistant/hooks/useOpenPlatePhoto.js';
-import { useAnotherDish } from '../hooks/useMenuRequest.js';
+import { DishChoices } from '../menus/DishChoices.jsx';
+import { MenuNotes } from '../menus/MenuNotes.jsx';
+import { RecipeSheet } from '../menus/RecipeSheet.jsx';
 import { MealActionButton } from './MealActionButton.jsx';
-import { RecipeSheet } from './RecipeSheet.jsx';
 
 /** The buttons at the foot of a meal's card. `children` come first, away from the floating button. */
 export function MealActions({ meal, children }) {
   const today = useToday();
   const openPlatePhoto = useOpenPlatePhoto();
   const [isRecipeOpen, setIsRecipeOpen] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [requestAnotherDish, isLoading] = useAnotherDish(meal);
+  const [isChoosing, setIsChoosing] = useState(false);
   const { date, slot } = meal;
   const recipe = findRecipe(meal.recipeId);
 
-  function confirmAnotherDish() {
-    setIsConfirming(false);
-    requestAnotherDish();
-  }
-
   return (
     <>
+      <MenuNotes meal={meal} />
       <Divider />
       <Row gap="xs" style={styles.actions}>
         {children}
@@ -42,8 +38,7 @@ export function MealActions({ meal, children }) {
             icon="shuffle"
             label="Another dish"
             aria-label={`Another dish for ${slot}`}
-            isLoading={isLoading}
-            onPress={meal.isEdited ? () => setIsConfirming(true) : requestAnotherDish}
+            onPress={() => setIsChoosing(true)}
           />
         )}
         <MealActionButton
@@ -57,19 +52,19 @@ export function MealActions({ meal, children }) {
         <RecipeSheet
           isOpen={isRecipeOpen}
           recipe={recipe}
-          items={meal.items}
+          meal={meal}
           onClose={() => setIsRecipeOpen(false)}
         />
       )}
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title={`Replace your ${slot}?`}
-        message="Another dish takes the place of this meal and the changes that you made to it."
-        confirmLabel="Choose another dish"
-        confirmVariant="primary"
-        onConfirm={confirmAnotherDish}
-        onClose={() => setIsConfirming(false)}
-      />
+      <Sheet
+        isOpen={isChoosing}
+        isTall
+        title={`Another ${slot}`}
+        subtitle="Portioned to fit your day"
+        onClose={() => setIsChoosing(false)}
+      >
+        <DishChoices meal={meal} onChosen={() => setIsChoosing(false)} />
+      </Sheet>
     </>
   );
 }

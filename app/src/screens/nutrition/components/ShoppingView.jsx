@@ -8,8 +8,8 @@ import {
 import { Button, EmptyState, Note } from '../../../components/index.js';
 import { useProfile, useRecordList, useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { ShoppingProgress } from './ShoppingProgress.jsx';
-import { ShoppingSection } from './ShoppingSection.jsx';
+import { ShoppingProgress } from '../menus/ShoppingProgress.jsx';
+import { ShoppingSection } from '../menus/ShoppingSection.jsx';
 
 export function ShoppingView({ date, onOpenDay, onSelectDate }) {
   const today = useToday();

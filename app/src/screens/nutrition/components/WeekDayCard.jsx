@@ -17,6 +17,7 @@ import {
 } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { formatKcal, formatMealStatus } from '../mealText.js';
+import { BatchPill } from '../menus/BatchPill.jsx';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
 
 export function WeekDayCard({ day, onPress }) {
@@ -54,6 +55,7 @@ export function WeekDayCard({ day, onPress }) {
               </AppText>
               <ExclusionWarning items={meal.items} />
             </View>
+            <BatchPill meal={meal} />
             {meal.checked && <Icon name="checkmark-circle" size={22} color="success" />}
           </Row>
         ))}

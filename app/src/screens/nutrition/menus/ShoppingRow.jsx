@@ -4,7 +4,7 @@ import { AppText, CheckMark, FoodPicture, PressableScale } from '../../../compon
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { PULSE_INTENSITY, SPACING, useTheme } from '../../../theme/index.js';
-import { ExclusionWarning } from './ExclusionWarning.jsx';
+import { ExclusionWarning } from '../components/ExclusionWarning.jsx';
 
 export const ShoppingRow = memo(function ShoppingRow({
   food,
