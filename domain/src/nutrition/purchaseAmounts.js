@@ -59,7 +59,7 @@ export function calculatePurchaseGrams({ food, grams }, weightUnit) {
 
 /** Leaves out a unit that only repeats the food's name, as in "Egg, 8 eggs". */
 function formatPieces({ food, grams }, piece) {
-  const count = Math.ceil(grams / piece.grams);
+  const count = Math.max(1, Math.round(grams / piece.grams));
   const [baseName] = food.name.toLowerCase().split(',');
   const repeatsName = baseName.includes(piece.label) || piece.label.includes(baseName);
   return repeatsName ? `× ${count}` : formatPortionCount(count, piece);

@@ -45,6 +45,7 @@ export const RACE_BREAKFASTS = [
   {
     id: 'scrambled-eggs-with-white-toast-and-jam',
     name: 'Scrambled eggs with white toast and jam',
+    picture: 'friedEgg',
     cuisine: 'British',
     minutes: 8,
     gramRanges: { egg: [50, 150], 'white-bread': [58, 174], jam: [15, 60] },

@@ -6,7 +6,6 @@ import { useToday } from '../../../hooks/useToday.js';
 import { SPACING } from '../../../theme/index.js';
 import { useOpenPlatePhoto } from '../../assistant/hooks/useOpenPlatePhoto.js';
 import { DishChoices } from '../menus/DishChoices.jsx';
-import { MenuNotes } from '../menus/MenuNotes.jsx';
 import { RecipeSheet } from '../menus/RecipeSheet.jsx';
 import { MealActionButton } from './MealActionButton.jsx';
 
@@ -21,7 +20,6 @@ export function MealActions({ meal, children }) {
 
   return (
     <>
-      <MenuNotes meal={meal} />
       <Divider />
       <Row gap="xs" style={styles.actions}>
         {children}

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Divider, Icon } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 import { formatMealStatus } from '../mealText.js';
+import { BatchPill } from '../menus/BatchPill.jsx';
+import { MenuNotes } from '../menus/MenuNotes.jsx';
 import { ItemList } from './ItemList.jsx';
 import { MacroPills } from './MacroPills.jsx';
 import { MealActionButton } from './MealActionButton.jsx';
@@ -33,11 +35,14 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
           title={getMealName(meal)}
           subtitle={formatMealStatus(meal)}
           trailing={
-            <Icon
-              name={isExpanded ? 'chevron-up' : 'chevron-down'}
-              size={18}
-              color="textSecondary"
-            />
+            <>
+              {!isExpanded && <BatchPill meal={meal} />}{' '}
+              <Icon
+                name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                size={18}
+                color="textSecondary"
+              />
+            </>
           }
           hasWarning={!isExpanded}
           aria-expanded={isExpanded}
@@ -49,6 +54,7 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
         <View style={styles.body}>
           <ItemList items={meal.items} />
           <MacroPills nutrients={sumNutrients(meal.items)} />
+          <MenuNotes meal={meal} />
           {checked ? (
             <Button
               label={`Add to ${slot}`}

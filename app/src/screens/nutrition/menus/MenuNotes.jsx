@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { findRecipe } from '@kilomile/domain';
 import { Note } from '../../../components/index.js';
-import { SPACING } from '../../../theme/index.js';
 import { useMealBatch } from '../hooks/useMealBatch.js';
 import { BatchPanel } from './BatchPanel.jsx';
 
@@ -12,19 +11,13 @@ const RACE_NOTES = {
 /** What a meal's card says about its batch or the coming race, if anything. */
 export function MenuNotes({ meal }) {
   const batch = useMealBatch(meal);
-  if (batch) return <BatchPanel meal={meal} batch={batch} style={styles.notes} />;
+  if (batch) return <BatchPanel meal={meal} batch={batch} />;
 
   const raceNote = RACE_NOTES[meal.menuRule];
-  if (!raceNote || meal.isEdited) return null;
+  if (!raceNote || meal.isEdited || !findRecipe(meal.recipeId)?.isRaceFuel) return null;
   return (
-    <View style={styles.notes}>
-      <Note icon="flag-outline" color="run">
-        {raceNote}
-      </Note>
-    </View>
+    <Note icon="flag-outline" color="run">
+      {raceNote}
+    </Note>
   );
 }
-
-const styles = StyleSheet.create({
-  notes: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
-});

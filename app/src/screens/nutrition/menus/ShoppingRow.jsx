@@ -43,7 +43,7 @@ export const ShoppingRow = memo(function ShoppingRow({
           {food.name}
         </AppText>
         {stockText && (
-          <AppText variant="caption" color="run">{`More to buy. You have ${stockText}.`}</AppText>
+          <AppText variant="caption" color="run">{`More needed. At home: ${stockText}`}</AppText>
         )}
         <ExclusionWarning items={[{ foodId: food.id }]} />
       </View>
