@@ -33,14 +33,12 @@ export async function expireOtherTokens(client, { tokenHash, userId, now }) {
 }
 
 export function findUserByToken(client, { tokenHash, now }) {
-  return queryRow(
-    client,
-    `SELECT id, email, is_premium, premium_expires_at, next_verification_at,
-       expires_at AS token_expires_at
-     FROM auth_tokens JOIN users ON id = user_id
-     WHERE token_hash = $1 AND expires_at > $2`,
-    [tokenHash, now],
-  );
+  const text = `SELECT id, email, is_premium, premium_expires_at, next_verification_at,
+      expires_at AS token_expires_at
+    FROM auth_tokens JOIN users ON id = user_id
+    WHERE token_hash = $1 AND expires_at > $2`;
+  // Every request runs it, so it is a prepared statement.
+  return queryRow(client, { name: 'find-user-by-token', text }, [tokenHash, now]);
 }
 
 export async function isDeletedAccountToken(client, tokenHash) {
