@@ -5,6 +5,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen.jsx';
 import { CALENDAR_ROUTES } from '../screens/calendar/routes.js';
 import { CELEBRATION_ROUTES } from '../screens/celebration/routes.js';
 import { CHECK_IN_ROUTES } from '../screens/checkIn/routes.js';
+import { IMPORT_ROUTES } from '../screens/import/routes.js';
 import { NUTRITION_ROUTES } from '../screens/nutrition/routes.js';
 import { PROFILE_ROUTES } from '../screens/profile/routes.js';
 import { PROGRESS_ROUTES } from '../screens/progress/routes.js';
@@ -37,6 +38,7 @@ export const ROUTES_BY_PHASE = {
     ...CALENDAR_ROUTES,
     ...CELEBRATION_ROUTES,
     ...CHECK_IN_ROUTES,
+    ...IMPORT_ROUTES,
     ...NUTRITION_ROUTES,
     ...PROFILE_ROUTES,
     ...PROGRESS_ROUTES,

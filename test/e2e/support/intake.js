@@ -90,3 +90,13 @@ export async function completeIntake(phone, answers) {
   }
   await phone.getText('Your daily targets').waitFor();
 }
+
+/** Answers the first three steps, and stays on the third. */
+export async function answerUntilActivity(phone) {
+  const profile = buildProfile();
+  await answerBody(phone, profile);
+  await phone.pressControl('Continue');
+  await answerGoal(phone, profile);
+  await phone.pressControl('Continue');
+  await answerActivity(phone, profile);
+}

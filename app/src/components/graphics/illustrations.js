@@ -13,6 +13,17 @@ export const ILLUSTRATIONS = {
       { path: 'M73 64l3 3 6-7', color: 'success' },
     ],
   },
+  history: {
+    color: 'lift',
+    shapes: [
+      {
+        path: 'M45 17h23l14 14v26a5 5 0 0 1-5 5H45a5 5 0 0 1-5-5V22a5 5 0 0 1 5-5z',
+        isFilled: true,
+      },
+      { path: 'M68 17v14h14M29 58v12a7 7 0 0 0 7 7h50a7 7 0 0 0 7-7V58' },
+      { path: 'M49 52l8-9 6 5 10-9', color: 'run' },
+    ],
+  },
   lift: {
     color: 'lift',
     shapes: [

@@ -57,6 +57,7 @@ export function IntakeScreen({ navigation, route }) {
     >
       <StepTitle question={step.question} explanation={step.explanation} />
       <step.Fields form={form} answers={answers} />
+      {step.IntakeExtra && <step.IntakeExtra />}
       {stepIndex === 0 && <SwitchAccountButton />}
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   summarizeRunning,
   summarizeSchedule,
 } from '@kilomile/domain';
+import { IntakeImportCard } from '../import/IntakeImportCard.jsx';
 import { ActivityStep } from './steps/ActivityStep.jsx';
 import { BodyStep } from './steps/BodyStep.jsx';
 import { DietStep } from './steps/DietStep.jsx';
@@ -19,6 +20,7 @@ import { ScheduleStep } from './steps/ScheduleStep.jsx';
 
 // `Fields` renders the profile's `fields` from the props `{ form, answers }`. The intake shows it
 // under `question`. Profile lists the step by `title`, `icon`, `color` and `summarizeAnswers`.
+// The optional `IntakeExtra` follows the fields in the intake only.
 export const INTAKE_STEPS = [
   {
     id: 'body',
@@ -48,6 +50,7 @@ export const INTAKE_STEPS = [
     explanation: 'Think of a normal week, training included.',
     fields: ['activity'],
     Fields: ActivityStep,
+    IntakeExtra: IntakeImportCard,
     title: 'Activity',
     icon: 'pulse',
     color: 'assistant',

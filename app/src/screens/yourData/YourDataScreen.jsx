@@ -26,6 +26,17 @@ export function YourDataScreen({ navigation }) {
         message="Take a free copy any time."
       />
 
+      <SectionLabel>Import</SectionLabel>
+      <ListCard>
+        <ListRow
+          icon="download"
+          color="run"
+          title="Import history"
+          subtitle="From Strong, Hevy, Strava or your watch"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </ListCard>
+
       <SectionLabel>Export</SectionLabel>
       <ListCard>
         <ExportRow

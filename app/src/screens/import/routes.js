@@ -1,0 +1,3 @@
+import { ImportScreen } from './ImportScreen.jsx';
+
+export const IMPORT_ROUTES = [{ name: 'Import', component: ImportScreen }];
