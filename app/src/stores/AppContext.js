@@ -17,5 +17,6 @@ export const useClockStore = (selector) => useStore(useStores().clockStore, sele
 export const useErrorStore = (selector) => useStore(useStores().errorStore, selector);
 export const usePaywallStore = (selector) => useStore(useStores().paywallStore, selector);
 export const useRecordStore = (selector) => useStore(useStores().recordStore, selector);
+export const useRestTimerStore = (selector) => useStore(useStores().restTimerStore, selector);
 export const useSheetStore = (selector) => useStore(useStores().sheetStore, selector);
 export const useSyncStore = (selector) => useStore(useStores().syncStore, selector);

@@ -3,6 +3,7 @@ import { createClockStore } from './clockStore.js';
 import { createErrorStore } from './errorStore.js';
 import { createPaywallStore } from './paywallStore.js';
 import { createRecordStore } from './recordStore.js';
+import { createRestTimerStore } from './restTimerStore.js';
 import { createSheetStore } from './sheetStore.js';
 import { createSyncStore } from './syncStore.js';
 
@@ -18,6 +19,7 @@ export function createStores(services) {
     errorStore,
     paywallStore: createPaywallStore(),
     recordStore,
+    restTimerStore: createRestTimerStore({ recordStore, syncStore }),
     sheetStore: createSheetStore(),
     syncStore,
   };

@@ -1,4 +1,5 @@
 import {
+  PROFILE_ID,
   listLiftProgress,
   summarizeBodyWeight,
   summarizeThresholdPace,
@@ -26,23 +27,29 @@ function useHistoryQuery(query, recordTypes) {
 
 export function useTrainingProgress({ weightUnit, distanceUnit }) {
   const today = useClockStore((state) => state.today);
+  const weightKg = useRecordStore((state) => state.records.profile[PROFILE_ID]?.weightKg);
+  const customExercises = useRecordStore((state) => state.records.customExercise);
   const query = useCallback(
     async (connection) => {
       const history = await selectTrainingHistory(connection, today);
       return {
-        lifts: listLiftProgress(history.bestSets, { today, weightUnit }),
+        lifts: listLiftProgress(history.bestSets, {
+          today,
+          profile: { weightKg, weightUnit },
+          customExercises,
+        }),
         weeksByPeriod: summarizeWeeklyTraining(history.weekTotals, { today, distanceUnit }),
         paceByPeriod: summarizeThresholdPace(history.thresholdPaces, { today, distanceUnit }),
         longestRun: history.longestRun,
         fastestRun: history.fastestRun,
       };
     },
-    [today, weightUnit, distanceUnit],
+    [today, weightKg, weightUnit, distanceUnit, customExercises],
   );
   return useHistoryQuery(query, ['session', 'setLog', 'runZones']);
 }
 
-/** Separate from `useTrainingProgress`, so that a weigh-in does not read the training history. */
+/** Separate from `useTrainingProgress`, so that a logged set does not read the weigh-ins. */
 export function useWeightProgress({ weightUnit }) {
   const today = useClockStore((state) => state.today);
   const query = useCallback(

@@ -1,5 +1,9 @@
 import { LAST_DATE } from './recordTable.js';
 
+/** `canSetRecord` in SQL, for queries that keep only the most reps at each load. */
+export const CAN_SET_RECORD = `value ->> 'setType' NOT IN ('warmUp', 'drop')
+  AND NOT value ->> 'isAssumed' AND value ->> 'reps' > 0`;
+
 // Both queries read the index set_logs_by_exercise. Parameters 2 to 4 come from listSessionBounds.
 const EARLIER_SET_LOG = `type = 'setLog' AND value ->> 'sessionId' != ?2 AND date <= ?3
   AND (date < ?3 OR value ->> 'loggedAt' <= ?4)`;
@@ -26,7 +30,7 @@ export async function selectEarlierSetLogs(connection, { exerciseId, dayCount, w
 export function selectEarlierBestSets(connection, { exerciseId, workout }) {
   return connection.getAllAsync(
     `SELECT ?1 AS exerciseId, value ->> 'loadKg' AS loadKg, max(value ->> 'reps') AS reps
-     FROM records WHERE value ->> 'exerciseId' = ?1 AND ${EARLIER_SET_LOG} AND NOT value ->> 'isAssumed'
+     FROM records WHERE value ->> 'exerciseId' = ?1 AND ${EARLIER_SET_LOG} AND ${CAN_SET_RECORD}
      GROUP BY loadKg`,
     [exerciseId, ...listSessionBounds(workout)],
   );

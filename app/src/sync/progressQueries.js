@@ -1,3 +1,5 @@
+import { CAN_SET_RECORD } from './exerciseQueries.js';
+
 // A shorter run is too brief to stand as a pace record.
 const MIN_PACE_RECORD_KM = 1;
 
@@ -6,7 +8,7 @@ function selectBestSets(connection) {
   return connection.getAllAsync(
     `SELECT date, value ->> 'exerciseId' AS exerciseId, value ->> 'loadKg' AS loadKg,
        max(value ->> 'reps') AS reps
-     FROM records WHERE type = 'setLog' AND NOT value ->> 'isAssumed'
+     FROM records WHERE type = 'setLog' AND ${CAN_SET_RECORD}
      GROUP BY date, exerciseId, loadKg ORDER BY date`,
   );
 }

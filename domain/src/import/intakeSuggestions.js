@@ -2,12 +2,12 @@ import isDeepEqual from 'fast-deep-equal';
 import { findExercise } from '../catalog/exercises/index.js';
 import { findMaxBy, findMinBy, groupBy, sortBy, sumBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, countDaysBetween } from '../dates/dates.js';
-import { estimateOneRepMaxKg } from '../lifting/oneRepMax.js';
 import { roundToDecimals } from '../numbers/numbers.js';
 import { profileSchema } from '../profile/profileSchema.js';
 import { calculateFiveKSeconds } from '../running/raceResult.js';
 import { isLoadedExercise } from '../sessions/exercises.js';
 import { isWorkingSet } from '../sessions/logs.js';
+import { findBestSet } from '../workout/workoutRecords.js';
 
 const RECENT_WEEK_COUNT = 12;
 const VOLUME_WEEK_COUNT = 6;
@@ -37,7 +37,7 @@ function suggestKnownLifts(setLogs) {
   const setsByExerciseId = groupBy(setLogs.filter(isStrengthSet), (setLog) => setLog.exerciseId);
   const knownLifts = sortBy([...setsByExerciseId.values()], (sets) => -sets.length)
     .slice(0, MAX_LIFT_COUNT)
-    .map((sets) => findMaxBy(sets, estimateOneRepMaxKg))
+    .map((sets) => findBestSet(sets, { exercise: findExercise(sets[0].exerciseId), profile: {} }))
     .map(({ exerciseId, loadKg, reps }) => ({ exerciseId, loadKg, reps }));
   return knownLifts.length > 0 ? { knownLifts } : {};
 }

@@ -1,36 +1,40 @@
-import { findMaxBy, groupBy, sortBy } from '../collections/collections.js';
-import { estimateOneRepMaxKg } from '../lifting/oneRepMax.js';
-import { getExercise } from '../sessions/exercises.js';
+import { groupBy, sortBy } from '../collections/collections.js';
+import { calculatePossibleReps } from '../lifting/oneRepMax.js';
+import { getBaseLoadKg, getRepStep } from '../lifting/strength.js';
+import { getExercise, isLoadedExercise } from '../sessions/exercises.js';
 import { convertFromKg } from '../units/units.js';
+import { calculateProvenMaxKg, canSetRecord, findBestSet } from '../workout/workoutRecords.js';
 import { mapPeriods } from './periods.js';
 import { createSeries } from './series.js';
 
+const MEASURES_BY_REP_UNIT = { rep: 'reps', second: 'seconds', metre: 'metres' };
+
 function selectMeasure(exercise, sets) {
-  if (exercise.repUnit === 'second') return 'seconds';
-  if (exercise.repUnit === 'metre') return 'metres';
-  const hasLoads = exercise.loadType !== 'bodyweight' && sets.some((set) => set.loadKg > 0);
-  return hasLoads ? 'oneRepMax' : 'reps';
+  const isLoadKnown = isLoadedExercise(exercise) || exercise.bodyWeightFraction !== null;
+  const hasLoads = isLoadKnown && sets.some((set) => set.loadKg);
+  return hasLoads ? 'oneRepMax' : MEASURES_BY_REP_UNIT[exercise.repUnit];
 }
 
-function listScoredSets(sets, measure, weightUnit) {
-  if (measure !== 'oneRepMax') return sets.map((set) => ({ ...set, value: set.reps }));
-  return sets
-    .filter((set) => set.loadKg > 0)
-    .map((set) => ({ ...set, value: convertFromKg(estimateOneRepMaxKg(set), weightUnit) }));
+/** Rises with the maximum that `set` proves, so a record is always the top of its chart. */
+function measureSet(set, measure, context) {
+  const { exercise, profile } = context;
+  const maxKg = calculateProvenMaxKg(set, context);
+  if (measure === 'oneRepMax') return convertFromKg(maxKg, profile.weightUnit);
+  if (!set.loadKg) return set.reps;
+  return calculatePossibleReps(maxKg / getBaseLoadKg(exercise, profile)) * getRepStep(exercise);
 }
 
-function summarizeLift(exercise, sets, { today, weightUnit }) {
+function summarizeLift(exercise, sets, { today, profile }) {
+  const context = { exercise, profile };
   const measure = selectMeasure(exercise, sets);
-  const setsByDate = groupBy(listScoredSets(sets, measure, weightUnit), (set) => set.date);
-  const dailyBests = [...setsByDate.values()].map((daySets) =>
-    findMaxBy(daySets, (set) => set.value),
-  );
-  const recordValue = Math.max(...dailyBests.map((set) => set.value));
+  const dailyBests = [...groupBy(sets, (set) => set.date).values()]
+    .map((daySets) => findBestSet(daySets, context))
+    .map((set) => ({ ...set, value: measureSet(set, measure, context) }));
 
   return {
     exercise,
     measure,
-    record: dailyBests.find((set) => set.value === recordValue),
+    record: findBestSet(dailyBests, context),
     seriesByPeriod: mapPeriods(today, (startDate) => createSeries(dailyBests, startDate)),
   };
 }
@@ -42,12 +46,13 @@ function getDisplayRank({ exercise }) {
 
 /**
  * Summarises `sets` (`{ exerciseId, date, loadKg, reps }`, oldest first) for each exercise, with
- * the big lifts first. Values are in the lift's `measure`: 'oneRepMax' (in `weightUnit`), 'reps',
+ * the big lifts first. Values are in the lift's `measure`: 'oneRepMax' (in the profile's unit), 'reps',
  * 'seconds' or 'metres'.
  */
-export function listLiftProgress(sets, { today, weightUnit }) {
-  const lifts = [...groupBy(sets, (set) => set.exerciseId)].map(([exerciseId, exerciseSets]) =>
-    summarizeLift(getExercise(exerciseId), exerciseSets, { today, weightUnit }),
+export function listLiftProgress(sets, { today, profile, customExercises }) {
+  const setsByExerciseId = groupBy(sets.filter(canSetRecord), (set) => set.exerciseId);
+  const lifts = [...setsByExerciseId].map(([exerciseId, exerciseSets]) =>
+    summarizeLift(getExercise(exerciseId, customExercises), exerciseSets, { today, profile }),
   );
   const liftsByName = sortBy(lifts, (lift) => lift.exercise.name);
   return sortBy(liftsByName, getDisplayRank);

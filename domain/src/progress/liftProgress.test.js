@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listLiftProgress } from './liftProgress.js';
 
-const OPTIONS = { today: '2027-01-04', weightUnit: 'kg' };
+const OPTIONS = { today: '2027-01-04', profile: { weightKg: 80, weightUnit: 'kg' } };
 
 function buildSet(overrides) {
   return { exerciseId: 'back-squat', date: '2026-12-28', loadKg: 100, reps: 6, ...overrides };

@@ -1,7 +1,6 @@
 import { formatDate, formatShortDate } from '../dates/dateFormats.js';
 import { getWeekStart } from '../dates/dates.js';
 import { formatCount, formatNumber } from '../numbers/numberText.js';
-import { formatWeight } from '../units/units.js';
 
 const ONE_REP_MAX_DECIMALS = { kg: 1, lb: 0 };
 
@@ -31,11 +30,6 @@ export function formatLiftValue(value, measure, weightUnit) {
     return `${formatNumber(value, ONE_REP_MAX_DECIMALS[weightUnit])} ${weightUnit}`;
   if (measure === 'reps') return formatCount(value, 'rep');
   return `${formatNumber(value)} ${measure === 'seconds' ? 's' : 'm'}`;
-}
-
-export function formatBestSet({ loadKg, reps }, measure, weightUnit) {
-  if (measure !== 'oneRepMax') return formatLiftValue(reps, measure, weightUnit);
-  return `${formatWeight(loadKg, weightUnit)} × ${reps}`;
 }
 
 export function formatPaceChange(changeSec) {

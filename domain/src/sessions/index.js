@@ -2,6 +2,7 @@ export * from './activities.js';
 export * from './calendarStatus.js';
 export * from './currentSession.js';
 export * from './exercises.js';
+export * from './loadText.js';
 export * from './logs.js';
 export * from './rest.js';
 export * from './sessionDuration.js';

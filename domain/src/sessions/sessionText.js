@@ -1,8 +1,10 @@
-import { findExercise } from '../catalog/exercises/index.js';
+import { REP_UNIT_SUFFIXES } from '../catalog/exercises/index.js';
 import { groupBy } from '../collections/collections.js';
 import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { SEC_PER_MIN, formatDuration } from '../units/durations.js';
-import { formatDistance, formatWeight } from '../units/units.js';
+import { formatDistance } from '../units/units.js';
+import { getExercise } from './exercises.js';
+import { formatLoad } from './loadText.js';
 import { estimateSessionMinutes } from './sessionDuration.js';
 import { getFocusLabel, isQualityRun } from './sessionTypes.js';
 import { WORKOUT_TYPES, isRunning } from './workoutTypes.js';
@@ -53,7 +55,8 @@ export function summarizeSession(session, { distanceUnit }) {
 }
 
 /** Formats as "4 × 8 · 62.5 kg" or "3 × 30 s". */
-export function summarizeSlot({ exerciseId, sets, reps, loadKg }, { weightUnit }) {
-  const scheme = `${sets} × ${reps}${findExercise(exerciseId).repUnit === 'second' ? ' s' : ''}`;
-  return loadKg ? `${scheme} · ${formatWeight(loadKg, weightUnit)}` : scheme;
+export function summarizeSlot({ exerciseId, sets, reps, loadKg }, { weightUnit }, customExercises) {
+  const exercise = getExercise(exerciseId, customExercises);
+  const scheme = `${sets} × ${reps}${REP_UNIT_SUFFIXES[exercise.repUnit]}`;
+  return loadKg ? `${scheme} · ${formatLoad(loadKg, { exercise, weightUnit })}` : scheme;
 }

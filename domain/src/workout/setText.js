@@ -1,15 +1,6 @@
 import { REP_UNIT_SUFFIXES } from '../catalog/exercises/index.js';
-import { formatCount, formatNumber } from '../numbers/numberText.js';
-import { convertFromKg } from '../units/units.js';
-
-// Two decimals, because the smallest plates make loads such as 61.25 kg.
-function formatLoadNumber(loadKg, weightUnit) {
-  return formatNumber(convertFromKg(loadKg, weightUnit), 2);
-}
-
-export function formatSetLoad(loadKg, weightUnit) {
-  return `${formatLoadNumber(loadKg, weightUnit)} ${weightUnit}`;
-}
+import { formatCount } from '../numbers/numberText.js';
+import { formatLoad, formatLoadNumber } from '../sessions/loadText.js';
 
 export function formatSetReps(reps, { repUnit }) {
   return repUnit === 'rep' ? formatCount(reps, 'rep') : `${reps}${REP_UNIT_SUFFIXES[repUnit]}`;
@@ -22,13 +13,13 @@ function joinLoadAndReps(loadText, reps, { repUnit }) {
 /** Formats as "60 kg × 8", "12 reps" or "30 s". */
 export function formatSetWithUnit({ loadKg, reps }, { exercise, weightUnit }) {
   if (!loadKg) return formatSetReps(reps, exercise);
-  return joinLoadAndReps(formatSetLoad(loadKg, weightUnit), reps, exercise);
+  return joinLoadAndReps(formatLoad(loadKg, { exercise, weightUnit }), reps, exercise);
 }
 
 /** Formats as "60 × 8", for a table whose heading names the unit. */
 export function formatShortSet({ loadKg, reps }, { exercise, weightUnit }) {
   if (!loadKg) return formatSetReps(reps, exercise);
-  return joinLoadAndReps(formatLoadNumber(loadKg, weightUnit), reps, exercise);
+  return joinLoadAndReps(formatLoadNumber(loadKg, { exercise, weightUnit }), reps, exercise);
 }
 
 function groupConsecutiveLoads(sets) {
@@ -46,7 +37,8 @@ export function formatSetList(sets, { exercise, weightUnit }) {
 
   const groupTexts = groupConsecutiveLoads(sets).map(({ loadKg, repCounts }) => {
     const repsText = repCounts.join(', ');
-    if (loadKg) return joinLoadAndReps(formatSetLoad(loadKg, weightUnit), repsText, exercise);
+    if (loadKg)
+      return joinLoadAndReps(formatLoad(loadKg, { exercise, weightUnit }), repsText, exercise);
     return `${repsText}${REP_UNIT_SUFFIXES[exercise.repUnit] || ' reps'}`;
   });
   return groupTexts.join(' · ');

@@ -11,7 +11,8 @@ for (const [exerciseId, sets, expectedText] of [
   ['pull-up', buildSets(null, [8, 6]), '8, 6 reps'],
   ['pull-up', buildSets(null, [1]), '1 rep'],
   ['plank', buildSets(null, [30, 25]), '30, 25 s'],
-  ['plank', buildSets(10, [30]), '10 kg × 30 s'],
+  ['plank', buildSets(10, [30]), '+10 kg × 30 s'],
+  ['pull-up', buildSets(-20, [8, 6]), '−20 kg × 8, 6'],
   ['rowing-machine', buildSets(null, [500]), '500 m'],
   ['sled-push', buildSets(100, [25, 20]), '100 kg × 25, 20 m'],
 ]) {

@@ -1,6 +1,7 @@
 import { findMaxBy } from '../collections/collections.js';
 import { LOAD_TOLERANCE_KG } from '../lifting/loads.js';
-import { formatSetLoad, formatSetReps } from './setText.js';
+import { formatLoad } from '../sessions/loadText.js';
+import { formatSetReps } from './setText.js';
 
 const TRENDS_BY_SIGN = { 1: 'up', 0: 'same', '-1': 'down' };
 
@@ -32,7 +33,7 @@ export function describeSlotTrend({ rows, previousSets, exercise, weightUnit }) 
   if (trend === 'same') return null;
   const loadChangeKg = Math.abs(calculateLoadChangeKg(topSet, previousTopSet));
   const text = loadChangeKg
-    ? formatSetLoad(loadChangeKg, weightUnit)
+    ? formatLoad(loadChangeKg, { weightUnit })
     : formatSetReps(Math.abs(topSet.reps - previousTopSet.reps), exercise);
   return { trend, text };
 }

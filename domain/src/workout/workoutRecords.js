@@ -1,36 +1,46 @@
-import { findMaxBy, groupBy } from '../collections/collections.js';
-import { estimateOneRepMaxKg } from '../lifting/oneRepMax.js';
+import { groupBy } from '../collections/collections.js';
+import { LOAD_TOLERANCE_KG } from '../lifting/loads.js';
+import { calculateSetMaxKg } from '../lifting/strength.js';
 import { getExercise } from '../sessions/exercises.js';
-import { findTopSet, getSetTrend } from './setTrends.js';
+import { isWorkingSet } from '../sessions/logs.js';
 
-const ONE_REP_MAX_TOLERANCE_KG = 0.1;
+// A record is a set that proves a higher maximum than every earlier set of its exercise.
+// A context is `{ exercise, profile }`. All sets use today's body weight, so a weigh-in sets no record.
 
-function getStrengthKg(set) {
-  return estimateOneRepMaxKg(set) ?? 0;
+export function canSetRecord(set) {
+  return isWorkingSet(set) && !set.isAssumed && set.reps > 0;
 }
 
-function findRecordSet(exercise, sets, earlierSets) {
-  const topSet = findTopSet(sets);
-  if (getSetTrend(topSet, findTopSet(earlierSets)) === 'up') return topSet;
-  if (exercise.repUnit !== 'rep') return null;
-
-  const strongestSet = findMaxBy(sets, getStrengthKg);
-  const gainKg = getStrengthKg(strongestSet) - Math.max(...earlierSets.map(getStrengthKg));
-  return gainKg > ONE_REP_MAX_TOLERANCE_KG ? strongestSet : null;
+/** Returns the maximum that `set` proves, including body weight where the exercise lifts it. */
+export function calculateProvenMaxKg(set, context) {
+  return calculateSetMaxKg(set, 0, context);
 }
 
-/**
- * Returns one `{ exercise, set }` for each exercise in `setLogs` that beats its `earlierSets`: by
- * load, by reps at the top load, or by estimated one-rep maximum. A first attempt is no record.
- */
-export function listWorkoutRecords(setLogs, earlierSets) {
+/** Returns the earliest of the strongest `sets` (oldest first), or undefined if none can be a record. */
+export function findBestSet(sets, context) {
+  let best = { set: undefined, maxKg: -Infinity };
+  for (const set of sets.filter(canSetRecord)) {
+    const maxKg = calculateProvenMaxKg(set, context);
+    if (maxKg > best.maxKg + LOAD_TOLERANCE_KG) best = { set, maxKg };
+  }
+  return best.set;
+}
+
+/** Returns the one of `sets` that beats all `earlierSets`, or null. A first attempt is no record. */
+export function findRecordSet(sets, earlierSets, context) {
+  const earlierBestSet = findBestSet(earlierSets, context);
+  if (!earlierBestSet) return null;
+  const bestSet = findBestSet([earlierBestSet, ...sets], context);
+  return bestSet === earlierBestSet ? null : bestSet;
+}
+
+/** Returns one `{ exercise, set }` for each exercise in `setLogs` that has a record. */
+export function listWorkoutRecords(setLogs, { earlierSets, profile, customExercises }) {
   const earlierSetsByExerciseId = groupBy(earlierSets, (set) => set.exerciseId);
-  const realSetLogs = setLogs.filter((setLog) => !setLog.isAssumed);
-  return [...groupBy(realSetLogs, (setLog) => setLog.exerciseId)]
-    .filter(([exerciseId]) => earlierSetsByExerciseId.has(exerciseId))
-    .flatMap(([exerciseId, sets]) => {
-      const exercise = getExercise(exerciseId);
-      const set = findRecordSet(exercise, sets, earlierSetsByExerciseId.get(exerciseId));
-      return set ? [{ exercise, set }] : [];
-    });
+  return [...groupBy(setLogs, (setLog) => setLog.exerciseId)].flatMap(([exerciseId, sets]) => {
+    const exercise = getExercise(exerciseId, customExercises);
+    const exerciseSets = earlierSetsByExerciseId.get(exerciseId) ?? [];
+    const set = findRecordSet(sets, exerciseSets, { exercise, profile });
+    return set ? [{ exercise, set }] : [];
+  });
 }

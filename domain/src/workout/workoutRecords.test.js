@@ -1,38 +1,76 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildSetLog } from '@kilomile/test/factories/workouts.js';
-import { listWorkoutRecords } from './workoutRecords.js';
+import { findExercise } from '../catalog/exercises/index.js';
+import { listLiftProgress } from '../progress/liftProgress.js';
+import { findRecordSet } from './workoutRecords.js';
 
-const EARLIER_SETS = [
-  { exerciseId: 'bench-press', loadKg: 70, reps: 3 },
-  { exerciseId: 'bench-press', loadKg: 60, reps: 8 },
-  { exerciseId: 'pull-up', loadKg: null, reps: 8 },
-  { exerciseId: 'plank', loadKg: null, reps: 45 },
-];
+const PROFILE = { weightKg: 80, weightUnit: 'kg' };
 
-for (const [description, set, expectedCount] of [
-  ['a heavier load', { loadKg: 72.5, reps: 1 }, 1],
-  ['more reps at the top load', { loadKg: 70, reps: 4 }, 1],
-  ['a higher estimated maximum at a lighter load', { loadKg: 65, reps: 8 }, 1],
-  ['an equal set', { loadKg: 70, reps: 3 }, 0],
-  ['a weaker set', { loadKg: 50, reps: 12 }, 0],
-  ['more bodyweight reps', { exerciseId: 'pull-up', loadKg: null, reps: 9 }, 1],
-  ['equal bodyweight reps', { exerciseId: 'pull-up', loadKg: null, reps: 8 }, 0],
-  ['a longer hold', { exerciseId: 'plank', loadKg: null, reps: 50 }, 1],
-  ['a first attempt', { exerciseId: 'deadlift', loadKg: 200, reps: 5 }, 0],
+function buildSets(exerciseId, earlierValues, values) {
+  return [
+    buildSetLog({ exerciseId, date: '2026-12-28', ...earlierValues }),
+    buildSetLog({ exerciseId, date: '2027-01-04', ...values }),
+  ];
+}
+
+function isRecordInWorkout([earlierSet, set]) {
+  const context = { exercise: findExercise(set.exerciseId), profile: PROFILE };
+  return findRecordSet([set], [earlierSet], context) === set;
+}
+
+function isRecordInProgress(sets) {
+  const [lift] = listLiftProgress(sets, { today: '2027-01-04', profile: PROFILE });
+  return lift.record.date === '2027-01-04' && lift.seriesByPeriod.all.change > 0;
+}
+
+const buildValues = (loadKg, reps, fields) => ({ loadKg, reps, ...fields });
+const BENCH_SET = buildValues(60, 8);
+
+for (const [description, exerciseId, earlierValues, values, expected] of [
+  ['a heavier load for the same reps', 'bench-press', BENCH_SET, buildValues(62.5, 8), true],
+  ['an equal set', 'bench-press', BENCH_SET, BENCH_SET, false],
+  ['20 reps after 12', 'dumbbell-curl', buildValues(10, 12), buildValues(10, 20), true],
+  ['90 kg × 1 after 80 kg × 8', 'back-squat', buildValues(80, 8), buildValues(90, 1), false],
+  ['+20 kg × 5 after 8 plain reps', 'pull-up', buildValues(null, 8), buildValues(20, 5), true],
+  [
+    '+1.25 kg × 1 after 15 plain reps',
+    'pull-up',
+    buildValues(null, 15),
+    buildValues(1.25, 1),
+    false,
+  ],
+  ['less assistance', 'pull-up', buildValues(-30, 8), buildValues(-20, 8), true],
+  [
+    '9 assisted reps after 8 plain ones',
+    'pull-up',
+    buildValues(null, 8),
+    buildValues(-20, 9),
+    false,
+  ],
+  ['a longer hold', 'plank', buildValues(null, 45), buildValues(null, 46), true],
+  ['the same hold with a load', 'plank', buildValues(null, 45), buildValues(10, 45), true],
+  ['a heavier sled', 'sled-push', buildValues(100, 25), buildValues(120, 25), true],
+  ['a warm-up set', 'bench-press', BENCH_SET, buildValues(70, 8, { setType: 'warmUp' }), false],
+  ['a drop set', 'bench-press', BENCH_SET, buildValues(70, 8, { setType: 'drop' }), false],
+  ['an assumed set', 'bench-press', BENCH_SET, buildValues(70, 8, { isAssumed: true }), false],
+  ['a failed attempt', 'bench-press', BENCH_SET, buildValues(100, 0, { setType: 'failed' }), false],
 ]) {
-  test(`finds ${expectedCount} records for ${description}`, () => {
-    assert.equal(listWorkoutRecords([buildSetLog(set)], EARLIER_SETS).length, expectedCount);
+  test(`the workout and Progress agree that ${description} is ${expected ? 'a' : 'no'} record`, () => {
+    const sets = buildSets(exerciseId, earlierValues, values);
+
+    assert.deepEqual([isRecordInWorkout(sets), isRecordInProgress(sets)], [expected, expected]);
   });
 }
 
-test('lists only the top set of an exercise', () => {
-  const setLogs = [buildSetLog({ loadKg: 72.5 }), buildSetLog({ setIndex: 1, loadKg: 75 })];
+const BENCH_CONTEXT = { exercise: findExercise('bench-press'), profile: PROFILE };
 
-  const records = listWorkoutRecords(setLogs, EARLIER_SETS);
+test('finds no record in a first attempt', () => {
+  assert.equal(findRecordSet([buildSetLog()], [], BENCH_CONTEXT), null);
+});
 
-  assert.deepEqual(
-    records.map(({ set }) => set.loadKg),
-    [75],
-  );
+test('names only the best set of a workout', () => {
+  const sets = [buildSetLog({ loadKg: 72.5 }), buildSetLog({ setIndex: 1, loadKg: 75 })];
+
+  assert.equal(findRecordSet(sets, [BENCH_SET], BENCH_CONTEXT).loadKg, 75);
 });

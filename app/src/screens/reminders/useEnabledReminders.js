@@ -9,8 +9,8 @@ import { useIsPremium } from '../../hooks/usePremium.js';
 import { useProfile, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
+import { useRestTimerStore } from '../../stores/AppContext.js';
 import { useStreak } from '../../stores/useStreak.js';
-import { useRestTimer } from '../workout/useRestTimer.js';
 
 /** Returns the reminders that the account's state calls for, or null while the streak loads. */
 export function useEnabledReminders({ enabledKinds, sessionMinuteOfDay: minuteOfDay }) {
@@ -21,7 +21,7 @@ export function useEnabledReminders({ enabledKinds, sessionMinuteOfDay: minuteOf
   const weeks = useRecordList('week', (week) => canCheckIn && week.startDate >= firstDate);
   const { distanceUnit } = useProfile();
   const streak = useStreak();
-  const [restTimer] = useRestTimer();
+  const restTimer = useRestTimerStore((state) => state.restTimer);
 
   const planReminders = useMemo(
     () => [

@@ -1,20 +1,15 @@
-import {
-  createRestTimer,
-  createSetOperation,
-  getRestSec,
-  getWorkoutCompletion,
-} from '@kilomile/domain';
+import { createSetOperation, getRestSec, getWorkoutCompletion } from '@kilomile/domain';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useRecord } from '../../hooks/useRecords.js';
-import { useServices, useStores, useSyncStore } from '../../stores/AppContext.js';
+import { useServices, useStores } from '../../stores/AppContext.js';
 import { PULSE_INTENSITY } from '../../theme/index.js';
 
 /** Returns the actions on the set rows of `slot`. Each resolves once the change is stored. */
 export function useSetLogging({ session, slot, setLogs }) {
   const { clock, haptics } = useServices();
   const dispatchOperation = useDispatchOperation();
-  const { recordStore } = useStores();
-  const saveLocalValues = useSyncStore((state) => state.saveLocalValues);
+  const { restTimerStore } = useStores();
+  const { startRest, stopRest } = restTimerStore.getState();
   const { exerciseId } = slot;
   const restSec = getRestSec(slot, useRecord('exercisePreference', exerciseId));
 
@@ -31,16 +26,16 @@ export function useSetLogging({ session, slot, setLogs }) {
     const isSaved = await saveSet(row, startedAt);
     if (isSaved && session.state !== 'done') {
       const isLastSet = getWorkoutCompletion(session, setLogs).remainingCount === 1;
-      const nextTimer = createRestTimer({ sessionId: session.id, exerciseId, startedAt, restSec });
-      saveLocalValues({ restTimer: isLastSet ? null : nextTimer });
+      if (isLastSet) stopRest();
+      else startRest({ sessionId: session.id, exerciseId, startedAt, restSec });
     }
     return isSaved;
   }
 
   function unlogSet({ setLog }) {
     // Read here and not subscribed to, so that starting a rest does not render the card again.
-    const { restTimer } = recordStore.getState().localValues;
-    if (restTimer?.startedAt === setLog.loggedAt) saveLocalValues({ restTimer: null });
+    const { restTimer } = restTimerStore.getState();
+    if (restTimer?.startedAt === setLog.loggedAt) stopRest();
     return dispatchOperation('deleteSetLog', { setLogId: setLog.id });
   }
 

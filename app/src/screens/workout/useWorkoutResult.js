@@ -10,8 +10,12 @@ export function useWorkoutResult(session, setLogs) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const dispatchOperation = useDispatchOperation();
-  const { weightUnit } = useProfile();
-  const records = listWorkoutRecords(setLogs, useEarlierBestSets(session));
+  const profile = useProfile();
+  const { weightUnit } = profile;
+  const records = listWorkoutRecords(setLogs, {
+    earlierSets: useEarlierBestSets(session),
+    profile,
+  });
 
   /** Finishes the workout, or corrects the effort of a finished one. */
   async function saveEffort(effort) {

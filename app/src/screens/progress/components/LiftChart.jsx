@@ -1,4 +1,4 @@
-import { LIFT_MEASURE_LABELS, formatBestSet, formatLiftValue } from '@kilomile/domain';
+import { LIFT_MEASURE_LABELS, formatLiftValue, formatSetWithUnit } from '@kilomile/domain';
 import { ChangePill } from './ChangePill.jsx';
 import { SeriesReadout } from './SeriesReadout.jsx';
 
@@ -8,7 +8,7 @@ export function LiftChart({ lift, periodId, weightUnit }) {
   function describePoint(point) {
     const label = LIFT_MEASURE_LABELS[lift.measure];
     if (lift.measure !== 'oneRepMax') return label;
-    return `${label} · ${formatBestSet(point, lift.measure, weightUnit)}`;
+    return `${label} · ${formatSetWithUnit(point, { exercise: lift.exercise, weightUnit })}`;
   }
 
   return (

@@ -1,4 +1,4 @@
-import { formatBestSet, formatDistance, formatPaceWithUnit } from '@kilomile/domain';
+import { formatDistance, formatPaceWithUnit, formatSetWithUnit } from '@kilomile/domain';
 import { useState } from 'react';
 import { Button, DividedList, ExerciseTile } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
@@ -12,13 +12,13 @@ export function RecordsCard({ lifts, longestRun, fastestRun }) {
   const { weightUnit, distanceUnit } = useProfile();
   const [isListOpen, setIsListOpen] = useState(false);
 
-  const renderLift = ({ exercise, measure, record }) => (
+  const renderLift = ({ exercise, record }) => (
     <RecordRow
       key={exercise.id}
       leading={<ExerciseTile exercise={exercise} />}
       title={exercise.name}
       date={record.date}
-      value={formatBestSet(record, measure, weightUnit)}
+      value={formatSetWithUnit(record, { exercise, weightUnit })}
       color="lift"
     />
   );

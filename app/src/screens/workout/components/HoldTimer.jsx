@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/index.js';
-import { useServices } from '../../../stores/AppContext.js';
+import { useRestTimerStore, useServices } from '../../../stores/AppContext.js';
 import { SPACING } from '../../../theme/index.js';
-import { useRestTimer } from '../useRestTimer.js';
 import { HoldCountdown } from './HoldCountdown.jsx';
 
 /** Times one set of a hold, and calls `onHeld(heldSec)` at its end or when it is stopped early. */
 export function HoldTimer({ holdSec, isUnilateral, onHeld }) {
   const { clock } = useServices();
-  const [, saveRestTimer] = useRestTimer();
+  const stopRest = useRestTimerStore((state) => state.stopRest);
   const [startedAt, setStartedAt] = useState(null);
 
   function startHold() {
-    saveRestTimer(null);
+    stopRest();
     setStartedAt(clock.getNow().toISOString());
   }
 
