@@ -49,12 +49,12 @@ test('a swap names the rule beforehand, works offline and raises the badge', asy
 
 test('Undo restores a skipped session', async ({ phone }) => {
   await openCalendar(phone);
-  await chooseOption(phone, 'Easy run on Wednesday', 'Skip this session');
+  await chooseOption(phone, 'Easy run with strides on Wednesday', 'Skip this session');
   await expect(getDay(phone, 'Wednesday')).toContainText('Skipped');
 
   await phone.pressControl('Undo');
 
-  await expect(phone.getControl('Wednesday: Easy run, Planned')).toBeVisible();
+  await expect(phone.getControl('Wednesday: Easy run with strides, Planned')).toBeVisible();
 });
 
 test('a free athlete adds a lift to come', async ({ phone }) => {
@@ -98,7 +98,7 @@ test('Rearrange my week previews and applies a day for the missed session', asyn
 
   await phone.pressControl('Rearrange my week');
   await expect(phone.getText('From Mon')).toBeVisible();
-  await expect(phone.getText('Left out: Easy run')).toBeVisible();
+  await expect(phone.getText('Left out: Easy run with strides')).toBeVisible();
   await phone.pressControl('Apply');
 
   await expect(phone.getControl(/: Intervals, Planned$/)).toBeVisible();

@@ -1,5 +1,5 @@
 import { findExercise, readWeekPlan } from '@kilomile/domain';
-import { listSlots, sumTrainingKm } from '../factories/plans.js';
+import { buildCheckIn, listSlots, sumTrainingKm } from '../factories/plans.js';
 import { expect, test } from './support/fixtures.js';
 import { dismissStreakGaps } from './support/streakGaps.js';
 
@@ -14,13 +14,22 @@ async function openCheckIn(phone) {
   return athlete;
 }
 
+function completeWeek(athlete, weekId) {
+  return athlete.callRoute(
+    '/checkin',
+    buildCheckIn(readWeekPlan(athlete.records, weekId).sessions),
+  );
+}
+
 // The demo account is in week 3, so its fifth week in a row ends two weeks later.
 async function openFifthCheckIn(phone) {
   const athlete = await phone.openDemoAccount('checkInDue');
   await dismissStreakGaps(athlete);
   await phone.getText('Tell us how week 3 went').waitFor();
+  await completeWeek(athlete, THIS_WEEK_ID);
   await phone.advanceDays(7);
   await phone.getText('What’s new in week 4, and why').waitFor();
+  await completeWeek(athlete, NEXT_WEEK_ID);
   await phone.advanceDays(8);
   await phone.getText('What’s new in week 5, and why').waitFor();
   await phone.pressControl('Start check-in');
@@ -85,7 +94,7 @@ test('the fifth check-in makes next week lighter by default', async ({ phone }) 
   await submitCheckIn(phone, athlete);
 
   await expect(phone.getText('Because you have earned a lighter week')).toBeVisible();
-  await expect(phone.getControl(/^More lifting volume, .*, \+5 %$/, 'group')).toBeVisible();
+  await expect(phone.getControl(/^Your usual lifting volume, .*, \+5 %$/, 'group')).toBeVisible();
 });
 
 test('the lighter week can be switched off', async ({ phone }) => {
@@ -94,5 +103,5 @@ test('the lighter week can be switched off', async ({ phone }) => {
   await phone.pressControl('Make next week lighter', 'switch');
   await submitCheckIn(phone, athlete);
 
-  expect(athlete.records.week['2027-01-25'].isLighter).toBe(false);
+  expect(athlete.records.week['2027-01-25'].trainingState.isLighter).toBe(false);
 });

@@ -11,7 +11,7 @@ test('a run shows its steps and zones, and is on target when logged as prescribe
   await phone.openTab('Run');
   await expect(phone.getControl(/^11 steps in \d+ minutes, up to Zone 5$/, 'img')).toBeVisible();
   await expect(phone.getText('Hard, a word at a time')).toBeVisible();
-  await expect(phone.getText('under 5:12 /km')).toBeVisible();
+  await expect(phone.getText('4:49–5:12 /km')).toBeVisible();
   await expect(phone.getText('Threshold 5:18 /km')).toBeVisible();
   await expect(phone.getControl(/^Long run/)).toContainText(['Sat 9 Jan', 'Sat 2 Jan']);
 

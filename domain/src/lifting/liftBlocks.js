@@ -22,7 +22,7 @@ const BLOCKS_BY_PROGRAMME = {
 
 const RESERVE_BY_BLOCK_WEEK = [3, 3, 2, 2, 1];
 const MIN_BEGINNER_RESERVE = 2;
-const LIGHTER_RESERVE = 4;
+const LIGHTER_RESERVE = 5;
 const REP_RANGE_WIDTH = 2;
 // A lift whose catalog range ends below this, such as the deadlift, always has a strength range.
 const MIN_MODERATE_REPS = 10;

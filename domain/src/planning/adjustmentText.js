@@ -61,7 +61,7 @@ const REASON_HEADINGS = {
   raceOver: 'Because your race is behind you',
 };
 const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
-const VOLUME_NOUNS = { liftVolume: 'lifting volume', runVolume: 'running' };
+const VOLUME_NOUNS = { liftVolume: 'lifting volume', runVolume: 'running', walkVolume: 'walking' };
 const HOLD_NOUNS = { lift: 'lifting', run: 'running' };
 
 const NOTES = {
@@ -233,6 +233,7 @@ function describeKcal({ before, after }) {
 const DESCRIBERS_BY_KIND = {
   liftVolume: describeLiftVolume,
   runVolume: describeRunVolume,
+  walkVolume: describeRunVolume,
   loads: describeLoads,
   reps: describeReps,
   swap: describeSwap,

@@ -11,6 +11,7 @@ import { getAerobicType } from './weekContexts.js';
 
 // A plan is `{ week, sessions }`. An adjustment is `{ kind, reason }` with, by kind:
 //   liftVolume, runVolume    before, after (sets or km), or the earned `change`, or all three
+//   walkVolume               like runVolume, in a plan of walks
 //   loads, reps              exercises: [{ exerciseId, before, after }]; `change` if earned
 //   heldLoads, newExercises  exerciseIds
 //   swap                     before, after (exercise ids; `after` is null for one left out)
@@ -122,8 +123,7 @@ function listFirstWeekChanges({ week, sessions }) {
     : [];
 }
 
-/** Lists how the sessions of `plan` differ from those of `previousPlan` (if any), each with its reason. */
-export function listWeekChanges(context) {
+function listAllChanges(context) {
   const { previousPlan, plan, profile } = context;
   if (!previousPlan) return [...listFirstWeekChanges(plan), ...listNotes(plan)];
   return [
@@ -135,4 +135,12 @@ export function listWeekChanges(context) {
     ...listRunningChanges(context),
     ...listKcalChanges(profile, plan.week),
   ];
+}
+
+/** Lists how the sessions of `plan` differ from those of `previousPlan` (if any), each with its reason. */
+export function listWeekChanges(context) {
+  const distanceKind = getAerobicType(context.plan.week) === 'walk' ? 'walkVolume' : 'runVolume';
+  return listAllChanges(context).map((change) =>
+    change.kind === 'runVolume' ? { ...change, kind: distanceKind } : change,
+  );
 }

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  buildPlan,
+  findSlot,
+  submitCheckIns,
+  sumTrainingKm,
+} from '@kilomile/test/factories/plans.js';
+
+const createPain = (jointPain, painArea = 'knee') => ({ jointPain, painArea });
+const FOUR_GOOD_WEEKS = [{}, {}, {}, {}];
+
+for (const [description, answersList, expectedKm] of [
+  ['knee pain of 4', [createPain(4)], 21],
+  ['knee pain of 5', [createPain(5)], 16],
+  ['knee pain of 5 at effort 9', [{ ...createPain(5), effort: 9 }], 16],
+  ['shoulder pain of 10', [createPain(10, 'shoulder')], 16],
+  ['hip pain of 10', [createPain(10, 'hip')], 0],
+  ['lower back pain of 8', [createPain(8, 'lowerBack')], 0],
+  [
+    'hip pain of 10 and the choice to run on',
+    [{ ...createPain(10, 'hip'), continuesRunning: true }],
+    16,
+  ],
+  ['knee pain of 8, then 5', [createPain(8), createPain(5)], 0],
+  ['knee pain of 8, then 4', [createPain(8), createPain(4)], 16],
+]) {
+  test(`plans ${expectedKm} km in place of 20 km after ${description}`, () => {
+    assert.equal(sumTrainingKm(submitCheckIns(buildPlan(), answersList)), expectedKm);
+  });
+}
+
+test('does not also cut running for a lighter week that is due with the pain', () => {
+  const { week } = submitCheckIns(buildPlan(), [...FOUR_GOOD_WEEKS, createPain(6)]);
+
+  assert.deepEqual(week.reductions, [
+    { reason: 'lighterWeek', runDistanceFactor: 1, setCountFactor: 0.7, loadFactor: 0.9 },
+  ]);
+});
+
+test('plans at most 80% of a lighter week after knee pain in it', () => {
+  const lighterPlan = submitCheckIns(buildPlan(), [...FOUR_GOOD_WEEKS, {}]);
+
+  const plan = submitCheckIns(lighterPlan, [createPain(6)]);
+
+  assert.ok(sumTrainingKm(plan) <= sumTrainingKm(lighterPlan) * 0.8 + 0.001);
+});
+
+for (const [laterPains, hasSquat] of [
+  [[], false],
+  [[2], false],
+  [[2, 3, 2], false],
+  [[2, 2], true],
+]) {
+  test(`${hasSquat ? 'ends' : 'keeps'} a swap for knee pain after later pain of [${laterPains}]`, () => {
+    const plan = submitCheckIns(
+      buildPlan(),
+      [6, ...laterPains].map((jointPain) => createPain(jointPain)),
+    );
+
+    assert.equal(findSlot(plan, 'back-squat') !== undefined, hasSquat);
+  });
+}
