@@ -21,12 +21,20 @@ export function isExerciseAllowed(exercise, { equipment, restrictedAreas }) {
   return hasEquipment && listConflictingAreas(exercise, restrictedAreas).length === 0;
 }
 
+// A beginner learns the barbell lifts at once if strength comes first, or if there are no dumbbells.
+function getMaxLevel({ loadType }, { liftLevel, trainingPriority, equipment }) {
+  const needsBarbell = trainingPriority === 'strength' || !equipment.includes('dumbbells');
+  return liftLevel === 'beginner' && loadType === 'barbell' && needsBarbell
+    ? 'intermediate'
+    : liftLevel;
+}
+
 /** Reads the profile and no logs, so that one logged set cannot change a plan's exercises. */
 export function isExerciseSuitable(exercise, profile) {
   const { knownLifts = [] } = profile;
   if (!exercise.isPlannable) return false;
   if (knownLifts.some(({ exerciseId }) => exerciseId === exercise.id)) return true;
-  if (LEVELS.indexOf(exercise.level) > LEVELS.indexOf(profile.liftLevel)) return false;
+  if (LEVELS.indexOf(exercise.level) > LEVELS.indexOf(getMaxLevel(exercise, profile))) return false;
   if (exercise.loadType !== 'barbell') return true;
 
   const { maxKg } = getEstimate(exercise, {
@@ -60,7 +68,13 @@ export function selectExercise({ pattern, rank = 0 }, { profile, limits, usedIds
   if (exercises.length === 0)
     return selectFallback(listRelatedExercises(pattern).filter(isSelectable), usedIds);
 
+  // A first drill without a load does little for the legs of someone who can load a related movement.
   const [best] = exercises;
+  const isDrill = isLowerBody(best) && !isLoadedExercise(best) && best.level === 'beginner';
+  const isLoadedLegExercise = (exercise) =>
+    isLowerBody(exercise) && isLoadedExercise(exercise) && isSelectable(exercise);
+  const loadedExercises = isDrill ? listRelatedExercises(pattern).filter(isLoadedLegExercise) : [];
+  if (loadedExercises.length > 0) return selectFallback(loadedExercises, usedIds);
   const isEquivalent = (exercise) =>
     exercise.isCompound === best.isCompound &&
     (isLoadedExercise(best)

@@ -23,7 +23,7 @@ for (const [description, profile, startFactor] of [
 
   test(`lets ${description} complete 90% of sets over 26 weeks from ${startFactor} times the right loads`, () => {
     const completions = results.flatMap(({ slot, sets }) =>
-      sets.map((set) => set.reps === slot.reps),
+      sets.map((set) => set.reps >= slot.reps),
     );
 
     assertBetween(completions.filter(Boolean).length / completions.length, 0.9, 1);

@@ -14,19 +14,24 @@ function repeatsMuscles(placement) {
   );
 }
 
-// A full-body lift may not precede a long run. Where that puts two of them on consecutive days, an
-// only run can be an easy one between them, or else the second lift can become a run.
+// A full-body lift may not precede a long run or intervals. Where that puts two of them on
+// consecutive days, a gentler run can stand between them, or else the second lift can become a run.
 function listAlternativeMixes(entries, { raceGoal, liftsPerWeek, trainingPriority }) {
   const runs = entries.filter(isTrainingRun);
   const spareLift = entries.filter(
     ({ focus, hasFixedFocus }) => focus === 'full' && !hasFixedFocus,
   )[1];
   const canDropLift = spareLift && !liftsPerWeek && trainingPriority !== 'strength';
-  const replacedEntries = [runs.length === 1 && !raceGoal && runs[0], canDropLift && spareLift];
-  return replacedEntries
-    .filter(Boolean)
-    .map((replacedEntry) =>
-      entries.map((entry) => (entry === replacedEntry ? { focus: 'easy' } : entry)),
+  const replacements = [
+    [runs.find(({ focus }) => focus === 'interval'), 'tempo'],
+    [runs.length === 1 && !raceGoal && runs[0], 'easy'],
+    [canDropLift && spareLift, 'easy'],
+  ];
+
+  return replacements
+    .filter(([replacedEntry]) => replacedEntry)
+    .map(([replacedEntry, focus]) =>
+      entries.map((entry) => (entry === replacedEntry ? { focus } : entry)),
     );
 }
 
