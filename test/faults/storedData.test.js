@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { createStores } from '@kilomile/app/src/stores/createStores.js';
-import { listOperationKeys, readChanges, serializeKey } from '@kilomile/domain';
+import { listOperationKeys, readChanges, readWeekPlan, serializeKey } from '@kilomile/domain';
 import { migrateDatabase } from '@kilomile/server/src/database/migrateDatabase.js';
 import { createFakeClock } from '../app/fakes/fakeClock.js';
 import { createFakeDatabase } from '../app/fakes/fakeDatabase.js';
 import { NOW, buildProfile } from '../factories/athletes.js';
+import { findSlot, sumTrainingKm } from '../factories/plans.js';
 import { buildTestApi } from '../server/buildTestApi.js';
 import { createTestDatabase } from '../server/testDatabase.js';
 import { createSimulatedPhone } from './simulatedPhone.js';
@@ -210,5 +211,34 @@ test('keeps the exclusions of an unfinished 1.0.0 intake', async () => {
 test('keeps a 1.0.0 athlete on varied menus on both sides', async (context) => {
   const sides = [await openServerFixture(context, '1.0.0'), await openPhoneFixture('1.0.0')];
 
-  assert.deepEqual(sides.map(({ records }) => records.profile.profile.menuStyle), ['varied', 'varied']);
+  assert.deepEqual(
+    sides.map(({ records }) => records.profile.profile.menuStyle),
+    ['varied', 'varied'],
+  );
+});
+
+/** Returns the week after the fixture's draft, which has 16.2 km and a bench press of 8 × 50.5 kg. */
+async function planNextWeek(context, editSql) {
+  const athlete = await openServerFixture(context, '1.0.0', editSql);
+  athlete.api.clock.setNow('2027-01-11T09:00:00Z');
+  await athlete.syncOperations();
+  return readWeekPlan(athlete.records, '2027-01-18');
+}
+
+test('continues a 1.0.0 athlete at their distance', async (context) => {
+  assert.equal(Math.round(sumTrainingKm(await planNextWeek(context))), 16);
+});
+
+test('continues a 1.0.0 athlete at their loads', async (context) => {
+  const editSql = `UPDATE weeks SET exercise_progress = '{"bench-press": {"reps": 8, "loadKg": 82.5}}'`;
+
+  const { reps, loadKg } = findSlot(await planNextWeek(context, editSql), 'bench-press');
+
+  assert.deepEqual([reps, loadKg], [8, 82.5]);
+});
+
+test('continues the pain swaps of a 1.0.0 athlete', async (context) => {
+  const editSql = `UPDATE weeks SET pain_areas = '[{"area": "knee", "clearCheckInCount": 0}]'`;
+
+  assert.equal(findSlot(await planNextWeek(context, editSql), 'back-squat'), undefined);
 });
