@@ -1,4 +1,5 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
+import { createStoreUnavailableError } from '@kilomile/server/src/billing/purchaseErrors.js';
 import { test } from '../e2e/support/fixtures.js';
 import { openProfileRow } from '../e2e/support/profileRows.js';
 import { captureScreen } from './captureScreen.js';
@@ -98,7 +99,7 @@ test('subscription in a grace period', async ({ phone, api }) => {
   await phone.pressControl('See Premium');
   await phone.pressControl('Subscribe');
   await phone.getControl('Manage subscription').waitFor();
-  api.storeVerifier.fetchPurchase = () => Promise.reject(new Error('store outage'));
+  api.storeVerifier.fetchPurchase = () => Promise.reject(createStoreUnavailableError());
   await phone.advanceDays(31);
   await phone.getText('Renewal pending').waitFor();
   await captureScreen(phone, 'subscription-grace');

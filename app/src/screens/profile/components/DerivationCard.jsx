@@ -26,7 +26,7 @@ export function DerivationCard({ profile, targets }) {
       <ListRow
         icon="moon"
         title="At rest"
-        subtitle={`${weight} and ${height}, by the Mifflin–St Jeor formula`}
+        subtitle={`${weight} and ${height}\nMifflin–St Jeor formula`}
         trailing={<AppText variant="figureSmall">{formatNumber(restingKcal)}</AppText>}
       />
       <ListRow
