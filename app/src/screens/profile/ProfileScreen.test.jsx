@@ -1,6 +1,6 @@
-import { createUpsert } from '@kilomile/domain';
+import { calculateOperationChanges } from '@kilomile/domain';
 import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
-import { buildProfile } from '@kilomile/test/factories/athletes.js';
+import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function renderProfile(options) {
@@ -81,9 +81,8 @@ describe('editing answers', () => {
   test('keeps a change that another phone makes while the form is open', async () => {
     const { server, setIsOnline } = await openRow('About you');
     await setIsOnline(false);
-    server.saveChanges([
-      createUpsert('profile', { ...server.records.profile.profile, weightKg: 77 }),
-    ]);
+    const payload = { date: TODAY, changes: { weightKg: 77 } };
+    server.saveChanges(calculateOperationChanges({ op: 'updateProfile', payload }, server.records));
     await setIsOnline(true);
     await typeText('Height', '182');
 
