@@ -98,7 +98,7 @@ test('Rearrange my week previews and applies a day for the missed session', asyn
 
   await phone.pressControl('Rearrange my week');
   await expect(phone.getText('From Mon')).toBeVisible();
-  await expect(phone.getText('Left out: Easy run with strides')).toBeVisible();
+  await expect(phone.getText('Left out: Full body')).toBeVisible();
   await phone.pressControl('Apply');
 
   await expect(phone.getControl(/: Intervals, Planned$/)).toBeVisible();
