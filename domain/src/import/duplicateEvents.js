@@ -78,14 +78,17 @@ export function pairDuplicateEvents(newEvents, storedEvents) {
   return storedByNewEvent;
 }
 
-/** Returns the `events` of one source that repeat an earlier one, such as a run from a second watch. */
+/** Returns the shorter of any two simultaneous `events`, such as a run from a second watch. */
 export function listRepeatedEvents(events) {
   const latestEventsByGroup = new Map();
   const repeatedEvents = [];
   for (const event of sortBy(events, ({ startedAt }) => startedAt ?? '')) {
     const latestEvent = latestEventsByGroup.get(getSportGroup(event));
-    if (latestEvent && isSimultaneous(latestEvent, event)) repeatedEvents.push(event);
-    else latestEventsByGroup.set(getSportGroup(event), event);
+    const copies =
+      latestEvent && isSimultaneous(latestEvent, event) ? [latestEvent, event] : [event];
+    const [longestCopy, ...otherCopies] = sortBy(copies, (copy) => -copy.durationSec);
+    latestEventsByGroup.set(getSportGroup(event), longestCopy);
+    repeatedEvents.push(...otherCopies);
   }
   return repeatedEvents;
 }

@@ -75,8 +75,8 @@ test('pairs a stored workout by its id before its exercises', () => {
   assert.deepEqual([...pairs.keys()], [morning]);
 });
 
-test('lists the later of two simultaneous runs as repeated', () => {
-  const secondWatch = { ...RUN, startedAt: `${DATE}T07:00:03Z` };
+test('lists the shorter of two simultaneous runs as repeated', () => {
+  const longerRun = { ...RUN, startedAt: `${DATE}T07:00:03Z`, durationSec: 3600 };
 
-  assert.deepEqual(listRepeatedEvents([secondWatch, EVENING_RUN, RUN]), [secondWatch]);
+  assert.deepEqual(listRepeatedEvents([longerRun, EVENING_RUN, RUN]), [RUN]);
 });

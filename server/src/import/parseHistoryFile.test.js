@@ -57,6 +57,8 @@ const REFUSALS = [
     STRONG_CSV.slice(0, STRONG_CSV.indexOf('pause')),
     /cut off/,
   ],
+  ['a table of over 400,000 rows', STRONG_CSV + '\n'.repeat(400_000), /up to 400,000 rows/],
+  ['a table with 1,001 short rows', STRONG_CSV + 'a,b\n'.repeat(1001), /damaged/],
   ['a truncated GPX file', buildGpx().slice(0, 3000), /cut off/],
   ['a truncated FIT file', buildFit().subarray(0, 40), /cut off/],
   ['a FIT file with a changed byte', buildFit().fill(7, 42, 43), /damaged/],
@@ -77,6 +79,12 @@ test('skips a row whose unquoted decimal comma shifts its columns', async () => 
   assert.deepEqual(skippedRows, [
     { rowNumber: 3, reason: 'The row doesn’t have the file’s 12 columns.' },
   ]);
+});
+
+test('counts title lines and empty lines in the number of a skipped row', async () => {
+  const { skippedRows } = await parseHistory(`My workouts\n${STRONG_CSV}\nTotal\n`);
+
+  assert.equal(skippedRows[0].rowNumber, 6);
 });
 
 const AFTER_STOP = listTrackPoints({ fromSec: 900, fromM: 1800 });

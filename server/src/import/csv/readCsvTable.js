@@ -12,6 +12,9 @@ const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_LINE_COUNT = 10;
 const MAX_HEADER_END_OFFSET = 20_000;
 const MAX_ROW_COUNT = 400_000;
+const MAX_LINE_LENGTH = 100_000;
+// csv-parse is very slow on a row with another column count than the header.
+const MAX_MALFORMED_ROW_COUNT = 1000;
 const LINE = /[^\r\n]*(\r\n|\n|\r|$)/g;
 
 function parseRecords(text, delimiter, options) {
@@ -37,9 +40,24 @@ function findHeader(text, findFormat) {
   throw createForeignFileError();
 }
 
-function parseTable(text, delimiter) {
+/** Takes a small fraction of the time that parsing an oversized table would. */
+function requireTableSize(text) {
+  const lines = text.split(/\r\n|\n|\r/, MAX_ROW_COUNT + 1);
+  requireCountWithin(lines.length, MAX_ROW_COUNT, 'rows');
+  for (const line of lines) requireCountWithin(line.length, MAX_LINE_LENGTH, 'characters in a row');
+}
+
+/** Returns `{ cells, rowNumber }` for the header and each row below it. */
+function parseTable(text, header) {
+  function numberRecord(cells, context) {
+    if (context.invalid_field_length > MAX_MALFORMED_ROW_COUNT) throw createDamagedFileError();
+    return { cells, rowNumber: header.rowNumber + context.records + context.empty_lines - 1 };
+  }
+
+  requireTableSize(text);
   try {
-    return parseRecords(text, delimiter, { to: MAX_ROW_COUNT + 1 });
+    const options = { skip_empty_lines: true, on_record: numberRecord };
+    return parseRecords(text.slice(header.offset), header.delimiter, options);
   } catch (error) {
     throw error instanceof CsvError ? createDamagedFileError() : error;
   }
@@ -51,11 +69,9 @@ function parseTable(text, delimiter) {
  */
 export function readCsvTable(text, findFormat, skippedRows) {
   const { format, ...header } = findHeader(text, findFormat);
-  const records = parseTable(text.slice(header.offset), header.delimiter);
-  requireCountWithin(records.length, MAX_ROW_COUNT, 'rows');
-
-  const columnCount = records[0].length;
-  const endsWithinRow = !'\r\n'.includes(text.at(-1)) && records.at(-1).length < columnCount;
+  const records = parseTable(text, header);
+  const columnCount = records[0].cells.length;
+  const endsWithinRow = !'\r\n'.includes(text.at(-1)) && records.at(-1).cells.length < columnCount;
   if (endsWithinRow) throw createDamagedFileError();
 
   const columns = Object.entries(format.columnIndexes);
@@ -67,8 +83,8 @@ export function readCsvTable(text, findFormat, skippedRows) {
     return row;
   }
 
-  const filledRecords = records
-    .map((cells, index) => ({ cells, rowNumber: header.rowNumber + index }))
-    .filter(({ cells }, index) => index > 0 && cells.some((cell) => cell.trim() !== ''));
+  const filledRecords = records.filter(
+    ({ cells }, index) => index > 0 && cells.some((cell) => cell.trim() !== ''),
+  );
   return { format, rows: convertRows(filledRecords, readFields, skippedRows) };
 }
