@@ -5,7 +5,6 @@ import {
   hasItems,
   isDayOfMealsComplete,
   isExtras,
-  isMealPending,
   listEatenMeals,
   sumEatenNutrients,
   sumMealNutrients,
@@ -15,16 +14,20 @@ import { KCAL_PER_GRAM } from './targets.js';
 
 const MIN_LOGGED_MEAL_COUNT = 3;
 
+function isOffPlan(meal) {
+  return meal.isSkipped || (meal.checked && meal.isEdited);
+}
+
 /**
  * Takes the `meals` from `listMealsAndExtras`, and returns the four `meals` and the `extras` apart.
- * Only a full menu with a meal still to eat has `misses`.
+ * `misses` judge the menu and not the athlete, so a day that was eaten differently has none.
  */
 export function summarizeNutritionDay({ date, meals: mealsAndExtras, ...targetInputs }) {
   const meals = mealsAndExtras.filter((meal) => !isExtras(meal));
   const targets = resolveDayTargets({ ...targetInputs, date, meals });
   const planned = sumMealNutrients(mealsAndExtras);
   const hasMenu = meals.some((meal) => meal.dayTargets !== null);
-  const isOpenMenu = hasMenu && meals.every(hasItems) && meals.some(isMealPending);
+  const isAsPlanned = hasMenu && meals.every(hasItems) && !mealsAndExtras.some(isOffPlan);
   return {
     date,
     meals,
@@ -33,7 +36,7 @@ export function summarizeNutritionDay({ date, meals: mealsAndExtras, ...targetIn
     planned,
     eaten: sumEatenNutrients(mealsAndExtras),
     hasMenu,
-    misses: isOpenMenu ? listMenuMisses(planned, targets) : [],
+    misses: isAsPlanned ? listMenuMisses(planned, targets) : [],
   };
 }
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { buildMeal, buildTargets } from '@kilomile/test/factories/meals.js';
 import { listLoggedDays, summarizeNutritionDay, summarizeNutritionWeek } from './daySummary.js';
+import { MEAL_SLOTS } from './meals.js';
 
 const YESTERDAY = '2027-01-03';
 
@@ -14,6 +15,16 @@ function buildUpcomingDay(kcal) {
     planned: { kcal, proteinG: 0 },
     eaten: { kcal: 0, proteinG: 0 },
   };
+}
+
+function summarizeToday(meals) {
+  return summarizeNutritionDay({
+    date: TODAY,
+    today: TODAY,
+    targetsList: [buildTargets()],
+    sessions: [],
+    meals,
+  });
 }
 
 function buildDay(date, checkedBySlot) {
@@ -38,9 +49,17 @@ test('compares a part week with the targets of its own days', () => {
 
 test('counts extras as eaten while no meal is checked', () => {
   const meals = [buildMeal(), buildMeal({ slot: 'extras', checked: true })];
-  const inputs = { date: TODAY, today: TODAY, targetsList: [buildTargets()], sessions: [] };
 
-  assert.equal(summarizeNutritionDay({ ...inputs, meals }).eaten.kcal, 824);
+  assert.equal(summarizeToday(meals).eaten.kcal, 824);
+});
+
+test('names no miss of the menu once extras take the day over its target', () => {
+  const { kcal, proteinG, carbsG, fatG } = buildTargets();
+  const dayTargets = { kcal, proteinG, carbsG, fatG };
+  const menu = MEAL_SLOTS.map((slot) => buildMeal({ slot, dayTargets }));
+  const meals = [...menu, buildMeal({ slot: 'extras', checked: true, isEdited: true })];
+
+  assert.deepEqual(summarizeToday(meals).misses, []);
 });
 
 test('has no average of eaten kcal before a day is logged', () => {

@@ -99,9 +99,17 @@ export function CustomFoodScreen({ navigation, route }) {
     </ScreenHeader>
   );
   const saveFood = handleSubmit((validValues) => saveRecord(convertFormToCustomFood(validValues)));
+  // On a small phone, a field with an error can be out of view.
+  const fieldErrorHint = Object.keys(errors).length > 0 ? 'Check the marked fields.' : undefined;
+  const footer = (
+    <>
+      <FieldError message={errors.basis?.message ?? fieldErrorHint} />
+      <Button label="Save food" onPress={saveFood} />
+    </>
+  );
 
   return (
-    <Screen header={header} footer={<Button label="Save food" onPress={saveFood} />}>
+    <Screen header={header} footer={footer}>
       <ListCard>
         <ListRow
           icon="scan"
@@ -138,7 +146,6 @@ export function CustomFoodScreen({ navigation, route }) {
         />
         <FormField as={NumberField} control={control} name="kcal" label="Calories" unit="kcal" />
         <MacroFields control={control} />
-        <FieldError message={errors.basis?.message} />
       </Card>
       <Note>Your own foods aren’t checked against the foods that you exclude.</Note>
       <ConfirmSheet {...discardSheetProps} />

@@ -49,7 +49,8 @@ export function DayView({ date }) {
     <>
       <DaySummaryCard day={day} />
       {date === today && <FitOffer day={day} />}
-      {[...day.meals, day.extras].map(renderMeal)}
+      {day.meals.map(renderMeal)}
+      {(date <= today || hasItems(day.extras)) && renderMeal(day.extras)}
       {day.meals.some(hasItems) && (
         <DayTotalCard planned={day.planned} targets={day.targets} misses={day.misses} />
       )}

@@ -19,7 +19,7 @@ function listSections(foodChoices, { query, listName, profile }) {
   ];
 }
 
-/** Shows the results of `query`, or else the list `listName` after the selected foods that it lacks. */
+/** Shows the results of `query`, or else the list `listName`. Recent shows all that is selected. */
 export function FoodChoiceList({ meal, query, listName, selection, onEditChoice, ...footerProps }) {
   const profile = useProfile();
   const foodChoices = useFoodChoices();
@@ -27,11 +27,11 @@ export function FoodChoiceList({ meal, query, listName, selection, onEditChoice,
     () => listSections(foodChoices, { query, listName, profile }),
     [foodChoices, query, listName, profile],
   );
-  const isSearching = query !== '';
+  const isRecentList = query === '' && listName === 'recent';
   const listedChoices = listedSections.flatMap((section) => section.data);
   const otherSelectedChoices = selection.choices.filter(({ id }) => !findItem(listedChoices, id));
   const sections = [
-    { key: 'selected', data: isSearching ? [] : otherSelectedChoices },
+    { key: 'selected', data: isRecentList ? otherSelectedChoices : [] },
     ...listedSections,
   ].filter((section) => section.data.length > 0);
 
@@ -58,9 +58,7 @@ export function FoodChoiceList({ meal, query, listName, selection, onEditChoice,
       }
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
-        !isSearching && listName === 'recent' ? (
-          <CopiedMealCard meal={meal} selection={selection} />
-        ) : null
+        isRecentList ? <CopiedMealCard meal={meal} selection={selection} /> : null
       }
       ListFooterComponent={
         <FoodListFooter
