@@ -57,6 +57,8 @@ export default {
     infoPlist: {
       // The share sheet's Save Image needs this.
       NSPhotoLibraryAddUsageDescription: 'Kilomile saves a share card to your photos when you ask.',
+      // A run's steps are spoken while the screen is locked.
+      UIBackgroundModes: ['audio'],
     },
   },
   android: {
@@ -69,6 +71,8 @@ export default {
       monochromeImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: DARK_BACKGROUND,
     },
+    // expo-task-manager delivers locations through persisted jobs, which throw without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     // The template or a library declares these for features that the app does not use.
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
@@ -97,6 +101,20 @@ export default {
         photosPermission:
           'Kilomile reads only the meal photo that you choose, to estimate what’s on the plate.',
         microphonePermission: MICROPHONE_TEXT,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Kilomile uses your location only while you record a run, to measure its distance, pace and route.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        // Never requested, but Apple rejects a binary that links Core Motion without this text.
+        motionUsagePermission:
+          'Kilomile would use motion data only to measure a run that you record.',
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
