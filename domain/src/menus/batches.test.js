@@ -81,6 +81,12 @@ test('serves leftovers at 7 of a whole week’s 14 mains', () => {
   assert.equal(leftovers.length, 7);
 });
 
+test('finds the groceries for a favourite that does not keep', () => {
+  const meals = planWeekMeals({ profile: { favouriteRecipeIds: ['beef-tacos'] } });
+
+  assert.ok(meals.some(({ recipeId }) => recipeId === 'beef-tacos'));
+});
+
 test('turns a varied week into a batch week', () => {
   const meals = planWeekMeals({ meals: planWeekMeals({ profile: { menuStyle: 'varied' } }) });
 

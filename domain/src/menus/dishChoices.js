@@ -1,15 +1,18 @@
+import { findRecipe } from '../catalog/recipes/index.js';
 import { findMinBy, sortBy } from '../collections/collections.js';
 import { resolveDayTargets } from '../nutrition/dayTargets.js';
-import { MEAL_SLOTS, isMealLocked } from '../nutrition/meals.js';
+import { MEAL_SLOTS, getMealId, isMealLocked } from '../nutrition/meals.js';
 import { AppError } from '../validation/AppError.js';
+import { listDishItems } from './batches.js';
 import { attemptMenu } from './dayPortions.js';
-import { createDish } from './dishes.js';
+import { createDish, createLeftoverDish } from './dishes.js';
 import { suitsMenuStyle, suitsOccasion } from './menuRules.js';
 import { calculateMisfitCost, searchMenu } from './menuSearch.js';
 import {
   createMenuDay,
   createMenuWeek,
   findWeekMeal,
+  keepsDish,
   listSlotRecipes,
   listWeekPortions,
   narrowRecipes,
@@ -29,7 +32,7 @@ function isServedNearby(day, recipe) {
   return day.servings.some((serving) => serving.recipe === recipe && serving.dayDistance <= 1);
 }
 
-/** Returns the request's `week`, `day` and `meal`, and the other `recipes` that the meal could have. */
+/** Returns the request's `week`, `day` and `meal`, and the `recipes` that the meal could have. */
 function openRequest(request) {
   const { date, slot, targets, isBatch } = request;
   const week = createMenuWeek(request);
@@ -46,26 +49,22 @@ function suitsMenu(recipe, { rules, profile }, slot) {
 }
 
 /**
- * Returns `{ recipe, newGroceryCount, isSuggested }` for each other dish that the meal could have,
- * best first. A suggested one is a favourite, or suits the menu style or the race.
+ * Returns `{ recipe, newGroceryCount }` for each other dish that the meal could have, best first.
+ * Favourites and the dishes that suit the menu style or the race come before all others.
  */
 export function listDishChoices(request) {
   const { slot, profile } = request;
   const { day, meal, recipes } = openRequest(request);
   const otherRecipes = recipes.filter(({ id }) => id !== meal?.recipeId);
-  const choices = rankRecipes(day, otherRecipes, []).flatMap(
-    ({ recipe, newGroceryCount, tasteCost }) => {
-      const dish = createDish(day, request, recipe);
-      if (dish.sizeError > MAX_CHOICE_SIZE_ERROR) return [];
-      const isSuggested =
-        suitsMenu(recipe, day, slot) || profile.favouriteRecipeIds.includes(recipe.id);
-      return [
-        { recipe, newGroceryCount, isSuggested, cost: tasteCost + calculateMisfitCost(day, dish) },
-      ];
-    },
-  );
-  const cheapestFirst = sortBy(choices, ({ cost }) => cost);
-  return sortBy(cheapestFirst, ({ isSuggested }) => (isSuggested ? 0 : 1));
+  const unlimitedDay = { ...day, reservedGroceryIds: [], maxGroceryCount: Infinity };
+  const choices = rankRecipes(unlimitedDay, otherRecipes, [])
+    .map((option) => ({ ...option, dish: createDish(day, request, option.recipe) }))
+    .filter(({ dish }) => dish.sizeError <= MAX_CHOICE_SIZE_ERROR);
+
+  const cheapestFirst = sortBy(choices, ({ cost, dish }) => cost + calculateMisfitCost(day, dish));
+  const isSuggested = (recipe) =>
+    suitsMenu(recipe, day, slot) || profile.favouriteRecipeIds.includes(recipe.id);
+  return sortBy(cheapestFirst, ({ recipe }) => (isSuggested(recipe) ? 0 : 1));
 }
 
 /** The list starts after the current dish, so that repeated requests go through the others. */
@@ -99,12 +98,7 @@ function findChosenRecipe(recipes, { recipeId, slot }) {
   return recipe;
 }
 
-/**
- * Returns the meal with the dish of `recipeId`, portioned to fit the rest of the day. Without one it
- * takes the next dish that keeps the day on target, or else the closest of the next few.
- */
-export function chooseAnotherDish(request) {
-  const opened = openRequest(request);
+function attemptAnotherDish(request, opened) {
   const { day, meal, recipes } = opened;
   if (meal?.checked) throw new AppError('meal_checked', 'You have already checked off that meal.');
 
@@ -113,8 +107,31 @@ export function chooseAnotherDish(request) {
     : listNextRecipes(opened, request.slot);
   const attempts = candidates.map((recipe) => attemptMenu(day, [createDish(day, request, recipe)]));
   const fittingAttempts = attempts.filter(({ missedSlot }) => !missedSlot);
-  return findMinBy(fittingAttempts.length > 0 ? fittingAttempts : attempts, ({ error }) => error)
-    .meals[0];
+  return findMinBy(fittingAttempts.length > 0 ? fittingAttempts : attempts, ({ error }) => error);
+}
+
+/**
+ * Returns the meal with the dish of `recipeId`, portioned to fit the rest of the day. Without one it
+ * takes the next dish that keeps the day on target, or else the closest of the next few.
+ */
+export function chooseAnotherDish(request) {
+  return attemptAnotherDish(request, openRequest(request)).meals[0];
+}
+
+/** Portions `newDish` with the day's other unlocked meals. Of a batch, only the sides change. */
+function portionWholeDay(week, { date, targets }, newDish) {
+  const otherMeals = MEAL_SLOTS.filter((slot) => slot !== newDish.slot)
+    .map((slot) => findWeekMeal(week, date, slot))
+    .filter((meal) => keepsDish(week, meal) && !isMealLocked(meal));
+  const openSlots = [newDish, ...otherMeals].map(({ slot }) => slot);
+  const day = createMenuDay(week, { date, targets, openSlots });
+  const otherDishes = otherMeals.map((meal) => {
+    const { slot } = meal;
+    const recipe = findRecipe(meal.recipeId);
+    if (listWeekPortions(week, meal).length === 0) return createDish(day, { slot }, recipe);
+    return createLeftoverDish(day, { slot, recipe, items: listDishItems(meal), isCooked: true });
+  });
+  return attemptMenu(day, [newDish, ...otherDishes]).meals;
 }
 
 /**
@@ -124,23 +141,23 @@ export function chooseAnotherDish(request) {
 export function replaceMenuDish(request) {
   const { date, slot, meals, isBatch } = request;
   const getTargets = (targetDate) => resolveDayTargets({ ...request, date: targetDate });
-  const newMeal = chooseAnotherDish({ ...request, targets: getTargets(date) });
+  const opened = openRequest({ ...request, targets: getTargets(date) });
+  const { week, day, meal } = opened;
+  const attempt = attemptAnotherDish(request, opened);
+  const dayMeals =
+    attempt.error > 0 ? portionWholeDay(week, day, attempt.dishes[0]) : attempt.meals;
 
-  const week = createMenuWeek(request);
-  const meal = findWeekMeal(week, date, slot);
   const portions = isBatch && meal ? listWeekPortions(week, meal) : [];
   const laterPortions = portions
     .slice(portions.indexOf(meal) + 1)
     .filter((portion) => !isMealLocked(portion));
-  addWeekMeal(week, newMeal, laterPortions);
+  for (const dayMeal of dayMeals)
+    addWeekMeal(week, dayMeal, dayMeal.slot === slot ? laterPortions : []);
   if (laterPortions.length > 0) {
-    refreshDays(
-      week,
-      week.dates.filter((weekDate) => weekDate > date),
-      getTargets,
-    );
+    const laterDates = week.dates.filter((weekDate) => weekDate > date);
+    refreshDays(week, laterDates, getTargets);
   }
-  return sortBy(listChangedMeals(week, meals), ({ id }) => (id === newMeal.id ? 0 : 1));
+  return sortBy(listChangedMeals(week, meals), ({ id }) => (id === getMealId(date, slot) ? 0 : 1));
 }
 
 /** Gives another dish to each unlocked meal of `date`, and returns the meals that change. */

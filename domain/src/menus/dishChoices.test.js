@@ -52,6 +52,14 @@ test('serves the dish that the athlete chose', () => {
   assert.equal(replaceDish({ slot: 'dinner', recipeId: 'fish-tacos' })[3].recipeId, 'fish-tacos');
 });
 
+test('portions the other meals again when the chosen dish alone would miss the day', () => {
+  assert.ok(
+    isDayOnTarget(
+      replaceDish({ slot: 'dinner', recipeId: 'tomato-rice-with-hemp-seeds' }).slice(0, 4),
+    ),
+  );
+});
+
 const UNAVAILABLE_CASES = [
   ['an unknown dish', { recipeId: 'unicorn-steak' }],
   ['a breakfast for dinner', { recipeId: 'berry-oats' }],
@@ -122,8 +130,8 @@ test('offers a vegan only vegan dishes', () => {
   );
 });
 
-test('suggests only dishes of up to 15 minutes for a quick menu', () => {
-  const suggestions = listChoices({ menuStyle: 'quick' }).filter(({ isSuggested }) => isSuggested);
+test('offers dishes of up to 15 minutes first for a quick menu', () => {
+  const suggestions = listChoices({ menuStyle: 'quick' }).slice(0, 20);
 
   assert.equal(Math.max(...suggestions.map(({ recipe }) => recipe.minutes)), 15);
 });

@@ -18,6 +18,7 @@ const MAX_CARB_SIZE_WITHOUT_SIDE = 0.95;
 const MIN_FITTING_SIZE = 0.02;
 const MAX_FITTING_SIZE = 0.9;
 const MIN_SIZE_WITH_SIDE = 0.15;
+const MIN_BATCH_SIZE_WITH_SIDE = 0.35;
 // How far one ingredient may lag behind the dish's size, so that a big plate is not all rice.
 const MAX_SIZE_LAG = 0.45;
 // Greens and seasonings barely move the macros, so they follow the dish's size and skip the solver.
@@ -37,6 +38,8 @@ const MIN_KEPT_LEFTOVER_SIDE_FRACTION = 0.5;
 // The size of a leftover, relative to the portion of the cooking meal.
 const MIN_LEFTOVER_FACTOR = 0.88;
 const MAX_LEFTOVER_FACTOR = 1.3;
+// A leftover gets no side whose least amount takes it over its share by more than this.
+const MAX_SIDE_EXCESS = 0.04;
 // A batch is easiest to divide into equal portions, so sides change first.
 const LEFTOVER_CHANGE_COST_FACTOR = 12;
 
@@ -108,12 +111,12 @@ function countServedSides({ ingredients, energySides, kcal, carbsG, isBatch }) {
   let servedCount = 0;
   for (; servedCount < energySides.length; servedCount += 1) {
     const served = [...ingredients, ...energySides.slice(0, servedCount)];
+    const sizeWithSide = calculateSize([...served, energySides[servedCount]], kcal);
     const needsSide =
-      (isBatch && servedCount === 0) ||
+      (isBatch && servedCount === 0 && sizeWithSide > MIN_BATCH_SIZE_WITH_SIDE) ||
       calculateSize(served, kcal) > MAX_SIZE_WITHOUT_SIDE ||
       sumNutrientAt(served, 'carbsG', MAX_CARB_SIZE_WITHOUT_SIDE) < carbsG;
-    const hasRoom = calculateSize([...served, energySides[servedCount]], kcal) > MIN_SIZE_WITH_SIDE;
-    if (!needsSide || !hasRoom) break;
+    if (!needsSide || sizeWithSide <= MIN_SIZE_WITH_SIDE) break;
   }
   return servedCount;
 }
@@ -179,11 +182,13 @@ function createMixturePortion(items, { kcal, isCooked }) {
 export function createLeftoverDish(day, { slot, recipe, items, isCooked }) {
   const kcal = getMealShareKcal(day.targets, slot);
   const mixture = createMixturePortion(items, { kcal, isCooked });
-  const sides = getDishSides(
+  const { energy, balance } = getDishSides(
     day,
     slot,
     items.map(({ foodId }) => findFood(foodId)),
   );
+  const hasRoom = (side) => calculateSize([mixture, side], kcal * (1 + MAX_SIDE_EXCESS)) >= 0;
+  const sides = { energy: energy.filter(hasRoom), balance: balance.filter(hasRoom) };
   const sideKcal = kcal - (mixture.food.kcal * mixture.grams) / 100;
   const lastSideIndex = sides.energy.findIndex(
     (_, index) => calculateSize(sides.energy.slice(0, index + 1), sideKcal) <= 1,

@@ -12,6 +12,7 @@ const LONG_RACE_DISTANCES = ['halfMarathon', 'marathon'];
 const CARB_LOADING_DAY_COUNT = 2;
 const MIN_RECIPES_PER_COURSE = 4;
 const MAX_QUICK_MINUTES = 15;
+const MAX_DAYTIME_MINUTES = 30;
 // A batch week cooks only at dinner, five times, which these limits keep within 245 minutes.
 const MAX_BATCH_DINNER_MINUTES = 40;
 const MAX_ASSEMBLY_MINUTES = 10;
@@ -71,7 +72,7 @@ export function isPinnedBy(recipe, rule) {
 
 export function suitsMenuStyle(recipe, { menuStyle }, slot) {
   if (menuStyle === 'quick') return recipe.minutes <= MAX_QUICK_MINUTES;
-  if (menuStyle === 'varied') return true;
+  if (menuStyle === 'varied') return slot === 'dinner' || recipe.minutes <= MAX_DAYTIME_MINUTES;
   return recipe.minutes <= (slot === 'dinner' ? MAX_BATCH_DINNER_MINUTES : MAX_ASSEMBLY_MINUTES);
 }
 

@@ -7,9 +7,15 @@ import { rankRecipes } from './recipeRanking.js';
 // An open meal is `{ slot, recipes, isBatch, currentDish }`. It starts with `currentDish`, if it has
 // one, and may be given any of `recipes`.
 
-// Each further replacement is tried only on a day that is this close, in tolerances. A diet that
-// cannot reach its macros therefore gives up early.
-const MAX_ERRORS_BY_REPLACEMENT = [Infinity, 4, 2, 1.5, 1, 0.5];
+// Each further replacement is tried only on a day within `maxError` tolerances, so a diet that cannot
+// reach its macros gives up early. `costWeight` falls, so accuracy wins over taste in the end.
+const REPLACEMENT_STEPS = [
+  { maxError: Infinity, costWeight: 0.4 },
+  { maxError: 2.5, costWeight: 0.2 },
+  { maxError: 1.2, costWeight: 0.1 },
+  { maxError: 0.7, costWeight: 0.05 },
+  { maxError: 0.4, costWeight: 0.05 },
+];
 // A small gain is not worth the loss of variety, or of a dish that the athlete has shopped for.
 const REPLACEMENT_ERROR_RATIO = 0.75;
 // Dinner has the most groceries, so the other meals are chosen around it.
@@ -20,29 +26,30 @@ const MISFIT_COST = 6;
 const SIZE_ERROR_COST = 30;
 // In tolerances, as a day's error is.
 const REPLACEMENT_MARGIN = 1;
-const ERROR_PER_COST = 0.4;
-const CURRENT_DISH_COST = 3;
+const CURRENT_DISH_COSTS = { breakfast: 5, lunch: 6, snack: 3, dinner: 6 };
 
-// More protein, less protein, less fat, more fat, and protein without fat.
-const MISFIT_SIGNS = [
-  [1, 0],
-  [-1, 0],
-  [0, -1],
-  [0, 0.5],
-  [1, -1],
+// The directions in which a dish can fall short, as weights of protein, carbs and fat: too little
+// or too much protein, too many carbs and fat, too much or too little fat, and protein only with fat.
+const MISFIT_DIRECTIONS = [
+  [1, 0, 0],
+  [-1, 0, 0],
+  [0, -2, -1],
+  [0, 0, -1],
+  [0, 0, 0.5],
+  [1, 0, -1],
 ];
 
 /** Returns the cost of how far `dish` stays from its share of the macros that the day needs. */
 export function calculateMisfitCost(day, dish) {
   const kcal = getMealShareKcal(day.targets, dish.slot);
   const share = kcal / day.openAmounts.kcal;
-  const shortfalls = MISFIT_SIGNS.map(([proteinSign, fatSign]) => {
+  const shortfalls = MISFIT_DIRECTIONS.map(([proteinWeight, carbsWeight, fatWeight]) => {
     const weights = {
-      proteinG: proteinSign / (day.openAmounts.proteinG * share),
-      carbsG: 0,
-      fatG: fatSign / (day.openAmounts.fatG * share),
+      proteinG: proteinWeight / (day.openAmounts.proteinG * share),
+      carbsG: carbsWeight / (day.openAmounts.carbsG * share),
+      fatG: fatWeight / (day.openAmounts.fatG * share),
     };
-    return proteinSign + fatSign - calculateReach(dish, kcal, weights);
+    return proteinWeight + carbsWeight + fatWeight - calculateReach(dish, kcal, weights);
   });
   const misfit = Math.max(0, Math.max(...shortfalls) - FREE_MISFIT);
   const slotWeight = MEAL_KCAL_SHARES[dish.slot] / MEAL_KCAL_SHARES.dinner;
@@ -79,11 +86,11 @@ function chooseFirstDishes(day, openMeals) {
 }
 
 /** Returns the untried dish that promises to close the gaps of `attempt` at the lowest cost. */
-function findReplacement(day, { openMeals, attempt, triedRecipes }) {
+function findReplacement(day, { openMeals, attempt, triedRecipes, costWeight }) {
   const weights = Object.fromEntries(
     attempt.gaps.map(({ nutrient, shortfall, tolerance }) => [
       nutrient,
-      Math.abs(shortfall) > tolerance / 2 ? Math.sign(shortfall) / tolerance : 0,
+      Math.abs(shortfall) > tolerance ? Math.sign(shortfall) / tolerance : 0,
     ]),
   );
   const replaceableMeals = openMeals.filter(
@@ -94,17 +101,14 @@ function findReplacement(day, { openMeals, attempt, triedRecipes }) {
     const kcal = getMealShareKcal(day.targets, slot);
     const replacedDish = attempt.dishes.find((dish) => dish.slot === slot);
     const replacedReach = calculateReach(replacedDish, kcal, weights);
-    const lossCost =
-      replacedDish === currentDish
-        ? (CURRENT_DISH_COST * MEAL_KCAL_SHARES[slot]) / MEAL_KCAL_SHARES.snack
-        : 0;
+    const lossCost = replacedDish === currentDish ? CURRENT_DISH_COSTS[slot] : 0;
     return rankRecipes(day, recipes, listOtherRecipes(attempt.dishes, slot))
       .filter(({ recipe, isOverLimit }) => !isOverLimit && !triedRecipes.has(recipe))
       .map(({ recipe, cost }) => {
         const dish = createDish(day, openMeal, recipe);
         const gain = calculateReach(dish, kcal, weights) - replacedReach;
         const remainingError = Math.max(0, attempt.error + REPLACEMENT_MARGIN - gain);
-        return { dish, gain, score: remainingError + (cost + lossCost) * ERROR_PER_COST };
+        return { dish, gain, score: remainingError + (cost + lossCost) * costWeight };
       });
   });
   const usefulCandidates = candidates.filter(
@@ -122,16 +126,16 @@ export function searchMenu(day, openMeals) {
   let bestAttempt = attempt;
   const triedRecipes = new Set(attempt.dishes.map(({ recipe }) => recipe));
 
-  for (const maxError of MAX_ERRORS_BY_REPLACEMENT) {
-    if (bestAttempt.error === 0 || (bestAttempt.error > maxError && !attempt.missedSlot)) break;
-    const replacement = findReplacement(day, { openMeals, attempt, triedRecipes });
+  for (const { maxError, costWeight } of REPLACEMENT_STEPS) {
+    if (attempt.error === 0 || (attempt.error > maxError && !attempt.missedSlot)) break;
+    const replacement = findReplacement(day, { openMeals, attempt, triedRecipes, costWeight });
     if (!replacement) break;
 
     triedRecipes.add(replacement.recipe);
     const dishes = attempt.dishes.map((dish) =>
       dish.slot === replacement.slot ? replacement : dish,
     );
-    attempt = attemptMenu(day, dishes);
+    attempt = findMinBy([attempt, attemptMenu(day, dishes)], ({ error }) => error);
     if (attempt.error < bestAttempt.error * REPLACEMENT_ERROR_RATIO) bestAttempt = attempt;
   }
   return bestAttempt.meals;

@@ -14,6 +14,7 @@ import {
   suitsMenuStyle,
   suitsOccasion,
 } from './menuRules.js';
+import { calculateDietCost } from './recipeRanking.js';
 import { listGroceryIds } from './recipeTraits.js';
 import { shuffleBySeed } from './seededShuffle.js';
 
@@ -45,6 +46,47 @@ function chooseSides(sides, { profile, seed }) {
   };
 }
 
+/** A batch week has groceries for one set of sides. Other weeks alternate between two. */
+function chooseWeekSides({ profile, dates, rulesByDate }) {
+  const setCount = profile.menuStyle === 'batch' ? 1 : 2;
+  const chooseDaySides = (date, seed) =>
+    MEAL_SLOTS.map((slot) => {
+      const sidesBySlot = isRaceRule(rulesByDate.get(date)[slot])
+        ? RACE_SIDES_BY_SLOT
+        : SIDES_BY_SLOT;
+      return [slot, chooseSides(sidesBySlot[slot], { profile, seed })];
+    });
+  return new Map(
+    dates.map((date, index) => [
+      date,
+      Object.fromEntries(chooseDaySides(date, dates[index % setCount])),
+    ]),
+  );
+}
+
+/**
+ * These count as bought from Monday on: every side, and one dish of the week. That is a favourite if
+ * there is any. Without it, a dish with many ingredients would always lose to one with few. Race
+ * fuel leaves no room for it.
+ */
+function listReservedFoods({ profile, dates, recipes, rulesByDate, sidesByDate }) {
+  const sides = [...sidesByDate.values()]
+    .flatMap((sidesBySlot) => Object.values(sidesBySlot))
+    .flatMap(({ energy, balance }) => [...energy, ...balance]);
+  const hasRaceFuel = [...rulesByDate.values()].some(({ dinner }) => isRaceRule(dinner));
+  if (hasRaceFuel) return [...new Set(sides)];
+
+  const favourites = recipes.filter(({ id }) => profile.favouriteRecipeIds.includes(id));
+  const usualDinners = recipes.filter(
+    (recipe) =>
+      recipe.isBatchable &&
+      suitsMenuStyle(recipe, profile, 'dinner') &&
+      calculateDietCost(recipe, profile) === 0,
+  );
+  const [recipe] = shuffleBySeed(favourites.length > 0 ? favourites : usualDinners, dates[0]);
+  return [...new Set(sides), ...(recipe?.ingredients ?? [])];
+}
+
 /**
  * Returns what planning needs to know about the week of `date`. `mealsById` holds its meals and
  * those of the day on either side, and planning adds to it.
@@ -55,13 +97,18 @@ export function createMenuWeek({ profile, meals, date, today }) {
   const menuMeals = meals.filter(
     (meal) => MEAL_SLOTS.includes(meal.slot) && paddedDates.includes(meal.date),
   );
+  const rulesByDate = new Map(dates.map((weekDate) => [weekDate, getMenuRules(profile, weekDate)]));
+  const sidesByDate = chooseWeekSides({ profile, dates, rulesByDate });
+  const recipes = listAllowedRecipes(profile);
   return {
     profile,
     today,
     dates,
     paddedDates,
-    rulesByDate: new Map(dates.map((weekDate) => [weekDate, getMenuRules(profile, weekDate)])),
-    recipes: listAllowedRecipes(profile),
+    rulesByDate,
+    sidesByDate,
+    recipes,
+    reservedFoods: listReservedFoods({ profile, dates, recipes, rulesByDate, sidesByDate }),
     mealsById: new Map(menuMeals.map((meal) => [meal.id, meal])),
   };
 }
@@ -126,24 +173,10 @@ export function createMenuDay(week, { date, targets, openSlots }) {
     }))
     .filter(({ recipe }) => recipe);
 
-  // A batch week has groceries for one set of sides. Other weeks alternate between two.
-  const seed = profile.menuStyle === 'batch' ? dates[0] : dates[dates.indexOf(date) % 2];
-  const sidesBySlot = Object.fromEntries(
-    MEAL_SLOTS.map((slot) => {
-      const sides = isRaceRule(rules[slot]) ? RACE_SIDES_BY_SLOT : SIDES_BY_SLOT;
-      return [slot, chooseSides(sides[slot], { profile, seed })];
-    }),
-  );
   const plannedItems = decidedMeals
     .filter((meal) => dates.includes(meal.date))
     .flatMap((meal) => meal.items)
     .filter((item) => item.source === 'plan' && isItemAllowed(item, profile));
-  // Any side may yet be needed, so all of them count as bought.
-  const sides = Object.values(sidesBySlot).flatMap(({ energy, balance }) => [
-    ...energy,
-    ...balance,
-  ]);
-
   const fixedMeals = otherMeals.filter((meal) => meal.date === date);
   return {
     date,
@@ -151,8 +184,9 @@ export function createMenuDay(week, { date, targets, openSlots }) {
     profile,
     rules,
     servings,
-    sidesBySlot,
-    groceryIds: new Set(listGroceryIds([...plannedItems, ...sides])),
+    sidesBySlot: week.sidesByDate.get(date),
+    groceryIds: listGroceryIds(plannedItems),
+    reservedGroceryIds: listGroceryIds(week.reservedFoods),
     maxGroceryCount: calculateMaxGroceryCount(week, date),
     openAmounts: calculateOpenAmounts({ targets, fixedMeals, openSlots }),
   };

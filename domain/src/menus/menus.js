@@ -4,7 +4,7 @@ import { DAYS_PER_WEEK, addDays, getWeekEnd, getWeekStart } from '../dates/dates
 import { resolveDayTargets } from '../nutrition/dayTargets.js';
 import { isItemAllowed } from '../nutrition/exclusions.js';
 import { MEAL_SLOTS, createMeal, isMealLocked } from '../nutrition/meals.js';
-import { areNutrientsEqual } from '../nutrition/targets.js';
+import { KCAL_PER_GRAM, areNutrientsEqual } from '../nutrition/targets.js';
 import { isBatchCooked, listDishItems, reassignBatchIds } from './batches.js';
 import { createDish, createLeftoverDish } from './dishes.js';
 import { isRaceRule } from './menuRules.js';
@@ -20,6 +20,9 @@ import {
   listWeekPortions,
 } from './menuWeek.js';
 
+const MAIN_SLOTS = ['lunch', 'dinner'];
+const MIN_GOAL_CHANGE = 0.08;
+
 function needsPlanning(week, meal, targets) {
   if (!meal) return true;
   if (isMealLocked(meal)) return false;
@@ -29,6 +32,18 @@ function needsPlanning(week, meal, targets) {
     !hasCurrentRule(week, meal) ||
     !meal.items.every((item) => isItemAllowed(item, week.profile))
   );
+}
+
+/** The athlete has chosen or shopped for a lunch or dinner, so it gives way only to a new goal. */
+function isDishFixed({ slot, dayTargets }, targets) {
+  if (!MAIN_SLOTS.includes(slot) || dayTargets === null) return false;
+  const getLevelKcal = ({ kcal, carbShiftG = 0 }) => kcal - carbShiftG * KCAL_PER_GRAM.carbs;
+  const ratios = [
+    getLevelKcal(targets) / getLevelKcal(dayTargets),
+    targets.proteinG / dayTargets.proteinG,
+    targets.fatG / dayTargets.fatG,
+  ];
+  return ratios.every((ratio) => Math.abs(ratio - 1) < MIN_GOAL_CHANGE);
 }
 
 /** A cooked portion keeps its own amounts. Any other takes the ratio of the first unedited one. */
@@ -62,7 +77,7 @@ function createOpenMeal(week, day, { slot, endDate }) {
   const openMeal = { slot, leftoverSlots, isBatch: leftoverSlots.length > 0 };
   return {
     ...openMeal,
-    recipes: listSlotRecipes(week, day, openMeal),
+    recipes: hasDish && isDishFixed(meal, day.targets) ? [] : listSlotRecipes(week, day, openMeal),
     currentDish: hasDish ? createDish(day, openMeal, findRecipe(meal.recipeId)) : undefined,
   };
 }
@@ -111,11 +126,8 @@ export function refreshDays(week, dates, getTargets) {
 
 /** Returns the meals that planning has added to `week`, which was created from `storedMeals`. */
 export function listChangedMeals(week, storedMeals) {
-  for (const meal of reassignBatchIds(
-    [...week.mealsById.values()].filter(({ date }) => week.dates.includes(date)),
-  )) {
-    week.mealsById.set(meal.id, meal);
-  }
+  const weekMeals = [...week.mealsById.values()].filter(({ date }) => week.dates.includes(date));
+  for (const meal of reassignBatchIds(weekMeals)) week.mealsById.set(meal.id, meal);
   const unchangedMeals = new Set(storedMeals);
   return [...week.mealsById.values()].filter((meal) => !unchangedMeals.has(meal));
 }

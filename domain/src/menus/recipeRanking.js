@@ -6,10 +6,12 @@ import { hashToFraction } from './seededShuffle.js';
 // a recipe out unless the day's macros need it.
 
 const FAVOURITE_COST = -2;
-const GROCERY_COSTS = { batch: 0.3, quick: 0.28, varied: 0.25 };
+const GROCERY_COSTS = { batch: 0.2, quick: 0.28, varied: 0.25 };
 const EXCESS_GROCERY_COST = 20;
 const SAME_PROTEIN_COST = 0.22;
 const SAME_STARCH_COST = 0.3;
+// Dishes with one picture have one form, such as two stews or two kinds of taco.
+const SAME_FORM_COST = 0.3;
 const NEARBY_SERVING_FACTOR = 2;
 const SAME_DAY_COST = 0.6;
 const REPEATED_MAIN_COST = 1;
@@ -17,53 +19,59 @@ const REPEATED_SMALL_MEAL_COSTS = { batch: 0.18, quick: 0.45, varied: 0.7 };
 const SLOW_SMALL_MEAL_COST = 0.6;
 const MAX_FAST_MINUTES = 10;
 
-const MEAT_SUBSTITUTES = ['seitan', 'soyMince', 'tofu'];
-const MEAT_AND_FISH = ['poultry', 'redMeat', 'seafood'];
+// The cost of a main meal's protein, by the widest of meat, fish and dairy that the athlete eats.
+// People seldom choose a substitute for a food that they eat.
+const PROTEIN_COSTS = {
+  meat: { meat: 0, seafood: 0.8, soy: 4, seitan: 4, other: 1.2 },
+  fish: { seafood: 0, soy: 3, seitan: 3, other: 1 },
+  dairy: { seafood: 0, soy: 0.5, seitan: 1.2, other: 0 },
+  plants: { seafood: 0, soy: 0, seitan: 0.6, other: 0 },
+};
+const PROTEIN_KINDS = {
+  poultry: 'meat',
+  redMeat: 'meat',
+  tuna: 'seafood',
+  oilyFish: 'seafood',
+  leanSeafood: 'seafood',
+  soyMince: 'soy',
+  tofu: 'soy',
+  seitan: 'seitan',
+};
+const UNUSUAL_DISH_COST = 1.5;
 
-function isMainMeal(recipe) {
-  return recipe.slots.includes('lunch');
-}
-
-/** People seldom choose a substitute for a food that they eat. */
-function calculateDietCost(recipe, { dietExclusions }) {
-  const { protein, hasDairySubstitute } = getRecipeTraits(recipe);
-  const eats = (tag) => !dietExclusions.includes(tag);
-  const isMeatSubstitute = MEAT_SUBSTITUTES.includes(protein);
-
-  if (!isMainMeal(recipe)) {
-    const isUnusual = isMeatSubstitute || hasDairySubstitute || protein === 'pulse';
-    return isUnusual && eats('dairy') ? 1.5 : 0;
+export function calculateDietCost(recipe, { dietExclusions }) {
+  const { isMain, protein, hasDairySubstitute } = getRecipeTraits(recipe);
+  const proteinKind = PROTEIN_KINDS[protein] ?? 'other';
+  const isEaten = (tag) => !dietExclusions.includes(tag);
+  if (isMain) {
+    return PROTEIN_COSTS[['meat', 'fish', 'dairy'].find(isEaten) ?? 'plants'][proteinKind];
   }
-  if (protein === 'seafood' && eats('meat')) return 0.5;
-  if (MEAT_AND_FISH.includes(protein)) return 0;
-  if (eats('meat')) return isMeatSubstitute ? 4 : 1.2;
-  if (eats('fish')) return isMeatSubstitute ? 2 : 1;
-  if (protein === 'seitan') return eats('dairy') ? 1.2 : 0.6;
-  return isMeatSubstitute && eats('dairy') ? 0.5 : 0;
+  const replacesDairy = hasDairySubstitute || proteinKind === 'soy' || protein === 'pulse';
+  return replacesDairy && isEaten('dairy') ? UNUSUAL_DISH_COST : 0;
 }
 
 export function isUsualForDiet(recipe, profile) {
-  return calculateDietCost(recipe, profile) < 1.5;
+  return calculateDietCost(recipe, profile) < UNUSUAL_DISH_COST;
 }
 
-/** `serving` is `{ recipe, dayDistance }`: another meal of the week, or of the day before it. */
-function calculateRepetitionCost(recipe, serving, menuStyle) {
-  const traits = getRecipeTraits(recipe);
-  const servedTraits = getRecipeTraits(serving.recipe);
+/** The second argument is a serving: another meal of the week, or of a day next to it. */
+function calculateRepetitionCost(traits, { traits: servedTraits, dayDistance }, menuStyle) {
   const hasSameProtein = traits.protein !== undefined && traits.protein === servedTraits.protein;
   const hasSameStarch = traits.starch !== undefined && traits.starch === servedTraits.starch;
-  const factor = serving.dayDistance <= 1 ? NEARBY_SERVING_FACTOR : 1;
+  const isNearby = dayDistance <= 1;
 
   let cost = 0;
-  if (recipe === serving.recipe) {
-    cost += isMainMeal(recipe) ? REPEATED_MAIN_COST : REPEATED_SMALL_MEAL_COSTS[menuStyle];
+  if (traits === servedTraits) {
+    cost += traits.isMain ? REPEATED_MAIN_COST : REPEATED_SMALL_MEAL_COSTS[menuStyle];
   }
-  if (isMainMeal(recipe) && isMainMeal(serving.recipe)) {
+  if (traits.isMain && servedTraits.isMain) {
     if (hasSameProtein) cost += SAME_PROTEIN_COST;
     if (hasSameStarch) cost += SAME_STARCH_COST;
+    if (isNearby && traits.picture === servedTraits.picture) cost += SAME_FORM_COST;
   }
-  const isRepeatedToday = serving.dayDistance === 0 && (hasSameProtein || hasSameStarch);
-  return cost * factor + (isRepeatedToday ? SAME_DAY_COST : 0);
+  if (isNearby) cost *= NEARBY_SERVING_FACTOR;
+  const isRepeatedToday = dayDistance === 0 && (hasSameProtein || hasSameStarch);
+  return cost + (isRepeatedToday ? SAME_DAY_COST : 0);
 }
 
 /** A day serves no dish twice, and has protein powder in one meal at most. */
@@ -81,31 +89,31 @@ export function rankRecipes(day, recipes, chosenRecipes) {
   const servings = [
     ...day.servings,
     ...chosenRecipes.map((recipe) => ({ recipe, dayDistance: 0 })),
-  ];
+  ].map(({ recipe, dayDistance }) => ({ recipe, dayDistance, traits: getRecipeTraits(recipe) }));
   const dayRecipes = servings
     .filter(({ dayDistance }) => dayDistance === 0)
     .map(({ recipe }) => recipe);
   const groceryIds = new Set([
     ...day.groceryIds,
+    ...day.reservedGroceryIds,
     ...chosenRecipes.flatMap((recipe) => getRecipeTraits(recipe).groceryIds),
   ]);
   const spareGroceryCount = Math.max(0, day.maxGroceryCount - groceryIds.size);
 
   function createOption(recipe) {
-    const newGroceryCount = getRecipeTraits(recipe).groceryIds.filter(
-      (id) => !groceryIds.has(id),
-    ).length;
+    const traits = getRecipeTraits(recipe);
+    const newGroceryCount = traits.groceryIds.filter((id) => !groceryIds.has(id)).length;
     const excessGroceryCount = Math.max(0, newGroceryCount - spareGroceryCount);
-    const tasteCost =
+    const cost =
       hashToFraction(`${day.date} ${recipe.id}`) +
       (favouriteRecipeIds.includes(recipe.id)
         ? FAVOURITE_COST
         : calculateDietCost(recipe, day.profile)) +
-      sumBy(servings, (serving) => calculateRepetitionCost(recipe, serving, menuStyle)) +
-      (!isMainMeal(recipe) && recipe.minutes > MAX_FAST_MINUTES ? SLOW_SMALL_MEAL_COST : 0) +
-      newGroceryCount * GROCERY_COSTS[menuStyle];
-    const cost = tasteCost + excessGroceryCount * EXCESS_GROCERY_COST;
-    return { recipe, cost, tasteCost, newGroceryCount, isOverLimit: excessGroceryCount > 0 };
+      sumBy(servings, (serving) => calculateRepetitionCost(traits, serving, menuStyle)) +
+      (!traits.isMain && recipe.minutes > MAX_FAST_MINUTES ? SLOW_SMALL_MEAL_COST : 0) +
+      newGroceryCount * GROCERY_COSTS[menuStyle] +
+      excessGroceryCount * EXCESS_GROCERY_COST;
+    return { recipe, cost, newGroceryCount, isOverLimit: excessGroceryCount > 0 };
   }
 
   const joinableRecipes = recipes.filter((recipe) => canJoinDay(recipe, dayRecipes));

@@ -1,12 +1,15 @@
 import { findFood } from '../catalog/foods/index.js';
 import { getPurchaseFoodId, isStaple } from '../catalog/foods/purchasing.js';
+import { getRecipePicture } from '../catalog/pictures/index.js';
 import { RECIPES } from '../catalog/recipes/index.js';
 
 // A recipe belongs to the first family whose pattern matches the id of one of its foods.
 const PROTEIN_PATTERNS = {
   poultry: /chicken|turkey/,
   redMeat: /beef|sirloin|lamb|pork|^ham$/,
-  seafood: /salmon|tuna|cod-|trout|shrimp/,
+  tuna: /tuna/,
+  oilyFish: /salmon|trout/,
+  leanSeafood: /cod-|shrimp/,
   seitan: /wheat-gluten/,
   soyMince: /soy-mince/,
   tofu: /tofu|tempeh/,
@@ -37,12 +40,15 @@ export function listGroceryIds(items) {
     .map((food) => food.id);
 }
 
-function deriveTraits({ ingredients }) {
+function deriveTraits(recipe) {
+  const { ingredients } = recipe;
   const hasFood = (pattern) => ingredients.some(({ foodId }) => pattern.test(foodId));
   const findFamily = (patterns) => Object.keys(patterns).find((name) => hasFood(patterns[name]));
   return {
+    isMain: recipe.slots.includes('lunch'),
     protein: findFamily(PROTEIN_PATTERNS),
     starch: findFamily(STARCH_PATTERNS),
+    picture: getRecipePicture(recipe),
     hasDairySubstitute: hasFood(DAIRY_SUBSTITUTE_PATTERN),
     hasSupplement: ingredients.some(({ food }) => food.group === 'supplement'),
     groceryIds: listGroceryIds(ingredients),

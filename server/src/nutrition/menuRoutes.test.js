@@ -69,6 +69,39 @@ test('moves the long run’s fuel with the run', async () => {
   assert.ok(sumMealNutrients(listDayMeals(athlete.records.meal, '2027-01-10')).kcal > 2850);
 });
 
+test('moves the menu with a long run that is done early', async () => {
+  const athlete = await createAthlete({ hasPlan: true });
+  const session = Object.values(athlete.records.session).find(
+    ({ weekId, focus }) => weekId === TODAY && focus === 'long',
+  );
+  const getMenuKcal = (date) => sumMealNutrients(listDayMeals(athlete.records.meal, date)).kcal;
+
+  await athlete.applyOperation('logRun', {
+    session,
+    date: TODAY,
+    actualKm: 12,
+    actualSec: 4500,
+    effort: 5,
+    finishedAt: NOW,
+  });
+
+  assert.ok(getMenuKcal(TODAY) - getMenuKcal(session.date) > 300);
+});
+
+test('stores the chosen dish in every portion of a batch', async () => {
+  const athlete = await createAthlete({ hasPlan: true });
+
+  await athlete.callRoute('/menu/dish', {
+    date: TODAY,
+    slot: 'dinner',
+    recipeId: 'saag-tofu',
+    isBatch: true,
+  });
+
+  const { recipeId, batch } = athlete.records.meal['2027-01-06/dinner'];
+  assert.deepEqual([recipeId, batch], ['saag-tofu', { id: '2027-01-04/dinner' }]);
+});
+
 test('restores a meal that was checked offline before a replan', async () => {
   const athlete = await createAthlete({ hasPlan: true });
   const shownMeal = athlete.records.meal[LUNCH_ID];

@@ -30,7 +30,8 @@ const BREAD = createSide({ 'whole-wheat-bread': [35, 105], 'rice-cakes': [18, 45
 // Each meal has its own dried fruit, so that a very large day does not repeat one.
 const RAISINS = createSide({ raisins: [15, 60] });
 const DRIED_APRICOTS = createSide({ 'dried-apricots': [15, 70], prunes: [15, 50] });
-const DATES = createSide({ dates: [24, 96] });
+const DATES = createSide({ dates: [24, 72] });
+const DRIED_FIGS = createSide({ 'dried-figs': [20, 80] });
 
 const WHITE_BREAD = createSide({ 'white-bread': [29, 116], 'rice-cakes': [18, 54] });
 const SPORTS_DRINK = createSide({ 'sports-drink': [200, 600] });
@@ -48,7 +49,7 @@ export const SIDES_BY_SLOT = {
   breakfast: { energy: [BANANA, JUICE, BREAD, RAISINS], balance: [YOGURT_OR_SOY_MILK] },
   lunch: { energy: [HAND_FRUIT, BREAD, DRIED_APRICOTS, JUICE], balance: [YOGURT, NUTS] },
   snack: { energy: [BANANA, DATES, JUICE], balance: [YOGURT_OR_SOY_MILK, NUTS] },
-  dinner: { energy: [DESSERT, BREAD, JUICE, DATES], balance: [YOGURT] },
+  dinner: { energy: [DESSERT, BREAD, JUICE, DRIED_FIGS], balance: [YOGURT] },
 };
 
 export const RACE_SIDES_BY_SLOT = {
