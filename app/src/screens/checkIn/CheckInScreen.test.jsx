@@ -1,5 +1,5 @@
 import { AppError, createUpsert } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
 import { buildAccount, buildProfile } from '@kilomile/test/factories/athletes.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -43,6 +43,17 @@ test('counts a session that is marked done without a log', async () => {
   await submitWithEffort(6);
 
   expect(screen.getByLabelText('1 / 2 sessions done')).toBeOnTheScreen();
+});
+
+test('questions a weight that is far from the last one', async () => {
+  await openCheckIn();
+  await typeText('Weight', '70');
+
+  await submitWithEffort(6);
+
+  expect(
+    screen.getByText('That’s 10 kg less than the 80 kg you logged on 4 Jan.'),
+  ).toBeOnTheScreen();
 });
 
 test('asks for the effort before sending', async () => {

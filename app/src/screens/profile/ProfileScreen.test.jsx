@@ -30,6 +30,17 @@ describe('editing answers', () => {
     expect(listSentChanges(server)).toEqual([{ weightKg: 72.5 }]);
   });
 
+  test('questions a weight that is far from the last one', async () => {
+    await openRow('About you');
+    await typeText('Weight', '180');
+
+    await pressControl('Save');
+
+    expect(
+      screen.getByText('That’s 100 kg more than the 80 kg you logged today.'),
+    ).toBeOnTheScreen();
+  });
+
   test('saves on one tap while the field still has the focus', async () => {
     await openRow('About you');
     fireEvent(screen.getByLabelText('Height'), 'focus');
