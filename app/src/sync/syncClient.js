@@ -59,7 +59,10 @@ export function createSyncClient({
   async function sendBatch(queue) {
     const { clientId = null, cursor = 0 } = await localStore.runQuery(selectLocalValues);
     const { operations, hasMore } = await localStore.runQuery(queue.readBatch);
-    const body = await sendRequest({ url: '/sync', data: { clientId, cursor, operations } });
+    const body = await sendRequest({
+      url: '/sync',
+      data: { clientId, cursor, operations, hasMore },
+    });
 
     body.operationResults.forEach(({ status }, index) => {
       if (status !== 'applied') queue.blockOperation(operations[index]);

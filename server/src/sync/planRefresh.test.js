@@ -71,6 +71,16 @@ test('replans on the next sync after the planner failed', async () => {
   assert.deepEqual(new Set(dates), new Set(['2027-01-06', '2027-01-13']));
 });
 
+test('plans no new week while the phone has more batches to send', async () => {
+  const { api, athlete } = await createPlannedAthlete();
+  api.clock.setNow(NEXT_MONDAY_MORNING);
+  const body = { cursor: athlete.getCursor(), operations: [], hasMore: true };
+
+  const response = await athlete.sendRequest('POST', '/sync', body);
+
+  assert.deepEqual(response.json().changedRecords, []);
+});
+
 test("answers a set without waiting for another athlete's plan", async () => {
   const { api, athlete } = await createPlannedAthlete();
   const otherAthlete = await api.createAthlete({ hasPlan: true });

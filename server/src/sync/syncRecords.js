@@ -24,7 +24,8 @@ async function commitBatch(client, { user, body, now, secret }) {
   });
 
   if (hasPlanChanges) await markPlanDue(client, user.id);
-  if (hasPlanChanges || isPlanDue(user, now))
+  // The plan waits for the last batch of a long queue.
+  if (!body.hasMore && (hasPlanChanges || isPlanDue(user, now)))
     return { operationResults, cursor, canWait: hasPlanChanges || operations.length === 0 };
 
   // A phone that was up to date lacks only what its own batch changed, so nothing is read back.

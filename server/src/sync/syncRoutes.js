@@ -5,7 +5,7 @@ import {
   idSchema,
   timestampSchema,
 } from '@kilomile/domain';
-import { array, mixed, string } from 'yup';
+import { array, boolean, mixed, string } from 'yup';
 import { isStorageFull } from '../account/storageQuota.js';
 import { withUserTransaction } from '../database/transactions.js';
 import { isReceiptValid } from './receipts.js';
@@ -23,6 +23,7 @@ const syncRequestSchema = createObjectSchema({
   operations: array(createObjectSchema({ id: idSchema, op: idSchema, payload: mixed().required() }))
     .max(MAX_BATCH_SIZE)
     .required(),
+  hasMore: boolean(),
 });
 
 const receiptSchema = createObjectSchema({
