@@ -1,13 +1,15 @@
 import { ACCOUNT_ID } from '@kilomile/domain';
-import { queryRow, queryRows } from '../database/rows.js';
+import { prepareStatement, queryRow, queryRows } from '../database/rows.js';
+
+const LOCK_USER = prepareStatement(
+  `SELECT id, email, revision, sync_clients, plan_refreshed_on, is_premium,
+    premium_expires_at, stored_bytes, (SELECT time_zone FROM profiles WHERE user_id = $1)
+  FROM users WHERE id = $1
+  FOR UPDATE`,
+);
 
 export function lockUser(client, userId) {
-  const text = `SELECT id, email, revision, sync_clients, plan_refreshed_on, is_premium,
-      premium_expires_at, stored_bytes, (SELECT time_zone FROM profiles WHERE user_id = $1)
-    FROM users WHERE id = $1
-    FOR UPDATE`;
-  // Every transaction runs it, so it is a prepared statement.
-  return queryRow(client, { name: 'lock-user', text }, [userId]);
+  return queryRow(client, LOCK_USER, [userId]);
 }
 
 export function upsertUser(client, { email, networkHash, now }) {

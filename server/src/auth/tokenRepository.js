@@ -1,4 +1,4 @@
-import { queryRow } from '../database/rows.js';
+import { prepareStatement, queryRow } from '../database/rows.js';
 
 export async function insertToken(client, { tokenHash, userId, now, expiresAt }) {
   await client.query(
@@ -32,13 +32,15 @@ export async function expireOtherTokens(client, { tokenHash, userId, now }) {
   return rowCount;
 }
 
+const FIND_USER = prepareStatement(
+  `SELECT id, email, is_premium, premium_expires_at, next_verification_at,
+    expires_at AS token_expires_at
+  FROM auth_tokens JOIN users ON id = user_id
+  WHERE token_hash = $1 AND expires_at > $2`,
+);
+
 export function findUserByToken(client, { tokenHash, now }) {
-  const text = `SELECT id, email, is_premium, premium_expires_at, next_verification_at,
-      expires_at AS token_expires_at
-    FROM auth_tokens JOIN users ON id = user_id
-    WHERE token_hash = $1 AND expires_at > $2`;
-  // Every request runs it, so it is a prepared statement.
-  return queryRow(client, { name: 'find-user-by-token', text }, [tokenHash, now]);
+  return queryRow(client, FIND_USER, [tokenHash, now]);
 }
 
 export async function isDeletedAccountToken(client, tokenHash) {

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 // Columns are snake_case and record fields are camelCase. Keys inside jsonb values are unchanged.
 
 // Every query converts the same few names.
@@ -16,6 +18,14 @@ const convertToCamelCase = memoizeConversion((column) =>
 const convertToSnakeCase = memoizeConversion((field) =>
   field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
 );
+
+/**
+ * Marks a constant `sql` that every logged set runs, so that each connection parses and plans it
+ * once. Its result must have named columns: PostgreSQL refuses a prepared `*` after a migration.
+ */
+export function prepareStatement(sql) {
+  return { name: createHash('sha1').update(sql).digest('hex'), text: sql };
+}
 
 function convertToRow(userId, value) {
   const row = {};

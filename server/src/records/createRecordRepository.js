@@ -1,4 +1,4 @@
-import { queryRows, serializeRows } from '../database/rows.js';
+import { prepareStatement, queryRows, serializeRows } from '../database/rows.js';
 
 function joinColumns(columns) {
   return [...new Set(columns)].map((column) => `"${column}"`).join(', ');
@@ -25,9 +25,9 @@ export function createRecordRepository({
     LATERAL (${selectSql} WHERE "${keyColumn}" = entry."${keyColumn}" LIMIT 1) AS found`;
 
   const insertedColumns = joinColumns(['user_id', keyColumn, ...columns]);
-  const upsertSql = `INSERT INTO ${table} (${insertedColumns})
+  const upsertStatement = prepareStatement(`INSERT INTO ${table} (${insertedColumns})
     SELECT ${insertedColumns} FROM jsonb_populate_recordset(NULL::${table}, $1)
-    ON CONFLICT (${joinColumns(['user_id', keyColumn])}) DO UPDATE SET ${updateSql}`;
+    ON CONFLICT (${joinColumns(['user_id', keyColumn])}) DO UPDATE SET ${updateSql}`);
 
   const deleteSql = `DELETE FROM ${table} WHERE user_id = $1 AND "${keyColumn}" = ANY($2)
     RETURNING "${keyColumn}" AS id`;
@@ -45,7 +45,8 @@ export function createRecordRepository({
         userId,
         JSON.stringify([...new Set(ids)].map((id) => ({ [keyColumn]: id }))),
       ]),
-    saveAll: (client, userId, values) => client.query(upsertSql, [serializeRows(userId, values)]),
+    saveAll: (client, userId, values) =>
+      client.query(upsertStatement, [serializeRows(userId, values)]),
 
     /** Returns the ids of the rows that existed. */
     async deleteByIds(client, userId, ids) {

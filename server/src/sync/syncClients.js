@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { queryRow } from '../database/rows.js';
+import { prepareStatement, queryRow } from '../database/rows.js';
 import { createReceipt } from './receipts.js';
 
 const MAX_CLIENT_COUNT = 20;
+
+const UPDATE_CLIENTS = prepareStatement(
+  'UPDATE users SET sync_clients = $2 WHERE id = $1 RETURNING clock_timestamp() AS time',
+);
 
 /** Returns the highest cursor that this database has given the client. */
 export function getIssuedCursor(user, clientId) {
@@ -11,11 +15,7 @@ export function getIssuedCursor(user, clientId) {
 
 /** Returns the database's time, which also dates every change in `record_revisions`. */
 async function updateSyncClients(client, userId, syncClients) {
-  const { time } = await queryRow(
-    client,
-    'UPDATE users SET sync_clients = $2 WHERE id = $1 RETURNING clock_timestamp() AS time',
-    [userId, JSON.stringify(syncClients)],
-  );
+  const { time } = await queryRow(client, UPDATE_CLIENTS, [userId, JSON.stringify(syncClients)]);
   return time;
 }
 
