@@ -11,7 +11,7 @@ function listWords(text) {
 
 /**
  * Returns the exercises that the athlete may choose for `match`: those that count the same unit.
- * Without a `query`, the current choice comes first, then names that share the most words.
+ * Without a `query`, the current choice comes first, then names by their share of common words.
  */
 export function listMatchCandidates(match, { query, customExercises }) {
   const ownExercises = Object.keys(customExercises).map((id) => getExercise(id, customExercises));
@@ -25,7 +25,9 @@ export function listMatchCandidates(match, { query, customExercises }) {
   const sourceWords = listWords(match.sourceName);
   function getRank({ id, name }) {
     if (id === match.exerciseId) return -Infinity;
-    return -listWords(name).filter((word) => sourceWords.includes(word)).length;
+    const words = listWords(name);
+    const sharedCount = words.filter((word) => sourceWords.includes(word)).length;
+    return -sharedCount / (words.length + sourceWords.length);
   }
   return sortBy([...ownExercises, ...EXERCISES].filter(hasSameUnit), getRank);
 }

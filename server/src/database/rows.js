@@ -1,21 +1,15 @@
+import { memoizeFunction } from '../memoizeFunction.js';
+
 import { createHash } from 'node:crypto';
 
 // Columns are snake_case and record fields are camelCase. Keys inside jsonb values are unchanged.
 
 // Every query converts the same few names.
-function memoizeConversion(convertName) {
-  const resultsByName = new Map();
-  return (name) => {
-    if (!resultsByName.has(name)) resultsByName.set(name, convertName(name));
-    return resultsByName.get(name);
-  };
-}
-
-const convertToCamelCase = memoizeConversion((column) =>
+const convertToCamelCase = memoizeFunction((column) =>
   column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
 );
 
-const convertToSnakeCase = memoizeConversion((field) =>
+const convertToSnakeCase = memoizeFunction((field) =>
   field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
 );
 

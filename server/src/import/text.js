@@ -39,12 +39,3 @@ export function createKeywordLookup(keywordsByKey) {
   );
   return (text) => keysByKeyword.get(normalizeKeyword(text));
 }
-
-/** An export repeats the same few dates, names and numbers in thousands of rows. */
-export function memoizeByText(convertText) {
-  const resultsByText = new Map();
-  return (text) => {
-    if (!resultsByText.has(text)) resultsByText.set(text, convertText(text));
-    return resultsByText.get(text);
-  };
-}

@@ -9,7 +9,7 @@ export function IntakeImportCard() {
   const importCount = useRecordList('import').length;
   const appearance =
     importCount === 0
-      ? { icon: 'download', color: 'lift', subtitle: 'From Strong, Hevy, Strava or your watch' }
+      ? { icon: 'download', color: 'lift', subtitle: 'Strong, Hevy, Strava or a watch' }
       : {
           icon: 'checkmark-circle',
           color: 'success',

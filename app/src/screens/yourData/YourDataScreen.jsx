@@ -32,7 +32,7 @@ export function YourDataScreen({ navigation }) {
           icon="download"
           color="run"
           title="Import history"
-          subtitle="From Strong, Hevy, Strava or your watch"
+          subtitle="Strong, Hevy, Strava or a watch"
           onPress={() => navigation.navigate('Import')}
         />
       </ListCard>

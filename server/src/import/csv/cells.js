@@ -53,8 +53,11 @@ export function parseCountCell(text, label) {
 
 /** Returns the seconds of "2h 18m", "38min", "45s" or "4848", or 0 for any other `text`. */
 export function parseDurationCell(text) {
-  const [, hours = 0, minutes = 0, seconds = 0] = normalizeCell(text).match(DURATION) ?? [];
-  return parseDecimal(normalizeCell(text)) ?? joinDuration({ hours, minutes, seconds: +seconds });
+  const cell = normalizeCell(text);
+  const match = cell.match(DURATION);
+  if (!match) return parseDecimal(cell) ?? 0;
+  const [hours, minutes, seconds] = match.slice(1).map((digits) => Number(digits ?? 0));
+  return joinDuration({ hours, minutes, seconds });
 }
 
 /** Returns a luxon DateTime, which is invalid unless `text` has a day and a time of day. */

@@ -1,6 +1,7 @@
 import { AppError, convertToKg, convertToKm } from '@kilomile/domain';
 import { convertRows, createRowError, quoteCell } from '../importErrors.js';
-import { cleanName, createKeywordLookup, memoizeByText, normalizeKeyword } from '../text.js';
+import { memoizeFunction } from '../../memoizeFunction.js';
+import { cleanName, createKeywordLookup, normalizeKeyword } from '../text.js';
 import { parseCountCell, parseNumberCell, parseStartCell } from './cells.js';
 
 const UNIT_SUFFIX = /(kg|lbs?|km|mi|miles|m|meters)$/;
@@ -70,9 +71,10 @@ export function parseSetRows({ format, rows }, { zone, weightUnit, distanceUnit 
   const defaultWeightUnit = getHeaderUnit(format, 'weight') ?? weightUnit;
   const defaultDistanceUnit =
     getHeaderUnit(format, 'distance') ?? distanceUnit ?? (weightUnit === 'lb' ? 'mi' : 'km');
-  const getStart = memoizeByText((text) => parseStartCell(text, zone));
-  const getSourceName = memoizeByText(parseExerciseName);
-  const getSetType = memoizeByText(parseSetType);
+  // An export repeats each of these in many rows.
+  const getStart = memoizeFunction((text) => parseStartCell(text, zone));
+  const getSourceName = memoizeFunction(parseExerciseName);
+  const getSetType = memoizeFunction(parseSetType);
 
   const parseRow = (cells) => ({
     cells,

@@ -1,7 +1,7 @@
 import { IMPORTED_ID_PREFIX, groupBy, sumBy } from '@kilomile/domain';
 import { convertRows, requireEventCount } from '../importErrors.js';
 import { findSport, inferSportFromPace } from '../sports.js';
-import { memoizeByText } from '../text.js';
+import { memoizeFunction } from '../../memoizeFunction.js';
 import { createActivityEntry } from './activityEntries.js';
 import { requireLoggableDate } from './entries.js';
 import { createSetConverter } from './importedSets.js';
@@ -55,12 +55,14 @@ function describeSourceExercise([sourceExercise, sets]) {
 /** Returns `{ entries, sourceExercises }` for the parsed `rows` of a Strong or Hevy export. */
 export function convertSetRows(rows, options, skippedRows) {
   const convertSet = createSetConverter(options);
-  const findKindOfName = memoizeByText(findCardioKind);
+  const findKindOfName = memoizeFunction(findCardioKind);
   const findKind = (row) => (row.reps === 0 ? findKindOfName(row.sourceName) : undefined);
-  const requireDate = memoizeByText((date) => requireLoggableDate(date, options.today));
+  const requireStart = memoizeFunction((start) =>
+    requireLoggableDate(start.toISODate(), options.today),
+  );
 
   function requireRowDate(row) {
-    requireDate(row.start.toISODate());
+    requireStart(row.start);
     return row;
   }
 

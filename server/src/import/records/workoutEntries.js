@@ -47,9 +47,9 @@ function createSlots(slotSets, rowsBySourceName) {
     const sourceNames = [...new Set(sets.map((set) => set.sourceName))];
     const exerciseRows = sourceNames.flatMap((sourceName) => rowsBySourceName.get(sourceName));
     return {
-      ...ADDED_SLOT,
       id: `slot-${index}`,
       exerciseId,
+      ...ADDED_SLOT,
       sets: sets.length,
       reps: Math.max(1, reps),
       loadKg,
@@ -62,13 +62,13 @@ function createSlots(slotSets, rowsBySourceName) {
 /** A file has no time for each set, so the sets are spread over the workout in their order. */
 function createSetLogs({ id: sessionId, date, exerciseSlots, startedAt, finishedAt }, slotSets) {
   const sets = exerciseSlots.flatMap(({ id: slotId }, slotIndex) =>
-    slotSets[slotIndex].map(({ logFields }, setIndex) => ({ ...logFields, slotId, setIndex })),
+    slotSets[slotIndex].map(({ logFields }, setIndex) => ({ slotId, setIndex, logFields })),
   );
   const startMs = Date.parse(startedAt);
   const intervalMs = (Date.parse(finishedAt) - startMs) / sets.length;
-  return sets.map((fields, index) => {
+  return sets.map(({ slotId, setIndex, logFields }, index) => {
     const loggedAt = new Date(startMs + (index + 1) * intervalMs).toISOString();
-    return createSetLog({ ...fields, sessionId, date, loggedAt });
+    return createSetLog({ sessionId, slotId, setIndex, date, loggedAt, ...logFields });
   });
 }
 

@@ -1,15 +1,10 @@
-import {
-  countImportedRecords,
-  formatCount,
-  formatImportPeriod,
-  listImportStats,
-} from '@kilomile/domain';
+import { countImportedRecords, formatCount, formatImportPeriod } from '@kilomile/domain';
 import { useState } from 'react';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { getImportSource } from '../importSources.js';
 import { useImportSubmission } from '../useImportSubmission.js';
-import { useImportUnits } from '../useImportUnits.js';
 import { ExerciseMatches } from './ExerciseMatches.jsx';
+import { ImportHero } from './ImportHero.jsx';
 import { ImportProgress } from './ImportProgress.jsx';
 import { SkippedRowsSheet } from './SkippedRowsSheet.jsx';
 import {
@@ -17,19 +12,17 @@ import {
   ConfirmSheet,
   EmptyState,
   HERO_TONES,
-  HeroCard,
+  IconButton,
   ListCard,
   ListRow,
   Screen,
   ScreenHeader,
-  StatRow,
 } from '../../../components/index.js';
 
 /** `file` is the `{ bytes, params, preview }` of `useFilePreview`. */
 export function ImportPreview({ file, onImported, onCancel }) {
   const { preview, params } = file;
   const { duplicateCount, skippedRowCount } = preview;
-  const { distanceUnit } = useImportUnits();
   const { submitImport, progress } = useImportSubmission(file, onImported);
   const [chosenMatches, setChosenMatches] = useState({});
   const [isSkippedListOpen, setIsSkippedListOpen] = useState(false);
@@ -53,20 +46,14 @@ export function ImportPreview({ file, onImported, onCancel }) {
       }
     >
       {hasNewRecords ? (
-        <HeroCard
+        <ImportHero
+          counts={preview}
           tone={tone}
           icon={source.icon}
           overline={`From ${source.title}`}
           title="Ready to import"
           message={formatImportPeriod(preview)}
-        >
-          <StatRow
-            stats={listImportStats(preview, distanceUnit)}
-            align="left"
-            valueColor={tone.text}
-            labelColor={tone.text}
-          />
-        </HeroCard>
+        />
       ) : (
         <EmptyState
           illustration="history"
@@ -83,13 +70,7 @@ export function ImportPreview({ file, onImported, onCancel }) {
           subtitle={params.weightUnit && `Read in ${params.weightUnit} and ${params.distanceUnit}`}
           trailing={
             hasNewRecords && (
-              <Button
-                label="Change"
-                aria-label="Change file"
-                variant="text"
-                isCompact
-                onPress={onCancel}
-              />
+              <IconButton icon="close" label="Change file" fill="input" onPress={onCancel} />
             )
           }
         />

@@ -1,21 +1,17 @@
-import { listImportStats } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useImportUnits } from '../useImportUnits.js';
+import { ImportHero } from './ImportHero.jsx';
 import { SuggestedAnswers } from './SuggestedAnswers.jsx';
 import {
   Button,
   HERO_TONES,
-  HeroCard,
   ListCard,
   ListRow,
   Note,
   Screen,
   ScreenHeader,
-  StatRow,
 } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-
-const TONE = HERO_TONES.success;
 
 /** `suggestions` are the intake answers that history has filled in, or null. */
 export function ImportResult({ counts, suggestions, onImportMore }) {
@@ -28,20 +24,14 @@ export function ImportResult({ counts, suggestions, onImportMore }) {
       header={<ScreenHeader title="Import history" hasBackButton />}
       footer={<Button label="Done" onPress={() => navigation.goBack()} />}
     >
-      <HeroCard
-        tone={TONE}
+      <ImportHero
+        counts={counts}
+        tone={HERO_TONES.success}
         icon="checkmark-circle"
         overline="Imported"
         title="Your history is in"
         message="Your records and charts include it."
-      >
-        <StatRow
-          stats={listImportStats(counts, units.distanceUnit)}
-          align="left"
-          valueColor={TONE.text}
-          labelColor={TONE.text}
-        />
-      </HeroCard>
+      />
       <ListCard>
         {hasProfile && (
           <ListRow
@@ -54,7 +44,7 @@ export function ImportResult({ counts, suggestions, onImportMore }) {
         <ListRow icon="download" color="lift" title="Import another file" onPress={onImportMore} />
       </ListCard>
       {suggestions && <SuggestedAnswers suggestions={suggestions} units={units} />}
-      <Note>You can undo an import at any time, under Import history.</Note>
+      <Note>You can undo it at any time, in Your data › Import history.</Note>
     </Screen>
   );
 }
