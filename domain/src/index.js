@@ -23,6 +23,7 @@ export * from './progress/index.js';
 export * from './records/records.js';
 export * from './reminders/reminders.js';
 export * from './review/index.js';
+export * from './roadmap/index.js';
 export * from './running/index.js';
 export * from './scheduling/index.js';
 export * from './sessions/index.js';

@@ -39,6 +39,7 @@ test('a new athlete trains a week, and both of their phones show the changed nex
   await completeIntake(phone, { availableDays: [0, 1], minutesPerDay: 60 });
   await phone.pressControl('Generate plan');
   await phone.pressControl('Subscribe');
+  await phone.pressControl('Start training');
   await logWeek(phone);
   await phone.openTab('Calendar');
   await expect(phone.getText('20 sets')).toBeVisible();

@@ -39,6 +39,8 @@ test('follows a subscription through purchase, renewal, lapse and restore', asyn
     setSubscription(storeServer, { expiresAt: '2027-02-04T09:00:00Z' });
     await phone.pressControl('See Premium');
     await phone.pressControl('Subscribe');
+    await phone.pressControl('Start training');
+    await openProfileRow(phone, 'Subscription');
     await expect(phone.getText('Renews on 4 February 2027')).toBeVisible();
   });
 

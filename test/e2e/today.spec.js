@@ -13,6 +13,7 @@ test('acceptance check 4: a Monday to Saturday plan protects the long run and re
   await phone.getText('Ready when you are').waitFor();
 
   await phone.pressControl('Generate plan');
+  await phone.pressControl('Start training');
   await phone.getControl('Saturday 9 January, Long run, Planned').waitFor();
 
   await expect(phone.getControl(/^Friday 8 January/)).not.toHaveAccessibleName(

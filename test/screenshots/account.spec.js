@@ -32,8 +32,9 @@ test('subscription', async ({ phone, api }) => {
   await openProfileRow(phone, 'Subscription');
   await phone.pressControl('See Premium');
   await phone.pressControl('Subscribe');
+  await phone.pressControl('Start training');
+  await openProfileRow(phone, 'Subscription');
   await phone.getControl('Manage subscription').waitFor();
-  await phone.getText('Welcome to Premium').waitFor();
   await captureScreen(phone, 'subscription-active');
 
   await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
@@ -98,6 +99,8 @@ test('subscription in a grace period', async ({ phone, api }) => {
   await openProfileRow(phone, 'Subscription');
   await phone.pressControl('See Premium');
   await phone.pressControl('Subscribe');
+  await phone.pressControl('Start training');
+  await openProfileRow(phone, 'Subscription');
   await phone.getControl('Manage subscription').waitFor();
   api.storeVerifier.fetchPurchase = () => Promise.reject(createStoreUnavailableError());
   await phone.advanceDays(31);

@@ -83,6 +83,7 @@ test('free, back after a break, and lapsed', async ({ api, phone }) => {
   await captureToday(phone, 'Ready when you are', 'no-plan');
 
   await phone.pressControl('Generate plan');
+  await phone.pressControl('Start training');
   await phone.getText('Weekly check-in').waitFor();
   await phone.updateSettings({ isOffline: true });
   await phone.advanceDays(28);

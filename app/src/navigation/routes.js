@@ -7,6 +7,7 @@ import { CELEBRATION_ROUTES } from '../screens/celebration/routes.js';
 import { CHECK_IN_ROUTES } from '../screens/checkIn/routes.js';
 import { IMPORT_ROUTES } from '../screens/import/routes.js';
 import { NUTRITION_ROUTES } from '../screens/nutrition/routes.js';
+import { PLAN_ROUTES } from '../screens/plan/routes.js';
 import { PROFILE_ROUTES } from '../screens/profile/routes.js';
 import { PROGRESS_ROUTES } from '../screens/progress/routes.js';
 import { RACE_ROUTES } from '../screens/race/routes.js';
@@ -40,6 +41,7 @@ export const ROUTES_BY_PHASE = {
     ...CHECK_IN_ROUTES,
     ...IMPORT_ROUTES,
     ...NUTRITION_ROUTES,
+    ...PLAN_ROUTES,
     ...PROFILE_ROUTES,
     ...PROGRESS_ROUTES,
     ...RACE_ROUTES,

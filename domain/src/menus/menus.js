@@ -99,7 +99,7 @@ export function addWeekMeal(week, meal, leftoverSlots = []) {
 }
 
 /** Plans the meals of `date` that are missing, or that no longer suit `targets` or the profile. */
-function refreshDay(week, { date, targets, endDate }) {
+export function refreshDay(week, { date, targets, endDate }) {
   const openSlots = MEAL_SLOTS.filter((slot) =>
     needsPlanning(week, findWeekMeal(week, date, slot), targets),
   );

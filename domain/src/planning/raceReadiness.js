@@ -1,6 +1,4 @@
 import { formatCount } from '../numbers/numberText.js';
-import { PROFILE_ID } from '../profile/profileOptions.js';
-import { createUpsert, mergeChanges } from '../records/records.js';
 import { RACE_DEMANDS } from '../running/raceDemands.js';
 import { MAX_LONG_RUN_MIN } from '../running/runVolume.js';
 import { getTypicalPace } from '../running/zones.js';
@@ -8,11 +6,20 @@ import { addEntryMinutes } from '../scheduling/weekTemplate.js';
 import { isTrainingRun } from '../sessions/sessionTypes.js';
 import { SEC_PER_MIN } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
-import { projectPlan } from './projection.js';
+import { projectPlan, projectPlanInSteps } from './projection.js';
+import { getAerobicType } from './weekContexts.js';
 
 const MIN_WEEKLY_RUN_COUNT = { fiveK: 1, tenK: 2, halfMarathon: 2, marathon: 3 };
 // A long run that is rounded or a few minutes short still prepares for the race.
 const READY_FRACTION = 0.95;
+const MINUTES_STEP = 5;
+
+const INJURY_PROBLEM = {
+  kind: 'injury',
+  title: 'Walking for now',
+  cause: 'Your plan has walks in place of runs while your leg injury is listed.',
+  advice: 'Remove it in Profile once you can run without pain.',
+};
 
 function findLongestRunKm(plans) {
   const runs = plans.flatMap(({ sessions }) => sessions).filter(isTrainingRun);
@@ -24,13 +31,13 @@ function findLongestRunKm(plans) {
   );
 }
 
-/** Returns `{ kind, title, message }` for each reason why good weeks from `today` on do not prepare the athlete for `raceGoal`. */
-export function listReadinessProblems(records, { raceGoal, today }) {
-  const profile = { ...records.profile[PROFILE_ID], raceGoal };
-  const plans = projectPlan(mergeChanges(records, [createUpsert('profile', profile)]), {
-    today,
-    lastDate: raceGoal.date,
-  });
+/**
+ * Returns `{ kind, title, cause, advice }` for each reason why the projected `plans` do not prepare the
+ * athlete for `raceGoal`. The kind 'minutes' also has `neededMinutes`, and 'runCount' `minRunCount`.
+ */
+export function listPlanProblems(plans, raceGoal) {
+  if (getAerobicType(plans.at(-1).week) === 'walk') return [INJURY_PROBLEM];
+
   const { planInputs, trainingState, template } = plans.at(-1).week;
   const { distanceUnit } = planInputs;
   const runs = addEntryMinutes(template, planInputs).filter(isTrainingRun);
@@ -38,8 +45,9 @@ export function listReadinessProblems(records, { raceGoal, today }) {
 
   const minRunCount = MIN_WEEKLY_RUN_COUNT[raceGoal.distance];
   if (runs.length < minRunCount) {
-    const message = `This race needs at least ${formatCount(minRunCount, 'run')} a week, and you have ${runs.length}. Add a day, or make running your priority.`;
-    problems.push({ kind: 'runCount', title: 'Too few runs', message });
+    const cause = `This race needs at least ${formatCount(minRunCount, 'run')} a week, and you have ${runs.length}.`;
+    const advice = 'Add a run or a day, or make running your priority.';
+    problems.push({ kind: 'runCount', title: 'Too few runs', cause, advice, minRunCount });
   }
   if (runs.length === 0) return problems;
 
@@ -56,10 +64,33 @@ export function listReadinessProblems(records, { raceGoal, today }) {
   const availableMinutes = Math.max(...runs.map((run) => run.minutes));
   const maxKm = availableMinutes / minutesPerKm;
   if (maxKm < readyKm * READY_FRACTION) {
-    const message = `A long run of ${readyDistance} takes you about ${readyMinutes} minutes, and your longest day has ${availableMinutes}.`;
-    problems.push({ kind: 'minutes', title: 'Not enough time for the long run', message });
+    const cause = `A long run of ${readyDistance} takes you about ${readyMinutes} minutes, and your longest day has ${availableMinutes}.`;
+    const neededMinutes = Math.ceil(readyMinutes / MINUTES_STEP) * MINUTES_STEP;
+    problems.push({
+      kind: 'minutes',
+      title: 'Not enough time for the long run',
+      cause,
+      advice: 'Give one day more time.',
+      neededMinutes,
+    });
   }
   if (longestKm >= maxKm * READY_FRACTION) return problems;
-  const message = `Building safely, your long run reaches ${formatDistance(longestKm, distanceUnit)} by then, and this race needs ${readyDistance}. Choose a later date or a shorter race.`;
-  return [...problems, { kind: 'date', title: 'That date is too soon', message }];
+  const cause = `Building safely, your long run reaches ${formatDistance(longestKm, distanceUnit)} by race day, and this race needs ${readyDistance}.`;
+  const advice = 'Choose a later date or a shorter race.';
+  return [...problems, { kind: 'date', title: 'That date is too soon', cause, advice }];
+}
+
+function createRaceOptions({ raceGoal, profileChanges, ...options }) {
+  return { ...options, lastDate: raceGoal.date, profileChanges: { ...profileChanges, raceGoal } };
+}
+
+/** Returns the problems of good weeks from `options.today` to `options.raceGoal`. */
+export function listReadinessProblems(records, options) {
+  return listPlanProblems(projectPlan(records, createRaceOptions(options)), options.raceGoal);
+}
+
+/** `listReadinessProblems` by `projectPlanInSteps`. */
+export async function listReadinessProblemsInSteps(records, options) {
+  const plans = await projectPlanInSteps(records, createRaceOptions(options));
+  return listPlanProblems(plans, options.raceGoal);
 }

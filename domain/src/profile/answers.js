@@ -1,5 +1,6 @@
 import { sortBy, toggleItem } from '../collections/collections.js';
 import { getDefaultUnits } from '../units/units.js';
+import { typedLiftsSchema } from './knownLifts.js';
 import { EQUIPMENT, PROFILE_DEFAULTS, getAvailableMinutes } from './profileOptions.js';
 import { createDatedProfileSchema, profileSchema } from './profileSchema.js';
 
@@ -36,7 +37,9 @@ export function createInitialAnswers(measurementSystem) {
 /** Validates the profile's `fields` on `date`, and casts a blank `displayName` to null. */
 export function createAnswersSchema(fields, date) {
   const displayName = profileSchema.fields.displayName.transform((text) => text?.trim() || null);
-  return createDatedProfileSchema(date).shape({ displayName }).pick(fields);
+  return createDatedProfileSchema(date)
+    .shape({ displayName, knownLifts: typedLiftsSchema })
+    .pick(fields);
 }
 
 export function pickAnswers(answers, fields) {

@@ -17,3 +17,26 @@ for (const { date, isValid } of DATE_CASES) {
     );
   });
 }
+
+const MESSAGE_CASES = [
+  { title: 'a past date', changes: { date: '2026-12-20' }, message: /^That day has passed/ },
+  {
+    title: '1:50 typed as minutes and seconds',
+    changes: { goalTimeSec: 110 },
+    message: /^1:50 would beat the world record/,
+  },
+  {
+    title: '25 minutes typed as hours',
+    changes: { distance: 'fiveK', goalTimeSec: 25 * 3600 },
+    message: /^25:00:00 is slower than walking/,
+  },
+  { title: 'text for a goal time', changes: { goalTimeSec: NaN }, message: /in numbers/ },
+];
+
+for (const { title, changes, message } of MESSAGE_CASES) {
+  test(`names the cause for ${title}`, () => {
+    const raceGoal = { distance: 'halfMarathon', date: '2027-04-11', ...changes };
+
+    assert.throws(() => createRaceGoalSchema('2027-01-04').validateSync(raceGoal), { message });
+  });
+}

@@ -78,16 +78,21 @@ const STEPS = [
 ];
 
 /**
- * Answers every step in metric units and waits for Targets. `answers` are profile fields that
+ * Answers every step in metric units and stays on the last. `answers` are profile fields that
  * override `buildProfile()`. `minutesPerDay` must be 30, 45, 60 or 90; `minutesByDay` is not entered.
  */
-export async function completeIntake(phone, answers) {
+export async function answerIntake(phone, answers) {
   const profile = buildProfile(answers);
   for (const [index, answerStep] of STEPS.entries()) {
     await phone.getText(`Step ${index + 1} of ${STEPS.length}`).waitFor();
     await answerStep(phone, profile);
-    await phone.pressControl(index === STEPS.length - 1 ? 'See my targets' : 'Continue');
+    if (index < STEPS.length - 1) await phone.pressControl('Continue');
   }
+}
+
+export async function completeIntake(phone, answers) {
+  await answerIntake(phone, answers);
+  await phone.pressControl('See my targets');
   await phone.getText('Your daily targets').waitFor();
 }
 

@@ -1,6 +1,6 @@
 import { createInitialAnswers } from '@kilomile/domain';
 import { useEffect } from 'react';
-import { Screen } from '../../components/index.js';
+import { Button, Screen } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useLocalValue } from '../../hooks/useLocalValue.js';
 import { useClockStore, useServices } from '../../stores/AppContext.js';
@@ -11,6 +11,8 @@ import { SwitchAccountButton } from './components/SwitchAccountButton.jsx';
 import { INTAKE_STEPS } from './intakeSteps.js';
 import { useAnswersForm } from './useAnswersForm.js';
 import { useIntakeExit } from './useIntakeExit.js';
+
+const FINE_TUNE_ROUTES = [{ name: 'FineTune' }];
 
 /**
  * One step of the intake. Each step is its own entry in the stack, so Android back and the iOS
@@ -41,19 +43,32 @@ export function IntakeScreen({ navigation, route }) {
     if (isSaved) navigation.navigate('Intake', { stepIndex: stepIndex + 1 });
   }
 
-  const finishIntake = (values) => createProfile({ ...answers, ...values, timeZone });
+  const finishIntake = (values, laterRoutes) =>
+    createProfile({ ...answers, ...values, timeZone }, laterRoutes);
   const [submitStep] = useAsyncAction(isLastStep ? finishIntake : openNextStep);
+
+  const footer = (
+    <>
+      <SubmitButton
+        form={form}
+        label={isLastStep ? 'See my targets' : 'Continue'}
+        onSubmit={(values) => submitStep(values)}
+      />
+      {isLastStep && (
+        <Button
+          label="First add my lifts or a race"
+          variant="text"
+          isCompact
+          onPress={form.handleSubmit((values) => submitStep(values, FINE_TUNE_ROUTES))}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen
       header={<IntakeHeader stepNumber={stepIndex + 1} stepCount={INTAKE_STEPS.length} />}
-      footer={
-        <SubmitButton
-          form={form}
-          label={isLastStep ? 'See my targets' : 'Continue'}
-          onSubmit={submitStep}
-        />
-      }
+      footer={footer}
     >
       <StepTitle question={step.question} explanation={step.explanation} />
       <step.Fields form={form} answers={answers} />

@@ -60,7 +60,7 @@ export const INTAKE_STEPS = [
     id: 'lifting',
     question: 'How do you lift?',
     explanation: 'Exercises will match your level and your kit.',
-    fields: ['liftLevel', 'equipment'],
+    fields: ['liftLevel', 'equipment', 'maxDumbbellKg'],
     Fields: LiftingStep,
     title: 'Lifting and equipment',
     icon: 'barbell',

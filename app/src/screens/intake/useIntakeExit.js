@@ -10,7 +10,8 @@ const TARGETS_ROUTE = { name: 'Targets', params: { isFirstVisit: true } };
 
 /**
  * Leaves the intake as soon as there is a profile: for Targets after the returned
- * `createProfile(answers)`, and for Today if it arrives from another phone.
+ * `createProfile(answers, laterRoutes)`, with the optional `laterRoutes` above it, and for Today if
+ * the profile arrives from another phone.
  */
 export function useIntakeExit() {
   const navigation = useNavigation();
@@ -19,10 +20,10 @@ export function useIntakeExit() {
   const date = useToday();
   const isFocused = useIsFocused();
   const hasProfile = useProfile() !== undefined;
-  const hasSubmittedRef = useRef(false);
+  const exitRoutesRef = useRef([]);
 
   const leaveIntake = useEffectEvent(() => {
-    const routes = hasSubmittedRef.current ? [TABS_ROUTE, TARGETS_ROUTE] : [TABS_ROUTE];
+    const routes = [TABS_ROUTE, ...exitRoutesRef.current];
     navigation.reset({ index: routes.length - 1, routes });
     saveLocalValues({ intakeDraft: null });
   });
@@ -31,8 +32,8 @@ export function useIntakeExit() {
     if (hasProfile && isFocused) leaveIntake();
   }, [hasProfile, isFocused]);
 
-  return function createProfile(changes) {
-    hasSubmittedRef.current = true;
+  return function createProfile(changes, laterRoutes = []) {
+    exitRoutesRef.current = [TARGETS_ROUTE, ...laterRoutes];
     return dispatchOperation('createProfile', { date, changes });
   };
 }

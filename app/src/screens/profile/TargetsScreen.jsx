@@ -4,6 +4,7 @@ import { useGeneratePlan } from '../../hooks/useGeneratePlan.js';
 import { useHasPlan } from '../../hooks/usePlan.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
+import { PlanPreviewLinks } from '../plan/components/PlanPreviewLinks.jsx';
 import { DerivationCard } from './components/DerivationCard.jsx';
 import { LimitBanner } from './components/LimitBanner.jsx';
 import { TargetsCard } from './components/TargetsCard.jsx';
@@ -37,6 +38,7 @@ export function TargetsScreen({ navigation, route }) {
         weightUnit={profile.weightUnit}
       />
       {targets.derivation.limit && <LimitBanner limit={targets.derivation.limit} />}
+      <PlanPreviewLinks />
       <UpgradePrompt />
       <SectionLabel>How we got there</SectionLabel>
       <DerivationCard profile={profile} targets={targets} />

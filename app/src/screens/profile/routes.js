@@ -1,3 +1,4 @@
+import { FineTuneScreen } from '../intake/FineTuneScreen.jsx';
 import { IntakeScreen } from '../intake/IntakeScreen.jsx';
 import { SourcesScreen } from '../sources/SourcesScreen.jsx';
 import { EditAnswersScreen } from './EditAnswersScreen.jsx';
@@ -12,6 +13,7 @@ export const PROFILE_ROUTES = [
     initialParams: { stepIndex: 0 },
     getId: ({ params }) => String(params.stepIndex),
   },
+  { name: 'FineTune', component: FineTuneScreen },
   { name: 'Targets', component: TargetsScreen },
   { name: 'PaceCalculator', component: PaceCalculatorScreen },
   { name: 'EditAnswers', component: EditAnswersScreen },

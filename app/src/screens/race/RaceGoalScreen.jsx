@@ -6,8 +6,10 @@ import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { CountdownHero } from './components/CountdownHero.jsx';
 import { FinishEstimate } from './components/FinishEstimate.jsx';
+import { GoalTimeBanner } from './components/GoalTimeBanner.jsx';
 import { PastRaceHero } from './components/PastRaceHero.jsx';
 import { PhaseTimeline } from './components/PhaseTimeline.jsx';
+import { RaceDayCard } from './components/RaceDayCard.jsx';
 import { RaceGoalForm } from './components/RaceGoalForm.jsx';
 import { ReadinessProblems } from './components/ReadinessProblems.jsx';
 import { RemoveRaceButton } from './components/RemoveRaceButton.jsx';
@@ -18,11 +20,12 @@ export function RaceGoalScreen({ navigation }) {
   const { raceGoal } = useProfile();
   const hasPlan = useHasPlan();
   const isPremium = useIsPremium();
-  const problems = useReadinessProblems(raceGoal);
+  const phase = getRacePhase(raceGoal, today);
+  const isBuilding = raceGoal?.date > today && !isTapering(phase);
+  const problems = useReadinessProblems(isBuilding ? raceGoal : null);
   if (!raceGoal) return <RaceGoalForm />;
 
   const isPast = raceGoal.date < today;
-  const phase = getRacePhase(raceGoal, today);
   const header = (
     <ScreenHeader hasBackButton title="Race goal">
       <RemoveRaceButton />
@@ -47,8 +50,13 @@ export function RaceGoalScreen({ navigation }) {
   return (
     <Screen header={header} footer={footer}>
       <CountdownHero raceGoal={raceGoal} />
-      <FinishEstimate distance={raceGoal.distance} />
-      {!isTapering(phase) && <ReadinessProblems problems={problems} />}
+      {phase === 'race' ? (
+        <RaceDayCard raceGoal={raceGoal} />
+      ) : (
+        <FinishEstimate distance={raceGoal.distance} goalTimeSec={raceGoal.goalTimeSec} />
+      )}
+      <GoalTimeBanner raceGoal={raceGoal} />
+      <ReadinessProblems problems={problems} />
       {!(hasPlan && isPremium) && <NoPlanCard illustration="flag" />}
       <PhaseTimeline raceGoal={raceGoal} />
     </Screen>

@@ -1,8 +1,8 @@
 export const PHASE_COLORS = {
-  base: 'zone2',
-  build: 'zone3',
-  peak: 'zone5',
-  taper: 'assistant',
+  base: 'textSecondary',
+  build: 'lift',
+  peak: 'danger',
+  taper: 'success',
   race: 'runFill',
-  recovery: 'zone1',
+  recovery: 'assistant',
 };

@@ -1,15 +1,9 @@
-import { listReadinessProblems } from '@kilomile/domain';
-import { useMemo } from 'react';
-import { useRecords } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
+import { listReadinessProblemsInSteps } from '@kilomile/domain';
+import { useProjection } from '../../hooks/useProjection.js';
 
-/** Returns why the athlete cannot get ready for `raceGoal`, which may be null. */
+/** Returns why the athlete cannot get ready for `raceGoal`: undefined without one, and until it is known. */
 export function useReadinessProblems(raceGoal) {
-  const today = useToday();
-  const records = useRecords((allRecords) => allRecords);
-  const { distance, date } = raceGoal ?? {};
-  return useMemo(
-    () => (date ? listReadinessProblems(records, { raceGoal: { distance, date }, today }) : []),
-    [records, distance, date, today],
-  );
+  // Readiness does not depend on the goal time, so typing one starts no projection.
+  const options = raceGoal && { raceGoal: { distance: raceGoal.distance, date: raceGoal.date } };
+  return useProjection(listReadinessProblemsInSteps, options);
 }

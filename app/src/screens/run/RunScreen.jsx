@@ -1,9 +1,10 @@
 import { formatLongDate, formatRelativeWeek, getSessionTitle } from '@kilomile/domain';
-import { Button, NoPlanCard, Screen, ScreenHeader } from '../../components/index.js';
+import { Button, Screen, ScreenHeader } from '../../components/index.js';
 import { useHasCurrentPlan } from '../../hooks/usePlan.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { SessionList } from '../calendar/components/SessionList.jsx';
+import { PlanOffer } from '../plan/components/PlanOffer.jsx';
 import { LoggedRun } from './components/LoggedRun.jsx';
 import { NoRunCard } from './components/NoRunCard.jsx';
 import { PlannedRun } from './components/PlannedRun.jsx';
@@ -33,6 +34,7 @@ export function RunScreen({ navigation, route }) {
     <Screen key={run?.id} header={header} isRefreshable>
       {!run && <NoRunCard onLogRun={logUnplannedRun} />}
       {run && (runLog ? <LoggedRun run={run} runLog={runLog} /> : <PlannedRun run={run} />)}
+      {!hasCurrentPlan && <PlanOffer part="runs" />}
       <RunZonesCard />
       <SessionList title={formatRelativeWeek(startDate, today)} sessions={otherWeekRuns} />
       <SessionList title="Recent results" sessions={recentRuns} />
@@ -44,7 +46,6 @@ export function RunScreen({ navigation, route }) {
           onPress={logUnplannedRun}
         />
       )}
-      {!hasCurrentPlan && <NoPlanCard />}
     </Screen>
   );
 }

@@ -1,23 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Logo, Screen } from '../../components/index.js';
+import { useHasPlan } from '../../hooks/usePlan.js';
 import { useServices } from '../../stores/AppContext.js';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../theme/index.js';
 import { FeatureList } from './components/FeatureList.jsx';
 import { FooterLinks } from './components/FooterLinks.jsx';
 import { OutcomeBanner } from './components/OutcomeBanner.jsx';
 import { PaywallHeading } from './components/PaywallHeading.jsx';
+import { PaywallPreview } from './components/PaywallPreview.jsx';
 import { PlanCard } from './components/PlanCard.jsx';
 import { RenewalTerms } from './components/RenewalTerms.jsx';
 import { usePrice } from './usePrice.js';
 import { usePurchaseActions } from './usePurchaseActions.js';
-import { useResumeBlockedAction } from './useResumeBlockedAction.js';
+import { usePaywallExit } from './usePaywallExit.js';
 
 export function PaywallScreen({ navigation }) {
   const { billing } = useServices();
   const { price, errorCode, reloadPrice } = usePrice();
   const { outcome, purchasePremium, isPurchasing, restorePurchase, isRestoring } =
     usePurchaseActions();
-  useResumeBlockedAction(outcome === 'active');
+  const isGenerating = usePaywallExit(outcome === 'active');
+  const hasPlan = useHasPlan();
 
   const header = (
     <View style={styles.header}>
@@ -31,8 +34,8 @@ export function PaywallScreen({ navigation }) {
       {outcome && <OutcomeBanner outcome={outcome} />}
       <PlanCard price={price} errorCode={errorCode} onRetry={reloadPrice} />
       <Button
-        label="Subscribe"
-        isLoading={isPurchasing}
+        label={isGenerating ? 'Building your plan' : 'Subscribe'}
+        isLoading={isPurchasing || isGenerating}
         isDisabled={price === null || isRestoring}
         onPress={purchasePremium}
       />
@@ -43,7 +46,7 @@ export function PaywallScreen({ navigation }) {
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
       <PaywallHeading />
-      <FeatureList />
+      {hasPlan ? <FeatureList /> : <PaywallPreview />}
       <RenewalTerms store={billing.store} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { formatLongDate } from '@kilomile/domain';
 import { Screen, ScreenHeader } from '../../components/index.js';
 import { Notices } from '../notices/Notices.jsx';
 import { TodayNutrition } from '../nutrition/components/TodayNutrition.jsx';
+import { CourseNotice } from '../plan/components/CourseNotice.jsx';
 import { QuickAddButton } from '../quickAdd/QuickAddButton.jsx';
 import { StreakPill } from '../streak/components/StreakPill.jsx';
 import { DayPlan } from './components/DayPlan.jsx';
@@ -30,6 +31,7 @@ export function TodayScreen() {
       <DayPlan summary={summary} />
       {unfinishedSession && <UnfinishedWorkout session={unfinishedSession} />}
       <Notices placement="today" />
+      {week && raceGoal && <CourseNotice raceGoal={raceGoal} />}
       <TodayNutrition />
       {raceGoal && mainSession?.focus !== 'race' && <RaceCard raceGoal={raceGoal} today={today} />}
       <PlanLinks today={today} hasRaceGoal={raceGoal !== null} />

@@ -78,7 +78,7 @@ export function explainRace({ records, profile: { raceGoal, distanceUnit }, week
           ...describeLaterPhases(raceGoal, today),
         ],
       ),
-      ...problems.map(({ title, message }) => `${title}. ${message}`),
+      ...problems.map(({ title, cause, advice }) => `${title}. ${cause} ${advice}`),
     ]),
   );
 }

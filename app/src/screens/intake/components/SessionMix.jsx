@@ -1,21 +1,30 @@
-import { formatCount, getSessionCounts } from '@kilomile/domain';
-import { AppText, Pill, Row } from '../../../components/index.js';
+import { explainSessionLimit, formatCount, getPlannedCounts } from '@kilomile/domain';
+import { AppText, Note, Pill, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 
+/** What a week planned from `answers` holds, and why if that is less than they ask for. */
 export function SessionMix({ answers }) {
   const today = useToday();
-  const raceGoal = answers.raceGoal?.date >= today ? answers.raceGoal : null;
-  const { liftCount, runCount } = getSessionCounts({ ...answers, raceGoal });
+  const { liftCount, runCount } = getPlannedCounts(answers, today);
+  const limit = explainSessionLimit(answers, today);
   const lifts = formatCount(liftCount, 'lift');
   const runs = formatCount(runCount, 'run');
+  const lead = (answers.liftsPerWeek ?? answers.runsPerWeek) === null ? 'Room for' : 'You’ll get';
 
   return (
-    <Row isWrapping accessible role="status" aria-label={`Room for ${lifts}, ${runs}`}>
-      <AppText variant="caption" color="textSecondary">
-        Room for
-      </AppText>
-      {liftCount > 0 && <Pill icon="barbell" label={lifts} />}
-      {runCount > 0 && <Pill icon="footsteps" color="run" label={runs} />}
-    </Row>
+    <>
+      <Row isWrapping accessible role="status" aria-label={`${lead} ${lifts}, ${runs}`}>
+        <AppText variant="caption" color="textSecondary">
+          {lead}
+        </AppText>
+        {liftCount > 0 && <Pill icon="barbell" label={lifts} />}
+        {runCount > 0 && <Pill icon="footsteps" color="run" label={runs} />}
+      </Row>
+      {limit && (
+        <Note icon="warning" color="run">
+          {limit}
+        </Note>
+      )}
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { LEVEL_LABELS } from '@kilomile/domain';
-import { FormField, SectionLabel } from '../../../components/index.js';
+import { FormField, SectionLabel, WeightField } from '../../../components/index.js';
 import { EquipmentField } from '../../calendar/components/EquipmentField.jsx';
 import { ChoiceList } from '../components/ChoiceList.jsx';
 
@@ -9,7 +9,10 @@ const LEVEL_OPTIONS = [
   { value: 'advanced', icon: 'trophy', subtitle: 'Years of steady training' },
 ].map((option) => ({ ...option, title: LEVEL_LABELS[option.value] }));
 
-export function LiftingStep({ form: { control } }) {
+export function LiftingStep({ form: { control }, answers }) {
+  // A typed weight stays in view, because an invalid one blocks the step.
+  const asksForDumbbell = answers.equipment.includes('dumbbells') || answers.maxDumbbellKg !== null;
+
   return (
     <>
       <FormField
@@ -21,6 +24,16 @@ export function LiftingStep({ form: { control } }) {
       />
       <SectionLabel>Equipment you can use</SectionLabel>
       <FormField as={EquipmentField} control={control} name="equipment" />
+      {asksForDumbbell && (
+        <FormField
+          as={WeightField}
+          control={control}
+          name="maxDumbbellKg"
+          label="Heaviest dumbbell (optional)"
+          hint="Nothing heavier is planned. You’ll add reps or a harder exercise instead."
+          weightUnit={answers.weightUnit}
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, FoodImage, Pill, Row } from '../../../components/index.js';
 import { usePremiumState } from '../../../hooks/usePremium.js';
 import { SPACING } from '../../../theme/index.js';
+import { FirstMenuList } from '../../plan/components/FirstMenuList.jsx';
 import { useNewMenu } from '../hooks/useMenuRequest.js';
 import { formatKcal } from '../mealText.js';
 
@@ -28,22 +29,26 @@ export function MenuOffer({ day }) {
         <AppText variant="heading">Your meals, planned</AppText>
         {premiumState !== 'premium' && <Pill label="Premium" icon="lock-closed" color="run" />}
       </Row>
-      <Row align="flex-start">
-        {MEAL_SLOTS.map((slot) => (
-          <View key={slot} style={styles.dish}>
-            <FoodImage picture={PREVIEW_PICTURES[slot]} size={56} />
-            <AppText
-              variant="micro"
-              color="textSecondary"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-            >
-              {MEAL_SLOT_LABELS[slot]}
-            </AppText>
-          </View>
-        ))}
-      </Row>
+      {premiumState === 'free' ? (
+        <FirstMenuList />
+      ) : (
+        <Row align="flex-start">
+          {MEAL_SLOTS.map((slot) => (
+            <View key={slot} style={styles.dish}>
+              <FoodImage picture={PREVIEW_PICTURES[slot]} size={56} />
+              <AppText
+                variant="micro"
+                color="textSecondary"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+              >
+                {MEAL_SLOT_LABELS[slot]}
+              </AppText>
+            </View>
+          ))}
+        </Row>
+      )}
       <AppText variant="caption" color="textSecondary">
         {`Four dishes a day, weighed out to your ${formatKcal(day.targets)} and ${day.targets.proteinG} g of protein, with recipes and a shopping list.`}
       </AppText>

@@ -1,7 +1,9 @@
 import { formatCount } from '@kilomile/domain';
 import { ListCard } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
+import { StepRow } from '../../intake/components/StepRow.jsx';
 import { INTAKE_STEPS } from '../../intake/intakeSteps.js';
+import { OPTIONAL_STEPS } from '../../intake/optionalSteps.js';
 import { RouteRow } from './RouteRow.jsx';
 
 export function AnswerRows() {
@@ -10,16 +12,8 @@ export function AnswerRows() {
 
   return (
     <ListCard>
-      {INTAKE_STEPS.map(({ id, icon, color, title, summarizeAnswers }) => (
-        <RouteRow
-          key={id}
-          routeName="EditAnswers"
-          params={{ stepId: id }}
-          icon={icon}
-          color={color}
-          title={title}
-          subtitle={summarizeAnswers(profile)}
-        />
+      {[...INTAKE_STEPS, ...OPTIONAL_STEPS].map((step) => (
+        <StepRow key={step.id} step={step} />
       ))}
       <RouteRow
         routeName="DislikedFoods"

@@ -1,16 +1,8 @@
-import { RACE_DISTANCES, formatShortDate } from '@kilomile/domain';
 import { ListCard } from '../../../components/index.js';
-import { useProfile } from '../../../hooks/useRecords.js';
+import { RaceGoalRow } from '../../race/components/RaceGoalRow.jsx';
 import { RouteRow } from './RouteRow.jsx';
 
-function describeRaceGoal(raceGoal) {
-  if (!raceGoal) return 'Train towards a date';
-  return `${RACE_DISTANCES[raceGoal.distance].label} on ${formatShortDate(raceGoal.date)}`;
-}
-
 export function ToolRows() {
-  const { raceGoal } = useProfile();
-
   return (
     <ListCard>
       <RouteRow
@@ -33,13 +25,7 @@ export function ToolRows() {
         title="Pace and zone calculator"
         subtitle="Your zones from a race time"
       />
-      <RouteRow
-        routeName="RaceGoal"
-        icon="flag"
-        color="assistant"
-        title="Race goal"
-        subtitle={describeRaceGoal(raceGoal)}
-      />
+      <RaceGoalRow routeName="RaceGoal" />
       <RouteRow
         routeName="StreakHistory"
         icon="flame"

@@ -1,10 +1,10 @@
-import { describeFinishEstimate } from '@kilomile/domain';
+import { describeFinishEstimate, formatDuration } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconTile, Row } from '../../../components/index.js';
 import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 
-export function FinishEstimate({ distance }) {
+export function FinishEstimate({ distance, goalTimeSec }) {
   const { distanceUnit } = useProfile();
   const { thresholdPaceSecPerKm, source } = useRunZones(useToday());
   const { timeRange, paceRange } = describeFinishEstimate({
@@ -26,6 +26,12 @@ export function FinishEstimate({ distance }) {
           <AppText variant="caption" color="textSecondary">
             {`${paceRange} /${distanceUnit}, ${basis}`}
           </AppText>
+          {goalTimeSec && (
+            <AppText
+              variant="captionStrong"
+              color="run"
+            >{`Your goal is ${formatDuration(goalTimeSec)}`}</AppText>
+          )}
         </View>
       </Row>
     </Card>

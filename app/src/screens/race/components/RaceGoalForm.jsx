@@ -1,8 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { createRaceGoalSchema, getRaceDateRange } from '@kilomile/domain';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import {
   Button,
+  DurationField,
   FormField,
   Note,
   Screen,
@@ -16,23 +17,33 @@ import { useUpdateProfile } from '../../../hooks/useUpdateProfile.js';
 import { useReadinessProblems } from '../useReadinessProblems.js';
 import { DistancePicker } from './DistancePicker.jsx';
 import { FinishEstimate } from './FinishEstimate.jsx';
+import { GoalTimeBanner } from './GoalTimeBanner.jsx';
 import { MonthCalendar } from './MonthCalendar.jsx';
 import { PhaseTimeline } from './PhaseTimeline.jsx';
 import { ReadinessProblems } from './ReadinessProblems.jsx';
 
-const NEW_RACE_GOAL = { distance: 'tenK', date: null };
+const NEW_RACE_GOAL = { distance: 'tenK', date: null, goalTimeSec: null };
 
 export function RaceGoalForm({ onSaved }) {
   const today = useToday();
   const { raceGoal: savedGoal } = useProfile();
   const updateProfile = useUpdateProfile();
-  const { control, handleSubmit } = useForm({
-    resolver: yupResolver(createRaceGoalSchema(today)),
+  const schema = createRaceGoalSchema(today);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: yupResolver(schema),
     defaultValues: savedGoal?.date > today ? savedGoal : NEW_RACE_GOAL,
+  });
+  const { field: distance } = useController({
+    control,
+    name: 'distance',
+    rules: { deps: 'goalTimeSec' },
   });
   const values = useWatch({ control });
   const chosenGoal = values.date > today ? values : null;
   const problems = useReadinessProblems(chosenGoal);
+  const hasProblems = problems?.length > 0;
+  const isGoalTimeValid = schema.omit(['date']).isValidSync(values);
+  const hasGoalTimeError = formState.errors.goalTimeSec !== undefined;
 
   const [saveGoal, isSaving] = useAsyncAction(async (raceGoal) => {
     const isSaved = await updateProfile({ raceGoal });
@@ -41,21 +52,26 @@ export function RaceGoalForm({ onSaved }) {
     onSaved?.();
   });
 
-  // On a small phone the problems are below the calendar, so the footer repeats the verdict.
+  // On a small phone the problems are below the calendar, so the footer summarizes them.
   const footer = (
     <>
-      {problems.length > 0 && (
+      {hasGoalTimeError && (
+        <Note icon="alert-circle" color="danger">
+          Check your goal time above.
+        </Note>
+      )}
+      {hasProblems && (
         <Note icon="warning" color="run">
           You may not be ready in time. See why above.
         </Note>
       )}
-      {chosenGoal && problems.length === 0 && (
+      {problems?.length === 0 && !hasGoalTimeError && (
         <Note icon="checkmark-circle" color="success">
           You have the time to get ready.
         </Note>
       )}
       <Button
-        label={problems.length > 0 ? 'Save anyway' : 'Save race goal'}
+        label={hasProblems ? 'Save anyway' : 'Save race goal'}
         isLoading={isSaving}
         onPress={handleSubmit(saveGoal)}
       />
@@ -64,7 +80,7 @@ export function RaceGoalForm({ onSaved }) {
 
   return (
     <Screen header={<ScreenHeader hasBackButton title="Choose your race" />} footer={footer}>
-      <FormField as={DistancePicker} control={control} name="distance" />
+      <DistancePicker value={distance.value} onChange={distance.onChange} />
       <FormField
         as={MonthCalendar}
         control={control}
@@ -72,6 +88,14 @@ export function RaceGoalForm({ onSaved }) {
         label="Race day"
         {...getRaceDateRange(today)}
       />
+      <FormField
+        as={DurationField}
+        control={control}
+        name="goalTimeSec"
+        label="Goal time (optional)"
+        hint="Leave it empty to train for your predicted time."
+      />
+      {isGoalTimeValid && <GoalTimeBanner raceGoal={values} />}
       <ReadinessProblems problems={problems} />
       <FinishEstimate distance={values.distance} />
       {chosenGoal && <PhaseTimeline raceGoal={chosenGoal} />}

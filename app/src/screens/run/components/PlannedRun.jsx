@@ -8,6 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner, Button, ListCard, ListRow, Note } from '../../../components/index.js';
 import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { RaceDayCard } from '../../race/components/RaceDayCard.jsx';
 import { PaceText } from './PaceText.jsx';
 import { RunCard } from './RunCard.jsx';
 import { StepChart } from './StepChart.jsx';
@@ -22,10 +23,11 @@ const NOTES_BY_STATUS = {
 export function PlannedRun({ run }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { distanceUnit } = useProfile();
+  const { distanceUnit, raceGoal } = useProfile();
   const { thresholdPaceSecPerKm } = useRunZones(today);
   const paceSettings = { thresholdPaceSecPerKm, distanceUnit };
-  const fuel = calculateRunFuel(run.runTarget);
+  const isGoalRace = run.focus === 'race' && run.plannedDate === raceGoal?.date;
+  const fuel = !isGoalRace && calculateRunFuel(run.runTarget);
   const note = NOTES_BY_STATUS[getCalendarStatus(run, today)];
 
   return (
@@ -39,17 +41,21 @@ export function PlannedRun({ run }) {
         />
         {note && <Note>{note}</Note>}
       </RunCard>
-      <ListCard>
-        {describeRunSteps(run, paceSettings).map(({ title, detail, paceRange }) => (
-          <ListRow
-            key={title}
-            accessible
-            title={title}
-            subtitle={detail}
-            trailing={paceRange && <PaceText distanceUnit={distanceUnit}>{paceRange}</PaceText>}
-          />
-        ))}
-      </ListCard>
+      {isGoalRace ? (
+        <RaceDayCard raceGoal={raceGoal} />
+      ) : (
+        <ListCard>
+          {describeRunSteps(run, paceSettings).map(({ title, detail, paceRange }) => (
+            <ListRow
+              key={title}
+              accessible
+              title={title}
+              subtitle={detail}
+              trailing={paceRange && <PaceText distanceUnit={distanceUnit}>{paceRange}</PaceText>}
+            />
+          ))}
+        </ListCard>
+      )}
       {fuel && (
         <Banner icon="water" color="success" title="Fuel for this run" message={fuel.text} />
       )}

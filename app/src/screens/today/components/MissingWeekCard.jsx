@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Button, Card, EmptyState, NoPlanCard, Row } from '../../../components/index.js';
+import { Button, Card, EmptyState, Row } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useSyncStore } from '../../../stores/AppContext.js';
+import { PlanOffer } from '../../plan/components/PlanOffer.jsx';
 import { EmptyWorkoutButton } from '../../workout/components/EmptyWorkoutButton.jsx';
 
 export function MissingWeekCard({ planStatus }) {
@@ -33,7 +34,7 @@ export function MissingWeekCard({ planStatus }) {
     );
   }
   return (
-    <NoPlanCard>
+    <PlanOffer part="week">
       <Row isWrapping>
         <EmptyWorkoutButton isCompact label="Log a workout" icon={null} style={styles.button} />
         <Button
@@ -44,7 +45,7 @@ export function MissingWeekCard({ planStatus }) {
           style={styles.button}
         />
       </Row>
-    </NoPlanCard>
+    </PlanOffer>
   );
 }
 

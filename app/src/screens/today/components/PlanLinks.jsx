@@ -4,6 +4,7 @@ import { ListCard, ListRow } from '../../../components/index.js';
 import { useCheckInWeek, useWeek } from '../../../hooks/usePlan.js';
 import { CheckInLink } from '../../checkIn/components/CheckInLink.jsx';
 import { WeekChangesLink } from '../../checkIn/components/WeekChangesLink.jsx';
+import { PlanLink } from '../../plan/components/PlanLink.jsx';
 
 export function PlanLinks({ today, hasRaceGoal }) {
   const navigation = useNavigation();
@@ -16,6 +17,7 @@ export function PlanLinks({ today, hasRaceGoal }) {
     <ListCard>
       {checkInWeek?.startDate <= today && <CheckInLink week={checkInWeek} isDue={isDue} />}
       {changedWeek?.adjustments.length > 0 && <WeekChangesLink week={changedWeek} />}
+      {(week ?? nextWeek) && <PlanLink />}
       <ListRow
         icon="stats-chart"
         color="success"

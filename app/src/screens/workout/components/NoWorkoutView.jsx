@@ -1,8 +1,9 @@
 import { DAYS_PER_WEEK, addDays, formatLongDate } from '@kilomile/domain';
-import { Card, EmptyState, NoPlanCard, Screen, ScreenHeader } from '../../../components/index.js';
+import { Card, EmptyState, Screen, ScreenHeader } from '../../../components/index.js';
 import { useHasCurrentPlan } from '../../../hooks/usePlan.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { Notices } from '../../notices/Notices.jsx';
+import { PlanOffer } from '../../plan/components/PlanOffer.jsx';
 import { EmptyWorkoutButton } from './EmptyWorkoutButton.jsx';
 import { OtherLifts } from './OtherLifts.jsx';
 
@@ -27,9 +28,9 @@ export function NoWorkoutView() {
           </EmptyState>
         </Card>
       ) : (
-        <NoPlanCard illustration="lift">
+        <PlanOffer part="workout">
           <EmptyWorkoutButton />
-        </NoPlanCard>
+        </PlanOffer>
       )}
       <OtherLifts date={today} />
       <OtherLifts date={addDays(today, -DAYS_PER_WEEK)} />
