@@ -1,12 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { useErrorStore } from './AppContext.js';
 
 /**
  * Calls the async `loadResult`, and again whenever it or `reloadKey` changes. Returns
- * `{ result, error, retryQuery }`, where `result` is null until the first call ends.
+ * `{ result, error, retryQuery }`. `result` is null at first, and stays during a reload.
  */
 export function useQueryOutcome(loadResult, reloadKey) {
   const [outcome, setOutcome] = useState({ result: null, error: null });
   const [retryCount, setRetryCount] = useState(0);
+  const retryQuery = useCallback(() => setRetryCount((count) => count + 1), []);
 
   // The local store runs queries in order, so a later result never arrives before an earlier one.
   useEffect(() => {
@@ -16,5 +18,16 @@ export function useQueryOutcome(loadResult, reloadKey) {
     );
   }, [loadResult, reloadKey, retryCount]);
 
-  return { ...outcome, retryQuery: () => setRetryCount(retryCount + 1) };
+  return { ...outcome, retryQuery };
+}
+
+/** For a component without an error state: returns the `result`, and reports the `error` in the Error sheet. */
+export function useReportedResult({ result, error, retryQuery }) {
+  const showError = useErrorStore((state) => state.showError);
+
+  useEffect(() => {
+    if (error) showError(error, { onRetry: retryQuery });
+  }, [error, retryQuery, showError]);
+
+  return result;
 }
