@@ -1,5 +1,6 @@
 import { findExercise, readWeekPlan } from '@kilomile/domain';
-import { buildCheckIn, listSlots, sumTrainingKm } from '../factories/plans.js';
+import { listSlots, sumTrainingKm } from '../factories/plans.js';
+import { completeWeek } from './support/checkIn.js';
 import { expect, test } from './support/fixtures.js';
 import { dismissStreakGaps } from './support/streakGaps.js';
 
@@ -12,13 +13,6 @@ async function openCheckIn(phone) {
   const athlete = await phone.openDemoAccount('checkInDue');
   await phone.pressControl('Start check-in');
   return athlete;
-}
-
-function completeWeek(athlete, weekId) {
-  return athlete.callRoute(
-    '/checkin',
-    buildCheckIn(readWeekPlan(athlete.records, weekId).sessions),
-  );
 }
 
 // The demo account is in week 3, so its fifth week in a row ends two weeks later.

@@ -30,7 +30,7 @@ test('planned week', async ({ phone }) => {
   await scrollToControl(phone, /^Lift, /, 'group');
   await captureScreen(phone, 'calendar-warning');
 
-  await phone.pressControl('Add a lift or run');
+  await phone.pressControl('Add a lift, run or activity');
   await captureScreen(phone, 'calendar-add');
   await phone.pressControl('Monday', 'radio');
   await phone.pressControl('Lift', 'radio');

@@ -1,4 +1,5 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
+import { completeWeek } from '../e2e/support/checkIn.js';
 import { test } from '../e2e/support/fixtures.js';
 import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { captureScreen } from './captureScreen.js';
@@ -45,17 +46,20 @@ test('an early check-in with a lighter week due', async ({ api, phone }) => {
   });
   await dismissStreakGaps(athlete);
   await phone.getText('Weekly check-in').waitFor();
+  await completeWeek(athlete, '2027-01-04');
   await phone.advanceDays(7);
-  await athlete.syncOperations();
+  await completeWeek(athlete, '2027-01-11');
   await phone.advanceDays(6);
   await phone.pressControl(/^Week changes.*week 5/);
-  await captureScreen(phone, 'week-changes-no-check-in');
+  await captureScreen(phone, 'week-changes-pounds');
 
   await phone.pressControl('Close');
   await phone.pressControl(/^Weekly check-in/);
   await phone.pressControl(/on Monday$/, 'checkbox');
   await captureScreen(phone, 'check-in-early');
 
+  for (const weekday of ['Tuesday', 'Wednesday', 'Thursday'])
+    await phone.pressControl(new RegExp(`on ${weekday}$`), 'checkbox');
   await phone.pressControl('Effort 7', 'radio');
   await captureScreen(phone, 'check-in-lighter-week');
 

@@ -12,6 +12,7 @@ const ICONS_BY_TAB = {
   Profile: 'person',
 };
 
+// A tab opens on today. Only Calendar keeps its week, until it is pressed a second time.
 export const TabBar = memo(function TabBar({ state, navigation }) {
   const { colors, shadows } = useTheme();
 
@@ -32,7 +33,9 @@ export const TabBar = memo(function TabBar({ state, navigation }) {
             role="tab"
             aria-label={name}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() =>
+              navigation.navigate(name, undefined, { merge: name === 'Calendar' && !isSelected })
+            }
             style={styles.tab}
           >
             <Icon

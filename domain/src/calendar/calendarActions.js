@@ -1,10 +1,11 @@
+import { canAdjustSession } from '../planning/sessionAdjustment.js';
 import { getWeekState } from '../planning/weekLifecycle.js';
 import { getCalendarStatus } from '../sessions/calendarStatus.js';
 import { filterWeekSessions } from '../sessions/sessions.js';
 import { listMoveDates } from './moveOptions.js';
 
 /**
- * Returns which of 'move', 'skip', 'unskip', 'remove', 'correct' and 'deleteLog' apply to
+ * Returns which of 'move', 'adjust', 'skip', 'unskip', 'remove', 'correct' and 'deleteLog' apply to
  * `session`. `week` is the plan week that it belongs to, if any.
  */
 export function listSessionActions({ session, week, today }) {
@@ -15,7 +16,9 @@ export function listSessionActions({ session, week, today }) {
 
   const isMovable = listMoveDates(session, today).length > 0;
   const dropAction = session.weekId === null ? 'remove' : 'skip';
-  return isMovable ? ['move', dropAction] : [dropAction];
+  return [isMovable && 'move', canAdjustSession(session, today) && 'adjust', dropAction].filter(
+    Boolean,
+  );
 }
 
 /** Returns the missed sessions that a rearrangement of `week` could still place. */

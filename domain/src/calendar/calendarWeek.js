@@ -3,6 +3,7 @@ import { formatDate } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK, countDaysBetween, getWeekStart, listWeekDates } from '../dates/dates.js';
 import { formatCount } from '../numbers/numberText.js';
 import { PHASE_LABELS } from '../running/racePhases.js';
+import { summarizeActivity } from '../sessions/activities.js';
 import { getCalendarStatus, listEffectiveSessions } from '../sessions/calendarStatus.js';
 import { summarizeRunLog, summarizeSession } from '../sessions/sessionText.js';
 import { countPrescribedSets, isSessionOpen } from '../sessions/sessions.js';
@@ -50,7 +51,9 @@ export function calculateCalendarTotals({ sessions, setLogs, runLogs, today }) {
   };
 }
 
-function summarizeEntry(session, { setLogs, runLogs, units }) {
+function summarizeEntry(session, { setLogs, runLogs, activityLogs = [], units }) {
+  const activityLog = activityLogs.find(({ id }) => id === session.id);
+  if (activityLog) return summarizeActivity(activityLog);
   const runLog = runLogs.find(({ id }) => id === session.id);
   if (runLog) return summarizeRunLog(runLog, units);
   if (session.kind === 'run' || session.state !== 'done') return summarizeSession(session, units);
@@ -62,7 +65,7 @@ function summarizeEntry(session, { setLogs, runLogs, units }) {
 }
 
 /** Returns `{ date, entries }` for each day of a week. An entry is `{ session, status, summary }`. */
-export function listCalendarDays({ startDate, sessions, setLogs, runLogs, today, units }) {
+export function listCalendarDays({ startDate, sessions, today, ...logsAndUnits }) {
   return listWeekDates(startDate).map((date) => ({
     date,
     entries: sessions
@@ -70,7 +73,7 @@ export function listCalendarDays({ startDate, sessions, setLogs, runLogs, today,
       .map((session) => ({
         session,
         status: getCalendarStatus(session, today),
-        summary: summarizeEntry(session, { setLogs, runLogs, units }),
+        summary: summarizeEntry(session, logsAndUnits),
       })),
   }));
 }

@@ -41,7 +41,9 @@ function describeRepeatedLift(lift, sessions) {
 function describeMissingMinutes(date, { sessions, schedule }) {
   // The athlete gave no minutes for a rest day, so there is no limit to exceed.
   if (!schedule.availableDays.includes(getWeekdayIndex(date))) return null;
-  const daySessions = sessions.filter((session) => session.date === date);
+  const daySessions = sessions.filter(
+    (session) => session.date === date && session.focus !== 'hardActivity',
+  );
   const requiredMinutes = sumBy(daySessions, estimateSessionMinutes);
   const availableMinutes = getAvailableMinutes(schedule, getWeekdayIndex(date));
   if (requiredMinutes <= availableMinutes) return null;

@@ -1,6 +1,7 @@
 import { findMaxBy, sumBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, getWeekStart, getWeekdayIndex, listDates } from '../dates/dates.js';
 import { findEffectiveRecord } from '../records/records.js';
+import { needsRecoveryGap } from '../sessions/doubleDays.js';
 import { KCAL_PER_GRAM, MIN_LOSS_KCAL, areNutrientsEqual, calculateMinCarbsG } from './targets.js';
 
 const KCAL_FRACTION_PER_POINT = 0.05;
@@ -31,6 +32,15 @@ function getSessionDemand({ focus, runTarget }) {
   return { ...demand, points: Math.max(demand.points, durationPoints) };
 }
 
+// Points count from an easy day, so a second session adds its own and the easy day's one.
+function getDoubleDayDemand(daySessions) {
+  if (!needsRecoveryGap(daySessions)) return null;
+  return {
+    points: sumBy(daySessions, (session) => getSessionDemand(session).points) + 1,
+    purpose: 'for training twice',
+  };
+}
+
 function listWeekDemands(sessions, dates) {
   const sessionsByDay = dates.map((date) =>
     sessions.filter((session) => session.date === date && session.state !== 'skipped'),
@@ -38,6 +48,7 @@ function listWeekDemands(sessions, dates) {
   return sessionsByDay.slice(0, DAYS_PER_WEEK).map((daySessions, dayIndex) => {
     const demands = [
       ...daySessions.map(getSessionDemand),
+      getDoubleDayDemand(daySessions),
       ...sessionsByDay[dayIndex + 1].map(({ focus }) => DEMANDS_BY_NEXT_DAY_FOCUS[focus]),
     ];
     return findMaxBy(demands.filter(Boolean), (demand) => demand.points) ?? REST_DEMAND;

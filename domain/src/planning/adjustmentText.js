@@ -10,7 +10,7 @@ import { getAreaName } from '../profile/profileOptions.js';
 import { PHASE_DESCRIPTIONS, PHASE_LABELS } from '../running/racePhases.js';
 import { getExercise } from '../sessions/exercises.js';
 import { formatDuration, formatPace, formatPaceWithUnit } from '../units/durations.js';
-import { formatDistance, formatWeight } from '../units/units.js';
+import { convertFromKg, convertFromKm, formatDistance } from '../units/units.js';
 
 // In display order: pain, what makes the whole week different, limits, and then what was earned.
 const REASON_HEADINGS = {
@@ -104,14 +104,13 @@ function describeVolume(adjustment, { formatAmount, formatTransition }) {
     return {
       title: `Your ${noun}`,
       detail: `${formatAmount(after)} this week`,
-      badge: 'New',
       direction: 'level',
     };
 
   const isSame = formatAmount(before) === formatAmount(after);
   if (LIMIT_REASONS.includes(reason)) {
     const detail = isSame ? `Kept to ${formatAmount(after)}` : formatTransition();
-    return { title: `A limit on ${noun}`, detail, badge: 'Limit', direction: 'level' };
+    return { title: `A limit on ${noun}`, detail, direction: 'level' };
   }
   return {
     ...describeDirection(noun, change ?? after - before),
@@ -122,21 +121,21 @@ function describeVolume(adjustment, { formatAmount, formatTransition }) {
 
 function describeLiftVolume(adjustment) {
   const formatAmount = (setCount) => formatCount(setCount, 'set');
-  const formatTransition = () => `${formatAmount(adjustment.before)} become ${adjustment.after}`;
+  const formatTransition = () => `${adjustment.before} → ${formatAmount(adjustment.after)}`;
   return describeVolume(adjustment, { formatAmount, formatTransition });
 }
 
 function describeRunVolume(adjustment, { distanceUnit }) {
   const formatAmount = (distanceKm) => formatDistance(distanceKm, distanceUnit);
   const formatTransition = () =>
-    `${formatAmount(adjustment.before)} becomes ${formatAmount(adjustment.after)}`;
+    `${formatNumber(convertFromKm(adjustment.before, distanceUnit), 1)} → ${formatAmount(adjustment.after)}`;
   return describeVolume(adjustment, { formatAmount, formatTransition });
 }
 
 function summarizeItems(items, customExercises) {
-  const [{ exerciseId, before, after }, ...otherItems] = items;
+  const [{ exerciseId, transition }, ...otherItems] = items;
   const name = getExercise(exerciseId, customExercises).name;
-  const text = after ? `${name} ${before} to ${after}` : name;
+  const text = transition ? `${name} ${transition}` : name;
   const detail =
     otherItems.length > 0 ? `${text}, and ${formatCount(otherItems.length, 'other')}` : text;
   return { items, detail };
@@ -145,14 +144,12 @@ function summarizeItems(items, customExercises) {
 function describeLoads({ exercises, change }, { weightUnit, customExercises }) {
   const items = exercises.map(({ exerciseId, before, after }) => ({
     exerciseId,
-    before: formatWeight(before, weightUnit),
-    after: formatWeight(after, weightUnit),
+    transition: `${formatNumber(convertFromKg(before, weightUnit), 2)} → ${formatNumber(convertFromKg(after, weightUnit), 2)} ${weightUnit}`,
   }));
   if (!change)
     return {
       title: 'New working loads',
       ...summarizeItems(items, customExercises),
-      badge: 'Loads',
       direction: 'level',
     };
 
@@ -170,14 +167,12 @@ function describeLoads({ exercises, change }, { weightUnit, customExercises }) {
 function describeReps({ exercises }, { customExercises }) {
   const items = exercises.map(({ exerciseId, before, after }) => ({
     exerciseId,
-    before: String(before),
-    after: formatCount(after, getExercise(exerciseId, customExercises).repUnit),
+    transition: `${before} → ${formatCount(after, getExercise(exerciseId, customExercises).repUnit)}`,
   }));
   const isRising = exercises.every(({ before, after }) => after > before);
   return {
     title: isRising ? 'More reps' : 'New rep targets',
     ...summarizeItems(items, customExercises),
-    badge: 'Reps',
     direction: isRising ? 'up' : 'level',
   };
 }
@@ -188,18 +183,17 @@ function describeSwap({ before, after }, { customExercises }) {
     return {
       title: getExerciseName(before),
       detail: 'is left out for now',
-      badge: 'Out',
       direction: 'level',
     };
   const detail = before === null ? 'is back in your plan' : `replaces ${getExerciseName(before)}`;
-  return { title: getExerciseName(after), detail, badge: 'Swap', direction: 'level' };
+  return { title: getExerciseName(after), detail, direction: 'level' };
 }
 
 function describePace({ before, after }, { distanceUnit }) {
   const isFaster = after < before;
   return {
     title: isFaster ? 'Faster paces' : 'Easier paces',
-    detail: `Threshold ${formatPace(before, distanceUnit)} becomes ${formatPaceWithUnit(after, distanceUnit)}`,
+    detail: `Threshold ${formatPace(before, distanceUnit)} → ${formatPaceWithUnit(after, distanceUnit)}`,
     badge: formatPercentChange(1 - after / before),
     direction: isFaster ? 'up' : 'down',
   };
@@ -210,7 +204,6 @@ function describeRunLength({ before, after }) {
   return {
     title: 'Less walking',
     detail: `Running ${formatDuration(before)} at a time becomes ${nextLength}`,
-    badge: 'Next step',
     direction: 'up',
   };
 }
@@ -224,7 +217,7 @@ function describeRunWalk({ before, after }) {
 function describeKcal({ before, after }) {
   return {
     title: after > before ? 'No calorie deficit' : 'Your deficit returns',
-    detail: `${formatNumber(before)} kcal becomes ${formatNumber(after)}`,
+    detail: `${formatNumber(before)} → ${formatNumber(after)} kcal`,
     badge: formatSignedNumber(after - before),
     direction: after > before ? 'up' : 'down',
   };
@@ -240,7 +233,7 @@ const DESCRIBERS_BY_KIND = {
   pace: describePace,
   runLength: describeRunLength,
   runWalk: describeRunWalk,
-  note: ({ topic }) => ({ ...NOTES[topic], badge: 'Care', direction: 'level' }),
+  note: ({ topic }) => ({ ...NOTES[topic], direction: 'level' }),
   kcal: describeKcal,
   heldLoads: ({ exerciseIds }, { customExercises }) => ({
     title: 'Same as last week',
@@ -248,7 +241,6 @@ const DESCRIBERS_BY_KIND = {
       exerciseIds.map((exerciseId) => ({ exerciseId })),
       customExercises,
     ),
-    badge: 'Hold',
     direction: 'level',
   }),
   newExercises: ({ exerciseIds, reason }, { customExercises }) => ({
@@ -259,27 +251,24 @@ const DESCRIBERS_BY_KIND = {
       exerciseIds.map((exerciseId) => ({ exerciseId })),
       customExercises,
     ),
-    badge: 'Swap',
     direction: 'level',
   }),
   phase: ({ after }) => ({
     title: `${PHASE_LABELS[after]} phase`,
     detail: PHASE_DESCRIPTIONS[after],
-    badge: 'New',
     direction: 'level',
   }),
   hold: ({ discipline }) => ({
     title: `Your ${HOLD_NOUNS[discipline] ?? 'training'} holds`,
     detail: 'No step up this week',
-    badge: 'Hold',
     direction: 'level',
   }),
 };
 
 /**
  * Returns `{ reason, heading, lines }` groups in display order. A line has the adjustment's `kind`,
- * `title`, `detail`, `badge` and `direction` ('up', 'down' or 'level'), and `items` where `detail`
- * abbreviates a list. An item has an `exerciseId`, and may have `before` and `after` texts.
+ * `title`, `detail` and `direction` ('up', 'down' or 'level'), a `badge` where a figure sums it up, and `items`
+ * where `detail` abbreviates a list. An item has an `exerciseId`, and may have a `transition` text.
  */
 export function describeAdjustments(adjustments, units, customExercises) {
   const reasons = Object.keys(REASON_HEADINGS);

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { addDays } from '../dates/dates.js';
+import { addDays, getWeekStart } from '../dates/dates.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import {
   createDeletion,
@@ -34,10 +34,11 @@ function findStatedZones(records, today) {
 }
 
 export function readPlanInputs(records, today) {
+  const isCurrent = ({ lastDate }) => lastDate === null || lastDate >= getWeekStart(today);
   return createPlanInputs(records.profile[PROFILE_ID], {
     exercisePreferences: Object.values(records.exercisePreference),
     routines: Object.values(records.routine),
-    activityPlans: Object.values(records.activityPlan).filter(isHardActivity),
+    activityPlans: Object.values(records.activityPlan).filter(isHardActivity).filter(isCurrent),
     statedZones: findStatedZones(records, today),
   });
 }

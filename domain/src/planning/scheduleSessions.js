@@ -2,7 +2,7 @@ import { sortBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, countDaysBetween, getWeekStart } from '../dates/dates.js';
 import { placeEntries } from '../scheduling/placement.js';
 import { getEntryMinutes } from '../scheduling/sessionMix.js';
-import { listHardActivityEntries, listPlannedActivities } from '../sessions/activities.js';
+import { listActivities, listHardActivityEntries } from '../sessions/activities.js';
 import { listEffectiveSessions } from '../sessions/calendarStatus.js';
 import { isRace } from '../sessions/sessionTypes.js';
 import {
@@ -62,19 +62,15 @@ function matchLayout(week, ownSessions, today) {
 }
 
 function listFixedEntries(week, { sessions, activityLogs, today }) {
-  const activities = [
-    ...activityLogs.filter(({ date }) => date < today),
-    ...[-DAYS_PER_WEEK, 0]
-      .flatMap((offset) =>
-        listPlannedActivities(week.planInputs.activityPlans, addDays(week.startDate, offset)),
-      )
-      .filter(({ date }) => date >= today),
-  ];
   const firstDate = addDays(week.startDate, -DAYS_PER_WEEK);
-  const entries = [
-    ...listEffectiveSessions(sessions, today),
-    ...listHardActivityEntries(activities),
-  ]
+  const activities = listActivities(
+    { activityPlans: week.planInputs.activityPlans, activityLogs },
+    { fromDate: firstDate, toDate: addDays(week.startDate, DAYS_PER_WEEK) },
+  );
+  const entries = listEffectiveSessions(
+    [...sessions, ...listHardActivityEntries(activities)],
+    today,
+  )
     .filter((entry) => entry.date >= firstDate && !isRace(entry))
     .map(({ focus, date }) => ({ focus, day: countDaysBetween(week.startDate, date) }));
   return [...entries, ...listRaceEntries(week)];

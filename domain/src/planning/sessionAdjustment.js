@@ -32,6 +32,24 @@ export const adjustmentSchema = createObjectSchema({
   thresholdPaceSecPerKm: createIntegerSchema({ min: 100, max: 1000 }),
 });
 
+export const NO_ADJUSTMENT = { maxMinutes: null, isEasier: false, workoutType: null };
+
+export function canAdjustSession(session, today) {
+  const hasContent = session.runTarget !== null || session.exerciseSlots.length > 0;
+  return session.state === 'planned' && session.date >= today && hasContent && !isRace(session);
+}
+
+/** Returns the adjustment of `session` with `changes`, or null if that leaves it as planned. */
+export function createAdjustment(session, changes, thresholdPaceSecPerKm) {
+  const adjustment = {
+    ...NO_ADJUSTMENT,
+    ...session.edits.adjustment,
+    ...changes,
+    thresholdPaceSecPerKm,
+  };
+  return adjustment.maxMinutes || adjustment.isEasier || adjustment.workoutType ? adjustment : null;
+}
+
 function easeSlot(slot) {
   const reps = Math.ceil(slot.reps * EASIER_REPS_FRACTION);
   return {

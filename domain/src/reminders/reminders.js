@@ -1,6 +1,7 @@
 import { groupBy } from '../collections/collections.js';
 import { addDays, getWeekEnd, parseDate } from '../dates/dates.js';
 import { getWeekState } from '../planning/weekLifecycle.js';
+import { describeSessionOrder } from '../sessions/doubleDays.js';
 import { getSessionTitle, summarizeSession } from '../sessions/sessionText.js';
 import { sortSessions } from '../sessions/sessions.js';
 import { countFreezesLeft } from '../streak/streak.js';
@@ -43,20 +44,20 @@ export function parseReminderId(id) {
   return { kind, subjectId: subjectParts.join(':') };
 }
 
-/** One for each day with a planned session, about the first of them. */
+/** One for each day with a planned session. It opens the first of them. */
 export function listSessionReminders({ sessions, today, minuteOfDay, distanceUnit }) {
   const plannedSessions = sortSessions(sessions).filter(
     (session) => session.state === 'planned' && session.date >= today,
   );
   const sessionsByDate = groupBy(plannedSessions, (session) => session.date);
 
-  return [...sessionsByDate.values()].slice(0, MAX_SESSION_REMINDER_COUNT).map(([session]) =>
+  return [...sessionsByDate.values()].slice(0, MAX_SESSION_REMINDER_COUNT).map((daySessions) =>
     createReminder({
       kind: 'session',
-      subjectId: session.id,
-      dueAt: getLocalTime(session.date, minuteOfDay),
-      title: `Today: ${getSessionTitle(session)}`,
-      body: summarizeSession(session, { distanceUnit }),
+      subjectId: daySessions[0].id,
+      dueAt: getLocalTime(daySessions[0].date, minuteOfDay),
+      title: `Today: ${daySessions.map(getSessionTitle).join(' and ')}`,
+      body: describeSessionOrder(daySessions) ?? summarizeSession(daySessions[0], { distanceUnit }),
     }),
   );
 }

@@ -1,6 +1,7 @@
 import { formatWeekday } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK, addDays, countDaysBetween, getWeekStart } from '../dates/dates.js';
 import { isTapering } from '../running/racePhases.js';
+import { describeSessionOrder } from '../sessions/doubleDays.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
 import { isDemanding, isHeavyLower, isKeyRun, isRace } from '../sessions/sessionTypes.js';
 import { sortSessions } from '../sessions/sessions.js';
@@ -40,10 +41,11 @@ function describeRaceProximity({ session, followingSessions }) {
 }
 
 function describeSecondSession({ session, sessions }) {
-  const finished = listSessionsByUrgency(sessions, session.date).find(
-    ({ state }) => state === 'done',
-  );
-  return finished ? `Go by feel after ${formatSessionReference(finished, session.date)}.` : null;
+  const daySessions = listSessionsByUrgency(sessions, session.date);
+  const finished = daySessions.find(({ state }) => state === 'done');
+  return finished
+    ? `Go by feel after ${formatSessionReference(finished, session.date)}.`
+    : describeSessionOrder(daySessions);
 }
 
 function describeHeavyLift({ session, sessions }) {

@@ -13,10 +13,25 @@ function listPlannedLiftStats(session) {
   ];
 }
 
+function listActivityStats({ durationMin, effort }) {
+  return [
+    createCountStat(durationMin, 'minute'),
+    { value: effort ? `${effort} / 10` : 'Easy', label: 'effort' },
+  ];
+}
+
 /** Returns up to three `{ value, label }`: the result of a logged `session`, or its prescription. */
-export function listHeadlineStats({ session, setLogs, runLog, thresholdPaceSecPerKm, units }) {
+export function listHeadlineStats({
+  session,
+  setLogs,
+  runLog,
+  activityLog,
+  thresholdPaceSecPerKm,
+  units,
+}) {
   const { distanceUnit, weightUnit } = units;
   if (runLog) return listRunLogStats(runLog, units);
+  if (session.workoutType === 'ride') return listActivityStats(activityLog ?? session.runTarget);
   if (session.kind === 'run') return listRunStats(session, { thresholdPaceSecPerKm, distanceUnit });
   return session.state === 'done'
     ? listWorkoutStats({ session, setLogs, weightUnit })

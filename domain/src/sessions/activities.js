@@ -1,4 +1,4 @@
-import { addDays, getWeekdayIndex } from '../dates/dates.js';
+import { DAYS_PER_WEEK, countDaysBetween, listDates } from '../dates/dates.js';
 
 // An `activityPlan` is `{ id, type, durationMin, effort, firstDate, lastDate, skippedDates }`. It
 // repeats weekly from `firstDate` to `lastDate`, or without an end if that is null.
@@ -28,14 +28,41 @@ export function createActivityLog(fields) {
 
 function isPlannedOn({ firstDate, lastDate, skippedDates }, date) {
   const isInRange = date >= firstDate && (lastDate === null || date <= lastDate);
-  return isInRange && !skippedDates.includes(date);
+  return (
+    isInRange &&
+    countDaysBetween(firstDate, date) % DAYS_PER_WEEK === 0 &&
+    !skippedDates.includes(date)
+  );
 }
 
-/** Returns each of `activityPlans` that occurs in the week from `startDate`, with its `date`. */
-export function listPlannedActivities(activityPlans, startDate) {
-  return activityPlans
-    .map((plan) => ({ ...plan, date: addDays(startDate, getWeekdayIndex(plan.firstDate)) }))
-    .filter((activity) => isPlannedOn(activity, activity.date));
+// An occurrence's log takes its id, so that two phones that log it leave one log.
+function createOccurrence(plan, date) {
+  const { type, durationMin, effort } = plan;
+  return { id: `${plan.id}:${date}`, date, type, durationMin, effort, state: 'planned', plan };
+}
+
+/**
+ * Returns the activities from `fromDate` to `toDate` in date order: each log as 'done', and each
+ * occurrence of a `plan` without a log as 'planned'. A ride in a run's place is that session instead.
+ */
+export function listActivities({ activityPlans, activityLogs }, { fromDate, toDate }) {
+  const isLogged = ({ id, date, type }) =>
+    activityLogs.some((log) => log.id === id || (log.date === date && log.type === type));
+
+  return listDates(fromDate, countDaysBetween(fromDate, toDate) + 1).flatMap((date) => [
+    ...activityLogs
+      .filter((log) => log.date === date && log.sessionId === null)
+      .map((log) => ({ ...log, state: 'done' })),
+    ...activityPlans
+      .filter((plan) => isPlannedOn(plan, date))
+      .map((plan) => createOccurrence(plan, date))
+      .filter((occurrence) => !isLogged(occurrence)),
+  ]);
+}
+
+/** Formats as "45 min · Effort 7". */
+export function summarizeActivity({ durationMin, effort }) {
+  return effort ? `${durationMin} min · Effort ${effort}` : `${durationMin} min`;
 }
 
 export function isHardActivity({ effort }) {
@@ -44,9 +71,10 @@ export function isHardActivity({ effort }) {
 
 /** Returns the hard ones of the dated `activities`, in the shape that the recovery rules read. */
 export function listHardActivityEntries(activities) {
-  return activities.filter(isHardActivity).map(({ id, date, type }) => ({
+  return activities.filter(isHardActivity).map(({ id, date, type, state }) => ({
     id,
     date,
+    state,
     focus: 'hardActivity',
     name: ACTIVITY_TYPE_LABELS[type],
   }));

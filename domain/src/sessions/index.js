@@ -1,6 +1,7 @@
 export * from './activities.js';
 export * from './calendarStatus.js';
 export * from './currentSession.js';
+export * from './doubleDays.js';
 export * from './exercises.js';
 export * from './loadText.js';
 export * from './logs.js';

@@ -1,5 +1,5 @@
 import { sumBy } from '../collections/collections.js';
-import { getFocusKind, isTrainingRun } from './sessionTypes.js';
+import { getFocusKind, isDemanding, isTrainingRun } from './sessionTypes.js';
 import { getDefaultWorkoutType, isWorkoutOfFocus } from './workoutTypes.js';
 
 export const MAX_SLOT_COUNT = 40;
@@ -92,10 +92,11 @@ export function filterWeekSessions(sessions, weekId) {
 }
 
 /** On one day, the more important session comes first. */
+/** By date. Within a day, a demanding session comes first, and then the more important one. */
 export function sortSessions(sessions) {
   return [...sessions].sort((first, second) => {
-    if (first.date === second.date) return first.order - second.order;
-    return first.date < second.date ? -1 : 1;
+    if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+    return isDemanding(second) - isDemanding(first) || first.order - second.order;
   });
 }
 

@@ -1,5 +1,18 @@
 import { ScalePicker } from './ScalePicker.jsx';
 
+const EFFORT_ANCHORS = {
+  1: 'Rest',
+  2: 'Light',
+  3: 'Easy',
+  4: 'Comfy',
+  5: 'Steady',
+  6: 'Solid',
+  7: 'Hard',
+  8: 'Tough',
+  9: 'Limit',
+  10: 'Max',
+};
+
 const EFFORT_DESCRIPTIONS = {
   1: 'Barely any effort',
   2: 'Very easy',
@@ -17,6 +30,7 @@ export function EffortPicker(scaleProps) {
   return (
     <ScalePicker
       label="Effort"
+      anchors={EFFORT_ANCHORS}
       describeValue={(effort) => EFFORT_DESCRIPTIONS[effort]}
       {...scaleProps}
     />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, useTheme } from '../../theme/index.js';
+import { RADIUS, SIZES, SPACING, useTheme } from '../../theme/index.js';
 import { AppText } from '../base/AppText.jsx';
+import { Icon } from '../base/Icon.jsx';
 import { FieldError } from '../fields/FieldError.jsx';
 import { Row } from '../layout/Row.jsx';
 import { PressableScale } from './PressableScale.jsx';
@@ -10,15 +11,30 @@ const SCALE_ROWS = [
   [6, 7, 8, 9, 10],
 ];
 
-/** A 1–10 scale in two even rows. `zeroLabel` adds a full-width option for 0 above them. */
-export function ScalePicker({ label, value, zeroLabel, describeValue, error, onChange }) {
+/** A 1–10 scale in two rows. `anchors` has a word for each value, and one for 0 adds that option above them. */
+export function ScalePicker({ label, value, anchors, describeValue, error, onChange }) {
   const { colors } = useTheme();
-  const rows = zeroLabel ? [[0], ...SCALE_ROWS] : SCALE_ROWS;
 
   return (
     <View style={styles.stack}>
       <View role="radiogroup" aria-label={label} style={styles.stack}>
-        {rows.map((row) => (
+        {anchors[0] && (
+          <PressableScale
+            role="radio"
+            aria-label={`${label} 0`}
+            aria-checked={value === 0}
+            onPress={() => onChange(0)}
+            style={styles.zeroOption}
+          >
+            <Icon
+              name={value === 0 ? 'radio-button-on' : 'radio-button-off'}
+              color={value === 0 ? 'lift' : 'textSecondary'}
+              size={24}
+            />
+            <AppText variant="bodyStrong">{anchors[0]}</AppText>
+          </PressableScale>
+        )}
+        {SCALE_ROWS.map((row) => (
           <Row key={row[0]}>
             {row.map((option) => (
               <PressableScale
@@ -34,7 +50,14 @@ export function ScalePicker({ label, value, zeroLabel, describeValue, error, onC
                 ]}
               >
                 <AppText variant="button" color={option === value ? 'onPrimary' : 'text'}>
-                  {option === 0 ? zeroLabel : option}
+                  {option}
+                </AppText>
+                <AppText
+                  variant="micro"
+                  color={option === value ? 'onPrimary' : 'textSecondary'}
+                  maxFontSizeMultiplier={1}
+                >
+                  {anchors[option]}
                 </AppText>
               </PressableScale>
             ))}
@@ -54,6 +77,12 @@ export function ScalePicker({ label, value, zeroLabel, describeValue, error, onC
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.sm },
+  zeroOption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+  },
   option: {
     flex: 1,
     minHeight: 48,

@@ -17,7 +17,7 @@ import { WeekGrid } from './components/WeekGrid.jsx';
 import { WeekLinks } from './components/WeekLinks.jsx';
 import { useCalendarWeek } from './useCalendarWeek.js';
 
-/** Shows the week of `route.params.date`, or of today. */
+/** Shows the week of `route.params.date`, or of today. The tab keeps that parameter. */
 export function CalendarScreen({ navigation, route }) {
   const today = useToday();
   const startDate = getWeekStart(route.params?.date ?? today);

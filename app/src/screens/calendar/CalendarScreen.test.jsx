@@ -47,7 +47,7 @@ test('points to next week when the plan starts on Monday', async () => {
 
 test('restores a removed session on Undo', async () => {
   await openCalendar({ hasPlan: false });
-  await pressControl('Add a lift or run');
+  await pressControl('Add a lift, run or activity');
   await pressControl('Add to my week');
   await pressControl('Options for Easy run on Monday');
   await pressControl('Remove');

@@ -11,8 +11,9 @@ import { useLoadedDateRange } from '../../hooks/useLoadedDateRange.js';
 import { useSessions, useWeek } from '../../hooks/usePlan.js';
 import { useProfile, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useRecoveryEntries } from '../activities/useActivities.js';
 
-/** Selects the week from `startDate`. `nearbySessions` adds its neighbours, for the recovery rules. */
+/** Selects the week from `startDate`. `nearbySessions` adds its neighbours and hard activities, for the recovery rules. */
 export function useCalendarWeek(startDate) {
   const today = useToday();
   const profile = useProfile();
@@ -22,12 +23,13 @@ export function useCalendarWeek(startDate) {
   const isLoaded = useLoadedDateRange(fromDate, toDate);
   const week = useWeek(startDate);
   const sessions = useSessions(startDate, endDate);
-  const nearbySessions = useSessions(fromDate, toDate);
+  const nearbySessions = useRecoveryEntries(fromDate, toDate);
 
   // Only finished workouts, so that logging a set does not render the calendar again.
   const doneIds = new Set(sessions.filter(({ state }) => state === 'done').map(({ id }) => id));
   const setLogs = useRecordList('setLog', ({ sessionId }) => doneIds.has(sessionId));
   const runLogs = useRecordList('runLog', ({ id }) => doneIds.has(id));
+  const activityLogs = useRecordList('activityLog', ({ id }) => doneIds.has(id));
 
   return {
     // Browsing loads one week ahead, so a week that already has sessions shows at once.
@@ -35,7 +37,15 @@ export function useCalendarWeek(startDate) {
     week,
     nearbySessions,
     hasTraining: listEffectiveSessions(sessions, today).length > 0,
-    days: listCalendarDays({ startDate, sessions, setLogs, runLogs, today, units: profile }),
+    days: listCalendarDays({
+      startDate,
+      sessions,
+      setLogs,
+      runLogs,
+      activityLogs,
+      today,
+      units: profile,
+    }),
     totals: calculateCalendarTotals({ sessions, setLogs, runLogs, today }),
     warnings: listRecoveryWarnings(listEffectiveSessions(nearbySessions, today), startDate),
   };

@@ -1,11 +1,14 @@
 import { formatWeekday, getSessionTitle } from '@kilomile/domain';
-import { showToast } from '../../components/index.js';
-import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useServices } from '../../stores/AppContext.js';
+import { useUndoableChange } from './useUndoableChange.js';
 
 const createMove = (moves) => ({ op: 'moveSessions', payload: { moves } });
 const createSkip = (sessionId) => ({ op: 'skipSession', payload: { sessionId } });
 const createUnskip = (sessionId) => ({ op: 'unskipSession', payload: { sessionId } });
+const createAdjust = (sessionId, adjustment) => ({
+  op: 'adjustSession',
+  payload: { sessionId, adjustment },
+});
 const createAddition = (session) => ({ op: 'addSession', payload: { session } });
 const createRemoval = (sessionId) => ({ op: 'removeSession', payload: { sessionId } });
 
@@ -16,21 +19,16 @@ function createMoveBack(sessions) {
 /** The calendar's offline changes. Each one ends in a toast with Undo. */
 export function useScheduleActions() {
   const { clock } = useServices();
-  const dispatchOperation = useDispatchOperation();
-
-  async function dispatchOperations(operations) {
-    for (const { op, payload } of operations) {
-      if (!(await dispatchOperation(op, payload))) return false;
-    }
-    return true;
-  }
-
-  async function applyChange({ message, operations, undoOperations }) {
-    const action = { label: 'Undo', onPress: () => dispatchOperations(undoOperations) };
-    if (await dispatchOperations(operations)) showToast(message, { action });
-  }
+  const applyChange = useUndoableChange();
 
   return {
+    adjustSession: (session, adjustment) =>
+      applyChange({
+        message: adjustment ? `${getSessionTitle(session)} adjusted` : 'Back to the full session',
+        operations: [createAdjust(session.id, adjustment)],
+        undoOperations: [createAdjust(session.id, session.edits.adjustment)],
+      }),
+
     moveSession: (session, date) =>
       applyChange({
         message: `${getSessionTitle(session)} moved to ${formatWeekday(date)}`,

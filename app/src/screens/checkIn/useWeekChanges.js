@@ -8,6 +8,7 @@ import {
   getWeekEnd,
 } from '@kilomile/domain';
 import { useMemo } from 'react';
+import { useCustomExercises } from '../../hooks/useExercise.js';
 import { useLoadedDateRange } from '../../hooks/useLoadedDateRange.js';
 import { useProfile, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -19,6 +20,7 @@ const HISTORY_DAY_COUNT = 3 * DAYS_PER_WEEK;
 export function useWeekChanges(weekId) {
   const today = useToday();
   const profile = useProfile();
+  const customExercises = useCustomExercises();
   const isLoaded = useLoadedDateRange(addDays(weekId, -HISTORY_DAY_COUNT), getWeekEnd(weekId));
   const records = useRecords((allRecords) => allRecords);
 
@@ -41,7 +43,7 @@ export function useWeekChanges(weekId) {
     review,
     checkIn,
     painWarning: checkIn && describePainWarning(checkIn, previousCheckIn),
-    groups: describeAdjustments(adjustments, profile),
+    groups: describeAdjustments(adjustments, profile, customExercises),
     achievement:
       review &&
       createWeekAchievement({ week: reviewedWeek, review, adjustments, units: profile, today }),

@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DividedList, IconButton, ListRow, Sheet } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
+import { getActivityAppearance } from '../activities/activityAppearance.js';
+import { useActivitySheet } from '../activities/useActivitySheet.jsx';
 import { useOpenPlatePhoto } from '../assistant/hooks/useOpenPlatePhoto.js';
 import { WeighInSheet } from '../progress/components/WeighInSheet.jsx';
 import { RecentExtras } from './components/RecentExtras.jsx';
@@ -13,6 +15,7 @@ export function QuickAddButton({ date }) {
   const today = useToday();
   const openPlatePhoto = useOpenPlatePhoto();
   const [sheetName, setSheetName] = useState(null);
+  const { activitySheet, addActivity } = useActivitySheet();
   const closeSheet = () => setSheetName(null);
 
   const entries = [
@@ -36,6 +39,12 @@ export function QuickAddButton({ date }) {
       title: 'Weigh-in',
       subtitle: 'Today’s weight',
       onSelect: () => setSheetName('weighIn'),
+    },
+    {
+      ...getActivityAppearance({ type: 'ride' }),
+      title: 'Another activity',
+      subtitle: 'A ride, swim, walk, class or match',
+      onSelect: () => addActivity(date),
     },
   ];
 
@@ -67,6 +76,7 @@ export function QuickAddButton({ date }) {
         <RecentExtras date={date} isEnabled={sheetName === 'entries'} onLog={closeSheet} />
       </Sheet>
       <WeighInSheet isOpen={sheetName === 'weighIn'} onClose={closeSheet} />
+      {activitySheet}
     </>
   );
 }

@@ -7,9 +7,9 @@ import { SessionList } from '../calendar/components/SessionList.jsx';
 import { PlanOffer } from '../plan/components/PlanOffer.jsx';
 import { LoggedRun } from './components/LoggedRun.jsx';
 import { NoRunCard } from './components/NoRunCard.jsx';
-import { PlannedRun } from './components/PlannedRun.jsx';
 import { RunPill } from './components/RunPill.jsx';
 import { RunZonesCard } from './components/RunZonesCard.jsx';
+import { UnloggedRun } from './components/UnloggedRun.jsx';
 import { useRuns } from './useRuns.js';
 
 /** Shows the run `route.params.sessionId`; without it, today's run or else the next. */
@@ -33,7 +33,7 @@ export function RunScreen({ navigation, route }) {
   return (
     <Screen key={run?.id} header={header} isRefreshable>
       {!run && <NoRunCard onLogRun={logUnplannedRun} />}
-      {run && (runLog ? <LoggedRun run={run} runLog={runLog} /> : <PlannedRun run={run} />)}
+      {run && (runLog ? <LoggedRun run={run} runLog={runLog} /> : <UnloggedRun run={run} />)}
       {!hasCurrentPlan && <PlanOffer part="runs" />}
       <RunZonesCard />
       <SessionList title={formatRelativeWeek(startDate, today)} sessions={otherWeekRuns} />

@@ -1,5 +1,6 @@
 import { formatLongDate } from '@kilomile/domain';
 import { Screen, ScreenHeader } from '../../components/index.js';
+import { DayActivities } from '../activities/components/DayActivities.jsx';
 import { Notices } from '../notices/Notices.jsx';
 import { TodayNutrition } from '../nutrition/components/TodayNutrition.jsx';
 import { CourseNotice } from '../plan/components/CourseNotice.jsx';
@@ -11,6 +12,9 @@ import { RaceCard } from './components/RaceCard.jsx';
 import { RestartOffer } from './components/RestartOffer.jsx';
 import { UnfinishedWorkout } from './components/UnfinishedWorkout.jsx';
 import { WeekStrip } from './components/WeekStrip.jsx';
+import { EasierSessionOffer } from './offers/EasierSessionOffer.jsx';
+import { PausedRunningOffer } from './offers/PausedRunningOffer.jsx';
+import { SessionMixOffer } from './offers/SessionMixOffer.jsx';
 import { useTodaySummary } from './useTodaySummary.js';
 
 export function TodayScreen() {
@@ -30,6 +34,10 @@ export function TodayScreen() {
       {week && <RestartOffer week={week} />}
       <DayPlan summary={summary} />
       {unfinishedSession && <UnfinishedWorkout session={unfinishedSession} />}
+      <DayActivities date={today} />
+      <EasierSessionOffer sessions={sessions} today={today} />
+      {week && <PausedRunningOffer week={week} today={today} />}
+      <SessionMixOffer today={today} />
       <Notices placement="today" />
       {week && raceGoal && <CourseNotice raceGoal={raceGoal} />}
       <TodayNutrition />

@@ -200,7 +200,7 @@ test('explains the week from its stored adjustments, in the athlete’s units', 
 
   const reply = askCoach({ type: 'explainWeekChanges' }, records);
 
-  assert.match(reply.text, /Because your knee hurts:\n• Less running: 15.5 mi becomes 12.4 mi$/);
+  assert.match(reply.text, /Because your knee hurts:\n• Less running: 15.5 → 12.4 mi$/);
 });
 
 test('compares the logged distance with the plan', () => {

@@ -30,11 +30,12 @@ const DURATION_STEP_MIN = 5;
 const KIND_OPTIONS = [
   { value: 'lift', label: 'Lift' },
   { value: 'run', label: 'Run' },
+  { value: 'activity', label: 'Other' },
 ];
 const PAST_ACTION_LABELS = { lift: 'Add as done', run: 'Enter distance and time' };
 
 /** Plans a session for today or later, or logs one for a day that has passed. */
-export function AddSessionSheet({ isOpen, initialDate, nearbySessions, onClose }) {
+export function AddSessionSheet({ isOpen, initialDate, nearbySessions, onAddActivity, onClose }) {
   const navigation = useNavigation();
   const today = useToday();
   const profile = useProfile();
@@ -44,6 +45,13 @@ export function AddSessionSheet({ isOpen, initialDate, nearbySessions, onClose }
   const isPast = date < today;
   const sessions = listEffectiveSessions(nearbySessions, today);
   const [warning] = listMoveWarnings({ session, date, sessions });
+
+  function changeKind(nextKind) {
+    if (nextKind !== 'activity')
+      return updateDraft({ focus: FOCUS_OPTIONS_BY_KIND[nextKind][0].value });
+    onClose();
+    return onAddActivity(date);
+  }
 
   function submitDraft() {
     onClose();
@@ -71,10 +79,10 @@ export function AddSessionSheet({ isOpen, initialDate, nearbySessions, onClose }
     >
       <WeekdayPicker value={date} onChange={(value) => updateDraft({ date: value })} />
       <SegmentedControl
-        label="Lift or run"
+        label="Kind of training"
         options={KIND_OPTIONS}
         value={kind}
-        onChange={(value) => updateDraft({ focus: FOCUS_OPTIONS_BY_KIND[value][0].value })}
+        onChange={changeKind}
       />
       <SegmentedControl
         label="Type of session"

@@ -1,13 +1,12 @@
-import { formatWeekday } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row } from '../../../components/index.js';
+import { Button } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SPACING } from '../../../theme/index.js';
+import { useActivities } from '../../activities/useActivities.js';
+import { useActivitySheet } from '../../activities/useActivitySheet.jsx';
 import { useSheetState } from '../useSheetState.js';
 import { AddSessionSheet } from './AddSessionSheet.jsx';
-import { DayLabel } from './DayLabel.jsx';
-import { EmptyDayRow } from './EmptyDayRow.jsx';
-import { SessionRow } from './SessionRow.jsx';
+import { DayRow } from './DayRow.jsx';
 import { SessionSheets } from './SessionSheets.jsx';
 
 /** A row for each day, and the sheets that change them. `week` is undefined without a plan. */
@@ -16,32 +15,24 @@ export function DayList({ days, week, nearbySessions }) {
   const optionsSheet = useSheetState();
   const addSheet = useSheetState();
   const defaultDay = days.find(({ date }) => date === today) ?? days[0];
+  const activities = useActivities(days[0].date, days.at(-1).date);
+  const { activitySheet, openActivity, addActivity } = useActivitySheet();
 
   return (
     <View style={styles.stack}>
-      {days.map(({ date, entries }) => (
-        <Row key={date} role="group" aria-label={formatWeekday(date)}>
-          <DayLabel date={date} isHighlighted={date === today} />
-          <View style={[styles.stack, styles.entries]}>
-            {entries.map((entry) => (
-              <SessionRow
-                key={entry.session.id}
-                entry={entry}
-                onShowOptions={() => optionsSheet.openSheet(entry.session)}
-              />
-            ))}
-            {entries.length === 0 && (
-              <EmptyDayRow
-                date={date}
-                isRestDay={week !== undefined && date >= week.firstDate}
-                onPress={() => addSheet.openSheet(date)}
-              />
-            )}
-          </View>
-        </Row>
+      {days.map((day) => (
+        <DayRow
+          key={day.date}
+          day={day}
+          activities={activities.filter(({ date }) => date === day.date)}
+          isRestDay={week !== undefined && day.date >= week.firstDate}
+          onShowOptions={optionsSheet.openSheet}
+          onOpenActivity={openActivity}
+          onAdd={() => addSheet.openSheet(day.date)}
+        />
       ))}
       <Button
-        label="Add a lift or run"
+        label="Add a lift, run or activity"
         icon="add"
         variant="secondary"
         onPress={() => addSheet.openSheet(defaultDay.date)}
@@ -61,15 +52,17 @@ export function DayList({ days, week, nearbySessions }) {
           isOpen={addSheet.isOpen}
           initialDate={addSheet.value}
           nearbySessions={nearbySessions}
+          onAddActivity={addActivity}
           onClose={addSheet.closeSheet}
         />
       )}
+      {activitySheet}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.sm },
-  entries: { flex: 1 },
+
   addButton: { marginTop: SPACING.xs },
 });

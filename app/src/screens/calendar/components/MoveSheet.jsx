@@ -8,8 +8,9 @@ import {
 import { useState } from 'react';
 import { DividedList, Sheet, SwitchRow, getSessionAppearance } from '../../../components/index.js';
 import { useWeek } from '../../../hooks/usePlan.js';
-import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
+import { useProfile } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useRecoveryEntries } from '../../activities/useActivities.js';
 import { useScheduleActions } from '../useScheduleActions.js';
 import { MoveOptionRow } from './MoveOptionRow.jsx';
 
@@ -19,7 +20,7 @@ export function MoveSheet({ isOpen, session, onClose }) {
   const week = useWeek(session.date);
   const fromDate = addDays(today, -DAYS_PER_WEEK);
   // Kept from the opening, so that the rows do not change while the sheet closes after a move.
-  const [sessions] = useState(useRecordList('session', ({ date }) => date >= fromDate));
+  const [sessions] = useState(useRecoveryEntries(fromDate, addDays(today, 2 * DAYS_PER_WEEK)));
   const { moveSession, exchangeSessions } = useScheduleActions();
   const [exchangesDays, setExchangesDays] = useState(true);
   const inputs = { session, sessions, week, profile, today };

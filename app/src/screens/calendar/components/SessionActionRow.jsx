@@ -3,6 +3,7 @@ import { ListRow } from '../../../components/index.js';
 const ROWS_BY_ACTION = {
   open: { icon: 'eye', title: 'Open' },
   move: { icon: 'swap-vertical', title: 'Move to another day' },
+  adjust: { icon: 'options', title: 'Make it shorter or easier' },
   skip: { icon: 'play-skip-forward', title: 'Skip this session' },
   unskip: { icon: 'arrow-undo', title: 'Put back in my week' },
   correct: { icon: 'create', title: 'Correct this log' },

@@ -5,6 +5,7 @@ import { DividedList, Sheet, getSessionAppearance } from '../../../components/in
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useAllowedActions } from '../useAllowedActions.js';
 import { useScheduleActions } from '../useScheduleActions.js';
+import { AdjustSheet } from './AdjustSheet.jsx';
 import { DeleteLogSheet } from './DeleteLogSheet.jsx';
 import { MoveSheet } from './MoveSheet.jsx';
 import { SessionActionRow } from './SessionActionRow.jsx';
@@ -30,6 +31,7 @@ export function SessionSheets({ isOpen, session, onClose }) {
   const handlersByAction = {
     open: () => closeAndRun(openSession),
     move: () => setSheetName('move'),
+    adjust: () => setSheetName('adjust'),
     skip: () => closeAndRun(skipSession),
     unskip: () => closeAndRun(unskipSession),
     correct: () => closeAndRun(correctLog),
@@ -53,6 +55,9 @@ export function SessionSheets({ isOpen, session, onClose }) {
         </DividedList>
       </Sheet>
       {sheetName === 'move' && <MoveSheet isOpen={isOpen} session={session} onClose={onClose} />}
+      {sheetName === 'adjust' && (
+        <AdjustSheet isOpen={isOpen} session={session} onClose={onClose} />
+      )}
       {sheetName === 'deleteLog' && (
         <DeleteLogSheet isOpen={isOpen} session={session} onClose={onClose} />
       )}

@@ -1,7 +1,7 @@
 import { formatCount } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, ListRow, Pill, Row } from '../../../components/index.js';
+import { AppText, Icon, ListRow, Row } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 import { ExerciseChangeRow } from './ExerciseChangeRow.jsx';
 
@@ -15,11 +15,14 @@ const APPEARANCES_BY_KIND = {
   hold: { icon: 'pause', color: 'lift' },
   runVolume: { icon: 'footsteps', color: 'run' },
   pace: { icon: 'speedometer', color: 'run' },
+  walkVolume: { icon: 'walk', color: 'run' },
+  runLength: { icon: 'walk', color: 'run' },
+  note: { icon: 'bandage', color: 'run' },
   runWalk: { icon: 'walk', color: 'run' },
   phase: { icon: 'flag', color: 'run' },
   kcal: { icon: 'restaurant', color: 'success' },
 };
-const BADGE_COLORS = { up: 'success', down: 'run', level: 'lift' };
+const BADGE_COLORS = { up: 'success', down: 'run', level: 'textSecondary' };
 
 /** `line` comes from `describeAdjustments`. One with several `items` expands to list them. */
 export function AdjustmentRow({ line }) {
@@ -27,7 +30,11 @@ export function AdjustmentRow({ line }) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const appearance = APPEARANCES_BY_KIND[kind];
-  const pill = <Pill label={badge} color={BADGE_COLORS[direction]} />;
+  const badgeText = badge ? (
+    <AppText variant="bodyStrong" color={BADGE_COLORS[direction]}>
+      {badge}
+    </AppText>
+  ) : null;
 
   if (items.length <= 1) {
     return (
@@ -35,18 +42,18 @@ export function AdjustmentRow({ line }) {
         {...appearance}
         accessible
         role="group"
-        aria-label={`${title}, ${detail}, ${badge}`}
+        aria-label={[title, detail, badge].filter(Boolean).join(', ')}
         title={title}
         subtitle={detail}
-        trailing={pill}
+        trailing={badgeText}
       />
     );
   }
 
   const trailing = (
     <Row gap="xs">
+      {badgeText}
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSecondary" />
-      {pill}
     </Row>
   );
   return (

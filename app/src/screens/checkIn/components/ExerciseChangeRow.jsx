@@ -1,13 +1,13 @@
-import { findExercise } from '@kilomile/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, ExerciseTile, Row } from '../../../components/index.js';
+import { useExercise } from '../../../hooks/useExercise.js';
 
 // The values do not wrap, and at a larger scale would leave no width for the name.
 const MAX_VALUE_FONT_SCALE = 1.3;
 
-/** `before` and `after` are optional texts. */
-export function ExerciseChangeRow({ exerciseId, before, after }) {
-  const exercise = findExercise(exerciseId);
+/** `transition` is an optional text, such as "205 → 215 lb". */
+export function ExerciseChangeRow({ exerciseId, transition }) {
+  const exercise = useExercise(exerciseId);
 
   return (
     <Row accessible role="listitem" gap="md">
@@ -15,18 +15,10 @@ export function ExerciseChangeRow({ exerciseId, before, after }) {
       <AppText variant="captionStrong" style={styles.name}>
         {exercise.name}
       </AppText>
-      {after && (
-        <View>
-          <AppText variant="bodyStrong" align="right" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
-            {after}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            align="right"
-            maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
-          >{`was ${before}`}</AppText>
-        </View>
+      {transition && (
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
+          {transition}
+        </AppText>
       )}
     </Row>
   );

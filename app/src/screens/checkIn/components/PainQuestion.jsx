@@ -8,6 +8,20 @@ import { FormField, Note, ScalePicker, SwitchRow } from '../../../components/ind
 import { PainAreaField } from './PainAreaField.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 
+const PAIN_ANCHORS = {
+  0: 'No pain',
+  1: 'Faint',
+  2: 'Slight',
+  3: 'Mild',
+  4: 'Achy',
+  5: 'Sore',
+  6: 'Strong',
+  7: 'Sharp',
+  8: 'Bad',
+  9: 'Severe',
+  10: 'Worst',
+};
+
 const PAIN_DESCRIPTIONS = {
   0: 'Sore muscles don’t count',
   1: 'Barely noticeable',
@@ -45,7 +59,7 @@ export function PainQuestion({ control, answers, trainingState }) {
         control={control}
         name="jointPain"
         label="Joint pain"
-        zeroLabel="No pain"
+        anchors={PAIN_ANCHORS}
         describeValue={(pain) => PAIN_DESCRIPTIONS[pain]}
       />
       {jointPain > 0 && (

@@ -12,9 +12,9 @@ import {
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { DayField } from '../../calendar/components/DayField.jsx';
 import { useWeighInActions } from '../useWeighInActions.js';
 import { useWeightJumpGuard } from '../useWeightJumpGuard.js';
-import { WeighInDayField } from './WeighInDayField.jsx';
 
 const weighInSchema = profileSchema.pick(['weightKg']).shape({ date: dateSchema });
 
@@ -89,7 +89,7 @@ export function WeighInSheet({ isOpen, weighIn, onClose }) {
           autoFocus={!weighIn}
           onSubmitEditing={submitForm}
         />
-        <FormField as={WeighInDayField} control={control} name="date" />
+        <FormField as={DayField} control={control} name="date" />
         {isOpen && replacedWeighIn && (
           <Note icon="swap-horizontal">{`This replaces that day’s ${formatKg(replacedWeighIn.weightKg)}.`}</Note>
         )}

@@ -1,16 +1,19 @@
-import { RACE_DISTANCES, getSessionTitle } from '@kilomile/domain';
+import { RACE_DISTANCES, getSessionTitle, isRunning } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Button, getSessionAppearance, HERO_TONES, HeroCard } from '../../../components/index.js';
+import { Button, HERO_TONES, HeroCard, getSessionAppearance } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+import { AdjustLink } from '../../calendar/components/AdjustLink.jsx';
 import { FinishLine } from './FinishLine.jsx';
 import { SessionStats } from './SessionStats.jsx';
 
 const KIND_LABELS = { lift: 'Strength', run: 'Running' };
+const OPEN_LABELS = { race: 'Open race', walk: 'Open walk', ride: 'Open ride' };
 
 function getHeadings({ session, week, raceGoal }) {
   const isGoalRace = session.focus === 'race' && raceGoal?.date === session.date;
-  const category = isGoalRace ? 'Race day' : KIND_LABELS[session.kind];
+  const kindLabel = isRunning(session) ? KIND_LABELS[session.kind] : 'Endurance';
+  const category = isGoalRace ? 'Race day' : kindLabel;
   const status = {
     planned: week ? `Week ${week.index}` : 'Added by you',
     inProgress: 'In progress',
@@ -22,9 +25,9 @@ function getHeadings({ session, week, raceGoal }) {
   };
 }
 
-function getAction({ kind, state, focus }) {
+function getAction({ kind, state, workoutType }) {
   if (state === 'done') return { label: 'See result', icon: 'checkmark-circle' };
-  if (kind === 'run') return { label: focus === 'race' ? 'Open race' : 'Open run', icon: 'play' };
+  if (kind === 'run') return { label: OPEN_LABELS[workoutType] ?? 'Open run', icon: 'play' };
   if (state === 'inProgress') return { label: 'Resume workout', icon: 'play' };
   return { label: 'Start workout', icon: 'play', shouldStart: true };
 }
@@ -53,6 +56,7 @@ export function SessionHero({ session, context }) {
       {session.focus === 'race' && <FinishLine color={tone.text} />}
       <SessionStats session={session} color={tone.text} />
       <Button label={label} icon={icon} variant={tone.buttonVariant} onPress={runAction} />
+      <AdjustLink session={session} color={tone.text} />
     </HeroCard>
   );
 }

@@ -8,6 +8,8 @@ export function SessionStats({ session, color }) {
   const { thresholdPaceSecPerKm } = useRunZones(session.date);
   const setLogs = useRecordList('setLog', ({ sessionId }) => sessionId === session.id);
   const runLog = useRecord('runLog', session.id);
+  const activityLog = useRecord('activityLog', session.id);
+
   if (session.kind === 'lift' && session.state === 'inProgress')
     return <SetProgress session={session} setLogs={setLogs} />;
 
@@ -15,6 +17,7 @@ export function SessionStats({ session, color }) {
     session,
     setLogs,
     runLog,
+    activityLog,
     thresholdPaceSecPerKm,
     units: profile,
   });

@@ -1,0 +1,44 @@
+import { formatCount, proposeSessionMix } from '@kilomile/domain';
+import { Button } from '../../../components/index.js';
+import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
+import { useUndoableChange } from '../../calendar/useUndoableChange.js';
+import { Offer } from './Offer.jsx';
+
+export function SessionMixOffer({ today }) {
+  const profile = useProfile();
+  const applyChange = useUndoableChange();
+  const mix = proposeSessionMix({
+    weeks: useRecordList('week'),
+    sessions: useRecordList('session'),
+    runLogs: useRecordList('runLog'),
+    today,
+  });
+  if (!mix) return null;
+
+  // Offline, the weeks keep their old mix until the next sync.
+  const { liftsPerWeek, runsPerWeek } = mix.changes;
+  if (profile.liftsPerWeek === liftsPerWeek && profile.runsPerWeek === runsPerWeek) return null;
+
+  const mixText = `${formatCount(liftsPerWeek, 'lift')} and ${formatCount(runsPerWeek, 'run')}`;
+  const createUpdate = (changes) => ({ op: 'updateProfile', payload: { date: today, changes } });
+  const acceptMix = () =>
+    applyChange({
+      message: `Your weeks now have ${mixText}`,
+      operations: [createUpdate(mix.changes)],
+      undoOperations: [
+        createUpdate({ liftsPerWeek: profile.liftsPerWeek, runsPerWeek: profile.runsPerWeek }),
+      ],
+    });
+
+  return (
+    <Offer
+      noticeId={`session-mix:${liftsPerWeek}:${runsPerWeek}`}
+      date={null}
+      icon="shuffle"
+      title="A mix that fits better?"
+      message={`You left out ${mix.skippedKinds.map((kind) => `${kind}s`).join(' and ')} two weeks running. A week that you can finish earns more progress.`}
+    >
+      <Button isCompact label={`Plan ${mixText}`} variant="secondary" onPress={acceptMix} />
+    </Offer>
+  );
+}
