@@ -1,7 +1,7 @@
 import { sortBy, sumBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, getWeekStart, listWeekDates } from '../dates/dates.js';
 import { listLoggedDays, summarizeNutritionDay } from '../nutrition/daySummary.js';
-import { listDayMeals } from '../nutrition/meals.js';
+import { listMealsAndExtras } from '../nutrition/meals.js';
 import { calculateTargets } from '../nutrition/targets.js';
 import { scoreWeek } from '../planning/weekScore.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
@@ -52,7 +52,7 @@ function measureIntake(records, { startDate, today }) {
   const weeks = Object.values(records.week);
   const weekDays = listWeekDates(startDate).map((date) => ({
     date,
-    meals: listDayMeals(records.meal, date),
+    meals: listMealsAndExtras(records.meal, date),
   }));
   const days = listLoggedDays(weekDays, today).map((day) =>
     summarizeNutritionDay({ ...day, today, targetsList, sessions, weeks }),

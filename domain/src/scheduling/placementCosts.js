@@ -12,6 +12,7 @@ const COSTS = {
   sameMusclesOnConsecutiveDays: 1000,
   longRunSharesDay: 500,
   sharesDayWithActivity: 400,
+  demandingSharesDayWithActivity: 900,
   longRunOffLongestDay: 100,
   longRunMinuteLost: 30,
   twoSessionsOnOneDay: 120,
@@ -32,7 +33,10 @@ export function trainsSameMuscles(first, second) {
 
 function getSameDayCost(first, second) {
   const focuses = [first.focus, second.focus];
-  if (focuses.includes('hardActivity')) return COSTS.sharesDayWithActivity;
+  if (focuses.includes('hardActivity'))
+    return isDemanding(first) && isDemanding(second)
+      ? COSTS.demandingSharesDayWithActivity
+      : COSTS.sharesDayWithActivity;
   if (focuses.includes('long')) return COSTS.longRunSharesDay;
   const hasQualityRun = isQualityRun(first) || isQualityRun(second);
   return COSTS.twoSessionsOnOneDay + (hasQualityRun ? COSTS.qualityRunSharesDay : 0);

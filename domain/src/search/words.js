@@ -1,6 +1,6 @@
 const COMBINING_MARK_OR_APOSTROPHE = /[\u0300-\u036f'’]/g;
 const WORD_SEPARATOR = /[\s,.;:!?()/&%"+|-]+/;
-const INFLECTED_WORD = /^(.{2,}?)(?:ies|es|s|y|e)$/;
+const INFLECTED_WORD = /^(.{2,}?)(?:ies|ie|es|s|y|e)$/;
 // Each is [the ending of a word, the ending of its singular or plural].
 const INFLECTIONS = [
   [/([^s])$/, '$1s'],

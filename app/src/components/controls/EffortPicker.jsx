@@ -1,7 +1,7 @@
 import { ScalePicker } from './ScalePicker.jsx';
 
 const EFFORT_ANCHORS = {
-  1: 'Rest',
+  1: 'Barely',
   2: 'Light',
   3: 'Easy',
   4: 'Comfy',
