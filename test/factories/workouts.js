@@ -1,13 +1,15 @@
 import {
+  PROFILE_ID,
   assignChanges,
   calculateOperationChanges,
   createRecordSet,
   createSession,
   createSetLog,
   createUpsert,
+  createUpserts,
   validateOperation,
 } from '@kilomile/domain';
-import { NOW, TODAY } from './athletes.js';
+import { NOW, TODAY, buildProfile } from './athletes.js';
 
 /** A main lift: bench press, 3 × 8 at 60 kg, with 90 s of rest. */
 export function buildSlot(overrides) {
@@ -82,4 +84,15 @@ export function applyToWorkouts({ sessions = [], setLogs = [], preferences = [] 
   ]);
   validateOperation({ op, payload });
   return assignChanges(records, calculateOperationChanges({ op, payload }, records));
+}
+
+/** The records of an athlete without a plan. */
+export function buildLifterRecords({ profile, setLogs = [], customExercises = [] } = {}) {
+  return createRecordSet(
+    createUpserts({
+      profile: [{ ...buildProfile({ knownLifts: [], ...profile }), id: PROFILE_ID }],
+      setLog: setLogs,
+      customExercise: customExercises,
+    }),
+  );
 }

@@ -53,6 +53,7 @@ export function buildOperationPayloads(records) {
     logSet: buildLogSetPayload(lift),
     saveSetLog: { ...buildLogSetPayload(lift, { setIndex: 1 }).setLog, sessionId },
     deleteSetLog: { setLogId },
+    resetEmptyWorkout: { sessionId, loggedAt: NOW },
     saveExerciseSlot: { sessionId, slot: lift.exerciseSlots[0], index: 0 },
     removeExerciseSlot: { sessionId, slotId: lift.exerciseSlots[1].id, setLogIds: [setLogId] },
     updateSessionNote: { sessionId, note: 'Felt strong' },

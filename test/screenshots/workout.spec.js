@@ -25,8 +25,9 @@ test('planned workout', async ({ phone }) => {
 
   await phone.pressControl('Start');
   await logNextSet(phone);
-  await logNextSet(phone);
+  await phone.pressControl('2', 'radio');
   await captureScreen(phone, 'workout-in-progress');
+  await logNextSet(phone);
 
   await pressRow(phone, 'Options for');
   await captureScreen(phone, 'workout-options');
@@ -38,7 +39,10 @@ test('planned workout', async ({ phone }) => {
   await phone.pressControl('Close');
   await pressRow(phone, 'Options for');
   await phone.pressControl('Swap exercise');
-  await phone.getText('From now on').waitFor();
+  await phone
+    .getText(/\skg · Barbell/)
+    .first()
+    .waitFor();
   await captureScreen(phone, 'workout-swap');
   await phone.pressControl('Close');
 
@@ -52,13 +56,42 @@ test('planned workout', async ({ phone }) => {
   await logRemainingSets(phone);
   await captureScreen(phone, 'workout-all-sets');
   await saveWorkout(phone);
+  await captureScreen(phone, 'workout-celebration');
+  await phone.pressControl('Share');
+  await captureScreen(phone, 'workout-share');
+  await phone.pressControl('With shadow', 'radio');
+  await captureScreen(phone, 'workout-share-shadow');
+  await phone.pressControl('Back');
   await phone.pressControl('Done');
   await captureScreen(phone, 'workout-summary');
+  await phone.getControl('Edit sets').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'workout-summary-exercises');
   await phone.pressControl('Delete this log');
   await captureScreen(phone, 'workout-delete');
   await phone.pressControl('Cancel');
   await phone.pressControl('Edit sets');
   await captureScreen(phone, 'workout-editing');
+  await phone.pressControl('Add set');
+  await phone.pressControl('Done');
+  await captureScreen(phone, 'workout-unsaved-sets');
+});
+
+test('set types', async ({ phone }) => {
+  await openWorkoutTab(phone, 'premium');
+  await pressRow(phone, 'Warm up:');
+  await phone.pressControl('Warm-up 1 done', 'checkbox');
+  await pressRow(phone, 'Options for');
+  await phone.pressControl('Add drop set');
+  await phone.pressControl('Set 2 options');
+  await captureScreen(phone, 'workout-set-options');
+  await phone.pressControl(/^Failed set/, 'radio');
+  await captureScreen(phone, 'workout-set-types');
+  await phone.typeText('Set 1 load', '500');
+  await phone.pressControl('Set 1 done', 'checkbox');
+  await captureScreen(phone, 'workout-unusual-set');
+  await phone.pressControl('No, change it');
+  await pressRow(phone, 'Each side');
+  await captureScreen(phone, 'workout-plates');
 });
 
 test('workout by hand', async ({ phone }) => {

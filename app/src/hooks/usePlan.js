@@ -4,10 +4,8 @@ import {
   getWeekState,
   isCheckInDue,
   listSessions,
-  readLiftingContext,
   sortSessions,
 } from '@kilomile/domain';
-import { useMemo } from 'react';
 import { useRecord, useRecordList, useRecords } from './useRecords.js';
 import { useToday } from './useToday.js';
 
@@ -31,12 +29,6 @@ export function useSessions(fromDate, toDate) {
   return useRecords((records) =>
     sortSessions(listSessions(records).filter(({ date }) => date >= fromDate && date <= toDate)),
   );
-}
-
-/** Returns what `prescribeSlot` needs for an exercise that is added or swapped in on `date`. */
-export function useLiftingContext(date) {
-  const records = useRecords((allRecords) => allRecords);
-  return useMemo(() => readLiftingContext(records, date), [records, date]);
 }
 
 /** Returns the `week` that a check-in would close (if any), and whether it `isDue`. */

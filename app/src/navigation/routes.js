@@ -12,6 +12,7 @@ import { PROFILE_ROUTES } from '../screens/profile/routes.js';
 import { PROGRESS_ROUTES } from '../screens/progress/routes.js';
 import { RACE_ROUTES } from '../screens/race/routes.js';
 import { REMINDER_ROUTES } from '../screens/reminders/routes.js';
+import { ROUTINE_ROUTES } from '../screens/routines/routes.js';
 import { RUN_ROUTES } from '../screens/run/routes.js';
 import { STREAK_ROUTES } from '../screens/streak/routes.js';
 import { SUBSCRIPTION_ROUTES } from '../screens/subscription/routes.js';
@@ -46,6 +47,7 @@ export const ROUTES_BY_PHASE = {
     ...PROGRESS_ROUTES,
     ...RACE_ROUTES,
     ...REMINDER_ROUTES,
+    ...ROUTINE_ROUTES,
     ...RUN_ROUTES,
     ...STREAK_ROUTES,
     ...SUBSCRIPTION_ROUTES,

@@ -41,9 +41,10 @@ function summarizeProfile({ profile, week, today }) {
   ].join(' ');
 }
 
-function summarizeSessionLine(session, profile) {
+function summarizeSessionLine(session, { profile, records: { customExercise } }) {
   const exercises = session.exerciseSlots.map(
-    (slot) => `${getExercise(slot.exerciseId).name} ${summarizeSlot(slot, profile)}`,
+    (slot) =>
+      `${getExercise(slot.exerciseId, customExercise).name} ${summarizeSlot(slot, profile, customExercise)}`,
   );
   const details = exercises.join('; ') || summarizeSession(session, profile);
   return `${formatWeekday(session.date)}, ${getSessionTitle(session)} (${session.state}): ${details}`;
@@ -55,7 +56,7 @@ function summarizePlan(context) {
 
   const { distanceUnit } = profile;
   const sessionLines = listWeekSessions(context, today).map((session) =>
-    summarizeSessionLine(session, profile),
+    summarizeSessionLine(session, context),
   );
   return [
     `Plan week ${week.index}. Lighter week: ${week.trainingState.isLighter ? 'yes' : 'no'}. Build weeks in a row: ${countBuildWeeks(week)}; a lighter week follows 5.`,

@@ -1,8 +1,7 @@
 import { isMealPending, listDayMeals } from '../nutrition/meals.js';
 import { getRacePhase } from '../running/racePhases.js';
-import { getExercise } from '../sessions/exercises.js';
 import { createAthleteContext, getDayTargets } from './athleteContext.js';
-import { createTechniqueIntent } from './coach/technique.js';
+import { createTechniqueIntent, listCatalogExercises } from './coach/technique.js';
 import { getWorkoutLimits, listOpenWorkouts } from './coach/workoutLookup.js';
 
 function createSuggestion(text, type, fields) {
@@ -13,11 +12,11 @@ function listWorkoutSuggestions(context) {
   const [workout] = listOpenWorkouts(context);
   if (!workout) return [];
 
-  const exercise = getExercise(workout.exerciseSlots[0].exerciseId);
+  const [exercise] = listCatalogExercises(workout.exerciseSlots);
   const { equipment } = getWorkoutLimits(context, workout);
   return [
     createSuggestion('Swap an exercise', 'swapExercises'),
-    { text: `${exercise.name} technique`, intent: createTechniqueIntent(exercise) },
+    exercise && { text: `${exercise.name} technique`, intent: createTechniqueIntent(exercise) },
     equipment.includes('dumbbells') &&
       equipment.length > 1 &&
       createSuggestion('I only have dumbbells', 'limitEquipment', { equipment: ['dumbbells'] }),

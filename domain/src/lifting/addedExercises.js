@@ -1,5 +1,7 @@
 import { EXERCISES, searchExercises } from '../catalog/exercises/index.js';
 import { groupBy, sortBy } from '../collections/collections.js';
+import { getWordStem, splitWords } from '../search/words.js';
+import { getExercise } from '../sessions/exercises.js';
 import { isExerciseAllowed } from './exerciseSelection.js';
 import { PATTERNS_BY_MUSCLE_GROUP, isLowerBody } from './movementPatterns.js';
 import { prescribeSlot } from './prescribeLifts.js';
@@ -19,25 +21,35 @@ function sortSuggestions(exercises, focus) {
   return sortBy(variantsLast, (exercise) => (matchesFocus(exercise, focus) ? 0 : 1));
 }
 
-function listSuggestions({ focus, muscleGroup, limits }) {
-  const exercises = EXERCISES.filter((exercise) => isExerciseAllowed(exercise, limits));
-  const suggestions = sortSuggestions(exercises, focus);
-  if (!muscleGroup) return suggestions;
-  return suggestions.filter(({ pattern }) =>
-    PATTERNS_BY_MUSCLE_GROUP[muscleGroup].includes(pattern),
+/** Returns the athlete's own exercises by name, in the shape of catalog entries. */
+export function listCustomExercises(customExercises = {}) {
+  const exercises = Object.keys(customExercises).map((id) => getExercise(id, customExercises));
+  return sortBy(exercises, (exercise) => exercise.name.toLowerCase());
+}
+
+/** Returns the matches for `query`, the athlete's own first unless the catalog has that very name. */
+export function searchAllExercises(query, customExercises) {
+  const queryWords = splitWords(query);
+  const ownMatches = listCustomExercises(customExercises).filter(({ name }) => {
+    const nameWords = splitWords(name);
+    const hasWord = (word) => nameWords.some((nameWord) => nameWord.startsWith(getWordStem(word)));
+    const hasText = name.toLowerCase().includes(query.trim().toLowerCase());
+    return hasText || (queryWords.length > 0 && queryWords.every(hasWord));
+  });
+  return sortBy([...ownMatches, ...searchExercises(query)], ({ name }) =>
+    name.toLowerCase() === query.trim().toLowerCase() ? 0 : 1,
   );
 }
 
-/**
- * Returns the matches for `query` that `session` lacks. Without a query, returns those within
- * `limits` and the optional `muscleGroup`.
- */
-export function listAddableExercises({ session, query, muscleGroup, limits }) {
-  const usedIds = session.exerciseSlots.map((slot) => slot.exerciseId);
-  const exercises = query.trim()
-    ? searchExercises(query)
-    : listSuggestions({ focus: session.focus, muscleGroup, limits });
-  return exercises.filter((exercise) => !usedIds.includes(exercise.id));
+/** Returns what to offer before a search: exercises within `limits` and the optional `muscleGroup` that `slots` lack. */
+export function listSuggestedExercises({ slots, focus, muscleGroup, limits, customExercises }) {
+  const usedIds = slots.map((slot) => slot.exerciseId);
+  const allowedExercises = EXERCISES.filter((exercise) => isExerciseAllowed(exercise, limits));
+  return [...listCustomExercises(customExercises), ...sortSuggestions(allowedExercises, focus)]
+    .filter(({ id }) => !usedIds.includes(id))
+    .filter(
+      ({ pattern }) => !muscleGroup || PATTERNS_BY_MUSCLE_GROUP[muscleGroup].includes(pattern),
+    );
 }
 
 export function createAddedSlot({ id, exercise, liftingContext }) {

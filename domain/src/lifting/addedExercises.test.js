@@ -1,31 +1,31 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSlot, buildWorkout } from '@kilomile/test/factories/workouts.js';
-import { listAddableExercises } from './addedExercises.js';
+import { buildCustomExercise } from '@kilomile/test/factories/ownTraining.js';
+import { buildSlot } from '@kilomile/test/factories/workouts.js';
+import { listSuggestedExercises, searchAllExercises } from './addedExercises.js';
 
 const GYM_LIMITS = { equipment: ['barbell', 'bench', 'dumbbells'], restrictedAreas: [] };
+const CUSTOM_EXERCISES = { 'custom-press': buildCustomExercise({ name: 'Viking bench press' }) };
 
-function listExercises({ focus = 'full', exerciseSlots = [], ...options }) {
-  const session = buildWorkout({ focus, exerciseSlots });
-  return listAddableExercises({ session, query: '', limits: GYM_LIMITS, ...options });
+function listExercises(options) {
+  return listSuggestedExercises({ slots: [], focus: 'full', limits: GYM_LIMITS, ...options });
 }
 
-test('offers no exercise that the workout already has', () => {
-  const exerciseSlots = [buildSlot({ exerciseId: 'bench-press' })];
+test('suggests no exercise that the workout already has', () => {
+  const exerciseIds = listExercises({ slots: [buildSlot()] }).map((exercise) => exercise.id);
 
-  const exercises = listExercises({ exerciseSlots, query: 'bench press' });
-
-  assert.equal(
-    exercises.some(({ id }) => id === 'bench-press'),
-    false,
-  );
+  assert.equal(exerciseIds.includes('bench-press'), false);
 });
 
-test('finds an exercise by name even without its equipment', () => {
-  const limits = { equipment: [], restrictedAreas: [] };
-
-  assert.equal(listExercises({ query: 'deadlift', limits })[0].id, 'deadlift');
-});
+for (const [query, expectedId] of [
+  ['presses vik', 'custom-press'],
+  ['bench press', 'bench-press'],
+  ['deadlift', 'deadlift'],
+]) {
+  test(`finds ${expectedId} first for "${query}"`, () => {
+    assert.equal(searchAllExercises(query, CUSTOM_EXERCISES)[0].id, expectedId);
+  });
+}
 
 test('suggests one exercise of each pattern before any variant', () => {
   const patterns = listExercises({}).map((exercise) => exercise.pattern);

@@ -1,5 +1,6 @@
 import { sortBy } from '../collections/collections.js';
 import { getExercise } from '../sessions/exercises.js';
+import { listCustomExercises } from './addedExercises.js';
 import {
   isExerciseAllowed,
   isExerciseSuitable,
@@ -17,15 +18,20 @@ export function rankAlternatives({
   profile,
   equipment = profile.equipment,
   restrictedAreas,
+  customExercises,
 }) {
-  const { pattern, isCompound } = getExercise(slot.exerciseId);
+  const { pattern, isCompound } = getExercise(slot.exerciseId, customExercises);
   const usedIds = session.exerciseSlots.map((entry) => entry.exerciseId);
-  const alternatives = listRelatedExercises(pattern).filter(
+  const ownExercises = listCustomExercises(customExercises).filter(
+    (exercise) => exercise.pattern === pattern,
+  );
+  const alternatives = [...ownExercises, ...listRelatedExercises(pattern)].filter(
     (exercise) =>
       !usedIds.includes(exercise.id) && isExerciseAllowed(exercise, { equipment, restrictedAreas }),
   );
 
   function getDistance(exercise) {
+    if (ownExercises.includes(exercise)) return 0;
     if (!isExerciseSuitable(exercise, profile)) return exercise.pattern === pattern ? 2 : 4;
     if (exercise.pattern !== pattern) return 3;
     return exercise.isCompound === isCompound ? 0 : 1;

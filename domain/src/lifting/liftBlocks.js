@@ -23,6 +23,7 @@ const BLOCKS_BY_PROGRAMME = {
 const RESERVE_BY_BLOCK_WEEK = [3, 3, 2, 2, 1];
 const MIN_BEGINNER_RESERVE = 2;
 const LIGHTER_RESERVE = 5;
+const RESERVE_WITHOUT_PLAN = 2;
 const REP_RANGE_WIDTH = 2;
 // A lift whose catalog range ends below this, such as the deadlift, always has a strength range.
 const MIN_MODERATE_REPS = 10;
@@ -58,6 +59,7 @@ export function getRepRange(exercise, { role, profile, blockIndex = 0 }) {
 /** Loads rise through a block, so fewer reps are left in reserve each week. */
 export function getTargetReserve({ profile, blockWeekIndex, loadFactor }) {
   if (loadFactor < 1) return LIGHTER_RESERVE;
+  if (blockWeekIndex === undefined) return RESERVE_WITHOUT_PLAN;
   const reserve = RESERVE_BY_BLOCK_WEEK[blockWeekIndex] ?? RESERVE_BY_BLOCK_WEEK.at(-1);
   return profile.liftLevel === 'beginner' ? Math.max(reserve, MIN_BEGINNER_RESERVE) : reserve;
 }

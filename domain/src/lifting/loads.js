@@ -1,9 +1,12 @@
-import { clampNumber, roundToDecimals } from '../numbers/numbers.js';
+import { clampNumber, roundToDecimals, roundToStep } from '../numbers/numbers.js';
 import { convertFromKg, convertToKg } from '../units/units.js';
 
-export const BAR_WEIGHTS = { kg: 20, lb: 45 };
+const BAR_WEIGHTS = { kg: 20, lb: 45 };
 // Below any real plate, and above the error of a round trip between units.
 export const LOAD_TOLERANCE_KG = 0.05;
+// In either unit, every load that equipment makes is a multiple of this.
+const SMALLEST_STEP = 0.25;
+const STEP_TOLERANCE = 0.0001;
 
 // In the athlete's unit. Up to `fineLimit`, the equipment also comes in half steps. A barbell load
 // below the athlete's bar is a fixed or lighter bar.
@@ -63,4 +66,11 @@ export function roundLoadKg(loadKg, { loadType, profile }) {
 /** Like `roundLoadKg`, but never above `loadKg` unless the equipment has nothing lighter. */
 export function roundLoadDownKg(loadKg, { loadType, profile }) {
   return selectLoadKg(loadKg + LOAD_TOLERANCE_KG, { loadType, profile, roundNumber: Math.floor });
+}
+
+/** Returns `loadKg`, or the nearest available load if it was chosen in the other unit. */
+export function convertLoadKg(loadKg, { loadType, profile }) {
+  const load = convertFromKg(loadKg, profile.weightUnit);
+  const isInUnit = Math.abs(load - roundToStep(load, SMALLEST_STEP)) < STEP_TOLERANCE;
+  return isInUnit ? loadKg : roundLoadKg(loadKg, { loadType, profile });
 }

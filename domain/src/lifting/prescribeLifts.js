@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers/numbers.js';
 import { getExercise } from '../sessions/exercises.js';
 import { countPrescribedSets } from '../sessions/sessions.js';
 import { getRepRange, getTargetReserve } from './liftBlocks.js';
@@ -10,14 +11,16 @@ import { prescribeExercise } from './setTargets.js';
 // A lift is `{ focus, minutes, routine }`, where `routine` is the athlete's own or undefined.
 // A lifting context is `{ lifter, limits, blockIndex, blockWeekIndex, loadFactor }`.
 
-/** Returns `slot` with the load, reps and reserve of its exercise. A `repRange` in `slot` is kept. */
+/** Returns `slot` with the load, reps and reserve of its exercise. A routine's reps stay within its `repRange`. */
 export function prescribeSlot(slot, { lifter, blockIndex, blockWeekIndex, loadFactor = 1 }) {
   const { profile, customExercises } = lifter;
   const exercise = getExercise(slot.exerciseId, customExercises);
   const repRange = slot.repRange ?? getRepRange(exercise, { role: slot.role, profile, blockIndex });
+  const target = prescribeExercise(exercise, { lifter, repRange, loadFactor });
   return {
     ...slot,
-    ...prescribeExercise(exercise, { lifter, repRange, loadFactor }),
+    ...target,
+    ...(slot.origin === 'routine' && { reps: clampNumber(target.reps, ...repRange), repRange }),
     repsInReserve:
       exercise.repUnit === 'rep' ? getTargetReserve({ profile, blockWeekIndex, loadFactor }) : null,
   };

@@ -1,3 +1,4 @@
+import { getRestoredDate } from '../calendar/restoredDate.js';
 import { createDeletion, createKey, createUpsert, createUpserts } from '../records/records.js';
 import {
   createSetLog,
@@ -13,7 +14,7 @@ import {
   setLogIdsSchema,
   setLogSchema,
 } from '../sessions/sessionSchemas.js';
-import { isSessionOpen, isSessionStarted } from '../sessions/sessions.js';
+import { UNSTARTED_RESULT, isSessionOpen, isSessionStarted } from '../sessions/sessions.js';
 import {
   createObjectSchema,
   dateSchema,
@@ -125,6 +126,22 @@ export const deleteSetLog = {
   calculateChanges: ({ setLogId }) => [createDeletion('setLog', setLogId)],
 };
 
+/**
+ * Follows the deletion of the only set, logged at `loggedAt`, of a workout in progress. The workout
+ * gives up that set's date, and is unstarted again if that set started it.
+ */
+export const resetEmptyWorkout = {
+  affectsPlan: true,
+  payloadSchema: createObjectSchema({ sessionId: idSchema, loggedAt: timestampSchema }),
+  listRecordKeys: ({ sessionId }) => [createKey('session', sessionId)],
+  calculateChanges({ sessionId, loggedAt }, records) {
+    const session = records.session[sessionId];
+    if (session?.state !== 'inProgress') return [];
+    const result = session.startedAt === loggedAt ? UNSTARTED_RESULT : { logState: 'none' };
+    return [createUpsert('session', { ...session, ...result, date: getRestoredDate(session) })];
+  },
+};
+
 /** Finishes a workout, or corrects the effort of a finished one. Without a set, it is marked done on `date`. */
 export const finishWorkout = {
   affectsPlan: true,
@@ -139,7 +156,6 @@ export const finishWorkout = {
     createKey('session', session.id),
     ...listPrescribedSets(session).map(({ id }) => createKey('setLog', id)),
   ],
-  listReadKeys: ({ session }) => [createKey('session', session.id)],
   calculateChanges({ session, date, effort, finishedAt }, records) {
     const workout = requireKind(
       records.session[session.id] ?? parsePayloadSession(session),
@@ -147,6 +163,15 @@ export const finishWorkout = {
     );
     const result = { state: 'done', effort, finishedAt: workout.finishedAt ?? finishedAt };
     if (workout.logState !== 'none') return [createUpsert('session', { ...workout, ...result })];
+
+    // One phone can reset a workout in which another has logged sets. Those must not be overwritten.
+    const realLog = listPrescribedSets(session)
+      .map(({ id }) => records.setLog[id])
+      .find((setLog) => setLog && !setLog.isAssumed);
+    if (realLog) {
+      const loggedFields = { logState: 'recorded', date: realLog.date };
+      return [createUpsert('session', { ...workout, ...result, ...loggedFields })];
+    }
 
     const { focus, exerciseSlots } = requireKind(session, 'lift');
     return markSessionDone({ ...workout, ...result, focus, exerciseSlots, date }, finishedAt);

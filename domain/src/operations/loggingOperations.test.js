@@ -161,6 +161,37 @@ test('deleteSetLog deletes only that set', () => {
   assert.deepEqual(Object.keys(records.setLog), ['workout:press:1']);
 });
 
+const EARLY_WORKOUT = { ...STARTED, plannedDate: '2027-01-07' };
+
+test('resetEmptyWorkout undoes the date and the start that a set gave a workout', () => {
+  const payload = { sessionId: 'workout', loggedAt: NOW };
+
+  const records = applyToWorkouts({ sessions: [EARLY_WORKOUT] }, 'resetEmptyWorkout', payload);
+
+  assert.deepEqual(
+    records.session.workout,
+    buildWorkout({ date: '2027-01-07', plannedDate: '2027-01-07' }),
+  );
+});
+
+test('resetEmptyWorkout keeps a workout running that was started before its set', () => {
+  const payload = { sessionId: 'workout', loggedAt: LATER };
+
+  const records = applyToWorkouts({ sessions: [EARLY_WORKOUT] }, 'resetEmptyWorkout', payload);
+
+  assert.equal(records.session.workout.state, 'inProgress');
+});
+
+test('finishWorkout keeps the set of another phone in a workout that this one reset', () => {
+  const session = { ...STARTED, logState: 'none' };
+  const setLogs = [buildSetLog({ reps: 5 })];
+  const payload = { session, date: TODAY, effort: 6, finishedAt: LATER };
+
+  const records = applyToWorkouts({ sessions: [session], setLogs }, 'finishWorkout', payload);
+
+  assert.deepEqual(Object.values(records.setLog), setLogs);
+});
+
 test('finishWorkout stores the effort and the time', () => {
   const payload = { session: STARTED, date: TODAY, effort: 6, finishedAt: LATER };
 

@@ -26,6 +26,7 @@ export function listHeadlineStats({
   setLogs,
   runLog,
   activityLog,
+  customExercises,
   thresholdPaceSecPerKm,
   units,
 }) {
@@ -34,6 +35,6 @@ export function listHeadlineStats({
   if (session.workoutType === 'ride') return listActivityStats(activityLog ?? session.runTarget);
   if (session.kind === 'run') return listRunStats(session, { thresholdPaceSecPerKm, distanceUnit });
   return session.state === 'done'
-    ? listWorkoutStats({ session, setLogs, weightUnit })
+    ? listWorkoutStats({ session, setLogs, weightUnit, customExercises })
     : listPlannedLiftStats(session);
 }

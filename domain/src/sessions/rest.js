@@ -19,3 +19,12 @@ export function adjustRestSec(restSec, stepCount) {
 export function getRestSec(slot, exercisePreference) {
   return exercisePreference?.restSec ?? slot.restSec;
 }
+
+/** Returns a session or routine whose slots have the rest times of `preferencesById`. */
+export function applyRestPreferences(workout, preferencesById) {
+  const exerciseSlots = workout.exerciseSlots.map((slot) => ({
+    ...slot,
+    restSec: getRestSec(slot, preferencesById[slot.exerciseId]),
+  }));
+  return { ...workout, exerciseSlots };
+}

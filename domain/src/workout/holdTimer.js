@@ -1,13 +1,13 @@
 const PREPARATION_SEC = 5;
 
 function listHoldPhases({ holdSec, isUnilateral }) {
-  const createPause = (label) => ({ label, durationSec: PREPARATION_SEC, isHolding: false });
-  const createHold = (label) => ({ label, durationSec: holdSec, isHolding: true });
+  const createPause = (label, heldSec = 0) => ({ label, durationSec: PREPARATION_SEC, heldSec });
+  const createHold = (label) => ({ label, durationSec: holdSec });
   if (!isUnilateral) return [createPause('Get ready'), createHold('Hold')];
   return [
     createPause('Get ready'),
     createHold('First side'),
-    createPause('Switch sides'),
+    createPause('Switch sides', holdSec),
     createHold('Second side'),
   ];
 }
@@ -18,10 +18,10 @@ function listHoldPhases({ holdSec, isUnilateral }) {
  */
 export function getHoldPhase({ holdSec, isUnilateral, elapsedSec }) {
   let phaseElapsedSec = elapsedSec;
-  for (const { label, durationSec, isHolding } of listHoldPhases({ holdSec, isUnilateral })) {
+  for (const phase of listHoldPhases({ holdSec, isUnilateral })) {
+    const { label, durationSec, heldSec = phaseElapsedSec } = phase;
     const remainingSec = durationSec - phaseElapsedSec;
     if (remainingSec > 0) {
-      const heldSec = isHolding ? phaseElapsedSec : 0;
       return { label, remainingSec, remainingFraction: remainingSec / durationSec, heldSec };
     }
     phaseElapsedSec -= durationSec;

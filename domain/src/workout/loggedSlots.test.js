@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildRowSlot, buildSetLog, buildWorkout } from '@kilomile/test/factories/workouts.js';
-import { restoreLoggedSlots } from './loggedSlots.js';
+import {
+  buildRowSlot,
+  buildSetLog,
+  buildSlot,
+  buildWorkout,
+} from '@kilomile/test/factories/workouts.js';
+import { listSlotLogs, restoreLoggedSlots } from './loggedSlots.js';
 
 test('restores a logged exercise that another phone removed', () => {
   const session = buildWorkout({ exerciseSlots: [buildRowSlot()] });
@@ -9,7 +14,7 @@ test('restores a logged exercise that another phone removed', () => {
   const { exerciseSlots } = restoreLoggedSlots(session, [buildSetLog()]);
 
   assert.deepEqual(exerciseSlots[1], {
-    id: 'press',
+    id: 'log:bench-press',
     exerciseId: 'bench-press',
     role: 'accessory',
     origin: 'added',
@@ -24,4 +29,19 @@ test('returns the same session when every set has its slot', () => {
   const session = buildWorkout();
 
   assert.equal(restoreLoggedSlots(session, [buildSetLog()]), session);
+});
+
+test('keeps a back squat set under back squat after another phone swapped its slot', () => {
+  const session = buildWorkout({ exerciseSlots: [buildSlot({ exerciseId: 'goblet-squat' })] });
+  const setLogs = [buildSetLog({ exerciseId: 'back-squat' })];
+
+  const { exerciseSlots } = restoreLoggedSlots(session, setLogs);
+
+  assert.deepEqual(
+    exerciseSlots.map((slot) => [slot.exerciseId, listSlotLogs(slot, setLogs).length]),
+    [
+      ['back-squat', 1],
+      ['goblet-squat', 0],
+    ],
+  );
 });

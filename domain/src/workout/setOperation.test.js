@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildWorkout } from '@kilomile/test/factories/workouts.js';
-import { createSetOperation } from './setOperation.js';
+import { buildSetLog, buildSlot, buildWorkout } from '@kilomile/test/factories/workouts.js';
+import { createSetOperation, createSetPayload } from './setOperation.js';
 
 const SET_LOG = { slotId: 'press', setIndex: 1, date: '2027-01-05' };
 
@@ -26,4 +26,17 @@ test('dates a set after midnight with its workout', () => {
   const { payload } = createSetOperation(SET_LOG, { session, loggedSetCount: 1 });
 
   assert.equal(payload.date, '2027-01-04');
+});
+
+const ROW = { setIndex: 0, setType: 'working', loadKg: 60, reps: 8, setLog: null };
+const LOG_CONTEXT = { slot: buildSlot(), date: '2027-01-05', loggedAt: '2027-01-05T10:00:00.000Z' };
+
+test('stores a set of 0 reps as failed', () => {
+  assert.equal(createSetPayload({ ...ROW, reps: 0 }, LOG_CONTEXT).setType, 'failed');
+});
+
+test('keeps the reps in reserve of a corrected set', () => {
+  const row = { ...ROW, setLog: buildSetLog({ repsInReserve: 1 }) };
+
+  assert.equal(createSetPayload(row, LOG_CONTEXT).repsInReserve, 1);
 });

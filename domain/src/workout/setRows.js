@@ -1,19 +1,28 @@
 import { ValidationError } from 'yup';
-import { getExercise, isLoadedExercise } from '../sessions/exercises.js';
-import { loadKgSchema, repsSchema } from '../sessions/sessionSchemas.js';
-import { createObjectSchema } from '../validation/fieldSchemas.js';
+import { roundLoadKg } from '../lifting/loads.js';
+import { isLoadedExercise } from '../sessions/exercises.js';
+import { isWorkingSet } from '../sessions/logs.js';
+import { loadKgSchema, setLogSchema } from '../sessions/sessionSchemas.js';
+import { MAX_SET_COUNT } from '../sessions/sessions.js';
+import { sortSets } from './loggedSlots.js';
 import { getSetTrend } from './setTrends.js';
-import { getSlotCompletion, listSlotLogs } from './workoutProgress.js';
 
-const unloadedSetSchema = createObjectSchema({ loadKg: loadKgSchema, reps: repsSchema });
+// A draft is what the athlete has entered for a set and not yet saved: any of `setType`, `loadKg`,
+// `reps` and `isAssisted`. A slot's drafts are kept by set index.
+
+const DROP_LOAD_FRACTION = 0.75;
+const KIND_NAMES = { working: 'Set', warmUp: 'Warm-up', drop: 'Drop set' };
+
+const unloadedSetSchema = setLogSchema.pick(['exerciseId', 'loadKg', 'reps']);
 const loadedSetSchema = unloadedSetSchema.shape({
   loadKg: loadKgSchema.required('Enter the load as a number.'),
 });
 
-function findSetError(values, { exercise, weightUnit }) {
+function findSetError({ loadKg, reps }, { exercise, profile }) {
   const schema = isLoadedExercise(exercise) ? loadedSetSchema : unloadedSetSchema;
+  const options = { strict: true, context: { weightUnit: profile.weightUnit } };
   try {
-    schema.validateSync(values, { strict: true, context: { weightUnit } });
+    schema.validateSync({ exerciseId: exercise.id, loadKg, reps }, options);
     return null;
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
@@ -21,28 +30,100 @@ function findSetError(values, { exercise, weightUnit }) {
   }
 }
 
-/**
- * Returns one `{ setIndex, loadKg, reps, error, setLog, previousSet, trend }` for each set of
- * `slot`. `edits` holds typed `loadKg` and `reps` by set index. A set that is neither logged nor
- * edited has the prescribed reps, and the load of the set before it.
- */
-export function listSetRows({ slot, setLogs, previousSets, edits, weightUnit }) {
-  const exercise = getExercise(slot.exerciseId);
-  const slotLogs = listSlotLogs(slot, setLogs);
-  const { setCount } = getSlotCompletion(slot, setLogs);
-  const rows = [];
-  let carriedLoadKg = slot.loadKg;
+function getSetKind(set) {
+  return isWorkingSet(set) ? 'working' : set.setType;
+}
 
-  for (let setIndex = 0; setIndex < setCount; setIndex += 1) {
-    const setLog = slotLogs.find((entry) => entry.setIndex === setIndex) ?? null;
-    const { loadKg, reps } = setLog ?? { loadKg: carriedLoadKg, reps: slot.reps };
-    const values = { loadKg, reps, ...edits[setIndex] };
-    const error = findSetError(values, { exercise, weightUnit });
-    const previousSet = previousSets[setIndex] ?? null;
-    const trend = previousSet && !error ? getSetTrend(values, previousSet) : null;
-    rows.push({ setIndex, ...values, error, setLog, previousSet, trend });
-    const isLoadValid = !error || !findSetError({ ...values, reps }, { exercise, weightUnit });
-    if (isLoadValid) carriedLoadKg = values.loadKg;
-  }
-  return rows;
+/** Returns the set indices, lowest first, that none of `sets` has. */
+export function listFreeSetIndices(sets) {
+  const usedIndices = new Set(sets.map((set) => set.setIndex));
+  return [...Array(MAX_SET_COUNT).keys()].filter((setIndex) => !usedIndices.has(setIndex));
+}
+
+/** Returns the logged sets, the drafted extras, and as many working sets as `slot` still lacks. */
+function listEntries({ slot, slotLogs, drafts }) {
+  const loggedEntries = slotLogs.map((setLog) => {
+    const { setIndex, setType } = setLog;
+    return { setIndex, setType, setLog };
+  });
+  const freeEntries = listFreeSetIndices(slotLogs).map((setIndex) => ({
+    setIndex,
+    setType: drafts[setIndex]?.setType ?? 'working',
+    setLog: null,
+  }));
+  const draftedEntries = freeEntries.filter(({ setIndex }) => drafts[setIndex]);
+  const blankEntries = freeEntries.filter(({ setIndex }) => !drafts[setIndex]);
+  const missingCount = Math.max(0, slot.sets - slotLogs.filter(isWorkingSet).length);
+
+  return sortSets([
+    ...loggedEntries,
+    ...draftedEntries.filter((entry) => !isWorkingSet(entry)),
+    ...[...draftedEntries.filter(isWorkingSet), ...blankEntries].slice(0, missingCount),
+  ]);
+}
+
+function getDefaultLoadKg(setType, carriedLoadKg, { exercise, profile }) {
+  if (setType !== 'drop' || !isLoadedExercise(exercise)) return carriedLoadKg;
+  return roundLoadKg(carriedLoadKg * DROP_LOAD_FRACTION, { loadType: exercise.loadType, profile });
+}
+
+/**
+ * Returns one `{ setIndex, setType, number, name, loadKg, reps, isAssisted, error, setLog,
+ * previousSet, trend }` for each set of `slot`. A set that is neither logged nor drafted has the
+ * prescribed reps, and the load of the working set before it, or else `raisedLoadKg`.
+ */
+export function listSetRows({ previousSets = [], raisedLoadKg = null, ...inputs }) {
+  const { slot, slotLogs, drafts } = inputs;
+  const lastWorkingLog = slotLogs.findLast(isWorkingSet);
+  const countsByKind = { working: 0, warmUp: 0, drop: 0 };
+  let carried = { loadKg: slot.loadKg, isAssisted: false };
+
+  return listEntries(inputs).map((entry) => {
+    const { setIndex, setType, setLog } = entry;
+    const defaults = { reps: slot.reps, loadKg: getDefaultLoadKg(setType, carried.loadKg, inputs) };
+    const values = { ...carried, ...defaults, ...setLog, ...drafts[setIndex] };
+    const { loadKg, reps } = values;
+    const isAssisted = loadKg ? loadKg < 0 : values.isAssisted;
+    const needsValidation = drafts[setIndex] || (!setLog && loadKg === null);
+    const error = needsValidation ? findSetError(values, inputs) : null;
+
+    const kind = getSetKind(entry);
+    countsByKind[kind] += 1;
+    const number = countsByKind[kind];
+    const previousSet = previousSets.filter((set) => getSetKind(set) === kind)[number - 1] ?? null;
+    const hasTrend = kind === 'working' && previousSet && !error;
+
+    const isLoadValid = !error || !findSetError({ loadKg, reps: slot.reps }, inputs);
+    const nextLoadKg = setLog === lastWorkingLog ? (raisedLoadKg ?? loadKg) : loadKg;
+    if (kind === 'working' && isLoadValid) carried = { loadKg: nextLoadKg, isAssisted };
+
+    return {
+      ...entry,
+      number,
+      name: `${KIND_NAMES[kind]} ${number}`,
+      loadKg,
+      reps,
+      isAssisted,
+      error,
+      previousSet,
+      trend: hasTrend ? getSetTrend(values, previousSet) : null,
+    };
+  });
+}
+
+/** Returns the row to do next. Warm-ups that were passed over are not waited for. */
+export function findNextRow(rows) {
+  const hasStarted = rows.some((row) => row.setLog && row.setType !== 'warmUp');
+  return rows.find((row) => !row.setLog && !(hasStarted && row.setType === 'warmUp'));
+}
+
+/**
+ * Returns the set count of `slot` once `row` has become a `setType` set. A drop set takes the place
+ * of a working set, whereas a warm-up comes on top of them.
+ */
+export function getSetCountAfterRetyping(slot, row, setType) {
+  if (isWorkingSet(row) && setType === 'drop') return Math.max(1, slot.sets - 1);
+  if (row.setType === 'drop' && isWorkingSet({ setType }))
+    return Math.min(MAX_SET_COUNT, slot.sets + 1);
+  return slot.sets;
 }

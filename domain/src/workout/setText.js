@@ -31,8 +31,10 @@ function groupConsecutiveLoads(sets) {
   return groups;
 }
 
-/** Formats as "60 kg × 8, 8 · 55 kg × 7" or "12, 10 reps". */
-export function formatSetList(sets, { exercise, weightUnit }) {
+/** Formats as "60 kg × 8, 8 · 55 kg × 7" or "12, 10 reps". Warm-ups show only if there is nothing else. */
+export function formatSetList(allSets, { exercise, weightUnit }) {
+  const mainSets = allSets.filter((set) => set.setType !== 'warmUp');
+  const sets = mainSets.length > 0 ? mainSets : allSets;
   if (sets.length === 1) return formatSetWithUnit(sets[0], { exercise, weightUnit });
 
   const groupTexts = groupConsecutiveLoads(sets).map(({ loadKg, repCounts }) => {

@@ -1,7 +1,5 @@
 import { findMaxBy } from '../collections/collections.js';
 import { LOAD_TOLERANCE_KG } from '../lifting/loads.js';
-import { formatLoad } from '../sessions/loadText.js';
-import { formatSetReps } from './setText.js';
 
 const TRENDS_BY_SIGN = { 1: 'up', 0: 'same', '-1': 'down' };
 
@@ -21,19 +19,4 @@ export function findTopSet(sets) {
   const heaviestSet = findMaxBy(sets, (set) => set.loadKg ?? 0);
   const heaviestSets = sets.filter((set) => calculateLoadChangeKg(set, heaviestSet) === 0);
   return findMaxBy(heaviestSets, (set) => set.reps);
-}
-
-/** Compares the top set of `rows` with last time's. Returns `{ trend, text }`, or null if equal. */
-export function describeSlotTrend({ rows, previousSets, exercise, weightUnit }) {
-  const topSet = findTopSet(rows.filter((row) => row.error === null));
-  const previousTopSet = findTopSet(previousSets);
-  if (!topSet || !previousTopSet) return null;
-
-  const trend = getSetTrend(topSet, previousTopSet);
-  if (trend === 'same') return null;
-  const loadChangeKg = Math.abs(calculateLoadChangeKg(topSet, previousTopSet));
-  const text = loadChangeKg
-    ? formatLoad(loadChangeKg, { weightUnit })
-    : formatSetReps(Math.abs(topSet.reps - previousTopSet.reps), exercise);
-  return { trend, text };
 }

@@ -1,5 +1,5 @@
 import { getBarWeightKg, roundLoadKg } from '../lifting/loads.js';
-import { getExercise, isLoadedExercise } from '../sessions/exercises.js';
+import { isLoadedExercise } from '../sessions/exercises.js';
 
 // A `loadFraction` of 0 rounds up to the empty bar.
 const BARBELL_STEPS = [
@@ -12,10 +12,20 @@ const OTHER_STEPS = [
   { loadFraction: 0.75, reps: 4 },
 ];
 
-/** Returns the `{ loadKg, reps }` that lead up to `workingLoadKg`, for a compound main lift. */
-export function listWarmUpSets({ slot, workingLoadKg, profile }) {
-  const exercise = getExercise(slot.exerciseId);
-  if (slot.role !== 'main' || !exercise.isCompound || !isLoadedExercise(exercise)) return [];
+/** Returns whether a warm-up is suggested without being asked for. */
+export function needsWarmUp(slot, exercise) {
+  return slot.role === 'main' && exercise.isCompound && isLoadedExercise(exercise);
+}
+
+/** Returns the `{ loadKg, reps }` that lead up to the working set's `loadKg`, all lighter than it. */
+export function listWarmUpSets(
+  { loadKg: workingLoadKg, reps: workingReps },
+  { exercise, profile },
+) {
+  if (!isLoadedExercise(exercise)) {
+    const assistanceKg = workingLoadKg < 0 ? workingLoadKg : null;
+    return [{ loadKg: assistanceKg, reps: Math.ceil(workingReps / 2) }];
+  }
 
   const { loadType } = exercise;
   const steps = loadType === 'barbell' ? BARBELL_STEPS : OTHER_STEPS;

@@ -4,17 +4,13 @@ import { buildSlot } from '@kilomile/test/factories/workouts.js';
 import { findExercise } from '../catalog/exercises/index.js';
 import { convertToKg } from '../units/units.js';
 import { formatShortSet } from './setText.js';
-import { listWarmUpSets } from './warmUpSets.js';
+import { listWarmUpSets, needsWarmUp } from './warmUpSets.js';
 
 function listWarmUpTexts({ slot = buildSlot(), load, weightUnit = 'kg' }) {
-  const sets = listWarmUpSets({
-    slot,
-    workingLoadKg: convertToKg(load, weightUnit),
-    profile: { weightUnit },
-  });
-  return sets.map((set) =>
-    formatShortSet(set, { exercise: findExercise(slot.exerciseId), weightUnit }),
-  );
+  const exercise = findExercise(slot.exerciseId);
+  const workingSet = { loadKg: convertToKg(load, weightUnit), reps: slot.reps };
+  const sets = listWarmUpSets(workingSet, { exercise, profile: { weightUnit } });
+  return sets.map((set) => formatShortSet(set, { exercise, weightUnit }));
 }
 
 test('ramps a barbell lift up from the empty bar', () => {
@@ -43,16 +39,23 @@ test('ramps a dumbbell lift in two sets', () => {
   assert.deepEqual(listWarmUpTexts({ slot, load: 24 }), ['12 × 8', '18 × 4']);
 });
 
-test('suggests nothing for an accessory', () => {
-  assert.deepEqual(listWarmUpTexts({ slot: buildSlot({ role: 'accessory' }), load: 100 }), []);
+test('suggests nothing heavier than a working load below the bar', () => {
+  assert.deepEqual(listWarmUpTexts({ load: 15 }), []);
 });
 
-test('suggests nothing for a bodyweight main lift', () => {
-  assert.deepEqual(listWarmUpTexts({ slot: buildSlot({ exerciseId: 'pull-up' }), load: 10 }), []);
+test('warms up for a weighted pull-up with half the reps and no load', () => {
+  assert.deepEqual(listWarmUpTexts({ slot: buildSlot({ exerciseId: 'pull-up' }), load: 10 }), [
+    '4 reps',
+  ]);
 });
 
-test('suggests nothing for an isolation exercise that replaces a main lift', () => {
-  const slot = buildSlot({ exerciseId: 'cable-crunch' });
-
-  assert.deepEqual(listWarmUpTexts({ slot, load: 30 }), []);
-});
+for (const [role, exerciseId, expected] of [
+  ['main', 'bench-press', true],
+  ['accessory', 'bench-press', false],
+  ['main', 'pull-up', false],
+  ['main', 'cable-crunch', false],
+]) {
+  test(`needsWarmUp is ${expected} for ${exerciseId} in the ${role} role`, () => {
+    assert.equal(needsWarmUp({ role }, findExercise(exerciseId)), expected);
+  });
+}

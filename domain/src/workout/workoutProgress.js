@@ -1,21 +1,14 @@
-import { sortBy, sumBy } from '../collections/collections.js';
+import { findMinBy, sortBy, sumBy } from '../collections/collections.js';
+import { isWorkingSet } from '../sessions/logs.js';
+import { isSlotLog } from './loggedSlots.js';
+import { findSlotGroup, groupSlots } from './supersets.js';
 
-// `setLogs` are always the logs of one session.
-
-export function listSlotLogs(slot, setLogs) {
-  const slotLogs = setLogs.filter((setLog) => setLog.slotId === slot.id);
-  return sortBy(slotLogs, (setLog) => setLog.setIndex);
-}
-
-/** Returns the fewest sets that `slot` can have without hiding a logged one. */
-export function getMinSetCount(slot, setLogs) {
-  return (listSlotLogs(slot, setLogs).at(-1)?.setIndex ?? 0) + 1;
-}
+// `setLogs` are always the logs of one session. Warm-up and drop sets are extras, and not counted.
 
 export function getSlotCompletion(slot, setLogs) {
-  const loggedCount = listSlotLogs(slot, setLogs).length;
+  const loggedCount = setLogs.filter((log) => isSlotLog(slot, log) && isWorkingSet(log)).length;
   // Another phone may have removed a set that this one has logged.
-  const setCount = Math.max(slot.sets, getMinSetCount(slot, setLogs));
+  const setCount = Math.max(slot.sets, loggedCount);
   return { loggedCount, setCount, isComplete: loggedCount === setCount };
 }
 
@@ -31,10 +24,37 @@ export function getWorkoutCompletion(session, setLogs) {
   };
 }
 
+export function findLatestLog(setLogs) {
+  return sortBy(setLogs, (setLog) => setLog.loggedAt).at(-1);
+}
+
+/** The exercises of a superset take turns, so the next one is the one with the fewest sets done. */
+function findNextInGroup(group, setLogs) {
+  const openSlots = group.filter((slot) => !getSlotCompletion(slot, setLogs).isComplete);
+  return findMinBy(openSlots, (slot) => getSlotCompletion(slot, setLogs).loggedCount);
+}
+
 /** Returns the slot of the next set: the first incomplete one, counting from the last one logged. */
 export function findCurrentSlot({ exerciseSlots }, setLogs) {
-  const latestLog = sortBy(setLogs, (setLog) => setLog.loggedAt).at(-1);
-  const latestIndex = exerciseSlots.findIndex((slot) => slot.id === latestLog?.slotId);
-  const slotsFromLatest = [...exerciseSlots.slice(Math.max(latestIndex, 0)), ...exerciseSlots];
-  return slotsFromLatest.find((slot) => !getSlotCompletion(slot, setLogs).isComplete);
+  const latestLog = findLatestLog(setLogs);
+  const groups = groupSlots(exerciseSlots);
+  const latestIndex = groups.findIndex(
+    (group) => latestLog && group.some((slot) => isSlotLog(slot, latestLog)),
+  );
+  return [...groups.slice(Math.max(latestIndex, 0)), ...groups]
+    .map((group) => findNextInGroup(group, setLogs))
+    .find(Boolean);
+}
+
+/**
+ * Returns the slot whose rest follows the set just logged in `slot`: in a superset, its last one.
+ * Returns null in the middle of a superset's round, and after the workout's last set.
+ */
+export function findRestSlot(session, slot, setLogs) {
+  if (getWorkoutCompletion(session, setLogs).remainingCount === 0) return null;
+
+  const group = findSlotGroup(session.exerciseSlots, slot.id) ?? [slot];
+  const nextSlot = findNextInGroup(group, setLogs);
+  const countLogs = (member) => getSlotCompletion(member, setLogs).loggedCount;
+  return nextSlot && countLogs(nextSlot) < countLogs(slot) ? null : group.at(-1);
 }

@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildSetLog, buildWorkout } from '@kilomile/test/factories/workouts.js';
-import { findCurrentSlot, getWorkoutCompletion } from './workoutProgress.js';
+import {
+  buildRowSlot,
+  buildSetLog,
+  buildSlot,
+  buildWorkout,
+} from '@kilomile/test/factories/workouts.js';
+import { findCurrentSlot, findRestSlot, getWorkoutCompletion } from './workoutProgress.js';
 
 const PRESS_LOGS = [0, 1, 2].map((setIndex) => buildSetLog({ setIndex }));
-const ROW_LOGS = [0, 1].map((setIndex) => buildSetLog({ slotId: 'row', setIndex }));
+const ROW_LOGS = [0, 1].map((setIndex) =>
+  buildSetLog({ slotId: 'row', exerciseId: 'barbell-row', setIndex }),
+);
 
 test('counts logged sets over all exercises', () => {
   const completion = getWorkoutCompletion(buildWorkout(), ROW_LOGS);
@@ -25,5 +32,40 @@ for (const [title, setLogs, expectedSlotId] of [
 ]) {
   test(title, () => {
     assert.equal(findCurrentSlot(buildWorkout(), setLogs)?.id, expectedSlotId);
+  });
+}
+
+test('counts neither a warm-up nor a drop set', () => {
+  const setLogs = [
+    buildSetLog({ setType: 'warmUp' }),
+    buildSetLog({ setIndex: 1, setType: 'drop' }),
+  ];
+
+  assert.equal(getWorkoutCompletion(buildWorkout(), setLogs).remainingCount, 5);
+});
+
+const SUPERSET = buildWorkout({
+  exerciseSlots: [buildSlot({ supersetId: 'press' }), buildRowSlot({ supersetId: 'press' })],
+});
+const [PRESS_SLOT, ROW_SLOT] = SUPERSET.exerciseSlots;
+
+for (const [description, slot, setLogs, expectedNextId, expectedRestId] of [
+  ['its first exercise', PRESS_SLOT, [PRESS_LOGS[0]], 'row', undefined],
+  ['a round', ROW_SLOT, [PRESS_LOGS[0], ROW_LOGS[0]], 'press', 'row'],
+  ['its second exercise done first', ROW_SLOT, [ROW_LOGS[0]], 'press', undefined],
+  [
+    'the last set of its shorter exercise',
+    ROW_SLOT,
+    [...PRESS_LOGS.slice(0, 2), ...ROW_LOGS],
+    'press',
+    'row',
+  ],
+  ['the last set of the workout', PRESS_SLOT, [...ROW_LOGS, ...PRESS_LOGS], undefined, undefined],
+]) {
+  test(`finds the next exercise and the rest of a superset after ${description}`, () => {
+    assert.deepEqual(
+      [findCurrentSlot(SUPERSET, setLogs)?.id, findRestSlot(SUPERSET, slot, setLogs)?.id],
+      [expectedNextId, expectedRestId],
+    );
   });
 }

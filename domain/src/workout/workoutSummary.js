@@ -1,16 +1,21 @@
-import { sumBy } from '../collections/collections.js';
+import { MUSCLE_LABELS } from '../catalog/exercises/index.js';
+import { groupBy, sortBy, sumBy } from '../collections/collections.js';
 import { createCountStat, formatCount, formatNumber } from '../numbers/numberText.js';
 import { getExercise } from '../sessions/exercises.js';
+import { isWorkingSet } from '../sessions/logs.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
 import { SEC_PER_MIN } from '../units/durations.js';
 import { convertFromKg } from '../units/units.js';
 import { calculateElapsedSec } from './restTimer.js';
 import { formatSetWithUnit } from './setText.js';
+import { findBestSet } from './workoutRecords.js';
 
 // A longer gap between two taps means that the workout was left open, perhaps overnight.
 const MAX_GAP_SEC = 90 * SEC_PER_MIN;
 // A quicker workout was ticked off afterwards, so its time says nothing.
 const MAX_SETS_PER_MIN = 2;
+const MAX_TOP_SET_COUNT = 3;
+const MAX_NAMED_MUSCLE_COUNT = 3;
 
 function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
   const logTimes = setLogs
@@ -24,13 +29,15 @@ function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
   return Math.max(1, Math.round(activeSec / SEC_PER_MIN));
 }
 
-// Load times reps, as they are logged. Seconds are not reps, so a timed set adds nothing.
-function calculateSetVolumeKg({ exerciseId, loadKg, reps }) {
-  return getExercise(exerciseId).repUnit === 'rep' ? (loadKg ?? 0) * reps : 0;
+/** Load times reps, for both dumbbells and both sides. Warm-ups, assistance and timed sets add nothing. */
+function calculateSetVolumeKg({ exerciseId, setType, loadKg, reps }, customExercises) {
+  const { repUnit, implementCount, isUnilateral } = getExercise(exerciseId, customExercises);
+  if (repUnit !== 'rep' || setType === 'warmUp') return 0;
+  return Math.max(0, loadKg ?? 0) * reps * implementCount * (isUnilateral ? 2 : 1);
 }
 
 /** Returns up to three `{ value, label }` figures of a finished workout. */
-export function listWorkoutStats({ session, setLogs, weightUnit }) {
+export function listWorkoutStats({ session, setLogs, weightUnit, customExercises }) {
   if (session.exerciseSlots.length === 0 && session.effort !== null) {
     return [{ value: `${session.effort} / 10`, label: 'effort' }];
   }
@@ -47,27 +54,73 @@ export function listWorkoutStats({ session, setLogs, weightUnit }) {
   const isTimePlausible = setLogs.length <= durationMin * MAX_SETS_PER_MIN;
   const stats = [
     isTimePlausible ? createCountStat(durationMin, 'minute') : exerciseStat,
-    createCountStat(setLogs.length, 'set'),
+    createCountStat(setLogs.filter(isWorkingSet).length, 'set'),
   ];
-  const volume = convertFromKg(sumBy(setLogs, calculateSetVolumeKg), weightUnit);
+  const volumeKg = sumBy(setLogs, (setLog) => calculateSetVolumeKg(setLog, customExercises));
+  const volume = convertFromKg(volumeKg, weightUnit);
   if (volume > 0) stats.push({ value: formatNumber(volume), label: `${weightUnit} lifted` });
   return stats;
 }
 
-/** Returns what the Celebration and the share card show. `records` are from `listWorkoutRecords`. */
-export function createWorkoutAchievement({ session, setLogs, records, weightUnit }) {
+/** Returns `{ primaryMuscles, secondaryMuscles }` of `exercises`, the most frequent first. */
+export function listWorkedMuscles(exercises) {
+  function rankMuscles(field) {
+    const groups = groupBy(
+      exercises.flatMap((exercise) => exercise[field]),
+      String,
+    );
+    return sortBy([...groups.keys()], (muscle) => -groups.get(muscle).length);
+  }
+  const primaryMuscles = rankMuscles('primaryMuscles');
+  const secondaryMuscles = rankMuscles('secondaryMuscles').filter(
+    (muscle) => !primaryMuscles.includes(muscle),
+  );
+  return { primaryMuscles, secondaryMuscles };
+}
+
+/** Formats as "Chest · Upper back · Triceps". */
+export function formatMainMuscles({ primaryMuscles }) {
+  return primaryMuscles
+    .slice(0, MAX_NAMED_MUSCLE_COUNT)
+    .map((muscle) => MUSCLE_LABELS[muscle])
+    .join(' · ');
+}
+
+/** Returns every record, and then the best sets of the first other exercises. */
+function listTopSets({ session, setLogs, records, profile, customExercises }) {
+  const exerciseIds = new Set(session.exerciseSlots.map((slot) => slot.exerciseId));
+  const topSets = [...exerciseIds].flatMap((exerciseId) => {
+    const exercise = getExercise(exerciseId, customExercises);
+    const sets = setLogs.filter((setLog) => setLog.exerciseId === exerciseId);
+    const set = findBestSet(sets, { exercise, profile });
+    if (!set) return [];
+    const text = formatSetWithUnit(set, { exercise, weightUnit: profile.weightUnit });
+    const isRecord = records.some((record) => record.exercise.id === exerciseId);
+    return [{ exerciseId, name: exercise.name, text, isRecord }];
+  });
+  const recordsFirst = sortBy(topSets, (topSet) => (topSet.isRecord ? 0 : 1));
+  return recordsFirst.slice(0, Math.max(MAX_TOP_SET_COUNT, records.length));
+}
+
+function describeResult(records, muscles) {
+  if (records.length > 0) return `You set ${formatCount(records.length, 'new record')}.`;
+  return formatMainMuscles(muscles) || 'Saved to your history.';
+}
+
+/** Returns what the summary, the Celebration and the share card show. `records` are from `listWorkoutRecords`. */
+export function createWorkoutAchievement(workout) {
+  const { session, setLogs, records, profile, customExercises } = workout;
+  const muscles = listWorkedMuscles(
+    setLogs.filter(isWorkingSet).map((setLog) => getExercise(setLog.exerciseId, customExercises)),
+  );
   return {
     kind: 'workout',
     title: `${getSessionTitle(session)} done`,
-    subtitle:
-      records.length > 0
-        ? `You set ${formatCount(records.length, 'new record')}.`
-        : 'Another workout in the bank.',
+    subtitle: describeResult(records, muscles),
     date: session.date,
-    stats: listWorkoutStats({ session, setLogs, weightUnit }),
-    highlights: records.map(
-      ({ exercise, set }) =>
-        `${exercise.name} record: ${formatSetWithUnit(set, { exercise, weightUnit })}`,
-    ),
+    stats: listWorkoutStats({ ...workout, weightUnit: profile.weightUnit }),
+    highlights: [],
+    topSets: listTopSets(workout),
+    muscles,
   };
 }

@@ -68,15 +68,44 @@ test('shows only the effort of a workout without exercises', () => {
   assert.deepEqual(listStatTexts({ changes, setLogs: [] }), ['7 / 10 effort']);
 });
 
-test('makes each record a highlight of the achievement', () => {
-  const records = [{ exercise: findExercise('bench-press'), set: SET_LOGS[1] }];
+for (const [description, fields, expectedText] of [
+  ['both dumbbells', { exerciseId: 'dumbbell-bench-press' }, '1,200 kg lifted'],
+  ['both sides of a one-sided lift', { exerciseId: 'one-arm-dumbbell-row' }, '1,200 kg lifted'],
+  ['one dumbbell held in both hands', { exerciseId: 'goblet-squat' }, '600 kg lifted'],
+]) {
+  test(`counts ${description} in the volume of 3 × 10 at 20 kg`, () => {
+    const setLogs = [0, 1, 2].map((setIndex) =>
+      buildSetLog({ setIndex, loadKg: 20, reps: 10, ...fields }),
+    );
 
-  const achievement = createWorkoutAchievement({
-    session: SESSION,
-    setLogs: SET_LOGS,
-    records,
-    weightUnit: 'kg',
+    assert.equal(listStatTexts({ setLogs })[2], expectedText);
   });
+}
 
-  assert.deepEqual(achievement.highlights, ['Bench press record: 60 kg × 10']);
+test('subtracts no assistance from the volume', () => {
+  const setLogs = [...SET_LOGS, buildSetLog({ exerciseId: 'pull-up', loadKg: -20 })];
+
+  assert.equal(listStatTexts({ setLogs })[2], '1,080 kg lifted');
+});
+
+const ROW_LOG = buildSetLog({ slotId: 'row', exerciseId: 'barbell-row', loadKg: 50 });
+
+function buildAchievement({ setLogs, records = [] }) {
+  const profile = { weightKg: 80, weightUnit: 'kg' };
+  return createWorkoutAchievement({ session: SESSION, setLogs, records, profile });
+}
+
+test('leads the top sets with a record', () => {
+  const records = [{ exercise: findExercise('barbell-row'), set: ROW_LOG }];
+
+  const { topSets } = buildAchievement({ setLogs: [...SET_LOGS, ROW_LOG], records });
+
+  assert.deepEqual(topSets, [
+    { exerciseId: 'barbell-row', name: 'Barbell row', text: '50 kg × 8', isRecord: true },
+    { exerciseId: 'bench-press', name: 'Bench press', text: '60 kg × 10', isRecord: false },
+  ]);
+});
+
+test('names only the muscles of exercises that were done', () => {
+  assert.deepEqual(buildAchievement({ setLogs: SET_LOGS }).muscles.primaryMuscles, ['chest']);
 });

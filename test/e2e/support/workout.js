@@ -52,3 +52,12 @@ export async function addExercise(phone, name) {
   await pressRow(phone, name);
   await phone.getControl(`Options for ${name}`).waitFor();
 }
+
+/** Creates a machine exercise from a search with no result, and adds it. */
+export async function addCustomExercise(phone, { name, muscle }) {
+  await phone.pressControl('Add exercise');
+  await phone.typeText('Search exercises', name);
+  await phone.pressControl(`Create “${name}”`);
+  await phone.pressControl(muscle, 'checkbox');
+  await phone.pressControl('Save exercise');
+}

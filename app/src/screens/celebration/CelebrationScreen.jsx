@@ -7,6 +7,7 @@ import {
   Card,
   Divider,
   Icon,
+  ListCard,
   Pill,
   Row,
   StatRow,
@@ -16,11 +17,12 @@ import { ACHIEVEMENT_APPEARANCES } from './achievementAppearances.js';
 import { Confetti } from './components/Confetti.jsx';
 import { Medal } from './components/Medal.jsx';
 import { MedalLayout } from './components/MedalLayout.jsx';
+import { TopSetRow } from './components/TopSetRow.jsx';
 import { useCelebrationTimeline } from './useCelebrationTimeline.js';
 
 export function CelebrationScreen({ navigation, route }) {
   const { achievement } = route.params;
-  const { kind, title, subtitle, stats, highlights } = achievement;
+  const { kind, title, subtitle, stats, highlights, topSets = [] } = achievement;
   const { icon, gradient, color } = ACHIEVEMENT_APPEARANCES[kind];
   const streak = useStreak();
   const { medalScale, confettiSpread } = useCelebrationTimeline();
@@ -53,6 +55,13 @@ export function CelebrationScreen({ navigation, route }) {
       subtitle={subtitle}
       footer={footer}
     >
+      {topSets.length > 0 && (
+        <ListCard>
+          {topSets.map((topSet) => (
+            <TopSetRow key={topSet.exerciseId} topSet={topSet} />
+          ))}
+        </ListCard>
+      )}
       <Card>
         <StatRow stats={stats} />
         {highlights.length > 0 && <Divider />}

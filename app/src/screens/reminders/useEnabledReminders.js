@@ -1,4 +1,5 @@
 import {
+  applyRestPreferences,
   createRestReminder,
   listCheckInReminders,
   listSessionReminders,
@@ -8,8 +9,8 @@ import { useMemo } from 'react';
 import { useIsPremium } from '../../hooks/usePremium.js';
 import { useProfile, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useRecordStore, useRestTimerStore } from '../../stores/AppContext.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
-import { useRestTimerStore } from '../../stores/AppContext.js';
 import { useStreak } from '../../stores/useStreak.js';
 
 /** Returns the reminders that the account's state calls for, or null while the streak loads. */
@@ -17,6 +18,7 @@ export function useEnabledReminders({ enabledKinds, sessionMinuteOfDay: minuteOf
   const today = useToday();
   const firstDate = getFirstPreloadedDate(today);
   const sessions = useRecordList('session', (session) => session.date >= firstDate);
+  const preferences = useRecordStore((state) => state.records.exercisePreference);
   const canCheckIn = useIsPremium();
   const weeks = useRecordList('week', (week) => canCheckIn && week.startDate >= firstDate);
   const { distanceUnit } = useProfile();
@@ -25,10 +27,15 @@ export function useEnabledReminders({ enabledKinds, sessionMinuteOfDay: minuteOf
 
   const planReminders = useMemo(
     () => [
-      ...listSessionReminders({ sessions, today, minuteOfDay, distanceUnit }),
+      ...listSessionReminders({
+        sessions: sessions.map((session) => applyRestPreferences(session, preferences)),
+        today,
+        minuteOfDay,
+        distanceUnit,
+      }),
       ...listCheckInReminders({ weeks, sessions, today }),
     ],
-    [sessions, weeks, today, minuteOfDay, distanceUnit],
+    [sessions, preferences, weeks, today, minuteOfDay, distanceUnit],
   );
 
   return useMemo(() => {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { NoWorkoutView } from './components/NoWorkoutView.jsx';
+import { WorkoutProvider } from './components/WorkoutProvider.jsx';
 import { WorkoutView } from './components/WorkoutView.jsx';
 import { useStartWorkout } from './useStartWorkout.js';
 
@@ -26,5 +27,10 @@ export function WorkoutScreen({ navigation, route }) {
     if (shouldStart) handleStartRequest();
   }, [shouldStart]);
 
-  return session ? <WorkoutView key={session.id} session={session} /> : <NoWorkoutView />;
+  if (!session) return <NoWorkoutView />;
+  return (
+    <WorkoutProvider key={session.id} sessionId={session.id}>
+      <WorkoutView />
+    </WorkoutProvider>
+  );
 }

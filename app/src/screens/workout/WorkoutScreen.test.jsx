@@ -14,8 +14,18 @@ jest.mock('./components/ExerciseTitle.jsx', () => ({
 }));
 
 const FINISHED_WORKOUT = {
-  session: buildWorkout({ state: 'done', effort: 6, startedAt: NOW, finishedAt: NOW }),
+  session: buildWorkout({
+    state: 'done',
+    logState: 'recorded',
+    effort: 6,
+    startedAt: NOW,
+    finishedAt: NOW,
+  }),
   setLogs: [buildSetLog()],
+};
+const MARKED_WORKOUT = {
+  session: { ...FINISHED_WORKOUT.session, logState: 'assumed' },
+  setLogs: [0, 1, 2].map((setIndex) => buildSetLog({ setIndex, isAssumed: true })),
 };
 const PLANK_WORKOUT = {
   session: buildWorkout({
@@ -27,6 +37,13 @@ const listSetLogs = (server) => Object.values(server.records.setLog);
 const listRenderedSlotIds = () => [
   ...new Set(ExerciseTitle.mock.calls.map(([{ slot }]) => slot.id)),
 ];
+
+async function editField(label, ...texts) {
+  fireEvent(screen.getByLabelText(label), 'focus');
+  for (const text of texts) await typeText(label, text);
+  fireEvent(screen.getByLabelText(label), 'blur');
+  await settleApp();
+}
 
 async function pressTwice(name, role = 'button') {
   const button = screen.getByRole(role, { name });
@@ -79,6 +96,40 @@ describe('logging', () => {
 
     expect(screen.getByText('Enter the load as a number.')).toBeOnTheScreen();
     expect(listSetLogs(server)).toEqual([]);
+  });
+
+  test.each([
+    ['backspacing over it', ['6', '']],
+    ['typing 9500', ['9', '95', '950', '9500']],
+  ])('a logged load stays after %s', async (_, texts) => {
+    const { server } = await renderWorkout();
+    await checkSet(1);
+
+    await editField('Set 1 load', ...texts);
+
+    expect(listSetLogs(server)).toMatchObject([{ loadKg: 60 }]);
+  });
+
+  test('500 kg after 60 kg is not logged unless confirmed', async () => {
+    const { server } = await renderWorkout();
+    await checkSet(1);
+    await typeText('Set 2 load', '500');
+    await checkSet(2);
+
+    await pressControl('No, change it');
+
+    expect(listSetLogs(server)).toHaveLength(1);
+    expect(screen.getByRole('checkbox', { name: 'Set 2 done' })).not.toBeChecked();
+  });
+
+  test('unchecking the only set returns a workout to its day', async () => {
+    const session = buildWorkout({ date: '2027-01-07', plannedDate: '2027-01-07' });
+    const { server } = await renderWorkout({ session });
+    await checkSet(1);
+
+    await checkSet(1);
+
+    expect(server.records.session.workout).toEqual(session);
   });
 
   test('187 lb is still 187 lb after a restart', async () => {
@@ -219,7 +270,7 @@ describe('finishing', () => {
     const { server } = await renderWorkout(FINISHED_WORKOUT);
     await pressControl('Edit sets');
 
-    await typeText('Set 1 reps', '6');
+    await editField('Set 1 reps', '6');
 
     expect(listSetLogs(server)).toMatchObject([{ setIndex: 0, reps: 6, loadKg: 60 }]);
   });
@@ -234,13 +285,48 @@ describe('finishing', () => {
     expect(listSetLogs(server)).toEqual([]);
   });
 
+  test('Done asks about a set that was typed but not checked, and saves it', async () => {
+    const { server } = await renderWorkout(FINISHED_WORKOUT);
+    await pressControl('Edit sets');
+    await editField('Set 2 reps', '5');
+    await pressControl('Done');
+
+    await pressControl('Save 1 set');
+
+    expect(listSetLogs(server)).toMatchObject([{ reps: 8 }, { reps: 5 }]);
+  });
+
+  test('correcting one set of a workout marked done changes only that set', async () => {
+    const { server } = await renderWorkout(MARKED_WORKOUT);
+    await pressControl('Edit sets');
+
+    await editField('Set 2 reps', '6');
+
+    expect(listSetLogs(server).map(({ reps }) => reps)).toEqual([8, 6, 8]);
+  });
+
+  test('a workout can be saved on the day before', async () => {
+    const { server } = await renderWorkout({ now: '2027-01-05T09:00:00Z' });
+    await checkSet(1);
+    await pressControl('Finish');
+    await pressControl('Effort 7', 'radio');
+    await pressControl('Day before');
+
+    await pressControl('Save workout');
+
+    expect(server.records.session.workout.date).toBe('2027-01-04');
+    expect(listSetLogs(server)).toMatchObject([{ date: '2027-01-04' }]);
+  });
+
   test('a workout logged by hand can be repeated at its logged load', async () => {
     const session = { ...FINISHED_WORKOUT.session, weekId: null, plannedDate: null };
-    await renderWorkout({ session, setLogs: [buildSetLog({ loadKg: 65 })] });
+    const target = { sets: 3, reps: 8, loadKg: 60, repsInReserve: null };
+    const setLogs = [0, 1, 2].map((setIndex) => buildSetLog({ setIndex, loadKg: 65, target }));
+    await renderWorkout({ session, setLogs });
 
     await pressControl('Repeat workout');
 
-    expect(screen.getByText('0 of 5 sets')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 3 sets')).toBeOnTheScreen();
     expect(screen.getByLabelText('Set 1 load')).toHaveDisplayValue('65');
   });
 

@@ -1,49 +1,50 @@
 import {
   createAddedSlot,
-  createUpserts,
-  findExercise,
-  getMinSetCount,
+  findMinBy,
+  getExercise,
+  getSlotCompletion,
   listReplacementUpdates,
   listSlotLogs,
-  mergeChanges,
   readLiftingContext,
   splitSwappedSlot,
+  swapSlotExercise,
 } from '@kilomile/domain';
 import { showToast } from '../../components/index.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
-import { useRecordList } from '../../hooks/useRecords.js';
 import { useServices, useStores } from '../../stores/AppContext.js';
-import { useLoadExerciseHistory } from '../../stores/useExerciseHistory.js';
+import { useSetActions } from './WorkoutContext.js';
+import { loadRecordsWithHistory } from '../../stores/exerciseSets.js';
+import { selectWorkout } from './selectWorkout.js';
 
 /** Returns the actions on the exercises of `session`. Adding and swapping resolve to the slot to open. */
-export function useSlotActions(session, setLogs) {
+export function useSlotActions(session) {
   const { device } = useServices();
+  const stores = useStores();
   const dispatchOperation = useDispatchOperation();
-  const loadHistory = useLoadExerciseHistory(session);
-  const { recordStore } = useStores();
-  const preferences = useRecordList('exercisePreference');
-  const sessionId = session.id;
+  const { resetIfEmpty } = useSetActions();
+  const { id: sessionId, exerciseSlots } = session;
 
-  const findSlotIndex = (slot) => session.exerciseSlots.findIndex(({ id }) => id === slot.id);
+  const getRecords = () => stores.recordStore.getState().records;
+  const getSetLogs = () => selectWorkout(getRecords(), sessionId).setLogs;
+  const findSlotIndex = (slot) => exerciseSlots.findIndex(({ id }) => id === slot.id);
   const saveSlot = (slot, index) =>
     dispatchOperation('saveExerciseSlot', { sessionId, slot, index });
+  const loadLiftingContext = async (exercise) =>
+    readLiftingContext(await loadRecordsWithHistory(stores, [exercise.id]), session.date);
 
   async function addSlot(exercise) {
-    // The exercise's last workouts can be older than the records in memory.
-    const setLog = (await loadHistory(exercise.id)).flatMap((workout) => workout.sets);
-    const records = mergeChanges(recordStore.getState().records, createUpserts({ setLog }));
-    const liftingContext = readLiftingContext(records, session.date);
+    const liftingContext = await loadLiftingContext(exercise);
     const slot = createAddedSlot({ id: device.createId(), exercise, liftingContext });
     await saveSlot(slot);
     return slot;
   }
 
-  async function swapSlot({ slot, swappedSlot, isPermanent }) {
-    const hasLogs = listSlotLogs(slot, setLogs).length > 0;
+  async function swapSlot({ slot, exercise, isPermanent }) {
+    const liftingContext = await loadLiftingContext(exercise);
     const slots = splitSwappedSlot({
       slot,
-      swappedSlot,
-      loggedSetCount: hasLogs ? getMinSetCount(slot, setLogs) : 0,
+      swappedSlot: swapSlotExercise({ slot, exercise, liftingContext }),
+      loggedSetCount: getSlotCompletion(slot, getSetLogs()).loggedCount,
       newSlotId: device.createId(),
     });
     for (const entry of slots) {
@@ -54,8 +55,8 @@ export function useSlotActions(session, setLogs) {
     if (isPermanent) {
       const updates = listReplacementUpdates({
         fromExerciseId: slot.exerciseId,
-        toExerciseId: swappedSlot.exerciseId,
-        preferences,
+        toExerciseId: exercise.id,
+        preferences: Object.values(getRecords().exercisePreference),
       });
       for (const update of updates) await dispatchOperation('updateExercisePreference', update);
     }
@@ -63,15 +64,28 @@ export function useSlotActions(session, setLogs) {
   }
 
   async function removeSlot(slot) {
-    const setLogIds = listSlotLogs(slot, setLogs).map((setLog) => setLog.id);
-    const payload = { sessionId, slotId: slot.id, setLogIds };
+    const slotLogs = listSlotLogs(slot, getSetLogs());
+    const payload = { sessionId, slotId: slot.id, setLogIds: slotLogs.map(({ id }) => id) };
     if (!(await dispatchOperation('removeExerciseSlot', payload))) return;
+    if (slotLogs.length > 0) await resetIfEmpty(findMinBy(slotLogs, (setLog) => setLog.loggedAt));
 
     const undoAction = { label: 'Undo', onPress: () => saveSlot(slot, findSlotIndex(slot)) };
-    showToast(`${findExercise(slot.exerciseId).name} removed`, {
-      action: setLogIds.length === 0 ? undoAction : undefined,
+    showToast(`${getExercise(slot.exerciseId, getRecords().customExercise).name} removed`, {
+      action: slotLogs.length === 0 ? undoAction : undefined,
     });
   }
 
-  return { saveSlot, addSlot, swapSlot, removeSlot };
+  /** Stores the order and the supersets of `slots`. */
+  async function arrangeSlots(slots) {
+    for (const { id, supersetId = null } of slots) {
+      const slot = exerciseSlots.find((entry) => entry.id === id);
+      const isChanged = slot && (slot.supersetId ?? null) !== supersetId;
+      if (isChanged && !(await saveSlot({ ...slot, supersetId }))) return;
+    }
+    const slotIds = slots.map((slot) => slot.id);
+    if (slotIds.some((id, index) => id !== exerciseSlots[index]?.id))
+      await dispatchOperation('reorderExerciseSlots', { sessionId, slotIds });
+  }
+
+  return { saveSlot, addSlot, swapSlot, removeSlot, arrangeSlots };
 }

@@ -1,4 +1,4 @@
-import { searchExercises } from '../../catalog/exercises/index.js';
+import { searchAllExercises } from '../../lifting/addedExercises.js';
 import { isExerciseAllowed, listConflictingAreas } from '../../lifting/exerciseSelection.js';
 import { rankAlternatives } from '../../lifting/exerciseSwaps.js';
 import { getAreaName } from '../../profile/profileOptions.js';
@@ -24,7 +24,7 @@ function findSlot(session, exercise) {
 
 /** A match in today's or a started workout wins over an exact match later in the week. */
 function resolveSlot({ records, today }, workouts, name) {
-  const matches = searchExercises(name);
+  const matches = searchAllExercises(name, records.customExercise);
   const matchingWorkouts = workouts.filter((session) =>
     matches.some((exercise) => findSlot(session, exercise)),
   );
@@ -60,14 +60,14 @@ function describeConflict(exercise, { session, limits }) {
   return `${exercise.name} needs equipment that isn’t on your list: ${formatEquipment(missingEquipment)}.`;
 }
 
-function resolveReplacement({ session, slot, profile, limits }, name) {
-  const alternatives = rankAlternatives({ slot, session, profile, ...limits });
+function resolveReplacement({ session, slot, profile, limits, customExercises }, name) {
+  const alternatives = rankAlternatives({ slot, session, profile, customExercises, ...limits });
   if (!name) {
     const [exercise] = alternatives;
-    return exercise ? { exercise } : { problem: describeMissingAlternative(slot) };
+    return exercise ? { exercise } : { problem: describeMissingAlternative(slot, customExercises) };
   }
 
-  const matches = narrowMatches(searchExercises(name), name);
+  const matches = narrowMatches(searchAllExercises(name, customExercises), name);
   if (matches.length === 0) return { problem: `I don’t know an exercise called “${name}”.` };
   const allowedMatches = matches.filter(
     (exercise) => !describeConflict(exercise, { session, limits }),
@@ -83,6 +83,7 @@ function resolveReplacement({ session, slot, profile, limits }, name) {
 
 function resolveSwap(context, { workouts, earlierSwaps }, { name, replacement }) {
   const { profile } = context;
+  const customExercises = context.records.customExercise;
   const { session, slot, ...slotFailure } = resolveSlot(context, workouts, name);
   if (!slot) return slotFailure;
   if (earlierSwaps.some((swap) => swap.before === slot))
@@ -90,7 +91,7 @@ function resolveSwap(context, { workouts, earlierSwaps }, { name, replacement })
 
   const limits = getWorkoutLimits(context, session);
   const { exercise, ...replacementFailure } = resolveReplacement(
-    { session: applySwaps(session, earlierSwaps), slot, profile, limits },
+    { session: applySwaps(session, earlierSwaps), slot, profile, limits, customExercises },
     replacement,
   );
   return exercise
@@ -115,9 +116,9 @@ function askWhichExercise(intent, request, { field, exercises }) {
   });
 }
 
-function askWhatToSwap({ today }, intent, session) {
+function askWhatToSwap({ records, today }, intent, session) {
   const suggestions = session.exerciseSlots.map(({ exerciseId }) => {
-    const { name } = getExercise(exerciseId);
+    const { name } = getExercise(exerciseId, records.customExercise);
     return { text: name, intent: { ...intent, exercises: [{ name }] } };
   });
   return createReply(`Which exercise in ${formatWorkoutName(session, today)} shall I swap?`, {

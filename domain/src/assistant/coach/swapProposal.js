@@ -15,8 +15,8 @@ export function formatWorkoutName(session, today) {
   return `${formatDayPossessive(session.date, today)} workout`;
 }
 
-export function describeMissingAlternative(slot) {
-  return `I found nothing suitable to replace ${getExercise(slot.exerciseId).name}.`;
+export function describeMissingAlternative(slot, customExercises) {
+  return `I found nothing suitable to replace ${getExercise(slot.exerciseId, customExercises).name}.`;
 }
 
 /** Returns one entry of a `swapExercises` proposal. */

@@ -1,14 +1,18 @@
-import { MUSCLE_LABELS, searchExercises } from '../../catalog/exercises/index.js';
+import { MUSCLE_LABELS, findExercise, searchExercises } from '../../catalog/exercises/index.js';
 import { listConflictingAreas } from '../../lifting/exerciseSelection.js';
 import { getExerciseLimits } from '../../planning/pain.js';
 import { getAreaName } from '../../profile/profileOptions.js';
-import { getExercise } from '../../sessions/exercises.js';
 import { MAX_CHOICE_COUNT, narrowMatches } from '../nameMatching.js';
 import { createReply, formatBulletList, formatSeries, joinParagraphs } from '../replyText.js';
 import { listOpenWorkouts } from './workoutLookup.js';
 
 export function createTechniqueIntent({ name }) {
   return { type: 'explainExercise', exercises: [{ name }] };
+}
+
+/** Only catalog exercises have a technique to explain. */
+export function listCatalogExercises(slots) {
+  return slots.flatMap((slot) => findExercise(slot.exerciseId) ?? []);
 }
 
 function offerExercises(text, exercises) {
@@ -40,6 +44,6 @@ export function explainExercise(context, { exercises }) {
   const slots = listOpenWorkouts(context)[0]?.exerciseSlots ?? [];
   return offerExercises(
     name ? `I don’t know an exercise called “${name}”.` : 'Which exercise shall I explain?',
-    slots.map((slot) => getExercise(slot.exerciseId)),
+    listCatalogExercises(slots),
   );
 }

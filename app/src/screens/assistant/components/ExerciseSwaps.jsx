@@ -1,18 +1,20 @@
 import {
-  findExercise,
   formatWeekday,
+  getExercise,
   getFocusLabel,
   groupBy,
   summarizeSlot,
 } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, DividedList } from '../../../components/index.js';
+import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { SPACING } from '../../../theme/index.js';
 import { ChangeRow } from './ChangeRow.jsx';
 
 export function ExerciseSwaps({ swaps }) {
   const profile = useProfile();
+  const customExercises = useCustomExercises();
   const swapsBySession = groupBy(swaps, (swap) => swap.sessionId);
 
   return [...swapsBySession].map(([sessionId, sessionSwaps]) => {
@@ -27,12 +29,12 @@ export function ExerciseSwaps({ swaps }) {
           {sessionSwaps.map(({ before, after }) => (
             <View key={before.id} style={styles.swap}>
               <ChangeRow
-                name={findExercise(before.exerciseId).name}
-                before={summarizeSlot(before, profile)}
+                name={getExercise(before.exerciseId, customExercises).name}
+                before={summarizeSlot(before, profile, customExercises)}
               />
               <ChangeRow
-                name={findExercise(after.exerciseId).name}
-                after={summarizeSlot(after, profile)}
+                name={getExercise(after.exerciseId, customExercises).name}
+                after={summarizeSlot(after, profile, customExercises)}
               />
             </View>
           ))}

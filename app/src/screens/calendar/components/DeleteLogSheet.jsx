@@ -4,9 +4,18 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
 
+const DELETE_TEXTS = { title: 'Delete this log?', action: 'Delete log', result: 'Log deleted' };
+const DISCARD_TEXTS = {
+  title: 'Discard this workout?',
+  action: 'Discard',
+  result: 'Workout discarded',
+};
+
 export function DeleteLogSheet({ isOpen, session, onClose }) {
   const dispatchOperation = useDispatchOperation();
   const setLogs = useRecordList('setLog', ({ sessionId }) => sessionId === session.id);
+  const isRunningWorkout = session.kind === 'lift' && session.state === 'inProgress';
+  const texts = isRunningWorkout ? DISCARD_TEXTS : DELETE_TEXTS;
   const outcome = session.weekId
     ? `stays in your plan for ${formatLongDate(getRestoredDate(session))}, as not done`
     : 'leaves your calendar';
@@ -14,7 +23,7 @@ export function DeleteLogSheet({ isOpen, session, onClose }) {
   const [deleteLog] = useAsyncAction(async () => {
     onClose();
     const payload = { sessionId: session.id, setLogIds: setLogs.map(({ id }) => id) };
-    if (await dispatchOperation('deleteSessionLog', payload)) showToast('Log deleted');
+    if (await dispatchOperation('deleteSessionLog', payload)) showToast(texts.result);
   });
 
   return (
@@ -22,9 +31,9 @@ export function DeleteLogSheet({ isOpen, session, onClose }) {
       isOpen={isOpen}
       icon="trash"
       color="danger"
-      title="Delete this log?"
+      title={texts.title}
       message={`${getSessionTitle(session)} ${outcome}. This can’t be undone.`}
-      confirmLabel="Delete log"
+      confirmLabel={texts.action}
       onConfirm={deleteLog}
       onClose={onClose}
     />

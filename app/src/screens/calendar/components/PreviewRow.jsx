@@ -1,14 +1,16 @@
-import { findExercise, getSessionTitle, summarizeSession } from '@kilomile/domain';
+import { getExercise, getSessionTitle, summarizeSession } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile, Pill, Row, getSessionAppearance } from '../../../components/index.js';
+import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { SPACING } from '../../../theme/index.js';
 import { DayLabel } from './DayLabel.jsx';
 
 export function PreviewRow({ entry: { session, changeLabel }, showsExercises }) {
   const profile = useProfile();
+  const customExercises = useCustomExercises();
   const exerciseNames = session.exerciseSlots.map(
-    ({ exerciseId }) => findExercise(exerciseId).name,
+    ({ exerciseId }) => getExercise(exerciseId, customExercises).name,
   );
 
   return (

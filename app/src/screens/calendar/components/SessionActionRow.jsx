@@ -8,10 +8,11 @@ const ROWS_BY_ACTION = {
   unskip: { icon: 'arrow-undo', title: 'Put back in my week' },
   correct: { icon: 'create', title: 'Correct this log' },
   remove: { icon: 'trash', title: 'Remove', color: 'danger', titleColor: 'danger' },
+  discard: { icon: 'trash', title: 'Discard workout', color: 'danger', titleColor: 'danger' },
   deleteLog: { icon: 'trash', title: 'Delete this log', color: 'danger', titleColor: 'danger' },
 };
 
-/** `action` is 'open', or an entry of `listSessionActions`. */
+/** `action` is 'open', 'discard', or an entry of `listSessionActions`. */
 export function SessionActionRow({ action, onPress }) {
   return <ListRow {...ROWS_BY_ACTION[action]} trailing={null} onPress={onPress} />;
 }

@@ -10,6 +10,7 @@ import {
 import { Icon, ListRow, getSessionAppearance } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+import { useSessionWithRest } from '../../../hooks/useSessionWithRest.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { STATUS_APPEARANCES } from '../statusAppearances.js';
 
@@ -29,6 +30,7 @@ export function SessionLink({ session }) {
   const { distanceUnit } = useProfile();
   const openSession = useOpenSession();
   const runLog = useRecord('runLog', session.id);
+  const timedSession = useSessionWithRest(session);
   const status = getCalendarStatus(session, today);
   const { icon, color } = STATUS_APPEARANCES[status];
 
@@ -36,7 +38,7 @@ export function SessionLink({ session }) {
     <ListRow
       {...getSessionAppearance(session)}
       title={`${getSessionTitle(session)} · ${formatRelativeDay(session.date, today)}`}
-      subtitle={describeSession(session, { runLog, status, distanceUnit })}
+      subtitle={describeSession(timedSession, { runLog, status, distanceUnit })}
       trailing={icon ? <Icon name={icon} color={color} size={22} /> : undefined}
       onPress={() => openSession(session)}
     />

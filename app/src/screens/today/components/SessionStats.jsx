@@ -1,6 +1,8 @@
 import { listHeadlineStats } from '@kilomile/domain';
 import { StatRow } from '../../../components/index.js';
+import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useProfile, useRecord, useRecordList, useRunZones } from '../../../hooks/useRecords.js';
+import { useSessionWithRest } from '../../../hooks/useSessionWithRest.js';
 import { SetProgress } from './SetProgress.jsx';
 
 export function SessionStats({ session, color }) {
@@ -9,13 +11,16 @@ export function SessionStats({ session, color }) {
   const setLogs = useRecordList('setLog', ({ sessionId }) => sessionId === session.id);
   const runLog = useRecord('runLog', session.id);
   const activityLog = useRecord('activityLog', session.id);
+  const timedSession = useSessionWithRest(session);
+  const customExercises = useCustomExercises();
 
   if (session.kind === 'lift' && session.state === 'inProgress')
     return <SetProgress session={session} setLogs={setLogs} />;
 
   const stats = listHeadlineStats({
-    session,
+    session: timedSession,
     setLogs,
+    customExercises,
     runLog,
     activityLog,
     thresholdPaceSecPerKm,

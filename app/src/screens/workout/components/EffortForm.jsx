@@ -1,29 +1,42 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { createObjectSchema, effortSchema, formatCount } from '@kilomile/domain';
+import {
+  createObjectSchema,
+  dateSchema,
+  effortSchema,
+  formatCount,
+  getWorkoutCompletion,
+} from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
 import { Button, EffortPicker, FormField, Note } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { PastDayField } from '../../run/components/PastDayField.jsx';
+import { useWorkoutValue } from '../WorkoutContext.js';
 
-const formSchema = createObjectSchema({ effort: effortSchema });
+const formSchema = createObjectSchema({ effort: effortSchema, date: dateSchema });
 
-function describeUncheckedSets({ loggedCount, remainingCount }) {
-  if (loggedCount === 0) return 'No sets are checked, so this counts as done as planned.';
+function describeUncheckedSets({ session, setLogs }) {
+  const { remainingCount } = getWorkoutCompletion(session, setLogs);
+  if (session.state !== 'inProgress' || remainingCount === 0) return null;
+  if (setLogs.length === 0) return 'No sets are checked, so this counts as done as planned.';
   return `${formatCount(remainingCount, 'unchecked set')} won’t be logged.`;
 }
 
-export function EffortForm({ session, completion, isDisabled, onSave }) {
+export function EffortForm({ session, isDisabled, onSave }) {
+  const today = useToday();
+  const uncheckedSetsText = useWorkoutValue(describeUncheckedSets);
+  const { effort, logState } = session;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(formSchema),
-    defaultValues: { effort: session.effort },
+    defaultValues: { effort, date: logState === 'none' ? today : session.date },
   });
-  const [submitForm] = useAsyncAction(handleSubmit(({ effort }) => onSave(effort)));
+  const [submitForm] = useAsyncAction(handleSubmit((values) => onSave(values)));
 
   return (
     <>
       <FormField as={EffortPicker} control={control} name="effort" />
-      {session.state === 'inProgress' && completion.remainingCount > 0 && (
-        <Note>{describeUncheckedSets(completion)}</Note>
-      )}
+      <FormField as={PastDayField} control={control} name="date" label="Done on" />
+      {uncheckedSetsText && <Note>{uncheckedSetsText}</Note>}
       <Button label="Save workout" isDisabled={isDisabled} onPress={submitForm} />
     </>
   );

@@ -1,10 +1,10 @@
 import { Sheet } from '../../../components/index.js';
 import { EffortForm } from './EffortForm.jsx';
 
-export function EffortSheet({ isOpen, session, completion, onSave, onClose }) {
-  function saveEffort(effort) {
+export function EffortSheet({ isOpen, session, onSave, onClose }) {
+  function saveResult(result) {
     onClose();
-    return onSave(effort);
+    return onSave(result);
   }
 
   return (
@@ -15,12 +15,7 @@ export function EffortSheet({ isOpen, session, completion, onSave, onClose }) {
       subtitle="The whole workout, from 1 to 10"
       onClose={onClose}
     >
-      <EffortForm
-        session={session}
-        completion={completion}
-        isDisabled={!isOpen}
-        onSave={saveEffort}
-      />
+      <EffortForm session={session} isDisabled={!isOpen} onSave={saveResult} />
     </Sheet>
   );
 }

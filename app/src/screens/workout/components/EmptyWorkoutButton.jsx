@@ -10,12 +10,12 @@ const FOCUS_OPTIONS = [
 ];
 
 export function EmptyWorkoutButton(buttonProps) {
-  const startNewWorkout = useStartNewWorkout();
+  const { startEmptyWorkout } = useStartNewWorkout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function startEmptyWorkout(focus) {
+  function selectFocus(focus) {
     setIsSheetOpen(false);
-    startNewWorkout({ focus, exerciseSlots: [] });
+    startEmptyWorkout(focus);
   }
 
   return (
@@ -40,7 +40,7 @@ export function EmptyWorkoutButton(buttonProps) {
               icon={icon}
               title={getFocusLabel(focus)}
               subtitle={subtitle}
-              onPress={() => startEmptyWorkout(focus)}
+              onPress={() => selectFocus(focus)}
             />
           ))}
         </DividedList>

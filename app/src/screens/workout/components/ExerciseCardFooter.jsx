@@ -1,38 +1,48 @@
-import { MAX_SET_COUNT, describePlates, listCountingHints } from '@kilomile/domain';
-import { StyleSheet } from 'react-native';
-import { AppText, Button, Row } from '../../../components/index.js';
-import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
-import { SPACING } from '../../../theme/index.js';
+import {
+  MAX_SET_COUNT,
+  describePlates,
+  formatDuration,
+  getRestSec,
+  listCountingHints,
+} from '@kilomile/domain';
+import useLatestCallback from 'use-latest-callback';
+import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+import { useSetActions } from '../WorkoutContext.js';
+import { FooterControls } from './FooterControls.jsx';
 
-/** Shows the plates for the load of `row`. */
-export function ExerciseCardFooter({ exercise, row, setCount, weightUnit, onSetCountChange }) {
-  const [pendingSetCount, changeSetCount] = useOptimisticValue(setCount, onSetCountChange);
-  const hasPlates = exercise.loadType === 'barbell' && !row.error;
+/** Shows the rest, and the plates for the load of `row`. */
+export function ExerciseCardFooter({
+  slot,
+  exercise,
+  row,
+  rowCount,
+  hasRest,
+  isRaised,
+  onShowSheet,
+}) {
+  const profile = useProfile();
+  const restSec = getRestSec(slot, useRecord('exercisePreference', exercise.id));
+  const { addSet, toggleAssistance } = useSetActions();
+  const isBarbell = exercise.loadType === 'barbell';
   const lines = [
-    hasPlates && describePlates(row.loadKg, weightUnit),
+    isRaised && 'That was easy, so the load went up.',
+    isBarbell && !row.error && describePlates(row.loadKg, profile),
     ...listCountingHints(exercise),
+    hasRest && `Rest ${formatDuration(restSec)}`,
   ];
 
+  const handlers = {
+    onPressHint: useLatestCallback(() => onShowSheet(isBarbell ? 'plates' : 'options', slot)),
+    onToggleAssistance: useLatestCallback(() => toggleAssistance(slot, row)),
+    onAddSet: useLatestCallback(() => addSet(slot)),
+  };
+
   return (
-    <Row style={styles.footer}>
-      <AppText variant="caption" color="textSecondary" style={styles.hint}>
-        {lines.filter(Boolean).join('\n')}
-      </AppText>
-      <Button
-        label="Add set"
-        icon="add"
-        variant="text"
-        isCompact
-        isDisabled={pendingSetCount === MAX_SET_COUNT}
-        onPress={() => changeSetCount(pendingSetCount + 1)}
-        style={styles.button}
-      />
-    </Row>
+    <FooterControls
+      hint={lines.filter(Boolean).join('\n')}
+      isAssisted={exercise.bodyWeightFraction ? row.isAssisted : undefined}
+      canAddSet={rowCount < MAX_SET_COUNT}
+      {...handlers}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingLeft: SPACING.lg, paddingVertical: 2 },
-  hint: { flex: 1, paddingVertical: SPACING.sm },
-  button: { gap: 2, paddingLeft: SPACING.xs },
-});

@@ -1,35 +1,40 @@
-import { findExercise, formatShortSet, listWarmUpSets } from '@kilomile/domain';
-import { StyleSheet, View } from 'react-native';
-import { Note } from '../../../components/index.js';
+import {
+  STANDARD_RESERVE,
+  formatCount,
+  formatShortSet,
+  isWorkingSet,
+  listWarmUpSets,
+  needsWarmUp,
+} from '@kilomile/domain';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
-import { SPACING } from '../../../theme/index.js';
+import { HintList } from './HintList.jsx';
 
-/** The athlete's own note, and the warm-up that leads to the load of `firstRow`. */
-export function ExerciseHints({ slot, firstRow, weightUnit }) {
-  const exercise = findExercise(slot.exerciseId);
-  const note = useRecord('exercisePreference', exercise.id)?.note;
-  const profile = useProfile();
-  const listSets = (workingLoadKg) => listWarmUpSets({ slot, workingLoadKg, profile });
-  const typedLoadSets = firstRow.error ? [] : listSets(firstRow.loadKg);
-  // Without the fallback, a half-typed load would remove the line and move the focused field.
-  const warmUpSets = typedLoadSets.length > 0 ? typedLoadSets : listSets(slot.loadKg);
-  const warmUpTexts = warmUpSets.map((set) => formatShortSet(set, { exercise, weightUnit }));
-  if (!note && warmUpSets.length === 0) return null;
-
-  return (
-    <View style={styles.hints}>
-      {note && (
-        <Note icon="create-outline" color="text">
-          {note}
-        </Note>
-      )}
-      {warmUpSets.length > 0 && (
-        <Note icon="flame-outline">{`Warm up: ${warmUpTexts.join(', ')}`}</Note>
-      )}
-    </View>
+// The line stays for a light or half-typed load, because removing it would move the focused field.
+function describeWarmUp({ slot, exercise, rows, profile }) {
+  if (!needsWarmUp(slot, exercise) || rows.some((row) => row.setType === 'warmUp')) return null;
+  const workingSet = rows.find((row) => isWorkingSet(row) && !row.error) ?? slot;
+  const texts = listWarmUpSets(workingSet, { exercise, profile }).map((set) =>
+    formatShortSet(set, { exercise, weightUnit: profile.weightUnit }),
   );
+  return `Warm up: ${texts.join(', ') || 'a few easy reps'}`;
 }
 
-const styles = StyleSheet.create({
-  hints: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-});
+function describeFirstTime({ repsInReserve }) {
+  const reserve = repsInReserve ?? STANDARD_RESERVE;
+  return `This load is our first guess. The right one leaves about ${formatCount(reserve, 'more rep')} in you. Rate a set Easy and the rest go up.`;
+}
+
+/** The athlete's own note, how to find a first load, and the warm-up for the first working set. */
+export function ExerciseHints({ slot, exercise, rows, isFirstTime }) {
+  const profile = useProfile();
+  const note = useRecord('exercisePreference', exercise.id)?.note;
+
+  return (
+    <HintList
+      slot={slot}
+      note={[slot.note, note].filter(Boolean).join('\n') || null}
+      firstTimeText={isFirstTime ? describeFirstTime(slot) : null}
+      warmUpText={describeWarmUp({ slot, exercise, rows, profile })}
+    />
+  );
+}

@@ -1,6 +1,6 @@
 import { pressControl, typeText } from '@kilomile/test/app/renderApp.jsx';
 import { checkSet, renderWorkout } from '@kilomile/test/app/renderWorkout.js';
-import { buildWorkout } from '@kilomile/test/factories/workouts.js';
+import { buildSetLog, buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { screen } from '@testing-library/react-native';
 
 async function removeBenchPress() {
@@ -37,7 +37,47 @@ test('the rest of an unstarted workout can be changed', async () => {
   await pressControl('Increase rest');
   await pressControl('Close');
 
-  expect(screen.getByText('3 × 8 · 60 kg · rest 1:45')).toBeOnTheScreen();
+  expect(screen.getByText(/Rest 1:45/)).toBeOnTheScreen();
+});
+
+test('the minutes of a workout follow a changed rest', async () => {
+  await renderWorkout();
+  expect(screen.getByText('2 exercises · 17 min')).toBeOnTheScreen();
+  await pressControl('Options for Bench press');
+
+  await pressControl('Increase rest');
+  await pressControl('Close');
+
+  expect(screen.getByText('2 exercises · 18 min')).toBeOnTheScreen();
+});
+
+test('a search finds an exercise that the workout already has', async () => {
+  await renderWorkout();
+  await pressControl('Add exercise');
+
+  await typeText('Search exercises', 'barbell row');
+
+  expect(screen.getByText('In this workout')).toBeOnTheScreen();
+});
+
+test('a swap uses sets that are older than the records in memory', async () => {
+  const target = { sets: 3, reps: 10, loadKg: 20, repsInReserve: 2 };
+  const fields = {
+    sessionId: 'old',
+    date: '2026-11-02',
+    exerciseId: 'dumbbell-bench-press',
+    target,
+  };
+  const setLogs = [0, 1, 2].map((setIndex) =>
+    buildSetLog({ ...fields, setIndex, loadKg: 40, reps: 10 }),
+  );
+  await renderWorkout({ setLogs });
+  await pressControl('Options for Bench press');
+  await pressControl('Swap exercise');
+
+  await pressControl(/^Dumbbell bench press/);
+
+  expect(screen.getByLabelText('Set 1 load')).toHaveDisplayValue('40');
 });
 
 test('Undo puts a removed exercise back at its index', async () => {

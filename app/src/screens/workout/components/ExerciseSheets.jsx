@@ -1,81 +1,68 @@
-import {
-  describeExerciseEquipment,
-  findExercise,
-  formatCount,
-  getMinSetCount,
-  getSlotCompletion,
-} from '@kilomile/domain';
-import { ConfirmSheet, Sheet } from '../../../components/index.js';
+import { getSlotCompletion } from '@kilomile/domain';
+import { Button, ConfirmSheet, Sheet } from '../../../components/index.js';
+import { useExercise } from '../../../hooks/useExercise.js';
 import { useRecord } from '../../../hooks/useRecords.js';
+import { useWorkoutValue } from '../WorkoutContext.js';
 import { useUpdateExercisePreference } from '../useUpdateExercisePreference.js';
+import { ArrangeSheet } from './ArrangeSheet.jsx';
+import { CustomExerciseSheet } from './CustomExerciseSheet.jsx';
 import { ExerciseOptions } from './ExerciseOptions.jsx';
 import { NoteSheet } from './NoteSheet.jsx';
-import { SwapOptions } from './SwapOptions.jsx';
-import { TechniqueSections } from './TechniqueSections.jsx';
+import { PlatesSheet } from './PlatesSheet.jsx';
+import { SwapSheet } from './SwapSheet.jsx';
+import { TechniqueSheet } from './TechniqueSheet.jsx';
 
 /** The sheets of one exercise. `sheetName` names the open one, or is null. */
-export function ExerciseSheets({
-  sheetName,
-  session,
-  slot,
-  setLogs,
-  onShowSheet,
-  onSaveSlot,
-  onSwap,
-  onRemove,
-}) {
-  const exercise = findExercise(slot.exerciseId);
+export function ExerciseSheets({ sheetName, session, slot, slotActions, onShowSheet, onSwap }) {
+  const exercise = useExercise(slot.exerciseId);
+  const customExercise = useRecord('customExercise', exercise.id);
   const preference = useRecord('exercisePreference', exercise.id);
   const updatePreference = useUpdateExercisePreference(exercise.id);
-  const { loggedCount } = getSlotCompletion(slot, setLogs);
-  const getSheetProps = (name) => ({
-    isOpen: sheetName === name,
-    onClose: () => onShowSheet(null),
-  });
+  // A closed sheet has no use for the count, and would render again for each logged set.
+  const loggedCount = useWorkoutValue(({ setLogs }) =>
+    sheetName ? getSlotCompletion(slot, setLogs).loggedCount : 0,
+  );
+  const closeSheet = () => onShowSheet(null);
+  const getSheetProps = (name) => ({ isOpen: sheetName === name, onClose: closeSheet });
 
   function removeExercise() {
-    onShowSheet(null);
-    onRemove(slot);
+    closeSheet();
+    slotActions.removeSlot(slot);
   }
 
   return (
     <>
       <Sheet {...getSheetProps('options')} title={exercise.name}>
         <ExerciseOptions
+          slots={session.exerciseSlots}
           slot={slot}
-          preference={preference}
-          minSetCount={getMinSetCount(slot, setLogs)}
-          onSetCountChange={(sets) => onSaveSlot({ ...slot, sets })}
-          onRestChange={(restSec) => updatePreference({ restSec })}
+          exercise={exercise}
+          loggedCount={loggedCount}
+          slotActions={slotActions}
           onShowSheet={onShowSheet}
-          onRemove={loggedCount > 0 ? () => onShowSheet('remove') : removeExercise}
         />
       </Sheet>
-      <Sheet
+      <TechniqueSheet
         {...getSheetProps('technique')}
-        icon="barbell"
-        title={exercise.name}
-        subtitle={describeExerciseEquipment(exercise)}
-        isTall
-      >
-        <TechniqueSections session={session} exercise={exercise} />
-      </Sheet>
-      <Sheet
+        session={session}
+        exercise={exercise}
+        footer={
+          <Button label="Swap exercise" variant="secondary" onPress={() => onShowSheet('swap')} />
+        }
+      />
+      <SwapSheet
         {...getSheetProps('swap')}
-        icon="swap-horizontal"
-        title={`Swap ${exercise.name}`}
-        subtitle="Similar moves for your equipment"
-        isTall
-        isScrollable={false}
-      >
-        <SwapOptions
-          session={session}
-          slot={slot}
-          hasLogs={loggedCount > 0}
-          isDisabled={sheetName !== 'swap'}
-          onSwap={onSwap}
-        />
-      </Sheet>
+        session={session}
+        slot={slot}
+        exercise={exercise}
+        hasLogs={loggedCount > 0}
+        onSwap={onSwap}
+      />
+      <ArrangeSheet
+        {...getSheetProps('arrange')}
+        slots={session.exerciseSlots}
+        onSave={slotActions.arrangeSlots}
+      />
       <NoteSheet
         {...getSheetProps('note')}
         title={exercise.name}
@@ -84,10 +71,16 @@ export function ExerciseSheets({
         note={preference?.note ?? null}
         onSave={(note) => updatePreference({ note })}
       />
+      <PlatesSheet {...getSheetProps('plates')} />
+      <CustomExerciseSheet
+        values={sheetName === 'custom' ? customExercise : null}
+        onSaved={closeSheet}
+        onClose={closeSheet}
+      />
       <ConfirmSheet
         {...getSheetProps('remove')}
         title={`Remove ${exercise.name}?`}
-        message={`The ${formatCount(loggedCount, 'set')} you logged for it in this workout will be deleted.`}
+        message="The sets that you logged for it in this workout will be deleted."
         confirmLabel="Remove"
         onConfirm={removeExercise}
       />

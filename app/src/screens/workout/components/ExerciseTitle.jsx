@@ -1,31 +1,16 @@
-import {
-  describeInjuryConflict,
-  findExercise,
-  formatDuration,
-  getRestSec,
-  summarizeSlot,
-} from '@kilomile/domain';
+import { describeInjuryConflict } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Note, Row } from '../../../components/index.js';
-import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+import { AppText, Note } from '../../../components/index.js';
 
-/** The name, prescription and injury flag at the top of every exercise card. */
-export function ExerciseTitle({ slot, restrictedAreas, isOpen = false }) {
-  const profile = useProfile();
-  const exercise = findExercise(slot.exerciseId);
-  const restSec = getRestSec(slot, useRecord('exercisePreference', exercise.id));
+/** The name, one line of `details` and the injury flag at the top of every exercise card. */
+export function ExerciseTitle({ exercise, details, restrictedAreas, isOpen = false }) {
   const injuryConflict = describeInjuryConflict(exercise, restrictedAreas);
 
   return (
     <View style={styles.titles}>
-      <Row gap="xs">
-        <AppText variant={isOpen ? 'heading' : 'bodyStrong'} style={styles.name}>
-          {exercise.name}
-        </AppText>
-        {isOpen && <Icon name="information-circle-outline" size={17} color="lift" />}
-      </Row>
+      <AppText variant={isOpen ? 'heading' : 'bodyStrong'}>{exercise.name}</AppText>
       <AppText variant="caption" color="textSecondary">
-        {`${summarizeSlot(slot, profile)} · rest ${formatDuration(restSec)}`}
+        {details}
       </AppText>
       {injuryConflict && (
         <Note icon="warning" color="danger">
@@ -38,5 +23,4 @@ export function ExerciseTitle({ slot, restrictedAreas, isOpen = false }) {
 
 const styles = StyleSheet.create({
   titles: { flex: 1 },
-  name: { flexShrink: 1 },
 });

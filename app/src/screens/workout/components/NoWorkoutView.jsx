@@ -4,12 +4,15 @@ import { useHasCurrentPlan } from '../../../hooks/usePlan.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { Notices } from '../../notices/Notices.jsx';
 import { PlanOffer } from '../../plan/components/PlanOffer.jsx';
+import { RoutineShortcuts } from '../../routines/components/RoutineShortcuts.jsx';
+import { useRoutines } from '../../routines/useRoutines.js';
 import { EmptyWorkoutButton } from './EmptyWorkoutButton.jsx';
 import { OtherLifts } from './OtherLifts.jsx';
 
 export function NoWorkoutView() {
   const today = useToday();
   const hasCurrentPlan = useHasCurrentPlan();
+  const hasRoutines = useRoutines().length > 0;
 
   return (
     <Screen
@@ -17,6 +20,7 @@ export function NoWorkoutView() {
       header={<ScreenHeader overline={formatLongDate(today)} title="Workout" />}
     >
       <Notices placement="workout" />
+      {hasRoutines && <RoutineShortcuts />}
       {hasCurrentPlan ? (
         <Card>
           <EmptyState
@@ -32,6 +36,7 @@ export function NoWorkoutView() {
           <EmptyWorkoutButton />
         </PlanOffer>
       )}
+      {!hasRoutines && <RoutineShortcuts />}
       <OtherLifts date={today} />
       <OtherLifts date={addDays(today, -DAYS_PER_WEEK)} />
     </Screen>

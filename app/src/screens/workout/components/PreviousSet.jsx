@@ -1,22 +1,23 @@
-import { formatShortSet } from '@kilomile/domain';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, Row } from '../../../components/index.js';
+import { AppText, Icon } from '../../../components/index.js';
+import { SPACING } from '../../../theme/index.js';
+import { TableButton } from './TableButton.jsx';
 import { MAX_TABLE_FONT_SCALE, setTableStyles } from './setTableStyles.js';
 import { APPEARANCES_BY_TREND } from './trendAppearance.js';
 
-/** Last time's result for the set of `row`, and how today's compares. */
-export function PreviousSet({ row, exercise, weightUnit }) {
-  const text = row.previousSet && formatShortSet(row.previousSet, { exercise, weightUnit });
-  const trend = APPEARANCES_BY_TREND[row.trend];
-  const labelParts = [`Last time ${text ?? 'not done'}`, trend?.description];
+/** Last time's result as `text` (or null), and how today's compares. A press copies it. */
+export const PreviousSet = memo(function PreviousSet({ text, trend, onPress }) {
+  const appearance = APPEARANCES_BY_TREND[trend];
+  const labelParts = [`Last time ${text ?? 'not done'}`, appearance?.description];
 
   return (
-    <Row
-      accessible
-      role="group"
+    <TableButton
       aria-label={labelParts.filter(Boolean).join(', ')}
-      gap="xs"
-      style={setTableStyles.previous}
+      accessibilityHint="Fills an unchecked set with these numbers"
+      disabled={!text}
+      onPress={onPress}
+      style={[setTableStyles.previous, styles.button]}
     >
       <AppText
         variant="caption"
@@ -26,11 +27,17 @@ export function PreviousSet({ row, exercise, weightUnit }) {
       >
         {text ?? '–'}
       </AppText>
-      {trend && <Icon name={trend.icon} color={trend.color} size={13} />}
-    </Row>
+      {appearance && <Icon name={appearance.icon} color={appearance.color} size={14} />}
+    </TableButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.xs,
+  },
   text: { flexShrink: 1 },
 });

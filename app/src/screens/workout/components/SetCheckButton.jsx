@@ -1,35 +1,29 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { CheckMark, Icon, PressableScale } from '../../../components/index.js';
-import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { Icon } from '../../../components/index.js';
 import { RADIUS, SIZES, useTheme } from '../../../theme/index.js';
+import { TableButton } from './TableButton.jsx';
 
-export function SetCheckButton({ label, isChecked, onPress }) {
+export const SetCheckButton = memo(function SetCheckButton({ label, isChecked, onPress }) {
   const { colors } = useTheme();
-  const [toggleSet] = useAsyncAction(onPress);
 
   return (
-    <PressableScale
+    <TableButton
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      onPress={() => toggleSet()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: isChecked ? colors.successFill : colors.input }]}
     >
-      {isChecked ? (
-        <CheckMark isChecked fill="successFill" size={32} />
-      ) : (
-        <Icon name="checkmark-sharp" size={22} color="textSecondary" />
-      )}
-    </PressableScale>
+      <Icon
+        name="checkmark-sharp"
+        size={22}
+        color={isChecked ? 'onSuccessFill' : 'textSecondary'}
+      />
+    </TableButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  button: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.input,
-  },
+  button: { width: SIZES.touchTarget, alignItems: 'center', borderRadius: RADIUS.input },
 });

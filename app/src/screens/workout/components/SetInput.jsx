@@ -1,6 +1,6 @@
-import { useState } from 'react';
-import { Platform, StyleSheet, TextInput } from 'react-native';
-import { useNumberText } from '../../../components/index.js';
+import { memo, useEffect, useState } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { AppText, useNumberText } from '../../../components/index.js';
 import { FONTS, RADIUS, SIZES, useTheme } from '../../../theme/index.js';
 import { MAX_TABLE_FONT_SCALE } from './setTableStyles.js';
 
@@ -8,16 +8,17 @@ import { MAX_TABLE_FONT_SCALE } from './setTableStyles.js';
 const IS_MULTILINE = Platform.OS === 'android';
 
 /** A cell of the set table. Focus selects its text, so typing replaces the value. */
-export function SetInput({
+export const SetInput = memo(function SetInput({
   label,
   inputMode,
+  prefix,
   value,
   unitSize,
   isLogged,
   isNext,
   isInvalid,
   onChange,
-  onBlur,
+  onEndEditing,
   style,
 }) {
   const { colors } = useTheme();
@@ -30,33 +31,44 @@ export function SetInput({
     borderColor: isInvalid ? colors.danger : highlightColor,
   };
 
-  function handleBlur() {
-    setIsFocused(false);
-    onBlur();
-  }
+  // Editing also ends when the card closes, which sends no blur event.
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    return () => {
+      onEndEditing();
+    };
+  }, [isFocused, onEndEditing]);
 
   return (
-    <TextInput
-      aria-label={label}
-      inputMode={inputMode}
-      multiline={IS_MULTILINE}
-      returnKeyType="done"
-      submitBehavior="blurAndSubmit"
-      selectTextOnFocus
-      maxLength={7}
-      maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-      placeholder="–"
-      placeholderTextColor={colors.textSecondary}
-      value={text}
-      onChangeText={changeText}
-      onFocus={() => setIsFocused(true)}
-      onBlur={handleBlur}
-      style={[styles.input, surface, style]}
-    />
+    <View style={[styles.cell, style]}>
+      <TextInput
+        aria-label={label}
+        inputMode={inputMode}
+        multiline={IS_MULTILINE}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        selectTextOnFocus
+        maxLength={7}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        placeholder="–"
+        placeholderTextColor={colors.textSecondary}
+        value={text}
+        onChangeText={changeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, surface]}
+      />
+      {prefix && (
+        <AppText aria-hidden variant="button" maxFontSizeMultiplier={1} style={styles.prefix}>
+          {prefix}
+        </AppText>
+      )}
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  cell: { justifyContent: 'center' },
   input: {
     height: SIZES.touchTarget,
     padding: 0,
@@ -69,4 +81,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  prefix: { position: 'absolute', left: 7, pointerEvents: 'none' },
 });

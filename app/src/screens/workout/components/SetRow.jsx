@@ -1,61 +1,85 @@
-import { convertToKg } from '@kilomile/domain';
+import { convertToKg, formatShortSet } from '@kilomile/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, FieldError } from '../../../components/index.js';
+import useLatestCallback from 'use-latest-callback';
+import { FieldError } from '../../../components/index.js';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
+import { useSetActions } from '../WorkoutContext.js';
+import { hasCorrection } from '../setActions.js';
 import { PreviousSet } from './PreviousSet.jsx';
 import { SetCheckButton } from './SetCheckButton.jsx';
 import { SetInput } from './SetInput.jsx';
-import { MAX_TABLE_FONT_SCALE, setTableStyles } from './setTableStyles.js';
+import { SetMarker } from './SetMarker.jsx';
+import { LOGGED_TINT_OPACITY, setTableStyles } from './setTableStyles.js';
 
-/** Each handler receives `row` first. Props are compared by value, because rows are derived. */
+/**
+ * Shows its check before the set is stored, and takes it back if storing fails. Props are compared
+ * by value, because rows are derived.
+ */
 export const SetRow = memo(function SetRow(props) {
-  const { row, exercise, weightUnit, isNext, onChange, onBlur, onToggle } = props;
+  const { slot, row, exercise, weightUnit, isNext, isRecord, onOpenSheet } = props;
+  const { name, loadKg, previousSet, error } = row;
   const { colors } = useTheme();
-  const setNumber = row.setIndex + 1;
-  const isLogged = row.setLog !== null;
-  const inputProps = { isLogged, isNext, onBlur: () => onBlur(row) };
+  const { changeRow, endEditing, toggleRow, copyPreviousSet } = useSetActions();
+  const [isLogged, changeIsLogged] = useOptimisticValue(row.setLog !== null, () =>
+    toggleRow(slot, row),
+  );
+  const loadSign = row.isAssisted ? -1 : 1;
+
+  const handlers = {
+    toggle: useLatestCallback(() => changeIsLogged(row.setLog ? hasCorrection(row) : !error)),
+    openSheet: useLatestCallback(() => onOpenSheet(row)),
+    copyPrevious: useLatestCallback(() => copyPreviousSet(slot, row)),
+    changeLoad: useLatestCallback((value) =>
+      changeRow(slot, row, { loadKg: value && value * loadSign, isAssisted: row.isAssisted }),
+    ),
+    changeReps: useLatestCallback((reps) => changeRow(slot, row, { reps })),
+    endEditing: useLatestCallback(() => endEditing(slot, row)),
+  };
+  const inputProps = { isLogged, isNext: isNext && !isLogged, onEndEditing: handlers.endEditing };
+  const loggedStyle = { backgroundColor: createTint(colors.success, LOGGED_TINT_OPACITY) };
 
   return (
-    <View style={[styles.set, isLogged && { backgroundColor: createTint(colors.success, 0.09) }]}>
+    <View style={[styles.set, isLogged && loggedStyle]}>
       <View style={setTableStyles.row}>
-        <AppText
-          variant="bodyStrong"
-          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-          style={setTableStyles.number}
-        >
-          {setNumber}
-        </AppText>
-        <PreviousSet row={row} exercise={exercise} weightUnit={weightUnit} />
+        <SetMarker
+          name={name}
+          number={row.number}
+          setType={row.setType}
+          onPress={handlers.openSheet}
+        />
+        <PreviousSet
+          text={previousSet && formatShortSet(previousSet, { exercise, weightUnit })}
+          trend={isRecord ? 'record' : row.trend}
+          onPress={handlers.copyPrevious}
+        />
         <SetInput
           {...inputProps}
-          label={`Set ${setNumber} load`}
+          label={`${name} ${row.isAssisted ? 'assistance' : 'load'}`}
           inputMode="decimal"
-          value={row.loadKg}
+          prefix={loadKg < 0 ? '−' : undefined}
+          value={loadKg && loadKg * loadSign}
           unitSize={convertToKg(1, weightUnit)}
-          isInvalid={row.error?.field === 'loadKg'}
-          onChange={(loadKg) => onChange(row, { loadKg })}
+          isInvalid={error?.field === 'loadKg'}
+          onChange={handlers.changeLoad}
           style={setTableStyles.load}
         />
         <SetInput
           {...inputProps}
-          label={`Set ${setNumber} ${exercise.repUnit}s`}
+          label={`${name} ${exercise.repUnit}s`}
           inputMode="numeric"
           value={row.reps}
-          isInvalid={row.error?.field === 'reps'}
-          onChange={(reps) => onChange(row, { reps })}
+          isInvalid={error?.field === 'reps'}
+          onChange={handlers.changeReps}
           style={setTableStyles.reps}
         />
-        <SetCheckButton
-          label={`Set ${setNumber} done`}
-          isChecked={isLogged}
-          onPress={() => onToggle(row)}
-        />
+        <SetCheckButton label={`${name} done`} isChecked={isLogged} onPress={handlers.toggle} />
       </View>
-      {row.error && (
+      {error && (
         <View style={styles.error}>
-          <FieldError message={row.error.message} />
+          <FieldError message={error.message} />
         </View>
       )}
     </View>

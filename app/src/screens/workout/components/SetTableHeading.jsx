@@ -8,7 +8,9 @@ import { setTableStyles } from './setTableStyles.js';
 const REP_UNIT_HEADINGS = { rep: 'Reps', second: 'Sec', metre: 'm' };
 const TEXT_PROPS = { variant: 'overline', color: 'textSecondary', maxFontSizeMultiplier: 1 };
 
-export const SetTableHeading = memo(function SetTableHeading({ exercise, weightUnit }) {
+export const SetTableHeading = memo(function SetTableHeading({ exercise, weightUnit, isAssisted }) {
+  const sign = isAssisted ? '−' : '+';
+
   return (
     <View aria-hidden style={[setTableStyles.row, styles.heading]}>
       <AppText {...TEXT_PROPS} style={setTableStyles.number}>
@@ -18,7 +20,7 @@ export const SetTableHeading = memo(function SetTableHeading({ exercise, weightU
         Last time
       </AppText>
       <AppText {...TEXT_PROPS} align="center" style={setTableStyles.load}>
-        {isLoadedExercise(exercise) ? weightUnit : `+ ${weightUnit}`}
+        {isLoadedExercise(exercise) ? weightUnit : `${sign} ${weightUnit}`}
       </AppText>
       <AppText {...TEXT_PROPS} align="center" style={setTableStyles.reps}>
         {REP_UNIT_HEADINGS[exercise.repUnit]}

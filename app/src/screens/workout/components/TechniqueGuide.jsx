@@ -1,21 +1,29 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, MovingFigure, Row, SectionLabel } from '../../../components/index.js';
+import { AppText, Icon, MovingFigure, Note, Row, SectionLabel } from '../../../components/index.js';
 import { RADIUS, createTint, useTheme } from '../../../theme/index.js';
+import { ExerciseStats } from './ExerciseStats.jsx';
 import { MuscleMap } from './MuscleMap.jsx';
 
 const MARKER_SIZE = 28;
 
-function renderLine(text, marker) {
+function renderSection(title, lines, renderMarker) {
+  if (lines.length === 0) return null;
   return (
-    <Row key={text} gap="md">
-      {marker}
-      <AppText style={styles.text}>{text}</AppText>
-    </Row>
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      {lines.map((text, index) => (
+        <Row key={text} gap="md">
+          {renderMarker(index)}
+          <AppText style={styles.text}>{text}</AppText>
+        </Row>
+      ))}
+    </>
   );
 }
 
 export function TechniqueGuide({ exercise }) {
   const { colors } = useTheme();
+  const hasMuscles = exercise.primaryMuscles.length > 0;
   const cueMarker = <Icon name="checkmark-circle" size={MARKER_SIZE} color="success" />;
   const mistakeMarker = <Icon name="close-circle" size={MARKER_SIZE} color="danger" />;
 
@@ -29,15 +37,16 @@ export function TechniqueGuide({ exercise }) {
 
   return (
     <>
-      <MovingFigure key={exercise.id} exercise={exercise} />
-      <SectionLabel>How to do it</SectionLabel>
-      {exercise.steps.map((step, index) => renderLine(step, renderStepMarker(index + 1)))}
-      <SectionLabel>Cues</SectionLabel>
-      {exercise.cues.map((cue) => renderLine(cue, cueMarker))}
-      <SectionLabel>Common mistakes</SectionLabel>
-      {exercise.mistakes.map((mistake) => renderLine(mistake, mistakeMarker))}
-      <SectionLabel>Muscles</SectionLabel>
-      <MuscleMap exercise={exercise} />
+      {exercise.steps.length > 0 && <MovingFigure key={exercise.id} exercise={exercise} />}
+      <ExerciseStats exercise={exercise} />
+      {renderSection('How to do it', exercise.steps, (index) => renderStepMarker(index + 1))}
+      {renderSection('Cues', exercise.cues, () => cueMarker)}
+      {renderSection('Common mistakes', exercise.mistakes, () => mistakeMarker)}
+      {hasMuscles && <SectionLabel>Muscles</SectionLabel>}
+      {hasMuscles && <MuscleMap muscles={exercise} />}
+      {exercise.steps.length === 0 && (
+        <Note>This is your own exercise. Keep its set-up and cues in its note.</Note>
+      )}
     </>
   );
 }

@@ -1,18 +1,20 @@
 import {
-  formatCount,
   formatLongDate,
   formatRelativeDay,
   getCalendarStatus,
   getSessionTitle,
   summarizeSession,
 } from '@kilomile/domain';
-import { Keyboard, StyleSheet } from 'react-native';
-import { AppText, Button, ProgressBar, Row, ScreenHeader } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, ScreenHeader } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
+import { useSessionWithRest } from '../../../hooks/useSessionWithRest.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
 import { useStartWorkout } from '../useStartWorkout.js';
 import { ElapsedTime } from './ElapsedTime.jsx';
+import { SetCountBar } from './SetCountBar.jsx';
+import { StopEditingButton } from './StopEditingButton.jsx';
 
 function renderOverline(session, today) {
   const { state, date, startedAt } = session;
@@ -28,17 +30,12 @@ function renderOverline(session, today) {
 }
 
 /** `mode` is the state of `session`, or 'editing' while a finished workout is being corrected. */
-export function WorkoutHeader({ session, mode, completion, onFinish, onStopEditing }) {
+export function WorkoutHeader({ session, mode, onFinish, onStopEditing }) {
   const today = useToday();
   const profile = useProfile();
   const startWorkout = useStartWorkout();
-  const { loggedCount, setCount, fraction } = completion;
-  const hasProgressBar = setCount > 0 && (mode === 'inProgress' || mode === 'editing');
-
-  function handleFinish() {
-    Keyboard.dismiss();
-    onFinish();
-  }
+  const timedSession = useSessionWithRest(session);
+  const isEmpty = session.exerciseSlots.length === 0;
 
   return (
     <>
@@ -47,28 +44,20 @@ export function WorkoutHeader({ session, mode, completion, onFinish, onStopEditi
           <Button label="Start" icon="play" isCompact onPress={() => startWorkout(session)} />
         )}
         {mode === 'inProgress' && (
-          <Button label="Finish" isCompact isDisabled={setCount === 0} onPress={handleFinish} />
+          <Button label="Finish" isCompact isDisabled={isEmpty} onPress={onFinish} />
         )}
-        {mode === 'editing' && <Button label="Done" isCompact onPress={onStopEditing} />}
+        {mode === 'editing' && <StopEditingButton onStop={onStopEditing} />}
       </ScreenHeader>
       {mode === 'planned' && (
         <AppText variant="caption" color="textSecondary" style={styles.status}>
-          {summarizeSession(session, profile)}
+          {summarizeSession(timedSession, profile)}
         </AppText>
       )}
-      {hasProgressBar && (
-        <Row gap="md" style={styles.status}>
-          <ProgressBar label="Sets done" progress={fraction} style={styles.bar} />
-          <AppText variant="caption" color="textSecondary">
-            {`${loggedCount} of ${formatCount(setCount, 'set')}`}
-          </AppText>
-        </Row>
-      )}
+      {(mode === 'inProgress' || mode === 'editing') && <SetCountBar style={styles.status} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   status: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
-  bar: { flex: 1 },
 });

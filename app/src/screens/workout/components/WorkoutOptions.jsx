@@ -1,15 +1,21 @@
+import { convertWorkoutToRoutine, formatRelativeDay } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { ListCard, ListRow } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useStores } from '../../../stores/AppContext.js';
 import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
 import { SessionActionRow } from '../../calendar/components/SessionActionRow.jsx';
 import { useAllowedActions } from '../../calendar/useAllowedActions.js';
 import { useScheduleActions } from '../../calendar/useScheduleActions.js';
+import { selectWorkout } from '../selectWorkout.js';
 import { NoteSheet } from './NoteSheet.jsx';
 
-export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditEffort }) {
+export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResult }) {
   const navigation = useNavigation();
+  const today = useToday();
+  const { recordStore } = useStores();
   const dispatchOperation = useDispatchOperation();
   const allowedActions = useAllowedActions(session);
   const { skipSession, removeSession } = useScheduleActions();
@@ -23,15 +29,24 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditEffo
     skipSession(session);
   }
 
+  function saveAsRoutine() {
+    const { records } = recordStore.getState();
+    const template = convertWorkoutToRoutine(
+      selectWorkout(records, sessionId),
+      records.customExercise,
+    );
+    navigation.navigate('RoutineEditor', { template });
+  }
+
   return (
     <>
       <ListCard>
         {session.state === 'done' && (
           <ListRow
             icon="speedometer"
-            title="Effort"
-            subtitle={session.effort ? `${session.effort} / 10` : 'Not rated'}
-            onPress={onEditEffort}
+            title="Effort and day"
+            subtitle={`${session.effort ? `${session.effort} / 10` : 'Not rated'} · ${formatRelativeDay(session.date, today)}`}
+            onPress={onEditResult}
           />
         )}
         <ListRow
@@ -40,6 +55,9 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditEffo
           subtitle={session.note}
           onPress={() => setSheetName('note')}
         />
+        {session.exerciseSlots.length > 0 && (
+          <ListRow icon="bookmark" title="Save as a routine" onPress={saveAsRoutine} />
+        )}
         {allowedActions.includes('skip') && (
           <SessionActionRow action="skip" onPress={skipWorkout} />
         )}
@@ -47,7 +65,10 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditEffo
           <SessionActionRow action="remove" onPress={() => removeSession(session)} />
         )}
         {allowedActions.includes('deleteLog') && (
-          <SessionActionRow action="deleteLog" onPress={() => setSheetName('deleteLog')} />
+          <SessionActionRow
+            action={session.state === 'inProgress' ? 'discard' : 'deleteLog'}
+            onPress={() => setSheetName('deleteLog')}
+          />
         )}
       </ListCard>
       <NoteSheet

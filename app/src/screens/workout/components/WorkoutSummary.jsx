@@ -1,66 +1,90 @@
 import {
-  createWorkoutAchievement,
-  findExercise,
+  convertWorkoutToRoutine,
   formatSetList,
-  formatSetWithUnit,
-  listRepeatedSlots,
+  getExercise,
   listSlotLogs,
-  summarizeSlot,
 } from '@kilomile/domain';
-import { Button, ListCard, ListRow, Pill, SectionLabel } from '../../../components/index.js';
+import { useState } from 'react';
+import {
+  Button,
+  Card,
+  ExerciseTile,
+  IconTile,
+  ListCard,
+  ListRow,
+  SectionLabel,
+} from '../../../components/index.js';
+import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
+import { useRetainedValue } from '../../../hooks/useRetainedValue.js';
+import { TopSetRow } from '../../celebration/components/TopSetRow.jsx';
+import { useWorkoutValue } from '../WorkoutContext.js';
+import { selectAchievement } from '../useFinishWorkout.js';
 import { useStartNewWorkout } from '../useStartWorkout.js';
+import { MuscleMap } from './MuscleMap.jsx';
 import { SummaryHero } from './SummaryHero.jsx';
+import { TechniqueSheet } from './TechniqueSheet.jsx';
 
-export function WorkoutSummary({ session, setLogs, records, onEditSets }) {
+export function WorkoutSummary({ earlierSets, onEditSets }) {
   const { weightUnit } = useProfile();
-  const startNewWorkout = useStartNewWorkout();
+  const customExercises = useCustomExercises();
+  const { startRoutine } = useStartNewWorkout();
+  const workout = useWorkoutValue((value) => value);
+  const achievement = useWorkoutValue((value, records) =>
+    selectAchievement(value, records, earlierSets),
+  );
+  const [openExerciseId, setOpenExerciseId] = useState(null);
+  const shownExerciseId = useRetainedValue(openExerciseId);
+  const { session, setLogs } = workout;
+  const { topSets, muscles } = achievement;
   const hasExercises = session.exerciseSlots.length > 0;
 
-  function repeatWorkout() {
-    startNewWorkout({ focus: session.focus, exerciseSlots: listRepeatedSlots(session, setLogs) });
-  }
-
   function renderSlot(slot) {
-    const exercise = findExercise(slot.exerciseId);
+    const exercise = getExercise(slot.exerciseId, customExercises);
     const slotLogs = listSlotLogs(slot, setLogs);
-    const isSkipped = slotLogs.length === 0 && setLogs.length > 0;
-    const result =
-      slotLogs.length > 0
-        ? formatSetList(slotLogs, { exercise, weightUnit })
-        : `As planned: ${summarizeSlot(slot, { weightUnit })}`;
+    const isDone = slotLogs.length > 0;
+    const prefix = slotLogs.every((setLog) => setLog.isAssumed) ? 'As planned: ' : '';
+    const result = isDone ? prefix + formatSetList(slotLogs, { exercise, weightUnit }) : 'Not done';
     return (
       <ListRow
         key={slot.id}
-        icon={isSkipped ? 'remove' : 'checkmark'}
-        color={isSkipped ? 'textSecondary' : 'success'}
+        leading={
+          isDone ? (
+            <ExerciseTile exercise={exercise} />
+          ) : (
+            <IconTile icon="remove" color="textSecondary" size={48} />
+          )
+        }
         title={exercise.name}
-        subtitle={isSkipped ? 'Not done' : result}
+        subtitle={slot.note ? `${result}\n${slot.note}` : result}
+        onPress={() => setOpenExerciseId(exercise.id)}
       />
     );
   }
 
   return (
     <>
-      <SummaryHero
-        achievement={createWorkoutAchievement({ session, setLogs, records, weightUnit })}
-      />
-      {records.length > 0 && (
+      <SummaryHero achievement={achievement} />
+      {topSets.length > 0 && (
         <>
-          <SectionLabel>New records</SectionLabel>
+          <SectionLabel>Top sets</SectionLabel>
           <ListCard>
-            {records.map(({ exercise, set }) => (
-              <ListRow
-                key={exercise.id}
-                icon="trophy"
-                color="run"
-                title={exercise.name}
-                trailing={
-                  <Pill label={formatSetWithUnit(set, { exercise, weightUnit })} color="run" />
-                }
+            {topSets.map((topSet) => (
+              <TopSetRow
+                key={topSet.exerciseId}
+                topSet={topSet}
+                onPress={() => setOpenExerciseId(topSet.exerciseId)}
               />
             ))}
           </ListCard>
+        </>
+      )}
+      {muscles.primaryMuscles.length > 0 && (
+        <>
+          <SectionLabel>Muscles worked</SectionLabel>
+          <Card isFlush>
+            <MuscleMap muscles={muscles} fill="card" />
+          </Card>
         </>
       )}
       {hasExercises && (
@@ -76,7 +100,21 @@ export function WorkoutSummary({ session, setLogs, records, onEditSets }) {
         onPress={onEditSets}
       />
       {hasExercises && session.weekId === null && (
-        <Button label="Repeat workout" icon="repeat" variant="secondary" onPress={repeatWorkout} />
+        <Button
+          label="Repeat workout"
+          icon="repeat"
+          variant="secondary"
+          onPress={() => startRoutine(convertWorkoutToRoutine(workout, customExercises))}
+        />
+      )}
+      {shownExerciseId && (
+        <TechniqueSheet
+          isOpen={openExerciseId !== null}
+          session={session}
+          exercise={getExercise(shownExerciseId, customExercises)}
+          firstSection="history"
+          onClose={() => setOpenExerciseId(null)}
+        />
       )}
     </>
   );

@@ -1,55 +1,67 @@
-import {
-  getWeekEnd,
-  getWeekStart,
-  getWorkoutCompletion,
-  restoreLoggedSlots,
-} from '@kilomile/domain';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { getWeekEnd, getWeekStart } from '@kilomile/domain';
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Button, Screen, Skeleton } from '../../../components/index.js';
+import useLatestCallback from 'use-latest-callback';
+import { Screen, Skeleton } from '../../../components/index.js';
 import { useLoadedDateRange } from '../../../hooks/useLoadedDateRange.js';
-import { useRecordList } from '../../../hooks/useRecords.js';
+import { useEarlierBestSets } from '../../../stores/useExerciseHistory.js';
 import { SPACING } from '../../../theme/index.js';
 import { Notices } from '../../notices/Notices.jsx';
-import { useWorkoutResult } from '../useWorkoutResult.js';
+import { RoutineShortcuts } from '../../routines/components/RoutineShortcuts.jsx';
+import { useSetActions, useWorkoutStore, useWorkoutValue } from '../WorkoutContext.js';
+import { useFinishWorkout } from '../useFinishWorkout.js';
 import { EffortSheet } from './EffortSheet.jsx';
 import { EmptyWorkoutButton } from './EmptyWorkoutButton.jsx';
 import { ExerciseList } from './ExerciseList.jsx';
+import { FinishButton } from './FinishButton.jsx';
 import { KeepAwake } from './KeepAwake.jsx';
 import { OtherLifts } from './OtherLifts.jsx';
 import { SkippedWorkout } from './SkippedWorkout.jsx';
+import { UnusualSetSheet } from './UnusualSetSheet.jsx';
 import { WorkoutHeader } from './WorkoutHeader.jsx';
 import { WorkoutOptions } from './WorkoutOptions.jsx';
 import { WorkoutSummary } from './WorkoutSummary.jsx';
 
-export function WorkoutView({ session: storedSession }) {
+// The exercise just finished stays in view above the open one, where the window has room for both.
+const FINISHED_CARD_HEIGHT = 148;
+const MIN_HEIGHT_FOR_OPEN_CARD = 640;
+
+export function WorkoutView() {
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const setLogs = useRecordList('setLog', (setLog) => setLog.sessionId === storedSession.id);
-  const session = restoreLoggedSlots(storedSession, setLogs);
+  const spareHeight = useWindowDimensions().height - MIN_HEIGHT_FOR_OPEN_CARD;
+  const session = useWorkoutValue((workout) => workout.session);
   const isLoaded = useLoadedDateRange(getWeekStart(session.date), getWeekEnd(session.date));
-  const { records, saveEffort } = useWorkoutResult(session, setLogs);
+  const earlierSets = useEarlierBestSets(session);
+  const finishWorkout = useFinishWorkout(session, earlierSets);
+  const { endAllEditing } = useSetActions();
+  const clearDrafts = useWorkoutStore((state) => state.clearDrafts);
   const [isEffortOpen, setIsEffortOpen] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
-  const completion = getWorkoutCompletion(session, setLogs);
   const mode = session.state === 'done' && isEditing ? 'editing' : session.state;
   const hasExerciseList = mode !== 'done' && mode !== 'skipped';
   const isLogging = mode === 'inProgress' || mode === 'editing';
-  const openEffortSheet = useCallback(() => setIsEffortOpen(true), []);
 
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [hasExerciseList]);
+    if (!hasExerciseList) clearDrafts();
+  }, [hasExerciseList, clearDrafts]);
 
-  function scrollToCard(cardOffset) {
-    scrollRef.current.scrollTo({ y: cardOffset - SPACING.xs, animated: !isMotionReduced });
-  }
+  const openEffortSheet = useLatestCallback(async () => {
+    await endAllEditing();
+    setIsEffortOpen(true);
+  });
+
+  const scrollToCard = useLatestCallback((cardOffset) => {
+    const margin = Math.max(SPACING.xs, Math.min(FINISHED_CARD_HEIGHT, spareHeight));
+    scrollRef.current.scrollTo({ y: Math.max(0, cardOffset - margin), animated: !isMotionReduced });
+  });
 
   const header = (
     <WorkoutHeader
       session={session}
       mode={mode}
-      completion={completion}
       onFinish={openEffortSheet}
       onStopEditing={() => setIsEditing(false)}
     />
@@ -62,30 +74,24 @@ export function WorkoutView({ session: storedSession }) {
       {mode === 'skipped' && <SkippedWorkout session={session} />}
       {mode === 'done' && !isLoaded && <Skeleton rowCount={4} />}
       {mode === 'done' && isLoaded && (
-        <WorkoutSummary
-          session={session}
-          setLogs={setLogs}
-          records={records}
-          onEditSets={() => setIsEditing(true)}
-        />
+        <WorkoutSummary earlierSets={earlierSets} onEditSets={() => setIsEditing(true)} />
       )}
       {hasExerciseList && (
-        <ExerciseList session={session} setLogs={setLogs} onCardOpen={scrollToCard} />
+        <ExerciseList session={session} earlierSets={earlierSets} onCardOpen={scrollToCard} />
       )}
-      {mode === 'inProgress' && completion.fraction === 1 && (
-        <Button label="Finish workout" icon="checkmark" onPress={openEffortSheet} />
-      )}
-      {mode !== 'editing' && <WorkoutOptions session={session} onEditEffort={openEffortSheet} />}
+      {mode === 'inProgress' && <FinishButton onPress={openEffortSheet} />}
+      {mode !== 'editing' && <WorkoutOptions session={session} onEditResult={openEffortSheet} />}
       {mode === 'done' && <Notices placement="workout" />}
       {!isLogging && <OtherLifts date={session.date} shownSessionId={session.id} />}
+      {!isLogging && <RoutineShortcuts />}
       {!isLogging && <EmptyWorkoutButton />}
       <EffortSheet
         isOpen={isEffortOpen}
         session={session}
-        completion={completion}
-        onSave={saveEffort}
+        onSave={finishWorkout}
         onClose={() => setIsEffortOpen(false)}
       />
+      <UnusualSetSheet />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
+import { describeExerciseEquipment } from '@kilomile/domain';
 import { useState } from 'react';
-import { SegmentedControl } from '../../../components/index.js';
+import { SegmentedControl, Sheet } from '../../../components/index.js';
 import { ExerciseHistory } from './ExerciseHistory.jsx';
 import { TechniqueGuide } from './TechniqueGuide.jsx';
 
@@ -8,11 +9,17 @@ const SECTION_OPTIONS = [
   { value: 'history', label: 'History' },
 ];
 
-export function TechniqueSections({ session, exercise }) {
-  const [section, setSection] = useState('technique');
+export function TechniqueSheet({ session, exercise, firstSection = 'technique', ...sheetProps }) {
+  const [section, setSection] = useState(firstSection);
 
   return (
-    <>
+    <Sheet
+      icon="barbell"
+      title={exercise.name}
+      subtitle={describeExerciseEquipment(exercise)}
+      isTall
+      {...sheetProps}
+    >
       <SegmentedControl
         label="Section"
         options={SECTION_OPTIONS}
@@ -24,6 +31,6 @@ export function TechniqueSections({ session, exercise }) {
       ) : (
         <ExerciseHistory session={session} exercise={exercise} />
       )}
-    </>
+    </Sheet>
   );
 }

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { Button, Card, EmptyState, Note, Screen, ScreenHeader } from '../../components/index.js';
+import { useIsPremium } from '../../hooks/usePremium.js';
+import { CustomExerciseList } from './components/CustomExerciseList.jsx';
+import { RoutineCard } from './components/RoutineCard.jsx';
+import { RoutineSheet } from './components/RoutineSheet.jsx';
+import { useRoutineActions } from './useRoutineActions.js';
+import { useRoutines } from './useRoutines.js';
+
+const PLAN_NOTE =
+  'routines in your plan replace all its lifts and take turns, in this order. We fit them around your runs and raise their loads. The plan changes once you’re online.';
+
+export function RoutinesScreen({ navigation }) {
+  const routines = useRoutines();
+  const actions = useRoutineActions(routines);
+  const isPremium = useIsPremium();
+  const [sheetRoutineId, setSheetRoutineId] = useState(null);
+
+  return (
+    <Screen
+      isRefreshable
+      header={<ScreenHeader title="Routines" hasBackButton />}
+      footer={
+        <Button
+          label="New routine"
+          icon="add"
+          onPress={() => navigation.navigate('RoutineEditor')}
+        />
+      }
+    >
+      {routines.length === 0 && (
+        <Card>
+          <EmptyState
+            illustration="lift"
+            title="Train your own way"
+            message="Build a routine, or save any workout as one. Start it whenever you like, and we’ll fill in your loads."
+          />
+        </Card>
+      )}
+      {routines.map((routine) => (
+        <RoutineCard
+          key={routine.id}
+          routine={routine}
+          onPlanChange={(isInPlan) => actions.setIsInPlan(routine, isInPlan)}
+          onShowOptions={() => setSheetRoutineId(routine.id)}
+        />
+      ))}
+      {routines.length > 0 && (
+        <Note>{`${isPremium ? 'The' : 'With Premium, the'} ${PLAN_NOTE}`}</Note>
+      )}
+      <CustomExerciseList />
+      <RoutineSheet
+        routines={routines}
+        routineId={sheetRoutineId}
+        actions={actions}
+        onClose={() => setSheetRoutineId(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { getExercise } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  Divider,
+  ExerciseTile,
+  IconButton,
+  PressableScale,
+  Row,
+  SwitchRow,
+} from '../../../components/index.js';
+import { useCustomExercises } from '../../../hooks/useExercise.js';
+import { SPACING } from '../../../theme/index.js';
+import { useStartNewWorkout } from '../../workout/useStartWorkout.js';
+import { summarizeRoutine } from '../routineText.js';
+
+const MAX_TILE_COUNT = 5;
+
+export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
+  const navigation = useNavigation();
+  const customExercises = useCustomExercises();
+  const { startRoutine } = useStartNewWorkout();
+  const { id, name, exerciseSlots, isInPlan } = routine;
+  const exercises = exerciseSlots.map((slot) => getExercise(slot.exerciseId, customExercises));
+
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <Row gap="xs">
+        <View style={styles.titles}>
+          <AppText role="heading" aria-level={2} variant="heading">
+            {name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {summarizeRoutine(routine)}
+          </AppText>
+        </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for ${name}`}
+          fill="transparent"
+          color="textSecondary"
+          onPress={onShowOptions}
+        />
+        <Button
+          label="Start"
+          aria-label={`Start ${name}`}
+          icon="play"
+          isCompact
+          onPress={() => startRoutine(routine)}
+        />
+      </Row>
+      <PressableScale
+        accessibilityHint="Edits the routine"
+        onPress={() => navigation.navigate('RoutineEditor', { routineId: id })}
+        style={styles.exercises}
+      >
+        <Row>
+          {exercises.slice(0, MAX_TILE_COUNT).map((exercise, index) => (
+            <ExerciseTile key={exerciseSlots[index].id} exercise={exercise} size={44} />
+          ))}
+        </Row>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {exercises.map((exercise) => exercise.name).join(', ')}
+        </AppText>
+      </PressableScale>
+      <View>
+        <Divider />
+        <SwitchRow title="Use in my plan" value={isInPlan} onChange={onPlanChange} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.xs },
+  titles: { flex: 1 },
+  exercises: { gap: SPACING.sm },
+});

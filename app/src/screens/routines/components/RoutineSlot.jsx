@@ -1,0 +1,102 @@
+import {
+  MAX_SET_COUNT,
+  findRepRangeError,
+  formatCount,
+  formatDuration,
+  formatSlotScheme,
+} from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  ExerciseTile,
+  FieldError,
+  Icon,
+  ListRow,
+  NumberField,
+  PressableScale,
+  Row,
+  Stepper,
+} from '../../../components/index.js';
+import { useExercise } from '../../../hooks/useExercise.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { SPACING } from '../../../theme/index.js';
+import { ExerciseTitle } from '../../workout/components/ExerciseTitle.jsx';
+import { RestStepper } from '../../workout/components/RestStepper.jsx';
+import { useExerciseLimits } from '../../workout/useExerciseLimits.js';
+
+const REP_UNIT_LABELS = { rep: 'Reps', second: 'Seconds', metre: 'Metres' };
+
+export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onRemove }) {
+  const exercise = useExercise(slot.exerciseId);
+  const { restrictedAreas } = useExerciseLimits(useToday());
+  const [minReps, maxReps] = slot.repRange;
+  const repRangeError = findRepRangeError(slot.repRange);
+  const scheme = repRangeError
+    ? formatCount(slot.sets, 'set')
+    : formatSlotScheme({ ...slot, reps: minReps }, exercise);
+  const setStepper = (
+    <Stepper
+      label="sets"
+      value={slot.sets}
+      min={1}
+      max={MAX_SET_COUNT}
+      onChange={(sets) => onChange({ sets })}
+    />
+  );
+  const restStepper = (
+    <RestStepper value={slot.restSec} onChange={(restSec) => onChange({ restSec })} />
+  );
+
+  return (
+    <>
+      <PressableScale aria-expanded={isOpen} onPress={onToggle} style={styles.header}>
+        <ExerciseTile exercise={exercise} />
+        <ExerciseTitle
+          exercise={exercise}
+          details={hasRest ? `${scheme} · rest ${formatDuration(slot.restSec)}` : scheme}
+          restrictedAreas={restrictedAreas}
+        />
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
+      </PressableScale>
+      {isOpen && (
+        <View style={styles.fields}>
+          <Row align="flex-end">
+            <NumberField
+              label={REP_UNIT_LABELS[exercise.repUnit]}
+              isInteger
+              selectTextOnFocus
+              value={minReps}
+              onChange={(reps) => onChange({ repRange: [reps, maxReps] })}
+              style={styles.reps}
+            />
+            <NumberField
+              label="Up to"
+              placeholder="Optional"
+              isInteger
+              selectTextOnFocus
+              value={maxReps}
+              onChange={(reps) => onChange({ repRange: [minReps, reps] })}
+              style={styles.reps}
+            />
+          </Row>
+          <FieldError message={repRangeError} />
+          <ListRow title="Sets" trailing={setStepper} />
+          {hasRest && <ListRow title="Rest" trailing={restStepper} />}
+          <Button
+            label="Remove exercise"
+            icon="trash-outline"
+            variant="dangerText"
+            isCompact
+            onPress={onRemove}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: SPACING.md },
+  fields: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  reps: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import { duplicateRoutine, moveRoutine } from '@kilomile/domain';
+import { showToast } from '../../components/index.js';
+import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { usePremiumGate } from '../../hooks/usePremium.js';
+import { useServices } from '../../stores/AppContext.js';
+
+/** Returns the changes to one of the sorted `routines`. All of them work offline. */
+export function useRoutineActions(routines) {
+  const { device } = useServices();
+  const dispatchOperation = useDispatchOperation();
+  const runWithPremium = usePremiumGate();
+  const saveRoutine = (routine) => dispatchOperation('saveRoutine', routine);
+
+  return {
+    async copyRoutine(routine) {
+      const copy = duplicateRoutine(routine, { id: device.createId(), routines });
+      if (await saveRoutine(copy)) showToast(`${copy.name} added`);
+    },
+
+    async shiftRoutine(routine, offset) {
+      for (const movedRoutine of moveRoutine(routines, routines.indexOf(routine), offset))
+        if (!(await saveRoutine(movedRoutine))) return;
+    },
+
+    async deleteRoutine(routine) {
+      const action = { label: 'Undo', onPress: () => saveRoutine(routine) };
+      if (await dispatchOperation('deleteRoutine', { id: routine.id }))
+        showToast(`${routine.name} deleted`, { action });
+    },
+
+    setIsInPlan(routine, isInPlan) {
+      const saveChoice = () => saveRoutine({ ...routine, isInPlan });
+      return isInPlan ? runWithPremium(saveChoice) : saveChoice();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { PROFILE_ID, createWorkoutAchievement, listWorkoutRecords } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { useServices, useStores } from '../../stores/AppContext.js';
+import { selectWorkout } from './selectWorkout.js';
+
+/** `earlierSets` are those that the workout must beat for a record. */
+export function selectAchievement(workout, records, earlierSets) {
+  const athlete = { profile: records.profile[PROFILE_ID], customExercises: records.customExercise };
+  const newRecords = listWorkoutRecords(workout.setLogs, { earlierSets, ...athlete });
+  return createWorkoutAchievement({ ...workout, ...athlete, records: newRecords });
+}
+
+/** Returns `finishWorkout({ effort, date })`, which also corrects both for a finished `session`. */
+export function useFinishWorkout(session, earlierSets) {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { recordStore } = useStores();
+  const dispatchOperation = useDispatchOperation();
+  const sessionId = session.id;
+  const getWorkout = () => selectWorkout(recordStore.getState().records, sessionId);
+
+  return async function finishWorkout({ effort, date }) {
+    // Without the parameter, the tab would move on to the next workout and skip the summary.
+    navigation.setParams({ sessionId });
+    const finishedAt = clock.getNow().toISOString();
+    if (!(await dispatchOperation('finishWorkout', { session, date, effort, finishedAt }))) return;
+
+    if (getWorkout().session.date !== date) {
+      const setLogIds = getWorkout().setLogs.map((setLog) => setLog.id);
+      await dispatchOperation('changeWorkoutDate', { sessionId, date, setLogIds });
+    }
+    if (session.state === 'done') return;
+    const achievement = selectAchievement(
+      getWorkout(),
+      recordStore.getState().records,
+      earlierSets,
+    );
+    navigation.navigate('Celebration', { achievement });
+  };
+}

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { buildCustomExercise, buildRoutine } from '@kilomile/test/factories/ownTraining.js';
+import {
+  buildLifterRecords,
+  buildSetLog,
+  buildSlot,
+  buildWorkout,
+} from '@kilomile/test/factories/workouts.js';
+import { readLiftingContext } from '../planning/liftingContext.js';
+import { summarizeSlot } from '../sessions/sessionText.js';
+import {
+  convertWorkoutToRoutine,
+  duplicateRoutine,
+  findRepRangeError,
+  moveRoutine,
+  prescribeRoutine,
+} from './routineDrafts.js';
+
+const TARGET = { sets: 3, reps: 5, loadKg: 60, repsInReserve: 2 };
+const HEAVY_LOGS = [0, 1, 2].map((setIndex) =>
+  buildSetLog({ setIndex, loadKg: 92.5, reps: 5, target: TARGET }),
+);
+const DONE_WORKOUT = { session: buildWorkout({ state: 'done' }), setLogs: HEAVY_LOGS };
+
+function startRoutine(routine, athlete) {
+  return prescribeRoutine(routine, readLiftingContext(buildLifterRecords(athlete), TODAY));
+}
+
+test('saves a finished workout with the exercises, sets and reps that were done', () => {
+  const { exerciseSlots } = convertWorkoutToRoutine(DONE_WORKOUT);
+
+  assert.deepEqual(
+    exerciseSlots.map(({ exerciseId, sets, repRange }) => [exerciseId, sets, repRange]),
+    [['bench-press', 3, [5, 5]]],
+  );
+});
+
+for (const [weightUnit, expectedText] of [
+  ['kg', '3 × 5 · 92.5 kg'],
+  ['lb', '3 × 5 · 200 lb'],
+]) {
+  test(`repeats 3 × 5 at 92.5 kg as "${expectedText}"`, () => {
+    const athlete = { profile: { weightUnit }, setLogs: HEAVY_LOGS };
+
+    const { exerciseSlots } = startRoutine(convertWorkoutToRoutine(DONE_WORKOUT), athlete);
+
+    assert.equal(summarizeSlot(exerciseSlots[0], { weightUnit }), expectedText);
+  });
+}
+
+test('keeps the seconds that the athlete chose for a hold', () => {
+  const exerciseSlots = [buildSlot({ exerciseId: 'plank', reps: 75 })];
+
+  assert.equal(startRoutine(buildRoutine({ exerciseSlots })).exerciseSlots[0].reps, 75);
+});
+
+test('counts a routine of one custom leg exercise as lower body', () => {
+  const customExercises = [buildCustomExercise({ pattern: 'squat' })];
+  const routine = buildRoutine({ exerciseSlots: [buildSlot({ exerciseId: 'custom-press' })] });
+
+  assert.equal(startRoutine(routine, { customExercises }).focus, 'lower');
+});
+
+test('puts a duplicate last, and outside the plan', () => {
+  const routines = [buildRoutine({ isInPlan: true }), buildRoutine({ id: 'other', position: 4 })];
+
+  const { name, position, isInPlan } = duplicateRoutine(routines[0], { id: 'copy', routines });
+
+  assert.deepEqual([name, position, isInPlan], ['Push and pull copy', 5, false]);
+});
+
+test('moves a routine past one that another phone gave the same position', () => {
+  const routines = [buildRoutine({ id: 'a' }), buildRoutine({ id: 'b' })];
+
+  assert.deepEqual(moveRoutine(routines, 1, -1), [buildRoutine({ id: 'a', position: 1 })]);
+});
+
+for (const [repRange, expectedMessage] of [
+  [[8, null], null],
+  [[null, 10], 'Enter a whole number from 1 to 9,999.'],
+  [[8, NaN], 'Enter a whole number from 1 to 9,999.'],
+  [[12, 10], 'The second number can’t be below the first.'],
+]) {
+  test(`validates the rep range ${repRange[0]} to ${repRange[1]}`, () => {
+    assert.equal(findRepRangeError(repRange), expectedMessage);
+  });
+}
