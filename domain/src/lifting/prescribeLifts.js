@@ -11,16 +11,23 @@ import { prescribeExercise } from './setTargets.js';
 // A lift is `{ focus, minutes, routine }`, where `routine` is the athlete's own or undefined.
 // A lifting context is `{ lifter, limits, blockIndex, blockWeekIndex, loadFactor }`.
 
-/** Returns `slot` with the load, reps and reserve of its exercise. A routine's reps stay within its `repRange`. */
+/** Without a load, a routine's reps never exceed its range, and are below it only by the athlete's logs. */
+function limitReps({ reps }, { repRange: [minReps, maxReps], isGuess }) {
+  const repRange = [isGuess ? minReps : Math.min(minReps, reps), maxReps];
+  return { reps: clampNumber(reps, ...repRange), repRange };
+}
+
+/** Returns `slot` with the load, reps and reserve of its exercise. A `repRange` in `slot` is kept. */
 export function prescribeSlot(slot, { lifter, blockIndex, blockWeekIndex, loadFactor = 1 }) {
   const { profile, customExercises } = lifter;
   const exercise = getExercise(slot.exerciseId, customExercises);
   const repRange = slot.repRange ?? getRepRange(exercise, { role: slot.role, profile, blockIndex });
   const target = prescribeExercise(exercise, { lifter, repRange, loadFactor });
+  const hasOwnReps = slot.origin === 'routine' && target.loadKg === null;
   return {
     ...slot,
     ...target,
-    ...(slot.origin === 'routine' && { reps: clampNumber(target.reps, ...repRange), repRange }),
+    ...(hasOwnReps && limitReps(target, { repRange, isGuess: !lifter.strength[exercise.id] })),
     repsInReserve:
       exercise.repUnit === 'rep' ? getTargetReserve({ profile, blockWeekIndex, loadFactor }) : null,
   };

@@ -96,6 +96,13 @@ function calculateConfirmedMaxKg(sets, target, context) {
     : calculateSetMaxKg({ ...target, loadKg }, STANDARD_RESERVE, context);
 }
 
+/** A first guess gives way to a load that was lifted for all the planned sets, even with fewer reps. */
+function isGuessDisproved(sets, target, { isGuess }) {
+  const loadsKg = sortDescending(sets.filter((set) => set.reps > 0).map((set) => set.loadKg ?? 0));
+  const loadKg = loadsKg[Math.max(target?.sets ?? 0, MIN_CONFIRMING_SET_COUNT) - 1];
+  return isGuess && loadKg === loadsKg[0] && loadKg > target?.loadKg;
+}
+
 /**
  * Returns `{ maxKg, outcome }` after one workout's working `sets` of `exercise`. The estimate rises
  * to what the sets prove, and falls only by as much as they fell short of their own target.
@@ -112,7 +119,7 @@ export function correctMaxKg(maxKg, sets, context) {
   const provenMaxKg =
     realSets.length > 0 ? calculateLowerBoundKg(sets, { ...context, outcome }) : 0;
   const limitKg = Math.max(
-    maxKg * MAX_RISE_PER_WORKOUT,
+    isGuessDisproved(sets, target, context) ? Infinity : maxKg * MAX_RISE_PER_WORKOUT,
     calculateConfirmedMaxKg(sets, target, context),
   );
   return { maxKg: Math.max(keptMaxKg, Math.min(provenMaxKg, limitKg)), outcome };
@@ -151,7 +158,7 @@ export function applySetLogs(lifter, setLogs) {
   for (const sets of listWorkouts(setLogs)) {
     const exercise = getExercise(sets[0].exerciseId, customExercises);
     const usesLoad = isLoadedExercise(exercise) || sets.some((set) => set.loadKg);
-    const context = { exercise, profile, usesLoad };
+    const context = { exercise, profile, usesLoad, isGuess: !strength[exercise.id] };
     const previousMaxKg = getStartingMaxKg(sets, { exercise, lifter: { profile, strength } });
     const { maxKg, outcome } = correctMaxKg(previousMaxKg, sets, context);
 

@@ -192,6 +192,15 @@ test('finishWorkout keeps the set of another phone in a workout that this one re
   assert.deepEqual(Object.values(records.setLog), setLogs);
 });
 
+test('finishWorkout invents no set for a finished workout whose only exercise was removed', () => {
+  const payload = { session: DONE, date: TODAY, effort: 9, finishedAt: LATER };
+
+  assert.deepEqual(
+    Object.keys(applyToWorkouts({ sessions: [DONE] }, 'finishWorkout', payload).setLog),
+    [],
+  );
+});
+
 test('finishWorkout stores the effort and the time', () => {
   const payload = { session: STARTED, date: TODAY, effort: 6, finishedAt: LATER };
 

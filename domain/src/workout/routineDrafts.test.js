@@ -87,3 +87,12 @@ for (const [repRange, expectedMessage] of [
     assert.equal(findRepRangeError(repRange), expectedMessage);
   });
 }
+
+test('repeats a first 100 kg × 8, 7, 6 at 100 kg, although the guess was 50 kg', () => {
+  const target = { ...TARGET, reps: 8, loadKg: 50 };
+  const setLogs = [8, 7, 6].map((reps, setIndex) =>
+    buildSetLog({ setIndex, loadKg: 100, reps, target }),
+  );
+
+  assert.equal(startRoutine(buildRoutine(), { setLogs }).exerciseSlots[0].loadKg, 100);
+});

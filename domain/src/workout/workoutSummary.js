@@ -14,7 +14,7 @@ import { findBestSet } from './workoutRecords.js';
 const MAX_GAP_SEC = 90 * SEC_PER_MIN;
 // A quicker workout was ticked off afterwards, so its time says nothing.
 const MAX_SETS_PER_MIN = 2;
-const MAX_TOP_SET_COUNT = 3;
+export const MAX_TOP_SET_COUNT = 3;
 const MAX_NAMED_MUSCLE_COUNT = 3;
 
 function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
