@@ -148,6 +148,20 @@ test('changes to sets, exercises and notes reach the server', async ({ phone, ap
   ]);
 });
 
+test('assistance and reps in reserve reach the server', async ({ phone, api }) => {
+  const athlete = await openBenchWorkout({ phone, api });
+  await addExercise(phone, 'Pull-up');
+  await phone.pressControl('Assistance', 'radio');
+  await phone.typeText('Set 1 assistance', '20');
+
+  await phone.pressControl('Set 1 done', 'checkbox');
+  await phone.pressControl('1', 'radio');
+
+  await expect
+    .poll(() => listServerRecords(athlete, 'setLog'))
+    .toContainEqual(expect.objectContaining({ loadKg: -20, repsInReserve: 1 }));
+});
+
 test('next week follows each swap from now on', async ({ phone, api }) => {
   const athlete = await openPlannedWorkout({ phone, api });
   const scope = 'From now on';

@@ -36,6 +36,14 @@ test('routine', async ({ phone }) => {
   await phone.pressControl('Duplicate');
   await phone.getControl('Start Push and pull copy').waitFor();
   await captureScreen(phone, 'routines-list');
+  await phone.pressControl('Options for Push and pull copy');
+  await phone.pressControl('Move up');
+  await phone.pressControl('Options for Push and pull copy');
+  await phone.getControl('Move down').waitFor();
+  await captureScreen(phone, 'routines-options');
+  await phone.pressControl('Delete routine');
+  await phone.pressControl('Back');
+  await captureScreen(phone, 'routines-shortcuts');
 
   await phone.pressControl('Start Push and pull');
   await logNextSet(phone);

@@ -1,4 +1,4 @@
-import { formatStreakLength } from '@kilomile/domain';
+import { MAX_TOP_SET_COUNT, formatStreakLength } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
@@ -57,7 +57,7 @@ export function CelebrationScreen({ navigation, route }) {
     >
       {topSets.length > 0 && (
         <ListCard>
-          {topSets.map((topSet) => (
+          {topSets.slice(0, MAX_TOP_SET_COUNT).map((topSet) => (
             <TopSetRow key={topSet.exerciseId} topSet={topSet} />
           ))}
         </ListCard>

@@ -122,6 +122,16 @@ describe('logging', () => {
     expect(screen.getByRole('checkbox', { name: 'Set 2 done' })).not.toBeChecked();
   });
 
+  test('a check is taken back when its set cannot be stored', async () => {
+    const { services } = await renderWorkout();
+    services.database.isFull = true;
+    await checkSet(1);
+
+    await pressControl('Close');
+
+    expect(screen.getByRole('checkbox', { name: 'Set 1 done' })).not.toBeChecked();
+  });
+
   test('unchecking the only set returns a workout to its day', async () => {
     const session = buildWorkout({ date: '2027-01-07', plannedDate: '2027-01-07' });
     const { server } = await renderWorkout({ session });

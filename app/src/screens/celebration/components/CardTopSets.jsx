@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { MAX_TOP_SET_COUNT } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/index.js';
 import { DARK_COLORS, SPACING } from '../../../theme/index.js';
@@ -7,7 +8,6 @@ import { mapMuscleColors } from '../../workout/components/muscleColors.js';
 import { CardStats } from './CardStats.jsx';
 import { CardText } from './CardText.jsx';
 
-const MAX_SET_COUNT = 3;
 const BODY_SCALE = 0.33;
 
 /** The body of a workout's share card: its best sets beside the muscles worked. */
@@ -16,7 +16,7 @@ export function CardTopSets({ achievement: { topSets, muscles, stats } }) {
     <>
       <Row gap="xs">
         <View style={styles.sets}>
-          {topSets.slice(0, MAX_SET_COUNT).map(({ exerciseId, name, text, isRecord }) => (
+          {topSets.slice(0, MAX_TOP_SET_COUNT).map(({ exerciseId, name, text, isRecord }) => (
             <View key={exerciseId}>
               <Row gap="xs">
                 <CardText

@@ -80,6 +80,17 @@ test('a swap uses sets that are older than the records in memory', async () => {
   expect(screen.getByLabelText('Set 1 load')).toHaveDisplayValue('40');
 });
 
+test('the plates follow the athlete’s own bar and plates', async () => {
+  await renderWorkout();
+  await pressControl(/^Each side/);
+  await typeText('Bar', '10');
+  await pressControl('25 kg', 'checkbox');
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/^Each side: 25\skg/)).toBeOnTheScreen();
+});
+
 test('Undo puts a removed exercise back at its index', async () => {
   const { server } = await renderWorkout();
   await removeBenchPress();

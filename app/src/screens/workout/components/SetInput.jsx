@@ -1,5 +1,5 @@
 import { memo, useEffect, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { AppText, useNumberText } from '../../../components/index.js';
 import { FONTS, RADIUS, SIZES, useTheme } from '../../../theme/index.js';
 import { MAX_TABLE_FONT_SCALE } from './setTableStyles.js';
@@ -31,10 +31,12 @@ export const SetInput = memo(function SetInput({
     borderColor: isInvalid ? colors.danger : highlightColor,
   };
 
-  // Editing also ends when the card closes, which sends no blur event.
+  // Neither a closing card nor Android's back button sends a blur event, but both end the editing.
   useEffect(() => {
     if (!isFocused) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidHide', onEndEditing);
     return () => {
+      subscription.remove();
       onEndEditing();
     };
   }, [isFocused, onEndEditing]);
