@@ -238,7 +238,7 @@ export const deleteCustomRecipe = {
   calculateChanges: ({ id }) => [createDeletion('customRecipe', id)],
 };
 
-/** `startDate` is the Monday of the list's week, and `grams` is the amount that the list showed. */
+/** `startDate` is the Monday of the list's week, and `grams` is what it has used and bought. */
 export const checkShoppingItem = {
   payloadSchema: createObjectSchema({
     startDate: dateSchema,

@@ -44,6 +44,15 @@ test('starts from no dry beans or chickpeas', () => {
   assert.deepEqual(listIngredientsWhere(isDryBean), []);
 });
 
+test('has no counted food in a dish that is divided by weight', () => {
+  const hasCountedFood = ({ ingredients }) => ingredients.some(({ food }) => food.portionStep);
+
+  assert.deepEqual(
+    RECIPES.filter((recipe) => recipe.isBatchable && hasCountedFood(recipe)),
+    [],
+  );
+});
+
 const DONENESS_CASES = [
   ['poultry, mince and pork', /^(chicken|turkey|pork|.*ground).*-cooked$/, /cooked through/],
   ['fish', /^(salmon|cod|trout|tuna-steak)-cooked$/, /flakes/],
