@@ -82,8 +82,10 @@ export function listReadKeys(operation) {
 
 /** Throws an AppError if `records` make the operation impossible. */
 export function calculateOperationChanges(operation, records) {
-  const storedValues = listReadKeys(operation).flatMap(({ type, id }) => records[type][id] ?? []);
-  const payload = restoreOmittedFields(operation.payload, storedValues);
+  const payload = restoreOmittedFields(operation.payload, {
+    keys: listReadKeys(operation),
+    records,
+  });
   return DEFINITIONS.get(operation.op).calculateChanges(payload, records);
 }
 

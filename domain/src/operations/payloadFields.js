@@ -53,7 +53,18 @@ function completeValue(value, storedValue) {
 }
 
 /** Gives each record or part that `payload` embeds the fields that only its stored copy has. */
-export function restoreOmittedFields(payload, storedValues) {
+export function restoreOmittedFields(payload, { keys, records }) {
+  // The log of a planned run has the same id as the `session` that its payload embeds.
+  if ('id' in payload && payload.session) {
+    const { session, ...log } = payload;
+    const logKeys = keys.filter(({ type }) => type !== 'session');
+    return {
+      ...restoreOmittedFields(log, { keys: logKeys, records }),
+      session: completeValue(session, records.session[session.id]),
+    };
+  }
+
+  const storedValues = keys.flatMap(({ type, id }) => records[type][id] ?? []);
   const storedParts = storedValues.flatMap((value) => [
     value,
     ...Object.values(value).filter(Array.isArray).flat(),
