@@ -9,11 +9,13 @@ import { database } from './src/services/database.js';
 import { device } from './src/services/device.js';
 import { filePicker } from './src/services/filePicker.js';
 import { haptics } from './src/services/haptics.js';
+import { location } from './src/services/location.js';
 import { network } from './src/services/network.js';
 import { recorder } from './src/services/recorder.js';
 import { reminders } from './src/services/reminders.js';
 import { secureStore } from './src/services/secureStore.js';
 import { shareService } from './src/services/shareService.js';
+import { speech } from './src/services/speech.js';
 import { createStores } from './src/stores/createStores.js';
 
 const services = {
@@ -25,11 +27,13 @@ const services = {
   device,
   filePicker,
   haptics,
+  location,
   network,
   recorder,
   reminders,
   secureStore,
   shareService,
+  speech,
 };
 
 // Android mounts the root again for each new activity, while JavaScript keeps running. A second set

@@ -2,6 +2,7 @@ import { AppText, Row, SectionLabel } from '@kilomile/app/src/components/index.j
 import { formatLongDate } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { DevAction } from './DevAction.jsx';
+import { DevRunSettings } from './DevRunSettings.jsx';
 import { DevSetting } from './DevSetting.jsx';
 import { devControls } from './devControls.js';
 import { devServices } from './devServices.js';
@@ -78,6 +79,7 @@ export function DevPanel() {
         valuesByLabel={{ Normal: 'normal', Empty: 'empty', Down: 'unavailable', Slow: 'slow' }}
         onUpdate={updateServerState}
       />
+      <DevRunSettings />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DevPanelFrame } from './DevPanelFrame.jsx';
 import { devControls } from './devControls.js';
-import { devServices } from './devServices.js';
+import { devServices, devStores } from './devServices.js';
 import { useDevStore } from './devStore.js';
 
 const POLL_INTERVAL_MS = 1500;
@@ -28,7 +28,7 @@ export function DevRoot() {
 
   return (
     <View style={styles.root}>
-      {isConnected && <App services={devServices} />}
+      {isConnected && <App services={devServices} stores={devStores} />}
       <ThemeProvider>{!isPanelHidden && <DevPanelFrame />}</ThemeProvider>
     </View>
   );

@@ -1,19 +1,34 @@
 import { createApi } from '@kilomile/app/src/services/api.js';
 import { database } from '@kilomile/app/src/services/database.js';
 import { device } from '@kilomile/app/src/services/device.js';
+import { createStores } from '@kilomile/app/src/stores/createStores.js';
+import { getRunStatus, getStepPace } from '@kilomile/domain';
 import { Platform } from 'react-native';
 import { API_URL } from './devApi.js';
 import { createFakeBilling } from './fakes/fakeBilling.js';
 import { createFakeCamera } from './fakes/fakeCamera.js';
 import { createFakeClock } from './fakes/fakeClock.js';
 import { createFakeFilePicker } from './fakes/fakeFilePicker.js';
+import { createFakeLocation } from './fakes/fakeLocation.js';
 import { createFakeNetwork, sendUnlessOffline } from './fakes/fakeNetwork.js';
 import { createFakeRecorder } from './fakes/fakeRecorder.js';
 import { createFakeReminders } from './fakes/fakeReminders.js';
 import { createFakeSecureStore } from './fakes/fakeSecureStore.js';
 import { createFakeShareService } from './fakes/fakeShareService.js';
+import { createFakeSpeech } from './fakes/fakeSpeech.js';
 
 const MEASUREMENT_SYSTEMS = { 'en-US': 'us', 'en-GB': 'uk' };
+
+const clock = createFakeClock();
+
+function getTargetPace(nowMs) {
+  const { openRun, status } = devStores.recordingStore.getState();
+  if (!openRun?.session) return null;
+  // Without the track, this finds the timed steps. The store's status knows those that go by distance.
+  const { stepIndex } = getRunStatus({ openRun, points: [] }, { nowMs });
+  const step = openRun.session.runTarget.steps[Math.max(stepIndex, status.stepIndex)];
+  return step && getStepPace(openRun.thresholdPaceSecPerKm, step);
+}
 
 function createBrowserServices() {
   return {
@@ -21,11 +36,13 @@ function createBrowserServices() {
     // A browser reports a language, but no measurement system.
     device: { ...device, getMeasurementSystem: () => MEASUREMENT_SYSTEMS[navigator.language] },
     filePicker: createFakeFilePicker(),
-    haptics: { playPulse: async () => {} },
+    haptics: { playPulse: async () => {}, playVibration() {} },
+    location: createFakeLocation({ clock, getTargetPace }),
     recorder: createFakeRecorder(),
     reminders: createFakeReminders(),
     secureStore: createFakeSecureStore(),
     shareService: createFakeShareService(),
+    speech: createFakeSpeech(),
   };
 }
 
@@ -35,10 +52,12 @@ function loadPhoneServices() {
     camera: require('@kilomile/app/src/services/camera.js').camera,
     filePicker: require('@kilomile/app/src/services/filePicker.js').filePicker,
     haptics: require('@kilomile/app/src/services/haptics.js').haptics,
+    location: require('@kilomile/app/src/services/location.js').location,
     recorder: require('@kilomile/app/src/services/recorder.js').recorder,
     reminders: require('@kilomile/app/src/services/reminders.js').reminders,
     secureStore: require('@kilomile/app/src/services/secureStore.js').secureStore,
     shareService: require('@kilomile/app/src/services/shareService.js').shareService,
+    speech: require('@kilomile/app/src/services/speech.js').speech,
   };
 }
 
@@ -48,9 +67,11 @@ const platformServices = Platform.OS === 'web' ? createBrowserServices() : loadP
 export const devServices = {
   api: createApi({ baseUrl: API_URL, network, adapter: sendUnlessOffline }),
   billing: createFakeBilling(platformServices.secureStore),
-  clock: createFakeClock(),
+  clock,
   database,
   device,
   network,
   ...platformServices,
 };
+
+export const devStores = createStores(devServices);

@@ -5,6 +5,11 @@ export const useDevStore = create(() => ({
   purchaseOutcome: 'grant',
   permissionOutcome: 'granted',
   hasExactAlarms: true,
+  locationAccess: 'granted',
+  hasGpsSignal: true,
+  replaySpeed: 1,
+  replayPaceFactor: 1,
+  latestCue: null,
   // Copied from the dev server.
   isConnected: false,
   clockOffsetMs: 0,

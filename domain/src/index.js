@@ -20,6 +20,7 @@ export { profileChangesSchema } from './operations/profileOperations.js';
 export * from './planning/index.js';
 export * from './profile/index.js';
 export * from './progress/index.js';
+export * from './recording/index.js';
 export * from './records/records.js';
 export * from './reminders/reminders.js';
 export * from './review/index.js';

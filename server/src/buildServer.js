@@ -15,6 +15,7 @@ import { registerImportRoutes } from './import/importRoutes.js';
 import { registerMenuRoutes } from './nutrition/menuRoutes.js';
 import { registerPlanRoutes } from './plan/planRoutes.js';
 import { registerProfileRoutes } from './profile/profileRoutes.js';
+import { registerRecordingRoutes } from './recording/recordingRoutes.js';
 import { registerSupportRoutes } from './support/supportRoutes.js';
 import { registerSyncRoutes } from './sync/syncRoutes.js';
 
@@ -86,6 +87,7 @@ export function buildServer(dependencies) {
   registerMenuRoutes(server, dependencies);
   registerPlanRoutes(server, dependencies);
   registerProfileRoutes(server, dependencies);
+  registerRecordingRoutes(server, dependencies);
   registerSupportRoutes(server, dependencies);
   registerSyncRoutes(server, dependencies);
   return server;

@@ -4,11 +4,13 @@ import { createFakeBilling } from './fakes/fakeBilling.js';
 import { createFakeCamera } from './fakes/fakeCamera.js';
 import { createFakeClock } from './fakes/fakeClock.js';
 import { createFakeDatabase } from './fakes/fakeDatabase.js';
+import { createFakeLocation } from './fakes/fakeLocation.js';
 import { createFakeNetwork } from './fakes/fakeNetwork.js';
 import { createFakeRecorder } from './fakes/fakeRecorder.js';
 import { createFakeReminders } from './fakes/fakeReminders.js';
 import { createFakeSecureStore } from './fakes/fakeSecureStore.js';
 import { createFakeShareService } from './fakes/fakeShareService.js';
+import { createFakeSpeech } from './fakes/fakeSpeech.js';
 import { createMemoryServer } from './memoryServer.js';
 
 /** Returns fake `services` for the App, and the in-memory `server` that their API calls. */
@@ -29,12 +31,14 @@ export function createTestServices({ now }) {
       openSettings: jest.fn(),
       openUrl: jest.fn(),
     },
-    haptics: { playPulse: jest.fn() },
+    haptics: { playPulse: jest.fn(), playVibration: jest.fn() },
+    location: createFakeLocation(),
     network,
     recorder: createFakeRecorder(),
     reminders: createFakeReminders(),
     secureStore: createFakeSecureStore(),
     shareService: createFakeShareService(),
+    speech: createFakeSpeech(clock),
   };
   return { services, server };
 }

@@ -5,6 +5,7 @@ import { createApiAthlete } from '@kilomile/dev/server/apiAthlete.js';
 import { AppError } from '@kilomile/domain';
 import { createFakeClock } from '../app/fakes/fakeClock.js';
 import { createFakeDatabase } from '../app/fakes/fakeDatabase.js';
+import { createFakeLocation } from '../app/fakes/fakeLocation.js';
 import { createFakeSecureStore } from '../app/fakes/fakeSecureStore.js';
 
 const NETWORK_ERROR = new AppError('unreachable', 'We couldn’t reach Kilomile.');
@@ -39,6 +40,7 @@ export async function createSimulatedPhone(api, email, database = createFakeData
     clock: createFakeClock({ now: api.clock.getNow() }),
     database,
     device: { createId: randomUUID },
+    location: createFakeLocation(),
     secureStore: createFakeSecureStore(),
   };
   let stores;

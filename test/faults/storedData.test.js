@@ -6,6 +6,7 @@ import { listOperationKeys, readChanges, readWeekPlan, serializeKey } from '@kil
 import { migrateDatabase } from '@kilomile/server/src/database/migrateDatabase.js';
 import { createFakeClock } from '../app/fakes/fakeClock.js';
 import { createFakeDatabase } from '../app/fakes/fakeDatabase.js';
+import { createFakeLocation } from '../app/fakes/fakeLocation.js';
 import { NOW, buildProfile } from '../factories/athletes.js';
 import { findSlot, sumTrainingKm } from '../factories/plans.js';
 import { buildTestApi } from '../server/buildTestApi.js';
@@ -80,6 +81,7 @@ async function openPhoneFixture(version, editSql = '') {
   const { syncStore, recordStore } = createStores({
     database,
     clock: createFakeClock({ now: NOW }),
+    location: createFakeLocation(),
   });
   await syncStore.getState().openAccount({ userId: 'user' });
   return recordStore.getState();

@@ -9,6 +9,7 @@ import {
   buildUnplannedRun,
 } from '../factories/ownTraining.js';
 import { buildLogSetPayload } from '../factories/plans.js';
+import { buildRecordedRunPayload } from '../factories/recordedRuns.js';
 import { importFile } from './importRequests.js';
 
 async function logFirstSet(athlete) {
@@ -41,6 +42,7 @@ export async function createAthleteWithAllData(api) {
     changes: { restSec: 120 },
   });
   await applyOperation('saveRunLog', buildUnplannedRun());
+  await applyOperation('saveRunLog', buildRecordedRunPayload());
   await applyOperation('saveActivityLog', buildActivityLog());
   await applyOperation('saveActivityPlan', buildActivityPlan());
   await applyOperation('saveRoutine', buildRoutine());

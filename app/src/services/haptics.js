@@ -4,7 +4,7 @@ import {
   impactAsync,
   performAndroidHapticsAsync,
 } from 'expo-haptics';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 const IOS_STYLES = [
   ImpactFeedbackStyle.Soft,
@@ -27,4 +27,7 @@ export const haptics = {
     if (Platform.OS === 'android') return performAndroidHapticsAsync(ANDROID_TYPES[intensity - 1]);
     return impactAsync(IOS_STYLES[intensity - 1]);
   },
+
+  /** Unlike a pulse, this can be felt in a pocket, and plays on a locked phone. */
+  playVibration: () => Vibration.vibrate(),
 };

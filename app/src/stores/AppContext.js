@@ -16,6 +16,7 @@ export const useAuthStore = (selector) => useStore(useStores().authStore, select
 export const useClockStore = (selector) => useStore(useStores().clockStore, selector);
 export const useErrorStore = (selector) => useStore(useStores().errorStore, selector);
 export const usePaywallStore = (selector) => useStore(useStores().paywallStore, selector);
+export const useRecordingStore = (selector) => useStore(useStores().recordingStore, selector);
 export const useRecordStore = (selector) => useStore(useStores().recordStore, selector);
 export const useRestTimerStore = (selector) => useStore(useStores().restTimerStore, selector);
 export const useSheetStore = (selector) => useStore(useStores().sheetStore, selector);

@@ -13,6 +13,7 @@ import {
 export function createAuthStore({ services, recordStore, syncStore }) {
   const { api, secureStore, shareService } = services;
   const { openAccount, closeAccount, syncNow, downloadChanges } = syncStore.getState();
+  let pendingRestore = null;
 
   return createStore((set, get) => {
     async function endSession({ shouldDelete, endedSession = null }) {
@@ -61,17 +62,25 @@ export function createAuthStore({ services, recordStore, syncStore }) {
       await deleteSignedOutToken(secureStore);
     }
 
+    async function loadStoredSession() {
+      const storedCredentials = await readCredentials(secureStore);
+      if (storedCredentials) await beginSession(storedCredentials);
+      set({ isRestored: true });
+      await revokeSignedOutToken();
+    }
+
     return {
       isRestored: false,
       credentials: null,
       /** Why the server ended the last session, as `{ code, email }`, until the next sign-in. */
       endedSession: null,
 
-      async restoreSession() {
-        const storedCredentials = await readCredentials(secureStore);
-        if (storedCredentials) await beginSession(storedCredentials);
-        set({ isRestored: true });
-        await revokeSignedOutToken();
+      /** The root component and a run's location task can both call this, and share one attempt. */
+      restoreSession() {
+        pendingRestore ??= loadStoredSession().finally(() => {
+          pendingRestore = null;
+        });
+        return pendingRestore;
       },
 
       requestCode: (email) => api.sendRequest({ url: '/auth/request-code', data: { email } }),
@@ -83,11 +92,12 @@ export function createAuthStore({ services, recordStore, syncStore }) {
         await revokeSignedOutToken();
       },
 
-      /** Unsent changes stay on the phone for this account's next sign-in. */
+      /** Unsent changes and an unsaved run stay on the phone for this account's next sign-in. */
       async signOut() {
         await storeSignedOutToken(secureStore, get().credentials.token);
+        const { pendingOperations, localValues } = recordStore.getState();
         await endSession({
-          shouldDelete: recordStore.getState().pendingOperations.length === 0,
+          shouldDelete: pendingOperations.length === 0 && !localValues.storedRun,
         });
         await revokeSignedOutToken();
       },

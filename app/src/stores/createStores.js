@@ -3,6 +3,7 @@ import { createClockStore } from './clockStore.js';
 import { createErrorStore } from './errorStore.js';
 import { createPaywallStore } from './paywallStore.js';
 import { createRecordStore } from './recordStore.js';
+import { createRecordingStore } from './recording/recordingStore.js';
 import { createRestTimerStore } from './restTimerStore.js';
 import { createSheetStore } from './sheetStore.js';
 import { createSyncStore } from './syncStore.js';
@@ -18,6 +19,13 @@ export function createStores(services) {
     clockStore: createClockStore(services.clock),
     errorStore,
     paywallStore: createPaywallStore(),
+    recordingStore: createRecordingStore({
+      services,
+      authStore,
+      errorStore,
+      recordStore,
+      syncStore,
+    }),
     recordStore,
     restTimerStore: createRestTimerStore({ recordStore, syncStore }),
     sheetStore: createSheetStore(),

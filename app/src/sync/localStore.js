@@ -52,7 +52,7 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
     loadDateRange: (range) =>
       runTransaction(async () => ({ changes: await selectRecordsInRange(connection, range) })),
 
-    /** Runs the read-only `query(connection)` and returns its result. */
+    /** Runs `query(connection)`, which writes no record or local value, and returns its result. */
     runQuery: (query) => enqueueTask(() => query(connection)),
 
     async saveOperation(operation) {

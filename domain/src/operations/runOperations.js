@@ -1,3 +1,4 @@
+import { runRouteSchema } from '../recording/route.js';
 import { createKey, createUpsert } from '../records/records.js';
 import { runEntrySchema, runLogSchema } from '../running/runLog.js';
 import { createActivityLog } from '../sessions/activities.js';
@@ -31,7 +32,7 @@ function completeRunSession(records, { session, date, effort, loggedAt }) {
   };
 }
 
-function listRunChanges({ session: shownSession, ...fields }, records) {
+function listRunChanges({ session: shownSession, route, ...fields }, records) {
   if (!shownSession) return [createUpsert('runLog', createRunLog({ ...fields, isAssumed: false }))];
   const session = completeRunSession(records, { ...fields, session: shownSession });
   const { id, focus, workoutType } = session;
@@ -60,10 +61,13 @@ export const logRun = {
     ),
 };
 
-/** Logs or corrects any run. Optional fields that the payload omits keep their stored values. */
+/**
+ * Logs or corrects any run. Optional fields that the payload omits keep their stored values.
+ * `route` is no part of the log: the server stores it apart, under `recording.routeId`.
+ */
 export const saveRunLog = {
   affectsPlan: true,
-  payloadSchema: runLogSchema.shape({ session: sessionSchema.optional() }),
+  payloadSchema: runLogSchema.shape({ session: sessionSchema.optional(), route: runRouteSchema }),
   getClockReading: ({ date }) => date,
   listRecordKeys: (payload) => listLogKeys('runLog', payload),
   calculateChanges: listRunChanges,

@@ -21,20 +21,20 @@ const CASES = [
   {
     title: 'a planned run',
     session: buildRun(),
-    expected: ['50 minutes', '8 km, about', '6:15 per km'],
+    expected: ['50 minutes', '8 km', '6:15 per km'],
   },
   {
     title: 'a planned run in miles',
     session: buildRun(),
     units: { distanceUnit: 'mi' },
-    expected: ['50 minutes', '5 mi, about', '10:04 per mi'],
+    expected: ['50 minutes', '5 miles', '10:04 per mile'],
   },
   {
     title: 'a logged run in miles',
     session: buildRun({ state: 'done' }),
     runLog: { distanceKm: 8.04672, durationSec: 3000 },
     units: { distanceUnit: 'mi' },
-    expected: ['5 mi', '50:00 time', '10:00 per mi'],
+    expected: ['5 miles', '50:00 time', '10:00 per mile'],
   },
   {
     title: 'a race',

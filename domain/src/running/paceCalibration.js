@@ -1,5 +1,6 @@
 import { sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
+import { hasValidMeasurements } from '../recording/bestEfforts.js';
 import { findNearestRaceDistance, planRace } from './raceDemands.js';
 import { predictRaceSec } from './raceResult.js';
 import { calculateRunPace } from './runLog.js';
@@ -12,6 +13,8 @@ const MAX_RACE_PACE_CHANGE = 0.15;
 // A planned run lasts whole minutes, so its average pace is only this exact.
 const PLANNED_PACE_TOLERANCE = 0.02;
 const PLANNED_DISTANCE_TOLERANCE = 0.2;
+// Work that was cut shorter than this can be run faster than the threshold allows.
+const MIN_RECORDED_WORK_SHARE = 0.75;
 const TIME_TRIAL_DISTANCE_TOLERANCE = 0.05;
 // The threshold paces of the 5 km times that the calculator accepts: 12 and 75 minutes.
 const MIN_THRESHOLD_SEC_PER_KM = 153;
@@ -37,11 +40,14 @@ function getWorkoutPaceRatio({ runLog, runTarget }, thresholdPaceSecPerKm) {
   const plannedWork = sumWorkSteps(runTarget.steps, (steps) =>
     sumStepsKm(steps, thresholdPaceSecPerKm),
   );
-  const recordedWork = sumWorkSteps(runLog.recording?.steps ?? [], (steps) =>
+  const recordedSteps = (hasValidMeasurements(runLog) && runLog.recording.steps) || [];
+  const recordedWork = sumWorkSteps(recordedSteps, (steps) =>
     sumBy(steps, (step) => step.distanceKm),
   );
-  if (recordedWork.distanceKm > 0)
-    return calculateRunPace(recordedWork) / calculateRunPace(plannedWork);
+  if (recordedSteps.length > 0) {
+    const isWorkDone = recordedWork.distanceKm > MIN_RECORDED_WORK_SHARE * plannedWork.distanceKm;
+    return isWorkDone ? calculateRunPace(recordedWork) / calculateRunPace(plannedWork) : null;
+  }
 
   const isTrialAlone =
     runLog.workoutType === 'timeTrial' &&

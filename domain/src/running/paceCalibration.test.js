@@ -57,3 +57,27 @@ test('moves the threshold by more than 3% after a 5K race in 23:00', () => {
 
   assert.equal(calibrateThresholdPace(THRESHOLD_PACE, [{ runLog }]), 292);
 });
+
+// The planned work is 15 minutes at 322.8 s/km, and the whole run is logged at its planned average.
+for (const [description, { workKm, workSec, measuredShare }, expectedPace] of [
+  ['was 2.7% faster', { workKm: 2.866, workSec: 900, measuredShare: 1 }, 310],
+  ['was faster but cut to a third', { workKm: 1, workSec: 290, measuredShare: 1 }, 318],
+  [
+    'was faster by a GPS that the athlete corrected',
+    { workKm: 3.1, workSec: 900, measuredShare: 1.1 },
+    318,
+  ],
+]) {
+  test(`sets the threshold to ${expectedPace} s/km when the recorded work ${description}`, () => {
+    const run = buildLoggedRun({ focus: 'tempo', paceRatio: 1, effort: 7 });
+    const recording = {
+      measuredKm: run.runLog.distanceKm * measuredShare,
+      steps: [{ kind: 'work', distanceKm: workKm, durationSec: workSec }],
+    };
+
+    assert.equal(
+      calibrateThresholdPace(THRESHOLD_PACE, [{ ...run, runLog: { ...run.runLog, recording } }]),
+      expectedPace,
+    );
+  });
+}

@@ -1,7 +1,9 @@
 import { array } from 'yup';
 import { roundToDecimals } from '../numbers/numbers.js';
+import { BEST_EFFORT_DISTANCES } from '../recording/bestEfforts.js';
 import {
   logSchema,
+  noteSchema,
   runResultSchema,
   runStepSchema,
   workoutTypeSchema,
@@ -15,6 +17,7 @@ import {
   createNumberSchema,
   createObjectSchema,
   dateSchema,
+  idSchema,
 } from '../validation/fieldSchemas.js';
 import { calculateFiveKSeconds } from './raceResult.js';
 
@@ -24,6 +27,7 @@ const MAX_PACE_SEC_PER_KM = 25 * SEC_PER_MIN;
 // A larger error in the prefilled distance could recalibrate the zones after a run done as planned.
 const MAX_ROUNDING_ERROR = 0.015;
 const MAX_RECORDED_STEP_COUNT = 120;
+const MAX_SPLIT_COUNT = 250;
 
 const { actualKm: distanceSchema, actualSec: durationSchema } = runResultSchema.fields;
 
@@ -35,6 +39,10 @@ export function calculateRunPace({ distanceKm, durationSec }) {
 function describePaceError(result) {
   if (calculateFiveKSeconds(result) < MIN_FIVE_K_SEC) return 'faster than the world record';
   return calculateRunPace(result) > MAX_PACE_SEC_PER_KM ? 'slower than a stroll' : null;
+}
+
+export function isPossibleResult(result) {
+  return describePaceError(result) === null;
 }
 
 /** Returns the schema of a duration that makes a possible pace with its sibling `distanceField`. */
@@ -59,17 +67,31 @@ export const runEntrySchema = runResultSchema.shape({
   date: dateSchema,
 });
 
-export const runLogFormSchema = runEntrySchema.shape({ focus: createEnumSchema(RUN_FOCUSES) });
+export const runLogFormSchema = runEntrySchema.shape({
+  focus: createEnumSchema(RUN_FOCUSES),
+  note: noteSchema,
+});
+
+// A recording that was left running can be longer than the run that the athlete then enters.
+const measuredSecSchema = createNumberSchema({ min: 0, max: 1000 * SEC_PER_HOUR });
+const splitsSchema = array(measuredSecSchema).max(MAX_SPLIT_COUNT).required();
+const paceSchema = createNumberSchema({ min: 1, max: SEC_PER_HOUR });
 
 const recordedStepSchema = createObjectSchema({
   kind: runStepSchema.fields.kind,
   distanceKm: createNumberSchema({ min: 0, max: 250 }),
-  durationSec: createNumberSchema({ min: 0, max: 24 * SEC_PER_HOUR }),
+  durationSec: measuredSecSchema,
+  paceRange: createObjectSchema({ minSec: paceSchema, maxSec: paceSchema }).notRequired(),
+});
+
+const bestEffortSchema = createObjectSchema({
+  distance: createEnumSchema(Object.keys(BEST_EFFORT_DISTANCES)),
+  durationSec: measuredSecSchema,
 });
 
 export const heartRateSchema = createIntegerSchema({ min: 30, max: 250 });
 
-/** `recording` holds what a device measured beyond distance and time. */
+/** `recording` holds what a device measured beyond distance and time. A correction leaves it unchanged. */
 export const runLogSchema = logSchema.shape({
   focus: createEnumSchema(RUN_FOCUSES),
   workoutType: workoutTypeSchema.optional(),
@@ -78,6 +100,11 @@ export const runLogSchema = logSchema.shape({
   recording: createObjectSchema({
     averageHeartRateBpm: heartRateSchema.optional(),
     steps: array(recordedStepSchema).max(MAX_RECORDED_STEP_COUNT),
+    measuredKm: distanceSchema.optional(),
+    measuredSec: measuredSecSchema.optional(),
+    splitsSec: createObjectSchema({ km: splitsSchema, mi: splitsSchema }).optional(),
+    bestEfforts: array(bestEffortSchema).max(Object.keys(BEST_EFFORT_DISTANCES).length),
+    routeId: idSchema.max(40).optional(),
   }).notRequired(),
 });
 
@@ -98,5 +125,6 @@ export function getRunLogDefaults({ session, runLog }, { today, distanceUnit }) 
     effort,
     date: date < today ? date : today,
     focus,
+    note: runLog?.note ?? null,
   };
 }

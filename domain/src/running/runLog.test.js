@@ -52,6 +52,7 @@ test('prefills a correction with the logged result', () => {
     effort: 4,
     date: '2027-01-04',
     focus: 'easy',
+    note: null,
   });
 });
 

@@ -1,5 +1,4 @@
 import { getSessionTitle } from '../sessions/sessionText.js';
-import { isRace } from '../sessions/sessionTypes.js';
 import { SEC_PER_MIN, formatDuration, formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
 import { calculateRunPace } from './runLog.js';
@@ -9,7 +8,7 @@ const DISTANCE_TOLERANCE = 0.1;
 // Half the width of Zone 2, so an easy run anywhere in its zone is on target.
 const PACE_TOLERANCE = 0.06;
 
-const VERDICTS = {
+const OUTCOME_TEXTS = {
   onTarget: { title: 'On target', message: 'Just as planned.' },
   faster: { title: 'Faster than planned', message: 'Strong running. Keep the next one easy.' },
   slower: { title: 'Slower than planned', message: 'Some days are like that. It still counts.' },
@@ -17,7 +16,14 @@ const VERDICTS = {
   shorter: { title: 'Shorter than planned', message: 'A short run beats a missed one.' },
 };
 
-function getVerdict(runLog, runTarget) {
+const COMPLETION_TITLES = { run: 'Run complete', race: 'Race complete', walk: 'Walk complete' };
+
+/** Returns 'run', 'walk', 'ride' or 'race', for labels such as "Start run". */
+export function getRunNoun({ workoutType }) {
+  return ['walk', 'ride', 'race'].includes(workoutType) ? workoutType : 'run';
+}
+
+function getOutcome(runLog, runTarget) {
   const distanceChange = runLog.distanceKm / runTarget.distanceKm - 1;
   const paceChange = calculateRunPace(runLog) / calculatePlannedPace(runTarget) - 1;
   if (distanceChange < -DISTANCE_TOLERANCE) return 'shorter';
@@ -27,7 +33,7 @@ function getVerdict(runLog, runTarget) {
 }
 
 /**
- * Returns `{ verdict, title, message, measures }` for a logged run of the plan, and null for an
+ * Returns `{ outcome, title, message, measures }` for a logged run of the plan, and null for an
  * unplanned one. A measure's `ratio` is 1 on target, and higher for further, longer or faster.
  */
 export function compareRunResult({ session, runLog }, { distanceUnit }) {
@@ -59,8 +65,8 @@ export function compareRunResult({ session, runLog }, { distanceUnit }) {
       ratio: plannedPace / actualPace,
     },
   ];
-  const verdict = getVerdict(runLog, runTarget);
-  return { verdict, ...VERDICTS[verdict], measures };
+  const outcome = getOutcome(runLog, runTarget);
+  return { outcome, ...OUTCOME_TEXTS[outcome], measures };
 }
 
 /** Describes a logged run for the celebration and the share card. */
@@ -68,10 +74,11 @@ export function createRunAchievement({ session, runLog }, units) {
   const comparison = compareRunResult({ session, runLog }, units);
   return {
     kind: 'run',
-    title: isRace(runLog) ? 'Race complete' : 'Run complete',
+    title: COMPLETION_TITLES[getRunNoun(runLog)],
     subtitle: getSessionTitle(runLog),
     date: runLog.date,
     stats: listRunLogStats(runLog, units),
-    highlights: comparison?.verdict === 'onTarget' ? [comparison.title] : [],
+    highlights: comparison?.outcome === 'onTarget' ? [comparison.title] : [],
+    routeId: runLog.recording?.routeId,
   };
 }

@@ -14,9 +14,9 @@ for (const [distanceKm, durationSec, expectedVerdict] of [
   [6, 2340, 'slower'],
 ]) {
   test(`judges ${distanceKm} km in ${durationSec} s as ${expectedVerdict} for 6 km in 36 min`, () => {
-    const { verdict } = compareRunResult(buildLoggedRun({ distanceKm, durationSec }), METRIC_UNITS);
+    const { outcome } = compareRunResult(buildLoggedRun({ distanceKm, durationSec }), METRIC_UNITS);
 
-    assert.equal(verdict, expectedVerdict);
+    assert.equal(outcome, expectedVerdict);
   });
 }
 
@@ -44,8 +44,8 @@ test('describes an achievement in the athlete’s unit', () => {
   const run = buildLoggedRun({ distanceKm: convertToKm(5, 'mi'), durationSec: 3000 });
 
   assert.deepEqual(createRunAchievement(run, { distanceUnit: 'mi' }).stats, [
-    { value: '5', label: 'mi' },
+    { value: '5', label: 'miles' },
     { value: '50:00', label: 'time' },
-    { value: '10:00', label: 'per mi' },
+    { value: '10:00', label: 'per mile' },
   ]);
 });

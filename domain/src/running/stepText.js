@@ -13,9 +13,56 @@ const RACE_PACE_MARGIN = 0.015;
 const SLOWEST_SPEED = 0.7;
 const FASTEST_SPEED = 1.1;
 
+const NAMES_BY_STEP_KIND = {
+  warmUp: 'Warm up',
+  jog: 'Easy jog',
+  walk: 'Walk',
+  coolDown: 'Cool down',
+};
+const WALKING_STEP_NAMES = { warmUp: 'Warm-up walk', coolDown: 'Cool-down walk' };
+const RUN_STEP_NAMES = {
+  recovery: 'Recovery run',
+  runWalk: 'Run',
+  walk: WALKING_EFFORT,
+  ride: 'Easy ride',
+  race: 'Race',
+};
+const WORK_STEP_NAMES = {
+  hills: 'Uphill',
+  strides: 'Stride',
+  fartlek: 'Surge',
+  timeTrial: 'Time trial',
+};
+
 /** Distinguishes the running that a session is for from its warm-up, breaks and cool-down. */
 export function isMainStep({ kind }) {
   return kind === 'run' || kind === 'work';
+}
+
+/** Returns the short name that is shown and spoken while `step` is run. */
+export function getStepName({ kind, zone, paceSecPerKm }, { workoutType }) {
+  if (kind === 'run') return RUN_STEP_NAMES[workoutType] ?? 'Easy run';
+  if (zone === null) return WALKING_STEP_NAMES[kind] ?? NAMES_BY_STEP_KIND.walk;
+  if (kind !== 'work') return NAMES_BY_STEP_KIND[kind];
+  return (
+    WORK_STEP_NAMES[workoutType] ?? (paceSecPerKm ? 'Race pace' : ZONE_DESCRIPTIONS[zone].name)
+  );
+}
+
+/** Returns `{ number, count }` if the step at `stepIndex` is one of several repeats, or else null. */
+export function findRepeat(steps, stepIndex) {
+  const step = steps[stepIndex];
+  const isRepeat = ({ kind, zone }) => kind === step.kind && zone === step.zone;
+  const count = steps.filter(isRepeat).length;
+  if (!isMainStep(step) || count === 1) return null;
+  return { number: steps.slice(0, stepIndex + 1).filter(isRepeat).length, count };
+}
+
+/** A race and a time trial go by distance. Returns null for any other step, which goes by time. */
+export function getStepDistanceKm({ kind, durationSec, paceSecPerKm }, { workoutType, runTarget }) {
+  if (workoutType === 'race') return runTarget.distanceKm;
+  const isTrial = workoutType === 'timeTrial' && kind === 'work' && paceSecPerKm;
+  return isTrial ? durationSec / paceSecPerKm : null;
 }
 
 /** Returns `{ minSec, maxSec }` per km, or null for walking and for work that goes by effort. */
@@ -63,8 +110,8 @@ function describeStepGroup(steps, workoutType) {
   const effort = zone === null ? WALKING_EFFORT : ZONE_DESCRIPTIONS[zone].effort;
   const timedEffort = `${duration}, ${effort.toLowerCase()}`;
 
-  if (kind === 'warmUp') return { title: 'Warm up', detail: timedEffort };
-  if (kind === 'coolDown') return { title: 'Cool down', detail: timedEffort };
+  if (kind === 'warmUp' || kind === 'coolDown')
+    return { title: NAMES_BY_STEP_KIND[kind], detail: timedEffort };
   if (kind === 'jog') return { title: `${duration} jog between`, detail: effort };
   if (kind === 'walk') return { title: `${duration} walk between`, detail: 'Get your breath back' };
   return describeMainSteps(steps, { workoutType, effort });
@@ -74,13 +121,14 @@ function describeRace(runTarget, distanceUnit) {
   const { distanceKm, zone, steps } = runTarget;
   const paceSecPerKm = steps[0].paceSecPerKm ?? calculatePlannedPace(runTarget);
   return {
+    zone,
     title: `${RACE_DISTANCES[findNearestRaceDistance(distanceKm)].label} pace`,
     detail: `${ZONE_DESCRIPTIONS[zone].effort}. Start at the slower end.`,
     paceRange: formatZoneRange(getStepPaceRange({ zone, paceSecPerKm }, {}), distanceUnit),
   };
 }
 
-/** Returns `{ title, detail, paceRange }` for each kind of step. `paceRange` can be null. */
+/** Returns `{ zone, title, detail, paceRange }` for each kind of step. `zone` and `paceRange` can be null. */
 export function describeRunSteps(
   { focus, workoutType, runTarget },
   { thresholdPaceSecPerKm, distanceUnit },
@@ -91,6 +139,7 @@ export function describeRunSteps(
     (steps) => {
       const range = getStepPaceRange(steps[0], { workoutType, thresholdPaceSecPerKm });
       return {
+        zone: steps[0].zone,
         ...describeStepGroup(steps, workoutType),
         paceRange: range && formatZoneRange(range, distanceUnit),
       };

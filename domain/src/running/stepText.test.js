@@ -14,10 +14,20 @@ test('gives each step of an interval run its effort and pace range', () => {
   const run = buildDatedSession('interval', DATES.monday, { durationMin: 43 });
 
   assert.deepEqual(describeRunSteps(run, SETTINGS), [
-    { title: 'Warm up', detail: '15 min, easy enough to talk', paceRange: '6:01–6:48' },
-    { title: '4 × 3 min fast', detail: 'Hard, a word at a time', paceRange: '4:49–5:12' },
-    { title: '2 min jog between', detail: 'Very light, barely working', paceRange: '6:48–7:34' },
-    { title: 'Cool down', detail: '10 min, very light, barely working', paceRange: '6:48–7:34' },
+    { zone: 2, title: 'Warm up', detail: '15 min, easy enough to talk', paceRange: '6:01–6:48' },
+    { zone: 5, title: '4 × 3 min fast', detail: 'Hard, a word at a time', paceRange: '4:49–5:12' },
+    {
+      zone: 1,
+      title: '2 min jog between',
+      detail: 'Very light, barely working',
+      paceRange: '6:48–7:34',
+    },
+    {
+      zone: 1,
+      title: 'Cool down',
+      detail: '10 min, very light, barely working',
+      paceRange: '6:48–7:34',
+    },
   ]);
 });
 
@@ -25,6 +35,7 @@ test('gives a walking step no pace range', () => {
   const run = buildDatedSession('easy', DATES.monday, { runWalkStage: 0 });
 
   assert.deepEqual(describeRunSteps(run, SETTINGS)[0], {
+    zone: null,
     title: 'Warm up',
     detail: '5 min, brisk walk',
     paceRange: null,

@@ -9,6 +9,7 @@ import {
 import { stringify } from 'csv-stringify/sync';
 import { listPurchases } from '../billing/purchaseRepository.js';
 import { withUserTransaction } from '../database/transactions.js';
+import { listRunRoutesAfter } from '../recording/runRouteRepository.js';
 import { loadRecords } from '../records/recordStorage.js';
 import { REPOSITORIES_BY_TYPE } from '../records/repositoriesByType.js';
 import { listRecordKeysAfter, listTrainingEntriesAfter } from './accountDataRepository.js';
@@ -34,30 +35,44 @@ async function* readPages(pool, userId, { listEntries, listKeys }) {
   } while (lastEntry);
 }
 
-async function* exportRecordArray(pool, userId, type) {
-  const pages = readPages(pool, userId, {
-    listEntries: (client, range) => listRecordKeysAfter(client, userId, { type, ...range }),
-    listKeys: (entries) => entries,
-  });
+async function* exportArray(pages, getValue) {
   let separator = '';
 
   yield '[';
   for await (const { entries, records } of pages) {
     if (entries.length === 0) break;
-    yield separator + entries.map(({ id }) => JSON.stringify(records[type][id])).join(',');
+    yield separator + entries.map((entry) => JSON.stringify(getValue(entry, records))).join(',');
     separator = ',';
   }
   yield ']';
 }
 
-/** Yields the JSON text of `{ exportedAt, records, storePurchases }` in parts. */
+function exportRecordArray(pool, userId, type) {
+  const pages = readPages(pool, userId, {
+    listEntries: (client, range) => listRecordKeysAfter(client, userId, { type, ...range }),
+    listKeys: (entries) => entries,
+  });
+  return exportArray(pages, ({ id }, records) => records[type][id]);
+}
+
+function exportRunRoutes(pool, userId) {
+  const pages = readPages(pool, userId, {
+    listEntries: (client, range) => listRunRoutesAfter(client, userId, range),
+    listKeys: () => [],
+  });
+  return exportArray(pages, (runRoute) => runRoute);
+}
+
+/** Yields the JSON text of `{ exportedAt, records, runRoutes, storePurchases }` in parts. */
 export async function* exportAccount(pool, { userId, now }) {
   yield `{"exportedAt":${JSON.stringify(now)},"records":{`;
   for (const [index, type] of Object.keys(REPOSITORIES_BY_TYPE).entries()) {
     yield `${index === 0 ? '' : ','}"${type}":`;
     yield* exportRecordArray(pool, userId, type);
   }
-  yield `},"storePurchases":${JSON.stringify(await listPurchases(pool, userId))}}`;
+  yield '},"runRoutes":';
+  yield* exportRunRoutes(pool, userId);
+  yield `,"storePurchases":${JSON.stringify(await listPurchases(pool, userId))}}`;
 }
 
 function listTrainingKeys(entries) {

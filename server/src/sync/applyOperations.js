@@ -1,5 +1,6 @@
 import { applyBatch } from '@kilomile/domain';
 import { requireStorage } from '../account/storageQuota.js';
+import { saveRunRoutes } from '../recording/saveRunRoutes.js';
 import { loadRecords, saveChanges } from '../records/recordStorage.js';
 import { deleteAppliedIds, insertAppliedIds } from './appliedOperationRepository.js';
 
@@ -19,14 +20,16 @@ export async function applyOperations(client, { user, operations, now }) {
 
   const operationIds = listIds(operations);
   const newIds = await insertAppliedIds(client, user.id, operationIds);
-  const { operationResults, appliedOperations, hasPlanChanges, changes, storedRecords } = await applyBatch({
-    operations,
-    appliedIds: subtractIds(operationIds, newIds),
-    loadRecords: (keys) => loadRecords(client, user.id, keys),
-    now,
-    checkChanges: (operationChanges, records) => requireStorage(user, operationChanges, records),
-  });
+  const { operationResults, appliedOperations, hasPlanChanges, changes, storedRecords } =
+    await applyBatch({
+      operations,
+      appliedIds: subtractIds(operationIds, newIds),
+      loadRecords: (keys) => loadRecords(client, user.id, keys),
+      now,
+      checkChanges: (operationChanges, records) => requireStorage(user, operationChanges, records),
+    });
   const savedChanges = await saveChanges(client, user.id, changes, storedRecords);
+  await saveRunRoutes(client, user, appliedOperations);
 
   const unappliedIds = subtractIds(newIds, listIds(appliedOperations));
   if (unappliedIds.length > 0) await deleteAppliedIds(client, user.id, unappliedIds);

@@ -5,6 +5,7 @@ import { ADD_SERVER_COPIES } from './004_server_copies.js';
 import { ADD_MENU_FIELDS } from './005_menus.js';
 import { ADD_TRAINING_LOGS } from './006_training_logs.js';
 import { addTrainingState } from './007_training_state.js';
+import { ADD_RUN_RECORDING } from './008_run_recording.js';
 
 // Append only: entry N takes the database from `user_version` N to N + 1. An entry is SQL, or an
 // async function of the connection.
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   ADD_MENU_FIELDS,
   ADD_TRAINING_LOGS,
   addTrainingState,
+  ADD_RUN_RECORDING,
 ];
 
 export async function migrateDatabase(connection) {

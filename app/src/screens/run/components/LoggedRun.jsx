@@ -22,7 +22,7 @@ export function LoggedRun({ run, runLog }) {
   const comparison = runLog.isAssumed ? null : compareRunResult(result, profile);
   const { title, message } =
     comparison ?? (runLog.isAssumed ? ASSUMED_RUN_TEXT : UNPLANNED_RUN_TEXT);
-  const isOnTarget = comparison?.verdict === 'onTarget';
+  const isOnTarget = comparison?.outcome === 'onTarget';
 
   const shareRun = () =>
     navigation.navigate('ShareCard', { achievement: createRunAchievement(result, profile) });

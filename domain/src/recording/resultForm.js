@@ -1,0 +1,67 @@
+import { runLogFormSchema } from '../running/runLog.js';
+import { effortSchema, runResultSchema } from '../sessions/sessionSchemas.js';
+import { SEC_PER_MIN } from '../units/durations.js';
+import { isRide } from './openRun.js';
+
+// A typed result and a recorded one share their form: `{ actualKm, actualSec, effort, date, focus, note }`.
+
+const rideFormSchema = runLogFormSchema
+  .omit(['actualKm', 'focus'])
+  .shape({ actualSec: runResultSchema.fields.actualSec });
+
+export function getResultFormSchema(session, { isEffortRequired }) {
+  const schema = isRide(session) ? rideFormSchema : runLogFormSchema;
+  return isEffortRequired ? schema : schema.shape({ effort: effortSchema.nullable() });
+}
+
+/** Prefills the form of a finished `openRun` from the result of `measureRun`. */
+export function getRecordedRunDefaults({ session, date }, { durationSec, recording }) {
+  return {
+    actualKm: recording?.measuredKm ?? null,
+    actualSec: durationSec,
+    effort: null,
+    date,
+    focus: session?.focus ?? 'easy',
+    note: null,
+  };
+}
+
+/**
+ * Returns the `{ op, payload }` that logs the form's `values`. `session` is the planned run, if there
+ * is one, and `fields` are further fields of the payload.
+ */
+export function createResultOperation(values, { session, ...fields }) {
+  const { actualKm, actualSec, effort, date, focus, note } = values;
+  const log = {
+    ...fields,
+    session: session ?? undefined,
+    date,
+    effort,
+    note: note?.trim() || null,
+  };
+  if (isRide(session)) {
+    const durationMin = Math.round(actualSec / SEC_PER_MIN);
+    return { op: 'saveActivityLog', payload: { ...log, type: 'ride', durationMin } };
+  }
+  const result = {
+    focus,
+    workoutType: session?.workoutType ?? undefined,
+    distanceKm: actualKm,
+    durationSec: actualSec,
+  };
+  return { op: 'saveRunLog', payload: { ...log, ...result } };
+}
+
+/** Like `createResultOperation`, for a finished `openRun` and its `measurements` from `measureRun`. */
+export function createRecordedRunOperation(values, { openRun, measurements, loggedAt }) {
+  const { id, session, segments } = openRun;
+  return createResultOperation(values, {
+    id: session?.id ?? id,
+    session,
+    source: 'recording',
+    startedAt: new Date(segments[0].startMs).toISOString(),
+    loggedAt,
+    recording: measurements.recording,
+    route: measurements.route ?? undefined,
+  });
+}

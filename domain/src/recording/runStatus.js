@@ -1,0 +1,82 @@
+import { getStepPaceRange } from '../running/stepText.js';
+import { convertToKm } from '../units/units.js';
+import { convertToActiveMs, getRunPhase } from './openRun.js';
+import { getKmAtTime, getSplitSec, getTotalKm, listStepSpans } from './timeline.js';
+import { MAX_ACCURACY_M } from './track.js';
+
+const MAX_GOOD_ACCURACY_M = 20;
+const SIGNAL_TIMEOUT_MS = 15_000;
+const PACE_WINDOW_MS = 25_000;
+const MIN_PACE_WINDOW_MS = 8000;
+// Anything slower is standing, or the first metres after it.
+const MAX_PACE_SEC_PER_KM = 1200;
+const MIN_AVERAGED_KM = 0.05;
+
+/** Returns 'searching', 'good', 'weak' or 'lost'. */
+function getSignal(latestFix, nowMs) {
+  if (!latestFix) return 'searching';
+  const isUsable =
+    nowMs - latestFix.timestampMs <= SIGNAL_TIMEOUT_MS && latestFix.accuracyM <= MAX_ACCURACY_M;
+  if (!isUsable) return 'lost';
+  return latestFix.accuracyM <= MAX_GOOD_ACCURACY_M ? 'good' : 'weak';
+}
+
+// The window never reaches into the previous step, whose pace would read as a miss of this one.
+function getCurrentPace(run, { activeMs, trackedMs, stepStartMs }) {
+  const windowMs = Math.min(PACE_WINDOW_MS, trackedMs - stepStartMs);
+  if (windowMs < MIN_PACE_WINDOW_MS || activeMs - trackedMs > PACE_WINDOW_MS) return null;
+  const pace = windowMs / 1000 / (getTotalKm(run) - getKmAtTime(run, trackedMs - windowMs));
+  return pace <= MAX_PACE_SEC_PER_KM ? pace : null;
+}
+
+function getStepStatus(run, { step, startMs, targetKm }, activeMs) {
+  const { session, thresholdPaceSecPerKm } = run.openRun;
+  const elapsedSec = Math.floor((activeMs - startMs) / 1000);
+  const coveredKm = getTotalKm(run) - getKmAtTime(run, startMs);
+  return {
+    elapsedSec,
+    remainingSec: targetKm ? null : step.durationSec - elapsedSec,
+    remainingKm: targetKm ? targetKm - coveredKm : null,
+    progress: targetKm ? coveredKm / targetKm : elapsedSec / step.durationSec,
+    paceRange: getStepPaceRange(step, { workoutType: session.workoutType, thresholdPaceSecPerKm }),
+  };
+}
+
+function getLastSplit(run) {
+  const splitKm = convertToKm(1, run.openRun.distanceUnit);
+  const number = Math.floor(getTotalKm(run) / splitKm);
+  if (number === 0) return null;
+  return { number, durationSec: getSplitSec(run, { splitIndex: number - 1, splitKm }) };
+}
+
+/**
+ * Returns the state of `run` at `nowMs`. After the last step, and in a free run, `step` is null and
+ * `stepIndex` is the number of steps. A pace is null while it is unknown.
+ */
+export function getRunStatus(run, { nowMs, latestFix }) {
+  const { openRun, points } = run;
+  const activeMs = convertToActiveMs(openRun, nowMs);
+  const trackedMs = convertToActiveMs(openRun, points.at(-1)?.timestampMs ?? 0);
+  const distanceKm = getTotalKm(run);
+  const spans = listStepSpans(run);
+  const span = spans.find(({ endMs }) => endMs > activeMs);
+
+  return {
+    phase: getRunPhase(openRun),
+    signal: openRun.usesLocation ? getSignal(latestFix, nowMs) : null,
+    activeSec: Math.floor(activeMs / 1000),
+    distanceKm,
+    paceSecPerKm: getCurrentPace(run, { activeMs, trackedMs, stepStartMs: span?.startMs ?? 0 }),
+    averagePaceSecPerKm: distanceKm >= MIN_AVERAGED_KM ? trackedMs / 1000 / distanceKm : null,
+    stepIndex: span ? spans.indexOf(span) : spans.length,
+    step: span ? getStepStatus(run, span, activeMs) : null,
+    lastSplit: getLastSplit(run),
+  };
+}
+
+/** Returns 'fast', 'onPace' or 'slow', by the whole seconds that the athlete sees. */
+export function comparePace(paceSecPerKm, { minSec, maxSec }, distanceUnit) {
+  const roundPace = (pace) => Math.round(pace * convertToKm(1, distanceUnit));
+  if (roundPace(paceSecPerKm) < roundPace(minSec)) return 'fast';
+  return roundPace(paceSecPerKm) > roundPace(maxSec) ? 'slow' : 'onPace';
+}
