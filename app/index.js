@@ -1,3 +1,4 @@
+import { setDateRegion } from '@kilomile/domain';
 import { registerRootComponent, requireNativeModule } from 'expo';
 import { App } from './src/App.jsx';
 import { getBuildSettings } from './src/buildSettings.js';
@@ -17,6 +18,8 @@ import { secureStore } from './src/services/secureStore.js';
 import { shareService } from './src/services/shareService.js';
 import { speech } from './src/services/speech.js';
 import { createStores } from './src/stores/createStores.js';
+
+setDateRegion(device.getRegionCode());
 
 const services = {
   api: createApi({ baseUrl: getBuildSettings().apiUrl, network }),

@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* A phone draws no outline around a focused field. */
+      input,
+      textarea {
+        outline: none;
+      }
       /* react-native-web paints an active switch's thumb teal; on a phone it stays white. */
       div:has(> input[role='switch']) > div:nth-child(2) {
         background-color: white !important;

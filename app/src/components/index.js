@@ -1,3 +1,4 @@
+
 export * from './base/AppText.jsx';
 export * from './base/Icon.jsx';
 export * from './base/IconTile.jsx';
@@ -60,6 +61,7 @@ export * from './graphics/useAnimatedProgress.js';
 export * from './layout/Card.jsx';
 export * from './layout/DividedList.jsx';
 export * from './layout/Divider.jsx';
+export * from './layout/FloatingButtonContext.js';
 export * from './layout/HeroCard.jsx';
 export * from './layout/ListCard.jsx';
 export * from './layout/ListRow.jsx';

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSharedValue } from 'react-native-reanimated';
+import { FloatingButtonContext } from '../components/index.js';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen.jsx';
 import { NutritionScreen } from '../screens/nutrition/NutritionScreen.jsx';
 import { ProfileScreen } from '../screens/profile/ProfileScreen.jsx';
@@ -11,11 +13,14 @@ import { TabDock } from './TabDock.jsx';
 const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
+  const isButtonAside = useSharedValue(false);
+
   return (
-    <>
+    <FloatingButtonContext value={isButtonAside}>
       <Tabs.Navigator
         tabBar={(props) => <TabDock {...props} />}
         backBehavior="history"
+        screenListeners={{ focus: () => isButtonAside.set(false) }}
         screenOptions={{ headerShown: false }}
       >
         <Tabs.Screen name="Today" component={TodayScreen} />
@@ -26,6 +31,6 @@ export function MainTabs() {
         <Tabs.Screen name="Profile" component={ProfileScreen} />
       </Tabs.Navigator>
       <AccountEffects />
-    </>
+    </FloatingButtonContext>
   );
 }

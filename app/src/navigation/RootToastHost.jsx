@@ -10,5 +10,5 @@ export function RootToastHost({ stackIndex }) {
     previousIndexRef.current = stackIndex;
   }, [stackIndex]);
 
-  return <ToastHost hasBackButton={stackIndex > 0} />;
+  return <ToastHost />;
 }

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 export const device = {
   createId: randomUUID,
   getMeasurementSystem: () => getLocales()[0].measurementSystem,
+  getRegionCode: () => getLocales()[0].regionCode,
   openSettings,
   openUrl: openURL,
 };

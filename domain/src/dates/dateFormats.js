@@ -10,9 +10,28 @@ export const WEEKDAY_NAMES = [
   'Sunday',
 ];
 
-/** `pattern` is a moment format string. */
+const US_PATTERNS = {
+  'D MMM': 'MMM D',
+  'D MMMM': 'MMMM D',
+  'D MMM YYYY': 'MMM D, YYYY',
+  'D MMMM YYYY': 'MMMM D, YYYY',
+  'ddd D MMM': 'ddd, MMM D',
+  'ddd D MMM YYYY': 'ddd, MMM D, YYYY',
+  'dddd D MMM': 'dddd, MMM D',
+  'dddd D MMMM': 'dddd, MMMM D',
+  'dddd D MMMM YYYY': 'dddd, MMMM D, YYYY',
+};
+
+let isMonthFirst = false;
+
+/** Call once at start-up. Dates have the day first, except in the region 'US'. */
+export function setDateRegion(regionCode) {
+  isMonthFirst = regionCode === 'US';
+}
+
+/** `pattern` is a moment format string with the day first. */
 export function formatDate(date, pattern) {
-  return parseDate(date).format(pattern);
+  return parseDate(date).format((isMonthFirst && US_PATTERNS[pattern]) || pattern);
 }
 
 export function formatLongDate(date) {
@@ -37,6 +56,9 @@ export function formatRelativeDay(date, today) {
 export function formatWeekRange(startDate) {
   const endDate = getWeekEnd(startDate);
   const isOneMonth = parseDate(startDate).isSame(parseDate(endDate), 'month');
-  const start = isOneMonth ? formatDate(startDate, 'D') : formatShortDate(startDate);
-  return `${start} – ${formatShortDate(endDate)}`;
+  const [start, end] = [startDate, endDate].map(formatShortDate);
+  if (!isOneMonth) return `${start} – ${end}`;
+  return isMonthFirst
+    ? `${start} – ${formatDate(endDate, 'D')}`
+    : `${formatDate(startDate, 'D')} – ${end}`;
 }

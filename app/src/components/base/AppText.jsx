@@ -12,7 +12,7 @@ function joinUnits(text) {
   return text.replace(SPACE_BEFORE_UNIT, '$1\u00a0');
 }
 
-/** `variant` names a TYPOGRAPHY style and `color` a theme colour. */
+/** `variant` names a TYPOGRAPHY style and `color` a theme colour, or its darker `…Text` twin. */
 export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
@@ -29,7 +29,11 @@ export const AppText = memo(function AppText({
       maxFontSizeMultiplier={
         typography.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_TEXT_SCALE : MAX_SCALE
       }
-      style={[typography, { color: colors[color], textAlign: align }, style]}
+      style={[
+        typography,
+        { color: colors[`${color}Text`] ?? colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     >
       {typeof children === 'string' ? joinUnits(children) : children}

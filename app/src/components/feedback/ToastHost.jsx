@@ -1,11 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { SPACING } from '../../theme/index.js';
 import { ToastMessage } from './ToastMessage.jsx';
 
-/** With `hasBackButton`, a toast leaves the top left corner uncovered. */
-export function ToastHost({ hasBackButton = false }) {
+// Leaves a screen's header and its buttons uncovered.
+const TOP_OFFSET = 68;
+
+export function ToastHost() {
   const insets = useSafeAreaInsets();
   const visibleToastRef = useRef(null);
 
@@ -27,7 +28,7 @@ export function ToastHost({ hasBackButton = false }) {
       <ToastMessage
         message={text1}
         isVisible={isVisible}
-        isIndented={hasBackButton}
+
         onHide={hide}
         {...props}
       />
@@ -38,7 +39,7 @@ export function ToastHost({ hasBackButton = false }) {
     <Toast
       type="message"
       config={{ message: renderMessage }}
-      topOffset={insets.top + SPACING.sm}
+      topOffset={insets.top + TOP_OFFSET}
       onShow={setVisibleToast}
       onHide={() => setVisibleToast(null)}
     />

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS, SCREEN_MARGIN, SIZES, SPACING, useTheme } from '../../theme/index.js';
+import { RADIUS, SPACING, useTheme } from '../../theme/index.js';
 import { AppText } from '../base/AppText.jsx';
 import { Icon } from '../base/Icon.jsx';
 import { Button } from '../controls/Button.jsx';
 import { Row } from '../layout/Row.jsx';
 
-export function ToastMessage({ message, icon, color, action, isVisible, isIndented, onHide }) {
+export function ToastMessage({ message, icon, color, action, isVisible, onHide }) {
   const { colors, shadows } = useTheme();
 
   function runAction() {
@@ -20,7 +20,6 @@ export function ToastMessage({ message, icon, color, action, isVisible, isIndent
       style={[
         styles.toast,
         action && styles.withAction,
-        isIndented && styles.indented,
         { backgroundColor: colors.card, borderColor: colors.muted, boxShadow: shadows.floating },
       ]}
     >
@@ -51,6 +50,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   withAction: { paddingRight: SPACING.xs },
-  indented: { marginLeft: SCREEN_MARGIN + SIZES.touchTarget + SPACING.sm },
   message: { flex: 1, paddingVertical: SPACING.md },
 });

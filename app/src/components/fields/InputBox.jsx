@@ -84,8 +84,6 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: FONTS.medium,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 112, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 });

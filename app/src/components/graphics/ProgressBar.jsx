@@ -9,7 +9,7 @@ export const ProgressBar = memo(function ProgressBar({
   label,
   progress,
   color = 'primary',
-  trackColor = 'input',
+  trackColor = 'track',
   height = 6,
   style,
 }) {

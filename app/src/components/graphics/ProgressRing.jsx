@@ -30,7 +30,7 @@ export function ProgressRing({ progress, color = 'successFill', children }) {
     <View style={[styles.ring, { width: SIZE, height: SIZE }]}>
       <View aria-hidden style={styles.arcs}>
         <Svg width={SIZE} height={SIZE}>
-          <Circle {...circleProps} stroke={colors.input} />
+          <Circle {...circleProps} stroke={colors.track} />
           {progress > 0 && (
             <AnimatedCircle
               {...circleProps}

@@ -39,7 +39,7 @@ export function HeroCard({ tone, icon, overline, title, message, children }) {
         <AppText variant="overline" color={tone.text}>
           {overline}
         </AppText>
-        <AppText role="heading" aria-level={2} variant="title" color={tone.text}>
+        <AppText role="heading" variant="title" color={tone.text}>
           {title}
         </AppText>
         <AppText variant="caption" color={tone.text}>

@@ -4,13 +4,7 @@ import { AppText } from '../base/AppText.jsx';
 
 export function SectionLabel({ children }) {
   return (
-    <AppText
-      role="heading"
-      aria-level={2}
-      variant="overline"
-      color="textSecondary"
-      style={styles.label}
-    >
+    <AppText role="heading" variant="overline" color="textSecondary" style={styles.label}>
       {children}
     </AppText>
   );

@@ -1,10 +1,10 @@
 import { ASSISTANTS } from '@kilomile/domain';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useState } from 'react';
+import { memo, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, PressableScale } from '../../components/index.js';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { FloatingButtonContext, Icon, PressableScale } from '../../components/index.js';
 import { useOpenPaywall, usePremiumState } from '../../hooks/usePremium.js';
-import { useRecordList } from '../../hooks/useRecords.js';
 import { GRADIENTS, RADIUS, SIZES, SPACING, createTint, useTheme } from '../../theme/index.js';
 import { ChatSheet } from './ChatSheet.jsx';
 import { ASSISTANT_DETAILS } from './assistantDetails.js';
@@ -17,6 +17,9 @@ const ASSISTANTS_BY_TAB = {
   Nutrition: 'nutrition',
 };
 
+// Leaves a sliver in the screen's margin, which can still be pressed.
+const ASIDE_OFFSET = SIZES.floatingButton + 2;
+
 /** The floating button of the tab's assistant. After premium lapses, the chat stays readable. */
 export const AssistantButton = memo(function AssistantButton({ tabName }) {
   const { colors } = useTheme();
@@ -24,9 +27,10 @@ export const AssistantButton = memo(function AssistantButton({ tabName }) {
   const openPaywall = useOpenPaywall();
   const [openAssistant, setOpenAssistant] = useState(null);
   const tabAssistant = ASSISTANTS_BY_TAB[tabName];
-  const startedSessions = useRecordList('session', ({ state }) => state === 'inProgress');
-  // A set row has its fields and check box on the right, and only labels on the left.
-  const isOverSetRows = tabName === 'Workout' && startedSessions.length > 0;
+  const isAside = useContext(FloatingButtonContext);
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isAside.get() ? ASIDE_OFFSET : 0) }],
+  }));
 
   function openChat() {
     const showSheet = () => setOpenAssistant(tabAssistant);
@@ -37,24 +41,25 @@ export const AssistantButton = memo(function AssistantButton({ tabName }) {
   return (
     <>
       {tabAssistant && (
-        <PressableScale
-          aria-label={ASSISTANT_DETAILS[tabAssistant].buttonLabel}
-          onPress={openChat}
-          style={[
-            styles.button,
-            isOverSetRows && styles.compactButton,
-            { boxShadow: `0 6px 18px ${createTint(colors.assistantFill, 0.4)}` },
-          ]}
-        >
-          <LinearGradient
-            colors={GRADIENTS.assistant}
-            start={[0, 0]}
-            end={[1, 1]}
-            style={styles.gradient}
+        <Animated.View style={[styles.position, offsetStyle]}>
+          <PressableScale
+            aria-label={ASSISTANT_DETAILS[tabAssistant].buttonLabel}
+            onPress={openChat}
+            style={[
+              styles.button,
+              { boxShadow: `0 6px 18px ${createTint(colors.assistantFill, 0.4)}` },
+            ]}
           >
-            <Icon name="sparkles" size={isOverSetRows ? 22 : 26} color="onPrimary" />
-          </LinearGradient>
-        </PressableScale>
+            <LinearGradient
+              colors={GRADIENTS.assistant}
+              start={[0, 0]}
+              end={[1, 1]}
+              style={styles.gradient}
+            >
+              <Icon name="sparkles" size={22} color="onPrimary" />
+            </LinearGradient>
+          </PressableScale>
+        </Animated.View>
       )}
       {ASSISTANTS.map((assistant) => (
         <ChatSheet
@@ -69,15 +74,8 @@ export const AssistantButton = memo(function AssistantButton({ tabName }) {
 });
 
 const styles = StyleSheet.create({
-  button: {
-    alignSelf: 'flex-end',
-    width: SIZES.floatingButton,
-    height: SIZES.floatingButton,
-    marginHorizontal: SPACING.xs,
-    marginBottom: SPACING.md,
-    borderRadius: RADIUS.round,
-  },
-  compactButton: { alignSelf: 'flex-start', width: SIZES.touchTarget, height: SIZES.touchTarget },
+  position: { alignSelf: 'flex-end', marginHorizontal: SPACING.xs, marginBottom: SPACING.sm },
+  button: { width: SIZES.floatingButton, height: SIZES.floatingButton, borderRadius: RADIUS.round },
   gradient: {
     flex: 1,
     alignItems: 'center',

@@ -7,7 +7,7 @@ export function ConsentNote() {
     <View style={styles.note}>
       <View style={styles.heading}>
         <IconTile icon="shield-checkmark" color="assistant" size={56} />
-        <AppText role="heading" aria-level={2} variant="subtitle" align="center">
+        <AppText role="heading" variant="subtitle" align="center">
           Before you start
         </AppText>
         <AppText color="textSecondary" align="center">

@@ -45,7 +45,7 @@ export function CodeField({ label, value, error, onChange }) {
 
 const styles = StyleSheet.create({
   // The input's own text is small enough for the first box to cover. iOS ignores taps at opacity 0.
-  input: { fontSize: 1, paddingLeft: SPACING.md, outlineStyle: 'solid', outlineWidth: 0 },
+  input: { fontSize: 1, paddingLeft: SPACING.md },
   boxes: { pointerEvents: 'none' },
   box: {
     flex: 1,

@@ -21,7 +21,7 @@ export function ReviewCard({ week, review, checkIn }) {
       <View
         style={[styles.header, { backgroundColor: createTint(colors.lift, HEADER_TINT_OPACITY) }]}
       >
-        <AppText role="heading" aria-level={2} variant="overline" color="lift" align="center">
+        <AppText role="heading" variant="overline" color="lift" align="center">
           {`Week ${week.index} ${week.state === 'active' ? 'so far' : 'in review'}`}
         </AppText>
         {checkIn && <StatRow stats={listCheckInStats(checkIn, review).map(addStatColor)} />}

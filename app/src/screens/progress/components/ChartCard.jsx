@@ -6,7 +6,7 @@ export function ChartCard({ icon, color, title, action, children }) {
     <Card>
       <Row gap="md">
         <IconTile icon={icon} color={color} size={36} />
-        <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+        <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
         {action}

@@ -6,7 +6,7 @@ export function StreakMonthCard({ streak, month: { startDate, activeDayCount, fr
   return (
     <Card>
       <Row justify="space-between" isWrapping>
-        <AppText role="heading" aria-level={2} variant="heading">
+        <AppText role="heading" variant="heading">
           {formatDate(startDate, 'MMMM YYYY')}
         </AppText>
         <Row gap="xs">

@@ -26,7 +26,7 @@ export function RestCard({
             <AppText variant="overline" color="lift">
               {overline}
             </AppText>
-            <AppText role="heading" aria-level={2} variant="title">
+            <AppText role="heading" variant="title">
               {title}
             </AppText>
             <AppText color="textSecondary">{message}</AppText>

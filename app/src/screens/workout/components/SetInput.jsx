@@ -80,8 +80,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
     textAlign: 'center',
     textAlignVertical: 'center',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   prefix: { position: 'absolute', left: 7, pointerEvents: 'none' },
 });
