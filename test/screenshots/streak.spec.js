@@ -149,3 +149,31 @@ test('exact alarm offer before a workout', async ({ phone }) => {
   await phone.pressControl(/^Dismiss “Rest over”/);
   await phone.getControl('Allow alarms').waitFor({ state: 'hidden' });
 });
+
+for (const [name, now, repairDay] of [
+  ['rest', '2027-01-10T09:00:00.000Z', (phone) => phone.pressControl('Okay', 'radio')],
+  [
+    'lift',
+    '2027-01-08T09:00:00.000Z',
+    async (phone) => {
+      await phone.pressControl(/^I did Friday’s workout/);
+      await phone.pressControl('Effort 6', 'radio');
+    },
+  ],
+]) {
+  test.describe(() => {
+    test.use({ now });
+
+    test(`the repair of a missed ${name} day`, async ({ phone }) => {
+      await phone.openDemoAccount('streak');
+      await phone.getControl(/^Streak: /).waitFor();
+      await phone.advanceDays(1);
+      await phone.getText('Streak frozen').waitFor();
+      await captureScreen(phone, `streak-repair-${name}`);
+
+      await repairDay(phone);
+      await phone.getText('That day counts').waitFor();
+      await captureScreen(phone, `streak-repaired-${name}`);
+    });
+  });
+}

@@ -1,4 +1,3 @@
-
 export * from './base/AppText.jsx';
 export * from './base/Icon.jsx';
 export * from './base/IconTile.jsx';

@@ -1,5 +1,5 @@
 import { formatDate, formatWeekday } from '../dates/dateFormats.js';
-import { DAYS_PER_WEEK, addMonths, countDaysBetween } from '../dates/dates.js';
+import { DAYS_PER_WEEK, addMonths, countDaysBetween, getFirstOfMonth } from '../dates/dates.js';
 import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { FREEZES_PER_MONTH, getMonth } from './streak.js';
 import { listStreakWeek } from './streakCalendar.js';
@@ -14,8 +14,8 @@ export function formatFreezesUsed(freezeCount) {
 
 export function describeStreakStatus({ current, lastActiveDate }, today) {
   if (lastActiveDate === today) return 'Today counts. See you tomorrow.';
-  const purpose = current > 0 ? 'keep it going' : 'start one';
-  return `Finish a session or all your meals to ${purpose}.`;
+  const purpose = current > 0 ? 'keep your streak' : 'start a streak';
+  return `Log a set, a run, another activity or all your meals to ${purpose}.`;
 }
 
 function describeFrozenGap({ current, lastActiveDate, gap }) {
@@ -34,9 +34,28 @@ function describeLostGap({ previous, gap }, today) {
 }
 
 function describeFreezeRefill({ gap }, today) {
-  const refillDay = formatDate(addMonths(gap.date, 1), '[1] MMMM');
+  const refillDay = formatDate(getFirstOfMonth(addMonths(gap.date, 1)), 'D MMMM');
   if (getMonth(gap.date) === getMonth(today)) return `Freezes refill on ${refillDay}.`;
   return `Those were ${formatDate(gap.date, 'MMMM')}’s freezes. They refilled on ${refillDay}.`;
+}
+
+function listStreakStats({ current, previous }, freezesUsed) {
+  return [
+    { value: formatNumber(current), label: 'day streak' },
+    { value: formatFreezesUsed(freezesUsed), label: 'freezes used' },
+    { value: formatNumber(previous), label: 'previous streak' },
+  ];
+}
+
+/** Returns the content of the frozen or the lost screen once its missed `date` counts. */
+export function describeStreakRepair(streak, date) {
+  return {
+    status: 'repaired',
+    message: `${formatWeekday(date)} is part of your streak again.`,
+    days: listStreakWeek(streak, date),
+    stats: listStreakStats(streak, streak.freezesUsedThisMonth),
+    footnote: 'It costs you no freeze.',
+  };
 }
 
 /** Returns the content of the frozen or the lost screen, for a `streak` that has a `gap`. */
@@ -44,13 +63,10 @@ export function describeStreakGap(streak, today) {
   const { status, date, freezesUsed } = streak.gap;
   return {
     status,
+    date,
     message: status === 'frozen' ? describeFrozenGap(streak) : describeLostGap(streak, today),
     days: listStreakWeek(streak, date),
-    stats: [
-      { value: formatNumber(streak.current), label: 'day streak' },
-      { value: formatFreezesUsed(freezesUsed), label: 'freezes used' },
-      { value: formatNumber(streak.previous), label: 'previous streak' },
-    ],
+    stats: listStreakStats(streak, freezesUsed),
     footnote: describeFreezeRefill(streak, today),
   };
 }

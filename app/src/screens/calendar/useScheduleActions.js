@@ -1,4 +1,4 @@
-import { formatWeekday, getSessionTitle } from '@kilomile/domain';
+import { formatWeekday, getSessionTitle, listPrescribedSets } from '@kilomile/domain';
 import { useServices } from '../../stores/AppContext.js';
 import { useUndoableChange } from './useUndoableChange.js';
 
@@ -71,11 +71,12 @@ export function useScheduleActions() {
 
     addFinishedWorkout(session, effort) {
       const { id, date } = session;
+      const setLogIds = listPrescribedSets(session).map((set) => set.id);
       const finishedAt = clock.getNow().toISOString();
       return applyChange({
         message: `${getSessionTitle(session)} logged for ${formatWeekday(date)}`,
         operations: [{ op: 'finishWorkout', payload: { session, date, effort, finishedAt } }],
-        undoOperations: [{ op: 'deleteSessionLog', payload: { sessionId: id, setLogIds: [] } }],
+        undoOperations: [{ op: 'deleteSessionLog', payload: { sessionId: id, setLogIds } }],
       });
     },
 

@@ -1,6 +1,9 @@
+import { describeStreakRepair } from '@kilomile/domain';
 import { AppText, Button, Card, Divider, StatRow } from '../../components/index.js';
+import { useStreak } from '../../stores/useStreak.js';
 import { Medal } from '../celebration/components/Medal.jsx';
 import { MedalLayout } from '../celebration/components/MedalLayout.jsx';
+import { StreakRepair } from './components/StreakRepair.jsx';
 import { StreakWeeks } from './components/StreakWeeks.jsx';
 
 const PRESENTATIONS_BY_STATUS = {
@@ -16,10 +19,16 @@ const PRESENTATIONS_BY_STATUS = {
     gradient: 'muted',
     actionLabel: 'Start a new streak',
   },
+  repaired: { title: 'That day counts', icon: 'flame', gradient: 'run', actionLabel: 'Done' },
 };
 
 export function StreakGapScreen({ navigation, route }) {
-  const { status, message, days, stats, footnote } = route.params.summary;
+  const streak = useStreak();
+  const { date } = route.params.summary;
+  const isRepaired = streak?.statusesByDate[date] === 'active';
+  const { status, message, days, stats, footnote } = isRepaired
+    ? describeStreakRepair(streak, date)
+    : route.params.summary;
   const { title, icon, gradient, actionLabel } = PRESENTATIONS_BY_STATUS[status];
 
   return (
@@ -35,6 +44,7 @@ export function StreakGapScreen({ navigation, route }) {
         <Divider />
         <StatRow stats={stats} />
       </Card>
+      {!isRepaired && <StreakRepair date={date} />}
       <AppText variant="caption" color="textSecondary" align="center">
         {footnote}
       </AppText>

@@ -32,6 +32,17 @@ describe('a missed day', () => {
     expect(screen.getByLabelText('Thursday 7 January: freeze used')).toBeOnTheScreen();
   });
 
+  test('gives its freeze back once a lift is logged for it', async () => {
+    await renderStreak({ now: FRIDAY });
+
+    await pressControl(/Log what I did on Thursday/);
+    await pressControl('Lift', 'radio');
+    await pressControl('Effort 6', 'radio');
+    await pressControl('Add as done');
+
+    expect(screen.getByLabelText('0/2 freezes used')).toBeOnTheScreen();
+  });
+
   test('shows its screen only once', async () => {
     const { restartApp } = await renderStreak({ now: FRIDAY });
     await pressControl('Keep it going');

@@ -19,7 +19,7 @@ function useUnseenGapId() {
   return useRecord('notice', gapId) ? null : gapId;
 }
 
-// A workout that runs past midnight counts for the day on which it began, once it is finished.
+// The screen must not interrupt a workout.
 function useIsWorkingOut() {
   const startedSessions = useRecordList('session', (session) => session.state === 'inProgress');
   return useClockStore(({ now }) =>

@@ -5,7 +5,7 @@ import { SPACING } from '../../../theme/index.js';
 import { useActivities } from '../../activities/useActivities.js';
 import { useActivitySheet } from '../../activities/useActivitySheet.jsx';
 import { useSheetState } from '../useSheetState.js';
-import { AddSessionSheet } from './AddSessionSheet.jsx';
+import { AddTrainingSheets } from './AddTrainingSheets.jsx';
 import { DayRow } from './DayRow.jsx';
 import { SessionSheets } from './SessionSheets.jsx';
 
@@ -16,7 +16,7 @@ export function DayList({ days, week, nearbySessions }) {
   const addSheet = useSheetState();
   const defaultDay = days.find(({ date }) => date === today) ?? days[0];
   const activities = useActivities(days[0].date, days.at(-1).date);
-  const { activitySheet, openActivity, addActivity } = useActivitySheet();
+  const { activitySheet, openActivity } = useActivitySheet();
 
   return (
     <View style={styles.stack}>
@@ -47,12 +47,12 @@ export function DayList({ days, week, nearbySessions }) {
         />
       )}
       {addSheet.value && (
-        <AddSessionSheet
+        <AddTrainingSheets
           key={`add ${addSheet.sheetKey}`}
           isOpen={addSheet.isOpen}
           initialDate={addSheet.value}
           nearbySessions={nearbySessions}
-          onAddActivity={addActivity}
+
           onClose={addSheet.closeSheet}
         />
       )}

@@ -1,4 +1,4 @@
-import { RECOVERY_FEELINGS } from '@kilomile/domain';
+import { RECOVERY_FEELINGS, formatWeekday } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Note, PressableScale, Row } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
@@ -7,15 +7,17 @@ import { useToday } from '../../../hooks/useToday.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { PULSE_INTENSITY, RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 
-const QUESTION = 'How does your body feel?';
 const ICONS_BY_FEELING = { fresh: 'battery-full', okay: 'battery-half', sore: 'bandage' };
 
-/** One tap makes today, a planned rest day, count for the streak. */
-export function RecoveryCheck() {
+/** One tap makes `date`, a planned rest day, count for the streak. */
+export function RecoveryCheck({ date }) {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const dispatchOperation = useDispatchOperation();
-  const date = useToday();
+  const isToday = date === useToday();
+  const question = isToday
+    ? 'How does your body feel?'
+    : `${formatWeekday(date)} was a rest day. How did you feel?`;
   const recoveryCheck = useRecord('recoveryCheck', date);
 
   function logFeeling(feeling) {
@@ -25,8 +27,8 @@ export function RecoveryCheck() {
 
   return (
     <View style={styles.check}>
-      <AppText variant="bodyStrong">{QUESTION}</AppText>
-      <Row role="radiogroup" aria-label={QUESTION}>
+      <AppText variant="bodyStrong">{question}</AppText>
+      <Row role="radiogroup" aria-label={question}>
         {Object.entries(RECOVERY_FEELINGS).map(([feeling, { label }]) => {
           const isSelected = feeling === recoveryCheck?.feeling;
           return (
@@ -55,7 +57,7 @@ export function RecoveryCheck() {
             {`Today counts. ${RECOVERY_FEELINGS[recoveryCheck.feeling].advice}`}
           </Note>
         ) : (
-          <Note icon="flame-outline">One tap, and today counts for your streak.</Note>
+          <Note icon="flame-outline">One tap, and the day counts for your streak.</Note>
         )}
       </View>
     </View>

@@ -2,6 +2,7 @@ import { describeRestContext } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/index.js';
 import { RecoveryCheck } from '../../streak/components/RecoveryCheck.jsx';
+import { StreakStatusNote } from '../../streak/components/StreakStatusNote.jsx';
 import { RestCard } from './RestCard.jsx';
 
 export function DayWithoutSession({ summary }) {
@@ -27,7 +28,7 @@ export function DayWithoutSession({ summary }) {
         message="No training this week, and your plan holds where it is."
         nextSession={nextSession}
       >
-        <RecoveryCheck />
+        <RecoveryCheck date={today} />
         <Button
           isCompact
           label="Feeling better? Open your week"
@@ -45,7 +46,7 @@ export function DayWithoutSession({ summary }) {
       nextSession={nextSession}
     >
       {/* Only a planned rest day counts for the streak. */}
-      {!hasSkippedSession && <RecoveryCheck />}
+      {hasSkippedSession ? <StreakStatusNote /> : <RecoveryCheck date={today} />}
     </RestCard>
   );
 }

@@ -1,0 +1,78 @@
+import { findStreakRepair, formatWeekday, getSessionTitle } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Card, EffortPicker, ListCard, ListRow, Sheet } from '../../../components/index.js';
+import { useSessions, useWeek } from '../../../hooks/usePlan.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { AddTrainingSheets } from '../../calendar/components/AddTrainingSheets.jsx';
+import { useScheduleActions } from '../../calendar/useScheduleActions.js';
+import { RecoveryCheck } from './RecoveryCheck.jsx';
+
+/** Offers the way to make the missed `date` count after all, if there is one. */
+export function StreakRepair({ date }) {
+  const navigation = useNavigation();
+  const sessions = useSessions(date, date);
+  const repair = findStreakRepair({ date, today: useToday(), week: useWeek(date), sessions });
+  const { addFinishedWorkout } = useScheduleActions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  if (!repair) return null;
+
+  const { kind, session } = repair;
+  if (kind === 'recoveryCheck')
+    return (
+      <Card>
+        <RecoveryCheck date={date} />
+      </Card>
+    );
+
+  const weekday = formatWeekday(date);
+  const title = {
+    openWorkout: `Finish ${weekday}’s workout`,
+    lift: `I did ${weekday}’s workout`,
+    run: `Log ${weekday}’s run`,
+    other: `Log what I did on ${weekday}`,
+  }[kind];
+
+  function startRepair() {
+    if (kind === 'run') navigation.navigate('RunLog', { sessionId: session.id });
+    else setIsSheetOpen(true);
+  }
+
+  function finishWorkout(effort) {
+    closeSheet();
+    addFinishedWorkout(session, effort);
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="flame"
+          color="run"
+          title={title}
+          subtitle="Then the day counts after all"
+          onPress={startRepair}
+        />
+      </ListCard>
+      {kind === 'other' ? (
+        <AddTrainingSheets
+          isOpen={isSheetOpen}
+          initialDate={date}
+          nearbySessions={sessions}
+          onClose={closeSheet}
+        />
+      ) : (
+        <Sheet
+          isOpen={isSheetOpen}
+          icon="barbell"
+          title="How hard was it?"
+          subtitle={getSessionTitle(session)}
+          onClose={closeSheet}
+        >
+          <EffortPicker value={null} onChange={finishWorkout} />
+        </Sheet>
+      )}
+    </>
+  );
+}
