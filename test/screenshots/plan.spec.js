@@ -1,4 +1,5 @@
 import { expect, test } from '../e2e/support/fixtures.js';
+import { answerIntake } from '../e2e/support/intake.js';
 import { openProfileRow } from '../e2e/support/profileRows.js';
 import { HALF_MARATHON_ANSWERS } from '../factories/roadmaps.js';
 import { captureScreen } from './captureScreen.js';
@@ -10,7 +11,10 @@ async function captureLoaded(phone, name) {
 
 test('the first week, the locked tabs and a purchase', async ({ phone }) => {
   await phone.openDemoAccount('free', HALF_MARATHON_ANSWERS);
-  for (const tab of ['Calendar', 'Workout', 'Run', 'Nutrition', 'Today']) {
+  await phone.openTab('Nutrition');
+  await phone.getText(/^Dinner · /).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'plan-locked-nutrition');
+  for (const tab of ['Calendar', 'Workout', 'Run', 'Today']) {
     await phone.openTab(tab);
     await captureLoaded(phone, `plan-locked-${tab.toLowerCase()}`);
   }
@@ -92,4 +96,16 @@ test('off track', async ({ phone }) => {
   await phone.pressControl('Start training');
   await phone.getControl(/^Make Sunday/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'plan-off-track-today');
+});
+
+test('the optional parts of the intake', async ({ phone }) => {
+  await phone.openDemoAccount('new');
+  await answerIntake(phone, { equipment: ['dumbbells'], maxDumbbellKg: 20 });
+  await captureScreen(phone, 'plan-intake-last-step');
+  for (const stepNumber of [7, 6, 5, 4]) {
+    await phone.pressControl('Back');
+    await phone.getText(`Step ${stepNumber} of 8`).waitFor();
+  }
+  await phone.getText(/^Nothing heavier is planned/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'plan-intake-dumbbell');
 });

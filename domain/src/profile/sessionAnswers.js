@@ -22,8 +22,7 @@ function explainShortfall(answers, planned) {
   const days = formatCount(dayCount, 'training day');
 
   if (askedCount > dayCount + doubleCount) {
-    const doubles =
-      doubleCount === 0 ? 'one session each' : `two sessions on ${doubleCount} of them`;
+    const doubles = doubleCount === 0 ? 'one session each' : `two sessions on only ${doubleCount}`;
     const advice =
       Math.max(liftsPerWeek, runsPerWeek) > dayCount
         ? 'Add training days for more.'

@@ -16,8 +16,10 @@ function joinParts(parts) {
 
 function describeVolume({ distanceKm, longestKm, hasLongRun, raceKm, liftCount }, distanceUnit) {
   const distance = distanceKm > 0 && formatDistance(distanceKm, distanceUnit);
-  if (raceKm !== null)
-    return joinParts([distance, `your ${getRaceName(findNearestRaceDistance(raceKm))}`]);
+  if (raceKm !== null) {
+    const { label } = RACE_DISTANCES[findNearestRaceDistance(raceKm)];
+    return distance ? `${label} + ${distance}` : label;
+  }
   if (!distance) return liftCount > 0 ? formatCount(liftCount, 'lift') : 'No training';
 
   const longest = formatDistance(longestKm, distanceUnit);

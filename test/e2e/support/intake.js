@@ -8,6 +8,10 @@ import {
   SEX_LABELS,
   TRAINING_PRIORITY_LABELS,
   WEEKDAY_NAMES,
+  adjustDayMinutes,
+  convertFromKg,
+  convertFromKm,
+  formatNumber,
   splitDuration,
 } from '@kilomile/domain';
 import { buildProfile } from '../../factories/athletes.js';
@@ -21,12 +25,16 @@ async function checkOptions(phone, labelsByValue, values) {
   for (const value of values) await phone.pressControl(labelsByValue[value], 'checkbox');
 }
 
-async function answerBody(phone, { displayName = '', sex, birthYear, heightCm, weightKg }) {
+async function answerBody(
+  phone,
+  { displayName = '', sex, birthYear, heightCm, weightKg, weightUnit },
+) {
   await phone.typeText('Name (optional)', displayName);
   await phone.pressControl(SEX_LABELS[sex], 'radio');
   await phone.typeText('Birth year', String(birthYear));
   await phone.typeText('Height', String(heightCm));
-  await phone.typeText('Weight', String(weightKg));
+  if (weightUnit) await phone.pressControl(weightUnit, 'radio');
+  await phone.typeText('Weight', formatNumber(convertFromKg(weightKg, weightUnit), 2));
 }
 
 async function answerGoal(phone, { goal, trainingPriority = 'balanced' }) {
@@ -38,24 +46,35 @@ function answerActivity(phone, { activity }) {
   return selectTile(phone, ACTIVITY_LABELS[activity]);
 }
 
-async function answerLifting(phone, { liftLevel, equipment }) {
+async function answerLifting(phone, { liftLevel, equipment, maxDumbbellKg, weightUnit }) {
   await selectTile(phone, LEVEL_LABELS[liftLevel]);
   await checkOptions(phone, EQUIPMENT_LABELS, equipment);
+  if (!maxDumbbellKg) return;
+  const weight = formatNumber(convertFromKg(maxDumbbellKg, weightUnit), 2);
+  await phone.typeText('Heaviest dumbbell (optional)', weight);
 }
 
-async function answerRunning(phone, { runLevel, weeklyRunKm, longestRunKm, fiveKSeconds }) {
+async function answerRunning(phone, profile) {
+  const { runLevel, weeklyRunKm, longestRunKm, fiveKSeconds, distanceUnit } = profile;
+  const formatAnswer = (km) =>
+    km === undefined ? '' : formatNumber(convertFromKm(km, distanceUnit), 2);
   await selectTile(phone, LEVEL_LABELS[runLevel]);
-  await phone.typeText('Weekly distance', String(weeklyRunKm ?? ''));
-  await phone.typeText('Longest run', String(longestRunKm ?? ''));
+  if (distanceUnit) await phone.pressControl(distanceUnit, 'radio');
+  await phone.typeText('Weekly distance', formatAnswer(weeklyRunKm));
+  await phone.typeText('Longest run', formatAnswer(longestRunKm));
   if (!fiveKSeconds) return;
   for (const [part, value] of Object.entries(splitDuration(fiveKSeconds))) {
     await phone.typeText(`Recent 5K time, ${part}`, String(value));
   }
 }
 
-async function answerSchedule(phone, { minutesPerDay, availableDays }) {
+async function answerSchedule(phone, { minutesPerDay, minutesByDay = {}, availableDays }) {
   await phone.pressControl(`${minutesPerDay} min`, 'radio');
   await checkOptions(phone, WEEKDAY_NAMES, availableDays);
+  for (const [day, dayMinutes] of Object.entries(minutesByDay)) {
+    for (let minutes = minutesPerDay; minutes < dayMinutes; minutes = adjustDayMinutes(minutes, 1))
+      await phone.pressControl(`Increase ${WEEKDAY_NAMES[day]} minutes`);
+  }
 }
 
 function answerInjuries(phone, { injuries }) {
@@ -78,8 +97,8 @@ const STEPS = [
 ];
 
 /**
- * Answers every step in metric units and stays on the last. `answers` are profile fields that
- * override `buildProfile()`. `minutesPerDay` must be 30, 45, 60 or 90; `minutesByDay` is not entered.
+ * Answers every step and stays on the last. `answers` are profile fields that
+ * override `buildProfile()`. `minutesPerDay` must be 30, 45, 60 or 90; `minutesByDay` can only be longer.
  */
 export async function answerIntake(phone, answers) {
   const profile = buildProfile(answers);

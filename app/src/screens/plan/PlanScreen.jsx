@@ -30,7 +30,7 @@ export function PlanScreen({ navigation, route }) {
     : 'This block and the next two';
   const header = (
     <ScreenHeader hasBackButton overline={overline} title="Your plan">
-      {roadmap?.problems && <CoursePill problems={roadmap.problems} />}
+      {roadmap?.problems && <CoursePill raceGoal={raceGoal} problems={roadmap.problems} />}
     </ScreenHeader>
   );
   const footer = route.params?.isNew && (

@@ -3,7 +3,7 @@ import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { HALF_MARATHON_ANSWERS } from '@kilomile/test/factories/roadmaps.js';
 import { screen } from '@testing-library/react-native';
 
-const OFF_TRACK_TITLE = 'Off track for your half marathon';
+const OFF_TRACK_TITLE = 'Off track for your race';
 
 async function openTodayOffTrack() {
   const profile = buildProfile({ ...HALF_MARATHON_ANSWERS, minutesByDay: { 6: 75 } });

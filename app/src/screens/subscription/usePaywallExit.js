@@ -27,7 +27,8 @@ export function usePaywallExit(hasPurchased) {
     setBlockedAction(null);
     if (!blockedAction && !hasPlan) await requestPlan();
     // A generated plan has already taken the Paywall's place.
-    if (navigation.isFocused()) navigation.goBack();
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
     showToast('Welcome to Premium');
     blockedAction?.();
   });

@@ -1,4 +1,4 @@
-import { findCourseCorrection, getRaceName, pickAnswers } from '@kilomile/domain';
+import { findCourseCorrection, pickAnswers } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Banner, Button, showToast } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
@@ -7,8 +7,8 @@ import { useProjection } from '../../../hooks/useProjection.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useUpdateProfile } from '../../../hooks/useUpdateProfile.js';
 
-/** Says why the athlete is not on course for `raceGoal`, and offers the smallest change that helps. */
-export function CourseBanner({ raceGoal, problems, onDismiss }) {
+/** Says why the athlete is not on course for their race, and offers the smallest change that helps. */
+export function CourseBanner({ problems, onDismiss }) {
   const navigation = useNavigation();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
@@ -31,7 +31,7 @@ export function CourseBanner({ raceGoal, problems, onDismiss }) {
     <Banner
       icon="flag"
       color="run"
-      title={`Off track for your ${getRaceName(raceGoal.distance)}`}
+      title="Off track for your race"
       message={`${problems[0].cause} ${correction?.message ?? problems[0].advice}`}
       onDismiss={onDismiss}
     >

@@ -23,7 +23,6 @@ export function CourseNotice({ raceGoal }) {
 
   return (
     <CourseBanner
-      raceGoal={raceGoal}
       problems={problems}
       onDismiss={() => dispatchOperation('dismissNotice', { noticeId, date: raceGoal.date })}
     />

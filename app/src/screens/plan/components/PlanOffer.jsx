@@ -16,6 +16,7 @@ import { FirstRunList } from './FirstRunList.jsx';
 import { FirstSessionList } from './FirstSessionList.jsx';
 import { FirstWeekButton } from './FirstWeekButton.jsx';
 import { FirstWorkoutList } from './FirstWorkoutList.jsx';
+import { PendingWeekCard } from './PendingWeekCard.jsx';
 
 // Each `Preview` takes `firstWeek`. A part with a `kind` needs a session of that kind.
 const PARTS = {
@@ -33,6 +34,7 @@ export function PlanOffer({ part, children }) {
   const firstWeek = useProjection(previewFirstWeek, hasPlan ? null : {});
   const [generatePlan, isGenerating] = useGeneratePlan();
 
+  if (hasPlan && isPremium) return <PendingWeekCard>{children}</PendingWeekCard>;
   const isPartEmpty = kind && firstWeek?.sessions.every((session) => session.kind !== kind);
   if (hasPlan || isPartEmpty) return <NoPlanCard illustration={kind}>{children}</NoPlanCard>;
 

@@ -40,7 +40,7 @@ export function Roadmap({ roadmap: { weeks, problems }, history }) {
         <RoadmapChart weeks={allWeeks} height={128} />
         <StageBar weeks={allWeeks} />
       </Card>
-      {problems?.length > 0 && <CourseBanner raceGoal={raceGoal} problems={problems} />}
+      {problems?.length > 0 && <CourseBanner problems={problems} />}
       {raceGoal && <GoalTimeBanner raceGoal={raceGoal} />}
       <RoadmapList title="Coming up" weeks={weeks} />
       {weeks.length > 1 && (

@@ -18,7 +18,7 @@ export function DayPlan({ summary }) {
         />
       )}
       <SessionList sessions={otherSessions} />
-      {isWeekMissing && <MissingWeekCard planStatus={planStatus} />}
+      {isWeekMissing && <MissingWeekCard />}
       {!isWeekMissing && !mainSession && <DayWithoutSession summary={summary} />}
     </>
   );

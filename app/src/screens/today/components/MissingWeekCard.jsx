@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components/index.js';
-import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { PendingWeekCard } from '../../calendar/components/PendingWeekCard.jsx';
 import { PlanOffer } from '../../plan/components/PlanOffer.jsx';
 import { EmptyWorkoutButton } from '../../workout/components/EmptyWorkoutButton.jsx';
 
-export function MissingWeekCard({ planStatus }) {
+export function MissingWeekCard() {
   const navigation = useNavigation();
   const today = useToday();
-  const isPremium = useIsPremium();
-  if (planStatus === 'expired' && isPremium) return <PendingWeekCard />;
+
   return (
     <PlanOffer part="week">
       <Row isWrapping>
