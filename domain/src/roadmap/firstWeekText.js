@@ -41,7 +41,7 @@ export function describeFirstRuns(sessions, { distanceUnit }) {
 
 function explainLoad({ slot, exercise, knownLift, weightUnit }) {
   if (!isLoadedExercise(exercise)) return 'Reps rise as you get stronger';
-  if (!knownLift?.loadKg) return 'A careful start, until you log your first sets';
+  if (!knownLift?.loadKg) return 'A careful load to start from';
 
   const bestLoad = formatWeight(knownLift.loadKg, weightUnit);
   if (knownLift.reps > 1) return `From your best set, ${bestLoad} × ${knownLift.reps}`;

@@ -1,6 +1,7 @@
 import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { RACE_DISTANCES } from '../profile/profileOptions.js';
 import { findNearestRaceDistance } from '../running/raceDemands.js';
+import { isTapering } from '../running/racePhases.js';
 import { WORKOUT_TYPES } from '../sessions/workoutTypes.js';
 import { convertFromKm, formatDistance } from '../units/units.js';
 
@@ -28,8 +29,9 @@ function describeVolume({ distanceKm, longestKm, hasLongRun, raceKm, liftCount }
 
 function describeLifting({ mainSlot, startsBlock, liftCount }) {
   if (!mainSlot) return liftCount > 0 && formatCount(liftCount, 'lift');
-  const { sets, reps, repRange } = mainSlot;
-  return `${startsBlock ? 'new block' : 'lifts'} ${sets} × ${repRange?.join('–') ?? reps}`;
+  // No-break spaces keep the scheme on one line.
+  const scheme = `${mainSlot.sets}\u00a0×\u00a0${mainSlot.reps}`;
+  return `${startsBlock ? 'new block' : 'lifts'} ${scheme}`;
 }
 
 /** Returns the `{ title, detail }` of a roadmap week. */
@@ -43,6 +45,8 @@ export function describeRoadmapWeek(week, { distanceUnit }) {
 }
 
 function describeGrowth(weeks, distanceUnit) {
+  if (isTapering(weeks[0].phase)) return 'Light training, so that you start fresh';
+
   const formatRise = (fromKm, toKm) =>
     `${formatNumber(convertFromKm(fromKm, distanceUnit), 1)} to ${formatDistance(toKm, distanceUnit)}`;
   const longRunsKm = weeks.filter((week) => week.hasLongRun).map((week) => week.longestKm);

@@ -1,15 +1,10 @@
 import { DAYS_PER_WEEK, addDays } from '@kilomile/domain';
 import { Banner, Button } from '../../../components/index.js';
-import { useHasPlan, useWeek } from '../../../hooks/usePlan.js';
-import { useIsPremium } from '../../../hooks/usePremium.js';
+import { useWeek } from '../../../hooks/usePlan.js';
 import { PlanOffer } from '../../plan/components/PlanOffer.jsx';
-import { PendingWeekCard } from './PendingWeekCard.jsx';
 
 export function UnplannedWeekCard({ startDate, onShowNextWeek }) {
   const nextWeek = useWeek(addDays(startDate, DAYS_PER_WEEK));
-  const isPremium = useIsPremium();
-  const hasPlan = useHasPlan();
-  if (!nextWeek && isPremium && hasPlan) return <PendingWeekCard />;
   if (!nextWeek) return <PlanOffer part="sessions" />;
 
   return (

@@ -4,8 +4,7 @@ import { ListRow, Stepper } from '../../../components/index.js';
 /** While `value` is null, the planner chooses the count, and the stepper starts from `plannedCount`. */
 export function SessionCountRow({
   title,
-  icon,
-  color,
+
   plannedCount,
   suggestedCount,
   value,
@@ -21,5 +20,5 @@ export function SessionCountRow({
     />
   );
   const subtitle = value === null ? 'Suggested' : `We suggest ${suggestedCount}`;
-  return <ListRow icon={icon} color={color} title={title} subtitle={subtitle} trailing={stepper} />;
+  return <ListRow title={title} subtitle={subtitle} trailing={stepper} />;
 }

@@ -32,8 +32,7 @@ export function SessionsStep({ form, answers }) {
           control={control}
           name="liftsPerWeek"
           title="Lifts"
-          icon="barbell"
-          color="lift"
+
           plannedCount={planned.liftCount}
           suggestedCount={suggested.liftCount}
         />
@@ -42,8 +41,7 @@ export function SessionsStep({ form, answers }) {
           control={control}
           name="runsPerWeek"
           title="Runs"
-          icon="footsteps"
-          color="run"
+
           plannedCount={planned.runCount}
           suggestedCount={suggested.runCount}
         />
