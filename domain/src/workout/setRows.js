@@ -62,9 +62,9 @@ function listEntries({ slot, slotLogs, drafts }) {
   ]);
 }
 
-function getDefaultLoadKg(setType, carriedLoadKg, { exercise, profile }) {
-  if (setType !== 'drop' || !isLoadedExercise(exercise)) return carriedLoadKg;
-  return roundLoadKg(carriedLoadKg * DROP_LOAD_FRACTION, { loadType: exercise.loadType, profile });
+function getDropLoadKg(previousLoadKg, { exercise, profile }) {
+  if (!isLoadedExercise(exercise)) return previousLoadKg;
+  return roundLoadKg(previousLoadKg * DROP_LOAD_FRACTION, { loadType: exercise.loadType, profile });
 }
 
 /**
@@ -77,10 +77,14 @@ export function listSetRows({ previousSets = [], raisedLoadKg = null, ...inputs 
   const lastWorkingLog = slotLogs.findLast(isWorkingSet);
   const countsByKind = { working: 0, warmUp: 0, drop: 0 };
   let carried = { loadKg: slot.loadKg, isAssisted: false };
+  let previousLoadKg = slot.loadKg;
 
   return listEntries(inputs).map((entry) => {
     const { setIndex, setType, setLog } = entry;
-    const defaults = { reps: slot.reps, loadKg: getDefaultLoadKg(setType, carried.loadKg, inputs) };
+    const defaults = {
+      reps: slot.reps,
+      loadKg: setType === 'drop' ? getDropLoadKg(previousLoadKg, inputs) : carried.loadKg,
+    };
     const values = { ...carried, ...defaults, ...setLog, ...drafts[setIndex] };
     const { loadKg, reps } = values;
     const isAssisted = loadKg ? loadKg < 0 : values.isAssisted;
@@ -95,6 +99,7 @@ export function listSetRows({ previousSets = [], raisedLoadKg = null, ...inputs 
 
     const isLoadValid = !error || !findSetError({ loadKg, reps: slot.reps }, inputs);
     const nextLoadKg = setLog === lastWorkingLog ? (raisedLoadKg ?? loadKg) : loadKg;
+    if (kind !== 'warmUp' && isLoadValid) previousLoadKg = loadKg;
     if (kind === 'working' && isLoadValid) carried = { loadKg: nextLoadKg, isAssisted };
 
     return {

@@ -123,8 +123,12 @@ test('does not carry the load of a warm-up', () => {
   assert.deepEqual(listLoads(buildRows({ slotLogs })), [20, 60, 60, 60]);
 });
 
-test('starts a drop set a quarter lighter', () => {
-  assert.equal(buildRows({ drafts: { 3: { setType: 'drop' } } })[3].loadKg, 45);
+test('starts each drop set a quarter lighter than the set before it', () => {
+  const rows = buildRows({
+    drafts: { 0: { loadKg: 80 }, 3: { setType: 'drop' }, 4: { setType: 'drop' } },
+  });
+
+  assert.deepEqual(listLoads(rows), [80, 80, 80, 60, 45]);
 });
 
 test('compares the first working set with last time’s, and not with its warm-up', () => {

@@ -24,7 +24,8 @@ export function useFinishWorkout(session, earlierSets) {
     // Without the parameter, the tab would move on to the next workout and skip the summary.
     navigation.setParams({ sessionId });
     const finishedAt = clock.getNow().toISOString();
-    if (!(await dispatchOperation('finishWorkout', { session, date, effort, finishedAt }))) return;
+    const payload = { session, date, effort, finishedAt };
+    if (effort !== null && !(await dispatchOperation('finishWorkout', payload))) return;
 
     if (getWorkout().session.date !== date) {
       const setLogIds = getWorkout().setLogs.map((setLog) => setLog.id);

@@ -39,8 +39,9 @@ export function useSlotActions(session) {
     return slot;
   }
 
-  async function swapSlot({ slot, exercise, isPermanent }) {
-    const liftingContext = await loadLiftingContext(exercise);
+  /** `shownContext` is the lifting context of the load that was on screen, if one was. */
+  async function swapSlot({ slot, exercise, shownContext, isPermanent }) {
+    const liftingContext = shownContext ?? (await loadLiftingContext(exercise));
     const slots = splitSwappedSlot({
       slot,
       swappedSlot: swapSlotExercise({ slot, exercise, liftingContext }),

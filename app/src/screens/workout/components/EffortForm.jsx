@@ -14,6 +14,8 @@ import { PastDayField } from '../../run/components/PastDayField.jsx';
 import { useWorkoutValue } from '../WorkoutContext.js';
 
 const formSchema = createObjectSchema({ effort: effortSchema, date: dateSchema });
+// An imported workout has no effort, and needs none for its day to be corrected.
+const correctionSchema = formSchema.shape({ effort: effortSchema.nullable() });
 
 function describeUncheckedSets({ session, setLogs }) {
   const { remainingCount } = getWorkoutCompletion(session, setLogs);
@@ -27,7 +29,7 @@ export function EffortForm({ session, isDisabled, onSave }) {
   const uncheckedSetsText = useWorkoutValue(describeUncheckedSets);
   const { effort, logState } = session;
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: yupResolver(session.state === 'done' ? correctionSchema : formSchema),
     defaultValues: { effort, date: logState === 'none' ? today : session.date },
   });
   const [submitForm] = useAsyncAction(handleSubmit((values) => onSave(values)));

@@ -13,9 +13,14 @@ export function SwapSheet({ isOpen, session, slot, exercise, hasLogs, onSwap, on
   // A routine's exercises change in the routine, which the planner follows as it stands.
   const isPlanned = session.weekId !== null && ['plan', 'swap'].includes(slot.origin);
 
-  function selectExercise(replacement) {
+  function selectExercise(replacement, shownContext) {
     setScope('once');
-    onSwap({ slot, exercise: replacement, isPermanent: isPlanned && scope === 'permanent' });
+    onSwap({
+      slot,
+      exercise: replacement,
+      shownContext,
+      isPermanent: isPlanned && scope === 'permanent',
+    });
   }
 
   const settings = (

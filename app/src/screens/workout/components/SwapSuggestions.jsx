@@ -48,7 +48,7 @@ export function SwapSuggestions({ session, slot, isDisabled, onSelect }) {
           subtitle={describeAlternative(exercise)}
           trailing={index === 0 ? <Pill label="Best" color="success" /> : undefined}
           disabled={isDisabled}
-          onPress={() => onSelect(exercise)}
+          onPress={() => onSelect(exercise, liftingContext)}
         />
       )}
       ListEmptyComponent={

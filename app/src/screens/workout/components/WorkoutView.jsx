@@ -25,7 +25,7 @@ import { WorkoutSummary } from './WorkoutSummary.jsx';
 
 // The exercise just finished stays in view above the open one, where the window has room for both.
 const FINISHED_CARD_HEIGHT = 148;
-const MIN_HEIGHT_FOR_OPEN_CARD = 640;
+const MIN_HEIGHT_FOR_OPEN_CARD = 500;
 
 export function WorkoutView() {
   const scrollRef = useRef(null);
