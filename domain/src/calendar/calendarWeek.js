@@ -5,6 +5,7 @@ import { formatCount } from '../numbers/numberText.js';
 import { PHASE_LABELS } from '../running/racePhases.js';
 import { summarizeActivity } from '../sessions/activities.js';
 import { getCalendarStatus, listEffectiveSessions } from '../sessions/calendarStatus.js';
+import { isWorkingSet } from '../sessions/logs.js';
 import { summarizeRunLog, summarizeSession } from '../sessions/sessionText.js';
 import { countPrescribedSets, isSessionOpen } from '../sessions/sessions.js';
 
@@ -34,7 +35,7 @@ export function describeCalendarWeek({ week, startDate, today }) {
 }
 
 function countLoggedSets(session, setLogs) {
-  return setLogs.filter(({ sessionId }) => sessionId === session.id).length;
+  return setLogs.filter((setLog) => setLog.sessionId === session.id && isWorkingSet(setLog)).length;
 }
 
 /** Adds the logs of `sessions` to what is still to come among them. Returns `{ setCount, runKm }`. */

@@ -16,14 +16,15 @@ export function countBuildWeeks(week) {
   return isLighter || isIllWeek(week) || isEasyPhase(week.phase) ? 0 : buildWeekCount + 1;
 }
 
+function isTaperNear({ planInputs, startDate }) {
+  return [1, 2].some((weekCount) =>
+    isTapering(getRacePhase(planInputs.raceGoal, addDays(startDate, weekCount * DAYS_PER_WEEK))),
+  );
+}
+
 /** Returns whether the check-in of a trained `week` proposes a lighter one. A near taper takes its place. */
 export function isLighterWeekDue(week) {
-  const isTaperNear = [1, 2].some((weekCount) =>
-    isTapering(
-      getRacePhase(week.planInputs.raceGoal, addDays(week.startDate, weekCount * DAYS_PER_WEEK)),
-    ),
-  );
-  return countBuildWeeks(week) >= BUILD_WEEKS_BEFORE_LIGHTER && !isTaperNear;
+  return countBuildWeeks(week) >= BUILD_WEEKS_BEFORE_LIGHTER && !isTaperNear(week);
 }
 
 /** Returns the block fields of the next TrainingState. A block ends with its lighter week or a race. */
@@ -35,7 +36,7 @@ export function advanceBlock(state, { week, checkIn, score }) {
   const isBlockOver =
     state.isLighter ||
     week.phase === 'race' ||
-    (blockWeekIndex >= MAX_BLOCK_WEEK_COUNT && !isLighter);
+    (blockWeekIndex >= MAX_BLOCK_WEEK_COUNT && !isLighter && !isTaperNear(week));
   const position = isBlockOver
     ? { blockIndex: state.blockIndex + 1, blockWeekIndex: 0 }
     : { blockWeekIndex };

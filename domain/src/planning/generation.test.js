@@ -111,6 +111,12 @@ for (const muscle of [
   });
 }
 
+test('starts no new lifting block in a taper', () => {
+  const [peakPlan, , racePlan] = listPlans(COACHING_PROFILES.halfMarathoner, 14).slice(11);
+
+  assert.equal(racePlan.week.trainingState.blockIndex, peakPlan.week.trainingState.blockIndex);
+});
+
 test('pairs accessories as supersets on a 30-minute day', () => {
   assertBetween(
     listSlots(buildPlan({ minutesPerDay: 30 })).filter((slot) => slot.supersetId).length,

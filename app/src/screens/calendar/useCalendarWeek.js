@@ -1,6 +1,7 @@
 import {
   DAYS_PER_WEEK,
   addDays,
+  applyRestPreferences,
   calculateCalendarTotals,
   getWeekEnd,
   listCalendarDays,
@@ -9,7 +10,7 @@ import {
 } from '@kilomile/domain';
 import { useLoadedDateRange } from '../../hooks/useLoadedDateRange.js';
 import { useSessions, useWeek } from '../../hooks/usePlan.js';
-import { useProfile, useRecordList } from '../../hooks/useRecords.js';
+import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useRecoveryEntries } from '../activities/useActivities.js';
 
@@ -22,7 +23,10 @@ export function useCalendarWeek(startDate) {
   const toDate = addDays(endDate, DAYS_PER_WEEK);
   const isLoaded = useLoadedDateRange(fromDate, toDate);
   const week = useWeek(startDate);
-  const sessions = useSessions(startDate, endDate);
+  const preferences = useRecords((records) => records.exercisePreference);
+  const sessions = useSessions(startDate, endDate).map((session) =>
+    applyRestPreferences(session, preferences),
+  );
   const nearbySessions = useRecoveryEntries(fromDate, toDate);
 
   // Only finished workouts, so that logging a set does not render the calendar again.
