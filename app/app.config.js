@@ -71,8 +71,14 @@ export default {
       monochromeImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: DARK_BACKGROUND,
     },
-    // expo-task-manager delivers locations through persisted jobs, which throw without this.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // expo-task-manager delivers locations through persisted jobs, which throw without this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.health.READ_DISTANCE',
+      'android.permission.health.READ_EXERCISE',
+      'android.permission.health.READ_HEART_RATE',
+      'android.permission.health.READ_WEIGHT',
+    ],
     // The template or a library declares these for features that the app does not use.
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
@@ -83,11 +89,22 @@ export default {
     ],
   },
   plugins: [
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Kilomile reads your workouts, their heart rate and your weight, to add them to your training log.',
+        // Never requested, but Apple rejects a binary that links HealthKit's write calls without this text.
+        NSHealthUpdateUsageDescription: 'Kilomile only reads from Health, and never writes to it.',
+        background: false,
+      },
+    ],
     ['expo-audio', { microphonePermission: MICROPHONE_TEXT, enableBackgroundPlayback: false }],
     [
       'expo-build-properties',
       {
-        android: { extraMavenRepos: [findNotifeeRepository()] },
+        // Health Connect's client library needs Android 8.
+        android: { extraMavenRepos: [findNotifeeRepository()], minSdkVersion: 26 },
         // The iOS 27 SDK requires the scene lifecycle, which Expo SDK 57's template lacks.
         ios: { enableSceneSupport: true },
       },
@@ -127,6 +144,7 @@ export default {
         dark: { image: getAssetPath('splash-icon.png'), backgroundColor: DARK_BACKGROUND },
       },
     ],
+    'react-native-health-connect',
     [withAndroidDrawable, getAssetPath('ic_notification.xml')],
   ],
   extra: {
