@@ -25,8 +25,9 @@ function getTargetPace(nowMs) {
   const { openRun, status } = devStores.recordingStore.getState();
   if (!openRun?.session) return null;
   // Without the track, this finds the timed steps. The store's status knows those that go by distance.
-  const { stepIndex } = getRunStatus({ openRun, points: [] }, { nowMs });
-  const step = openRun.session.runTarget.steps[Math.max(stepIndex, status.stepIndex)];
+  const timedStatus = getRunStatus({ openRun, points: [] }, { nowMs });
+  const { stepIndex } = timedStatus.step?.remainingKm ? status : timedStatus;
+  const step = openRun.session.runTarget.steps[stepIndex];
   return step && getStepPace(openRun.thresholdPaceSecPerKm, step);
 }
 

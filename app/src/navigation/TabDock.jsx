@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncIndicator } from '../components/index.js';
 import { AssistantButton } from '../screens/assistant/AssistantButton.jsx';
+import { OpenRunBar } from '../screens/recording/components/OpenRunBar.jsx';
 import { RestTimerBar } from '../screens/workout/components/RestTimerBar.jsx';
 import { SPACING, createTint, useTheme } from '../theme/index.js';
 import { TabBar } from './TabBar.jsx';
@@ -25,6 +26,7 @@ export function TabDock({ state, navigation }) {
       >
         <LinearGradient colors={fadeColors} locations={[0, 0.45]} style={styles.fade} />
         <SyncIndicator />
+        <OpenRunBar />
         <RestTimerBar />
         <TabBar state={state} navigation={navigation} />
       </View>

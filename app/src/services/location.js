@@ -1,4 +1,5 @@
 import { AppError } from '@kilomile/domain';
+import { openSettings, sendIntent } from 'expo-linking';
 import {
   Accuracy,
   ActivityType,
@@ -10,6 +11,7 @@ import {
   stopLocationUpdatesAsync,
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 const TASK_NAME = 'run-recording';
 const UPDATE_OPTIONS = {
@@ -49,6 +51,14 @@ export const location = {
   /** Resolves to 'granted', 'approximate', 'denied' or 'off'. */
   getAccess: async () => describeAccess(await getForegroundPermissionsAsync()),
   requestAccess: async () => describeAccess(await requestForegroundPermissionsAsync()),
+
+  /** Android has its location switch outside the app's own settings. iOS allows no link to its own. */
+  async openSettings() {
+    const isSwitchedOff = Platform.OS === 'android' && !(await hasServicesEnabledAsync());
+    await (isSwitchedOff
+      ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : openSettings());
+  },
 
   /** The async `listener` receives each batch of `{ timestampMs, latitude, longitude, accuracyM }`. */
   setFixListener(listener) {

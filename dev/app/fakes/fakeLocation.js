@@ -60,6 +60,7 @@ export function createFakeLocation({ clock, getTargetPace }) {
   return {
     getAccess,
     requestAccess: getAccess,
+    openSettings: () => console.log('A phone would open its location settings.'),
     setFixListener(listener) {
       fixListener = listener;
     },

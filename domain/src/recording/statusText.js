@@ -8,6 +8,7 @@ import { convertFromKm } from '../units/units.js';
 import { comparePace } from './runStatus.js';
 
 const UNKNOWN_PACE = '–:––';
+const LAST_SPLIT_LABELS = { km: 'last km', mi: 'last mile' };
 const SPEED_UNITS = { km: 'km/h', mi: 'mph' };
 
 export function getOpenRunTitle({ session }) {
@@ -63,10 +64,7 @@ export function listLiveStats({ session, usesLocation, distanceUnit }, status) {
   if (!usesLocation) {
     if (!status.step) return [];
     const laterSec = sumStepsSec(session.runTarget.steps.slice(status.stepIndex + 1));
-    return [
-      time,
-      { value: formatDuration(status.step.remainingSec + laterSec), label: 'left in all' },
-    ];
+    return [time, { value: formatDuration(status.step.remainingSec + laterSec), label: 'to go' }];
   }
 
   const distance = {
@@ -77,7 +75,13 @@ export function listLiveStats({ session, usesLocation, distanceUnit }, status) {
     value: formatLivePace(status.averagePaceSecPerKm, distanceUnit),
     label: 'average',
   };
-  return status.step ? [distance, time, average] : [time, average];
+  if (status.step) return [distance, time, average];
+
+  const lastSplit = {
+    value: status.lastSplit ? formatDuration(status.lastSplit.durationSec) : UNKNOWN_PACE,
+    label: LAST_SPLIT_LABELS[distanceUnit],
+  };
+  return [time, average, lastSplit];
 }
 
 /** Formats as "24:18 · 2.61 mi", or as the time alone for a timed run. */
@@ -100,7 +104,8 @@ function describeGauge(paceSecPerKm, paceRange, distanceUnit) {
 }
 
 /** Returns `{ value, label, gauge }`. `gauge` is null for a step without a pace. */
-export function describeLivePace({ distanceUnit }, { paceSecPerKm, step }) {
+export function describeLivePace({ distanceUnit }, { phase, step, ...status }) {
+  const paceSecPerKm = phase === 'running' ? status.paceSecPerKm : null;
   return {
     value: formatLivePace(paceSecPerKm, distanceUnit),
     label: `pace, ${UNIT_LABELS[distanceUnit].pace}`,

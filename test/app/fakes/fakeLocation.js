@@ -5,11 +5,15 @@ export function createFakeLocation() {
     access: 'granted',
     requestCount: 0,
     isUpdating: false,
+    hasOpenedSettings: false,
     sendFixes: (fixes) => fixListener(fixes),
     getAccess: async () => location.access,
     async requestAccess() {
       location.requestCount += 1;
       return location.access;
+    },
+    openSettings() {
+      location.hasOpenedSettings = true;
     },
     setFixListener(listener) {
       fixListener = listener;

@@ -9,5 +9,16 @@ export async function saveRunLog(phone) {
 export async function logRun(phone) {
   await phone.pressControl('Log this run');
   await saveRunLog(phone);
-  await phone.getControl('Correct').waitFor();
+  await phone.getControl('Edit').waitFor();
+}
+
+export function holdControl(phone, name) {
+  return phone.getControl(name).click({ delay: 1500 });
+}
+
+/** Lets the replayed runner of an open run go on for `minuteCount` minutes. */
+export async function replayMinutes(phone, minuteCount) {
+  await phone.advanceMinutes(minuteCount);
+  // The replay delivers its fixes four times a second.
+  await phone.page.waitForTimeout(600);
 }

@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { Button, Screen, ScreenHeader, SegmentedControl } from '../../components/index.js';
+import {
+  Button,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  SwitchRow,
+} from '../../components/index.js';
+import { useRunRoute } from '../../stores/recording/useRunRoute.js';
 import { ShareCard } from './components/ShareCard.jsx';
 import { ShareCardPreview } from './components/ShareCardPreview.jsx';
 import { IMAGE_WIDTH_PX, useShareCard } from './useShareCard.js';
@@ -14,10 +21,17 @@ export function ShareCardScreen({ route }) {
   const { achievement } = route.params;
   const [cardStyle, setCardStyle] = useState('plain');
   const { cardRef, shareCard, isSharing } = useShareCard(achievement);
-  const cardProps = { achievement, hasShadow: cardStyle === 'shadow' };
+  // A route can show where the athlete lives, so each card starts without it.
+  const [showsRoute, setShowsRoute] = useState(false);
+  const { result: runRoute } = useRunRoute(achievement.routeId);
+  const cardProps = {
+    achievement: showsRoute ? { ...achievement, runRoute } : achievement,
+    hasShadow: cardStyle === 'shadow',
+  };
 
   const footer = (
     <>
+      {runRoute && <SwitchRow title="Show my route" value={showsRoute} onChange={setShowsRoute} />}
       <SegmentedControl
         label="Card style"
         options={STYLE_OPTIONS}

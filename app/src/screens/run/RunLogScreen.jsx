@@ -2,9 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import {
   createRunAchievement,
   findSession,
+  getResultFormSchema,
   getRunLogDefaults,
   getSessionTitle,
-  runLogFormSchema,
 } from '@kilomile/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,12 +12,9 @@ import { Keyboard } from 'react-native';
 import {
   Button,
   ConfirmSheet,
-  EffortPicker,
-  Field,
   FormField,
   Screen,
   ScreenHeader,
-  SegmentedControl,
   hideToast,
   showToast,
 } from '../../components/index.js';
@@ -25,10 +22,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useProfile, useRecord, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
-import { FOCUS_OPTIONS_BY_KIND } from '../calendar/focusOptions.js';
 import { PaceReadout } from './components/PaceReadout.jsx';
 import { PastDayField } from './components/PastDayField.jsx';
 import { ResultFields } from './components/ResultFields.jsx';
+import { RunDetailFields } from './components/RunDetailFields.jsx';
 import { useSaveRunLog } from './useSaveRunLog.js';
 
 const EMPTY_RESULT = { actualKm: null, actualSec: null, effort: null };
@@ -49,10 +46,12 @@ export function RunLogScreen({ navigation, route }) {
   const [run] = useState(useRecords((records) => findSession(records, sessionId)));
   const runLog = useRecord('runLog', sessionId);
   const [isCorrection] = useState(runLog !== undefined);
+  // A recorded or imported run can be without an effort.
+  const isEffortRequired = !runLog || runLog.source === 'manual';
   const saveRunLog = useSaveRunLog(run);
 
   const { control, formState, handleSubmit } = useForm({
-    resolver: yupResolver(runLogFormSchema),
+    resolver: yupResolver(getResultFormSchema(run, { isEffortRequired })),
     context: profile,
     defaultValues: run
       ? getRunLogDefaults({ session: run, runLog }, { today, distanceUnit: profile.distanceUnit })
@@ -67,14 +66,14 @@ export function RunLogScreen({ navigation, route }) {
     hideToast();
     leaveScreen();
     const achievement = createRunAchievement({ session: run, runLog: savedLog }, profile);
-    if (isCorrection) showToast('Run corrected');
+    if (isCorrection) showToast('Run updated');
     else navigation.navigate('Celebration', { achievement });
   });
 
   const header = (
     <ScreenHeader
       overline={run ? getSessionTitle(run) : 'Unplanned'}
-      title={isCorrection ? 'Correct your run' : 'Log your run'}
+      title={isCorrection ? 'Edit your run' : 'Log your run'}
       hasBackButton
     />
   );
@@ -97,20 +96,7 @@ export function RunLogScreen({ navigation, route }) {
       />
       <ResultFields control={control} distanceUnit={profile.distanceUnit} />
       <FormField as={PastDayField} control={control} name="date" label="Day you ran" />
-      <Field label="How hard was it?">
-        <FormField as={EffortPicker} control={control} name="effort" />
-      </Field>
-      {!run && (
-        <Field label="Type of run">
-          <FormField
-            as={SegmentedControl}
-            control={control}
-            name="focus"
-            label="Type of run"
-            options={FOCUS_OPTIONS_BY_KIND.run}
-          />
-        </Field>
-      )}
+      <RunDetailFields control={control} session={run} hasType={!run || isCorrection} />
       <ConfirmSheet {...discardSheetProps} />
     </Screen>
   );

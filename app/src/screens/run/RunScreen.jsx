@@ -5,10 +5,12 @@ import { useRecord } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { SessionList } from '../calendar/components/SessionList.jsx';
 import { PlanOffer } from '../plan/components/PlanOffer.jsx';
+import { StartRunButton } from '../recording/components/StartRunButton.jsx';
 import { LoggedRun } from './components/LoggedRun.jsx';
 import { NoRunCard } from './components/NoRunCard.jsx';
 import { RunPill } from './components/RunPill.jsx';
 import { RunZonesCard } from './components/RunZonesCard.jsx';
+import { RunZonesLink } from './components/RunZonesLink.jsx';
 import { UnloggedRun } from './components/UnloggedRun.jsx';
 import { useRuns } from './useRuns.js';
 
@@ -23,7 +25,7 @@ export function RunScreen({ navigation, route }) {
   const header = (
     <ScreenHeader
       overline={formatLongDate(run?.date ?? today)}
-      title={run ? getSessionTitle(run) : 'Run'}
+      title={run ? getSessionTitle(runLog ?? run) : 'Run'}
     >
       {run && <RunPill run={run} />}
     </ScreenHeader>
@@ -35,16 +37,20 @@ export function RunScreen({ navigation, route }) {
       {!run && <NoRunCard onLogRun={logUnplannedRun} />}
       {run && (runLog ? <LoggedRun run={run} runLog={runLog} /> : <UnloggedRun run={run} />)}
       {!hasCurrentPlan && <PlanOffer part="runs" />}
-      <RunZonesCard />
+      {!run && <RunZonesCard />}
       <SessionList title={formatRelativeWeek(startDate, today)} sessions={otherWeekRuns} />
       <SessionList title="Recent results" sessions={recentRuns} />
       {run && (
-        <Button
-          label="Log an unplanned run"
-          icon="add"
-          variant="secondary"
-          onPress={logUnplannedRun}
-        />
+        <>
+          <RunZonesLink />
+          <StartRunButton label="Start a free run" variant="secondary" />
+          <Button
+            label="Log an unplanned run"
+            icon="add"
+            variant="secondary"
+            onPress={logUnplannedRun}
+          />
+        </>
       )}
     </Screen>
   );

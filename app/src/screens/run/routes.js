@@ -1,3 +1,7 @@
+import { RecordingScreen } from '../recording/RecordingScreen.jsx';
 import { RunLogScreen } from './RunLogScreen.jsx';
 
-export const RUN_ROUTES = [{ name: 'RunLog', component: RunLogScreen }];
+export const RUN_ROUTES = [
+  { name: 'Recording', component: RecordingScreen, options: { animation: 'slide_from_bottom' } },
+  { name: 'RunLog', component: RunLogScreen },
+];

@@ -1,3 +1,4 @@
+import { createResultOperation } from '@kilomile/domain';
 import { useState } from 'react';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useServices, useStores } from '../../stores/AppContext.js';
@@ -13,11 +14,11 @@ export function useSaveRunLog(run) {
   // One id for the life of the form, so that saving twice cannot log two runs.
   const [id] = useState(() => run?.id ?? device.createId());
 
-  return async function saveRunLog({ focus, date, effort, actualKm, actualSec }) {
-    const result = { id, date, focus, distanceKm: actualKm, durationSec: actualSec, effort };
-    const session = run?.runTarget ? run : undefined;
+  return async function saveRunLog(values) {
+    const session = run?.runTarget ? run : null;
     const loggedAt = clock.getNow().toISOString();
-    const isSaved = await dispatchOperation('saveRunLog', { ...result, session, loggedAt });
+    const { op, payload } = createResultOperation(values, { id, session, loggedAt });
+    const isSaved = await dispatchOperation(op, payload);
     return isSaved ? recordStore.getState().records.runLog[id] : null;
   };
 }

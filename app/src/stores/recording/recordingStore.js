@@ -82,6 +82,9 @@ export function createRecordingStore({ services, ...stores }) {
       const { openRun, isInterrupted } = get();
       if (!openRun || isInterrupted) return;
       const status = calculateStatus(openRun, getNowMs());
+      // The signal also changes when location is switched off or on without leaving the app.
+      if (status.signal !== get().status.signal)
+        runBackgroundTask(async () => set({ locationAccess: await location.getAccess() }));
       if (!isDeepEqual(status, get().status)) set({ status });
       guide.playCues(openRun, status);
       if (status.phase === 'running' && getNowMs() - storedAtMs >= HEARTBEAT_INTERVAL_MS)
@@ -177,6 +180,7 @@ export function createRecordingStore({ services, ...stores }) {
         if (get().openRun && getPhase() !== 'ready') return;
         await storage.clearFixes();
         storedAtMs = getNowMs();
+        set({ locationAccess: null });
         showRun(createOpenRun({ id: device.createId(), ...fields }));
         updateLocation({ shouldAsk: true });
       },

@@ -5,13 +5,19 @@ import { Logo, Row } from '../../../components/index.js';
 import { DARK_COLORS, RADIUS, SPACING } from '../../../theme/index.js';
 import { ACHIEVEMENT_APPEARANCES } from '../achievementAppearances.js';
 import { CardFigures } from './CardFigures.jsx';
+import { CardRoute } from './CardRoute.jsx';
 import { CardText } from './CardText.jsx';
 import { CardTopSets } from './CardTopSets.jsx';
 
+function renderCardBody(achievement) {
+  if (achievement.runRoute) return <CardRoute achievement={achievement} />;
+  if (achievement.topSets?.length > 0) return <CardTopSets achievement={achievement} />;
+  return <CardFigures achievement={achievement} />;
+}
+
 export function ShareCardContent({ achievement }) {
-  const { kind, title, subtitle, date, topSets = [] } = achievement;
+  const { kind, title, subtitle, date } = achievement;
   const { label, icon, color } = ACHIEVEMENT_APPEARANCES[kind];
-  const CardBody = topSets.length > 0 ? CardTopSets : CardFigures;
 
   return (
     <>
@@ -32,7 +38,7 @@ export function ShareCardContent({ achievement }) {
           </CardText>
           <CardText color="textSecondary">{subtitle}</CardText>
         </View>
-        <CardBody achievement={achievement} />
+        {renderCardBody(achievement)}
       </View>
 
       <Row>

@@ -2,12 +2,24 @@ import { compareRunResult, createRunAchievement, listRunLogStats } from '@kilomi
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Divider, IconButton, ListRow, Pill, Row } from '../../../components/index.js';
+import {
+  Button,
+  Divider,
+  IconButton,
+  ListCard,
+  ListRow,
+  Pill,
+  Row,
+} from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { RADIUS, SIZES, SPACING } from '../../../theme/index.js';
 import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
 import { MeasureBar } from './MeasureBar.jsx';
+import { RepeatsCard } from './RepeatsCard.jsx';
 import { RunCard } from './RunCard.jsx';
+import { RunRecords } from './RunRecords.jsx';
+import { SplitCards } from './SplitCards.jsx';
+import { StoredRoute } from './StoredRoute.jsx';
 
 const UNPLANNED_RUN_TEXT = { title: 'Your own run', message: 'Every run counts.' };
 
@@ -22,6 +34,7 @@ export function LoggedRun({ run, runLog }) {
   const comparison = runLog.isAssumed ? null : compareRunResult(result, profile);
   const { title, message } =
     comparison ?? (runLog.isAssumed ? ASSUMED_RUN_TEXT : UNPLANNED_RUN_TEXT);
+  const routeId = runLog.recording?.routeId;
   const isOnTarget = comparison?.outcome === 'onTarget';
 
   const shareRun = () =>
@@ -29,11 +42,14 @@ export function LoggedRun({ run, runLog }) {
 
   return (
     <>
-      <RunCard stats={listRunLogStats(runLog, profile)}>
+      <RunCard
+        picture={routeId && <StoredRoute routeId={routeId} />}
+        stats={listRunLogStats(runLog, profile)}
+      >
         {comparison?.measures.map((measure) => (
           <MeasureBar key={measure.label} measure={measure} />
         ))}
-        <View style={styles.verdict}>
+        <View style={styles.outcome}>
           <Divider />
           <ListRow
             icon={isOnTarget ? 'checkmark-done' : 'footsteps'}
@@ -53,7 +69,7 @@ export function LoggedRun({ run, runLog }) {
           style={styles.button}
         />
         <Button
-          label="Correct"
+          label="Edit"
           icon="create-outline"
           variant="secondary"
           onPress={() => navigation.navigate('RunLog', { sessionId: run.id })}
@@ -68,13 +84,21 @@ export function LoggedRun({ run, runLog }) {
           style={styles.deleteButton}
         />
       </Row>
+      {Boolean(runLog.note) && (
+        <ListCard>
+          <ListRow icon="create" color="run" title="Your note" subtitle={runLog.note} />
+        </ListCard>
+      )}
+      <RunRecords runLog={runLog} />
+      <RepeatsCard runLog={runLog} />
+      <SplitCards runLog={runLog} />
       <DeleteLogSheet isOpen={isDeleteOpen} session={run} onClose={() => setIsDeleteOpen(false)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  verdict: { marginBottom: -SPACING.md },
+  outcome: { marginBottom: -SPACING.md },
   button: { flex: 1 },
   deleteButton: { width: SIZES.button, height: SIZES.button, borderRadius: RADIUS.button },
 });

@@ -1,14 +1,16 @@
 import { Button, Card, EmptyState } from '../../../components/index.js';
+import { StartRunButton } from '../../recording/components/StartRunButton.jsx';
 
 export function NoRunCard({ onLogRun }) {
   return (
     <Card>
       <EmptyState
         illustration="run"
-        title="Been for a run?"
-        message="Log its distance and time to see your pace and keep your streak going."
+        title="Going for a run?"
+        message="Record it for your route, pace and splits, or log one you’ve already done."
       >
-        <Button label="Log a run" variant="run" onPress={onLogRun} />
+        <StartRunButton label="Start a run" />
+        <Button label="Log a run" variant="secondary" onPress={onLogRun} />
       </EmptyState>
     </Card>
   );

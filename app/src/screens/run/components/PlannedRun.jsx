@@ -1,17 +1,20 @@
 import {
+  WORKOUT_TYPES,
   calculateRunFuel,
-  describeRunSteps,
   getCalendarStatus,
+  getRunNoun,
   listRunStats,
 } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Banner, Button, ListCard, ListRow, Note } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { AppText, Banner, Button, Note, Row } from '../../../components/index.js';
 import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { RaceDayCard } from '../../race/components/RaceDayCard.jsx';
-import { PaceText } from './PaceText.jsx';
+import { StartRunButton } from '../../recording/components/StartRunButton.jsx';
 import { RunCard } from './RunCard.jsx';
 import { StepChart } from './StepChart.jsx';
+import { StepList } from './StepList.jsx';
 
 const NOTES_BY_STATUS = {
   missed: 'Ran it after all? Log it on the day you did.',
@@ -19,7 +22,7 @@ const NOTES_BY_STATUS = {
   done: 'You marked this run done in your check-in. Log it to add its distance and time.',
 };
 
-/** A run without a result: its steps, and the way to log it. */
+/** A run without a result: its purpose and steps, and the ways to start or log it. */
 export function PlannedRun({ run }) {
   const navigation = useNavigation();
   const today = useToday();
@@ -28,33 +31,29 @@ export function PlannedRun({ run }) {
   const paceSettings = { thresholdPaceSecPerKm, distanceUnit };
   const isGoalRace = run.focus === 'race' && run.plannedDate === raceGoal?.date;
   const fuel = !isGoalRace && calculateRunFuel(run.runTarget);
+  const noun = getRunNoun(run);
   const note = NOTES_BY_STATUS[getCalendarStatus(run, today)];
 
   return (
     <>
       <RunCard stats={listRunStats(run, paceSettings)}>
         <StepChart runTarget={run.runTarget} />
-        <Button
-          label="Log this run"
-          variant="run"
-          onPress={() => navigation.navigate('RunLog', { sessionId: run.id })}
-        />
+        <AppText color="textSecondary">{WORKOUT_TYPES[run.workoutType].purpose}</AppText>
+        <Row isWrapping>
+          <StartRunButton session={run} label={`Start ${noun}`} style={styles.startButton} />
+          <Button
+            label={noun === 'walk' ? 'Log this walk' : 'Log this run'}
+            variant="secondary"
+            onPress={() => navigation.navigate('RunLog', { sessionId: run.id })}
+            style={styles.logButton}
+          />
+        </Row>
         {note && <Note>{note}</Note>}
       </RunCard>
       {isGoalRace ? (
         <RaceDayCard raceGoal={raceGoal} />
       ) : (
-        <ListCard>
-          {describeRunSteps(run, paceSettings).map(({ title, detail, paceRange }) => (
-            <ListRow
-              key={title}
-              accessible
-              title={title}
-              subtitle={detail}
-              trailing={paceRange && <PaceText distanceUnit={distanceUnit}>{paceRange}</PaceText>}
-            />
-          ))}
-        </ListCard>
+        <StepList run={run} paceSettings={paceSettings} />
       )}
       {fuel && (
         <Banner icon="water" color="success" title="Fuel for this run" message={fuel.text} />
@@ -62,3 +61,8 @@ export function PlannedRun({ run }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  startButton: { flexGrow: 4 },
+  logButton: { flexGrow: 1 },
+});

@@ -1,15 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, StatRow } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
+import { getFigureVariant } from '../runAppearance.js';
 
-// A longer value, such as a time of an hour or more, does not fit a third of the card.
-const MAX_LARGE_VALUE_LENGTH = 5;
-
-/** The amber-tinted card of a run, headed by its `stats`. */
-export function RunCard({ stats, children }) {
+/** The amber-tinted card of a run: an optional `picture`, its `stats`, and then `children`. */
+export function RunCard({ picture, stats, cornerButton, children }) {
   const { colors } = useTheme();
-  const fitsLargeFigures = stats.every(({ value }) => value.length <= MAX_LARGE_VALUE_LENGTH);
 
   return (
     <Card isFlush>
@@ -19,13 +16,16 @@ export function RunCard({ stats, children }) {
         end={{ x: 0.6, y: 0.6 }}
         style={styles.content}
       >
-        <StatRow stats={stats} align="left" variant={fitsLargeFigures ? 'figureLarge' : 'figure'} />
+        {picture}
+        <StatRow stats={stats} align="left" variant={getFigureVariant(stats)} />
         {children}
       </LinearGradient>
+      {cornerButton && <View style={styles.corner}>{cornerButton}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
+  corner: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

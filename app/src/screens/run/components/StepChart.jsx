@@ -1,64 +1,34 @@
-import { formatCount, isMainStep } from '@kilomile/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Row } from '../../../components/index.js';
-import { GRADIENTS, SPACING, useTheme } from '../../../theme/index.js';
+import { AppText } from '../../../components/index.js';
+import { RADIUS, SPACING, createTint, useTheme } from '../../../theme/index.js';
+import { getZoneColors } from '../runAppearance.js';
+import { StepBars } from './StepBars.jsx';
 
-const WALKING_BAR_HEIGHT = 14;
-const BAR_HEIGHTS_BY_ZONE = { 1: 20, 2: 40, 3: 56, 4: 70, 5: 84 };
-const MAX_SPACED_STEP_COUNT = 24;
-// One wide bar would look like a button, so a run of one step is drawn as equal narrow bars.
-const SINGLE_STEP_BAR_COUNT = 24;
+const BARS_HEIGHT = 72;
 
-/** One bar for each step: its width is the duration and its height the zone. */
-export function StepChart({ runTarget: { steps, zone, durationMin } }) {
+/** A run's effort from start to finish. One wide bar would look like a button, so one step is a level line. */
+export function StepChart({ runTarget: { steps } }) {
   const { colors } = useTheme();
-  const hasSingleStep = steps.length === 1;
-  const drawnSteps = hasSingleStep ? Array(SINGLE_STEP_BAR_COUNT).fill(steps[0]) : steps;
+  if (steps.length > 1) return <StepBars steps={steps} height={BARS_HEIGHT} />;
+
+  const [{ zone }] = steps;
+  const color = colors[getZoneColors(zone).fill];
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${formatCount(steps.length, 'step')} in ${durationMin} minutes, up to Zone ${zone}`}
-      style={styles.chart}
-    >
-      <View style={[styles.bars, steps.length > MAX_SPACED_STEP_COUNT && styles.denseBars]}>
-        {drawnSteps.map((step, index) => (
-          <LinearGradient
-            key={index}
-            colors={isMainStep(step) ? GRADIENTS.run : [colors.muted, colors.muted]}
-            style={[
-              styles.bar,
-              {
-                flex: step.durationSec,
-                height: step.zone === null ? WALKING_BAR_HEIGHT : BAR_HEIGHTS_BY_ZONE[step.zone],
-              },
-            ]}
-          />
-        ))}
-      </View>
-      {hasSingleStep && (
-        <Row justify="space-between">
-          {['Start', 'One even effort', 'Finish'].map((label) => (
-            <AppText
-              key={label}
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={1.4}
-            >
-              {label}
-            </AppText>
-          ))}
-        </Row>
-      )}
+    <View style={styles.chart}>
+      <View style={[styles.line, { backgroundColor: color }]} />
+      <LinearGradient colors={[createTint(color, 0.3), createTint(color, 0)]} style={styles.area}>
+        <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
+          {zone ? `One even effort in Zone ${zone}` : 'One even effort'}
+        </AppText>
+      </LinearGradient>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: SPACING.xs },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
-  denseBars: { gap: 1 },
-  bar: { borderRadius: 6 },
+  chart: { marginTop: SPACING.xs },
+  line: { height: 4, borderRadius: RADIUS.round },
+  area: { marginHorizontal: 2, paddingVertical: SPACING.md },
 });

@@ -1,0 +1,64 @@
+import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { NOW } from '@kilomile/test/factories/athletes.js';
+import { buildFixes } from '@kilomile/test/factories/tracks.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+const START_MS = Date.parse(NOW);
+
+async function openFreeRun(access = 'granted') {
+  const app = await renderApp();
+  app.services.location.access = access;
+  await pressControl('Run', 'tab');
+  await pressControl('Start a run');
+  return app;
+}
+
+async function recordTenMinutes() {
+  const app = await openFreeRun();
+  await pressControl('Go');
+  await app.setClock({ now: START_MS + 600_000 });
+  await act(() => app.services.location.sendFixes(buildFixes({ startMs: START_MS, endSec: 600 })));
+  return app;
+}
+
+async function finishRun() {
+  fireEvent(screen.getByRole('button', { name: 'Hold to finish' }), 'longPress');
+  await settleApp();
+}
+
+test.each([
+  ['approximate', 'Your location is only approximate'],
+  ['off', 'Location is switched off'],
+])('explains location that is %s, with Settings and the timed run', async (access, title) => {
+  const { services } = await openFreeRun(access);
+
+  await pressControl('Open Settings');
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(services.location.hasOpenedSettings).toBe(true);
+  expect(screen.getByRole('button', { name: 'Go by time' })).toBeOnTheScreen();
+});
+
+test('asks for the distance at the end of a timed run', async () => {
+  const { server, setClock } = await openFreeRun('denied');
+  await pressControl('Go by time');
+  await setClock({ now: START_MS + 1_800_000 });
+  await finishRun();
+
+  await typeText('Distance', '5,2');
+  await pressControl('Save run');
+
+  expect(Object.values(server.records.runLog)).toMatchObject([
+    { distanceKm: 5.2, durationSec: 1800 },
+  ]);
+});
+
+test('leaves the route off a share card until it is added', async () => {
+  await recordTenMinutes();
+  await finishRun();
+  await pressControl('Save run');
+
+  await pressControl('Share');
+
+  expect(screen.getByRole('switch', { name: 'Show my route' })).not.toBeChecked();
+});

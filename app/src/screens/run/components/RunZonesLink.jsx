@@ -1,0 +1,28 @@
+import { formatPaceWithUnit } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import { ListCard, ListRow } from '../../../components/index.js';
+import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
+
+export function RunZonesLink() {
+  const navigation = useNavigation();
+  const { distanceUnit } = useProfile();
+  const { thresholdPaceSecPerKm, source } = useRunZones(useToday());
+  const threshold = `Threshold ${formatPaceWithUnit(thresholdPaceSecPerKm, distanceUnit)}`;
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="speedometer"
+        color="run"
+        title="Your zones"
+        subtitle={
+          source === 'level'
+            ? 'Estimated from your level. A race time makes them exact.'
+            : threshold
+        }
+        onPress={() => navigation.navigate('PaceCalculator')}
+      />
+    </ListCard>
+  );
+}
