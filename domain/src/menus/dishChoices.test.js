@@ -55,7 +55,7 @@ test('serves the dish that the athlete chose', () => {
 test('portions the other meals again when the chosen dish alone would miss the day', () => {
   assert.ok(
     isDayOnTarget(
-      replaceDish({ slot: 'dinner', recipeId: 'tomato-rice-with-hemp-seeds' }).slice(0, 4),
+      replaceDish({ slot: 'lunch', recipeId: 'black-pepper-seitan-noodles' }).slice(0, 4),
     ),
   );
 });
