@@ -8,6 +8,7 @@ export * from './collections/collections.js';
 export * from './dates/dateFormats.js';
 export * from './dates/dates.js';
 export * from './dates/timeZones.js';
+export * from './health/index.js';
 export * from './import/index.js';
 export * from './lifting/index.js';
 export * from './notices/notices.js';

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createSession } from '@kilomile/domain';
 import { NOW, TODAY, buildProfile } from '../factories/athletes.js';
+import {
+  buildHealthWeightsPayload,
+  buildHealthWorkoutPayload,
+} from '../factories/healthRecords.js';
 import { buildCustomFood, buildCustomRecipe, buildMeal } from '../factories/meals.js';
 import {
   buildActivityLog,
@@ -65,6 +69,8 @@ export function buildOperationPayloads(records) {
     saveActivityLog: buildActivityLog(),
     saveActivityPlan: buildActivityPlan(),
     deleteActivityPlan: { id: buildActivityPlan().id },
+    saveHealthWorkout: buildHealthWorkoutPayload(),
+    saveHealthWeights: buildHealthWeightsPayload(),
     saveRoutine: buildRoutine(),
     deleteRoutine: { id: buildRoutine().id },
     saveCustomExercise: buildCustomExercise(),

@@ -1,4 +1,5 @@
 import { NOW, TODAY } from '../factories/athletes.js';
+import { buildHealthWeightsPayload } from '../factories/healthRecords.js';
 import { buildStrongCsv } from '../factories/historyFiles.js';
 import { buildCustomFood, buildCustomRecipe } from '../factories/meals.js';
 import {
@@ -45,6 +46,7 @@ export async function createAthleteWithAllData(api) {
   await applyOperation('saveRunLog', buildRecordedRunPayload());
   await applyOperation('saveActivityLog', buildActivityLog());
   await applyOperation('saveActivityPlan', buildActivityPlan());
+  await applyOperation('saveHealthWeights', buildHealthWeightsPayload());
   await applyOperation('saveRoutine', buildRoutine());
   await applyOperation('saveCustomExercise', buildCustomExercise());
   await applyOperation('saveCustomFood', buildCustomFood());

@@ -7,6 +7,12 @@ import { SEC_PER_HOUR, SEC_PER_MIN } from '../units/durations.js';
 
 // A longer workout is one that the athlete forgot to finish.
 const MAX_WORKOUT_SEC = 6 * SEC_PER_HOUR;
+const MIN_LONG_RUN_SEC = 80 * SEC_PER_MIN;
+
+/** Neither a file nor a watch says what kind of run it holds. */
+export function guessRunFocus({ durationSec }) {
+  return durationSec >= MIN_LONG_RUN_SEC ? 'long' : 'easy';
+}
 
 function createEvent(type, { id, date, startedAt }, fields) {
   const defaults = { distanceKm: null, exerciseIds: [], isAssumed: false };

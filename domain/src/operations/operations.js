@@ -3,6 +3,7 @@ import { AppError } from '../validation/AppError.js';
 import { validateInput } from '../validation/validateInput.js';
 import * as chatOperations from './chatOperations.js';
 import * as exerciseOperations from './exerciseOperations.js';
+import * as healthOperations from './healthOperations.js';
 import * as loggingOperations from './loggingOperations.js';
 import * as mealOperations from './mealOperations.js';
 import { removeUnknownFields, restoreOmittedFields } from './payloadFields.js';
@@ -27,6 +28,7 @@ const DEFINITIONS = new Map(
     updateProfile,
     ...chatOperations,
     ...exerciseOperations,
+    ...healthOperations,
     ...loggingOperations,
     ...mealOperations,
     ...routineOperations,

@@ -27,6 +27,7 @@ export const RECORD_TYPES = [
   'recoveryCheck',
   'notice',
   'import',
+  'healthLink',
 ];
 
 /** Types whose latest record still applies after its own date. */

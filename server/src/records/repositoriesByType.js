@@ -1,5 +1,6 @@
 import { accountRepository } from '../account/userRepository.js';
 import { chatMessageRepository } from '../assistant/chatMessageRepository.js';
+import { healthLinkRepository } from '../import/healthLinkRepository.js';
 import { importRepository } from '../import/importRepository.js';
 import { customFoodRepository } from '../nutrition/customFoodRepository.js';
 import { customRecipeRepository } from '../nutrition/customRecipeRepository.js';
@@ -45,4 +46,5 @@ export const REPOSITORIES_BY_TYPE = {
   recoveryCheck: recoveryCheckRepository,
   notice: noticeRepository,
   import: importRepository,
+  healthLink: healthLinkRepository,
 };

@@ -7,6 +7,7 @@ import {
   effortSchema,
   getActivityEvent,
   getRunEvent,
+  guessRunFocus,
   heartRateSchema,
   runLogSchema,
   validateInput,
@@ -16,14 +17,12 @@ import { createRowError } from '../importErrors.js';
 import { cleanNote } from '../text.js';
 import { createEntry, requireLoggableDate } from './entries.js';
 
-const MIN_LONG_RUN_SEC = 80 * SEC_PER_MIN;
-
 function createRunEntry(fields, { distanceKm, durationSec, heartRateBpm }) {
   const averageHeartRateBpm = Math.round(heartRateBpm);
   const runLog = createRunLog(
     validateInput(runLogSchema, {
       ...fields,
-      focus: durationSec >= MIN_LONG_RUN_SEC ? 'long' : 'easy',
+      focus: guessRunFocus({ durationSec }),
       distanceKm,
       durationSec: Math.round(durationSec),
       recording: heartRateSchema.isValidSync(averageHeartRateBpm) ? { averageHeartRateBpm } : null,
