@@ -1,4 +1,5 @@
 import {
+  createActivityLog,
   createRunLog,
   createSession,
   createSetLog,
@@ -41,7 +42,17 @@ export function buildWorkoutChanges({
 }
 
 /** Returns the changes of an unplanned run. */
-export function buildRunChanges({ date, distanceKm, durationSec }) {
+export function buildRunChanges({ date, ...result }) {
   const fields = { id: `run-${date}`, date, focus: 'easy', loggedAt: `${date}T08:00:00.000Z` };
-  return [createUpsert('runLog', createRunLog({ ...fields, distanceKm, durationSec }))];
+  return [createUpsert('runLog', createRunLog({ ...fields, ...result }))];
+}
+
+export function buildActivityChanges({ date }) {
+  const fields = { id: `swim-${date}`, date, loggedAt: `${date}T08:00:00.000Z` };
+  return [
+    createUpsert(
+      'activityLog',
+      createActivityLog({ ...fields, type: 'swim', durationMin: 40, effort: 5 }),
+    ),
+  ];
 }

@@ -24,9 +24,11 @@ test.use({ now: '2027-01-08T09:00:00.000Z' });
 test('progress with history', async ({ phone }) => {
   await openProgress(phone, 'premium');
   await captureScreen(phone, 'progress-1-strength');
+  await scrollToCard(phone, 'Weekly sets per muscle');
+  await captureScreen(phone, 'progress-2-muscles');
   await scrollToCard(phone, 'Threshold pace');
   await captureScreen(phone, 'progress-2-pace-and-weight');
-  await scrollToCard(phone, 'Plan completion');
+  await scrollToCard(phone, 'Lifting records');
   await captureScreen(phone, 'progress-3-records');
 
   await phone.pressControl('See all');

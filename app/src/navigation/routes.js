@@ -5,6 +5,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen.jsx';
 import { CALENDAR_ROUTES } from '../screens/calendar/routes.js';
 import { CELEBRATION_ROUTES } from '../screens/celebration/routes.js';
 import { CHECK_IN_ROUTES } from '../screens/checkIn/routes.js';
+import { HISTORY_ROUTES } from '../screens/history/routes.js';
 import { IMPORT_ROUTES } from '../screens/import/routes.js';
 import { NUTRITION_ROUTES } from '../screens/nutrition/routes.js';
 import { PLAN_ROUTES } from '../screens/plan/routes.js';
@@ -40,6 +41,7 @@ export const ROUTES_BY_PHASE = {
     ...CALENDAR_ROUTES,
     ...CELEBRATION_ROUTES,
     ...CHECK_IN_ROUTES,
+    ...HISTORY_ROUTES,
     ...IMPORT_ROUTES,
     ...NUTRITION_ROUTES,
     ...PLAN_ROUTES,

@@ -1,71 +1,58 @@
-import { listExerciseHistory } from '@kilomile/domain';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { selectEarlierBestSets, selectEarlierSetLogs } from '../sync/exerciseQueries.js';
-import { useErrorStore, useRecordStore, useSyncStore } from './AppContext.js';
+import { PROFILE_ID, listExerciseHistory, summarizeExercise } from '@kilomile/domain';
+import {
+  selectEarlierBestSets,
+  selectEarlierSetLogs,
+  selectExerciseSetLogs,
+} from '../sync/exerciseQueries.js';
+import { useRecordStore } from './AppContext.js';
+import { useHistoryQuery } from './useHistoryQuery.js';
+import { useReportedResult } from './useQueryOutcome.js';
 
-const HISTORY_DAY_COUNT = 6;
+const RECENT_DAY_COUNT = 6;
+const NO_SETS = [];
 
-/** The fields of `session` that the queries need. Logging a set changes none of them. */
-function useQueriedWorkout({ id, state, date, finishedAt }) {
+/** Returns the result of `query` on the workouts before `session`. Logging one of its sets reads nothing again. */
+function useEarlierWorkouts(query, session, parameters) {
+  const { id: sessionId, state, date, finishedAt } = session;
   const finishedDate = state === 'done' ? date : null;
-  return useMemo(
-    () => ({ sessionId: id, finishedDate, finishedAt }),
-    [id, finishedDate, finishedAt],
-  );
-}
-
-/** Returns the result of `loadResult`, or null at first. Reloads when other workouts' logs change. */
-function useLoadedResult(loadResult, sessionId) {
-  const runBackgroundTask = useErrorStore((state) => state.runBackgroundTask);
-  const otherSetLogs = useRecordStore(
-    useShallow((state) =>
-      Object.values(state.records.setLog).filter((setLog) => setLog.sessionId !== sessionId),
+  return useReportedResult(
+    useHistoryQuery(query, { ...parameters, sessionId, finishedDate, finishedAt }, (records) =>
+      Object.values(records.setLog).filter((setLog) => setLog.sessionId !== sessionId),
     ),
   );
-  const [result, setResult] = useState(null);
-
-  useEffect(() => {
-    runBackgroundTask(async () => setResult(await loadResult()));
-  }, [loadResult, otherSetLogs, runBackgroundTask]);
-
-  return result;
 }
 
-/** Returns `loadHistory(exerciseId)`, which resolves to its recent workouts before `session`. */
-export function useLoadExerciseHistory(session) {
-  const runQuery = useSyncStore((state) => state.runQuery);
-  const workout = useQueriedWorkout(session);
-
-  return useCallback(
-    async (exerciseId) => {
-      const setLogs = await runQuery((connection) =>
-        selectEarlierSetLogs(connection, { exerciseId, dayCount: HISTORY_DAY_COUNT, workout }),
-      );
-      return listExerciseHistory(setLogs);
-    },
-    [runQuery, workout],
+async function readRecentWorkouts(connection, { exerciseId, ...workout }) {
+  return listExerciseHistory(
+    await selectEarlierSetLogs(connection, { exerciseId, dayCount: RECENT_DAY_COUNT, workout }),
   );
 }
 
 /** Returns the recent workouts of `exerciseId` before `session`, or null while they load. */
 export function useExerciseHistory(session, exerciseId) {
-  const loadHistory = useLoadExerciseHistory(session);
-  const loadResult = useCallback(() => loadHistory(exerciseId), [loadHistory, exerciseId]);
-  return useLoadedResult(loadResult, session.id);
+  return useEarlierWorkouts(readRecentWorkouts, session, { exerciseId });
+}
+
+async function readBestSets(connection, { joinedExerciseIds, ...workout }) {
+  const selectSets = (exerciseId) => selectEarlierBestSets(connection, { exerciseId, workout });
+  return (await Promise.all(joinedExerciseIds.split(',').map(selectSets))).flat();
 }
 
 /** Returns the sets that the exercises of `session` must beat for a record. */
 export function useEarlierBestSets(session) {
-  const runQuery = useSyncStore((state) => state.runQuery);
-  const workout = useQueriedWorkout(session);
   // A string stays equal between renders, and an array would not.
   const joinedExerciseIds = session.exerciseSlots.map((slot) => slot.exerciseId).join();
+  return useEarlierWorkouts(readBestSets, session, { joinedExerciseIds }) ?? NO_SETS;
+}
 
-  const loadResult = useCallback(async () => {
-    const loadBestSets = (exerciseId) =>
-      runQuery((connection) => selectEarlierBestSets(connection, { exerciseId, workout }));
-    return (await Promise.all(joinedExerciseIds.split(',').map(loadBestSets))).flat();
-  }, [runQuery, joinedExerciseIds, workout]);
-  return useLoadedResult(loadResult, session.id) ?? [];
+async function readExerciseSummary(connection, { exerciseId, ...context }) {
+  return summarizeExercise(await selectExerciseSetLogs(connection, exerciseId), context);
+}
+
+/** Returns the outcome of `summarizeExercise` over all history. */
+export function useExerciseSummary(exerciseId) {
+  const profile = useRecordStore((state) => state.records.profile[PROFILE_ID]);
+  const customExercises = useRecordStore((state) => state.records.customExercise);
+  const parameters = { exerciseId, profile, customExercises };
+  return useHistoryQuery(readExerciseSummary, parameters, (records) => [records.setLog]);
 }

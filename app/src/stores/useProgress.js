@@ -1,70 +1,58 @@
 import {
+  EARLIEST_DATE,
   PROFILE_ID,
-  listLiftProgress,
-  summarizeBodyWeight,
-  summarizeThresholdPace,
-  summarizeWeeklyTraining,
+  getAveragedRange,
+  getPeriodStart,
+  listLiftRecords,
+  listMuscleSets,
+  summarizePeriod,
 } from '@kilomile/domain';
-import { useCallback } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { selectHeaviestSets, selectRecordRuns } from '../sync/personalRecordQueries.js';
 import {
+  selectExerciseSetCounts,
   selectNearbyWeighIns,
-  selectTrainingHistory,
+  selectPeriodHistory,
   selectWeighIns,
 } from '../sync/progressQueries.js';
-import { useClockStore, useRecordStore, useSyncStore } from './AppContext.js';
-import { useQueryOutcome } from './useQueryOutcome.js';
+import { useClockStore, useRecordStore } from './AppContext.js';
+import { useHistoryQuery } from './useHistoryQuery.js';
 
-/** Returns the outcome of `query`, which runs again whenever a record of `recordTypes` changes. */
-function useHistoryQuery(query, recordTypes) {
-  const runQuery = useSyncStore((state) => state.runQuery);
-  const records = useRecordStore(
-    useShallow((state) => recordTypes.map((type) => state.records[type])),
-  );
-  const loadResult = useCallback(() => runQuery(query), [runQuery, query]);
-  return useQueryOutcome(loadResult, records);
+async function readProgress(connection, { periodId, ...context }) {
+  const options = { ...context, startDate: getPeriodStart(periodId, context.today) };
+  const period = summarizePeriod(await selectPeriodHistory(connection, options), options);
+  const { average } = period.weeks;
+  const exerciseCounts = await selectExerciseSetCounts(connection, getAveragedRange(average));
+  return {
+    ...period,
+    muscleSets: listMuscleSets(exerciseCounts, { ...context, weekCount: average.weekCount }),
+    liftRecords: listLiftRecords(await selectHeaviestSets(connection), context),
+    recordRuns: await selectRecordRuns(connection),
+  };
 }
 
-export function useTrainingProgress({ weightUnit, distanceUnit }) {
+export function useProgress(periodId) {
   const today = useClockStore((state) => state.today);
-  const weightKg = useRecordStore((state) => state.records.profile[PROFILE_ID]?.weightKg);
+  const profile = useRecordStore((state) => state.records.profile[PROFILE_ID]);
   const customExercises = useRecordStore((state) => state.records.customExercise);
-  const query = useCallback(
-    async (connection) => {
-      const history = await selectTrainingHistory(connection, today);
-      return {
-        lifts: listLiftProgress(history.bestSets, {
-          today,
-          profile: { weightKg, weightUnit },
-          customExercises,
-        }),
-        weeksByPeriod: summarizeWeeklyTraining(history.weekTotals, { today, distanceUnit }),
-        paceByPeriod: summarizeThresholdPace(history.thresholdPaces, { today, distanceUnit }),
-        longestRun: history.longestRun,
-        fastestRun: history.fastestRun,
-      };
-    },
-    [today, weightKg, weightUnit, distanceUnit, customExercises],
+  return useHistoryQuery(
+    readProgress,
+    { periodId, today, profile, customExercises },
+    ({ session, setLog, runLog, runZones, weighIn }) => [
+      session,
+      setLog,
+      runLog,
+      runZones,
+      weighIn,
+    ],
   );
-  return useHistoryQuery(query, ['session', 'setLog', 'runZones']);
 }
 
-/** Separate from `useTrainingProgress`, so that a logged set does not read the weigh-ins. */
-export function useWeightProgress({ weightUnit }) {
-  const today = useClockStore((state) => state.today);
-  const query = useCallback(
-    async (connection) =>
-      summarizeBodyWeight(await selectWeighIns(connection), { today, weightUnit }),
-    [today, weightUnit],
-  );
-  return useHistoryQuery(query, ['weighIn']);
-}
+const selectWeighInSources = (records) => [records.weighIn];
 
 export function useWeighIns() {
-  return useHistoryQuery(selectWeighIns, ['weighIn']);
+  return useHistoryQuery(selectWeighIns, EARLIEST_DATE, selectWeighInSources);
 }
 
 export function useNearbyWeighIns(date) {
-  const query = useCallback((connection) => selectNearbyWeighIns(connection, date), [date]);
-  return useHistoryQuery(query, ['weighIn']).result ?? [];
+  return useHistoryQuery(selectNearbyWeighIns, date, selectWeighInSources).result ?? [];
 }

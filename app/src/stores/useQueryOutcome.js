@@ -6,19 +6,25 @@ import { useErrorStore } from './AppContext.js';
  * `{ result, error, retryQuery }`. `result` is null at first, and stays during a reload.
  */
 export function useQueryOutcome(loadResult, reloadKey) {
-  const [outcome, setOutcome] = useState({ result: null, error: null });
+  const [result, setResult] = useState(null);
+  const [error, setError] = useState(null);
   const [retryCount, setRetryCount] = useState(0);
   const retryQuery = useCallback(() => setRetryCount((count) => count + 1), []);
 
   // The local store runs queries in order, so a later result never arrives before an earlier one.
   useEffect(() => {
+    function setOutcome(nextResult, nextError) {
+      setResult(nextResult);
+      setError(nextError);
+    }
+
     loadResult().then(
-      (result) => setOutcome({ result, error: null }),
-      (error) => setOutcome({ result: null, error }),
+      (nextResult) => setOutcome(nextResult, null),
+      (nextError) => setOutcome(null, nextError),
     );
   }, [loadResult, reloadKey, retryCount]);
 
-  return { ...outcome, retryQuery };
+  return { result, error, retryQuery };
 }
 
 /** For a component without an error state: returns the `result`, and reports the `error` in the Error sheet. */

@@ -1,8 +1,11 @@
 import { LAST_DATE } from './recordTable.js';
 
-/** `canSetRecord` in SQL, for queries that keep only the most reps at each load. */
-export const CAN_SET_RECORD = `value ->> 'setType' NOT IN ('warmUp', 'drop')
-  AND NOT value ->> 'isAssumed' AND value ->> 'reps' > 0`;
+/** `isWorkingSet` in SQL. */
+export const IS_WORKING_SET = `value ->> 'setType' NOT IN ('warmUp', 'drop')`;
+
+/** `canSetRecord` in SQL. SQLite would use `reps > 0` as an index bound, in place of a narrower one. */
+export const CAN_SET_RECORD = `${IS_WORKING_SET}
+  AND NOT value ->> 'isAssumed' AND value ->> 'reps' <> 0`;
 
 // Both queries read the index set_logs_by_exercise. Parameters 2 to 4 come from listSessionBounds.
 const EARLIER_SET_LOG = `type = 'setLog' AND value ->> 'sessionId' != ?2 AND date <= ?3
@@ -34,4 +37,14 @@ export function selectEarlierBestSets(connection, { exerciseId, workout }) {
      GROUP BY loadKg`,
     [exerciseId, ...listSessionBounds(workout)],
   );
+}
+
+/** Returns every set log of `exerciseId`, oldest first. */
+export async function selectExerciseSetLogs(connection, exerciseId) {
+  const rows = await connection.getAllAsync(
+    `SELECT json_remove(value, '$.target') AS setLog FROM records INDEXED BY set_logs_by_exercise
+     WHERE type = 'setLog' AND value ->> 'exerciseId' = ? ORDER BY date, value ->> 'loggedAt'`,
+    [exerciseId],
+  );
+  return rows.map((row) => JSON.parse(row.setLog));
 }

@@ -1,75 +1,79 @@
-import { CAN_SET_RECORD } from './exerciseQueries.js';
+import { getTrendStart } from '@kilomile/domain';
+import { CAN_SET_RECORD, IS_WORKING_SET } from './exerciseQueries.js';
 
-// A shorter run is too brief to stand as a pace record.
-const MIN_PACE_RECORD_KM = 1;
+// Every query here reads a range of dates, so its time does not depend on the length of the history.
+
+export const WEEK_START = `date(date, 'weekday 0', '-6 days')`;
+
+const WORKING_SETS = `records INDEXED BY working_sets_by_date
+  WHERE type = 'setLog' AND ${IS_WORKING_SET}`;
 
 /** Returns the most reps at each load, for each exercise and day. */
-function selectBestSets(connection) {
+function selectBestSets(connection, fromDate) {
   return connection.getAllAsync(
     `SELECT date, value ->> 'exerciseId' AS exerciseId, value ->> 'loadKg' AS loadKg,
        max(value ->> 'reps') AS reps
-     FROM records WHERE type = 'setLog' AND ${CAN_SET_RECORD}
+     FROM ${WORKING_SETS} AND ${CAN_SET_RECORD} AND date >= ?
      GROUP BY date, exerciseId, loadKg ORDER BY date`,
+    [fromDate],
   );
 }
 
 /** Only planned sessions are due, and today's only once it is done or skipped. */
-function selectWeekTotals(connection, today) {
+function selectWeekTotals(connection, { startDate, today }) {
   return connection.getAllAsync(
-    `WITH entries AS (
-       SELECT type, date, value ->> 'state' AS state, value ->> 'distanceKm' AS run_km,
-         value ->> 'weekId' IS NOT NULL AS is_planned
-       FROM records WHERE type IN ('session', 'runLog') AND date <= ?1
+    `WITH entries (date, set_count, run_km, is_due, is_done) AS (
+       SELECT date, count(*), 0, false, false
+       FROM ${WORKING_SETS} AND date BETWEEN ?1 AND ?2 GROUP BY date
        UNION ALL
-       SELECT type, date, NULL, NULL, false FROM records WHERE type = 'setLog' AND date <= ?1
+       SELECT date, 0, value ->> 'distanceKm', false, false
+       FROM records WHERE type = 'runLog' AND date BETWEEN ?1 AND ?2
+       UNION ALL
+       SELECT date, 0, 0, date < ?2 OR value ->> 'state' IN ('done', 'skipped'), value ->> 'state' = 'done'
+       FROM records WHERE type = 'session' AND date BETWEEN ?1 AND ?2 AND value ->> 'weekId' IS NOT NULL
      )
-     SELECT date(date, 'weekday 0', '-6 days') AS startDate,
-       count(*) FILTER (WHERE type = 'setLog') AS setCount,
-       total(run_km) AS runKm,
-       count(*) FILTER (WHERE is_planned AND (date < ?1 OR state IN ('done', 'skipped'))) AS dueCount,
-       count(*) FILTER (WHERE is_planned AND state = 'done') AS doneCount
+     SELECT ${WEEK_START} AS startDate, sum(set_count) AS setCount, total(run_km) AS runKm,
+       sum(is_due) AS dueCount, sum(is_done) AS doneCount
      FROM entries GROUP BY startDate ORDER BY startDate`,
-    [today],
+    [startDate, today],
   );
 }
 
-function selectThresholdPaces(connection) {
+/** Starts with the pace that is in effect on `startDate`. */
+function selectThresholdPaces(connection, startDate) {
   return connection.getAllAsync(
     `SELECT date, value ->> 'thresholdPaceSecPerKm' AS thresholdPaceSecPerKm
-     FROM records WHERE type = 'runZones' ORDER BY date`,
+     FROM records WHERE type = 'runZones'
+       AND date >= (SELECT ifnull(max(date), ?1) FROM records WHERE type = 'runZones' AND date <= ?1)
+     ORDER BY date`,
+    [startDate],
   );
 }
 
-const LOGGED_RUNS = `
-  SELECT date, value ->> 'distanceKm' AS distanceKm,
-    1.0 * (value ->> 'durationSec') / (value ->> 'distanceKm') AS paceSecPerKm
-  FROM records WHERE type = 'runLog' AND NOT value ->> 'isAssumed'`;
-
-function selectLongestRun(connection) {
-  return connection.getFirstAsync(`${LOGGED_RUNS} ORDER BY distanceKm DESC, date LIMIT 1`);
-}
-
-function selectFastestRun(connection) {
+/** Returns the `{ firstLogDate, lastLogDate }` of all sets and runs, which are null without any. */
+function selectLogDateRange(connection) {
   return connection.getFirstAsync(
-    `${LOGGED_RUNS} AND distanceKm >= ? ORDER BY paceSecPerKm, date LIMIT 1`,
-    [MIN_PACE_RECORD_KM],
+    `SELECT min(date) AS firstLogDate, max(date) AS lastLogDate FROM (
+       SELECT min(date) AS date FROM ${WORKING_SETS}
+       UNION ALL SELECT max(date) FROM ${WORKING_SETS}
+       UNION ALL SELECT min(date) FROM records WHERE type = 'runLog'
+       UNION ALL SELECT max(date) FROM records WHERE type = 'runLog'
+     )`,
   );
 }
 
-export async function selectTrainingHistory(connection, today) {
-  return {
-    bestSets: await selectBestSets(connection),
-    weekTotals: await selectWeekTotals(connection, today),
-    thresholdPaces: await selectThresholdPaces(connection),
-    longestRun: await selectLongestRun(connection),
-    fastestRun: await selectFastestRun(connection),
-  };
+export function selectExerciseSetCounts(connection, { fromDate, toDate }) {
+  return connection.getAllAsync(
+    `SELECT value ->> 'exerciseId' AS exerciseId, count(*) AS setCount
+     FROM ${WORKING_SETS} AND date BETWEEN ? AND ? GROUP BY exerciseId`,
+    [fromDate, toDate],
+  );
 }
 
 const WEIGH_INS_SQL = `SELECT date, value ->> 'weightKg' AS weightKg FROM records WHERE type = 'weighIn'`;
 
-export function selectWeighIns(connection) {
-  return connection.getAllAsync(`${WEIGH_INS_SQL} ORDER BY date`);
+export function selectWeighIns(connection, fromDate) {
+  return connection.getAllAsync(`${WEIGH_INS_SQL} AND date >= ? ORDER BY date`, [fromDate]);
 }
 
 /** Three on each side of `date`: an edit can replace two of them. */
@@ -80,4 +84,15 @@ export function selectNearbyWeighIns(connection, date) {
      SELECT * FROM (${WEIGH_INS_SQL} AND date > ?1 ORDER BY date LIMIT 3)`,
     [date],
   );
+}
+
+export async function selectPeriodHistory(connection, { startDate, today }) {
+  const trendStart = getTrendStart(startDate);
+  return {
+    bestSets: await selectBestSets(connection, trendStart),
+    weighIns: await selectWeighIns(connection, trendStart),
+    weekTotals: await selectWeekTotals(connection, { startDate, today }),
+    thresholdPaces: await selectThresholdPaces(connection, startDate),
+    logDates: await selectLogDateRange(connection),
+  };
 }

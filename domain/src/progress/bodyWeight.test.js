@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { summarizeBodyWeight } from './bodyWeight.js';
 
-const OPTIONS = { today: '2027-01-04', weightUnit: 'kg' };
+const OPTIONS = { startDate: '2026-01-01', weightUnit: 'kg' };
 
 test('moves the trend only a little after a one-day jump', () => {
   const weighIns = [
@@ -10,7 +10,7 @@ test('moves the trend only a little after a one-day jump', () => {
     { date: '2027-01-04', weightKg: 82 },
   ];
 
-  const { points } = summarizeBodyWeight(weighIns, OPTIONS).all;
+  const { points } = summarizeBodyWeight(weighIns, OPTIONS);
 
   assert.equal(points[1].trend.toFixed(1), '80.3');
 });
@@ -21,7 +21,7 @@ test('moves the trend all the way after a gap of months', () => {
     { date: '2027-01-04', weightKg: 76 },
   ];
 
-  const { points } = summarizeBodyWeight(weighIns, OPTIONS).all;
+  const { points } = summarizeBodyWeight(weighIns, OPTIONS);
 
   assert.equal(points[1].trend.toFixed(1), '76.0');
 });

@@ -1,8 +1,14 @@
 export * from './bodyWeight.js';
 export * from './chartScale.js';
+export * from './exerciseSummary.js';
+export * from './historyDates.js';
+export * from './historyEntries.js';
 export * from './liftProgress.js';
-export { PROGRESS_PERIODS } from './periods.js';
+export { listLiftRecords } from './liftRecords.js';
+export * from './muscleSets.js';
+export { EARLIEST_DATE, PROGRESS_PERIODS, getPeriodStart, getTrendStart } from './periods.js';
+export * from './periodSummary.js';
 export * from './progressText.js';
-export * from './thresholdPace.js';
+export * from './runBests.js';
 export * from './weeklyTraining.js';
 export * from './weighIns.js';

@@ -1,22 +1,16 @@
-import { formatDate, formatShortDate } from '../dates/dateFormats.js';
 import { getWeekStart } from '../dates/dates.js';
 import { formatCount, formatNumber } from '../numbers/numberText.js';
+import { isLoadedExercise } from '../sessions/exercises.js';
+import { formatSetReps, formatSetWithUnit } from '../workout/setText.js';
+import { formatHistoryDate } from './historyDates.js';
 
-const ONE_REP_MAX_DECIMALS = { kg: 1, lb: 0 };
+const LOAD_DECIMAL_COUNTS = { kg: 1, lb: 0 };
 
-export const LIFT_MEASURE_LABELS = {
-  oneRepMax: 'Estimated 1RM',
+const LABELS_BY_MEASURE = {
   reps: 'Best set',
   seconds: 'Longest hold',
   metres: 'Longest distance',
 };
-
-/** Adds the year to a `date` outside `today`'s year. */
-export function formatHistoryDate(date, today) {
-  return date.slice(0, 4) === today.slice(0, 4)
-    ? formatShortDate(date)
-    : formatDate(date, 'D MMM YYYY');
-}
 
 export function formatWeekSpan({ date, weekCount }, today) {
   if (date === getWeekStart(today)) return 'This week so far';
@@ -24,12 +18,30 @@ export function formatWeekSpan({ date, weekCount }, today) {
   return weekCount === 1 ? `Week of ${startDate}` : `${weekCount} weeks from ${startDate}`;
 }
 
+export function describeWeeklyAverage(weekSpan, today) {
+  const text = formatWeekSpan(weekSpan, today);
+  return weekSpan.weekCount === 1 ? text : `Average of ${text}`;
+}
+
 /** `value` is in the unit of `measure`; see `listLiftProgress`. */
 export function formatLiftValue(value, measure, weightUnit) {
-  if (measure === 'oneRepMax')
-    return `${formatNumber(value, ONE_REP_MAX_DECIMALS[weightUnit])} ${weightUnit}`;
+  if (measure === 'oneRepMax' || measure === 'load')
+    return `${formatNumber(value, LOAD_DECIMAL_COUNTS[weightUnit])} ${weightUnit}`;
   if (measure === 'reps') return formatCount(value, 'rep');
   return `${formatNumber(value)} ${measure === 'seconds' ? 's' : 'm'}`;
+}
+
+function getLoadedSetLabel({ exercise, measure, bestSet }) {
+  if (measure === 'load') return `Load for ${formatSetReps(bestSet.reps, exercise)}`;
+  if (measure !== 'oneRepMax') return 'Estimated without load';
+  return isLoadedExercise(exercise) ? 'Estimated 1RM' : 'Estimated 1RM with body weight';
+}
+
+/** Says what the value of `point` is, and which set it was estimated from. */
+export function describeLiftPoint(point, lift, weightUnit) {
+  const { exercise, measure } = lift;
+  if (!point.loadKg && measure in LABELS_BY_MEASURE) return LABELS_BY_MEASURE[measure];
+  return `${getLoadedSetLabel(lift)} · ${formatSetWithUnit(point, { exercise, weightUnit })}`;
 }
 
 export function formatPaceChange(changeSec) {

@@ -1,10 +1,23 @@
+import { findMaxBy } from '../collections/collections.js';
+
 /** No chart draws more points or bars than this, however long the history is. */
 export const MAX_POINT_COUNT = 53;
 
+const MS_PER_DAY = 24 * 3_600_000;
+
+// Not `countDaysBetween`, because moment is too slow on Hermes to call for every point.
+export function countElapsedDays(earlierPoint, point) {
+  return (Date.parse(point.date) - Date.parse(earlierPoint.date)) / MS_PER_DAY;
+}
+
+/** Keeps the first, the last and the highest point. */
 function samplePoints(points) {
   if (points.length <= MAX_POINT_COUNT) return points;
-  const stride = (points.length - 1) / (MAX_POINT_COUNT - 1);
-  return Array.from({ length: MAX_POINT_COUNT }, (_, index) => points[Math.round(index * stride)]);
+  const length = MAX_POINT_COUNT - 1;
+  const stride = (points.length - 1) / (length - 1);
+  const samples = new Set(Array.from({ length }, (_, index) => points[Math.round(index * stride)]));
+  samples.add(findMaxBy(points, (point) => point.value));
+  return points.filter((point) => samples.has(point));
 }
 
 /**

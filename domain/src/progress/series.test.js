@@ -20,10 +20,16 @@ test('reports no change for a single point', () => {
   assert.equal(createSeries([{ date: '2027-01-01', value: 80 }], '2027-01-01').change, null);
 });
 
-test('samples five years of days down to 53 points', () => {
-  assert.equal(createSeries(FIVE_YEARS, '2022-01-01').points.length, 53);
+test('samples five years of days down to 52 points', () => {
+  assert.equal(createSeries(FIVE_YEARS, '2022-01-01').points.length, 52);
 });
 
 test('measures the change of a sampled series between the true first and last values', () => {
   assert.equal(createSeries(FIVE_YEARS, '2022-01-01').change, 1825);
+});
+
+test('keeps the highest point of a sampled series', () => {
+  const history = FIVE_YEARS.with(1, { date: '2022-01-02', value: 5000 });
+
+  assert.equal(createSeries(history, '2022-01-01').points[1].value, 5000);
 });

@@ -1,7 +1,6 @@
 import { roundToStep } from '../numbers/numbers.js';
 import { convertThresholdToFiveKSec } from '../running/zones.js';
 import { convertToKm } from '../units/units.js';
-import { mapPeriods } from './periods.js';
 import { createSeries } from './series.js';
 
 // A threshold is stored in whole seconds per km, so its 5 km time is no more precise than this.
@@ -17,16 +16,14 @@ function listEffectivePoints(history, startDate, today) {
 }
 
 /**
- * Returns a series of `paces` (`{ date, thresholdPaceSecPerKm }`, oldest first, at least one) by
- * period. Values are whole seconds per `distanceUnit`.
+ * Returns a series of `paces` (`{ date, thresholdPaceSecPerKm }`, oldest first, at least one) from
+ * `startDate` on. Values are whole seconds per `distanceUnit`.
  */
-export function summarizeThresholdPace(paces, { today, distanceUnit }) {
+export function summarizeThresholdPace(paces, { startDate, today, distanceUnit }) {
   const history = paces.map(({ date, thresholdPaceSecPerKm }) => ({
     date,
     value: Math.round(thresholdPaceSecPerKm * convertToKm(1, distanceUnit)),
     fiveKSec: roundToStep(convertThresholdToFiveKSec(thresholdPaceSecPerKm), FIVE_K_STEP_SEC),
   }));
-  return mapPeriods(today, (startDate) =>
-    createSeries(listEffectivePoints(history, startDate, today), startDate),
-  );
+  return createSeries(listEffectivePoints(history, startDate, today), startDate);
 }

@@ -2,17 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { summarizeThresholdPace } from './thresholdPace.js';
 
-const TODAY = '2027-01-04';
+const OPTIONS = { startDate: '2026-12-07', today: '2027-01-04', distanceUnit: 'km' };
 const PACES = [
   { date: '2026-06-01', thresholdPaceSecPerKm: 318 },
   { date: '2026-12-21', thresholdPaceSecPerKm: 310 },
 ];
 
 test('covers a period from its first day to today with the pace in effect', () => {
-  const { month } = summarizeThresholdPace(PACES, { today: TODAY, distanceUnit: 'km' });
+  const series = summarizeThresholdPace(PACES, OPTIONS);
 
   assert.deepEqual(
-    month.points.map(({ date, value }) => [date, value]),
+    series.points.map(({ date, value }) => [date, value]),
     [
       ['2026-12-07', 318],
       ['2026-12-21', 310],
@@ -22,15 +22,15 @@ test('covers a period from its first day to today with the pace in effect', () =
 });
 
 test('measures the change in seconds per mile for an athlete who uses miles', () => {
-  const { all } = summarizeThresholdPace(PACES, { today: TODAY, distanceUnit: 'mi' });
+  const series = summarizeThresholdPace(PACES, { ...OPTIONS, distanceUnit: 'mi' });
 
-  assert.equal(all.change, -13);
+  assert.equal(series.change, -13);
 });
 
 test('converts the rounded threshold of a 35:00 5K back to 35:00', () => {
   const paces = [{ date: '2027-01-04', thresholdPaceSecPerKm: 445 }];
 
-  const { all } = summarizeThresholdPace(paces, { today: '2027-01-04', distanceUnit: 'km' });
+  const series = summarizeThresholdPace(paces, OPTIONS);
 
-  assert.equal(all.points[0].fiveKSec, 35 * 60);
+  assert.equal(series.points[0].fiveKSec, 35 * 60);
 });

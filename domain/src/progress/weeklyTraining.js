@@ -1,16 +1,15 @@
 import { sumBy } from '../collections/collections.js';
-import { getWeekStart } from '../dates/dates.js';
+import { DAYS_PER_WEEK, addDays, getWeekStart } from '../dates/dates.js';
 import { convertFromKm } from '../units/units.js';
-import { mapPeriods } from './periods.js';
 import { MAX_POINT_COUNT } from './series.js';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 const EMPTY_TOTALS = { setCount: 0, runKm: 0, dueCount: 0, doneCount: 0 };
 
 // Date arithmetic in milliseconds, because moment is too slow on Hermes for years of weeks.
-function listConsecutiveWeeks(weekTotals, currentWeekStart) {
+function listConsecutiveWeeks(weekTotals, { firstWeekStart, currentWeekStart }) {
   const totalsByStartDate = new Map(weekTotals.map((totals) => [totals.startDate, totals]));
-  const firstTime = Date.parse(weekTotals[0]?.startDate ?? currentWeekStart);
+  const firstTime = Date.parse(firstWeekStart);
   const weekCount = (Date.parse(currentWeekStart) - firstTime) / WEEK_MS + 1;
 
   return Array.from({ length: weekCount }, (_, weekIndex) => {
@@ -56,29 +55,43 @@ function compareHalves(weeks, distanceUnit) {
   };
 }
 
-function summarizeWeeks(weeks, distanceUnit) {
-  const overall = combineWeeks(weeks, distanceUnit);
-  // The current week is unfinished, and would pull the average down.
-  const finishedWeeks = weeks.slice(0, -1);
-  return {
-    points: listBars(weeks, distanceUnit),
-    hasVolume: overall.setCount > 0 || overall.distance > 0,
-    overall,
-    average: finishedWeeks.length > 0 ? combineWeeks(finishedWeeks, distanceUnit) : overall,
-    change: compareHalves(finishedWeeks, distanceUnit),
-  };
+function hasVolume({ setCount, runKm }) {
+  return setCount > 0 || runKm > 0;
+}
+
+// The weeks before an athlete began are not weeks without training.
+function getFirstWeekStart(weekTotals, { startDate, firstLogDate, today }) {
+  if (firstLogDate !== null && firstLogDate < startDate) return startDate;
+  return weekTotals[0]?.startDate ?? getWeekStart(today);
 }
 
 /**
- * Summarises `weekTotals` (`{ startDate, setCount, runKm, dueCount, doneCount }`, oldest first, up
- * to `today`) by period. A point averages `weekCount` weeks, and its `distance` is in `distanceUnit`.
+ * Summarises `weekTotals` (`{ startDate, setCount, runKm, dueCount, doneCount }`, oldest first, from
+ * `startDate` to `today`). `firstLogDate` is that of all history, or null. A point averages
+ * `weekCount` weeks, and its `distance` is in `distanceUnit`.
  */
-export function summarizeWeeklyTraining(weekTotals, { today, distanceUnit }) {
-  const weeks = listConsecutiveWeeks(weekTotals, getWeekStart(today));
-  return mapPeriods(today, (startDate) =>
-    summarizeWeeks(
-      weeks.filter((week) => week.startDate >= startDate),
-      distanceUnit,
-    ),
-  );
+export function summarizeWeeklyTraining(weekTotals, { distanceUnit, ...dates }) {
+  const weeks = listConsecutiveWeeks(weekTotals, {
+    firstWeekStart: getFirstWeekStart(weekTotals, dates),
+    currentWeekStart: getWeekStart(dates.today),
+  });
+  // The current week, and a first one that began after Monday, would pull an average down.
+  const wholeWeeks = weeks.slice(0, -1).filter((week) => week.startDate >= dates.firstLogDate);
+  const averagedWeeks = wholeWeeks.some(hasVolume)
+    ? wholeWeeks
+    : [weeks.findLast(hasVolume) ?? weeks.at(-1)];
+
+  return {
+    points: listBars(weeks, distanceUnit),
+    hasVolume: weeks.some(hasVolume),
+    plannedWeekCount: weeks.filter((week) => week.dueCount > 0).length,
+    overall: combineWeeks(weeks, distanceUnit),
+    average: combineWeeks(averagedWeeks, distanceUnit),
+    change: compareHalves(wholeWeeks, distanceUnit),
+  };
+}
+
+/** Returns the `{ fromDate, toDate }` of the weeks that a point or an `average` covers. */
+export function getAveragedRange({ date, weekCount }) {
+  return { fromDate: date, toDate: addDays(date, weekCount * DAYS_PER_WEEK - 1) };
 }

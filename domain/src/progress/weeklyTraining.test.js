@@ -2,17 +2,22 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { summarizeWeeklyTraining } from './weeklyTraining.js';
 
-const OPTIONS = { today: '2027-01-06', distanceUnit: 'km' };
+const OPTIONS = { startDate: '2020-01-06', today: '2027-01-06', distanceUnit: 'km' };
+
+function summarizeWeeks(weekTotals, overrides) {
+  const firstLogDate = weekTotals[0]?.startDate ?? null;
+  return summarizeWeeklyTraining(weekTotals, { ...OPTIONS, firstLogDate, ...overrides });
+}
 
 function buildTotals(startDate, overrides) {
   return { startDate, setCount: 40, runKm: 20, dueCount: 5, doneCount: 5, ...overrides };
 }
 
 test('fills weeks without sessions with zero, up to the current week', () => {
-  const { all } = summarizeWeeklyTraining([buildTotals('2026-12-21')], OPTIONS);
+  const { points } = summarizeWeeks([buildTotals('2026-12-21')]);
 
   assert.deepEqual(
-    all.points.map(({ date, setCount }) => [date, setCount]),
+    points.map(({ date, setCount }) => [date, setCount]),
     [
       ['2026-12-21', 40],
       ['2026-12-28', 0],
@@ -28,7 +33,7 @@ test('leaves the unfinished week out of the average', () => {
     buildTotals('2027-01-04', { runKm: 4 }),
   ];
 
-  assert.equal(summarizeWeeklyTraining(weekTotals, OPTIONS).all.average.distance, 25);
+  assert.equal(summarizeWeeks(weekTotals).average.distance, 25);
 });
 
 test('compares the later half of the finished weeks with the earlier half', () => {
@@ -39,11 +44,32 @@ test('compares the later half of the finished weeks with the earlier half', () =
     buildTotals('2026-12-28', { setCount: 48 }),
   ];
 
-  assert.deepEqual(summarizeWeeklyTraining(weekTotals, OPTIONS).month.change, {
+  assert.deepEqual(summarizeWeeks(weekTotals).change, {
     weekCount: 2,
     setCount: 5,
     distance: 0,
   });
+});
+
+test('shows no change after a first week from Saturday and then equal weeks', () => {
+  const weekTotals = [
+    buildTotals('2026-12-07', { setCount: 5 }),
+    buildTotals('2026-12-14', { setCount: 15 }),
+    buildTotals('2026-12-21', { setCount: 15 }),
+    buildTotals('2026-12-28', { setCount: 15 }),
+  ];
+
+  const { average, change } = summarizeWeeks(weekTotals, { firstLogDate: '2026-12-12' });
+
+  assert.deepEqual([average.setCount, change.setCount], [15, 0]);
+});
+
+test('counts a break at the start of the period as weeks without training', () => {
+  const dates = { startDate: '2026-12-07', firstLogDate: '2026-03-02' };
+
+  const { average } = summarizeWeeks([buildTotals('2026-12-28')], dates);
+
+  assert.equal(average.setCount, 10);
 });
 
 test('measures completion over all sessions due in the period', () => {
@@ -52,15 +78,15 @@ test('measures completion over all sessions due in the period', () => {
     buildTotals('2027-01-04', { dueCount: 2, doneCount: 2 }),
   ];
 
-  assert.equal(summarizeWeeklyTraining(weekTotals, OPTIONS).all.overall.completionPercent, 75);
+  assert.equal(summarizeWeeks(weekTotals).overall.completionPercent, 75);
 });
 
 test('groups five years into bars of five weeks', () => {
-  const { all } = summarizeWeeklyTraining([buildTotals('2022-01-03')], OPTIONS);
+  const { points } = summarizeWeeks([buildTotals('2022-01-03')]);
 
-  assert.deepEqual([all.points.length, all.points[0].weekCount], [53, 5]);
+  assert.deepEqual([points.length, points[0].weekCount], [53, 5]);
 });
 
 test('has no volume without any session', () => {
-  assert.equal(summarizeWeeklyTraining([], OPTIONS).all.hasVolume, false);
+  assert.equal(summarizeWeeks([]).hasVolume, false);
 });

@@ -6,6 +6,7 @@ import { calculateTargets } from '../nutrition/targets.js';
 import { scoreWeek } from '../planning/weekScore.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { findEffectiveRecord } from '../records/records.js';
+import { isWorkingSet } from '../sessions/logs.js';
 import { listSessions } from '../sessions/sessionList.js';
 import { countSets } from '../sessions/sessions.js';
 
@@ -34,8 +35,8 @@ export function measureTraining(records, startDate) {
       planned: score.all.dueCount,
     },
     sets: {
-      actual: Object.values(records.setLog).filter(({ sessionId }) =>
-        sessionIds.includes(sessionId),
+      actual: Object.values(records.setLog).filter(
+        (setLog) => sessionIds.includes(setLog.sessionId) && isWorkingSet(setLog),
       ).length,
       planned: sumBy(planSessions, ({ exerciseSlots }) => countSets(exerciseSlots)),
     },

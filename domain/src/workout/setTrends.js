@@ -1,4 +1,3 @@
-import { findMaxBy } from '../collections/collections.js';
 import { LOAD_TOLERANCE_KG } from '../lifting/loads.js';
 
 const TRENDS_BY_SIGN = { 1: 'up', 0: 'same', '-1': 'down' };
@@ -12,11 +11,4 @@ function calculateLoadChangeKg(set, previousSet) {
 export function getSetTrend(set, previousSet) {
   const change = calculateLoadChangeKg(set, previousSet) || set.reps - previousSet.reps;
   return TRENDS_BY_SIGN[Math.sign(change)];
-}
-
-/** Returns the heaviest of `sets`, and among equals the one with the most reps. */
-export function findTopSet(sets) {
-  const heaviestSet = findMaxBy(sets, (set) => set.loadKg ?? 0);
-  const heaviestSets = sets.filter((set) => calculateLoadChangeKg(set, heaviestSet) === 0);
-  return findMaxBy(heaviestSets, (set) => set.reps);
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { buildSetLog } from '@kilomile/test/factories/workouts.js';
 import { findExercise } from '../catalog/exercises/index.js';
 import { listLiftProgress } from '../progress/liftProgress.js';
+import { listLiftRecords } from '../progress/liftRecords.js';
 import { findRecordSet } from './workoutRecords.js';
 
 const PROFILE = { weightKg: 80, weightUnit: 'kg' };
@@ -20,8 +21,9 @@ function isRecordInWorkout([earlierSet, set]) {
 }
 
 function isRecordInProgress(sets) {
-  const [lift] = listLiftProgress(sets, { today: '2027-01-04', profile: PROFILE });
-  return lift.record.date === '2027-01-04' && lift.seriesByPeriod.all.change > 0;
+  const [lift] = listLiftProgress(sets, { startDate: '2026-12-07', profile: PROFILE });
+  const [{ record }] = listLiftRecords(sets, { profile: PROFILE });
+  return record.date === '2027-01-04' && lift.series.change > 0;
 }
 
 const buildValues = (loadKg, reps, fields) => ({ loadKg, reps, ...fields });

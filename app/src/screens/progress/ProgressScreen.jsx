@@ -1,20 +1,34 @@
 import { PROGRESS_PERIODS } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Screen, ScreenHeader, SegmentedControl } from '../../components/index.js';
+import {
+  Button,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../components/index.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/index.js';
 import { ProgressCards } from './components/ProgressCards.jsx';
 import { WeighInSheet } from './components/WeighInSheet.jsx';
 
-const PERIOD_OPTIONS = PROGRESS_PERIODS.map(({ id, label }) => ({ value: id, label }));
+const PERIOD_OPTIONS = Object.entries(PROGRESS_PERIODS).map(([value, { label }]) => ({
+  value,
+  label,
+}));
 
-export function ProgressScreen() {
+export function ProgressScreen({ navigation }) {
   const [periodId, setPeriodId] = useState('quarter');
   const [isWeighInOpen, setIsWeighInOpen] = useState(false);
 
   const header = (
     <>
       <ScreenHeader title="Progress" hasBackButton>
+        <IconButton
+          icon="time-outline"
+          label="History"
+          onPress={() => navigation.navigate('History')}
+        />
         <Button label="Weigh in" icon="add" isCompact onPress={() => setIsWeighInOpen(true)} />
       </ScreenHeader>
       <SegmentedControl

@@ -6,6 +6,7 @@ import { ADD_MENU_FIELDS } from './005_menus.js';
 import { ADD_TRAINING_LOGS } from './006_training_logs.js';
 import { addTrainingState } from './007_training_state.js';
 import { ADD_RUN_RECORDING } from './008_run_recording.js';
+import { ADD_HISTORY_INDEXES } from './009_history_indexes.js';
 
 // Append only: entry N takes the database from `user_version` N to N + 1. An entry is SQL, or an
 // async function of the connection.
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   ADD_TRAINING_LOGS,
   addTrainingState,
   ADD_RUN_RECORDING,
+  ADD_HISTORY_INDEXES,
 ];
 
 export async function migrateDatabase(connection) {

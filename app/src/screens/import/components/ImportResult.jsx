@@ -41,6 +41,14 @@ export function ImportResult({ counts, suggestions, onImportMore }) {
             onPress={() => navigation.navigate('Progress')}
           />
         )}
+        {hasProfile && (
+          <ListRow
+            icon="time"
+            color="freeze"
+            title="Browse your history"
+            onPress={() => navigation.navigate('History', undefined, { pop: true })}
+          />
+        )}
         <ListRow icon="download" color="lift" title="Import another file" onPress={onImportMore} />
       </ListCard>
       {suggestions && <SuggestedAnswers suggestions={suggestions} units={units} />}

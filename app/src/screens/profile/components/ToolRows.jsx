@@ -12,6 +12,13 @@ export function ToolRows() {
         subtitle="Charts, records and weigh-ins"
       />
       <RouteRow
+        routeName="History"
+        icon="time"
+        color="freeze"
+        title="History"
+        subtitle="Every workout, run and activity"
+      />
+      <RouteRow
         routeName="Targets"
         icon="pie-chart"
         color="success"

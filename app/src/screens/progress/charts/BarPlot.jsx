@@ -1,5 +1,5 @@
-import { formatNumber, listAxisTicks } from '@kilomile/domain';
-import { Rect } from 'react-native-svg';
+import { formatNumber, groupBy, listAxisTicks } from '@kilomile/domain';
+import { Path } from 'react-native-svg';
 import { useTheme } from '../../../theme/index.js';
 import { GridLine } from './GridLine.jsx';
 
@@ -9,6 +9,20 @@ const MAX_BAR_WIDTH = 36;
 const MIN_BAR_HEIGHT = 2;
 const MAX_CORNER_RADIUS = 4;
 
+/** Returns the SVG path of a rounded rectangle. */
+function drawBar({ left, top, width, height }) {
+  const radius = Math.min(MAX_CORNER_RADIUS, width / 2, height / 2);
+  const drawCorner = (xSign, ySign) =>
+    `a${radius} ${radius} 0 0 1 ${xSign * radius} ${ySign * radius}`;
+  return [
+    `M${left + radius} ${top}`,
+    `H${left + width - radius}${drawCorner(1, 1)}`,
+    `V${top + height - radius}${drawCorner(-1, 1)}`,
+    `H${left + radius}${drawCorner(-1, -1)}`,
+    `V${top + radius}${drawCorner(1, -1)}`,
+  ].join('');
+}
+
 /** Draws each point's `field` as a bar. The scale reaches `maxValue`, or else the tallest bar. */
 export function BarPlot({ points, selectedPoint, field, color, maxValue, top, width, height }) {
   const { colors } = useTheme();
@@ -17,25 +31,36 @@ export function BarPlot({ points, selectedPoint, field, color, maxValue, top, wi
   const bottomY = top + height - VERTICAL_PADDING;
   const barWidth = Math.min(MAX_BAR_WIDTH, (width / points.length) * BAR_FILL_RATIO);
 
+  // One path for many bars is one native view.
+  function drawBars(barPoints) {
+    return barPoints
+      .map((point) => {
+        const barHeight = Math.max(MIN_BAR_HEIGHT, (point[field] / axisMax) * (bottomY - topY));
+        return drawBar({
+          left: point.position * width - barWidth / 2,
+          top: bottomY - barHeight,
+          width: barWidth,
+          height: barHeight,
+        });
+      })
+      .join('');
+  }
+
+  const getFill = (point) => (point[field] === 0 ? colors.muted : colors[color]);
+
   return (
     <>
       <GridLine y={topY} plotWidth={width} label={formatNumber(axisMax)} />
       <GridLine y={bottomY} plotWidth={width} label="0" />
-      {points.map((point) => {
-        const barHeight = Math.max(MIN_BAR_HEIGHT, (point[field] / axisMax) * (bottomY - topY));
-        return (
-          <Rect
-            key={point.date}
-            x={point.position * width - barWidth / 2}
-            y={bottomY - barHeight}
-            width={barWidth}
-            height={barHeight}
-            rx={Math.min(MAX_CORNER_RADIUS, barWidth / 2, barHeight / 2)}
-            fill={point[field] === 0 ? colors.muted : colors[color]}
-            fillOpacity={selectedPoint && point !== selectedPoint ? 0.3 : 1}
-          />
-        );
-      })}
+      {[...groupBy(points, getFill)].map(([fill, barPoints]) => (
+        <Path
+          key={fill}
+          d={drawBars(barPoints)}
+          fill={fill}
+          fillOpacity={selectedPoint ? 0.3 : 1}
+        />
+      ))}
+      {selectedPoint && <Path d={drawBars([selectedPoint])} fill={getFill(selectedPoint)} />}
     </>
   );
 }

@@ -7,11 +7,19 @@ const HEIGHT = 150;
  * `isInverted` puts lower values higher, as for a pace. `isStepped` holds each value until the
  * next one. See ChartFrame for the other props.
  */
-export function LineChart({ color, isInverted, isStepped, formatTick, ...frameProps }) {
+export function LineChart({
+  markedPoint,
+  color,
+  isInverted,
+  isStepped,
+  formatTick,
+  ...frameProps
+}) {
   const renderPlot = (width) => (
     <LinePlot
       points={frameProps.points}
       selectedPoint={frameProps.selectedPoint}
+      markedPoint={markedPoint}
       width={width}
       height={HEIGHT}
       color={color}

@@ -5,11 +5,13 @@ import { useTheme } from '../../../theme/index.js';
 import { GridLine } from './GridLine.jsx';
 
 const MARKER_RADIUS = 9;
+const DOT_SIZE = 5.2;
 
 /** Draws a dot for each point's `value`. The line follows its `trend`, or its `value` without one. */
 export function LinePlot({
   points,
   selectedPoint,
+  markedPoint,
   width,
   height,
   color,
@@ -35,7 +37,8 @@ export function LinePlot({
   }));
   const segments = vertices.map(({ x, y }) => (isStepped ? `H${x}V${y}` : `L${x} ${y}`));
   const linePath = `M${start.x} ${start.y}${segments.join('')}`;
-  const markedPoint = selectedPoint ?? points.at(-1);
+  // Round caps make each short stroke a dot, so that all dots are one native view.
+  const dotPath = points.map((point) => `M${getX(point)} ${getY(point.value)}h0.01`).join('');
   const marker = { cx: getX(markedPoint), cy: getY(markedPoint.value) };
 
   return (
@@ -68,16 +71,14 @@ export function LinePlot({
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+      <Path
+        d={dotPath}
+        stroke={colors[color]}
+        strokeOpacity={0.7}
+        strokeWidth={DOT_SIZE}
+        strokeLinecap="round"
+      />
       <G fill={colors[color]}>
-        {points.map((point) => (
-          <Circle
-            key={point.date}
-            cx={getX(point)}
-            cy={getY(point.value)}
-            r={2.6}
-            fillOpacity={0.7}
-          />
-        ))}
         <Circle {...marker} r={MARKER_RADIUS} fillOpacity={0.22} />
         <Circle {...marker} r={5} stroke={colors.card} strokeWidth={2} />
       </G>

@@ -1,20 +1,25 @@
-import { LIFT_MEASURE_LABELS, formatLiftValue } from '@kilomile/domain';
+import { formatLiftValue, formatSetWithUnit } from '@kilomile/domain';
 import { CheckMark, ExerciseTile, ListRow } from '../../../components/index.js';
 import { ChangePill } from './ChangePill.jsx';
 
-export function LiftOptionRow({ lift, periodId, weightUnit, isSelected, onPress }) {
-  const { points, change } = lift.seriesByPeriod[periodId];
-  const formatValue = (value) => formatLiftValue(value, lift.measure, weightUnit);
+export function LiftOptionRow({
+  lift: { exercise, measure, series },
+  weightUnit,
+  isSelected,
+  onPress,
+}) {
+  const { headlinePoint, change } = series;
+  const formatValue = (value) => formatLiftValue(value, measure, weightUnit);
 
   return (
     <ListRow
       role="radio"
       aria-checked={isSelected}
       leading={
-        isSelected ? <CheckMark isChecked size={48} /> : <ExerciseTile exercise={lift.exercise} />
+        isSelected ? <CheckMark isChecked size={48} /> : <ExerciseTile exercise={exercise} />
       }
-      title={lift.exercise.name}
-      subtitle={`${LIFT_MEASURE_LABELS[lift.measure]} ${formatValue(points.at(-1).value)}`}
+      title={exercise.name}
+      subtitle={formatSetWithUnit(headlinePoint, { exercise, weightUnit })}
       trailing={change !== null && <ChangePill change={change} formatChange={formatValue} />}
       onPress={onPress}
     />

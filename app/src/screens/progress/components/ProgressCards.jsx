@@ -1,27 +1,23 @@
 import { HistoryErrorState, Skeleton } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { useTrainingProgress, useWeightProgress } from '../../../stores/useProgress.js';
+import { useProgress } from '../../../stores/useProgress.js';
+import { AssessmentBanner } from './AssessmentBanner.jsx';
 import { BodyWeightCard } from './BodyWeightCard.jsx';
 import { CompletionCard } from './CompletionCard.jsx';
 import { FirstSessionCard } from './FirstSessionCard.jsx';
-import { RecordsCard } from './RecordsCard.jsx';
+import { LiftRecordsCard } from './LiftRecordsCard.jsx';
+import { MuscleSetsCard } from './MuscleSetsCard.jsx';
+import { RunRecordsCard } from './RunRecordsCard.jsx';
 import { StrengthCard } from './StrengthCard.jsx';
 import { ThresholdPaceCard } from './ThresholdPaceCard.jsx';
 import { VolumeCard } from './VolumeCard.jsx';
 
 export function ProgressCards({ periodId }) {
   const { weightUnit, distanceUnit } = useProfile();
-  const training = useTrainingProgress({ weightUnit, distanceUnit });
-  const weight = useWeightProgress({ weightUnit });
+  const { result, error, retryQuery } = useProgress(periodId);
 
-  function retryQueries() {
-    training.retryQuery();
-    weight.retryQuery();
-  }
-
-  const error = training.error ?? weight.error;
-  if (error) return <HistoryErrorState error={error} onRetry={retryQueries} />;
-  if (!training.result || !weight.result) {
+  if (error) return <HistoryErrorState error={error} onRetry={retryQuery} />;
+  if (!result) {
     return (
       <>
         <Skeleton hasChart />
@@ -30,24 +26,27 @@ export function ProgressCards({ periodId }) {
     );
   }
 
-  const { lifts, weeksByPeriod, paceByPeriod, longestRun, fastestRun } = training.result;
-  const weeks = weeksByPeriod[periodId];
-  const hasRecords = lifts.length > 0 || longestRun !== null;
+  const { assessment, lifts, weeks, muscleSets, pace, weight, liftRecords, recordRuns } = result;
 
   return (
     <>
-      {weeksByPeriod.all.hasVolume ? (
+      {assessment ? (
         <>
-          <StrengthCard lifts={lifts} periodId={periodId} weightUnit={weightUnit} />
+          <AssessmentBanner assessment={assessment} />
+          <StrengthCard lifts={lifts} weightUnit={weightUnit} />
           <VolumeCard weeks={weeks} distanceUnit={distanceUnit} />
         </>
       ) : (
         <FirstSessionCard />
       )}
-      <ThresholdPaceCard series={paceByPeriod[periodId]} distanceUnit={distanceUnit} />
-      <BodyWeightCard series={weight.result[periodId]} weightUnit={weightUnit} />
+      {weeks.average.setCount > 0 && (
+        <MuscleSetsCard muscleSets={muscleSets} weekSpan={weeks.average} />
+      )}
+      <ThresholdPaceCard series={pace} distanceUnit={distanceUnit} />
+      <BodyWeightCard series={weight} weightUnit={weightUnit} />
       {weeks.overall.dueCount > 0 && <CompletionCard weeks={weeks} />}
-      {hasRecords && <RecordsCard lifts={lifts} longestRun={longestRun} fastestRun={fastestRun} />}
+      {liftRecords.length > 0 && <LiftRecordsCard liftRecords={liftRecords} />}
+      {recordRuns.longest && <RunRecordsCard recordRuns={recordRuns} />}
     </>
   );
 }

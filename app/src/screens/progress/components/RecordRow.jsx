@@ -1,24 +1,8 @@
 import { formatHistoryDate } from '@kilomile/domain';
-import { AppText, ListRow } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { FigureRow } from '../../history/components/FigureRow.jsx';
 
-export function RecordRow({ title, date, value, color, ...rowProps }) {
-  const dateText = formatHistoryDate(date, useToday());
-
-  return (
-    <ListRow
-      accessible
-      role="group"
-      aria-label={`${title}: ${value}, ${dateText}`}
-      color={color}
-      title={title}
-      subtitle={dateText}
-      trailing={
-        <AppText variant="figureSmall" color={color}>
-          {value}
-        </AppText>
-      }
-      {...rowProps}
-    />
-  );
+export function RecordRow({ date, detail, value, ...rowProps }) {
+  const subtitle = [formatHistoryDate(date, useToday()), detail].filter(Boolean).join(' · ');
+  return <FigureRow subtitle={subtitle} figure={value} {...rowProps} />;
 }

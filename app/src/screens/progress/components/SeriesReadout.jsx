@@ -6,8 +6,8 @@ import { usePointSelection } from '../charts/usePointSelection.js';
 import { Headline } from './Headline.jsx';
 
 /**
- * A line chart under its latest or touched value and `renderChange(series.change)`. A series of one
- * point shows `singlePointHint` in place of the chart.
+ * A line chart under `renderChange(series.change)` and the value of its touched point, else of
+ * `series.headlinePoint`, else of the last. A series of one point shows `singlePointHint` instead.
  */
 export function SeriesReadout({
   series,
@@ -20,7 +20,7 @@ export function SeriesReadout({
   const today = useToday();
   const [selectedPoint, selectPoint] = usePointSelection(series.points);
   const hasLine = series.points.length > 1;
-  const point = selectedPoint ?? series.points.at(-1);
+  const point = selectedPoint ?? series.headlinePoint ?? series.points.at(-1);
   const value = formatValue(point.value);
   const caption = `${describePoint(point)} · ${formatHistoryDate(point.date, today)}`;
 
@@ -36,6 +36,7 @@ export function SeriesReadout({
         <LineChart
           points={series.points}
           selectedPoint={selectedPoint}
+          markedPoint={point}
           onSelect={selectPoint}
           valueText={`${value}, ${caption}`}
           {...chartProps}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, Note } from '../../../components/index.js';
 import { ChartCard } from './ChartCard.jsx';
@@ -5,11 +6,11 @@ import { LiftChart } from './LiftChart.jsx';
 import { LiftListSheet } from './LiftListSheet.jsx';
 import { LiftOptionRow } from './LiftOptionRow.jsx';
 
-export function StrengthCard({ lifts, periodId, weightUnit }) {
+export function StrengthCard({ lifts, weightUnit }) {
+  const navigation = useNavigation();
   const [exerciseId, setExerciseId] = useState(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const periodLifts = lifts.filter((entry) => entry.seriesByPeriod[periodId]);
-  const lift = periodLifts.find((entry) => entry.exercise.id === exerciseId) ?? periodLifts[0];
+  const lift = lifts.find((entry) => entry.exercise.id === exerciseId) ?? lifts[0];
 
   if (!lift) {
     return (
@@ -24,7 +25,7 @@ export function StrengthCard({ lifts, periodId, weightUnit }) {
     setIsPickerOpen(false);
   }
 
-  const pickerButton = periodLifts.length > 1 && (
+  const pickerButton = lifts.length > 1 && (
     <Button
       label="All lifts"
       icon="chevron-expand"
@@ -36,16 +37,22 @@ export function StrengthCard({ lifts, periodId, weightUnit }) {
 
   return (
     <ChartCard icon="barbell" title={lift.exercise.name} action={pickerButton}>
-      <LiftChart lift={lift} periodId={periodId} weightUnit={weightUnit} />
+      <LiftChart lift={lift} weightUnit={weightUnit} />
+      <Button
+        label="Records and history"
+        icon="trophy-outline"
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate('ExerciseHistory', { exerciseId: lift.exercise.id })}
+      />
       <LiftListSheet
         isOpen={isPickerOpen}
         icon="barbell"
         title="Choose a lift"
-        lifts={periodLifts}
+        lifts={lifts}
         renderLift={(entry) => (
           <LiftOptionRow
             lift={entry}
-            periodId={periodId}
             weightUnit={weightUnit}
             isSelected={entry === lift}
             onPress={() => selectLift(entry)}

@@ -1,4 +1,4 @@
-import { formatCount, formatNumber, formatWeekSpan } from '@kilomile/domain';
+import { describeWeeklyAverage, formatCount, formatNumber } from '@kilomile/domain';
 import { AppText, Note, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { BarChart } from '../charts/BarChart.jsx';
@@ -38,8 +38,7 @@ export function VolumeCard({ weeks: { points, hasVolume, average, change }, dist
   const totals = selectedPoint ?? average;
   const sets = formatSets(totals.setCount);
   const distance = formatRunDistance(totals.distance);
-  const weekSpan = formatWeekSpan(totals, today);
-  const caption = totals.weekCount === 1 ? weekSpan : `Average of ${weekSpan}`;
+  const caption = describeWeeklyAverage(totals, today);
 
   return (
     <ChartCard {...CARD_PROPS}>

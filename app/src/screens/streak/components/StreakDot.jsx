@@ -1,8 +1,8 @@
 import { formatDate, formatLongDate } from '@kilomile/domain';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText, Icon } from '../../../components/index.js';
-import { createTint, useTheme } from '../../../theme/index.js';
+import { SIZES, createTint, useTheme } from '../../../theme/index.js';
 
 const SIZE = 36;
 const RING_WIDTH = 1.5;
@@ -18,17 +18,18 @@ const NUMBERED_APPEARANCES_BY_STATUS = {
   inactive: { ...APPEARANCES_BY_STATUS.inactive, fill: 'transparent' },
 };
 
-export function StreakDot({ date, status, today, hasDayNumber }) {
+export function StreakDot({ date, status, today, hasDayNumber, onOpenDay }) {
   const { colors } = useTheme();
   const appearances = hasDayNumber ? NUMBERED_APPEARANCES_BY_STATUS : APPEARANCES_BY_STATUS;
   const { label, icon, fill, color } = appearances[status];
+  const canOpen = Boolean(onOpenDay) && date <= today;
 
   return (
-    <View
-      accessible
-      role="img"
+    <Pressable
+      role={canOpen ? 'button' : 'img'}
+      onPress={canOpen ? () => onOpenDay(date) : undefined}
       aria-label={`${formatLongDate(date)}: ${date > today ? 'still to come' : label}`}
-      style={styles.dot}
+      style={({ pressed }) => [styles.dot, canOpen && pressed && styles.pressed]}
     >
       <Svg width={SIZE} height={SIZE}>
         <Circle
@@ -48,11 +49,17 @@ export function StreakDot({ date, status, today, hasDayNumber }) {
           </AppText>
         )}
       </View>
-    </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  dot: { alignItems: 'center', justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  dot: {
+    minHeight: SIZES.touchTarget,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   content: { position: 'absolute' },
 });

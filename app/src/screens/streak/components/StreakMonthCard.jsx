@@ -2,7 +2,11 @@ import { formatCount, formatDate, listStreakMonthWeeks } from '@kilomile/domain'
 import { AppText, Card, Pill, Row } from '../../../components/index.js';
 import { StreakWeeks } from './StreakWeeks.jsx';
 
-export function StreakMonthCard({ streak, month: { startDate, activeDayCount, freezeCount } }) {
+export function StreakMonthCard({
+  streak,
+  month: { startDate, activeDayCount, freezeCount },
+  onOpenDay,
+}) {
   return (
     <Card>
       <Row justify="space-between" isWrapping>
@@ -14,7 +18,11 @@ export function StreakMonthCard({ streak, month: { startDate, activeDayCount, fr
           {freezeCount > 0 && <Pill icon="snow" color="freeze" label={`${freezeCount} frozen`} />}
         </Row>
       </Row>
-      <StreakWeeks weeks={listStreakMonthWeeks(streak, startDate)} hasDayNumbers />
+      <StreakWeeks
+        weeks={listStreakMonthWeeks(streak, startDate)}
+        hasDayNumbers
+        onOpenDay={onOpenDay}
+      />
     </Card>
   );
 }

@@ -6,12 +6,12 @@ import { SPACING } from '../../../theme/index.js';
 import { StreakDot } from './StreakDot.jsx';
 
 /** Each of `weeks` has seven entries: `{ date, status }`, or null for an empty cell. */
-export function StreakWeeks({ weeks, hasDayNumbers = false }) {
+export function StreakWeeks({ weeks, hasDayNumbers = false, onOpenDay }) {
   const today = useToday();
 
   return (
-    <View style={styles.grid}>
-      <View aria-hidden style={styles.row}>
+    <View>
+      <View aria-hidden style={[styles.row, styles.heading]}>
         {WEEKDAY_NAMES.map((name) => (
           <View key={name} style={styles.cell}>
             <AppText variant="overline" color="textSecondary">
@@ -24,7 +24,14 @@ export function StreakWeeks({ weeks, hasDayNumbers = false }) {
         <View key={weekIndex} style={styles.row}>
           {days.map((day, weekdayIndex) => (
             <View key={weekdayIndex} style={styles.cell}>
-              {day && <StreakDot {...day} today={today} hasDayNumber={hasDayNumbers} />}
+              {day && (
+                <StreakDot
+                  {...day}
+                  today={today}
+                  hasDayNumber={hasDayNumbers}
+                  onOpenDay={onOpenDay}
+                />
+              )}
             </View>
           ))}
         </View>
@@ -34,7 +41,7 @@ export function StreakWeeks({ weeks, hasDayNumbers = false }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACING.sm },
+  heading: { marginBottom: SPACING.xs },
   row: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center' },
 });

@@ -25,6 +25,13 @@ export function PlanLinks({ today, hasRaceGoal }) {
         subtitle="Your lifts, runs and weight"
         onPress={() => navigation.navigate('Progress')}
       />
+      <ListRow
+        icon="time"
+        color="freeze"
+        title="History"
+        subtitle="Everything you’ve logged"
+        onPress={() => navigation.navigate('History')}
+      />
       {!hasRaceGoal && (
         <ListRow
           icon="flag"

@@ -1,37 +1,58 @@
-import { formatRelativeDay, formatSetList } from '@kilomile/domain';
-import { DividedList, EmptyState, ListRow, Skeleton } from '../../../components/index.js';
+import { formatCount } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
+import {
+  Card,
+  DividedList,
+  HistoryErrorState,
+  ListRow,
+  Skeleton,
+} from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { useToday } from '../../../hooks/useToday.js';
-import { useExerciseHistory } from '../../../stores/useExerciseHistory.js';
-import { ExerciseTrendCard } from './ExerciseTrendCard.jsx';
-import { APPEARANCES_BY_TREND } from './trendAppearance.js';
+import { useExerciseSummary } from '../../../stores/useExerciseHistory.js';
+import { useTheme } from '../../../theme/index.js';
+import { ExerciseWorkoutRow } from '../../history/components/ExerciseWorkoutRow.jsx';
+import { NoExerciseHistory } from '../../history/components/NoExerciseHistory.jsx';
+import { useOpenLoggedSession } from '../../history/useOpenLoggedSession.js';
+import { LiftChart } from '../../progress/components/LiftChart.jsx';
 
+const PREVIEW_WORKOUT_COUNT = 10;
+
+/** The chart and latest workouts of `exercise`, for a sheet above `session`. */
 export function ExerciseHistory({ session, exercise }) {
-  const today = useToday();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
   const { weightUnit } = useProfile();
-  const history = useExerciseHistory(session, exercise.id);
+  const openLoggedSession = useOpenLoggedSession();
+  const { result, error, retryQuery } = useExerciseSummary(exercise.id);
 
-  if (history === null) return <Skeleton hasChart />;
-  if (history.length === 0) {
-    return (
-      <EmptyState
-        illustration="chart"
-        title="No history yet"
-        message="Log this exercise, and your sets will be here next time."
-      />
-    );
-  }
+  if (error) return <HistoryErrorState error={error} onRetry={retryQuery} />;
+  if (!result) return <Skeleton hasChart />;
+  const { lift, workouts } = result;
+  if (workouts.length === 0) return <NoExerciseHistory />;
+
   return (
     <>
-      <ExerciseTrendCard history={history} today={today} weightUnit={weightUnit} />
+      {lift && (
+        <Card style={{ backgroundColor: colors.background }}>
+          <LiftChart lift={lift} weightUnit={weightUnit} />
+        </Card>
+      )}
       <DividedList>
-        {history.map(({ sessionId, date, sets, trend }) => (
-          <ListRow
-            key={sessionId}
-            icon={APPEARANCES_BY_TREND[trend]?.icon ?? 'barbell'}
-            color={APPEARANCES_BY_TREND[trend]?.color}
-            title={formatSetList(sets, { exercise, weightUnit })}
-            subtitle={formatRelativeDay(date, today)}
+        <ListRow
+          icon="time"
+          color="assistant"
+          title="Records and full history"
+          subtitle={formatCount(workouts.length, 'workout')}
+          onPress={() => navigation.navigate('ExerciseHistory', { exerciseId: exercise.id })}
+        />
+        {workouts.slice(0, PREVIEW_WORKOUT_COUNT).map((workout) => (
+          <ExerciseWorkoutRow
+            key={workout.sessionId}
+            exercise={exercise}
+            workout={workout}
+            onPress={
+              workout.sessionId === session.id ? undefined : () => openLoggedSession(workout)
+            }
           />
         ))}
       </DividedList>

@@ -1,10 +1,8 @@
 import { listExerciseStats } from '@kilomile/domain';
-import { useCallback } from 'react';
 import { Card, StatRow } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { useSyncStore } from '../../../stores/AppContext.js';
-import { useQueryOutcome } from '../../../stores/useQueryOutcome.js';
+import { useHistoryQuery } from '../../../stores/useHistoryQuery.js';
 import { useTheme } from '../../../theme/index.js';
 import { selectBestSetsNowAndBefore } from '../../../stores/exerciseSets.js';
 
@@ -13,13 +11,10 @@ export function ExerciseStats({ exercise }) {
   const { colors } = useTheme();
   const profile = useProfile();
   const today = useToday();
-  const runQuery = useSyncStore((state) => state.runQuery);
-  const exerciseId = exercise.id;
-  const loadSets = useCallback(
-    () => runQuery((connection) => selectBestSetsNowAndBefore(connection, { exerciseId, today })),
-    [runQuery, exerciseId, today],
-  );
-  const { result } = useQueryOutcome(loadSets);
+  const { result } = useHistoryQuery(selectBestSetsNowAndBefore, {
+    exerciseId: exercise.id,
+    today,
+  });
   const stats = result ? listExerciseStats(result, { exercise, profile }) : [];
   if (stats.length === 0) return null;
 

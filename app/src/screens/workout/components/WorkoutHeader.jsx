@@ -1,5 +1,5 @@
 import {
-  formatLongDate,
+  formatLongHistoryDate,
   formatRelativeDay,
   getCalendarStatus,
   getSessionTitle,
@@ -20,7 +20,7 @@ function renderOverline(session, today) {
   const { state, date, startedAt } = session;
   if (getCalendarStatus(session, today) === 'missed')
     return `Missed · ${formatRelativeDay(date, today)}`;
-  if (state !== 'inProgress') return date === today ? 'Today' : formatLongDate(date);
+  if (state !== 'inProgress') return date === today ? 'Today' : formatLongHistoryDate(date, today);
   if (date !== today) return `In progress · ${formatRelativeDay(date, today)}`;
   return (
     <>
@@ -30,7 +30,7 @@ function renderOverline(session, today) {
 }
 
 /** `mode` is the state of `session`, or 'editing' while a finished workout is being corrected. */
-export function WorkoutHeader({ session, mode, onFinish, onStopEditing }) {
+export function WorkoutHeader({ session, mode, hasBackButton, onFinish, onStopEditing }) {
   const today = useToday();
   const profile = useProfile();
   const startWorkout = useStartWorkout();
@@ -39,7 +39,11 @@ export function WorkoutHeader({ session, mode, onFinish, onStopEditing }) {
 
   return (
     <>
-      <ScreenHeader overline={renderOverline(session, today)} title={getSessionTitle(session)}>
+      <ScreenHeader
+        overline={renderOverline(session, today)}
+        title={getSessionTitle(session)}
+        hasBackButton={hasBackButton}
+      >
         {mode === 'planned' && (
           <Button label="Start" icon="play" isCompact onPress={() => startWorkout(session)} />
         )}

@@ -27,7 +27,8 @@ import { WorkoutSummary } from './WorkoutSummary.jsx';
 const FINISHED_CARD_HEIGHT = 148;
 const MIN_HEIGHT_FOR_OPEN_CARD = 500;
 
-export function WorkoutView() {
+/** `isStandalone` shows the workout above another screen, with a Back button and no other workouts. */
+export function WorkoutView({ isStandalone = false }) {
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
   const spareHeight = useWindowDimensions().height - MIN_HEIGHT_FOR_OPEN_CARD;
@@ -41,7 +42,7 @@ export function WorkoutView() {
   const [isEditing, setIsEditing] = useState(false);
   const mode = session.state === 'done' && isEditing ? 'editing' : session.state;
   const hasExerciseList = mode !== 'done' && mode !== 'skipped';
-  const isLogging = mode === 'inProgress' || mode === 'editing';
+  const hasOtherWorkouts = !isStandalone && mode !== 'inProgress' && mode !== 'editing';
 
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
@@ -62,6 +63,7 @@ export function WorkoutView() {
     <WorkoutHeader
       session={session}
       mode={mode}
+      hasBackButton={isStandalone}
       onFinish={openEffortSheet}
       onStopEditing={() => setIsEditing(false)}
     />
@@ -81,10 +83,10 @@ export function WorkoutView() {
       )}
       {mode === 'inProgress' && <FinishButton onPress={openEffortSheet} />}
       {mode !== 'editing' && <WorkoutOptions session={session} onEditResult={openEffortSheet} />}
-      {mode === 'done' && <Notices placement="workout" />}
-      {!isLogging && <OtherLifts date={session.date} shownSessionId={session.id} />}
-      {!isLogging && <RoutineShortcuts />}
-      {!isLogging && <EmptyWorkoutButton />}
+      {mode === 'done' && !isStandalone && <Notices placement="workout" />}
+      {hasOtherWorkouts && <OtherLifts date={session.date} shownSessionId={session.id} />}
+      {hasOtherWorkouts && <RoutineShortcuts />}
+      {hasOtherWorkouts && <EmptyWorkoutButton />}
       <EffortSheet
         isOpen={isEffortOpen}
         session={session}

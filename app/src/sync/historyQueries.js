@@ -1,0 +1,63 @@
+import { EARLIEST_DATE } from '@kilomile/domain';
+import { IS_WORKING_SET } from './exerciseQueries.js';
+import { WEEK_START } from './progressQueries.js';
+import { LAST_DATE } from './recordTable.js';
+
+// The first is the domain's `isSessionCompleted`.
+const CONDITIONS_BY_KIND = {
+  lift: `type = 'session' AND value ->> 'kind' = 'lift'
+    AND (value ->> 'state' = 'done' OR value ->> 'logState' = 'recorded')`,
+  run: `type = 'runLog'`,
+  activity: `type = 'activityLog'`,
+};
+
+const LATEST_FIRST = 'ORDER BY date DESC, time DESC, id';
+
+// The id of a set log starts with its session's id and a colon, and a semicolon sorts next.
+const ENTRY_SETS = `records WHERE type = 'setLog' AND id > entries.id || ':' AND id < entries.id || ';'`;
+
+function buildKindSql(kind) {
+  return `SELECT * FROM (
+    SELECT '${kind}' AS kind, id, date, value,
+      coalesce(value ->> 'startedAt', value ->> 'loggedAt') AS time
+    FROM records WHERE ${CONDITIONS_BY_KIND[kind]} AND date BETWEEN ?1 AND ?2 ${LATEST_FIRST} LIMIT ?3
+  )`;
+}
+
+/** Returns `{ entries, hasMore }` for the latest `limit` entries of `kind`, which can be 'all'. */
+export async function selectHistoryEntries(
+  connection,
+  { kind, limit, fromDate = EARLIEST_DATE, toDate = LAST_DATE },
+) {
+  const kinds = kind === 'all' ? Object.keys(CONDITIONS_BY_KIND) : [kind];
+  const rows = await connection.getAllAsync(
+    `WITH entries AS (${kinds.map(buildKindSql).join(' UNION ALL ')} ${LATEST_FIRST} LIMIT ?3)
+     SELECT kind, ${WEEK_START} AS weekStart,
+       json_remove(value, '$.exerciseSlots', '$.edits', '$.recording') AS record,
+       (SELECT count(*) FROM ${ENTRY_SETS} AND ${IS_WORKING_SET}) AS setCount,
+       (SELECT count(DISTINCT value ->> 'exerciseId') FROM ${ENTRY_SETS}) AS exerciseCount
+     FROM entries ${LATEST_FIRST}`,
+    [fromDate, toDate, limit + 1],
+  );
+  const entries = rows.slice(0, limit).map((row) => ({ ...row, record: JSON.parse(row.record) }));
+  return { entries, hasMore: rows.length > limit };
+}
+
+const MAX_DAY_ENTRY_COUNT = 100;
+
+/** Returns `{ entries, mealCount, hasRecoveryCheck }`: all that can make `date` count for the streak. */
+export async function selectDayHistory(connection, date) {
+  const range = { fromDate: date, toDate: date };
+  const { entries } = await selectHistoryEntries(connection, {
+    ...range,
+    kind: 'all',
+    limit: MAX_DAY_ENTRY_COUNT,
+  });
+  const { mealCount, checkCount } = await connection.getFirstAsync(
+    `SELECT count(*) FILTER (WHERE type = 'recoveryCheck') AS checkCount,
+       count(*) FILTER (WHERE value ->> 'checked' AND value ->> 'slot' <> 'extras') AS mealCount
+     FROM records WHERE type IN ('meal', 'recoveryCheck') AND date = ?`,
+    [date],
+  );
+  return { entries, mealCount, hasRecoveryCheck: checkCount > 0 };
+}
