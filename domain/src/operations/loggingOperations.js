@@ -31,10 +31,23 @@ import {
 // A tap on Start that is this long before the first set was not the start of this workout.
 const MAX_START_GAP_MS = 4 * 3_600_000;
 
-function listSetKeys({ sessionId, ...setLog }) {
+/** Returns the usual id of a set, and the one that it takes if a set of another exercise has that. */
+function listSetLogIds(setLog) {
+  const id = getSetLogId(setLog);
+  return [id, `${id}:${setLog.exerciseId}`];
+}
+
+// A swap keeps its slot's id, so a set of the new exercise would replace one of the old exercise.
+function selectSetLogId(setLog, records) {
+  const [id, swappedId] = listSetLogIds(setLog);
+  const isTaken = id in records.setLog && records.setLog[id].exerciseId !== setLog.exerciseId;
+  return isTaken || swappedId in records.setLog ? swappedId : id;
+}
+
+function listSetKeys(setLog) {
   return [
-    createKey('session', sessionId),
-    createKey('setLog', getSetLogId({ sessionId, ...setLog })),
+    createKey('session', setLog.sessionId),
+    ...listSetLogIds(setLog).map((id) => createKey('setLog', id)),
   ];
 }
 
@@ -56,9 +69,10 @@ function recordFirstSet(session, { date, loggedAt }) {
 }
 
 // A set logged after midnight, or corrected days later, belongs to the day of its workout.
-function listSetChanges(session, setLog) {
+function listSetChanges(session, setLog, records) {
   const loggedSession = session.logState === 'none' ? recordFirstSet(session, setLog) : session;
   const fields = {
+    id: selectSetLogId({ ...setLog, sessionId: session.id }, records),
     sessionId: session.id,
     date: loggedSession.date,
     target: findSetTarget(session, setLog),
@@ -99,9 +113,8 @@ export const logSet = {
   payloadSchema: createObjectSchema({ session: sessionSchema, setLog: setLogSchema }),
   getClockReading: ({ setLog }) => setLog.loggedAt,
   listRecordKeys: ({ session, setLog }) => listSetKeys({ ...setLog, sessionId: session.id }),
-  listReadKeys: ({ session }) => [createKey('session', session.id)],
   calculateChanges: ({ session, setLog }, records) =>
-    listSetChanges(resolveWorkout(records, session), setLog),
+    listSetChanges(resolveWorkout(records, session), setLog, records),
 };
 
 /** Logs or corrects a set of a workout that already has one. */
@@ -110,11 +123,10 @@ export const saveSetLog = {
   payloadSchema: setLogSchema.shape({ sessionId: sessionSchema.fields.id }),
   getClockReading: ({ loggedAt }) => loggedAt,
   listRecordKeys: listSetKeys,
-  listReadKeys: ({ sessionId }) => [createKey('session', sessionId)],
   calculateChanges(setLog, records) {
     const session = records.session[setLog.sessionId];
     return session?.kind === 'lift'
-      ? listSetChanges(session, setLog)
+      ? listSetChanges(session, setLog, records)
       : [createUpsert('setLog', createSetLog(setLog))];
   },
 };

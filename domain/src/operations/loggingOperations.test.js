@@ -153,6 +153,17 @@ test('saveSetLog stores a set under the id that logSet gives it', () => {
   assert.deepEqual(Object.values(records.setLog), [buildSetLog()]);
 });
 
+test('saveSetLog keeps the set that the slot had before a swap', () => {
+  const stored = { sessions: [STARTED], setLogs: [buildSetLog({ exerciseId: 'push-up' })] };
+
+  const { setLog } = applyToWorkouts(stored, 'saveSetLog', { ...SET, sessionId: 'workout' });
+
+  assert.deepEqual(
+    Object.values(setLog).map(({ exerciseId }) => exerciseId),
+    ['push-up', 'bench-press'],
+  );
+});
+
 test('deleteSetLog deletes only that set', () => {
   const setLogs = [buildSetLog(), buildSetLog({ setIndex: 1 })];
 

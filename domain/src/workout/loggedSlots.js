@@ -8,6 +8,10 @@ function getRestoredSlotId({ exerciseId }) {
   return `log:${exerciseId.slice(-36)}`;
 }
 
+export function isRestoredSlot(slot) {
+  return slot.id === getRestoredSlotId(slot);
+}
+
 /** A set stays with the exercise that was lifted, also if another phone has swapped its slot. */
 export function isSlotLog(slot, setLog) {
   if (setLog.exerciseId !== slot.exerciseId) return false;

@@ -1,14 +1,14 @@
 import { findMinBy, sortBy, sumBy } from '../collections/collections.js';
 import { isWorkingSet } from '../sessions/logs.js';
-import { isSlotLog } from './loggedSlots.js';
+import { isRestoredSlot, isSlotLog } from './loggedSlots.js';
 import { findSlotGroup, groupSlots } from './supersets.js';
 
 // `setLogs` are always the logs of one session. Warm-up and drop sets are extras, and not counted.
 
 export function getSlotCompletion(slot, setLogs) {
   const loggedCount = setLogs.filter((log) => isSlotLog(slot, log) && isWorkingSet(log)).length;
-  // Another phone may have removed a set that this one has logged.
-  const setCount = Math.max(slot.sets, loggedCount);
+  // A set that was logged can have been removed or swapped away meanwhile.
+  const setCount = isRestoredSlot(slot) ? loggedCount : Math.max(slot.sets, loggedCount);
   return { loggedCount, setCount, isComplete: loggedCount === setCount };
 }
 

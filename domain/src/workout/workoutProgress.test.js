@@ -6,6 +6,7 @@ import {
   buildSlot,
   buildWorkout,
 } from '@kilomile/test/factories/workouts.js';
+import { restoreLoggedSlots } from './loggedSlots.js';
 import { findCurrentSlot, findRestSlot, getWorkoutCompletion } from './workoutProgress.js';
 
 const PRESS_LOGS = [0, 1, 2].map((setIndex) => buildSetLog({ setIndex }));
@@ -42,6 +43,14 @@ test('counts neither a warm-up nor a drop set', () => {
   ];
 
   assert.equal(getWorkoutCompletion(buildWorkout(), setLogs).remainingCount, 5);
+});
+
+test('asks for no set of an exercise that was swapped after its warm-up', () => {
+  const setLogs = [buildSetLog({ exerciseId: 'push-up', setType: 'warmUp' })];
+
+  const session = restoreLoggedSlots(buildWorkout(), setLogs);
+
+  assert.equal(getWorkoutCompletion(session, setLogs).remainingCount, 5);
 });
 
 const SUPERSET = buildWorkout({
