@@ -1,4 +1,4 @@
-import { formatHistoryDate, formatWeekday } from '@kilomile/domain';
+import { formatLongHistoryDate } from '@kilomile/domain';
 import { Sheet } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useOpenEntry } from '../useOpenEntry.js';
@@ -20,8 +20,7 @@ export function DaySheet({ isOpen, date, onClose }) {
         isOpen={isOpen}
         icon="calendar"
         color="run"
-        title={formatHistoryDate(date, today)}
-        subtitle={formatWeekday(date)}
+        title={formatLongHistoryDate(date, today)}
         onClose={onClose}
       >
         <DayRows key={date} date={date} onOpenEntry={closeAndOpen} />

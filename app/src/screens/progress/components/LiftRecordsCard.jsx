@@ -22,7 +22,7 @@ export function LiftRecordsCard({ liftRecords }) {
         leading={<ExerciseTile exercise={exercise} />}
         title={exercise.name}
         date={record.date}
-        detail={heaviestSet !== record && `Heaviest ${formatSet(heaviestSet)}`}
+        note={heaviestSet !== record && `Heaviest ${formatSet(heaviestSet)}`}
         value={formatSet(record)}
         color="lift"
         onPress={() => navigation.navigate('ExerciseHistory', { exerciseId: exercise.id })}

@@ -12,7 +12,7 @@ import { BodyMap } from '../../workout/components/BodyMap.jsx';
 import { ChartCard } from './ChartCard.jsx';
 
 const BODY_SCALE = 0.66;
-const LEVEL_OPACITIES = [0.42, 0.68, 1];
+const LEVEL_OPACITIES = [0.34, 0.6, 1];
 
 export function MuscleSetsCard({ muscleSets, weekSpan }) {
   const today = useToday();
