@@ -116,6 +116,16 @@ for (const [description, file, expected] of RUN_CASES) {
   });
 }
 
+test('finds the fastest kilometre inside a GPX run', async () => {
+  const fastPoints = listTrackPoints({ fromSec: 600, fromM: 1800, metresPerSec: 4 });
+
+  const { runLogs } = await parseHistory(
+    buildGpx({ segments: [[...listTrackPoints(), ...fastPoints]] }),
+  );
+
+  assert.deepEqual(runLogs[0].recording.bestEfforts[0], { distance: 'oneK', durationSec: 250 });
+});
+
 for (const date of [
   'Dec 1, 2026, 7:00:00 AM',
   '1 dec. 2026 07:00:00',

@@ -8,6 +8,7 @@ import {
   getActivityEvent,
   getRunEvent,
   guessRunFocus,
+  hasValidMeasurements,
   heartRateSchema,
   runLogSchema,
   validateInput,
@@ -17,15 +18,24 @@ import { createRowError } from '../importErrors.js';
 import { cleanNote } from '../text.js';
 import { createEntry, requireLoggableDate } from './entries.js';
 
-function createRunEntry(fields, { distanceKm, durationSec, heartRateBpm }) {
+function createRecording({ distanceKm, heartRateBpm, efforts }) {
   const averageHeartRateBpm = Math.round(heartRateBpm);
+  const recording = {
+    ...(heartRateSchema.isValidSync(averageHeartRateBpm) && { averageHeartRateBpm }),
+    ...(hasValidMeasurements({ distanceKm, recording: efforts }) && efforts),
+  };
+  return Object.keys(recording).length > 0 ? recording : null;
+}
+
+function createRunEntry(fields, activity) {
+  const { distanceKm, durationSec } = activity;
   const runLog = createRunLog(
     validateInput(runLogSchema, {
       ...fields,
       focus: guessRunFocus({ durationSec }),
       distanceKm,
       durationSec: Math.round(durationSec),
-      recording: heartRateSchema.isValidSync(averageHeartRateBpm) ? { averageHeartRateBpm } : null,
+      recording: createRecording(activity),
     }),
   );
   return createEntry(getRunEvent(runLog), { runLog: [runLog] });

@@ -39,6 +39,7 @@ export async function readFitActivities(bytes) {
     durationSec: session.total_timer_time || session.total_elapsed_time || track.durationSec,
     distanceKm: session.total_distance / 1000 || track.distanceKm,
     heartRateBpm: session.avg_heart_rate || track.heartRateBpm,
+    efforts: track.efforts,
   }));
   return { source: 'fit', activities };
 }

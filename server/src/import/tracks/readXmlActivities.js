@@ -74,6 +74,7 @@ function readTcxActivity(activity) {
     durationSec: sumLaps('TotalTimeSeconds') || summary.durationSec,
     distanceKm: deviceDistanceM / 1000 || summary.distanceKm,
     heartRateBpm: summary.heartRateBpm,
+    efforts: summary.efforts,
     note: readText(activity, 'Notes'),
   };
 }

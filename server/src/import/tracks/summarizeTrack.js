@@ -1,4 +1,11 @@
-import { calculateGreatCircleKm, sumBy } from '@kilomile/domain';
+import {
+  buildTrack,
+  calculateGreatCircleKm,
+  listTrackPoints,
+  measureBestEfforts,
+  roundToDecimals,
+  sumBy,
+} from '@kilomile/domain';
 
 // A watch logs a point every few seconds. A longer gap is a pause, unless the athlete kept moving.
 const MAX_POINT_INTERVAL_SEC = 30;
@@ -22,9 +29,19 @@ function isMoving({ durationSec, distanceKm }) {
   return durationSec <= MAX_POINT_INTERVAL_SEC || distanceKm / durationSec >= MIN_MOVING_KM_PER_SEC;
 }
 
+/** Filters GPS noise as the app's recorder does, so that a jump of the position sets no record. */
+function measureEfforts(segments) {
+  const fixes = segments.flatMap((points, segmentIndex) =>
+    points.filter(hasPosition).map((point) => ({ ...point, segmentIndex })),
+  );
+  const points = listTrackPoints(buildTrack(fixes));
+  const measuredKm = roundToDecimals(points.at(-1)?.distanceKm ?? 0, 3);
+  return { measuredKm, bestEfforts: measureBestEfforts(points) };
+}
+
 /**
- * Returns `{ startMs, durationSec, distanceKm, heartRateBpm }`. Each of `segments` is an array of
- * `{ timestampMs, latitude, longitude, heartRateBpm }`, in which a missing value is not finite.
+ * Returns `{ startMs, durationSec, distanceKm, heartRateBpm, efforts }`. Each of `segments` is an
+ * array of `{ timestampMs, latitude, longitude, heartRateBpm }`, in which a missing value is not finite.
  */
 export function summarizeTrack(segments) {
   const timedSegments = segments.map((points) =>
@@ -38,5 +55,6 @@ export function summarizeTrack(segments) {
     durationSec: sumBy(legs.filter(isMoving), (leg) => leg.durationSec),
     distanceKm: sumBy(legs, (leg) => leg.distanceKm),
     heartRateBpm: heartRates.length > 0 ? sumBy(heartRates, Number) / heartRates.length : 0,
+    efforts: measureEfforts(timedSegments),
   };
 }

@@ -16,7 +16,8 @@ export function SplitCards({ runLog }) {
   const { recording } = runLog;
   if (!recording?.measuredKm) return null;
 
-  const splits = describeSplits(recording, distanceUnit);
+  // An imported track has best efforts and no splits.
+  const splits = recording.splitsSec && describeSplits(recording, distanceUnit);
   const isValid = hasValidMeasurements(runLog);
   const stats = isValid ? listBestEffortStats(runLog) : [];
 
