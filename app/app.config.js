@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { withAndroidDrawable } from './plugins/withAndroidDrawable.js';
+import { withoutPushEntitlement } from './plugins/withoutPushEntitlement.js';
 import { APP_VERSION } from './src/appVersion.js';
 
 const APP_ID = process.env.APP_ID || 'com.kilomile.app';
@@ -9,6 +10,7 @@ const DARK_BACKGROUND = '#0f172a';
 const LIGHT_BACKGROUND = '#f5f7fb';
 const MICROPHONE_TEXT =
   'Kilomile records your voice only when you dictate a message to the coach or the nutrition assistant.';
+const WIDGET = { name: 'TodayWidget', description: 'Today’s workout or run, and your streak.' };
 
 const HTTPS_URL = { pattern: /^https:\/\/\S+$/, description: 'an https:// URL' };
 const RELEASE_SETTINGS = {
@@ -28,7 +30,9 @@ function requireReleaseSettings() {
 }
 
 // Xcode and Gradle run this Expo command to bundle a release build. `expo export` needs no settings.
-if (process.argv.includes('export:embed')) requireReleaseSettings();
+// Neither does the widgets' runtime, which Xcode bundles with the same command in every build.
+const isWidgetBundle = process.argv.some((argument) => argument.endsWith('ExpoWidgets.bundle'));
+if (process.argv.includes('export:embed') && !isWidgetBundle) requireReleaseSettings();
 
 // Notifee's Android core is a Maven repository inside its package, which npm hoists out of app/.
 function findNotifeeRepository() {
@@ -144,8 +148,41 @@ export default {
         dark: { image: getAssetPath('splash-icon.png'), backgroundColor: DARK_BACKGROUND },
       },
     ],
+    withoutPushEntitlement,
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            ...WIDGET,
+            displayName: 'Today',
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            label: 'Today',
+            minWidth: '130dp',
+            minHeight: '130dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal',
+            // Android's shortest period. The first update after midnight shows the new day.
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
     'react-native-health-connect',
-    [withAndroidDrawable, getAssetPath('ic_notification.xml')],
+    [withAndroidDrawable, getAssetPath('notification_icon.xml')],
   ],
   extra: {
     apiUrl: process.env.EXPO_PUBLIC_API_URL,

@@ -23,9 +23,10 @@ const UPDATE_OPTIONS = {
   pausesUpdatesAutomatically: false,
   // These two keep the updates coming on a locked phone, with the "while in use" permission alone.
   showsBackgroundLocationIndicator: true,
+  // Its text cannot change in the background, so the run's figures have their own notification.
   foregroundService: {
-    notificationTitle: 'Recording your run',
-    notificationBody: 'Open Kilomile to pause or finish.',
+    notificationTitle: 'GPS is on',
+    notificationBody: 'It turns off when you finish your run.',
   },
 };
 

@@ -115,7 +115,7 @@ describeOnPlatform('android', () => {
         ...TEXT,
         android: {
           channelId: 'reminders',
-          smallIcon: 'ic_notification',
+          smallIcon: 'notification_icon',
           pressAction: { id: 'default' },
         },
       },
