@@ -45,6 +45,11 @@ export function useEarlierBestSets(session) {
   return useEarlierWorkouts(readBestSets, session, { joinedExerciseIds }) ?? NO_SETS;
 }
 
+/** Returns every set log of `exerciseId`, oldest first, or none while they load. */
+export function useExerciseSetLogs(exerciseId) {
+  return useReportedResult(useHistoryQuery(selectExerciseSetLogs, exerciseId)) ?? NO_SETS;
+}
+
 async function readExerciseSummary(connection, { exerciseId, ...context }) {
   return summarizeExercise(await selectExerciseSetLogs(connection, exerciseId), context);
 }

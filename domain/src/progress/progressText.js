@@ -4,7 +4,7 @@ import { isLoadedExercise } from '../sessions/exercises.js';
 import { formatSetReps, formatSetWithUnit } from '../workout/setText.js';
 import { formatHistoryDate } from './historyDates.js';
 
-const LOAD_DECIMAL_COUNTS = { kg: 1, lb: 0 };
+export const LOAD_DECIMAL_COUNTS = { kg: 1, lb: 0 };
 
 const LABELS_BY_MEASURE = {
   reps: 'Best set',

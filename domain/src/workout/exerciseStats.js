@@ -1,34 +1,27 @@
-import { DAYS_PER_WEEK, addDays } from '../dates/dates.js';
 import { formatNumber, formatSignedNumber } from '../numbers/numberText.js';
+import { listLiftProgress } from '../progress/liftProgress.js';
+import { EARLIEST_DATE, PROGRESS_PERIODS, getPeriodStart } from '../progress/periods.js';
+import { LOAD_DECIMAL_COUNTS } from '../progress/progressText.js';
 import { isLoadedExercise } from '../sessions/exercises.js';
-import { convertFromKg } from '../units/units.js';
 import { formatShortSet } from './setText.js';
-import { calculateProvenMaxKg, findBestSet } from './workoutRecords.js';
 
-const GAIN_WEEK_COUNT = 4;
+/** Returns up to three `{ value, label }` for all `setLogs` (oldest first) of one exercise, as Progress measures them. */
+export function listExerciseStats(setLogs, { today, ...athlete }) {
+  const findLift = (startDate) => listLiftProgress(setLogs, { startDate, ...athlete })[0];
+  const lift = findLift(EARLIEST_DATE);
+  if (!lift) return [];
 
-export function getGainStartDate(today) {
-  return addDays(today, -GAIN_WEEK_COUNT * DAYS_PER_WEEK);
-}
-
-/** Returns up to three `{ value, label }`: the maximum that `sets` prove, the best one, and the gain on `earlierSets`. */
-export function listExerciseStats({ sets, earlierSets }, context) {
-  const { exercise, profile } = context;
-  const { weightUnit } = profile;
-  const bestSet = findBestSet(sets, context);
-  if (!bestSet) return [];
-
+  const { exercise, measure, bestSet, series } = lift;
+  const { weightUnit } = athlete.profile;
   const bestStat = { value: formatShortSet(bestSet, { exercise, weightUnit }), label: 'best set' };
-  if (!isLoadedExercise(exercise) || exercise.repUnit !== 'rep') return [bestStat];
+  if (measure !== 'oneRepMax' || !isLoadedExercise(exercise)) return [bestStat];
 
-  const calculateMax = (set) => convertFromKg(calculateProvenMaxKg(set, context), weightUnit);
-  const stats = [
-    { value: formatNumber(calculateMax(bestSet)), label: `est. max, ${weightUnit}` },
-    bestStat,
-  ];
-  const earlierBestSet = findBestSet(earlierSets, context);
-  if (!earlierBestSet) return stats;
+  const decimalCount = LOAD_DECIMAL_COUNTS[weightUnit];
+  const maximum = formatNumber(series.headlinePoint.value, decimalCount);
+  const stats = [{ value: maximum, label: `est. max, ${weightUnit}` }, bestStat];
+  const change = findLift(getPeriodStart('month', today))?.series.change ?? null;
+  if (change === null) return stats;
 
-  const gain = formatSignedNumber(calculateMax(bestSet) - calculateMax(earlierBestSet));
-  return [...stats, { value: gain, label: `${weightUnit} in ${GAIN_WEEK_COUNT} weeks` }];
+  const label = `${weightUnit} in ${PROGRESS_PERIODS.month.label}`;
+  return [...stats, { value: formatSignedNumber(change, decimalCount), label }];
 }

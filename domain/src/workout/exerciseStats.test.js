@@ -1,20 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findExercise } from '../catalog/exercises/index.js';
 import { listExerciseStats } from './exerciseStats.js';
 
 function listStatTexts(exerciseId, sets) {
-  const context = {
-    exercise: findExercise(exerciseId),
-    profile: { weightKg: 80, weightUnit: 'kg' },
-  };
-  const stats = listExerciseStats({ sets, earlierSets: sets.slice(0, 1) }, context);
+  const setLogs = sets.map((set) => ({ exerciseId, date: '2027-01-04', ...set }));
+  const profile = { weightKg: 80, weightUnit: 'kg' };
+  const stats = listExerciseStats(setLogs, { today: '2027-01-04', profile });
   return stats.map(({ value, label }) => `${value} ${label}`);
 }
 
 test('lists the maximum, the best set and the gain of a loaded exercise', () => {
   const sets = [
-    { loadKg: 90, reps: 6 },
+    { date: '2026-12-14', loadKg: 90, reps: 6 },
     { loadKg: 100, reps: 6 },
   ];
 
