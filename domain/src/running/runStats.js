@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/collections.js';
 import { createCountStat, formatNumber } from '../numbers/numberText.js';
 import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
 import { convertFromKm } from '../units/units.js';
@@ -55,7 +56,7 @@ export function listRunLogStats({ distanceKm, durationSec }, { distanceUnit }) {
 export function listRunStats(session, { thresholdPaceSecPerKm, distanceUnit }) {
   const { distanceKm, durationMin } = session.runTarget;
   if (session.focus === 'race') {
-    const durationSec = durationMin * SEC_PER_MIN;
+    const durationSec = sumBy(session.runTarget.steps, (step) => step.durationSec);
     return listTimedStats({ distanceKm, durationSec, timeLabel: 'estimated', distanceUnit });
   }
 

@@ -1,8 +1,8 @@
 export const PHASE_COLORS = {
-  base: 'textSecondary',
-  build: 'lift',
-  peak: 'danger',
-  taper: 'success',
+  base: 'zone1',
+  build: 'zone2',
+  peak: 'zone5',
+  taper: 'zone3',
   race: 'runFill',
   recovery: 'assistant',
 };

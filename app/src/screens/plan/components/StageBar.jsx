@@ -6,6 +6,12 @@ import { PHASE_COLORS } from '../../race/phaseColors.js';
 
 // The share of the bar's width that one character of a label needs.
 const CHARACTER_SHARE = 0.021;
+const TEXT_COLORS = {
+  base: 'textSecondary',
+  peak: 'danger',
+  taper: 'success',
+  recovery: 'assistant',
+};
 
 /** The race phases or lifting blocks of `weeks`, in line with their chart. */
 export function StageBar({ weeks }) {
@@ -14,13 +20,18 @@ export function StageBar({ weeks }) {
   return (
     <View style={styles.bar}>
       {listRoadmapStages(weeks).map(({ startDate, phase, label, weekCount }) => {
-        const color = label ? (PHASE_COLORS[phase] ?? 'lift') : 'muted';
+        const color = label ? (PHASE_COLORS[phase] ?? 'zone2') : 'muted';
         const hasRoom = weekCount / weeks.length >= label?.length * CHARACTER_SHARE;
         return (
           <View key={startDate} style={[styles.stage, { flex: weekCount }]}>
             <View style={[styles.line, { backgroundColor: colors[color] }]} />
             {hasRoom && (
-              <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+              <AppText
+                variant="micro"
+                color={TEXT_COLORS[phase] ?? 'lift'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+              >
                 {label}
               </AppText>
             )}
