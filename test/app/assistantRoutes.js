@@ -7,6 +7,8 @@ import {
   createAssistantReply,
   createChatExchange,
   createUpsert,
+  decideWeekProposal,
+  listPlanChanges,
   parseDescribedFoods,
   parseLabelPhoto,
   parsePhotoItems,
@@ -22,7 +24,13 @@ export function createAssistantRoutes({ records, saveChanges, clock }) {
     const { intent, text } = request.intent
       ? request
       : await modelClient.completeChat(buildChatPrompt(chat));
-    const reply = createAssistantReply({ ...chat, intent, modelText: text });
+    const reply = createAssistantReply({
+      ...chat,
+      request,
+      intent,
+      modelText: text,
+      now: clock.getNow(),
+    });
 
     // The test clock stands still, so the message count keeps the exchanges in order.
     const createdAt = new Date(
@@ -36,6 +44,14 @@ export function createAssistantRoutes({ records, saveChanges, clock }) {
   return {
     'POST /assistant/coach': (request) => answerChatRequest('coach', request),
     'POST /assistant/nutrition': (request) => answerChatRequest('nutrition', request),
+    'POST /assistant/week'(body) {
+      const result = decideWeekProposal(records, { ...body, today: clock.getToday() });
+      saveChanges([
+        ...listPlanChanges(records, result.records),
+        createUpsert('chatMessage', result.message),
+      ]);
+      return { decision: body.decision };
+    },
     'POST /assistant/transcribe': async () => ({
       status: 'done',
       text: await modelClient.transcribeAudio(),

@@ -1,11 +1,15 @@
 import {
+  MODEL_CONSENT_NOTICE_ID,
   assignChanges,
   calculateOperationChanges,
   createAssistantReply,
   createChatExchange,
+  createDecisionPayload,
   createRecordSet,
   createUpsert,
+  getProposalStatus,
   planMenus,
+  prepareOperation,
   startPlan,
 } from '@kilomile/domain';
 import { TODAY, buildProfile } from './athletes.js';
@@ -18,6 +22,8 @@ const CHICKEN_LUNCH_GRAMS = {
   broccoli: 140,
   'olive-oil': 12,
 };
+
+export const CONSENT = createUpsert('notice', { id: MODEL_CONSENT_NOTICE_ID, date: null });
 
 export function buildPlannedMeal({
   slot = 'lunch',
@@ -47,29 +53,57 @@ export function buildChatRecords({ profile: profileOverrides, meals } = {}) {
       startDate: TODAY,
       endDate: TODAY,
     });
-  return assignChanges(
-    plannedRecords,
-    menu.map((meal) => createUpsert('meal', meal)),
-  );
+  return assignChanges(plannedRecords, [
+    CONSENT,
+    ...menu.map((meal) => createUpsert('meal', meal)),
+  ]);
 }
 
 /** Answers `intent`, adds the exchange to `records`, and returns the reply's message. */
 export function addChatExchange(
   records,
-  { assistant, intent, question = 'A question', modelText, today = TODAY },
+  { assistant, intent, question = 'A question', modelText, sessionId, today = TODAY },
 ) {
-  const reply = createAssistantReply({ assistant, question, intent, modelText, records, today });
   const messageCount = Object.keys(records.chatMessage).length;
+  const request = { requestId: `request-${messageCount}`, text: question, sessionId };
+  const now = new Date(Date.parse(today) + messageCount);
+  const reply = createAssistantReply({
+    assistant,
+    request,
+    intent,
+    modelText,
+    records,
+    today,
+    now,
+  });
   const messages = createChatExchange({
     assistant,
-    request: { requestId: `request-${messageCount}`, text: question },
-    reply,
+    request,
+    // A stored reply shares no object with the records.
+    reply: JSON.parse(JSON.stringify(reply)),
     date: today,
-    createdAt: new Date(Date.parse(today) + messageCount).toISOString(),
+    createdAt: now.toISOString(),
   });
   assignChanges(
     records,
     messages.map((message) => createUpsert('chatMessage', message)),
   );
   return messages[1];
+}
+
+/** Runs `op`, 'applyProposal' or 'undoProposal', for `message` on `records` in place. */
+export function decideProposal(records, message, op = 'applyProposal') {
+  const operation = prepareOperation({ op, payload: createDecisionPayload(message) });
+  assignChanges(records, calculateOperationChanges(operation, records));
+}
+
+export function readProposalStatus(records, message, today = TODAY) {
+  return getProposalStatus(records.chatMessage[message.id], records, today);
+}
+
+/** The default week is Mon tempo, Tue full, Wed easy, Thu lower, Fri upper and Sat long. */
+export function findPlannedSession(records, focus, weekId = TODAY) {
+  return Object.values(records.session).find(
+    (session) => session.weekId === weekId && session.focus === focus,
+  );
 }

@@ -1,5 +1,6 @@
 import { setTimeout as waitFor } from 'node:timers/promises';
 import { createModelUnavailableError } from '@kilomile/server/src/assistant/modelErrors.js';
+import { listDescribedFoods } from './fakeModelNutritionPhrases.js';
 import { interpretPhrase } from './fakeModelPhrases.js';
 
 // Long enough for the server to answer 202, so that the app has to poll.
@@ -23,16 +24,6 @@ const LABEL = {
 };
 // The fixed transcript names no food, so a spoken meal is understood as this one.
 const SPOKEN_MEAL = 'two eggs, a slice of whole wheat bread and a banana';
-const DESCRIBED_FOOD =
-  /^(?:I (?:had|ate) )?(?:(.+) of |((?:[\d.]+ ?(?:g|oz|ml)?|half an?|an?|one|two|three|four)(?: large| small)?) )?(.+)$/i;
-
-function listDescribedFoods(text) {
-  const phrases = (text === TRANSCRIPT ? SPOKEN_MEAL : text).split(/,|\n| and | with /);
-  return phrases
-    .map((phrase) => phrase.trim().match(DESCRIBED_FOOD))
-    .filter(Boolean)
-    .map(([, measure, count, food]) => ({ food, amount: measure ?? count ?? '' }));
-}
 
 /** `behavior` is 'normal', 'empty' (recognises nothing), 'unavailable' or 'slow'. */
 export function createFakeModelClient() {
@@ -48,7 +39,8 @@ export function createFakeModelClient() {
 
     completeChat({ messages, jsonSchema }) {
       if (jsonSchema.properties.foods) {
-        const foods = listDescribedFoods(messages.at(-1).content);
+        const text = messages.at(-1).content;
+        const foods = listDescribedFoods(text === TRANSCRIPT ? SPOKEN_MEAL : text);
         return resolveReply({ normal: { foods }, empty: { foods: [] } });
       }
       const assistant = jsonSchema.properties.intent.properties.exercises ? 'coach' : 'nutrition';

@@ -1,4 +1,4 @@
-const EQUIPMENT_WORDS = {
+export const EQUIPMENT_WORDS = {
   barbell: /barbell|\brack\b/,
   dumbbells: /dumb?bell/,
   kettlebell: /kettlebell/,
@@ -27,13 +27,15 @@ const PLAN_QUESTIONS = {
 };
 
 const PAIN = /\b(?:pain|hurt|ach(?:e|ing)|sore|injur|swollen)/;
+const STALLED_LIFT =
+  /^(?:why (?:is|has|are|have) )?(.{1,80}?) (?:is |has |are )?(?:stuck|stalled|not going up)/;
 const SWAP =
   /^(?:.*\b(?:swap|replace|switch|substitute)(?: out)?|change|.*alternatives? (?:to|for)) (.+)/;
 const REVERSED_SWAP = /^(?:.*\b(?:do|use|prefer) )?(.{1,80}) instead of (.{1,80})$/;
 const TECHNIQUE =
   /how (?:do (?:i|you)|to|should i) (?:do |perform )?(.{1,80}?)(?: properly| correctly)?$|(?:explain|teach me|show me) (.{1,80})$|^(.{1,80}) (?:form|technique)$/;
 
-function listMentionedKeys(patternsByKey, phrase) {
+export function listMentionedKeys(patternsByKey, phrase) {
   return Object.keys(patternsByKey).filter((key) => patternsByKey[key].test(phrase));
 }
 
@@ -71,6 +73,8 @@ function parsePain(phrase) {
 }
 
 function parseQuestion(phrase) {
+  const stalledName = phrase.match(STALLED_LIFT)?.[1];
+  if (stalledName) return { type: 'explainStalledLift', exercises: [{ name: stalledName }] };
   const [type] = listMentionedKeys(PLAN_QUESTIONS, phrase);
   if (type) return { type };
   const name = phrase.match(TECHNIQUE)?.slice(1).find(Boolean);

@@ -31,6 +31,27 @@ const EXPECTED_INTENTS = {
     'When is my deload?': { type: 'explainLighterWeek' },
     'Why is my long run so short?': { type: 'explainRampLimit' },
     'Why are my calories higher on Saturday?': { type: 'explainDayTargets', day: 'Saturday' },
+    'Move my long run to Sunday': {
+      type: 'moveSession',
+      sessionType: 'long',
+      day: 'unspecified',
+      toDay: 'Sunday',
+    },
+    'Move Friday’s workout to today': { type: 'moveSession', day: 'Friday', toDay: 'today' },
+    'Skip tomorrow’s run': { type: 'skipSession', sessionType: 'run', day: 'tomorrow' },
+    'I only have 30 minutes': { type: 'limitMinutes', minutes: 30 },
+    'I’m away next week with dumbbells': {
+      type: 'planAwayWeek',
+      week: 'next',
+      equipment: ['dumbbells'],
+    },
+    'I swam for an hour yesterday': {
+      type: 'logActivity',
+      activity: 'swim',
+      minutes: 60,
+      day: 'yesterday',
+    },
+    'Why is my bench stuck?': { type: 'explainStalledLift', exercises: [{ name: 'bench' }] },
     Hello: { type: 'answer' },
   },
   nutrition: {
@@ -54,6 +75,16 @@ const EXPECTED_INTENTS = {
     },
     'Remove the broccoli from lunch': { type: 'removeFood', food: 'broccoli' },
     'Something else for dinner': { type: 'chooseAnotherDish', slot: 'dinner' },
+    'I had a latte and two eggs for breakfast': {
+      type: 'logFoods',
+      slot: 'breakfast',
+      foods: [
+        { food: 'latte', amount: 'a' },
+        { food: 'eggs', amount: 'two' },
+      ],
+    },
+    'Fit the rest of today': { type: 'fitRestOfDay' },
+    'What is left tomorrow': { type: 'showRemaining', day: 'tomorrow' },
     'What’s left today?': { type: 'showRemaining' },
   },
 };

@@ -1,34 +1,27 @@
-import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
-import { DAYS_PER_WEEK, addDays, getWeekStart, getWeekdayIndex } from '../dates/dates.js';
+import { DAYS_PER_WEEK, addDays, getWeekStart } from '../dates/dates.js';
 import { resolveDayTargets } from '../nutrition/dayTargets.js';
 import { listWeeks } from '../planning/weekLifecycle.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { findEffectiveRecord } from '../records/records.js';
 import { sortSessions } from '../sessions/sessions.js';
-import { UNSPECIFIED } from './intents.js';
 
 /**
  * Returns what the assistants know. `week` is the latest week that has begun, which is next week
- * after an early check-in, and undefined without a plan.
+ * after an early check-in, and undefined without a plan. `shownSession` is the one on screen, if any.
  */
-export function createAthleteContext({ records, today }) {
+export function createAthleteContext({ records, today, now, request = {} }) {
   return {
     records,
     today,
+    now,
+    requestId: request.requestId,
+    shownSession: records.session[request.sessionId],
     profile: records.profile[PROFILE_ID],
     week: listWeeks(records).findLast(
       ({ state, startDate }) => state !== 'draft' || startDate <= today,
     ),
     sessions: sortSessions(Object.values(records.session)),
   };
-}
-
-/** Returns the date of an intent's `day`. A weekday name means its next occurrence from `today`. */
-export function resolveDate(day, today) {
-  if (day === UNSPECIFIED || day === 'today') return today;
-  if (day === 'tomorrow') return addDays(today, 1);
-  const dayCount = WEEKDAY_NAMES.indexOf(day) - getWeekdayIndex(today);
-  return addDays(today, (dayCount + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
 export function listWeekSessions({ sessions }, date) {

@@ -75,3 +75,11 @@ test('keeps the longest prompt under 10,000 characters', () => {
   const { length } = messages.map(({ content }) => content).join('');
   assert.ok(length < 10_000, `length must be under 10000, received ${length}`);
 });
+
+test('sends nothing about an athlete whose consent did not name Health data', () => {
+  const records = buildChatRecords();
+  addAnswers(records, 1, 'Earlier');
+  records.notice = { 'model-consent': { id: 'model-consent', date: null } };
+
+  assert.doesNotMatch(JSON.stringify(buildMessages(records)), /\d (?:kg|km|kcal)|Earlier/);
+});

@@ -1,12 +1,15 @@
-import { array, number, string } from 'yup';
+import { array, boolean, number, string } from 'yup';
 import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
 import { MEAL_SLOTS } from '../nutrition/meals.js';
 import { BODY_AREAS, EQUIPMENT } from '../profile/profileOptions.js';
+import { ACTIVITY_TYPE_LABELS } from '../sessions/activities.js';
+import { LIFT_FOCUSES, RUN_FOCUSES } from '../sessions/sessionTypes.js';
 import {
   createEnumListSchema,
   createEnumSchema,
   createObjectSchema,
   createTextSchema,
+  idSchema,
 } from '../validation/fieldSchemas.js';
 import {
   JSON_NUMBER,
@@ -22,9 +25,14 @@ import {
 
 export const UNSPECIFIED = 'unspecified';
 
-const DAYS = [UNSPECIFIED, 'today', 'tomorrow', ...WEEKDAY_NAMES];
+const DAYS = [UNSPECIFIED, 'today', 'tomorrow', 'yesterday', ...WEEKDAY_NAMES];
 const SLOTS = [UNSPECIFIED, ...MEAL_SLOTS];
 const AREAS = [UNSPECIFIED, ...BODY_AREAS];
+const WEEKS = [UNSPECIFIED, 'this', 'next'];
+export const SESSION_TYPE_NAMES = [UNSPECIFIED, 'lift', ...LIFT_FOCUSES, 'run', ...RUN_FOCUSES];
+// A run is no activity, but without its name a model would log one as 'other'.
+export const ACTIVITY_NAMES = [UNSPECIFIED, 'run', ...Object.keys(ACTIVITY_TYPE_LABELS)];
+const MAX_FOOD_COUNT = 15;
 const MAX_NAME_LENGTH = 80;
 const MAX_EXERCISE_COUNT = 12;
 const MAX_REPLY_LENGTH = 4000;
@@ -39,6 +47,12 @@ export const INTENT_TYPES = {
     avoidEquipment: '`equipment` is missing or busy',
     reportPain: 'mentions pain or an injury, in `bodyArea` if named',
     spareArea: 'asks for a workout that does not load `bodyArea`',
+    moveSession: 'move the session of `day` or `sessionType` to `toDay`',
+    skipSession: 'skip the session of `day` or `sessionType`',
+    limitMinutes: 'has only `minutes` for a session, or for each day of `week`',
+    planAwayWeek: 'is away for `week`, with only `equipment`',
+    logActivity: 'did `activity` for `minutes`, at `effort` 1 to 10 if given',
+    explainStalledLift: 'why exercises[0].name is stuck or not getting heavier',
     explainWeekChanges: 'why the plan or the week changed',
     compareWithPlan: 'how the work done compares with the plan',
     explainRace: 'the race goal, its phase, the taper or the finish time',
@@ -52,15 +66,35 @@ export const INTENT_TYPES = {
     addFood: 'add `food`',
     removeFood: 'remove `food`',
     chooseAnotherDish: 'a different dish for `slot`',
-    showRemaining: 'what is left to eat today',
+    logFoods: 'ate or drank `foods`',
+    fitRestOfDay: 'resize today’s remaining meals to meet the target',
+    showRemaining: 'what is left to eat on `day`',
     explainDayTargets: 'why the calories or carbs of `day` differ',
     answer: 'anything else',
   },
 };
 
 export const INTENT_DEFAULTS = {
-  coach: { day: UNSPECIFIED, exercises: [], equipment: [], bodyArea: UNSPECIFIED },
-  nutrition: { day: UNSPECIFIED, slot: UNSPECIFIED, food: '', replacement: '', grams: 0 },
+  coach: {
+    day: UNSPECIFIED,
+    exercises: [],
+    equipment: [],
+    bodyArea: UNSPECIFIED,
+    sessionType: UNSPECIFIED,
+    toDay: UNSPECIFIED,
+    week: UNSPECIFIED,
+    activity: UNSPECIFIED,
+    minutes: 0,
+    effort: 0,
+  },
+  nutrition: {
+    day: UNSPECIFIED,
+    slot: UNSPECIFIED,
+    food: '',
+    replacement: '',
+    grams: 0,
+    foods: [],
+  },
 };
 
 const nameSchema = createTextSchema({ label: 'A name', maxLength: MAX_NAME_LENGTH })
@@ -76,6 +110,15 @@ export const INTENT_SCHEMAS = {
     ).max(MAX_EXERCISE_COUNT),
     equipment: createEnumListSchema(EQUIPMENT).optional(),
     bodyArea: string().oneOf(AREAS),
+    sessionType: string().oneOf(SESSION_TYPE_NAMES),
+    toDay: string().oneOf(DAYS),
+    week: string().oneOf(WEEKS),
+    activity: string().oneOf(ACTIVITY_NAMES),
+    minutes: number(),
+    effort: number(),
+    // Only suggestions set these two.
+    sessionId: idSchema.optional(),
+    exchangesDays: boolean(),
   }),
   nutrition: createObjectSchema({
     type: createEnumSchema(Object.keys(INTENT_TYPES.nutrition)),
@@ -84,6 +127,9 @@ export const INTENT_SCHEMAS = {
     food: nameSchema,
     replacement: nameSchema,
     grams: number(),
+    foods: array(createObjectSchema({ food: nameSchema.defined(), amount: nameSchema })).max(
+      MAX_FOOD_COUNT,
+    ),
   }),
 };
 
@@ -97,12 +143,22 @@ const INTENT_JSON_PROPERTIES = {
     ),
     equipment: createJsonArray(createJsonEnum(EQUIPMENT), EQUIPMENT.length),
     bodyArea: createJsonEnum(AREAS),
+    sessionType: createJsonEnum(SESSION_TYPE_NAMES),
+    toDay: createJsonEnum(DAYS),
+    week: createJsonEnum(WEEKS),
+    activity: createJsonEnum(ACTIVITY_NAMES),
+    minutes: JSON_NUMBER,
+    effort: JSON_NUMBER,
   },
   nutrition: {
     slot: createJsonEnum(SLOTS),
     food: JSON_NAME,
     replacement: JSON_NAME,
     grams: JSON_NUMBER,
+    foods: createJsonArray(
+      createJsonObject({ food: JSON_NAME, amount: JSON_NAME }),
+      MAX_FOOD_COUNT,
+    ),
   },
 };
 

@@ -1,5 +1,7 @@
 import { formatWeekday } from '../dates/dateFormats.js';
-import { addDays } from '../dates/dates.js';
+import { countDaysBetween } from '../dates/dates.js';
+
+const RELATIVE_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** `suggestions` are `{ text, intent }` follow-ups that the athlete can send with one tap. */
 export function createReply(text, { proposal = null, suggestions = [] } = {}) {
@@ -21,8 +23,16 @@ export function formatSeries(words, conjunction = 'and') {
   return `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`;
 }
 
+function findRelativeDay(date, today) {
+  return RELATIVE_DAYS[countDaysBetween(today, date)];
+}
+
+/** Formats as "today", "tomorrow" or "on Friday". */
+export function formatDayAdverb(date, today) {
+  return findRelativeDay(date, today) ?? `on ${formatWeekday(date)}`;
+}
+
 /** Formats as "today’s", "tomorrow’s" or "Friday’s". */
 export function formatDayPossessive(date, today) {
-  if (date === today) return 'today’s';
-  return date === addDays(today, 1) ? 'tomorrow’s' : `${formatWeekday(date)}’s`;
+  return `${findRelativeDay(date, today) ?? formatWeekday(date)}’s`;
 }

@@ -1,5 +1,10 @@
 import { string } from 'yup';
-import { createObjectSchema, createTextSchema, idSchema } from '../validation/fieldSchemas.js';
+import {
+  createEnumSchema,
+  createObjectSchema,
+  createTextSchema,
+  idSchema,
+} from '../validation/fieldSchemas.js';
 import { INTENT_SCHEMAS } from './intents.js';
 
 export const MAX_RECORDING_SEC = 45;
@@ -21,15 +26,24 @@ const chatTextSchema = createTextSchema({
 
 export const chatFormSchema = createObjectSchema({ text: chatTextSchema });
 
-/** A request with an `intent` comes from a suggestion, and is answered without the model. */
+/**
+ * A request with an `intent` comes from a suggestion, and is answered without the model.
+ * `sessionId` is the session on screen.
+ */
 export function createChatRequestSchema(assistant) {
   return createObjectSchema({
     requestId: requestIdSchema,
     text: chatTextSchema,
     intent: INTENT_SCHEMAS[assistant].optional(),
+    sessionId: idSchema.optional(),
     attachment: string().oneOf(['voice']),
   });
 }
+
+export const weekDecisionRequestSchema = createObjectSchema({
+  messageId: idSchema,
+  decision: createEnumSchema(['applied', 'undone']),
+});
 
 export const mealDescriptionFormSchema = createObjectSchema({
   text: createTextSchema({ label: 'A description', maxLength: MAX_CHAT_TEXT_LENGTH }).trim(),

@@ -2,10 +2,10 @@ import isDeepEqual from 'fast-deep-equal';
 import { array } from 'yup';
 import {
   createDecisionPayload,
-  isProposalCurrent,
-  listProposalChanges,
-  reverseProposal,
-} from '../assistant/proposals.js';
+  isPlanProposal,
+  listDecisionChanges,
+  requireProposalMessage,
+} from '../assistant/proposals/proposals.js';
 import { createKey, createUpsert } from '../records/records.js';
 import { AppError } from '../validation/AppError.js';
 import { createObjectSchema, idSchema } from '../validation/fieldSchemas.js';
@@ -19,71 +19,59 @@ const decisionSchema = createObjectSchema({
   messageId: idSchema,
   sessionIds: targetIdsSchema,
   mealIds: targetIdsSchema,
+  activityLogIds: targetIdsSchema.optional(),
 });
 
-function listDecisionKeys({ messageId, sessionIds, mealIds }) {
+function listDecisionKeys({ messageId, sessionIds, mealIds, activityLogIds = [] }) {
   return [
     createKey('chatMessage', messageId),
     ...sessionIds.map((id) => createKey('session', id)),
     ...mealIds.map((id) => createKey('meal', id)),
+    ...activityLogIds.map((id) => createKey('activityLog', id)),
   ];
-}
-
-/** Returns the message, which must have a proposal and one of `expectedDecisions`. */
-function requireProposalMessage(records, messageId, expectedDecisions) {
-  const message = records.chatMessage[messageId];
-  if (!message?.proposal)
-    throw new AppError('proposal_not_found', 'That suggestion is no longer in your chat.');
-  if (!expectedDecisions.includes(message.decision)) {
-    const state = message.decision ? `already ${message.decision}` : 'never applied';
-    throw new AppError('proposal_decided', `That suggestion was ${state}.`);
-  }
-  return message;
 }
 
 // The payload's ids decide which records are loaded and saved, so they must be the proposal's own.
 function requireMatchingPayload(payload, message) {
   if (!isDeepEqual(payload, createDecisionPayload(message)))
-    throw new AppError('invalid_input', 'sessionIds and mealIds must be those of the proposal');
-}
-
-function requireCurrentChanges(proposal, records) {
-  if (!isProposalCurrent(proposal, records)) {
     throw new AppError(
-      'proposal_outdated',
-      'That suggestion is out of date: the meal or workout has changed since.',
+      'invalid_input',
+      'sessionIds, mealIds and activityLogIds must be those of the proposal',
     );
-  }
-  return listProposalChanges(proposal, records);
 }
 
-export const applyProposal = {
-  payloadSchema: decisionSchema,
-  listRecordKeys: listDecisionKeys,
-  calculateChanges(payload, records) {
-    const message = requireProposalMessage(records, payload.messageId, [null, 'applied']);
-    requireMatchingPayload(payload, message);
-    if (message.decision === 'applied') return [];
-    return [
-      ...requireCurrentChanges(message.proposal, records),
-      createUpsert('chatMessage', { ...message, decision: 'applied' }),
-    ];
-  },
-};
+function createDecisionOperation({ previousDecision, decision }) {
+  return {
+    affectsPlan: ({ messageId }, records) =>
+      isPlanProposal(records.chatMessage[messageId].proposal),
+    payloadSchema: decisionSchema,
+    listRecordKeys: listDecisionKeys,
+    calculateChanges(payload, records) {
+      const message = requireProposalMessage(records, payload.messageId, [
+        previousDecision,
+        decision,
+      ]);
+      requireMatchingPayload(payload, message);
+      if (message.proposal.overrideWeeks)
+        throw new AppError('invalid_input', 'an overrideWeeks proposal needs POST /assistant/week');
+      if (message.decision === decision) return [];
+      return [
+        ...listDecisionChanges(message.proposal, decision, records),
+        createUpsert('chatMessage', { ...message, decision }),
+      ];
+    },
+  };
+}
 
-export const undoProposal = {
-  payloadSchema: decisionSchema,
-  listRecordKeys: listDecisionKeys,
-  calculateChanges(payload, records) {
-    const message = requireProposalMessage(records, payload.messageId, ['applied', 'undone']);
-    requireMatchingPayload(payload, message);
-    if (message.decision === 'undone') return [];
-    return [
-      ...requireCurrentChanges(reverseProposal(message.proposal), records),
-      createUpsert('chatMessage', { ...message, decision: 'undone' }),
-    ];
-  },
-};
+export const applyProposal = createDecisionOperation({
+  previousDecision: null,
+  decision: 'applied',
+});
+
+export const undoProposal = createDecisionOperation({
+  previousDecision: 'applied',
+  decision: 'undone',
+});
 
 export const dismissProposal = {
   payloadSchema: createObjectSchema({ messageId: idSchema }),

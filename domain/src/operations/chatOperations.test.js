@@ -4,13 +4,9 @@ import {
   addChatExchange,
   buildChatRecords,
   buildPlannedMeal,
+  readProposalStatus,
 } from '@kilomile/test/factories/chats.js';
-import {
-  assignChanges,
-  calculateOperationChanges,
-  createDecisionPayload,
-  getProposalStatus,
-} from '../index.js';
+import { assignChanges, calculateOperationChanges, createDecisionPayload } from '../index.js';
 
 const LUNCH_ID = '2027-01-04/lunch';
 const INTENTS = {
@@ -25,7 +21,7 @@ function createProposal(assistant) {
   return {
     records,
     getSession: () => records.session[payload.sessionIds[0]],
-    getStatus: () => getProposalStatus(records.chatMessage[message.id], records),
+    getStatus: () => readProposalStatus(records, message),
     runOperation: (op) =>
       assignChanges(records, calculateOperationChanges({ op, payload }, records)),
   };

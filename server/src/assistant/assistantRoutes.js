@@ -8,8 +8,10 @@ import {
   modelRequestParamsSchema,
   photoRequestSchema,
   transcriptionRequestSchema,
+  weekDecisionRequestSchema,
 } from '@kilomile/domain';
 import { requirePremium } from '../account/premium.js';
+import { withUserTransaction } from '../database/transactions.js';
 import { createRateLimit } from '../http/rateLimits.js';
 import { createModelRequestRunner } from './modelRequests.js';
 import {
@@ -19,6 +21,7 @@ import {
   readLabelPhoto,
   transcribeRecording,
 } from './modelTasks.js';
+import { saveWeekDecision } from './weekProposals.js';
 
 const MAX_HOURLY_REQUEST_COUNT = 60;
 const JSON_ENVELOPE_BYTES = 256;
@@ -29,7 +32,7 @@ function calculateBodyLimit(maxFileBytes) {
 }
 
 export function registerAssistantRoutes(server, dependencies) {
-  const { pool, modelClient } = dependencies;
+  const { pool, modelClient, clock } = dependencies;
   const { runRequest, sendStatus, settleRunningAttempts } = createModelRequestRunner(dependencies);
   const consumeRequest = createRateLimit(pool, {
     name: 'assistant',
@@ -74,6 +77,14 @@ export function registerAssistantRoutes(server, dependencies) {
   addModelRoute('/photo/analyze', photoOptions, ({ body }) => analyzePhoto(modelClient, body));
   addModelRoute('/photo/label', photoOptions, ({ body }) => readLabelPhoto(modelClient, body));
 
+  server.post(
+    '/assistant/week',
+    { schema: { body: weekDecisionRequestSchema }, preValidation: requirePremium },
+    (request) =>
+      withUserTransaction(pool, request.user.id, (client, user) =>
+        saveWeekDecision(client, { ...request.body, user, now: clock.getNow() }),
+      ),
+  );
   server.get(
     '/model-requests/:requestId',
     { schema: { params: modelRequestParamsSchema } },

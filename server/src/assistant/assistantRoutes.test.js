@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
 import { saveChickenLunch } from '@kilomile/dev/server/demo/chickenLunch.js';
-import { createDecisionPayload, listChatMessages } from '@kilomile/domain';
+import { createDecisionPayload, getProposalStatus, listChatMessages } from '@kilomile/domain';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { repeatInSequence } from '@kilomile/test/server/repeatInSequence.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
@@ -221,3 +221,21 @@ test('returns the figures of a photographed label', async () => {
 
   assert.deepEqual([label.servingGrams, label.kcal], [45, 190]);
 });
+
+const SYNCED_PROPOSALS = [
+  ['coach', 'Move my long run to Sunday'],
+  ['coach', 'I only have 30 minutes tomorrow'],
+  ['coach', 'I swam for 40 minutes'],
+  ['nutrition', 'I had a latte and two eggs for breakfast'],
+];
+for (const [assistant, text] of SYNCED_PROPOSALS) {
+  test(`still holds the result of "${text}" after the plan is refreshed`, async () => {
+    const { athlete } = await createChatApi({ hasPlan: true });
+    await athlete.callRoute(`/assistant/${assistant}`, { requestId: 'first', text });
+    const getReply = () => athlete.records.chatMessage['first:1'];
+
+    await athlete.applyOperation('applyProposal', createDecisionPayload(getReply()));
+
+    assert.equal(getProposalStatus(getReply(), athlete.records, TODAY), 'undoable');
+  });
+}

@@ -1,14 +1,18 @@
 import {
   DAYS_PER_WEEK,
+  MODEL_CONSENT_NOTICE_ID,
   PROMPT_MESSAGE_COUNT,
   addDays,
   assignChanges,
   createUpserts,
   getDateInTimeZone,
 } from '@kilomile/domain';
+import { customFoodRepository } from '../nutrition/customFoodRepository.js';
+import { customRecipeRepository } from '../nutrition/customRecipeRepository.js';
 import { loadMenuInputs } from '../nutrition/menuInputs.js';
 import { loadPlanRecords } from '../plan/loadPlanRecords.js';
 import { requireProfile } from '../profile/profiles.js';
+import { noticeRepository } from '../streak/noticeRepository.js';
 import { chatMessageRepository } from './chatMessageRepository.js';
 
 /** Returns the athlete's `today` and the `records` that an assistant reads. Their number is bounded. */
@@ -17,14 +21,16 @@ export async function loadChatRecords(client, { userId, assistant, now }) {
   const today = getDateInTimeZone(now, profile.timeZone);
   const records = await loadPlanRecords(client, { userId, profile, today });
   const { targetsList, meals } = await loadMenuInputs(client, userId, {
-    startDate: today,
+    startDate: addDays(today, 1 - DAYS_PER_WEEK),
     endDate: addDays(today, DAYS_PER_WEEK - 1),
   });
 
   const valuesByType = {
     targets: targetsList,
     meal: meals,
-
+    customFood: await customFoodRepository.listAll(client, userId),
+    customRecipe: await customRecipeRepository.listAll(client, userId),
+    notice: await noticeRepository.findByIds(client, userId, [MODEL_CONSENT_NOTICE_ID]),
     chatMessage: await chatMessageRepository.listLatest(client, userId, {
       assistant,
       messageCount: PROMPT_MESSAGE_COUNT,

@@ -38,7 +38,15 @@ export async function answerChatRequest(
     ? { intent: request.intent }
     : await interpretQuestion(modelClient, chat);
 
-  const reply = createAssistantReply({ ...chat, intent, modelText });
+  const reply = createAssistantReply({
+    assistant,
+    request,
+    intent,
+    modelText,
+    records,
+    today,
+    now,
+  });
   const messages = createChatExchange({
     assistant,
     request,

@@ -10,10 +10,10 @@ import { useOpenPlatePhoto } from './hooks/useOpenPlatePhoto.js';
 import { useOutbox } from './hooks/useOutbox.js';
 
 /** The outbox and the draft live here, outside the modal, so that closing the chat loses neither. */
-export function ChatSheet({ assistant, isOpen, onClose }) {
+export function ChatSheet({ assistant, sessionId, isOpen, onClose }) {
   const { title, subtitle } = ASSISTANT_DETAILS[assistant];
   const today = useToday();
-  const outbox = useOutbox(assistant);
+  const outbox = useOutbox(assistant, sessionId);
   const openPlatePhoto = useOpenPlatePhoto();
   const form = useForm({ resolver: yupResolver(chatFormSchema), defaultValues: { text: '' } });
 

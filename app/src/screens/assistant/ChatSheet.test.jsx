@@ -1,12 +1,11 @@
 import { AppError, createChatExchange, createUpsert } from '@kilomile/domain';
 import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
 import { buildAccount } from '@kilomile/test/factories/athletes.js';
-import { buildPlannedMeal } from '@kilomile/test/factories/chats.js';
+import { CONSENT, buildPlannedMeal } from '@kilomile/test/factories/chats.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const CHAT_ROUTE = 'POST /assistant/nutrition';
 const LUNCH_ID = '2027-01-04/lunch';
-const CONSENT = createUpsert('notice', { id: 'model-consent', date: null });
 
 async function openChat() {
   await pressControl('Nutrition', 'tab');

@@ -1,14 +1,14 @@
 import { createMealItem, createUpsert, findFood } from '@kilomile/domain';
 import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
 import { NOW, buildProfile } from '@kilomile/test/factories/athletes.js';
-import { buildPlannedMeal } from '@kilomile/test/factories/chats.js';
+import { CONSENT, buildPlannedMeal } from '@kilomile/test/factories/chats.js';
 import { buildCustomFood } from '@kilomile/test/factories/meals.js';
 import { screen } from '@testing-library/react-native';
 
 async function renderPlatePhoto({ profile, ...mealFields } = {}) {
   const changes = [
     createUpsert('customFood', buildCustomFood()),
-    createUpsert('notice', { id: 'model-consent', date: null }),
+    CONSENT,
     createUpsert(
       'meal',
       buildPlannedMeal({ slot: 'breakfast', gramsByFoodId: { banana: 120 }, ...mealFields }),

@@ -3,7 +3,7 @@ import { rankAlternatives } from '../../lifting/exerciseSwaps.js';
 import { getAreaName } from '../../profile/profileOptions.js';
 import { getExercise } from '../../sessions/exercises.js';
 import { UNSPECIFIED } from '../intents.js';
-import { createReply, joinParagraphs } from '../replyText.js';
+import { createReply, formatSeries, joinParagraphs } from '../replyText.js';
 import {
   NO_WORKOUT_TEXT,
   applySwaps,
@@ -13,32 +13,37 @@ import {
   formatEquipment,
   formatWorkoutName,
 } from './swapProposal.js';
-import { getWorkoutLimits, hasLoggedSets, listOpenWorkouts } from './workoutLookup.js';
+import { getWorkoutLimits, listOpenWorkouts, listUnfinishedSlots } from './workoutLookup.js';
 
-/** Swaps every unstarted exercise of `session` that `limits` rule out. `condition` names them. */
+/** A custom exercise records neither its equipment nor the joints that it loads. */
+function describeUncheckedSlots(slots, customExercises) {
+  const names = slots.flatMap(({ exerciseId }) => customExercises[exerciseId]?.name ?? []);
+  return names.length > 0 ? [`I can’t check your own ${formatSeries(names)}.`] : [];
+}
+
+/** Swaps the remaining sets of every exercise of `session` that `limits` rule out. `condition` names them. */
 function fitWorkout({ records, profile, today }, { session, limits, condition }) {
-  const workoutName = formatWorkoutName(session, today);
-  const slots = session.exerciseSlots.filter(
-    (slot) =>
-      !isExerciseAllowed(getExercise(slot.exerciseId), limits) &&
-      !hasLoggedSets(records, session.id, slot),
+  const customExercises = records.customExercise;
+  const name = formatWorkoutName(session, today);
+  const subject = session.state === 'inProgress' ? `the rest of ${name}` : name;
+  const unfinishedSlots = listUnfinishedSlots(records, session);
+  const problems = describeUncheckedSlots(unfinishedSlots, customExercises);
+  const slots = unfinishedSlots.filter(
+    (slot) => !isExerciseAllowed(getExercise(slot.exerciseId, customExercises), limits),
   );
+  if (slots.length === 0 && problems.length === 0)
+    return createReply(`Good news: ${subject} already works ${condition}.`);
   if (slots.length === 0)
-    return createReply(`Good news: ${workoutName} already works ${condition}.`);
+    return createReply(`${problems[0]} Otherwise ${subject} already works ${condition}.`);
 
   const swaps = [];
-  const problems = [];
   for (const slot of slots) {
-    const [exercise] = rankAlternatives({
-      slot,
-      session: applySwaps(session, swaps),
-      profile,
-      ...limits,
-    });
-    if (exercise) swaps.push(createSwap({ session, slot, exercise, records }));
-    else problems.push(describeMissingAlternative(slot));
+    const editedSession = applySwaps(session, swaps);
+    const [exercise] = rankAlternatives({ slot, session: editedSession, profile, ...limits });
+    if (exercise) swaps.push(createSwap({ session: editedSession, slot, exercise, records }));
+    else problems.push(describeMissingAlternative(slot, customExercises));
   }
-  return createSwapReply({ introduction: `Here’s ${workoutName} ${condition}.`, swaps, problems });
+  return createSwapReply({ introduction: `Here’s ${subject} ${condition}.`, swaps, problems });
 }
 
 export function limitEquipment(context, intent) {

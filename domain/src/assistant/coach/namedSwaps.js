@@ -14,7 +14,7 @@ import {
   formatEquipment,
   formatWorkoutName,
 } from './swapProposal.js';
-import { getWorkoutLimits, hasLoggedSets, listOpenWorkouts } from './workoutLookup.js';
+import { getWorkoutLimits, listOpenWorkouts, listUnfinishedSlots } from './workoutLookup.js';
 
 // A step's result has a `problem` sentence, or an `ambiguity` (`{ field, exercises }`), or its value.
 
@@ -22,8 +22,8 @@ function findSlot(session, exercise) {
   return session.exerciseSlots.find((slot) => slot.exerciseId === exercise.id);
 }
 
-/** A match in today's or a started workout wins over an exact match later in the week. */
-function resolveSlot({ records, today }, workouts, name) {
+/** A match in the shown, a started or today's workout wins over an exact match later in the week. */
+function resolveSlot({ records, shownSession, today }, workouts, name) {
   const matches = searchAllExercises(name, records.customExercise);
   const matchingWorkouts = workouts.filter((session) =>
     matches.some((exercise) => findSlot(session, exercise)),
@@ -32,7 +32,10 @@ function resolveSlot({ records, today }, workouts, name) {
     return { problem: `I can’t find “${name}” in your upcoming workouts.` };
 
   const [firstWorkout] = matchingWorkouts;
-  const isCurrentWorkout = firstWorkout.date === today || firstWorkout.state === 'inProgress';
+  const isCurrentWorkout =
+    firstWorkout === shownSession ||
+    firstWorkout.date === today ||
+    firstWorkout.state === 'inProgress';
   const sessions = isCurrentWorkout ? [firstWorkout] : matchingWorkouts;
   const exercises = narrowMatches(
     matches.filter((exercise) => sessions.some((session) => findSlot(session, exercise))),
@@ -42,10 +45,12 @@ function resolveSlot({ records, today }, workouts, name) {
 
   const [exercise] = exercises;
   const session = sessions.find((entry) => findSlot(entry, exercise));
-  const slot = findSlot(session, exercise);
-  if (hasLoggedSets(records, session.id, slot))
-    return { problem: `You’ve already logged sets of ${exercise.name}.` };
-  return { session, slot };
+  const slot = listUnfinishedSlots(records, session).find(
+    ({ exerciseId }) => exerciseId === exercise.id,
+  );
+  return slot
+    ? { session, slot }
+    : { problem: `You’ve already logged every set of ${exercise.name}.` };
 }
 
 /** Returns why `exercise` cannot join `session`, or null if it can. */
@@ -90,12 +95,13 @@ function resolveSwap(context, { workouts, earlierSwaps }, { name, replacement })
     return { problem: `“${name}” came up twice, so it’s listed once.` };
 
   const limits = getWorkoutLimits(context, session);
+  const editedSession = applySwaps(session, earlierSwaps);
   const { exercise, ...replacementFailure } = resolveReplacement(
-    { session: applySwaps(session, earlierSwaps), slot, profile, limits, customExercises },
+    { session: editedSession, slot, profile, limits, customExercises },
     replacement,
   );
   return exercise
-    ? { swap: createSwap({ session, slot, exercise, records: context.records }) }
+    ? { swap: createSwap({ session: editedSession, slot, exercise, records: context.records }) }
     : replacementFailure;
 }
 
@@ -117,7 +123,7 @@ function askWhichExercise(intent, request, { field, exercises }) {
 }
 
 function askWhatToSwap({ records, today }, intent, session) {
-  const suggestions = session.exerciseSlots.map(({ exerciseId }) => {
+  const suggestions = listUnfinishedSlots(records, session).map(({ exerciseId }) => {
     const { name } = getExercise(exerciseId, records.customExercise);
     return { text: name, intent: { ...intent, exercises: [{ name }] } };
   });

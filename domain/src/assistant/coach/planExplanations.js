@@ -20,14 +20,18 @@ function getWeekName({ week, today }) {
   return week.startDate > today ? 'next week' : 'this week';
 }
 
+/** Formats a group of `describeAdjustments`. */
+export function formatAdjustmentGroup({ heading, lines }) {
+  return formatBulletList(
+    heading,
+    lines.map(({ kind, title, detail }) => `${title}${kind === 'swap' ? '' : ':'} ${detail}`),
+  );
+}
+
 export function explainWeekChanges(context) {
-  const { week, profile } = context;
-  const groups = describeAdjustments(week.adjustments, profile, context.records.customExercise).map(
-    ({ heading, lines }) =>
-      formatBulletList(
-        heading,
-        lines.map(({ kind, title, detail }) => `${title}${kind === 'swap' ? '' : ':'} ${detail}`),
-      ),
+  const { week, profile, records } = context;
+  const groups = describeAdjustments(week.adjustments, profile, records.customExercise).map(
+    formatAdjustmentGroup,
   );
   if (groups.length > 0)
     return createReply(

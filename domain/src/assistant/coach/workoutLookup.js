@@ -1,31 +1,49 @@
-import { getWeekStart } from '../../dates/dates.js';
+import { addDays, getWeekStart } from '../../dates/dates.js';
 import { getExerciseLimits } from '../../planning/pain.js';
-import { getSetLogId } from '../../sessions/logs.js';
-import { resolveDate } from '../athleteContext.js';
+import { isSessionOpen } from '../../sessions/sessions.js';
+import { getSlotCompletion } from '../../workout/workoutProgress.js';
+import { resolveDate, resolvePastDate } from '../intentDates.js';
 import { UNSPECIFIED } from '../intents.js';
 
-/** Returns the workouts that can still change, on the intent's `day` if set. A started one is first. */
-export function listOpenWorkouts({ sessions, today }, day = UNSPECIFIED) {
-  const workouts = sessions.filter(({ exerciseSlots }) => exerciseSlots.length > 0);
-  const weekStart = getWeekStart(today);
-  const openWorkouts = [
-    ...workouts.filter(({ state, date }) => state === 'inProgress' && date >= weekStart),
-    ...workouts.filter(({ state, date }) => state === 'planned' && date >= today),
-  ];
-  if (day === UNSPECIFIED) return openWorkouts;
+/** Returns the workouts that can still change: the one on screen, a started one, then those to come. */
+function listCandidates({ sessions, shownSession, today }) {
+  // A workout that began on Sunday evening can run into the next week.
+  const firstDate = getWeekStart(addDays(today, -1));
+  const candidates = new Set([
+    ...sessions.filter((session) => session === shownSession && isSessionOpen(session)),
+    ...sessions.filter(({ state, date }) => state === 'inProgress' && date >= firstDate),
+    ...sessions.filter(({ state, date }) => state === 'planned' && date >= today),
+  ]);
+  return [...candidates].filter(({ exerciseSlots }) => exerciseSlots.length > 0);
+}
 
-  const dayWorkouts = openWorkouts.filter(({ date }) => date === resolveDate(day, today));
+/** Returns the workouts that an intent's `day` can mean, the likeliest first. */
+export function listOpenWorkouts(context, day = UNSPECIFIED) {
+  const { today } = context;
+  const workouts = listCandidates(context);
+  if (day === UNSPECIFIED) return workouts;
+  if (day !== 'today') {
+    const dates = [resolveDate(day, today), resolvePastDate(day, today)];
+    return workouts.filter(({ date }) => dates.includes(date));
+  }
+
   // Any workout can be started early, so "today" on a day without one means the next.
-  return day === 'today' && dayWorkouts.length === 0 ? openWorkouts : dayWorkouts;
+  const dueWorkouts = workouts.filter(({ date }) => date <= today);
+  return dueWorkouts.length > 0 ? dueWorkouts : workouts;
 }
 
 export function getWorkoutLimits({ records, profile }, session) {
   return getExerciseLimits(profile, records.week[getWeekStart(session.date)]);
 }
 
-export function hasLoggedSets(records, sessionId, slot) {
-  const setLogIds = Array.from({ length: slot.sets }, (_, setIndex) =>
-    getSetLogId({ sessionId, slotId: slot.id, setIndex }),
+/** Returns the `loggedCount` of `slot`, and whether it `isComplete`. */
+export function getSlotProgress(records, session, slot) {
+  const setLogs = Object.values(records.setLog).filter(({ sessionId }) => sessionId === session.id);
+  return getSlotCompletion(slot, setLogs);
+}
+
+export function listUnfinishedSlots(records, session) {
+  return session.exerciseSlots.filter(
+    (slot) => !getSlotProgress(records, session, slot).isComplete,
   );
-  return setLogIds.some((id) => records.setLog[id] !== undefined);
 }

@@ -8,20 +8,23 @@ import {
   sumEatenNutrients,
 } from '../../nutrition/meals.js';
 import { calculateTargets } from '../../nutrition/targets.js';
-import { getAverageTargets, getDayTargets, resolveDate } from '../athleteContext.js';
+import { getAverageTargets, getDayTargets } from '../athleteContext.js';
+import { resolveDate } from '../intentDates.js';
 import {
   createReply,
   formatBulletList,
+  formatDayAdverb,
   formatDayPossessive,
   joinParagraphs,
 } from '../replyText.js';
 
 const NUTRIENT_UNITS = { kcal: 'kcal', proteinG: 'g protein', carbsG: 'g carbs', fatG: 'g fat' };
 
-export function showRemaining(context) {
+export function showRemaining(context, { day }) {
   const { records, today } = context;
-  const targets = getDayTargets(context, today);
-  const meals = listMealsAndExtras(records.meal, today);
+  const date = resolveDate(day, today);
+  const targets = getDayTargets(context, date);
+  const meals = listMealsAndExtras(records.meal, date);
   const eaten = sumEatenNutrients(meals);
 
   const amounts = Object.entries(NUTRIENT_UNITS).map(([nutrient, unit]) => {
@@ -37,7 +40,7 @@ export function showRemaining(context) {
     );
   return createReply(
     joinParagraphs([
-      formatBulletList('Left today', amounts),
+      formatBulletList(`Left ${formatDayAdverb(date, today)}`, amounts),
       openMeals.length > 0 && formatBulletList('Still on the menu', openMeals),
     ]),
   );

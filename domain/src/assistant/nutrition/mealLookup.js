@@ -2,7 +2,7 @@ import { findFood, searchFoods } from '../../catalog/foods/index.js';
 import { hasWeight } from '../../nutrition/mealItems.js';
 import { MEAL_SLOT_LABELS, hasItems, isMealSettled, listDayMeals } from '../../nutrition/meals.js';
 import { createCatalogSearch } from '../../search/catalogSearch.js';
-import { resolveDate } from '../athleteContext.js';
+import { resolveDate } from '../intentDates.js';
 import { UNSPECIFIED } from '../intents.js';
 import { narrowMatches } from '../nameMatching.js';
 import { createReply, formatDayPossessive } from '../replyText.js';

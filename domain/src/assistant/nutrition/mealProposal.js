@@ -5,10 +5,12 @@ export function isWithinKcalTolerance(items, goalKcal) {
   return Math.abs(sumNutrients(items).kcal - goalKcal) <= goalKcal * MEAL_KCAL_TOLERANCE;
 }
 
-export function createMealProposal(meal, { recipeId, items }) {
+export function createMealEntry(meal, { recipeId, items }) {
   const before = { recipeId: meal.recipeId, items: meal.items, isEdited: meal.isEdited };
   const after = { recipeId, items, isEdited: true };
-  return {
-    replaceMealItems: [{ mealId: meal.id, date: meal.date, slot: meal.slot, before, after }],
-  };
+  return { mealId: meal.id, date: meal.date, slot: meal.slot, before, after };
+}
+
+export function createMealProposal(meal, nextMeal) {
+  return { replaceMealItems: [createMealEntry(meal, nextMeal)] };
 }

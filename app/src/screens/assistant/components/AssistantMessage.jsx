@@ -1,12 +1,14 @@
+import { ADVICE_NOTICE, parseAdvice } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
-import { IconButton, Row } from '../../../components/index.js';
+import { IconButton, Note, Row } from '../../../components/index.js';
 import { ASSISTANT_DETAILS } from '../assistantDetails.js';
+import { ProposalCard } from '../proposals/ProposalCard.jsx';
 import { Bubble } from './Bubble.jsx';
-import { ProposalCard } from './ProposalCard.jsx';
 import { ReplyLine } from './ReplyLine.jsx';
 
 export function AssistantMessage({ message }) {
   const navigation = useNavigation();
+  const { isAdvice, body } = parseAdvice(message.text);
 
   function reportReply() {
     navigation.navigate('Support', {
@@ -19,7 +21,7 @@ export function AssistantMessage({ message }) {
     <>
       <Row align="flex-end" gap="xs">
         <Bubble accessible>
-          {message.text.split('\n').map((line, index) => (
+          {body.split('\n').map((line, index) => (
             <ReplyLine key={index} line={line} />
           ))}
         </Bubble>
@@ -31,6 +33,7 @@ export function AssistantMessage({ message }) {
           onPress={reportReply}
         />
       </Row>
+      {isAdvice && <Note>{ADVICE_NOTICE}</Note>}
       {message.proposal && <ProposalCard message={message} />}
     </>
   );

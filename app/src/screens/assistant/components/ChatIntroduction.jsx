@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/index.js';
-import { useIsPremium } from '../../../hooks/usePremium.js';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
 import { ASSISTANT_DETAILS } from '../assistantDetails.js';
 import { useModelConsent } from '../hooks/useModelConsent.js';
@@ -9,8 +8,7 @@ import { EarlierMessagesButton } from './EarlierMessagesButton.jsx';
 
 export function ChatIntroduction({ assistant }) {
   const { illustration, greeting, introduction } = ASSISTANT_DETAILS[assistant];
-  const { hasConsented } = useModelConsent();
-  const needsConsent = useIsPremium() && !hasConsented;
+  const { needsConsent } = useModelConsent();
 
   return (
     <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>

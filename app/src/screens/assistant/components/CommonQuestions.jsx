@@ -6,12 +6,12 @@ import { useRecordStore } from '../../../stores/AppContext.js';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
 import { SuggestionChip } from './SuggestionChip.jsx';
 
-export function CommonQuestions({ assistant, isDisabled, onSend }) {
+export function CommonQuestions({ assistant, sessionId, isDisabled, onSend }) {
   const today = useToday();
   const records = useRecordStore((state) => state.records);
   const suggestions = useMemo(
-    () => listChatSuggestions({ assistant, records, today }),
-    [assistant, records, today],
+    () => listChatSuggestions({ assistant, records, today, sessionId }),
+    [assistant, records, today, sessionId],
   );
 
   return (

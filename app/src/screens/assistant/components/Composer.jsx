@@ -11,7 +11,7 @@ import { RoundButton } from './RoundButton.jsx';
 
 /** Shows a camera button only with `onOpenCamera`. */
 export function Composer({ assistant, outbox, form, onOpenCamera }) {
-  const { sendMessage, isSending } = outbox;
+  const { sendMessage, isSending, sessionId } = outbox;
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
   const voiceInput = useVoiceInput((text) => sendMessage({ text, attachment: 'voice' }));
   const hasText = field.value.trim() !== '';
@@ -32,7 +32,12 @@ export function Composer({ assistant, outbox, form, onOpenCamera }) {
     <>
       {voiceInput.status === 'denied' && !hasText && <MicrophoneNotice />}
       {!hasText && (
-        <CommonQuestions assistant={assistant} isDisabled={isSending} onSend={sendMessage} />
+        <CommonQuestions
+          assistant={assistant}
+          sessionId={sessionId}
+          isDisabled={isSending}
+          onSend={sendMessage}
+        />
       )}
       {hasText && <FieldError message={fieldState.error?.message} />}
       <Row>

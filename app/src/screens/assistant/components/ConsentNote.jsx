@@ -19,13 +19,13 @@ export function ConsentNote() {
           icon="arrow-up-circle"
           color="assistant"
           title="What it gets"
-          subtitle="Your messages, voice and photos, with your profile, injuries, plan and meals"
+          subtitle="Your messages, voice and photos, with your profile, injuries, plan and meals. That includes runs and weight from Apple Health or Health Connect."
         />
         <ListRow
           icon="lock-closed"
           color="success"
           title="What stays private"
-          subtitle="Your name and email. Our server keeps no photo or recording."
+          subtitle="Your name, email and routes. Our server keeps no photo or recording."
         />
         <ListRow
           icon="medkit"

@@ -5,9 +5,11 @@ import { AppText, Row } from '../../../components/index.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SCREEN_MARGIN, SPACING, useTheme } from '../../../theme/index.js';
+import { useModelConsent } from '../hooks/useModelConsent.js';
 import { AssistantMessage } from './AssistantMessage.jsx';
 import { AthleteMessage } from './AthleteMessage.jsx';
 import { ChatIntroduction } from './ChatIntroduction.jsx';
+import { ConsentNote } from './ConsentNote.jsx';
 import { EarlierMessagesButton } from './EarlierMessagesButton.jsx';
 import { PendingMessage } from './PendingMessage.jsx';
 import { SuggestionChip } from './SuggestionChip.jsx';
@@ -16,6 +18,7 @@ import { SuggestionChip } from './SuggestionChip.jsx';
 export function MessageList({ assistant, outbox }) {
   const { colors } = useTheme();
   const today = useToday();
+  const { needsConsent } = useModelConsent();
   const listRef = useRef(null);
   const messages = useRecords((records) => listChatMessages(records, assistant).reverse());
   const { pendingMessages, isSending, sendMessage, retryRequest, removeRequest } = outbox;
@@ -46,7 +49,9 @@ export function MessageList({ assistant, outbox }) {
   }
 
   // A follow-up names days relative to its own, so it is offered only on that day.
-  const followUps = !isSending && messages[0]?.date === today ? messages[0].suggestions : [];
+  const [latestMessage] = messages;
+  const isAwaitingAnswer = latestMessage?.date === today && latestMessage.decision !== 'applied';
+  const followUps = isAwaitingAnswer && !isSending ? latestMessage.suggestions : [];
   const latestEntries = (
     <>
       {pendingMessages.map((message) => (
@@ -68,6 +73,11 @@ export function MessageList({ assistant, outbox }) {
           />
         ))}
       </Row>
+      {needsConsent && (
+        <View style={styles.consent}>
+          <ConsentNote />
+        </View>
+      )}
     </>
   );
 
@@ -91,5 +101,6 @@ const styles = StyleSheet.create({
   list: { flex: 1, marginTop: SPACING.xs, borderBottomWidth: 1 },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SCREEN_MARGIN },
   entry: { gap: SPACING.sm, paddingTop: SPACING.md },
+  consent: { paddingVertical: SPACING.lg },
   followUps: { rowGap: 0, paddingTop: SPACING.xs },
 });

@@ -10,11 +10,13 @@ import { useModelRequest } from './useModelRequest.js';
 
 /**
  * Sends messages to `assistant`. A request stays on the phone, across restarts too, until its reply
- * arrives. `pendingMessages` are `{ request, isSending, error }`, oldest first.
+ * arrives. `pendingMessages` are `{ request, isSending, error }`, oldest first. Each request names
+ * `sessionId`, the session that was on screen when it was written.
  */
-export function useOutbox(assistant) {
+export function useOutbox(assistant, sessionId) {
   const { device } = useServices();
   const syncNow = useSyncStore((state) => state.syncNow);
+  const isOnline = useSyncStore((state) => state.isOnline);
   const sendModelRequest = useModelRequest();
   const openPaywall = useOpenPaywall();
   const [storedRequests, storeRequests] = useLocalValue(`chatOutbox:${assistant}`);
@@ -74,10 +76,21 @@ export function useOutbox(assistant) {
     request,
     ...deliveriesById[request.requestId],
   }));
+
+  const resendOfflineRequests = useEffectEvent(async () => {
+    const offlineMessages = pendingMessages.filter(({ error }) => error?.code === 'offline');
+    offlineMessages.forEach(({ request }) => setDelivery(request, { isSending: true }));
+    for (const { request } of offlineMessages) await deliverRequest(request);
+  });
+  useEffect(() => {
+    if (isOnline) resendOfflineRequests();
+  }, [isOnline]);
+
   return {
+    sessionId,
     pendingMessages,
     isSending: pendingMessages.some((message) => message.isSending),
-    sendMessage: (message) => addRequest({ requestId: device.createId(), ...message }),
+    sendMessage: (message) => addRequest({ requestId: device.createId(), sessionId, ...message }),
     retryRequest: deliverRequest,
     removeRequest,
   };

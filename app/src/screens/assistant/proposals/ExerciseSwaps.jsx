@@ -1,41 +1,49 @@
 import {
-  formatWeekday,
+  formatCount,
+  formatDate,
   getExercise,
-  getFocusLabel,
+  getSessionTitle,
   groupBy,
   summarizeSlot,
 } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, DividedList } from '../../../components/index.js';
+import { DividedList, Note } from '../../../components/index.js';
 import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { SPACING } from '../../../theme/index.js';
-import { ChangeRow } from './ChangeRow.jsx';
+import { ChangeRow } from '../components/ChangeRow.jsx';
+import { ProposalHeading } from './ProposalHeading.jsx';
 
-export function ExerciseSwaps({ swaps }) {
+export function ExerciseSwaps({ entries: swaps }) {
   const profile = useProfile();
   const customExercises = useCustomExercises();
   const swapsBySession = groupBy(swaps, (swap) => swap.sessionId);
 
   return [...swapsBySession].map(([sessionId, sessionSwaps]) => {
-    const [{ date, focus }] = sessionSwaps;
+    const [workout] = sessionSwaps;
     return (
       <View key={sessionId}>
-        <AppText
-          variant="overline"
-          color="assistant"
-        >{`${formatWeekday(date)} · ${getFocusLabel(focus)}`}</AppText>
+        <ProposalHeading
+          parts={[formatDate(workout.date, 'dddd D MMM'), getSessionTitle(workout)]}
+        />
         <DividedList>
-          {sessionSwaps.map(({ before, after }) => (
+          {sessionSwaps.map(({ before, after, loggedSetCount = 0 }) => (
             <View key={before.id} style={styles.swap}>
               <ChangeRow
                 name={getExercise(before.exerciseId, customExercises).name}
-                before={summarizeSlot(before, profile, customExercises)}
+                before={summarizeSlot(
+                  { ...before, sets: before.sets - loggedSetCount },
+                  profile,
+                  customExercises,
+                )}
               />
               <ChangeRow
                 name={getExercise(after.exerciseId, customExercises).name}
                 after={summarizeSlot(after, profile, customExercises)}
               />
+              {loggedSetCount > 0 && (
+                <Note icon="checkmark-circle-outline">{`Keeps the ${formatCount(loggedSetCount, 'set')} you logged`}</Note>
+              )}
             </View>
           ))}
         </DividedList>

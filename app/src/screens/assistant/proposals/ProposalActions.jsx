@@ -12,7 +12,8 @@ const PILLS_BY_STATUS = {
 };
 
 export function ProposalActions({ message }) {
-  const { status, applyProposal, dismissProposal, undoProposal } = useProposalDecision(message);
+  const { status, isSaving, applyProposal, dismissProposal, undoProposal } =
+    useProposalDecision(message);
 
   if (status === 'outdated') {
     return (
@@ -32,7 +33,13 @@ export function ProposalActions({ message }) {
           onPress={dismissProposal}
           style={styles.button}
         />
-        <Button label="Apply" isCompact onPress={applyProposal} style={styles.button} />
+        <Button
+          label="Apply"
+          isCompact
+          isLoading={isSaving}
+          onPress={applyProposal}
+          style={styles.button}
+        />
       </Row>
     );
   }
@@ -46,6 +53,7 @@ export function ProposalActions({ message }) {
           icon="arrow-undo"
           variant="secondary"
           isCompact
+          isLoading={isSaving}
           onPress={undoProposal}
         />
       )}

@@ -1,0 +1,9 @@
+import { AppText } from '../../../components/index.js';
+
+export function ProposalHeading({ parts }) {
+  return (
+    <AppText variant="overline" color="assistant">
+      {parts.join(' · ')}
+    </AppText>
+  );
+}

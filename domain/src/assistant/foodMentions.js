@@ -1,0 +1,100 @@
+import { FOODS } from '../catalog/foods/index.js';
+import { groupBy } from '../collections/collections.js';
+import { getWordStem, normalizeText } from '../search/words.js';
+
+const MAX_NAME_WORD_COUNT = 4;
+const CLAUSE_END = /[,.;:!?/()\n–—]| - /;
+// "Dairy-free" names no dairy.
+const FREE_OF = /\b\w+-free\b/gi;
+
+// Families of foods, and ingredients that the catalog does not list on their own.
+const TERMS_BY_TAG = {
+  meat: [
+    'meat',
+    'poultry',
+    'mutton',
+    'liver',
+    'jerky',
+    'gelatin',
+    'gelatine',
+    'collagen',
+    'bone broth',
+    'pancetta',
+  ],
+  pork: ['gelatin', 'gelatine', 'pancetta'],
+  fish: ['seafood'],
+  shellfish: ['shellfish', 'seafood', 'squid', 'krill'],
+  dairy: ['dairy', 'whey', 'casein', 'lactose'],
+  egg: ['yolk'],
+  gluten: ['gluten', 'wheat', 'wholewheat', 'barley', 'rye', 'spelt', 'semolina', 'malt'],
+  soy: ['soy', 'soya'],
+  peanut: ['nut', 'nut butter', 'groundnut', 'satay'],
+  treeNut: ['nut', 'nut butter', 'marzipan', 'praline'],
+  sesame: ['sesame'],
+};
+
+// Names of catalog foods that advice uses in another sense.
+const ORDINARY_WORDS = ['shapes', 'hero', 'sole', 'snag', 'twister', 'damper'];
+
+let tagsByName;
+
+function listStems(text) {
+  return (normalizeText(text).match(/[a-z]+/g) ?? []).map(getWordStem);
+}
+
+function getNameKey(name) {
+  return listStems(name).join(' ');
+}
+
+/** Maps each name to its `tags`, and to whether they are complete (`isKnown`). */
+function indexFoodNames() {
+  const entries = [
+    ...FOODS.flatMap(({ name, aliases, tags, hasUnknownAllergens }) =>
+      [name.split(',')[0], ...aliases].map((term) => ({
+        term,
+        tags,
+        isKnown: !hasUnknownAllergens,
+      })),
+    ),
+    ...Object.entries(TERMS_BY_TAG).flatMap(([tag, terms]) =>
+      terms.map((term) => ({ term, tags: [tag], isKnown: true })),
+    ),
+  ];
+
+  const index = new Map();
+  for (const [key, namesakes] of groupBy(entries, ({ term }) => getNameKey(term))) {
+    // Plain "chicken" does not take the gluten of "Chicken, breaded".
+    const isKnown = namesakes.some((entry) => entry.isKnown);
+    const tags = namesakes.flatMap((entry) => (entry.isKnown === isKnown ? entry.tags : []));
+    index.set(key, { tags, isKnown });
+  }
+  for (const word of ORDINARY_WORDS) index.delete(getNameKey(word));
+  return index;
+}
+
+/** Returns the `tags` of the food names that begin `stems`, and the `wordCount` that they settle. */
+function readLeadingNames(stems) {
+  const tags = [];
+  for (let wordCount = Math.min(stems.length, MAX_NAME_WORD_COUNT); wordCount > 0; wordCount -= 1) {
+    const entry = tagsByName.get(stems.slice(0, wordCount).join(' '));
+    if (entry) tags.push(...entry.tags);
+    // "Peanut butter" is not butter, whereas an almond croissant's tags may lack its almonds.
+    if (entry?.isKnown) return { tags, wordCount };
+  }
+  return { tags, wordCount: 1 };
+}
+
+/** Returns the diet exclusion tags of the foods that `text` names in English. */
+export function listMentionedTags(text) {
+  tagsByName ??= indexFoodNames();
+  const mentionedTags = new Set();
+  for (const clause of text.replace(FREE_OF, ',').split(CLAUSE_END)) {
+    const stems = listStems(clause);
+    while (stems.length > 0) {
+      const { tags, wordCount } = readLeadingNames(stems);
+      tags.forEach((tag) => mentionedTags.add(tag));
+      stems.splice(0, wordCount);
+    }
+  }
+  return [...mentionedTags];
+}
