@@ -1,22 +1,11 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { test } from '../e2e/support/fixtures.js';
 import { captureScreen } from './captureScreen.js';
+import { askQuestion, openChat, waitForReply } from './chatSteps.js';
 
 const TODAY = '2027-01-07';
 
 test.use({ now: `${TODAY}T09:00:00.000Z` });
-
-async function waitForReply(phone, sendMessage) {
-  const response = phone.page.waitForResponse(/\/assistant\/(coach|nutrition)/);
-  await sendMessage();
-  await response;
-  await phone.getControl('Writing a reply', 'progressbar').waitFor({ state: 'detached' });
-}
-
-async function askQuestion(phone, text) {
-  await phone.typeText('Message', text);
-  await waitForReply(phone, () => phone.pressControl('Send'));
-}
 
 /** Delays the requests to `url` until the returned function is called. */
 async function holdRequests({ page }, url) {
@@ -28,8 +17,8 @@ async function holdRequests({ page }, url) {
   return releaseRequests;
 }
 
-test('nutrition assistant', async ({ phone, api }) => {
-  const athlete = await phone.openDemoAccount('streak');
+test('a first food swap', async ({ phone }) => {
+  await phone.openDemoAccount('streak');
   await phone.openTab('Nutrition');
   await captureScreen(phone, 'assistant-01-button');
   await phone.pressControl('Open nutrition assistant');
@@ -46,6 +35,12 @@ test('nutrition assistant', async ({ phone, api }) => {
   await phone.pressControl('Apply');
   await askQuestion(phone, 'add a banana');
   await captureScreen(phone, 'assistant-06-applied');
+});
+
+test('an outdated proposal and failed messages', async ({ phone, api }) => {
+  const athlete = await phone.openDemoAccount('streak');
+  await phone.openTab('Nutrition');
+  await openChat(phone);
 
   await askQuestion(phone, 'another dinner');
   await captureScreen(phone, 'assistant-06-dish');
@@ -63,10 +58,9 @@ test('nutrition assistant', async ({ phone, api }) => {
   await captureScreen(phone, 'assistant-08-too-long');
 });
 
-test('coach', async ({ phone, api }) => {
-  const athlete = await phone.openDemoAccount('streak', { weightUnit: 'lb', distanceUnit: 'mi' });
-  await phone.pressControl('Open coach');
-  await phone.pressControl('Agree and continue');
+test('coach replies', async ({ phone }) => {
+  await phone.openDemoAccount('streak', { weightUnit: 'lb', distanceUnit: 'mi' });
+  await openChat(phone);
   await phone.updateSettings({ isOffline: true });
   await captureScreen(phone, 'coach-01-offline');
   await phone.updateSettings({ isOffline: false });
@@ -78,6 +72,11 @@ test('coach', async ({ phone, api }) => {
   await phone.pressControl('Dismiss');
   await askQuestion(phone, 'I get a sharp pain in my knee');
   await captureScreen(phone, 'coach-04-pain');
+});
+
+test('a voice message', async ({ phone }) => {
+  await phone.openDemoAccount('streak');
+  await openChat(phone);
 
   await askQuestion(phone, 'Why did my week change?');
   await phone.pressControl('Record a message');
@@ -90,6 +89,11 @@ test('coach', async ({ phone, api }) => {
   await phone.updateSettings({ permissionOutcome: 'denied' });
   await phone.pressControl('Record a message');
   await captureScreen(phone, 'coach-07-microphone-denied');
+});
+
+test('the chat after premium lapses', async ({ phone, api }) => {
+  const athlete = await phone.openDemoAccount('streak');
+  await athlete.callRoute('/assistant/coach', { requestId: 'earlier', text: 'How am I doing?' });
 
   await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
   await phone.restartApp();

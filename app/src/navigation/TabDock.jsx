@@ -16,10 +16,11 @@ export function TabDock({ state, navigation }) {
   const fadeColors = [createTint(colors.background, 0), colors.background];
   const insets = useSafeAreaInsets();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const tab = state.routes[state.index];
 
   return (
     <View style={styles.dock}>
-      <AssistantButton tabName={state.routes[state.index].name} />
+      <AssistantButton tabName={tab.name} sessionId={tab.params?.sessionId} />
       <View
         onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
         style={[styles.bars, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}

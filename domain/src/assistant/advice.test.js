@@ -54,6 +54,7 @@ const RELAYED_TEXTS = [
   ['dairy', 'Have a banana with peanut butter.'],
   ['dairy', 'Choose something dairy-free.'],
   ['treeNut', 'Good nutrition needs no nutmeg.'],
+  ['soy', 'You ran far, so eat brown rice.'],
   ['egg', 'Roast an eggplant.'],
   ['gluten', 'You are in good shape.'],
 ];

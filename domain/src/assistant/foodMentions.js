@@ -1,6 +1,6 @@
 import { FOODS } from '../catalog/foods/index.js';
 import { groupBy } from '../collections/collections.js';
-import { getWordStem, normalizeText } from '../search/words.js';
+import { normalizeText } from '../search/words.js';
 
 const MAX_NAME_WORD_COUNT = 4;
 const CLAUSE_END = /[,.;:!?/()\n–—]| - /;
@@ -38,8 +38,16 @@ const ORDINARY_WORDS = ['shapes', 'hero', 'sole', 'snag', 'twister', 'damper'];
 
 let tagsByName;
 
+// Unlike `getWordStem`, this keeps "so" apart from "soy" and "brown" from "brownie".
+function removePlural(word) {
+  return word
+    .replace(/ies?$/, 'y')
+    .replace(/(ch|sh|o)es?$/, '$1')
+    .replace(/s$/, '');
+}
+
 function listStems(text) {
-  return (normalizeText(text).match(/[a-z]+/g) ?? []).map(getWordStem);
+  return (normalizeText(text).match(/[a-z]+/g) ?? []).map(removePlural);
 }
 
 function getNameKey(name) {

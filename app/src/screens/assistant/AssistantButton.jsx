@@ -8,6 +8,7 @@ import { useOpenPaywall, usePremiumState } from '../../hooks/usePremium.js';
 import { GRADIENTS, RADIUS, SIZES, SPACING, createTint, useTheme } from '../../theme/index.js';
 import { ChatSheet } from './ChatSheet.jsx';
 import { ASSISTANT_DETAILS } from './assistantDetails.js';
+import { useShownSessionId } from './hooks/useShownSessionId.js';
 
 const ASSISTANTS_BY_TAB = {
   Today: 'coach',
@@ -21,12 +22,13 @@ const ASSISTANTS_BY_TAB = {
 const ASIDE_OFFSET = SIZES.floatingButton + 2;
 
 /** The floating button of the tab's assistant. After premium lapses, the chat stays readable. */
-export const AssistantButton = memo(function AssistantButton({ tabName }) {
+export const AssistantButton = memo(function AssistantButton({ tabName, sessionId }) {
   const { colors } = useTheme();
   const premiumState = usePremiumState();
   const openPaywall = useOpenPaywall();
   const [openAssistant, setOpenAssistant] = useState(null);
   const tabAssistant = ASSISTANTS_BY_TAB[tabName];
+  const shownSessionId = useShownSessionId(tabName, sessionId);
   const isAside = useContext(FloatingButtonContext);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isAside.get() ? ASIDE_OFFSET : 0) }],
@@ -65,6 +67,7 @@ export const AssistantButton = memo(function AssistantButton({ tabName }) {
         <ChatSheet
           key={assistant}
           assistant={assistant}
+          sessionId={shownSessionId}
           isOpen={openAssistant === assistant}
           onClose={() => setOpenAssistant(null)}
         />

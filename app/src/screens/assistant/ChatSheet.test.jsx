@@ -5,6 +5,7 @@ import { CONSENT, buildPlannedMeal } from '@kilomile/test/factories/chats.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const CHAT_ROUTE = 'POST /assistant/nutrition';
+const BEHIND_ERROR_SHEET = { includeHiddenElements: true };
 const LUNCH_ID = '2027-01-04/lunch';
 
 async function openChat() {
@@ -18,6 +19,10 @@ async function renderChat(changes = [CONSENT]) {
   const app = await renderApp({ isPremium: true, setUp });
   await openChat();
   return app;
+}
+
+function renderPlannedApp() {
+  return renderApp({ hasPlan: true, setUp: ({ server }) => server.saveChanges([CONSENT]) });
 }
 
 async function sendMessage(text = 'swap chicken at lunch for tofu') {
@@ -65,6 +70,14 @@ test('asks for consent only once', async () => {
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
 });
 
+test('asks again if the earlier consent did not name Health data', async () => {
+  const earlierConsent = createUpsert('notice', { id: 'model-consent', date: null });
+
+  await renderChat([earlierConsent, ...buildExchangeChanges('2027-01-04')]);
+
+  expect(screen.getByText(/Apple Health or Health Connect/)).toBeOnTheScreen();
+});
+
 test('applies a proposal once for a double tap', async () => {
   const { server } = await renderChat();
   await sendMessage();
@@ -84,6 +97,55 @@ test('applies a proposal offline', async () => {
   await pressControl('Apply');
 
   expect(screen.getByText('Applied')).toBeOnTheScreen();
+});
+
+test('takes back an offline "Applied" if another phone had changed the meal', async () => {
+  const { server, setIsOnline } = await renderChat();
+  await sendMessage();
+  await setIsOnline(false);
+  await pressControl('Apply');
+  server.saveChanges([createUpsert('meal', buildPlannedMeal({ gramsByFoodId: { banana: 120 } }))]);
+
+  await setIsOnline(true);
+
+  expect(screen.getByText(/This is out of date/, BEHIND_ERROR_SHEET)).toBeOnTheScreen();
+});
+
+test('proposes a swap for the missed workout on screen, with its date', async () => {
+  const { setClock } = await renderPlannedApp();
+  await setClock({ now: '2027-01-10T09:00:00.000Z' });
+  await pressControl('Workout', 'tab');
+  await pressControl('Open coach');
+
+  await sendMessage('swap bench press for push-ups');
+
+  expect(screen.getByText('Friday 8 Jan · Upper body')).toBeOnTheScreen();
+});
+
+test.each([
+  ['I only have 20 minutes', 'Monday 4 Jan · Tempo run'],
+  ['I only have 30 minutes tomorrow', 'Tuesday 5 Jan · Full body'],
+  ['Move my long run to Sunday', 'From Sat 9 Jan to Sun 10 Jan'],
+  ['Skip my long run', 'Skip · Saturday 9 Jan'],
+  ['I swam for 40 minutes yesterday', 'Log · Sunday 3 Jan'],
+])('dates the card for "%s"', async (message, expectedText) => {
+  await renderPlannedApp();
+  await pressControl('Open coach');
+
+  await sendMessage(message);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('does not apply a week away while offline', async () => {
+  const { setIsOnline } = await renderPlannedApp();
+  await pressControl('Open coach');
+  await sendMessage('I’m away next week with dumbbells');
+  await setIsOnline(false);
+
+  await pressControl('Apply');
+
+  expect(screen.getByText('Apply', BEHIND_ERROR_SHEET)).toBeOnTheScreen();
 });
 
 test('restores the meal on Undo', async () => {
@@ -175,6 +237,17 @@ test('keeps a message that was sent offline across a restart', async () => {
 
   await pressControl('Retry');
 
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeOnTheScreen();
+});
+
+test('sends a message that failed offline once the phone reconnects', async () => {
+  const { setIsOnline } = await renderChat();
+  await setIsOnline(false);
+  await sendMessage();
+
+  await setIsOnline(true);
+
+  expect(screen.queryByText('You’re offline')).toBeNull();
   expect(screen.getByRole('button', { name: 'Apply' })).toBeOnTheScreen();
 });
 

@@ -108,8 +108,8 @@ function refuseAdjustment({ today }, session) {
 
 export function limitMinutes(context, intent) {
   if (intent.minutes <= 0) return createReply('How many minutes do you have?');
-  if (intent.week !== UNSPECIFIED && intent.day === UNSPECIFIED)
-    return limitWeekMinutes(context, intent);
+  const namesSession = intent.day !== UNSPECIFIED || intent.sessionType !== UNSPECIFIED;
+  if (intent.week !== UNSPECIFIED && !namesSession) return limitWeekMinutes(context, intent);
   const { session, reply } = resolveSession(context, intent);
   if (reply) return reply;
   if (!listActions(context, session).includes('adjust')) return refuseAdjustment(context, session);

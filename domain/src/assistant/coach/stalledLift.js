@@ -14,7 +14,7 @@ import { formatAdjustmentGroup } from './planExplanations.js';
 import { listOpenWorkouts } from './workoutLookup.js';
 
 const PROGRESSION_RULE =
-  'A lift steps up after a week in which you log all its sets and reps and check in at an effort of 7 or less. A step that is too small for your equipment shows as extra reps first.';
+  'A lift steps up after a week in which you do your planned sessions, log all its sets and reps, and check in at an effort of 7 or less. A step that is too small for your equipment shows as extra reps first.';
 
 /** Returns the ids of the exercises that are planned or were logged lately, the next one first. */
 function listTrainedIds(context) {

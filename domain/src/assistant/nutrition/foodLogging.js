@@ -15,8 +15,8 @@ function describeUnresolved(names) {
 function describeEffect(meal, today) {
   const name = `${formatDayPossessive(meal.date, today)} ${meal.slot}`;
   return isMealPending(meal)
-    ? `Here’s that as ${name}, in place of what was planned.`
-    : `Here’s that for ${name}, ready to log.`;
+    ? `I’d log this as ${name}, in place of what was planned.`
+    : `I’d add this to ${name}.`;
 }
 
 /** Food without a named meal goes into the extras, so that it replaces no plan. */

@@ -29,7 +29,8 @@ export function SessionAdjustment({ entries: [{ before, after }] }) {
     });
   const changedRows = [
     createRow('Session', getSessionTitle),
-    isRunning(before) &&
+    before.runTarget &&
+      isRunning(before) &&
       createRow('Distance', ({ runTarget }) => formatDistance(runTarget.distanceKm, distanceUnit)),
     ...before.exerciseSlots.map(createSlotRow),
   ].filter((row) => row && row.before !== row.after);
