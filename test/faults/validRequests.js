@@ -138,8 +138,10 @@ export function buildRouteBodies() {
     'POST /assistant/coach': {
       requestId: randomUUID(),
       text: 'How do I squat?',
+      sessionId: 'session',
       attachment: 'voice',
     },
+    'POST /assistant/week': { messageId: 'request:1', decision: 'applied' },
     'POST /assistant/nutrition': { requestId: randomUUID(), text: 'What is left today?' },
     'POST /assistant/transcribe': { requestId: randomUUID(), audioBase64: 'AAAA' },
     'POST /photo/analyze': { requestId: randomUUID(), imageBase64: '/9j/AAAA' },
