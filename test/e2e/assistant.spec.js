@@ -57,7 +57,7 @@ test('acceptance check 11: a set that is logged offline syncs on reconnection', 
   await phone.openSignedIn(athlete.credentials);
   await phone.openTab('Workout');
   await phone.updateSettings({ isOffline: true });
-  await phone.pressControl(/^Start/);
+  await phone.pressControl('Start');
   await phone.pressControl('Set 1 done', 'checkbox');
   await expect(phone.getControl('Set 1 done', 'checkbox')).toBeChecked();
   expect(await countSetLogs(athlete)).toBe(0);
