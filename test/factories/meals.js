@@ -4,7 +4,9 @@ import { NOW, TODAY } from './athletes.js';
 /** The targets record of `buildProfile()`. */
 export function buildTargets(overrides) {
   const nutrients = { kcal: 2759, proteinG: 144, carbsG: 402, fatG: 64 };
-  return { id: TODAY, effectiveDate: TODAY, ...nutrients, hasLevelDays: false, ...overrides };
+  const origin = { source: 'formula', training: null, derivation: null };
+  const shifts = { hasLevelDays: false, carbShiftsByDate: {} };
+  return { id: TODAY, effectiveDate: TODAY, ...nutrients, ...origin, ...shifts, ...overrides };
 }
 
 export function buildMealItems(gramsByFoodId, source = 'plan') {

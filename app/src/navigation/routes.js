@@ -6,6 +6,7 @@ import { CALENDAR_ROUTES } from '../screens/calendar/routes.js';
 import { CELEBRATION_ROUTES } from '../screens/celebration/routes.js';
 import { CHECK_IN_ROUTES } from '../screens/checkIn/routes.js';
 import { HISTORY_ROUTES } from '../screens/history/routes.js';
+import { ENERGY_ROUTES } from '../screens/energy/routes.js';
 import { IMPORT_ROUTES } from '../screens/import/routes.js';
 import { NUTRITION_ROUTES } from '../screens/nutrition/routes.js';
 import { PLAN_ROUTES } from '../screens/plan/routes.js';
@@ -42,6 +43,7 @@ export const ROUTES_BY_PHASE = {
     ...CELEBRATION_ROUTES,
     ...CHECK_IN_ROUTES,
     ...HISTORY_ROUTES,
+    ...ENERGY_ROUTES,
     ...IMPORT_ROUTES,
     ...NUTRITION_ROUTES,
     ...PLAN_ROUTES,

@@ -5,7 +5,7 @@ export const LAST_DATE = '9999-12-31';
 
 // Lists are passed as one JSON parameter, so each function is one or two calls into native code.
 
-async function selectChanges(connection, sql, parameters) {
+export async function selectChanges(connection, sql, parameters) {
   const rows = await connection.getAllAsync(sql, parameters);
   return rows.map(({ type, id, value }) => ({ type, id, value: JSON.parse(value) }));
 }

@@ -1,8 +1,8 @@
 import { DAYS_PER_WEEK, addDays, getWeekStart } from '../dates/dates.js';
-import { resolveDayTargets } from '../nutrition/dayTargets.js';
+import { readDayTargetInputs, resolveDayTargets } from '../nutrition/dayTargets.js';
+import { findDerivedTargets } from '../nutrition/targets.js';
 import { listWeeks } from '../planning/weekLifecycle.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
-import { findEffectiveRecord } from '../records/records.js';
 import { sortSessions } from '../sessions/sessions.js';
 
 /**
@@ -31,16 +31,10 @@ export function listWeekSessions({ sessions }, date) {
 }
 
 export function getAverageTargets({ records }, date) {
-  return findEffectiveRecord(Object.values(records.targets), date);
+  return findDerivedTargets(records, date);
 }
 
 /** `date` must not be in the past. */
-export function getDayTargets({ records, sessions, today }, date) {
-  return resolveDayTargets({
-    date,
-    today,
-    targetsList: Object.values(records.targets),
-    sessions,
-    weeks: Object.values(records.week),
-  });
+export function getDayTargets({ records, today }, date) {
+  return resolveDayTargets({ ...readDayTargetInputs(records), date, today });
 }

@@ -1,6 +1,6 @@
 import { RECIPES, findRecipe } from '../catalog/recipes/index.js';
 import { groupBy, sortBy, sumBy } from '../collections/collections.js';
-import { countDaysBetween } from '../dates/dates.js';
+import { isLongRace, listCarbLoadingDates } from '../nutrition/carbLoading.js';
 import { isFoodAllowed, isFoodDisliked, listBrokenExclusions } from '../nutrition/exclusions.js';
 import { MEAL_SLOTS } from '../nutrition/meals.js';
 
@@ -8,8 +8,6 @@ import { MEAL_SLOTS } from '../nutrition/meals.js';
 // `raceBreakfast` or `pinned/<recipe id>`. A meal stores its rule, and keeps its dish while that
 // rule applies.
 
-const LONG_RACE_DISTANCES = ['halfMarathon', 'marathon'];
-const CARB_LOADING_DAY_COUNT = 2;
 const MIN_RECIPES_PER_COURSE = 4;
 const MAX_QUICK_MINUTES = 15;
 const MAX_DAYTIME_MINUTES = 30;
@@ -46,11 +44,9 @@ export function getMenuRules(profile, date) {
   const { raceGoal, menuStyle } = profile;
   const createRules = (rule) => Object.fromEntries(MEAL_SLOTS.map((slot) => [slot, rule]));
 
-  if (LONG_RACE_DISTANCES.includes(raceGoal?.distance)) {
-    const dayCount = countDaysBetween(date, raceGoal.date);
-    if (dayCount === 0) return { ...createRules(menuStyle), breakfast: 'raceBreakfast' };
-    if (dayCount > 0 && dayCount <= CARB_LOADING_DAY_COUNT) return createRules('carbLoading');
-  }
+  if (listCarbLoadingDates(raceGoal).includes(date)) return createRules('carbLoading');
+  if (isLongRace(raceGoal) && date === raceGoal.date)
+    return { ...createRules(menuStyle), breakfast: 'raceBreakfast' };
   const pinnedBreakfast = findPinnedBreakfast(profile);
   if (!pinnedBreakfast) return createRules(menuStyle);
   return { ...createRules(menuStyle), breakfast: createPinnedRule(pinnedBreakfast.id) };

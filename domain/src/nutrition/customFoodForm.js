@@ -1,7 +1,7 @@
 import { formatNumber } from '../numbers/numberText.js';
 import { createEnumSchema, createNumberSchema } from '../validation/fieldSchemas.js';
 import { MAX_KCAL_PER_100_G, customFoodSchema } from './mealSchemas.js';
-import { KCAL_PER_GRAM } from './targets.js';
+import { KCAL_PER_GRAM } from './macros.js';
 
 // The form's nutrients are for its `basis`. A custom food record's are always per 100 g.
 

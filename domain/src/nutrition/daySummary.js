@@ -1,6 +1,7 @@
-import { sumBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK } from '../dates/dates.js';
+import { calculateMean } from '../numbers/statistics.js';
 import { resolveDayTargets } from './dayTargets.js';
+import { KCAL_PER_GRAM } from './macros.js';
 import {
   hasItems,
   isDayOfMealsComplete,
@@ -10,9 +11,9 @@ import {
   sumMealNutrients,
 } from './meals.js';
 import { listMenuMisses } from './menuAccuracy.js';
-import { KCAL_PER_GRAM } from './targets.js';
 
 const MIN_LOGGED_MEAL_COUNT = 3;
+const MAX_SHIFT_ROUNDING_G = 5;
 
 function isOffPlan(meal) {
   return meal.isSkipped || (meal.checked && meal.isEdited);
@@ -50,17 +51,12 @@ export function listLoggedDays(days, today) {
   return days.filter((day) => isDayLogged(day, today));
 }
 
-function calculateMean(days, getAmount) {
-  return days.length === 0 ? null : sumBy(days, getAmount) / days.length;
-}
-
+// A whole week's shifts cancel out but for their rounding, unless a floor or carb loading adds to it.
 function calculateMeanTargetKcal(days) {
-  if (days.length < DAYS_PER_WEEK) return calculateMean(days, (day) => day.targets.kcal);
-  // Over a whole week, leaving out the shifts removes their rounding error.
-  return calculateMean(
-    days,
-    ({ targets }) => targets.kcal - targets.carbShiftG * KCAL_PER_GRAM.carbs,
-  );
+  const meanKcal = calculateMean(days, (day) => day.targets.kcal);
+  const meanShiftG = calculateMean(days, (day) => day.targets.carbShiftG);
+  const isRounding = days.length === DAYS_PER_WEEK && Math.abs(meanShiftG) < MAX_SHIFT_ROUNDING_G;
+  return isRounding ? Math.round(meanKcal - meanShiftG * KCAL_PER_GRAM.carbs) : meanKcal;
 }
 
 /**

@@ -1,6 +1,7 @@
 export * from '../catalog/foods/index.js';
 export * from '../catalog/recipes/foodSafety.js';
 export * from '../catalog/recipes/index.js';
+export * from '../energy/index.js';
 export * from '../menus/index.js';
 export * from './customFoodForm.js';
 export * from './daySummary.js';
@@ -8,6 +9,7 @@ export * from './dayTargets.js';
 export * from './exclusions.js';
 export { GRAMS_PER_FOOD_UNIT } from './foodAmounts.js';
 export * from './foodChoices.js';
+export { KCAL_PER_GRAM } from './macros.js';
 export * from './mealChanges.js';
 export * from './mealItems.js';
 export * from './mealLogging.js';

@@ -10,6 +10,8 @@ import {
   createWeighInUpsert,
   findCurrentWeightKg,
   listTargetsChanges,
+  listTargetsKeys,
+  listTrainingKeys,
 } from './profileChanges.js';
 
 export const profileChangesSchema = profileSchema.partial();
@@ -34,7 +36,7 @@ function listWeighInChanges({ weightKg }, date) {
 function listKeys({ date }) {
   return [
     createKey('profile', PROFILE_ID),
-    createKey('targets', date),
+    ...listTargetsKeys(date),
     createKey('runZones', date),
     createKey('weighIn', date),
   ];
@@ -48,7 +50,11 @@ export const updateProfile = {
   affectsPlan: true,
   payloadSchema: createObjectSchema({ date: dateSchema, changes: profileChangesSchema }),
   listRecordKeys: listKeys,
-  listReadKeys: (payload) => [...listKeys(payload), LATEST_WEIGH_IN_KEY],
+  listReadKeys: (payload) => [
+    ...listKeys(payload),
+    ...listTrainingKeys(payload.date),
+    LATEST_WEIGH_IN_KEY,
+  ],
   getClockReading: ({ date }) => date,
   calculateChanges({ date, changes }, records) {
     const previousProfile = records.profile[PROFILE_ID];
@@ -65,7 +71,7 @@ export const updateProfile = {
     };
     return [
       createUpsert('profile', profile),
-      ...listTargetsChanges(previousProfile, profile, date),
+      ...listTargetsChanges(records, { previousProfile, profile, date }),
       ...listZonesChanges(changes, profile, date),
       ...weighInChanges,
     ];

@@ -17,7 +17,8 @@ function buildRecords(profileOverrides) {
 test('creates targets with the profile', () => {
   const records = buildRecords();
 
-  assert.deepEqual(records.targets[TODAY], {
+  const { derivation, ...targets } = records.targets[TODAY];
+  assert.deepEqual(targets, {
     id: TODAY,
     effectiveDate: TODAY,
     kcal: 2759,
@@ -25,6 +26,9 @@ test('creates targets with the profile', () => {
     carbsG: 402,
     fatG: 64,
     hasLevelDays: false,
+    source: 'formula',
+    training: null,
+    carbShiftsByDate: {},
   });
 });
 

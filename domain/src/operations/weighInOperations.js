@@ -7,6 +7,8 @@ import {
   createWeighInUpsert,
   findCurrentWeightKg,
   listTargetsChanges,
+  listTargetsKeys,
+  listTrainingKeys,
 } from './profileChanges.js';
 
 // `today` is the day of the tap. Targets follow a new current weight from that day on, whatever
@@ -17,7 +19,7 @@ function listKeys({ date, previousDate, today }) {
     createKey('profile', PROFILE_ID),
     createKey('weighIn', date),
     ...(previousDate ? [createKey('weighIn', previousDate)] : []),
-    ...(today ? [createKey('targets', today)] : []),
+    ...(today ? listTargetsKeys(today) : []),
   ];
 }
 
@@ -27,14 +29,20 @@ function addProfileChanges(weighInChanges, records, today) {
   if (!previousProfile || !weightKg || weightKg === previousProfile.weightKg) return weighInChanges;
 
   const profile = { ...previousProfile, weightKg };
-  const targetsChanges = today ? listTargetsChanges(previousProfile, profile, today) : [];
+  const targetsChanges = today
+    ? listTargetsChanges(records, { previousProfile, profile, date: today })
+    : [];
   return [...weighInChanges, createUpsert('profile', profile), ...targetsChanges];
 }
 
 const SHARED_DEFINITION = {
   affectsPlan: true,
   listRecordKeys: listKeys,
-  listReadKeys: (payload) => [...listKeys(payload), LATEST_WEIGH_IN_KEY],
+  listReadKeys: (payload) => [
+    ...listKeys(payload),
+    ...(payload.today ? listTrainingKeys(payload.today) : []),
+    LATEST_WEIGH_IN_KEY,
+  ],
 };
 
 /** Logs or corrects the weigh-in of `date`. With `previousDate`, it moves that day's weigh-in. */

@@ -7,7 +7,7 @@ import {
 } from '../numbers/numberText.js';
 import { roundToDecimals } from '../numbers/numbers.js';
 import { getAreaName } from '../profile/profileOptions.js';
-import { PHASE_DESCRIPTIONS, PHASE_LABELS } from '../running/racePhases.js';
+import { PHASE_DESCRIPTIONS, PHASE_LABELS, isTapering } from '../running/racePhases.js';
 import { getExercise } from '../sessions/exercises.js';
 import { formatDuration, formatPace, formatPaceWithUnit } from '../units/durations.js';
 import { convertFromKg, convertFromKm, formatDistance } from '../units/units.js';
@@ -59,6 +59,8 @@ const REASON_HEADINGS = {
   build: 'Because your race is getting closer',
   peak: 'Because your running is at its peak',
   raceOver: 'Because your race is behind you',
+  measured: 'Because of your food log and weigh-ins',
+  training: 'Because calories follow your training',
 };
 const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
 const VOLUME_NOUNS = { liftVolume: 'lifting volume', runVolume: 'running', walkVolume: 'walking' };
@@ -214,9 +216,16 @@ function describeRunWalk({ before, after }) {
   return describeRunLength({ before: runLengthsSec[before], after: runLengthsSec[after] });
 }
 
-function describeKcal({ before, after }) {
+function getKcalTitle({ before, after, reason }) {
+  if (['measured', 'training', 'profile'].includes(reason))
+    return after > before ? 'More calories a day' : 'Fewer calories a day';
+  return isTapering(reason) ? 'No calorie deficit' : 'Your deficit returns';
+}
+
+function describeKcal(adjustment) {
+  const { before, after } = adjustment;
   return {
-    title: after > before ? 'No calorie deficit' : 'Your deficit returns',
+    title: getKcalTitle(adjustment),
     detail: `${formatNumber(before)} → ${formatNumber(after)} kcal`,
     badge: formatSignedNumber(after - before),
     direction: after > before ? 'up' : 'down',

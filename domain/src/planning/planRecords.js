@@ -14,11 +14,11 @@ import { filterWeekSessions, sortSessions } from '../sessions/sessions.js';
 import { createPlanInputs } from './planInputs.js';
 import { listWeeks } from './weekLifecycle.js';
 
-// The planner works on a record set with the profile, the current run zones, the exercise
+// The planner works on a record set with the profile, the current zones and targets, the exercise
 // preferences, routines, custom exercises and activity plans, and the latest weeks with their
 // check-ins, sessions and logs.
 
-const PLAN_RECORD_TYPES = ['week', 'checkIn', 'session', 'setLog', 'runLog', 'runZones'];
+const PLAN_RECORD_TYPES = ['week', 'checkIn', 'session', 'setLog', 'runLog', 'runZones', 'targets'];
 
 /** Returns the latest zones, also when a flight west has put their date after `today`. */
 export function findLatestZones(records, today) {

@@ -1,7 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { DAYS_PER_WEEK, addDays } from '../dates/dates.js';
 import { applySetLogs } from '../lifting/workoutResults.js';
-import { PROFILE_ID } from '../profile/profileOptions.js';
 import { filterWeekSessions, sortSessions } from '../sessions/sessions.js';
 import { applySessionEdits } from './applySessionEdits.js';
 import { prescribeSessions } from './prescribeSessions.js';
@@ -93,9 +92,8 @@ export function planWeek(
   // The first week that a migration kept has no previous state to compare with.
   const plan = { week: schedule.week, sessions: sortSessions(sessions) };
   const canCompare = previousWeek !== undefined || week.index === 1;
-  const profile = records.profile[PROFILE_ID];
   const adjustments = canCompare
-    ? listWeekChanges({ previousPlan, plan, progression, profile })
+    ? listWeekChanges({ previousPlan, plan, progression })
     : week.adjustments;
   return { ...plan, week: { ...plan.week, adjustments }, isRescheduled };
 }

@@ -1,6 +1,4 @@
-import { addDays } from '../dates/dates.js';
 import { findTrainableRegions } from '../lifting/exerciseSelection.js';
-import { calculateTargets } from '../nutrition/targets.js';
 import { getFocusKind, isLift, isTrainingRun } from '../sessions/sessionTypes.js';
 import { countPrescribedSets, sumPrescribedKm } from '../sessions/sessions.js';
 import { listExerciseChanges } from './exerciseChanges.js';
@@ -15,7 +13,7 @@ import { getAerobicType } from './weekContexts.js';
 //   loads, reps              exercises: [{ exerciseId, before, after }]; `change` if earned
 //   heldLoads, newExercises  exerciseIds
 //   swap                     before, after (exercise ids; `after` is null for one left out)
-//   pace, kcal               before, after (s/km or kcal)
+//   pace, kcal               before, after (s/km or kcal); `refreshTargets` adds the kcal one
 //   runLength                before, after (the longest run without a break, in seconds)
 //   phase                    after
 //   hold                     `discipline` if only 'lift' or 'run' holds
@@ -76,18 +74,6 @@ function listRunningChanges({ previousPlan, plan }) {
   ];
 }
 
-function listKcalChanges(profile, week) {
-  const before = calculateTargets(profile, addDays(week.startDate, -1));
-  const after = calculateTargets(profile, week.startDate);
-  if (![before, after].some(({ derivation }) => derivation.limit === 'race')) return [];
-  return listValueChange({
-    kind: 'kcal',
-    reason: week.phase ?? 'raceOver',
-    before: before.kcal,
-    after: after.kcal,
-  });
-}
-
 /** Explains what injuries and pain have left out. An injury is explained once, and again if it changes. */
 function listNotes({ week, sessions }, previousWeek) {
   const { painCut } = week.trainingState;
@@ -124,7 +110,7 @@ function listFirstWeekChanges({ week, sessions }) {
 }
 
 function listAllChanges(context) {
-  const { previousPlan, plan, profile } = context;
+  const { previousPlan, plan } = context;
   if (!previousPlan) return [...listFirstWeekChanges(plan), ...listNotes(plan)];
   return [
     ...listVolumeChanges('liftVolume', context),
@@ -133,7 +119,6 @@ function listAllChanges(context) {
     ...listNotes(plan, previousPlan.week),
     ...listExerciseChanges(context),
     ...listRunningChanges(context),
-    ...listKcalChanges(profile, plan.week),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { KCAL_PER_GRAM } from '../nutrition/targets.js';
+import { KCAL_PER_GRAM } from '../nutrition/macros.js';
 import { convertFromKg } from '../units/units.js';
 
 /** Returns each macro of the targets with its share of kcal and its grams per kg or lb of body. */

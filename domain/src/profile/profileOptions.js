@@ -95,6 +95,9 @@ export const PROFILE_DEFAULTS = {
   trainingPriority: 'balanced',
   raceGoal: null,
   hasLevelDays: false,
+  weightGoal: null,
+  customTargets: null,
+  measuredExpenditure: null,
 };
 
 /** Returns the label of `bodyArea` for use inside a sentence. */

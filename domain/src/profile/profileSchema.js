@@ -2,6 +2,11 @@ import { array, boolean, string } from 'yup';
 import { WEEKDAY_NAMES } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK } from '../dates/dates.js';
 import { isTimeZone } from '../dates/timeZones.js';
+import {
+  createWeightGoalSchema,
+  customTargetsSchema,
+  measuredExpenditureSchema,
+} from '../energy/energySchemas.js';
 import { fiveKSecondsSchema } from '../running/raceResult.js';
 import { exerciseSlotSchema } from '../sessions/sessionSchemas.js';
 import { SEC_PER_HOUR, SEC_PER_MIN } from '../units/durations.js';
@@ -75,6 +80,13 @@ const knownLiftSchema = exerciseSlotSchema.pick(['exerciseId', 'loadKg']).shape(
   reps: createIntegerSchema({ min: 1, max: 30, message: 'Enter 1 to 30 reps.' }),
 });
 
+const bodyWeightSchema = createQuantitySchema({
+  label: 'Weight',
+  min: 30,
+  max: 300,
+  formatQuantity: formatWeightLimit,
+});
+
 export const profileSchema = createObjectSchema({
   displayName: createTextSchema({ label: 'Your name', maxLength: 60 }).notRequired(),
   sex: createEnumSchema(SEXES, 'Choose male or female.'),
@@ -89,12 +101,7 @@ export const profileSchema = createObjectSchema({
     max: 230,
     formatQuantity: formatHeightLimit,
   }),
-  weightKg: createQuantitySchema({
-    label: 'Weight',
-    min: 30,
-    max: 300,
-    formatQuantity: formatWeightLimit,
-  }),
+  weightKg: bodyWeightSchema,
   goal: createEnumSchema(GOALS, 'Choose a goal.'),
   activity: createEnumSchema(ACTIVITY_LEVELS, 'Choose an activity level.'),
   liftLevel: createEnumSchema(LEVELS, 'Choose your lifting level.'),
@@ -150,6 +157,9 @@ export const profileSchema = createObjectSchema({
     }).notRequired(),
   }).notRequired(),
   hasLevelDays: boolean(),
+  weightGoal: createWeightGoalSchema(bodyWeightSchema).notRequired(),
+  customTargets: customTargetsSchema.notRequired(),
+  measuredExpenditure: measuredExpenditureSchema.notRequired(),
 });
 
 /** `profileSchema` with the age limits that apply on `date`. */

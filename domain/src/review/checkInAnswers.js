@@ -1,3 +1,4 @@
+import { boolean } from 'yup';
 import { formatCount } from '../numbers/numberText.js';
 import { checkInSchema } from '../planning/checkIn.js';
 import { profileSchema } from '../profile/profileSchema.js';
@@ -5,6 +6,7 @@ import { isSessionCompleted, isSessionOpen } from '../sessions/sessions.js';
 
 export const checkInFormSchema = checkInSchema.shape({
   weightKg: profileSchema.fields.weightKg.notRequired(),
+  declinesTargets: boolean(),
 });
 
 export function createCheckInAnswers(weekId) {
@@ -17,6 +19,7 @@ export function createCheckInAnswers(weekId) {
     takesLighterWeek: true,
     continuesRunning: false,
     weightKg: null,
+    declinesTargets: false,
   };
 }
 

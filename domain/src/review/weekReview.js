@@ -1,16 +1,14 @@
 import { sortBy, sumBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, getWeekStart, listWeekDates } from '../dates/dates.js';
+import { calculatePlannedChangeKg } from '../energy/weightGoal.js';
 import { listLoggedDays, summarizeNutritionDay } from '../nutrition/daySummary.js';
+import { readDayTargetInputs } from '../nutrition/dayTargets.js';
 import { listMealsAndExtras } from '../nutrition/meals.js';
-import { calculateTargets } from '../nutrition/targets.js';
+import { findDerivedTargets } from '../nutrition/targets.js';
 import { scoreWeek } from '../planning/weekScore.js';
-import { PROFILE_ID } from '../profile/profileOptions.js';
-import { findEffectiveRecord } from '../records/records.js';
 import { isWorkingSet } from '../sessions/logs.js';
 import { listSessions } from '../sessions/sessionList.js';
 import { countSets } from '../sessions/sessions.js';
-
-const KCAL_PER_BODY_KG = 7700;
 
 // A plan's session belongs to its own week, also when it was done early or late.
 function listReviewedSessions(records, startDate) {
@@ -48,15 +46,13 @@ export function measureTraining(records, startDate) {
 }
 
 function measureIntake(records, { startDate, today }) {
-  const targetsList = Object.values(records.targets);
-  const sessions = Object.values(records.session);
-  const weeks = Object.values(records.week);
+  const targetInputs = readDayTargetInputs(records);
   const weekDays = listWeekDates(startDate).map((date) => ({
     date,
     meals: listMealsAndExtras(records.meal, date),
   }));
   const days = listLoggedDays(weekDays, today).map((day) =>
-    summarizeNutritionDay({ ...day, today, targetsList, sessions, weeks }),
+    summarizeNutritionDay({ ...day, today, ...targetInputs }),
   );
   if (days.length === 0) return { actual: null, planned: null, dayCount: 0 };
 
@@ -65,14 +61,6 @@ function measureIntake(records, { startDate, today }) {
     planned: sumBy(days, ({ targets }) => targets.kcal) / days.length,
     dayCount: days.length,
   };
-}
-
-// The stored targets give the surplus or deficit, because the profile's goal may have changed since.
-function calculatePlannedChangeKg(records, { date, weightKg }) {
-  const maintenanceProfile = { ...records.profile[PROFILE_ID], goal: 'maintain', weightKg };
-  const targets = findEffectiveRecord(Object.values(records.targets), date);
-  const surplusKcal = targets.kcal - calculateTargets(maintenanceProfile, date).kcal;
-  return (surplusKcal * DAYS_PER_WEEK) / KCAL_PER_BODY_KG;
 }
 
 function measureWeight(records, startDate) {
@@ -84,7 +72,8 @@ function measureWeight(records, startDate) {
       date === checkInDate || (getWeekStart(date) === startDate && date !== previousCheckInDate),
   );
   if (!weighIn) return { actual: null, plannedChange: null };
-  return { actual: weighIn.weightKg, plannedChange: calculatePlannedChangeKg(records, weighIn) };
+  const plannedChange = calculatePlannedChangeKg(findDerivedTargets(records, weighIn.date));
+  return { actual: weighIn.weightKg, plannedChange };
 }
 
 /**

@@ -9,7 +9,7 @@ import {
 } from '@kilomile/domain';
 import { customFoodRepository } from '../nutrition/customFoodRepository.js';
 import { customRecipeRepository } from '../nutrition/customRecipeRepository.js';
-import { loadMenuInputs } from '../nutrition/menuInputs.js';
+import { loadMenuMeals } from '../nutrition/menuInputs.js';
 import { loadPlanRecords } from '../plan/loadPlanRecords.js';
 import { requireProfile } from '../profile/profiles.js';
 import { noticeRepository } from '../streak/noticeRepository.js';
@@ -20,13 +20,12 @@ export async function loadChatRecords(client, { userId, assistant, now }) {
   const profile = await requireProfile(client, userId);
   const today = getDateInTimeZone(now, profile.timeZone);
   const records = await loadPlanRecords(client, { userId, profile, today });
-  const { targetsList, meals } = await loadMenuInputs(client, userId, {
+  const meals = await loadMenuMeals(client, userId, {
     startDate: addDays(today, 1 - DAYS_PER_WEEK),
     endDate: addDays(today, DAYS_PER_WEEK - 1),
   });
 
   const valuesByType = {
-    targets: targetsList,
     meal: meals,
     customFood: await customFoodRepository.listAll(client, userId),
     customRecipe: await customRecipeRepository.listAll(client, userId),

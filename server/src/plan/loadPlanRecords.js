@@ -7,6 +7,7 @@ import {
   getWeekStart,
 } from '@kilomile/domain';
 import { runZonesRepository } from '../profile/runZonesRepository.js';
+import { targetsRepository } from '../profile/targetsRepository.js';
 import { activityLogRepository, activityPlanRepository } from '../training/activityRepositories.js';
 import { exercisePreferenceRepository } from '../training/exercisePreferenceRepository.js';
 import { customExerciseRepository, routineRepository } from '../training/routineRepositories.js';
@@ -18,6 +19,8 @@ import { weekRepository } from './weekRepository.js';
 
 // A draft's session can be done this long before its week.
 const EARLY_START_DAY_COUNT = 14;
+// Week changes compares with the targets from before a check-in, which can be a week early.
+const EARLIER_TARGETS_DAY_COUNT = 8;
 
 function getFirstLoadedDate(firstWeek, today) {
   const dayCount = firstWeek?.index > 1 ? EARLY_START_DAY_COUNT : HISTORY_DAY_COUNT;
@@ -28,6 +31,7 @@ function getFirstLoadedDate(firstWeek, today) {
 export async function loadPlanRecords(client, { userId, profile, today }) {
   const weeks = await weekRepository.listLatest(client, userId, REPLAYED_WEEK_COUNT);
   const firstDate = getFirstLoadedDate(weeks.at(-1), today);
+  const firstTargetsDate = addDays(getWeekStart(today), -EARLIER_TARGETS_DAY_COUNT);
 
   const valuesByType = {
     profile: [profile],
@@ -43,6 +47,7 @@ export async function loadPlanRecords(client, { userId, profile, today }) {
     activityLog: await activityLogRepository.listFrom(client, userId, firstDate),
     activityPlan: await activityPlanRepository.listAll(client, userId),
     runZones: await runZonesRepository.listEffectiveFrom(client, userId, today),
+    targets: await targetsRepository.listEffectiveFrom(client, userId, firstTargetsDate),
     exercisePreference: await exercisePreferenceRepository.listAll(client, userId),
     routine: await routineRepository.listAll(client, userId),
     customExercise: await customExerciseRepository.listAll(client, userId),

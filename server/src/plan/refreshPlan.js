@@ -5,6 +5,7 @@ import {
   listPlanChanges,
   listWeeks,
   reconcilePlan,
+  refreshTargets,
   replayPlan,
 } from '@kilomile/domain';
 import { updatePlanRefreshDate } from '../account/userRepository.js';
@@ -12,7 +13,6 @@ import { refreshMenus } from '../nutrition/refreshMenus.js';
 import { findProfile } from '../profile/profileRepository.js';
 import { saveChanges } from '../records/recordStorage.js';
 import { loadPlanRecords } from './loadPlanRecords.js';
-import { refreshTargets } from './refreshTargets.js';
 
 /** Returns the plan as `storedRecords`, and as `records` advanced to the athlete's `today`. */
 export async function loadPlan(client, { user, profile, now }) {
@@ -26,13 +26,12 @@ export async function loadPlan(client, { user, profile, now }) {
   return { userId: user.id, profile, now, today, isPremium, storedRecords, records };
 }
 
-/** Stores the plan's `records`, then brings the targets and menus in line with them. */
+/** Stores the plan's `records` with the targets that follow, then brings the menus in line with them. */
 export async function savePlan(
   client,
   { userId, profile, today, isPremium, storedRecords, records },
 ) {
-  await saveChanges(client, userId, listPlanChanges(storedRecords, records));
-  await refreshTargets(client, { userId, profile, today });
+  await saveChanges(client, userId, listPlanChanges(storedRecords, refreshTargets(records, today)));
 
   const latestWeek = listWeeks(records).at(-1);
   if (isPremium && latestWeek)

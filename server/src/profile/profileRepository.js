@@ -43,6 +43,9 @@ const repository = createRecordRepository({
     'time_zone',
     'race_goal',
     'has_level_days',
+    'weight_goal',
+    'custom_targets',
+    'measured_expenditure',
   ],
 });
 

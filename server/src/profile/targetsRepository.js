@@ -3,7 +3,17 @@ import { createRecordRepository } from '../records/createRecordRepository.js';
 const repository = createRecordRepository({
   table: 'targets',
   keyColumn: 'effective_date',
-  columns: ['kcal', 'protein_g', 'carbs_g', 'fat_g', 'has_level_days'],
+  columns: [
+    'kcal',
+    'protein_g',
+    'carbs_g',
+    'fat_g',
+    'has_level_days',
+    'source',
+    'training',
+    'derivation',
+    'carb_shifts_by_date',
+  ],
 });
 
 export const targetsRepository = {

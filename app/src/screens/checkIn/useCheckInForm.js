@@ -9,8 +9,11 @@ import { useProfile } from '../../hooks/useRecords.js';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
 import { useAuthStore } from '../../stores/AppContext.js';
 
-/** The check-in form of `weekId`. Its `answers` survive a failure, leaving and a restart. */
-export function useCheckInForm(weekId) {
+/**
+ * The check-in form of `weekId`. Its `answers` survive a failure, leaving and a restart. Submitting
+ * accepts `targetsOffer`, if there is one, unless the athlete declines it.
+ */
+export function useCheckInForm(weekId, targetsOffer) {
   const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
   const runWithPremium = usePremiumGate();
   const profile = useProfile();
@@ -28,8 +31,11 @@ export function useCheckInForm(weekId) {
     [subscribe, saveDraft],
   );
 
-  const [sendCheckIn, isSubmitting] = useAsyncAction(async ({ weightKg, ...values }) => {
+  const [sendCheckIn, isSubmitting] = useAsyncAction(async (submittedAnswers) => {
+    const { weightKg, declinesTargets, ...values } = submittedAnswers;
+    const measuredExpenditure = !declinesTargets && targetsOffer?.measuredExpenditure;
     if (weightKg && !(await updateProfile({ weightKg }))) return;
+    if (measuredExpenditure && !(await updateProfile({ measuredExpenditure }))) return;
     await sendSyncedRequest({ url: '/checkin', data: createCheckInRequest(values) });
   });
 

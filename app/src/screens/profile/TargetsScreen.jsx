@@ -1,9 +1,10 @@
-import { calculateTargets, listMacroBreakdown } from '@kilomile/domain';
+import { listMacroBreakdown } from '@kilomile/domain';
 import { Button, Note, Screen, ScreenHeader, SectionLabel } from '../../components/index.js';
 import { useGeneratePlan } from '../../hooks/useGeneratePlan.js';
 import { useHasPlan } from '../../hooks/usePlan.js';
 import { useProfile } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useTargets } from '../../hooks/useTargets.js';
+import { TargetsActions } from '../energy/components/TargetsActions.jsx';
 import { PlanPreviewLinks } from '../plan/components/PlanPreviewLinks.jsx';
 import { DerivationCard } from './components/DerivationCard.jsx';
 import { LimitBanner } from './components/LimitBanner.jsx';
@@ -12,7 +13,7 @@ import { UpgradePrompt } from './components/UpgradePrompt.jsx';
 
 export function TargetsScreen({ navigation, route }) {
   const profile = useProfile();
-  const targets = calculateTargets(profile, useToday());
+  const targets = useTargets();
   const hasPlan = useHasPlan();
   const [generatePlan, isGenerating] = useGeneratePlan();
 
@@ -43,9 +44,12 @@ export function TargetsScreen({ navigation, route }) {
       <SectionLabel>How we got there</SectionLabel>
       <DerivationCard profile={profile} targets={targets} />
       <Note>
-        Protein and fat follow your weight, and carbs fill the rest. These are estimates for healthy
-        people, not medical advice. Each weigh-in updates them.
+        {targets.source === 'custom'
+          ? ''
+          : 'Protein and fat follow your weight, and carbs fill the rest. '}
+        These are estimates for healthy people, not medical advice.
       </Note>
+      <TargetsActions targets={targets} />
       <Button
         label="See the sources"
         variant="text"

@@ -1,4 +1,4 @@
-import { PROFILE_ID, findEffectiveRecord, formatNumber } from '@kilomile/domain';
+import { PROFILE_ID, findTargets, formatNumber } from '@kilomile/domain';
 import { showToast } from '../../components/index.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -13,10 +13,7 @@ export function useWeighInActions() {
   const getCurrentWeightKg = () => recordStore.getState().records.profile[PROFILE_ID].weightKg;
 
   function describeTarget() {
-    const { kcal } = findEffectiveRecord(
-      Object.values(recordStore.getState().records.targets),
-      today,
-    );
+    const { kcal } = findTargets(recordStore.getState().records, today);
     return `Your target is ${formatNumber(kcal)} kcal`;
   }
 

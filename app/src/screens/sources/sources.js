@@ -24,6 +24,13 @@ export const SOURCE_GROUPS = [
           'Nutrition and Athletic Performance. Thomas and others, Medicine & Science in Sports & Exercise, 2016',
         url: 'https://pubmed.ncbi.nlm.nih.gov/26891166/',
       },
+      {
+        icon: 'bicycle',
+        title: 'Calories in training',
+        citation:
+          'Rounded from the Compendium of Physical Activities. Ainsworth and others, Medicine & Science in Sports & Exercise, 2011',
+        url: 'https://pubmed.ncbi.nlm.nih.gov/21681120/',
+      },
     ],
   },
   {

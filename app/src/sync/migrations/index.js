@@ -7,6 +7,7 @@ import { ADD_TRAINING_LOGS } from './006_training_logs.js';
 import { addTrainingState } from './007_training_state.js';
 import { ADD_RUN_RECORDING } from './008_run_recording.js';
 import { ADD_HISTORY_INDEXES } from './009_history_indexes.js';
+import { ADD_ENERGY_FIELDS } from './010_energy.js';
 
 // Append only: entry N takes the database from `user_version` N to N + 1. An entry is SQL, or an
 // async function of the connection.
@@ -20,6 +21,7 @@ const MIGRATIONS = [
   addTrainingState,
   ADD_RUN_RECORDING,
   ADD_HISTORY_INDEXES,
+  ADD_ENERGY_FIELDS,
 ];
 
 export async function migrateDatabase(connection) {

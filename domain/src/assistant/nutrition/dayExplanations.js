@@ -1,5 +1,5 @@
 import { formatNumber } from '../../numbers/numberText.js';
-import { calculateSpareKcal } from '../../nutrition/dayTargets.js';
+import { calculateSpareKcal } from '../../nutrition/carbShifts.js';
 import { sumNutrients } from '../../nutrition/mealItems.js';
 import {
   MEAL_SLOT_LABELS,
@@ -7,7 +7,6 @@ import {
   listMealsAndExtras,
   sumEatenNutrients,
 } from '../../nutrition/meals.js';
-import { calculateTargets } from '../../nutrition/targets.js';
 import { getAverageTargets, getDayTargets } from '../athleteContext.js';
 import { resolveDate } from '../intentDates.js';
 import {
@@ -48,14 +47,14 @@ export function showRemaining(context, { day }) {
 
 function describeShiftRule(targets) {
   if (targets.hasLevelDays)
-    return 'You chose level days in Profile, so every day has the same target.';
+    return 'You chose level days in Profile, so a day gets more only when its training needs it.';
   if (calculateSpareKcal(targets) === 0)
     return 'Your target is already as low as training allows, so no day has carbs to spare and every day is the same.';
   return 'With a plan, carbs move from rest days to long and hard days. Protein stays level, and the week still averages out.';
 }
 
 export function explainDayTargets(context, { day }) {
-  const { profile, today } = context;
+  const { today } = context;
   const date = resolveDate(day, today);
   const average = getAverageTargets(context, date);
   const { kcal, reason } = getDayTargets(context, date);
@@ -69,7 +68,7 @@ export function explainDayTargets(context, { day }) {
     joinParagraphs([
       formatBulletList(`For ${formatDayPossessive(date, today)} meals`, figures),
       describeShiftRule(average),
-      calculateTargets(profile, date).derivation.limit === 'race' &&
+      average.derivation.limit === 'race' &&
         'Your calorie deficit is paused for the taper and race week.',
     ]),
   );

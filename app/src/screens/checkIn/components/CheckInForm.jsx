@@ -20,6 +20,9 @@ import {
 import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useEnergy } from '../../../stores/useEnergy.js';
+import { GoalReachedBanner } from '../../energy/components/GoalReachedBanner.jsx';
+import { TargetsOfferField } from '../../energy/components/TargetsOfferField.jsx';
 import { useWeightJumpGuard } from '../../progress/useWeightJumpGuard.js';
 import { useCheckInForm } from '../useCheckInForm.js';
 import { LighterWeekSwitch } from './LighterWeekSwitch.jsx';
@@ -38,7 +41,11 @@ export function CheckInForm({ week, header }) {
     sessions: allSessions,
     runLogs: useRecordList('runLog'),
   });
-  const { control, answers, handleSubmit, isSubmitting, submitCheckIn } = useCheckInForm(week.id);
+  const { result: energy } = useEnergy();
+  const { control, answers, handleSubmit, isSubmitting, submitCheckIn } = useCheckInForm(
+    week.id,
+    energy?.offer,
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const [effortOffset, setEffortOffset] = useState(0);
   const scrollRef = useRef(null);
@@ -67,6 +74,10 @@ export function CheckInForm({ week, header }) {
     submitCheckIn();
   }
 
+  // An offer comes before the required answer, so that it is seen before it is accepted.
+  const targetsField = energy && (
+    <FormField as={TargetsOfferField} control={control} name="declinesTargets" energy={energy} />
+  );
   const footer = (
     <Button
       label="Submit check-in"
@@ -107,6 +118,7 @@ export function CheckInForm({ week, header }) {
       {offersLighterWeek && (
         <FormField as={LighterWeekSwitch} control={control} name="takesLighterWeek" />
       )}
+      {energy?.offer && targetsField}
       <QuestionCard
         icon="speedometer"
         color="lift"
@@ -118,6 +130,8 @@ export function CheckInForm({ week, header }) {
       </QuestionCard>
       <PainQuestion control={control} answers={answers} trainingState={week.trainingState} />
       <WeightQuestion control={control} />
+      <GoalReachedBanner goal={energy?.goal} />
+      {!energy?.offer && targetsField}
       <Note>{`Submitting closes week ${week.index} and plans the next one from your answers.`}</Note>
       <ConfirmSheet
         isOpen={isConfirming}

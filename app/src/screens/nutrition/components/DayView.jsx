@@ -10,6 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button, Card, ListCard, ListRow } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { EnergyRow } from '../../energy/components/EnergyRow.jsx';
 import { useDislikedFoods } from '../hooks/useDislikedFoods.js';
 import { useNewMenu } from '../hooks/useMenuRequest.js';
 import { useNutritionDays } from '../hooks/useNutritionDays.js';
@@ -65,6 +66,7 @@ export function DayView({ date }) {
         />
       )}
       <ListCard>
+        <EnergyRow />
         <MenuSettingsRow />
         <ListRow
           icon="thumbs-down-outline"

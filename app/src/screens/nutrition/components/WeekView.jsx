@@ -1,5 +1,7 @@
 import { hasItems, listWeekDates } from '@kilomile/domain';
+import { ListCard } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { EnergyRow } from '../../energy/components/EnergyRow.jsx';
 import { useNutritionDays } from '../hooks/useNutritionDays.js';
 import { WeekChartCard } from './WeekChartCard.jsx';
 import { WeekDayCard } from './WeekDayCard.jsx';
@@ -13,6 +15,9 @@ export function WeekView({ date, onOpenDay }) {
   return (
     <>
       <WeekChartCard days={days} />
+      <ListCard>
+        <EnergyRow />
+      </ListCard>
       {listedDays.map((day) => (
         <WeekDayCard key={day.date} day={day} onPress={() => onOpenDay(day.date)} />
       ))}

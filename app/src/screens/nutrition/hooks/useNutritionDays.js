@@ -16,10 +16,13 @@ export function useNutritionDays(dates) {
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
   const targetsList = useRecordList('targets');
   const weeks = useRecordList('week', ({ startDate }) => startDate === weekStart);
-  const sessions = useRecordList(
-    'session',
-    ({ date }) => date >= weekStart && date <= nextWeekStart,
-  );
+  const isInWeek = ({ date }) => date >= weekStart && date <= nextWeekStart;
+  const training = {
+    sessions: useRecordList('session', isInWeek),
+    runLogs: useRecordList('runLog', isInWeek),
+    activityLogs: useRecordList('activityLog', isInWeek),
+    activityPlans: useRecordList('activityPlan'),
+  };
   const mealsById = useRecordStore((state) => state.records.meal);
   return dates.map((date) =>
     summarizeNutritionDay({
@@ -27,8 +30,8 @@ export function useNutritionDays(dates) {
       today,
       meals: listMealsAndExtras(mealsById, date),
       targetsList,
-      sessions,
       weeks,
+      ...training,
     }),
   );
 }

@@ -1,48 +1,27 @@
-import {
-  ACTIVITY_LABELS,
-  GOAL_LABELS,
-  formatHeight,
-  formatNumber,
-  formatPercentMagnitude,
-  formatSignedNumber,
-  formatWeight,
-} from '@kilomile/domain';
+import { formatNumber, listDerivationSteps } from '@kilomile/domain';
 import { AppText, ListCard, ListRow } from '../../../components/index.js';
 
-function describeGoalChange(goalChange) {
-  if (goalChange === 0) return 'no change';
-  return `${formatPercentMagnitude(goalChange)} ${goalChange < 0 ? 'less' : 'more'}`;
-}
+const APPEARANCES = {
+  resting: { icon: 'moon', color: 'lift' },
+  activity: { icon: 'pulse', color: 'assistant' },
+  measured: { icon: 'analytics', color: 'assistant' },
+  training: { icon: 'footsteps', color: 'freeze' },
+  goal: { icon: 'locate', color: 'run' },
+  custom: { icon: 'create', color: 'run' },
+};
 
 export function DerivationCard({ profile, targets }) {
-  const { restingKcal, activityFactor, activityKcal, goalChange, goalKcal, limit } =
-    targets.derivation;
-  const goalEffect = limit ? 'limited' : describeGoalChange(goalChange);
-  const weight = formatWeight(profile.weightKg, profile.weightUnit);
-  const height = formatHeight(profile.heightCm, profile.heightUnit);
-
   return (
     <ListCard>
-      <ListRow
-        icon="moon"
-        title="At rest"
-        subtitle={`${weight} and ${height}\nMifflin–St Jeor formula`}
-        trailing={<AppText variant="figureSmall">{formatNumber(restingKcal)}</AppText>}
-      />
-      <ListRow
-        icon="pulse"
-        color="assistant"
-        title="Activity"
-        subtitle={`${ACTIVITY_LABELS[profile.activity]}, × ${activityFactor}`}
-        trailing={<AppText variant="figureSmall">{formatSignedNumber(activityKcal)}</AppText>}
-      />
-      <ListRow
-        icon="locate"
-        color="run"
-        title="Goal"
-        subtitle={`${GOAL_LABELS[profile.goal]}, ${goalEffect}`}
-        trailing={<AppText variant="figureSmall">{formatSignedNumber(goalKcal)}</AppText>}
-      />
+      {listDerivationSteps(targets, profile).map(({ kind, title, detail, figure }) => (
+        <ListRow
+          key={kind}
+          {...APPEARANCES[kind]}
+          title={title}
+          subtitle={detail}
+          trailing={<AppText variant="figureSmall">{figure}</AppText>}
+        />
+      ))}
       <ListRow
         icon="flame"
         color="success"

@@ -1,8 +1,9 @@
-import { calculateTargets, convertFromKg, formatNumber, formatPace } from '@kilomile/domain';
+import { convertFromKg, formatNumber, formatPace } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, Pill, Row, StatRow } from '../../../components/index.js';
 import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useAccount, useProfile, useRunZones } from '../../../hooks/useRecords.js';
+import { useTargets } from '../../../hooks/useTargets.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { Avatar } from './Avatar.jsx';
 
@@ -11,12 +12,13 @@ export function IdentityCard() {
   const { email } = useAccount();
   const profile = useProfile();
   const { thresholdPaceSecPerKm } = useRunZones(today);
+  const targets = useTargets();
   const isPremium = useIsPremium();
   const { displayName, weightKg, weightUnit, distanceUnit } = profile;
 
   const stats = [
     {
-      value: formatNumber(calculateTargets(profile, today).kcal),
+      value: formatNumber(targets.kcal),
       label: 'kcal a day',
       color: 'success',
     },

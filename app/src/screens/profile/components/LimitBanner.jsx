@@ -1,4 +1,4 @@
-import { MIN_LOSS_KCAL, formatNumber } from '@kilomile/domain';
+import { MIN_LOSS_KCAL, MIN_TARGET_KCAL, formatNumber } from '@kilomile/domain';
 import { Banner } from '../../../components/index.js';
 
 const LIMIT_TEXTS = {
@@ -13,6 +13,14 @@ const LIMIT_TEXTS = {
   minimumKcal: {
     title: `No cut below ${formatNumber(MIN_LOSS_KCAL)} kcal`,
     message: 'The full cut would leave too little to train and recover on.',
+  },
+  restingEnergy: {
+    title: 'Enough to train on',
+    message: 'Your target never drops below what you burn at rest plus your training.',
+  },
+  lowestTarget: {
+    title: `No target below ${formatNumber(MIN_TARGET_KCAL)} kcal`,
+    message: 'Eating less than that needs a doctor’s care.',
   },
   race: {
     title: 'Fuelling for your race',

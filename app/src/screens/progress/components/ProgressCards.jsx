@@ -1,7 +1,8 @@
-import { HistoryErrorState, Skeleton } from '../../../components/index.js';
+import { HistoryErrorState, ListCard, Skeleton } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useProgress } from '../../../stores/useProgress.js';
 import { AssessmentBanner } from './AssessmentBanner.jsx';
+import { EnergyRow } from '../../energy/components/EnergyRow.jsx';
 import { BodyWeightCard } from './BodyWeightCard.jsx';
 import { CompletionCard } from './CompletionCard.jsx';
 import { FirstSessionCard } from './FirstSessionCard.jsx';
@@ -44,6 +45,9 @@ export function ProgressCards({ periodId }) {
       )}
       <ThresholdPaceCard series={pace} distanceUnit={distanceUnit} />
       <BodyWeightCard series={weight} weightUnit={weightUnit} />
+      <ListCard>
+        <EnergyRow />
+      </ListCard>
       {weeks.overall.dueCount > 0 && <CompletionCard weeks={weeks} />}
       {liftRecords.length > 0 && <LiftRecordsCard liftRecords={liftRecords} />}
       {recordRuns.longest && <RunRecordsCard recordRuns={recordRuns} />}

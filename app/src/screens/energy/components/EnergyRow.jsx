@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../../components/index.js';
+
+export function EnergyRow() {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      icon="flame-outline"
+      color="success"
+      title="Your energy"
+      subtitle="What you burn, goal weight and targets"
+      onPress={() => navigation.navigate('Energy')}
+    />
+  );
+}
