@@ -21,6 +21,11 @@ function chooseSession(phone, choice, kinds = ['lift', 'run']) {
   );
 }
 
+/** Sets of two exercises are two sets, also where a replan gave both the same slot. */
+export function getSetKey(setLog) {
+  return `${getSetLogId(setLog)} ${setLog.exerciseId}`;
+}
+
 // A command that logs work returns `{ type, id, value }`: the record, and the figure that it logged.
 const COMMANDS = {
   async logSet(phone, { choice, value }) {
@@ -35,7 +40,7 @@ const COMMANDS = {
     await phone.dispatchOperation(op, payload);
     return {
       type: 'setLog',
-      id: getSetLogId({ ...setLog, sessionId: session.id }),
+      id: getSetKey({ ...setLog, sessionId: session.id }),
       value,
     };
   },

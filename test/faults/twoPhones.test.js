@@ -4,7 +4,7 @@ import { copyRecordSet, groupBy, serializeKey } from '@kilomile/domain';
 import fc from 'fast-check';
 import { TODAY, buildProfile } from '../factories/athletes.js';
 import { createTestApi } from '../server/testApi.js';
-import { commandArbitrary, runCommand } from './phoneCommands.js';
+import { commandArbitrary, getSetKey, runCommand } from './phoneCommands.js';
 import { createSimulatedPhone } from './simulatedPhone.js';
 
 const READERS_BY_TYPE = {
@@ -40,13 +40,15 @@ async function checkSequence(commands) {
     await athlete.syncOperations();
 
     const loggedWork = results.filter(Boolean);
-    const setLogIds = loggedWork.filter(({ type }) => type === 'setLog').map(({ id }) => id);
+    const setLogs = Object.values(athlete.records.setLog);
+    const setLog = Object.fromEntries(setLogs.map((log) => [getSetKey(log), log]));
+    const setKeys = loggedWork.filter(({ type }) => type === 'setLog').map(({ id }) => id);
     assert.deepEqual(
       phones.map((phone) => phone.getRecords()),
       [athlete.records, athlete.records],
     );
-    assert.deepEqual(listLostWork(athlete.records, loggedWork), []);
-    assert.deepEqual(new Set(Object.keys(athlete.records.setLog)), new Set(setLogIds));
+    assert.deepEqual(listLostWork({ ...athlete.records, setLog }, loggedWork), []);
+    assert.deepEqual(setLogs.map(getSetKey).sort(), [...new Set(setKeys)].sort());
   } finally {
     await Promise.all(phones.map((phone) => phone.closeApp({ shouldDelete: true })));
   }
