@@ -10,6 +10,8 @@ import { database } from './src/services/database.js';
 import { device } from './src/services/device.js';
 import { filePicker } from './src/services/filePicker.js';
 import { haptics } from './src/services/haptics.js';
+// Without a file name, Metro takes this platform's index, so a bundle holds only its own library.
+import { health } from './src/services/health';
 import { location } from './src/services/location.js';
 import { network } from './src/services/network.js';
 import { recorder } from './src/services/recorder.js';
@@ -30,6 +32,7 @@ const services = {
   device,
   filePicker,
   haptics,
+  health,
   location,
   network,
   recorder,

@@ -1,7 +1,8 @@
 import { AppText, Row, SectionLabel } from '@kilomile/app/src/components/index.js';
 import { formatLongDate } from '@kilomile/domain';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { DevAction } from './DevAction.jsx';
+import { DevHealthSettings } from './DevHealthSettings.jsx';
 import { DevRunSettings } from './DevRunSettings.jsx';
 import { DevSetting } from './DevSetting.jsx';
 import { devControls } from './devControls.js';
@@ -80,6 +81,7 @@ export function DevPanel() {
         onUpdate={updateServerState}
       />
       <DevRunSettings />
+      {Platform.OS === 'web' && <DevHealthSettings />}
     </View>
   );
 }

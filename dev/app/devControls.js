@@ -3,6 +3,7 @@ import { reloadAppAsync } from 'expo';
 import { callDevRoute } from './devApi.js';
 import { devServices } from './devServices.js';
 import { useDevStore } from './devStore.js';
+import { changeHealthRecords, setHealthState } from './healthControls.js';
 
 async function updateServerState(changes = {}) {
   useDevStore.setState({ ...(await callDevRoute('state', changes)), isConnected: true });
@@ -10,6 +11,8 @@ async function updateServerState(changes = {}) {
 
 /** What the panel can do. The end-to-end tests use the same controls. */
 export const devControls = {
+  changeHealthRecords,
+  setHealthState,
   updateServerState,
   updateSettings: (settings) => useDevStore.setState(settings),
   advanceClock: (durationMs) =>

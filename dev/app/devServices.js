@@ -9,6 +9,7 @@ import { createFakeBilling } from './fakes/fakeBilling.js';
 import { createFakeCamera } from './fakes/fakeCamera.js';
 import { createFakeClock } from './fakes/fakeClock.js';
 import { createFakeFilePicker } from './fakes/fakeFilePicker.js';
+import { createFakeHealth } from './fakes/fakeHealth.js';
 import { createFakeLocation } from './fakes/fakeLocation.js';
 import { createFakeNetwork, sendUnlessOffline } from './fakes/fakeNetwork.js';
 import { createFakeRecorder } from './fakes/fakeRecorder.js';
@@ -38,6 +39,7 @@ function createBrowserServices() {
     device: { ...device, getMeasurementSystem: () => MEASUREMENT_SYSTEMS[navigator.language] },
     filePicker: createFakeFilePicker(),
     haptics: { playPulse: async () => {}, playVibration() {} },
+    health: createFakeHealth(),
     location: createFakeLocation({ clock, getTargetPace }),
     recorder: createFakeRecorder(),
     reminders: createFakeReminders(),
@@ -53,6 +55,7 @@ function loadPhoneServices() {
     camera: require('@kilomile/app/src/services/camera.js').camera,
     filePicker: require('@kilomile/app/src/services/filePicker.js').filePicker,
     haptics: require('@kilomile/app/src/services/haptics.js').haptics,
+    health: require('@kilomile/app/src/services/health').health,
     location: require('@kilomile/app/src/services/location.js').location,
     recorder: require('@kilomile/app/src/services/recorder.js').recorder,
     reminders: require('@kilomile/app/src/services/reminders.js').reminders,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@kilomile/app/src/services/api.js';
+import { createFakeHealth } from '@kilomile/dev/app/fakes/fakeHealth.js';
 import { createFakeBilling } from './fakes/fakeBilling.js';
 import { createFakeCamera } from './fakes/fakeCamera.js';
 import { createFakeClock } from './fakes/fakeClock.js';
@@ -32,6 +33,7 @@ export function createTestServices({ now }) {
       openUrl: jest.fn(),
     },
     haptics: { playPulse: jest.fn(), playVibration: jest.fn() },
+    health: createFakeHealth(),
     location: createFakeLocation(),
     network,
     recorder: createFakeRecorder(),

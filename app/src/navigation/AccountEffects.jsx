@@ -1,5 +1,6 @@
 import { useProfileTimeZone } from '../hooks/useProfileTimeZone.js';
 import { useOpenRunEffects } from '../screens/recording/useOpenRunEffects.js';
+import { useHealthUpdates } from '../screens/health/useHealthUpdates.js';
 import { useReminderPresses } from '../screens/reminders/useReminderPresses.js';
 import { useReminderSchedule } from '../screens/reminders/useReminderSchedule.js';
 import { useStreakGapScreen } from '../screens/streak/useStreakGapScreen.js';
@@ -10,6 +11,7 @@ import { useStreakCheckpointUpdates } from '../stores/useStreak.js';
 /** Runs the signed-in account's background work. As a component, it re-renders without the tabs. */
 export function AccountEffects() {
   useOpenRunEffects();
+  useHealthUpdates();
   useProfileTimeZone();
   useReminderPresses();
   useReminderSchedule();

@@ -15,6 +15,7 @@ export function useStores() {
 export const useAuthStore = (selector) => useStore(useStores().authStore, selector);
 export const useClockStore = (selector) => useStore(useStores().clockStore, selector);
 export const useErrorStore = (selector) => useStore(useStores().errorStore, selector);
+export const useHealthStore = (selector) => useStore(useStores().healthStore, selector);
 export const usePaywallStore = (selector) => useStore(useStores().paywallStore, selector);
 export const useRecordingStore = (selector) => useStore(useStores().recordingStore, selector);
 export const useRecordStore = (selector) => useStore(useStores().recordStore, selector);

@@ -1,6 +1,7 @@
 import { createAuthStore } from './authStore.js';
 import { createClockStore } from './clockStore.js';
 import { createErrorStore } from './errorStore.js';
+import { createHealthStore } from './healthStore.js';
 import { createPaywallStore } from './paywallStore.js';
 import { createRecordStore } from './recordStore.js';
 import { createRecordingStore } from './recording/recordingStore.js';
@@ -18,6 +19,7 @@ export function createStores(services) {
     authStore,
     clockStore: createClockStore(services.clock),
     errorStore,
+    healthStore: createHealthStore({ services, recordStore, syncStore }),
     paywallStore: createPaywallStore(),
     recordingStore: createRecordingStore({
       services,

@@ -1,5 +1,6 @@
 import { findMaxBy, sortBy } from '../collections/collections.js';
 import { addDays } from '../dates/dates.js';
+import { createCountStat } from '../numbers/numberText.js';
 import { ACTIVITY_TYPE_LABELS, summarizeActivity } from '../sessions/activities.js';
 import { getSessionTitle, summarizeRunLog } from '../sessions/sessionText.js';
 import { formatWeight } from '../units/units.js';
@@ -7,6 +8,7 @@ import { findFollowedLog } from './healthLinks.js';
 
 // After this, the athlete can no longer tell how hard a run felt.
 const MAX_UNRATED_DAY_COUNT = 2;
+const LISTED_DAY_COUNT = 14;
 
 /** Returns the link of `runLog` while it follows its source record, and its match can be changed. */
 export function findRunLink(records, runLog) {
@@ -29,16 +31,28 @@ export function findUnratedRun(records, today) {
   return findMaxBy(unratedRuns, ({ startedAt }) => Date.parse(startedAt));
 }
 
-/** Returns the run logs, activity logs and weigh-ins that came from the source, latest first. */
-export function listHealthLogs(records) {
+/** Returns two weeks of the run logs, activity logs and weigh-ins from the source, latest first. */
+export function listHealthLogs(records, today) {
+  const firstDate = addDays(today, 1 - LISTED_DAY_COUNT);
   const logs = [...Object.values(records.runLog), ...Object.values(records.activityLog)];
   const weighIns = Object.values(records.healthLink)
     .filter(({ kind }) => kind === 'weight')
     .flatMap(({ logId }) => records.weighIn[logId] ?? []);
+  const healthLogs = [...logs.filter(({ source }) => source === 'health'), ...weighIns];
   return sortBy(
-    [...logs.filter(({ source }) => source === 'health'), ...weighIns],
+    healthLogs.filter(({ date }) => date >= firstDate),
     ({ date, startedAt = '' }) => `${date} ${startedAt}`,
   ).reverse();
+}
+
+/** Returns `{ value, label }` for each type among the `logs` of `listHealthLogs`. */
+export function listHealthStats(logs) {
+  const countLogs = (field) => logs.filter((log) => field in log).length;
+  return [
+    createCountStat(countLogs('distanceKm'), 'run'),
+    createCountStat(countLogs('durationMin'), 'workout'),
+    createCountStat(countLogs('weightKg'), 'weigh-in'),
+  ];
 }
 
 /** Returns the record `type`, `title` and `summary` of one of `listHealthLogs`. */

@@ -3,4 +3,3 @@ export * from './healthEntries.js';
 export { createWorkoutOperation } from './healthLinks.js';
 export { listMatchOptions } from './sessionMatches.js';
 export { parseHealthChanges } from './sourceRecords.js';
-export { listOwnEvents } from './workoutGroups.js';

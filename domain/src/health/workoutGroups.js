@@ -37,7 +37,7 @@ export function addWorkouts(links, workouts) {
 }
 
 /** Returns the events that the athlete typed, recorded here or imported from a file. */
-export function listOwnEvents(records) {
+function listOwnEvents(records) {
   const listOwnLogs = (logsById) =>
     Object.values(logsById).filter(({ source, isAssumed }) => source !== 'health' && !isAssumed);
   return listTrainingEvents({

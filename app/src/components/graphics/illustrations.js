@@ -111,6 +111,17 @@ export const ILLUSTRATIONS = {
       { path: 'M39 38l21 15 21-15', color: 'run' },
     ],
   },
+  watch: {
+    color: 'lift',
+    shapes: [
+      {
+        path: 'M50 27h20a10 10 0 0 1 10 10v22a10 10 0 0 1-10 10H50a10 10 0 0 1-10-10V37a10 10 0 0 1 10-10z',
+        isFilled: true,
+      },
+      { path: 'M49 27l3-13h16l3 13M49 69l3 13h16l3-13M85 41v7' },
+      { path: 'M47 49h6l4-9 6 16 4-7h6', color: 'run' },
+    ],
+  },
   flag: {
     color: 'run',
     shapes: [

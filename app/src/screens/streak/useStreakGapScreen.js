@@ -7,6 +7,7 @@ import { useToday } from '../../hooks/useToday.js';
 import {
   useClockStore,
   useErrorStore,
+  useHealthStore,
   useSheetStore,
   useStores,
   useSyncStore,
@@ -32,6 +33,7 @@ export function useStreakGapScreen() {
   const navigation = useNavigation();
   const { recordStore } = useStores();
   const syncInBackground = useSyncStore((state) => state.syncInBackground);
+  const readHealthChanges = useHealthStore((state) => state.readChanges);
   const runBackgroundTask = useErrorStore((state) => state.runBackgroundTask);
   const dispatchOperation = useDispatchOperation();
   const readFullStreak = useReadFullStreak();
@@ -53,9 +55,10 @@ export function useStreakGapScreen() {
     if (!unseenGapId || !isIdle) return undefined;
     let isCancelled = false;
 
-    // Another phone may have logged the day, or shown this gap. Offline, this phone's data decides.
+    // The watch may have logged the day, and another phone may have logged it or shown this gap.
+    // Offline, this phone's data decides.
     async function confirmGap() {
-      await syncInBackground();
+      await Promise.all([syncInBackground(), readHealthChanges()]);
       if (isCancelled) return;
       const streak = await readFullStreak();
       if (streak.gap && !isCancelled) showGapOnce(streak);
@@ -64,5 +67,5 @@ export function useStreakGapScreen() {
     return () => {
       isCancelled = true;
     };
-  }, [unseenGapId, isIdle, syncInBackground, readFullStreak, runBackgroundTask]);
+  }, [unseenGapId, isIdle, syncInBackground, readHealthChanges, readFullStreak, runBackgroundTask]);
 }

@@ -1,6 +1,7 @@
 import { formatLongDate } from '@kilomile/domain';
 import { Screen, ScreenHeader } from '../../components/index.js';
 import { DayActivities } from '../activities/components/DayActivities.jsx';
+import { UnratedRun } from '../health/UnratedRun.jsx';
 import { Notices } from '../notices/Notices.jsx';
 import { TodayNutrition } from '../nutrition/components/TodayNutrition.jsx';
 import { CourseNotice } from '../plan/components/CourseNotice.jsx';
@@ -32,6 +33,7 @@ export function TodayScreen() {
     <Screen isRefreshable header={header}>
       <WeekStrip today={today} week={week} sessions={sessions} />
       {week && <RestartOffer week={week} />}
+      <UnratedRun today={today} />
       <DayPlan summary={summary} />
       {unfinishedSession && <UnfinishedWorkout session={unfinishedSession} />}
       <DayActivities date={today} />

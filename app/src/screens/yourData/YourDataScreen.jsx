@@ -9,6 +9,7 @@ import {
   SectionLabel,
 } from '../../components/index.js';
 import { useOpenUrl } from '../../hooks/useOpenUrl.js';
+import { HealthRow } from '../health/HealthRow.jsx';
 import { ExportRow } from './components/ExportRow.jsx';
 import { useDataExports } from './useDataExports.js';
 
@@ -28,6 +29,7 @@ export function YourDataScreen({ navigation }) {
 
       <SectionLabel>Import</SectionLabel>
       <ListCard>
+        <HealthRow />
         <ListRow
           icon="download"
           color="run"

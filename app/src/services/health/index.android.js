@@ -1,0 +1,1 @@
+export { healthConnect as health } from './healthConnect.js';

@@ -1,0 +1,1 @@
+export { appleHealth as health } from './appleHealth.js';
