@@ -21,6 +21,8 @@ const METS_BY_ACTIVITY_TYPE = {
 };
 const TYPICAL_EFFORT = 5;
 const CHANGE_PER_EFFORT_POINT = 0.08;
+// A little more than a marathon, so that a mistyped log cannot ask for an impossible menu.
+const MAX_DAY_KCAL_PER_KG = 50;
 
 function calculateTimedKcalPerKg(mets, durationMin) {
   return ((mets - 1) * durationMin) / MIN_PER_HOUR;
@@ -46,13 +48,14 @@ function measureTrainingDay({ sessions, runLogs, activities }) {
   const runs = [...runLogs, ...unloggedRuns];
   const unplannedRuns = runLogs.filter(({ sessionId }) => sessionId === null);
   const activityKcalPerKg = sumBy(activities, calculateActivityKcalPerKg);
+  const kcalPerKg =
+    sumBy(runs, calculateRunKcalPerKg) +
+    sumBy(sessions.filter(isLift), calculateLiftKcalPerKg) +
+    activityKcalPerKg;
   return {
     sessions,
     runKm: sumBy(runs, (run) => run.distanceKm),
-    kcalPerKg:
-      sumBy(runs, calculateRunKcalPerKg) +
-      sumBy(sessions.filter(isLift), calculateLiftKcalPerKg) +
-      activityKcalPerKg,
+    kcalPerKg: Math.min(kcalPerKg, MAX_DAY_KCAL_PER_KG),
     extraKcalPerKg: sumBy(unplannedRuns, calculateRunKcalPerKg) + activityKcalPerKg,
   };
 }

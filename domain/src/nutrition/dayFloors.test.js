@@ -37,6 +37,7 @@ const FLOOR_CASES = [
     4183,
   ],
   ['a 25 km run and an hour’s ride', { activityLogs: [buildRide(SATURDAY, 60)] }, 4263],
+  ['at most 50 kcal per kg of a 24-hour ride', { activityLogs: [buildRide(SATURDAY, 1440)] }, 5783],
 ];
 
 for (const [description, options, expectedKcal] of FLOOR_CASES) {
