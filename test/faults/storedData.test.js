@@ -219,6 +219,17 @@ test('keeps a 1.0.0 athlete on varied menus on both sides', async (context) => {
   );
 });
 
+test('opens 1.0.0 targets as the formula’s on both sides', async (context) => {
+  const { id } = readReleasedRecords('1.0.0').find(({ type }) => type === 'targets');
+
+  const sides = [await openServerFixture(context, '1.0.0'), await openPhoneFixture('1.0.0')];
+
+  assert.deepEqual(
+    sides.map(({ records }) => records.targets[id].source),
+    ['formula', 'formula'],
+  );
+});
+
 /** Returns the week after the fixture's draft, which has 16.2 km and a bench press of 8 × 50.5 kg. */
 async function planNextWeek(context, editSql) {
   const athlete = await openServerFixture(context, '1.0.0', editSql);
