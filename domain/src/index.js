@@ -37,4 +37,5 @@ export * from './units/units.js';
 export * from './validation/AppError.js';
 export * from './validation/fieldSchemas.js';
 export * from './validation/validateInput.js';
+export * from './widgets/index.js';
 export * from './workout/index.js';

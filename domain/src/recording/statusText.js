@@ -16,11 +16,11 @@ export function getOpenRunTitle({ session }) {
 }
 
 // Rounded down with fixed decimals, so the figure keeps its width and reads 1.00 only at the split.
-function formatLiveDistance(distanceKm, distanceUnit) {
+export function formatLiveDistance(distanceKm, distanceUnit) {
   return (Math.floor(convertFromKm(distanceKm, distanceUnit) * 100 + 1e-6) / 100).toFixed(2);
 }
 
-function formatLivePace(paceSecPerKm, distanceUnit) {
+export function formatLivePace(paceSecPerKm, distanceUnit) {
   return paceSecPerKm ? formatPace(paceSecPerKm, distanceUnit) : UNKNOWN_PACE;
 }
 

@@ -3,7 +3,7 @@ import { PROFILE_ID } from '../profile/profileOptions.js';
 import { getExercise } from '../sessions/exercises.js';
 import { restoreLoggedSlots } from './loggedSlots.js';
 
-const MAX_WORKOUT_DURATION_MS = 4 * 3_600_000;
+export const MAX_WORKOUT_DURATION_MS = 4 * 3_600_000;
 
 export function isWorkoutAbandoned({ startedAt }, now) {
   return now - new Date(startedAt) >= MAX_WORKOUT_DURATION_MS;

@@ -1,0 +1,3 @@
+export * from './liveActivity.js';
+export * from './widgetEntries.js';
+export * from './widgetLinks.js';
