@@ -70,6 +70,6 @@ test('an offer at the check-in, with the goal reached', async ({ phone }) => {
 
   await phone.pressControl('Effort 6', 'radio');
   await phone.pressControl('Submit check-in');
-  await scrollToText(phone, 'Because of your food log and weigh-ins');
+  await scrollToText(phone, 'Fewer calories a day');
   await captureScreen(phone, 'energy-10-week-changes');
 });
