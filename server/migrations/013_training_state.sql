@@ -41,6 +41,7 @@ UPDATE weeks
 SET training_state = jsonb_build_object(
   'runKm', coalesce(nullif(starting_run_km, 0), 8) * run_volume_factor,
   'startingRunKm', coalesce(nullif(starting_run_km, 0), 8),
+  'peakRunKm', 0,
   'retainedRunKm', 0,
   'longestRuns', jsonb_build_array(
     jsonb_build_object('date', start_date, 'distanceKm', ramp_limit_km / 1.1)

@@ -1,6 +1,6 @@
 import { canAdjustSession } from '../planning/sessionAdjustment.js';
 import { getWeekState } from '../planning/weekLifecycle.js';
-import { getCalendarStatus } from '../sessions/calendarStatus.js';
+import { getSessionStatus } from '../sessions/calendarStatus.js';
 import { filterWeekSessions } from '../sessions/sessions.js';
 import { listMoveDates } from './moveOptions.js';
 
@@ -25,6 +25,7 @@ export function listSessionActions({ session, week, today }) {
 export function listRecoverableSessions({ week, sessions, today }) {
   if (getWeekState(week, today) !== 'active' || week.override?.isIll) return [];
   return filterWeekSessions(sessions, week.id).filter(
-    (session) => session.focus !== 'race' && getCalendarStatus(session, today) === 'missed',
+    (session) =>
+      session.focus !== 'race' && getSessionStatus(session, { today, sessions }) === 'missed',
   );
 }

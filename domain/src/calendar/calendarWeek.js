@@ -4,7 +4,7 @@ import { DAYS_PER_WEEK, countDaysBetween, getWeekStart, listWeekDates } from '..
 import { formatCount } from '../numbers/numberText.js';
 import { PHASE_LABELS } from '../running/racePhases.js';
 import { summarizeActivity } from '../sessions/activities.js';
-import { getCalendarStatus, listEffectiveSessions } from '../sessions/calendarStatus.js';
+import { getSessionStatus, listEffectiveSessions } from '../sessions/calendarStatus.js';
 import { isWorkingSet } from '../sessions/logs.js';
 import { summarizeRunLog, summarizeSession } from '../sessions/sessionText.js';
 import { countPrescribedSets, isSessionOpen } from '../sessions/sessions.js';
@@ -73,7 +73,7 @@ export function listCalendarDays({ startDate, sessions, today, ...logsAndUnits }
       .filter((session) => session.date === date)
       .map((session) => ({
         session,
-        status: getCalendarStatus(session, today),
+        status: getSessionStatus(session, { today, sessions }),
         summary: summarizeEntry(session, logsAndUnits),
       })),
   }));

@@ -60,13 +60,13 @@ export function measureMaxVolumeFactor(lifts, context) {
   return countPrescribedSets(distributeSets(startingLifts, Infinity)) / startingSetCount;
 }
 
-/** Returns `lifts` with their `exerciseSlots`. Routines keep the athlete's sets, unless reduced. */
+/** Returns `lifts` with their `exerciseSlots`. A routine can lose sets, and gains none. */
 export function prescribeLifts(lifts, { volumeFactor, setCountFactor, ...context }) {
   const startingLifts = listStartingLifts(lifts, context);
   if (!lifts.some((lift) => lift.routine))
     return distributeSets(startingLifts, volumeFactor * setCountFactor);
   return distributeSets(
     startingLifts.map((lift) => ({ ...lift, minutes: Infinity })),
-    setCountFactor,
+    Math.min(1, volumeFactor) * setCountFactor,
   );
 }

@@ -11,10 +11,11 @@ import { PHASE_DESCRIPTIONS, PHASE_LABELS, isTapering } from '../running/racePha
 import { getExercise } from '../sessions/exercises.js';
 import { formatDuration, formatPace, formatPaceWithUnit } from '../units/durations.js';
 import { convertFromKg, convertFromKm, formatDistance } from '../units/units.js';
+import { MIN_SWAP_PAIN } from './pain.js';
 
 // In display order: pain, what makes the whole week different, limits, and then what was earned.
 const REASON_HEADINGS = {
-  paused: 'Because running is paused for pain',
+  paused: 'Because pain calls for a pause',
   illNow: 'Because you are ill',
   lighterWeek: 'Because you have earned a lighter week',
   taper: 'Because your race is near',
@@ -36,7 +37,7 @@ const REASON_HEADINGS = {
   minutes: 'Because your sessions are as long as they can be',
   ceiling: 'Because you are at this plan’s highest volume',
   floor: 'Because you are at this plan’s lowest volume',
-  ramp: 'Because a run grows by 10 % at most',
+  ramp: 'Because no run passes your recent longest by over 10 %',
   newBlock: 'Because a new lifting block begins',
   actual: 'As your sessions add up',
   manageable: 'Because the week felt manageable',
@@ -64,9 +65,13 @@ const REASON_HEADINGS = {
 };
 const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
 const VOLUME_NOUNS = { liftVolume: 'lifting volume', runVolume: 'running', walkVolume: 'walking' };
-const HOLD_NOUNS = { lift: 'lifting', run: 'running' };
+const HOLD_NOUNS = { lift: 'lifting', run: 'running', walk: 'walking' };
 
 const NOTES = {
+  pause: {
+    title: 'Only lifts for now',
+    detail: `Until you check in with pain below ${MIN_SWAP_PAIN}`,
+  },
   painLifts: {
     title: 'Lifts that spare it',
     detail: 'Until two check-ins in a row are nearly free of pain',
@@ -102,15 +107,17 @@ function describeVolume(adjustment, { formatAmount, formatTransition }) {
   const { kind, reason, before, after, change } = adjustment;
   const noun = VOLUME_NOUNS[kind];
   if (after === undefined) return describeEarnedVolume(adjustment);
-  if (!before)
+
+  const isSame = Boolean(before) && formatAmount(before) === formatAmount(after);
+  const isLimited = LIMIT_REASONS.includes(reason);
+  if (!before || (isSame && !change && !isLimited))
     return {
       title: `Your ${noun}`,
       detail: `${formatAmount(after)} this week`,
       direction: 'level',
     };
 
-  const isSame = formatAmount(before) === formatAmount(after);
-  if (LIMIT_REASONS.includes(reason)) {
+  if (isLimited) {
     const detail = isSame ? `Kept to ${formatAmount(after)}` : formatTransition();
     return { title: `A limit on ${noun}`, detail, direction: 'level' };
   }
@@ -159,11 +166,12 @@ function describeLoads({ exercises, change }, { weightUnit, customExercises }) {
   const text =
     items.length > 0
       ? {
+          title: 'Heavier loads',
           items,
           detail: `${summarizeItems(items, customExercises).detail}, in your equipment’s steps`,
         }
-      : { detail: 'Earned; it shows as extra reps or in a later week' };
-  return { title: 'Heavier loads', ...text, badge: formatPercentChange(change), direction: 'up' };
+      : { title: 'Your usual loads', detail: 'Earned; it shows as extra reps or in a later week' };
+  return { ...text, badge: formatPercentChange(change), direction: 'up' };
 }
 
 function describeReps({ exercises }, { customExercises }) {

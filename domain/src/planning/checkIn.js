@@ -54,7 +54,9 @@ export function listCheckInChanges(answers, { weekId, sessions, date, submittedA
   function listSessionChanges(session) {
     if (isSessionCompleted(session))
       return [createUpsert('session', { ...session, state: 'done' })];
-    if (isDone(session)) return markSessionDone(session, submittedAt);
+    // A session that was done before its day cannot have been done after the check-in.
+    const doneDate = session.date < date ? session.date : date;
+    if (isDone(session)) return markSessionDone({ ...session, date: doneDate }, submittedAt);
     return [createUpsert('session', { ...session, ...UNSTARTED_RESULT, state: 'skipped' })];
   }
   return [createUpsert('checkIn', checkIn), ...sessions.flatMap(listSessionChanges)];

@@ -218,3 +218,11 @@ test('fits a missed workout to the new equipment once it moves to today', () => 
   );
   assert.deepEqual(new Set(loadsKg), new Set([null]));
 });
+
+test('dates no log after the early check-in that marks its session done', () => {
+  const athlete = createAthlete();
+
+  athlete.submitCheckIn(1, { date: getPlanDate(1, 'Fri') });
+
+  assert.equal(athlete.records.runLog[athlete.findSession(1, 'long').id].date, '2027-01-08');
+});

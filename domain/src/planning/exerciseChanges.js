@@ -3,16 +3,19 @@ import { groupBy } from '../collections/collections.js';
 import { LOAD_INCREASE } from '../lifting/liftProgression.js';
 import { LOAD_TOLERANCE_KG } from '../lifting/loads.js';
 import { getExercise } from '../sessions/exercises.js';
+import { isLift } from '../sessions/sessionTypes.js';
 import { sortSessions } from '../sessions/sessions.js';
 import { multiplyReductions } from './reductions.js';
 import { findChangeCause, findReductionReason } from './volumeChanges.js';
 
 const HOLD_REASONS = ['missedReps', 'lowReserve', 'assumedLogs'];
 
-function listPlanSlots({ sessions }) {
-  return sortSessions(sessions).flatMap(({ order, exerciseSlots }) =>
-    exerciseSlots.map((slot) => ({ ...slot, key: `${order} ${slot.id}` })),
-  );
+// A lift's `order` changes when runs leave the layout, so its key counts only the lifts before it.
+function listPlanSlots({ week, sessions }) {
+  return sortSessions(sessions).flatMap(({ order, exerciseSlots }) => {
+    const liftIndex = week.layout.slice(0, order).filter(isLift).length;
+    return exerciseSlots.map((slot) => ({ ...slot, key: `${liftIndex} ${slot.id}` }));
+  });
 }
 
 function listExerciseIds(slots) {
@@ -34,7 +37,7 @@ function listPainSwaps({ previousSlots, slots, painAreas }) {
   });
 }
 
-function findNewExerciseReason(slot, { previousPlan, plan, previousSlots }) {
+function findNewExerciseReason(slot, { previousPlan, plan, previousSlots, slots }) {
   const [previousState, state] = [previousPlan, plan].map(({ week }) => week.trainingState);
   const previousSlot = previousSlots.find(({ key }) => key === slot.key);
   if (slot.origin === 'swap' || slot.origin === 'added') return 'edits';
@@ -42,8 +45,11 @@ function findNewExerciseReason(slot, { previousPlan, plan, previousSlots }) {
   if (plan.week.override) return 'override';
   if (previousSlot && getExercise(previousSlot.exerciseId).harderVariantId === slot.exerciseId)
     return 'outgrown';
-  if (state.blockIndex !== previousState.blockIndex) return 'newBlock';
-  return findChangeCause({ previousPlan, plan }, { kind: 'liftVolume' });
+  if (state.blockIndex !== previousState.blockIndex && slot.role === 'accessory') return 'newBlock';
+  return findChangeCause(
+    { previousPlan, plan },
+    { kind: 'liftVolume', isRise: slots.length > previousSlots.length },
+  );
 }
 
 function groupByReason(kind, items, createFields) {
@@ -130,7 +136,7 @@ export function listExerciseChanges(context) {
     .filter(({ exerciseId }) => !knownIds.includes(exerciseId))
     .map((slot) => ({
       ...slot,
-      reason: findNewExerciseReason(slot, { ...context, previousSlots }),
+      reason: findNewExerciseReason(slot, { ...context, previousSlots, slots }),
     }));
 
   const pairs = listSlotPairs(previousSlots, slots);

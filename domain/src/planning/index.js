@@ -1,4 +1,5 @@
 export * from './adjustmentText.js';
+export * from './aerobicText.js';
 export * from './applySessionEdits.js';
 export * from './blockProgression.js';
 export * from './checkIn.js';

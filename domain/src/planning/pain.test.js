@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { COACHING_PROFILES } from '@kilomile/test/factories/coachingAthletes.js';
 import {
   buildPlan,
   findSlot,
   submitCheckIns,
   sumTrainingKm,
 } from '@kilomile/test/factories/plans.js';
+import { createAthlete } from '@kilomile/test/simulation/createAthlete.js';
 
 const createPain = (jointPain, painArea = 'knee') => ({ jointPain, painArea });
 const FOUR_GOOD_WEEKS = [{}, {}, {}, {}];
@@ -61,3 +63,19 @@ for (const [laterPains, hasSquat] of [
     assert.equal(findSlot(plan, 'back-squat') !== undefined, hasSquat);
   });
 }
+
+test('gives a runner no second lift when pain cuts 60 km to 48 km', () => {
+  const athlete = createAthlete(COACHING_PROFILES.marathoner);
+
+  athlete.submitCheckIn(1, createPain(6, 'hip'));
+
+  assert.equal(athlete.getPlan(2).sessions.filter(({ kind }) => kind === 'lift').length, 1);
+});
+
+test('does not lengthen a lift when the walk on its day is paused', () => {
+  const athlete = createAthlete({ ...COACHING_PROFILES.beginner, longestRunKm: 0 });
+
+  athlete.submitCheckIn(1, createPain(8));
+
+  assert.equal(athlete.findSession(2, 'full').exerciseSlots.length, 4);
+});

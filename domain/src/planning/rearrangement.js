@@ -1,7 +1,7 @@
 import { sortBy } from '../collections/collections.js';
 import { addDays, countDaysBetween } from '../dates/dates.js';
 import { findBestPlacement } from '../scheduling/placement.js';
-import { listEffectiveSessions } from '../sessions/calendarStatus.js';
+import { getSessionStatus, listEffectiveSessions } from '../sessions/calendarStatus.js';
 import { estimateSessionMinutes } from '../sessions/sessionDuration.js';
 import { isRace } from '../sessions/sessionTypes.js';
 import { getWeekProfile } from './overrides.js';
@@ -34,7 +34,9 @@ function listUsableDays(week, { currentDays, usesRestDays }) {
 export function proposeRearrangement({ week, sessions, today, usesRestDays = false }) {
   const getDay = (date) => countDaysBetween(week.startDate, date);
   const isMovable = (session) =>
-    session.weekId === week.id && session.state === 'planned' && !isRace(session);
+    session.weekId === week.id &&
+    ['planned', 'missed'].includes(getSessionStatus(session, { today, sessions })) &&
+    !isRace(session);
   const movableSessions = sortBy(sessions.filter(isMovable), (session) =>
     getPriorityRank(session, week),
   );

@@ -1,8 +1,8 @@
 import { addDays } from '../dates/dates.js';
 import { createDeletion, createUpserts, mergeChanges } from '../records/records.js';
 import { UNSTARTED_RESULT } from '../sessions/sessions.js';
+import { findStandIns } from '../sessions/standIns.js';
 import { getWeekState, listWeeks } from './weekLifecycle.js';
-import { findStandIns } from './weekScore.js';
 
 // An operation sees only the records that it names. These rules need a whole week.
 

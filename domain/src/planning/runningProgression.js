@@ -59,7 +59,15 @@ export function startRunning(planInputs, { date, thresholdPaceSecPerKm }) {
         measureStageKm(0, thresholdPaceSecPerKm);
   const longestRuns = [{ date, distanceKm: longestRunKm ?? weeklyRunKm * LONG_RUN_SHARE }];
   const rampLimitKm = calculateRampLimitKm(longestRuns, runLevel);
-  return { runKm, startingRunKm: runKm, retainedRunKm: 0, runWalkStage, longestRuns, rampLimitKm };
+  return {
+    runKm,
+    startingRunKm: runKm,
+    peakRunKm: 0,
+    retainedRunKm: 0,
+    runWalkStage,
+    longestRuns,
+    rampLimitKm,
+  };
 }
 
 function advanceRunWalkStage({ runWalkStage }, { week, score }) {
@@ -149,6 +157,7 @@ export function advanceRunning(state, results, earned) {
     thresholdPaceSecPerKm: advanceThresholdPace(state, results),
     runWalkStage: isEarned ? advanceRunWalkStage(state, results) : state.runWalkStage,
     workoutLevels: isEarned ? advanceWorkoutLevels(state, runs) : state.workoutLevels,
+    peakRunKm: Math.max(state.peakRunKm, state.runKm),
     retainedRunKm:
       earned.change < 0 ? 0 : Math.max(state.runKm, state.retainedRunKm * WEEKLY_RETENTION),
   };

@@ -107,7 +107,10 @@ function placeOpenEntries(week, { entries, fixedSessions, activityLogs, today })
   };
   return [
     ...entries.filter((entry) => isRace(entry) && entry.day >= firstDay),
-    ...placedEntries.map((entry) => ({ ...entry, minutes: getEntryMinutes(entry, dayContext) })),
+    ...placedEntries.map((entry) => ({
+      ...entry,
+      minutes: Math.min(entry.minutes, getEntryMinutes(entry, dayContext)),
+    })),
   ];
 }
 

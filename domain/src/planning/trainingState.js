@@ -20,6 +20,7 @@ import { calculateEarnedChange } from './weekScore.js';
 
 // A TrainingState holds the baselines with which a week opens:
 //   runKm, startingRunKm        the usual weekly distance, now and at the start
+//   peakRunKm                   the highest earlier distance, which keeps its number of runs
 //   retainedRunKm               an earlier distance that returns when the schedule has room again
 //   longestRuns, rampLimitKm    the recent longest runs, and the longest run allowed
 //   runWalkStage, workoutLevels the stage index (or null), and each running workout's level
@@ -64,10 +65,12 @@ export function applyChangedAnswers(state, { previousInputs, planInputs, date })
   const hasNewRunning =
     hasChanged('weeklyRunKm', 'longestRunKm') ||
     ((weeklyRunKm ?? longestRunKm) === null && hasChanged('runLevel'));
+  const startsRoutines = previousInputs.routines.length === 0 && planInputs.routines.length > 0;
   return {
     ...state,
     thresholdPaceSecPerKm,
     strength: { ...state.strength, ...estimateKnownLifts(newLifts, planInputs) },
+    liftVolumeFactor: startsRoutines ? 1 : state.liftVolumeFactor,
     runKm: hasChanged(...SCHEDULE_FIELDS, 'runsPerWeek', 'trainingPriority')
       ? Math.max(state.runKm, state.retainedRunKm)
       : state.runKm,
@@ -79,13 +82,17 @@ function advanceLifting(state, { week, setLogs, customExercises }, earned) {
   const usualWeek = { ...week, override: null, reductions: [] };
   const context = getLiftingContext(usualWeek, { customExercises });
   const lifts = listWeekLifts(week, addEntryMinutes(week.template, week.planInputs));
+  const hasRoutines = week.planInputs.routines.length > 0;
   const maxFactor =
-    earned.change === 0 ? Infinity : Math.max(1, measureMaxVolumeFactor(lifts, context));
+    earned.change === 0 || hasRoutines
+      ? Infinity
+      : Math.max(1, measureMaxVolumeFactor(lifts, context));
   const baseFactor = Math.min(state.liftVolumeFactor, maxFactor);
   const { value, limit } = applyVolumeLimits(baseFactor * (1 + earned.change), {
     floor: Math.min(MIN_VOLUME_FACTOR, baseFactor),
     ceiling: MAX_VOLUME_FACTOR,
     minutes: maxFactor,
+    routine: hasRoutines ? 1 : Infinity,
   });
 
   const { strength, reasons } = progressStrength(context.lifter, {

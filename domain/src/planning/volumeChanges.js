@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import { getFocusKind } from '../sessions/sessionTypes.js';
 import { NO_EDITS, countPrescribedSets, sumPrescribedKm } from '../sessions/sessions.js';
 
 // Rounding to whole sets and round distances moves a week's total by up to this much.
@@ -42,14 +43,17 @@ function hasEdits({ sessions }) {
   );
 }
 
-/** Returns why `plan` differs from `previousPlan` where its check-in does not explain it. */
-export function findChangeCause({ previousPlan, plan }, { kind, limit }) {
+/**
+ * Returns why `plan` differs from `previousPlan` where its check-in does not explain it. `isRise`
+ * says that it has more of `kind`, which its own reduction cannot explain.
+ */
+export function findChangeCause({ previousPlan, plan }, { kind, limit, isRise }) {
   const { week } = plan;
   const { week: previousWeek } = previousPlan;
   const [previousState, state] = [previousWeek.trainingState, week.trainingState];
 
   const temporaryReason = findTemporaryReason(plan, kind);
-  if (temporaryReason) return temporaryReason;
+  if (temporaryReason && (!isRise || temporaryReason === 'override')) return temporaryReason;
   if (week.firstDate !== week.startDate) return 'partWeek';
   if (previousWeek.firstDate !== previousWeek.startDate) return 'fullWeek';
   if (findTemporaryReason(previousPlan, kind) || previousWeek.wasIll) return 'backToUsual';
@@ -66,29 +70,36 @@ export function findChangeCause({ previousPlan, plan }, { kind, limit }) {
     : 'actual';
 }
 
+export function hasTemplateSession({ template }, kind) {
+  return template.some(({ focus }) => getFocusKind(focus) === kind);
+}
+
 /**
  * Lists the real change in the sets or distance of `kind`. Where the earned change is not what the
  * sessions show, the real change comes first with its own cause, and the earned one has no figures.
  */
 export function listVolumeChanges(kind, { previousPlan, plan, progression }) {
   const { measureVolume, kindName } = MEASURES[kind];
-  const { limit, ...earned } = progression[kindName];
+  // Routines at their full sets progress by load alone.
+  const { limit, ...earned } =
+    progression[kindName].limit === 'routine' ? { change: 0 } : progression[kindName];
   const [before, after] = [previousPlan, plan].map(({ sessions }) => measureVolume(sessions));
-  if (before === 0 && after === 0) return [];
+  const hasEarnedChange = earned.change !== 0 && hasTemplateSession(previousPlan.week, kindName);
+  const earnedChanges = hasEarnedChange ? [{ kind, ...earned }] : [];
 
   const tolerance = MAX_ROUNDING[kind] * (kind === 'runVolume' ? before : 1);
   const isAsEarned =
     Math.abs(after - before * (1 + earned.change)) <= tolerance &&
     (after - before) * earned.change >= 0;
   const isUnchanged = Math.abs(after - before) < 0.005;
-  if (earned.change === 0 && isUnchanged) return [];
+  if (isUnchanged && (earned.change === 0 || after === 0)) return earnedChanges;
   if (earned.change !== 0 && isAsEarned && !limit) return [{ kind, ...earned, before, after }];
 
   const realChange = {
     kind,
-    reason: findChangeCause({ previousPlan, plan }, { kind, limit }),
+    reason: findChangeCause({ previousPlan, plan }, { kind, limit, isRise: after > before }),
     before,
     after,
   };
-  return earned.change === 0 ? [realChange] : [realChange, { kind, ...earned }];
+  return [realChange, ...earnedChanges];
 }

@@ -1,11 +1,12 @@
 import { findTrainableRegions } from '../lifting/exerciseSelection.js';
-import { getFocusKind, isLift, isTrainingRun } from '../sessions/sessionTypes.js';
+import { isLift, isTrainingRun } from '../sessions/sessionTypes.js';
 import { countPrescribedSets, sumPrescribedKm } from '../sessions/sessions.js';
+import { getAerobicNouns } from './aerobicText.js';
 import { listExerciseChanges } from './exerciseChanges.js';
 import { getExerciseLimits } from './pain.js';
 import { haveInputsChanged } from './planInputs.js';
-import { listVolumeChanges } from './volumeChanges.js';
-import { getAerobicType } from './weekContexts.js';
+import { hasTemplateSession, listVolumeChanges } from './volumeChanges.js';
+import { calculateWeekRunKm, getAerobicType } from './weekContexts.js';
 
 // A plan is `{ week, sessions }`. An adjustment is `{ kind, reason }` with, by kind:
 //   liftVolume, runVolume    before, after (sets or km), or the earned `change`, or all three
@@ -16,7 +17,7 @@ import { getAerobicType } from './weekContexts.js';
 //   pace, kcal               before, after (s/km or kcal); `refreshTargets` adds the kcal one
 //   runLength                before, after (the longest run without a break, in seconds)
 //   phase                    after
-//   hold                     `discipline` if only 'lift' or 'run' holds
+//   hold                     `discipline` if only 'lift', 'run' or 'walk' holds
 //   note                     topic
 // The reason 'pain' also has an `area`.
 
@@ -26,22 +27,20 @@ function listValueChange({ before, after, ...fields }) {
   return before === after ? [] : [{ ...fields, before, after }];
 }
 
-function listHolds({ previousPlan, progression }) {
+function listHolds({ previousPlan, plan, progression }) {
   const isHeld = ({ change, reason }) =>
     change === 0 &&
     reason !== 'paused' &&
     (reason !== 'noCheckIn' || previousPlan.week.state === 'closed');
-  const kinds = ['lift', 'run'].filter((kind) =>
-    previousPlan.week.template.some(({ focus }) => getFocusKind(focus) === kind),
-  );
+  const kinds = ['lift', 'run'].filter((kind) => hasTemplateSession(previousPlan.week, kind));
   const heldKinds = kinds.filter((kind) => isHeld(progression[kind]));
   const reasons = new Set(heldKinds.map((kind) => progression[kind].reason));
   if (heldKinds.length === kinds.length && reasons.size === 1)
     return [{ kind: 'hold', reason: [...reasons][0] }];
-  return heldKinds.map((discipline) => ({
+  return heldKinds.map((kind) => ({
     kind: 'hold',
-    reason: progression[discipline].reason,
-    discipline,
+    reason: progression[kind].reason,
+    discipline: kind === 'run' ? getAerobicNouns(plan.week).session : kind,
   }));
 }
 
@@ -76,13 +75,15 @@ function listRunningChanges({ previousPlan, plan }) {
 
 /** Explains what injuries and pain have left out. An injury is explained once, and again if it changes. */
 function listNotes({ week, sessions }, previousWeek) {
-  const { painCut } = week.trainingState;
+  const { painCut, isRunningPaused } = week.trainingState;
   const hasNewInjuries =
     !previousWeek || haveInputsChanged(previousWeek.planInputs, week.planInputs, ['injuries']);
   const { hasLower, hasUpper } = findTrainableRegions(getExerciseLimits(week.planInputs, week));
   const hasLift = sessions.some(isLift);
   const hasWalk = getAerobicType(week) === 'walk' && sessions.some(isTrainingRun);
   return [
+    isRunningPaused &&
+      hasTemplateSession(week, 'run') && { kind: 'note', reason: 'paused', topic: 'pause' },
     painCut && hasLift && { kind: 'note', reason: 'pain', area: painCut.area, topic: 'painLifts' },
     hasNewInjuries &&
       hasLift &&
@@ -104,7 +105,7 @@ function listFirstWeekChanges({ week, sessions }) {
     week.firstDate === week.startDate &&
     week.reductions.length === 0 &&
     getAerobicType(week) === 'easy';
-  return isUsualWeek && after < before * MIN_UNEXPLAINED_RUN_FRACTION
+  return isUsualWeek && calculateWeekRunKm(week) < before * MIN_UNEXPLAINED_RUN_FRACTION
     ? [{ kind: 'runVolume', reason: 'startingFit', before, after }]
     : [];
 }

@@ -37,9 +37,10 @@ export function listTrainingDays(week, profile = getWholeWeekProfile(week)) {
   );
 }
 
+// A cut in distance must not turn a run into one more lift.
 function selectTypes(week, profile, customExercises) {
   return selectSessionTypes(profile, {
-    runKm: week.trainingState.runKm,
+    runKm: Math.max(week.trainingState.runKm, week.trainingState.peakRunKm),
     aerobicType: getAerobicType(week),
     limits: { ...getExerciseLimits(profile, week), equipment: profile.equipment },
     weekIndex: week.index,
@@ -130,9 +131,10 @@ export function outlineWeek(week, { earlierWeek, customExercises }) {
   ];
 
   const reducedWeek = { ...week, phase, template, reductions };
-  const layout = removeSpareRuns(
-    reducedWeek,
+  // A lift keeps its share of a day, so that it does not grow when the run beside it is removed.
+  const layout = addEntryMinutes(
     phase === 'race' ? layOutRaceWeek(reducedWeek, fullLayout) : fullLayout,
+    getWholeWeekProfile(week),
   );
-  return { ...reducedWeek, layout: addEntryMinutes(layout, getWholeWeekProfile(week)) };
+  return { ...reducedWeek, layout: removeSpareRuns(reducedWeek, layout) };
 }

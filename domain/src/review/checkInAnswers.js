@@ -34,11 +34,13 @@ export function countCompletedSessions(sessions, completedSessionIds) {
   ).length;
 }
 
-/** Warns that a check-in would skip sessions that are still ahead. Returns null if none is. */
-export function describeEarlyClose({ sessions, completedSessionIds, today }) {
-  const upcomingSessions = sessions.filter(
-    (session) => isSessionOpen(session) && session.date >= today,
-  );
+/**
+ * Warns that a check-in would skip sessions that are still ahead. Returns null if none is. Of
+ * `standIns`, only one for today's session counts, because an extra run replaces no later one.
+ */
+export function describeEarlyClose({ sessions, completedSessionIds, standIns = new Map(), today }) {
+  const isAhead = ({ id, date }) => date > today || (date === today && !standIns.has(id));
+  const upcomingSessions = sessions.filter((session) => isSessionOpen(session) && isAhead(session));
   const skippedCount =
     upcomingSessions.length - countCompletedSessions(upcomingSessions, completedSessionIds);
   if (skippedCount === 0) return null;

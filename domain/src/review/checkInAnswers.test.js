@@ -30,6 +30,20 @@ test('does not warn of a session that is marked done', () => {
   assert.equal(warning, null);
 });
 
+test('warns of a later session although an extra run stands in for it', () => {
+  const session = buildRun({ date: '2027-01-09' });
+  const standIns = new Map([[session.id, { date: TODAY }]]);
+
+  const warning = describeEarlyClose({
+    sessions: [session],
+    completedSessionIds: [],
+    standIns,
+    today: TODAY,
+  });
+
+  assert.match(warning, /^You still have 1 session ahead\./);
+});
+
 test('sends no area without pain', () => {
   assert.equal(createCheckInRequest({ jointPain: 0, painArea: 'knee' }).painArea, null);
 });

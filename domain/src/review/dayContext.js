@@ -1,6 +1,7 @@
 import { formatWeekday } from '../dates/dateFormats.js';
 import { DAYS_PER_WEEK, addDays, countDaysBetween, getWeekStart } from '../dates/dates.js';
 import { isTapering } from '../running/racePhases.js';
+import { createActivityEntry } from '../sessions/activities.js';
 import { describeSessionOrder } from '../sessions/doubleDays.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
 import { isDemanding, isHeavyLower, isKeyRun, isRace } from '../sessions/sessionTypes.js';
@@ -26,7 +27,8 @@ function formatSessionReference(session, today) {
   return `${formatDayName(session.date, today)}’s ${getSessionNoun(session)}`;
 }
 
-function listAdjacentSessions(sessions, date) {
+function listAdjacentSessions(date, { sessions: ownSessions, activities }) {
+  const sessions = [...ownSessions, ...activities.map(createActivityEntry)];
   return {
     previousSessions: listSessionsByUrgency(sessions, addDays(date, -1)).filter(
       ({ state }) => state !== 'planned',
@@ -106,9 +108,14 @@ function describeFinishedSession({ session, sessions }) {
   return `Nice work. Coming up: ${formatSessionReference(nextSession, session.date)}.`;
 }
 
-/** One line on how `session` fits among the `sessions` around it. `week` may be absent. */
-export function describeSessionContext({ session, sessions, week }) {
-  const context = { session, sessions, week, ...listAdjacentSessions(sessions, session.date) };
+/** One line on how `session` fits among the `sessions` and `activities` around it. `week` may be absent. */
+export function describeSessionContext({ session, sessions, activities = [], week }) {
+  const context = {
+    session,
+    sessions,
+    week,
+    ...listAdjacentSessions(session.date, { sessions, activities }),
+  };
   if (session.state === 'done') return describeFinishedSession(context);
   return (
     describeRaceProximity(context) ??
@@ -122,9 +129,15 @@ export function describeSessionContext({ session, sessions, week }) {
 }
 
 /** One line on why `date` has no training. */
-export function describeRestContext({ date, sessions }) {
-  const { previousSessions, followingSessions } = listAdjacentSessions(sessions, date);
+export function describeRestContext({ date, sessions, activities = [] }) {
+  const { previousSessions, followingSessions } = listAdjacentSessions(date, {
+    sessions,
+    activities,
+  });
   if (followingSessions.some(isRace)) return 'Feet up and kit ready: you race tomorrow.';
+
+  const activity = activities.find((candidate) => candidate.date === date);
+  if (activity) return `Your ${getSessionNoun(createActivityEntry(activity))} is enough for today.`;
 
   const skipped = sessions.find((session) => session.date === date && session.state === 'skipped');
   if (skipped) return `You skipped ${formatSessionReference(skipped, date)}. Enjoy the break.`;

@@ -11,7 +11,21 @@ const [TUESDAY, WEDNESDAY, THURSDAY, SATURDAY] = [
 ];
 const USUAL_WEEK = { phase: null };
 
+const MATCH = { id: 'match', type: 'match', effort: 8, state: 'done' };
+
 const SESSION_CASES = [
+  {
+    title: 'a hard session after a match',
+    session: buildRun({ focus: 'tempo', date: WEDNESDAY }),
+    activities: [{ ...MATCH, date: TUESDAY }],
+    expected: 'Warm up well after yesterday’s match.',
+  },
+  {
+    title: 'a hard session before a planned easy ride',
+    session: buildRun({ focus: 'tempo', date: WEDNESDAY }),
+    activities: [{ id: 'ride', type: 'ride', effort: 4, state: 'planned', date: THURSDAY }],
+    expected: 'Your legs are fresh after a day off.',
+  },
   {
     title: 'heavy legs on the first day of the plan',
     session: buildLift({ focus: 'lower', date: WEDNESDAY }),
@@ -86,9 +100,21 @@ const SESSION_CASES = [
   },
 ];
 
-for (const { title, session, others = [], week = USUAL_WEEK, expected } of SESSION_CASES) {
+for (const {
+  title,
+  session,
+  others = [],
+  activities,
+  week = USUAL_WEEK,
+  expected,
+} of SESSION_CASES) {
   test(`describes ${title}`, () => {
-    const context = describeSessionContext({ session, sessions: [session, ...others], week });
+    const context = describeSessionContext({
+      session,
+      sessions: [session, ...others],
+      activities,
+      week,
+    });
 
     assert.equal(context, expected);
   });
@@ -126,3 +152,12 @@ for (const { title, session, expected } of REST_CASES) {
     assert.equal(describeRestContext({ date: WEDNESDAY, sessions: [session] }), expected);
   });
 }
+
+test('does not call a day with a match rest', () => {
+  const activities = [{ ...MATCH, date: WEDNESDAY }];
+
+  assert.equal(
+    describeRestContext({ date: WEDNESDAY, sessions: [], activities }),
+    'Your match is enough for today.',
+  );
+});

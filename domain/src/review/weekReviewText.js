@@ -2,6 +2,7 @@ import { formatWeekRange } from '../dates/dateFormats.js';
 import { getWeekEnd } from '../dates/dates.js';
 import { formatCount, formatNumber, formatSignedNumber } from '../numbers/numberText.js';
 import { describeAdjustments } from '../planning/adjustmentText.js';
+import { getAerobicNouns } from '../planning/aerobicText.js';
 import { MIN_SWAP_PAIN } from '../planning/pain.js';
 import { getAreaName } from '../profile/profileOptions.js';
 import { convertFromKg, convertFromKm } from '../units/units.js';
@@ -73,13 +74,17 @@ function describeWeightPlan({ plannedChange }, scale) {
 
 /**
  * Returns `{ kind, title, value, unit, progress, planText, changeText }` for each measure of
- * `review`. `progress` and `changeText` are null where there is nothing to compare.
+ * the `review` of `week`. `progress` and `changeText` are null where there is nothing to compare.
  */
-export function describeWeekReview({ sets, distanceKm, intakeKcal, weightKg }, units) {
+export function describeWeekReview({ sets, distanceKm, intakeKcal, weightKg }, units, week) {
   const scales = createScales(units);
   return [
     { kind: 'sets', title: 'Lifting', ...describeVolume(sets, scales.sets) },
-    { kind: 'distance', title: 'Running', ...describeVolume(distanceKm, scales.distance) },
+    {
+      kind: 'distance',
+      title: getAerobicNouns(week).title,
+      ...describeVolume(distanceKm, scales.distance),
+    },
     { kind: 'intake', ...describeIntake(intakeKcal, scales.intake) },
     {
       kind: 'weight',

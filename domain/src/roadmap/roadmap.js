@@ -1,12 +1,19 @@
 import { groupBy, sortBy, sumBy } from '../collections/collections.js';
-import { DAYS_PER_WEEK, addDays, countDaysBetween, getWeekStart } from '../dates/dates.js';
+import {
+  DAYS_PER_WEEK,
+  addDays,
+  countDaysBetween,
+  getWeekEnd,
+  getWeekStart,
+} from '../dates/dates.js';
 import { projectPlanInSteps } from '../planning/projection.js';
 import { listPlanProblems } from '../planning/raceReadiness.js';
 import { PROFILE_ID } from '../profile/profileOptions.js';
 import { findRaceAhead } from '../profile/sessionAnswers.js';
 import { getRacePhase, isTapering } from '../running/racePhases.js';
+import { listEffectiveSessions } from '../sessions/calendarStatus.js';
 import { isLift, isQualityRun, isRace, isTrainingRun } from '../sessions/sessionTypes.js';
-import { isSessionCompleted } from '../sessions/sessions.js';
+import { isSessionCompleted, isSessionOpen } from '../sessions/sessions.js';
 
 // A roadmap week has the same fields whether it was logged (`isDone`) or is projected.
 
@@ -45,12 +52,27 @@ function summarizeRuns(runs) {
   };
 }
 
-function summarizePlan({ week, sessions }, previousWeek) {
-  const keptSessions = sessions.filter(({ state }) => state !== 'skipped');
-  const lifts = keptSessions.filter(isLift);
-  const runs = keptSessions
-    .filter((session) => !isLift(session))
+/** Returns what the calendar shows in the week of `plan`: what was logged, and what is still to come. */
+function listWeekTraining({ week, sessions }, { records, today }) {
+  const endDate = getWeekEnd(week.startDate);
+  const isInWeek = ({ date }) => date >= week.startDate && date <= endDate;
+  const otherSessions = Object.values(records.session).filter(({ weekId }) => weekId !== week.id);
+  const weekSessions = listEffectiveSessions(
+    [...sessions, ...otherSessions].filter(isInWeek),
+    today,
+  );
+  const openRuns = weekSessions
+    .filter((session) => !isLift(session) && isSessionOpen(session))
     .map((session) => ({ ...session, distanceKm: session.runTarget.distanceKm }));
+  return {
+    lifts: weekSessions.filter(isLift),
+    runs: [...Object.values(records.runLog).filter(isInWeek), ...openRuns],
+  };
+}
+
+function summarizePlan(plan, { previousWeek, ...context }) {
+  const { week } = plan;
+  const { lifts, runs } = listWeekTraining(plan, context);
   const mainSlot = lifts
     .flatMap((session) => session.exerciseSlots)
     .find(({ role }) => role === 'main');
@@ -77,7 +99,9 @@ export async function projectRoadmap(records, { today, waitForIdle }) {
   const plans = await projectPlanInSteps(records, { today, waitForIdle, lastDate: raceGoal?.date });
   const isBuilding = raceGoal !== null && !isTapering(getRacePhase(raceGoal, today));
   return {
-    weeks: plans.map((plan, index) => summarizePlan(plan, plans[index - 1]?.week)),
+    weeks: plans.map((plan, index) =>
+      summarizePlan(plan, { previousWeek: plans[index - 1]?.week, records, today }),
+    ),
     problems: isBuilding ? listPlanProblems(plans, raceGoal) : null,
   };
 }

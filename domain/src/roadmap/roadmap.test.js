@@ -76,6 +76,28 @@ test('projects no increase after a week whose sessions are skipped', async () =>
   assert.match(describeRoadmapWeek(weeks[1], { distanceUnit: 'mi' }).title, /^13\.5 mi/);
 });
 
+test('counts the logs of the current week, and not its missed runs', async () => {
+  const runLog = [
+    createRunLog({
+      id: 'own',
+      date: '2027-01-09',
+      focus: 'easy',
+      distanceKm: 1.609,
+      durationSec: 600,
+    }),
+  ];
+
+  const { weeks } = await projectRoadmap(mergeChanges(raceRecords, createUpserts({ runLog })), {
+    ...PROJECTION_OPTIONS,
+    today: '2027-01-10',
+  });
+
+  assert.equal(
+    describeRoadmapWeek(weeks[0], { distanceUnit: 'mi' }).title,
+    '8.5 mi · long run 7.5 mi',
+  );
+});
+
 test('shows a past week as it was logged', () => {
   const descriptions = describePastWeeks({
     week: [buildWeek('2026-12-28')],

@@ -1,7 +1,6 @@
 import { groupBy } from '../collections/collections.js';
-import { formatNumber } from '../numbers/numberText.js';
 import { RACE_DISTANCES } from '../profile/profileOptions.js';
-import { formatRepeats, formatStepDuration } from '../sessions/sessionText.js';
+import { formatRepeats, formatStepDuration, formatTrialDistance } from '../sessions/sessionText.js';
 import { findNearestRaceDistance } from './raceDemands.js';
 import { calculatePlannedPace } from './runStats.js';
 import { ZONE_DESCRIPTIONS, formatZoneRange } from './zoneText.js';
@@ -85,7 +84,7 @@ export function getStepPaceRange(
 }
 
 function describeMainSteps(steps, { workoutType, effort }) {
-  const { kind, zone, durationSec, paceSecPerKm } = steps[0];
+  const { kind, zone, paceSecPerKm } = steps[0];
   const repeats = formatRepeats(steps);
   if (workoutType === 'walk')
     return { title: `${repeats} walk`, detail: 'Brisk, but easy enough to talk' };
@@ -97,7 +96,7 @@ function describeMainSteps(steps, { workoutType, effort }) {
     return { title: `${repeats} strides`, detail: 'Quick and relaxed, not a sprint' };
   if (paceSecPerKm && workoutType === 'timeTrial')
     return {
-      title: `${formatNumber(durationSec / paceSecPerKm)}K time trial`,
+      title: `${formatTrialDistance(steps[0])} time trial`,
       detail: 'Your best even effort',
     };
   if (paceSecPerKm) return { title: `${repeats} at race pace`, detail: effort };

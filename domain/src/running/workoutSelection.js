@@ -56,12 +56,17 @@ function selectQualityWorkout({ focus }, selectedTypes, week) {
   return candidates.find((type) => !week.previousTypes.includes(type)) ?? candidates[0];
 }
 
-function hasFastFinish({ durationMin }, { phase, weekIndex, isLongRace, allowsFastFinish }) {
+function hasFastFinish(
+  { durationMin },
+  { phase, weekIndex, isLongRace, allowsFastFinish, previousTypes },
+) {
+  if (!allowsFastFinish || previousTypes.includes('fastFinish')) return false;
+
   const isRaceBuild = isLongRace && (phase === 'build' || phase === 'peak');
   const intervalWeeks = isRaceBuild
     ? FAST_FINISH_INTERVAL_WEEKS.longRace
     : FAST_FINISH_INTERVAL_WEEKS.usual;
-  return allowsFastFinish && durationMin >= MIN_FAST_FINISH_MIN && weekIndex % intervalWeeks === 0;
+  return durationMin >= MIN_FAST_FINISH_MIN && weekIndex % intervalWeeks === 0;
 }
 
 function selectEasyWorkout({ durationMin }, selectedTypes, { weekIndex, allowsStrides }) {

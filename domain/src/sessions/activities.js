@@ -69,13 +69,13 @@ export function isHardActivity({ effort }) {
   return effort >= MIN_HARD_EFFORT;
 }
 
-/** Returns the hard ones of the dated `activities`, in the shape that the recovery rules read. */
+/** Returns the dated `activity` in the shape of a session, as far as the recovery rules read one. */
+export function createActivityEntry(activity) {
+  const { id, date, type, state } = activity;
+  const focus = isHardActivity(activity) ? 'hardActivity' : 'easy';
+  return { id, date, state, focus, name: ACTIVITY_TYPE_LABELS[type] };
+}
+
 export function listHardActivityEntries(activities) {
-  return activities.filter(isHardActivity).map(({ id, date, type, state }) => ({
-    id,
-    date,
-    state,
-    focus: 'hardActivity',
-    name: ACTIVITY_TYPE_LABELS[type],
-  }));
+  return activities.filter(isHardActivity).map(createActivityEntry);
 }

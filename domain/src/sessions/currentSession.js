@@ -1,5 +1,6 @@
 import { sortBy } from '../collections/collections.js';
 import { getWeekEnd, getWeekStart } from '../dates/dates.js';
+import { getSessionStatus } from './calendarStatus.js';
 import { sortSessions } from './sessions.js';
 
 /**
@@ -12,7 +13,10 @@ function findNextSession(sessions, today) {
   if (upcomingSession && upcomingSession.date <= getWeekEnd(today)) return upcomingSession;
 
   const weekStart = getWeekStart(today);
-  const missedSession = plannedSessions.findLast(({ date }) => date >= weekStart && date < today);
+  const missedSession = plannedSessions.findLast(
+    (session) =>
+      session.date >= weekStart && getSessionStatus(session, { today, sessions }) === 'missed',
+  );
   return missedSession ?? upcomingSession;
 }
 

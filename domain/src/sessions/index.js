@@ -13,5 +13,6 @@ export * from './sessionText.js';
 export * from './sessionTypes.js';
 export * from './sessions.js';
 export * from './slotEdits.js';
+export * from './standIns.js';
 export * from './volumeLimits.js';
 export * from './workoutTypes.js';

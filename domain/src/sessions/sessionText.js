@@ -27,12 +27,20 @@ export function formatRepeats(steps) {
     .join(' + ');
 }
 
+/** Formats the work step of a time trial as "3K". */
+export function formatTrialDistance({ durationSec, paceSecPerKm }) {
+  return `${formatNumber(durationSec / paceSecPerKm)}K`;
+}
+
 function summarizeRunTarget(session, distanceUnit) {
   const { distanceKm, durationMin, steps, zone } = session.runTarget;
   if (session.workoutType === 'runWalk') return `${durationMin} min, with walking breaks`;
   if (!isRunning(session)) return `${durationMin} min`;
 
   const workSteps = steps.filter((step) => step.kind === 'work');
+  if (session.workoutType === 'timeTrial')
+    return `${formatTrialDistance(workSteps[0])} · Zone ${zone}`;
+
   const hasOneWorkZone = isQualityRun(session) && workSteps.every((step) => step.zone === zone);
   const amount = hasOneWorkZone
     ? formatRepeats(workSteps)

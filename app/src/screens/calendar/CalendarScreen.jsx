@@ -63,7 +63,7 @@ export function CalendarScreen({ navigation, route }) {
   return (
     <Screen header={header} isRefreshable>
       {!hasTraining && planPrompt}
-      <WeekGrid days={days} totals={totals}>
+      <WeekGrid week={week} days={days} totals={totals}>
         {hasTraining && <RecoveryBadge warnings={warnings} />}
       </WeekGrid>
       {weekOffset < -1 && (

@@ -13,6 +13,7 @@ import { RaceDayCard } from './components/RaceDayCard.jsx';
 import { RaceGoalForm } from './components/RaceGoalForm.jsx';
 import { ReadinessProblems } from './components/ReadinessProblems.jsx';
 import { RemoveRaceButton } from './components/RemoveRaceButton.jsx';
+import { useHasRecoveryAhead } from './useHasRecoveryAhead.js';
 import { useReadinessProblems } from './useReadinessProblems.js';
 
 export function RaceGoalScreen({ navigation }) {
@@ -20,6 +21,7 @@ export function RaceGoalScreen({ navigation }) {
   const { raceGoal } = useProfile();
   const hasPlan = useHasPlan();
   const isPremium = useIsPremium();
+  const hasRecoveryAhead = useHasRecoveryAhead();
   const phase = getRacePhase(raceGoal, today);
   const isBuilding = raceGoal?.date > today && !isTapering(phase);
   const problems = useReadinessProblems(isBuilding ? raceGoal : null);
@@ -43,7 +45,7 @@ export function RaceGoalScreen({ navigation }) {
     return (
       <Screen header={header} footer={footer}>
         <PastRaceHero raceGoal={raceGoal} isRecovering={phase !== null} />
-        {phase && <PhaseTimeline raceGoal={raceGoal} />}
+        {phase && hasRecoveryAhead && <PhaseTimeline raceGoal={raceGoal} />}
       </Screen>
     );
   }

@@ -39,7 +39,7 @@ export function TodayScreen() {
       <DayActivities date={today} />
       <EasierSessionOffer sessions={sessions} today={today} />
       {week && <PausedRunningOffer week={week} today={today} />}
-      <SessionMixOffer today={today} />
+      <SessionMixOffer week={week} today={today} />
       <Notices placement="today" />
       {week && raceGoal && <CourseNotice raceGoal={raceGoal} />}
       <TodayNutrition />

@@ -50,6 +50,7 @@ function convertTrainingState(week, sessions) {
   return {
     runKm: startingRunKm * week.runVolumeFactor,
     startingRunKm,
+    peakRunKm: 0,
     retainedRunKm: 0,
     longestRuns: [{ date: week.startDate, distanceKm: rampLimitKm / 1.1 }],
     rampLimitKm,

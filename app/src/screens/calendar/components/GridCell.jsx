@@ -15,7 +15,7 @@ function getCellAppearance({ session, status }) {
   const { fill, content } = COLORS_BY_KIND[session.kind];
   const { icon, color } = getSessionAppearance(session);
   if (status === 'done') return { icon, color: content, fill, border: fill };
-  if (status === 'skipped' || status === 'missed')
+  if (['skipped', 'missed', 'madeUp'].includes(status))
     return { ...STATUS_APPEARANCES[status], fill: 'transparent', border: 'muted' };
   return { icon, color, fill: 'transparent', border: fill };
 }
@@ -29,8 +29,10 @@ export function GridCell({ entries }) {
     return <View style={[styles.cell, { backgroundColor, borderColor: colors.transparent }]} />;
   }
 
-  const unskippedEntries = entries.filter(({ status }) => status !== 'skipped');
-  const { session, status } = unskippedEntries[0] ?? entries[0];
+  const countedEntries = entries.filter(
+    ({ status }) => status !== 'skipped' && status !== 'madeUp',
+  );
+  const { session, status } = countedEntries[0] ?? entries[0];
   const { icon, color, fill, border } = getCellAppearance({ session, status });
 
   return (
@@ -41,9 +43,9 @@ export function GridCell({ entries }) {
       style={[styles.cell, { backgroundColor: colors[fill], borderColor: colors[border] }]}
     >
       <Icon name={icon} color={color} size={17} />
-      {unskippedEntries.length > 1 && (
+      {countedEntries.length > 1 && (
         <AppText variant="micro" color={color} maxFontSizeMultiplier={1}>
-          {`×${unskippedEntries.length}`}
+          {`×${countedEntries.length}`}
         </AppText>
       )}
     </PressableScale>

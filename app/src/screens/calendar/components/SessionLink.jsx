@@ -2,7 +2,6 @@ import {
   calculateRunPace,
   formatPaceWithUnit,
   formatRelativeDay,
-  getCalendarStatus,
   getSessionTitle,
   summarizeRunLog,
   summarizeSession,
@@ -13,6 +12,7 @@ import { useProfile, useRecord } from '../../../hooks/useRecords.js';
 import { useSessionWithRest } from '../../../hooks/useSessionWithRest.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { STATUS_APPEARANCES } from '../statusAppearances.js';
+import { useSessionStatus } from '../useSessionStatus.js';
 
 function describeSession(session, { runLog, status, distanceUnit }) {
   if (runLog) {
@@ -31,7 +31,7 @@ export function SessionLink({ session }) {
   const openSession = useOpenSession();
   const runLog = useRecord('runLog', session.id);
   const timedSession = useSessionWithRest(session);
-  const status = getCalendarStatus(session, today);
+  const status = useSessionStatus(session);
   const { icon, color } = STATUS_APPEARANCES[status];
 
   return (

@@ -1,4 +1,4 @@
-import { formatCount, formatDistance, formatWeekday } from '@kilomile/domain';
+import { formatCount, formatDistance, formatWeekday, getAerobicNouns } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Row } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
@@ -10,12 +10,16 @@ import { GridCell } from './GridCell.jsx';
 const MAX_FONT_SCALE = 1.15;
 
 /** A row of lifts and a row of runs with their `totals`. `children` go below the grid. */
-export function WeekGrid({ days, totals, children }) {
+export function WeekGrid({ week, days, totals, children }) {
   const today = useToday();
   const { distanceUnit } = useProfile();
   const rows = [
     { kind: 'lift', label: 'Lift', total: formatCount(totals.setCount, 'set') },
-    { kind: 'run', label: 'Run', total: formatDistance(totals.runKm, distanceUnit) },
+    {
+      kind: 'run',
+      label: getAerobicNouns(week).label,
+      total: formatDistance(totals.runKm, distanceUnit),
+    },
   ];
 
   return (

@@ -1,8 +1,11 @@
 import {
+  DAYS_PER_WEEK,
+  addDays,
   countCompletedSessions,
   describeEarlyClose,
   filterWeekSessions,
   findStandIns,
+  formatRelativeWeek,
   isLighterWeekDue,
   isWeekTrained,
   sortSessions,
@@ -56,7 +59,13 @@ export function CheckInForm({ week, header }) {
   const doneCount = countCompletedSessions(sessions, completedSessionIds);
   const offersLighterWeek =
     isLighterWeekDue(week) && isWeekTrained({ dueCount: sessions.length, doneCount });
-  const earlyCloseWarning = describeEarlyClose({ sessions, completedSessionIds, today });
+  const earlyCloseWarning = describeEarlyClose({
+    sessions,
+    completedSessionIds: answers.completedSessionIds,
+    standIns,
+    today,
+  });
+  const changedWeekLabel = formatRelativeWeek(addDays(week.startDate, DAYS_PER_WEEK), today);
 
   function scrollToError(errors) {
     if (errors.effort) scrollRef.current.scrollTo({ y: effortOffset });
@@ -116,7 +125,12 @@ export function CheckInForm({ week, header }) {
         />
       )}
       {offersLighterWeek && (
-        <FormField as={LighterWeekSwitch} control={control} name="takesLighterWeek" />
+        <FormField
+          as={LighterWeekSwitch}
+          control={control}
+          name="takesLighterWeek"
+          changedWeekLabel={changedWeekLabel}
+        />
       )}
       {energy?.offer && targetsField}
       <QuestionCard
@@ -128,7 +142,12 @@ export function CheckInForm({ week, header }) {
       >
         <FormField as={EffortPicker} control={control} name="effort" />
       </QuestionCard>
-      <PainQuestion control={control} answers={answers} trainingState={week.trainingState} />
+      <PainQuestion
+        control={control}
+        answers={answers}
+        week={week}
+        changedWeekLabel={changedWeekLabel}
+      />
       <WeightQuestion control={control} />
       <GoalReachedBanner goal={energy?.goal} />
       {!energy?.offer && targetsField}

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { SwitchRow } from '../../../components/index.js';
 import { QuestionCard } from './QuestionCard.jsx';
 
-export function LighterWeekSwitch({ value, onChange }) {
+export function LighterWeekSwitch({ changedWeekLabel, value, onChange }) {
   const subtitle = value
     ? `About ${formatPercentMagnitude(1 - LIGHTER_WEEK_FRACTION)} less for one week. Your progress resumes after it.`
-    : 'You keep building, and we’ll ask again next week.';
+    : 'You keep building, and we’ll ask again at your next check-in.';
 
   return (
     <QuestionCard
@@ -16,7 +16,7 @@ export function LighterWeekSwitch({ value, onChange }) {
       contentStyle={styles.content}
     >
       <SwitchRow
-        title="Make next week lighter"
+        title={`Make ${changedWeekLabel.toLowerCase()} lighter`}
         subtitle={subtitle}
         value={value}
         onChange={onChange}

@@ -2,6 +2,7 @@ import {
   MIN_SWAP_PAIN,
   PAIN_RUN_CHANGE,
   formatPercentMagnitude,
+  getAerobicNouns,
   shouldPauseRunning,
 } from '@kilomile/domain';
 import { FormField, Note, ScalePicker, SwitchRow } from '../../../components/index.js';
@@ -38,13 +39,15 @@ const PAIN_DESCRIPTIONS = {
 
 const RUN_CUT = formatPercentMagnitude(PAIN_RUN_CHANGE);
 
-export function PainQuestion({ control, answers, trainingState }) {
+/** `changedWeekLabel` names the week after `week`: "Next week", or "This week" in a late check-in. */
+export function PainQuestion({ control, answers, week, changedWeekLabel }) {
   const { jointPain, continuesRunning } = answers;
-  const offersPause = shouldPauseRunning(trainingState, answers);
+  const { discipline } = getAerobicNouns(week);
+  const offersPause = shouldPauseRunning(week.trainingState, answers);
   const runningChange =
     offersPause && !continuesRunning
-      ? `pauses running until you check in with pain below ${MIN_SWAP_PAIN}`
-      : `cuts running by ${RUN_CUT}`;
+      ? `pauses ${discipline} until you check in with pain below ${MIN_SWAP_PAIN}`
+      : `cuts ${discipline} by ${RUN_CUT}`;
   const changesPlan = jointPain >= MIN_SWAP_PAIN;
 
   return (
@@ -66,14 +69,14 @@ export function PainQuestion({ control, answers, trainingState }) {
         <FormField as={PainAreaField} control={control} name="painArea" isRequired={changesPlan} />
       )}
       {changesPlan && (
-        <Note>{`Next week swaps the lifts that load this area, and ${runningChange}.`}</Note>
+        <Note>{`${changedWeekLabel} swaps the lifts that load this area, and ${runningChange}.`}</Note>
       )}
       {offersPause && (
         <FormField
           as={SwitchRow}
           control={control}
           name="continuesRunning"
-          title="Keep running anyway"
+          title={`Keep ${discipline} anyway`}
           subtitle={`${RUN_CUT} less, in place of a pause`}
         />
       )}

@@ -27,7 +27,7 @@ export function ReviewCard({ week, review, checkIn }) {
         {checkIn && <StatRow stats={listCheckInStats(checkIn, review).map(addStatColor)} />}
       </View>
       <View style={styles.grid}>
-        {describeWeekReview(review, profile).map((measure) => (
+        {describeWeekReview(review, profile, week).map((measure) => (
           <ReviewMeasure key={measure.kind} measure={measure} />
         ))}
       </View>

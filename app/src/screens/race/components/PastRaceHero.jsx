@@ -19,7 +19,8 @@ import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useSessions } from '../../../hooks/usePlan.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
 
-function describeRecovery({ hasResult, isRecovering }) {
+function describeRecovery({ session, hasResult, isRecovering }) {
+  if (session?.state === 'skipped') return 'You skipped this race, so no recovery follows it.';
   if (!hasResult)
     return 'Recovery follows only a race that you ran. If you didn’t, skip it in the calendar.';
   return isRecovering
@@ -65,7 +66,7 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
           />
         )}
       </HeroCard>
-      <Note>{describeRecovery({ hasResult, isRecovering })}</Note>
+      <Note>{describeRecovery({ session, hasResult, isRecovering })}</Note>
     </>
   );
 }

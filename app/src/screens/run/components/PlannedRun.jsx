@@ -1,15 +1,10 @@
-import {
-  WORKOUT_TYPES,
-  calculateRunFuel,
-  getCalendarStatus,
-  getRunNoun,
-  listRunStats,
-} from '@kilomile/domain';
+import { WORKOUT_TYPES, calculateRunFuel, getRunNoun, listRunStats } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { AppText, Banner, Button, Note, Row } from '../../../components/index.js';
 import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useSessionStatus } from '../../calendar/useSessionStatus.js';
 import { RaceDayCard } from '../../race/components/RaceDayCard.jsx';
 import { StartRunButton } from '../../recording/components/StartRunButton.jsx';
 import { RunCard } from './RunCard.jsx';
@@ -19,6 +14,7 @@ import { StepList } from './StepList.jsx';
 const NOTES_BY_STATUS = {
   missed: 'Ran it after all? Log it on the day you did.',
   skipped: 'You skipped this run. Logging it counts it as done.',
+  madeUp: 'Another run that you logged that week counts in its place.',
   done: 'You marked this run done in your check-in. Log it to add its distance and time.',
 };
 
@@ -32,7 +28,7 @@ export function PlannedRun({ run }) {
   const isGoalRace = run.focus === 'race' && run.plannedDate === raceGoal?.date;
   const fuel = !isGoalRace && calculateRunFuel(run.runTarget);
   const noun = getRunNoun(run);
-  const note = NOTES_BY_STATUS[getCalendarStatus(run, today)];
+  const note = NOTES_BY_STATUS[useSessionStatus(run)];
 
   return (
     <>

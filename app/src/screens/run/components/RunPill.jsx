@@ -1,10 +1,10 @@
-import { getCalendarStatus, isHardSession } from '@kilomile/domain';
+import { isHardSession } from '@kilomile/domain';
 import { Pill } from '../../../components/index.js';
-import { useToday } from '../../../hooks/useToday.js';
 import { STATUS_APPEARANCES } from '../../calendar/statusAppearances.js';
+import { useSessionStatus } from '../../calendar/useSessionStatus.js';
 
 export function RunPill({ run }) {
-  const status = getCalendarStatus(run, useToday());
+  const status = useSessionStatus(run);
 
   if (status !== 'planned') return <Pill {...STATUS_APPEARANCES[status]} />;
   if (run.focus === 'race') return <Pill label="Race" icon="flag" color="run" />;

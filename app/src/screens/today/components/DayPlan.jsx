@@ -6,7 +6,7 @@ import { SessionHero } from './SessionHero.jsx';
 
 /** The day's training, or the reason why there is none. */
 export function DayPlan({ summary }) {
-  const { week, sessions, planStatus, mainSession, otherSessions } = summary;
+  const { week, sessions, activities, planStatus, mainSession, otherSessions } = summary;
   const isWeekMissing = planStatus === 'none' || planStatus === 'expired';
 
   return (
@@ -14,7 +14,7 @@ export function DayPlan({ summary }) {
       {mainSession && (
         <SessionHero
           session={mainSession}
-          context={describeSessionContext({ session: mainSession, sessions, week })}
+          context={describeSessionContext({ session: mainSession, sessions, activities, week })}
         />
       )}
       <SessionList sessions={otherSessions} />

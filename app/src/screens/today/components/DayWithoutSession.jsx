@@ -7,7 +7,7 @@ import { RestCard } from './RestCard.jsx';
 
 export function DayWithoutSession({ summary }) {
   const navigation = useNavigation();
-  const { today, week, sessions, planStatus, hasSkippedSession, nextSession } = summary;
+  const { today, week, sessions, activities, planStatus, hasSkippedSession, nextSession } = summary;
 
   if (planStatus === 'upcoming') {
     return (
@@ -42,7 +42,7 @@ export function DayWithoutSession({ summary }) {
     <RestCard
       overline={`Recovery · Week ${week.index}`}
       title="Rest day"
-      message={describeRestContext({ date: today, sessions })}
+      message={describeRestContext({ date: today, sessions, activities })}
       nextSession={nextSession}
     >
       {/* Only a planned rest day counts for the streak. */}

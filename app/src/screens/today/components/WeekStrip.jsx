@@ -13,6 +13,7 @@ export function WeekStrip({ today, week, sessions }) {
           key={day.date}
           day={day}
           today={today}
+          weekSessions={sessions}
           onPress={() => navigation.navigate('Calendar', { date: day.date })}
         />
       ))}

@@ -1,4 +1,4 @@
-import { formatDate, formatLongDate, getCalendarStatus, getSessionTitle } from '@kilomile/domain';
+import { formatDate, formatLongDate, getSessionStatus, getSessionTitle } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, PressableScale, getSessionAppearance } from '../../../components/index.js';
 import { RADIUS, useTheme } from '../../../theme/index.js';
@@ -22,15 +22,15 @@ function listMarks({ sessions, isRestDay }, today) {
   return sessions.slice(0, MAX_MARK_COUNT).map((session) => getSessionMark(session, today));
 }
 
-function describeDay({ date, sessions, isRestDay }, today) {
+function describeDay({ date, sessions, isRestDay }, statusContext) {
   const sessionLabels = sessions.map((session) => {
-    const { label } = STATUS_APPEARANCES[getCalendarStatus(session, today)];
+    const { label } = STATUS_APPEARANCES[getSessionStatus(session, statusContext)];
     return `${getSessionTitle(session)}, ${label}`;
   });
   return [formatLongDate(date), ...(isRestDay ? ['rest day'] : sessionLabels)].join(', ');
 }
 
-export function WeekStripDay({ day, today, onPress }) {
+export function WeekStripDay({ day, today, weekSessions, onPress }) {
   const { colors } = useTheme();
   const surface =
     day.date === today
@@ -39,7 +39,7 @@ export function WeekStripDay({ day, today, onPress }) {
 
   return (
     <PressableScale
-      aria-label={describeDay(day, today)}
+      aria-label={describeDay(day, { today, sessions: weekSessions })}
       onPress={onPress}
       style={[styles.day, surface]}
     >

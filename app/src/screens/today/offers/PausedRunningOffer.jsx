@@ -1,4 +1,4 @@
-import { listPauseActivityPlans } from '@kilomile/domain';
+import { getAerobicNouns, listPauseActivityPlans } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components/index.js';
 import { useRecords } from '../../../hooks/useRecords.js';
@@ -11,17 +11,20 @@ export function PausedRunningOffer({ week, today }) {
   const isAccepted = useRecords(({ activityPlan }) => plans.some(({ id }) => id in activityPlan));
   if (plans.length === 0 || isAccepted) return null;
 
+  const { session, title } = getAerobicNouns(week);
+  const types = ['walk', 'ride'].filter((type) => type !== session);
+
   return (
     <Offer
       noticeId={`paused-running:${week.id}`}
       date={week.id}
       icon="walk"
       color="run"
-      title="Running is paused"
-      message={`If it doesn’t hurt, keep your fitness with ${plans[0].durationMin} easy minutes on your run days.`}
+      title={`${title} is paused`}
+      message={`If it doesn’t hurt, keep your fitness with ${plans[0].durationMin} easy minutes on your ${session} days.`}
     >
       <Row isWrapping>
-        {['walk', 'ride'].map((type) => (
+        {types.map((type) => (
           <Button
             key={type}
             isCompact

@@ -1,10 +1,12 @@
-import { formatCount, proposeSessionMix } from '@kilomile/domain';
+import { formatCount, getAerobicNouns, proposeSessionMix } from '@kilomile/domain';
 import { Button } from '../../../components/index.js';
+import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
 import { useUndoableChange } from '../../calendar/useUndoableChange.js';
 import { Offer } from './Offer.jsx';
 
-export function SessionMixOffer({ today }) {
+export function SessionMixOffer({ week, today }) {
+  const isPremium = useIsPremium();
   const profile = useProfile();
   const applyChange = useUndoableChange();
   const mix = proposeSessionMix({
@@ -13,13 +15,14 @@ export function SessionMixOffer({ today }) {
     runLogs: useRecordList('runLog'),
     today,
   });
-  if (!mix) return null;
+  if (!mix || !isPremium) return null;
 
   // Offline, the weeks keep their old mix until the next sync.
   const { liftsPerWeek, runsPerWeek } = mix.changes;
   if (profile.liftsPerWeek === liftsPerWeek && profile.runsPerWeek === runsPerWeek) return null;
 
-  const mixText = `${formatCount(liftsPerWeek, 'lift')} and ${formatCount(runsPerWeek, 'run')}`;
+  const nounsByKind = { lift: 'lift', run: getAerobicNouns(week).session };
+  const mixText = `${formatCount(liftsPerWeek, 'lift')} and ${formatCount(runsPerWeek, nounsByKind.run)}`;
   const createUpdate = (changes) => ({ op: 'updateProfile', payload: { date: today, changes } });
   const acceptMix = () =>
     applyChange({
@@ -36,7 +39,7 @@ export function SessionMixOffer({ today }) {
       date={null}
       icon="shuffle"
       title="A mix that fits better?"
-      message={`You left out ${mix.skippedKinds.map((kind) => `${kind}s`).join(' and ')} two weeks running. A week that you can finish earns more progress.`}
+      message={`You left out ${mix.skippedKinds.map((kind) => `${nounsByKind[kind]}s`).join(' and ')} two weeks in a row. A week that you can finish earns more progress.`}
     >
       <Button isCompact label={`Plan ${mixText}`} variant="secondary" onPress={acceptMix} />
     </Offer>

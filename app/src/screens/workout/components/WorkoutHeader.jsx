@@ -1,7 +1,6 @@
 import {
   formatLongHistoryDate,
   formatRelativeDay,
-  getCalendarStatus,
   getSessionTitle,
   summarizeSession,
 } from '@kilomile/domain';
@@ -11,15 +10,17 @@ import { useProfile } from '../../../hooks/useRecords.js';
 import { useSessionWithRest } from '../../../hooks/useSessionWithRest.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
+import { STATUS_APPEARANCES } from '../../calendar/statusAppearances.js';
+import { useSessionStatus } from '../../calendar/useSessionStatus.js';
 import { useStartWorkout } from '../useStartWorkout.js';
 import { ElapsedTime } from './ElapsedTime.jsx';
 import { SetCountBar } from './SetCountBar.jsx';
 import { StopEditingButton } from './StopEditingButton.jsx';
 
-function renderOverline(session, today) {
+function renderOverline(session, { status, today }) {
   const { state, date, startedAt } = session;
-  if (getCalendarStatus(session, today) === 'missed')
-    return `Missed · ${formatRelativeDay(date, today)}`;
+  if (status === 'missed' || status === 'madeUp')
+    return `${STATUS_APPEARANCES[status].label} · ${formatRelativeDay(date, today)}`;
   if (state !== 'inProgress') return date === today ? 'Today' : formatLongHistoryDate(date, today);
   if (date !== today) return `In progress · ${formatRelativeDay(date, today)}`;
   return (
@@ -35,12 +36,13 @@ export function WorkoutHeader({ session, mode, hasBackButton, onFinish, onStopEd
   const profile = useProfile();
   const startWorkout = useStartWorkout();
   const timedSession = useSessionWithRest(session);
+  const status = useSessionStatus(session);
   const isEmpty = session.exerciseSlots.length === 0;
 
   return (
     <>
       <ScreenHeader
-        overline={renderOverline(session, today)}
+        overline={renderOverline(session, { status, today })}
         title={getSessionTitle(session)}
         hasBackButton={hasBackButton}
       >

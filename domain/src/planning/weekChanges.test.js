@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { COACHING_PROFILES } from '@kilomile/test/factories/coachingAthletes.js';
+import { buildRoutine } from '@kilomile/test/factories/ownTraining.js';
+import { buildRowSlot, buildSlot } from '@kilomile/test/factories/workouts.js';
+import { createAthlete, getPlanDate } from '@kilomile/test/simulation/createAthlete.js';
+import { METRIC_UNITS } from '../units/units.js';
+import { describeAdjustments } from './adjustmentText.js';
+import { createAdjustment } from './sessionAdjustment.js';
+
+const HIP_PAIN = { jointPain: 9, painArea: 'hip' };
+
+function listChanges({ week }, kind) {
+  return week.adjustments.filter((adjustment) => adjustment.kind === kind);
+}
+
+/** Two lifts a week, each a routine of 10 sets. */
+function createRoutineAthlete() {
+  const athlete = createAthlete({ liftsPerWeek: 2 });
+  const exerciseSlots = [buildSlot({ sets: 5 }), buildRowSlot({ sets: 5 })];
+  athlete.sendOperation('saveRoutine', buildRoutine({ isInPlan: true, exerciseSlots }));
+  return athlete;
+}
+
+test('promises a routine no more sets after a good week', () => {
+  const athlete = createRoutineAthlete();
+
+  athlete.submitCheckIn(1);
+
+  assert.deepEqual(listChanges(athlete.getPlan(2), 'liftVolume'), []);
+});
+
+test('takes 10% of the sets from a routine after a week at effort 9', () => {
+  const athlete = createRoutineAthlete();
+
+  athlete.submitCheckIn(1, { effort: 9 });
+
+  assert.deepEqual(listChanges(athlete.getPlan(2), 'liftVolume'), [
+    { kind: 'liftVolume', reason: 'tooHard', change: -0.1, before: 20, after: 18 },
+  ]);
+});
+
+test('lists a second cut for pain while running is paused', () => {
+  const athlete = createAthlete();
+  athlete.submitCheckIn(1, HIP_PAIN);
+
+  athlete.submitCheckIn(2, HIP_PAIN);
+
+  assert.deepEqual(listChanges(athlete.getPlan(3), 'runVolume'), [
+    { kind: 'runVolume', reason: 'pain', area: 'hip', change: -0.2 },
+  ]);
+});
+
+test('names the replacement of an exercise when the same pain pauses running', () => {
+  const athlete = createAthlete(COACHING_PROFILES.marathoner);
+
+  athlete.submitCheckIn(1, HIP_PAIN);
+
+  const [{ before, after }] = listChanges(athlete.getPlan(2), 'swap');
+  assert.deepEqual([before, after], ['goblet-squat', 'leg-extension']);
+});
+
+test('does not blame the schedule for a ride in place of a run in week 1', () => {
+  const athlete = createAthlete();
+  const session = athlete.findSession(1, 'easy');
+  const adjustment = createAdjustment(session, { workoutType: 'ride' }, 318);
+
+  athlete.sendOperation('adjustSession', { sessionId: session.id, adjustment });
+
+  assert.deepEqual(athlete.getPlan(1).week.adjustments, []);
+});
+
+test('does not give race recovery as the reason for more running', () => {
+  const raceGoal = { distance: 'halfMarathon', date: getPlanDate(1, 'Sun') };
+  const athlete = createAthlete({ raceGoal });
+  athlete.submitCheckIn(1);
+
+  athlete.submitCheckIn(2);
+
+  assert.equal(listChanges(athlete.getPlan(3), 'runVolume')[0].reason, 'backToUsual');
+});
+
+test('says that walking holds in a plan of walks', () => {
+  const athlete = createAthlete({ ...COACHING_PROFILES.beginner, longestRunKm: 0 });
+  const [, ...laterSessions] = athlete.getPlan(1).sessions;
+
+  athlete.submitCheckIn(1, { completedSessionIds: laterSessions.map(({ id }) => id) });
+
+  const [{ lines }] = describeAdjustments(listChanges(athlete.getPlan(2), 'hold'), METRIC_UNITS);
+  assert.equal(lines[0].title, 'Your walking holds');
+});
+
+test('calls an unchanged number of sets neither more nor less', () => {
+  const adjustment = { kind: 'liftVolume', reason: 'edits', before: 24, after: 24 };
+
+  const [{ lines }] = describeAdjustments([adjustment], METRIC_UNITS);
+
+  assert.equal(lines[0].title, 'Your lifting volume');
+});
