@@ -10,6 +10,8 @@ import { estimateKnownLifts, getEstimate } from './strength.js';
 const EXERCISES_BY_PATTERN = groupBy(EXERCISES, (exercise) => exercise.pattern);
 const ROTATED_EXERCISE_COUNT = 3;
 const MIN_POSSIBLE_REPS_WITH_BAR = 10;
+// From this body mass index, exercises that lift the body start one level lower.
+const MIN_HEAVY_BMI = 30;
 
 /** Returns those of the injured or painful `areas` that `exercise` loads. */
 export function listConflictingAreas(exercise, areas) {
@@ -21,8 +23,12 @@ export function isExerciseAllowed(exercise, { equipment, restrictedAreas }) {
   return hasEquipment && listConflictingAreas(exercise, restrictedAreas).length === 0;
 }
 
-// A beginner learns the barbell lifts at once if strength comes first, or if there are no dumbbells.
-function getMaxLevel({ loadType }, { liftLevel, trainingPriority, equipment }) {
+function getMaxLevel({ loadType, isCompound }, profile) {
+  const { liftLevel, trainingPriority, equipment, weightKg, heightCm } = profile;
+  if (loadType === 'bodyweight' && isCompound && weightKg / (heightCm / 100) ** 2 >= MIN_HEAVY_BMI)
+    return liftLevel === 'advanced' ? 'intermediate' : 'beginner';
+
+  // A beginner learns the barbell lifts at once if strength comes first, or if there are no dumbbells.
   const needsBarbell = trainingPriority === 'strength' || !equipment.includes('dumbbells');
   return liftLevel === 'beginner' && loadType === 'barbell' && needsBarbell
     ? 'intermediate'

@@ -25,3 +25,23 @@ for (const pattern of Object.keys(MOVEMENT_PATTERN_LABELS)) {
     assert.equal(exercise.isPlannable, true);
   });
 }
+
+for (const [weightKg, expectedId] of [
+  [80, 'pull-up'],
+  [110, 'lat-pulldown'],
+]) {
+  test(`starts an intermediate lifter of ${weightKg} kg on the ${expectedId}`, () => {
+    const equipment = ['pullUpBar', 'cable'];
+
+    const exercise = selectExercise(
+      { pattern: 'verticalPull' },
+      {
+        profile: { ...PROFILE, liftLevel: 'intermediate', weightKg, equipment },
+        limits: { equipment, restrictedAreas: [] },
+        usedIds: new Set(),
+      },
+    );
+
+    assert.equal(exercise.id, expectedId);
+  });
+}
