@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { COACHING_PROFILES } from '@kilomile/test/factories/coachingAthletes.js';
+import { buildActivityPlan } from '@kilomile/test/factories/ownTraining.js';
 import { listSlots, sumTrainingKm } from '@kilomile/test/factories/plans.js';
 import { assertBetween } from '@kilomile/test/simulation/assertBetween.js';
 import { createAthlete, getPlanDate } from '@kilomile/test/simulation/createAthlete.js';
@@ -132,6 +134,14 @@ test('plans around intervals that were added by hand on Wednesday', () => {
 
   const limits = Object.values(athlete.records.profile)[0];
   assert.deepEqual(listWeekProblems([...athlete.getPlan(1).sessions, session], { limits }), []);
+});
+
+test('keeps the long run on the only long day when a hard match is planned every Wednesday', () => {
+  const athlete = createAthlete(COACHING_PROFILES.halfMarathoner);
+
+  athlete.sendOperation('saveActivityPlan', buildActivityPlan());
+
+  assert.equal(athlete.findSession(2, 'long').date, '2027-01-17');
 });
 
 test('warns of a run that is moved onto race day or the day before', () => {

@@ -12,9 +12,16 @@ const HOLD_REASONS = ['missedReps', 'lowReserve', 'assumedLogs'];
 
 // A lift's `order` changes when runs leave the layout, so its key counts only the lifts before it.
 function listPlanSlots({ week, sessions }) {
-  return sortSessions(sessions).flatMap(({ order, exerciseSlots }) => {
+  return sortSessions(sessions).flatMap(({ order, edits, exerciseSlots }) => {
     const liftIndex = week.layout.slice(0, order).filter(isLift).length;
-    return exerciseSlots.map((slot) => ({ ...slot, key: `${liftIndex} ${slot.id}` }));
+    const hasEditedTarget = ({ id }) =>
+      edits.adjustment?.isEasier ||
+      edits.slots.some((edit) => edit.id === id && ('reps' in edit || 'loadKg' in edit));
+    return exerciseSlots.map((slot) => ({
+      ...slot,
+      key: `${liftIndex} ${slot.id}`,
+      isEdited: hasEditedTarget(slot),
+    }));
   });
 }
 
@@ -43,6 +50,7 @@ function findNewExerciseReason(slot, { previousPlan, plan, previousSlots, slots 
   if (slot.origin === 'swap' || slot.origin === 'added') return 'edits';
   if (findLoadedArea(slot.exerciseId, previousState.painAreas)) return 'painCleared';
   if (plan.week.override) return 'override';
+  if (previousSlot?.origin === 'swap') return 'backToUsual';
   if (previousSlot && getExercise(previousSlot.exerciseId).harderVariantId === slot.exerciseId)
     return 'outgrown';
   if (state.blockIndex !== previousState.blockIndex && slot.role === 'accessory') return 'newBlock';
@@ -76,11 +84,12 @@ function findTargetReason({ exerciseId, previous, slot }, { previousPlan, plan, 
   );
   const isHarder = ((slot.loadKg ?? 0) - (previous.loadKg ?? 0) || slot.reps - previous.reps) > 0;
 
+  if (slot.isEdited) return 'edits';
   if (factor < previousFactor) return findReductionReason(plan.week, 'loadFactor');
   if (exerciseReason === 'stalled' || exerciseReason === 'loggedSets') return exerciseReason;
   if (plan.week.trainingState.blockIndex !== previousPlan.week.trainingState.blockIndex)
     return 'newBlock';
-  if (factor > previousFactor) return 'backToUsual';
+  if (factor > previousFactor || previous.isEdited) return 'backToUsual';
   if (exerciseReason === 'increase' && isHarder) return 'manageable';
   return isDeepEqual(previousPlan.week.planInputs, plan.week.planInputs) ? 'loggedSets' : 'profile';
 }

@@ -1,6 +1,6 @@
 import { sortBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, countDaysBetween, getWeekStart } from '../dates/dates.js';
-import { placeEntries } from '../scheduling/placement.js';
+import { findBestPlacement, placeEntries } from '../scheduling/placement.js';
 import { getEntryMinutes } from '../scheduling/sessionMix.js';
 import { listActivities, listHardActivityEntries } from '../sessions/activities.js';
 import { listEffectiveSessions } from '../sessions/calendarStatus.js';
@@ -76,6 +76,14 @@ function listFixedEntries(week, { sessions, activityLogs, today }) {
   return [...entries, ...listRaceEntries(week)];
 }
 
+// While a day has the minutes for the whole long run, other sessions get easier to keep it there.
+function restrictLongRun(entry, { days, fixedEntries }) {
+  if (entry.focus !== 'long') return entry;
+  const longDays = days.filter(({ minutes }) => minutes >= entry.minutes);
+  const hasRoom = findBestPlacement({ entries: [entry], days: longDays, fixedEntries }) !== null;
+  return hasRoom ? { ...entry, allowedDays: longDays.map(({ day }) => day) } : entry;
+}
+
 /** Gives a day to as many of `entries` as the days from `today` have room for. */
 function placeOpenEntries(week, { entries, fixedSessions, activityLogs, today }) {
   if (week.override?.isIll) return [];
@@ -95,9 +103,13 @@ function placeOpenEntries(week, { entries, fixedSessions, activityLogs, today })
     ({ order }) => coveredEntries.has(order),
   );
 
+  const days = listTrainingDays(week).filter(({ day }) => day >= firstDay);
   const placedEntries = placeEntries({
-    entries: trainingEntries.map((entry) => ({ ...entry, preferredDays: [entry.day] })),
-    days: listTrainingDays(week).filter(({ day }) => day >= firstDay),
+    entries: trainingEntries.map((entry) => ({
+      ...restrictLongRun(entry, { days, fixedEntries }),
+      preferredDays: [entry.day],
+    })),
+    days,
     fixedEntries,
     moveCost: MOVE_COST,
   });

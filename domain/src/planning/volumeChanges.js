@@ -1,6 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { getFocusKind } from '../sessions/sessionTypes.js';
-import { NO_EDITS, countPrescribedSets, sumPrescribedKm } from '../sessions/sessions.js';
+import { countPrescribedSets, sumPrescribedKm } from '../sessions/sessions.js';
 
 // Rounding to whole sets and round distances moves a week's total by up to this much.
 const MAX_ROUNDING = { liftVolume: 1.05, runVolume: 0.021 };
@@ -35,12 +35,14 @@ function isPartlyPlaced({ week }) {
   );
 }
 
-function hasEdits({ sessions }) {
-  return sessions.some(
-    ({ edits, exerciseSlots }) =>
-      !isDeepEqual({ ...edits, isSkipped: false }, NO_EDITS) ||
-      exerciseSlots.some(({ origin }) => origin === 'added'),
-  );
+function hasVolumeEdits({ sessions }, kind) {
+  const changesVolume = ({ edits, exerciseSlots }) =>
+    edits.adjustment ||
+    edits.slotIds ||
+    edits.removedSlotIds.length > 0 ||
+    edits.slots.some((edit) => edit.sets) ||
+    exerciseSlots.some(({ origin }) => origin === 'added');
+  return sessions.filter((session) => session.kind === MEASURES[kind].kindName).some(changesVolume);
 }
 
 /**
@@ -58,11 +60,12 @@ export function findChangeCause({ previousPlan, plan }, { kind, limit, isRise })
   if (previousWeek.firstDate !== previousWeek.startDate) return 'fullWeek';
   if (findTemporaryReason(previousPlan, kind) || previousWeek.wasIll) return 'backToUsual';
   if (!isDeepEqual(previousWeek.planInputs, week.planInputs)) return 'profile';
+  if (hasVolumeEdits(plan, kind)) return 'edits';
+  if (hasVolumeEdits(previousPlan, kind)) return 'backToUsual';
   if (isPartlyPlaced(plan)) return 'placement';
   if (limit) return limit;
   if (isPartlyPlaced(previousPlan) || (kind === 'runVolume' && previousState.painCut))
     return 'backToUsual';
-  if (hasEdits(plan) || hasEdits(previousPlan)) return 'edits';
   if (kind === 'liftVolume' && state.painAreas.length !== previousState.painAreas.length)
     return 'painSwaps';
   return kind === 'liftVolume' && state.blockIndex !== previousState.blockIndex

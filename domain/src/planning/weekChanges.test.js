@@ -22,6 +22,11 @@ function createRoutineAthlete() {
   return athlete;
 }
 
+function adjustSession(athlete, session, changes) {
+  const adjustment = createAdjustment(session, changes, 318);
+  athlete.sendOperation('adjustSession', { sessionId: session.id, adjustment });
+}
+
 test('promises a routine no more sets after a good week', () => {
   const athlete = createRoutineAthlete();
 
@@ -62,12 +67,28 @@ test('names the replacement of an exercise when the same pain pauses running', (
 
 test('does not blame the schedule for a ride in place of a run in week 1', () => {
   const athlete = createAthlete();
-  const session = athlete.findSession(1, 'easy');
-  const adjustment = createAdjustment(session, { workoutType: 'ride' }, 318);
 
-  athlete.sendOperation('adjustSession', { sessionId: session.id, adjustment });
+  adjustSession(athlete, athlete.findSession(1, 'easy'), { workoutType: 'ride' });
 
   assert.deepEqual(athlete.getPlan(1).week.adjustments, []);
+});
+
+test('gives a trimmed run, and not the limit of the minutes, as the reason for less running', () => {
+  const athlete = createAthlete(COACHING_PROFILES.homeLifter);
+  athlete.submitCheckIn(1);
+
+  adjustSession(athlete, athlete.findSession(2, 'long'), { maxMinutes: 15 });
+
+  assert.equal(listChanges(athlete.getPlan(2), 'runVolume')[0].reason, 'edits');
+});
+
+test('gives an easier workout, and not the logs, as the reason for fewer reps', () => {
+  const athlete = createAthlete();
+  athlete.submitCheckIn(1, { effort: 8 });
+
+  adjustSession(athlete, athlete.findSession(2, 'full'), { isEasier: true });
+
+  assert.equal(listChanges(athlete.getPlan(2), 'reps')[0].reason, 'edits');
 });
 
 test('does not give race recovery as the reason for more running', () => {
