@@ -1,4 +1,10 @@
-import { NON_RUNNER_ANSWERS } from '@kilomile/domain';
+import {
+  NON_RUNNER_ANSWERS,
+  WORKOUT_TYPES,
+  createSession,
+  createTimedRunTarget,
+  planRace,
+} from '@kilomile/domain';
 import { test } from '../e2e/support/fixtures.js';
 import { missDays } from '../e2e/support/missedDays.js';
 import { saveRunLog } from '../e2e/support/run.js';
@@ -57,4 +63,32 @@ test('without a plan', async ({ phone }) => {
   await phone.typeText('Time, minutes', '80');
   await saveRunLog(phone);
   await captureScreen(phone, 'run-unplanned-result');
+});
+
+// A race has its own test above.
+test('every type of workout', async ({ phone }) => {
+  test.slow();
+  const athlete = await phone.openDemoAccount('free');
+  const race = planRace({ distance: 'halfMarathon' }, 318);
+  const runner = { thresholdPaceSecPerKm: 318, runWalkStage: 1, race };
+  await phone.openTab('Run');
+
+  for (const [workoutType, { focus, label }] of Object.entries(WORKOUT_TYPES).slice(0, -1)) {
+    const runTarget = createTimedRunTarget(workoutType, { durationMin: 45, runner });
+    const session = createSession({
+      id: workoutType,
+      date: '2027-01-04',
+      focus,
+      workoutType,
+      runTarget,
+    });
+    await athlete.applyOperation('addSession', { session });
+    // Coming back online syncs.
+    await phone.updateSettings({ isOffline: true });
+    await phone.openTab('Run');
+    await phone.updateSettings({ isOffline: false });
+    await phone.getControl(label, 'heading').waitFor();
+    await captureScreen(phone, `run-type-${workoutType}`);
+    await athlete.applyOperation('removeSession', { sessionId: session.id });
+  }
 });

@@ -7,6 +7,8 @@ import { MAX_ACCURACY_M } from './track.js';
 const MAX_GOOD_ACCURACY_M = 20;
 const SIGNAL_TIMEOUT_MS = 15_000;
 const PACE_WINDOW_MS = 25_000;
+// Points are at least 15 m apart, so this many cover the window at any running speed.
+const PACE_WINDOW_POINT_COUNT = 24;
 const MIN_PACE_WINDOW_MS = 8000;
 // Anything slower is standing, or the first metres after it.
 const MAX_PACE_SEC_PER_KM = 1200;
@@ -25,14 +27,15 @@ function getSignal(latestFix, nowMs) {
 function getCurrentPace(run, { activeMs, trackedMs, stepStartMs }) {
   const windowMs = Math.min(PACE_WINDOW_MS, trackedMs - stepStartMs);
   if (windowMs < MIN_PACE_WINDOW_MS || activeMs - trackedMs > PACE_WINDOW_MS) return null;
-  const pace = windowMs / 1000 / (getTotalKm(run) - getKmAtTime(run, trackedMs - windowMs));
+  const recentRun = { ...run, points: run.points.slice(-PACE_WINDOW_POINT_COUNT) };
+  const pace = windowMs / 1000 / (getTotalKm(run) - getKmAtTime(recentRun, trackedMs - windowMs));
   return pace <= MAX_PACE_SEC_PER_KM ? pace : null;
 }
 
 function getStepStatus(run, { step, startMs, targetKm }, activeMs) {
   const { session, thresholdPaceSecPerKm } = run.openRun;
   const elapsedSec = Math.floor((activeMs - startMs) / 1000);
-  const coveredKm = getTotalKm(run) - getKmAtTime(run, startMs);
+  const coveredKm = targetKm && getTotalKm(run) - getKmAtTime(run, startMs);
   return {
     elapsedSec,
     remainingSec: targetKm ? null : step.durationSec - elapsedSec,
@@ -42,18 +45,20 @@ function getStepStatus(run, { step, startMs, targetKm }, activeMs) {
   };
 }
 
-function getLastSplit(run) {
+function getLastSplit(run, knownSplit) {
   const splitKm = convertToKm(1, run.openRun.distanceUnit);
   const number = Math.floor(getTotalKm(run) / splitKm);
   if (number === 0) return null;
+  if (number === knownSplit?.number) return knownSplit;
   return { number, durationSec: getSplitSec(run, { splitIndex: number - 1, splitKm }) };
 }
 
 /**
  * Returns the state of `run` at `nowMs`. After the last step, and in a free run, `step` is null and
- * `stepIndex` is the number of steps. A pace is null while it is unknown.
+ * `stepIndex` is the number of steps. A pace is null while it is unknown. With the optional
+ * `previousStatus`, each split is calculated only once.
  */
-export function getRunStatus(run, { nowMs, latestFix }) {
+export function getRunStatus(run, { nowMs, latestFix, previousStatus }) {
   const { openRun, points } = run;
   const activeMs = convertToActiveMs(openRun, nowMs);
   const trackedMs = convertToActiveMs(openRun, points.at(-1)?.timestampMs ?? 0);
@@ -70,7 +75,7 @@ export function getRunStatus(run, { nowMs, latestFix }) {
     averagePaceSecPerKm: distanceKm >= MIN_AVERAGED_KM ? trackedMs / 1000 / distanceKm : null,
     stepIndex: span ? spans.indexOf(span) : spans.length,
     step: span ? getStepStatus(run, span, activeMs) : null,
-    lastSplit: getLastSplit(run),
+    lastSplit: getLastSplit(run, previousStatus?.lastSplit),
   };
 }
 

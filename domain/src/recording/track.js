@@ -92,7 +92,7 @@ function acceptFix(track, fix) {
   track.outliers = [];
 
   const speedMPerSec = Math.max(track.speedMPerSec, WALKING_SPEED_M_PER_SEC);
-  const averagingSec = getAveragingLengthM(track.noise) / speedMPerSec;
+  const averagingSec = getAveragingLengthM(track.noise, fix.accuracyM) / speedMPerSec;
   if (line.pendingFixes.length > 0 && measureSec(line.pendingFixes[0], fix) > averagingSec) {
     addPosition(track, averagePositions(line.pendingFixes));
     line.pendingFixes = [];

@@ -99,7 +99,7 @@ test('measures a track that crosses the antimeridian', () => {
 });
 
 /** Returns the relative errors on half-hour runs of each course and speed, in ascending order. */
-function listNoisyTrackErrors(noiseOptions) {
+function listNoisyTrackErrors({ noiseOptions, accuracyM }) {
   const runs = noiseOptions.flatMap((noise) =>
     Object.values(COURSES).flatMap((course) =>
       [2.2, 3, 4.5].map((speedMPerSec) => ({ noise, course, speedMPerSec })),
@@ -107,23 +107,34 @@ function listNoisyTrackErrors(noiseOptions) {
   );
   return runs
     .map(({ noise, ...run }, index) => {
-      const fixes = addNoise(buildFixes({ endSec: 1800, ...run }), { ...noise, seed: index + 1 });
+      const fixes = addNoise(buildFixes({ endSec: 1800, accuracyM, ...run }), {
+        ...noise,
+        seed: index + 1,
+      });
       return Math.abs(measureM(fixes, 1) / (1800 * run.speedMPerSec) - 1);
     })
     .sort((first, second) => first - second);
 }
 
-const NOISE_OPTIONS = [1, 2, 3, 5, 8].map((deviationM) => ({ deviationM }));
+const SCATTER_OPTIONS = [1, 2, 3, 5, 8].map((deviationM) => ({ deviationM }));
+const DRIFT_OPTIONS = [2, 3, 5].flatMap((deviationM) =>
+  [0.9, 0.98].map((correlation) => ({ deviationM, correlation })),
+);
 
-test('is within 1% at the median on noisy tracks', () => {
-  const errors = listNoisyTrackErrors(NOISE_OPTIONS);
-  const medianError = errors[Math.floor(errors.length / 2)];
+for (const [kind, tracks] of [
+  ['scatter', { noiseOptions: SCATTER_OPTIONS, accuracyM: 5 }],
+  ['drift and report an accuracy of 10 m', { noiseOptions: DRIFT_OPTIONS, accuracyM: 10 }],
+]) {
+  test(`is within 1% at the median on tracks that ${kind}`, () => {
+    const errors = listNoisyTrackErrors(tracks);
+    const medianError = errors[Math.floor(errors.length / 2)];
 
-  assert.ok(medianError <= 0.01, `the median error is ${medianError}`);
-});
+    assert.ok(medianError <= 0.01, `the median error is ${medianError}`);
+  });
 
-test('is within 3.5% on every noisy track', () => {
-  const maxError = listNoisyTrackErrors(NOISE_OPTIONS).at(-1);
+  test(`is within 3.5% on all tracks that ${kind}`, () => {
+    const maxError = listNoisyTrackErrors(tracks).at(-1);
 
-  assert.ok(maxError <= 0.035, `the largest error is ${maxError}`);
-});
+    assert.ok(maxError <= 0.035, `the largest error is ${maxError}`);
+  });
+}

@@ -21,6 +21,7 @@ const NAMES_BY_STEP_KIND = {
 const WALKING_STEP_NAMES = { warmUp: 'Warm-up walk', coolDown: 'Cool-down walk' };
 const RUN_STEP_NAMES = {
   recovery: 'Recovery run',
+  long: 'Long run',
   runWalk: 'Run',
   walk: WALKING_EFFORT,
   ride: 'Easy ride',

@@ -62,7 +62,10 @@ export function createRecordingStore({ services, ...stores }) {
     const getRunTimeMs = () => (get().isInterrupted ? storedAtMs : getNowMs());
 
     function calculateStatus(openRun, nowMs) {
-      return getRunStatus({ openRun, points: tracker.track.points }, { nowMs, latestFix });
+      return getRunStatus(
+        { openRun, points: tracker.track.points },
+        { nowMs, latestFix, previousStatus: get().status },
+      );
     }
 
     function showRun(openRun, { isInterrupted = false } = {}) {
@@ -120,7 +123,7 @@ export function createRecordingStore({ services, ...stores }) {
     }
 
     async function suspendRun(openRun) {
-      guide.stopGuiding();
+      guide.stopGuiding(openRun.isFinished ? 'Finished.' : 'Paused.');
       showRun(openRun);
       await Promise.all([storeRun(), updateLocation()]);
     }

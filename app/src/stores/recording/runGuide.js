@@ -4,6 +4,11 @@ import { advanceCues, createCueState } from '@kilomile/domain';
 export function createRunGuide({ services: { haptics, speech }, recordStore }) {
   let cueState = null;
 
+  function playCue(text) {
+    haptics.playVibration();
+    if (!recordStore.getState().localValues.isRunVoiceMuted) speech.speakText(text);
+  }
+
   return {
     /** The next `playCues` announces the current step. `onTick` is called also on a locked phone. */
     startGuiding(status, onTick) {
@@ -11,9 +16,11 @@ export function createRunGuide({ services: { haptics, speech }, recordStore }) {
       speech.startSession(onTick);
     },
 
-    stopGuiding() {
-      cueState = null;
+    /** `lastText` tells the athlete of a pause that a pocket may have caused. */
+    stopGuiding(lastText) {
       speech.stopSpeaking();
+      if (cueState && lastText) playCue(lastText);
+      cueState = null;
       speech.stopSession();
     },
 
@@ -21,11 +28,7 @@ export function createRunGuide({ services: { haptics, speech }, recordStore }) {
       if (!cueState) return;
       const cues = advanceCues(cueState, { openRun, status });
       cueState = cues.cueState;
-      if (cues.texts.length === 0) return;
-
-      haptics.playVibration();
-      if (!recordStore.getState().localValues.isRunVoiceMuted)
-        speech.speakText(cues.texts.join(' '));
+      if (cues.texts.length > 0) playCue(cues.texts.join(' '));
     },
   };
 }
