@@ -30,7 +30,7 @@ test('planned run and its log', async ({ phone }) => {
   await captureScreen(phone, 'run-delete');
   await phone.pressControl('Cancel');
   await missDays(phone, 3);
-  await phone.pressControl(/^Easy run · Yesterday/);
+  await phone.pressControl(/^Easy run.* · Yesterday/);
   await captureScreen(phone, 'run-missed');
 });
 
