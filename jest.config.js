@@ -7,6 +7,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@notifee',
   '@lobehub',
+  'p-limit',
+  'yocto-queue',
 ];
 
 function createProject(platform) {

@@ -18,14 +18,16 @@ async function createTextClient() {
     return api.server.inject({ method, url, headers, payload });
   }
 
-  /** Returns the start of each of `texts` that gets a 5xx, or a 4xx without a code. */
+  /** Returns the start of each of `texts` that gets a 5xx or a 4xx without a code, or fails the planner. */
   async function listMishandledTexts(route, texts) {
     const mishandledTexts = [];
     for (const text of texts) {
       const response = await sendText(route, text);
       if (response.statusCode === 429) await api.pool.query('DELETE FROM rate_limits');
       const isHandled =
-        response.statusCode < 400 || (response.statusCode < 500 && response.json().error.code);
+        response.statusCode < 400
+          ? !response.body.includes('"isPlanDue":true')
+          : response.statusCode < 500 && response.json().error.code;
       if (!isHandled) mishandledTexts.push(text.slice(0, 600));
     }
     return mishandledTexts;
@@ -33,8 +35,9 @@ async function createTextClient() {
   return { athlete, sendText, listMishandledTexts };
 }
 
+// With `hasMore`, the plan is refreshed once after the last payload, not after each.
 function wrapOperation({ cursor, op, payloadText, index }) {
-  return `{"cursor":${cursor},"operations":[{"id":"${index}","op":"${op}","payload":${payloadText}}]}`;
+  return `{"cursor":${cursor},"hasMore":true,"operations":[{"id":"${index}","op":"${op}","payload":${payloadText}}]}`;
 }
 
 for (const [route, body] of Object.entries(buildRouteBodies())) {
@@ -54,7 +57,10 @@ for (const op of OPERATION_NAMES) {
       wrapOperation({ cursor: athlete.getCursor(), op, payloadText, index }),
     );
 
-    assert.deepEqual(await listMishandledTexts('POST /sync', texts), []);
+    assert.deepEqual(
+      await listMishandledTexts('POST /sync', [...texts, '{"cursor":0,"operations":[]}']),
+      [],
+    );
   });
 }
 

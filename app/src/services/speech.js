@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { speak, stop } from 'expo-speech';
-import { createSerialQueue } from '../utils/serialQueue.js';
+import pLimit from 'p-limit';
 
 const TICK_INTERVAL_MS = 1000;
 // A phone without a speech engine never reports the end of an utterance.
@@ -10,7 +10,7 @@ const UTTERANCE_TIMEOUT_MS = 20_000;
 // cues, its status events tick while Android pauses timers, and it takes the audio focus that lowers
 // music, which expo-speech never does on Android.
 let player = null;
-const enqueueTask = createSerialQueue();
+const enqueueTask = pLimit(1);
 
 // The audio session is unavailable during a phone call. The run goes on without that cue.
 function runAudioTask(task) {

@@ -7,10 +7,10 @@ import {
   listHealthOperations,
   parseHealthChanges,
 } from '@kilomile/domain';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { selectActiveDates } from '../sync/activeDateQueries.js';
 import { selectHealthContext } from '../sync/healthQueries.js';
-import { createSerialQueue } from '../utils/serialQueue.js';
 
 /**
  * Reads Apple Health or Health Connect into the open account. The opt-in is the local value
@@ -20,7 +20,7 @@ import { createSerialQueue } from '../utils/serialQueue.js';
 export function createHealthStore({ services, recordStore, syncStore }) {
   const { clock, health } = services;
   const { dispatchOperation, runQuery, saveLocalValues, syncInBackground } = syncStore.getState();
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = pLimit(1);
 
   const getConnection = () => recordStore.getState().localValues.healthConnection;
 

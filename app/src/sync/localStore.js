@@ -1,5 +1,5 @@
 import { prepareOperation } from '@kilomile/domain';
-import { createSerialQueue } from '../utils/serialQueue.js';
+import pLimit from 'p-limit';
 import {
   clearRefusal,
   discardRefusedOperation,
@@ -22,7 +22,7 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
   const connection = await database.openDatabase(databaseName);
 
   // expo-sqlite lets unrelated queries join an open transaction, so all access is serialised.
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = pLimit(1);
 
   function runTransaction(runQueries) {
     return enqueueTask(async () => {

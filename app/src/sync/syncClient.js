@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../utils/serialQueue.js';
+import pLimit from 'p-limit';
 import { selectLocalValues } from './localValueTable.js';
 import { createQueueReader } from './queueReader.js';
 import { selectReceiptBatch } from './receiptTable.js';
@@ -22,7 +22,7 @@ export function createSyncClient({
   onResponse,
   onFailure,
 }) {
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = pLimit(1);
   let waitingSync = null;
   let retryTimeoutId;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;

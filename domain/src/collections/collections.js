@@ -1,8 +1,14 @@
-export function sumBy(items, getValue) {
-  return items.reduce((total, item) => total + getValue(item), 0);
-}
+// By path, because the package's index would add 0.2 MB to the app.
+import { sortBy as sortByCriteria } from 'es-toolkit/array/sortBy';
 
-/** Returns a Map from each key to its items. Neither Node 20 nor Hermes has Map.groupBy. */
+export { maxBy as findMaxBy } from 'es-toolkit/array/maxBy';
+export { minBy as findMinBy } from 'es-toolkit/array/minBy';
+export { sumBy } from 'es-toolkit/math/sumBy';
+
+/**
+ * Returns a Map from each key to its items. Neither Node 20 nor Hermes has Map.groupBy, and
+ * es-toolkit's returns an object, which reorders numeric keys and mishandles `__proto__`.
+ */
 export function groupBy(items, getKey) {
   const itemsByKey = new Map();
   for (const item of items) {
@@ -15,21 +21,7 @@ export function groupBy(items, getKey) {
 
 /** Returns a copy in ascending order of `getValue`, a number or a string. Ties keep their order. */
 export function sortBy(items, getValue) {
-  const entries = items.map((item) => ({ item, value: getValue(item) }));
-  entries.sort(
-    (first, second) => Number(first.value > second.value) - Number(first.value < second.value),
-  );
-  return entries.map((entry) => entry.item);
-}
-
-/** Returns the first item with the lowest `getValue`, or undefined for no items. */
-export function findMinBy(items, getValue) {
-  return sortBy(items, getValue)[0];
-}
-
-/** Returns the first item with the highest numeric `getValue`, or undefined for no items. */
-export function findMaxBy(items, getValue) {
-  return findMinBy(items, (item) => -getValue(item));
+  return sortByCriteria(items, [getValue]);
 }
 
 export function toggleItem(items, item) {

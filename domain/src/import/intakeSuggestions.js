@@ -46,7 +46,8 @@ function suggestRunVolume(runLogs, today) {
   const latestRuns = runLogs.filter(({ date }) => date >= getFirstDate(today, VOLUME_WEEK_COUNT));
   if (latestRuns.length < MIN_VOLUME_RUN_COUNT) return {};
 
-  const historyDayCount = countDaysBetween(findMinBy(runLogs, (run) => run.date).date, today) + 1;
+  const historyDayCount =
+    countDaysBetween(findMinBy(runLogs, (run) => Date.parse(run.date)).date, today) + 1;
   const weekCount = Math.min(VOLUME_WEEK_COUNT, Math.ceil(historyDayCount / DAYS_PER_WEEK));
   const getDistanceKm = (run) => run.distanceKm;
   return {

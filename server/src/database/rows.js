@@ -1,17 +1,13 @@
-import { memoizeFunction } from '../memoizeFunction.js';
-
 import { createHash } from 'node:crypto';
+import { memoize } from 'es-toolkit/function/memoize';
+import { camelCase } from 'es-toolkit/string/camelCase';
+import { snakeCase } from 'es-toolkit/string/snakeCase';
 
 // Columns are snake_case and record fields are camelCase. Keys inside jsonb values are unchanged.
 
 // Every query converts the same few names.
-const convertToCamelCase = memoizeFunction((column) =>
-  column.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
-);
-
-const convertToSnakeCase = memoizeFunction((field) =>
-  field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
-);
+const convertToCamelCase = memoize(camelCase);
+const convertToSnakeCase = memoize(snakeCase);
 
 /**
  * Marks a constant `sql` that every logged set runs, so that each connection parses and plans it

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { createSerialQueue } from '../../utils/serialQueue.js';
+import pLimit from 'p-limit';
 
 // The system refuses a time that has passed when the call reaches it.
 const MIN_LEAD_TIME_MS = 1000;
@@ -7,7 +7,7 @@ const MIN_LEAD_TIME_MS = 1000;
 /** Keeps the phone's pending notifications equal to a list of reminders, one change at a time. */
 export function createReminderScheduler({ reminders: service, clock }) {
   const scheduledById = new Map();
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = pLimit(1);
   // Changes queue up behind the prompt, and on Android each of them could prompt again.
   let isDenied = false;
 

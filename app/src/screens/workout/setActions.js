@@ -8,10 +8,10 @@ import {
   listFreeSetIndices,
   listWarmUpSets,
 } from '@kilomile/domain';
+import pLimit from 'p-limit';
 import { Keyboard } from 'react-native';
 import { showToast } from '../../components/index.js';
 import { PULSE_INTENSITY } from '../../theme/index.js';
-import { createSerialQueue } from '../../utils/serialQueue.js';
 import { createSetStorage } from './setStorage.js';
 import { selectDrafts } from './workoutStore.js';
 
@@ -25,7 +25,7 @@ export function createSetActions(dependencies) {
   const storage = createSetStorage(dependencies);
   const { replaceDrafts, selectSlot } = workoutStore.getState();
   const { startRest, stopRest } = stores.restTimerStore.getState();
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = pLimit(1);
 
   const getDraft = (slot, row) => selectDrafts(workoutStore.getState(), slot)[row.setIndex];
   const findRow = (slot, row) =>

@@ -68,7 +68,8 @@ export function useSlotActions(session) {
     const slotLogs = listSlotLogs(slot, getSetLogs());
     const payload = { sessionId, slotId: slot.id, setLogIds: slotLogs.map(({ id }) => id) };
     if (!(await dispatchOperation('removeExerciseSlot', payload))) return;
-    if (slotLogs.length > 0) await resetIfEmpty(findMinBy(slotLogs, (setLog) => setLog.loggedAt));
+    if (slotLogs.length > 0)
+      await resetIfEmpty(findMinBy(slotLogs, (setLog) => Date.parse(setLog.loggedAt)));
 
     const undoAction = { label: 'Undo', onPress: () => saveSlot(slot, findSlotIndex(slot)) };
     showToast(`${getExercise(slot.exerciseId, getRecords().customExercise).name} removed`, {

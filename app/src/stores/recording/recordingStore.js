@@ -14,8 +14,8 @@ import {
   trackFixes,
 } from '@kilomile/domain';
 import isDeepEqual from 'fast-deep-equal';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { createSerialQueue } from '../../utils/serialQueue.js';
 import { createRunGuide } from './runGuide.js';
 import { createRunStorage } from './runStorage.js';
 
@@ -48,7 +48,7 @@ export function createRecordingStore({ services, ...stores }) {
   const { runBackgroundTask } = errorStore.getState();
   const storage = createRunStorage(stores);
   const guide = createRunGuide({ services, ...stores });
-  const enqueueLocationTask = createSerialQueue();
+  const enqueueLocationTask = pLimit(1);
   let tracker = createTracker();
   let latestFix = null;
   let storedAtMs = 0;

@@ -1,6 +1,6 @@
 import { AppError, convertToKg, convertToKm } from '@kilomile/domain';
 import { convertRows, createRowError, quoteCell } from '../importErrors.js';
-import { memoizeFunction } from '../../memoizeFunction.js';
+import { memoize } from 'es-toolkit/function/memoize';
 import { cleanName, createKeywordLookup, normalizeKeyword } from '../text.js';
 import { parseCountCell, parseNumberCell, parseStartCell } from './cells.js';
 
@@ -72,9 +72,9 @@ export function parseSetRows({ format, rows }, { zone, weightUnit, distanceUnit 
   const defaultDistanceUnit =
     getHeaderUnit(format, 'distance') ?? distanceUnit ?? (weightUnit === 'lb' ? 'mi' : 'km');
   // An export repeats each of these in many rows.
-  const getStart = memoizeFunction((text) => parseStartCell(text, zone));
-  const getSourceName = memoizeFunction(parseExerciseName);
-  const getSetType = memoizeFunction(parseSetType);
+  const getStart = memoize((text) => parseStartCell(text, zone));
+  const getSourceName = memoize(parseExerciseName);
+  const getSetType = memoize(parseSetType);
 
   const parseRow = (cells) => ({
     cells,

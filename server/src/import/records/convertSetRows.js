@@ -1,7 +1,7 @@
 import { IMPORTED_ID_PREFIX, groupBy, sumBy } from '@kilomile/domain';
 import { convertRows, requireEventCount } from '../importErrors.js';
 import { findSport, inferSportFromPace } from '../sports.js';
-import { memoizeFunction } from '../../memoizeFunction.js';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createActivityEntry } from './activityEntries.js';
 import { requireLoggableDate } from './entries.js';
 import { createSetConverter } from './importedSets.js';
@@ -55,11 +55,9 @@ function describeSourceExercise([sourceExercise, sets]) {
 /** Returns `{ entries, sourceExercises }` for the parsed `rows` of a Strong or Hevy export. */
 export function convertSetRows(rows, options, skippedRows) {
   const convertSet = createSetConverter(options);
-  const findKindOfName = memoizeFunction(findCardioKind);
+  const findKindOfName = memoize(findCardioKind);
   const findKind = (row) => (row.reps === 0 ? findKindOfName(row.sourceName) : undefined);
-  const requireStart = memoizeFunction((start) =>
-    requireLoggableDate(start.toISODate(), options.today),
-  );
+  const requireStart = memoize((start) => requireLoggableDate(start.toISODate(), options.today));
 
   function requireRowDate(row) {
     requireStart(row.start);

@@ -7,7 +7,7 @@ import {
 } from '@kilomile/domain';
 import { findExerciseByExportName } from '../findExerciseByExportName.js';
 import { quoteCell, requireCountWithin } from '../importErrors.js';
-import { memoizeFunction } from '../../memoizeFunction.js';
+import { memoize } from 'es-toolkit/function/memoize';
 
 // A source exercise is a name in the file together with what its sets count, because no exercise
 // can hold both reps and seconds: `{ key, sourceName, repUnit, exerciseId, isAssisted }`.
@@ -45,7 +45,7 @@ export function createExerciseResolver({ chosenMatches, earlierMatches, customEx
   const customIdsByIdentity = new Map(
     customExercises.map(({ id, name, repUnit }) => [getIdentity(name, repUnit), id]),
   );
-  const findTableMatch = memoizeFunction(findExerciseByExportName);
+  const findTableMatch = memoize(findExerciseByExportName);
   const sourceExercisesByIdentity = new Map();
 
   function findRepUnit(exerciseId) {
