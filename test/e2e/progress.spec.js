@@ -10,6 +10,7 @@ async function openProgress(phone, accountName) {
 test('reads the first week of the chosen period with a tap on the chart', async ({ phone }) => {
   await openProgress(phone, 'premium');
   await phone.pressControl('4 weeks', 'radio');
+  await phone.getText('Average of 4 weeks from 7 Dec 2026').waitFor();
 
   await phone
     .getControl('Weekly sets and distance chart', 'slider')

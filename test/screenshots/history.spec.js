@@ -66,6 +66,8 @@ test('an imported history', async ({ phone, api }) => {
   await phone.openTab('Profile');
 
   await pressFirstAndCapture(phone, 'Progress', 'history-imported-1-progress');
+  await phone.getControl(/^Calves: /, 'group').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'history-imported-2-muscles');
   await phone.getControl('Running records', 'heading').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'history-imported-2-records');
   await pressFirstAndCapture(phone, /^Pull-up, /, 'history-imported-3-pull-up');

@@ -34,7 +34,7 @@ export function formatLiftValue(value, measure, weightUnit) {
 function getLoadedSetLabel({ exercise, measure, bestSet }) {
   if (measure === 'load') return `Load for ${formatSetReps(bestSet.reps, exercise)}`;
   if (measure !== 'oneRepMax') return 'Estimated without load';
-  return isLoadedExercise(exercise) ? 'Estimated 1RM' : 'Estimated 1RM with body weight';
+  return isLoadedExercise(exercise) ? 'Estimated 1RM' : '1RM with body weight';
 }
 
 /** Says what the value of `point` is, and which set it was estimated from. */
