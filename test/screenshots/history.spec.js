@@ -65,7 +65,9 @@ test('an imported history', async ({ phone, api }) => {
   await phone.restartApp();
   await phone.openTab('Profile');
 
-  await pressFirstAndCapture(phone, 'Progress', 'history-imported-1-progress');
+  await phone.pressControl('Progress');
+  await phone.getText('Your training is working').waitFor();
+  await captureScreen(phone, 'history-imported-1-progress');
   await phone.getControl(/^Calves: /, 'group').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'history-imported-2-muscles');
   await phone.getControl('Running records', 'heading').scrollIntoViewIfNeeded();
@@ -73,6 +75,7 @@ test('an imported history', async ({ phone, api }) => {
   await pressFirstAndCapture(phone, /^Pull-up, /, 'history-imported-3-pull-up');
   await phone.pressControl('Back');
   await pressFirstAndCapture(phone, /^Tyre flip/, 'history-imported-4-custom');
+  await phone.pressControl('Back');
   await phone.pressControl('Back');
   await pressFirstAndCapture(phone, 'History', 'history-imported-5-list');
   await pressFirstAndCapture(phone, /^Easy run/, 'history-imported-6-run');

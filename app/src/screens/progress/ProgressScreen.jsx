@@ -1,13 +1,7 @@
 import { PROGRESS_PERIODS } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  IconButton,
-  Screen,
-  ScreenHeader,
-  SegmentedControl,
-} from '../../components/index.js';
+import { Button, Screen, ScreenHeader, SegmentedControl } from '../../components/index.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/index.js';
 import { ProgressCards } from './components/ProgressCards.jsx';
 import { WeighInSheet } from './components/WeighInSheet.jsx';
@@ -17,18 +11,13 @@ const PERIOD_OPTIONS = Object.entries(PROGRESS_PERIODS).map(([value, { label }])
   label,
 }));
 
-export function ProgressScreen({ navigation }) {
+export function ProgressScreen() {
   const [periodId, setPeriodId] = useState('quarter');
   const [isWeighInOpen, setIsWeighInOpen] = useState(false);
 
   const header = (
     <>
       <ScreenHeader title="Progress" hasBackButton>
-        <IconButton
-          icon="time-outline"
-          label="History"
-          onPress={() => navigation.navigate('History')}
-        />
         <Button label="Weigh in" icon="add" isCompact onPress={() => setIsWeighInOpen(true)} />
       </ScreenHeader>
       <SegmentedControl
