@@ -7,7 +7,7 @@ import { useServices } from '../../../stores/AppContext.js';
 import { PULSE_INTENSITY } from '../../../theme/index.js';
 import { DateAxis } from './DateAxis.jsx';
 
-const VALUE_AXIS_WIDTH = 34;
+const VALUE_AXIS_WIDTH = 42;
 const PAN_THRESHOLD = 8;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
