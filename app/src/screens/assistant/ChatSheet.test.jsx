@@ -89,6 +89,26 @@ test('applies a proposal once for a double tap', async () => {
   expect(operations.filter(({ op }) => op === 'applyProposal')).toHaveLength(1);
 });
 
+test('shows an applied swap on the Nutrition tab', async () => {
+  await renderChat();
+  await sendMessage();
+  await pressControl('Apply');
+
+  await pressControl('Close');
+
+  expect(screen.getByRole('button', { name: /Firm tofu.*Lunch/i })).toBeOnTheScreen();
+});
+
+test('acceptance check 11: offline, the coach says so and offers Retry', async () => {
+  const { setIsOnline } = await renderApp({ isPremium: true });
+  await setIsOnline(false);
+
+  await pressControl('Open coach');
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 test('applies a proposal offline', async () => {
   const { setIsOnline } = await renderChat();
   await sendMessage();
