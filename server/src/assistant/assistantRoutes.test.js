@@ -2,8 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
 import { saveChickenLunch } from '@kilomile/dev/server/demo/chickenLunch.js';
-import { createDecisionPayload, getProposalStatus, listChatMessages } from '@kilomile/domain';
+import {
+  addDays,
+  createDecisionPayload,
+  getProposalStatus,
+  listChatMessages,
+} from '@kilomile/domain';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { buildUnplannedRun } from '@kilomile/test/factories/ownTraining.js';
+import { buildLogSetPayload } from '@kilomile/test/factories/plans.js';
+import { buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { repeatInSequence } from '@kilomile/test/server/repeatInSequence.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
@@ -239,3 +247,23 @@ for (const [assistant, text] of SYNCED_PROPOSALS) {
     assert.equal(getProposalStatus(getReply(), athlete.records, TODAY), 'undoable');
   });
 }
+
+test('explains a stuck lift from eight weeks of sets and runs', async () => {
+  const { athlete, postRequest } = await createChatApi({ hasPlan: true });
+  const logBench = (date) =>
+    createOperation('logSet', buildLogSetPayload(buildWorkout({ id: date, date })));
+  const logRun = (date) =>
+    createOperation(
+      'saveRunLog',
+      buildUnplannedRun({ id: date, date, distanceKm: 20, durationSec: 7200 }),
+    );
+  const getDate = (dayCount) => addDays(TODAY, -dayCount);
+  await athlete.syncOperations([
+    ...[54, 47, 40, 20, 13, 6].map(getDate).map(logBench),
+    ...[53, 19, 5].map(getDate).map(logRun),
+  ]);
+
+  const { text } = await postRequest('/assistant/coach', { text: 'Why is my bench stuck?' });
+
+  assert.match(text, /Bench press stalled while running rose:\n.*running 5 km to 10 km a week/);
+});

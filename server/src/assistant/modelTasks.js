@@ -1,6 +1,7 @@
 import {
   LABEL_PROMPT,
   PHOTO_PROMPT,
+  assignChanges,
   buildChatPrompt,
   buildMealDescriptionPrompt,
   chatFormSchema,
@@ -14,6 +15,7 @@ import {
 } from '@kilomile/domain';
 import { withUserTransaction } from '../database/transactions.js';
 import { loadChatRecords } from './loadChatRecords.js';
+import { loadEnergyHistory } from './loadEnergyHistory.js';
 import { createInvalidReplyError, createNoSpeechError } from './modelErrors.js';
 
 // Each exported function is the `performWork` of a model request.
@@ -37,6 +39,11 @@ export async function answerChatRequest(
   const { intent, text: modelText } = request.intent
     ? { intent: request.intent }
     : await interpretQuestion(modelClient, chat);
+  // No other intent reads months of history.
+  if (intent.type === 'explainStalledLift') {
+    const loadHistory = (client) => loadEnergyHistory(client, { userId, today });
+    assignChanges(records, await withUserTransaction(pool, userId, loadHistory));
+  }
 
   const reply = createAssistantReply({
     assistant,

@@ -63,6 +63,18 @@ test('swaps in a workout that began before midnight, also from another screen', 
   assert.deepEqual(listSwapDates(reply), [SUNDAY]);
 });
 
+test('passes over a workout that was left unfinished days ago', () => {
+  const { records } = showWorkout({ state: 'inProgress' });
+
+  const reply = addChatExchange(records, {
+    assistant: 'coach',
+    intent: SWAP_BENCH,
+    today: NEXT_MONDAY,
+  });
+
+  assert.deepEqual(listSwapDates(reply), ['2027-01-15']);
+});
+
 for (const intent of [BENCH_TAKEN, SWAP_BENCH]) {
   test(`${intent.type} swaps the remaining sets and keeps the logged one`, () => {
     const { records, sessionId, askCoach, logBenchSet } = showWorkout({ state: 'inProgress' });

@@ -1,5 +1,6 @@
 import { findMaxBy } from '../../collections/collections.js';
 import { formatRelativeDay } from '../../dates/dateFormats.js';
+import { summarizeEnergy } from '../../energy/energySummary.js';
 import { searchAllExercises } from '../../lifting/addedExercises.js';
 import { STALL_WORKOUT_COUNT } from '../../lifting/liftProgression.js';
 import { formatCount } from '../../numbers/numberText.js';
@@ -69,6 +70,14 @@ function listPlanReasons({ records, profile, week }, { id }) {
   ];
 }
 
+/** The rules report only the heaviest stalled lift, so they get the `setLogs` of one exercise. */
+function describeCircumstances({ records, today }, setLogs) {
+  const setLog = Object.fromEntries(setLogs.map((set) => [set.id, set]));
+  return summarizeEnergy({ ...records, setLog }, today)
+    .insights.filter(({ kind }) => kind.startsWith('stalled'))
+    .map(({ title, detail }) => formatBulletList(title, [detail]));
+}
+
 function describeLift(context, exercise) {
   const setLogs = Object.values(context.records.setLog).filter(
     ({ exerciseId }) => exerciseId === exercise.id,
@@ -79,6 +88,7 @@ function describeLift(context, exercise) {
       describeNextWorkout(context, exercise),
     ]),
     ...listPlanReasons(context, exercise),
+    ...describeCircumstances(context, setLogs),
     PROGRESSION_RULE,
   ]);
 }

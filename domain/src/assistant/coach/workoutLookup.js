@@ -8,10 +8,10 @@ import { UNSPECIFIED } from '../intents.js';
 /** Returns the workouts that can still change: the one on screen, a started one, then those to come. */
 function listCandidates({ sessions, shownSession, today }) {
   // A workout that began on Sunday evening can run into the next week.
-  const firstDate = getWeekStart(addDays(today, -1));
+  const isRecent = (date) => date >= getWeekStart(today) || date === addDays(today, -1);
   const candidates = new Set([
     ...sessions.filter((session) => session === shownSession && isSessionOpen(session)),
-    ...sessions.filter(({ state, date }) => state === 'inProgress' && date >= firstDate),
+    ...sessions.filter(({ state, date }) => state === 'inProgress' && isRecent(date)),
     ...sessions.filter(({ state, date }) => state === 'planned' && date >= today),
   ]);
   return [...candidates].filter(({ exerciseSlots }) => exerciseSlots.length > 0);
