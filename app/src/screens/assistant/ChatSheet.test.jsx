@@ -96,7 +96,7 @@ test('shows an applied swap on the Nutrition tab', async () => {
 
   await pressControl('Close');
 
-  expect(screen.getByRole('button', { name: /Firm tofu.*Lunch/i })).toBeOnTheScreen();
+  expect(screen.getByText('Firm tofu rice bowl')).toBeOnTheScreen();
 });
 
 test('acceptance check 11: offline, the coach says so and offers Retry', async () => {
