@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { withAndroidDrawable } from './plugins/withAndroidDrawable.js';
+import { withHealthPrivacyPolicy } from './plugins/withHealthPrivacyPolicy.js';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement.js';
 import { APP_VERSION } from './src/appVersion.js';
 
@@ -181,7 +182,7 @@ export default {
         ],
       },
     ],
-    'react-native-health-connect',
+    withHealthPrivacyPolicy,
     [withAndroidDrawable, getAssetPath('notification_icon.xml')],
   ],
   extra: {

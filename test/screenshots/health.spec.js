@@ -18,11 +18,11 @@ test('health opt-in', async ({ phone }) => {
   await captureScreen(phone, 'health-unavailable');
 
   await setHealthState(phone, 'denied');
-  await phone.pressControl('Connect Health Connect');
+  await phone.pressControl('Connect');
   await captureScreen(phone, 'health-refused');
 
   await setHealthState(phone, 'granted');
-  await phone.pressControl('Connect Health Connect');
+  await phone.pressControl('Connect');
   await phone.getText('Up to date').waitFor();
   await captureScreen(phone, 'health-empty');
 
@@ -43,22 +43,21 @@ test('health opt-in', async ({ phone }) => {
 test('a run from the watch', async ({ phone }) => {
   await phone.openDemoAccount('premium');
   await openHealthScreen(phone);
-  await phone.pressControl('Connect Health Connect');
+  await phone.pressControl('Connect');
   await returnToToday(phone);
   await changeHealthRecords(phone, 'Run');
   await captureScreen(phone, 'health-today');
+  await phone.pressControl('See result');
+  await captureScreen(phone, 'health-run-result');
+  await phone.openTab('Today');
 
-  await phone.page.getByRole('button', { name: /match/i }).click();
+  await phone.page.getByRole('button', { name: /^Change match/ }).click();
   await captureScreen(phone, 'health-match');
   await phone.page
     .getByRole('radio', { name: /^Easy run/ })
     .first()
     .click();
   await captureScreen(phone, 'health-today-matched');
-  await phone.openTab('Run');
-  await captureScreen(phone, 'health-run-tab');
-
-  await phone.openTab('Today');
   await phone.pressControl('Effort 6', 'radio');
   await captureScreen(phone, 'health-today-rated');
 });

@@ -1,4 +1,5 @@
 import { findMaxBy, sortBy } from '../collections/collections.js';
+import { formatRelativeDay } from '../dates/dateFormats.js';
 import { addDays } from '../dates/dates.js';
 import { createCountStat } from '../numbers/numberText.js';
 import { ACTIVITY_TYPE_LABELS, summarizeActivity } from '../sessions/activities.js';
@@ -29,6 +30,13 @@ export function findUnratedRun(records, today) {
     .filter(({ source, effort, date }) => source === 'health' && !effort && date >= firstDate)
     .filter((runLog) => !records.notice[getEffortNoticeId(runLog)]);
   return findMaxBy(unratedRuns, ({ startedAt }) => Date.parse(startedAt));
+}
+
+/** Formats as "Today · 7.1 km · 38:30 · 156 bpm". */
+export function describeHealthRun(runLog, { today, units }) {
+  const summary = `${formatRelativeDay(runLog.date, today)} · ${summarizeRunLog(runLog, units)}`;
+  const heartRateBpm = runLog.recording?.averageHeartRateBpm;
+  return heartRateBpm ? `${summary} · ${heartRateBpm}\u00a0bpm` : summary;
 }
 
 /** Returns two weeks of the run logs, activity logs and weigh-ins from the source, latest first. */

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NOW, TODAY } from '@kilomile/test/factories/athletes.js';
-import { applyHealthChanges, buildHealthWorkout } from '@kilomile/test/factories/healthRecords.js';
+import {
+  applyHealthChanges,
+  applyOperations,
+  buildHealthOperations,
+  buildHealthWorkout,
+} from '@kilomile/test/factories/healthRecords.js';
 import { applyOperation, buildPlanRecords } from '@kilomile/test/factories/plans.js';
 import { mergeChanges } from '../records/records.js';
 import { markSessionDone } from '../sessions/logs.js';
@@ -85,6 +90,14 @@ test('returns a run to its planned day when the match changes back', () => {
   const { session } = changeMatch(changeMatch(WITH_RUN, LONG_RUN.id), TEMPO_RUN.id);
 
   assert.equal(session[LONG_RUN.id].date, '2027-01-09');
+});
+
+test('keeps a changed match when a second phone sends the same run late', () => {
+  const lateOperations = buildHealthOperations(PLAN, { workouts: [buildHealthWorkout()] });
+
+  const { runLog } = applyOperations(changeMatch(WITH_RUN, LONG_RUN.id), lateOperations);
+
+  assert.deepEqual(Object.keys(runLog), [LONG_RUN.id]);
 });
 
 test('keeps an extra run unmatched when its source updates it', () => {

@@ -66,7 +66,7 @@ export function HealthScreen({ navigation }) {
   const connectButton = (status === 'off' || status === 'revoked') && (
     <Button
       icon="heart"
-      label={status === 'off' ? `Connect ${health.name}` : 'Allow access'}
+      label={status === 'off' ? 'Connect' : 'Allow access'}
       isLoading={isConnecting || access === null}
       onPress={requestConnection}
     />

@@ -8,7 +8,7 @@ async function connectSource() {
   await pressControl('Profile', 'tab');
   await pressControl(/^Your data/);
   await pressControl(/^Health Connect/);
-  await pressControl('Connect Health Connect');
+  await pressControl('Connect');
 }
 
 async function returnToToday() {
@@ -22,14 +22,14 @@ test('Today changes a run’s match, and saves its effort with one tap', async (
   await connectSource();
   await returnToToday();
 
-  await pressControl('Change match');
+  await pressControl(/^Change match/);
   await pressControl(/^Easy run/, 'radio');
   await pressControl('Effort 4', 'radio');
 
   expect(Object.values(server.records.runLog)).toMatchObject([
     { focus: 'easy', distanceKm: 6, effort: 4, recording: { averageHeartRateBpm: 152 } },
   ]);
-  expect(screen.queryByText('How did it feel?')).toBeNull();
+  expect(screen.queryByText('How did your run feel?')).toBeNull();
 });
 
 test('a backfill shows no celebration and no streak screen', async () => {

@@ -33,8 +33,8 @@ export function TodayScreen() {
     <Screen isRefreshable header={header}>
       <WeekStrip today={today} week={week} sessions={sessions} />
       {week && <RestartOffer week={week} />}
-      <UnratedRun today={today} />
       <DayPlan summary={summary} />
+      <UnratedRun today={today} />
       {unfinishedSession && <UnfinishedWorkout session={unfinishedSession} />}
       <DayActivities date={today} />
       <EasierSessionOffer sessions={sessions} today={today} />

@@ -1,21 +1,13 @@
-import {
-  formatRelativeDay,
-  getEffortNoticeId,
-  getSessionTitle,
-  listRunLogStats,
-} from '@kilomile/domain';
+import { describeHealthRun, getEffortNoticeId, getSessionTitle } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText,
-  Button,
   Card,
+  Divider,
   EffortPicker,
   IconButton,
   ListRow,
   Pill,
-  Row,
-  StatRow,
 } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
@@ -32,7 +24,7 @@ export function EffortCard({ runLog, today }) {
   const dispatchOperation = useDispatchOperation();
   const applyChange = useUndoableChange();
   const [isMatchOpen, setIsMatchOpen] = useState(false);
-  const heartRateBpm = runLog.recording?.averageHeartRateBpm;
+  const matchText = session ? `Logged as ${getSessionTitle(session)}` : 'Logged as an extra run';
   const notice = { noticeId: getEffortNoticeId(runLog), date: runLog.date };
 
   function saveEffort(effort) {
@@ -63,34 +55,27 @@ export function EffortCard({ runLog, today }) {
       <ListRow
         icon="watch"
         color="run"
-        title={session ? getSessionTitle(session) : 'Extra run'}
-        subtitle={`${formatRelativeDay(runLog.date, today)} · ${health.name}`}
+        title="How did your run feel?"
+        subtitle={describeHealthRun(runLog, { today, units: profile })}
         trailing={dismissButton}
       />
-      <StatRow stats={listRunLogStats(runLog, profile)} align="left" />
-      <Row>
-        <View style={styles.question}>
-          <AppText role="heading" variant="heading">
-            How did it feel?
-          </AppText>
-        </View>
-        {heartRateBpm && <Pill icon="heart" color="danger" label={`${heartRateBpm} bpm`} />}
-      </Row>
       <EffortPicker value={null} onChange={saveEffort} />
-      <Button
-        label={session ? 'Change match' : 'Match to a planned run'}
-        icon="swap-horizontal"
-        variant="secondary"
-        isCompact
-        onPress={() => setIsMatchOpen(true)}
-      />
+      <View>
+        <Divider />
+        <ListRow
+          aria-label={`Change match. ${matchText}`}
+          title={matchText}
+          subtitle={`From ${health.name}`}
+          trailing={<Pill icon="swap-horizontal" label="Change" />}
+          onPress={() => setIsMatchOpen(true)}
+        />
+      </View>
       <MatchSheet isOpen={isMatchOpen} runLog={runLog} onClose={() => setIsMatchOpen(false)} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingTop: SPACING.xs },
+  card: { gap: SPACING.sm, paddingVertical: SPACING.xs },
   dismissButton: { marginRight: -SPACING.md },
-  question: { flex: 1 },
 });

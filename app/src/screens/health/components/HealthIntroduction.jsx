@@ -10,7 +10,7 @@ export function HealthIntroduction({ isRefused }) {
       {isRefused ? (
         <AccessBanner
           title="Access wasn’t allowed"
-          message="Allow exercise with distance, or weight."
+          message="Runs need both Exercise and Distance."
         />
       ) : (
         <EmptyState

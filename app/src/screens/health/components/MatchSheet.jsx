@@ -1,10 +1,10 @@
 import {
   createWorkoutOperation,
+  describeHealthRun,
   findRunLink,
   formatRelativeDay,
   getSessionTitle,
   listMatchOptions,
-  summarizeRunLog,
   summarizeSession,
 } from '@kilomile/domain';
 import {
@@ -60,7 +60,7 @@ export function MatchSheet({ isOpen, runLog, onClose }) {
       icon="swap-horizontal"
       color="run"
       title="Which run was this?"
-      subtitle={`${formatRelativeDay(runLog.date, today)} · ${summarizeRunLog(runLog, profile)}`}
+      subtitle={describeHealthRun(runLog, { today, units: profile })}
       onClose={onClose}
     >
       <DividedList>

@@ -14,6 +14,7 @@ import {
 import { useProfile } from '../../../hooks/useRecords.js';
 import { RADIUS, SIZES, SPACING } from '../../../theme/index.js';
 import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
+import { HeartRateCard } from './HeartRateCard.jsx';
 import { MeasureBar } from './MeasureBar.jsx';
 import { RepeatsCard } from './RepeatsCard.jsx';
 import { RunCard } from './RunCard.jsx';
@@ -89,6 +90,7 @@ export function LoggedRun({ run, runLog }) {
           <ListRow icon="create" color="run" title="Your note" subtitle={runLog.note} />
         </ListCard>
       )}
+      <HeartRateCard runLog={runLog} />
       <RunRecords runLog={runLog} />
       <RepeatsCard runLog={runLog} />
       <SplitCards runLog={runLog} />
