@@ -29,7 +29,12 @@ before(() => {
   );
   execFileSync('npx', ['expo', 'prebuild', '--no-install'], {
     cwd: projectDirectory,
-    env: { ...process.env, APP_ID: 'com.example.kilomile', CI: '1' },
+    env: {
+      ...process.env,
+      APP_ID: 'com.example.kilomile',
+      EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
+      CI: '1',
+    },
   });
 });
 
@@ -76,4 +81,33 @@ test('the Android notification icon has the name that the location service looks
   const iconPath = 'android/app/src/main/res/drawable/notification_icon.xml';
 
   assert.ok(existsSync(path.join(projectDirectory, iconPath)));
+});
+
+test('the iOS app may use HealthKit, in the foreground only', () => {
+  const entitlements = readProjectFile('ios/Kilomile/Kilomile.entitlements');
+
+  assert.deepEqual(entitlements.match(/com\.apple\.developer\.healthkit[\w.-]*/g), [
+    'com.apple.developer.healthkit',
+  ]);
+});
+
+test('the Android manifest asks Health Connect only for reading', () => {
+  const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+
+  assert.deepEqual(manifest.match(/(?<=permission\.health\.)\w+/g), [
+    'READ_DISTANCE',
+    'READ_EXERCISE',
+    'READ_HEART_RATE',
+    'READ_WEIGHT',
+  ]);
+});
+
+test('Health Connect’s privacy link opens the policy', () => {
+  const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+  const source = readProjectFile(
+    'android/app/src/main/java/com/example/kilomile/HealthPrivacyPolicyActivity.kt',
+  );
+
+  assert.match(manifest, /android:targetActivity="\.HealthPrivacyPolicyActivity"/);
+  assert.match(source, /https:\/\/example\.com\/privacy/);
 });
