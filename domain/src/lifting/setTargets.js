@@ -15,14 +15,20 @@ const MIN_REPS_WITH_BAR = 5;
 // A rep that is this close to possible is prescribed.
 const REP_TOLERANCE = 0.1;
 
-function selectWorkingLoadKg(maxKg, { exercise, profile, reps, loadFactor }) {
-  const maxRatio = calculateMaxRatio(reps / getRepStep(exercise) + STANDARD_RESERVE);
-  const idealLoadKg = (maxKg * loadFactor) / maxRatio - getBaseLoadKg(exercise, profile);
+/** A negative load is assistance, which only an exercise that lifts body weight can have. */
+function getMinLoadKg(maxKg, { exercise, profile }) {
+  if (exercise.bodyWeightFraction) return -Infinity;
   const barWeightKg = getBarWeightKg(profile);
   const canLiftBar =
     exercise.loadType === 'barbell' &&
     maxKg >= barWeightKg * calculateMaxRatio(MIN_REPS_WITH_BAR + STANDARD_RESERVE);
-  const loadKg = canLiftBar ? Math.max(idealLoadKg, barWeightKg) : idealLoadKg;
+  return canLiftBar ? barWeightKg : 0;
+}
+
+function selectWorkingLoadKg(maxKg, { exercise, profile, reps, loadFactor }) {
+  const maxRatio = calculateMaxRatio(reps / getRepStep(exercise) + STANDARD_RESERVE);
+  const idealLoadKg = (maxKg * loadFactor) / maxRatio - getBaseLoadKg(exercise, profile);
+  const loadKg = Math.max(idealLoadKg, getMinLoadKg(maxKg, { exercise, profile }));
   return roundLoadDownKg(loadKg, { loadType: exercise.loadType, profile });
 }
 

@@ -95,12 +95,15 @@ function estimateRelativeStrength(exercise, { profile, strength }) {
 /** Returns the estimate of `exercise`: its own, else from a related lift, else from the profile. */
 export function getEstimate(exercise, lifter) {
   const { profile, strength } = lifter;
-  if (strength[exercise.id]) return strength[exercise.id];
-  if (isLoadedExercise(exercise)) {
+  const ownEstimate = strength[exercise.id];
+  // A custom exercise that was changed from bodyweight to a load has an estimate without `maxKg`.
+  const lacksMaxKg = isLoadedExercise(exercise) && (!ownEstimate || ownEstimate.maxKg === null);
+  if (lacksMaxKg) {
     const maxKg =
       calculateTypicalMaxKg(exercise, profile) * estimateRelativeStrength(exercise, lifter);
     return { maxKg, reps: null };
   }
+  if (ownEstimate) return ownEstimate;
   const [minReps, maxReps] = exercise.repRange;
   const extraReps =
     (maxReps - minReps) * RANGE_FRACTIONS[profile.liftLevel] * getSexFactor(exercise, profile);
