@@ -72,6 +72,7 @@ export function buildOperationPayloads(records) {
     saveHealthWorkout: buildHealthWorkoutPayload(),
     saveHealthWeights: buildHealthWeightsPayload(),
     saveRoutine: buildRoutine(),
+    updateRoutine: { routineId: buildRoutine().id, changes: { position: 1, isInPlan: true } },
     deleteRoutine: { id: buildRoutine().id },
     saveCustomExercise: buildCustomExercise(),
     updateExercisePreference: {
@@ -90,6 +91,7 @@ export function buildOperationPayloads(records) {
     unlogMealItems: { date, slot: 'lunch', itemIds: ['logged'], replacedMeal: smallMeal },
     saveMealItem: { meal: smallMeal, item, index: 0 },
     removeMealItem: { meal: smallMeal, itemId: item.id },
+    planMealItems: { date, slot: 'lunch', items: [item] },
     resizeMealItems: { meal: smallMeal, items: [item] },
     skipMeal: { meal: smallMeal, isSkipped: true },
     saveCustomRecipe: buildCustomRecipe(),

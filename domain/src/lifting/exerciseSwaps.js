@@ -1,5 +1,5 @@
 import { sortBy } from '../collections/collections.js';
-import { getExercise } from '../sessions/exercises.js';
+import { getExercise, isLoadedExercise } from '../sessions/exercises.js';
 import { listCustomExercises } from './addedExercises.js';
 import {
   isExerciseAllowed,
@@ -39,13 +39,18 @@ export function rankAlternatives({
   return sortBy(alternatives, getDistance);
 }
 
-/** Returns `slot` with `exercise` in place of its own, at that exercise's estimate. */
+/**
+ * Returns `slot` with `exercise` in place of its own, at that exercise's estimate. A routine's slot
+ * keeps the athlete's rep range if a load can be chosen to suit it.
+ */
 export function swapSlotExercise({ slot, exercise, liftingContext }) {
+  const { repUnit } = getExercise(slot.exerciseId, liftingContext.lifter.customExercises);
+  const swappedSlot = { ...slot, exerciseId: exercise.id };
+  if (slot.origin === 'routine' && isLoadedExercise(exercise) && exercise.repUnit === repUnit)
+    return prescribeSlot(swappedSlot, liftingContext);
+
   const origin = slot.origin === 'added' ? 'added' : 'swap';
-  return prescribeSlot(
-    { ...slot, exerciseId: exercise.id, origin, repRange: null },
-    liftingContext,
-  );
+  return prescribeSlot({ ...swappedSlot, origin, repRange: null }, liftingContext);
 }
 
 /**

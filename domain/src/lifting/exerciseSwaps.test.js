@@ -95,3 +95,22 @@ test('clears the replacement on a swap back', () => {
     ['bench-press', null],
   ]);
 });
+
+function swapRoutineSlot(exerciseIds) {
+  const liftingContext = { lifter: { profile, strength: { 'bench-press': { maxKg: 105 } } } };
+  let routineSlot = buildSlot({ origin: 'routine', reps: 3, repRange: [3, 3] });
+  for (const exercise of exerciseIds.map(findExercise))
+    routineSlot = swapSlotExercise({ slot: routineSlot, exercise, liftingContext });
+  return routineSlot;
+}
+
+test('returns to a routine’s own reps and load after a swap away and back', () => {
+  const { reps, loadKg } = swapRoutineSlot(['dumbbell-bench-press', 'bench-press']);
+
+  // 105 kg ÷ (1 + 5 / 30) for 3 reps and 2 in reserve.
+  assert.deepEqual([reps, loadKg], [3, 90]);
+});
+
+test('does not turn a routine’s reps into the seconds of a hold', () => {
+  assert.ok(swapRoutineSlot(['plank']).reps >= 20);
+});

@@ -33,7 +33,7 @@ function isServedNearby(day, recipe) {
 }
 
 /** Returns the request's `week`, `day` and `meal`, and the `recipes` that the meal could have. */
-function openRequest(request) {
+function readRequestContext(request) {
   const { date, slot, targets, isBatch } = request;
   const week = createMenuWeek(request);
   const meal = findWeekMeal(week, date, slot);
@@ -54,7 +54,7 @@ function suitsMenu(recipe, { rules, profile }, slot) {
  */
 export function listDishChoices(request) {
   const { slot, profile } = request;
-  const { day, meal, recipes } = openRequest(request);
+  const { day, meal, recipes } = readRequestContext(request);
   const otherRecipes = recipes.filter(({ id }) => id !== meal?.recipeId);
   const unlimitedDay = { ...day, reservedGroceryIds: [], maxGroceryCount: Infinity };
   const choices = rankRecipes(unlimitedDay, otherRecipes, [])
@@ -98,13 +98,13 @@ function findChosenRecipe(recipes, { recipeId, slot }) {
   return recipe;
 }
 
-function attemptAnotherDish(request, opened) {
-  const { day, meal, recipes } = opened;
+function attemptAnotherDish(request, context) {
+  const { day, meal, recipes } = context;
   if (meal?.checked) throw new AppError('meal_checked', 'You have already checked off that meal.');
 
   const candidates = request.recipeId
     ? [findChosenRecipe(recipes, request)]
-    : listNextRecipes(opened, request.slot);
+    : listNextRecipes(context, request.slot);
   const attempts = candidates.map((recipe) => attemptMenu(day, [createDish(day, request, recipe)]));
   const fittingAttempts = attempts.filter(({ missedSlot }) => !missedSlot);
   return findMinBy(fittingAttempts.length > 0 ? fittingAttempts : attempts, ({ error }) => error);
@@ -115,7 +115,7 @@ function attemptAnotherDish(request, opened) {
  * takes the next dish that keeps the day on target, or else the closest of the next few.
  */
 export function chooseAnotherDish(request) {
-  return attemptAnotherDish(request, openRequest(request)).meals[0];
+  return attemptAnotherDish(request, readRequestContext(request)).meals[0];
 }
 
 /** Portions `newDish` with the day's other unlocked meals. Of a batch, only the sides change. */
@@ -141,9 +141,9 @@ function portionWholeDay(week, { date, targets }, newDish) {
 export function replaceMenuDish(request) {
   const { date, slot, meals, isBatch } = request;
   const getTargets = (targetDate) => resolveDayTargets({ ...request, date: targetDate });
-  const opened = openRequest({ ...request, targets: getTargets(date) });
-  const { week, day, meal } = opened;
-  const attempt = attemptAnotherDish(request, opened);
+  const context = readRequestContext({ ...request, targets: getTargets(date) });
+  const { week, day, meal } = context;
+  const attempt = attemptAnotherDish(request, context);
   const dayMeals =
     attempt.error > 0 ? portionWholeDay(week, day, attempt.dishes[0]) : attempt.meals;
 

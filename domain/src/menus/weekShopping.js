@@ -1,5 +1,6 @@
 import { formatWeekRange } from '../dates/dateFormats.js';
 import { isMealPending } from '../nutrition/meals.js';
+import { listItemIngredients } from '../nutrition/ownFoods.js';
 import { calculatePurchaseGrams, formatPurchaseAmount } from '../nutrition/purchaseAmounts.js';
 import { createShoppingList, getShoppingCheckId, sumPurchases } from '../nutrition/shoppingList.js';
 import { isBatchCooked, listBatchPortions, listDishItems } from './batches.js';
@@ -11,11 +12,12 @@ import { isBatchCooked, listBatchPortions, listDishItems } from './batches.js';
 const MAX_SHORTFALL_G = 20;
 
 /** Returns a meal's `usedItems`, and the `items` that it still needs: a cooked leftover's sides. */
-function splitUsedItems(meal, { meals, today }) {
+function splitUsedItems(meal, { meals, customRecipesById, today }) {
   if (meal.isSkipped) return { usedItems: [], items: [] };
-  if (meal.checked || meal.date < today) return { usedItems: meal.items, items: [] };
+  const items = listItemIngredients(meal.items, customRecipesById);
+  if (meal.checked || meal.date < today) return { usedItems: items, items: [] };
   const usedItems = isBatchCooked(listBatchPortions(meals, meal), today) ? listDishItems(meal) : [];
-  return { usedItems, items: meal.items.filter((item) => !usedItems.includes(item)) };
+  return { usedItems, items: items.filter((item) => !usedItems.includes(item)) };
 }
 
 function createRow({ food, grams }, { usedGrams, check, weightUnit }) {
@@ -42,8 +44,15 @@ function createRow({ food, grams }, { usedGrams, check, weightUnit }) {
  * `mealCount` meals. `meals` are all of that week's. An unchecked row's `amountText` is what to buy,
  * beside any `stockText` that is left. A checked row's is never more than what is left.
  */
-export function createWeekShoppingList({ meals, checksById, startDate, today, weightUnit }) {
-  const splitMeals = meals.map((meal) => splitUsedItems(meal, { meals, today }));
+export function createWeekShoppingList({
+  meals,
+  customRecipesById,
+  checksById,
+  startDate,
+  today,
+  weightUnit,
+}) {
+  const splitMeals = meals.map((meal) => splitUsedItems(meal, { meals, customRecipesById, today }));
   const usedGramsByFood = sumPurchases(splitMeals.flatMap(({ usedItems }) => usedItems));
   const createRows = (entries) =>
     entries.map((entry) =>

@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
-import { buildMeal, buildMealItems, buildTargets } from '@kilomile/test/factories/meals.js';
+import {
+  buildCustomRecipe,
+  buildMeal,
+  buildMealItems,
+  buildTargets,
+} from '@kilomile/test/factories/meals.js';
 import { planWeekMeals } from '@kilomile/test/factories/menus.js';
 import fc from 'fast-check';
 import { groupBy, sumBy } from '../collections/collections.js';
 import { addDays, getWeekStart } from '../dates/dates.js';
+import { createRecipeItem } from '../nutrition/ownFoods.js';
 import { DIET_PRESETS, MENU_STYLES } from '../profile/profileOptions.js';
 import { createWeekShoppingList, formatShoppingList } from './weekShopping.js';
 
@@ -53,6 +59,7 @@ function createList(meals, { checkedKaleGrams, ...overrides } = {}) {
   return createWeekShoppingList({
     meals,
     checksById,
+    customRecipesById: {},
     startDate: TODAY,
     today: TODAY,
     weightUnit: 'kg',
@@ -142,6 +149,15 @@ test('lists only the sides of a leftover that is cooked', () => {
     listRows(createList(meals)).map(({ food }) => food.id),
     ['apple'],
   );
+});
+
+test('lists the ingredients of the planned servings of a custom recipe', () => {
+  const recipe = buildCustomRecipe({ servingCount: 4, ingredients: buildMealItems({ kale: 800 }) });
+  const meals = [buildMeal({ items: [createRecipeItem(recipe, 2)] })];
+
+  const list = createList(meals, { customRecipesById: { [recipe.id]: recipe } });
+
+  assert.equal(describeFirstRow(list).amountText, '400 g');
 });
 
 test('lists nothing for a skipped meal', () => {

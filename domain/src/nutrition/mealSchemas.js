@@ -24,7 +24,7 @@ const MAX_QUICK_ENTRY_GRAMS = 1000;
 const MIN_SERVING_COUNT = 0.1;
 const MAX_SERVING_COUNT = 100;
 
-export function createAmountSchema({ min = 0, max, unit }) {
+function createAmountSchema({ min = 0, max, unit }) {
   return createNumberSchema({
     min,
     max,
@@ -32,7 +32,7 @@ export function createAmountSchema({ min = 0, max, unit }) {
   });
 }
 
-export function createMacroFields(schema) {
+function createMacroFields(schema) {
   return { proteinG: schema, carbsG: schema, fatG: schema };
 }
 

@@ -3,7 +3,7 @@ import { findFood } from '../catalog/foods/index.js';
 import { sumBy } from '../collections/collections.js';
 import { addDays } from '../dates/dates.js';
 import { createUpsert, mergeChanges } from '../records/records.js';
-import { findItem, resizeMealItem } from './mealItems.js';
+import { findItem, resizeMealItem, scaleNutrients } from './mealItems.js';
 
 /** How far back recent foods, copied meals and the corrections of a custom food reach. */
 export const RECENT_MEAL_DAY_COUNT = 14;
@@ -45,9 +45,20 @@ export function refreshOwnItem(item, records) {
   return customFood ? resizeMealItem(item, item.grams, convertCustomFood(customFood)) : item;
 }
 
-/** Replaces each serving of a custom recipe with the whole recipe's ingredients. */
+function scaleItem(item, factor) {
+  return { ...item, ...scaleNutrients(item, factor), grams: item.grams * factor };
+}
+
+/** Replaces the servings of each custom recipe in `items` with their share of its ingredients. */
 export function listItemIngredients(items, customRecipesById) {
-  return items.flatMap((item) => customRecipesById[item.foodId]?.ingredients ?? item);
+  return items.flatMap((item) => {
+    if (!customRecipesById[item.foodId]) return item;
+    // Leaving `recipe` out ends the recursion for a recipe that contains itself.
+    const { [item.foodId]: recipe, ...otherRecipesById } = customRecipesById;
+    return listItemIngredients(recipe.ingredients, otherRecipesById).map((ingredient) =>
+      scaleItem(ingredient, item.servingCount / recipe.servingCount),
+    );
+  });
 }
 
 export function hasUncheckedAllergens(item) {

@@ -10,6 +10,7 @@ import {
   createRecipeItem,
   listCustomFoodOperations,
   listCustomRecipeOperations,
+  listItemIngredients,
 } from './ownFoods.js';
 
 const SAUCE = buildCustomFood({ kcal: 30 });
@@ -65,3 +66,25 @@ for (const [title, date, expectedKcal] of [
     assert.equal(records.meal[meal.id].items[0].kcal, expectedKcal);
   });
 }
+
+function listServingIngredients(recipe) {
+  const recipesById = { 'recipe-1': buildCustomRecipe(), [recipe.id]: recipe };
+  return listItemIngredients([createRecipeItem(recipe, 1)], recipesById).map(
+    ({ foodId, grams }) => [foodId, grams],
+  );
+}
+
+test('lists the ingredients of a recipe within a recipe', () => {
+  const recipe = buildCustomRecipe({ id: 'lunchbox', servingCount: 2, ingredients: [PILAF_ITEM] });
+
+  assert.deepEqual(listServingIngredients(recipe), [
+    ['chicken-breast-cooked', 50],
+    ['white-rice-cooked', 100],
+  ]);
+});
+
+test('expands a recipe that contains itself only once', () => {
+  const recipe = buildCustomRecipe({ ingredients: [PILAF_ITEM] });
+
+  assert.deepEqual(listServingIngredients(recipe), [['recipe-1', 0]]);
+});

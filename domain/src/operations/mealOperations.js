@@ -118,7 +118,23 @@ export const logMealItems = {
     listMealChanges(logItems(getMeal(records.meal, payload), payload)),
 };
 
-/** Undoes `logMealItems`. The uneaten `replacedMeal` returns if no other logged food is left. */
+/** Makes `items` the plan. A meal that another phone logged meanwhile stays as it was eaten. */
+export const planMealItems = {
+  payloadSchema: createObjectSchema({
+    date: dateSchema,
+    slot: mealSlotSchema,
+    items: mealItemsSchema.min(1),
+    recipeId: idSchema.notRequired(),
+  }),
+  listRecordKeys: listSlotKeys,
+  calculateChanges(plan, records) {
+    const { checked, dayTargets } = getMeal(records.meal, plan);
+    if (checked) return [];
+    return listMealChanges({ ...createMeal({ ...plan, dayTargets }), isEdited: true });
+  },
+};
+
+/** Undoes `logMealItems` or `planMealItems`. The uneaten `replacedMeal` returns if no food is left. */
 export const unlogMealItems = {
   payloadSchema: createObjectSchema({
     date: dateSchema,

@@ -67,6 +67,7 @@ const CHECK = ['checkMeal', { meal: PLANNED, checkedAt: NOW }];
 const REMOVE_CHICKEN = ['removeMealItem', { meal: PLANNED, itemId: CHICKEN.id }];
 const RESTORE_CHICKEN = ['saveMealItem', { meal: PLANNED, item: CHICKEN, index: 0 }];
 const UNLOG_APPLE = ['unlogMealItems', { ...LUNCH, itemIds: [APPLE.id], replacedMeal: PLANNED }];
+const PLAN_KIWI = ['planMealItems', { ...LUNCH, items: [KIWI] }];
 
 function buildLog(item) {
   return ['logMealItems', { ...LUNCH, items: [item], checkedAt: NOW }];
@@ -123,6 +124,13 @@ const ITEM_CASES = [
     PLANNED,
     [buildLog(APPLE), buildLog(KIWI), UNLOG_APPLE],
     [KIWI],
+  ],
+  ['replaces a plan with another', PLANNED, [PLAN_KIWI], [KIWI]],
+  [
+    'keeps logged food when another phone’s plan arrives late',
+    PLANNED,
+    [buildLog(APPLE), PLAN_KIWI],
+    [APPLE],
   ],
   [
     'resizes an item of a plan',

@@ -1,4 +1,5 @@
 import { isExerciseAllowed } from '../lifting/exerciseSelection.js';
+import { swapSlotExercise } from '../lifting/exerciseSwaps.js';
 import { prescribeSlot } from '../lifting/prescribeLifts.js';
 import { getExercise } from '../sessions/exercises.js';
 import { MAX_SLOT_COUNT } from '../sessions/sessions.js';
@@ -17,12 +18,12 @@ function applySlotEdit(slot, edit, liftingContext) {
   const setCounts = fields.sets ? { sets: fields.sets, plannedSets: slot.sets } : {};
   if (!isSlotAllowed({ exerciseId }, liftingContext)) return { ...slot, ...setCounts };
 
-  const isSwap = exerciseId !== slot.exerciseId;
-  const origin = isSwap ? 'swap' : slot.origin;
-  const prescribedSlot =
-    isSwap || repRange
-      ? prescribeSlot({ ...slot, exerciseId, origin, repRange }, liftingContext)
-      : slot;
+  const exercise = getExercise(exerciseId, liftingContext.lifter.customExercises);
+  const swappedSlot =
+    exerciseId === slot.exerciseId ? slot : swapSlotExercise({ slot, exercise, liftingContext });
+  const prescribedSlot = repRange
+    ? prescribeSlot({ ...swappedSlot, repRange }, liftingContext)
+    : swappedSlot;
   return { ...prescribedSlot, ...fields, ...setCounts };
 }
 

@@ -7,7 +7,7 @@ import { getExercise, isLoadedExercise } from '../sessions/exercises.js';
 import { isWorkingSet } from '../sessions/logs.js';
 import { repsSchema } from '../sessions/sessionSchemas.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
-import { listSlotLogs } from './loggedSlots.js';
+import { isRestoredSlot, listSlotLogs } from './loggedSlots.js';
 
 const MAX_NAME_LENGTH = 80;
 const COPY_SUFFIX = ' copy';
@@ -49,12 +49,12 @@ export function duplicateRoutine({ name, exerciseSlots }, { id, routines }) {
   return createRoutine({ id, name: isShort ? name + COPY_SUFFIX : name, exerciseSlots }, routines);
 }
 
-/** Returns those of the sorted `routines` that get a new position when one moves by `offset`. */
+/** Returns the `{ id, position }` of each of the sorted `routines` that shifts when one moves by `offset`. */
 export function moveRoutine(routines, index, offset) {
   const otherRoutines = routines.filter((_, otherIndex) => otherIndex !== index);
   otherRoutines.splice(index + offset, 0, routines[index]);
   return otherRoutines.flatMap((routine, position) =>
-    routine.position === position ? [] : [{ ...routine, position }],
+    routine.position === position ? [] : [{ id: routine.id, position }],
   );
 }
 
@@ -108,7 +108,9 @@ export function convertWorkoutToRoutine({ session, setLogs }, customExercises) {
     const sets = listSlotLogs(slot, setLogs).filter(isWorkingSet);
     if (isLogged && sets.length === 0) return [];
     const setCount = isLogged ? sets.length : slot.sets;
-    return [{ ...slot, sets: setCount, repRange: selectRepRange(slot, sets) }];
+    // The id of a restored slot would mark its sets as done.
+    const id = isRestoredSlot(slot) ? slot.id.replace(':', '-') : slot.id;
+    return [{ ...slot, id, sets: setCount, repRange: selectRepRange(slot, sets) }];
   });
   return {
     name: getSessionTitle(session),

@@ -10,6 +10,7 @@ import {
 } from '@kilomile/test/factories/workouts.js';
 import { readLiftingContext } from '../planning/liftingContext.js';
 import { summarizeSlot } from '../sessions/sessionText.js';
+import { restoreLoggedSlots } from './loggedSlots.js';
 import {
   convertWorkoutToRoutine,
   duplicateRoutine,
@@ -17,6 +18,7 @@ import {
   moveRoutine,
   prescribeRoutine,
 } from './routineDrafts.js';
+import { getWorkoutCompletion } from './workoutProgress.js';
 
 const TARGET = { sets: 3, reps: 5, loadKg: 60, repsInReserve: 2 };
 const HEAVY_LOGS = [0, 1, 2].map((setIndex) =>
@@ -74,7 +76,7 @@ test('puts a duplicate last, and outside the plan', () => {
 test('moves a routine past one that another phone gave the same position', () => {
   const routines = [buildRoutine({ id: 'a' }), buildRoutine({ id: 'b' })];
 
-  assert.deepEqual(moveRoutine(routines, 1, -1), [buildRoutine({ id: 'a', position: 1 })]);
+  assert.deepEqual(moveRoutine(routines, 1, -1), [{ id: 'a', position: 1 }]);
 });
 
 for (const [repRange, expectedMessage] of [
@@ -95,4 +97,13 @@ test('repeats a first 100 kg × 8, 7, 6 at 100 kg, although the guess was 50 kg'
   );
 
   assert.equal(startRoutine(buildRoutine(), { setLogs }).exerciseSlots[0].loadKg, 100);
+});
+
+test('leaves all sets to do when a workout with a restored slot is repeated', () => {
+  const emptiedSession = buildWorkout({ state: 'done', exerciseSlots: [] });
+  const session = restoreLoggedSlots(emptiedSession, HEAVY_LOGS);
+
+  const workout = startRoutine(convertWorkoutToRoutine({ session, setLogs: HEAVY_LOGS }));
+
+  assert.equal(getWorkoutCompletion(workout, []).remainingCount, 3);
 });

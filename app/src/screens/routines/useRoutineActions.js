@@ -10,6 +10,8 @@ export function useRoutineActions(routines) {
   const dispatchOperation = useDispatchOperation();
   const runWithPremium = usePremiumGate();
   const saveRoutine = (routine) => dispatchOperation('saveRoutine', routine);
+  const updateRoutine = (routineId, changes) =>
+    dispatchOperation('updateRoutine', { routineId, changes });
 
   return {
     async copyRoutine(routine) {
@@ -18,8 +20,8 @@ export function useRoutineActions(routines) {
     },
 
     async shiftRoutine(routine, offset) {
-      for (const movedRoutine of moveRoutine(routines, routines.indexOf(routine), offset))
-        if (!(await saveRoutine(movedRoutine))) return;
+      for (const { id, position } of moveRoutine(routines, routines.indexOf(routine), offset))
+        if (!(await updateRoutine(id, { position }))) return;
     },
 
     async deleteRoutine(routine) {
@@ -29,7 +31,7 @@ export function useRoutineActions(routines) {
     },
 
     setIsInPlan(routine, isInPlan) {
-      const saveChoice = () => saveRoutine({ ...routine, isInPlan });
+      const saveChoice = () => updateRoutine(routine.id, { isInPlan });
       return isInPlan ? runWithPremium(saveChoice) : saveChoice();
     },
   };

@@ -19,7 +19,15 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
   const firstDate = today > startDate ? today : startDate;
   const meals = useRecordList('meal', (meal) => meal.date >= startDate && meal.date <= endDate);
   const checksById = useRecords((records) => records.shoppingCheck);
-  const list = createWeekShoppingList({ meals, checksById, startDate, today, weightUnit });
+  const customRecipesById = useRecords((records) => records.customRecipe);
+  const list = createWeekShoppingList({
+    meals,
+    customRecipesById,
+    checksById,
+    startDate,
+    today,
+    weightUnit,
+  });
   const { sections, staples, mealCount } = list;
   const groceryRows = sections.flatMap(({ rows }) => rows);
 

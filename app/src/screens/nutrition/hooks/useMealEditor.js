@@ -38,7 +38,7 @@ export function useMealEditor(meal) {
   function replacePlan({ items: choices, recipeId = null }, onSaved) {
     const items = assignNewIds(choices);
     return saveChange({
-      operations: [{ op: 'saveMealItems', payload: { date, slot, recipeId, items } }],
+      operations: [{ op: 'planMealItems', payload: { date, slot, recipeId, items } }],
       undoOperations: [createUnlogOperation(items)],
       message: `${label} planned`,
       onSaved,
