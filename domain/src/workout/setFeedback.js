@@ -57,9 +57,11 @@ export function findRaisedLoadKg(slot, { slotLogs, records }) {
  * Returns `slot` with the reps of its first `set`, if the athlete added the exercise and chose a
  * heavier load for fewer reps. Those are then their target, and not missed reps. Otherwise null.
  */
-export function adoptChosenReps(slot, set) {
+export function applyChosenReps(slot, set) {
   const isChoice = set.setType === 'working' && set.reps > 0 && set.loadKg > slot.loadKg;
-  if (slot.origin !== 'added' || !isChoice || set.reps >= slot.reps) return null;
+  if (slot.origin !== 'added' || !isChoice) return null;
+  const correctsChoice = set.setLog?.reps === slot.reps && set.reps > slot.reps;
+  if (set.reps >= slot.reps && !correctsChoice) return null;
   return { ...slot, reps: set.reps, repRange: [set.reps, set.reps] };
 }
 

@@ -4,7 +4,7 @@ import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { buildLifterRecords, buildSetLog, buildSlot } from '@kilomile/test/factories/workouts.js';
 import { findExercise } from '../catalog/exercises/index.js';
 import {
-  adoptChosenReps,
+  applyChosenReps,
   findRaisedLoadKg,
   listReserveOptions,
   needsConfirmation,
@@ -48,12 +48,19 @@ for (const [description, origin, loadKg, expectedReps] of [
   ['missed reps at the suggested load', 'added', 50, undefined],
   ['a heavier set of a planned exercise', 'plan', 80, undefined],
 ]) {
-  test(`the adopted reps after ${description} are ${expectedReps}`, () => {
+  test(`the target reps after ${description} are ${expectedReps}`, () => {
     const set = { setType: 'working', loadKg, reps: 5 };
 
-    assert.equal(adoptChosenReps({ ...SLOT, origin }, set)?.reps, expectedReps);
+    assert.equal(applyChosenReps({ ...SLOT, origin }, set)?.reps, expectedReps);
   });
 }
+
+test('corrects the target reps together with the mistyped set that chose them', () => {
+  const slot = { ...SLOT, origin: 'added', reps: 1 };
+  const set = { setType: 'working', loadKg: 80, reps: 10, setLog: buildSetLog({ reps: 1 }) };
+
+  assert.equal(applyChosenReps(slot, set).reps, 10);
+});
 
 test('counts "4+" as on target in a lighter week that leaves 5 in reserve', () => {
   const options = listReserveOptions({ ...SLOT, repsInReserve: 5 }, { isFirstTime: false });

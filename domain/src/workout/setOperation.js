@@ -1,9 +1,17 @@
+import { isWorkingSet } from '../sessions/logs.js';
 import { isSessionStarted } from '../sessions/sessions.js';
+
+/** 0 reps make a working set a failed one, and correcting that 0 reverts it. */
+function selectSetType({ setType, reps, setLog }) {
+  if (!isWorkingSet({ setType })) return setType;
+  if (reps === 0) return 'failed';
+  return setLog?.reps === 0 ? 'working' : setType;
+}
 
 /** Returns the `setLog` payload of `row`. A correction keeps the slot, time and reserve of its log. */
 export function createSetPayload(row, { slot, date, loggedAt }) {
   const { setIndex, reps, loadKg, setLog } = row;
-  const setType = reps === 0 && row.setType === 'working' ? 'failed' : row.setType;
+  const setType = selectSetType(row);
   return {
     slotId: setLog?.slotId ?? slot.id,
     exerciseId: slot.exerciseId,

@@ -40,3 +40,16 @@ test('keeps the reps in reserve of a corrected set', () => {
 
   assert.equal(createSetPayload(row, LOG_CONTEXT).repsInReserve, 1);
 });
+
+for (const [loggedReps, expectedSetType] of [
+  [0, 'working'],
+  [5, 'failed'],
+]) {
+  test(`stores a failed set of ${loggedReps} reps that is corrected to 8 as ${expectedSetType}`, () => {
+    const setLog = buildSetLog({ setType: 'failed', reps: loggedReps });
+
+    const { setType } = createSetPayload({ ...ROW, setType: 'failed', setLog }, LOG_CONTEXT);
+
+    assert.equal(setType, expectedSetType);
+  });
+}

@@ -51,7 +51,7 @@ export function listWorkoutStats({ session, setLogs, weightUnit, customExercises
   const { startedAt, finishedAt } = session;
   const isTimed = startedAt !== null && finishedAt !== null && startedAt !== finishedAt;
   const durationMin = isTimed ? calculateWorkoutMinutes(session, setLogs) : 0;
-  const isTimePlausible = setLogs.length <= durationMin * MAX_SETS_PER_MIN;
+  const isTimePlausible = isTimed && setLogs.length <= durationMin * MAX_SETS_PER_MIN;
   const stats = [
     isTimePlausible ? createCountStat(durationMin, 'minute') : exerciseStat,
     createCountStat(setLogs.filter(isWorkingSet).length, 'set'),
@@ -63,7 +63,7 @@ export function listWorkoutStats({ session, setLogs, weightUnit, customExercises
 }
 
 /** Returns `{ primaryMuscles, secondaryMuscles }` of `exercises`, the most frequent first. */
-export function listWorkedMuscles(exercises) {
+function listWorkedMuscles(exercises) {
   function rankMuscles(field) {
     const groups = groupBy(
       exercises.flatMap((exercise) => exercise[field]),
@@ -79,7 +79,7 @@ export function listWorkedMuscles(exercises) {
 }
 
 /** Formats as "Chest · Upper back · Triceps". */
-export function formatMainMuscles({ primaryMuscles }) {
+function formatMainMuscles({ primaryMuscles }) {
   return primaryMuscles
     .slice(0, MAX_NAMED_MUSCLE_COUNT)
     .map((muscle) => MUSCLE_LABELS[muscle])

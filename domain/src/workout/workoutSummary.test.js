@@ -47,6 +47,10 @@ test('counts no volume for a loaded hold', () => {
   assert.deepEqual(listStatTexts({ setLogs }), ['45 minutes', '1 set']);
 });
 
+test('shows no time for an untimed workout whose sets were all removed', () => {
+  assert.equal(listStatTexts({ changes: { startedAt: null }, setLogs: [] })[0], '0 exercises');
+});
+
 test('shows no time for a workout that a check-in marked done', () => {
   assert.equal(listStatTexts({ changes: { finishedAt: null } })[0], '1 exercise');
 });

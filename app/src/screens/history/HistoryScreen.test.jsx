@@ -1,4 +1,4 @@
-import { pressControl, renderApp } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, renderApp, typeText } from '@kilomile/test/app/renderApp.jsx';
 import {
   buildActivityChanges,
   buildRunChanges,
@@ -28,6 +28,19 @@ test('opens a workout from five years ago', async () => {
 
   expect(screen.getByText('Monday 7 March 2022')).toBeOnTheScreen();
   expect(screen.getByLabelText('480 kg lifted')).toBeOnTheScreen();
+});
+
+test('Back asks about a set that was added to an old workout but not checked', async () => {
+  await renderOfflineHistory();
+  await pressControl('Workouts', 'radio');
+  await pressControl(/^Full body, 1 set/);
+  await pressControl('Edit sets');
+  await pressControl('Add set');
+  await typeText('Set 2 reps', '5');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Save what you entered?')).toBeOnTheScreen();
 });
 
 test('returns to the list without a workout whose log was deleted', async () => {

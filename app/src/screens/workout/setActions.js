@@ -45,8 +45,8 @@ export function createSetActions(dependencies) {
     const draft = getDraft(slot, row);
     const isSaved = await storage.saveRow(slot, row);
     // The athlete may have typed on in the next field meanwhile.
-    const isDraftSettled = (isSaved || row.setLog) && draft && draft === getDraft(slot, row);
-    if (isDraftSettled) replaceDrafts(slot, { [row.setIndex]: undefined });
+    const isDraftObsolete = (isSaved || row.setLog) && draft && draft === getDraft(slot, row);
+    if (isDraftObsolete) replaceDrafts(slot, { [row.setIndex]: undefined });
     return isSaved;
   }
 

@@ -1,6 +1,6 @@
 import {
   PROFILE_ID,
-  adoptChosenReps,
+  applyChosenReps,
   createDeletion,
   createSetOperation,
   createSetPayload,
@@ -61,7 +61,7 @@ export function createSetStorage({ sessionId, workoutStore, services: { clock },
 
   async function saveRow(slot, row) {
     if (!(await confirmIfUnusual(slot, row))) return false;
-    const chosenSlot = row.number === 1 ? adoptChosenReps(slot, row) : null;
+    const chosenSlot = row.number === 1 ? applyChosenReps(slot, row) : null;
     if (chosenSlot && !(await saveSlot(chosenSlot))) return false;
     return writeRow(slot, row);
   }

@@ -60,6 +60,22 @@ test('a search finds an exercise that the workout already has', async () => {
   expect(screen.getByText('In this workout')).toBeOnTheScreen();
 });
 
+test('a custom exercise that is corrected to bodyweight loses its suggested load', async () => {
+  await renderWorkout();
+  await pressControl('Add exercise');
+  await typeText('Search exercises', 'Zorb roll');
+  await pressControl('Create “Zorb roll”');
+  await pressControl('Abs', 'checkbox');
+  await pressControl('Save exercise');
+  await pressControl('Options for Zorb roll');
+  await pressControl('Edit exercise');
+  await pressControl('Bodyweight', 'radio');
+
+  await pressControl('Save exercise');
+
+  expect(screen.getByLabelText('Set 1 load')).toHaveDisplayValue('');
+});
+
 test('a swap uses sets that are older than the records in memory', async () => {
   const target = { sets: 3, reps: 10, loadKg: 20, repsInReserve: 2 };
   const fields = {

@@ -1,5 +1,6 @@
-import { getSlotCompletion } from '@kilomile/domain';
+import { getExercise, getSlotCompletion } from '@kilomile/domain';
 import { Button, ConfirmSheet, Sheet } from '../../../components/index.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useExercise } from '../../../hooks/useExercise.js';
 import { useRecord } from '../../../hooks/useRecords.js';
 import { useWorkoutValue } from '../WorkoutContext.js';
@@ -24,6 +25,14 @@ export function ExerciseSheets({ sheetName, session, slot, slotActions, onShowSh
   );
   const closeSheet = () => onShowSheet(null);
   const getSheetProps = (name) => ({ isOpen: sheetName === name, onClose: closeSheet });
+
+  // The slot's load and reps were suggested for the previous equipment and unit.
+  const [applyExerciseEdit] = useAsyncAction(async (savedExercise) => {
+    closeSheet();
+    const { id, loadType, repUnit } = savedExercise;
+    if (loggedCount > 0 || (loadType === exercise.loadType && repUnit === exercise.repUnit)) return;
+    await slotActions.swapSlot({ slot, exercise: getExercise(id, { [id]: savedExercise }) });
+  });
 
   function removeExercise() {
     closeSheet();
@@ -74,7 +83,7 @@ export function ExerciseSheets({ sheetName, session, slot, slotActions, onShowSh
       <PlatesSheet {...getSheetProps('plates')} />
       <CustomExerciseSheet
         values={sheetName === 'custom' ? customExercise : null}
-        onSaved={closeSheet}
+        onSaved={applyExerciseEdit}
         onClose={closeSheet}
       />
       <ConfirmSheet

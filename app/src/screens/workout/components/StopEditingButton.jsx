@@ -1,12 +1,16 @@
 import { formatCount, formatSetWithUnit, getExercise } from '@kilomile/domain';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, DividedList, ListRow, Sheet } from '../../../components/index.js';
 import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useSetActions, useWorkoutStore } from '../WorkoutContext.js';
 
-/** Ends the correction of a finished workout, and first asks about sets that were typed but not checked. */
-export function StopEditingButton({ onStop }) {
+/**
+ * Ends the correction of a finished workout, and first asks about sets that were typed but not
+ * checked. On a screen that `hasBackButton`, going back does the same.
+ */
+export function StopEditingButton({ hasBackButton, onStop }) {
   const { weightUnit } = useProfile();
   const customExercises = useCustomExercises();
   const { endAllEditing, toggleRow } = useSetActions();
@@ -20,6 +24,8 @@ export function StopEditingButton({ onStop }) {
     setUnsavedSets(sets);
     setIsSheetOpen(true);
   }
+
+  usePreventRemove(hasBackButton, stopOrAsk);
 
   async function saveSets() {
     setIsSheetOpen(false);

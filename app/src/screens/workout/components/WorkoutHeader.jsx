@@ -52,7 +52,9 @@ export function WorkoutHeader({ session, mode, hasBackButton, onFinish, onStopEd
         {mode === 'inProgress' && (
           <Button label="Finish" isCompact isDisabled={isEmpty} onPress={onFinish} />
         )}
-        {mode === 'editing' && <StopEditingButton onStop={onStopEditing} />}
+        {mode === 'editing' && (
+          <StopEditingButton hasBackButton={hasBackButton} onStop={onStopEditing} />
+        )}
       </ScreenHeader>
       {mode === 'planned' && (
         <AppText variant="caption" color="textSecondary" style={styles.status}>
