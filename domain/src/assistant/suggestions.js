@@ -1,4 +1,4 @@
-import { isMealPending, isMealSettled, listMealsAndExtras } from '../nutrition/meals.js';
+import { isMealPending, isMealEatenOrSkipped, listMealsAndExtras } from '../nutrition/meals.js';
 import { getRacePhase } from '../running/racePhases.js';
 import { createAthleteContext, getDayTargets } from './athleteContext.js';
 import { limitMinutes } from './coach/sessionChanges.js';
@@ -55,7 +55,7 @@ function listNutritionSuggestions({ records, today }) {
   return [
     createSuggestion('What’s left today?', 'showRemaining'),
     openMeals.length > 0 &&
-      meals.some(isMealSettled) &&
+      meals.some(isMealEatenOrSkipped) &&
       createSuggestion('Fit the rest of today', 'fitRestOfDay'),
     ...openMeals.map(({ slot }) =>
       createSuggestion(`Another ${slot}`, 'chooseAnotherDish', { slot }),

@@ -2,7 +2,7 @@ import { sortBy } from '../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, listDates } from '../dates/dates.js';
 import {
   isDayOfMealsComplete,
-  isMealSettled,
+  isMealEatenOrSkipped,
   listDayMeals,
   listMealsAndExtras,
   sumEatenNutrients,
@@ -20,7 +20,7 @@ export function getFirstEnergyDate(today) {
 function isFullyLogged(meals) {
   return (
     isDayOfMealsComplete(meals) &&
-    meals.every((meal) => meal.slot === 'snack' || isMealSettled(meal))
+    meals.every((meal) => meal.slot === 'snack' || isMealEatenOrSkipped(meal))
   );
 }
 

@@ -63,13 +63,13 @@ export function isExtras(meal) {
   return meal.slot === EXTRAS_SLOT;
 }
 
-export function isMealSettled(meal) {
+export function isMealEatenOrSkipped(meal) {
   return meal.checked || meal.isSkipped;
 }
 
 /** A pending meal is planned and still to be eaten. */
 export function isMealPending(meal) {
-  return hasItems(meal) && !isMealSettled(meal);
+  return hasItems(meal) && !isMealEatenOrSkipped(meal);
 }
 
 /** Returns the meal's record, or an empty meal if there is none. */
@@ -99,18 +99,19 @@ export function listEatenMeals(meals) {
   return meals.filter((meal) => meal.checked && !isExtras(meal));
 }
 
-/** Prefers a meal after the last settled one of a day's four `meals` to one left unchecked. */
+/** Prefers a meal after the last eaten or skipped one of a day's four `meals` to one left unchecked. */
 export function findNextMeal(meals) {
-  const laterMeals = meals.slice(meals.findLastIndex(isMealSettled) + 1);
+  const laterMeals = meals.slice(meals.findLastIndex(isMealEatenOrSkipped) + 1);
   return laterMeals.find(isMealPending) ?? meals.find(isMealPending);
 }
 
 /** `meals` are those of one date. Without dinner, a day that is logged by hand is not over. */
 export function isDayOfMealsComplete(meals) {
-  const isSlotSettled = (slot) => meals.some((meal) => meal.slot === slot && isMealSettled(meal));
-  if (meals.some(isMealPending) || !isSlotSettled('dinner')) return false;
+  const isSlotEatenOrSkipped = (slot) =>
+    meals.some((meal) => meal.slot === slot && isMealEatenOrSkipped(meal));
+  if (meals.some(isMealPending) || !isSlotEatenOrSkipped('dinner')) return false;
 
-  const minEatenCount = MEAL_SLOTS.every(isSlotSettled) ? 1 : MIN_COMPLETE_MEAL_COUNT;
+  const minEatenCount = MEAL_SLOTS.every(isSlotEatenOrSkipped) ? 1 : MIN_COMPLETE_MEAL_COUNT;
   return listEatenMeals(meals).length >= minEatenCount;
 }
 

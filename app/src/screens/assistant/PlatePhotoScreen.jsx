@@ -2,7 +2,7 @@ import {
   EXTRAS_SLOT,
   assignItemIds,
   findNextMeal,
-  isMealSettled,
+  isMealEatenOrSkipped,
   listDayMeals,
 } from '@kilomile/domain';
 import { useState } from 'react';
@@ -23,7 +23,7 @@ import { PlateItems } from './components/PlateItems.jsx';
 import { usePhotoAnalysis } from './hooks/usePhotoAnalysis.js';
 
 function chooseSlot(meals) {
-  const meal = findNextMeal(meals) ?? meals.find((other) => !isMealSettled(other));
+  const meal = findNextMeal(meals) ?? meals.find((other) => !isMealEatenOrSkipped(other));
   return meal?.slot ?? EXTRAS_SLOT;
 }
 

@@ -1,6 +1,11 @@
 import { findFood, searchFoods } from '../../catalog/foods/index.js';
 import { hasWeight } from '../../nutrition/mealItems.js';
-import { MEAL_SLOT_LABELS, hasItems, isMealSettled, listDayMeals } from '../../nutrition/meals.js';
+import {
+  MEAL_SLOT_LABELS,
+  hasItems,
+  isMealEatenOrSkipped,
+  listDayMeals,
+} from '../../nutrition/meals.js';
 import { createCatalogSearch } from '../../search/catalogSearch.js';
 import { resolveDate } from '../intentDates.js';
 import { UNSPECIFIED } from '../intents.js';
@@ -21,7 +26,7 @@ function resolveOpenMeals({ records, today }, { day, slot }, { allowsEmpty = fal
   const matchingMeals = listDayMeals(records.meal, date).filter(
     (meal) => (allowsEmpty || hasItems(meal)) && (slot === UNSPECIFIED || meal.slot === slot),
   );
-  const meals = matchingMeals.filter((meal) => !isMealSettled(meal));
+  const meals = matchingMeals.filter((meal) => !isMealEatenOrSkipped(meal));
   const scopeName =
     slot === UNSPECIFIED
       ? `${formatDayPossessive(date, today)} menu`

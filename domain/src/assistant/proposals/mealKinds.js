@@ -4,7 +4,7 @@ import { assignItemIds, findItem } from '../../nutrition/mealItems.js';
 import {
   getMeal,
   isExtras,
-  isMealSettled,
+  isMealEatenOrSkipped,
   listMealsAndExtras,
   sumEatenNutrients,
 } from '../../nutrition/meals.js';
@@ -18,7 +18,9 @@ import { createUpsert } from '../../records/records.js';
 export const replaceMealItems = {
   isCurrent(entry, records) {
     const meal = getMeal(records.meal, entry);
-    return !isMealSettled(meal) && isDeepEqual(meal.items, assignItemIds(entry.before.items));
+    return (
+      !isMealEatenOrSkipped(meal) && isDeepEqual(meal.items, assignItemIds(entry.before.items))
+    );
   },
   isAllowed({ after }, { records }) {
     const { dietExclusions } = records.profile[PROFILE_ID];

@@ -1,4 +1,4 @@
-import { fitRemainingMeals, isMealSettled } from '@kilomile/domain';
+import { fitRemainingMeals, isMealEatenOrSkipped } from '@kilomile/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { memo, useMemo, useState } from 'react';
 import { ListCard, ListRow, showToast } from '../../../components/index.js';
@@ -12,7 +12,7 @@ function createResizeOperation({ meal, items }) {
 
 function listFits({ meals, extras, targets }) {
   const mealsAndExtras = [...meals, extras];
-  if (!mealsAndExtras.some(isMealSettled)) return [];
+  if (!mealsAndExtras.some(isMealEatenOrSkipped)) return [];
   return fitRemainingMeals({ meals: mealsAndExtras, targets });
 }
 
