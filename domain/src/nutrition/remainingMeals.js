@@ -4,7 +4,7 @@ import { findRecipe } from '../catalog/recipes/index.js';
 import { sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { getPortionRange } from './mealChanges.js';
-import { hasWeight, resizeMealItem } from './mealItems.js';
+import { hasWeight, resizeMealItem, scaleNutrients, sumNutrients } from './mealItems.js';
 import { getMealShareKcal, isMealPending, sumMealNutrients } from './meals.js';
 import { DAY_TOLERANCES } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
@@ -12,6 +12,7 @@ import { solvePortions } from './portionSolver.js';
 const MIN_CHANGE_KCAL = 40;
 const MIN_SHARE_FACTOR = 0.6;
 const MAX_SHARE_FACTOR = 1.5;
+const MIN_BATCH_PORTION_FACTOR = 0.5;
 // Less salad would save next to nothing.
 const MAX_LIGHT_VEGETABLE_KCAL = 50;
 const DAY_KCAL_GOAL = { nutrient: 'kcal', slack: 0.005, weight: 30 };
@@ -21,29 +22,57 @@ const MACRO_GOALS = [
 ];
 const MEAL_KCAL_GOAL = { nutrient: 'kcal', slack: 0.03, weight: 100 };
 
-/** Returns the sensible `{ minG, maxG }` of `item`, or null if it keeps its size. */
-function findSensibleRange(meal, item) {
+// A portion is what the solver sizes as one: a single food, or the mixed `items` of a batch.
+
+function findIngredient(meal, item) {
+  return findRecipe(meal.recipeId)?.ingredients.find(({ foodId }) =>
+    isSameFood(foodId, item.foodId),
+  );
+}
+
+function sumGrams(items) {
+  return sumBy(items, ({ grams }) => grams);
+}
+
+/** Returns the portion of `item` with its sensible range, or null if it keeps its size. */
+function createFoodPortion(meal, item) {
   const food = findFood(item.foodId);
   if (!food || !hasWeight(item)) return null;
   if (food.group === 'vegetable' && food.kcal <= MAX_LIGHT_VEGETABLE_KCAL) return null;
 
-  const ingredient = findRecipe(meal.recipeId)?.ingredients.find(({ foodId }) =>
-    isSameFood(foodId, item.foodId),
-  );
-  if (ingredient && meal.batch) return null;
-  return ingredient ?? getPortionRange(food);
+  const { minG, maxG } = findIngredient(meal, item) ?? getPortionRange(food);
+  return { items: [item], food, minG, maxG };
+}
+
+/** It keeps the batch's ratio, and cannot grow, because the rest belongs to other meals. */
+function createBatchPortion(items) {
+  if (items.length === 0) return null;
+  const grams = sumGrams(items);
+  const food = scaleNutrients(sumNutrients(items), 100 / grams);
+  return { items, food, minG: grams * MIN_BATCH_PORTION_FACTOR, maxG: grams, stepG: 1 };
 }
 
 /** A `factor` under 1 lets no portion grow, and one over 1 lets none shrink. */
 function listPortions(meal, factor) {
-  return meal.items.flatMap((item) => {
-    const range = findSensibleRange(meal, item);
-    if (!range) return [];
-    const minG = factor < 1 ? Math.min(range.minG, item.grams) : item.grams;
-    const maxG = factor < 1 ? item.grams : Math.max(range.maxG, item.grams);
-    const grams = clampNumber(item.grams * factor, minG, maxG);
-    return { item, food: findFood(item.foodId), slot: meal.slot, grams, minG, maxG };
+  const batchItems = meal.items.filter((item) => meal.batch && findIngredient(meal, item));
+  const otherItems = meal.items.filter((item) => !batchItems.includes(item));
+  const portions = [
+    createBatchPortion(batchItems),
+    ...otherItems.map((item) => createFoodPortion(meal, item)),
+  ];
+  return portions.filter(Boolean).map((portion) => {
+    const plannedGrams = sumGrams(portion.items);
+    const minG = factor < 1 ? Math.min(portion.minG, plannedGrams) : plannedGrams;
+    const maxG = factor < 1 ? plannedGrams : Math.max(portion.maxG, plannedGrams);
+    const grams = clampNumber(plannedGrams * factor, minG, maxG);
+    return { ...portion, slot: meal.slot, grams, minG, maxG };
   });
+}
+
+function resizeItem(item, solvedPortions) {
+  const portion = solvedPortions.find(({ items }) => items.includes(item));
+  const factor = portion ? portion.grams / sumGrams(portion.items) : 1;
+  return factor === 1 ? item : resizeMealItem(item, Math.max(1, Math.round(item.grams * factor)));
 }
 
 /** Aims to change the nutrient of `portions` by `difference`, or as far as their ranges reach. */
@@ -51,7 +80,7 @@ function createGoal(goal, portions, difference) {
   const sumAt = (getGrams) =>
     sumBy(portions, (portion) => (portion.food[goal.nutrient] * getGrams(portion)) / 100);
   const amount = clampNumber(
-    sumAt(({ item }) => item.grams) + difference,
+    sumAt(({ items }) => sumGrams(items)) + difference,
     sumAt(({ minG }) => minG),
     sumAt(({ maxG }) => maxG),
   );
@@ -103,11 +132,10 @@ export function fitRemainingMeals({ meals, targets }) {
   if (isOnTarget || pendingKcal === 0) return [];
 
   const portions = solvePendingMeals(pendingMeals, { totals, targets });
-  const resizeItem = (item) => {
-    const { grams } = portions.find((portion) => portion.item === item) ?? item;
-    return grams === item.grams ? item : resizeMealItem(item, grams);
-  };
-  const fits = pendingMeals.map((meal) => ({ meal, items: meal.items.map(resizeItem) }));
+  const fits = pendingMeals.map((meal) => ({
+    meal,
+    items: meal.items.map((item) => resizeItem(item, portions)),
+  }));
   if (Math.abs(sumMealNutrients(fits).kcal - pendingKcal) < MIN_CHANGE_KCAL) return [];
   return fits.filter(({ meal, items }) => items.some((item) => !meal.items.includes(item)));
 }

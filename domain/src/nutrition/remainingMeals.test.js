@@ -53,16 +53,26 @@ test('leaves a skipped meal as it is', () => {
   assert.deepEqual(fitAfterEating(1400, { ...DINNER, isSkipped: true }), []);
 });
 
-test('resizes only the sides of a meal from a batch', () => {
-  const sides = buildMealItems({ 'whole-wheat-bread': 128 });
+test('shrinks all the foods of a batch portion by the same factor', () => {
+  const [{ items }] = fitAfterEating(1400, { ...DINNER, batch: {} });
 
-  const [{ items }] = fitAfterEating(1400, {
-    ...DINNER,
-    batch: {},
-    items: [...DINNER.items, ...sides],
+  // 600 of its 824 kcal are left.
+  assert.deepEqual(
+    items.map(({ grams }, index) => Math.abs(grams / DINNER.items[index].grams - 0.73) < 0.05),
+    [true, true, true, true],
+  );
+});
+
+test('enlarges only the sides of a meal from a batch', () => {
+  const plannedItems = buildMealItems({
+    'chicken-breast-cooked': 100,
+    'white-rice-cooked': 200,
+    'whole-wheat-bread': 32,
   });
 
-  assert.deepEqual(items.slice(0, -1), DINNER.items);
+  const [{ items }] = fitAfterEating(1200, { ...DINNER, batch: {}, items: plannedItems });
+
+  assert.deepEqual(items.slice(0, 2), plannedItems.slice(0, 2));
 });
 
 test('changes nothing when no food of the plan can be resized', () => {
