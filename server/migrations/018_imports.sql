@@ -9,15 +9,12 @@ CREATE TABLE imports (
   PRIMARY KEY (user_id, id)
 );
 
--- What Undo deletes. Set logs are not listed: they go with their session.
-CREATE TABLE imported_records (
+-- What Undo deletes and restores. Set logs are not listed: they go with their session.
+CREATE TABLE import_manifests (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  import_id text NOT NULL,
-  type text NOT NULL CHECK (type IN ('session', 'runLog', 'activityLog', 'customExercise')),
   id text NOT NULL,
-  -- Set while a workout of a later import stands in for this activity. Its Undo restores the value.
-  replacing_import_id text,
-  replaced_value jsonb,
-  PRIMARY KEY (user_id, import_id, type, id),
-  FOREIGN KEY (user_id, import_id) REFERENCES imports ON DELETE CASCADE
+  date date NOT NULL,
+  record_keys jsonb NOT NULL,
+  replaced_activity_logs jsonb NOT NULL,
+  PRIMARY KEY (user_id, id)
 );

@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
+import { writeRoute } from '@kilomile/app/src/sync/runRouteTable.js';
 import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
 import { NOW, TODAY } from '../factories/athletes.js';
+import { buildStrongCsv } from '../factories/historyFiles.js';
 import { buildCustomFood } from '../factories/meals.js';
 import { buildLogSetPayload } from '../factories/plans.js';
+import { buildRecordedRunPayload } from '../factories/recordedRuns.js';
 import { buildTestApi } from '../server/buildTestApi.js';
+import { importFile } from '../server/importRequests.js';
 import { createTestDatabase } from '../server/testDatabase.js';
 import { createSimulatedPhone } from './simulatedPhone.js';
 
@@ -146,4 +150,35 @@ test('restores the other types when one no longer fits its table', async (contex
   await phone.syncNow();
 
   assert.equal(await readWeighIn(openAccount), 79);
+});
+
+test('undoes an import that the backup lacks', async (context) => {
+  const { api, phones, restoreBackup, openAccount } = await createBackedUpAccount(context);
+  const { server } = api;
+  context.after(() => server.close());
+  const { id } = await importFile(api, await openAccount(), buildStrongCsv());
+  await phones[0].syncNow();
+  restoreBackup();
+  await phones[0].syncNow();
+
+  await (await openAccount()).sendRequest('DELETE', `/import/${id}`);
+
+  assert.deepEqual(Object.keys((await openAccount()).records.setLog), []);
+});
+
+test('gets back the route of a run that the backup lacks', async (context) => {
+  const { phones, restoreBackup, openAccount } = await createBackedUpAccount(context);
+  const payload = buildRecordedRunPayload();
+  const runRoute = { id: payload.recording.routeId, runLogId: payload.id, route: payload.route };
+  const { userId } = (await openAccount()).credentials;
+  await syncOperation(phones[0], 'saveRunLog', payload);
+  const connection = await phones[0].services.database.openDatabase(`${userId}.db`);
+  await writeRoute(connection, runRoute);
+  await connection.closeAsync();
+  restoreBackup();
+
+  await phones[0].syncNow();
+
+  const response = await (await openAccount()).sendRequest('GET', `/run-routes/${runRoute.id}`);
+  assert.deepEqual(response.json(), runRoute);
 });

@@ -5,6 +5,7 @@ import { MAX_BATCH_SIZE } from '@kilomile/domain';
 
 const RETENTION_DAY_COUNT = 90;
 const MAX_BATCH_JSON_LENGTH = 1024 * 1024;
+const MAX_BATCH_ROUTE_COUNT = 50;
 
 export async function insertReceipt(connection, { cursor, receipt, changedRecords }) {
   const recordsJson = JSON.stringify(changedRecords);
@@ -31,4 +32,18 @@ export function selectReceiptBatch(connection, { cursor, position }) {
      WHERE preceding_length < ? ORDER BY position`,
     [cursor, position, MAX_BATCH_SIZE, MAX_BATCH_JSON_LENGTH],
   );
+}
+
+/** Returns a batch of this phone's routes after `afterId`, for the runs in the receipts after `cursor`. */
+export async function selectRouteBatch(connection, { cursor, afterId }) {
+  const rows = await connection.getAllAsync(
+    `SELECT id, run_log_id AS runLogId, route FROM run_routes
+     WHERE id > ? AND id IN (
+       SELECT entry.value ->> '$.value.recording.routeId'
+       FROM receipts, json_each(records_json) AS entry WHERE cursor > ?
+     )
+     ORDER BY id LIMIT ?`,
+    [afterId, cursor, MAX_BATCH_ROUTE_COUNT],
+  );
+  return rows.map((row) => ({ ...row, route: JSON.parse(row.route) }));
 }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { selectLocalValues } from './localValueTable.js';
 import { createQueueReader } from './queueReader.js';
-import { selectReceiptBatch } from './receiptTable.js';
+import { selectReceiptBatch, selectRouteBatch } from './receiptTable.js';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;
@@ -39,12 +39,11 @@ export function createSyncClient({
     retryDelayMs = FIRST_RETRY_DELAY_MS;
   }
 
-  /** Sends back what a restored server has lost after `cursor`, and continues from there. */
   async function sendReceipts(cursor, position = 0) {
     const rows = await localStore.runQuery((connection) =>
       selectReceiptBatch(connection, { cursor, position }),
     );
-    if (rows.length === 0) return localStore.saveLocalValues({ cursor });
+    if (rows.length === 0) return;
 
     const receipts = rows.map(({ issuedAt, signature, recordsJson }) => ({
       issuedAt,
@@ -53,6 +52,23 @@ export function createSyncClient({
     }));
     await sendRequest({ url: '/sync/restore', data: { receipts } });
     if (!isStopped) await sendReceipts(cursor, rows.at(-1).position);
+  }
+
+  async function sendRoutes(cursor, afterId = '') {
+    const runRoutes = await localStore.runQuery((connection) =>
+      selectRouteBatch(connection, { cursor, afterId }),
+    );
+    if (runRoutes.length === 0) return;
+
+    await sendRequest({ url: '/sync/restore', data: { receipts: [], runRoutes } });
+    if (!isStopped) await sendRoutes(cursor, runRoutes.at(-1).id);
+  }
+
+  /** Sends back what a restored server has lost after `cursor`, and continues from there. */
+  async function repairServer(cursor) {
+    await sendReceipts(cursor);
+    if (!isStopped) await sendRoutes(cursor);
+    if (!isStopped) await localStore.saveLocalValues({ cursor });
   }
 
   /** Sends the next batch of `queue`. The response `isLast` once all is sent and downloaded. */
@@ -80,7 +96,7 @@ export function createSyncClient({
       const response = await sendBatch(queue);
       if (isStopped) break;
       if (response.isRestored) {
-        await sendReceipts(response.cursor);
+        await repairServer(response.cursor);
         return exchangeBatches();
       }
 

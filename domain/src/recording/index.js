@@ -12,7 +12,7 @@ export {
 } from './openRun.js';
 export * from './resultForm.js';
 export * from './resultText.js';
-export { layOutRoute } from './route.js';
+export { layOutRoute, runRouteSchema } from './route.js';
 export { getRunStatus } from './runStatus.js';
 export * from './statusText.js';
 export { buildTrack, calculateTrackDistanceKm, listTrackPoints } from './track.js';

@@ -27,6 +27,7 @@ export const RECORD_TYPES = [
   'recoveryCheck',
   'notice',
   'import',
+  'importManifest',
   'healthLink',
 ];
 

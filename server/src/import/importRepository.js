@@ -7,51 +7,13 @@ export const importRepository = createRecordRepository({
 });
 
 /**
- * Records that `importId` created the records with `keys`. A log that the athlete deleted and
- * imported again leaves its earlier import, whereas a custom exercise can belong to several.
+ * A manifest has the id of its import. It is a record so that phones can return it to a restored
+ * database, and it is dated so that they do not keep it in memory.
  */
-export async function insertImportedKeys(client, userId, importId, keys) {
-  await client.query(
-    `WITH new_keys AS (
-       SELECT type, id FROM unnest($3::text[], $4::text[]) AS entry (type, id)
-     ), earlier_keys AS (
-       DELETE FROM imported_records
-       WHERE user_id = $1 AND type != 'customExercise' AND id = ANY($4)
-     )
-     INSERT INTO imported_records (user_id, import_id, type, id)
-     SELECT $1, $2, type, id FROM new_keys`,
-    [userId, importId, keys.map((key) => key.type), keys.map((key) => key.id)],
-  );
-}
-
-/** Keeps a copy of each of `activityLogs` that an import created, and returns the keys of those. */
-export function saveReplacedActivityLogs(client, userId, importId, activityLogs) {
-  return queryRows(
-    client,
-    `UPDATE imported_records SET replacing_import_id = $2, replaced_value = $3::jsonb -> id
-     WHERE user_id = $1 AND type = 'activityLog' AND $3::jsonb ? id
-     RETURNING type, id`,
-    [userId, importId, Object.fromEntries(activityLogs.map((log) => [log.id, log]))],
-  );
-}
-
-/** Returns the changes that restore what `importId` replaced. */
-export function listReplacedRecords(client, userId, importId) {
-  return queryRows(
-    client,
-    `SELECT type, id, replaced_value AS value FROM imported_records
-     WHERE user_id = $1 AND replacing_import_id = $2`,
-    [userId, importId],
-  );
-}
-
-export function listImportedKeys(client, userId, importId) {
-  return queryRows(
-    client,
-    'SELECT type, id FROM imported_records WHERE user_id = $1 AND import_id = $2',
-    [userId, importId],
-  );
-}
+export const importManifestRepository = createRecordRepository({
+  table: 'import_manifests',
+  columns: ['date', 'record_keys', 'replaced_activity_logs'],
+});
 
 export function listSetLogKeys(client, userId, sessionIds) {
   return queryRows(

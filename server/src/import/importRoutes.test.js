@@ -203,6 +203,47 @@ test("restores Strava's copy when the workout's import is undone", async () => {
   assert.deepEqual(countRecords(athlete), { import: 1, activityLog: 1 });
 });
 
+test("does not restore Strava's copy once its own import is undone", async () => {
+  const athlete = await api.createAthlete();
+  const stravaImport = await importFile(api, athlete, buildStravaCsv([STRAVA_WORKOUT]));
+  const strongImport = await importFile(api, athlete, buildStrongCsv());
+  await undoImport(athlete, stravaImport);
+
+  await undoImport(athlete, strongImport);
+
+  assert.deepEqual(countRecords(athlete), {});
+});
+
+test("replaces a watch's copy of a workout with the workout", async () => {
+  const athlete = await api.createAthlete();
+  await athlete.applyOperation('saveActivityLog', {
+    id: 'watch',
+    date: '2026-12-01',
+    type: 'other',
+    durationMin: 45,
+    effort: null,
+    source: 'health',
+    startedAt: '2026-12-01T18:01:00.000Z',
+    loggedAt: NOW,
+  });
+
+  await importFile(api, athlete, buildStrongCsv());
+
+  assert.deepEqual(countRecords(athlete), { import: 1, session: 1, setLog: 1 });
+});
+
+test('keeps a run that was deleted and imported again when its first import is undone', async () => {
+  const athlete = await api.createAthlete();
+  const firstImport = await importFile(api, athlete, buildFit());
+  const [sessionId] = Object.keys(athlete.records.runLog);
+  await athlete.applyOperation('deleteSessionLog', { sessionId, setLogIds: [] });
+  await importFile(api, athlete, buildFit());
+
+  await undoImport(athlete, firstImport);
+
+  assert.deepEqual(countRecords(athlete), { import: 1, runLog: 1 });
+});
+
 test('undoes everything that an import created', async () => {
   const athlete = await api.createAthlete();
   const ride = { 'Exercise Name': 'Cycling', Reps: 0, Seconds: 900 };

@@ -1,10 +1,12 @@
 import {
   addDays,
   createDeletion,
+  createKey,
   createUpsert,
   createUpserts,
   getRecentHistoryStart,
   listTrainingEvents,
+  serializeKey,
   sortBy,
   suggestIntakeAnswers,
   sumBy,
@@ -14,13 +16,10 @@ import { saveChanges } from '../records/recordStorage.js';
 import { REPOSITORIES_BY_TYPE } from '../records/repositoriesByType.js';
 import { markPlanDue } from '../sync/planRefresh.js';
 import {
+  importManifestRepository,
   importRepository,
-  insertImportedKeys,
-  listImportedKeys,
-  listReplacedRecords,
   listSetLogKeys,
   listUsedExerciseIds,
-  saveReplacedActivityLogs,
 } from './importRepository.js';
 import { createPreview, planImport } from './planImport.js';
 
@@ -84,14 +83,27 @@ async function saveMissingExercises(client, userId, exerciseChanges) {
   await saveChanges(client, userId, newChanges);
 }
 
-async function replaceActivityLogs(client, userId, importId, activityIds) {
-  const activityLogs = await REPOSITORIES_BY_TYPE.activityLog.findByIds(
+/** Deletes the activity logs with `ids`, and returns their values. */
+async function removeActivityLogs(client, userId, ids) {
+  const activityLogs = await REPOSITORIES_BY_TYPE.activityLog.findByIds(client, userId, ids);
+  await deleteRecords(
     client,
     userId,
-    activityIds,
+    ids.map((id) => createKey('activityLog', id)),
   );
-  const keys = await saveReplacedActivityLogs(client, userId, importId, activityLogs);
-  await deleteRecords(client, userId, keys);
+  return activityLogs;
+}
+
+/** A log that the athlete deleted and imported again leaves its earlier import. */
+async function removeFromManifests(client, userId, eventKeys) {
+  const removedKeys = new Set(eventKeys.map(serializeKey));
+  for (const manifest of await importManifestRepository.listAll(client, userId)) {
+    const recordKeys = manifest.recordKeys.filter((key) => !removedKeys.has(serializeKey(key)));
+    if (recordKeys.length < manifest.recordKeys.length)
+      await saveChanges(client, userId, [
+        createUpsert('importManifest', { ...manifest, recordKeys }),
+      ]);
+  }
 }
 
 /**
@@ -114,21 +126,42 @@ export async function saveImport(client, user, history, fields) {
     customExercise: exercises.map((exercise) => exercise.customExercise).filter(Boolean),
   });
   const events = entries.map((entry) => entry.event);
-  await saveChanges(client, userId, [createUpsert('import', importRecord)]);
   await saveMissingExercises(client, userId, exerciseChanges);
   await saveInBatches(client, userId, readEntryChanges(entries));
-  await insertImportedKeys(client, userId, fields.id, [...events, ...exerciseChanges]);
-  await replaceActivityLogs(client, userId, fields.id, replacedActivityIds);
+  await removeFromManifests(client, userId, events);
+
+  const manifest = {
+    id: fields.id,
+    date: fields.importedAt.slice(0, 10),
+    recordKeys: [...events, ...exerciseChanges].map(({ type, id }) => createKey(type, id)),
+    replacedActivityLogs: await removeActivityLogs(client, userId, replacedActivityIds),
+  };
+  await saveChanges(
+    client,
+    userId,
+    createUpserts({ import: [importRecord], importManifest: [manifest] }),
+  );
   await markPlanDue(client, userId);
   return importRecord;
 }
 
+/** An imported activity does not return if its own import has been undone. */
+function listRestoredActivityLogs({ replacedActivityLogs }, manifests) {
+  const importedIds = new Set(
+    manifests.flatMap(({ recordKeys }) => recordKeys.map(({ id }) => id)),
+  );
+  return replacedActivityLogs.filter(
+    ({ id, source }) => source !== 'import' || importedIds.has(id),
+  );
+}
+
 /** Deletes what `importId` created, except custom exercises that are still in use. */
 export async function undoImport(client, userId, importId) {
-  const [storedImport] = await importRepository.findByIds(client, userId, [importId]);
-  if (!storedImport) return;
+  const manifests = await importManifestRepository.listAll(client, userId);
+  const manifest = manifests.find(({ id }) => id === importId);
+  if (!manifest) return;
 
-  const keys = await listImportedKeys(client, userId, importId);
+  const keys = manifest.recordKeys;
   const eventKeys = keys.filter(({ type }) => type !== 'customExercise');
   const sessionIds = keys.filter(({ type }) => type === 'session').map((key) => key.id);
   const setLogKeys = await listSetLogKeys(client, userId, sessionIds);
@@ -136,8 +169,10 @@ export async function undoImport(client, userId, importId) {
 
   const usedIds = new Set(await listUsedExerciseIds(client, userId));
   const exerciseKeys = keys.filter(({ type, id }) => type === 'customExercise' && !usedIds.has(id));
-  await saveInBatches(client, userId, await listReplacedRecords(client, userId, importId));
-  await deleteRecords(client, userId, [...exerciseKeys, { type: 'import', id: importId }]);
+  const importKeys = [createKey('import', importId), createKey('importManifest', importId)];
+  const activityLog = listRestoredActivityLogs(manifest, manifests);
+  await saveInBatches(client, userId, createUpserts({ activityLog }));
+  await deleteRecords(client, userId, [...exerciseKeys, ...importKeys]);
   await markPlanDue(client, userId);
 }
 

@@ -1,7 +1,7 @@
 import { accountRepository } from '../account/userRepository.js';
 import { chatMessageRepository } from '../assistant/chatMessageRepository.js';
 import { healthLinkRepository } from '../import/healthLinkRepository.js';
-import { importRepository } from '../import/importRepository.js';
+import { importManifestRepository, importRepository } from '../import/importRepository.js';
 import { customFoodRepository } from '../nutrition/customFoodRepository.js';
 import { customRecipeRepository } from '../nutrition/customRecipeRepository.js';
 import { mealRepository } from '../nutrition/mealRepository.js';
@@ -46,5 +46,6 @@ export const REPOSITORIES_BY_TYPE = {
   recoveryCheck: recoveryCheckRepository,
   notice: noticeRepository,
   import: importRepository,
+  importManifest: importManifestRepository,
   healthLink: healthLinkRepository,
 };

@@ -1,5 +1,6 @@
 import {
   RECORD_TYPES,
+  createKey,
   deduplicateByKey,
   isMealLocked,
   isSessionStarted,
@@ -8,6 +9,7 @@ import {
 } from '@kilomile/domain';
 import { publishAccount } from '../account/premium.js';
 import { logError } from '../http/errors.js';
+import { saveRunRoute } from '../recording/runRouteRepository.js';
 import { loadRecords, writeValues } from '../records/recordStorage.js';
 import { advanceRevisions, listKeysChangedSince } from '../records/revisionRepository.js';
 import { markPlanDue } from './planRefresh.js';
@@ -67,4 +69,14 @@ export async function restoreRecords(client, { userId, receipts, log }) {
   }
   await publishAccount(client, userId);
   await markPlanDue(client, userId);
+}
+
+/** Stores each of `runRoutes` that its run log still refers to. */
+export async function restoreRunRoutes(client, userId, runRoutes) {
+  const keys = runRoutes.map(({ runLogId }) => createKey('runLog', runLogId));
+  const records = await loadRecords(client, userId, keys);
+  for (const { id, runLogId, route } of runRoutes) {
+    if (records.runLog[runLogId]?.recording?.routeId === id)
+      await saveRunRoute(client, userId, { runLogId, route });
+  }
 }

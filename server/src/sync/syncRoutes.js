@@ -3,13 +3,14 @@ import {
   createIntegerSchema,
   createObjectSchema,
   idSchema,
+  runRouteSchema,
   timestampSchema,
 } from '@kilomile/domain';
 import { array, boolean, mixed, string } from 'yup';
 import { isStorageFull } from '../account/storageQuota.js';
 import { withUserTransaction } from '../database/transactions.js';
 import { isReceiptValid } from './receipts.js';
-import { restoreRecords } from './restoreRecords.js';
+import { restoreRecords, restoreRunRoutes } from './restoreRecords.js';
 import { syncRecords } from './syncRecords.js';
 
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
@@ -36,6 +37,9 @@ const receiptSchema = createObjectSchema({
 
 const restoreRequestSchema = createObjectSchema({
   receipts: array(receiptSchema).max(MAX_BATCH_SIZE).required(),
+  runRoutes: array(
+    createObjectSchema({ id: idSchema, runLogId: idSchema, route: runRouteSchema.required() }),
+  ).max(MAX_BATCH_SIZE),
 });
 
 export function registerSyncRoutes(server, dependencies) {
@@ -61,6 +65,7 @@ export function registerSyncRoutes(server, dependencies) {
         if (ignoredCount > 0) log.warn({ ignoredCount }, 'receipts ignored');
 
         await restoreRecords(client, { userId, receipts, log });
+        if (!isStorageFull(user)) await restoreRunRoutes(client, userId, body.runRoutes ?? []);
         return { ignoredCount };
       }),
   );
