@@ -16,6 +16,21 @@ import {
 
 export const profileChangesSchema = profileSchema.partial();
 
+const shownListsSchema = profileSchema.pick(['ownExclusions', 'injuries']).optional();
+
+/** Adds to each changed list the stored entries that `shownLists` lacks, which another phone added. */
+function keepUnseenEntries({ changes, shownLists = {} }, storedProfile) {
+  const mergedLists = Object.keys(shownLists)
+    .filter((field) => field in changes)
+    .map((field) => {
+      const unseenEntries = storedProfile[field].filter(
+        (entry) => !shownLists[field].includes(entry),
+      );
+      return [field, [...new Set([...changes[field], ...unseenEntries])]];
+    });
+  return { ...changes, ...Object.fromEntries(mergedLists) };
+}
+
 function listZonesChanges(changes, profile, date) {
   const isEstimated = profile.fiveKSeconds === null;
   const affectsZones = 'fiveKSeconds' in changes || (isEstimated && 'runLevel' in changes);
@@ -44,11 +59,16 @@ function listKeys({ date }) {
 
 /**
  * Creates the profile, or changes some of its fields, with effect from `date`. A `weightKg` is that
- * day's weigh-in, and becomes the profile's weight unless there is a later one.
+ * day's weigh-in, and becomes the profile's weight unless there is a later one. With `shownLists`,
+ * the lists from before the edit, it removes no allergy or injury that was not on screen.
  */
 export const updateProfile = {
   affectsPlan: true,
-  payloadSchema: createObjectSchema({ date: dateSchema, changes: profileChangesSchema }),
+  payloadSchema: createObjectSchema({
+    date: dateSchema,
+    changes: profileChangesSchema,
+    shownLists: shownListsSchema,
+  }),
   listRecordKeys: listKeys,
   listReadKeys: (payload) => [
     ...listKeys(payload),
@@ -56,12 +76,14 @@ export const updateProfile = {
     LATEST_WEIGH_IN_KEY,
   ],
   getClockReading: ({ date }) => date,
-  calculateChanges({ date, changes }, records) {
+  calculateChanges(payload, records) {
+    const { date } = payload;
     const previousProfile = records.profile[PROFILE_ID];
     const datedSchema = createDatedProfileSchema(date);
-    validateInput(previousProfile ? datedSchema.partial() : datedSchema, changes);
+    validateInput(previousProfile ? datedSchema.partial() : datedSchema, payload.changes);
 
     const baseProfile = { id: PROFILE_ID, ...PROFILE_DEFAULTS, ...previousProfile };
+    const changes = keepUnseenEntries(payload, baseProfile);
     const weighInChanges = listWeighInChanges(changes, date);
     const profile = {
       ...baseProfile,

@@ -86,3 +86,29 @@ test('keeps the zones of a 5 km time when the level changes', () => {
 
   assert.equal(records.runZones[LATER_DATE], undefined);
 });
+
+test('keeps an allergy that another phone added, and removes one that was on screen', () => {
+  const records = buildRecords({ ownExclusions: ['egg', 'peanut'] });
+  const payload = {
+    date: LATER_DATE,
+    changes: { ownExclusions: ['sesame'] },
+    shownLists: { ownExclusions: ['egg'] },
+  };
+
+  assignChanges(records, updateProfile.calculateChanges(payload, records));
+
+  assert.deepEqual(records.profile.profile.dietExclusions, ['sesame', 'peanut']);
+});
+
+test('keeps an injury that another phone added', () => {
+  const records = buildRecords({ injuries: ['knee'] });
+  const payload = {
+    date: LATER_DATE,
+    changes: { injuries: ['wrist'] },
+    shownLists: { injuries: [] },
+  };
+
+  assignChanges(records, updateProfile.calculateChanges(payload, records));
+
+  assert.deepEqual(records.profile.profile.injuries, ['wrist', 'knee']);
+});

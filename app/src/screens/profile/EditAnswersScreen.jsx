@@ -26,7 +26,10 @@ export function EditAnswersScreen({ route }) {
   const [saveAnswers] = useAsyncAction(async (values) => {
     if (hasChanges) {
       const changes = pickChangedAnswers(initialAnswers, values);
-      const isSaved = (await confirmWeight(changes)) && (await updateProfile(changes));
+      const { ownExclusions, injuries } = initialAnswers;
+      const isSaved =
+        (await confirmWeight(changes)) &&
+        (await updateProfile(changes, { ownExclusions, injuries }));
       if (!isSaved) return;
       showToast('Saved, from today on');
     }
