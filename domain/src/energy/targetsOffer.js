@@ -18,9 +18,9 @@ export function createTargetsOffer({ profile, targets, estimatedKcal, today }) {
   if (targets.source === 'custom') return null;
   if (measured && countDaysBetween(measured.date, today) < MIN_DAYS_BETWEEN_OFFERS) return null;
 
-  // A surplus magnifies the step, and its rounding can add 1 kcal.
-  const maxStepKcal =
-    goalChange > 0 ? Math.floor((MAX_CHANGE_KCAL - 1) / (1 + goalChange)) : MAX_CHANGE_KCAL;
+  // A surplus magnifies the step, and the rounding of a surplus or deficit can add 1 kcal.
+  const roundingKcal = goalChange === 0 ? 0 : 1;
+  const maxStepKcal = Math.floor((MAX_CHANGE_KCAL - roundingKcal) / (1 + Math.max(0, goalChange)));
   const measuredExpenditure = {
     kcal: expenditureKcal + clampNumber(estimatedKcal - expenditureKcal, -maxStepKcal, maxStepKcal),
     date: today,

@@ -3,6 +3,7 @@ import { DAYS_PER_WEEK, listWeekDates } from '../dates/dates.js';
 import { roundToDecimals } from '../numbers/numbers.js';
 import { generateWeek } from '../planning/generation.js';
 import { isTapering } from '../running/racePhases.js';
+import { findStandIns } from '../sessions/standIns.js';
 import { listTrainingDays } from './trainingEnergy.js';
 
 // A training load is `{ kcalPerKg, runKm }`: a week's mean daily energy, and its total distance.
@@ -28,6 +29,13 @@ export function estimateBaselineLoad(profile, startDate) {
   return measureLoad({ sessions }, startDate);
 }
 
+/** A missed session that later unplanned training made up must not count beside it. */
+function omitMadeUpSessions({ sessions, runLogs }, weekId) {
+  const isMissing = ({ state }) => state === 'planned' || state === 'skipped';
+  const standIns = findStandIns({ weekId, sessions, runLogs, isMissing });
+  return sessions.filter(({ id, date }) => !standIns.has(id) || standIns.get(id).date <= date);
+}
+
 /**
  * A week that began midweek lacks its first days, so `baseline` stands in for its sessions. A taper
  * does not go below `baseline`, so that the athlete starts the race fuelled.
@@ -40,7 +48,8 @@ export function measureWeekLoad(trainingInputs, { week, baseline }) {
     );
     return { ...baseline, kcalPerKg: baseline.kcalPerKg + activities.kcalPerKg };
   }
-  const load = measureLoad(trainingInputs, week.startDate);
+  const sessions = omitMadeUpSessions(trainingInputs, week.id);
+  const load = measureLoad({ ...trainingInputs, sessions }, week.startDate);
   if (!isTapering(week.phase)) return load;
   return { ...load, kcalPerKg: Math.max(load.kcalPerKg, baseline.kcalPerKg) };
 }
