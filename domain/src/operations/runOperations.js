@@ -54,11 +54,11 @@ export const logRun = {
   payloadSchema: runEntrySchema.shape({ session: sessionSchema, finishedAt: timestampSchema }),
   getClockReading: ({ finishedAt }) => finishedAt,
   listRecordKeys: (payload) => listLogKeys('runLog', payload),
-  calculateChanges: ({ session, date, actualKm, actualSec, effort, finishedAt }, records) =>
-    listRunChanges(
-      { session, date, distanceKm: actualKm, durationSec: actualSec, effort, loggedAt: finishedAt },
-      records,
-    ),
+  calculateChanges({ session, date, actualKm, actualSec, effort, finishedAt }, records) {
+    const { focus, workoutType, ...storedFields } = records.runLog[session.id] ?? {};
+    const result = { distanceKm: actualKm, durationSec: actualSec, effort, loggedAt: finishedAt };
+    return listRunChanges({ ...storedFields, ...result, session, date }, records);
+  },
 };
 
 /**
