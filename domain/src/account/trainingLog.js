@@ -9,6 +9,7 @@ import { METRIC_UNITS, convertFromKg, convertFromKm } from '../units/units.js';
 const DECIMAL_COUNT = 2;
 // Resolves one metre in kilometres and in miles.
 const SET_DISTANCE_DECIMAL_COUNT = 4;
+const SET_TYPE_LABELS = { warmUp: 'Warm-up', drop: 'Drop', failed: 'Failed' };
 
 function describeSession(session) {
   return { session: getSessionTitle(session), effort: session.effort, note: session.note };
@@ -28,7 +29,7 @@ function createSetRow(setLog, records, { weightUnit, distanceUnit }) {
     ...(session && describeSession(session)),
     date: setLog.date,
     exercise: exercise.name,
-    setNumber: setLog.setIndex + 1,
+    setNumber: SET_TYPE_LABELS[setLog.setType] ?? setLog.setIndex + 1,
     ...describeReps(setLog.reps, exercise.repUnit, distanceUnit),
   };
   if (setLog.loadKg === null) return row;

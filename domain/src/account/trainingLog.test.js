@@ -61,3 +61,15 @@ test('keeps a set whose session no longer exists', () => {
 
   assert.equal(rows[0].exercise, 'Back squat');
 });
+
+test('names a warm-up in place of its set number', () => {
+  const sets = [
+    { reps: 5, loadKg: 80 },
+    { reps: 8, loadKg: 40, setType: 'warmUp' },
+  ];
+
+  assert.deepEqual(
+    listRows(buildWorkoutChanges({ date, sets })).map((row) => row.setNumber),
+    [1, 'Warm-up'],
+  );
+});
