@@ -1,5 +1,8 @@
 import { prepareStatement, queryRows, serializeRows } from '../database/rows.js';
 
+// A plan that was cached for a small table can scan it once for each id, so many ids get a new plan.
+const MAX_PREPARED_ID_COUNT = 10;
+
 function joinColumns(columns) {
   return [...new Set(columns)].map((column) => `"${column}"`).join(', ');
 }
@@ -23,6 +26,7 @@ export function createRecordRepository({
   // One lookup for each id. With `= ANY`, outdated statistics make PostgreSQL read all the user's rows.
   const findSql = `SELECT found.* FROM jsonb_populate_recordset(NULL::${table}, $2) AS entry,
     LATERAL (${selectSql} WHERE "${keyColumn}" = entry."${keyColumn}" LIMIT 1) AS found`;
+  const findStatement = prepareStatement(findSql);
 
   const insertedColumns = joinColumns(['user_id', keyColumn, ...columns]);
   const upsertStatement = prepareStatement(`INSERT INTO ${table} (${insertedColumns})
@@ -41,7 +45,7 @@ export function createRecordRepository({
     listWhere,
     listAll: (client, userId) => queryRows(client, selectSql, [userId]),
     findByIds: (client, userId, ids) =>
-      queryRows(client, findSql, [
+      queryRows(client, ids.length <= MAX_PREPARED_ID_COUNT ? findStatement : findSql, [
         userId,
         JSON.stringify([...new Set(ids)].map((id) => ({ [keyColumn]: id }))),
       ]),
