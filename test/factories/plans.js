@@ -1,6 +1,5 @@
 import {
   calculateOperationChanges,
-  countSets,
   createRecordSet,
   generateNextWeek,
   generateWeek,
@@ -38,10 +37,6 @@ export function listSlots({ sessions }) {
 
 export function findSlot(plan, exerciseId) {
   return listSlots(plan).find((slot) => slot.exerciseId === exerciseId);
-}
-
-export function countPlanSets(plan) {
-  return countSets(listSlots(plan));
 }
 
 export function sumTrainingKm({ sessions }) {

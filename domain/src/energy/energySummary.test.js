@@ -17,7 +17,7 @@ import { summarizeEnergy } from './energySummary.js';
 
 const WEEKLY_DATES = listPastDates(56).filter((_, index) => index % 7 === 5);
 
-function summarize(options) {
+function summarizeHistory(options) {
   return summarizeEnergy(buildEnergyRecords(options), TODAY);
 }
 
@@ -83,20 +83,20 @@ const OFFER_CASES = [
 
 for (const [description, options, expectedKcal] of OFFER_CASES) {
   test(`offers ${description}`, () => {
-    assert.equal(summarize(options).offer?.kcal, expectedKcal);
+    assert.equal(summarizeHistory(options).offer?.kcal, expectedKcal);
   });
 }
 
 test('says what evidence is missing', () => {
   assert.equal(
-    summarize({ dayCount: 4 }).missingEvidence,
+    summarizeHistory({ dayCount: 4 }).missingEvidence,
     '10 more fully logged days, 1 more weigh-in and 2 more weeks with a weigh-in',
   );
 });
 
 function summarizeGoal(weightKg, options) {
   const weightGoal = { weightKg, startWeightKg: 82, weeklyChangeKg: 0.5 };
-  return summarize({ profile: { goal: 'lose', weightGoal }, ...options }).goal;
+  return summarizeHistory({ profile: { goal: 'lose', weightGoal }, ...options }).goal;
 }
 
 test('reaches a goal that is 2 kg away in four weeks at 0.5 kg a week', () => {
@@ -197,7 +197,7 @@ const INSIGHT_CASES = [
 for (const [description, options, expectedDetails] of INSIGHT_CASES) {
   test(`shows ${description}`, () => {
     assert.deepEqual(
-      summarize(options).insights.map((insight) => insight.detail),
+      summarizeHistory(options).insights.map((insight) => insight.detail),
       expectedDetails,
     );
   });

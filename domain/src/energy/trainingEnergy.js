@@ -65,7 +65,7 @@ function measureTrainingDay({ sessions, runLogs, activities }) {
  * `extraKcalPerKg` is the part of `kcalPerKg` that is outside `sessions`. A run counts as logged,
  * or else as prescribed, and a skipped session does not count.
  */
-export function listTrainingDays(
+export function listDailyTraining(
   { sessions, runLogs = [], activityLogs = [], activityPlans = [] },
   dates,
 ) {

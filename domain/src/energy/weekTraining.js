@@ -4,7 +4,7 @@ import { roundToDecimals } from '../numbers/numbers.js';
 import { generateWeek } from '../planning/generation.js';
 import { isTapering } from '../running/racePhases.js';
 import { findStandIns } from '../sessions/standIns.js';
-import { listTrainingDays } from './trainingEnergy.js';
+import { listDailyTraining } from './trainingEnergy.js';
 
 // A training load is `{ kcalPerKg, runKm }`: a week's mean daily energy, and its total distance.
 
@@ -13,7 +13,7 @@ import { listTrainingDays } from './trainingEnergy.js';
 const LOAD_TOLERANCE_KCAL_PER_KG = 0.5;
 
 function measureLoad(trainingInputs, startDate) {
-  const days = listTrainingDays(trainingInputs, listWeekDates(startDate));
+  const days = listDailyTraining(trainingInputs, listWeekDates(startDate));
   return {
     kcalPerKg: roundToDecimals(sumBy(days, (day) => day.kcalPerKg) / DAYS_PER_WEEK, 2),
     runKm: roundToDecimals(

@@ -1,8 +1,9 @@
 import { RECIPES, findRecipe } from '../catalog/recipes/index.js';
 import { groupBy, sortBy, sumBy } from '../collections/collections.js';
-import { isLongRace, listCarbLoadingDates } from '../nutrition/carbLoading.js';
+import { listCarbLoadingDates } from '../nutrition/carbLoading.js';
 import { isFoodAllowed, isFoodDisliked, listBrokenExclusions } from '../nutrition/exclusions.js';
 import { MEAL_SLOTS } from '../nutrition/meals.js';
+import { isLongRace } from '../running/raceDemands.js';
 
 // A menu rule names the recipes that a meal is chosen from: a menu style, `carbLoading`,
 // `raceBreakfast` or `pinned/<recipe id>`. A meal stores its rule, and keeps its dish while that
@@ -45,7 +46,7 @@ export function getMenuRules(profile, date) {
   const createRules = (rule) => Object.fromEntries(MEAL_SLOTS.map((slot) => [slot, rule]));
 
   if (listCarbLoadingDates(raceGoal).includes(date)) return createRules('carbLoading');
-  if (isLongRace(raceGoal) && date === raceGoal.date)
+  if (isLongRace(raceGoal?.distance) && date === raceGoal.date)
     return { ...createRules(menuStyle), breakfast: 'raceBreakfast' };
   const pinnedBreakfast = findPinnedBreakfast(profile);
   if (!pinnedBreakfast) return createRules(menuStyle);

@@ -50,7 +50,7 @@ function findHighestDemand(demands) {
   return findMaxBy(demands.filter(Boolean), (demand) => demand.points);
 }
 
-/** Takes two consecutive entries of `listTrainingDays`. */
+/** Takes two consecutive entries of `listDailyTraining`. */
 export function getDayDemand({ sessions, extraKcalPerKg }, nextDay) {
   const sessionDemand = findHighestDemand([
     REST_DEMAND,

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, getWeekStart, getWeekdayIndex, listDates } from '../dates/dates.js';
-import { listTrainingDays } from '../energy/trainingEnergy.js';
+import { listDailyTraining } from '../energy/trainingEnergy.js';
 import { findEffectiveRecord } from '../records/records.js';
 import { CARB_LOADING_G_PER_KG } from './carbLoading.js';
 import { calculateFloorShiftG, listCarbShiftsG } from './carbShifts.js';
@@ -41,7 +41,7 @@ function shiftForTraining({ targets, date, ...trainingInputs }) {
   );
   if (!isPlannedWeek) return shiftCarbs(targets, 0);
 
-  const trainingDays = listTrainingDays(trainingInputs, dates);
+  const trainingDays = listDailyTraining(trainingInputs, dates);
   const days = trainingDays.slice(0, DAYS_PER_WEEK).map((trainingDay, dayIndex) => ({
     demand: getDayDemand(trainingDay, trainingDays[dayIndex + 1]),
     floorShiftG: calculateFloorShiftG(targets, trainingDay),
@@ -57,7 +57,7 @@ function shiftForTraining({ targets, date, ...trainingInputs }) {
 /**
  * Returns `{ kcal, proteinG, carbsG, fatG, carbShiftG, reason }` for `date`, with a null `reason`
  * for a shift under 10 g. `inputs` has the `targets` record in effect on `date`, and what
- * `listTrainingDays` takes, for the week of `date` and the Monday after.
+ * `listDailyTraining` takes, for the week of `date` and the Monday after.
  */
 export function calculateDayTargets(inputs) {
   return applyCarbLoading(shiftForTraining(inputs), inputs);

@@ -13,9 +13,9 @@ export function GoalReachedBanner({ goal }) {
 
   async function switchToMaintenance() {
     const { weightGoal, customTargets } = profile;
-    const undo = () => updateProfile({ goal: profile.goal, weightGoal, customTargets });
+    const restoreGoal = () => updateProfile({ goal: profile.goal, weightGoal, customTargets });
     if (await updateProfile(MAINTENANCE))
-      showToast('Your goal is now Maintain', { action: { label: 'Undo', onPress: undo } });
+      showToast('Your goal is now Maintain', { action: { label: 'Undo', onPress: restoreGoal } });
   }
 
   return (
