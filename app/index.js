@@ -19,6 +19,7 @@ import { reminders } from './src/services/reminders.js';
 import { secureStore } from './src/services/secureStore.js';
 import { shareService } from './src/services/shareService.js';
 import { speech } from './src/services/speech.js';
+import { homeWidget, liveActivity } from './src/services/widgets';
 import { createStores } from './src/stores/createStores.js';
 
 setDateRegion(device.getRegionCode());
@@ -33,6 +34,8 @@ const services = {
   filePicker,
   haptics,
   health,
+  homeWidget,
+  liveActivity,
   location,
   network,
   recorder,

@@ -44,6 +44,13 @@ export function DevPanel() {
         ))}
       </Row>
 
+      {Platform.OS === 'web' && (
+        <DevAction
+          label="Show widgets and lock screen"
+          onPress={() => updateSettings({ isWidgetPreviewOpen: true })}
+        />
+      )}
+
       <SectionLabel>Premium</SectionLabel>
       <Row>
         <DevAction label="Grant now" onPress={() => setPremium(true)} />

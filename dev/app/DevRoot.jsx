@@ -6,6 +6,7 @@ import { DevPanelFrame } from './DevPanelFrame.jsx';
 import { devControls } from './devControls.js';
 import { devServices, devStores } from './devServices.js';
 import { useDevStore } from './devStore.js';
+import { WidgetPreviews } from './widgets/WidgetPreviews.jsx';
 
 const POLL_INTERVAL_MS = 1500;
 const isPanelHidden = globalThis.location?.hash === '#no-panel';
@@ -19,6 +20,7 @@ function pollServerState() {
 export function DevRoot() {
   // The app starts once it has the server's clock offset.
   const isConnected = useDevStore((state) => state.isConnected);
+  const isWidgetPreviewOpen = useDevStore((state) => state.isWidgetPreviewOpen);
 
   useEffect(() => {
     pollServerState();
@@ -29,7 +31,10 @@ export function DevRoot() {
   return (
     <View style={styles.root}>
       {isConnected && <App services={devServices} stores={devStores} />}
-      <ThemeProvider>{!isPanelHidden && <DevPanelFrame />}</ThemeProvider>
+      <ThemeProvider>
+        {isWidgetPreviewOpen && <WidgetPreviews />}
+        {!isPanelHidden && <DevPanelFrame />}
+      </ThemeProvider>
     </View>
   );
 }

@@ -17,6 +17,11 @@ import { createFakeReminders } from './fakes/fakeReminders.js';
 import { createFakeSecureStore } from './fakes/fakeSecureStore.js';
 import { createFakeShareService } from './fakes/fakeShareService.js';
 import { createFakeSpeech } from './fakes/fakeSpeech.js';
+import {
+  createFakeHomeWidget,
+  createFakeLiveActivity,
+  subscribeToFakeLinks,
+} from './fakes/fakeWidgets.js';
 
 const MEASUREMENT_SYSTEMS = { 'en-US': 'us', 'en-GB': 'uk' };
 
@@ -36,10 +41,16 @@ function createBrowserServices() {
   return {
     camera: createFakeCamera(),
     // A browser reports a language, but no measurement system.
-    device: { ...device, getMeasurementSystem: () => MEASUREMENT_SYSTEMS[navigator.language] },
+    device: {
+      ...device,
+      getMeasurementSystem: () => MEASUREMENT_SYSTEMS[navigator.language],
+      subscribeToLinks: subscribeToFakeLinks,
+    },
     filePicker: createFakeFilePicker(),
     haptics: { playPulse: async () => {}, playVibration() {} },
     health: createFakeHealth(),
+    homeWidget: createFakeHomeWidget(),
+    liveActivity: createFakeLiveActivity(),
     location: createFakeLocation({ clock, getTargetPace }),
     recorder: createFakeRecorder(),
     reminders: createFakeReminders(),
@@ -55,13 +66,13 @@ function loadPhoneServices() {
     camera: require('@kilomile/app/src/services/camera.js').camera,
     filePicker: require('@kilomile/app/src/services/filePicker.js').filePicker,
     haptics: require('@kilomile/app/src/services/haptics.js').haptics,
-    health: require('@kilomile/app/src/services/health').health,
     location: require('@kilomile/app/src/services/location.js').location,
     recorder: require('@kilomile/app/src/services/recorder.js').recorder,
     reminders: require('@kilomile/app/src/services/reminders.js').reminders,
     secureStore: require('@kilomile/app/src/services/secureStore.js').secureStore,
     shareService: require('@kilomile/app/src/services/shareService.js').shareService,
     speech: require('@kilomile/app/src/services/speech.js').speech,
+    ...require('./platformAdapters'),
   };
 }
 

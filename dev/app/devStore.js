@@ -1,3 +1,4 @@
+import { EMPTY_WIDGET_ENTRY } from '@kilomile/domain';
 import { create } from 'zustand';
 
 export const useDevStore = create(() => ({
@@ -10,6 +11,10 @@ export const useDevStore = create(() => ({
   replaySpeed: 1,
   replayPaceFactor: 1,
   latestCue: null,
+  widgetEntries: [EMPTY_WIDGET_ENTRY],
+  liveContent: null,
+  pressedLink: null,
+  isWidgetPreviewOpen: false,
   // Copied from the dev server.
   isConnected: false,
   clockOffsetMs: 0,

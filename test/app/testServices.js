@@ -12,6 +12,8 @@ import { createFakeReminders } from './fakes/fakeReminders.js';
 import { createFakeSecureStore } from './fakes/fakeSecureStore.js';
 import { createFakeShareService } from './fakes/fakeShareService.js';
 import { createFakeSpeech } from './fakes/fakeSpeech.js';
+import { createFakeHomeWidget, createFakeLiveActivity } from './fakes/fakeWidgets.js';
+import { createListenerSet } from './fakes/listenerSet.js';
 import { createMemoryServer } from './memoryServer.js';
 
 /** Returns fake `services` for the App, and the in-memory `server` that their API calls. */
@@ -19,6 +21,7 @@ export function createTestServices({ now }) {
   const clock = createFakeClock({ now });
   const network = createFakeNetwork();
   const server = createMemoryServer({ clock, network });
+  const links = createListenerSet();
 
   const services = {
     api: createApi({ network, adapter: server.handleRequest }),
@@ -31,9 +34,13 @@ export function createTestServices({ now }) {
       getMeasurementSystem: () => 'metric',
       openSettings: jest.fn(),
       openUrl: jest.fn(),
+      receiveLink: links.notifyListeners,
+      subscribeToLinks: links.addListener,
     },
     haptics: { playPulse: jest.fn(), playVibration: jest.fn() },
     health: createFakeHealth(),
+    homeWidget: createFakeHomeWidget(),
+    liveActivity: createFakeLiveActivity(),
     location: createFakeLocation(),
     network,
     recorder: createFakeRecorder(),

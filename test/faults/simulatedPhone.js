@@ -7,6 +7,7 @@ import { createFakeClock } from '../app/fakes/fakeClock.js';
 import { createFakeDatabase } from '../app/fakes/fakeDatabase.js';
 import { createFakeLocation } from '../app/fakes/fakeLocation.js';
 import { createFakeSecureStore } from '../app/fakes/fakeSecureStore.js';
+import { createFakeHomeWidget, createFakeLiveActivity } from '../app/fakes/fakeWidgets.js';
 
 const NETWORK_ERROR = new AppError('unreachable', 'We couldn’t reach Kilomile.');
 
@@ -40,6 +41,8 @@ export async function createSimulatedPhone(api, email, database = createFakeData
     clock: createFakeClock({ now: api.clock.getNow() }),
     database,
     device: { createId: randomUUID },
+    homeWidget: createFakeHomeWidget(),
+    liveActivity: createFakeLiveActivity(),
     location: createFakeLocation(),
     secureStore: createFakeSecureStore(),
   };

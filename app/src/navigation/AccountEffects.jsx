@@ -1,4 +1,5 @@
 import { useProfileTimeZone } from '../hooks/useProfileTimeZone.js';
+import { useWidgetLinks } from '../hooks/useWidgetLinks.js';
 import { useOpenRunEffects } from '../screens/recording/useOpenRunEffects.js';
 import { useHealthUpdates } from '../screens/health/useHealthUpdates.js';
 import { useReminderPresses } from '../screens/reminders/useReminderPresses.js';
@@ -19,5 +20,6 @@ export function AccountEffects() {
   useStreakCheckpointUpdates();
   useStreakGapScreen();
   useUpdatePrompt();
+  useWidgetLinks();
   return null;
 }

@@ -1,8 +1,20 @@
-import { openSettings, openURL } from 'expo-linking';
+import {
+  addEventListener,
+  clearInitialURL,
+  getLinkingURL,
+  openSettings,
+  openURL,
+} from 'expo-linking';
 import { device } from './device.js';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'native-uuid' }));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(),
+  clearInitialURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+  openSettings: jest.fn(),
+  openURL: jest.fn(),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ measurementSystem: 'us' }, { measurementSystem: 'metric' }],
 }));
@@ -25,4 +37,25 @@ test('opens a URL', () => {
   device.openUrl('https://example.com/terms');
 
   expect(openURL).toHaveBeenCalledWith('https://example.com/terms');
+});
+
+test('reports the link that launched the app to the first subscriber only', () => {
+  const listener = jest.fn();
+  getLinkingURL.mockReturnValue('kilomile://today');
+  clearInitialURL.mockImplementation(() => getLinkingURL.mockReturnValue(null));
+
+  device.subscribeToLinks(listener);
+  device.subscribeToLinks(listener);
+
+  expect(listener.mock.calls).toEqual([['kilomile://today']]);
+});
+
+test('reports a link that arrives while the app runs', () => {
+  const listener = jest.fn();
+  device.subscribeToLinks(listener);
+
+  const [, emitLink] = addEventListener.mock.lastCall;
+  emitLink({ url: 'kilomile://live' });
+
+  expect(listener).toHaveBeenCalledWith('kilomile://live');
 });

@@ -21,7 +21,7 @@ const URGENT_CHANNEL = {
   sound: 'default',
 };
 // Android draws only a small icon's alpha channel, so the default launcher icon would be a blank disc.
-const SMALL_ICON = 'notification_icon';
+export const SMALL_ICON = 'notification_icon';
 
 const pressedIds = new Set();
 let pressListener = null;

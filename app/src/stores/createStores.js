@@ -8,6 +8,7 @@ import { createRecordingStore } from './recording/recordingStore.js';
 import { createRestTimerStore } from './restTimerStore.js';
 import { createSheetStore } from './sheetStore.js';
 import { createSyncStore } from './syncStore.js';
+import { startWidgetUpdates } from './widgets/widgetUpdates.js';
 
 export function createStores(services) {
   const errorStore = createErrorStore();
@@ -15,7 +16,7 @@ export function createStores(services) {
   const syncStore = createSyncStore({ services, recordStore, errorStore });
   const authStore = createAuthStore({ services, recordStore, syncStore });
 
-  return {
+  const stores = {
     authStore,
     clockStore: createClockStore(services.clock),
     errorStore,
@@ -33,4 +34,6 @@ export function createStores(services) {
     sheetStore: createSheetStore(),
     syncStore,
   };
+  startWidgetUpdates(services, stores);
+  return stores;
 }

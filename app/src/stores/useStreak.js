@@ -3,14 +3,12 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { selectActiveDates } from '../sync/activeDateQueries.js';
 import { useClockStore, useRecordStore, useSyncStore } from './AppContext.js';
+import { findUsableCheckpoint } from './streakCheckpoint.js';
 import { getFirstPreloadedDate } from './syncStore.js';
 import { useQueryOutcome } from './useQueryOutcome.js';
 
 function useCheckpoint(today) {
-  const checkpoint = useRecordStore((state) => state.localValues.streakCheckpoint);
-  const isUsable =
-    checkpoint && checkpoint.date >= getFirstPreloadedDate(today) && checkpoint.date <= today;
-  return isUsable ? checkpoint : null;
+  return useRecordStore((state) => findUsableCheckpoint(state.localValues, today));
 }
 
 /** Returns the result of `calculateStreak` for recent days, or null until there is a checkpoint. */

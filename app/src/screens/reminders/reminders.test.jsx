@@ -1,6 +1,7 @@
 import { AppError } from '@kilomile/domain';
 import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
 import { buildSessionChanges } from '@kilomile/test/factories/activity.js';
+import { NOW } from '@kilomile/test/factories/athletes.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -231,4 +232,28 @@ describe('without exact alarms', () => {
 
     expect(screen.queryByText('Allow alarms')).toBeNull();
   });
+});
+
+test('the widget’s link opens the day’s session', async () => {
+  const { services } = await renderApp({
+    now: '2027-01-06T09:00:00Z',
+    setUp: ({ server }) => server.saveChanges(buildSessionChanges(RUN)),
+  });
+
+  act(() => services.device.receiveLink('kilomile://today'));
+  await settleApp();
+
+  expect(screen.getByRole('tab', { name: 'Run' })).toBeSelected();
+});
+
+test('a press on the ongoing notification opens the workout in progress', async () => {
+  const workout = { date: '2027-01-04', state: 'inProgress', startedAt: NOW };
+  const { services } = await renderApp({
+    setUp: ({ server }) => server.saveChanges(buildSessionChanges(workout)),
+  });
+
+  act(() => services.reminders.pressReminder('kilomile://live'));
+  await settleApp();
+
+  expect(screen.getByRole('tab', { name: 'Workout' })).toBeSelected();
 });

@@ -1,0 +1,2 @@
+export { homeWidget } from './androidWidget.js';
+export { liveActivity } from './ongoingNotification.js';
