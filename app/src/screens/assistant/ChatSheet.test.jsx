@@ -1,34 +1,11 @@
 import { AppError, createChatExchange, createUpsert } from '@kilomile/domain';
+import { openChat, renderChat, sendMessage } from '@kilomile/test/app/renderChat.js';
 import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
 import { buildAccount } from '@kilomile/test/factories/athletes.js';
-import { CONSENT, buildPlannedMeal } from '@kilomile/test/factories/chats.js';
+import { CONSENT } from '@kilomile/test/factories/chats.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const CHAT_ROUTE = 'POST /assistant/nutrition';
-const BEHIND_ERROR_SHEET = { includeHiddenElements: true };
-const LUNCH_ID = '2027-01-04/lunch';
-
-async function openChat() {
-  await pressControl('Nutrition', 'tab');
-  await pressControl('Open nutrition assistant');
-}
-
-async function renderChat(changes = [CONSENT]) {
-  const setUp = ({ server }) =>
-    server.saveChanges([createUpsert('meal', buildPlannedMeal()), ...changes]);
-  const app = await renderApp({ isPremium: true, setUp });
-  await openChat();
-  return app;
-}
-
-function renderPlannedApp() {
-  return renderApp({ hasPlan: true, setUp: ({ server }) => server.saveChanges([CONSENT]) });
-}
-
-async function sendMessage(text = 'swap chicken at lunch for tofu') {
-  await typeText('Message', text);
-  await pressControl('Send');
-}
 
 function buildExchangeChanges(date, requestId = 'earlier') {
   const request = { requestId, text: 'An earlier question' };
@@ -78,27 +55,6 @@ test('asks again if the earlier consent did not name Health data', async () => {
   expect(screen.getByText(/Apple Health or Health Connect/)).toBeOnTheScreen();
 });
 
-test('applies a proposal once for a double tap', async () => {
-  const { server } = await renderChat();
-  await sendMessage();
-
-  fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
-  await pressControl('Apply');
-
-  const operations = server.listSyncedOperations();
-  expect(operations.filter(({ op }) => op === 'applyProposal')).toHaveLength(1);
-});
-
-test('shows an applied swap on the Nutrition tab', async () => {
-  await renderChat();
-  await sendMessage();
-  await pressControl('Apply');
-
-  await pressControl('Close');
-
-  expect(screen.getByText('Firm tofu rice bowl')).toBeOnTheScreen();
-});
-
 test('acceptance check 11: offline, the coach says so and offers Retry', async () => {
   const { setIsOnline } = await renderApp({ isPremium: true });
   await setIsOnline(false);
@@ -107,97 +63,6 @@ test('acceptance check 11: offline, the coach says so and offers Retry', async (
 
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-});
-
-test('applies a proposal offline', async () => {
-  const { setIsOnline } = await renderChat();
-  await sendMessage();
-  await setIsOnline(false);
-
-  await pressControl('Apply');
-
-  expect(screen.getByText('Applied')).toBeOnTheScreen();
-});
-
-test('takes back an offline "Applied" if another phone had changed the meal', async () => {
-  const { server, setIsOnline } = await renderChat();
-  await sendMessage();
-  await setIsOnline(false);
-  await pressControl('Apply');
-  server.saveChanges([createUpsert('meal', buildPlannedMeal({ gramsByFoodId: { banana: 120 } }))]);
-
-  await setIsOnline(true);
-
-  expect(screen.getByText(/This is out of date/, BEHIND_ERROR_SHEET)).toBeOnTheScreen();
-});
-
-test('proposes a swap for the missed workout on screen, with its date', async () => {
-  const { setClock } = await renderPlannedApp();
-  await setClock({ now: '2027-01-10T09:00:00.000Z' });
-  await pressControl('Workout', 'tab');
-  await pressControl('Open coach');
-
-  await sendMessage('swap bench press for push-ups');
-
-  expect(screen.getByText('Friday 8 Jan · Upper body')).toBeOnTheScreen();
-});
-
-test.each([
-  ['I only have 20 minutes', 'Monday 4 Jan · Tempo run'],
-  ['I only have 30 minutes tomorrow', 'Tuesday 5 Jan · Full body'],
-  ['Move my long run to Sunday', 'From Sat 9 Jan to Sun 10 Jan'],
-  ['Skip my long run', 'Skip · Saturday 9 Jan'],
-  ['I swam for 40 minutes yesterday', 'Log · Sunday 3 Jan'],
-])('dates the card for "%s"', async (message, expectedText) => {
-  await renderPlannedApp();
-  await pressControl('Open coach');
-
-  await sendMessage(message);
-
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
-});
-
-test('does not apply a week away while offline', async () => {
-  const { setIsOnline } = await renderPlannedApp();
-  await pressControl('Open coach');
-  await sendMessage('I’m away next week with dumbbells');
-  await setIsOnline(false);
-
-  await pressControl('Apply');
-
-  expect(screen.getByText('Apply', BEHIND_ERROR_SHEET)).toBeOnTheScreen();
-});
-
-test('restores the meal on Undo', async () => {
-  const { server } = await renderChat();
-  await sendMessage();
-  await pressControl('Apply');
-
-  await pressControl('Undo');
-
-  expect(server.records.meal[LUNCH_ID]).toEqual(buildPlannedMeal());
-});
-
-test('keeps a proposal dismissed after a restart', async () => {
-  const { restartApp } = await renderChat();
-  await sendMessage();
-  await pressControl('Dismiss');
-
-  await restartApp();
-  await openChat();
-
-  expect(screen.getByText('Dismissed')).toBeOnTheScreen();
-});
-
-test('marks a proposal out of date after its meal has changed', async () => {
-  const { server } = await renderChat();
-  await sendMessage();
-
-  server.saveChanges([createUpsert('meal', buildPlannedMeal({ gramsByFoodId: { banana: 120 } }))]);
-  await pressControl('What’s left today?');
-
-  expect(screen.getByText(/This is out of date/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
 });
 
 test('sends a chip with its intent', async () => {
