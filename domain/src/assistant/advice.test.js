@@ -34,6 +34,7 @@ const WITHHELD_TEXTS = [
   ['treeNut', 'Have an almond croissant.'],
   ['treeNut', 'Stir in some pesto.'],
   ['treeNut', 'Use dairy-free cashew yogurt.'],
+  ['peanut', 'Order the pad thai.'],
   ['peanut', 'Snack on nuts.'],
   ['peanut', 'Toast with peanut-butter works.'],
   ['dairy', 'Add a scoop of whey.'],

@@ -7,7 +7,8 @@ const CLAUSE_END = /[,.;:!?/()\n–—]| - /;
 // "Dairy-free" names no dairy.
 const FREE_OF = /\b\w+-free\b/gi;
 
-// Families of foods, and ingredients that the catalog does not list on their own.
+// Families of foods, ingredients that the catalog does not list on their own, and dishes that
+// usually contain an allergen which their catalog tags lack. Model-labelled.
 const TERMS_BY_TAG = {
   meat: [
     'meat',
@@ -22,15 +23,34 @@ const TERMS_BY_TAG = {
     'pancetta',
   ],
   pork: ['gelatin', 'gelatine', 'pancetta'],
-  fish: ['seafood'],
-  shellfish: ['shellfish', 'seafood', 'squid', 'krill'],
+  fish: ['seafood', 'pad thai', 'caesar', 'worcestershire', 'pho'],
+  shellfish: ['shellfish', 'seafood', 'squid', 'krill', 'pad thai', 'paella', 'laksa', 'gumbo'],
   dairy: ['dairy', 'whey', 'casein', 'lactose'],
-  egg: ['yolk'],
+  egg: ['yolk', 'pad thai', 'fried rice', 'carbonara', 'meringue', 'aioli'],
   gluten: ['gluten', 'wheat', 'wholewheat', 'barley', 'rye', 'spelt', 'semolina', 'malt'],
-  soy: ['soy', 'soya'],
-  peanut: ['nut', 'nut butter', 'groundnut', 'satay'],
-  treeNut: ['nut', 'nut butter', 'marzipan', 'praline'],
-  sesame: ['sesame'],
+  soy: ['soy', 'soya', 'pad thai', 'teriyaki', 'miso', 'stir fry'],
+  peanut: [
+    'nut',
+    'nut butter',
+    'groundnut',
+    'satay',
+    'pad thai',
+    'kung pao',
+    'massaman',
+    'trail mix',
+  ],
+  treeNut: [
+    'nut',
+    'nut butter',
+    'marzipan',
+    'praline',
+    'baklava',
+    'korma',
+    'granola',
+    'muesli',
+    'trail mix',
+  ],
+  sesame: ['sesame', 'halva', 'falafel', 'baba ganoush'],
 };
 
 // Names of catalog foods that advice uses in another sense.
