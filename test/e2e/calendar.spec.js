@@ -82,7 +82,7 @@ test('logs of a past week can be corrected and deleted', async ({ phone }) => {
   await openCalendar(phone);
   await phone.pressControl('Previous week');
 
-  await chooseOption(phone, 'Long run on Saturday', 'Correct this log');
+  await chooseOption(phone, 'Long run on Saturday', 'Edit this log');
   await phone.typeText('Distance', '10,5');
   await phone.pressControl('Save run');
   await expect(getDay(phone, 'Saturday')).toContainText('10.5 km');

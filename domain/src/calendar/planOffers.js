@@ -39,7 +39,8 @@ function countTemplateSessions({ template }, kind) {
 
 /**
  * After two trained weeks that each left out sessions of one kind, returns the `skippedKinds` and the
- * profile `changes` that plan as many of each kind as were done. Otherwise returns null.
+ * profile `changes` that plan as many of each kind as were done. Otherwise, and while running is
+ * paused, returns null.
  */
 export function proposeSessionMix({ weeks, sessions, runLogs, today }) {
   const findWeek = (weekOffset) =>
@@ -51,6 +52,7 @@ export function proposeSessionMix({ weeks, sessions, runLogs, today }) {
     .filter((score) => score.all.doneCount > 0);
   if (
     !currentWeek ||
+    currentWeek.trainingState?.isRunningPaused ||
     scores.length < SKIPPING_WEEK_COUNT ||
     getWeekState(findWeek(-1), today) !== 'closed'
   )

@@ -28,13 +28,16 @@ for (const [description, feeling, today, expectedDate] of [
   });
 }
 
-function proposeMixAfter(missedFocusesByWeek) {
+function proposeMixAfter(missedFocusesByWeek, answers) {
   const athlete = createAthlete();
   for (const [index, missedFocus] of missedFocusesByWeek.entries()) {
     const sessions = athlete
       .getPlan(index + 1)
       .sessions.filter(({ focus }) => focus !== missedFocus);
-    athlete.submitCheckIn(index + 1, { completedSessionIds: sessions.map(({ id }) => id) });
+    athlete.submitCheckIn(index + 1, {
+      ...answers,
+      completedSessionIds: sessions.map(({ id }) => id),
+    });
   }
   athlete.openApp(getPlanDate(3));
   return proposeSessionMix(readContext(athlete));
@@ -49,6 +52,10 @@ test('proposes two lifts and the same runs after a lift was left out twice', () 
 
 test('proposes no mix after a lift and then a run were left out', () => {
   assert.equal(proposeMixAfter(['upper', 'easy']), null);
+});
+
+test('proposes no mix while running is paused', () => {
+  assert.equal(proposeMixAfter(['upper', 'full'], { jointPain: 9, painArea: 'knee' }), null);
 });
 
 test('proposes 35 minutes on each run day that is left while 16 km a week is paused', () => {

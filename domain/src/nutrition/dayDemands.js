@@ -1,5 +1,6 @@
 import { findMaxBy, sumBy } from '../collections/collections.js';
 import { needsRecoveryGap } from '../sessions/doubleDays.js';
+import { isRunning } from '../sessions/workoutTypes.js';
 
 // A demand is `{ points, purpose }`: how hard a day is beside an easy one, and why.
 
@@ -23,8 +24,9 @@ const DEMANDS_BY_NEXT_DAY_FOCUS = {
   long: { points: 1.5, purpose: 'ahead of your long run' },
 };
 
-function getSessionDemand({ focus, runTarget }) {
+function getSessionDemand({ focus, workoutType, runTarget }) {
   const demand = DEMANDS_BY_FOCUS[focus];
+  if (!isRunning({ workoutType })) return { ...demand, purpose: `for your ${workoutType}` };
   if (focus !== 'long' || !runTarget) return demand;
   const durationPoints = runTarget.durationMin / LONG_RUN_MINUTES_PER_POINT;
   return { ...demand, points: Math.max(demand.points, durationPoints) };

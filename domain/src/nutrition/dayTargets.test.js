@@ -38,6 +38,12 @@ test('moves carbs from rest days to hard days, the long run and the day before i
   assert.deepEqual(listShifts(buildSessions(FOUR_DAY_WEEK)), [17, -51, 17, -17, 34, 51, -51]);
 });
 
+test('does not call a walk a run', () => {
+  const [session] = buildSessions(['easy']);
+
+  assert.match(calculateWeek([{ ...session, workoutType: 'walk' }])[0].reason, /for your walk\.$/);
+});
+
 const REASON_CASES = [
   [1, 'Rest day: 51 g of carbs move to your harder days.'],
   [4, '34 g more carbs ahead of your long run.'],

@@ -87,7 +87,10 @@ function findTargetReason({ exerciseId, previous, slot }, { previousPlan, plan, 
   if (slot.isEdited) return 'edits';
   if (factor < previousFactor) return findReductionReason(plan.week, 'loadFactor');
   if (exerciseReason === 'stalled' || exerciseReason === 'loggedSets') return exerciseReason;
-  if (plan.week.trainingState.blockIndex !== previousPlan.week.trainingState.blockIndex)
+  if (
+    slot.loadKg &&
+    plan.week.trainingState.blockIndex !== previousPlan.week.trainingState.blockIndex
+  )
     return 'newBlock';
   if (factor > previousFactor || previous.isEdited) return 'backToUsual';
   if (exerciseReason === 'increase' && isHarder) return 'manageable';

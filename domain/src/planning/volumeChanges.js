@@ -57,6 +57,7 @@ export function findChangeCause({ previousPlan, plan }, { kind, limit, isRise })
   const temporaryReason = findTemporaryReason(plan, kind);
   if (temporaryReason && (!isRise || temporaryReason === 'override')) return temporaryReason;
   if (week.firstDate !== week.startDate) return 'partWeek';
+  if (kind === 'runVolume' && state.painCut && !isRise) return 'pain';
   if (previousWeek.firstDate !== previousWeek.startDate) return 'fullWeek';
   if (findTemporaryReason(previousPlan, kind) || previousWeek.wasIll) return 'backToUsual';
   if (!isDeepEqual(previousWeek.planInputs, week.planInputs)) return 'profile';
@@ -98,9 +99,11 @@ export function listVolumeChanges(kind, { previousPlan, plan, progression }) {
   if (isUnchanged && (earned.change === 0 || after === 0)) return earnedChanges;
   if (earned.change !== 0 && isAsEarned && !limit) return [{ kind, ...earned, before, after }];
 
+  const reason = findChangeCause({ previousPlan, plan }, { kind, limit, isRise: after > before });
   const realChange = {
     kind,
-    reason: findChangeCause({ previousPlan, plan }, { kind, limit, isRise: after > before }),
+    reason,
+    ...(reason === 'pain' && { area: earned.area }),
     before,
     after,
   };

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { COACHING_PROFILES } from '@kilomile/test/factories/coachingAthletes.js';
 import { buildRoutine } from '@kilomile/test/factories/ownTraining.js';
+import { buildPlan, submitCheckIns } from '@kilomile/test/factories/plans.js';
 import { buildRowSlot, buildSlot } from '@kilomile/test/factories/workouts.js';
 import { createAthlete, getPlanDate } from '@kilomile/test/simulation/createAthlete.js';
 import { METRIC_UNITS } from '../units/units.js';
@@ -91,6 +92,19 @@ test('gives an easier workout, and not the logs, as the reason for fewer reps', 
   assert.equal(listChanges(athlete.getPlan(2), 'reps')[0].reason, 'edits');
 });
 
+test('limits running after knee pain to 80% of a week in which 5.5 of 20 km were ridden', () => {
+  const athlete = createAthlete();
+  adjustSession(athlete, athlete.findSession(1, 'easy'), { workoutType: 'ride' });
+
+  athlete.submitCheckIn(1, { jointPain: 6, painArea: 'knee' });
+
+  const [{ heading, lines }] = describeAdjustments(
+    listChanges(athlete.getPlan(2), 'runVolume'),
+    METRIC_UNITS,
+  );
+  assert.deepEqual([heading, lines[0].detail], ['Because your knee hurts', '14.5 → 11.5 km']);
+});
+
 test('does not give race recovery as the reason for more running', () => {
   const raceGoal = { distance: 'halfMarathon', date: getPlanDate(1, 'Sun') };
   const athlete = createAthlete({ raceGoal });
@@ -99,6 +113,15 @@ test('does not give race recovery as the reason for more running', () => {
   athlete.submitCheckIn(2);
 
   assert.equal(listChanges(athlete.getPlan(3), 'runVolume')[0].reason, 'backToUsual');
+});
+
+test('does not give a new block as the reason for more reps without a load', () => {
+  const plan = submitCheckIns(buildPlan({ equipment: [] }), Array(6).fill({}));
+
+  assert.deepEqual(
+    listChanges(plan, 'reps').map(({ reason }) => reason),
+    ['backToUsual'],
+  );
 });
 
 test('says that walking holds in a plan of walks', () => {

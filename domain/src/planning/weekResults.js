@@ -2,9 +2,15 @@ import { sortBy } from '../collections/collections.js';
 import { addDays } from '../dates/dates.js';
 import { findNearestRaceDistance } from '../running/raceDemands.js';
 import { isRace } from '../sessions/sessionTypes.js';
-import { filterWeekSessions, isSessionOpen, sumPrescribedKm } from '../sessions/sessions.js';
+import {
+  NO_EDITS,
+  filterWeekSessions,
+  isSessionOpen,
+  sumPrescribedKm,
+} from '../sessions/sessions.js';
 import { isIllWeek } from './overrides.js';
 import { prescribeWeekRuns } from './prescribeSessions.js';
+import { applyAdjustment } from './sessionAdjustment.js';
 import { scoreWeek } from './weekScore.js';
 
 // The first week also learns from what was logged this long before it.
@@ -40,6 +46,19 @@ function findFinishedRace(week, { weekSessions, runLogs }) {
   return race ? { distance: findNearestRaceDistance(race.distanceKm), date: race.date } : null;
 }
 
+/** Returns the distance of the whole `week`, less what the athlete trimmed or rode in place of a run. */
+function calculatePlannedRunKm(week, weekSessions) {
+  const runs = prescribeWeekRuns(week, {
+    entries: week.layout.map((entry, order) => ({ ...entry, order })),
+    previousTypes: [],
+  });
+  const findAdjustment = (run) =>
+    weekSessions.find(({ kind, order }) => kind === 'run' && order === run.order)?.edits.adjustment;
+  return sumPrescribedKm(
+    runs.map((run) => applyAdjustment({ ...run, edits: NO_EDITS }, findAdjustment(run))),
+  );
+}
+
 /** Collects from `records` all that the outlined `week` hands to `nextWeek`. */
 export function collectWeekResults(records, { week, nextWeek }) {
   const sessions = Object.values(records.session);
@@ -57,9 +76,7 @@ export function collectWeekResults(records, { week, nextWeek }) {
       runTarget: records.session[runLog.sessionId]?.runTarget,
     })),
     race: findFinishedRace(week, { weekSessions, runLogs }),
-    plannedRunKm: sumPrescribedKm(
-      prescribeWeekRuns(week, { entries: week.layout, previousTypes: [] }),
-    ),
+    plannedRunKm: calculatePlannedRunKm(week, weekSessions),
     customExercises: records.customExercise,
   };
 }

@@ -42,11 +42,14 @@ function describePosition(week) {
 function summarizeRuns(runs) {
   const trainingRuns = runs.filter((run) => isTrainingRun(run) && run.workoutType !== 'ride');
   const keyRun = trainingRuns.find(isQualityRun) ?? trainingRuns[0];
+  const longestKm = Math.max(0, ...trainingRuns.map((run) => run.distanceKm));
   return {
     runCount: trainingRuns.length,
     distanceKm: sumBy(trainingRuns, (run) => run.distanceKm),
-    longestKm: Math.max(0, ...trainingRuns.map((run) => run.distanceKm)),
-    hasLongRun: trainingRuns.some(({ focus }) => focus === 'long'),
+    longestKm,
+    hasLongRun: trainingRuns.some(
+      ({ focus, distanceKm }) => focus === 'long' && distanceKm === longestKm,
+    ),
     keyWorkoutType: keyRun?.workoutType ?? null,
     raceKm: runs.find(isRace)?.distanceKm ?? null,
   };

@@ -116,6 +116,18 @@ test('shows a past week as it was logged', () => {
   ]);
 });
 
+test('does not give the distance of a longer easy run as the long run', () => {
+  const [{ title }] = describePastWeeks({
+    week: [buildWeek('2026-12-28')],
+    runLog: [
+      createRunLog({ id: 'easy', date: '2026-12-30', focus: 'easy', distanceKm: 6 }),
+      createRunLog({ id: 'long', date: '2027-01-03', focus: 'long', distanceKm: 4 }),
+    ],
+  });
+
+  assert.equal(title, '10 km · longest 6 km');
+});
+
 test('lists the weeks of an absence as without training', () => {
   const descriptions = describePastWeeks({ week: [buildWeek('2026-12-21')] });
 

@@ -12,19 +12,24 @@ function listDoubleDay(profile) {
   return { sessions, date, daySessions: sessions.filter((session) => session.date === date) };
 }
 
-test('advises the demanding session first, and a gap of six hours', () => {
-  const { sessions } = buildPlan();
-  const daySessions = ['upper', 'tempo'].map((focus) => ({
-    ...sessions.find((session) => session.focus === focus),
-    date: TODAY,
-    order: 0,
-  }));
+for (const [liftFocus, liftTitle] of [
+  ['upper', 'Upper body'],
+  ['full', 'Full body'],
+]) {
+  test(`advises a tempo run before ${liftTitle}, and a gap of six hours`, () => {
+    const { sessions } = buildPlan();
+    const daySessions = [liftFocus, 'tempo'].map((focus) => ({
+      ...sessions.find((session) => session.focus === focus),
+      date: TODAY,
+      order: 0,
+    }));
 
-  assert.equal(
-    describeSessionOrder(daySessions),
-    'Tempo run first, then Upper body at least six hours later.',
-  );
-});
+    assert.equal(
+      describeSessionOrder(daySessions),
+      `Tempo run first, then ${liftTitle} at least six hours later.`,
+    );
+  });
+}
 
 test('advises no gap between two sessions that share 30 minutes', () => {
   assert.equal(

@@ -1,5 +1,5 @@
 import { sumBy } from '../collections/collections.js';
-import { getFocusKind, isDemanding, isTrainingRun } from './sessionTypes.js';
+import { getFocusKind, isDemanding, isLift, isTrainingRun } from './sessionTypes.js';
 import { getDefaultWorkoutType, isWorkoutOfFocus } from './workoutTypes.js';
 
 export const MAX_SLOT_COUNT = 40;
@@ -91,12 +91,17 @@ export function filterWeekSessions(sessions, weekId) {
   return sessions.filter((session) => session.weekId === weekId);
 }
 
-/** On one day, the more important session comes first. */
-/** By date. Within a day, a demanding session comes first, and then the more important one. */
+// A demanding run needs fresh legs more than a lift does.
+function getDayRank(session) {
+  if (!isDemanding(session)) return 2;
+  return isLift(session) ? 1 : 0;
+}
+
+/** By date. Within a day, a demanding run or lift comes first, and then the more important session. */
 export function sortSessions(sessions) {
   return [...sessions].sort((first, second) => {
     if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-    return isDemanding(second) - isDemanding(first) || first.order - second.order;
+    return getDayRank(first) - getDayRank(second) || first.order - second.order;
   });
 }
 

@@ -93,7 +93,7 @@ export function useScheduleActions() {
       );
       return applyChange({
         message: 'Week rearranged',
-        operations: [createMove(moves), ...droppedSessionIds.map(createSkip)],
+        operations: [...droppedSessionIds.map(createSkip), createMove(moves)],
         undoOperations: [createMoveBack(movedSessions), ...droppedSessionIds.map(createUnskip)],
       });
     },

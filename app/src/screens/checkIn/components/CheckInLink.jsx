@@ -13,7 +13,7 @@ export function CheckInLink({ week, isDue }) {
     <ListRow
       icon="clipboard"
       title="Weekly check-in"
-      subtitle={`Tell us how week ${week.index} went`}
+      subtitle={isDue ? `Tell us how week ${week.index} went` : `At the end of week ${week.index}`}
       trailing={isPremium ? duePill : <Pill label="Premium" icon="lock-closed" color="assistant" />}
       onPress={() => runWithPremium(openCheckIn)}
     />
