@@ -70,13 +70,19 @@ export function findCheckInWeek(weeks) {
   );
 }
 
-/** A check-in is due from the day of the week's last session, once any session is over. */
-export function isCheckInDue({ week, sessions, today }) {
-  const weekSessions = sortSessions(filterWeekSessions(sessions, week.id));
-  const endDate = getWeekEnd(week.startDate);
-  if (today > endDate) return true;
-  if (week.override?.isIll || weekSessions.length === 0) return today === endDate;
+/** Returns the day of the last session of `week`, or its Sunday if illness or pain has cut it short. */
+export function getCheckInDate(week, sessions) {
+  const lastSession = sortSessions(filterWeekSessions(sessions, week.id)).at(-1);
+  const isInterrupted = week.override?.isIll || week.trainingState?.isRunningPaused;
+  return lastSession && !isInterrupted ? lastSession.date : getWeekEnd(week.startDate);
+}
 
-  const isAnyOver = weekSessions.some((session) => session.date < today || !isSessionOpen(session));
-  return isAnyOver && today >= weekSessions.at(-1).date;
+/** A check-in is due from its date, unless every session is still ahead. */
+export function isCheckInDue({ week, sessions, today }) {
+  if (today > getWeekEnd(week.startDate)) return true;
+
+  const weekSessions = filterWeekSessions(sessions, week.id);
+  const isAhead = (session) => session.date >= today && isSessionOpen(session);
+  const isAllAhead = weekSessions.length > 0 && weekSessions.every(isAhead);
+  return !isAllAhead && today >= getCheckInDate(week, sessions);
 }

@@ -8,8 +8,10 @@ import { createAthlete, getPlanDate } from '@kilomile/test/simulation/createAthl
 import { listWeekChangeProblems, listWeekProblems } from '@kilomile/test/simulation/planChecks.js';
 import { createUnplannedSession, listMoveOptions } from '../calendar/index.js';
 import { BODY_AREAS } from '../profile/profileOptions.js';
+import { isCheckInDue } from './checkIn.js';
 import { proposeRearrangement } from './rearrangement.js';
 
+const SEVERE_PAIN = { jointPain: 9, painArea: 'hip' };
 const KNEE_PAIN = { jointPain: 6, painArea: 'knee' };
 
 function listPrescriptions({ sessions }) {
@@ -64,6 +66,26 @@ test('rearranges the same sessions after a late check-in with knee pain as after
     listPrescriptions(athlete.getPlan(2)),
     listPrescriptions(timelyAthlete.getPlan(2)),
   );
+});
+
+test('has the same missed sessions after a late check-in that pauses running as after a timely one', () => {
+  const [timelyAthlete, athlete] = [createAthlete(), createAthlete()];
+  timelyAthlete.submitCheckIn(1, SEVERE_PAIN);
+
+  athlete.submitCheckIn(1, { ...SEVERE_PAIN, date: getPlanDate(2, 'Wed') });
+
+  assert.deepEqual(
+    listPrescriptions(athlete.getPlan(2)),
+    listPrescriptions(timelyAthlete.getPlan(2)),
+  );
+});
+
+test('asks for no check-in before Sunday while running is paused', () => {
+  const athlete = createAthlete();
+
+  athlete.submitCheckIn(1, SEVERE_PAIN);
+
+  assert.equal(isCheckInDue({ ...athlete.getPlan(2), today: getPlanDate(2, 'Sat') }), false);
 });
 
 test('applies knee pain to a skipped leg day that is put back', () => {

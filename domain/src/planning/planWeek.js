@@ -1,10 +1,10 @@
 import isDeepEqual from 'fast-deep-equal';
 import { DAYS_PER_WEEK, addDays } from '../dates/dates.js';
 import { applySetLogs } from '../lifting/workoutResults.js';
-import { filterWeekSessions, sortSessions } from '../sessions/sessions.js';
+import { filterWeekSessions, isSessionStarted, sortSessions } from '../sessions/sessions.js';
 import { applySessionEdits } from './applySessionEdits.js';
 import { prescribeSessions } from './prescribeSessions.js';
-import { isSessionReplaceable, scheduleSessions } from './scheduleSessions.js';
+import { scheduleSessions } from './scheduleSessions.js';
 import { advanceTrainingState, applyChangedAnswers } from './trainingState.js';
 import { listWeekChanges } from './weekChanges.js';
 import { getLiftingContext } from './weekContexts.js';
@@ -83,8 +83,11 @@ export function planWeek(
 
   const previousTypes = previousPlan?.sessions.map((session) => session.workoutType) ?? [];
   const prescriptions = prescribeSessions(schedule.week, { liftingContext, previousTypes });
+  // A late fact changes missed sessions too, as it would have if it had been known in time.
+  const hasNewState = !isDeepEqual(week.trainingState, storedWeek.trainingState);
+  const firstChangedDate = hasNewState && week.startDate < today ? week.startDate : today;
   const sessions = schedule.sessions.flatMap((session) => {
-    if (!isSessionReplaceable(session, today)) return [session];
+    if (isSessionStarted(session) || session.date < firstChangedDate) return [session];
     const prescription = prescriptions.get(session.id);
     return prescription ? [applySessionEdits(session, { prescription, liftingContext })] : [];
   });

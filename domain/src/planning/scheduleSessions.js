@@ -18,11 +18,6 @@ import { listRaceEntries, listTrainingDays } from './weekOutline.js';
 // High enough that a session leaves its day in the layout only for a rule or a serious clash.
 const MOVE_COST = 300;
 
-/** Only an unstarted session from `today` on is ever planned again. */
-export function isSessionReplaceable(session, today) {
-  return !isSessionStarted(session) && session.date >= today;
-}
-
 // A missed or skipped race day must not stand in for the race on its new date.
 function isOutdatedRace(week, session) {
   return (

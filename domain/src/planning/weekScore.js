@@ -14,10 +14,7 @@ const MIN_COMPLETION_TO_INCREASE = 0.9;
 export function scoreWeek({ week, sessions, runLogs }) {
   const standIns = findStandIns({ weekId: week.id, sessions, runLogs });
   const isDone = (session) => isSessionCompleted(session) || standIns.has(session.id);
-  // A late check-in can pause running after a run's day has passed.
-  const dueSessions = filterWeekSessions(sessions, week.id).filter(
-    (session) => isLift(session) || !week.trainingState?.isRunningPaused,
-  );
+  const dueSessions = filterWeekSessions(sessions, week.id);
   const countSessions = (counted) => ({
     dueCount: counted.length,
     doneCount: counted.filter(isDone).length,

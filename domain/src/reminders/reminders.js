@@ -1,5 +1,6 @@
 import { groupBy } from '../collections/collections.js';
-import { addDays, getWeekEnd, parseDate } from '../dates/dates.js';
+import { addDays, parseDate } from '../dates/dates.js';
+import { getCheckInDate } from '../planning/checkIn.js';
 import { getWeekState } from '../planning/weekLifecycle.js';
 import { describeSessionOrder } from '../sessions/doubleDays.js';
 import { getSessionTitle, summarizeSession } from '../sessions/sessionText.js';
@@ -66,16 +67,15 @@ export function listSessionReminders({ sessions, today, minuteOfDay, distanceUni
 export function listCheckInReminders({ weeks, sessions, today }) {
   const openWeeks = weeks.filter((week) => getWeekState(week, today) !== 'closed');
 
-  return openWeeks.map((week) => {
-    const lastSession = sortSessions(sessions.filter(({ weekId }) => weekId === week.id)).at(-1);
-    return createReminder({
+  return openWeeks.map((week) =>
+    createReminder({
       kind: 'checkIn',
       subjectId: week.id,
-      dueAt: getLocalTime(lastSession?.date ?? getWeekEnd(week.startDate), CHECK_IN_MINUTE_OF_DAY),
+      dueAt: getLocalTime(getCheckInDate(week, sessions), CHECK_IN_MINUTE_OF_DAY),
       title: 'How was your week?',
       body: 'Check in, and next week adapts to how it went.',
-    });
-  });
+    }),
+  );
 }
 
 /** Covers today and tomorrow, so that one still arrives on a day when the app is not opened. */

@@ -95,12 +95,16 @@ function summarizePlan(plan, { previousWeek, ...context }) {
 
 /**
  * Resolves to the roadmap `weeks` from the open one to the race or through the next two blocks, and
- * the `problems` of `listPlanProblems`. Those are null without a race, and from its taper on.
+ * the `problems` of `listPlanProblems`. Those are null without a race, from its taper on, and while
+ * running is paused.
  */
 export async function projectRoadmap(records, { today, waitForIdle }) {
   const raceGoal = findRaceAhead(records.profile[PROFILE_ID], today);
   const plans = await projectPlanInSteps(records, { today, waitForIdle, lastDate: raceGoal?.date });
-  const isBuilding = raceGoal !== null && !isTapering(getRacePhase(raceGoal, today));
+  const isBuilding =
+    raceGoal !== null &&
+    !isTapering(getRacePhase(raceGoal, today)) &&
+    !plans[0].week.trainingState.isRunningPaused;
   return {
     weeks: plans.map((plan, index) =>
       summarizePlan(plan, { previousWeek: plans[index - 1]?.week, records, today }),

@@ -76,6 +76,21 @@ test('projects no increase after a week whose sessions are skipped', async () =>
   assert.match(describeRoadmapWeek(weeks[1], { distanceUnit: 'mi' }).title, /^13\.5 mi/);
 });
 
+test('does not judge readiness while running is paused', async () => {
+  const pausedRecords = closeWeek(raceRecords, {
+    checkIn: buildCheckIn(firstSessions, { jointPain: 9, painArea: 'hip' }),
+    today: '2027-01-10',
+    now: new Date('2027-01-10T18:00:00Z'),
+  });
+
+  const { problems } = await projectRoadmap(pausedRecords, {
+    ...PROJECTION_OPTIONS,
+    today: '2027-01-11',
+  });
+
+  assert.equal(problems, null);
+});
+
 test('counts the logs of the current week, and not its missed runs', async () => {
   const runLog = [
     createRunLog({

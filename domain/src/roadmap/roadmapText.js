@@ -38,8 +38,12 @@ function describeLifting({ mainSlot, startsBlock, liftCount }) {
 export function describeRoadmapWeek(week, { distanceUnit }) {
   const { isDone, runCount, liftCount, keyWorkoutType } = week;
   const runNoun = keyWorkoutType === 'walk' ? 'walk' : 'run';
+  const doneCounts = [
+    runCount && formatCount(runCount, runNoun),
+    liftCount && formatCount(liftCount, 'lift'),
+  ];
   const detail = isDone
-    ? `${formatCount(runCount, runNoun)} and ${formatCount(liftCount, 'lift')} done`
+    ? `${doneCounts.filter(Boolean).join(' and ') || 'Nothing'} done`
     : joinParts([WORKOUT_TYPES[keyWorkoutType]?.label, describeLifting(week)]);
   return { title: describeVolume(week, distanceUnit), detail };
 }
