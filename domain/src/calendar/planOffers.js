@@ -9,7 +9,7 @@ import { MIN_RUN_MIN, getStepPace } from '../running/runSteps.js';
 import { addEntryMinutes } from '../scheduling/weekTemplate.js';
 import { listEffectiveSessions } from '../sessions/calendarStatus.js';
 import { getFocusKind, isTrainingRun } from '../sessions/sessionTypes.js';
-import { sortSessions } from '../sessions/sessions.js';
+import { isSessionCompleted, sortSessions } from '../sessions/sessions.js';
 import { SEC_PER_MIN } from '../units/durations.js';
 
 // What Today offers when the plan and the athlete's life disagree.
@@ -37,10 +37,19 @@ function countTemplateSessions({ template }, kind) {
   return template.filter(({ focus }) => getFocusKind(focus) === kind).length;
 }
 
+/** Returns a day of `availableDays` on which each of `weeks` had sessions and none was done. */
+function findUnusedDay(availableDays, { weeks, sessions }) {
+  function isDayUnused(day, week) {
+    const daySessions = sessions.filter(({ date }) => date === addDays(week.startDate, day));
+    return daySessions.length > 0 && !daySessions.some(isSessionCompleted);
+  }
+  return availableDays.find((day) => weeks.every((week) => isDayUnused(day, week)));
+}
+
 /**
  * After two trained weeks that each left out sessions of one kind, returns the `skippedKinds` and the
- * profile `changes` that plan as many of each kind as were done. Otherwise, and while running is
- * paused, returns null.
+ * profile `changes` that plan as many of each kind as were done, without the `unusedDay` if there is
+ * one to spare. Otherwise, and while running is paused, returns null.
  */
 export function proposeSessionMix({ weeks, sessions, runLogs, today }) {
   const findWeek = (weekOffset) =>
@@ -70,7 +79,15 @@ export function proposeSessionMix({ weeks, sessions, runLogs, today }) {
   const changes = Object.fromEntries(
     kinds.map((kind) => [COUNT_FIELDS[kind], getFittingCount(kind)]),
   );
-  return skippedKinds.length > 0 ? { skippedKinds, changes } : null;
+  if (skippedKinds.length === 0) return null;
+
+  const { availableDays } = currentWeek.planInputs;
+  const unusedDay = findUnusedDay(availableDays, { weeks: [findWeek(-2), findWeek(-1)], sessions });
+  const hasSpareDay = availableDays.length > changes.liftsPerWeek + changes.runsPerWeek;
+  if (unusedDay === undefined || !hasSpareDay) return { skippedKinds, changes };
+
+  const remainingDays = availableDays.filter((day) => day !== unusedDay);
+  return { skippedKinds, unusedDay, changes: { ...changes, availableDays: remainingDays } };
 }
 
 /** While running is paused, returns an activity plan, without its `type`, for each run day left in `week`. */

@@ -50,6 +50,14 @@ test('proposes two lifts and the same runs after a lift was left out twice', () 
   });
 });
 
+test('proposes to free Saturday after its long run was left out twice', () => {
+  assert.deepEqual(proposeMixAfter(['long', 'long']).changes, {
+    liftsPerWeek: 3,
+    runsPerWeek: 2,
+    availableDays: [0, 1, 2, 3, 4],
+  });
+});
+
 test('proposes no mix after a lift and then a run were left out', () => {
   assert.equal(proposeMixAfter(['upper', 'easy']), null);
 });

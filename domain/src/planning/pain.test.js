@@ -7,6 +7,7 @@ import {
   submitCheckIns,
   sumTrainingKm,
 } from '@kilomile/test/factories/plans.js';
+import { assertBetween } from '@kilomile/test/simulation/assertBetween.js';
 import { createAthlete } from '@kilomile/test/simulation/createAthlete.js';
 
 const createPain = (jointPain, painArea = 'knee') => ({ jointPain, painArea });
@@ -78,4 +79,12 @@ test('does not lengthen a lift when the walk on its day is paused', () => {
   athlete.submitCheckIn(1, createPain(8));
 
   assert.equal(athlete.findSession(2, 'full').exerciseSlots.length, 4);
+});
+
+test('cuts running by 20% although the days hold only a fraction of the stated distance', () => {
+  const plan = buildPlan({ weeklyRunKm: 60, availableDays: [1, 5], minutesPerDay: 60 });
+
+  const nextPlan = submitCheckIns(plan, [createPain(6, 'shoulder')]);
+
+  assertBetween(sumTrainingKm(nextPlan) / sumTrainingKm(plan), 0.79, 0.81);
 });

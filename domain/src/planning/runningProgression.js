@@ -136,12 +136,13 @@ function getGrowthFactor(state, nextState, earned) {
 
 function advanceRunKm(state, { week, nextWeek, earned }) {
   const { template } = week;
-  const baseKm = Math.min(state.runKm, measureRunCapacityKm(week, { template }));
+  const capacityKm = measureRunCapacityKm(week, { template });
+  const baseKm = Math.min(state.runKm, capacityKm);
   if (baseKm === 0) return { value: state.runKm, limit: null };
 
   const minFactor = earned.reason === 'pain' ? MIN_PAIN_VOLUME_FACTOR : MIN_VOLUME_FACTOR;
   return applyVolumeLimits(baseKm * getGrowthFactor(state, nextWeek.trainingState, earned), {
-    floor: Math.min(state.startingRunKm * minFactor, baseKm),
+    floor: Math.min(Math.min(state.startingRunKm, capacityKm) * minFactor, baseKm),
     ceiling: getRunCeilingKm(nextWeek),
     minutes: measureRunCapacityKm(nextWeek, { template, maxRunKm: getLongRunCeilingKm(nextWeek) }),
     ramp: measureRunCapacityKm(nextWeek, { template }),

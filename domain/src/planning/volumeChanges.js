@@ -99,7 +99,9 @@ export function listVolumeChanges(kind, { previousPlan, plan, progression }) {
   if (isUnchanged && (earned.change === 0 || after === 0)) return earnedChanges;
   if (earned.change !== 0 && isAsEarned && !limit) return [{ kind, ...earned, before, after }];
 
-  const reason = findChangeCause({ previousPlan, plan }, { kind, limit, isRise: after > before });
+  const reason =
+    (isUnchanged && limit) ||
+    findChangeCause({ previousPlan, plan }, { kind, limit, isRise: after > before });
   const realChange = {
     kind,
     reason,

@@ -9,6 +9,7 @@ import { sortSessions } from '../sessions/sessions.js';
 import { findPlannedSessionAfter, listSessionsByUrgency } from './daySummary.js';
 
 const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const NOUNS_BY_FOCUS = { race: 'race', long: 'long run' };
 const MAX_SORENESS_DAYS = 3;
 
 function formatDayName(date, today) {
@@ -19,7 +20,7 @@ function formatDayName(date, today) {
 
 function getSessionNoun(session) {
   if (session.kind === 'lift') return `${session.focus}-body lift`;
-  return session.focus === 'race' ? 'race' : getSessionTitle(session).toLowerCase();
+  return NOUNS_BY_FOCUS[session.focus] ?? getSessionTitle(session).toLowerCase();
 }
 
 /** Formats as "tomorrow’s long run". */

@@ -1,4 +1,10 @@
-import { formatCount, getAerobicNouns, proposeSessionMix } from '@kilomile/domain';
+import {
+  WEEKDAY_NAMES,
+  formatCount,
+  getAerobicNouns,
+  pickAnswers,
+  proposeSessionMix,
+} from '@kilomile/domain';
 import { Button } from '../../../components/index.js';
 import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
@@ -23,14 +29,14 @@ export function SessionMixOffer({ week, today }) {
 
   const nounsByKind = { lift: 'lift', run: getAerobicNouns(week).session };
   const mixText = `${formatCount(liftsPerWeek, 'lift')} and ${formatCount(runsPerWeek, nounsByKind.run)}`;
+  const freeDayText =
+    'unusedDay' in mix ? ` This one keeps ${WEEKDAY_NAMES[mix.unusedDay]}s free.` : '';
   const createUpdate = (changes) => ({ op: 'updateProfile', payload: { date: today, changes } });
   const acceptMix = () =>
     applyChange({
       message: `Your weeks now have ${mixText}`,
       operations: [createUpdate(mix.changes)],
-      undoOperations: [
-        createUpdate({ liftsPerWeek: profile.liftsPerWeek, runsPerWeek: profile.runsPerWeek }),
-      ],
+      undoOperations: [createUpdate(pickAnswers(profile, Object.keys(mix.changes)))],
     });
 
   return (
@@ -39,7 +45,7 @@ export function SessionMixOffer({ week, today }) {
       date={null}
       icon="shuffle"
       title="A mix that fits better?"
-      message={`You left out ${mix.skippedKinds.map((kind) => `${nounsByKind[kind]}s`).join(' and ')} two weeks in a row. A week that you can finish earns more progress.`}
+      message={`You left out ${mix.skippedKinds.map((kind) => `${nounsByKind[kind]}s`).join(' and ')} two weeks in a row. A week that you can finish earns more progress.${freeDayText}`}
     >
       <Button isCompact label={`Plan ${mixText}`} variant="secondary" onPress={acceptMix} />
     </Offer>
