@@ -8,6 +8,7 @@ import {
   useClockStore,
   useErrorStore,
   useHealthStore,
+  useRecordingStore,
   useSheetStore,
   useStores,
   useSyncStore,
@@ -41,8 +42,10 @@ export function useStreakGapScreen() {
   const unseenGapId = useUnseenGapId();
   const isOnTabs = useIsFocused();
   const isWorkingOut = useIsWorkingOut();
+  // A run across midnight fills its starting day once it is saved.
+  const hasOpenRun = useRecordingStore((state) => state.openRun !== null);
   const hasOpenSheet = useSheetStore((state) => state.sheetIds.length > 0);
-  const isIdle = isOnTabs && !isWorkingOut && !hasOpenSheet;
+  const isIdle = isOnTabs && !isWorkingOut && !hasOpenRun && !hasOpenSheet;
 
   const showGapOnce = useEffectEvent((streak) => {
     const noticeId = getStreakGapNoticeId(streak.gap);
