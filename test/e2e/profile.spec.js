@@ -32,11 +32,11 @@ test('acceptance check 2: 5 km in 25:00 gives a threshold of 5:18 /km and five z
 
   await expect(phone.getText('5:18 /km')).toBeVisible();
   await expect(phone.getControl(/^Zone \d/, 'group')).toContainText([
-    'over 6:48',
+    'slower than 6:48',
     '6:01–6:48',
     '5:35–6:01',
     '5:12–5:35',
-    'under 5:12',
+    'faster than 5:12',
   ]);
 });
 

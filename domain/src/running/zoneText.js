@@ -8,9 +8,9 @@ export const ZONE_DESCRIPTIONS = {
   5: { name: 'Fast', effort: 'Hard, a word at a time' },
 };
 
-/** Formats an entry of `listZones` as "6:01–6:48", "under 5:12" or "over 6:48". */
+/** Formats an entry of `listZones` as "6:01–6:48", "faster than 5:12" or "slower than 6:48". */
 export function formatZoneRange({ minSec, maxSec }, distanceUnit) {
-  if (minSec === null) return `under ${formatPace(maxSec, distanceUnit)}`;
-  if (maxSec === null) return `over ${formatPace(minSec, distanceUnit)}`;
+  if (minSec === null) return `faster than ${formatPace(maxSec, distanceUnit)}`;
+  if (maxSec === null) return `slower than ${formatPace(minSec, distanceUnit)}`;
   return `${formatPace(minSec, distanceUnit)}–${formatPace(maxSec, distanceUnit)}`;
 }
