@@ -21,3 +21,14 @@ END
 $$;
 CREATE TRIGGER count_bytes AFTER INSERT OR UPDATE OR DELETE ON run_routes
   FOR EACH ROW EXECUTE FUNCTION count_run_route_bytes();
+
+-- A batch that deletes a planned run's log and saves another only updates its row, so nothing cascades.
+CREATE FUNCTION delete_replaced_run_route() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM run_routes WHERE user_id = OLD.user_id AND run_log_id = OLD.id;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER delete_replaced_route AFTER UPDATE ON run_logs FOR EACH ROW
+  WHEN (OLD.recording ->> 'routeId' IS DISTINCT FROM NEW.recording ->> 'routeId')
+  EXECUTE FUNCTION delete_replaced_run_route();

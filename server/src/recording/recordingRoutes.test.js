@@ -71,6 +71,18 @@ test('deletes a route with its run log', async () => {
   assert.equal((await athlete.sendRequest('GET', ROUTE_URL)).statusCode, 404);
 });
 
+test('deletes a route when one batch deletes its run and types another for the session', async () => {
+  const { athlete } = await createRunner();
+  const { recording, route, source, startedAt, ...typedRun } = PAYLOAD;
+
+  await athlete.applyOperations([
+    createOperation('deleteSessionLog', DELETION),
+    createOperation('saveRunLog', typedRun),
+  ]);
+
+  assert.equal((await athlete.sendRequest('GET', ROUTE_URL)).statusCode, 404);
+});
+
 test('stores no route of a run that the same batch deletes', async () => {
   const athlete = await (await createTestApi()).createAthlete();
 
