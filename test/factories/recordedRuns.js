@@ -1,6 +1,7 @@
 import {
   WORKOUT_TYPES,
   createOpenRun,
+  createRecordSet,
   createRecordedRunOperation,
   createSession,
   createTracker,
@@ -66,6 +67,11 @@ export function buildRecordedRunPayload(fields) {
   const openRun = finishOpenRun(buildOpenRun(fields), 900_000);
   const measurements = measureRun(buildTrackedRun(openRun, [buildFixes({ endSec: 900 })]));
   const values = getRecordedRunDefaults(openRun, measurements);
-  const { payload } = createRecordedRunOperation(values, { openRun, measurements, loggedAt: NOW });
+  const { payload } = createRecordedRunOperation(values, {
+    openRun,
+    measurements,
+    loggedAt: NOW,
+    records: createRecordSet([]),
+  });
   return JSON.parse(JSON.stringify({ ...payload, startedAt: NOW }));
 }

@@ -1,3 +1,5 @@
+import { pairDuplicateEvents } from '../import/duplicateEvents.js';
+import { getActivityEvent, getRunEvent } from '../import/trainingEvents.js';
 import { runLogFormSchema } from '../running/runLog.js';
 import { effortSchema, runResultSchema } from '../sessions/sessionSchemas.js';
 import { SEC_PER_MIN } from '../units/durations.js';
@@ -52,16 +54,32 @@ export function createResultOperation(values, { session, ...fields }) {
   return { op: 'saveRunLog', payload: { ...log, ...result } };
 }
 
-/** Like `createResultOperation`, for a finished `openRun` and its `measurements` from `measureRun`. */
-export function createRecordedRunOperation(values, { openRun, measurements, loggedAt }) {
+function getLogEvent(log) {
+  return 'distanceKm' in log ? getRunEvent(log) : getActivityEvent(log);
+}
+
+/** True if `session` has a real log of other training than `log`. */
+function hasOtherLog(records, session, log) {
+  const storedLog = records.runLog[session.id] ?? records.activityLog[session.id];
+  if (!storedLog || storedLog.isAssumed) return false;
+  return pairDuplicateEvents([getLogEvent(log)], [getLogEvent(storedLog)]).size === 0;
+}
+
+/**
+ * Like `createResultOperation`, for a finished `openRun` and its `measurements` from `measureRun`.
+ * If another run has filled its session in `records` since the start, it is saved without one.
+ */
+export function createRecordedRunOperation(values, { openRun, measurements, loggedAt, records }) {
   const { id, session, segments } = openRun;
-  return createResultOperation(values, {
-    id: session?.id ?? id,
-    session,
+  const fields = {
     source: 'recording',
     startedAt: new Date(segments[0].startMs).toISOString(),
     loggedAt,
     recording: measurements.recording,
     route: measurements.route ?? undefined,
-  });
+  };
+  const operation = createResultOperation(values, { ...fields, id: session?.id ?? id, session });
+  const unplannedLog = { ...operation.payload, id, session: undefined };
+  const isUnplanned = !session || hasOtherLog(records, session, unplannedLog);
+  return isUnplanned ? { ...operation, payload: unplannedLog } : operation;
 }

@@ -44,7 +44,7 @@ const INITIAL_STATE = {
  */
 export function createRecordingStore({ services, ...stores }) {
   const { clock, device, location } = services;
-  const { authStore, errorStore, syncStore } = stores;
+  const { authStore, errorStore, recordStore, syncStore } = stores;
   const { runBackgroundTask } = errorStore.getState();
   const storage = createRunStorage(stores);
   const guide = createRunGuide({ services, ...stores });
@@ -235,6 +235,7 @@ export function createRecordingStore({ services, ...stores }) {
           openRun,
           measurements,
           loggedAt,
+          records: recordStore.getState().records,
         });
         if (!(await syncStore.getState().dispatchOperation(op, payload))) return null;
 
