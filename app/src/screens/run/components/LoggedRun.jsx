@@ -44,7 +44,7 @@ export function LoggedRun({ run, runLog }) {
   return (
     <>
       <RunCard
-        picture={routeId && <StoredRoute routeId={routeId} />}
+        picture={routeId && <StoredRoute key={routeId} routeId={routeId} />}
         stats={listRunLogStats(runLog, profile)}
       >
         {comparison?.measures.map((measure) => (
