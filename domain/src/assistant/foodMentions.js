@@ -25,8 +25,8 @@ const TERMS_BY_TAG = {
   pork: ['gelatin', 'gelatine', 'pancetta'],
   fish: ['seafood', 'pad thai', 'caesar', 'worcestershire', 'pho'],
   shellfish: ['shellfish', 'seafood', 'squid', 'krill', 'pad thai', 'paella', 'laksa', 'gumbo'],
-  dairy: ['dairy', 'whey', 'casein', 'lactose'],
-  egg: ['yolk', 'pad thai', 'fried rice', 'carbonara', 'meringue', 'aioli'],
+  dairy: ['dairy', 'whey', 'casein', 'lactose', 'buttered', 'cheesy', 'brioche'],
+  egg: ['yolk', 'pad thai', 'fried rice', 'carbonara', 'meringue', 'aioli', 'brioche', 'custard'],
   gluten: ['gluten', 'wheat', 'wholewheat', 'barley', 'rye', 'spelt', 'semolina', 'malt'],
   soy: ['soy', 'soya', 'pad thai', 'teriyaki', 'miso', 'stir fry'],
   peanut: [

@@ -208,6 +208,16 @@ test('names a missed session', () => {
   assert.match(reply.text, /^You’re short of yesterday’s tempo run, with 5 sessions to go/);
 });
 
+test('does not name a missed session that an unplanned run made up', () => {
+  const records = buildRecords();
+  const missedRun = findPlannedSession(records, 'tempo');
+  records.runLog.extra = buildRunLog(missedRun, { id: 'extra', sessionId: null });
+
+  const reply = askCoach({ type: 'compareWithPlan' }, records, { today: '2027-01-05' });
+
+  assert.match(reply.text, /^You’re on plan, with 5 sessions to go/);
+});
+
 const RACE_ANSWERS = [
   ['2027-03-14', /You’re in the build phase[^]*69 days to go[^]*Peak phase from Monday 8 February/],
   ['2027-04-11', /Taper phase from Monday 29 March/],

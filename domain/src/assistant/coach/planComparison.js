@@ -2,6 +2,8 @@ import { sumBy } from '../../collections/collections.js';
 import { DAYS_PER_WEEK, addDays, getWeekStart } from '../../dates/dates.js';
 import { formatCount, formatNumber } from '../../numbers/numberText.js';
 import { measureTraining } from '../../review/weekReview.js';
+import { listSessions } from '../../sessions/sessionList.js';
+import { getSessionStatus } from '../../sessions/calendarStatus.js';
 import { getSessionTitle } from '../../sessions/sessionText.js';
 import { isSessionOpen } from '../../sessions/sessions.js';
 import { formatDistance } from '../../units/units.js';
@@ -36,9 +38,12 @@ function describeWeek(context, heading, date) {
   return formatBulletList(heading, lines.filter(Boolean));
 }
 
-function describeStanding(sessions, today) {
+function describeStanding(context) {
+  const { records, today } = context;
+  const sessions = listWeekSessions(context, today);
+  const statusOptions = { today, sessions: listSessions(records) };
   const missedNames = sessions
-    .filter(({ state, date }) => state === 'skipped' || (state === 'planned' && date < today))
+    .filter((session) => ['skipped', 'missed'].includes(getSessionStatus(session, statusOptions)))
     .map(
       (session) =>
         `${formatDayPossessive(session.date, today)} ${getSessionTitle(session).toLowerCase()}`,
@@ -57,7 +62,7 @@ export function compareWithPlan(context) {
   const { today } = context;
   return createReply(
     joinParagraphs([
-      describeStanding(listWeekSessions(context, today), today),
+      describeStanding(context),
       describeWeek(context, 'This week so far', today),
       describeWeek(context, 'Last week', addDays(today, -DAYS_PER_WEEK)),
     ]),

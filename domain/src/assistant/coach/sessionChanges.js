@@ -6,6 +6,7 @@ import { applyAdjustment, createAdjustment } from '../../planning/sessionAdjustm
 import { MAX_MINUTES_PER_DAY } from '../../profile/profileOptions.js';
 import { MIN_RUN_MIN } from '../../running/runSteps.js';
 import { listHardActivityEntries } from '../../sessions/activities.js';
+import { applyRestPreferences } from '../../sessions/rest.js';
 import { estimateSessionMinutes } from '../../sessions/sessionDuration.js';
 import { listSessions } from '../../sessions/sessionList.js';
 import { isRace } from '../../sessions/sessionTypes.js';
@@ -106,6 +107,21 @@ function refuseAdjustment({ today }, session) {
   });
 }
 
+function estimateMinutes({ records }, session) {
+  return estimateSessionMinutes(applyRestPreferences(session, records.exercisePreference));
+}
+
+/** Returns null if none fits. An adjustment counts the planned rests, so longer ones need a lower limit. */
+function fitSession(context, session, minutes) {
+  const { thresholdPaceSecPerKm } = findLatestZones(context.records, context.today);
+  for (let maxMinutes = minutes; maxMinutes >= MIN_RUN_MIN; maxMinutes -= 1) {
+    const adjustment = createAdjustment(session, { maxMinutes }, thresholdPaceSecPerKm);
+    const adjustedSession = applyAdjustment(session, adjustment);
+    if (estimateMinutes(context, adjustedSession) <= minutes) return adjustedSession;
+  }
+  return null;
+}
+
 export function limitMinutes(context, intent) {
   if (intent.minutes <= 0) return createReply('How many minutes do you have?');
   const namesSession = intent.day !== UNSPECIFIED || intent.sessionType !== UNSPECIFIED;
@@ -114,18 +130,14 @@ export function limitMinutes(context, intent) {
   if (reply) return reply;
   if (!listActions(context, session).includes('adjust')) return refuseAdjustment(context, session);
 
-  const { records, today } = context;
-  const name = formatSessionName(session, today);
-  const plannedMinutes = estimateSessionMinutes(session);
+  const name = formatSessionName(session, context.today);
+  const plannedMinutes = estimateMinutes(context, session);
   if (plannedMinutes <= intent.minutes)
     return createReply(`Good news: ${name} takes about ${plannedMinutes} min, so it already fits.`);
 
   const maxMinutes = Math.min(Math.floor(intent.minutes), MAX_MINUTES_PER_DAY);
-  const { thresholdPaceSecPerKm } = findLatestZones(records, today);
-  const adjustedSession =
-    maxMinutes >= MIN_RUN_MIN &&
-    applyAdjustment(session, createAdjustment(session, { maxMinutes }, thresholdPaceSecPerKm));
-  if (!adjustedSession || estimateSessionMinutes(adjustedSession) > maxMinutes) {
+  const adjustedSession = fitSession(context, session, maxMinutes);
+  if (!adjustedSession) {
     return createReply(`I can’t fit ${name} into ${maxMinutes} min. Nothing has changed.`, {
       suggestions: [
         { text: 'Move it', intent: { type: 'moveSession', sessionId: session.id } },

@@ -9,7 +9,7 @@ import {
   readProposalStatus,
 } from '@kilomile/test/factories/chats.js';
 import { buildActivityPlan } from '@kilomile/test/factories/ownTraining.js';
-import { estimateSessionMinutes } from '../../index.js';
+import { applyRestPreferences, estimateSessionMinutes } from '../../index.js';
 
 const MOVE_LONG_RUN = { type: 'moveSession', sessionType: 'long', toDay: 'Sunday' };
 const SKIP_LONG_RUN = { type: 'skipSession', sessionType: 'long' };
@@ -88,6 +88,22 @@ test('shortens today’s session when none is named', () => {
   );
 
   assert.ok(estimateSessionMinutes(getSession('full')) <= 30);
+});
+
+test('shortens a workout to fit with the athlete’s longer rests', () => {
+  const records = buildChatRecords({ meals: [] });
+  const { exerciseSlots } = findPlannedSession(records, 'full');
+  records.exercisePreference = Object.fromEntries(
+    exerciseSlots.map(({ exerciseId }) => [exerciseId, { id: exerciseId, restSec: 300 }]),
+  );
+
+  const { getSession } = applyIntent(
+    { type: 'limitMinutes', minutes: 45 },
+    { records, today: '2027-01-05' },
+  );
+
+  const workout = applyRestPreferences(getSession('full'), records.exercisePreference);
+  assert.ok(estimateSessionMinutes(workout) <= 45);
 });
 
 test('does not shorten another session in place of the started one on screen', () => {

@@ -10,10 +10,13 @@ import {
 import { Divider } from '../../../components/index.js';
 import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
+import { useSessionWithRest } from '../../../hooks/useSessionWithRest.js';
 import { ChangeRow } from '../components/ChangeRow.jsx';
 import { ProposalHeading } from './ProposalHeading.jsx';
 
-export function SessionAdjustment({ entries: [{ before, after }] }) {
+export function SessionAdjustment({ entries: [entry] }) {
+  const before = useSessionWithRest(entry.before);
+  const after = useSessionWithRest(entry.after);
   const { distanceUnit } = useProfile();
   const customExercises = useCustomExercises();
 
