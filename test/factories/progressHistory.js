@@ -13,6 +13,7 @@ export function buildWorkoutChanges({
   exerciseId = 'back-squat',
   sets = [],
   state = 'done',
+  weekId = getWeekStart(date),
 }) {
   const slot = {
     id: 'slot',
@@ -26,7 +27,7 @@ export function buildWorkoutChanges({
   };
   const session = createSession({
     id: `lift-${date}`,
-    weekId: getWeekStart(date),
+    weekId,
     date,
     focus: 'full',
     exerciseSlots: [slot],

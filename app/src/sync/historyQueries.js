@@ -1,12 +1,10 @@
 import { EARLIEST_DATE } from '@kilomile/domain';
 import { IS_WORKING_SET } from './exerciseQueries.js';
-import { WEEK_START } from './progressQueries.js';
+import { IS_COMPLETED, WEEK_START } from './progressQueries.js';
 import { LAST_DATE } from './recordTable.js';
 
-// The first is the domain's `isSessionCompleted`.
 const CONDITIONS_BY_KIND = {
-  lift: `type = 'session' AND value ->> 'kind' = 'lift'
-    AND (value ->> 'state' = 'done' OR value ->> 'logState' = 'recorded')`,
+  lift: `type = 'session' AND value ->> 'kind' = 'lift' AND ${IS_COMPLETED}`,
   run: `type = 'runLog'`,
   activity: `type = 'activityLog'`,
 };

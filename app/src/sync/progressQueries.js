@@ -5,6 +5,9 @@ import { CAN_SET_RECORD, IS_WORKING_SET } from './exerciseQueries.js';
 
 export const WEEK_START = `date(date, 'weekday 0', '-6 days')`;
 
+/** `isSessionCompleted` in SQL. */
+export const IS_COMPLETED = `(value ->> 'state' = 'done' OR value ->> 'logState' = 'recorded')`;
+
 const WORKING_SETS = `records INDEXED BY working_sets_by_date
   WHERE type = 'setLog' AND ${IS_WORKING_SET}`;
 
@@ -19,22 +22,32 @@ function selectBestSets(connection, fromDate) {
   );
 }
 
-/** Only planned sessions are due, and today's only once it is done or skipped. */
+/**
+ * Only planned sessions are due, and today's only once it is done or skipped. As in `scoreWeek`,
+ * unplanned training makes up for a session of its kind in its week, and only a race for a race.
+ */
 function selectWeekTotals(connection, { startDate, today }) {
   return connection.getAllAsync(
-    `WITH entries (date, set_count, run_km, is_due, is_done) AS (
-       SELECT date, count(*), 0, false, false
+    `WITH entries (date, kind, is_race, set_count, run_km, is_due, is_done) AS (
+       SELECT date, 'lift', false, count(*), 0, false, false
        FROM ${WORKING_SETS} AND date BETWEEN ?1 AND ?2 GROUP BY date
        UNION ALL
-       SELECT date, 0, value ->> 'distanceKm', false, false
+       SELECT date, 'run', value ->> 'focus' = 'race', 0, value ->> 'distanceKm',
+         false, value ->> 'sessionId' IS NULL
        FROM records WHERE type = 'runLog' AND date BETWEEN ?1 AND ?2
        UNION ALL
-       SELECT date, 0, 0, date < ?2 OR value ->> 'state' IN ('done', 'skipped'), value ->> 'state' = 'done'
-       FROM records WHERE type = 'session' AND date BETWEEN ?1 AND ?2 AND value ->> 'weekId' IS NOT NULL
+       SELECT date, value ->> 'kind', value ->> 'focus' = 'race', 0, 0,
+         value ->> 'weekId' IS NOT NULL
+           AND (date < ?2 OR value ->> 'state' = 'skipped' OR ${IS_COMPLETED}),
+         ${IS_COMPLETED}
+       FROM records WHERE type = 'session' AND date BETWEEN ?1 AND ?2
+     ), kind_totals (start_date, set_count, run_km, due_count, done_count) AS (
+       SELECT ${WEEK_START} AS start_date, sum(set_count), total(run_km), sum(is_due), sum(is_done)
+       FROM entries GROUP BY start_date, kind, is_race
      )
-     SELECT ${WEEK_START} AS startDate, sum(set_count) AS setCount, total(run_km) AS runKm,
-       sum(is_due) AS dueCount, sum(is_done) AS doneCount
-     FROM entries GROUP BY startDate ORDER BY startDate`,
+     SELECT start_date AS startDate, sum(set_count) AS setCount, total(run_km) AS runKm,
+       sum(due_count) AS dueCount, sum(min(done_count, due_count)) AS doneCount
+     FROM kind_totals GROUP BY start_date ORDER BY start_date`,
     [startDate, today],
   );
 }

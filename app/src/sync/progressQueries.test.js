@@ -51,3 +51,17 @@ test.each([
 
   expect(weekTotals).toMatchObject([{ dueCount, doneCount }]);
 });
+
+test.each([
+  ['workout', buildWorkoutChanges({ date: TODAY, weekId: null }), 1],
+  ['run', buildRunChanges({ date: TODAY, distanceKm: 5, durationSec: 1800 }), 0],
+])(
+  'scores a missed workout with an unplanned %s in its week',
+  async (_title, changes, doneCount) => {
+    const missedWorkout = buildWorkoutChanges({ date: '2027-01-05', state: 'planned' });
+
+    const { weekTotals } = await readHistory(missedWorkout, changes);
+
+    expect(weekTotals).toMatchObject([{ dueCount: 1, doneCount }]);
+  },
+);
