@@ -59,5 +59,6 @@ test('a run from the watch', async ({ phone }) => {
     .click();
   await captureScreen(phone, 'health-today-matched');
   await phone.pressControl('Effort 6', 'radio');
+  await phone.getText('How did your run feel?').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'health-today-rated');
 });
