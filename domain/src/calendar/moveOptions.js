@@ -61,24 +61,24 @@ function evaluateMoves(movedSessions, { currentSessions, schedule }) {
   const [warning] = movedSessions.flatMap((session) =>
     listMoveWarnings({ session, date: session.date, sessions }),
   );
-  if (warning) return { verdict: 'breaksRule', title: warning.title, message: warning.message };
+  if (warning) return { status: 'breaksRule', title: warning.title, message: warning.message };
 
   const liftMessage = movedSessions
     .map((session) => describeRepeatedLift(session, sessions))
     .find(Boolean);
   if (liftMessage)
-    return { verdict: 'breaksRule', title: 'Same muscles twice', message: liftMessage };
+    return { status: 'breaksRule', title: 'Same muscles twice', message: liftMessage };
 
   const message = movedSessions
     .map(({ date }) => describeMissingMinutes(date, { sessions, schedule }))
     .find(Boolean);
-  if (message) return { verdict: 'exceedsMinutes', title: 'Too few minutes', message };
-  return { verdict: 'fine', title: 'Fine', message: null };
+  if (message) return { status: 'exceedsMinutes', title: 'Too few minutes', message };
+  return { status: 'fine', title: 'Fine', message: null };
 }
 
 /**
- * Returns `{ date, dayText, exchangedSession, verdict, title, message }` for each day that `session`
- * can move to. `verdict` is 'fine', 'breaksRule' or 'exceedsMinutes'. With `exchangesDays`, a day's
+ * Returns `{ date, dayText, exchangedSession, status, title, message }` for each day that `session`
+ * can move to. `status` is 'fine', 'breaksRule' or 'exceedsMinutes'. With `exchangesDays`, a day's
  * `exchangedSession` moves the other way. `sessions` should include the neighbouring weeks.
  */
 export function listMoveOptions({ session, sessions, week, profile, today, exchangesDays }) {

@@ -39,7 +39,7 @@ test('offers the current week for an added session of a past week', () => {
 });
 
 test('marks a free day as fine', () => {
-  assert.equal(getFridayOption(buildDatedSession('easy', DATES.monday), []).verdict, 'fine');
+  assert.equal(getFridayOption(buildDatedSession('easy', DATES.monday), []).status, 'fine');
 });
 
 test('names the rule that a day breaks', () => {
@@ -53,9 +53,9 @@ test('names the rule that a day breaks', () => {
 test('does not count missed leg work against a long run', () => {
   const missedLift = buildDatedSession('lower', DATES.thursday);
 
-  const { verdict } = getFridayOption(buildDatedSession('long', DATES.saturday), [missedLift]);
+  const { status } = getFridayOption(buildDatedSession('long', DATES.saturday), [missedLift]);
 
-  assert.equal(verdict, 'fine');
+  assert.equal(status, 'fine');
 });
 
 test('adds the minutes of the sessions already on the day', () => {
@@ -65,7 +65,7 @@ test('adds the minutes of the sessions already on the day', () => {
     date: '2027-01-08',
     dayText: 'Same day as Tempo run',
     exchangedSession: null,
-    verdict: 'exceedsMinutes',
+    status: 'exceedsMinutes',
     title: 'Too few minutes',
     message: 'Friday needs 80 min. You have 60.',
   });
@@ -74,9 +74,9 @@ test('adds the minutes of the sessions already on the day', () => {
 test('uses the minutes of an overridden week', () => {
   const week = { ...WEEK, override: { minutesPerDay: 30 } };
 
-  const { verdict } = getFridayOption(buildDatedSession('easy', DATES.monday), [], week);
+  const { status } = getFridayOption(buildDatedSession('easy', DATES.monday), [], week);
 
-  assert.equal(verdict, 'exceedsMinutes');
+  assert.equal(status, 'exceedsMinutes');
 });
 
 test('exchanges days with a planned session, without adding its minutes', () => {
@@ -88,7 +88,7 @@ test('exchanges days with a planned session, without adding its minutes', () => 
       date: '2027-01-08',
       dayText: 'Swap with Tempo run',
       exchangedSession: tempoRun,
-      verdict: 'fine',
+      status: 'fine',
       title: 'Fine',
       message: null,
     },
@@ -146,7 +146,7 @@ test('sets no limit on the minutes of a rest day', () => {
   const week = { ...WEEK, override: { availableDays: [0, 5] } };
   const longRun = buildDatedSession('long', DATES.saturday, { durationMin: 90 });
 
-  assert.equal(getFridayOption(longRun, [], week).verdict, 'fine');
+  assert.equal(getFridayOption(longRun, [], week).status, 'fine');
 });
 
 for (const [focus, otherFocus, expectedTitle] of [

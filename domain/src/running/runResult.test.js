@@ -5,7 +5,7 @@ import { METRIC_UNITS, convertToKm } from '../units/units.js';
 import { calculateRunPace } from './runLog.js';
 import { compareRunResult, createRunAchievement } from './runResult.js';
 
-for (const [distanceKm, durationSec, expectedVerdict] of [
+for (const [distanceKm, durationSec, expectedOutcome] of [
   [6, 2160, 'onTarget'],
   [6.3, 2200, 'onTarget'],
   [5, 1800, 'shorter'],
@@ -13,10 +13,10 @@ for (const [distanceKm, durationSec, expectedVerdict] of [
   [6, 1980, 'faster'],
   [6, 2340, 'slower'],
 ]) {
-  test(`judges ${distanceKm} km in ${durationSec} s as ${expectedVerdict} for 6 km in 36 min`, () => {
+  test(`classifies ${distanceKm} km in ${durationSec} s as ${expectedOutcome} for 6 km in 36 min`, () => {
     const { outcome } = compareRunResult(buildLoggedRun({ distanceKm, durationSec }), METRIC_UNITS);
 
-    assert.equal(outcome, expectedVerdict);
+    assert.equal(outcome, expectedOutcome);
   });
 }
 

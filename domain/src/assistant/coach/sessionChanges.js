@@ -33,7 +33,7 @@ function createEntry(before, after) {
 
 /** Offers the days that break no rule, or every day if each of them breaks one. */
 function askWhichDay(text, intent, options) {
-  const fineOptions = options.filter(({ verdict }) => verdict === 'fine');
+  const fineOptions = options.filter(({ status }) => status === 'fine');
   const suggestions = (fineOptions.length > 0 ? fineOptions : options)
     .map(({ date }) => formatWeekday(date))
     .map((toDay) => ({ text: toDay, intent: { ...intent, toDay } }));

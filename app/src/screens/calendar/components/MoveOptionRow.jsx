@@ -5,14 +5,14 @@ import { useToday } from '../../../hooks/useToday.js';
 import { SPACING } from '../../../theme/index.js';
 import { DayLabel } from './DayLabel.jsx';
 
-const APPEARANCES_BY_VERDICT = {
+const APPEARANCES_BY_STATUS = {
   fine: { icon: 'checkmark-circle', color: 'success' },
   exceedsMinutes: { icon: 'time', color: 'run' },
   breaksRule: { icon: 'warning', color: 'danger' },
 };
 
 /** `option` is an entry of `listMoveOptions`. */
-export function MoveOptionRow({ option: { date, dayText, verdict, title, message }, onPress }) {
+export function MoveOptionRow({ option: { date, dayText, status, title, message }, onPress }) {
   const today = useToday();
 
   return (
@@ -25,7 +25,7 @@ export function MoveOptionRow({ option: { date, dayText, verdict, title, message
       <DayLabel date={date} isHighlighted={date === today} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{dayText}</AppText>
-        <Pill label={title} {...APPEARANCES_BY_VERDICT[verdict]} />
+        <Pill label={title} {...APPEARANCES_BY_STATUS[status]} />
         {message && (
           <AppText variant="caption" color="textSecondary">
             {message}
