@@ -9,7 +9,7 @@ const REFUSAL = { code: 'invalid_input', message: 'That change isn’t allowed.'
 
 async function turnOnLevelDays() {
   await pressControl('Profile', 'tab');
-  fireEvent(screen.getByLabelText('Level days'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Same daily calories'), 'valueChange', true);
   await settleApp();
 }
 

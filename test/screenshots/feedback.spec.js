@@ -45,7 +45,7 @@ test('update required', async ({ phone }) => {
   await phone.page.route('**/sync', (route) =>
     route.continue({ headers: { ...route.request().headers(), 'x-app-version': '1.0.0' } }),
   );
-  await phone.pressControl('Level days', 'switch');
+  await phone.pressControl('Same daily calories', 'switch');
   await phone.getControl('Update now').waitFor();
   await captureScreen(phone, 'feedback-update');
 

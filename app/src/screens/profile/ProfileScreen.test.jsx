@@ -144,7 +144,7 @@ describe('editing answers', () => {
   test('switches to level days', async () => {
     const { server } = await renderProfile();
 
-    fireEvent(screen.getByLabelText('Level days'), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Same daily calories'), 'valueChange', true);
     await settleApp();
 
     expect(listSentChanges(server)).toEqual([{ hasLevelDays: true }]);

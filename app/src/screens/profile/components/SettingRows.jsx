@@ -17,9 +17,11 @@ export function SettingRows() {
       <SwitchRow
         icon="reorder-two"
         color="success"
-        title="Level days"
+        title="Same daily calories"
         subtitle={
-          hasLevelDays ? 'The same calories every day' : 'Off: any spare carbs go to hard days'
+          hasLevelDays
+            ? 'On: only a big training day gets more'
+            : 'Off: any spare carbs go to hard days'
         }
         value={hasLevelDays}
         onChange={changeLevelDays}
