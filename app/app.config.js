@@ -176,6 +176,7 @@ export default {
             targetCellWidth: 2,
             targetCellHeight: 2,
             resizeMode: 'horizontal',
+            previewImage: getAssetPath('widget-preview.png'),
             // Android's shortest period. The first update after midnight shows the new day.
             updatePeriodMillis: 30 * 60_000,
           },
