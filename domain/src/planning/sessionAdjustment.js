@@ -5,6 +5,8 @@ import { MAX_MINUTES_PER_DAY } from '../profile/profileOptions.js';
 import { MIN_RUN_MIN, createTimedRunTarget } from '../running/runSteps.js';
 import { RUN_WALK_STAGES } from '../running/runWalk.js';
 import { RUN_WORKOUTS } from '../running/runWorkouts.js';
+import { applyRestPreferences } from '../sessions/rest.js';
+import { estimateSessionMinutes } from '../sessions/sessionDuration.js';
 import { isLift, isRace } from '../sessions/sessionTypes.js';
 import { WORKOUT_TYPES } from '../sessions/workoutTypes.js';
 import { SEC_PER_MIN } from '../units/durations.js';
@@ -116,4 +118,19 @@ export function applyAdjustment(session, adjustment) {
     : adjustRun(fullSession, adjustment);
   const unadjusted = { focus, workoutType, exerciseSlots, runTarget };
   return { ...fullSession, ...changes, edits: { ...session.edits, adjustment, unadjusted } };
+}
+
+/** An adjustment counts the planned rests. This lowers its limit until the athlete's own rests fit too. */
+export function fitAdjustmentToRests(session, adjustment, preferencesById) {
+  if (!adjustment?.maxMinutes) return adjustment;
+
+  for (let maxMinutes = adjustment.maxMinutes; maxMinutes > MIN_RUN_MIN; maxMinutes -= 1) {
+    const adjustedSession = applyAdjustment(session, { ...adjustment, maxMinutes });
+    if (
+      estimateSessionMinutes(applyRestPreferences(adjustedSession, preferencesById)) <=
+      adjustment.maxMinutes
+    )
+      return { ...adjustment, maxMinutes };
+  }
+  return { ...adjustment, maxMinutes: MIN_RUN_MIN };
 }

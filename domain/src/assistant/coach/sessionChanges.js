@@ -2,9 +2,12 @@ import { listMoveOptions } from '../../calendar/moveOptions.js';
 import { formatWeekday } from '../../dates/dateFormats.js';
 import { DAYS_PER_WEEK, addDays, getWeekStart } from '../../dates/dates.js';
 import { findLatestZones } from '../../planning/planRecords.js';
-import { applyAdjustment, createAdjustment } from '../../planning/sessionAdjustment.js';
+import {
+  applyAdjustment,
+  createAdjustment,
+  fitAdjustmentToRests,
+} from '../../planning/sessionAdjustment.js';
 import { MAX_MINUTES_PER_DAY } from '../../profile/profileOptions.js';
-import { MIN_RUN_MIN } from '../../running/runSteps.js';
 import { listHardActivityEntries } from '../../sessions/activities.js';
 import { applyRestPreferences } from '../../sessions/rest.js';
 import { estimateSessionMinutes } from '../../sessions/sessionDuration.js';
@@ -111,15 +114,15 @@ function estimateMinutes({ records }, session) {
   return estimateSessionMinutes(applyRestPreferences(session, records.exercisePreference));
 }
 
-/** Returns null if none fits. An adjustment counts the planned rests, so longer ones need a lower limit. */
+/** Returns null if no adjustment fits. */
 function fitSession(context, session, minutes) {
   const { thresholdPaceSecPerKm } = findLatestZones(context.records, context.today);
-  for (let maxMinutes = minutes; maxMinutes >= MIN_RUN_MIN; maxMinutes -= 1) {
-    const adjustment = createAdjustment(session, { maxMinutes }, thresholdPaceSecPerKm);
-    const adjustedSession = applyAdjustment(session, adjustment);
-    if (estimateMinutes(context, adjustedSession) <= minutes) return adjustedSession;
-  }
-  return null;
+  const adjustment = createAdjustment(session, { maxMinutes: minutes }, thresholdPaceSecPerKm);
+  const adjustedSession = applyAdjustment(
+    session,
+    fitAdjustmentToRests(session, adjustment, context.records.exercisePreference),
+  );
+  return estimateMinutes(context, adjustedSession) <= minutes ? adjustedSession : null;
 }
 
 export function limitMinutes(context, intent) {

@@ -1,9 +1,11 @@
 import {
   NO_ADJUSTMENT,
   applyAdjustment,
+  applyRestPreferences,
   countSets,
   createAdjustment,
   estimateSessionMinutes,
+  fitAdjustmentToRests,
   formatCount,
   formatDistance,
   getSessionTitle,
@@ -23,7 +25,7 @@ import {
   SwitchRow,
   getSessionAppearance,
 } from '../../../components/index.js';
-import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
+import { useProfile, useRecords, useRunZones } from '../../../hooks/useRecords.js';
 import { useScheduleActions } from '../useScheduleActions.js';
 
 const MINUTE_CHOICES = [10, 15, 20, 25, 30, 40, 45, 60, 75, 90, 120];
@@ -51,9 +53,14 @@ export function AdjustSheet({ isOpen, session, onClose }) {
   const [choices, setChoices] = useState(session.edits.adjustment ?? NO_ADJUSTMENT);
   const updateChoices = (changes) => setChoices({ ...choices, ...changes });
 
-  const adjustment = createAdjustment(session, choices, thresholdPaceSecPerKm);
+  const preferences = useRecords((records) => records.exercisePreference);
+  const adjustment = fitAdjustmentToRests(
+    session,
+    createAdjustment(session, choices, thresholdPaceSecPerKm),
+    preferences,
+  );
   const [fullSession, adjustedSession] = [null, adjustment].map((value) =>
-    applyAdjustment(session, value),
+    applyRestPreferences(applyAdjustment(session, value), preferences),
   );
   const fullMinutes = estimateSessionMinutes(fullSession);
 
