@@ -1,5 +1,10 @@
 import { AppError, PROFILE_ID, createUpsert } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { createTestServices } from '@kilomile/test/app/testServices.js';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from './App.jsx';
@@ -10,7 +15,7 @@ const REFUSAL = { code: 'invalid_input', message: 'That change isn’t allowed.'
 async function turnOnLevelDays() {
   await pressControl('Profile', 'tab');
   fireEvent(screen.getByLabelText('Same daily calories'), 'valueChange', true);
-  await settleApp();
+  await waitForIdleApp();
 }
 
 async function saveWeighIn() {
@@ -148,7 +153,7 @@ test('updates the day of stores that were created before it mounted', async () =
   services.clock.setClock({ now: '2027-01-05T07:00:00Z' });
 
   render(<App services={services} stores={stores} />);
-  await settleApp();
+  await waitForIdleApp();
 
   expect(stores.clockStore.getState().today).toBe('2027-01-05');
 });

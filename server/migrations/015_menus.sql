@@ -2,7 +2,7 @@
 ALTER TABLE profiles
   ADD COLUMN menu_style text NOT NULL DEFAULT 'varied'
     CHECK (menu_style IN ('batch', 'quick', 'varied')),
-  ADD COLUMN favourite_recipe_ids text[] NOT NULL DEFAULT '{}',
+  ADD COLUMN favorite_recipe_ids text[] NOT NULL DEFAULT '{}',
   ADD COLUMN pinned_breakfast_id text;
 
 ALTER TABLE meals

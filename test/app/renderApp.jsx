@@ -10,7 +10,7 @@ import { createTestServices } from './testServices.js';
 const SETTLE_DURATION_MS = 400;
 
 /** Runs pending promises, then timers and animations for `durationMs`. */
-export async function settleApp(durationMs = SETTLE_DURATION_MS) {
+export async function waitForIdleApp(durationMs = SETTLE_DURATION_MS) {
   // React commits when an `act` ends, and each commit can start more asynchronous work.
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -20,12 +20,12 @@ export async function settleApp(durationMs = SETTLE_DURATION_MS) {
 /** Presses the control with this accessible `name` and waits for the result. */
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settleApp();
+  await waitForIdleApp();
 }
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await settleApp(0);
+  await waitForIdleApp(0);
 }
 
 /**
@@ -56,7 +56,7 @@ export async function renderApp({
 
   async function startApp() {
     render(<App services={services} />);
-    await settleApp();
+    await waitForIdleApp();
   }
   await startApp();
 
@@ -69,11 +69,11 @@ export async function renderApp({
     },
     async setIsOnline(isOnline) {
       act(() => services.network.setIsOnline(isOnline));
-      await settleApp();
+      await waitForIdleApp();
     },
     async setClock(changes) {
       act(() => services.clock.setClock(changes));
-      await settleApp();
+      await waitForIdleApp();
     },
   };
 }

@@ -29,10 +29,7 @@ async function countSetLogs(athlete) {
   return Object.keys(athlete.records.setLog).length;
 }
 
-test('acceptance check 8: swapping chicken for tofu keeps lunch within 5% of its kcal', async ({
-  phone,
-  api,
-}) => {
+test('swapping chicken for tofu keeps lunch within 5% of its kcal', async ({ phone, api }) => {
   const athlete = await createPlannedAthlete(api);
   await saveChickenLunch(athlete, TODAY);
   const previousKcal = sumNutrients((await fetchLunch(athlete)).items).kcal;
@@ -49,10 +46,7 @@ test('acceptance check 8: swapping chicken for tofu keeps lunch within 5% of its
   expect(Math.abs(kcal / previousKcal - 1)).toBeLessThanOrEqual(0.05);
 });
 
-test('acceptance check 11: a set that is logged offline syncs on reconnection', async ({
-  phone,
-  api,
-}) => {
+test('a set that is logged offline syncs on reconnection', async ({ phone, api }) => {
   const athlete = await createPlannedAthlete(api);
   await phone.openSignedIn(athlete.credentials);
   await phone.openTab('Workout');

@@ -51,7 +51,7 @@ function sumRunKm({ records }, weekId) {
   return sumTrainingKm(readWeekPlan(records, weekId));
 }
 
-test('acceptance check 6: a full week at effort 6 adds 5 % to next week', async ({ phone }) => {
+test('a full week at effort 6 adds 5 % to next week', async ({ phone }) => {
   const athlete = await openCheckIn(phone);
 
   await submitCheckIn(phone, athlete);
@@ -66,9 +66,7 @@ test('acceptance check 6: a full week at effort 6 adds 5 % to next week', async 
   await expect(phone.getControl('11 – 17 Jan', 'heading')).toBeVisible();
 });
 
-test('acceptance check 7: knee pain 6 replaces knee lifts and cuts running by 20 %', async ({
-  phone,
-}) => {
+test('knee pain 6 replaces knee lifts and cuts running by 20 %', async ({ phone }) => {
   const athlete = await openCheckIn(phone);
 
   await phone.pressControl('Joint pain 6', 'radio');
@@ -77,7 +75,7 @@ test('acceptance check 7: knee pain 6 replaces knee lifts and cuts running by 20
 
   await expect(phone.getControl(/^Less running, .*, −20 %$/, 'group')).toBeVisible();
   await expect(phone.getText('replaces Back squat')).toBeVisible();
-  await expect(phone.getText(/see a physio or a doctor/)).toBeVisible();
+  await expect(phone.getText(/see a physical therapist or a doctor/)).toBeVisible();
   expect(countKneeLifts(athlete, NEXT_WEEK_ID)).toBe(0);
   expect(sumRunKm(athlete, NEXT_WEEK_ID) / sumRunKm(athlete, THIS_WEEK_ID)).toBeCloseTo(0.8);
 });

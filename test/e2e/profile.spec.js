@@ -2,9 +2,7 @@ import { expect, test } from './support/fixtures.js';
 import { completeIntake } from './support/intake.js';
 import { openProfileRow } from './support/profileRows.js';
 
-test('acceptance check 1: the intake leads to 2,759 kcal, 144 g protein and 64 g fat', async ({
-  phone,
-}) => {
+test('the intake leads to 2,759 kcal, 144 g protein and 64 g fat', async ({ phone }) => {
   await phone.openDemoAccount('new');
 
   await completeIntake(phone, {
@@ -21,9 +19,7 @@ test('acceptance check 1: the intake leads to 2,759 kcal, 144 g protein and 64 g
   await expect(phone.getControl('64 g fat', 'group')).toBeVisible();
 });
 
-test('acceptance check 2: 5 km in 25:00 gives a threshold of 5:18 /km and five zones', async ({
-  phone,
-}) => {
+test('5 km in 25:00 gives a threshold of 5:18 /km and five zones', async ({ phone }) => {
   await phone.openDemoAccount('free', { fiveKSeconds: null });
   await openProfileRow(phone, 'Pace and zone calculator');
 
@@ -40,9 +36,7 @@ test('acceptance check 2: 5 km in 25:00 gives a threshold of 5:18 /km and five z
   ]);
 });
 
-test('acceptance check 3: Generate plan opens the Paywall for a free athlete', async ({
-  phone,
-}) => {
+test('Generate plan opens the Paywall for a free athlete', async ({ phone }) => {
   await phone.openDemoAccount('free');
   await openProfileRow(phone, 'Targets');
 

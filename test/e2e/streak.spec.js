@@ -10,9 +10,7 @@ async function readPngSize(path) {
   return { width: png.readUInt32BE(16), height: png.readUInt32BE(20) };
 }
 
-test('acceptance check 9: the fourth meal celebrates 4 meals and the day’s kcal', async ({
-  phone,
-}) => {
+test('the fourth meal celebrates 4 meals and the day’s kcal', async ({ phone }) => {
   const athlete = await phone.openDemoAccount('streak');
   await athlete.syncOperations();
   const { kcal } = sumMealNutrients(listDayMeals(athlete.records.meal, TODAY));
@@ -23,9 +21,7 @@ test('acceptance check 9: the fourth meal celebrates 4 meals and the day’s kca
   await expect(phone.getControl(`${formatNumber(kcal)} kcal`, 'group')).toBeVisible();
 });
 
-test('acceptance check 10: a skipped day uses 1/2 freezes and the streak stays 5', async ({
-  phone,
-}) => {
+test('a skipped day uses 1/2 freezes and the streak stays 5', async ({ phone }) => {
   await phone.openDemoAccount('streak');
   await phone.getControl('Streak: 5 days').waitFor();
 
@@ -37,9 +33,7 @@ test('acceptance check 10: a skipped day uses 1/2 freezes and the streak stays 5
   await expect(phone.getControl('Streak: 5 days')).toBeVisible();
 });
 
-test('acceptance check 12: a notice dismissed on Workout stays away after a restart', async ({
-  phone,
-}) => {
+test('a notice dismissed on Workout stays away after a restart', async ({ phone }) => {
   await phone.openDemoAccount('streak');
   await phone.openTab('Workout');
   await phone.pressControl('Dismiss Rest your way');

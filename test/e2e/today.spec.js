@@ -2,10 +2,7 @@ import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { expect, test } from './support/fixtures.js';
 import { dismissStreakGaps } from './support/streakGaps.js';
 
-test('acceptance check 4: a Monday to Saturday plan protects the long run and rests', async ({
-  api,
-  phone,
-}) => {
+test('a Monday to Saturday plan protects the long run and rests', async ({ api, phone }) => {
   const athlete = await phone.openDemoAccount('free', { availableDays: [0, 1, 2, 3, 4, 5] });
   await setPremium(api, { userId: athlete.credentials.userId, isPremium: true });
   await phone.getControl('Generate plan').waitFor();

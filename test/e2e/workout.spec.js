@@ -68,7 +68,7 @@ async function swapExercise(phone, { from, to, scope }) {
   await phone.getControl(`Options for ${to}`).waitFor();
 }
 
-test('acceptance check 5: a rest changed from 90 s to 120 s shows on next week’s same exercise', async ({
+test('a rest changed from 90 s to 120 s shows on next week’s same exercise', async ({
   phone,
   api,
 }) => {
@@ -88,10 +88,7 @@ test('acceptance check 5: a rest changed from 90 s to 120 s shows on next week�
   await expect(phone.getControl(/^Romanian deadlift/)).toContainText('rest 2:00');
 });
 
-test('acceptance check 11: a set logged offline is kept, and syncs on reconnecting', async ({
-  phone,
-  api,
-}) => {
+test('a set logged offline is kept, and syncs on reconnecting', async ({ phone, api }) => {
   const athlete = await openPlannedWorkout({ phone, api });
   await phone.updateSettings({ isOffline: true });
 

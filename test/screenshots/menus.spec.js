@@ -83,7 +83,7 @@ test('menu settings', async ({ phone, api }) => {
 
   await phone.page.getByRole('button', { name: /^Berry oats/ }).waitFor();
   await phone.pressControl('Recipe for breakfast');
-  await phone.pressControl('Add Berry oats to favourites');
+  await phone.pressControl('Add Berry oats to favorites');
   await captureScreen(phone, 'menus-recipe-pinned');
   await phone.pressControl('Close');
   await phone.pressControl(/^Menu settings/);

@@ -81,8 +81,8 @@ test('serves leftovers at 7 of a whole week’s 14 mains', () => {
   assert.equal(leftovers.length, 7);
 });
 
-test('finds the groceries for a favourite that does not keep', () => {
-  const meals = planWeekMeals({ profile: { favouriteRecipeIds: ['beef-tacos'] } });
+test('finds the groceries for a favorite that does not keep', () => {
+  const meals = planWeekMeals({ profile: { favoriteRecipeIds: ['beef-tacos'] } });
 
   assert.ok(meals.some(({ recipeId }) => recipeId === 'beef-tacos'));
 });

@@ -50,7 +50,7 @@ function suitsMenu(recipe, { rules, profile }, slot) {
 
 /**
  * Returns `{ recipe, newGroceryCount }` for each other dish that the meal could have, best first.
- * Favourites and the dishes that suit the menu style or the race come before all others.
+ * Favorites and the dishes that suit the menu style or the race come before all others.
  */
 export function listDishChoices(request) {
   const { slot, profile } = request;
@@ -63,7 +63,7 @@ export function listDishChoices(request) {
 
   const cheapestFirst = sortBy(choices, ({ cost, dish }) => cost + calculateMisfitCost(day, dish));
   const isSuggested = (recipe) =>
-    suitsMenu(recipe, day, slot) || profile.favouriteRecipeIds.includes(recipe.id);
+    suitsMenu(recipe, day, slot) || profile.favoriteRecipeIds.includes(recipe.id);
   return sortBy(cheapestFirst, ({ recipe }) => (isSuggested(recipe) ? 0 : 1));
 }
 

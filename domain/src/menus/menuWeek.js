@@ -65,7 +65,7 @@ function chooseWeekSides({ profile, dates, rulesByDate }) {
 }
 
 /**
- * These count as bought from Monday on: every side, and one dish of the week. That is a favourite if
+ * These count as bought from Monday on: every side, and one dish of the week. That is a favorite if
  * there is any. Without it, a dish with many ingredients would always lose to one with few. Race
  * fuel leaves no room for it.
  */
@@ -76,14 +76,14 @@ function listReservedFoods({ profile, dates, recipes, rulesByDate, sidesByDate }
   const hasRaceFuel = [...rulesByDate.values()].some(({ dinner }) => isRaceRule(dinner));
   if (hasRaceFuel) return [...new Set(sides)];
 
-  const favourites = recipes.filter(({ id }) => profile.favouriteRecipeIds.includes(id));
+  const favorites = recipes.filter(({ id }) => profile.favoriteRecipeIds.includes(id));
   const usualDinners = recipes.filter(
     (recipe) =>
       recipe.isBatchable &&
       suitsMenuStyle(recipe, profile, 'dinner') &&
       calculateDietCost(recipe, profile) === 0,
   );
-  const [recipe] = shuffleBySeed(favourites.length > 0 ? favourites : usualDinners, dates[0]);
+  const [recipe] = shuffleBySeed(favorites.length > 0 ? favorites : usualDinners, dates[0]);
   return [...new Set(sides), ...(recipe?.ingredients ?? [])];
 }
 

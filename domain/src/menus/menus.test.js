@@ -73,8 +73,8 @@ for (const menuStyle of MENU_STYLES) {
     assert.ok(countMealsWith(monthMeals, /rice-cooked/) <= 20);
   });
 
-  test(`serves a favourite in most of four ${menuStyle} weeks`, () => {
-    const meals = planFourWeeks({ menuStyle, favouriteRecipeIds: ['harissa-tofu-with-couscous'] });
+  test(`serves a favorite in most of four ${menuStyle} weeks`, () => {
+    const meals = planFourWeeks({ menuStyle, favoriteRecipeIds: ['harissa-tofu-with-couscous'] });
 
     assert.ok(listRecipeIds(meals).filter((id) => id === 'harissa-tofu-with-couscous').length >= 3);
   });

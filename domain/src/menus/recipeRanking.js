@@ -5,7 +5,7 @@ import { hashToFraction } from './seededShuffle.js';
 // A recipe's cost says how little it suits a meal. Chance adds 0 to 1, so a cost well above 1 rules
 // a recipe out unless the day's macros need it.
 
-const FAVOURITE_COST = -2;
+const FAVORITE_COST = -2;
 const GROCERY_COSTS = { batch: 0.2, quick: 0.28, varied: 0.25 };
 const EXCESS_GROCERY_COST = 20;
 const SAME_PROTEIN_COST = 0.22;
@@ -85,7 +85,7 @@ function canJoinDay(recipe, dayRecipes) {
  * `chosenRecipes` and the other meals of `day`, cheapest first.
  */
 export function rankRecipes(day, recipes, chosenRecipes) {
-  const { menuStyle, favouriteRecipeIds } = day.profile;
+  const { menuStyle, favoriteRecipeIds } = day.profile;
   const servings = [
     ...day.servings,
     ...chosenRecipes.map((recipe) => ({ recipe, dayDistance: 0 })),
@@ -106,8 +106,8 @@ export function rankRecipes(day, recipes, chosenRecipes) {
     const excessGroceryCount = Math.max(0, newGroceryCount - spareGroceryCount);
     const cost =
       hashToFraction(`${day.date} ${recipe.id}`) +
-      (favouriteRecipeIds.includes(recipe.id)
-        ? FAVOURITE_COST
+      (favoriteRecipeIds.includes(recipe.id)
+        ? FAVORITE_COST
         : calculateDietCost(recipe, day.profile)) +
       sumBy(servings, (serving) => calculateRepetitionCost(traits, serving, menuStyle)) +
       (!traits.isMain && recipe.minutes > MAX_FAST_MINUTES ? SLOW_SMALL_MEAL_COST : 0) +

@@ -78,7 +78,7 @@ const NOTES = {
   },
   fewExercises: {
     title: 'Gentle, limited lifting',
-    detail: 'Few exercises spare those joints. A physio can tell you what else is safe',
+    detail: 'Few exercises spare those joints. A physical therapist can tell you what else is safe',
   },
   walking: {
     title: 'Walks in place of runs',

@@ -88,7 +88,7 @@ export const PROFILE_DEFAULTS = {
   dietExclusions: [],
   dislikedFoodIds: [],
   menuStyle: 'batch',
-  favouriteRecipeIds: [],
+  favoriteRecipeIds: [],
   pinnedBreakfastId: null,
   weeklyRunKm: null,
   longestRunKm: null,

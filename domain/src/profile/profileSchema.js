@@ -45,7 +45,7 @@ const MAX_AGE = 100;
 const MAX_KNOWN_LIFT_COUNT = 30;
 const MAX_PLATE_SIZE_COUNT = 20;
 const MAX_DISLIKED_FOOD_COUNT = 200;
-const MAX_FAVOURITE_COUNT = 300;
+const MAX_FAVORITE_COUNT = 300;
 
 const minutesSchema = createIntegerSchema({
   min: MIN_MINUTES_PER_DAY,
@@ -137,7 +137,7 @@ export const profileSchema = createObjectSchema({
     `You can leave out up to ${MAX_DISLIKED_FOOD_COUNT} foods.`,
   ),
   menuStyle: createEnumSchema(MENU_STYLES).optional(),
-  favouriteRecipeIds: array(idSchema).max(MAX_FAVOURITE_COUNT),
+  favoriteRecipeIds: array(idSchema).max(MAX_FAVORITE_COUNT),
   pinnedBreakfastId: idSchema.notRequired(),
   weightUnit: createEnumSchema(WEIGHT_UNITS).optional(),
   distanceUnit: createEnumSchema(DISTANCE_UNITS).optional(),

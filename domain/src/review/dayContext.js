@@ -135,7 +135,7 @@ export function describeRestContext({ date, sessions, activities = [] }) {
     sessions,
     activities,
   });
-  if (followingSessions.some(isRace)) return 'Feet up and kit ready: you race tomorrow.';
+  if (followingSessions.some(isRace)) return 'Feet up and gear ready: you race tomorrow.';
 
   const activity = activities.find((candidate) => candidate.date === date);
   if (activity) return `Your ${getSessionNoun(createActivityEntry(activity))} is enough for today.`;

@@ -138,7 +138,7 @@ const REST_CASES = [
   {
     title: 'before a race',
     session: buildRun({ focus: 'race', date: THURSDAY }),
-    expected: 'Feet up and kit ready: you race tomorrow.',
+    expected: 'Feet up and gear ready: you race tomorrow.',
   },
   {
     title: 'whose session was skipped',

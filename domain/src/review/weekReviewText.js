@@ -115,7 +115,7 @@ export function describePainWarning({ jointPain, painArea }, previousCheckIn) {
   const cause = isSevere ? `Pain of ${jointPain} out of 10` : 'Pain two weeks in a row';
   return {
     title: `Get your ${getAreaName(painArea)} checked`,
-    message: `${cause} needs more than an easier week. Skip anything that hurts, and see a physio or a doctor.`,
+    message: `${cause} needs more than an easier week. Skip anything that hurts, and see a physical therapist or a doctor.`,
   };
 }
 

@@ -33,7 +33,7 @@ function calculateBodyLimit(maxFileBytes) {
 
 export function registerAssistantRoutes(server, dependencies) {
   const { pool, modelClient, clock } = dependencies;
-  const { runRequest, sendStatus, settleRunningAttempts } = createModelRequestRunner(dependencies);
+  const { runRequest, sendStatus, endRunningAttempts } = createModelRequestRunner(dependencies);
   const consumeRequest = createRateLimit(pool, {
     name: 'assistant',
     maxCount: MAX_HOURLY_REQUEST_COUNT,
@@ -91,5 +91,5 @@ export function registerAssistantRoutes(server, dependencies) {
     ({ user, params }, reply) =>
       sendStatus({ userId: user.id, requestId: params.requestId }, reply),
   );
-  server.addHook('onClose', settleRunningAttempts);
+  server.addHook('onClose', endRunningAttempts);
 }

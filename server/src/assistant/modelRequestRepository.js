@@ -16,7 +16,7 @@ export async function claimModelRequest(client, { userId, requestId, now, expire
 }
 
 /** Returns false if a later attempt has claimed the request. */
-export async function settleModelRequest(
+export async function saveModelRequestOutcome(
   client,
   { userId, requestId, attempt },
   { status, outcome },

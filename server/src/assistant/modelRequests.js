@@ -7,7 +7,7 @@ import {
   claimModelRequest,
   deleteModelRequests,
   findModelRequest,
-  settleModelRequest,
+  saveModelRequestOutcome,
 } from './modelRequestRepository.js';
 
 // Below the app's 10 s timeout.
@@ -42,7 +42,7 @@ export function createModelRequestRunner({ pool, clock }) {
     try {
       const { result, changes = [] } = await performWork();
       await withUserTransaction(pool, claim.userId, async (client) => {
-        const isLatestAttempt = await settleModelRequest(client, claim, {
+        const isLatestAttempt = await saveModelRequestOutcome(client, claim, {
           status: 'done',
           outcome: result,
         });
@@ -52,7 +52,7 @@ export function createModelRequestRunner({ pool, clock }) {
       const failure = describeError(error);
       if (failure.statusCode >= 500 || error.cause?.code)
         logError(log, error, 'model request failed');
-      await settleModelRequest(pool, claim, { status: 'failed', outcome: failure });
+      await saveModelRequestOutcome(pool, claim, { status: 'failed', outcome: failure });
     }
   }
 
@@ -89,12 +89,12 @@ export function createModelRequestRunner({ pool, clock }) {
   }
 
   /** Fails the attempts that outlast the wait, so that Retry can claim them at once. */
-  async function settleRunningAttempts() {
+  async function endRunningAttempts() {
     await waitWithTimeout(Promise.all(claimsByRunningAttempt.keys()), SHUTDOWN_WAIT_MS);
     const outcome = describeError(createModelUnavailableError());
     for (const claim of claimsByRunningAttempt.values())
-      await settleModelRequest(pool, claim, { status: 'failed', outcome });
+      await saveModelRequestOutcome(pool, claim, { status: 'failed', outcome });
   }
 
-  return { runRequest, sendStatus, settleRunningAttempts };
+  return { runRequest, sendStatus, endRunningAttempts };
 }

@@ -35,7 +35,7 @@ const repository = createRecordRepository({
     'diet_exclusions',
     'disliked_food_ids',
     'menu_style',
-    'favourite_recipe_ids',
+    'favorite_recipe_ids',
     'pinned_breakfast_id',
     'weight_unit',
     'distance_unit',

@@ -20,7 +20,7 @@ async function createAthleteInTokyo(date) {
   return { api, athlete };
 }
 
-function flyToLosAngeles(athlete, date) {
+function setPacificTimeZone(athlete, date) {
   return athlete.applyOperation('updateProfile', { date, changes: { timeZone: LOS_ANGELES } });
 }
 
@@ -40,7 +40,7 @@ test('does not close a checked-in week again after flying west into its Sunday',
   await athlete.callRoute('/checkin', CHECK_IN);
   const expectedWeeks = Object.values(athlete.records.week);
 
-  await flyToLosAngeles(athlete, '2027-01-10');
+  await setPacificTimeZone(athlete, '2027-01-10');
   await athlete.callRoute('/checkin', { ...CHECK_IN, effort: 9 });
 
   assert.deepEqual(Object.values(athlete.records.week), expectedWeeks);
@@ -50,7 +50,7 @@ test('does not close an expired week again when its deadline passes a second tim
   const { api, athlete } = await createAthleteInTokyo('2027-01-14');
   const expectedWeeks = Object.values(athlete.records.week);
 
-  await flyToLosAngeles(athlete, '2027-01-13');
+  await setPacificTimeZone(athlete, '2027-01-13');
   api.clock.setNow('2027-01-14T10:00-08:00');
   await athlete.syncOperations();
 

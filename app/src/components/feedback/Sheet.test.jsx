@@ -1,5 +1,5 @@
 import { describeOnPlatform } from '@kilomile/test/app/platformTests.js';
-import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, renderApp, waitForIdleApp } from '@kilomile/test/app/renderApp.jsx';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, TextInput } from 'react-native';
@@ -32,7 +32,7 @@ function deferNextCall(mockFunction) {
   mockFunction.mockReturnValueOnce(new Promise((resolve) => (resolveCall = resolve)));
   return async () => {
     await act(async () => resolveCall());
-    await settleApp();
+    await waitForIdleApp();
   };
 }
 
@@ -78,6 +78,6 @@ test('focuses an autoFocus field only after its sheet has opened', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Open first' }));
   expect(TextInput.prototype.focus).not.toHaveBeenCalled();
 
-  await settleApp();
+  await waitForIdleApp();
   expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,11 @@
 import { AppError, createChatExchange, createUpsert } from '@kilomile/domain';
 import { openChat, renderChat, sendMessage } from '@kilomile/test/app/renderChat.js';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { buildAccount } from '@kilomile/test/factories/athletes.js';
 import { CONSENT } from '@kilomile/test/factories/chats.js';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -55,7 +60,7 @@ test('asks again if the earlier consent did not name Health data', async () => {
   expect(screen.getByText(/Apple Health or Health Connect/)).toBeOnTheScreen();
 });
 
-test('acceptance check 11: offline, the coach says so and offers Retry', async () => {
+test('offline, the coach says so and offers Retry', async () => {
   const { setIsOnline } = await renderApp({ isPremium: true });
   await setIsOnline(false);
 
@@ -156,7 +161,7 @@ test('shows the typing indicator while it polls', async () => {
   server.setRoutes({ [CHAT_ROUTE]: () => ({ status: 'pending' }) });
   await sendMessage();
 
-  await settleApp(3000);
+  await waitForIdleApp(3000);
 
   expect(screen.getByRole('progressbar', { name: 'Writing a reply' })).toBeOnTheScreen();
 });
@@ -166,7 +171,7 @@ test('stops polling after 60 s', async () => {
   server.setRoutes({ [CHAT_ROUTE]: () => ({ status: 'pending' }) });
   await sendMessage();
 
-  await settleApp(61_000);
+  await waitForIdleApp(61_000);
 
   expect(screen.getByText('Code: model_timeout')).toBeOnTheScreen();
 });
@@ -225,7 +230,7 @@ test('ends a recording after 45 s', async () => {
   const { server } = await renderChat();
   await pressControl('Record a message');
 
-  await settleApp(45_000);
+  await waitForIdleApp(45_000);
 
   expect(server.listRequestBodies('POST /assistant/transcribe')).toHaveLength(1);
 });

@@ -1,5 +1,10 @@
 import { createMealItem, createUpsert, findFood } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { NOW, buildProfile } from '@kilomile/test/factories/athletes.js';
 import { CONSENT, buildPlannedMeal } from '@kilomile/test/factories/chats.js';
 import { buildCustomFood } from '@kilomile/test/factories/meals.js';
@@ -117,7 +122,7 @@ test('polls for the items of a slow analysis', async () => {
   });
   await pressControl('Take a photo');
 
-  await settleApp(1500);
+  await waitForIdleApp(1500);
 
   expect(screen.getByText('Avocado')).toBeOnTheScreen();
 });

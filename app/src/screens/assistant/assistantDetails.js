@@ -17,7 +17,7 @@ export const ASSISTANT_DETAILS = {
     screenName: 'Assistant',
     placeholder: 'Log or swap a food',
     illustration: 'meal',
-    greeting: 'Fancy something else?',
+    greeting: 'Want something else?',
     introduction:
       'Tell me what you had, or name a food to add or swap, and I’ll redo the grams to keep you on target.',
   },

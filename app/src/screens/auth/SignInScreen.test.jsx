@@ -1,6 +1,11 @@
 import { AppError } from '@kilomile/domain';
 import { SIGN_IN_CODE } from '@kilomile/test/app/memoryServer.js';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { screen } from '@testing-library/react-native';
 
 async function requestCode(email = 'alex@example.com') {
@@ -10,7 +15,7 @@ async function requestCode(email = 'alex@example.com') {
 
 async function enterCode(code) {
   await typeText('Six-digit code', code);
-  await settleApp();
+  await waitForIdleApp();
 }
 
 test('rejects a malformed address inline', async () => {

@@ -1,5 +1,5 @@
 import { createUpsert } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, renderApp, waitForIdleApp } from '@kilomile/test/app/renderApp.jsx';
 import { buildMealChanges } from '@kilomile/test/factories/activity.js';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { screen } from '@testing-library/react-native';
@@ -67,7 +67,7 @@ test('does not celebrate a day that another phone has celebrated', async () => {
 test('plays four pulses of rising intensity', async () => {
   const { services } = await renderCelebration();
 
-  await settleApp(ANIMATION_DURATION_MS);
+  await waitForIdleApp(ANIMATION_DURATION_MS);
 
   expect(listCelebrationPulses(services)).toEqual([1, 2, 3, 4]);
 });
@@ -76,7 +76,7 @@ test('stops the pulses when the athlete leaves early', async () => {
   const { services } = await renderCelebration();
 
   await pressControl('Done');
-  await settleApp(ANIMATION_DURATION_MS);
+  await waitForIdleApp(ANIMATION_DURATION_MS);
 
   expect(listCelebrationPulses(services)).not.toContain(4);
 });

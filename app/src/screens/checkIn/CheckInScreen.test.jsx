@@ -1,5 +1,10 @@
 import { AppError, createUpsert } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { buildAccount, buildProfile } from '@kilomile/test/factories/athletes.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -31,7 +36,7 @@ test('sends one check-in for a double tap on Submit', async () => {
   const submitButton = screen.getByRole('button', { name: 'Submit check-in' });
   fireEvent.press(submitButton);
   fireEvent.press(submitButton);
-  await settleApp();
+  await waitForIdleApp();
 
   expect(listCheckIns()).toHaveLength(1);
 });

@@ -74,7 +74,10 @@ export function WeekChangesScreen({ navigation, route }) {
         </Card>
       )}
       {checkIn?.jointPain > 0 && !painWarning && (
-        <Note>If the pain is sharp or lasts, see a physio or a doctor before you train on it.</Note>
+        <Note>
+          If the pain is sharp or lasts, see a physical therapist or a doctor before you train on
+          it.
+        </Note>
       )}
     </Screen>
   );

@@ -1,4 +1,9 @@
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
@@ -170,7 +175,7 @@ test('goes one step back on Android back', async () => {
   const listenersNewestFirst = listenerSpy.mock.calls.map(([, listener]) => listener).reverse();
 
   act(() => listenersNewestFirst.some((listener) => listener()));
-  await settleApp();
+  await waitForIdleApp();
 
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('80');
 });

@@ -59,7 +59,7 @@ export const INTAKE_STEPS = [
   {
     id: 'lifting',
     question: 'How do you lift?',
-    explanation: 'Exercises will match your level and your kit.',
+    explanation: 'Exercises will match your level and your equipment.',
     fields: ['liftLevel', 'equipment', 'maxDumbbellKg'],
     Fields: LiftingStep,
     title: 'Lifting and equipment',

@@ -13,15 +13,15 @@ import {
 import { useProfile } from '../../hooks/useRecords.js';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
 import { SPACING } from '../../theme/index.js';
-import { useFavouriteRecipes } from './hooks/useFavouriteRecipes.js';
-import { FavouriteButton } from './menus/FavouriteButton.jsx';
+import { useFavoriteRecipes } from './hooks/useFavoriteRecipes.js';
+import { FavoriteButton } from './menus/FavoriteButton.jsx';
 import { MenuStyleCard } from './menus/MenuStyleCard.jsx';
 import { PinnedBreakfastCard } from './menus/PinnedBreakfastCard.jsx';
 
 export function MenuSettingsScreen() {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
-  const { favouriteRecipes } = useFavouriteRecipes();
+  const { favoriteRecipes } = useFavoriteRecipes();
   const [requestedStyle, setRequestedStyle] = useState(profile.menuStyle);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -50,23 +50,23 @@ export function MenuSettingsScreen() {
       </View>
       <SectionLabel>Breakfast</SectionLabel>
       <PinnedBreakfastCard />
-      <SectionLabel>Favourites</SectionLabel>
+      <SectionLabel>Favorites</SectionLabel>
       <ListCard>
-        {favouriteRecipes.length === 0 && (
+        {favoriteRecipes.length === 0 && (
           <ListRow
             icon="heart-outline"
             color="danger"
-            title="No favourites yet"
+            title="No favorites yet"
             subtitle="Tap the heart on a recipe, and new weeks will serve it more often"
           />
         )}
-        {favouriteRecipes.map((recipe) => (
+        {favoriteRecipes.map((recipe) => (
           <ListRow
             key={recipe.id}
             leading={<DishPicture recipe={recipe} />}
             title={recipe.name}
             subtitle={`${recipe.cuisine} · ${recipe.minutes} min`}
-            trailing={<FavouriteButton recipe={recipe} />}
+            trailing={<FavoriteButton recipe={recipe} />}
           />
         ))}
       </ListCard>

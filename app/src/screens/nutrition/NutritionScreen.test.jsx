@@ -1,5 +1,10 @@
 import { createUpsert } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { buildMeal, buildMealItems, buildTargets } from '@kilomile/test/factories/meals.js';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -202,7 +207,7 @@ test('saves a disliked food to the profile', async () => {
   await openChickenPortion();
 
   fireEvent(screen.getByLabelText('I dislike this food'), 'valueChange', true);
-  await settleApp();
+  await waitForIdleApp();
 
   expect(server.records.profile.profile.dislikedFoodIds).toEqual(['chicken-breast-cooked']);
 });
@@ -240,7 +245,7 @@ test('shares the shopping list as text', async () => {
 });
 
 test('replaces a meal with the dish that the athlete chooses', async () => {
-  const profile = buildProfile({ favouriteRecipeIds: ['red-lentil-dal'] });
+  const profile = buildProfile({ favoriteRecipeIds: ['red-lentil-dal'] });
   const { server } = await openNutrition({ meals: [buildMeal()], profile, isPremium: true });
   const items = buildMealItems({ 'red-lentils-dry': 90 });
   server.setRoutes({
@@ -250,7 +255,7 @@ test('replaces a meal with the dish that the athlete chooses', async () => {
   await pressControl('Another dish for lunch');
 
   await pressControl(/^Red lentil dal, 30 min/);
-  await settleApp();
+  await waitForIdleApp();
 
   expect(screen.getByText('Red lentils, dry')).toBeOnTheScreen();
 });

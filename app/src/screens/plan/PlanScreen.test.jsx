@@ -1,4 +1,9 @@
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { HALF_MARATHON_ANSWERS } from '@kilomile/test/factories/roadmaps.js';
 import { screen } from '@testing-library/react-native';
@@ -49,7 +54,7 @@ test('ends a purchase on the plan', async () => {
   await pressControl('Generate plan');
 
   await pressControl('Subscribe');
-  await settleApp();
+  await waitForIdleApp();
 
   expect(screen.getByLabelText(/^Week of .*, Now, 18 km/)).toBeOnTheScreen();
 });

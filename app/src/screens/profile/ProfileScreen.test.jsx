@@ -1,5 +1,10 @@
 import { calculateOperationChanges } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -145,7 +150,7 @@ describe('editing answers', () => {
     const { server } = await renderProfile();
 
     fireEvent(screen.getByLabelText('Same daily calories'), 'valueChange', true);
-    await settleApp();
+    await waitForIdleApp();
 
     expect(listSentChanges(server)).toEqual([{ hasLevelDays: true }]);
   });

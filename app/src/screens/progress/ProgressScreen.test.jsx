@@ -1,5 +1,10 @@
 import { createUpserts } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { buildRunChanges, buildWorkoutChanges } from '@kilomile/test/factories/progressHistory.js';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -67,7 +72,7 @@ test('lets a screen reader step to an earlier value', async () => {
   fireEvent(screen.getByLabelText('Strength chart'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
-  await settleApp(0);
+  await waitForIdleApp(0);
 
   expect(screen.getByLabelText('Strength chart')).toHaveAccessibilityValue({
     text: '108 kg, Estimated 1RM · 90 kg × 6 · 14 Dec 2026',

@@ -1,4 +1,9 @@
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { NOW } from '@kilomile/test/factories/athletes.js';
 import { buildFixes } from '@kilomile/test/factories/tracks.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -23,7 +28,7 @@ async function recordTenMinutes() {
 
 async function finishRun() {
   fireEvent(screen.getByRole('button', { name: 'Hold to finish' }), 'longPress');
-  await settleApp();
+  await waitForIdleApp();
 }
 
 test.each([

@@ -1,5 +1,5 @@
 import { AppError } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, renderApp, waitForIdleApp } from '@kilomile/test/app/renderApp.jsx';
 import { buildSessionChanges } from '@kilomile/test/factories/activity.js';
 import { NOW } from '@kilomile/test/factories/athletes.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -14,7 +14,7 @@ async function renderPlannedRun({ isAllowed = true } = {}) {
       services.reminders.isAllowed = isAllowed;
     },
   });
-  await settleApp();
+  await waitForIdleApp();
   return { ...app, reminders: app.services.reminders };
 }
 
@@ -30,12 +30,12 @@ async function openSettings() {
 
 async function setSwitch(label, value) {
   fireEvent(screen.getByLabelText(label), 'valueChange', value);
-  await settleApp();
+  await waitForIdleApp();
 }
 
 async function setAppState(appState) {
   act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
-  await settleApp();
+  await waitForIdleApp();
 }
 
 beforeEach(() => AppState.addEventListener.mockClear());
@@ -90,7 +90,7 @@ describe('a session reminder', () => {
     const { reminders } = await renderPlannedRun();
 
     act(() => reminders.pressReminder('session:run'));
-    await settleApp();
+    await waitForIdleApp();
 
     expect(screen.getByRole('tab', { name: 'Run' })).toBeSelected();
   });
@@ -99,7 +99,7 @@ describe('a session reminder', () => {
     const { reminders } = await renderPlannedRun();
 
     screen.unmount();
-    await settleApp();
+    await waitForIdleApp();
 
     expect(reminders.pendingById.size).toBe(1);
   });
@@ -191,7 +191,7 @@ describe('the notification permission', () => {
     await setAppState('active');
 
     answerPrompt(false);
-    await settleApp();
+    await waitForIdleApp();
 
     expect(services.reminders.requestPermission).toHaveBeenCalledTimes(1);
   });
@@ -241,7 +241,7 @@ test('the widget’s link opens the day’s session', async () => {
   });
 
   act(() => services.device.receiveLink('kilomile://today'));
-  await settleApp();
+  await waitForIdleApp();
 
   expect(screen.getByRole('tab', { name: 'Run' })).toBeSelected();
 });
@@ -253,7 +253,7 @@ test('a press on the ongoing notification opens the workout in progress', async 
   });
 
   act(() => services.reminders.pressReminder('kilomile://live'));
-  await settleApp();
+  await waitForIdleApp();
 
   expect(screen.getByRole('tab', { name: 'Workout' })).toBeSelected();
 });

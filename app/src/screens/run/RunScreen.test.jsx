@@ -1,4 +1,9 @@
-import { pressControl, renderApp, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import {
+  pressControl,
+  renderApp,
+  waitForIdleApp,
+  typeText,
+} from '@kilomile/test/app/renderApp.jsx';
 import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -52,7 +57,7 @@ test('logs one run for a double tap on Save', async () => {
   const saveButton = screen.getByRole('button', { name: 'Save run' });
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
-  await settleApp();
+  await waitForIdleApp();
 
   expect(Object.values(server.records.runLog)).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
 import { createUpsert, listDates } from '@kilomile/domain';
-import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, renderApp, waitForIdleApp } from '@kilomile/test/app/renderApp.jsx';
 import { buildRecoveryChanges, buildSessionChanges } from '@kilomile/test/factories/activity.js';
 import { screen } from '@testing-library/react-native';
 import * as activeDateQueries from '../../sync/activeDateQueries.js';
@@ -14,7 +14,7 @@ async function renderStreak({ activeDates = FIVE_DAYS_TO_WEDNESDAY, changes = []
     ...options,
     setUp: ({ server }) => server.saveChanges([...buildRecoveryChanges(activeDates), ...changes]),
   });
-  await settleApp();
+  await waitForIdleApp();
   return app;
 }
 
@@ -77,7 +77,7 @@ describe('a missed day', () => {
     expect(screen.queryByText('Streak frozen')).toBeNull();
 
     await pressControl('Close');
-    await settleApp();
+    await waitForIdleApp();
 
     expect(screen.getByText('Streak frozen')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { AppError, createUpsert } from '@kilomile/domain';
 import { PURCHASE_ID } from '@kilomile/test/app/fakes/fakeBilling.js';
-import { pressControl, renderApp, settleApp } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, renderApp, waitForIdleApp } from '@kilomile/test/app/renderApp.jsx';
 import { buildAccount } from '@kilomile/test/factories/athletes.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -109,7 +109,7 @@ describe('Paywall', () => {
 
     fireEvent.press(button);
     fireEvent.press(button);
-    await settleApp();
+    await waitForIdleApp();
 
     expect(storeModule.purchaseProduct.mock.calls).toEqual([
       ['kilomile.premium.monthly', 'test-user'],
@@ -125,7 +125,7 @@ describe('Paywall', () => {
   });
 
   test.each([
-    ['cancelled', 'Purchase cancelled'],
+    ['cancelled', 'Purchase canceled'],
     ['pending', 'Waiting for approval'],
   ])('explains a %s purchase', async (outcome, expectedTitle) => {
     const { storeModule } = await openPaywall();
@@ -140,7 +140,7 @@ describe('Paywall', () => {
     const { services } = await openPaywall();
 
     act(() => services.billing.deliverPurchase());
-    await settleApp();
+    await waitForIdleApp();
 
     expect(mockPremiumAction).toHaveBeenCalledTimes(1);
   });

@@ -1,5 +1,5 @@
 import { convertToKg } from '@kilomile/domain';
-import { pressControl, settleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
+import { pressControl, waitForIdleApp, typeText } from '@kilomile/test/app/renderApp.jsx';
 import { checkSet, renderWorkout } from '@kilomile/test/app/renderWorkout.js';
 import { NOW } from '@kilomile/test/factories/athletes.js';
 import { buildSetLog, buildSlot, buildWorkout } from '@kilomile/test/factories/workouts.js';
@@ -42,14 +42,14 @@ async function editField(label, ...texts) {
   fireEvent(screen.getByLabelText(label), 'focus');
   for (const text of texts) await typeText(label, text);
   fireEvent(screen.getByLabelText(label), 'blur');
-  await settleApp();
+  await waitForIdleApp();
 }
 
 async function pressTwice(name, role = 'button') {
   const button = screen.getByRole(role, { name });
   fireEvent.press(button);
   fireEvent.press(button);
-  await settleApp();
+  await waitForIdleApp();
 }
 
 describe('logging', () => {

@@ -32,7 +32,7 @@ export function createSetActions(dependencies) {
     storage.listRows(slot).find(({ setIndex }) => setIndex === row.setIndex);
 
   /** Saves run in turn, so that each one sees the result of a tap or a blur just before it. */
-  function serialize(action) {
+  function serializeAction(action) {
     return (...actionArguments) =>
       enqueueTask(() => action(...actionArguments)).catch(stores.errorStore.getState().showError);
   }
@@ -67,13 +67,13 @@ export function createSetActions(dependencies) {
     startRest({ sessionId, exerciseId, restSec, startedAt: rows[index].setLog.loggedAt });
   }
 
-  const logRow = serialize(async (slot, row) => {
+  const logRow = serializeAction(async (slot, row) => {
     if (findRow(slot, row)?.setLog) return;
     services.haptics.playPulse(PULSE_INTENSITY.confirmation);
     if (await saveRow(slot, row)) continueAfter(slot, row);
   });
 
-  const unlogRow = serialize(async (slot, row) => {
+  const unlogRow = serializeAction(async (slot, row) => {
     const { setIndex, setType, loadKg, reps, setLog } = row;
     if (!findRow(slot, row)?.setLog) return;
     replaceDrafts(slot, { [setIndex]: { setType, loadKg, reps } });
@@ -83,7 +83,7 @@ export function createSetActions(dependencies) {
   });
 
   /** Stores a correction of a logged set, or restores that set if the correction is invalid. */
-  const endEditing = serialize(async (slot, editedRow) => {
+  const endEditing = serializeAction(async (slot, editedRow) => {
     const row = findRow(slot, editedRow);
     if (!row?.setLog || !getDraft(slot, row)) return;
     if (hasCorrection(row) && !row.error) return saveRow(slot, row);
@@ -110,7 +110,7 @@ export function createSetActions(dependencies) {
     return Object.fromEntries(entries);
   }
 
-  const addSet = serialize(async ({ id }) => {
+  const addSet = serializeAction(async ({ id }) => {
     const slot = storage.getWorkout().session.exerciseSlots.find((entry) => entry.id === id);
     const drafts = indexNewDrafts(slot, [{ isTyped: true }]);
     const sets = storage.listRows(slot).filter(isWorkingSet).length + 1;
@@ -133,7 +133,7 @@ export function createSetActions(dependencies) {
     addExtraSets(slot, 'warmUp', lastWarmUp || ramp.length === 0 ? [{ loadKg, reps }] : ramp);
   }
 
-  const changeSetType = serialize(async (slot, row, setType) => {
+  const changeSetType = serializeAction(async (slot, row, setType) => {
     selectSlot(slot.id);
     if (!row.setLog) changeRow(slot, row, { setType });
     else if (!(await storage.writeRow(slot, { ...row, setType }))) return;
@@ -154,14 +154,14 @@ export function createSetActions(dependencies) {
     changeRow(slot, row, { loadKg: loadKg && convertLoadKg(loadKg, equipment), reps });
   }
 
-  const removeRow = serialize(async (slot, row) => {
+  const removeRow = serializeAction(async (slot, row) => {
     const sets = storage.listRows(slot).filter(isWorkingSet).length - 1;
     if (row.setLog && !(await storage.deleteLog(row.setLog))) return;
     replaceDrafts(slot, { [row.setIndex]: undefined });
     if (isWorkingSet(row)) await storage.saveSlot({ ...slot, sets });
   });
 
-  const saveReserve = serialize(async (slot, row, repsInReserve) => {
+  const saveReserve = serializeAction(async (slot, row, repsInReserve) => {
     const setLog = findRow(slot, row)?.setLog;
     if (setLog) await storage.writeRow(slot, { ...setLog, setLog: { ...setLog, repsInReserve } });
   });

@@ -2,7 +2,7 @@
 export const ADD_MENU_FIELDS = `
   UPDATE records
   SET value = json_insert(
-    value, '$.menuStyle', 'varied', '$.favouriteRecipeIds', json('[]'), '$.pinnedBreakfastId', NULL
+    value, '$.menuStyle', 'varied', '$.favoriteRecipeIds', json('[]'), '$.pinnedBreakfastId', NULL
   )
   WHERE type = 'profile';
 

@@ -149,7 +149,7 @@ test('says when the named equipment is not on the list', () => {
 test('refers pain to a professional', () => {
   const reply = askCoach({ type: 'reportPain' });
 
-  assert.match(reply.text, /see a physio or a doctor/);
+  assert.match(reply.text, /see a physical therapist or a doctor/);
 });
 
 test('refers pain to a professional when the model does not', () => {
@@ -158,7 +158,7 @@ test('refers pain to a professional when the model does not', () => {
     modelText: 'Shorten your stride.',
   });
 
-  assert.match(reply.text, /see a physio or a doctor/);
+  assert.match(reply.text, /see a physical therapist or a doctor/);
 });
 
 test('offers a workout that spares the painful area', () => {

@@ -4,7 +4,7 @@ import { UNSPECIFIED } from '../intents.js';
 import { createReply, joinParagraphs } from '../replyText.js';
 
 export const PAIN_REFERRAL =
-  'If the pain is sharp, gets worse or lasts more than a few days, stop and see a physio or a doctor. Chest pain, faintness or trouble breathing needs emergency care now.';
+  'If the pain is sharp, gets worse or lasts more than a few days, stop and see a physical therapist or a doctor. Chest pain, faintness or trouble breathing needs emergency care now.';
 
 const PAIN_WORD =
   /\b(?:pain(?:s|ful)?|hurt(?:s|ing)?|ach(?:e|es|ing)|injur\w+|sprain\w*|swollen|swelling|numb(?:ness)?|stabbing)\b/i;

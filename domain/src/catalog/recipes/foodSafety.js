@@ -15,7 +15,7 @@ export function isRice(foodId) {
 
 function getMeatNote(food) {
   if (POULTRY_ID.test(food.id)) return 'Poultry is done at 74 °C (165 °F) in the middle.';
-  if (MINCE_ID.test(food.id)) return 'Mince is done at 71 °C (160 °F).';
+  if (MINCE_ID.test(food.id)) return 'Ground meat is done at 71 °C (160 °F).';
   return 'A cut of pork, beef or lamb is done at 63 °C (145 °F), after 3 minutes of rest.';
 }
 

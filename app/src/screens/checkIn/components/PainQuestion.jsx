@@ -26,7 +26,7 @@ const PAIN_ANCHORS = {
 const PAIN_DESCRIPTIONS = {
   0: 'Sore muscles don’t count',
   1: 'Barely noticeable',
-  2: 'A slight niggle',
+  2: 'A slight twinge',
   3: 'Mild, and fades as I warm up',
   4: 'Nagging, but I train as usual',
   5: 'It changes how I move',

@@ -15,7 +15,7 @@ const UNIT_FIELDS = [
     name: 'distanceUnit',
     label: 'Distances',
     options: [
-      { value: 'km', label: 'Kilometres' },
+      { value: 'km', label: 'Kilometers' },
       { value: 'mi', label: 'Miles' },
     ],
   },

@@ -25,7 +25,7 @@ export function DietStep({ form: { control } }) {
       />
       <SectionLabel>Always leave out</SectionLabel>
       <AppText variant="caption" color="textSecondary">
-        Tick every allergy, even one that your diet covers. These stay out if your diet changes.
+        Select every allergy, even one that your diet covers. These stay out if your diet changes.
       </AppText>
       <ChipGroup
         labelsByValue={DIET_EXCLUSION_LABELS}

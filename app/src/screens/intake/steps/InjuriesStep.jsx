@@ -21,7 +21,9 @@ export function InjuriesStep({ form: { control } }) {
         values={injuries.value}
         onChange={injuries.onChange}
       />
-      <Note>If the pain is sharp or lasts, see a physio or a doctor before you train on it.</Note>
+      <Note>
+        If the pain is sharp or lasts, see a physical therapist or a doctor before you train on it.
+      </Note>
     </>
   );
 }

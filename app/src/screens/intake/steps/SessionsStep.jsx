@@ -48,7 +48,7 @@ export function SessionsStep({ form, answers }) {
       </ListCard>
       <SectionLabel>Two sessions a day</SectionLabel>
       <AppText variant="caption" color="textSecondary">
-        Tick the days that can hold both a lift and a run. They share that day’s minutes.
+        Select the days that can hold both a lift and a run. They share that day’s minutes.
       </AppText>
       <Row isWrapping>
         {answers.availableDays.map((day) => (

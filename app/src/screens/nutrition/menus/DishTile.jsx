@@ -9,12 +9,12 @@ import {
   Row,
 } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
-import { useFavouriteRecipes } from '../hooks/useFavouriteRecipes.js';
+import { useFavoriteRecipes } from '../hooks/useFavoriteRecipes.js';
 
 /** A recipe to choose, for a wrapping row of two columns. */
 export function DishTile({ recipe, caption, isLoading = false, onPress }) {
   const { colors, isLargeText } = useTheme();
-  const isFavourite = useFavouriteRecipes().isFavourite(recipe);
+  const isFavorite = useFavoriteRecipes().isFavorite(recipe);
   const pictures = listIngredientPictures(
     { recipeId: recipe.id, items: recipe.ingredients },
     recipe.ingredients,
@@ -22,7 +22,7 @@ export function DishTile({ recipe, caption, isLoading = false, onPress }) {
   const minutes = `${recipe.minutes} min`;
   return (
     <PressableScale
-      aria-label={[recipe.name, minutes, caption, isFavourite && 'favourite']
+      aria-label={[recipe.name, minutes, caption, isFavorite && 'favorite']
         .filter(Boolean)
         .join(', ')}
       aria-busy={isLoading}
@@ -43,7 +43,7 @@ export function DishTile({ recipe, caption, isLoading = false, onPress }) {
             {minutes}
           </AppText>
           {isLoading && <ActivityIndicator aria-hidden color={colors.success} />}
-          {isFavourite && !isLoading && <Icon name="heart" size={18} color="danger" />}
+          {isFavorite && !isLoading && <Icon name="heart" size={18} color="danger" />}
         </View>
       </Row>
       <AppText variant="bodyStrong" style={styles.name}>

@@ -4,7 +4,7 @@ import { useMealBatch } from '../hooks/useMealBatch.js';
 import { BatchPanel } from './BatchPanel.jsx';
 
 const RACE_NOTES = {
-  carbLoading: 'High in carbs and low in fibre, so that you start your race fuelled and light.',
+  carbLoading: 'High in carbs and low in fiber, so that you start your race fueled and light.',
   raceBreakfast: 'Plain and easy to digest. Eat it two to three hours before the start.',
 };
 

@@ -13,7 +13,7 @@ import { useMealBatch } from '../hooks/useMealBatch.js';
 import { BatchPanel } from './BatchPanel.jsx';
 import { BatchShares } from './BatchShares.jsx';
 import { formatCookingWeights, formatStorageAdvice } from './cookingText.js';
-import { FavouriteButton } from './FavouriteButton.jsx';
+import { FavoriteButton } from './FavoriteButton.jsx';
 import { PortionTable } from './PortionTable.jsx';
 import { RecipeHeader } from './RecipeHeader.jsx';
 import { RecipeMethod } from './RecipeMethod.jsx';
@@ -35,7 +35,7 @@ export function RecipeSheet({ isOpen, meal, recipe, onClose }) {
       onClose={onClose}
     >
       <RecipeHeader meal={meal} ingredients={ingredients}>
-        <FavouriteButton recipe={recipe} />
+        <FavoriteButton recipe={recipe} />
       </RecipeHeader>
       <StatRow
         stats={[

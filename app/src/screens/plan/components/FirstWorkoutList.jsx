@@ -28,7 +28,7 @@ export function FirstWorkoutList({ firstWeek }) {
       </DividedList>
       {hiddenCount > 0 && (
         <AppText variant="caption" color="textSecondary">
-          {`And ${formatCount(hiddenCount, 'more exercise')}, chosen for your kit and time.`}
+          {`And ${formatCount(hiddenCount, 'more exercise')}, chosen for your equipment and time.`}
         </AppText>
       )}
     </>

@@ -16,7 +16,7 @@ const BANNERS_BY_OUTCOME = {
   },
   cancelled: {
     icon: 'close-circle',
-    title: 'Purchase cancelled',
+    title: 'Purchase canceled',
     message: 'You haven’t been charged.',
   },
   expired: {
