@@ -80,6 +80,7 @@ export async function createSimulatedPhone(api, email, database = createFakeData
   const phone = {
     services,
     getRecords: () => stores.recordStore.getState().records,
+    loadDateRange: (dateRange) => stores.syncStore.getState().loadDateRange(dateRange),
     getQueue: () => stores.recordStore.getState().pendingOperations,
     dispatchOperation: (op, payload) => stores.syncStore.getState().dispatchOperation(op, payload),
     syncNow: (mode = 'online') => runConnected(mode, () => stores.syncStore.getState().syncNow()),

@@ -13,7 +13,13 @@ import { buildTestApi } from '../server/buildTestApi.js';
 import { createTestDatabase } from '../server/testDatabase.js';
 import { createSimulatedPhone } from './simulatedPhone.js';
 
-const RELEASES = [{ version: '1.0.0', queueLength: 24 }];
+const RELEASES = [
+  { version: '1.0.0', queueLength: 24 },
+  { version: '2.0.0', queueLength: 50 },
+];
+
+// A phone keeps only recent records in memory unless it is asked for more.
+const ALL_DATES = { fromDate: '2026-01-01', toDate: '2027-12-31' };
 
 // Migrations turn the planner's other fields into a week's `trainingState`.
 const UNCHANGED_WEEK_FIELDS = [
@@ -84,6 +90,7 @@ async function openPhoneFixture(version, editSql = '') {
     location: createFakeLocation(),
   });
   await syncStore.getState().openAccount({ userId: 'user' });
+  await syncStore.getState().loadDateRange(ALL_DATES);
   return recordStore.getState();
 }
 
@@ -97,6 +104,7 @@ async function syncFixtures(context, version, editSql = '') {
 
   const phone = await createSimulatedPhone(athlete.api, email, database);
   context.after(() => phone.closeApp({ shouldDelete: true }));
+  await phone.loadDateRange(ALL_DATES);
   await athlete.syncOperations();
   return { phoneRecords: phone.getRecords(), serverRecords: athlete.records };
 }
