@@ -72,7 +72,8 @@ function loadPhoneServices() {
     secureStore: require('@kilomile/app/src/services/secureStore.js').secureStore,
     shareService: require('@kilomile/app/src/services/shareService.js').shareService,
     speech: require('@kilomile/app/src/services/speech.js').speech,
-    ...require('./platformAdapters'),
+    ...require('@kilomile/app/src/services/health'),
+    ...require('@kilomile/app/src/services/widgets'),
   };
 }
 

@@ -1,1 +1,0 @@
-export { healthConnect as health } from './healthConnect.js';

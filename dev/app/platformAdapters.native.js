@@ -1,2 +1,0 @@
-export { health } from '@kilomile/app/src/services/health';
-export { homeWidget, liveActivity } from '@kilomile/app/src/services/widgets';
