@@ -6,6 +6,7 @@ import { listChatMessages } from '@kilomile/domain';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
 const QUESTION = { requestId: 'first', text: 'Hello' };
+const NOTICE = '\n\nAdvice only. Nothing has changed.';
 const CONFIG = { logLevel: 'silent' };
 
 function postQuestion(athlete) {
@@ -85,7 +86,7 @@ test('answers a poll with the late reply', async (context) => {
 
   await finishModelCall(buildAnswer('Slow'));
 
-  assert.equal((await pollRequest(athlete)).json().text, 'Slow');
+  assert.equal((await pollRequest(athlete)).json().text, `Slow${NOTICE}`);
 });
 
 test('answers a poll with the late failure', async (context) => {
@@ -106,7 +107,7 @@ test('returns the stored reply for a repeated request id', async (context) => {
   const { athlete, finishModelCall } = await startSlowRequest(context);
   await finishModelCall(buildAnswer('Slow'));
 
-  assert.equal((await postQuestion(athlete)).json().text, 'Slow');
+  assert.equal((await postQuestion(athlete)).json().text, `Slow${NOTICE}`);
 });
 
 test('reclaims a failed request on Retry', async (context) => {
@@ -115,7 +116,7 @@ test('reclaims a failed request on Retry', async (context) => {
 
   await postQuestion(athlete);
 
-  assert.deepEqual(await listMessageTexts(athlete), ['Hello', 'Fast']);
+  assert.deepEqual(await listMessageTexts(athlete), ['Hello', `Fast${NOTICE}`]);
 });
 
 test('answers a poll with a failure once the working instance has shut down', async (context) => {
@@ -141,8 +142,8 @@ test('discards the reply of an attempt that expired and was reclaimed', async (c
 
   await finishModelCall(buildAnswer('Slow'));
 
-  assert.equal((await pollRequest(athlete)).json().text, 'Fast');
-  assert.deepEqual(await listMessageTexts(athlete), ['Hello', 'Fast']);
+  assert.equal((await pollRequest(athlete)).json().text, `Fast${NOTICE}`);
+  assert.deepEqual(await listMessageTexts(athlete), ['Hello', `Fast${NOTICE}`]);
 });
 
 test('hides a request from other accounts', async (context) => {
