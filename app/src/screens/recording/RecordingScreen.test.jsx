@@ -65,5 +65,7 @@ test('leaves the route off a share card until it is added', async () => {
 
   await pressControl('Share');
 
-  expect(screen.getByRole('switch', { name: 'Show my route' })).not.toBeChecked();
+  const { props } = screen.getByLabelText('Show my route');
+  // Android's native switch names its value `on`.
+  expect(props.on ?? props.value).toBe(false);
 });
