@@ -12,57 +12,8 @@ import { getExercise } from '../sessions/exercises.js';
 import { formatDuration, formatPace, formatPaceWithUnit } from '../units/durations.js';
 import { convertFromKg, convertFromKm, formatDistance } from '../units/units.js';
 import { MIN_SWAP_PAIN } from './pain.js';
+import { REASON_HEADINGS } from './reasonHeadings.js';
 
-// In display order: pain, what makes the whole week different, limits, and then what was earned.
-const REASON_HEADINGS = {
-  paused: 'Because pain calls for a pause',
-  illNow: 'Because you are ill',
-  lighterWeek: 'Because you have earned a lighter week',
-  taper: 'Because your race is near',
-  race: 'Because it’s race week',
-  recovery: 'Because you just raced',
-  restart: 'Because you are back after a break',
-  override: 'Because this week is different',
-  partWeek: 'Because only part of the week is left',
-  fullWeek: 'Because last week was a part week',
-  backToUsual: 'Because last week was an exception',
-  pain: 'Because a joint hurts',
-  injuries: 'Because of your injuries',
-  painSwaps: 'Because pain changed your exercises',
-  painCleared: 'Because the pain has settled',
-  startingFit: 'Because your usual distance doesn’t fit your days and minutes',
-  profile: 'Because you changed your settings',
-  placement: 'Because a session had to fit around others',
-  edits: 'Because of your own changes',
-  minutes: 'Because your sessions are as long as they can be',
-  ceiling: 'Because you are at this plan’s highest volume',
-  floor: 'Because you are at this plan’s lowest volume',
-  ramp: 'Because no run passes your recent longest by over 10 %',
-  newBlock: 'Because a new lifting block begins',
-  actual: 'As your sessions add up',
-  manageable: 'Because the week felt manageable',
-  hardEnough: 'Because the week was hard enough',
-  tooHard: 'Because the week felt too hard',
-  partialCompletion: 'Because some sessions were missed',
-  lowCompletion: 'Because many sessions were missed',
-  ill: 'Because you were ill',
-  noSessions: 'Because the week had no sessions',
-  noCheckIn: 'Because there was no check-in',
-  outgrown: 'Because you reached the top reps',
-  stalled: 'Because reps were missed three workouts running',
-  loggedSets: 'Because of the sets you logged',
-  loggedRuns: 'Because of the runs you logged',
-  missedReps: 'Because some sets or reps were missed',
-  lowReserve: 'Because you had few reps left',
-  assumedLogs: 'Because these lifts need a logged workout to rise again',
-  loadCeiling: 'Because these lifts are already very heavy',
-  base: 'Because your race is a long way off',
-  build: 'Because your race is getting closer',
-  peak: 'Because your running is at its peak',
-  raceOver: 'Because your race is behind you',
-  measured: 'Because of your food log and weigh-ins',
-  training: 'Because calories follow your training',
-};
 const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
 const VOLUME_NOUNS = { liftVolume: 'lifting volume', runVolume: 'running', walkVolume: 'walking' };
 const HOLD_NOUNS = { lift: 'lifting', run: 'running', walk: 'walking' };
