@@ -9,5 +9,6 @@ export default defineConfig(e2eConfig, {
     { name: 'dark', use: { colorScheme: 'dark' } },
     { name: 'light', use: { colorScheme: 'light' } },
     { name: 'small', use: { colorScheme: 'light', viewport: { width: 360, height: 640 } } },
+    { name: 'large', use: { colorScheme: 'dark', fontScale: 2 } },
   ],
 });

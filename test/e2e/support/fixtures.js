@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { NOW } from '../../factories/athletes.js';
 import { createTestDatabase } from '../../server/testDatabase.js';
+import { emulateFontScale } from './emulateFontScale.js';
 import { createPhone } from './phone.js';
 import { startPreviewServer } from './previewServer.js';
 
@@ -10,6 +11,7 @@ export { expect };
 export const test = baseTest.extend({
   now: [NOW, { option: true }],
   apiOverrides: [{}, { option: true }],
+  fontScale: [null, { option: true }],
 
   pool: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
@@ -29,7 +31,8 @@ export const test = baseTest.extend({
     await closing;
   },
 
-  async phone({ api, page }, provideFixture) {
+  async phone({ api, page, fontScale }, provideFixture) {
+    if (fontScale) await emulateFontScale(page, fontScale);
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     page.on('console', (message) => {
