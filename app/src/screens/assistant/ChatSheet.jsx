@@ -1,6 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { chatFormSchema } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import { Sheet } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { ASSISTANT_DETAILS } from './assistantDetails.js';
@@ -15,7 +15,7 @@ export function ChatSheet({ assistant, sessionId, isOpen, onClose }) {
   const today = useToday();
   const outbox = useOutbox(assistant, sessionId);
   const openPlatePhoto = useOpenPlatePhoto();
-  const form = useForm({ resolver: yupResolver(chatFormSchema), defaultValues: { text: '' } });
+  const form = useForm({ resolver: createResolver(chatFormSchema), defaultValues: { text: '' } });
 
   function openCamera() {
     onClose();

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MIN,
@@ -6,6 +5,7 @@ import {
   normalizeSignInCode,
 } from '@kilomile/domain';
 import { useController, useForm } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import { Button, EmptyState, Screen, ScreenHeader, showToast } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useAuthStore } from '../../stores/AppContext.js';
@@ -18,7 +18,7 @@ export function SignInCodeScreen({ route }) {
   const requestCode = useAuthStore((state) => state.requestCode);
   const verifyCode = useAuthStore((state) => state.verifyCode);
   const { control, handleSubmit, setError, clearErrors, reset } = useForm({
-    resolver: yupResolver(codeVerificationSchema),
+    resolver: createResolver(codeVerificationSchema),
     defaultValues: { email, code: '' },
     reValidateMode: 'onSubmit',
   });

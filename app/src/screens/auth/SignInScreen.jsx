@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { codeRequestSchema, normalizeEmail } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { createResolver } from '../../components/fields/createResolver.js';
 import {
   AppText,
   Button,
@@ -23,7 +23,7 @@ export function SignInScreen({ navigation }) {
   const requestCode = useAuthStore((state) => state.requestCode);
   const endedSession = useAuthStore((state) => state.endedSession);
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(codeRequestSchema),
+    resolver: createResolver(codeRequestSchema),
     defaultValues: { email: endedSession?.email ?? '' },
   });
 

@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { checkInFormSchema, createCheckInAnswers, createCheckInRequest } from '@kilomile/domain';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useLocalValue } from '../../hooks/useLocalValue.js';
 import { usePremiumGate } from '../../hooks/usePremium.js';
@@ -20,7 +20,7 @@ export function useCheckInForm(weekId, targetsOffer) {
   const updateProfile = useUpdateProfile();
   const [draft, saveDraft] = useLocalValue('checkInDraft');
   const { control, handleSubmit, subscribe } = useForm({
-    resolver: yupResolver(checkInFormSchema),
+    resolver: createResolver(checkInFormSchema),
     context: profile,
     defaultValues: draft?.weekId === weekId ? draft : createCheckInAnswers(weekId),
   });

@@ -1,6 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { createCustomTargetsFormSchema, formatNumber, previewTargets } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import {
   Button,
   Card,
@@ -25,7 +25,7 @@ export function CustomTargetsScreen() {
   const context = { profile, targets, today: useToday() };
   const schema = createCustomTargetsFormSchema(context);
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { kcal: targets.kcal, proteinG: null, fatG: null, ...profile.customTargets },
   });
   const { saveChanges, discardSheetProps } = useTargetsEditor(formState.isDirty);

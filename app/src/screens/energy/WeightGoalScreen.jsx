@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   createWeightGoalFormSchema,
   createWeightGoalFormValues,
@@ -8,6 +7,7 @@ import {
   previewWeightGoal,
 } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import {
   Button,
   Card,
@@ -36,7 +36,7 @@ export function WeightGoalScreen({ route }) {
   const context = { profile, targets: useTargets(), today, trendKg };
   const schema = createWeightGoalFormSchema(context);
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(schema),
+    resolver: createResolver(schema),
     context: profile,
     defaultValues: createWeightGoalFormValues(profile),
   });

@@ -1,6 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { createAnswersSchema, pickAnswers } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import { useToday } from '../../hooks/useToday.js';
 
 /** Returns a `form` for `fields`, and `answers`: `savedAnswers` with the form's current values. */
@@ -9,7 +9,7 @@ export function useAnswersForm(fields, savedAnswers) {
 
   // A unit can change in the same form, so range messages take their context from its values.
   function resolveValues(values, _context, options) {
-    const resolveWithSchema = yupResolver(createAnswersSchema(fields, today));
+    const resolveWithSchema = createResolver(createAnswersSchema(fields, today));
     return resolveWithSchema(values, { ...savedAnswers, ...values }, options);
   }
 

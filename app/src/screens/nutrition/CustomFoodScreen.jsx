@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   NUTRIENT_BASIS_LABELS,
   areNutrientsEqual,
@@ -9,6 +8,7 @@ import {
 } from '@kilomile/domain';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import {
   Button,
   Card,
@@ -53,7 +53,7 @@ export function CustomFoodScreen({ navigation, route }) {
   const [id] = useState(() => customFoodId ?? device.createId());
   const customFood = useRecord('customFood', customFoodId);
   const { control, handleSubmit, formState, getValues, reset, trigger } = useForm({
-    resolver: yupResolver(customFoodFormSchema),
+    resolver: createResolver(customFoodFormSchema),
     defaultValues: customFood
       ? { ...customFood, ...getBasisNutrients(customFood, 'serving'), basis: 'serving' }
       : { ...NEW_FOOD, id, name },

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   createRecipeItem,
   customRecipeFormSchema,
@@ -6,6 +5,7 @@ import {
 } from '@kilomile/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import {
   Button,
   Card,
@@ -31,7 +31,7 @@ export function CustomRecipeScreen({ route }) {
   const [id] = useState(() => customRecipeId ?? device.createId());
   const customRecipe = useRecord('customRecipe', customRecipeId);
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(customRecipeFormSchema),
+    resolver: createResolver(customRecipeFormSchema),
     defaultValues: customRecipe ?? { id, name, servingCount: 1, ingredients },
   });
   const recipe = useWatch({ control });

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   RACE_DISTANCES,
   calculateFiveKSeconds,
@@ -7,6 +6,7 @@ import {
 } from '@kilomile/domain';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import {
   Button,
   Card,
@@ -34,7 +34,7 @@ export function PaceCalculatorScreen({ navigation }) {
   const currentZones = useRunZones(useToday());
   const updateProfile = useUpdateProfile();
   const { control, getValues, handleSubmit, trigger } = useForm({
-    resolver: yupResolver(raceResultSchema),
+    resolver: createResolver(raceResultSchema),
     context: profile,
     mode: 'onChange',
     delayError: ERROR_DELAY_MS,

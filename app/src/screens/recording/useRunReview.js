@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   createRunAchievement,
   createRunLog,
@@ -8,6 +7,7 @@ import {
 } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import { showToast } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
@@ -25,7 +25,7 @@ export function useRunReview({ openRun, measurements }) {
   const discardOpenRun = useRecordingStore((state) => state.discardRun);
 
   const form = useForm({
-    resolver: yupResolver(getResultFormSchema(session, { isEffortRequired: false })),
+    resolver: createResolver(getResultFormSchema(session, { isEffortRequired: false })),
     context: profile,
     defaultValues: getRecordedRunDefaults(openRun, measurements),
   });

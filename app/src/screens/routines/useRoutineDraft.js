@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   applyRestPreferences,
   completeRoutineSlots,
@@ -7,6 +6,7 @@ import {
 } from '@kilomile/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { createResolver } from '../../components/fields/createResolver.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useCustomExercises } from '../../hooks/useExercise.js';
 import { useRecordStore, useServices } from '../../stores/AppContext.js';
@@ -25,7 +25,7 @@ export function useRoutineDraft({ routineId, template = EMPTY_TEMPLATE }) {
   const storedRoutine = routines.find((routine) => routine.id === id);
   const { name, exerciseSlots } = storedRoutine ?? applyRestPreferences(template, preferences);
   const form = useForm({
-    resolver: yupResolver(routineFormSchema),
+    resolver: createResolver(routineFormSchema),
     defaultValues: { name, exerciseSlots: completeRoutineSlots(exerciseSlots, customExercises) },
   });
 

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   createRunAchievement,
   findSession,
@@ -9,6 +8,7 @@ import {
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { createResolver } from '../../components/fields/createResolver.js';
 import {
   Button,
   ConfirmSheet,
@@ -51,7 +51,7 @@ export function RunLogScreen({ navigation, route }) {
   const saveRunLog = useSaveRunLog(run);
 
   const { control, formState, handleSubmit } = useForm({
-    resolver: yupResolver(getResultFormSchema(run, { isEffortRequired })),
+    resolver: createResolver(getResultFormSchema(run, { isEffortRequired })),
     context: profile,
     defaultValues: run
       ? getRunLogDefaults({ session: run, runLog }, { today, distanceUnit: profile.distanceUnit })

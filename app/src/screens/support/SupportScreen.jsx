@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { isServerFailure, supportRequestSchema } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { createResolver } from '../../components/fields/createResolver.js';
 import {
   ConfirmSheet,
   EmailField,
@@ -27,7 +27,7 @@ export function SupportScreen({ navigation, route }) {
   const { sendSupportRequest, isSending, sentRequest, sendError, openMailApp } =
     useSupportRequest();
   const { control, formState, getValues, handleSubmit } = useForm({
-    resolver: yupResolver(supportRequestSchema),
+    resolver: createResolver(supportRequestSchema),
     defaultValues: {
       email: accountEmail,
       message,

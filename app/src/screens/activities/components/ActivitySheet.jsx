@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   ACTIVITY_TYPE_LABELS,
   activityFormSchema,
@@ -10,6 +9,7 @@ import {
   isHardActivity,
 } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import {
   Button,
   EffortPicker,
@@ -39,7 +39,7 @@ export function ActivitySheet({ isOpen, activity, onClose }) {
   const today = useToday();
   const { logActivity, deleteLog, savePlan } = useActivityActions();
   const { control, handleSubmit, setValue } = useForm({
-    resolver: yupResolver(activityFormSchema),
+    resolver: createResolver(activityFormSchema),
     defaultValues: getActivityFormValues(activity, today),
   });
   const { type, date, effort, isDone } = useWatch({ control });

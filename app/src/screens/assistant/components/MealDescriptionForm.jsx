@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { formatCount, mealDescriptionFormSchema, resolveDescribedFoods } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, FormField, Row, TextField } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useRecordList } from '../../../hooks/useRecords.js';
@@ -23,7 +23,7 @@ export function MealDescriptionForm({ initialText, onFindItems, onDone }) {
   const customFoods = useRecordList('customFood');
   const customRecipes = useRecordList('customRecipe');
   const { control, handleSubmit, setError, setValue } = useForm({
-    resolver: yupResolver(mealDescriptionFormSchema),
+    resolver: createResolver(mealDescriptionFormSchema),
     defaultValues: { text: initialText },
   });
 

@@ -1,6 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { listPortionOptions, portionFormSchema, resizeMealItem, sortBy } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, FormField, Note } from '../../../components/index.js';
 import { useItemFood } from '../hooks/useItemFood.js';
 import { AmountChips } from './AmountChips.jsx';
@@ -17,7 +17,7 @@ function listAmountOptions(food) {
 export function PortionForm({ item, submitLabel, onSubmit }) {
   const food = useItemFood(item);
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(portionFormSchema),
+    resolver: createResolver(portionFormSchema),
     defaultValues: { grams: item.grams },
   });
   const grams = useWatch({ control, name: 'grams' });

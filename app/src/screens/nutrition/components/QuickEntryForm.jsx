@@ -1,6 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { createQuickItem, quickEntryFormSchema } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, FormField, NumberField, TextField } from '../../../components/index.js';
 import { MacroFields } from './MacroFields.jsx';
 
@@ -9,7 +9,7 @@ const EMPTY_ITEM = { food: '', kcal: null, proteinG: null, carbsG: null, fatG: n
 export function QuickEntryForm({ item = EMPTY_ITEM, submitLabel, onSubmit }) {
   const { food: name, kcal, proteinG, carbsG, fatG } = item;
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(quickEntryFormSchema),
+    resolver: createResolver(quickEntryFormSchema),
     defaultValues: { name, kcal, proteinG, carbsG, fatG },
   });
 

@@ -1,6 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { resizeServings, servingFormSchema } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, FormField, NumberField } from '../../../components/index.js';
 import { formatServings } from '../mealText.js';
 import { AmountChips } from './AmountChips.jsx';
@@ -13,7 +13,7 @@ const SERVING_OPTIONS = [0.5, 1, 2].map((value) => ({ value, label: formatServin
 export function ServingForm({ item, submitLabel, onSubmit }) {
   const context = { item };
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(servingFormSchema),
+    resolver: createResolver(servingFormSchema),
     context,
     defaultValues: { servingCount: item.servingCount },
   });

@@ -1,6 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { dateSchema, formatWeight, profileSchema } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import {
   Button,
   ConfirmSheet,
@@ -23,7 +23,7 @@ export function WeighInSheet({ isOpen, weighIn, onClose }) {
   const today = useToday();
   const profile = useProfile();
   const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(weighInSchema),
+    resolver: createResolver(weighInSchema),
     context: profile,
     values: { date: weighIn?.date ?? today, weightKg: weighIn?.weightKg ?? null },
   });

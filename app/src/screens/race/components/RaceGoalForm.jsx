@@ -1,6 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { createRaceGoalSchema, getRaceDateRange } from '@kilomile/domain';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import {
   Button,
   DurationField,
@@ -30,7 +30,7 @@ export function RaceGoalForm({ onSaved }) {
   const updateProfile = useUpdateProfile();
   const schema = createRaceGoalSchema(today);
   const { control, formState, handleSubmit } = useForm({
-    resolver: yupResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: savedGoal?.date > today ? savedGoal : NEW_RACE_GOAL,
   });
   const { field: distance } = useController({

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   LOAD_TYPE_LABELS,
   MUSCLE_LABELS,
@@ -7,6 +6,7 @@ import {
 } from '@kilomile/domain';
 import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import {
   Button,
   Chip,
@@ -73,7 +73,7 @@ export function CustomExerciseForm({ isOpen, values, onSaved, onClose }) {
   const customExercises = useCustomExercises();
   const dispatchOperation = useDispatchOperation();
   const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(customExerciseFormSchema),
+    resolver: createResolver(customExerciseFormSchema),
     context: { customExercises },
     defaultValues: values,
   });

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   createObjectSchema,
   dateSchema,
@@ -7,6 +6,7 @@ import {
   getWorkoutCompletion,
 } from '@kilomile/domain';
 import { useForm } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, EffortPicker, FormField, Note } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -29,7 +29,7 @@ export function EffortForm({ session, isDisabled, onSave }) {
   const uncheckedSetsText = useWorkoutValue(describeUncheckedSets);
   const { effort, logState } = session;
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(session.state === 'done' ? correctionSchema : formSchema),
+    resolver: createResolver(session.state === 'done' ? correctionSchema : formSchema),
     defaultValues: { effort, date: logState === 'none' ? today : session.date },
   });
   const [submitForm] = useAsyncAction(handleSubmit((values) => onSave(values)));

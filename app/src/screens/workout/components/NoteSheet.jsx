@@ -1,14 +1,14 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { createObjectSchema, noteSchema } from '@kilomile/domain';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, FormField, Sheet, TextField } from '../../../components/index.js';
 
 const formSchema = createObjectSchema({ note: noteSchema });
 
 /** Closing the sheet saves too, so typed text is never lost. An empty note is saved as null. */
 export function NoteSheet({ isOpen, note, placeholder, onSave, onClose, ...sheetProps }) {
-  const { control, handleSubmit, reset } = useForm({ resolver: yupResolver(formSchema) });
+  const { control, handleSubmit, reset } = useForm({ resolver: createResolver(formSchema) });
 
   useEffect(() => {
     if (isOpen) reset({ note });

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   createObjectSchema,
   formatLoad,
@@ -10,6 +9,7 @@ import {
   toggleItem,
 } from '@kilomile/domain';
 import { Controller, useForm } from 'react-hook-form';
+import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, Chip, Field, FormField, Row, WeightField } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useProfile } from '../../../hooks/useRecords.js';
@@ -23,7 +23,7 @@ export function PlatesForm({ onSaved }) {
   const { weightUnit } = profile;
   const updateProfile = useUpdateProfile();
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: createResolver(formSchema),
     context: { weightUnit },
     defaultValues: {
       barWeightKg: getBarWeightKg(profile),
