@@ -20,13 +20,16 @@ for (const [query, expectedId] of [
   ['incline db press', 'incline-dumbbell-press'],
   ['adduction', 'machine-hip-adduction'],
   ['abduction', 'machine-hip-abduction'],
+  ['high pull', 'high-pull'],
+  ['seated leg raise', 'seated-leg-raise'],
+  ['smith rdl', 'smith-machine-romanian-deadlift'],
 ]) {
   test(`ranks ${expectedId} first for "${query}"`, () => {
     assert.equal(searchExercises(query)[0].id, expectedId);
   });
 }
 
-for (const query of ['decline fly', 'cable adduction', 'internal rotation', 'reverse nordic', '']) {
+for (const query of ['decline fly', 'band adduction', 'internal rotation', 'reverse nordic', '']) {
   test(`finds no exercise for "${query}"`, () => {
     assert.deepEqual(searchExercises(query), []);
   });

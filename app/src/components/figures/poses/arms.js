@@ -63,6 +63,7 @@ const PUSHDOWN = moveArm(
 );
 const HIGH_CABLE = drawCable([22, 92], 'hand', 36);
 const OVERHEAD_ARMS = [{ angles: [178, 305] }, { angles: [180, 184] }];
+const KICKBACK_ARMS = [{ angles: [-92, 0] }, { angles: [-96, -96] }];
 const SKULL_CRUSHER_ARMS = [{ angles: [188] }, { angles: [196, 292] }];
 
 const FOREARMS_ON_THIGHS = { ...SEATED, torso: 42, head: -10 };
@@ -77,6 +78,8 @@ const WRIST_CURL = {
 
 export const ARM_FIGURES = {
   'dumbbell-curl': { poses: CURL, equipment: [DUMBBELL] },
+  'zottman-curl': { poses: CURL, equipment: [DUMBBELL] },
+  'dumbbell-reverse-curl': { poses: CURL, equipment: [DUMBBELL] },
   'hammer-curl': { poses: CURL, equipment: [HAMMER_DUMBBELL] },
   'barbell-curl': { poses: BAR_CURL, equipment: [drawPlate('hand', 7.5)] },
   'ez-bar-curl': { poses: BAR_CURL, equipment: [CURL_BAR] },
@@ -131,6 +134,7 @@ export const ARM_FIGURES = {
   },
 
   'triceps-pushdown': { poses: PUSHDOWN, tileIndex: 0, equipment: [HIGH_CABLE] },
+  'reverse-grip-pushdown': { poses: PUSHDOWN, tileIndex: 0, equipment: [HIGH_CABLE] },
   'rope-pushdown': { poses: PUSHDOWN, tileIndex: 0, equipment: [HIGH_CABLE, ROPE] },
   'one-arm-pushdown': {
     poses: varyPoses(PUSHDOWN, { farArm: HAND_ON_HIP }),
@@ -173,8 +177,12 @@ export const ARM_FIGURES = {
     equipment: [...ARM_PAD, ...ELBOW_LEVER],
   },
   'dumbbell-kickback': {
-    poses: moveArm(BRACED_ON_BENCH, { angles: [-92, 0] }, { angles: [-96, -96] }),
+    poses: moveArm(BRACED_ON_BENCH, ...KICKBACK_ARMS),
     equipment: [drawBench(22, 46), HAMMER_DUMBBELL],
+  },
+  'cable-triceps-kickback': {
+    poses: moveArm({ ...BRACED_ON_BENCH, farArm: { at: [41, 42] } }, ...KICKBACK_ARMS),
+    equipment: [drawCable([35, 26])],
   },
   'wall-triceps-extension': {
     poses: [9.5, 21].map((torso) => ({
@@ -187,5 +195,6 @@ export const ARM_FIGURES = {
   },
 
   'wrist-curl': { ...WRIST_CURL, equipment: [drawBench(-14, 9), DUMBBELL] },
+  'barbell-wrist-curl': { ...WRIST_CURL, equipment: [drawBench(-14, 9), CURL_BAR] },
   'reverse-wrist-curl': { ...WRIST_CURL, equipment: [drawBench(-14, 9), CURL_BAR] },
 };

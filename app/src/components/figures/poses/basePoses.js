@@ -32,6 +32,14 @@ export const FRONT_SEATED = {
 export const ON_BENCH = { hip: [0, 26.5], torso: -90, leg: { at: [20, 3] } };
 export const SUPINE = { hip: [0, 5.4], torso: -90, leg: { at: [24, 3] }, arm: FLOOR_ARM };
 export const PRONE = { hip: [0, 5.4], torso: 90, head: -8, leg: { angles: [-85, -89], foot: 160 } };
+export const KNEELING_LEG = { angles: [0, -89], foot: 165 };
+export const ALL_FOURS = {
+  hip: [0, 24.5],
+  torso: 73,
+  head: 10,
+  leg: KNEELING_LEG,
+  arm: { angles: [0] },
+};
 export const STAGGERED = { hip: [0, 42], torso: 4, leg: { at: [8, 3] }, farLeg: { at: [-11, 3] } };
 export const ON_DECLINE = { hip: [0, 33], torso: -108, leg: { angles: [108, 15] } };
 export const CHEST_SUPPORTED = { hip: [0, 34], torso: 52, leg: { at: [-27, 7.4], foot: 52 } };

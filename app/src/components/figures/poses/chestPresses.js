@@ -114,6 +114,11 @@ function createLyingFly(pose, openArm, ...supports) {
 
 export const CHEST_PRESS_FIGURES = {
   'bench-press': createPress(BENCH_PRESS, FLAT_BENCH, BARBELL),
+  'paused-bench-press': createPress(
+    [BENCH_PRESS[0], holdPose(BENCH_PRESS[1])],
+    FLAT_BENCH,
+    BARBELL,
+  ),
   'dumbbell-bench-press': createPress(BENCH_PRESS, FLAT_BENCH, DUMBBELL),
   'close-grip-bench-press': createPress(
     moveArm(ON_BENCH, { offset: [1, 29.9], swivel: 15 }, { offset: [10, 7, 2], swivel: 15 }),
@@ -143,6 +148,7 @@ export const CHEST_PRESS_FIGURES = {
   'decline-bench-press': createPress(DECLINE_PRESS, DECLINE_BENCH, BARBELL),
   'decline-dumbbell-press': createPress(DECLINE_PRESS, DECLINE_BENCH, DUMBBELL),
   'neutral-grip-floor-press': createPress(FLOOR_PRESS, DUMBBELL),
+  'barbell-floor-press': createPress(FLOOR_PRESS, BARBELL),
   'paused-floor-press': createPress(
     [FLOOR_PRESS[0], holdPose({ ...SUPINE, arm: { offset: [9.5, 14, 10], swivel: 30 } })],
     DUMBBELL,

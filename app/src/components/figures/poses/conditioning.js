@@ -4,6 +4,7 @@ import { drawBox, drawFrame, drawWall } from '../supports.js';
 import {
   FRONT_RACK,
   FRONT_RACK_ARM,
+  FRONT_STANDING,
   OVERHEAD_ARM,
   PLANTED_LEG,
   SQUAT,
@@ -113,6 +114,12 @@ const CLIMBER = {
   leg: { at: [-12, 11], foot: 80 },
 };
 
+const THRUSTER = [
+  { ...UPRIGHT_SQUAT, arm: FRONT_RACK_ARM },
+  passThrough({ ...FRONT_RACK, head: -10, arm: { offset: [6, 6, 8], swivel: 0 } }),
+  { ...STANDING, head: 14, arm: OVERHEAD_ARM },
+];
+
 const BALL = drawDisc('load', 5.5, ['hand', 0, -3]);
 const BALL_AT_CHEST = { offset: [11, 0] };
 
@@ -218,14 +225,16 @@ export const CONDITIONING_FIGURES = {
     SLED,
   ),
   'sled-pull': { ...SLED_DRAG, poses: [...SLED_DRAG.poses].reverse(), tileIndex: 1 },
-  thruster: {
+  thruster: { poses: THRUSTER, stepMs: 550, equipment: [BARBELL] },
+  'dumbbell-thruster': { poses: THRUSTER, stepMs: 550, equipment: [DUMBBELL] },
+  'jumping-jack': {
+    isFront: true,
     poses: [
-      { ...UPRIGHT_SQUAT, arm: FRONT_RACK_ARM },
-      passThrough({ ...FRONT_RACK, head: -10, arm: { offset: [6, 6, 8], swivel: 0 } }),
-      { ...STANDING, head: 14, arm: OVERHEAD_ARM },
+      { ...FRONT_STANDING, pauseMs: 20 },
+      passThrough({ hip: [0, 48], leg: { at: [13, 8.2], swivel: 75 }, arm: { angles: [88, 98] } }),
+      { hip: [0, 40], leg: { at: [20, 3], swivel: 75 }, arm: { angles: [160, 185] }, pauseMs: 20 },
     ],
-    stepMs: 550,
-    equipment: [BARBELL],
+    stepMs: 220,
   },
   'wall-ball': {
     poses: [

@@ -9,13 +9,23 @@ import {
   drawRoller,
   drawStack,
 } from '../loads.js';
-import { DECLINE_BENCH, drawChair, drawFrame, drawPad, drawPost, drawSeat } from '../supports.js';
+import {
+  DECLINE_BENCH,
+  drawBench,
+  drawChair,
+  drawFrame,
+  drawPad,
+  drawPost,
+  drawSeat,
+} from '../supports.js';
 import { getCosine } from '../vectors.js';
 import {
+  ALL_FOURS,
   CROSSED_ARM,
   FLOOR_ARM,
   FRONT_FAR_HAND_ON_HIP,
   FRONT_STANDING,
+  KNEELING_LEG,
   ON_DECLINE,
   SEATED,
   SIDE_PLANK,
@@ -34,11 +44,15 @@ const TABLETOP_LEG = { angles: [178, 90] };
 const CURLED = { torso: -84, curl: 32, head: 10 };
 const CRUNCH = [SUPINE, { ...SUPINE, ...CURLED }];
 const OUTSTRETCHED = { ...SUPINE, leg: STRAIGHT_LEG, arm: { angles: [268] } };
+const FLUTTER_KICK = {
+  ...SUPINE,
+  leg: { angles: [100], foot: -60 },
+  farLeg: { angles: [120], foot: -80 },
+  pauseMs: 20,
+};
 const DEAD_BUG = { ...SUPINE, leg: TABLETOP_LEG, arm: { angles: [180] } };
 const LOWERED_LIMBS = { arm: { angles: [260] }, leg: { angles: [98, 95] } };
 
-const KNEELING_LEG = { angles: [0, -89], foot: 165 };
-const ALL_FOURS = { hip: [0, 24.5], torso: 73, head: 10, leg: KNEELING_LEG, arm: { angles: [0] } };
 const RAISED_LIMBS = { arm: { angles: [98] }, leg: { angles: [-88, -90], foot: 110 } };
 
 /** The elbows are `upperArmAngle` ahead of the shoulders. */
@@ -56,6 +70,9 @@ function createPlank(shoulder, torso, upperArmAngle) {
     ],
   };
 }
+
+const ON_BENCH_EDGE = { hip: [0, 26.4], torso: -36, head: 20, arm: { at: [-8, 23], swivel: 20 } };
+const LOWERED_LEG = { angles: [72], foot: -40 };
 
 const IN_CAPTAINS_CHAIR = {
   hip: [0, 52],
@@ -226,6 +243,22 @@ export const CORE_FIGURES = {
   },
   'lying-leg-raise': {
     poses: moveLeg(SUPINE, { angles: [93], foot: -55 }, { angles: [174], foot: -140 }),
+  },
+  'seated-leg-raise': {
+    poses: moveLeg(ON_BENCH_EDGE, LOWERED_LEG, { angles: [124], foot: -90 }),
+    equipment: [drawBench(-30, 3)],
+  },
+  'seated-knee-tuck': {
+    poses: moveLeg(ON_BENCH_EDGE, LOWERED_LEG, { angles: [160, 50], foot: -10 }),
+    equipment: [drawBench(-30, 3)],
+  },
+  'flutter-kick': { poses: [FLUTTER_KICK, swapLegs(FLUTTER_KICK)], stepMs: 300 },
+  'l-sit': {
+    poses: varyPoses(
+      [{ leg: { angles: [2], foot: 30 } }, holdPose({ leg: { angles: [92], foot: -50 } })],
+      { shoulder: [2, 85.8], torso: 10, arm: { at: [0, 56], swivel: 12 } },
+    ),
+    equipment: [drawBench(-18, 20, 53)],
   },
   'v-up': {
     poses: [

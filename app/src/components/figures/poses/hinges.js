@@ -18,15 +18,18 @@ import {
 } from '../loads.js';
 import {
   drawBench,
+  drawBox,
   drawChair,
   drawFixedRoller,
   drawFrame,
   drawPad,
   drawPost,
   drawSeat,
+  drawSmithRail,
   drawWall,
 } from '../supports.js';
 import {
+  ALL_FOURS,
   BACK_RACK_ARM,
   BAR_AT_KNEES,
   BAR_ON_FLOOR,
@@ -98,6 +101,12 @@ const BRIDGE = varyPoses([{ torso: -90 }, { torso: -117, head: 29 }], {
 });
 const LOADED_BRIDGE = varyPoses(BRIDGE, { arm: HAND_ON_LAP });
 
+const KICKBACK = moveLeg(
+  { hip: [-2, 43.6], torso: 38, farLeg: PLANTED_LEG, arm: { at: [36, 56] } },
+  { angles: [24, -22], foot: 10 },
+  { angles: [-48, -54] },
+);
+
 function raiseFarLeg([bottom, top]) {
   return [
     { ...bottom, farLeg: { angles: [150, 95] } },
@@ -139,6 +148,19 @@ export const HINGE_FIGURES = {
     ],
     equipment: [FLOOR_BARBELL],
   },
+  'deficit-deadlift': {
+    ...DEADLIFT,
+    poses: varyPoses(
+      [
+        { ...BAR_ON_FLOOR, hip: [-16, 30], torso: 65 },
+        passThrough({ ...BAR_AT_KNEES, hip: [-13.5, 42.8] }),
+        { ...LOCKOUT, hip: [1.5, 47.9] },
+      ],
+      { leg: { at: [0, 7] } },
+    ),
+    equipment: [drawBox(-10, 16, 4), FLOOR_BARBELL],
+  },
+  'smith-machine-romanian-deadlift': { ...HINGE, equipment: [drawSmithRail(4.5), BARBELL] },
   'rack-pull': {
     poses: [BAR_AT_KNEES, LOCKOUT],
     tileIndex: 0,
@@ -200,6 +222,10 @@ export const HINGE_FIGURES = {
   },
 
   'hip-thrust': { poses: THRUST, equipment: [THRUST_BENCH, drawPlate(LAP)] },
+  'smith-machine-hip-thrust': {
+    poses: THRUST,
+    equipment: [THRUST_BENCH, drawSmithRail(-1.4), drawPlate(LAP)],
+  },
   'dumbbell-hip-thrust': { poses: THRUST, equipment: [THRUST_BENCH, LAP_DUMBBELL] },
   'machine-hip-thrust': {
     poses: THRUST,
@@ -243,13 +269,16 @@ export const HINGE_FIGURES = {
       drawLever([-6, 25], ['shoulder', -8, -3]),
     ],
   },
-  'cable-glute-kickback': {
-    poses: moveLeg(
-      { hip: [-2, 43.6], torso: 38, farLeg: PLANTED_LEG, arm: { at: [36, 56] } },
-      { angles: [24, -22], foot: 10 },
-      { angles: [-48, -54] },
-    ),
-    equipment: [drawCable([30, 5], 'ankle')],
+  'cable-glute-kickback': { poses: KICKBACK, equipment: [drawCable([30, 5], 'ankle')] },
+  'machine-glute-kickback': {
+    poses: KICKBACK,
+    equipment: [drawStack(37, 70), drawFrame([37, 44], 'hip'), drawLever('hip', ['ankle', -5, 9])],
+  },
+  'donkey-kick': {
+    poses: moveLeg({ ...ALL_FOURS, farLeg: ALL_FOURS.leg }, ALL_FOURS.leg, {
+      angles: [-98, -180],
+      foot: 180,
+    }),
   },
   superman: {
     poses: [

@@ -1,4 +1,4 @@
-import { drawLine } from '../equipmentShapes.js';
+import { drawDisc, drawLine } from '../equipmentShapes.js';
 import {
   BARBELL_ON_BACK,
   DUMBBELL,
@@ -20,10 +20,12 @@ import {
   drawPad,
   drawPost,
   drawSeat,
+  drawSmithRail,
   drawWall,
 } from '../supports.js';
 import {
   BACK_RACK_ARM,
+  CROSSED_ARM,
   FLOOR_ARM,
   FRONT_HAND_ON_HIP,
   FRONT_SEATED,
@@ -167,6 +169,32 @@ export const LEG_ISOLATION_FIGURES = {
     equipment: [drawPost([-17, 11]), drawFixedRoller([-17, 11.5])],
   },
 
+  'glute-ham-raise': {
+    poses: [6, 76].map((torso) => ({
+      knee: [0, 36],
+      torso,
+      leg: { angles: [-torso, -96] },
+      arm: CROSSED_ARM,
+    })),
+    stepMs: 1300,
+    equipment: [
+      drawDisc('frame', 5, [8, 30]),
+      drawPost([8, 26]),
+      drawPost([-24.5, 46]),
+      drawFrame([8, 22], [-24.5, 22]),
+      drawFixedRoller([-17, 42.5]),
+    ],
+  },
+  'cable-hip-adduction': {
+    isFront: true,
+    poses: moveLeg(
+      { ...FRONT_STANDING, arm: FRONT_HAND_ON_HIP, farLeg: { at: [-4, 3] } },
+      { angles: [32] },
+      { angles: [-1] },
+    ),
+    tileIndex: 0,
+    equipment: [drawCable([42, 5], 'ankle')],
+  },
   'machine-hip-abduction': {
     isFront: true,
     poses: [KNEES_TOGETHER, KNEES_APART],
@@ -266,6 +294,14 @@ export const LEG_ISOLATION_FIGURES = {
     poses: varyPoses(CALF_RAISE, { torso: 8, arm: BACK_RACK_ARM }),
     stepMs: 700,
     equipment: [BARBELL_ON_BACK],
+  },
+  'smith-machine-calf-raise': {
+    poses: varyPoses([{ ...STANDING, hip: [3, 43.8] }, CALF_RAISE[1]], {
+      torso: 8,
+      arm: BACK_RACK_ARM,
+    }),
+    stepMs: 700,
+    equipment: [drawSmithRail(3.2), BARBELL_ON_BACK],
   },
   'machine-standing-calf-raise': {
     poses: [

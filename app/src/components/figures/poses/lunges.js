@@ -1,6 +1,6 @@
 import { drawLine } from '../equipmentShapes.js';
 import { BAND_UNDER_FOOT, BARBELL_ON_BACK, DUMBBELL, GOBLET_KETTLEBELL } from '../loads.js';
-import { drawBench, drawChair, drawWall } from '../supports.js';
+import { drawBench, drawChair, drawSmithRail, drawWall } from '../supports.js';
 import {
   BACK_RACK_ARM,
   FORWARD_ARM,
@@ -18,6 +18,7 @@ const REAR_LEG = { at: [-37, 7.9], foot: 65 };
 const LUNGE = { ...STANDING, hip: [-16, 25.5], torso: 7, farLeg: REAR_LEG };
 const SPLIT_SQUAT = [{ ...LUNGE, hip: [-15.5, 39.5] }, LUNGE];
 
+const BARBELL_SPLIT_SQUAT = varyPoses(SPLIT_SQUAT, { arm: BACK_RACK_ARM });
 const REVERSE_LUNGE = [
   STANDING,
   passThrough({ ...STANDING, hip: [-6, 41], torso: 9, farLeg: { at: [-22, 11], foot: 45 } }),
@@ -73,6 +74,19 @@ const RAISED_SPLIT_SQUAT = varyPoses(
   { farLeg: RAISED_REAR_LEG },
 );
 
+const STEP_UP = {
+  poses: varyPoses(
+    [
+      { hip: [-16, 43.5], torso: 16, farLeg: { at: [-20, 3] } },
+      passThrough({ hip: [-6, 57], torso: 16, farLeg: { at: [-17, 25], foot: 35 } }),
+      { hip: [1.5, 65.1], farLeg: { at: [-1, 24.4] } },
+    ],
+    { leg: { at: [0, 24.2] }, arm: HANGING_ARM },
+  ),
+  stepMs: 600,
+  tileIndex: 0,
+};
+
 function createReverseLunge(arm, ...equipment) {
   return { poses: varyPoses(REVERSE_LUNGE, { arm }), stepMs: 600, equipment };
 }
@@ -91,6 +105,22 @@ export const LUNGE_FIGURES = {
     equipment: [drawLine('rearLoad', 5.5, ['shoulder', -7.5, 0], ['shoulder', -6, 4])],
   },
   'dumbbell-split-squat': { poses: SPLIT_SQUAT, equipment: [DUMBBELL] },
+  'barbell-split-squat': { poses: BARBELL_SPLIT_SQUAT, equipment: [BARBELL_ON_BACK] },
+  'smith-machine-split-squat': {
+    poses: BARBELL_SPLIT_SQUAT,
+    equipment: [drawSmithRail(-16.5), BARBELL_ON_BACK],
+  },
+  'jump-lunge': {
+    poses: varyPoses(
+      [
+        { ...LUNGE, pauseMs: 60 },
+        passThrough({ hip: [-16, 56], leg: { at: [-18, 17], foot: 40 } }),
+        { ...swapLegs(LUNGE), pauseMs: 60 },
+      ],
+      { arm: HAND_ON_HIP },
+    ),
+    stepMs: 380,
+  },
   'band-split-squat': {
     poses: varyPoses(SPLIT_SQUAT, { arm: { angles: [10] } }),
     equipment: [BAND_UNDER_FOOT],
@@ -120,18 +150,17 @@ export const LUNGE_FIGURES = {
     ],
     equipment: [drawLine('frame', 0.8, [-17, 0.6], [-7, 0.6])],
   },
-  'dumbbell-step-up': {
+  'bodyweight-step-up': { ...STEP_UP, equipment: [drawBench(-6, 16)] },
+  'dumbbell-step-up': { ...STEP_UP, equipment: [drawBench(-6, 16), DUMBBELL] },
+  'cossack-squat': {
+    isFront: true,
     poses: varyPoses(
-      [
-        { hip: [-16, 43.5], torso: 16, farLeg: { at: [-20, 3] } },
-        passThrough({ hip: [-6, 57], torso: 16, farLeg: { at: [-17, 25], foot: 35 } }),
-        { hip: [1.5, 65.1], farLeg: { at: [-1, 24.4] } },
-      ],
-      { leg: { at: [0, 24.2] }, arm: HANGING_ARM },
+      [{ hip: [-15, 19], lean: 30 }, { hip: [0, 37] }, { hip: [15, 19], lean: 30 }],
+      {
+        leg: { at: [26, 3, 4], swivel: 55 },
+        arm: { offset: [-7.5, -7, 12], swivel: 180 },
+      },
     ),
-    stepMs: 600,
-    tileIndex: 0,
-    equipment: [drawBench(-6, 16), DUMBBELL],
   },
   'lateral-lunge': {
     isFront: true,

@@ -47,6 +47,9 @@ const LOWERING = [
   LOCKOUT,
 ];
 
+const HANG_CLEAN = [HANG, ...CLEAN_PULL.slice(2), POWER_CATCH, RACKED, ...LOWERING];
+const PULL_FINISH = { ...EXTENSION, arm: { offset: [8, -8, 6], swivel: 70 }, pauseMs: 60 };
+
 const WIDE_ARM = { angles: [-4], depth: [28], swivel: 80 };
 const SNATCH_PULL = [
   { ...BAR_ON_FLOOR, hip: [-15, 24.5], torso: 60, arm: WIDE_ARM },
@@ -79,6 +82,9 @@ const SPLIT = {
   arm: OVERHEAD_ARM,
   pauseMs: 500,
 };
+const JERK_LOCKOUT = { ...STANDING, head: 14, arm: OVERHEAD_ARM, pauseMs: 500 };
+const BAR_AT_FOREHEAD = passThrough({ ...JERK_RACK, arm: { offset: [6, 14, 7], swivel: 45 } });
+const PRESS = [JERK_RACK, BAR_AT_FOREHEAD, JERK_LOCKOUT, BAR_AT_FOREHEAD, JERK_RACK];
 const JERK = [
   JERK_RACK,
   { ...JERK_RACK, hip: [-2, 36.5], torso: 0, pauseMs: 20 },
@@ -90,8 +96,8 @@ const JERK = [
     arm: { offset: [6, 11, 7], swivel: 35 },
   }),
   SPLIT,
-  { ...STANDING, head: 14, arm: OVERHEAD_ARM, pauseMs: 500 },
-  passThrough({ ...JERK_RACK, arm: { offset: [6, 14, 7], swivel: 45 } }),
+  JERK_LOCKOUT,
+  BAR_AT_FOREHEAD,
 ];
 
 const FREE_ARM = { onChest: [-8, -26, 10] };
@@ -128,7 +134,7 @@ const BELL_AT_CHEST = passThrough({
 });
 
 const BELL_OVERHEAD = { ...ONE_ARM_OVERHEAD, prop: [-5, -4] };
-const DUMBBELL_CATCH = { ...POWER_SNATCH_CATCH, arm: OVERHEAD_ARM };
+const OVERHEAD_CATCH = { ...POWER_SNATCH_CATCH, arm: OVERHEAD_ARM };
 
 /** The pose's `prop` leads from the hand to the bell. */
 function drawSwingingBell(skeleton) {
@@ -140,7 +146,7 @@ export const OLYMPIC_LIFT_FIGURES = {
     [...CLEAN_PULL, POWER_CATCH, RACKED, ...LOWERING, AT_KNEES],
     POWER_CATCH,
   ),
-  'hang-clean': createLift([HANG, ...CLEAN_PULL.slice(2), POWER_CATCH, RACKED, ...LOWERING], HANG),
+  'hang-clean': createLift(HANG_CLEAN, HANG),
   clean: createLift(
     [...CLEAN_PULL, SQUAT_CATCH, passThrough(POWER_CATCH), RACKED, ...LOWERING, AT_KNEES],
     SQUAT_CATCH,
@@ -172,6 +178,30 @@ export const OLYMPIC_LIFT_FIGURES = {
     [...SNATCH_PULL, BAR_PAST_FACE, POWER_SNATCH_CATCH, ...SNATCH_FINISH],
     POWER_SNATCH_CATCH,
   ),
+  'high-pull': createLift(
+    [BAR_ON_FLOOR, AT_KNEES, EXTENSION, PULL_FINISH, LOCKOUT, AT_KNEES],
+    PULL_FINISH,
+  ),
+  'clean-pull': createLift([BAR_ON_FLOOR, AT_KNEES, EXTENSION, LOCKOUT, AT_KNEES], EXTENSION),
+  'hang-snatch': createLift(
+    [
+      { ...HANG, arm: WIDE_ARM },
+      ...SNATCH_PULL.slice(2),
+      BAR_PAST_FACE,
+      POWER_SNATCH_CATCH,
+      ...SNATCH_FINISH.slice(0, -1),
+    ],
+    POWER_SNATCH_CATCH,
+  ),
+  'push-jerk': createLift(
+    JERK.map((pose) => (pose === SPLIT ? OVERHEAD_CATCH : pose)),
+    OVERHEAD_CATCH,
+  ),
+  'clean-and-press': createLift(
+    [...CLEAN_PULL, POWER_CATCH, ...PRESS, ...LOWERING, AT_KNEES],
+    JERK_LOCKOUT,
+  ),
+  'dumbbell-clean': createLift(HANG_CLEAN, POWER_CATCH, DUMBBELL),
   'kettlebell-snatch': createOneArmSnatch(
     [
       { ...BAR_AT_KNEES, torso: 64, arm: { angles: [-40] }, prop: [-4.5, -5.4], pauseMs: 30 },
@@ -191,11 +221,11 @@ export const OLYMPIC_LIFT_FIGURES = {
       EXTENSION,
       HIGH_PULL,
       BAR_PAST_FACE,
-      DUMBBELL_CATCH,
+      OVERHEAD_CATCH,
       ONE_ARM_OVERHEAD,
       ...SNATCH_FINISH.slice(1),
     ],
-    DUMBBELL_CATCH,
+    OVERHEAD_CATCH,
     DUMBBELL,
   ),
 };

@@ -7,6 +7,7 @@ import {
   drawBand,
   drawCable,
   drawDumbbell,
+  drawHeldDumbbell,
   drawKettlebell,
   drawLever,
   drawRing,
@@ -25,6 +26,7 @@ import {
   drawPost,
   drawPullUpBar,
   drawSeat,
+  drawSmithRail,
   drawWall,
 } from '../supports.js';
 import {
@@ -140,6 +142,34 @@ function createHangingRaise(top) {
 export const PULL_FIGURES = {
   'barbell-row': { poses: BENT_ROW, tileIndex: 0, equipment: [BARBELL] },
   'bent-over-dumbbell-row': { poses: BENT_ROW, equipment: [DUMBBELL] },
+  'smith-machine-row': {
+    poses: moveArm(BENT_OVER, { at: [5, 19], swivel: 55 }, { at: [5, 38, 6], swivel: 25 }),
+    equipment: [drawSmithRail(5), BARBELL],
+  },
+  'underhand-barbell-row': {
+    poses: moveArm({ ...BENT_OVER, hip: [-10, 41], torso: 48 }, LONG_ARM, {
+      onChest: [7, -17],
+      swivel: 10,
+    }),
+    tileIndex: 0,
+    equipment: [BARBELL],
+  },
+  'seal-row': {
+    poses: moveArm({ hip: [0, 42], torso: 90, leg: { angles: [-87], foot: 150 } }, LONG_ARM, {
+      onChest: [11, -8, 6],
+      swivel: 25,
+    }),
+    tileIndex: 0,
+    equipment: [drawBench(-42, 44, 35), BARBELL],
+  },
+  'renegade-row': {
+    poses: moveArm(
+      { ankle: [0, 7.9], torso: 67.5, leg: { at: [0, 7.9], foot: 75 }, farArm: { at: [60, 3.6] } },
+      { at: [60, 3.6], swivel: 20 },
+      ROWED_ARM,
+    ),
+    equipment: [drawHeldDumbbell('farGrip', 'rearLoad'), DUMBBELL],
+  },
   'pendlay-row': {
     poses: moveArm(
       { ...STANDING, hip: [-16, 38.2], torso: 85 },

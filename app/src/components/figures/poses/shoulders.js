@@ -58,6 +58,18 @@ function createBarPress(pose, lean) {
 }
 
 const STANDING_PRESS = createBarPress(STANDING, -7);
+const PUSH_PRESS = {
+  poses: [
+    STANDING_PRESS[0],
+    { ...STANDING_PRESS[0], hip: [-2, 37], torso: 0, pauseMs: 20 },
+    { ...STANDING_PRESS[1], hip: [2, 47.6], leg: TIPTOE_LEG },
+    { ...STANDING_PRESS[2], pauseMs: 600 },
+    STANDING_PRESS[1],
+  ],
+  isLoop: true,
+  stepMs: 380,
+  tileIndex: 3,
+};
 const UPRIGHT_SEAT = { ...SEATED, torso: -7 };
 const PRESS_ARMS = [{ angles: [48, 176], depth: [25, 0] }, { angles: [170, 184] }];
 const FRONT_PRESS = moveArm(FRONT_STANDING, ...PRESS_ARMS);
@@ -70,6 +82,11 @@ const UPRIGHT_ROW = moveArm(
   FRONT_STANDING,
   { offset: [-1, -29.4, 5], swivel: 180 },
   { offset: [-0.5, -8, 8], swivel: 195 },
+);
+const FACE_PULL = moveArm(
+  { ...STAGGERED, torso: -4 },
+  { angles: [102] },
+  { angles: [95, 150], depth: [115, -20] },
 );
 const REVERSE_FLY_ARMS = [
   { angles: [80], depth: [98] },
@@ -108,18 +125,12 @@ export const SHOULDER_FIGURES = {
     ),
     equipment: [BENCH_WITH_BACKREST, drawSmithRail(0.8), BARBELL],
   },
-  'push-press': {
-    poses: [
-      STANDING_PRESS[0],
-      { ...STANDING_PRESS[0], hip: [-2, 37], torso: 0, pauseMs: 20 },
-      { ...STANDING_PRESS[1], hip: [2, 47.6], leg: TIPTOE_LEG },
-      { ...STANDING_PRESS[2], pauseMs: 600 },
-      STANDING_PRESS[1],
-    ],
-    isLoop: true,
-    stepMs: 380,
-    tileIndex: 3,
-    equipment: [BARBELL],
+  'push-press': { ...PUSH_PRESS, equipment: [BARBELL] },
+  'dumbbell-push-press': { ...PUSH_PRESS, equipment: [DUMBBELL] },
+  'one-arm-dumbbell-shoulder-press': {
+    isFront: true,
+    poses: varyPoses(FRONT_PRESS, { farArm: FRONT_FAR_HAND_ON_HIP }),
+    equipment: [DUMBBELL],
   },
   'dumbbell-shoulder-press': {
     isFront: true,
@@ -267,6 +278,7 @@ export const SHOULDER_FIGURES = {
     equipment: [drawWall(27)],
   },
   'barbell-upright-row': { isFront: true, poses: UPRIGHT_ROW, equipment: [FRONT_BARBELL] },
+  'dumbbell-upright-row': { isFront: true, poses: UPRIGHT_ROW, equipment: [FRONT_DUMBBELLS] },
   'cable-upright-row': { isFront: true, poses: UPRIGHT_ROW, equipment: [FRONT_CABLE_BAR] },
   'dumbbell-front-raise': { poses: FRONT_RAISE, equipment: [HAMMER_DUMBBELL] },
   'cable-front-raise': { poses: FRONT_RAISE, equipment: [drawCable([-20, 5])] },
@@ -299,14 +311,8 @@ export const SHOULDER_FIGURES = {
     poses: moveArm(FRONT_STANDING, { angles: [55], depth: [78] }, { angles: [83] }),
     equipment: [drawBand('hand', 'farHand')],
   },
-  'face-pull': {
-    poses: moveArm(
-      { ...STAGGERED, torso: -4 },
-      { angles: [102] },
-      { angles: [95, 150], depth: [115, -20] },
-    ),
-    equipment: [drawCable([46, 80])],
-  },
+  'face-pull': { poses: FACE_PULL, equipment: [drawCable([46, 80])] },
+  'band-face-pull': { poses: FACE_PULL, equipment: [drawWall(52), drawBand([51, 78], 'hand')] },
   'cable-external-rotation': {
     isFront: true,
     poses: moveArm(

@@ -107,6 +107,10 @@ export const SQUAT_FIGURES = {
     poses: [FRONT_RACK, { ...UPRIGHT_SQUAT, arm: FRONT_RACK_ARM }],
     equipment: [BARBELL],
   },
+  'zercher-squat': {
+    poses: varyPoses(UPRIGHT_SQUATS, { arm: { onChest: [10, 1] } }),
+    equipment: [drawPlate(['elbow', 1, 3])],
+  },
   'overhead-squat': { poses: [BAR_OVERHEAD, OVERHEAD_SQUAT], equipment: [BARBELL] },
   'goblet-squat': { poses: GOBLET_SQUAT, equipment: [UPRIGHT_DUMBBELL] },
   'kettlebell-goblet-squat': { poses: GOBLET_SQUAT, equipment: [GOBLET_KETTLEBELL] },
