@@ -13,14 +13,13 @@ import { TabDock } from './TabDock.jsx';
 const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
-  const isButtonAside = useSharedValue(false);
+  const buttonHiddenFraction = useSharedValue(0);
 
   return (
-    <FloatingButtonContext value={isButtonAside}>
+    <FloatingButtonContext value={buttonHiddenFraction}>
       <Tabs.Navigator
         tabBar={(props) => <TabDock {...props} />}
         backBehavior="history"
-        screenListeners={{ focus: () => isButtonAside.set(false) }}
         screenOptions={{ headerShown: false }}
       >
         <Tabs.Screen name="Today" component={TodayScreen} />

@@ -33,6 +33,8 @@ export const TabBar = memo(function TabBar({ state, navigation }) {
             role="tab"
             aria-label={name}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
             onPress={() =>
               navigation.navigate(name, undefined, { merge: name === 'Calendar' && !isSelected })
             }
@@ -42,8 +44,9 @@ export const TabBar = memo(function TabBar({ state, navigation }) {
               name={isSelected ? ICONS_BY_TAB[name] : `${ICONS_BY_TAB[name]}-outline`}
               size={23}
               color={color}
+              isScalable={false}
             />
-            <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
               {name}
             </AppText>
           </PressableScale>
@@ -55,11 +58,19 @@ export const TabBar = memo(function TabBar({ state, navigation }) {
 
 const styles = StyleSheet.create({
   bar: {
+    flex: 1,
     flexDirection: 'row',
     height: SIZES.tabBar,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // At 360 pt, equal widths would leave no space between the longest labels.
+  tab: {
+    flexGrow: 1,
+    minWidth: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SyncIndicator } from '../components/index.js';
+import { Row, SyncIndicator } from '../components/index.js';
 import { AssistantButton } from '../screens/assistant/AssistantButton.jsx';
 import { OpenRunBar } from '../screens/recording/components/OpenRunBar.jsx';
 import { RestTimerBar } from '../screens/workout/components/RestTimerBar.jsx';
@@ -19,18 +19,18 @@ export function TabDock({ state, navigation }) {
   const tab = state.routes[state.index];
 
   return (
-    <View style={styles.dock}>
-      <AssistantButton tabName={tab.name} sessionId={tab.params?.sessionId} />
-      <View
-        onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
-        style={[styles.bars, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
-      >
-        <LinearGradient colors={fadeColors} locations={[0, 0.45]} style={styles.fade} />
-        <SyncIndicator />
-        <OpenRunBar />
-        <RestTimerBar />
+    <View
+      onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+    >
+      <LinearGradient colors={fadeColors} locations={[0, 0.2]} style={styles.fade} />
+      <SyncIndicator />
+      <OpenRunBar />
+      <RestTimerBar />
+      <Row gap="xs">
         <TabBar state={state} navigation={navigation} />
-      </View>
+        <AssistantButton tabName={tab.name} sessionId={tab.params?.sessionId} />
+      </Row>
     </View>
   );
 }
@@ -38,18 +38,19 @@ export function TabDock({ state, navigation }) {
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    left: 0,
+    right: 0,
     bottom: 0,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
     pointerEvents: 'box-none',
   },
   fade: {
     position: 'absolute',
-    top: 0,
+    top: -SPACING.md,
     bottom: 0,
-    left: -SPACING.md,
-    right: -SPACING.md,
+    left: 0,
+    right: 0,
     pointerEvents: 'none',
   },
-  bars: { gap: SPACING.sm, pointerEvents: 'box-none' },
 });

@@ -52,16 +52,12 @@ export function SyncIndicator() {
 }
 
 const styles = StyleSheet.create({
-  // It runs behind the bar below it, so that the two read as one shape.
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    marginBottom: -RADIUS.sheet - SPACING.sm,
-    paddingTop: 6,
-    paddingBottom: RADIUS.sheet + 6,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+    paddingVertical: 6,
+    borderRadius: RADIUS.card,
   },
 });

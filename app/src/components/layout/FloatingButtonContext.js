@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Inside the tabs, a reanimated shared value: true while the floating button is moved aside. */
+/** Inside the tabs, a reanimated shared value: 0 with the floating button at rest, 1 off screen. */
 export const FloatingButtonContext = createContext(null);

@@ -1,12 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZES, SPACING } from '../../theme/index.js';
+import { SPACING } from '../../theme/index.js';
 
-/** Returns the padding that lets content scroll clear of the home bar, tabs and floating button. */
+/** Returns the padding that lets content scroll clear of the tabs, or else of the home bar. */
 export function useBottomInset() {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const insets = useSafeAreaInsets();
-  if (tabBarHeight === undefined) return insets.bottom + SPACING.lg;
-  return tabBarHeight + SIZES.floatingButton + SPACING.xxl;
+  return (tabBarHeight ?? insets.bottom) + SPACING.lg;
 }
