@@ -30,7 +30,7 @@ test('twelve weeks in, with a race goal', async ({ phone }) => {
 });
 
 const DAYS = [
-  { name: 'run', now: '2027-01-09T09:00:00.000Z', expectedText: 'Open run' },
+  { name: 'run', now: '2027-01-09T09:00:00.000Z', expectedText: 'Start run' },
   { name: 'lift', now: '2027-01-08T09:00:00.000Z', expectedText: 'Friday 8 January' },
   { name: 'rest', now: '2027-01-10T09:00:00.000Z', expectedText: 'Rest day' },
 ];
@@ -62,7 +62,7 @@ test('sessions in progress and done', async ({ phone }) => {
 
 test('race day', async ({ phone }) => {
   await phone.openDemoAccount('streak', { raceGoal: { distance: 'halfMarathon', date: TODAY } });
-  await captureToday(phone, 'Open race', 'race');
+  await captureToday(phone, 'Start race', 'race');
 });
 
 test('an ill week', async ({ phone }) => {

@@ -11,6 +11,7 @@ const VARIANTS = {
   danger: { fill: 'dangerFill', content: 'onPrimary' },
   onPrimary: { fill: 'onPrimary', content: 'deepPrimary' },
   onRun: { fill: 'onRunFill', content: 'onPrimary' },
+  onRunSecondary: { fill: 'onRunOverlay', content: 'onRunFill' },
   text: { fill: 'transparent', content: 'lift' },
   dangerText: { fill: 'transparent', content: 'danger' },
 };

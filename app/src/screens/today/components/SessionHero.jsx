@@ -1,14 +1,14 @@
-import { RACE_DISTANCES, getSessionTitle, isRunning } from '@kilomile/domain';
+import { RACE_DISTANCES, getSessionTitle, isRide, isRunning } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button, HERO_TONES, HeroCard, getSessionAppearance } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
 import { AdjustLink } from '../../calendar/components/AdjustLink.jsx';
 import { FinishLine } from './FinishLine.jsx';
+import { RunButtons } from './RunButtons.jsx';
 import { SessionStats } from './SessionStats.jsx';
 
 const KIND_LABELS = { lift: 'Strength', run: 'Running' };
-const OPEN_LABELS = { race: 'Open race', walk: 'Open walk', ride: 'Open ride' };
 
 function getHeadings({ session, week, raceGoal }) {
   const isGoalRace = session.focus === 'race' && raceGoal?.date === session.date;
@@ -25,9 +25,9 @@ function getHeadings({ session, week, raceGoal }) {
   };
 }
 
-function getAction({ kind, state, workoutType }) {
+function getAction({ kind, state }) {
   if (state === 'done') return { label: 'See result', icon: 'checkmark-circle' };
-  if (kind === 'run') return { label: OPEN_LABELS[workoutType] ?? 'Open run', icon: 'play' };
+  if (kind === 'run') return { label: 'Open ride', icon: 'bicycle' };
   if (state === 'inProgress') return { label: 'Resume workout', icon: 'play' };
   return { label: 'Start workout', icon: 'play', shouldStart: true };
 }
@@ -40,6 +40,7 @@ export function SessionHero({ session, context }) {
 
   const tone = HERO_TONES[session.state === 'done' ? 'success' : session.kind];
   const { label, icon, shouldStart } = getAction(session);
+  const isRunToDo = session.kind === 'run' && session.state !== 'done' && !isRide(session);
 
   function runAction() {
     if (shouldStart) navigation.navigate('Workout', { sessionId: session.id, shouldStart });
@@ -55,7 +56,11 @@ export function SessionHero({ session, context }) {
     >
       {session.focus === 'race' && <FinishLine color={tone.text} />}
       <SessionStats session={session} color={tone.text} />
-      <Button label={label} icon={icon} variant={tone.buttonVariant} onPress={runAction} />
+      {isRunToDo ? (
+        <RunButtons session={session} />
+      ) : (
+        <Button label={label} icon={icon} variant={tone.buttonVariant} onPress={runAction} />
+      )}
       <AdjustLink session={session} color={tone.text} />
     </HeroCard>
   );
