@@ -6,13 +6,14 @@ const LARGE_FONT_SIZE = 20;
 const MAX_SCALE = 2;
 const MAX_LARGE_TEXT_SCALE = 1.4;
 const SPACE_BEFORE_UNIT = /(\d) (?=%|\/|(?:kcal|kg|lb|km|mi|min|g|s)\b)/g;
+const SPACE_IN_ZONE = /(Zone) (?=\d)/g;
 
 // A no-break space keeps a number and its unit on one line.
-function joinUnits(text) {
-  return text.replace(SPACE_BEFORE_UNIT, '$1\u00a0');
+function insertNoBreakSpaces(text) {
+  return text.replace(SPACE_BEFORE_UNIT, '$1\u00a0').replace(SPACE_IN_ZONE, '$1\u00a0');
 }
 
-/** `variant` names a TYPOGRAPHY style and `color` a theme colour, or its darker `…Text` twin. */
+/** `variant` names a TYPOGRAPHY style and `color` a theme colour. `<color>Text` has priority. */
 export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
@@ -36,7 +37,7 @@ export const AppText = memo(function AppText({
       ]}
       {...textProps}
     >
-      {typeof children === 'string' ? joinUnits(children) : children}
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </Text>
   );
 });

@@ -7,12 +7,15 @@ import { Icon } from './Icon.jsx';
 export const Pill = memo(function Pill({ label, icon, color = 'lift', style }) {
   const { colors } = useTheme();
 
+  // No amber has a contrast of 4.5:1 on a light tint, so the light theme has dark text on amber.
+  const [backgroundColor, contentColor] =
+    color === 'run' ? [colors.runPill, 'onRunPill'] : [createTint(colors[color]), color];
   return (
-    <View style={[styles.pill, { backgroundColor: createTint(colors[color]) }, style]}>
-      {icon && <Icon name={icon} color={color} size={14} />}
+    <View style={[styles.pill, { backgroundColor }, style]}>
+      {icon && <Icon name={icon} color={contentColor} size={14} />}
       <AppText
         variant="captionStrong"
-        color={color}
+        color={contentColor}
         maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
@@ -30,7 +33,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 5,
-    borderRadius: RADIUS.round,
+    borderRadius: RADIUS.card,
   },
   label: { flexShrink: 1 },
 });

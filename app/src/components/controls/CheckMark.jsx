@@ -9,7 +9,8 @@ const SPRING = { damping: 16, stiffness: 320, mass: 0.8 };
 
 /** The round mark of a checkbox or radio. Its pressable parent carries the role and label. */
 export function CheckMark({ isChecked, fill = 'primary', size = 24 }) {
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
+  const dimensions = { width: size * iconScale, height: size * iconScale };
   const scale = useSharedValue(Number(isChecked));
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -20,21 +21,13 @@ export function CheckMark({ isChecked, fill = 'primary', size = 24 }) {
   if (!isChecked) {
     return (
       <View
-        style={[
-          styles.circle,
-          styles.outline,
-          { width: size, height: size, borderColor: colors.textSecondary },
-        ]}
+        style={[styles.circle, styles.outline, dimensions, { borderColor: colors.textSecondary }]}
       />
     );
   }
   return (
     <Animated.View
-      style={[
-        styles.circle,
-        { width: size, height: size, backgroundColor: colors[fill] },
-        scaleStyle,
-      ]}
+      style={[styles.circle, dimensions, { backgroundColor: colors[fill] }, scaleStyle]}
     >
       <Icon name="checkmark-sharp" size={size * 0.68} color={CONTENT_COLORS[fill]} />
     </Animated.View>

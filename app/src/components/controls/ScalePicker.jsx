@@ -55,7 +55,7 @@ export function ScalePicker({ label, value, anchors, describeValue, error, onCha
                 <AppText
                   variant="micro"
                   color={option === value ? 'onPrimary' : 'textSecondary'}
-                  maxFontSizeMultiplier={1}
+                  maxFontSizeMultiplier={1.3}
                 >
                   {anchors[option]}
                 </AppText>

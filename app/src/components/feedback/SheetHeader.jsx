@@ -7,7 +7,7 @@ import { IconButton } from '../controls/IconButton.jsx';
 import { Row } from '../layout/Row.jsx';
 
 export function SheetHeader({ title, subtitle, icon, color, onClose }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const swipeDown = Gesture.Fling()
     .direction(Directions.DOWN)
     .runOnJS(true)
@@ -18,9 +18,9 @@ export function SheetHeader({ title, subtitle, icon, color, onClose }) {
       <View collapsable={false} style={styles.header}>
         <View style={[styles.handle, { backgroundColor: colors.muted }]} />
         <Row gap="md">
-          {icon && <IconTile icon={icon} color={color} />}
+          {icon && !isLargeText && <IconTile icon={icon} color={color} />}
           <View style={styles.titles}>
-            <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+            <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.8}>
               {title}
             </AppText>
             {subtitle && (

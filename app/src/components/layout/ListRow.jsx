@@ -22,10 +22,14 @@ export function ListRow({
   const hasChevron = onPress && trailing === undefined;
 
   return (
-    <Container style={styles.row} onPress={onPress} {...viewProps}>
+    <Container
+      style={[styles.row, isLargeText && styles.wrappingRow]}
+      onPress={onPress}
+      {...viewProps}
+    >
       {icon && !isLargeText && <IconTile icon={icon} color={color} />}
       {leading}
-      <View style={styles.text}>
+      <View style={isLargeText ? styles.wideText : styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>
@@ -49,4 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
+  // With large text, a wide `trailing` moves to its own line instead of narrowing the words.
+  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  wideText: { flexGrow: 1, flexBasis: '58%' },
 });

@@ -18,7 +18,7 @@ export function RoadmapBar({ bar, height }) {
     <View style={styles.column}>
       {hasRace && (
         <View style={styles.flag}>
-          <Icon name="flag" size={FLAG_SIZE} />
+          <Icon name="flag" size={FLAG_SIZE} isScalable={false} />
         </View>
       )}
       <View

@@ -41,7 +41,7 @@ export function WeekHeroDay({ date, sessions }) {
       <View style={styles.tile}>
         {marks.map(({ id, icon, fill, color }) => (
           <View key={id} style={[styles.mark, { backgroundColor: colors[fill] }]}>
-            <Icon name={icon} color={color} size={marks.length > 1 ? 15 : 21} />
+            <Icon name={icon} color={color} size={marks.length > 1 ? 15 : 21} isScalable={false} />
           </View>
         ))}
       </View>
