@@ -1,5 +1,6 @@
 import { sortBy } from '../collections/collections.js';
 import { getExercise, isLoadedExercise } from '../sessions/exercises.js';
+import { MAX_SET_COUNT } from '../sessions/sessions.js';
 import { listCustomExercises } from './addedExercises.js';
 import {
   isExerciseAllowed,
@@ -59,9 +60,12 @@ export function swapSlotExercise({ slot, exercise, liftingContext }) {
  */
 export function splitSwappedSlot({ slot, swappedSlot, loggedSetCount, newSlotId }) {
   if (loggedSetCount === 0) return [swappedSlot];
+
+  const sets = Math.max(1, slot.sets - loggedSetCount);
+  const earlierSetCount = Math.min(MAX_SET_COUNT, (slot.earlierSetCount ?? 0) + loggedSetCount);
   return [
     { ...slot, sets: loggedSetCount },
-    { ...swappedSlot, id: newSlotId, sets: Math.max(1, slot.sets - loggedSetCount) },
+    { ...swappedSlot, id: newSlotId, sets, earlierSetCount },
   ];
 }
 

@@ -69,7 +69,7 @@ test('swaps a slot in place when no set is logged', () => {
 test('leaves logged sets with the old exercise', () => {
   assert.deepEqual(splitSwappedSlot({ slot, swappedSlot, loggedSetCount: 1, newSlotId: 'new' }), [
     { ...slot, sets: 1 },
-    { ...swappedSlot, id: 'new', sets: 2 },
+    { ...swappedSlot, id: 'new', sets: 2, earlierSetCount: 1 },
   ]);
 });
 

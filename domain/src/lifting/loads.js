@@ -1,12 +1,13 @@
-import { clampNumber, roundToDecimals, roundToStep } from '../numbers/numbers.js';
+import { clampNumber, roundToDecimals } from '../numbers/numbers.js';
 import { convertFromKg, convertToKg } from '../units/units.js';
 
 const BAR_WEIGHTS = { kg: 20, lb: 45 };
+const COMMON_PLATES = { kg: [20, 10, 5, 2.5, 1.25], lb: [45, 25, 10, 5, 2.5] };
 // Below any real plate, and above the error of a round trip between units.
 export const LOAD_TOLERANCE_KG = 0.05;
-// In either unit, every load that equipment makes is a multiple of this.
-const SMALLEST_STEP = 0.25;
-const STEP_TOLERANCE = 0.0001;
+// A weight has at most two decimals in the unit in which it was chosen, and more in the other.
+const CHOSEN_DECIMAL_COUNT = 2;
+const ROUND_TRIP_TOLERANCE = 1e-6;
 
 // In the athlete's unit. Up to `fineLimit`, the equipment also comes in half steps. A barbell load
 // below the athlete's bar is a fixed or lighter bar.
@@ -27,19 +28,40 @@ const ADDED_LOADS = {
   lb: { min: -220, max: 330, step: 5 },
 };
 
+function isChosenInUnit(weightKg, weightUnit) {
+  const weight = convertFromKg(weightKg, weightUnit);
+  return Math.abs(weight - roundToDecimals(weight, CHOSEN_DECIMAL_COUNT)) < ROUND_TRIP_TOLERANCE;
+}
+
+/** The athlete's own bar counts only in the unit in which they entered it. */
 export function getBarWeightKg({ barWeightKg, weightUnit = 'kg' }) {
-  return barWeightKg ?? convertToKg(BAR_WEIGHTS[weightUnit], weightUnit);
+  const hasOwnBar = barWeightKg && isChosenInUnit(barWeightKg, weightUnit);
+  return hasOwnBar ? barWeightKg : convertToKg(BAR_WEIGHTS[weightUnit], weightUnit);
+}
+
+/** Returns the athlete's plate sizes of their unit, or else the common ones, heaviest first. */
+export function listPlateWeightsKg({ plateWeightsKg, weightUnit = 'kg' }) {
+  const ownWeightsKg = (plateWeightsKg ?? []).filter((kg) => isChosenInUnit(kg, weightUnit));
+  if (ownWeightsKg.length > 0) return ownWeightsKg.sort((first, second) => second - first);
+  return COMMON_PLATES[weightUnit].map((weight) => convertToKg(weight, weightUnit));
+}
+
+/** A heaviest dumbbell of the other unit rounds down to a size of the athlete's unit. */
+function getMaxDumbbellLoad({ maxDumbbellKg, weightUnit }, { min, step }) {
+  const maxLoad = convertFromKg(maxDumbbellKg, weightUnit);
+  if (isChosenInUnit(maxDumbbellKg, weightUnit)) return maxLoad;
+  return Math.max(min, Math.floor(maxLoad / step) * step);
 }
 
 function getAvailableLoads(loadKg, loadType, profile) {
-  const { weightUnit = 'kg', maxDumbbellKg, plateWeightsKg } = profile;
+  const { weightUnit = 'kg' } = profile;
   const loads = (AVAILABLE_LOADS[loadType] ?? ADDED_LOADS)[weightUnit];
-  if (loadType === 'dumbbell' && maxDumbbellKg)
-    return { ...loads, max: convertFromKg(maxDumbbellKg, weightUnit) };
+  if (loadType === 'dumbbell' && profile.maxDumbbellKg)
+    return { ...loads, max: getMaxDumbbellLoad(profile, loads) };
   if (loadType !== 'barbell' || loadKg < getBarWeightKg(profile)) return loads;
 
-  const step = plateWeightsKg
-    ? 2 * convertFromKg(Math.min(...plateWeightsKg), weightUnit)
+  const step = profile.plateWeightsKg
+    ? 2 * convertFromKg(listPlateWeightsKg(profile).at(-1), weightUnit)
     : loads.step;
   return { ...loads, step, offset: convertFromKg(getBarWeightKg(profile), weightUnit) };
 }
@@ -70,7 +92,6 @@ export function roundLoadDownKg(loadKg, { loadType, profile }) {
 
 /** Returns `loadKg`, or the nearest available load if it was chosen in the other unit. */
 export function convertLoadKg(loadKg, { loadType, profile }) {
-  const load = convertFromKg(loadKg, profile.weightUnit);
-  const isInUnit = Math.abs(load - roundToStep(load, SMALLEST_STEP)) < STEP_TOLERANCE;
-  return isInUnit ? loadKg : roundLoadKg(loadKg, { loadType, profile });
+  if (isChosenInUnit(loadKg, profile.weightUnit)) return loadKg;
+  return roundLoadKg(loadKg, { loadType, profile });
 }

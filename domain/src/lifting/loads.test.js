@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { convertToKg, formatWeight } from '../units/units.js';
-import { roundLoadDownKg, roundLoadKg } from './loads.js';
+import { convertLoadKg, roundLoadDownKg, roundLoadKg } from './loads.js';
 
 test('rounds a barbell load of 130.5 lb to the 130 lb that plates can make', () => {
   const loadKg = roundLoadKg(convertToKg(130.5, 'lb'), {
@@ -22,3 +22,19 @@ for (const [title, loadKg, loadType, profile, expectedKg] of [
     assert.equal(roundLoadDownKg(loadKg, { loadType, profile }), expectedKg);
   });
 }
+
+for (const [description, loadType, equipment, expectedText] of [
+  ['plates', 'barbell', { plateWeightsKg: [20, 0.5] }, '130 lb'],
+  ['a bar', 'barbell', { barWeightKg: 15 }, '130 lb'],
+  ['a heaviest dumbbell', 'dumbbell', { maxDumbbellKg: 24 }, '50 lb'],
+]) {
+  test(`makes whole pounds for an athlete who entered ${description} in kilograms`, () => {
+    const loadKg = roundLoadKg(60, { loadType, profile: { ...equipment, weightUnit: 'lb' } });
+
+    assert.equal(formatWeight(loadKg, 'lb'), expectedText);
+  });
+}
+
+test('keeps a typed load that lies between two steps of the stack', () => {
+  assert.equal(convertLoadKg(22.7, { loadType: 'stack', profile: { weightUnit: 'kg' } }), 22.7);
+});

@@ -99,7 +99,10 @@ export const runResultSchema = createObjectSchema({
 
 const setCountSchema = createIntegerSchema({ min: 1, max: MAX_SET_COUNT });
 
-/** `plannedSets` is the set count from before the athlete added sets. */
+/**
+ * `plannedSets` is the set count from before the athlete added sets. `earlierSetCount` is the number
+ * of sets that were logged before this slot's exercise was swapped in.
+ */
 export const exerciseSlotSchema = createObjectSchema({
   id: idSchema.max(40),
   exerciseId: exerciseIdSchema,
@@ -107,6 +110,7 @@ export const exerciseSlotSchema = createObjectSchema({
   origin: createEnumSchema(['plan', 'routine', 'swap', 'added']),
   sets: setCountSchema,
   plannedSets: setCountSchema.notRequired(),
+  earlierSetCount: setCountSchema.notRequired(),
   reps: repsSchema,
   repRange: array(repsSchema).length(2).notRequired(),
   repsInReserve: repsInReserveSchema,

@@ -47,8 +47,13 @@ export function restoreLoggedSlots(session, setLogs) {
   const exerciseSlots = [...session.exerciseSlots];
   for (const [id, slotLogs] of groupBy(unmatchedLogs, getRestoredSlotId)) {
     const swappedIndex = exerciseSlots.findIndex((slot) => slot.id === slotLogs[0].slotId);
-    const index = swappedIndex === -1 ? exerciseSlots.length : swappedIndex;
-    exerciseSlots.splice(index, 0, createRestoredSlot(id, slotLogs));
+    const slot = createRestoredSlot(id, slotLogs);
+    if (swappedIndex === -1) exerciseSlots.push(slot);
+    else
+      exerciseSlots.splice(swappedIndex, 0, {
+        ...slot,
+        supersetId: exerciseSlots[swappedIndex].supersetId,
+      });
   }
   return { ...session, exerciseSlots: exerciseSlots.slice(0, MAX_SLOT_COUNT) };
 }

@@ -7,6 +7,7 @@ import {
   buildWorkout,
 } from '@kilomile/test/factories/workouts.js';
 import { listSlotLogs, restoreLoggedSlots } from './loggedSlots.js';
+import { groupSlots, toggleSupersetLink } from './supersets.js';
 
 test('restores a logged exercise that another phone removed', () => {
   const session = buildWorkout({ exerciseSlots: [buildRowSlot()] });
@@ -44,4 +45,13 @@ test('keeps a back squat set under back squat after another phone swapped its sl
       ['goblet-squat', 0],
     ],
   );
+});
+
+test('keeps a superset together after another phone swapped its second exercise', () => {
+  const superset = [buildRowSlot(), buildSlot({ exerciseId: 'push-up' })];
+  const session = buildWorkout({ exerciseSlots: toggleSupersetLink(superset, 0) });
+
+  const { exerciseSlots } = restoreLoggedSlots(session, [buildSetLog()]);
+
+  assert.equal(groupSlots(exerciseSlots).length, 1);
 });

@@ -1,40 +1,33 @@
 import isDeepEqual from 'fast-deep-equal';
 import { sortBy, sumBy } from '../collections/collections.js';
-import { getBarWeightKg } from '../lifting/loads.js';
+import { getBarWeightKg, listPlateWeightsKg } from '../lifting/loads.js';
 import { formatNumber } from '../numbers/numberText.js';
 import { formatLoad } from '../sessions/loadText.js';
 import { convertFromKg, convertToKg } from '../units/units.js';
 
-// The sizes that nearly every gym has, and all those that the athlete can choose from.
-const COMMON_PLATES = { kg: [20, 10, 5, 2.5, 1.25], lb: [45, 25, 10, 5, 2.5] };
-const ALL_PLATES = {
+const PLATE_CHOICES = {
   kg: [25, 20, 15, 10, 5, 2.5, 2, 1.25, 1, 0.5, 0.25],
   lb: [55, 45, 35, 25, 15, 10, 5, 2.5, 1.25, 0.5],
 };
 const TOLERANCE_KG = 0.01;
 
-function convertPlatesToKg(weightsByUnit, { weightUnit = 'kg' }) {
-  return weightsByUnit[weightUnit].map((weight) => convertToKg(weight, weightUnit));
-}
-
-/** Returns the athlete's plate sizes, heaviest first. */
-export function listPlateWeightsKg(profile) {
-  return sortBy(profile.plateWeightsKg ?? convertPlatesToKg(COMMON_PLATES, profile), (kg) => -kg);
-}
-
-/** Returns the sizes to choose from: those of the athlete's unit, and any other that they have. */
+/** Returns the sizes to choose from: the usual ones of the athlete's unit, and any other that they have. */
 export function listPlateChoicesKg(profile) {
+  const { weightUnit } = profile;
   const ownWeightsKg = listPlateWeightsKg(profile);
-  const otherWeightsKg = convertPlatesToKg(ALL_PLATES, profile).filter((weightKg) =>
-    ownWeightsKg.every((ownKg) => Math.abs(ownKg - weightKg) > TOLERANCE_KG),
-  );
+  const otherWeightsKg = PLATE_CHOICES[weightUnit]
+    .map((weight) => convertToKg(weight, weightUnit))
+    .filter((weightKg) => ownWeightsKg.every((ownKg) => Math.abs(ownKg - weightKg) > TOLERANCE_KG));
   return sortBy([...ownWeightsKg, ...otherWeightsKg], (kg) => -kg);
 }
 
 /** Returns the profile changes for `equipment`. A standard bar or set is null, so it follows a change of unit. */
 export function omitStandardEquipment({ barWeightKg, plateWeightsKg }, weightUnit) {
   const standardPlatesKg = listPlateWeightsKg({ weightUnit });
-  const hasStandardPlates = isDeepEqual(listPlateWeightsKg({ plateWeightsKg }), standardPlatesKg);
+  const hasStandardPlates = isDeepEqual(
+    listPlateWeightsKg({ plateWeightsKg, weightUnit }),
+    standardPlatesKg,
+  );
   return {
     barWeightKg: barWeightKg === getBarWeightKg({ weightUnit }) ? null : barWeightKg,
     plateWeightsKg: hasStandardPlates ? null : plateWeightsKg,

@@ -28,10 +28,15 @@ export function findLatestLog(setLogs) {
   return sortBy(setLogs, (setLog) => setLog.loggedAt).at(-1);
 }
 
-/** The exercises of a superset take turns, so the next one is the one with the fewest sets done. */
+/** An exercise that was swapped in continues the rounds of the one that it replaced. */
+function countRounds(slot, setLogs) {
+  return (slot.earlierSetCount ?? 0) + getSlotCompletion(slot, setLogs).loggedCount;
+}
+
+/** The exercises of a superset alternate, so the next one is the one with the fewest rounds done. */
 function findNextInGroup(group, setLogs) {
   const openSlots = group.filter((slot) => !getSlotCompletion(slot, setLogs).isComplete);
-  return findMinBy(openSlots, (slot) => getSlotCompletion(slot, setLogs).loggedCount);
+  return findMinBy(openSlots, (slot) => countRounds(slot, setLogs));
 }
 
 /** Returns the slot of the next set: the first incomplete one, counting from the last one logged. */
@@ -55,6 +60,6 @@ export function findRestSlot(session, slot, setLogs) {
 
   const group = findSlotGroup(session.exerciseSlots, slot.id) ?? [slot];
   const nextSlot = findNextInGroup(group, setLogs);
-  const countLogs = (member) => getSlotCompletion(member, setLogs).loggedCount;
-  return nextSlot && countLogs(nextSlot) < countLogs(slot) ? null : group.at(-1);
+  const isRoundOpen = nextSlot && countRounds(nextSlot, setLogs) < countRounds(slot, setLogs);
+  return isRoundOpen ? null : group.at(-1);
 }

@@ -6,6 +6,7 @@ import {
   buildSlot,
   buildWorkout,
 } from '@kilomile/test/factories/workouts.js';
+import { splitSwappedSlot } from '../lifting/exerciseSwaps.js';
 import { restoreLoggedSlots } from './loggedSlots.js';
 import { findCurrentSlot, findRestSlot, getWorkoutCompletion } from './workoutProgress.js';
 
@@ -78,3 +79,30 @@ for (const [description, slot, setLogs, expectedNextId, expectedRestId] of [
     );
   });
 }
+
+function swapPressAfterRound() {
+  const swappedSlot = { ...PRESS_SLOT, exerciseId: 'push-up' };
+  const slots = splitSwappedSlot({
+    slot: PRESS_SLOT,
+    swappedSlot,
+    loggedSetCount: 1,
+    newSlotId: 'new',
+  });
+  const pushUpLog = buildSetLog({ slotId: 'new', exerciseId: 'push-up' });
+  return {
+    session: buildWorkout({ exerciseSlots: [...slots, ROW_SLOT] }),
+    setLogs: [PRESS_LOGS[0], ROW_LOGS[0], pushUpLog],
+  };
+}
+
+test('alternates with an exercise that was swapped into a superset after one round', () => {
+  const { session, setLogs } = swapPressAfterRound();
+
+  assert.equal(findCurrentSlot(session, setLogs).id, 'row');
+});
+
+test('takes no rest after the first set of an exercise swapped into the start of a superset', () => {
+  const { session, setLogs } = swapPressAfterRound();
+
+  assert.equal(findRestSlot(session, session.exerciseSlots[1], setLogs), null);
+});
