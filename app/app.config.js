@@ -2,7 +2,9 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { withAndroidDrawable } from './plugins/withAndroidDrawable.js';
 import { withHealthPrivacyPolicy } from './plugins/withHealthPrivacyPolicy.js';
+import { withMidnightWidgetUpdate } from './plugins/withMidnightWidgetUpdate.js';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement.js';
+import { withRunForegroundService } from './plugins/withRunForegroundService.js';
 import { APP_VERSION } from './src/appVersion.js';
 
 const APP_ID = process.env.APP_ID || 'com.kilomile.app';
@@ -77,6 +79,7 @@ export default {
       backgroundColor: DARK_BACKGROUND,
     },
     permissions: [
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       // expo-task-manager delivers locations through persisted jobs, which throw without this.
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.health.READ_DISTANCE',
@@ -164,6 +167,7 @@ export default {
         ],
       },
     ],
+    [withMidnightWidgetUpdate, WIDGET.name],
     [
       'react-native-android-widget',
       {
@@ -177,13 +181,14 @@ export default {
             targetCellHeight: 2,
             resizeMode: 'horizontal',
             previewImage: getAssetPath('widget-preview.png'),
-            // Android's shortest period. The first update after midnight shows the new day.
+            // Each update sets the midnight alarm again, which a change of time zone needs.
             updatePeriodMillis: 30 * 60_000,
           },
         ],
       },
     ],
     withHealthPrivacyPolicy,
+    withRunForegroundService,
     [withAndroidDrawable, getAssetPath('notification_icon.xml')],
   ],
   extra: {

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import configPlugins from 'expo/config-plugins.js';
+import { upsertElement } from './manifestElements.js';
 
 // Node cannot detect all named exports of this CommonJS module.
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = configPlugins;
@@ -53,12 +54,6 @@ class ${ACTIVITY_NAME} : Activity() {
   }
 }
 `;
-}
-
-// A prebuild without --clean finds the elements of the last one.
-function upsertElement(elements = [], element) {
-  const name = element.$['android:name'];
-  return [...elements.filter(({ $ }) => $['android:name'] !== name), element];
 }
 
 function declareActivity(modConfig) {

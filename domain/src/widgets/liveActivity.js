@@ -12,6 +12,7 @@ const EXPIRED_FIGURE = { label: 'open the app', value: '–:––' };
  *   progress     a fraction, or null
  *   staleFigure  replaces `figure` at `staleAtMs`, when the app may be suspended
  *   expiresAtMs  when the content should go, unless the app has replaced it
+ *   needsBackgroundExecution  true if the app must keep running to play cues
  */
 export function describeLiveActivity({ records, restTimer, recording, now }) {
   const content =

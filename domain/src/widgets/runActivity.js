@@ -75,6 +75,8 @@ export function describeRunActivity({ openRun, status, isInterrupted }, now) {
   const content = {
     tone: 'run',
     icon: getSessionIcon(session),
+    // Android can restart a killed app in the background, where it may start no foreground service.
+    needsBackgroundExecution: !isInterrupted,
     heading: session ? getOpenRunTitle(openRun) : 'Run',
     progressText:
       status.step && stepCount > 1 ? `Step ${status.stepIndex + 1} of ${stepCount}` : null,

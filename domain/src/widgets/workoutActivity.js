@@ -64,6 +64,7 @@ export function describeWorkoutActivity({ records, restTimer, now }) {
   return {
     tone: 'lift',
     icon: 'lift',
+    needsBackgroundExecution: false,
     heading: getSessionTitle(session),
     progressText: setCount > 0 ? `${loggedCount} of ${formatCount(setCount, 'set')}` : null,
     progress: fraction,

@@ -1,6 +1,7 @@
 import { NOW } from '@kilomile/test/factories/athletes.js';
 import {
   REST_TIMER,
+  buildRunActivity,
   buildWidgetEntry,
   buildWorkoutActivity,
 } from '@kilomile/test/factories/widgets.js';
@@ -98,4 +99,26 @@ test('cancels the notification that it showed', async () => {
   await liveActivity.endActivity();
 
   expect(notifee.cancelNotification).toHaveBeenCalledWith(getNotification().id);
+});
+
+test.each([
+  ['a run', buildRunActivity(), true],
+  ['an interrupted run', buildRunActivity({ isInterrupted: true }), false],
+  ['a workout', buildWorkoutActivity(), false],
+])('decides on a foreground service for %s', async (_title, content, expected) => {
+  await liveActivity.showContent(content);
+
+  expect(getNotification().android.asForegroundService).toBe(expected);
+});
+
+test.each([
+  ['the run ends', () => liveActivity.endActivity()],
+  ['a workout replaces the run', () => liveActivity.showContent(buildWorkoutActivity())],
+])('stops the foreground service when %s', async (_title, endRun) => {
+  notifee.stopForegroundService.mockClear();
+  await liveActivity.showContent(buildRunActivity());
+
+  await endRun();
+
+  expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
 });

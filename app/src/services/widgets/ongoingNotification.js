@@ -15,6 +15,10 @@ const CHANNEL = {
   badge: false,
 };
 
+// Without a foreground service, Android suspends a treadmill run on a locked phone. Notifee needs
+// the task when the bundle loads, and it lasts until `stopForegroundService`.
+notifee.registerForegroundService(() => new Promise(() => {}));
+
 // Notifee reads its texts as HTML, and athletes name their own exercises and routines.
 function escapeHtml(text) {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
@@ -38,6 +42,7 @@ export const liveActivity = {
   /** Shows or updates the notification with the `content` of `describeLiveActivity`. */
   async showContent(content) {
     const { subtitle, title, body } = describeOngoingNotification(content);
+    if (!content.needsBackgroundExecution) await notifee.stopForegroundService();
     await notifee.displayNotification({
       id: NOTIFICATION_ID,
       subtitle: escapeHtml(subtitle),
@@ -49,6 +54,7 @@ export const liveActivity = {
         color: WIDGET_COLORS_BY_TONE[content.tone].gradient[0],
         visibility: AndroidVisibility.PUBLIC,
         pressAction: { id: 'default' },
+        asForegroundService: content.needsBackgroundExecution,
         ongoing: true,
         autoCancel: false,
         onlyAlertOnce: true,
@@ -60,5 +66,8 @@ export const liveActivity = {
     });
   },
 
-  endActivity: () => notifee.cancelNotification(NOTIFICATION_ID),
+  async endActivity() {
+    await notifee.stopForegroundService();
+    await notifee.cancelNotification(NOTIFICATION_ID);
+  },
 };
