@@ -19,6 +19,8 @@ export function useOpenRunEffects() {
 
   useEffect(() => {
     if (!hasOpenRun) return undefined;
+    // The system restores the location task of a killed app. It stops while Resume or Finish is offered.
+    updateLocation();
     const intervalId = setInterval(refreshStatus, REFRESH_INTERVAL_MS);
     // The athlete may be back from Settings.
     const unsubscribeFromResume = subscribeToResume(() => updateLocation());

@@ -40,7 +40,7 @@ const INITIAL_STATE = {
  *   status          from `getRunStatus`; it changes about once a second
  *   measurements    from `measureRun`, once the run is finished
  *   locationAccess  the last answer of the location service, or null
- *   isInterrupted   true if the app was closed while running; the status then stands still
+ *   isInterrupted   true from when the app was killed while running until Resume or Finish
  */
 export function createRecordingStore({ services, ...stores }) {
   const { clock, device, location } = services;
@@ -51,15 +51,16 @@ export function createRecordingStore({ services, ...stores }) {
   const enqueueLocationTask = pLimit(1);
   let tracker = createTracker();
   let latestFix = null;
-  let storedAtMs = 0;
+  let lastActivityMs = 0;
   let runLoad = null;
 
   const getNowMs = () => clock.getNow().getTime();
-  const isInterruptionLong = () => getNowMs() - storedAtMs > MAX_INTERRUPTION_MS;
+  const getLastMovementMs = () => tracker.track.points.at(-1)?.timestampMs ?? 0;
+  const isInterruptionLong = () => getNowMs() - lastActivityMs > MAX_INTERRUPTION_MS;
 
   return createStore((set, get) => {
     const getPhase = () => get().openRun && getRunPhase(get().openRun);
-    const getRunTimeMs = () => (get().isInterrupted ? storedAtMs : getNowMs());
+    const getRunTimeMs = () => (get().isInterrupted ? lastActivityMs : getNowMs());
 
     function calculateStatus(openRun, nowMs) {
       return getRunStatus(
@@ -69,7 +70,7 @@ export function createRecordingStore({ services, ...stores }) {
     }
 
     function showRun(openRun, { isInterrupted = false } = {}) {
-      const status = calculateStatus(openRun, isInterrupted ? storedAtMs : getNowMs());
+      const status = calculateStatus(openRun, isInterrupted ? lastActivityMs : getNowMs());
       const measurements = openRun.isFinished
         ? measureRun({ openRun, points: listTrackPoints(tracker.track) })
         : null;
@@ -77,27 +78,30 @@ export function createRecordingStore({ services, ...stores }) {
     }
 
     function storeRun() {
-      storedAtMs = getNowMs();
-      return storage.storeRun(get().openRun, storedAtMs);
+      lastActivityMs = getNowMs();
+      return storage.storeRun(get().openRun, lastActivityMs);
     }
 
     function refreshStatus() {
       const { openRun, isInterrupted } = get();
-      if (!openRun || isInterrupted) return;
-      const status = calculateStatus(openRun, getNowMs());
+      if (!openRun) return;
+
+      const status = calculateStatus(openRun, getRunTimeMs());
       // The signal also changes when location is switched off or on without leaving the app.
       if (status.signal !== get().status.signal)
         runBackgroundTask(async () => set({ locationAccess: await location.getAccess() }));
       if (!isDeepEqual(status, get().status)) set({ status });
+      if (isInterrupted) return;
+
       guide.playCues(openRun, status);
-      if (status.phase === 'running' && getNowMs() - storedAtMs >= HEARTBEAT_INTERVAL_MS)
+      if (status.phase === 'running' && getNowMs() - lastActivityMs >= HEARTBEAT_INTERVAL_MS)
         storeRun();
     }
 
     function needsLocation() {
       const { openRun, isInterrupted } = get();
       if (!openRun?.usesLocation || openRun.isFinished || isInterrupted) return false;
-      return getPhase() === 'running' || getNowMs() - storedAtMs < IDLE_LOCATION_TIMEOUT_MS;
+      return getPhase() === 'running' || getNowMs() - lastActivityMs < IDLE_LOCATION_TIMEOUT_MS;
     }
 
     /** Starts or stops the location updates, whichever the run now needs. */
@@ -142,7 +146,7 @@ export function createRecordingStore({ services, ...stores }) {
       if (!storedRun || authStore.getState().credentials !== credentials) return;
       const { openRun, savedAtMs, fixes } = storedRun;
       tracker = createTracker(fixes);
-      storedAtMs = Math.max(savedAtMs, tracker.lastTimestampMs);
+      lastActivityMs = Math.max(savedAtMs, getLastMovementMs());
       showRun(openRun, { isInterrupted: getRunPhase(openRun) === 'running' });
     }
 
@@ -152,12 +156,12 @@ export function createRecordingStore({ services, ...stores }) {
       await runLoad;
 
       const { openRun, isInterrupted } = get();
-      if (isInterrupted && !isInterruptionLong()) continueRun(openRun);
-      if (!needsLocation()) return updateLocation();
+      const canTrack = isInterrupted ? !isInterruptionLong() : needsLocation();
+      if (!canTrack) return updateLocation();
 
       latestFix = findMaxBy([latestFix ?? fixes[0], ...fixes], (fix) => fix.timestampMs);
       const newFixes = trackFixes(tracker, openRun, fixes);
-      storedAtMs = Math.max(storedAtMs, tracker.lastTimestampMs);
+      lastActivityMs = Math.max(lastActivityMs, getLastMovementMs());
       refreshStatus();
       if (newFixes.length > 0) await storage.storeFixes(newFixes);
     }
@@ -182,7 +186,7 @@ export function createRecordingStore({ services, ...stores }) {
         if (!get().openRun) await loadRun(authStore.getState().credentials);
         if (get().openRun && getPhase() !== 'ready') return;
         await storage.clearFixes();
-        storedAtMs = getNowMs();
+        lastActivityMs = getNowMs();
         set({ locationAccess: null });
         showRun(createOpenRun({ id: device.createId(), ...fields }));
         updateLocation({ shouldAsk: true });
@@ -209,7 +213,7 @@ export function createRecordingStore({ services, ...stores }) {
         const { openRun, isInterrupted } = get();
         const nowMs = getNowMs();
         const earlierRun =
-          isInterrupted && isInterruptionLong() ? pauseOpenRun(openRun, storedAtMs) : openRun;
+          isInterrupted && isInterruptionLong() ? pauseOpenRun(openRun, lastActivityMs) : openRun;
         const runWrite = continueRun(resumeOpenRun(earlierRun, { nowMs, today: clock.getToday() }));
         await Promise.all([runWrite, updateLocation({ shouldAsk: true })]);
       },

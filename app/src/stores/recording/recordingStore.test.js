@@ -142,14 +142,49 @@ test('finishes a killed treadmill run at the last time the app was running', asy
   expect(readTotals(phone).durationSec).toBe(1200);
 });
 
-test('stores fixes that start the app without its root component', async () => {
-  const killedPhone = await startRun();
-  killedPhone.services.speech.stopSession();
-  const phone = { ...killedPhone, ...createStores(killedPhone.services) };
+describe('when the system restarts a killed app for its location task alone', () => {
+  async function restartLocationTask() {
+    const killedPhone = await startRun();
+    await sendFixes(killedPhone, { endSec: 100 });
+    killedPhone.services.speech.stopSession();
+    return { ...killedPhone, ...createStores(killedPhone.services) };
+  }
 
-  await sendFixes(phone, { startSec: 1, endSec: 30 });
+  test('stores the fixes', async () => {
+    const phone = await restartLocationTask();
 
-  expect(await countRows(phone, 'run_fixes')).toBe(30);
+    await sendFixes(phone, { startSec: 131, endSec: 160 });
+
+    expect(await countRows(phone, 'run_fixes')).toBe(131);
+  });
+
+  test('still offers Resume or Finish', async () => {
+    const phone = await restartLocationTask();
+
+    await sendFixes(phone, { startSec: 131, endSec: 160 });
+
+    expect(getStore(phone).isInterrupted).toBe(true);
+  });
+
+  test('finishes with what was run meanwhile', async () => {
+    const phone = await restartLocationTask();
+    await sendFixes(phone, { startSec: 131, endSec: 350 });
+    await sendFixes(phone, { startSec: 351, endSec: 600 });
+
+    await getStore(phone).finishRun();
+
+    expect(readTotals(phone).distanceKm).toBeCloseTo(1.8, 1);
+  });
+
+  test('stops tracking after five minutes without movement', async () => {
+    const phone = await restartLocationTask();
+    const standing = { startM: 300, speedMPerSec: 0 };
+
+    await sendFixes(phone, { startSec: 131, endSec: 350, ...standing });
+    await sendFixes(phone, { startSec: 351, endSec: 410, ...standing });
+
+    expect(phone.services.location.isUpdating).toBe(false);
+  });
 });
 
 test('stores fixes that met a full disk with the next ones', async () => {
