@@ -25,7 +25,7 @@ export async function selectHealthContext(connection, { changes, recentDates }) 
 
   const rows = await connection.getAllAsync(
     `SELECT type, id, value FROM records
-     WHERE type IN ('healthLink', 'session', 'runLog', 'activityLog')
+     WHERE type IN ('healthLink', 'session', 'runLog', 'activityLog', 'notice')
        AND date IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(nearbyDates)],
   );

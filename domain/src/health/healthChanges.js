@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { groupBy, sortBy } from '../collections/collections.js';
+import { getSeparateRunNoticeId } from '../import/duplicateEvents.js';
 import { IMPORTED_ID_PREFIX } from '../import/importRequests.js';
 import { saveHealthWorkout } from '../operations/healthOperations.js';
 import { assignChanges, copyRecordSet } from '../records/records.js';
@@ -50,6 +51,14 @@ function listUpdateOperations(storedLinks, records) {
   });
 }
 
+/** `runLogId` is that of the athlete's own log of the workout, or null if that is no run. */
+function canWithdrawLog(link, runLogId, records) {
+  const log = findFollowedLog(records, link);
+  if (!log) return false;
+  // Only a run log takes over an effort and a note.
+  return runLogId ? !records.notice[getSeparateRunNoticeId(runLogId)] : !hasAthleteInput(log);
+}
+
 /** Logs `newLinks`, and withdraws the logs of earlier links that the athlete has since logged too. */
 function listLoggingOperations(newLinks, records, { today, isBackfill }) {
   const storedLinks = listLinks(records, 'workout').filter(findCurrentRecord);
@@ -58,10 +67,10 @@ function listLoggingOperations(newLinks, records, { today, isBackfill }) {
     [...sortBy(storedLinks, (link) => Number(link.logId !== null)), ...newLinks],
     records,
   );
-  const withdrawnLinks = storedLinks.filter((link) => {
-    const log = findFollowedLog(records, link);
-    return logIdsByDuplicate.has(link) && log && !hasAthleteInput(log);
-  });
+  const withdrawnLinks = storedLinks.filter(
+    (link) =>
+      logIdsByDuplicate.has(link) && canWithdrawLog(link, logIdsByDuplicate.get(link), records),
+  );
   const distinctLinks = newLinks.filter((link) => !logIdsByDuplicate.has(link));
   const sessionsByLink = pairPlannedSessions(distinctLinks, records);
 

@@ -99,6 +99,15 @@ describe('one run from two sources', () => {
   test('withdraws the watch’s run when it is typed afterwards', () => {
     assert.deepEqual(listDistancesKm(readWorkouts(typeRun(WITH_RUN))), [6.2]);
   });
+
+  test('passes the note of a rated watch run on to the run that is typed afterwards', () => {
+    const { runLog } = readWorkouts(typeRun(WITH_RATED_RUN, { effort: 5 }));
+
+    assert.deepEqual(
+      Object.values(runLog).map(({ distanceKm, effort, note }) => [distanceKm, effort, note]),
+      [[6.2, 5, 'Windy']],
+    );
+  });
 });
 
 describe('a lift on the watch', () => {
@@ -122,6 +131,13 @@ describe('a lift on the watch', () => {
 describe('two runs on one day', () => {
   test('stay two, also with equal figures', () => {
     assert.deepEqual(listDistancesKm(readWorkouts(PLAN, WATCH_RUN, SECOND_RUN)), [6, 6]);
+  });
+
+  test('stay two when the athlete says that a similar typed run is another one', () => {
+    const noticeId = 'separate-run:own-run';
+    const records = typeRun(applyOperation(WITH_RUN, 'dismissNotice', { noticeId }));
+
+    assert.deepEqual(listDistancesKm(readWorkouts(records)), [6, 6.2]);
   });
 
   test('stay two when only the first was typed', () => {

@@ -92,3 +92,8 @@ export function listRepeatedEvents(events) {
   }
   return repeatedEvents;
 }
+
+/** This notice is dismissed once the athlete has said that the run `runLogId` repeats no other. */
+export function getSeparateRunNoticeId(runLogId) {
+  return `separate-run:${runLogId}`;
+}

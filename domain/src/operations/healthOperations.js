@@ -62,9 +62,15 @@ function listLogChanges({ link, logId, session, previousLog }, records) {
   return saveRunLog.calculateChanges({ ...fields, focus, workoutType, recording }, records);
 }
 
-function listHeartRateChanges(runLog, link) {
+/** `runLog` is the athlete's own log of the workout. It gains what it lacks, also from `previousLog`. */
+function listMergeChanges(runLog, { link, previousLog }) {
   if (!runLog) return [];
-  return [createUpsert('runLog', { ...runLog, recording: addHeartRate(runLog.recording, link) })];
+  const additions = {
+    effort: runLog.effort ?? previousLog?.effort ?? null,
+    note: runLog.note ?? previousLog?.note ?? null,
+    recording: addHeartRate(runLog.recording, link),
+  };
+  return [createUpsert('runLog', { ...runLog, ...additions })];
 }
 
 /**
@@ -114,13 +120,14 @@ export const saveHealthWorkout = {
       const logChanges = listLogChanges({ link, logId, session, previousLog }, records);
       return deduplicateByKey([createLinkUpsert(link, logId), ...deletions, ...logChanges]);
     }
-    if (previousLog && hasAthleteInput(previousLog))
+    const ownRunLog = isDuplicate && !isDeleted ? records.runLog[logId] : undefined;
+    if (previousLog && hasAthleteInput(previousLog) && !ownRunLog)
       return [createLinkUpsert(link, previousLog.id)];
     if (isDeleted) return [createDeletion('healthLink', linkId), ...deletions];
     return [
       createLinkUpsert(link, null),
       ...deletions,
-      ...listHeartRateChanges(records.runLog[logId], link),
+      ...listMergeChanges(ownRunLog, { link, previousLog }),
     ];
   },
 };

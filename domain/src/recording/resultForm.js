@@ -1,5 +1,5 @@
 import { pairDuplicateEvents } from '../import/duplicateEvents.js';
-import { getActivityEvent, getRunEvent } from '../import/trainingEvents.js';
+import { getActivityEvent, getRunEvent, guessRunFocus } from '../import/trainingEvents.js';
 import { runLogFormSchema } from '../running/runLog.js';
 import { effortSchema, runResultSchema } from '../sessions/sessionSchemas.js';
 import { SEC_PER_MIN } from '../units/durations.js';
@@ -23,7 +23,7 @@ export function getRecordedRunDefaults({ session, date }, { durationSec, recordi
     actualSec: durationSec,
     effort: null,
     date,
-    focus: session?.focus ?? 'easy',
+    focus: session?.focus ?? guessRunFocus({ durationSec }),
     note: null,
   };
 }
@@ -52,6 +52,17 @@ export function createResultOperation(values, { session, ...fields }) {
     durationSec: actualSec,
   };
   return { op: 'saveRunLog', payload: { ...log, ...result } };
+}
+
+/**
+ * Returns the one of `runLogs` that the form's `values` may repeat. The logs of two planned runs
+ * are never one run, so for a `session` only unplanned ones count.
+ */
+export function findSimilarRunLog({ date, actualKm }, { session, runLogs }) {
+  const event = getRunEvent({ date, distanceKm: actualKm });
+  const candidates = runLogs.filter((log) => !log.isAssumed && !(session && log.sessionId));
+  const similarEvent = pairDuplicateEvents([event], candidates.map(getRunEvent)).get(event);
+  return candidates.find(({ id }) => id === similarEvent?.id);
 }
 
 function getLogEvent(log) {

@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import { NOW } from '@kilomile/test/factories/athletes.js';
 import { buildRunLog } from '@kilomile/test/factories/calendar.js';
 import { buildGuidedSession, buildOpenRun } from '@kilomile/test/factories/recordedRuns.js';
-import { createRecordSet, createRecordedRunOperation, createUpsert } from '../index.js';
+import {
+  createRecordSet,
+  createRecordedRunOperation,
+  createUpsert,
+  findSimilarRunLog,
+  getRecordedRunDefaults,
+} from '../index.js';
 
 const session = buildGuidedSession();
 const VALUES = { actualKm: 2.5, actualSec: 900, date: session.date, focus: session.focus };
@@ -31,5 +37,24 @@ for (const [logName, logFields] of [
 ]) {
   test(`replaces ${logName}`, () => {
     assert.equal(getSavedLogId(logFields), 'guided-run');
+  });
+}
+
+test('calls a free run of 90 minutes a long run', () => {
+  const { focus } = getRecordedRunDefaults(buildOpenRun(), { durationSec: 5400, recording: null });
+
+  assert.equal(focus, 'long');
+});
+
+for (const [title, logFields, typedSession, expectedId] of [
+  ['finds a run of that day within 10%', { distanceKm: 2.7 }, undefined, 'guided-run'],
+  ['ignores a longer run', { distanceKm: 2.8 }, undefined, undefined],
+  ['ignores a run that was only marked done', { isAssumed: true }, undefined, undefined],
+  ['ignores the log of another planned run', { distanceKm: 2.5 }, { id: 'other' }, undefined],
+]) {
+  test(`findSimilarRunLog ${title}`, () => {
+    const runLogs = [buildRunLog(session, logFields)];
+
+    assert.equal(findSimilarRunLog(VALUES, { session: typedSession, runLogs })?.id, expectedId);
   });
 }

@@ -1,5 +1,4 @@
 import {
-  createRunAchievement,
   findSession,
   getResultFormSchema,
   getRunLogDefaults,
@@ -15,17 +14,17 @@ import {
   FormField,
   Screen,
   ScreenHeader,
-  hideToast,
   showToast,
 } from '../../components/index.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useProfile, useRecord, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
+import { DayField } from '../calendar/components/DayField.jsx';
 import { PaceReadout } from './components/PaceReadout.jsx';
-import { PastDayField } from './components/PastDayField.jsx';
 import { ResultFields } from './components/ResultFields.jsx';
 import { RunDetailFields } from './components/RunDetailFields.jsx';
+import { SimilarRunSheet } from './components/SimilarRunSheet.jsx';
 import { useSaveRunLog } from './useSaveRunLog.js';
 
 const EMPTY_RESULT = { actualKm: null, actualSec: null, effort: null };
@@ -38,7 +37,7 @@ function reportMissingEffort({ effort: effortError }) {
 }
 
 /** Logs or corrects the run `route.params.sessionId`, or logs a new one from `{ date, focus }`. */
-export function RunLogScreen({ navigation, route }) {
+export function RunLogScreen({ route }) {
   const { sessionId, date, focus } = route.params;
   const today = useToday();
   const profile = useProfile();
@@ -48,7 +47,6 @@ export function RunLogScreen({ navigation, route }) {
   const [isCorrection] = useState(runLog !== undefined);
   // A recorded or imported run can be without an effort.
   const isEffortRequired = !runLog || runLog.source === 'manual';
-  const saveRunLog = useSaveRunLog(run);
 
   const { control, formState, handleSubmit } = useForm({
     resolver: createResolver(getResultFormSchema(run, { isEffortRequired })),
@@ -58,17 +56,7 @@ export function RunLogScreen({ navigation, route }) {
       : { ...EMPTY_RESULT, date, focus },
   });
   const { discardSheetProps, leaveScreen } = useDiscardGuard(formState.isDirty);
-
-  const [saveRun] = useAsyncAction(async (values) => {
-    const savedLog = await saveRunLog(values);
-    if (!savedLog) return;
-    // The toast of `reportMissingEffort` can still be visible.
-    hideToast();
-    leaveScreen();
-    const achievement = createRunAchievement({ session: run, runLog: savedLog }, profile);
-    if (isCorrection) showToast('Run updated');
-    else navigation.navigate('Celebration', { achievement });
-  });
+  const { saveRun, similarSheetProps } = useSaveRunLog(run, { isCorrection, leaveScreen });
 
   const header = (
     <ScreenHeader
@@ -95,8 +83,9 @@ export function RunLogScreen({ navigation, route }) {
         distanceUnit={profile.distanceUnit}
       />
       <ResultFields control={control} distanceUnit={profile.distanceUnit} />
-      <FormField as={PastDayField} control={control} name="date" label="Day you ran" />
+      <FormField as={DayField} control={control} name="date" label="Day you ran" />
       <RunDetailFields control={control} session={run} hasType={!run || isCorrection} />
+      <SimilarRunSheet {...similarSheetProps} />
       <ConfirmSheet {...discardSheetProps} />
     </Screen>
   );

@@ -4,7 +4,8 @@ import {
   waitForIdleApp,
   typeText,
 } from '@kilomile/test/app/renderApp.jsx';
-import { buildProfile } from '@kilomile/test/factories/athletes.js';
+import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildRunChanges } from '@kilomile/test/factories/progressHistory.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const PACE_ERROR = '0:30 /km is faster than the world record. Check the distance and time.';
@@ -16,7 +17,7 @@ async function openRunTab(options) {
 }
 
 async function enterUnplannedRun({ distance, minutes, seconds = '' }) {
-  await pressControl('Log a run');
+  await pressControl(/^Log an? /);
   await typeText('Distance', distance);
   await typeText('Time, minutes', minutes);
   await typeText('Time, seconds', seconds);
@@ -118,4 +119,18 @@ test('returns to today’s run when the tab is pressed again', async () => {
   await pressControl('Run', 'tab');
 
   expect(screen.getByRole('heading', { name: 'Tempo run' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Yes, it’s the same run', [{ distanceKm: 5.2, effort: 5 }]],
+  ['No, keep both', [{ distanceKm: 5.2 }, { distanceKm: 5 }]],
+])('follows the answer "%s" about a similar run of that day', async (answer, expectedLogs) => {
+  const earlierRun = buildRunChanges({ date: TODAY, distanceKm: 5.2, durationSec: 1830 });
+  const { server } = await openRunTab({ setUp: (app) => app.server.saveChanges(earlierRun) });
+  await enterUnplannedRun({ distance: '5', minutes: '30' });
+  await pressControl('Save run');
+
+  await pressControl(answer);
+
+  expect(Object.values(server.records.runLog)).toMatchObject(expectedLogs);
 });

@@ -1,24 +1,81 @@
-import { createResultOperation } from '@kilomile/domain';
+import {
+  createResultOperation,
+  createRunAchievement,
+  findSimilarRunLog,
+  getSeparateRunNoticeId,
+} from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { hideToast, showToast } from '../../components/index.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
-import { useServices, useStores } from '../../stores/AppContext.js';
+import { useProfile } from '../../hooks/useRecords.js';
+import { useServices, useStores, useSyncStore } from '../../stores/AppContext.js';
 
 /**
- * Returns `saveRunLog(values)`, which logs `run`, or a new unplanned run if `run` is undefined.
- * It resolves to the run log, or to null if saving failed.
+ * `saveRun(values)` logs or corrects `run`, or logs a new unplanned run if `run` is undefined, and
+ * then calls `leaveScreen`. Spread `similarSheetProps` on a SimilarRunSheet.
  */
-export function useSaveRunLog(run) {
+export function useSaveRunLog(run, { isCorrection, leaveScreen }) {
+  const navigation = useNavigation();
   const { clock, device } = useServices();
   const { recordStore } = useStores();
+  const loadDateRange = useSyncStore((state) => state.loadDateRange);
   const dispatchOperation = useDispatchOperation();
+  const profile = useProfile();
   // One id for the life of the form, so that saving twice cannot log two runs.
   const [id] = useState(() => run?.id ?? device.createId());
+  const [question, setQuestion] = useState(null);
+  const session = run?.runTarget ? run : null;
+  const getRecords = () => recordStore.getState().records;
 
-  return async function saveRunLog(values) {
-    const session = run?.runTarget ? run : null;
+  async function saveValues(values) {
     const loggedAt = clock.getNow().toISOString();
     const { op, payload } = createResultOperation(values, { id, session, loggedAt });
-    const isSaved = await dispatchOperation(op, payload);
-    return isSaved ? recordStore.getState().records.runLog[id] : null;
+    if (!(await dispatchOperation(op, payload))) return;
+
+    leaveScreen();
+    const result = { session: run, runLog: getRecords().runLog[id] };
+    if (isCorrection) showToast('Run updated');
+    else navigation.navigate('Celebration', { achievement: createRunAchievement(result, profile) });
+  }
+
+  const [saveRun] = useAsyncAction(async (values) => {
+    // A toast about a missing effort can still be visible.
+    hideToast();
+    if (isCorrection) return saveValues(values);
+
+    await loadDateRange({ fromDate: values.date, toDate: values.date });
+    const runLogs = Object.values(getRecords().runLog).filter((log) => log.id !== id);
+    const similarLog = findSimilarRunLog(values, { session, runLogs });
+    return similarLog ? setQuestion({ values, similarLog }) : saveValues(values);
+  });
+
+  const [keepBothRuns] = useAsyncAction(async () => {
+    const { values } = question;
+    const notice = { noticeId: getSeparateRunNoticeId(id), date: values.date };
+    if (await dispatchOperation('dismissNotice', notice)) await saveValues(values);
+  });
+
+  const [mergeRuns] = useAsyncAction(async () => {
+    const { values, similarLog } = question;
+    const isSaved = await dispatchOperation('saveRunLog', {
+      ...similarLog,
+      effort: values.effort,
+      note: values.note?.trim() || similarLog.note,
+      session: getRecords().session[similarLog.id],
+    });
+    if (!isSaved) return;
+
+    leaveScreen();
+    showToast('Run updated');
+  });
+
+  const similarSheetProps = {
+    runLog: question?.similarLog ?? null,
+    onMerge: mergeRuns,
+    onKeepBoth: keepBothRuns,
+    onClose: () => setQuestion(null),
   };
+  return { saveRun, similarSheetProps };
 }

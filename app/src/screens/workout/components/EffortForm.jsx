@@ -10,7 +10,7 @@ import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, EffortPicker, FormField, Note } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { PastDayField } from '../../run/components/PastDayField.jsx';
+import { DayField } from '../../calendar/components/DayField.jsx';
 import { useWorkoutValue } from '../WorkoutContext.js';
 
 const formSchema = createObjectSchema({ effort: effortSchema, date: dateSchema });
@@ -37,7 +37,7 @@ export function EffortForm({ session, isDisabled, onSave }) {
   return (
     <>
       <FormField as={EffortPicker} control={control} name="effort" />
-      <FormField as={PastDayField} control={control} name="date" label="Done on" />
+      <FormField as={DayField} control={control} name="date" label="Done on" />
       {uncheckedSetsText && <Note>{uncheckedSetsText}</Note>}
       <Button label="Save workout" isDisabled={isDisabled} onPress={submitForm} />
     </>
