@@ -21,7 +21,7 @@ function describeFullDay({ date, today, sessions }) {
   );
   if (date !== today || !nextSession) return 'Every meal of the day, checked off.';
   const name = nextSession.kind === 'lift' ? 'workout' : getSessionTitle(nextSession).toLowerCase();
-  return `Fuelled for tomorrow’s ${name}.`;
+  return `Fueled for tomorrow’s ${name}.`;
 }
 
 function describePartialDay([firstMeal, ...otherMeals]) {

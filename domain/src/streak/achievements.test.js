@@ -36,7 +36,7 @@ test('names the meals of a day that had only some', () => {
 });
 
 test('ties today’s meals to tomorrow’s session', () => {
-  assert.equal(buildMealDay({}).subtitle, 'Fuelled for tomorrow’s long run.');
+  assert.equal(buildMealDay({}).subtitle, 'Fueled for tomorrow’s long run.');
 });
 
 test('does not mention tomorrow for a past day', () => {

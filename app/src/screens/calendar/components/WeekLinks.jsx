@@ -33,7 +33,7 @@ export function WeekLinks({ week, weekOffset }) {
             icon="options"
             color="freeze"
             title={weekOffset === 0 ? 'This week is different' : 'Next week is different'}
-            subtitle="Travelling, busy or ill"
+            subtitle="Traveling, busy or ill"
             onPress={() => runWithPremium(openOverride)}
           />
         )}

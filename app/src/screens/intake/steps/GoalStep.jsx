@@ -9,9 +9,9 @@ const GOAL_OPTIONS = [
 ].map((option) => ({ ...option, title: GOAL_LABELS[option.value] }));
 
 const PRIORITY_OPTIONS = [
-  { value: 'strength', icon: 'barbell', color: 'lift', subtitle: 'Lean towards lifting' },
+  { value: 'strength', icon: 'barbell', color: 'lift', subtitle: 'Lean toward lifting' },
   { value: 'balanced', icon: 'infinite', color: 'assistant', subtitle: 'Build both together' },
-  { value: 'running', icon: 'footsteps', color: 'run', subtitle: 'Lean towards running' },
+  { value: 'running', icon: 'footsteps', color: 'run', subtitle: 'Lean toward running' },
 ].map((option) => ({ ...option, title: TRAINING_PRIORITY_LABELS[option.value] }));
 
 export function GoalStep({ form: { control } }) {

@@ -23,7 +23,7 @@ const LIMIT_TEXTS = {
     message: 'Eating less than that needs a doctor’s care.',
   },
   race: {
-    title: 'Fuelling for your race',
+    title: 'Fueling for your race',
     message: 'Your calorie cut pauses for the taper and race week, then comes back.',
   },
 };

@@ -3,7 +3,7 @@ import { useProfile } from '../../../hooks/useRecords.js';
 import { RouteRow } from '../../profile/components/RouteRow.jsx';
 
 function describeRaceGoal(raceGoal) {
-  if (!raceGoal) return 'Train towards a date';
+  if (!raceGoal) return 'Train toward a date';
   return `${RACE_DISTANCES[raceGoal.distance].label} on ${formatShortDate(raceGoal.date)}`;
 }
 
