@@ -99,7 +99,7 @@ test('measures a track that crosses the antimeridian', () => {
 });
 
 /** Returns the relative errors on half-hour runs of each course and speed, in ascending order. */
-function listNoisyTrackErrors({ noiseOptions, accuracyM }) {
+function listNoisyTrackErrors({ noiseOptions, accuracyM, noisyIndexes = [0, Infinity] }) {
   const runs = noiseOptions.flatMap((noise) =>
     Object.values(COURSES).flatMap((course) =>
       [2.2, 3, 4.5].map((speedMPerSec) => ({ noise, course, speedMPerSec })),
@@ -107,10 +107,9 @@ function listNoisyTrackErrors({ noiseOptions, accuracyM }) {
   );
   return runs
     .map(({ noise, ...run }, index) => {
-      const fixes = addNoise(buildFixes({ endSec: 1800, accuracyM, ...run }), {
-        ...noise,
-        seed: index + 1,
-      });
+      const cleanFixes = buildFixes({ endSec: 1800, accuracyM, ...run });
+      const noisyFixes = addNoise(cleanFixes.slice(...noisyIndexes), { ...noise, seed: index + 1 });
+      const fixes = cleanFixes.toSpliced(noisyIndexes[0], noisyFixes.length, ...noisyFixes);
       return Math.abs(measureM(fixes, 1) / (1800 * run.speedMPerSec) - 1);
     })
     .sort((first, second) => first - second);
@@ -123,6 +122,11 @@ const DRIFT_OPTIONS = [2, 3, 5].flatMap((deviationM) =>
 
 for (const [kind, tracks] of [
   ['scatter', { noiseOptions: SCATTER_OPTIONS, accuracyM: 5 }],
+  ['drift and report an accuracy of 5 m', { noiseOptions: DRIFT_OPTIONS, accuracyM: 5 }],
+  [
+    'drift for eight minutes',
+    { noiseOptions: DRIFT_OPTIONS, accuracyM: 5, noisyIndexes: [900, 1380] },
+  ],
   ['drift and report an accuracy of 10 m', { noiseOptions: DRIFT_OPTIONS, accuracyM: 10 }],
 ]) {
   test(`is within 1% at the median on tracks that ${kind}`, () => {
