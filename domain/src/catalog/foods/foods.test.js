@@ -127,6 +127,8 @@ const SEARCH_CASES = [
   ['kimchi fried rice', 'Fried rice'],
   ['polenta', 'Polenta, cooked'],
   ['protein shake', 'Protein shake'],
+  ['poke bowl', 'Poke bowl'],
+  ['buddha bowl', 'Grain bowl'],
 ];
 
 for (const [query, expectedName] of SEARCH_CASES) {
@@ -138,6 +140,24 @@ for (const [query, expectedName] of SEARCH_CASES) {
 for (const [query, expectedNames] of [
   ['bagel with cream cheese', ['Bagel', 'Cream cheese']],
   ['avocado toast', ['Avocado', 'Whole-wheat bread']],
+  ['beans on toast', ['Baked beans', 'White bread']],
+  ['burger and fries', ['Hamburger', 'French fries']],
+  ['curry chips', ['French fries', 'Curry sauce']],
+  ['Fish & chips', ['Battered fish', 'French fries']],
+  [
+    'full Irish',
+    [
+      'Back bacon',
+      'Pork sausage, cooked',
+      'Fried egg',
+      'Black pudding',
+      'Baked beans',
+      'White bread',
+    ],
+  ],
+  ['katsu curry', ['Breaded chicken fillet', 'Curry sauce', 'White rice, cooked']],
+  ['roast dinner', ['Roast beef with gravy', 'Roast potatoes', 'Carrots, cooked']],
+  ['spice bag', ['Chicken tenders', 'French fries']],
 ]) {
   test(`offers the parts of "${query}"`, () => {
     assert.deepEqual(

@@ -1,4 +1,5 @@
 import { listWordForms, splitWords } from '../../search/words.js';
+import { listPlateQueries } from './plates.js';
 
 const PART_SEPARATOR = / (?:and|with|on|&) | (?=(?:toast|bagel|pasta|salad|oatmeal|porridge)$)/i;
 const MAX_PART_COUNT = 3;
@@ -47,8 +48,9 @@ function listBroaderQueries(query) {
 }
 
 /**
- * Extends `searchCatalog` for a person who chooses among the results. Where it finds nothing,
- * "bagel with cream cheese" finds both parts, and "tomato basil soup" finds tomato soup.
+ * Extends `searchCatalog` for a person who chooses among the results. "Fish and chips" finds the
+ * foods of that plate. Where `searchCatalog` finds nothing, "bagel with cream cheese" finds both
+ * parts, and "tomato basil soup" finds tomato soup.
  */
 export function createLenientSearch(searchCatalog) {
   function searchParts(query) {
@@ -59,6 +61,7 @@ export function createLenientSearch(searchCatalog) {
   }
 
   function* generateResults(query) {
+    yield listPlateQueries(query).map((foodQuery) => searchCatalog(foodQuery)[0]);
     yield searchCatalog(query);
     yield searchParts(query);
     for (const broaderQuery of listBroaderQueries(query)) yield searchCatalog(broaderQuery);

@@ -157,7 +157,7 @@ export const PREPARED_FOODS = [
   }),
   defineFood('mashed-potatoes', 'Mashed potatoes', {
     usda: ['11934', 113, 1.86, 16.81, 4.22, 1.5],
-    aliases: ['mash'],
+    aliases: ['mash', 'champ', 'colcannon'],
     tags: ['dairy'],
     portions: { cup: 210 },
   }),

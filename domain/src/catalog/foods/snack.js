@@ -94,7 +94,7 @@ export const SNACK_FOODS = [
   }),
   defineFood('potato-chips', 'Potato chips', {
     usda: ['19411', 532, 6.39, 53.83, 33.98, 3.1],
-    aliases: ['crisps', 'lays', 'walkers', 'kettle chips'],
+    aliases: ['crisps', 'lays', 'walkers', 'tayto', 'kettle chips'],
     portions: { 'small bag': 28 },
   }),
   defineFood('tortilla-chips', 'Tortilla chips', {

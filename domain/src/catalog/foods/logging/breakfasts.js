@@ -47,7 +47,7 @@ Spanish omelette|tortilla espanola|32131210 134 11 3.1 8.7 0.3|1:slice:140|fried
 Egg white omelette||32400300 92 9.1 2.5 5.1 0.2|1:omelette:150|friedEgg|egg
 Bacon or ham omelette|scrambled eggs with bacon|32130270 157 13.5 1 11 0|1:omelette:160|friedEgg|meat pork egg
 Eggs Benedict|eggs benny|32101500 288 13.8 8.5 22.1 0.6|2:egg:310|friedEgg|egg
-Huevos rancheros||32105180 121 6.7 8.8 6.7 1.7|1:plate:236|friedEgg|egg
+Huevos rancheros|shakshuka|32105180 121 6.7 8.8 6.7 1.7|1:plate:236|friedEgg|egg
 Breakfast casserole|strata|32105190 175 11.4 10.2 9.8 0.4|1:piece:165|friedEgg|egg
 Deviled eggs||32102000 198 11.5 1.1 15.9 0|2:piece:60|egg|egg
 Egg salad|egg mayo|32103000 257 10.3 1 23.1 0|1:scoop:111|egg|egg

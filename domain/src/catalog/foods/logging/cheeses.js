@@ -9,7 +9,7 @@ Muenster|havarti cheese|14107200 368 23.4 1.1 30 0|1:slice:21|cheese|dairy
 Gruyere|comte,gruyere cheese|14105200 413 29.8 0.4 32.3 0|1:slice:28|cheese|dairy
 Camembert|camembert cheese|14103010 300 19.8 0.5 24.3 0|1:wedge:38|cheese|dairy
 Shredded cheese blend|grated cheese,mexican cheese|14120010 362 21.9 2.4 29.3 0|1:handful:28|cheese|dairy
-Queso fresco||14133000 298 18.9 3 23.4 0|1:serving:28|cheese|dairy
+Queso fresco or halloumi|queso fresco,halloumi|14133000 298 18.9 3 23.4 0|1:serving:28|cheese|dairy
 Cotija||14134000 351 23.8 2.7 27.2 0|1:tbsp:7|cheese|dairy
 Paneer|paneer cheese|14110050 299 15.9 22.5 15.5 0|1:serving:100|cheese|dairy
 Cheese spread|laughing cow,dairylea,velveeta|14420100 290 16.4 8.7 21.2 0|1:tbsp:15|cheese|dairy

@@ -26,6 +26,7 @@ Shrimp fried rice||58150510 166 6.7 27.9 3 0.9|1:serving:300,1:cup:198|rice|shel
 Beef fried rice||58150340 178 7.9 27.6 4.1 0.9|1:serving:300,1:cup:198|rice|meat
 Chicken rice bowl|teriyaki chicken bowl,donburi|27243600 162 12 8 9.2 0.5|1:bowl:400|rice|meat
 Beef rice bowl|gyudon|27213500 178 13.6 8 10.3 0.5|1:bowl:400|rice|meat
+Poke bowl|salmon poke bowl,ahi tuna poke bowl,sushi bowl,chirashi|58155320 146 7.6 15.7 5.6 0.9|1:bowl:450|rice|fish
 Bibimbap||58150100 76 5.5 8.1 2.4 1.1|1:bowl:480|rice|
 Tteokbokki||58150520 131 4.1 19.6 4 0.8|1:serving:300,1:cup:250|rice|
 Adobo with rice|chicken adobo|58150530 181 17.7 8.9 7.9 0.2|1:serving:300,1:cup:244|rice|
@@ -72,6 +73,6 @@ Vegetable sushi roll|cucumber roll|58151230 93 1.8 17.6 1.5 1.4|8:piece:176|sush
 Salmon nigiri||58151420 107 8.9 13.4 1.7 0.6|2:piece:70|sushi|fish
 Tuna nigiri||58151440 100 9.7 13.4 0.3 0.6|2:piece:70|sushi|fish
 Shrimp nigiri||58151430 103 9.1 13.9 0.7 0.6|2:piece:70|sushi|shellfish
-Salmon sashimi|sashimi,salmon poke|26137100 188 20.4 0 11.2 0|6:slice:90|sushi|fish
-Tuna sashimi|ahi tuna poke|26153100 109 24.4 0 0.5 0|6:slice:90|sushi|fish
+Salmon sashimi|sashimi|26137100 188 20.4 0 11.2 0|6:slice:90|sushi|fish
+Tuna sashimi|ahi tuna|26153100 109 24.4 0 0.5 0|6:slice:90|sushi|fish
 `;

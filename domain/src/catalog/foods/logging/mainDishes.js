@@ -15,7 +15,7 @@ Swedish meatballs||27113300 170 12.5 6.3 10.3 0.2|1:serving:250,1:cup:246|plate|
 Beef stroganoff||27113100 150 10.1 6.2 9.3 0.7|1:serving:250,1:cup:256|plate|meat dairy
 Beef bourguignon|beef casserole|27111200 148 18.5 4.2 6 0.8|1:serving:250,1:cup:244|plate|meat
 Salisbury steak||27112010 149 7 6.8 10.5 1|1:serving:183|plate|meat
-Roast beef with gravy|sunday roast,roast dinner|27112000 156 21.6 1.6 7 0|1:serving:183|plate|meat
+Roast beef with gravy||27112000 156 21.6 1.6 7 0|1:serving:183|plate|meat
 Beef Wellington||27214300 368 19.2 10.2 27.4 0.4|1:slice:175|plate|meat
 Corned beef hash||27211400 164 8.7 9.3 10.2 1.1|1:serving:250,1:cup:220|plate|meat
 Moussaka||77316600 96 7.1 4.7 5.5 1.5|1:serving:300|plate|

@@ -52,4 +52,5 @@ Italian sausage||25221350 317 18.2 2.1 26.2 0|1:sausage:75|meat|meat
 Kielbasa|polish sausage,smoked sausage|25221310 337 12.4 5 29.7 0|1:sausage:75|meat|meat
 Beef sausage|snag,boerewors|25220105 341 13.3 3.4 28.7 0|1:sausage:75|meat|meat
 Black pudding|blood sausage|25220210 379 14.6 1.3 34.5 0|2:slice:60|meat|meat
+White pudding|scrapple|25221610 227 8.6 15 14.8 0.3|2:slice:60|meat|meat pork
 `;

@@ -56,6 +56,8 @@ Double hamburger||27510671 290 19.5 13 17.1 0.5|1:burger:230|burger|meat gluten
 Cheeseburger slider||27510191 297 18.1 17.9 16.4 0.6|2:slider:160|burger|meat dairy gluten
 Chili burger||27510705 232 14.8 17.7 11 1.5|1:burger:210|burger|meat gluten
 Turkey burger||27545100 234 20 20.7 7.7 0.7|1:burger:145|burger|meat gluten
+Breakfast roll|breakfast bap,breakfast baguette|34001120 267 12.1 19.4 15.7 0.9|1:roll:300|sandwich|meat egg gluten
+Chicken fillet roll|chicken baguette|27540175 269 12.5 28.1 11.7 1.7|1:roll:280|sandwich|meat gluten
 Crispy chicken sandwich|fried chicken sandwich,mcchicken,chick fil a sandwich,zinger burger,spicy chicken sandwich|27540146 281 12.2 27.5 13.5 1.7|1:sandwich:180|burger|meat gluten
 Grilled chicken sandwich|grilled chicken burger|27540152 226 21.5 19.4 6.2 0.7|1:sandwich:190|burger|meat gluten
 Chicken biscuit||27540145 320 10.8 26.4 19.1 2|1:sandwich:155|burger|meat gluten

@@ -1,5 +1,5 @@
 export const SEAFOOD_TABLE = `
-Battered fish|fried fish,fried cod,fish and chips|26109140 217 13.5 11.7 12.5 0.5|1:fillet:180|fish|fish
+Battered fish|fried fish,fried cod|26109140 217 13.5 11.7 12.5 0.5|1:fillet:180|fish|fish
 Breaded fish|crumbed fish|26117130 152 18.4 7.8 5.3 0.3|1:fillet:140|fish|fish
 Fried catfish||26107140 255 13.5 11.7 16.7 0.5|1:fillet:90|fish|fish
 Catfish, baked|basa|26107120 189 18.9 0 11.9 0|1:fillet:90|fish|fish

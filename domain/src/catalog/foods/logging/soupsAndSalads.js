@@ -28,6 +28,8 @@ Bouillabaisse|cioppino,fish stew|27350110 67 8.2 1.6 3 0.3|1:bowl:370,1:cup:255|
 Broth|bone broth,chicken broth,chicken stock,bouillon|28340120 6 0.9 0.2 0.2 0|1:cup:240|soup|
 Chicken stew|chicken casserole|27341520 84 9.2 6.3 2.3 1.3|1:bowl:370,1:cup:255|soup|meat
 Lamb stew|irish stew,lamb tagine,hotpot|27330210 117 8.2 6.3 6.4 1.3|1:bowl:370,1:cup:255|soup|meat
+Sausage and potato stew|dublin coddle,sausage casserole|27320130 128 3.8 12.8 7.1 1.3|1:bowl:370|soup|meat pork
+Grain bowl|buddha bowl,quinoa bowl,quinoa salad|56204010 146 4.2 20.2 5.4 2.7|1:bowl:400|salad|
 Pork stew|goulash|27221150 109 8.3 6.3 5.4 1.3|1:bowl:370,1:cup:255|soup|meat pork
 Vegetable stew||75439010 47 1.4 10.1 0.2 2.1|1:bowl:370,1:cup:255|soup|
 Chicken or turkey chili||27141500 99 10.2 10.2 2.1 3|1:bowl:370,1:cup:255|soup|meat
