@@ -1,4 +1,10 @@
-import { assignItemIds, createMeal, createMealItem, findFood } from '@kilomile/domain';
+import {
+  assignItemIds,
+  createMeal,
+  createMealItem,
+  createSession,
+  findFood,
+} from '@kilomile/domain';
 import { NOW, TODAY } from './athletes.js';
 
 /** The targets record of `buildProfile()`. */
@@ -26,6 +32,12 @@ export function buildMeal({ date = TODAY, slot = 'lunch', checked = false, ...ov
   });
   const meal = createMeal({ date, slot, recipeId: 'chicken-rice-bowl', items });
   return { ...meal, checked, checkedAt: checked ? NOW : null, ...overrides };
+}
+
+/** A race of four hours, which takes ten gels. */
+export function buildMarathonSession(date) {
+  const runTarget = { distanceKm: 42.2, durationMin: 240, steps: [] };
+  return createSession({ id: 'race', weekId: TODAY, date, focus: 'race', runTarget });
 }
 
 export function buildCustomFood(overrides) {

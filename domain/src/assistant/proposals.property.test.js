@@ -14,13 +14,13 @@ import {
   MEAL_KCAL_SHARES,
   MEAL_SLOTS,
   SEXES,
-  calculateDayTargets,
   createAssistantReply,
   exerciseSlotSchema,
   findExercise,
   findFood,
   wholeMealItemsSchema,
   parseModelReply,
+  resolveDayTargets,
   sumNutrients,
 } from '../index.js';
 import { INTENT_TYPES } from './intents.js';
@@ -130,8 +130,9 @@ function listViolations(samples, isViolation) {
 }
 
 function calculateShareError({ records, entry: { date, slot, after } }) {
-  const { kcal } = calculateDayTargets({
-    targets: records.targets[TODAY],
+  const { kcal } = resolveDayTargets({
+    targetsList: [records.targets[TODAY]],
+    today: TODAY,
     sessions: Object.values(records.session),
     date,
   });

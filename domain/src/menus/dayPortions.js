@@ -6,6 +6,7 @@ import {
   MEAL_SLOTS,
   createMeal,
   getMealShareKcal,
+  getMenuAmount,
   sumMealNutrients,
 } from '../nutrition/meals.js';
 import { DAY_TOLERANCES, MEAL_KCAL_TOLERANCE, NUTRIENTS } from '../nutrition/menuAccuracy.js';
@@ -34,12 +35,14 @@ export function calculateOpenAmounts({ targets, fixedMeals, openSlots }) {
   const share = sumBy(openSlots, (slot) => MEAL_KCAL_SHARES[slot]);
   // A skipped meal counts as planned, because the other meals do not grow to replace it.
   const fixedTotals = sumNutrients(fixedMeals.flatMap((meal) => meal.items));
-  const calculateAmount = (nutrient, maxCompensation) =>
-    clampNumber(
-      targets[nutrient] - fixedTotals[nutrient],
-      targets[nutrient] * (share - maxCompensation),
-      targets[nutrient] * (share + maxCompensation),
+  function calculateAmount(nutrient, maxCompensation) {
+    const menuAmount = getMenuAmount(targets, nutrient);
+    return clampNumber(
+      menuAmount - fixedTotals[nutrient],
+      menuAmount * (share - maxCompensation),
+      menuAmount * (share + maxCompensation),
     );
+  }
   return {
     kcal: calculateAmount('kcal', share * MAX_KCAL_COMPENSATION),
     proteinG: calculateAmount('proteinG', MAX_MACRO_COMPENSATION),

@@ -19,6 +19,7 @@ import {
 } from './menuWeek.js';
 import { addWeekMeal, listChangedMeals, refreshDays } from './menus.js';
 import { isUsualForDiet, rankRecipes } from './recipeRanking.js';
+import { listGroceryIds } from './recipeTraits.js';
 import { shuffleBySeed } from './seededShuffle.js';
 
 // A request is `{ date, slot, targets, profile, meals, today }`, with the meals of the date's week.
@@ -32,16 +33,30 @@ function isServedNearby(day, recipe) {
   return day.servings.some((serving) => serving.recipe === recipe && serving.dayDistance <= 1);
 }
 
-/** Returns the request's `week`, `day` and `meal`, and the `recipes` that the meal could have. */
+function listLaterPortions(week, meal) {
+  const portions = listWeekPortions(week, meal);
+  return portions.slice(portions.indexOf(meal) + 1).filter((portion) => !isMealLocked(portion));
+}
+
+/**
+ * Returns the request's `week`, `day` and `meal`, the `laterPortions` that change with the meal, and
+ * the `recipes` that it could have.
+ */
 function readRequestContext(request) {
   const { date, slot, targets, isBatch } = request;
   const week = createMenuWeek(request);
   const meal = findWeekMeal(week, date, slot);
-  const day = createMenuDay(week, { date, targets, openSlots: [slot] });
+  const laterPortions = isBatch && meal ? listLaterPortions(week, meal) : [];
+  const day = createMenuDay(week, {
+    date,
+    targets,
+    openSlots: [slot],
+    omittedMeals: laterPortions,
+  });
   const recipes = week.recipes.filter(
     (recipe) => recipe.slots.includes(slot) && (recipe.isBatchable || !isBatch),
   );
-  return { week, day, meal, recipes };
+  return { week, day, meal, laterPortions, recipes };
 }
 
 function suitsMenu(recipe, { rules, profile }, slot) {
@@ -50,21 +65,29 @@ function suitsMenu(recipe, { rules, profile }, slot) {
 
 /**
  * Returns `{ recipe, newGroceryCount }` for each other dish that the meal could have, best first.
- * Favorites and the dishes that suit the menu style or the race come before all others.
+ * Favorites and the dishes that suit the menu style or the race come before all others, and among
+ * each of the two, those that keep the week within its grocery limit.
  */
 export function listDishChoices(request) {
-  const { slot, profile } = request;
+  const { slot, profile, meals } = request;
   const { day, meal, recipes } = readRequestContext(request);
   const otherRecipes = recipes.filter(({ id }) => id !== meal?.recipeId);
-  const unlimitedDay = { ...day, reservedGroceryIds: [], maxGroceryCount: Infinity };
-  const choices = rankRecipes(unlimitedDay, otherRecipes, [])
+  const choices = rankRecipes(day, otherRecipes, [])
     .map((option) => ({ ...option, dish: createDish(day, request, option.recipe) }))
     .filter(({ dish }) => dish.sizeError <= MAX_CHOICE_SIZE_ERROR);
-
   const cheapestFirst = sortBy(choices, ({ cost, dish }) => cost + calculateMisfitCost(day, dish));
   const isSuggested = (recipe) =>
     suitsMenu(recipe, day, slot) || profile.favoriteRecipeIds.includes(recipe.id);
-  return sortBy(cheapestFirst, ({ recipe }) => (isSuggested(recipe) ? 0 : 1));
+  const weekGroceryIds = listGroceryIds(meals.flatMap(({ items }) => items));
+  const isNewGrocery = (groceryId) => !weekGroceryIds.includes(groceryId);
+  return sortBy(cheapestFirst, ({ recipe }) => (isSuggested(recipe) ? 0 : 1)).map(({ recipe }) => ({
+    recipe,
+    newGroceryCount: listGroceryIds(recipe.ingredients).filter(isNewGrocery).length,
+  }));
+}
+
+function isWithinGroceryLimit(day, recipe) {
+  return !rankRecipes(day, [recipe], [])[0].isOverLimit;
 }
 
 /** The list starts after the current dish, so that repeated requests go through the others. */
@@ -82,6 +105,7 @@ function listNextRecipes({ day, meal, recipes }, slot) {
   return narrowRecipes(otherRecipes, [
     (recipe) => joinableRecipes.includes(recipe),
     (recipe) => suitsMenu(recipe, day, slot),
+    (recipe) => isWithinGroceryLimit(day, recipe),
     (recipe) => !isServedNearby(day, recipe),
     (recipe) => isUsualForDiet(recipe, day.profile),
   ]).slice(0, MAX_LOOKAHEAD_COUNT);
@@ -139,18 +163,14 @@ function portionWholeDay(week, { date, targets }, newDish) {
  * `request` has the records that day targets depend on, in place of `targets`.
  */
 export function replaceMenuDish(request) {
-  const { date, slot, meals, isBatch } = request;
+  const { date, slot, meals } = request;
   const getTargets = (targetDate) => resolveDayTargets({ ...request, date: targetDate });
   const context = readRequestContext({ ...request, targets: getTargets(date) });
-  const { week, day, meal } = context;
+  const { week, day, laterPortions } = context;
   const attempt = attemptAnotherDish(request, context);
   const dayMeals =
     attempt.error > 0 ? portionWholeDay(week, day, attempt.dishes[0]) : attempt.meals;
 
-  const portions = isBatch && meal ? listWeekPortions(week, meal) : [];
-  const laterPortions = portions
-    .slice(portions.indexOf(meal) + 1)
-    .filter((portion) => !isMealLocked(portion));
   for (const dayMeal of dayMeals)
     addWeekMeal(week, dayMeal, dayMeal.slot === slot ? laterPortions : []);
   if (laterPortions.length > 0) {
@@ -175,6 +195,7 @@ export function replaceDayMenu(request) {
     slot,
     recipes: narrowRecipes(listSlotRecipes(week, day, { slot }), [
       (recipe) => !meals.some((meal) => meal.date === date && meal.recipeId === recipe.id),
+      (recipe) => isWithinGroceryLimit(day, recipe),
       (recipe) => !isServedNearby(day, recipe),
     ]),
   }));

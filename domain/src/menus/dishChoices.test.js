@@ -8,7 +8,8 @@ import {
   mergeMeals,
   planWeekMeals,
 } from '@kilomile/test/factories/menus.js';
-import { isDayOnTarget, listBatchProblems } from '@kilomile/test/simulation/menuChecks.js';
+import { isDayOnTarget, listBatchWeekProblems } from '@kilomile/test/simulation/menuChecks.js';
+import { MEAL_SLOTS } from '../nutrition/meals.js';
 import { DIET_PRESETS } from '../profile/profileOptions.js';
 import { listDishChoices, replaceDayMenu, replaceMenuDish } from './dishChoices.js';
 
@@ -18,9 +19,9 @@ function replaceDish({ meals = WEEK_MEALS, ...request }) {
   return mergeMeals(meals, replaceMenuDish(buildMenuInputs({ meals, date: TODAY, ...request })));
 }
 
-function listChoices(profile) {
+function listChoices(profile, slot = 'dinner') {
   const inputs = buildMenuInputs({ meals: planWeekMeals({ profile }), profile });
-  return listDishChoices({ ...inputs, date: TODAY, slot: 'dinner', targets: buildTargets() });
+  return listDishChoices({ ...inputs, date: TODAY, slot, targets: buildTargets() });
 }
 
 function listChangedMealIds(meals) {
@@ -42,11 +43,23 @@ test('keeps the day on target with another dish', () => {
   assert.ok(isDayOnTarget(replaceDish({ slot: 'lunch' }).slice(0, 4)));
 });
 
-test('offers six different snacks in a row on a day that few of them fit', () => {
+test('offers four different snacks in a row from the groceries of a 1,300 kcal week', () => {
   const targets = buildTargets({ kcal: 1300, proteinG: 108, carbsG: 120, fatG: 43 });
 
-  assert.equal(new Set(requestSnacks({ targets, requestCount: 6 })).size, 6);
+  assert.equal(new Set(requestSnacks({ targets, requestCount: 4 })).size, 4);
 });
+
+for (const slot of MEAL_SLOTS) {
+  test(`keeps a batch week within 25 groceries with another ${slot}`, () => {
+    assert.deepEqual(listBatchWeekProblems(replaceDish({ slot })), []);
+  });
+
+  test(`offers a ${slot} within the week’s 25 groceries first`, () => {
+    const [{ recipe }] = listChoices({}, slot);
+
+    assert.deepEqual(listBatchWeekProblems(replaceDish({ slot, recipeId: recipe.id })), []);
+  });
+}
 
 test('serves the dish that the athlete chose', () => {
   assert.equal(replaceDish({ slot: 'dinner', recipeId: 'fish-tacos' })[3].recipeId, 'fish-tacos');
@@ -101,10 +114,10 @@ test('gives every portion of a batch the chosen dish', () => {
   );
 });
 
-test('leaves every batch whole after a new menu for one day', () => {
+test('keeps a batch week within its limits after a new menu for one day', () => {
   const changedMeals = replaceDayMenu(buildMenuInputs({ meals: WEEK_MEALS, date: '2027-01-05' }));
 
-  assert.deepEqual(listBatchProblems(mergeMeals(WEEK_MEALS, changedMeals)), []);
+  assert.deepEqual(listBatchWeekProblems(mergeMeals(WEEK_MEALS, changedMeals)), []);
 });
 
 test('gives a new menu none of the dishes of that day or its neighbours', () => {

@@ -4,7 +4,7 @@ import { sortBy, sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { isFoodAllowed } from '../nutrition/exclusions.js';
 import { createMealItem, sumNutrients } from '../nutrition/mealItems.js';
-import { MEAL_KCAL_SHARES, getMealShareKcal } from '../nutrition/meals.js';
+import { MEAL_KCAL_SHARES, getMealShareKcal, getMenuAmount } from '../nutrition/meals.js';
 import { NUTRIENTS } from '../nutrition/menuAccuracy.js';
 import { roundGrams } from '../nutrition/portionSolver.js';
 import { isStarch } from './recipeTraits.js';
@@ -128,7 +128,7 @@ function assignSlot(portions, slot) {
 /** `sizeError` is 0 for a dish whose sensible portions reach the slot's share of the day. */
 export function createDish(day, { slot, isBatch }, recipe) {
   const kcal = getMealShareKcal(day.targets, slot);
-  const carbsG = day.targets.carbsG * MEAL_KCAL_SHARES[slot];
+  const carbsG = getMenuAmount(day.targets, 'carbsG') * MEAL_KCAL_SHARES[slot];
   const ingredients = recipe.ingredients
     .filter(({ food }) => isFoodAllowed(food, day.profile))
     .map((ingredient) => (recipe.isRaceFuel ? ingredient : limitStarch(ingredient, kcal)));
@@ -157,8 +157,18 @@ export function createDish(day, { slot, isBatch }, recipe) {
   return { recipe, slot, portions: assignSlot(portions, slot), sizeError };
 }
 
+/** A leftover stops growing where its starch reaches the `maxG` of `recipe`. */
+function calculateMaxLeftoverFactor(recipe, items) {
+  const starchFactors = items.flatMap(({ foodId, grams }) =>
+    recipe.ingredients
+      .filter(({ food }) => food.id === foodId && isStarch(food))
+      .map(({ maxG }) => maxG / grams),
+  );
+  return Math.max(1, Math.min(MAX_LEFTOVER_FACTOR, ...starchFactors));
+}
+
 /** The solver sees a batch's `items` as one food, which keeps their ratio. */
-function createMixturePortion(items, { kcal, isCooked }) {
+function createMixturePortion(items, { recipe, kcal, isCooked }) {
   const totalG = sumBy(items, ({ grams }) => grams);
   const totals = sumNutrients(items);
   const food = Object.fromEntries(
@@ -172,7 +182,7 @@ function createMixturePortion(items, { kcal, isCooked }) {
     ...portion,
     grams,
     minG: grams * MIN_LEFTOVER_FACTOR,
-    maxG: totalG * MAX_LEFTOVER_FACTOR,
+    maxG: totalG * calculateMaxLeftoverFactor(recipe, items),
     changeCostFactor: LEFTOVER_CHANGE_COST_FACTOR,
     stepG: 1,
   };
@@ -181,7 +191,7 @@ function createMixturePortion(items, { kcal, isCooked }) {
 /** Returns a portion of a batch with the ratio of `items`, and with their amounts if `isCooked`. */
 export function createLeftoverDish(day, { slot, recipe, items, isCooked }) {
   const kcal = getMealShareKcal(day.targets, slot);
-  const mixture = createMixturePortion(items, { kcal, isCooked });
+  const mixture = createMixturePortion(items, { recipe, kcal, isCooked });
   const { energy, balance } = getDishSides(
     day,
     slot,

@@ -156,13 +156,16 @@ function calculateMaxGroceryCount(week, date) {
   return MAX_GROCERY_COUNTS[week.profile.menuStyle] - reservedCount;
 }
 
-/** Returns what choosing and portioning the meals of `openSlots` on `date` depends on. */
-export function createMenuDay(week, { date, targets, openSlots }) {
+/**
+ * Returns what choosing and portioning the meals of `openSlots` on `date` depends on. `omittedMeals`
+ * are those of other days that are about to be replaced too.
+ */
+export function createMenuDay(week, { date, targets, openSlots, omittedMeals = [] }) {
   const { profile, dates, paddedDates } = week;
   const rules = week.rulesByDate.get(date);
-  const otherMeals = [...week.mealsById.values()].filter(
-    (meal) => meal.date !== date || !openSlots.includes(meal.slot),
-  );
+  const otherMeals = [...week.mealsById.values()]
+    .filter((meal) => meal.date !== date || !openSlots.includes(meal.slot))
+    .filter((meal) => !omittedMeals.includes(meal));
   const decidedMeals = otherMeals.filter(
     (meal) => meal.date <= date || !dates.includes(meal.date) || keepsDish(week, meal),
   );

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
-import { buildMeal, buildTargets } from '@kilomile/test/factories/meals.js';
+import { buildMeal, buildMealItems, buildTargets } from '@kilomile/test/factories/meals.js';
 import { listPlannedMeals, planWeekMeals } from '@kilomile/test/factories/menus.js';
 import {
   isDayOnKcal,
@@ -86,6 +86,26 @@ test('serves at most 300 g of rice at 2,759 kcal', () => {
   );
 
   assert.ok(Math.max(...riceItems.map(({ grams }) => grams)) <= 300);
+});
+
+test('serves at most 350 g of a grain as leftovers on a much larger day', () => {
+  const batch = { id: `${TODAY}/dinner` };
+  const items = buildMealItems({ 'chicken-breast-cooked': 120, 'white-rice-cooked': 340 });
+  const meals = [
+    buildMeal({ slot: 'dinner', items, batch }),
+    buildMeal({ date: '2027-01-05', items, batch }),
+  ].map((meal) => ({ ...meal, menuRule: 'batch' }));
+  const tuesdayTargets = {
+    ...LARGE_TARGETS,
+    id: '2027-01-05',
+    effectiveDate: '2027-01-05',
+    kcal: 6400,
+    carbsG: 1240,
+  };
+
+  const leftovers = planWeekMeals({ meals, targetsList: [LARGE_TARGETS, tuesdayTargets] })[5];
+
+  assert.equal(leftovers.items.find(({ foodId }) => foodId === 'white-rice-cooked').grams, 350);
 });
 
 for (const dietExclusions of [[], DIET_PRESETS.vegan, DIET_EXCLUSIONS]) {

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildTargets } from '@kilomile/test/factories/meals.js';
+import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildMarathonSession, buildTargets } from '@kilomile/test/factories/meals.js';
 import { listPlannedMeals, planWeekMeals } from '@kilomile/test/factories/menus.js';
 import { isDayOnTarget, listDays } from '@kilomile/test/simulation/menuChecks.js';
 import { findFood } from '../catalog/foods/index.js';
 import { sumBy } from '../collections/collections.js';
+import { sumMealNutrients } from '../nutrition/meals.js';
+import { createTargetsRecord } from '../nutrition/targets.js';
 import { DIET_PRESETS } from '../profile/profileOptions.js';
 
 const FRIDAY = '2027-01-08';
@@ -46,3 +49,22 @@ test('keeps the usual menu before a 10K', () => {
 
   assert.deepEqual(listPlannedMeals({ meals: planWeekMeals(), profile }), []);
 });
+
+// Resting energy and 1 kcal per kg and km, less the 906 kcal of a four-hour race's ten gels.
+for (const [weightKg, expectedKcal] of [
+  [55, 2946],
+  [100, 5295],
+]) {
+  test(`supplies marathon day’s target at ${weightKg} kg, less the race’s gels`, () => {
+    const profile = buildProfile({ weightKg, raceGoal: MARATHON });
+    const meals = planWeekMeals({
+      profile,
+      targets: createTargetsRecord(profile, TODAY),
+      sessions: [buildMarathonSession(MARATHON.date)],
+    });
+
+    const { kcal } = sumMealNutrients(listDays(meals).at(-1));
+
+    assert.ok(Math.abs(kcal / expectedKcal - 1) <= 0.035, `kcal is ${kcal}`);
+  });
+}

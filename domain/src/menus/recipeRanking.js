@@ -22,9 +22,9 @@ const MAX_FAST_MINUTES = 10;
 // The cost of a main meal's protein, by the widest of meat, fish and dairy that the athlete eats.
 // People seldom choose a substitute for a food that they eat.
 const PROTEIN_COSTS = {
-  meat: { meat: 0, seafood: 0.8, soy: 4, seitan: 4, other: 1.2 },
-  fish: { seafood: 0, soy: 3, seitan: 3, other: 1 },
-  dairy: { seafood: 0, soy: 0.5, seitan: 1.2, other: 0 },
+  meat: { meat: 0, seafood: 0.8, soy: 4, seitan: 4, yogurt: 5, other: 1.2 },
+  fish: { seafood: 0, soy: 3, seitan: 3, yogurt: 5, other: 1 },
+  dairy: { seafood: 0, soy: 0.5, seitan: 1.2, yogurt: 5, other: 0 },
   plants: { seafood: 0, soy: 0, seitan: 0.6, other: 0 },
 };
 const PROTEIN_KINDS = {
@@ -36,6 +36,7 @@ const PROTEIN_KINDS = {
   soyMince: 'soy',
   tofu: 'soy',
   seitan: 'seitan',
+  yogurt: 'yogurt',
 };
 const UNUSUAL_DISH_COST = 1.5;
 

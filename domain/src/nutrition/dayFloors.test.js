@@ -6,7 +6,7 @@ import { addDays, listWeekDates } from '../dates/dates.js';
 import { createActivityLog } from '../sessions/activities.js';
 import { createRunLog } from '../sessions/logs.js';
 import { createSession } from '../sessions/sessions.js';
-import { calculateDayTargets } from './dayTargets.js';
+import { resolveDayTargets } from './dayTargets.js';
 import { createTargetsRecord } from './targets.js';
 
 // The athlete weighs 80 kg, burns 1,780 kcal at rest, and has an average target of 2,759 kcal.
@@ -20,7 +20,7 @@ function calculateWeek({ profile, distanceKm = 25, ...logs }) {
     createSession({ id: 'long', weekId: MONDAY, date: SATURDAY, focus: 'long', runTarget }),
   ];
   return listWeekDates(MONDAY).map((date) =>
-    calculateDayTargets({ targets, sessions, date, ...logs }),
+    resolveDayTargets({ targetsList: [targets], sessions, date, today: MONDAY, ...logs }),
   );
 }
 

@@ -8,9 +8,9 @@ import {
   isExtras,
   listEatenMeals,
   sumEatenNutrients,
-  sumMealNutrients,
 } from './meals.js';
 import { listMenuMisses } from './menuAccuracy.js';
+import { findPendingRaceFuel, sumPlannedNutrients } from './raceFuel.js';
 
 const MIN_LOGGED_MEAL_COUNT = 3;
 const MAX_SHIFT_ROUNDING_G = 5;
@@ -21,18 +21,19 @@ function isOffPlan(meal) {
 
 /**
  * Takes the `meals` from `listMealsAndExtras`, and returns the four `meals` and the `extras` apart.
- * `misses` judge the menu and not the athlete, so a day that was eaten differently has none.
+ * `misses` describe the menu, so a day that was eaten differently has none.
  */
 export function summarizeNutritionDay({ date, meals: mealsAndExtras, ...targetInputs }) {
   const meals = mealsAndExtras.filter((meal) => !isExtras(meal));
   const targets = resolveDayTargets({ ...targetInputs, date, meals });
-  const planned = sumMealNutrients(mealsAndExtras);
+  const planned = sumPlannedNutrients(mealsAndExtras, targets);
   const hasMenu = meals.some((meal) => meal.dayTargets !== null);
   const isAsPlanned = hasMenu && meals.every(hasItems) && !mealsAndExtras.some(isOffPlan);
   return {
     date,
     meals,
     extras: mealsAndExtras.find(isExtras),
+    pendingRaceFuel: findPendingRaceFuel(mealsAndExtras, targets),
     targets,
     planned,
     eaten: sumEatenNutrients(mealsAndExtras),

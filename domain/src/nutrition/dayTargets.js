@@ -5,6 +5,7 @@ import { CARB_LOADING_G_PER_KG } from './carbLoading.js';
 import { calculateFloorShiftG, listCarbShiftsG } from './carbShifts.js';
 import { REST_DEMAND, getDayDemand } from './dayDemands.js';
 import { KCAL_PER_GRAM } from './macros.js';
+import { findRaceFuel } from './raceFuel.js';
 import { areNutrientsEqual } from './targets.js';
 
 const MIN_EXPLAINED_SHIFT_G = 10;
@@ -54,15 +55,6 @@ function shiftForTraining({ targets, date, ...trainingInputs }) {
   return shiftCarbs(targets, carbShiftG || 0, describeShift(carbShiftG, demand));
 }
 
-/**
- * Returns `{ kcal, proteinG, carbsG, fatG, carbShiftG, reason }` for `date`, with a null `reason`
- * for a shift under 10 g. `inputs` has the `targets` record in effect on `date`, and what
- * `listDailyTraining` takes, for the week of `date` and the Monday after.
- */
-export function calculateDayTargets(inputs) {
-  return applyCarbLoading(shiftForTraining(inputs), inputs);
-}
-
 /** Returns the shift of `targets` that `meal` was portioned for, or null if they were others. */
 function getPortionedShiftG({ dayTargets }, targets) {
   if (dayTargets === null) return null;
@@ -80,7 +72,7 @@ function findMenuShiftG(meals, targets) {
   return latestMeal ? getPortionedShiftG(latestMeal, targets) : null;
 }
 
-/** A day without a sync has no stored shift, and its menu tells. */
+/** A day without a sync has no stored shift, so it takes that of its `meals`. */
 function findPastDayTargets({ targets, date, meals }) {
   const carbShiftG = targets.carbShiftsByDate[date] ?? findMenuShiftG(meals, targets);
   if (carbShiftG === null) return null;
@@ -88,7 +80,7 @@ function findPastDayTargets({ targets, date, meals }) {
     carbShiftG > 0
       ? `${carbShiftG} g more carbs for your training.`
       : `${-carbShiftG} g of carbs moved to your harder days.`;
-  return applyCarbLoading(shiftCarbs(targets, carbShiftG, reason), { targets, date });
+  return shiftCarbs(targets, carbShiftG, reason);
 }
 
 /** Returns what `resolveDayTargets` takes from a record set. */
@@ -104,17 +96,21 @@ export function readDayTargetInputs(records) {
 }
 
 /**
- * Returns the day targets of `date` under the record of `targetsList` in effect then. A day before
- * `today` needs its own `meals` in slot order. It keeps the shift that it ended with, if that is
- * known, because its week's sessions can still change. A week of illness has level days.
+ * Returns `{ kcal, proteinG, carbsG, fatG, carbShiftG, reason, raceFuel }` for `date`, with a null
+ * `reason` for a shift under 10 g. `inputs` has what `listDailyTraining` takes, for the week of
+ * `date` and the Monday after. A day before `today` needs its own `meals` in slot order: it keeps
+ * the shift that it ended with, if that is known, because its week's sessions can still change.
  */
 export function resolveDayTargets({ today, targetsList, weeks = [], meals, ...inputs }) {
-  const { date } = inputs;
+  const { date, sessions } = inputs;
   const targets = findEffectiveRecord(targetsList, date);
-  const pastDayTargets = date < today && findPastDayTargets({ targets, date, meals });
-  if (pastDayTargets) return pastDayTargets;
-
   const isIll = weeks.some((week) => week.override?.isIll && week.startDate === getWeekStart(date));
   const hasLevelDays = targets.hasLevelDays || isIll;
-  return calculateDayTargets({ ...inputs, targets: { ...targets, hasLevelDays } });
+  const pastDayTargets = date < today ? findPastDayTargets({ targets, date, meals }) : null;
+  const dayTargets =
+    pastDayTargets ?? shiftForTraining({ ...inputs, targets: { ...targets, hasLevelDays } });
+  return {
+    ...applyCarbLoading(dayTargets, { targets, date }),
+    raceFuel: findRaceFuel(sessions, date),
+  };
 }

@@ -6,7 +6,7 @@ import { sumBy } from '../collections/collections.js';
 import { addDays, listWeekDates } from '../dates/dates.js';
 import { LIFT_FOCUSES, RUN_FOCUSES } from '../sessions/sessionTypes.js';
 import { createSession } from '../sessions/sessions.js';
-import { calculateDayTargets, resolveDayTargets } from './dayTargets.js';
+import { resolveDayTargets } from './dayTargets.js';
 
 const MONDAY = '2027-01-04';
 const FOUR_DAY_WEEK = ['lower', null, 'tempo', 'upper', null, 'long', null];
@@ -21,7 +21,9 @@ function buildSessions(focuses) {
 }
 
 function calculateWeek(sessions, targets = buildTargets()) {
-  return listWeekDates(MONDAY).map((date) => calculateDayTargets({ targets, sessions, date }));
+  return listWeekDates(MONDAY).map((date) =>
+    resolveDayTargets({ targetsList: [targets], sessions, date, today: MONDAY }),
+  );
 }
 
 function listShifts(sessions, targets) {

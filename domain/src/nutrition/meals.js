@@ -16,8 +16,13 @@ export const MEAL_KCAL_SHARES = { breakfast: 0.25, lunch: 0.3, snack: 0.15, dinn
 
 const MIN_COMPLETE_MEAL_COUNT = 2;
 
+/** Returns the part of a day's `targets` for `nutrient` that its four meals supply. */
+export function getMenuAmount(targets, nutrient) {
+  return targets[nutrient] - (targets.raceFuel?.[nutrient] ?? 0);
+}
+
 export function getMealShareKcal(targets, slot) {
-  return targets.kcal * MEAL_KCAL_SHARES[slot];
+  return getMenuAmount(targets, 'kcal') * MEAL_KCAL_SHARES[slot];
 }
 
 export function getMealId(date, slot) {

@@ -8,6 +8,7 @@ import { hasWeight, resizeMealItem, scaleNutrients, sumNutrients } from './mealI
 import { getMealShareKcal, isMealPending, sumMealNutrients } from './meals.js';
 import { DAY_TOLERANCES } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
+import { sumPlannedNutrients } from './raceFuel.js';
 
 const MIN_CHANGE_KCAL = 40;
 const MIN_SHARE_FACTOR = 0.6;
@@ -125,7 +126,7 @@ function solvePendingMeals(pendingMeals, { totals, targets }) {
  * is on target or that sensible portions can bring no closer.
  */
 export function fitRemainingMeals({ meals, targets }) {
-  const totals = sumMealNutrients(meals);
+  const totals = sumPlannedNutrients(meals, targets);
   const pendingMeals = meals.filter(isMealPending);
   const pendingKcal = sumMealNutrients(pendingMeals).kcal;
   const isOnTarget = Math.abs(targets.kcal - totals.kcal) <= targets.kcal * DAY_TOLERANCES.kcal;

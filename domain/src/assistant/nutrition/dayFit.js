@@ -1,10 +1,6 @@
 import { formatNumber } from '../../numbers/numberText.js';
-import {
-  isMealPending,
-  listMealsAndExtras,
-  sumEatenNutrients,
-  sumMealNutrients,
-} from '../../nutrition/meals.js';
+import { isMealPending, listMealsAndExtras, sumEatenNutrients } from '../../nutrition/meals.js';
+import { sumPlannedNutrients } from '../../nutrition/raceFuel.js';
 import { fitRemainingMeals } from '../../nutrition/remainingMeals.js';
 import { getDayTargets } from '../athleteContext.js';
 import { createReply } from '../replyText.js';
@@ -19,7 +15,7 @@ export function fitRestOfDay(context) {
   const targets = getDayTargets(context, today);
   const fits = fitRemainingMeals({ meals, targets });
   const fittedMeals = meals.map((meal) => fits.find((fit) => fit.meal === meal) ?? meal);
-  const outcome = `today ends at ${formatNumber(sumMealNutrients(fittedMeals).kcal)} of ${formatNumber(targets.kcal)} kcal`;
+  const outcome = `today ends at ${formatNumber(sumPlannedNutrients(fittedMeals, targets).kcal)} of ${formatNumber(targets.kcal)} kcal`;
   if (fits.length === 0)
     return createReply(
       `As planned, ${outcome}. No change of portions is worth making, so nothing has changed.`,

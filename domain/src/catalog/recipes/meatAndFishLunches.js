@@ -45,7 +45,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     minutes: 20,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
-      'bulgur-cooked': [80, 420],
+      'bulgur-cooked': [80, 350],
       tomato: [60, 160],
       cucumber: [50, 130],
       'chickpeas-canned': [30, 160],
@@ -101,7 +101,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     minutes: 25,
     gramRanges: {
       'tuna-canned': [70, 200],
-      'potato-cooked': [120, 500],
+      'potato-cooked': [120, 450],
       egg: [50, 100],
       'green-beans': [80, 180],
       olives: [10, 35],
@@ -119,7 +119,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     minutes: 15,
     gramRanges: {
       'tuna-canned': [70, 200],
-      'pasta-cooked': [70, 480],
+      'pasta-cooked': [70, 350],
       tomato: [60, 160],
       'white-beans-canned': [30, 150],
       rocket: [20, 50],
@@ -137,7 +137,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     minutes: 20,
     gramRanges: {
       'shrimp-cooked': [80, 220],
-      'rice-noodles-cooked': [70, 480],
+      'rice-noodles-cooked': [70, 350],
       carrot: [40, 120],
       cucumber: [50, 130],
       peanuts: [5, 25],

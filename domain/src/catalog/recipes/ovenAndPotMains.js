@@ -26,7 +26,7 @@ export const OVEN_AND_POT_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [60, 200],
-      'quinoa-cooked': [70, 380],
+      'quinoa-cooked': [70, 350],
       'red-bell-pepper': [50, 140],
       'tomatoes-canned': [80, 220],
       'lime-juice': [8, 20],
@@ -124,7 +124,7 @@ export const OVEN_AND_POT_MAINS = [
     isBatchable: true,
     gramRanges: {
       'tuna-canned': [70, 180],
-      'pasta-cooked': [70, 400],
+      'pasta-cooked': [70, 350],
       broccoli: [70, 180],
       'tomatoes-canned': [80, 220],
       cheddar: [10, 50],
@@ -224,7 +224,7 @@ export const OVEN_AND_POT_MAINS = [
     isBatchable: true,
     gramRanges: {
       'super-firm-tofu': [90, 250],
-      'quinoa-cooked': [60, 380],
+      'quinoa-cooked': [60, 350],
       broccoli: [80, 200],
       tamari: [8, 22],
       'maple-syrup': [4, 25],

@@ -7,7 +7,7 @@ export const POULTRY_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       broccoli: [80, 200],
       'olive-oil': [3, 18],
     },
@@ -25,7 +25,7 @@ export const POULTRY_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-thigh-cooked': [70, 220],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       'bok-choy': [80, 200],
       'teriyaki-sauce': [15, 50],
       'sesame-seeds': [2, 8],
@@ -44,7 +44,7 @@ export const POULTRY_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       passata: [80, 220],
       yogurt: [40, 120],
       onion: [30, 90],
@@ -82,7 +82,7 @@ export const POULTRY_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
-      'pasta-cooked': [70, 480],
+      'pasta-cooked': [70, 350],
       pesto: [10, 40],
       tomato: [60, 160],
       spinach: [30, 90],
@@ -100,7 +100,7 @@ export const POULTRY_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
-      'potato-cooked': [120, 500],
+      'potato-cooked': [120, 450],
       'greek-yogurt': [40, 120],
       cucumber: [50, 130],
       'lemon-juice': [8, 20],
@@ -120,7 +120,7 @@ export const POULTRY_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-thigh-cooked': [70, 220],
-      'couscous-cooked': [70, 500],
+      'couscous-cooked': [70, 350],
       carrot: [40, 120],
       'dried-apricots': [10, 55],
       'tomatoes-canned': [100, 250],
@@ -140,7 +140,7 @@ export const POULTRY_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       'coconut-milk': [30, 110],
       'green-beans': [80, 180],
       'red-bell-pepper': [50, 140],
@@ -161,7 +161,7 @@ export const POULTRY_MAINS = [
     isBatchable: true,
     gramRanges: {
       'ground-turkey-cooked': [60, 180],
-      'pasta-cooked': [70, 480],
+      'pasta-cooked': [70, 350],
       'marinara-sauce': [80, 240],
       zucchini: [70, 180],
       parmesan: [5, 25],
@@ -179,7 +179,7 @@ export const POULTRY_MAINS = [
     minutes: 45,
     gramRanges: {
       'turkey-breast-cooked': [60, 210],
-      'sweet-potato-cooked': [100, 500],
+      'sweet-potato-cooked': [100, 450],
       'brussels-sprouts': [80, 200],
       'dried-cranberries': [8, 40],
       'olive-oil': [3, 18],

@@ -7,7 +7,7 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
-      'couscous-cooked': [70, 400],
+      'couscous-cooked': [70, 350],
       'red-bell-pepper': [50, 140],
       spinach: [30, 90],
       'lemon-juice': [8, 20],
@@ -27,7 +27,7 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chicken-breast-cooked': [70, 220],
-      'egg-noodles-cooked': [70, 400],
+      'egg-noodles-cooked': [70, 350],
       broccoli: [70, 180],
       carrot: [40, 120],
       'soy-sauce': [8, 22],
@@ -67,7 +67,7 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
     isBatchable: true,
     gramRanges: {
       'ground-turkey-cooked': [60, 180],
-      'pasta-cooked': [70, 400],
+      'pasta-cooked': [70, 350],
       'tomatoes-canned': [100, 250],
       spinach: [30, 90],
       garlic: [3, 9],
@@ -125,7 +125,7 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
     isBatchable: true,
     gramRanges: {
       'pork-tenderloin-cooked': [70, 220],
-      'rice-noodles-cooked': [70, 420],
+      'rice-noodles-cooked': [70, 350],
       'green-beans': [80, 180],
       ginger: [4, 10],
       tamari: [8, 22],
@@ -145,7 +145,7 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
     isBatchable: true,
     gramRanges: {
       'tuna-canned': [70, 200],
-      'pasta-cooked': [70, 400],
+      'pasta-cooked': [70, 350],
       'tomatoes-canned': [100, 250],
       olives: [10, 35],
       garlic: [3, 9],
@@ -165,7 +165,7 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
     isBatchable: true,
     gramRanges: {
       'salmon-cooked': [70, 200],
-      'couscous-cooked': [70, 400],
+      'couscous-cooked': [70, 350],
       peas: [50, 140],
       'lemon-juice': [8, 20],
     },
@@ -182,7 +182,7 @@ export const QUICK_MEAT_AND_FISH_MAINS = [
     minutes: 12,
     gramRanges: {
       'shrimp-cooked': [80, 220],
-      'rice-noodles-cooked': [70, 420],
+      'rice-noodles-cooked': [70, 350],
       broccoli: [80, 200],
       garlic: [3, 9],
       sriracha: [5, 15],

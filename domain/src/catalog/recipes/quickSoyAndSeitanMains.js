@@ -25,7 +25,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'soy-mince-dry': [30, 90],
-      'rice-noodles-cooked': [50, 400],
+      'rice-noodles-cooked': [50, 350],
       spinach: [50, 130],
       'peanut-butter': [6, 30],
       tamari: [8, 22],
@@ -45,7 +45,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'super-firm-tofu': [80, 220],
-      'rice-noodles-cooked': [60, 420],
+      'rice-noodles-cooked': [60, 350],
       edamame: [40, 130],
       broccoli: [70, 180],
       tamari: [8, 22],
@@ -66,7 +66,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'super-firm-tofu': [90, 250],
-      'couscous-cooked': [60, 400],
+      'couscous-cooked': [60, 350],
       'red-bell-pepper': [50, 140],
       spinach: [30, 90],
       'tomato-paste': [10, 25],
@@ -143,7 +143,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'wheat-gluten-dry': [30, 80],
-      'rice-noodles-cooked': [60, 420],
+      'rice-noodles-cooked': [60, 350],
       broccoli: [80, 200],
       garlic: [3, 9],
       'canola-oil': [4, 20],

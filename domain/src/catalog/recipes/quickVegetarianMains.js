@@ -7,7 +7,7 @@ export const QUICK_VEGETARIAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'cottage-cheese': [120, 300],
-      'pasta-cooked': [60, 400],
+      'pasta-cooked': [60, 350],
       'tomatoes-canned': [100, 250],
       spinach: [40, 110],
       garlic: [3, 9],
@@ -27,7 +27,7 @@ export const QUICK_VEGETARIAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'cottage-cheese': [120, 300],
-      'pasta-cooked': [60, 400],
+      'pasta-cooked': [60, 350],
       broccoli: [80, 200],
       cheddar: [8, 45],
       mustard: [4, 10],
@@ -46,7 +46,7 @@ export const QUICK_VEGETARIAN_MAINS = [
     gramRanges: {
       egg: [50, 150],
       'egg-whites': [40, 220],
-      'egg-noodles-cooked': [60, 380],
+      'egg-noodles-cooked': [60, 350],
       peas: [50, 140],
       'soy-sauce': [8, 22],
       'canola-oil': [2, 10],
@@ -102,7 +102,7 @@ export const QUICK_VEGETARIAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'lentils-canned': [110, 280],
-      'pasta-cooked': [50, 360],
+      'pasta-cooked': [50, 350],
       'tomatoes-canned': [100, 250],
       carrot: [40, 120],
       'olive-oil': [3, 18],
@@ -178,7 +178,7 @@ export const QUICK_VEGETARIAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'chickpeas-canned': [100, 260],
-      'rice-noodles-cooked': [50, 360],
+      'rice-noodles-cooked': [50, 350],
       broccoli: [80, 200],
       'coconut-milk': [20, 80],
       'lime-juice': [8, 20],

@@ -23,7 +23,7 @@ export const RACE_BREAKFASTS = [
     cuisine: 'Nordic',
     minutes: 15,
     isPlain: true,
-    gramRanges: { 'white-rice-cooked': [120, 380], 'maple-syrup': [12, 60], banana: [60, 120] },
+    gramRanges: { 'white-rice-cooked': [120, 350], 'maple-syrup': [12, 60], banana: [60, 120] },
     steps: [
       'Simmer the rice in five times as much boiling water with a pinch of salt for 14 minutes, stirring until soft.',
       'Top with the syrup and sliced banana.',

@@ -6,7 +6,7 @@ export const RACE_MAINS = [
     minutes: 15,
     gramRanges: {
       'chicken-breast-cooked': [60, 180],
-      'white-rice-cooked': [120, 450],
+      'white-rice-cooked': [120, 350],
       'lemon-juice': [8, 20],
       'olive-oil': [3, 22],
     },
@@ -22,7 +22,7 @@ export const RACE_MAINS = [
     minutes: 15,
     gramRanges: {
       'chicken-breast-cooked': [50, 160],
-      'pasta-cooked': [100, 400],
+      'pasta-cooked': [100, 350],
       passata: [50, 100],
       'olive-oil': [3, 22],
     },
@@ -39,7 +39,7 @@ export const RACE_MAINS = [
     minutes: 15,
     gramRanges: {
       'cod-cooked': [80, 220],
-      'white-rice-cooked': [120, 450],
+      'white-rice-cooked': [120, 350],
       'lemon-juice': [8, 20],
       'olive-oil': [4, 24],
     },
@@ -56,7 +56,7 @@ export const RACE_MAINS = [
     gramRanges: {
       egg: [50, 150],
       'egg-whites': [40, 200],
-      'white-rice-cooked': [120, 450],
+      'white-rice-cooked': [120, 350],
       ketchup: [10, 35],
       'canola-oil': [2, 12],
     },
@@ -73,7 +73,7 @@ export const RACE_MAINS = [
     minutes: 15,
     gramRanges: {
       mozzarella: [30, 110],
-      'pasta-cooked': [100, 400],
+      'pasta-cooked': [100, 350],
       passata: [50, 100],
       'olive-oil': [2, 10],
     },
@@ -89,7 +89,7 @@ export const RACE_MAINS = [
     minutes: 15,
     gramRanges: {
       'super-firm-tofu': [80, 250],
-      'white-rice-cooked': [120, 450],
+      'white-rice-cooked': [120, 350],
       tamari: [8, 20],
       'maple-syrup': [5, 35],
     },
@@ -105,7 +105,7 @@ export const RACE_MAINS = [
     minutes: 10,
     gramRanges: {
       'firm-tofu': [60, 250],
-      'rice-noodles-cooked': [140, 480],
+      'rice-noodles-cooked': [140, 350],
       tamari: [8, 22],
       ginger: [3, 8],
       'canola-oil': [2, 12],
@@ -120,7 +120,7 @@ export const RACE_MAINS = [
     name: 'Tomato rice with hemp seeds',
     cuisine: 'Spanish',
     minutes: 15,
-    gramRanges: { 'white-rice-cooked': [140, 450], passata: [50, 100], 'hemp-seeds': [15, 50] },
+    gramRanges: { 'white-rice-cooked': [140, 350], passata: [50, 100], 'hemp-seeds': [15, 50] },
     steps: [
       'Boil the rice in plenty of salted water for 12 minutes.',
       'Drain, heat through with the passata, and stir in hulled hemp seeds.',
@@ -132,7 +132,7 @@ export const RACE_MAINS = [
     cuisine: 'Thai',
     minutes: 10,
     gramRanges: {
-      'rice-noodles-cooked': [160, 480],
+      'rice-noodles-cooked': [160, 350],
       'pumpkin-seeds': [12, 45],
       'lime-juice': [8, 20],
       'maple-syrup': [5, 30],
@@ -163,7 +163,7 @@ export const RACE_MAINS = [
     gramRanges: {
       egg: [50, 150],
       'egg-whites': [40, 160],
-      'rice-noodles-cooked': [140, 480],
+      'rice-noodles-cooked': [140, 350],
       ginger: [3, 8],
       'canola-oil': [2, 10],
     },

@@ -30,6 +30,13 @@ test('keeps every gram range between 1 g and 500 g', () => {
   );
 });
 
+test('serves at most 350 g of rice, pasta or another grain', () => {
+  assert.deepEqual(
+    listIngredientsWhere(({ food, maxG }) => food.group === 'grain' && maxG > 350),
+    [],
+  );
+});
+
 test('bounds a counted food by whole steps', () => {
   const hasPartialStep = ({ food, minG, maxG }) =>
     food.portionStep &&

@@ -7,7 +7,7 @@ export const RED_MEAT_MAINS = [
     isBatchable: true,
     gramRanges: {
       'lean-ground-beef-cooked': [60, 190],
-      'pasta-cooked': [70, 480],
+      'pasta-cooked': [70, 350],
       passata: [80, 220],
       carrot: [40, 120],
       onion: [30, 90],
@@ -29,7 +29,7 @@ export const RED_MEAT_MAINS = [
     gramRanges: {
       'lean-ground-beef-cooked': [60, 190],
       'kidney-beans-canned': [40, 180],
-      'white-rice-cooked': [50, 400],
+      'white-rice-cooked': [50, 350],
       'tomatoes-canned': [100, 250],
       'red-bell-pepper': [50, 140],
       'olive-oil': [2, 10],
@@ -48,7 +48,7 @@ export const RED_MEAT_MAINS = [
     isBatchable: true,
     gramRanges: {
       'sirloin-steak-cooked': [70, 220],
-      'egg-noodles-cooked': [70, 430],
+      'egg-noodles-cooked': [70, 350],
       broccoli: [80, 200],
       'soy-sauce': [8, 22],
       ginger: [4, 10],
@@ -67,7 +67,7 @@ export const RED_MEAT_MAINS = [
     minutes: 30,
     gramRanges: {
       'sirloin-steak-cooked': [70, 220],
-      'potato-cooked': [120, 500],
+      'potato-cooked': [120, 450],
       'green-beans': [80, 180],
       garlic: [3, 9],
       'olive-oil': [3, 18],
@@ -102,7 +102,7 @@ export const RED_MEAT_MAINS = [
     minutes: 30,
     gramRanges: {
       'lean-ground-beef-cooked': [50, 170],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       egg: [50, 50],
       spinach: [30, 90],
       carrot: [40, 120],
@@ -122,7 +122,7 @@ export const RED_MEAT_MAINS = [
     minutes: 35,
     gramRanges: {
       'pork-tenderloin-cooked': [70, 220],
-      'potato-cooked': [120, 500],
+      'potato-cooked': [120, 450],
       apple: [90, 180],
       'red-cabbage': [80, 180],
       'olive-oil': [3, 18],
@@ -139,7 +139,7 @@ export const RED_MEAT_MAINS = [
     minutes: 25,
     gramRanges: {
       'pork-tenderloin-cooked': [70, 220],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       pineapple: [50, 150],
       peas: [40, 120],
       tamari: [8, 22],
@@ -159,7 +159,7 @@ export const RED_MEAT_MAINS = [
     isBatchable: true,
     gramRanges: {
       'lamb-leg-cooked': [60, 190],
-      'couscous-cooked': [70, 500],
+      'couscous-cooked': [70, 350],
       zucchini: [70, 180],
       'pomegranate-seeds': [20, 70],
       'greek-yogurt': [30, 100],

@@ -7,7 +7,7 @@ export const SEAFOOD_MAINS = [
     isBatchable: true,
     gramRanges: {
       'salmon-cooked': [70, 200],
-      'potato-cooked': [120, 500],
+      'potato-cooked': [120, 450],
       asparagus: [80, 200],
       'greek-yogurt': [30, 120],
       'lemon-juice': [8, 20],
@@ -25,7 +25,7 @@ export const SEAFOOD_MAINS = [
     minutes: 25,
     gramRanges: {
       'salmon-cooked': [70, 200],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       edamame: [30, 110],
       cucumber: [50, 130],
       miso: [8, 20],
@@ -63,7 +63,7 @@ export const SEAFOOD_MAINS = [
     isBatchable: true,
     gramRanges: {
       'cod-cooked': [90, 250],
-      'couscous-cooked': [70, 500],
+      'couscous-cooked': [70, 350],
       'tomatoes-canned': [100, 250],
       olives: [10, 40],
       garlic: [3, 9],
@@ -82,7 +82,7 @@ export const SEAFOOD_MAINS = [
     minutes: 20,
     gramRanges: {
       'shrimp-cooked': [80, 220],
-      'pasta-cooked': [70, 480],
+      'pasta-cooked': [70, 350],
       tomato: [60, 160],
       garlic: [3, 9],
       'lemon-juice': [8, 20],
@@ -101,7 +101,7 @@ export const SEAFOOD_MAINS = [
     minutes: 35,
     gramRanges: {
       'shrimp-cooked': [80, 220],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       peas: [40, 120],
       'red-bell-pepper': [50, 140],
       'tomatoes-canned': [60, 160],
@@ -120,7 +120,7 @@ export const SEAFOOD_MAINS = [
     minutes: 20,
     gramRanges: {
       'tuna-steak-cooked': [70, 190],
-      'quinoa-cooked': [60, 470],
+      'quinoa-cooked': [60, 350],
       sweetcorn: [30, 130],
       avocado: [15, 80],
       tomato: [60, 160],
@@ -138,7 +138,7 @@ export const SEAFOOD_MAINS = [
     minutes: 30,
     gramRanges: {
       'trout-cooked': [70, 200],
-      'brown-rice-cooked': [70, 460],
+      'brown-rice-cooked': [70, 350],
       'green-beans': [80, 180],
       almonds: [4, 25],
       'lemon-juice': [8, 20],

@@ -30,6 +30,7 @@ const BREAD = createSide({ 'whole-wheat-bread': [35, 105], 'rice-cakes': [18, 45
 // Each meal has its own dried fruit, so that a very large day does not repeat one.
 const RAISINS = createSide({ raisins: [15, 60] });
 const DRIED_APRICOTS = createSide({ 'dried-apricots': [15, 70], prunes: [15, 50] });
+const DRIED_CRANBERRIES = createSide({ 'dried-cranberries': [20, 60] });
 const DATES = createSide({ dates: [24, 72] });
 const DRIED_FIGS = createSide({ 'dried-figs': [20, 80] });
 
@@ -47,13 +48,16 @@ const NUTS = createSide({ almonds: [8, 30], 'pumpkin-seeds': [8, 30] });
  */
 export const SIDES_BY_SLOT = {
   breakfast: { energy: [BANANA, JUICE, BREAD, RAISINS], balance: [YOGURT_OR_SOY_MILK] },
-  lunch: { energy: [HAND_FRUIT, BREAD, DRIED_APRICOTS, JUICE], balance: [YOGURT, NUTS] },
+  lunch: {
+    energy: [HAND_FRUIT, BREAD, DRIED_APRICOTS, JUICE, DRIED_CRANBERRIES],
+    balance: [YOGURT, NUTS],
+  },
   snack: { energy: [BANANA, DATES, JUICE], balance: [YOGURT_OR_SOY_MILK, NUTS] },
   dinner: { energy: [DESSERT, BREAD, JUICE, DRIED_FIGS], balance: [YOGURT] },
 };
 
 export const RACE_SIDES_BY_SLOT = {
-  breakfast: { energy: [JUICE, SPORTS_DRINK, WHITE_BREAD, JAM], balance: [] },
+  breakfast: { energy: [JUICE, SPORTS_DRINK, WHITE_BREAD, JAM, RAISINS], balance: [] },
   lunch: { energy: [JUICE, WHITE_BREAD, JAM, SPORTS_DRINK], balance: [YOGURT_OR_SOY_MILK] },
   snack: { energy: [SPORTS_DRINK, WHITE_BREAD, JAM], balance: [YOGURT_OR_SOY_MILK] },
   dinner: { energy: [WHITE_BREAD, JUICE, JAM, SPORTS_DRINK], balance: [YOGURT_OR_SOY_MILK] },

@@ -7,7 +7,7 @@ export const SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'super-firm-tofu': [90, 250],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       broccoli: [80, 200],
       tamari: [8, 22],
       ginger: [4, 10],
@@ -26,7 +26,7 @@ export const SOY_AND_SEITAN_MAINS = [
     minutes: 25,
     gramRanges: {
       'super-firm-tofu': [90, 250],
-      'rice-noodles-cooked': [70, 480],
+      'rice-noodles-cooked': [70, 350],
       'bean-sprouts': [60, 150],
       peanuts: [5, 25],
       tamari: [8, 22],
@@ -48,7 +48,7 @@ export const SOY_AND_SEITAN_MAINS = [
     gramRanges: {
       'super-firm-tofu': [80, 220],
       'soy-mince-dry': [15, 50],
-      'white-rice-cooked': [50, 450],
+      'white-rice-cooked': [50, 350],
       'shiitake-mushrooms': [50, 120],
       'spring-onion': [10, 35],
       tamari: [8, 22],
@@ -67,7 +67,7 @@ export const SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'super-firm-tofu': [90, 250],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       spinach: [120, 250],
       'tomatoes-canned': [60, 160],
       garlic: [3, 9],
@@ -87,7 +87,7 @@ export const SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       tempeh: [70, 200],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       'green-beans': [80, 180],
       'peanut-butter': [6, 25],
       tamari: [8, 22],
@@ -107,7 +107,7 @@ export const SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       tempeh: [70, 200],
-      'sweet-potato-cooked': [100, 500],
+      'sweet-potato-cooked': [100, 450],
       kale: [60, 140],
       tamari: [8, 22],
       'maple-syrup': [5, 40],
@@ -126,7 +126,7 @@ export const SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'soy-mince-dry': [30, 85],
-      'pasta-cooked': [50, 420],
+      'pasta-cooked': [50, 350],
       passata: [80, 220],
       mushrooms: [60, 150],
       'olive-oil': [3, 18],
@@ -146,7 +146,7 @@ export const SOY_AND_SEITAN_MAINS = [
     gramRanges: {
       'soy-mince-dry': [30, 85],
       'kidney-beans-canned': [40, 180],
-      'white-rice-cooked': [40, 380],
+      'white-rice-cooked': [40, 350],
       'tomatoes-canned': [100, 250],
       'red-bell-pepper': [50, 140],
       'olive-oil': [3, 18],
@@ -165,7 +165,7 @@ export const SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'wheat-gluten-dry': [30, 80],
-      'rice-noodles-cooked': [70, 480],
+      'rice-noodles-cooked': [70, 350],
       'snow-peas': [80, 180],
       'hoisin-sauce': [10, 40],
       'canola-oil': [3, 16],
@@ -183,7 +183,7 @@ export const SOY_AND_SEITAN_MAINS = [
     minutes: 45,
     gramRanges: {
       'wheat-gluten-dry': [30, 80],
-      'potato-cooked': [120, 500],
+      'potato-cooked': [120, 450],
       mushrooms: [60, 150],
       'green-beans': [80, 180],
       'olive-oil': [3, 18],
@@ -221,7 +221,7 @@ export const SOY_AND_SEITAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'wheat-gluten-dry': [30, 80],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       zucchini: [70, 180],
       peanuts: [5, 25],
       'soy-sauce': [8, 22],

@@ -234,7 +234,7 @@ export const SWEET_BREAKFASTS = [
     cuisine: 'Peruvian',
     minutes: 15,
     gramRanges: {
-      'quinoa-cooked': [100, 380],
+      'quinoa-cooked': [100, 350],
       'rice-milk': [80, 250],
       blueberries: [50, 160],
       'hemp-seeds': [10, 45],
@@ -251,7 +251,7 @@ export const SWEET_BREAKFASTS = [
     cuisine: 'Polish',
     minutes: 15,
     gramRanges: {
-      'buckwheat-cooked': [130, 420],
+      'buckwheat-cooked': [130, 350],
       pear: [90, 180],
       'pumpkin-seeds': [10, 45],
       raisins: [8, 50],

@@ -156,7 +156,7 @@ export const TEN_MINUTE_LUNCHES = [
     minutes: 10,
     gramRanges: {
       edamame: [110, 260],
-      'couscous-cooked': [50, 360],
+      'couscous-cooked': [50, 350],
       tomato: [60, 160],
       'hemp-seeds': [4, 25],
       'lemon-juice': [8, 20],
@@ -251,6 +251,40 @@ export const TEN_MINUTE_LUNCHES = [
     steps: [
       'Boil the peas, rinsed canned beans and spinach in salted water to cover for 5 minutes.',
       'Blend with the oil and mint, and scatter with the seeds.',
+    ],
+  },
+  // These two need only sides and staples, so a week at its grocery limit can still change a lunch.
+  {
+    id: 'garlic-yogurt-and-olive-toast',
+    name: 'Garlic yogurt and olive toast',
+    cuisine: 'Lebanese',
+    minutes: 6,
+    gramRanges: {
+      'greek-yogurt': [150, 320],
+      'whole-wheat-bread': [70, 175],
+      olives: [15, 45],
+      'pumpkin-seeds': [5, 25],
+      garlic: [2, 4],
+    },
+    steps: [
+      'Stir the grated garlic, dried mint and a pinch of salt into the yogurt.',
+      'Toast the bread, spread it thickly, and scatter with the sliced olives and the seeds.',
+    ],
+  },
+  {
+    id: 'peanut-butter-and-banana-sandwich',
+    name: 'Peanut butter and banana sandwich',
+    cuisine: 'American',
+    minutes: 4,
+    gramRanges: {
+      'peanut-butter': [10, 40],
+      'whole-wheat-bread': [70, 140],
+      banana: [60, 120],
+      'greek-yogurt': [100, 300],
+    },
+    steps: [
+      'Spread the bread with the peanut butter, and fill it with sliced banana.',
+      'Have the yogurt on the side, with a pinch of cinnamon.',
     ],
   },
 ];

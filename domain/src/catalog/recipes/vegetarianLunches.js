@@ -97,7 +97,7 @@ export const VEGETARIAN_LUNCHES = [
     minutes: 15,
     gramRanges: {
       edamame: [70, 200],
-      'soba-noodles-cooked': [70, 450],
+      'soba-noodles-cooked': [70, 350],
       'super-firm-tofu': [50, 200],
       cucumber: [50, 130],
       'soy-sauce': [8, 22],
@@ -151,7 +151,7 @@ export const VEGETARIAN_LUNCHES = [
     minutes: 15,
     gramRanges: {
       'black-beans-canned': [100, 280],
-      'quinoa-cooked': [60, 470],
+      'quinoa-cooked': [60, 350],
       sweetcorn: [30, 130],
       'red-bell-pepper': [50, 140],
       avocado: [15, 80],

@@ -7,7 +7,7 @@ export const VEGETARIAN_MAINS = [
     gramRanges: {
       egg: [50, 150],
       'egg-whites': [40, 200],
-      'white-rice-cooked': [70, 500],
+      'white-rice-cooked': [70, 350],
       edamame: [40, 150],
       'spring-onion': [10, 35],
       tamari: [8, 22],
@@ -28,7 +28,7 @@ export const VEGETARIAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'cottage-cheese': [100, 280],
-      'pasta-cooked': [70, 480],
+      'pasta-cooked': [70, 350],
       'marinara-sauce': [80, 240],
       spinach: [50, 130],
       mozzarella: [15, 60],
@@ -140,7 +140,7 @@ export const VEGETARIAN_MAINS = [
     minutes: 45,
     gramRanges: {
       'lentils-canned': [140, 360],
-      'potato-cooked': [80, 500],
+      'potato-cooked': [80, 450],
       peas: [40, 120],
       mushrooms: [60, 150],
       'tomato-paste': [10, 30],
@@ -179,7 +179,7 @@ export const VEGETARIAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'kidney-beans-canned': [140, 350],
-      'white-rice-cooked': [40, 380],
+      'white-rice-cooked': [40, 350],
       celery: [40, 100],
       'red-bell-pepper': [50, 140],
       'olive-oil': [3, 18],
@@ -218,7 +218,7 @@ export const VEGETARIAN_MAINS = [
     isBatchable: true,
     gramRanges: {
       'white-beans-canned': [120, 320],
-      'quinoa-cooked': [50, 380],
+      'quinoa-cooked': [50, 350],
       'butternut-squash': [80, 250],
       kale: [40, 100],
       'pumpkin-seeds': [5, 30],
