@@ -4,6 +4,7 @@ import moment from 'moment';
 
 export const DAYS_PER_WEEK = 7;
 
+const MS_PER_DAY = 24 * 3_600_000;
 const MAX_WEEKS_IN_MONTH = 6;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const SUPPORTED_DATE = /^20\d\d-\d\d-\d\d$/;
@@ -22,8 +23,9 @@ export function isCalendarDate(text) {
   return SUPPORTED_DATE.test(text) && new Date(text).toJSON() === `${text}T00:00:00.000Z`;
 }
 
+// One logged change calls this some 300 times, so it skips moment's objects.
 export function addDays(date, dayCount) {
-  return serializeDate(parseDate(date).add(dayCount, 'days'));
+  return serializeDate(new Date(Date.parse(date) + dayCount * MS_PER_DAY));
 }
 
 export function addMonths(date, monthCount) {
