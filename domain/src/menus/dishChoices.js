@@ -26,6 +26,8 @@ import { shuffleBySeed } from './seededShuffle.js';
 // With `isBatch` it asks for a dish that the meal's later portions can share.
 
 const MAX_LOOKAHEAD_COUNT = 6;
+// With a longer lookahead, repeated requests would alternate between the best two of a short list.
+const MAX_LOOKAHEAD_FRACTION = 1 / 6;
 // Sides can make up for this much.
 const MAX_CHOICE_SIZE_ERROR = 0.1;
 
@@ -91,7 +93,8 @@ function isWithinGroceryLimit(day, recipe) {
 }
 
 /** The list starts after the current dish, so that repeated requests go through the others. */
-function listNextRecipes({ day, meal, recipes }, slot) {
+function listNextRecipes({ day, meal, recipes }, request) {
+  const { slot } = request;
   const shuffledRecipes = shuffleBySeed(recipes, day.date);
   const index = shuffledRecipes.findIndex(({ id }) => id === meal?.recipeId);
   const otherRecipes = [
@@ -102,13 +105,16 @@ function listNextRecipes({ day, meal, recipes }, slot) {
     throw new AppError('no_other_dish', `No other ${slot} suits the foods that you leave out.`);
   }
   const joinableRecipes = rankRecipes(day, otherRecipes, []).map(({ recipe }) => recipe);
-  return narrowRecipes(otherRecipes, [
+  const nextRecipes = narrowRecipes(otherRecipes, [
     (recipe) => joinableRecipes.includes(recipe),
+    (recipe) => createDish(day, request, recipe).sizeError === 0,
     (recipe) => suitsMenu(recipe, day, slot),
     (recipe) => isWithinGroceryLimit(day, recipe),
     (recipe) => !isServedNearby(day, recipe),
     (recipe) => isUsualForDiet(recipe, day.profile),
-  ]).slice(0, MAX_LOOKAHEAD_COUNT);
+  ]);
+  const lookaheadCount = Math.ceil(nextRecipes.length * MAX_LOOKAHEAD_FRACTION);
+  return nextRecipes.slice(0, Math.min(lookaheadCount, MAX_LOOKAHEAD_COUNT));
 }
 
 function findChosenRecipe(recipes, { recipeId, slot }) {
@@ -128,7 +134,7 @@ function attemptAnotherDish(request, context) {
 
   const candidates = request.recipeId
     ? [findChosenRecipe(recipes, request)]
-    : listNextRecipes(context, request.slot);
+    : listNextRecipes(context, request);
   const attempts = candidates.map((recipe) => attemptMenu(day, [createDish(day, request, recipe)]));
   const fittingAttempts = attempts.filter(({ missedSlot }) => !missedSlot);
   return findMinBy(fittingAttempts.length > 0 ? fittingAttempts : attempts, ({ error }) => error);

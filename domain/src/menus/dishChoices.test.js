@@ -43,10 +43,10 @@ test('keeps the day on target with another dish', () => {
   assert.ok(isDayOnTarget(replaceDish({ slot: 'lunch' }).slice(0, 4)));
 });
 
-test('offers four different snacks in a row from the groceries of a 1,300 kcal week', () => {
+test('offers six different snacks in a row from the groceries of a 1,300 kcal week', () => {
   const targets = buildTargets({ kcal: 1300, proteinG: 108, carbsG: 120, fatG: 43 });
 
-  assert.equal(new Set(requestSnacks({ targets, requestCount: 4 })).size, 4);
+  assert.equal(new Set(requestSnacks({ targets, requestCount: 6 })).size, 6);
 });
 
 for (const slot of MEAL_SLOTS) {
