@@ -28,7 +28,7 @@ test('a shopping check, edited grams and a checked meal sync after being offline
   await phone.pressControl(/^Chicken breast/);
   await phone.typeText('Amount', '200');
   await phone.pressControl('Save');
-  await phone.pressControl('Done');
+  await phone.pressControl('Back');
   await phone.pressControl('Lunch', 'checkbox');
 
   await expect(phone.getControl('Lunch', 'checkbox')).toBeChecked();

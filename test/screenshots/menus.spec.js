@@ -50,7 +50,7 @@ test('a batch and its recipe', async ({ phone, api }) => {
   await captureScreen(phone, 'menus-recipe');
   await scrollToText(phone, 'Divide it');
   await captureScreen(phone, 'menus-recipe-end');
-  await phone.pressControl('Close');
+  await phone.pressControl('Back');
 
   await phone.pressControl('Another dish for dinner');
   await captureScreen(phone, 'menus-choices');
@@ -62,7 +62,7 @@ test('a batch and its recipe', async ({ phone, api }) => {
   await captureScreen(phone, 'menus-leftovers');
 
   await phone.pressControl('Week', 'radio');
-  await scrollToText(phone, 'Friday 8');
+  await scrollToText(phone, /^Friday$/);
   await captureScreen(phone, 'menus-week');
   await phone.pressControl('Shopping', 'radio');
   await phone.page.getByRole('checkbox').first().click();
@@ -85,12 +85,15 @@ test('menu settings', async ({ phone, api }) => {
   await phone.pressControl('Recipe for breakfast');
   await phone.pressControl('Add Berry oats to favorites');
   await captureScreen(phone, 'menus-recipe-pinned');
-  await phone.pressControl('Close');
+  await phone.pressControl('Back');
   await phone.pressControl(/^Menu settings/);
   await captureScreen(phone, 'menus-settings-filled');
 });
 
-test('a menu on race eve', async ({ phone, api }) => {
+test('the menus of race eve and race day', async ({ phone, api }) => {
   await openMenu({ phone, api }, { raceGoal: { distance: 'marathon', date: '2027-01-08' } });
   await captureScreen(phone, 'menus-race-eve');
+  await phone.advanceDays(1);
+  await scrollToText(phone, 'Race fuel');
+  await captureScreen(phone, 'menus-race-day');
 });

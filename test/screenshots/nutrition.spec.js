@@ -35,7 +35,9 @@ test('nutrition with a menu', async ({ phone }) => {
 
   await phone.pressControl('Recipe for lunch');
   await captureScreen(phone, 'nutrition-recipe');
-  await phone.pressControl('Close');
+  await scrollToEnd(phone);
+  await captureScreen(phone, 'nutrition-recipe-method');
+  await phone.pressControl('Back');
 
   await phone.pressControl('Edit lunch');
   await captureScreen(phone, 'nutrition-meal');
@@ -53,8 +55,18 @@ test('nutrition with a menu', async ({ phone }) => {
   await scrollToEnd(phone);
   await captureScreen(phone, 'nutrition-day-end');
 
+  await pressRow(phone, /Breakfast · /);
+  await phone.pressControl('Edit breakfast');
+  await captureScreen(phone, 'nutrition-meal-eaten');
+  await phone.pressControl(/^Move to another meal/);
+  await captureScreen(phone, 'nutrition-meal-move');
+  await phone.pressControl(/^Snack/);
+  await captureScreen(phone, 'nutrition-meal-moved');
+
   await phone.pressControl('Week', 'radio');
   await captureScreen(phone, 'nutrition-week');
+  await scrollToEnd(phone);
+  await captureScreen(phone, 'nutrition-week-end');
   await phone.pressControl('Next week');
   await captureScreen(phone, 'nutrition-week-next');
   await phone.pressControl('Back to today');
@@ -63,7 +75,7 @@ test('nutrition with a menu', async ({ phone }) => {
   await phone.page.getByRole('checkbox').first().click();
   await captureScreen(phone, 'nutrition-shopping');
   await scrollToEnd(phone);
-  await captureScreen(phone, 'nutrition-shopping-cupboard');
+  await captureScreen(phone, 'nutrition-shopping-staples');
 });
 
 test('nutrition by hand', async ({ phone }) => {
@@ -127,7 +139,7 @@ test('a menu that misses its protein', async ({ phone, api }) => {
     { profile: buildProfile({ dietExclusions: DIET_EXCLUSIONS, goal: 'lose' }) },
   );
   await phone.openTab('Nutrition');
-  await phone.getText('Day total').waitFor();
+  await phone.getText('Day total, as planned').waitFor();
   await scrollToEnd(phone);
   await captureScreen(phone, 'nutrition-shortfall');
   await phone.updateSettings({ isOffline: true });

@@ -66,7 +66,7 @@ export function createWeekShoppingList({
   const { sections, staples } = createShoppingList(splitMeals);
   return {
     sections: sections.map(({ label, entries }) => ({ label, rows: createRows(entries) })),
-    staples: { label: 'Check your cupboard', rows: createRows(staples) },
+    staples: { label: 'Check your pantry', rows: createRows(staples) },
     mealCount: meals.filter((meal) => meal.date >= today && isMealPending(meal)).length,
   };
 }

@@ -174,6 +174,6 @@ test('writes what is still to buy as text', () => {
 
   assert.equal(
     text,
-    'Shopping list, 4 – 10 Jan\n\nDairy and eggs\n- Egg: × 2\n\nCheck your cupboard\n- Olive oil: 10 g',
+    'Shopping list, 4 – 10 Jan\n\nDairy and eggs\n- Egg: × 2\n\nCheck your pantry\n- Olive oil: 10 g',
   );
 });

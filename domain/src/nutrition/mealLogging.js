@@ -1,5 +1,6 @@
+import isDeepEqual from 'fast-deep-equal';
 import { removeItems, sumNutrients } from './mealItems.js';
-import { createMeal, sumEatenNutrients } from './meals.js';
+import { createMeal, isMealLocked, sumEatenNutrients } from './meals.js';
 
 /** Returns `meal` after `items` were eaten: they replace an uneaten plan, and add to an eaten meal. */
 export function logItems(meal, { items, checkedAt, recipeId = null }) {
@@ -17,4 +18,19 @@ export function previewLog({ day, meal, items }) {
   const mealKcal = sumNutrients(logItems(meal, { items, checkedAt: null }).items).kcal;
   const otherKcal = day.eaten.kcal - sumEatenNutrients([meal]).kcal;
   return { mealKcal, remainingKcal: day.targets.kcal - otherKcal - mealKcal };
+}
+
+/**
+ * Returns the operations that restore each planned meal that a menu request replaced. A meal that
+ * another phone logged or edited meanwhile is locked, and stays.
+ */
+export function listMenuUndoOperations(previousMealsById, mealsById) {
+  return Object.values(mealsById).flatMap((meal) => {
+    const replacedMeal = previousMealsById[meal.id];
+    if (!replacedMeal || isMealLocked(meal) || isDeepEqual(replacedMeal, meal)) return [];
+
+    const { date, slot, items } = meal;
+    const itemIds = items.map(({ id }) => id);
+    return { op: 'unlogMealItems', payload: { date, slot, itemIds, replacedMeal } };
+  });
 }

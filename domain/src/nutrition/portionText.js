@@ -1,7 +1,14 @@
 import { findFood } from '../catalog/foods/index.js';
+import { roundToStep } from '../numbers/numbers.js';
+import { GRAMS_PER_FOOD_UNIT } from './foodAmounts.js';
 import { MAX_ITEM_GRAMS } from './mealItems.js';
 
-const ABBREVIATED_LABELS = ['tbsp', 'tsp', 'fl oz'];
+const ABBREVIATED_LABELS = ['tbsp', 'tsp', 'fl oz', 'oz', 'ml'];
+const ML_PER_FLUID_OUNCE = 29.57;
+const MAX_HOUSEHOLD_COUNT = 6;
+const MAX_TABLESPOON_COUNT = 4;
+const TEASPOONS_PER_TABLESPOON = 3;
+const DRINK_SIZE_STEP_ML = 10;
 
 function pluralizeLabel(label) {
   if (ABBREVIATED_LABELS.includes(label)) return label;
@@ -25,6 +32,43 @@ export function formatItemCount(item) {
   const [portion] = food.portions;
   const count = item.grams / portion.grams;
   return Number.isInteger(count * 2) ? formatPortionCount(count, portion) : null;
+}
+
+/** Returns "2 slices" if `item` is up to `maxCount` whole or half portions of `food`, or else null. */
+export function formatHouseholdAmount({ grams }, food, maxCount = MAX_HOUSEHOLD_COUNT) {
+  const isUsualCount = (count) => count <= maxCount && Number.isInteger(count * 2);
+  const portion =
+    food.portions.find((other) => other.grams === grams) ??
+    food.portions.find((other) => isUsualCount(grams / other.grams));
+  return portion ? formatPortionCount(grams / portion.grams, portion) : null;
+}
+
+function formatNearestHalf(count, label) {
+  return formatPortionCount(Math.max(0.5, roundToStep(count, 0.5)), { label });
+}
+
+/** Returns `grams` of `food` in pieces, in spoons or, beside pounds, in ounces. Otherwise null. */
+export function formatKitchenMeasure({ food, grams }, weightUnit) {
+  const pieceText = formatItemCount({ foodId: food.id, grams });
+  if (pieceText) return pieceText;
+
+  const tablespoon = food.portions.find(({ label }) => label === 'tbsp');
+  const tablespoonCount = tablespoon ? grams / tablespoon.grams : Infinity;
+  if (tablespoonCount < 0.8)
+    return formatNearestHalf(tablespoonCount * TEASPOONS_PER_TABLESPOON, 'tsp');
+  if (tablespoonCount <= MAX_TABLESPOON_COUNT) return formatNearestHalf(tablespoonCount, 'tbsp');
+  return weightUnit === 'lb' ? formatNearestHalf(grams / GRAMS_PER_FOOD_UNIT.oz, 'oz') : null;
+}
+
+function convertPortionToMetric(portion) {
+  if (portion.label !== 'fl oz') return portion;
+  const unitCount = roundToStep(portion.unitCount * ML_PER_FLUID_OUNCE, DRINK_SIZE_STEP_ML);
+  return { ...portion, label: 'ml', unitCount };
+}
+
+/** Returns `food` with its fluid ounces as millilitres. */
+export function convertPortionsToMetric(food) {
+  return { ...food, portions: food.portions.map(convertPortionToMetric) };
 }
 
 /** Returns the `{ label, grams }` amounts to offer for `food`. */

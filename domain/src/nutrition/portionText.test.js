@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatItemCount, formatPortionCount } from './portionText.js';
+import { findFood } from '../catalog/foods/index.js';
+import {
+  convertPortionsToMetric,
+  formatHouseholdAmount,
+  formatItemCount,
+  formatKitchenMeasure,
+  formatPortionCount,
+} from './portionText.js';
 
 const COUNT_CASES = [
   ['egg', 100, '2 eggs'],
@@ -30,3 +37,21 @@ for (const [count, portion, expected] of [
     assert.equal(formatPortionCount(count, portion), expected);
   });
 }
+
+for (const [foodId, grams, weightUnit, expected] of [
+  ['egg', 100, 'lb', '2 eggs'],
+  ['olive-oil', 4, 'kg', '1 tsp'],
+  ['olive-oil', 20, 'kg', '1½ tbsp'],
+  ['chicken-breast-raw', 409, 'lb', '14½ oz'],
+  ['chicken-breast-raw', 409, 'kg', null],
+]) {
+  test(`measures ${grams} g of ${foodId} as ${expected} beside ${weightUnit}`, () => {
+    assert.equal(formatKitchenMeasure({ food: findFood(foodId), grams }, weightUnit), expected);
+  });
+}
+
+test('converts a latte of 16 fl oz to 470 ml', () => {
+  const latte = convertPortionsToMetric(findFood('usda-92101900'));
+
+  assert.equal(formatHouseholdAmount({ grams: 480 }, latte), '470 ml');
+});

@@ -120,6 +120,12 @@ function solvePendingMeals(pendingMeals, { totals, targets }) {
   );
 }
 
+/** Returns the kcal that a day's `meals` come to with the `fits` of `fitRemainingMeals`. */
+export function calculateFittedKcal({ meals, targets, fits }) {
+  const fittedMeals = meals.map((meal) => fits.find((fit) => fit.meal.id === meal.id) ?? meal);
+  return sumPlannedNutrients(fittedMeals, targets).kcal;
+}
+
 /**
  * Resizes the pending ones of a day's `meals`, extras included, to what is left of its `targets`.
  * Returns `{ meal, items }` with all the items of each meal that changes, and nothing for a day that

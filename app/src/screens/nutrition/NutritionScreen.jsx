@@ -48,12 +48,12 @@ export function NutritionScreen({ navigation, route }) {
 
   function selectDate(newDate) {
     navigation.setParams({ date: newDate === today ? undefined : newDate });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   function openDay(newDate) {
     navigation.setParams({ view: 'day' });
     selectDate(newDate);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   const header = (

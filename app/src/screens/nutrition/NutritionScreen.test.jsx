@@ -66,10 +66,33 @@ test('updates the meal and day totals when an item goes from 100 g to 200 g offl
 
   await typeText('Amount', '200');
   await pressControl('Save');
-  await pressControl('Done');
+  await pressControl('Back');
 
   expect(screen.getByText('Lunch · 989 kcal')).toBeOnTheScreen();
   expect(screen.getByLabelText('989 kcal')).toBeOnTheScreen();
+});
+
+test('checks a meal from its own screen', async () => {
+  await openNutrition({ meals: [buildMeal()] });
+  await pressControl('Recipe for lunch');
+
+  await pressControl('I ate this');
+
+  expect(screen.getByRole('checkbox', { name: 'Lunch' })).toBeChecked();
+});
+
+test('moves a logged lunch to dinner', async () => {
+  const { server } = await openNutrition({ meals: [buildMeal({ checked: true })] });
+  await pressControl(/Lunch · /);
+  await pressControl('Edit lunch');
+  await pressControl(/^Move to another meal/);
+
+  await pressControl(/^Dinner/);
+
+  expect(server.records.meal).toMatchObject({
+    [LUNCH_ID]: { checked: false, items: [] },
+    '2027-01-04/dinner': { checked: true, recipeId: 'chicken-rice-bowl' },
+  });
 });
 
 test('brings back a removed item on Undo', async () => {
@@ -212,7 +235,7 @@ test('saves a disliked food to the profile', async () => {
   expect(server.records.profile.profile.dislikedFoodIds).toEqual(['chicken-breast-cooked']);
 });
 
-test('leaves cupboard staples out of the count of things to buy', async () => {
+test('leaves staples out of the count of things to buy', async () => {
   const items = buildMealItems({ broccoli: 150, 'olive-oil': 10 });
   await openNutrition({ meals: [buildMeal({ items })] });
 
@@ -265,7 +288,7 @@ test('shows the raw chicken for both portions of a batch', async () => {
 
   await openNutrition({ meals: [buildMeal({ batch }), buildMeal({ date: '2027-01-05', batch })] });
 
-  expect(screen.getByText('276 g')).toBeOnTheScreen();
+  expect(screen.getByText(/276 g raw chicken breast/)).toBeOnTheScreen();
 });
 
 test('saves a menu style after a confirmation', async () => {

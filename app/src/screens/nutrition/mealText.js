@@ -1,9 +1,10 @@
 import {
   DIET_EXCLUSION_LABELS,
   MEAL_SLOT_LABELS,
+  formatHouseholdAmount,
   formatNumber,
-  formatPortionCount,
   formatRelativeDay,
+  formatWeekday,
   getMealName,
   getMealShareKcal,
   hasServings,
@@ -16,7 +17,6 @@ import {
 import { MACROS } from './macros.js';
 
 const MEAL_SHARE_STEP_KCAL = 10;
-const MAX_HOUSEHOLD_COUNT = 6;
 
 export function formatKcal({ kcal }) {
   return `${formatNumber(kcal)} kcal`;
@@ -27,8 +27,7 @@ export function formatMealKcal(meal) {
 }
 
 export function formatMealShare(targets, slot) {
-  const kcal = roundToStep(getMealShareKcal(targets, slot), MEAL_SHARE_STEP_KCAL);
-  return `Aim for about ${formatKcal({ kcal })}`;
+  return formatKcal({ kcal: roundToStep(getMealShareKcal(targets, slot), MEAL_SHARE_STEP_KCAL) });
 }
 
 export function formatMacros(nutrients) {
@@ -48,22 +47,21 @@ export function formatItemAmount(item) {
   return hasWeight(item) ? `${formatNumber(item.grams, 1)} g` : formatKcal(item);
 }
 
-/** Returns "2 slices" if `item` is a few whole or half portions of its `food`, or else null. */
-export function formatHouseholdAmount({ grams }, food) {
-  const isUsualCount = (count) => count <= MAX_HOUSEHOLD_COUNT && Number.isInteger(count * 2);
-  const portion =
-    food.portions.find((other) => other.grams === grams) ??
-    food.portions.find((other) => isUsualCount(grams / other.grams));
-  return portion ? formatPortionCount(grams / portion.grams, portion) : null;
-}
-
 export function listPortionDetails(item, food) {
   if (!hasWeight(item) && !hasServings(item)) return [formatKcal(item)];
-  return [(food && formatHouseholdAmount(item, food)) ?? formatItemAmount(item), formatKcal(item)];
+  const householdAmount = food ? formatHouseholdAmount(item, food) : null;
+  // A cup is a vague measure, so its weight is shown too.
+  const weight = (!householdAmount || householdAmount.includes('cup')) && formatItemAmount(item);
+  return [householdAmount, weight, formatKcal(item)];
 }
 
-export function formatMealStatus(meal) {
-  return `${MEAL_SLOT_LABELS[meal.slot]} · ${meal.isSkipped ? 'Skipped' : formatMealKcal(meal)}`;
+/** `batch` is a result of `useMealBatch`. */
+export function formatBatchRole({ isLeftover, portions }) {
+  return isLeftover ? 'Leftovers' : `Cook\u00a0×\u00a0${portions.length}`;
+}
+export function formatMealStatus(meal, batch = null) {
+  const status = `${MEAL_SLOT_LABELS[meal.slot]} · ${meal.isSkipped ? 'Skipped' : formatMealKcal(meal)}`;
+  return batch && !meal.checked ? `${status} · ${formatBatchRole(batch)}` : status;
 }
 
 export function formatLogAction({ slot }, isPlanning) {
@@ -84,4 +82,8 @@ export function formatExclusionWarning(items, dietExclusions) {
   const exclusions = new Set(items.flatMap((item) => listItemExclusions(item, dietExclusions)));
   const labels = [...exclusions].map((exclusion) => DIET_EXCLUSION_LABELS[exclusion].toLowerCase());
   return labels.length > 0 ? `Contains ${labels.join(', ')}` : null;
+}
+
+export function formatWeekDayTitle(date, today) {
+  return date === today ? 'Today' : formatWeekday(date);
 }

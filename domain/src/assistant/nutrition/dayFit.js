@@ -1,7 +1,6 @@
 import { formatNumber } from '../../numbers/numberText.js';
 import { isMealPending, listMealsAndExtras, sumEatenNutrients } from '../../nutrition/meals.js';
-import { sumPlannedNutrients } from '../../nutrition/raceFuel.js';
-import { fitRemainingMeals } from '../../nutrition/remainingMeals.js';
+import { calculateFittedKcal, fitRemainingMeals } from '../../nutrition/remainingMeals.js';
 import { getDayTargets } from '../athleteContext.js';
 import { createReply } from '../replyText.js';
 import { createMealEntry } from './mealProposal.js';
@@ -14,8 +13,8 @@ export function fitRestOfDay(context) {
 
   const targets = getDayTargets(context, today);
   const fits = fitRemainingMeals({ meals, targets });
-  const fittedMeals = meals.map((meal) => fits.find((fit) => fit.meal === meal) ?? meal);
-  const outcome = `today ends at ${formatNumber(sumPlannedNutrients(fittedMeals, targets).kcal)} of ${formatNumber(targets.kcal)} kcal`;
+  const fittedKcal = calculateFittedKcal({ meals, targets, fits });
+  const outcome = `today ends at ${formatNumber(fittedKcal)} of ${formatNumber(targets.kcal)} kcal`;
   if (fits.length === 0)
     return createReply(
       `As planned, ${outcome}. No change of portions is worth making, so nothing has changed.`,

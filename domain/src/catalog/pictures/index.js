@@ -1,4 +1,4 @@
-import { findMaxBy } from '../../collections/collections.js';
+import { findMaxBy, sortBy } from '../../collections/collections.js';
 import { listWordForms, splitWords } from '../../search/words.js';
 import { findFood } from '../foods/index.js';
 import { findRecipe } from '../recipes/index.js';
@@ -9,6 +9,8 @@ import { getIngredientPicture } from './ingredientPictures.js';
 const DEFAULT_PICTURE = 'plate';
 // These stand for a food without showing it, so a dish takes a later ingredient's picture.
 const SYMBOLIC_PICTURES = ['grain', 'jar', 'plant', 'seedling', 'spoon'];
+// Beside a dish, these say less about it than any other ingredient.
+const PLAIN_PICTURES = [...SYMBOLIC_PICTURES, 'bowl', 'bread', 'can', 'milk'];
 // Words for the form of a dish. None names its protein, which a swap could replace.
 const DISH_WORDS_BY_PICTURE = {
   bagel: ['bagel'],
@@ -78,9 +80,12 @@ export function getMealPicture({ recipeId, items }) {
   return findNamedPicture(recipe?.name ?? '') ?? getFoodPicture(mainItem?.foodId, mainItem?.food);
 }
 
-/** Returns the distinct pictures of those of `items` that add something to the picture of `meal`. */
-export function listIngredientPictures(meal, items) {
+/** Returns the distinct pictures of the main items of `meal` that add something to its own picture. */
+export function listIngredientPictures(meal) {
   const omittedPictures = [getMealPicture(meal), DEFAULT_PICTURE, 'jar', 'spoon'];
-  const pictures = new Set(items.map(({ foodId, food }) => getFoodPicture(foodId, food)));
-  return [...pictures].filter((picture) => !omittedPictures.includes(picture));
+  const pictures = meal.items
+    .filter(({ foodId }) => findFood(foodId)?.group !== 'fat')
+    .map(({ foodId, food }) => getFoodPicture(foodId, food))
+    .filter((picture) => !omittedPictures.includes(picture));
+  return sortBy([...new Set(pictures)], (picture) => (PLAIN_PICTURES.includes(picture) ? 1 : 0));
 }

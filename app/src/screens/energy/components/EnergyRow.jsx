@@ -9,7 +9,7 @@ export function EnergyRow() {
       icon="flame-outline"
       color="success"
       title="Your energy"
-      subtitle="What you burn, goal weight and targets"
+      subtitle="What you burn, and your goal"
       onPress={() => navigation.navigate('Energy')}
     />
   );

@@ -5,11 +5,11 @@ import { AppText, Card, Note, Row } from '../../../components/index.js';
 import { formatKcal } from '../mealText.js';
 import { NutrientStats } from './NutrientStats.jsx';
 
-export const DayTotalCard = memo(function DayTotalCard({ planned, targets, misses }) {
+export const DayTotalCard = memo(function DayTotalCard({ title, planned, targets, misses }) {
   return (
     <Card>
       <Row justify="space-between" isWrapping>
-        <AppText variant="bodyStrong">Day total</AppText>
+        <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textSecondary">{`Target ${formatKcal(targets)}`}</AppText>
       </Row>
       <NutrientStats nutrients={planned} />

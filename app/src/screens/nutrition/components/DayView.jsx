@@ -22,6 +22,7 @@ import { FitOffer } from './FitOffer.jsx';
 import { MealCard } from './MealCard.jsx';
 import { MealRow } from './MealRow.jsx';
 import { MenuOffer } from './MenuOffer.jsx';
+import { RaceFuelCard } from './RaceFuelCard.jsx';
 
 export function DayView({ date }) {
   const navigation = useNavigation();
@@ -51,9 +52,15 @@ export function DayView({ date }) {
       <DaySummaryCard day={day} />
       {date === today && <FitOffer day={day} />}
       {day.meals.map(renderMeal)}
+      {day.pendingRaceFuel && <RaceFuelCard day={day} />}
       {(date <= today || hasItems(day.extras)) && renderMeal(day.extras)}
       {day.meals.some(hasItems) && (
-        <DayTotalCard planned={day.planned} targets={day.targets} misses={day.misses} />
+        <DayTotalCard
+          title={day.planned.kcal > day.eaten.kcal ? 'Day total, as planned' : 'Day total'}
+          planned={day.planned}
+          targets={day.targets}
+          misses={day.misses}
+        />
       )}
       {canPlanMenu && !day.hasMenu && <MenuOffer day={day} />}
       {canPlanMenu && day.hasMenu && (

@@ -1,17 +1,24 @@
-import { MEAL_SLOT_LABELS, isExtras } from '@kilomile/domain';
+import { MEAL_SLOT_LABELS, isExtras, isMenuDate } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
-import { IconTile } from '../../../components/index.js';
+import { useState } from 'react';
+import { IconButton, IconTile } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
 import { formatMealShare } from '../mealText.js';
+import { DishChoicesSheet } from '../menus/DishChoicesSheet.jsx';
 import { MealHeading } from './MealHeading.jsx';
 
 function describeEmptyMeal(meal, targets) {
   if (isExtras(meal)) return 'Anything between meals';
-  return meal.isSkipped ? 'Skipped' : formatMealShare(targets, meal.slot);
+  return meal.isSkipped ? 'Skipped' : `Aim for about ${formatMealShare(targets, meal.slot)}`;
 }
 
+/** A meal of a menu that has been emptied can also get a dish again. */
 export function EmptyMealRow({ meal, targets }) {
   const navigation = useNavigation();
-  const { date, slot } = meal;
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { date, slot, dayTargets } = meal;
+  const canChooseDish = isMenuDate(date, useToday()) && dayTargets !== null;
+
   return (
     <MealHeading
       meal={meal}
@@ -20,6 +27,17 @@ export function EmptyMealRow({ meal, targets }) {
       trailing={<IconTile icon="add" color="success" size={36} />}
       aria-label={`Add food to ${slot}`}
       onPress={() => navigation.navigate('AddFood', { date, slot })}
-    />
+    >
+      {canChooseDish && (
+        <IconButton
+          icon="shuffle"
+          color="lift"
+          fill="transparent"
+          label={`Choose a dish for ${slot}`}
+          onPress={() => setIsChoosing(true)}
+        />
+      )}
+      <DishChoicesSheet isOpen={isChoosing} meal={meal} onClose={() => setIsChoosing(false)} />
+    </MealHeading>
   );
 }

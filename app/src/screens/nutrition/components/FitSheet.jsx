@@ -1,10 +1,10 @@
 import {
   DAY_TOLERANCES,
   MEAL_SLOT_LABELS,
+  calculateFittedKcal,
   formatNumber,
   getMealName,
   listItemChanges,
-  sumMealNutrients,
   sumNutrients,
 } from '@kilomile/domain';
 import { Fragment } from 'react';
@@ -34,8 +34,11 @@ export function FitSheet({ proposal, onApply, onClose }) {
   if (!shownProposal) return null;
 
   const { day, fits } = shownProposal;
-  const previousKcal = sumMealNutrients(fits.map(({ meal }) => meal)).kcal;
-  const dayKcal = day.planned.kcal - previousKcal + sumMealNutrients(fits).kcal;
+  const dayKcal = calculateFittedKcal({
+    meals: [...day.meals, day.extras],
+    targets: day.targets,
+    fits,
+  });
   const limitText = describeLimit(dayKcal, day.targets.kcal);
 
   return (

@@ -1,22 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Icon, PressableScale } from '../../../components/index.js';
-import { useTheme } from '../../../theme/index.js';
 
-export function MealActionButton({ icon, label, isLoading = false, onPress, ...pressableProps }) {
-  const { colors } = useTheme();
+export function MealActionButton({ icon, label, onPress, ...pressableProps }) {
   return (
-    <PressableScale
-      aria-busy={isLoading}
-      disabled={isLoading}
-      onPress={() => onPress()}
-      style={styles.button}
-      {...pressableProps}
-    >
-      {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors.lift} />
-      ) : (
-        <Icon name={icon} color="lift" />
-      )}
+    <PressableScale onPress={() => onPress()} style={styles.button} {...pressableProps}>
+      <Icon name={icon} color="lift" />
       <AppText variant="micro" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
@@ -25,5 +13,5 @@ export function MealActionButton({ icon, label, isLoading = false, onPress, ...p
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 56 },
+  button: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
 });

@@ -1,12 +1,13 @@
-import { getMealName, sumNutrients } from '@kilomile/domain';
+import { findRecipe, getMealName, sumNutrients } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Divider, Icon } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
+import { useMealBatch } from '../hooks/useMealBatch.js';
 import { formatMealStatus } from '../mealText.js';
-import { BatchPill } from '../menus/BatchPill.jsx';
-import { MenuNotes } from '../menus/MenuNotes.jsx';
+import { BatchPanel } from '../menus/BatchPanel.jsx';
+import { RaceMealNote } from '../menus/RaceMealNote.jsx';
 import { ItemList } from './ItemList.jsx';
 import { MacroPills } from './MacroPills.jsx';
 import { MealActionButton } from './MealActionButton.jsx';
@@ -20,6 +21,7 @@ const NEXT_MEAL_TINT_OPACITY = 0.08;
 export const MealCard = memo(function MealCard({ meal, isNext }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const batch = useMealBatch(meal);
   const { date, slot, checked, isSkipped } = meal;
   const stateKey = [isNext, checked, isSkipped].join();
   const [expansion, setExpansion] = useState({ stateKey, isExpanded: isNext });
@@ -33,16 +35,13 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
         <MealHeading
           meal={meal}
           title={getMealName(meal)}
-          subtitle={formatMealStatus(meal)}
+          subtitle={formatMealStatus(meal, batch)}
           trailing={
-            <>
-              {!isExpanded && <BatchPill meal={meal} />}{' '}
-              <Icon
-                name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                size={18}
-                color="textSecondary"
-              />
-            </>
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={18}
+              color="textSecondary"
+            />
           }
           hasWarning={!isExpanded}
           aria-expanded={isExpanded}
@@ -54,7 +53,7 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
         <View style={styles.body}>
           <ItemList items={meal.items} />
           <MacroPills nutrients={sumNutrients(meal.items)} />
-          <MenuNotes meal={meal} />
+          {batch ? <BatchPanel meal={meal} batch={batch} /> : <RaceMealNote meal={meal} />}
           {checked ? (
             <Button
               label={`Add to ${slot}`}
@@ -76,6 +75,14 @@ export const MealCard = memo(function MealCard({ meal, isNext }) {
             aria-label={`Edit ${slot}`}
             onPress={() => navigation.navigate('Meal', { date, slot })}
           />
+          {findRecipe(meal.recipeId) && (
+            <MealActionButton
+              icon="book-outline"
+              label="Recipe"
+              aria-label={`Recipe for ${slot}`}
+              onPress={() => navigation.navigate('Meal', { date, slot, tab: 'recipe' })}
+            />
+          )}
         </MealActions>
       )}
     </Card>

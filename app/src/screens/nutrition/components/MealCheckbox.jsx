@@ -1,21 +1,15 @@
 import { MEAL_SLOT_LABELS, hasItems, isExtras } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { CheckMark, Icon, PressableScale } from '../../../components/index.js';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SIZES } from '../../../theme/index.js';
-import { useToggleMealCheck } from '../hooks/useToggleMealCheck.js';
-
-const SLOT_ICONS = {
-  breakfast: 'cafe-outline',
-  lunch: 'sunny-outline',
-  snack: 'nutrition-outline',
-  dinner: 'moon-outline',
-  extras: 'ice-cream-outline',
-};
+import { useMealCheck } from '../hooks/useMealCheck.js';
+import { SLOT_ICONS } from '../slotIcons.js';
 
 /** An unskipped meal can be checked off once it has food and its day has come. */
 export function MealCheckbox({ meal }) {
-  const toggleMealCheck = useToggleMealCheck();
+  const [isChecked, changeCheck] = useOptimisticValue(meal.checked, useMealCheck(meal));
   const isUpcoming = meal.date > useToday() && !meal.checked;
 
   if (isUpcoming || !hasItems(meal) || meal.isSkipped || isExtras(meal)) {
@@ -33,11 +27,11 @@ export function MealCheckbox({ meal }) {
     <PressableScale
       role="checkbox"
       aria-label={MEAL_SLOT_LABELS[meal.slot]}
-      aria-checked={meal.checked}
-      onPress={() => toggleMealCheck(meal)}
+      aria-checked={isChecked}
+      onPress={() => changeCheck(!isChecked)}
       style={styles.target}
     >
-      <CheckMark isChecked={meal.checked} fill="successFill" />
+      <CheckMark isChecked={isChecked} fill="successFill" />
     </PressableScale>
   );
 }

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile, PressableScale } from '../../../components/index.js';
 import { SIZES, SPACING } from '../../../theme/index.js';
+import { useMealBatch } from '../hooks/useMealBatch.js';
 import { formatMealStatus } from '../mealText.js';
 import { MealAlternatives } from './MealAlternatives.jsx';
 import { MealHeading } from './MealHeading.jsx';
@@ -11,6 +12,7 @@ import { MealHeading } from './MealHeading.jsx';
 /** Opens a `meal` that has food. */
 export const MealRow = memo(function MealRow({ meal, isNext = false }) {
   const navigation = useNavigation();
+  const batch = useMealBatch(meal);
   const { date, slot } = meal;
 
   return (
@@ -18,7 +20,7 @@ export const MealRow = memo(function MealRow({ meal, isNext = false }) {
       <MealHeading
         meal={meal}
         title={getMealName(meal)}
-        subtitle={formatMealStatus(meal)}
+        subtitle={formatMealStatus(meal, batch)}
         onPress={() => navigation.navigate('Meal', { date, slot })}
       >
         {isExtras(meal) && (

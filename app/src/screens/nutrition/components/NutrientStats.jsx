@@ -2,7 +2,7 @@ import { formatNumber } from '@kilomile/domain';
 import { StatRow } from '../../../components/index.js';
 import { MACROS } from '../macros.js';
 
-export function NutrientStats({ nutrients }) {
+export function NutrientStats({ nutrients, kcalLabel = 'kcal' }) {
   const macroStats = MACROS.map(({ nutrient, label, color }) => ({
     value: `${formatNumber(nutrients[nutrient])} g`,
     label: label.toLowerCase(),
@@ -11,7 +11,7 @@ export function NutrientStats({ nutrients }) {
   return (
     <StatRow
       variant="figureSmall"
-      stats={[{ value: formatNumber(nutrients.kcal), label: 'kcal' }, ...macroStats]}
+      stats={[{ value: formatNumber(nutrients.kcal), label: kcalLabel }, ...macroStats]}
     />
   );
 }

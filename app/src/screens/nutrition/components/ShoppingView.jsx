@@ -5,9 +5,10 @@ import {
   getWeekEnd,
   getWeekStart,
 } from '@kilomile/domain';
-import { Button, EmptyState, Note } from '../../../components/index.js';
+import { Button, Note } from '../../../components/index.js';
 import { useProfile, useRecordList, useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { EmptyShoppingList } from '../menus/EmptyShoppingList.jsx';
 import { ShoppingProgress } from '../menus/ShoppingProgress.jsx';
 import { ShoppingSection } from '../menus/ShoppingSection.jsx';
 
@@ -16,7 +17,7 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
   const { weightUnit } = useProfile();
   const startDate = getWeekStart(date);
   const endDate = getWeekEnd(date);
-  const firstDate = today > startDate ? today : startDate;
+
   const meals = useRecordList('meal', (meal) => meal.date >= startDate && meal.date <= endDate);
   const checksById = useRecords((records) => records.shoppingCheck);
   const customRecipesById = useRecords((records) => records.customRecipe);
@@ -33,13 +34,7 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
 
   if (groceryRows.length === 0 && staples.rows.length === 0) {
     return (
-      <EmptyState
-        illustration="basket"
-        title="Nothing to buy"
-        message="The list adds up the week’s meals that are still to come, from your menu or added by hand."
-      >
-        <Button label="Plan a meal" onPress={() => onOpenDay(firstDate)} />
-      </EmptyState>
+      <EmptyShoppingList startDate={startDate} onOpenDay={onOpenDay} onSelectDate={onSelectDate} />
     );
   }
   return (
@@ -49,14 +44,6 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
         mealCount={mealCount}
         listText={formatShoppingList(list, startDate)}
       />
-      {firstDate > startDate && (
-        <Button
-          label="Shop for next week"
-          icon="calendar-outline"
-          variant="secondary"
-          onPress={() => onSelectDate(addDays(endDate, 1))}
-        />
-      )}
       {sections.map((section) => (
         <ShoppingSection key={section.label} {...section} startDate={startDate} />
       ))}
@@ -70,6 +57,14 @@ export function ShoppingView({ date, onOpenDay, onSelectDate }) {
       <Note>
         Amounts are raw, dry or canned, and rounded up. Salt, herbs and spices aren’t listed.
       </Note>
+      {startDate <= today && (
+        <Button
+          label="Shop for next week"
+          icon="calendar-outline"
+          variant="secondary"
+          onPress={() => onSelectDate(addDays(endDate, 1))}
+        />
+      )}
     </>
   );
 }

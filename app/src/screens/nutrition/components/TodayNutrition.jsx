@@ -6,6 +6,7 @@ import { DaySummaryCard } from './DaySummaryCard.jsx';
 import { EmptyMealRow } from './EmptyMealRow.jsx';
 import { FitOffer } from './FitOffer.jsx';
 import { MealRow } from './MealRow.jsx';
+import { RaceFuelCard } from './RaceFuelCard.jsx';
 
 export function TodayNutrition() {
   const [day] = useNutritionDays([useToday()]);
@@ -21,6 +22,7 @@ export function TodayNutrition() {
       <DaySummaryCard day={day} />
       <FitOffer day={day} />
       <ListCard>{[...day.meals, day.extras].map(renderMeal)}</ListCard>
+      {day.pendingRaceFuel && <RaceFuelCard day={day} />}
     </>
   );
 }

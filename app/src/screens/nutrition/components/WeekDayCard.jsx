@@ -1,10 +1,4 @@
-import {
-  formatDate,
-  formatNumber,
-  formatSignedNumber,
-  getMealName,
-  hasItems,
-} from '@kilomile/domain';
+import { formatSignedNumber, getMealName, hasItems } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -16,25 +10,24 @@ import {
   Row,
 } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { formatKcal, formatMealStatus } from '../mealText.js';
+import { useTheme } from '../../../theme/index.js';
+import { formatKcal, formatMealStatus, formatWeekDayTitle } from '../mealText.js';
 import { BatchPill } from '../menus/BatchPill.jsx';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
 
+/** The menu of a `day` that has meals still to come. */
 export function WeekDayCard({ day, onPress }) {
+  const { isLargeText } = useTheme();
   const { date, meals, extras, planned, targets } = day;
-  const filledMeals = [...meals, extras].filter(hasItems);
-  const title = date === useToday() ? 'Today' : formatDate(date, 'dddd D');
-  const subtitle =
-    filledMeals.length > 0 ? `${formatNumber(planned.kcal)} of ${formatKcal(targets)}` : 'No meals';
 
   return (
     <PressableScale onPress={onPress}>
       <Card>
         <Row isWrapping>
           <View style={styles.heading}>
-            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="heading">{formatWeekDayTitle(date, useToday())}</AppText>
             <AppText variant="caption" color="textSecondary">
-              {subtitle}
+              {`${formatKcal(planned)} planned`}
             </AppText>
           </View>
           {targets.reason && (
@@ -43,19 +36,19 @@ export function WeekDayCard({ day, onPress }) {
               color={targets.carbShiftG > 0 ? 'lift' : 'textSecondary'}
             />
           )}
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
+          {!isLargeText && <Icon name="chevron-forward" size={18} color="textSecondary" />}
         </Row>
-        {filledMeals.map((meal) => (
+        {[...meals, extras].filter(hasItems).map((meal) => (
           <Row key={meal.id} gap="md">
-            <DishPicture meal={meal} />
+            {!isLargeText && <DishPicture meal={meal} />}
             <View style={styles.fill}>
-              <AppText numberOfLines={2}>{getMealName(meal)}</AppText>
+              <AppText>{getMealName(meal)}</AppText>
               <AppText variant="caption" color="textSecondary">
                 {formatMealStatus(meal)}
               </AppText>
               <ExclusionWarning items={meal.items} />
             </View>
-            <BatchPill meal={meal} />
+            {!isLargeText && <BatchPill meal={meal} />}
             {meal.checked && <Icon name="checkmark-circle" size={22} color="success" />}
           </Row>
         ))}
@@ -65,6 +58,6 @@ export function WeekDayCard({ day, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1 },
+  heading: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
 });

@@ -7,6 +7,14 @@ import { useCelebrateMealDay } from '../../celebration/useCelebrateMealDay.js';
 import { formatMealKcal } from '../mealText.js';
 import { useDispatchOperations } from './useDispatchOperations.js';
 
+/** Reverts the logging or planning of `items` in `meal`, which is the record from before it. */
+function createUnlogOperation(meal, items) {
+  const { date, slot } = meal;
+  const itemIds = items.map(({ id }) => id);
+  const replacedMeal = meal.checked || isExtras(meal) ? null : meal;
+  return { op: 'unlogMealItems', payload: { date, slot, itemIds, replacedMeal } };
+}
+
 /** Returns the offline changes of `meal`. Each offers an Undo that reverts only that change. */
 export function useMealEditor(meal) {
   const dispatchOperations = useDispatchOperations();
@@ -29,17 +37,11 @@ export function useMealEditor(meal) {
     return items.map((item) => ({ ...item, id: device.createId() }));
   }
 
-  function createUnlogOperation(items) {
-    const itemIds = items.map(({ id }) => id);
-    const replacedMeal = meal.checked || isExtras(meal) ? null : meal;
-    return { op: 'unlogMealItems', payload: { date, slot, itemIds, replacedMeal } };
-  }
-
   function replacePlan({ items: choices, recipeId = null }, onSaved) {
     const items = assignNewIds(choices);
     return saveChange({
       operations: [{ op: 'planMealItems', payload: { date, slot, recipeId, items } }],
-      undoOperations: [createUnlogOperation(items)],
+      undoOperations: [createUnlogOperation(meal, items)],
       message: `${label} planned`,
       onSaved,
     });
@@ -54,7 +56,7 @@ export function useMealEditor(meal) {
     haptics.playPulse(PULSE_INTENSITY.confirmation);
     return saveChange({
       operations: [{ op: 'logMealItems', payload: log }],
-      undoOperations: [createUnlogOperation(items)],
+      undoOperations: [createUnlogOperation(meal, items)],
       message: `${label} logged: ${formatMealKcal(logItems(meal, log))}`,
       onSaved,
     });
@@ -90,6 +92,24 @@ export function useMealEditor(meal) {
     });
   }
 
+  function moveItems(targetMeal, onSaved) {
+    const { recipeId, checkedAt } = meal;
+    const items = assignNewIds(meal.items);
+    const log = { date, recipeId, checkedAt };
+    return saveChange({
+      operations: [
+        { op: 'logMealItems', payload: { ...log, slot: targetMeal.slot, items } },
+        createUnlogOperation(meal, meal.items),
+      ],
+      undoOperations: [
+        { op: 'logMealItems', payload: { ...log, slot, items: meal.items } },
+        createUnlogOperation(targetMeal, items),
+      ],
+      message: `Moved to ${targetMeal.slot}`,
+      onSaved,
+    });
+  }
+
   function toggleSkip(onSaved) {
     const { isSkipped } = meal;
     return saveChange({
@@ -100,5 +120,5 @@ export function useMealEditor(meal) {
     });
   }
 
-  return { logDish, replacePlan, addToPlan, changeItem, removeItem, toggleSkip };
+  return { logDish, replacePlan, addToPlan, changeItem, removeItem, moveItems, toggleSkip };
 }

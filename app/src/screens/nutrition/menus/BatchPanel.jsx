@@ -1,9 +1,8 @@
-import { convertToPurchase, formatNumber } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, FoodPicture, Icon, Note, Row } from '../../../components/index.js';
+import { AppText, Icon, Row } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 import { BatchShares } from './BatchShares.jsx';
-import { formatPortionName, formatReheatingAdvice, formatStorageAdvice } from './cookingText.js';
+import { formatCookingWeights, formatPortionName, formatReheatingAdvice } from './cookingText.js';
 
 /** Says what to cook for `batch` and how to divide it, or where the leftover `meal` comes from. */
 export function BatchPanel({ meal, batch }) {
@@ -35,18 +34,8 @@ export function BatchPanel({ meal, batch }) {
   return (
     <View style={panelStyle}>
       {renderTitle('flame', `Cook ${portions.length} portions`)}
-      {items.map(convertToPurchase).map(({ food, grams }) => (
-        <Row key={food.id} accessible>
-          <FoodPicture foodId={food.id} size={18} />
-          <AppText variant="caption" style={styles.fill}>
-            {food.name}
-          </AppText>
-          <AppText variant="captionStrong">{`${formatNumber(grams)} g`}</AppText>
-        </Row>
-      ))}
-      {renderTitle('pie-chart', 'Divide it')}
-      <BatchShares portions={portions} />
-      <Note icon="snow-outline">{formatStorageAdvice(batch)}</Note>
+      <AppText variant="caption">{`${formatCookingWeights(items)}.`}</AppText>
+      <BatchShares batch={batch} />
     </View>
   );
 }

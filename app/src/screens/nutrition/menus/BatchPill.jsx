@@ -1,11 +1,11 @@
 import { Pill } from '../../../components/index.js';
-import { useTheme } from '../../../theme/index.js';
 import { useMealBatch } from '../hooks/useMealBatch.js';
+import { formatBatchRole } from '../mealText.js';
 
 export function BatchPill({ meal }) {
   const batch = useMealBatch(meal);
-  const { isLargeText } = useTheme();
-  if (!batch || meal.checked || isLargeText) return null;
-  if (batch.isLeftover) return <Pill label="Leftovers" color="textSecondary" />;
-  return <Pill label={`Cook × ${batch.portions.length}`} color="success" />;
+  if (!batch || meal.checked) return null;
+  return (
+    <Pill label={formatBatchRole(batch)} color={batch.isLeftover ? 'textSecondary' : 'success'} />
+  );
 }

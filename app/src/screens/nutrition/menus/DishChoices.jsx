@@ -1,17 +1,24 @@
-import { formatCount, getWeekEnd, getWeekStart, listDishChoices } from '@kilomile/domain';
+import {
+  MEAL_SLOT_LABELS,
+  formatCount,
+  getWeekEnd,
+  getWeekStart,
+  hasItems,
+  listDishChoices,
+} from '@kilomile/domain';
 import { useState } from 'react';
 import { Button, EmptyState, Note, Row, SegmentedControl } from '../../../components/index.js';
 import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useMealBatch } from '../hooks/useMealBatch.js';
-import { useAnotherDish } from '../hooks/useMenuRequest.js';
+import { useMenuRequest } from '../hooks/useMenuRequest.js';
 import { useNutritionDays } from '../hooks/useNutritionDays.js';
 import { DishTile } from './DishTile.jsx';
 
 const PAGE_SIZE = 8;
 
 function formatNewGroceries(count) {
-  return count === 0 ? 'No new ingredients' : formatCount(count, 'new ingredient');
+  return count === 0 ? 'Nothing new to buy' : `${formatCount(count, 'new thing')} to buy`;
 }
 
 export function DishChoices({ meal, onChosen }) {
@@ -26,7 +33,11 @@ export function DishChoices({ meal, onChosen }) {
   const [isBatch, setIsBatch] = useState(canReplaceBatch);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const [chosenRecipeId, setChosenRecipeId] = useState(null);
-  const [requestDish, isLoading] = useAnotherDish(onChosen);
+  const [requestDish, isLoading] = useMenuRequest({
+    url: '/menu/dish',
+    message: `${MEAL_SLOT_LABELS[slot]} planned`,
+    onSuccess: onChosen,
+  });
   const choices = listDishChoices({ date, slot, isBatch, targets, profile, meals, today });
 
   function chooseDish(recipeId) {
@@ -48,7 +59,9 @@ export function DishChoices({ meal, onChosen }) {
           onChange={setIsBatch}
         />
       )}
-      {meal.isEdited && <Note>Another dish replaces the changes that you made to this meal.</Note>}
+      {meal.isEdited && hasItems(meal) && (
+        <Note>Another dish replaces the changes that you made to this meal.</Note>
+      )}
       {choices.length === 0 && (
         <EmptyState
           illustration="meal"

@@ -1,13 +1,5 @@
-import { listIngredientPictures } from '@kilomile/domain';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  DishPicture,
-  FoodImage,
-  Icon,
-  PressableScale,
-  Row,
-} from '../../../components/index.js';
+import { AppText, DishPicture, Icon, PressableScale, Row } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 import { useFavoriteRecipes } from '../hooks/useFavoriteRecipes.js';
 
@@ -15,10 +7,7 @@ import { useFavoriteRecipes } from '../hooks/useFavoriteRecipes.js';
 export function DishTile({ recipe, caption, isLoading = false, onPress }) {
   const { colors, isLargeText } = useTheme();
   const isFavorite = useFavoriteRecipes().isFavorite(recipe);
-  const pictures = listIngredientPictures(
-    { recipeId: recipe.id, items: recipe.ingredients },
-    recipe.ingredients,
-  );
+
   const minutes = `${recipe.minutes} min`;
   return (
     <PressableScale
@@ -30,14 +19,7 @@ export function DishTile({ recipe, caption, isLoading = false, onPress }) {
       style={[styles.tile, isLargeText && styles.wideTile, { backgroundColor: colors.input }]}
     >
       <Row justify="space-between" align="flex-start">
-        <View>
-          <DishPicture recipe={recipe} size={56} />
-          <View style={styles.ingredients}>
-            {pictures.slice(0, 2).map((picture) => (
-              <FoodImage key={picture} picture={picture} size={24} />
-            ))}
-          </View>
-        </View>
+        <DishPicture recipe={recipe} size={60} />
         <View style={styles.details}>
           <AppText variant="captionStrong" color="success">
             {minutes}
@@ -67,7 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   wideTile: { flexBasis: '100%' },
-  ingredients: { position: 'absolute', bottom: 0, left: 48, flexDirection: 'row' },
+
   details: { alignItems: 'flex-end', gap: SPACING.xs },
   name: { flexGrow: 1 },
 });

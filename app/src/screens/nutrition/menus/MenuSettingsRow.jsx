@@ -11,7 +11,7 @@ export function MenuSettingsRow() {
       icon="restaurant-outline"
       color="success"
       title="Menu settings"
-      subtitle={`${MENU_STYLE_LABELS[menuStyle]} · breakfast and favorites`}
+      subtitle={MENU_STYLE_LABELS[menuStyle]}
       onPress={() => navigation.navigate('MenuSettings')}
     />
   );

@@ -25,7 +25,7 @@ export function ShoppingProgress({ rows, mealCount, listText }) {
           <AppText
             variant="caption"
             color="textSecondary"
-          >{`in the basket, for ${formatCount(mealCount, 'meal')} to come`}</AppText>
+          >{`bought, for ${formatCount(mealCount, 'meal')}`}</AppText>
         </View>
         {listText && (
           <IconButton

@@ -2,13 +2,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CheckMark, FoodPicture, PressableScale } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { PULSE_INTENSITY, SPACING, useTheme } from '../../../theme/index.js';
 import { ExclusionWarning } from '../components/ExclusionWarning.jsx';
 
 export const ShoppingRow = memo(function ShoppingRow({
   food,
-  isChecked,
+  isChecked: isStoredChecked,
   amountText,
   stockText,
   checkGrams,
@@ -17,16 +18,19 @@ export const ShoppingRow = memo(function ShoppingRow({
   const dispatchOperation = useDispatchOperation();
   const { haptics } = useServices();
   const { isLargeText } = useTheme();
-  const color = isChecked ? 'textSecondary' : 'text';
-
-  function toggleCheck() {
-    haptics.playPulse(PULSE_INTENSITY.selection);
+  const [isChecked, changeCheck] = useOptimisticValue(isStoredChecked, (checked) =>
     dispatchOperation('checkShoppingItem', {
       startDate,
       foodId: food.id,
       grams: checkGrams,
-      checked: !isChecked,
-    });
+      checked,
+    }),
+  );
+  const color = isChecked ? 'textSecondary' : 'text';
+
+  function toggleCheck() {
+    haptics.playPulse(PULSE_INTENSITY.selection);
+    changeCheck(!isChecked);
   }
 
   return (
@@ -43,7 +47,10 @@ export const ShoppingRow = memo(function ShoppingRow({
           {food.name}
         </AppText>
         {stockText && (
-          <AppText variant="caption" color="run">{`More needed. At home: ${stockText}`}</AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >{`On top of what you have (${stockText})`}</AppText>
         )}
         <ExclusionWarning items={[{ foodId: food.id }]} />
       </View>

@@ -27,7 +27,8 @@ export function formatReheatingAdvice({ needsFreezing }) {
 /** Turns 170 g of "Chicken thigh, raw" into "170 g raw chicken thigh". */
 function formatCookingWeight({ food, grams }) {
   const [name, ...qualifiers] = food.name.split(', ');
-  return [`${formatNumber(grams)} g`, ...qualifiers, formatFoodName(name)].join(' ');
+  const form = qualifiers.join(' ').match(/\b(?:raw|dry|canned)\b/) ?? [];
+  return [`${formatNumber(grams)} g`, ...form, formatFoodName(name)].join(' ');
 }
 
 /** Names the raw, dry or canned weights of `items`, which are catalog foods. */

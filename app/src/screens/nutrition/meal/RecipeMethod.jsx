@@ -1,12 +1,11 @@
 import { formatFoodName, listSafetyNotes } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
-import { AppText, Note, Pill, Row, SectionLabel } from '../../../components/index.js';
+import { AppText, Card, Note, Pill, Row } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 
 export function RecipeMethod({ recipe, items, substitutions }) {
   return (
-    <>
-      <SectionLabel>Method</SectionLabel>
+    <Card>
       {substitutions.map(({ food, item }) => (
         <Note
           key={food.id}
@@ -25,7 +24,7 @@ export function RecipeMethod({ recipe, items, substitutions }) {
           {note}
         </Note>
       ))}
-    </>
+    </Card>
   );
 }
 

@@ -1,8 +1,8 @@
 import { findFood } from '@kilomile/domain';
 import { Button, Divider, Sheet } from '../../../components/index.js';
 import { useRetainedValue } from '../../../hooks/useRetainedValue.js';
-import { DislikeSwitch } from './DislikeSwitch.jsx';
-import { ItemForm } from './ItemForm.jsx';
+import { DislikeSwitch } from '../components/DislikeSwitch.jsx';
+import { ItemForm } from '../components/ItemForm.jsx';
 
 /** Open while there is an `item`. */
 export function EditItemSheet({ item, onSave, onRemove, onClose }) {

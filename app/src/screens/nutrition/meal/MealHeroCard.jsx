@@ -1,0 +1,55 @@
+import { isExtras, isMealPending, sumNutrients } from '@kilomile/domain';
+import { StyleSheet, View } from 'react-native';
+import { Card, Pill, Row } from '../../../components/index.js';
+import { SPACING } from '../../../theme/index.js';
+import { MealActionButton } from '../components/MealActionButton.jsx';
+import { MealActions } from '../components/MealActions.jsx';
+import { NutrientStats } from '../components/NutrientStats.jsx';
+import { useMealEditor } from '../hooks/useMealEditor.js';
+import { useNutritionDays } from '../hooks/useNutritionDays.js';
+import { formatMealShare } from '../mealText.js';
+import { BatchPill } from '../menus/BatchPill.jsx';
+import { DishScene } from './DishScene.jsx';
+
+/** The picture, state, nutrients and actions of a `meal` that has food. */
+export function MealHeroCard({ meal, recipe }) {
+  const [{ targets }] = useNutritionDays([meal.date]);
+  const { toggleSkip } = useMealEditor(meal);
+
+  return (
+    <Card isFlush>
+      <DishScene meal={meal} />
+      <View style={styles.body}>
+        <Row isWrapping gap="xs" justify="center">
+          {meal.checked && <Pill label="Eaten" icon="checkmark" color="success" />}
+          {meal.isSkipped && <Pill label="Skipped" color="textSecondary" />}
+          <BatchPill meal={meal} />
+          {recipe && (
+            <Pill label={`${recipe.minutes} min`} icon="time-outline" color="textSecondary" />
+          )}
+          {recipe && <Pill label={recipe.cuisine} color="textSecondary" />}
+        </Row>
+        <NutrientStats
+          nutrients={sumNutrients(meal.items)}
+          kcalLabel={isExtras(meal) ? 'kcal' : `of ${formatMealShare(targets, meal.slot)}`}
+        />
+      </View>
+      {!isExtras(meal) && (
+        <MealActions meal={meal}>
+          {isMealPending(meal) && (
+            <MealActionButton
+              icon="remove-circle-outline"
+              label="Skip meal"
+              aria-label={`Skip meal: ${meal.slot}`}
+              onPress={toggleSkip}
+            />
+          )}
+        </MealActions>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.md, padding: SPACING.md },
+});
