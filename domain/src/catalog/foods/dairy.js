@@ -71,23 +71,23 @@ export const DAIRY_FOODS = [
     usda: ['01116', 61, 3.47, 4.66, 3.25, 0],
     aliases: ['yoghurt', 'natural yogurt', 'dahi', 'curd'],
     tags: ['dairy'],
-    portions: { pot: 170 },
+    portions: { tub: 170 },
   }),
   defineFood('low-fat-yogurt', 'Low-fat yogurt', {
     usda: ['01117', 63, 5.25, 7.04, 1.55, 0],
     tags: ['dairy'],
-    portions: { pot: 170 },
+    portions: { tub: 170 },
   }),
   defineFood('greek-yogurt', 'Greek yogurt, nonfat', {
     usda: ['01256', 59, 10.19, 3.6, 0.39, 0],
     aliases: ['greek yoghurt', 'skyr', 'quark'],
     tags: ['dairy'],
-    portions: { pot: 170 },
+    portions: { tub: 170 },
   }),
   defineFood('greek-yogurt-whole', 'Greek yogurt, whole', {
     usda: ['01293', 97, 9, 3.98, 5, 0],
     tags: ['dairy'],
-    portions: { pot: 170 },
+    portions: { tub: 170 },
   }),
   defineFood('fruit-yogurt', 'Fruit yogurt', {
     usda: ['01121', 102, 4.37, 19.05, 1.08, 0],
@@ -99,7 +99,7 @@ export const DAIRY_FOODS = [
       'mango yogurt',
     ],
     tags: ['dairy'],
-    portions: { pot: 170 },
+    portions: { tub: 170 },
   }),
   defineFood('cottage-cheese', 'Cottage cheese', {
     usda: ['01015', 81, 10.45, 4.76, 2.27, 0],

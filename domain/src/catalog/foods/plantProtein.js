@@ -30,9 +30,9 @@ export const PLANT_PROTEIN_FOODS = [
     tags: ['soy'],
     portions: { cup: 155 },
   }),
-  defineFood('soy-mince-dry', 'Soy mince, dry', {
+  defineFood('soy-mince-dry', 'Soy crumbles, dry', {
     usda: ['16106', 311, 41.71, 34.71, 2.97, 17.5],
-    aliases: ['tvp', 'textured vegetable protein'],
+    aliases: ['soy mince', 'tvp', 'textured vegetable protein'],
     tags: ['soy'],
     portions: { cup: 88 },
     isIngredientOnly: true,

@@ -182,11 +182,11 @@ export const PREPARED_FOODS = [
     tags: ['fish', 'egg', 'soy'],
     portions: { cup: 205 },
   }),
-  defineFood('omelette', 'Omelette', {
+  defineFood('omelette', 'Omelet', {
     usda: ['01130', 154, 10.57, 0.64, 11.66, 0],
-    aliases: ['omelet'],
+    aliases: ['omelette'],
     tags: ['egg', 'dairy'],
-    portions: { omelette: 122 },
+    portions: { omelet: 122 },
   }),
   defineFood('turkey-sandwich', 'Turkey sandwich', {
     usda: ['21155', 147, 9.12, 22.42, 2.31, 1.3],

@@ -67,7 +67,7 @@ export const SNACK_FOODS = [
   defineFood('rice-pudding', 'Rice pudding', {
     usda: ['19193', 108, 3.23, 18.39, 2.15, 0.3],
     tags: ['dairy', 'egg'],
-    portions: { pot: 113 },
+    portions: { tub: 113 },
   }),
   defineFood('gummy-sweets', 'Gummy sweets', {
     usda: ['19106', 396, 0, 98.9, 0, 0.1],

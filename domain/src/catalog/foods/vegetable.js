@@ -23,9 +23,9 @@ export const VEGETABLE_FOODS = [
     usda: ['11252', 14, 0.9, 2.97, 0.14, 1.2],
     portions: { cup: 72 },
   }),
-  defineFood('rocket', 'Rocket', {
+  defineFood('rocket', 'Arugula (rocket)', {
     usda: ['11959', 25, 2.58, 3.65, 0.66, 1.6],
-    aliases: ['arugula'],
+    aliases: ['arugula', 'rocket'],
     portions: { handful: 20 },
   }),
   defineFood('tomato', 'Tomato', {
@@ -38,9 +38,9 @@ export const VEGETABLE_FOODS = [
     aliases: ['tinned tomatoes', 'chopped tomatoes'],
     portions: { can: 400 },
   }),
-  defineFood('passata', 'Passata', {
+  defineFood('passata', 'Tomato puree (passata)', {
     usda: ['11547', 38, 1.65, 8.98, 0.21, 1.9],
-    aliases: ['tomato puree'],
+    aliases: ['tomato puree', 'passata'],
     portions: { cup: 250 },
   }),
   defineFood('sun-dried-tomatoes', 'Sun-dried tomatoes', {
@@ -78,9 +78,9 @@ export const VEGETABLE_FOODS = [
     usda: ['11282', 40, 1.1, 9.34, 0.1, 1.7],
     portions: { onion: 110 },
   }),
-  defineFood('spring-onion', 'Spring onion', {
+  defineFood('spring-onion', 'Scallion', {
     usda: ['11291', 32, 1.83, 7.34, 0.19, 2.6],
-    aliases: ['scallion', 'green onion'],
+    aliases: ['spring onion', 'green onion'],
     portions: { onion: 15 },
   }),
   defineFood('shallot', 'Shallot', {
@@ -154,9 +154,9 @@ export const VEGETABLE_FOODS = [
     aliases: ['mangetout', 'sugar snap peas'],
     portions: { cup: 63 },
   }),
-  defineFood('sweetcorn', 'Sweetcorn', {
+  defineFood('sweetcorn', 'Sweet corn', {
     usda: ['11178', 88, 3.02, 20.71, 0.78, 2.1],
-    aliases: ['corn', 'maize', 'sweet corn'],
+    aliases: ['corn', 'maize', 'sweetcorn'],
     portions: { cup: 136 },
   }),
   defineFood('corn-on-the-cob-cooked', 'Corn on the cob, cooked', {
@@ -171,9 +171,9 @@ export const VEGETABLE_FOODS = [
     usda: ['11143', 16, 0.69, 2.97, 0.17, 1.6],
     portions: { stalk: 40 },
   }),
-  defineFood('beetroot-cooked', 'Beetroot, cooked', {
+  defineFood('beetroot-cooked', 'Beets, cooked', {
     usda: ['11081', 44, 1.68, 9.96, 0.18, 2],
-    aliases: ['beets'],
+    aliases: ['beetroot'],
     portions: { beet: 50 },
   }),
   defineFood('radish', 'Radish', {

@@ -47,7 +47,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
       'olive-oil': [2, 10],
     },
     steps: [
-      'Boil the diced potato for 8 minutes. Soak the soy mince in hot water, and drain.',
+      'Boil the diced potato for 8 minutes. Soak the soy crumbles in hot water, and drain.',
       'Fry it in the oil with the crumbled tofu, pepper and smoked paprika.',
       'Add the potato, let it crisp, and wilt in the spinach.',
     ],
@@ -82,7 +82,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
       'olive-oil': [2, 12],
     },
     steps: [
-      'Soak the soy mince, then fry it in the oil with smoked paprika, cumin and salt.',
+      'Soak the soy crumbles, then fry them in the oil with smoked paprika, cumin and salt.',
       'Roll it in the warm tortillas with the salsa and avocado.',
     ],
   },

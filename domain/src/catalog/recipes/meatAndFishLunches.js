@@ -79,7 +79,8 @@ export const MEAT_AND_FISH_LUNCHES = [
   },
   {
     id: 'tuna-and-sweetcorn-jacket-potato',
-    name: 'Tuna and sweetcorn jacket potato',
+    name: 'Tuna and corn baked potato',
+    picture: 'potato',
     cuisine: 'British',
     minutes: 15,
     gramRanges: {
@@ -91,7 +92,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     },
     steps: [
       'Microwave the potato for 10 minutes, or bake it for an hour.',
-      'Mix the tuna, sweetcorn and mayonnaise, and pile it in. Serve with the lettuce.',
+      'Mix the tuna, corn and mayonnaise, and pile it in. Serve with the lettuce.',
     ],
   },
   {
@@ -127,7 +128,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     },
     steps: [
       'Boil the pasta and cool it under the tap.',
-      'Toss with the tuna, canned beans, tomato, rocket and oil.',
+      'Toss with the tuna, canned beans, tomato, arugula and oil.',
     ],
   },
   {
@@ -166,7 +167,7 @@ export const MEAT_AND_FISH_LUNCHES = [
     },
     steps: [
       'Sear the steak and onion in the oil for 3 minutes a side, and rest the meat for 5 minutes.',
-      'Slice it into toasted bread with the mustard and rocket.',
+      'Slice it into toasted bread with the mustard and arugula.',
     ],
   },
 ];

@@ -1,7 +1,7 @@
 export const OVEN_AND_POT_MAINS = [
   {
     id: 'chicken-and-potato-traybake',
-    name: 'Chicken and potato traybake',
+    name: 'Sheet-pan chicken and potatoes',
     cuisine: 'Spanish',
     minutes: 40,
     isBatchable: true,
@@ -74,7 +74,7 @@ export const OVEN_AND_POT_MAINS = [
     steps: [
       'Boil the potatoes, and mash them with the oil.',
       'Brown the beef until cooked through, then simmer with the diced carrot, peas, tomato paste and a little water for 10 minutes.',
-      'Cover with the mash, and brown under the grill.',
+      'Cover with the mash, and brown under the broiler (grill).',
     ],
   },
   {

@@ -52,7 +52,7 @@ export const POULTRY_MAINS = [
     },
     steps: [
       'Coat the chicken in half of the yogurt with garam masala, and brown it in the oil with the onion.',
-      'Add the passata and simmer for 15 minutes, until the chicken is cooked through. Boil the rice meanwhile.',
+      'Add the tomato puree and simmer for 15 minutes, until the chicken is cooked through. Boil the rice meanwhile.',
       'Stir in the rest of the yogurt, and serve with the rice.',
     ],
   },

@@ -1,7 +1,7 @@
 export const QUICK_SOY_AND_SEITAN_MAINS = [
   {
     id: 'soy-mince-tacos',
-    name: 'Soy mince tacos',
+    name: 'Soy crumble tacos',
     cuisine: 'Mexican',
     minutes: 12,
     gramRanges: {
@@ -12,7 +12,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Soak the soy mince in hot water for 5 minutes, and drain.',
+      'Soak the soy crumbles in hot water for 5 minutes, and drain.',
       'Fry it in the oil with the pepper, cumin, smoked paprika and salt.',
       'Fill warm tortillas, and top with the diced tomato.',
     ],
@@ -32,8 +32,8 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
       'canola-oil': [2, 8],
     },
     steps: [
-      'Soak the noodles and the soy mince in separate bowls of boiling water.',
-      'Fry the drained mince in the oil with chili until crisp, and wilt in the spinach.',
+      'Soak the noodles and the soy crumbles in separate bowls of boiling water.',
+      'Fry the drained crumbles in the oil with chili until crisp, and wilt in the spinach.',
       'Thin the peanut butter with the tamari and hot water, and toss everything in it.',
     ],
   },
@@ -93,7 +93,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
       'canola-oil': [3, 18],
     },
     steps: [
-      'Microwave small cubes of potato for 6 minutes, while the soy mince soaks in hot water.',
+      'Microwave small cubes of potato for 6 minutes, while the soy crumbles soak in hot water.',
       'Fry both in the oil with garam masala.',
       'Add the tomatoes and peas, and simmer for 5 minutes.',
     ],

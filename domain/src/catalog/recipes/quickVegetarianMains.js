@@ -59,7 +59,7 @@ export const QUICK_VEGETARIAN_MAINS = [
   },
   {
     id: 'quick-spanish-omelette',
-    name: 'Quick Spanish omelette',
+    name: 'Quick Spanish omelet',
     cuisine: 'Spanish',
     minutes: 15,
     gramRanges: {
@@ -72,7 +72,7 @@ export const QUICK_VEGETARIAN_MAINS = [
     steps: [
       'Microwave thin slices of potato for 5 minutes, while the pepper softens in the oil.',
       'Add the potato and the whisked eggs and whites, and cook for 5 minutes.',
-      'Grill the top until set.',
+      'Cook the top under the broiler (grill) until set.',
     ],
   },
   {

@@ -28,7 +28,7 @@ export const RACE_MAINS = [
     },
     steps: [
       'Boil the pasta.',
-      'Fry strips of chicken in the oil until cooked through, then warm the passata with it.',
+      'Fry strips of chicken in the oil until cooked through, then warm the tomato puree with it.',
       'Toss with the pasta.',
     ],
   },
@@ -50,7 +50,7 @@ export const RACE_MAINS = [
   },
   {
     id: 'omelette-with-white-rice',
-    name: 'Omelette with white rice',
+    name: 'Omelet with white rice',
     cuisine: 'Japanese',
     minutes: 15,
     gramRanges: {
@@ -63,7 +63,7 @@ export const RACE_MAINS = [
     steps: [
       'Boil the rice in plenty of salted water for 12 minutes.',
       'Cook the whisked eggs and whites in the oil until set.',
-      'Lay the omelette over the rice, with the ketchup.',
+      'Lay the omelet over the rice, with the ketchup.',
     ],
   },
   {
@@ -78,7 +78,7 @@ export const RACE_MAINS = [
       'olive-oil': [2, 10],
     },
     steps: [
-      'Boil the pasta, and warm the passata with the oil.',
+      'Boil the pasta, and warm the tomato puree with the oil.',
       'Toss together with the torn mozzarella.',
     ],
   },
@@ -123,7 +123,7 @@ export const RACE_MAINS = [
     gramRanges: { 'white-rice-cooked': [140, 350], passata: [50, 100], 'hemp-seeds': [15, 50] },
     steps: [
       'Boil the rice in plenty of salted water for 12 minutes.',
-      'Drain, heat through with the passata, and stir in hulled hemp seeds.',
+      'Drain, heat through with the tomato puree, and stir in hulled hemp seeds.',
     ],
   },
   {

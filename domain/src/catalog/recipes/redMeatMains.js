@@ -15,7 +15,7 @@ export const RED_MEAT_MAINS = [
     },
     steps: [
       'Brown the beef with the finely chopped onion and carrot, until cooked through.',
-      'Add the passata and oregano, and simmer for 20 minutes.',
+      'Add the tomato puree and oregano, and simmer for 20 minutes.',
       'Toss with the boiled pasta, and top with the parmesan.',
     ],
   },

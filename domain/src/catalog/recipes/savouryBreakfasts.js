@@ -20,7 +20,7 @@ export const SAVOURY_BREAKFASTS = [
   },
   {
     id: 'spinach-and-feta-omelette',
-    name: 'Spinach and feta omelette',
+    name: 'Spinach and feta omelet',
     cuisine: 'Greek',
     minutes: 10,
     gramRanges: {
@@ -160,7 +160,7 @@ export const SAVOURY_BREAKFASTS = [
     steps: [
       'Boil the sliced potato for 8 minutes, then fry it with the peas in the oil.',
       'Pour in the eggs and whites, whisked with the grated cheddar.',
-      'Cook gently for 8 minutes, then grill until set.',
+      'Cook gently for 8 minutes, then under the broiler (grill) until set.',
     ],
   },
 ];

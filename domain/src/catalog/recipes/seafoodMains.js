@@ -32,7 +32,7 @@ export const SEAFOOD_MAINS = [
     },
     steps: [
       'Boil the rice, adding the edamame for the last 4 minutes.',
-      'Spread the miso over the salmon, and grill it for 8 minutes, until it flakes.',
+      'Spread the miso over the salmon, and broil (grill) it for 8 minutes, until it flakes.',
       'Serve on the rice with the cucumber.',
     ],
   },
@@ -127,7 +127,7 @@ export const SEAFOOD_MAINS = [
       'lime-juice': [8, 20],
     },
     steps: [
-      'Boil the quinoa for 12 minutes, and toss it with the sweetcorn, tomato, avocado and lime juice.',
+      'Boil the quinoa for 12 minutes, and toss it with the corn, tomato, avocado and lime juice.',
       'Sear the tuna for 3 minutes a side, until it flakes, and slice it on top.',
     ],
   },

@@ -54,9 +54,9 @@ export const SOY_AND_SEITAN_MAINS = [
       tamari: [8, 22],
     },
     steps: [
-      'Soak the soy mince, then fry it with the mushrooms, chili and Sichuan pepper.',
+      'Soak the soy crumbles, then fry them with the mushrooms, chili and Sichuan pepper.',
       'Add the tofu, tamari and a cup of water, and simmer for 8 minutes.',
-      'Serve over the boiled rice with the spring onion.',
+      'Serve over the boiled rice with the scallions.',
     ],
   },
   {
@@ -120,7 +120,7 @@ export const SOY_AND_SEITAN_MAINS = [
   },
   {
     id: 'soy-mince-bolognese',
-    name: 'Soy mince bolognese',
+    name: 'Soy bolognese',
     cuisine: 'Italian',
     minutes: 25,
     isBatchable: true,
@@ -132,8 +132,8 @@ export const SOY_AND_SEITAN_MAINS = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Soak the soy mince, then fry it in the oil with the chopped mushrooms.',
-      'Add the passata and oregano, and simmer for 15 minutes.',
+      'Soak the soy crumbles, then fry them in the oil with the chopped mushrooms.',
+      'Add the tomato puree and oregano, and simmer for 15 minutes.',
       'Toss with the pasta.',
     ],
   },
@@ -153,7 +153,7 @@ export const SOY_AND_SEITAN_MAINS = [
     },
     steps: [
       'Fry the pepper in the oil with cumin and chili.',
-      'Add the soy mince, rinsed canned beans, tomatoes and a cup of water, and simmer for 20 minutes.',
+      'Add the soy crumbles, rinsed canned beans, tomatoes and a cup of water, and simmer for 20 minutes.',
       'Boil the rice, and serve the chili with it.',
     ],
   },

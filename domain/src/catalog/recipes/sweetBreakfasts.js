@@ -19,7 +19,7 @@ export const SWEET_BREAKFASTS = [
   },
   {
     id: 'peanut-butter-banana-porridge',
-    name: 'Peanut butter banana porridge',
+    name: 'Peanut butter banana oats',
     cuisine: 'American',
     minutes: 10,
     gramRanges: {
@@ -174,7 +174,7 @@ export const SWEET_BREAKFASTS = [
   },
   {
     id: 'apple-cinnamon-porridge',
-    name: 'Apple cinnamon porridge',
+    name: 'Apple cinnamon oats',
     cuisine: 'British',
     minutes: 10,
     gramRanges: {

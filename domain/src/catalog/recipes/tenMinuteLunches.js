@@ -17,7 +17,7 @@ export const TEN_MINUTE_LUNCHES = [
   },
   {
     id: 'ham-and-cheese-toastie',
-    name: 'Ham and cheese toastie',
+    name: 'Toasted ham and cheese sandwich',
     cuisine: 'French',
     minutes: 8,
     gramRanges: {
@@ -117,7 +117,7 @@ export const TEN_MINUTE_LUNCHES = [
   },
   {
     id: 'cheese-omelette-with-toast',
-    name: 'Cheese omelette with toast',
+    name: 'Cheese omelet with toast',
     cuisine: 'French',
     minutes: 8,
     gramRanges: {
@@ -179,7 +179,7 @@ export const TEN_MINUTE_LUNCHES = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Simmer the soy mince with the tomatoes, oil, mustard, smoked paprika and a little water for 8 minutes.',
+      'Simmer the soy crumbles with the tomatoes, oil, mustard, smoked paprika and a little water for 8 minutes.',
       'Pile onto toast.',
     ],
   },
@@ -197,7 +197,7 @@ export const TEN_MINUTE_LUNCHES = [
       'olive-oil': [4, 20],
     },
     steps: [
-      'Simmer the soy mince in a little water with cumin and chili until the pan is dry, then fry it in the oil.',
+      'Simmer the soy crumbles in a little water with cumin and chili until the pan is dry, then fry it in the oil.',
       'Warm the rinsed canned beans in it, and serve on the spinach and tomato with the lime juice.',
     ],
   },

@@ -19,7 +19,8 @@ export const VEGETARIAN_LUNCHES = [
   },
   {
     id: 'cottage-cheese-jacket-potato',
-    name: 'Cottage cheese jacket potato',
+    name: 'Cottage cheese baked potato',
+    picture: 'potato',
     cuisine: 'British',
     minutes: 15,
     gramRanges: {
@@ -31,7 +32,7 @@ export const VEGETARIAN_LUNCHES = [
     },
     steps: [
       'Microwave the potato for 10 minutes, or bake it for an hour.',
-      'Fill with the cottage cheese, spring onion and seeds. Serve with the tomato.',
+      'Fill with the cottage cheese, scallions and seeds. Serve with the tomato.',
     ],
   },
   {
@@ -55,7 +56,7 @@ export const VEGETARIAN_LUNCHES = [
   },
   {
     id: 'lentil-beetroot-and-goat-cheese-salad',
-    name: 'Lentil, beetroot and goat cheese salad',
+    name: 'Lentil, beet and goat cheese salad',
     cuisine: 'French',
     minutes: 10,
     gramRanges: {
@@ -67,7 +68,7 @@ export const VEGETARIAN_LUNCHES = [
       'balsamic-vinegar': [8, 20],
     },
     steps: [
-      'Toss the rinsed canned lentils, diced beetroot and rocket with the vinegar.',
+      'Toss the rinsed canned lentils, diced beets and arugula with the vinegar.',
       'Crumble the cheese on top, and serve with the bread.',
     ],
   },
@@ -87,7 +88,7 @@ export const VEGETARIAN_LUNCHES = [
     steps: [
       'Shred the vegetables and leave them in the lime juice.',
       'Brown slices of tofu, and glaze them with the soy sauce.',
-      'Pack into the bread with fresh coriander.',
+      'Pack into the bread with cilantro (fresh coriander).',
     ],
   },
   {
@@ -158,7 +159,7 @@ export const VEGETARIAN_LUNCHES = [
       'lime-juice': [8, 20],
     },
     steps: [
-      'Boil the quinoa for 12 minutes, and toss it with the canned beans, sweetcorn and diced pepper.',
+      'Boil the quinoa for 12 minutes, and toss it with the canned beans, corn and diced pepper.',
       'Season with lime juice, cumin and salt, and top with the avocado.',
     ],
   },

@@ -17,7 +17,7 @@ export const VEGETARIAN_MAINS = [
       'Boil the rice, adding the edamame for the last 4 minutes, and let it steam dry.',
       'Scramble the eggs and whites in the oil until set.',
       'Add the rice, and fry until steaming hot.',
-      'Finish with the tamari and spring onion.',
+      'Finish with the tamari and scallions.',
     ],
   },
   {
@@ -167,7 +167,7 @@ export const VEGETARIAN_MAINS = [
     },
     steps: [
       'Bake the sweet potato in a hot oven for 35 minutes.',
-      'Warm the canned beans and sweetcorn with cumin.',
+      'Warm the canned beans and corn with cumin.',
       'Split the potato, fill it, and top with the salsa and seeds.',
     ],
   },
@@ -205,7 +205,7 @@ export const VEGETARIAN_MAINS = [
       'olive-oil': [2, 12],
     },
     steps: [
-      'Fry the mushrooms in the oil, add the canned lentils and passata, and simmer for 15 minutes.',
+      'Fry the mushrooms in the oil, add the canned lentils and tomato puree, and simmer for 15 minutes.',
       'Whisk the polenta into four times as much boiling water, and stir until thick.',
       'Top with the ragù and the seeds.',
     ],

@@ -30,22 +30,22 @@ Wheat squares cereal|shreddies|57411000 356 10.5 75 1.5 13.5|1:bowl:40,1:cup:60|
 Wheat biscuits, like Weetabix|weetabix,weet bix,wheaties,whole-wheat cereal biscuits|57418000 359 10.1 76.3 1.5 10.4|2:biscuit:38|bowl|gluten
 Multigrain cereal|kashi,grape nuts|57301600 373 11.6 74 3.6 14.6|1:bowl:40,1:cup:50|bowl|
 Puffed rice or wheat|murmura|57416000 357 9.5 77.2 1.7 8.7|1:cup:15|bowl|gluten
-Yogurt parfait|yogurt with granola|11446000 104 5.2 16.1 2.2 1.3|1:pot:150|bowl|dairy
-Greek yogurt, low-fat|fage|11411410 67 10.2 3.6 1.4 0|1:pot:150|bowl|dairy
-Greek yogurt with fruit|chobani,oikos,strawberry greek yogurt,blueberry greek yogurt|11434010 91 9.1 10.8 1.3 0.1|1:pot:150|bowl|dairy
-Vanilla Greek yogurt|protein yogurt|11435030 73 9.2 8.2 0.3 0|1:pot:150|bowl|dairy
-Vanilla yogurt||11434200 82 4.5 13 1.4 0|1:pot:150|bowl|dairy
-Cottage cheese with fruit||14202010 74 9.4 4.9 2 0.2|1:pot:150|bowl|dairy
-Soy yogurt|alpro,vegan yogurt|41420380 90 4.8 12.3 2.6 0.9|1:pot:150|bowl|soy
-Coconut yogurt||42401100 108 2.4 12.9 5.6 1.2|1:pot:150|bowl|
-Almond yogurt||42401200 128 3 13 7 1.5|1:pot:150|bowl|treeNut
-Cheese omelette|scrambled eggs with cheese|32130170 171 13.4 1.5 12.3 0|1:omelette:150|friedEgg|dairy egg
-Ham and cheese omelette|denver omelette,western omelette|32130370 177 14 1.5 12.8 0|1:omelette:180|friedEgg|meat pork dairy egg
-Vegetable omelette|masala omelette,egg bhurji,mushroom omelette,spinach omelette|32130410 127 10.9 1.6 8.7 0.2|1:omelette:160|friedEgg|egg
+Yogurt parfait|yogurt with granola|11446000 104 5.2 16.1 2.2 1.3|1:tub:150|bowl|dairy
+Greek yogurt, low-fat|fage|11411410 67 10.2 3.6 1.4 0|1:tub:150|bowl|dairy
+Greek yogurt with fruit|chobani,oikos,strawberry greek yogurt,blueberry greek yogurt|11434010 91 9.1 10.8 1.3 0.1|1:tub:150|bowl|dairy
+Vanilla Greek yogurt|protein yogurt|11435030 73 9.2 8.2 0.3 0|1:tub:150|bowl|dairy
+Vanilla yogurt||11434200 82 4.5 13 1.4 0|1:tub:150|bowl|dairy
+Cottage cheese with fruit||14202010 74 9.4 4.9 2 0.2|1:tub:150|bowl|dairy
+Soy yogurt|alpro,vegan yogurt|41420380 90 4.8 12.3 2.6 0.9|1:tub:150|bowl|soy
+Coconut yogurt||42401100 108 2.4 12.9 5.6 1.2|1:tub:150|bowl|
+Almond yogurt||42401200 128 3 13 7 1.5|1:tub:150|bowl|treeNut
+Cheese omelet|scrambled eggs with cheese|32130170 171 13.4 1.5 12.3 0|1:omelet:150|friedEgg|dairy egg
+Ham and cheese omelet|denver omelet,western omelet|32130370 177 14 1.5 12.8 0|1:omelet:180|friedEgg|meat pork dairy egg
+Vegetable omelet|masala omelet,egg bhurji,mushroom omelet,spinach omelet|32130410 127 10.9 1.6 8.7 0.2|1:omelet:160|friedEgg|egg
 Frittata|egg bites,egg muffins|32130610 154 12 1.9 10.9 0.2|1:slice:160|friedEgg|egg
-Spanish omelette|tortilla espanola|32131210 134 11 3.1 8.7 0.3|1:slice:140|friedEgg|egg
-Egg white omelette||32400300 92 9.1 2.5 5.1 0.2|1:omelette:150|friedEgg|egg
-Bacon or ham omelette|scrambled eggs with bacon|32130270 157 13.5 1 11 0|1:omelette:160|friedEgg|meat pork egg
+Spanish omelet|tortilla espanola|32131210 134 11 3.1 8.7 0.3|1:slice:140|friedEgg|egg
+Egg white omelet||32400300 92 9.1 2.5 5.1 0.2|1:omelet:150|friedEgg|egg
+Bacon or ham omelet|scrambled eggs with bacon|32130270 157 13.5 1 11 0|1:omelet:160|friedEgg|meat pork egg
 Eggs Benedict|eggs benny|32101500 288 13.8 8.5 22.1 0.6|2:egg:310|friedEgg|egg
 Huevos rancheros|shakshuka|32105180 121 6.7 8.8 6.7 1.7|1:plate:236|friedEgg|egg
 Breakfast casserole|strata|32105190 175 11.4 10.2 9.8 0.4|1:piece:165|friedEgg|egg

@@ -29,7 +29,7 @@ Fruit punch|juice drink,hi c|92530610 46 0.1 11.3 0.1 0.1|8:fl oz:248|juice|
 Juice pouch|capri sun,juice box|92552030 39 0 10 0.1 0|1:pouch:186|juice|
 Light lemonade||92550370 21 0 5 0 0|8:fl oz:248|juice|
 Sugarcane juice||92612010 74 0 20.2 0 0|8:fl oz:248|juice|
-Beetroot juice|beet juice,beet shot|73105000 25 0.7 5.9 0.1 1.1|8:fl oz:248|juice|
+Beet juice|beetroot juice,beet shot|73105000 25 0.7 5.9 0.1 1.1|8:fl oz:248|juice|
 Carrot juice||73105010 40 0.9 9.3 0.1 0.8|8:fl oz:240|juice|
 Vegetable juice|v8|74303000 22 0.9 3.9 0.3 0.5|8:fl oz:248|juice|
 Celery juice||75132100 17 0.5 3.3 0.2 1.6|8:fl oz:236|juice|

@@ -73,15 +73,15 @@ Sorbet||63430150 110 0.8 27.1 0.1 0.5|2:scoop:135|iceCream|
 Dairy-free ice cream|vegan ice cream|41480020 159 0.9 18.2 9.3 0.1|2:scoop:135|iceCream|
 Ice pop|popsicle,ice lolly,icy pole|91611000 79 0 19.2 0.2 0|1:pop:50|shavedIce|
 Shaved ice|snow cone,granita|91621000 128 0.4 32.6 0 0|1:cup:200|shavedIce|
-Chocolate pudding||13230130 142 2.1 23 4.6 0|1:pot:110|custard|dairy
-Vanilla pudding||13230110 130 1.4 22.6 3.8 0|1:pot:110|custard|dairy
+Chocolate pudding||13230130 142 2.1 23 4.6 0|1:tub:110|custard|dairy
+Vanilla pudding||13230110 130 1.4 22.6 3.8 0|1:tub:110|custard|dairy
 Custard||13210300 97 5.1 11 3.6 0|1:serving:130|custard|dairy
 Flan|creme caramel|13210350 178 5.2 28.2 4.9 0|1:serving:130|custard|dairy
 Creme brulee|panna cotta|13210370 113 4.1 17.9 2.8 0|1:serving:130|custard|dairy
 Chocolate mousse||13250000 212 4.2 16.2 15.1 0.6|1:serving:85|custard|dairy
 Bread pudding|bread and butter pudding|13210110 156 5.6 23.5 4.9 1|1:serving:100|custard|dairy
 Banana pudding||13241000 160 2.6 28 4.3 0.7|1:serving:130|custard|dairy
-Tapioca pudding|sago|13230500 130 1.9 21.7 3.9 0|1:pot:110|custard|dairy
+Tapioca pudding|sago|13230500 130 1.9 21.7 3.9 0|1:tub:110|custard|dairy
 Trifle||13252590 169 3.5 23.2 7.2 0.4|1:serving:150|custard|dairy
 Gelatin dessert|jello,jell o|91501010 60 1.2 14.2 0 0|1:serving:120|custard|
 Mochi||55701000 279 2.5 53.6 6.5 0.7|1:piece:44|plate|

@@ -58,7 +58,7 @@ Jicama||75111800 38 0.7 8.8 0.1 4.9|1:serving:85,1:cup:130|plant|
 Kohlrabi||75112000 27 1.7 6.2 0.1 3.6|1:serving:85,1:cup:135|plant|
 Radicchio||72124100 23 1.4 4.5 0.2 0.9|1:cup:40|plant|
 Alfalfa sprouts|microgreens|75100500 23 4 2.1 0.7 1.9|1:handful:17|seedling|
-Coriander leaves|cilantro|75109550 23 2.1 3.7 0.5 2.8|1:handful:8|plant|
+Cilantro|coriander leaves|75109550 23 2.1 3.7 0.5 2.8|1:handful:8|plant|
 Parsley||75119000 36 3 6.3 0.8 3.3|1:handful:8|plant|
 Basil||75109400 23 3.1 2.6 0.6 1.6|1:handful:8|plant|
 Dried seaweed|nori,seaweed snack|75232000 298 31.8 52.4 4 5.6|1:pack:5|plant|
