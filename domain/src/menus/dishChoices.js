@@ -94,7 +94,7 @@ function isWithinGroceryLimit(day, recipe) {
 
 /** The list starts after the current dish, so that repeated requests go through the others. */
 function listNextRecipes({ day, meal, recipes }, request) {
-  const { slot } = request;
+  const { slot, declinedRecipeIds = [] } = request;
   const shuffledRecipes = shuffleBySeed(recipes, day.date);
   const index = shuffledRecipes.findIndex(({ id }) => id === meal?.recipeId);
   const otherRecipes = [
@@ -106,6 +106,7 @@ function listNextRecipes({ day, meal, recipes }, request) {
   }
   const joinableRecipes = rankRecipes(day, otherRecipes, []).map(({ recipe }) => recipe);
   const nextRecipes = narrowRecipes(otherRecipes, [
+    (recipe) => !declinedRecipeIds.includes(recipe.id),
     (recipe) => joinableRecipes.includes(recipe),
     (recipe) => createDish(day, request, recipe).sizeError === 0,
     (recipe) => suitsMenu(recipe, day, slot),
@@ -142,7 +143,8 @@ function attemptAnotherDish(request, context) {
 
 /**
  * Returns the meal with the dish of `recipeId`, portioned to fit the rest of the day. Without one it
- * takes the next dish that keeps the day on target, or else the closest of the next few.
+ * takes the next dish that keeps the day on target, or else the closest of the next few, and none
+ * of the optional `declinedRecipeIds`.
  */
 export function chooseAnotherDish(request) {
   return attemptAnotherDish(request, readRequestContext(request)).meals[0];

@@ -8,20 +8,21 @@ import { createReply } from '../replyText.js';
 import { formatMealName, resolveMeal } from './mealLookup.js';
 import { createMealProposal, isWithinKcalTolerance } from './mealProposal.js';
 
-/** The search starts after this recipe, so that asking again does not repeat the last offer. */
-function findLastOfferedRecipeId(records, meal) {
-  const lastOffer = listChatMessages(records, 'nutrition')
+/** Returns the dishes that were proposed in place of the current one of `meal`. */
+function listDeclinedRecipeIds(records, meal) {
+  return listChatMessages(records, 'nutrition')
     .flatMap(({ proposal }) => proposal?.replaceMealItems ?? [])
-    .findLast(({ mealId, before }) => mealId === meal.id && before.recipeId === meal.recipeId);
-  return lastOffer?.after.recipeId ?? meal.recipeId;
+    .filter(({ mealId, before }) => mealId === meal.id && before.recipeId === meal.recipeId)
+    .map(({ after }) => after.recipeId);
 }
 
 /** Returns undefined if no other dish suits the athlete's diet. */
 function findAnotherDish({ records, profile, today }, meal, targets) {
-  const offeredMeal = { ...meal, recipeId: findLastOfferedRecipeId(records, meal) };
-  const meals = Object.values({ ...records.meal, [meal.id]: offeredMeal });
+  const { date, slot } = meal;
+  const meals = Object.values(records.meal);
+  const declinedRecipeIds = listDeclinedRecipeIds(records, meal);
   try {
-    return chooseAnotherDish({ date: meal.date, slot: meal.slot, targets, profile, meals, today });
+    return chooseAnotherDish({ date, slot, targets, profile, meals, today, declinedRecipeIds });
   } catch (error) {
     if (error instanceof AppError) return undefined;
     throw error;

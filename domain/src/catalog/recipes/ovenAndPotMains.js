@@ -13,7 +13,7 @@ export const OVEN_AND_POT_MAINS = [
       'olive-oil': [4, 20],
     },
     steps: [
-      'Toss the diced potato, pepper and onion with the oil and smoked paprika, and roast in a hot oven for 15 minutes.',
+      'Toss the diced potato, pepper and onion with the oil and smoked paprika, and roast at 200 °C (400 °F) for 15 minutes.',
       'Add large pieces of chicken, and roast for 20 minutes more, until cooked through.',
     ],
   },
@@ -132,7 +132,7 @@ export const OVEN_AND_POT_MAINS = [
     steps: [
       'Boil the pasta, adding the broccoli for the last 3 minutes.',
       'Mix with the tuna, tomatoes and oregano.',
-      'Top with the cheddar, and bake in a hot oven for 15 minutes.',
+      'Top with the cheddar, and bake at 200 °C (400 °F) for 15 minutes.',
     ],
   },
   {
@@ -152,7 +152,7 @@ export const OVEN_AND_POT_MAINS = [
     steps: [
       'Boil slices of potato for 6 minutes. Simmer the rinsed canned lentils with the tomatoes, oil, cinnamon and oregano.',
       'Layer them in a dish, and spread the blended cottage cheese on top.',
-      'Bake in a hot oven for 25 minutes.',
+      'Bake at 200 °C (400 °F) for 25 minutes.',
     ],
   },
   {
@@ -172,7 +172,7 @@ export const OVEN_AND_POT_MAINS = [
     steps: [
       'Boil the diced potato for 8 minutes, and drain it over the spinach.',
       'Tip into an oiled dish with the feta, and pour in the whites, whisked with dill and pepper.',
-      'Bake in a hot oven for 20 minutes, until set.',
+      'Bake at 200 °C (400 °F) for 20 minutes, until set.',
     ],
   },
   {
@@ -191,7 +191,7 @@ export const OVEN_AND_POT_MAINS = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Roast the diced sweet potato and pepper with the oil and cumin in a hot oven for 25 minutes.',
+      'Roast the diced sweet potato and pepper with the oil and cumin at 200 °C (400 °F) for 25 minutes.',
       'Add the rinsed canned beans for the last 5.',
       'Stir the lime juice into the yogurt, and keep it cold until you serve it on top.',
     ],
@@ -230,7 +230,7 @@ export const OVEN_AND_POT_MAINS = [
       'maple-syrup': [4, 25],
     },
     steps: [
-      'Toss cubes of tofu and the broccoli with the tamari and syrup, and roast in a hot oven for 20 minutes.',
+      'Toss cubes of tofu and the broccoli with the tamari and syrup, and roast at 200 °C (400 °F) for 20 minutes.',
       'Boil the quinoa for 12 minutes, and serve them on it.',
     ],
   },

@@ -107,7 +107,7 @@ export const POULTRY_MAINS = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Roast potato wedges with the oil and lemon juice in a hot oven for 35 minutes.',
+      'Roast potato wedges with the oil and lemon juice at 200 °C (400 °F) for 35 minutes.',
       'Grill skewers of chicken with oregano until cooked through.',
       'Grate the cucumber into the yogurt, and serve alongside.',
     ],
@@ -186,7 +186,7 @@ export const POULTRY_MAINS = [
     },
     steps: [
       'Rub the turkey and vegetables with the oil, thyme and salt.',
-      'Roast in a hot oven for 35 minutes, until cooked through.',
+      'Roast at 200 °C (400 °F) for 35 minutes, until cooked through.',
       'Scatter with the cranberries.',
     ],
   },

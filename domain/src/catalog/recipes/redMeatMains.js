@@ -128,7 +128,7 @@ export const RED_MEAT_MAINS = [
       'olive-oil': [3, 18],
     },
     steps: [
-      'Brown the pork in the oil, then roast it with the diced potatoes in a hot oven for 25 minutes, until cooked through. Rest it for 3 minutes.',
+      'Brown the pork in the oil, then roast it with the diced potatoes at 200 °C (400 °F) for 25 minutes, until cooked through. Rest it for 3 minutes.',
       'Braise the cabbage and apple with a splash of water until soft.',
     ],
   },

@@ -14,7 +14,7 @@ export const SEAFOOD_MAINS = [
     },
     steps: [
       'Boil the potatoes.',
-      'Bake the salmon and asparagus in a hot oven for 12 minutes, until the fish flakes.',
+      'Bake the salmon and asparagus at 200 °C (400 °F) for 12 minutes, until the fish flakes.',
       'Stir the lemon juice and some dill into the yogurt for a sauce.',
     ],
   },

@@ -113,7 +113,7 @@ export const SOY_AND_SEITAN_MAINS = [
       'maple-syrup': [5, 40],
     },
     steps: [
-      'Roast the sweet potato in a hot oven for 30 minutes.',
+      'Roast the sweet potato at 200 °C (400 °F) for 30 minutes.',
       'Brown the tempeh, and glaze it with the tamari and syrup.',
       'Wilt the kale in the same pan.',
     ],

@@ -104,7 +104,7 @@ export const VEGAN_SNACKS = [
     minutes: 20,
     gramRanges: { 'super-firm-tofu': [80, 200], 'teriyaki-sauce': [10, 30], cucumber: [50, 130] },
     steps: [
-      'Bake cubes of tofu in a hot oven for 18 minutes.',
+      'Bake cubes of tofu at 200 °C (400 °F) for 18 minutes.',
       'Toss them in the sauce, and serve with cucumber sticks.',
     ],
   },
@@ -116,7 +116,7 @@ export const VEGAN_SNACKS = [
     gramRanges: { 'chickpeas-canned': [70, 200], 'dried-apricots': [10, 60], 'olive-oil': [2, 6] },
     steps: [
       'Dry the canned chickpeas, and toss them with the oil, paprika and salt.',
-      'Roast in a hot oven for 25 minutes, and eat with the apricots.',
+      'Roast at 200 °C (400 °F) for 25 minutes, and eat with the apricots.',
     ],
   },
   {

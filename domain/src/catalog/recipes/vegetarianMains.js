@@ -35,7 +35,7 @@ export const VEGETARIAN_MAINS = [
     },
     steps: [
       'Mix the boiled pasta with the sauce, spinach and cottage cheese.',
-      'Top with the mozzarella, and bake in a hot oven for 20 minutes.',
+      'Top with the mozzarella, and bake at 200 °C (400 °F) for 20 minutes.',
     ],
   },
   {
@@ -149,7 +149,7 @@ export const VEGETARIAN_MAINS = [
     steps: [
       'Fry the mushrooms in half of the oil, then simmer with the canned lentils, peas, tomato paste and thyme.',
       'Mash the boiled potatoes with the rest of the oil, and spread on top.',
-      'Bake in a hot oven for 20 minutes.',
+      'Bake at 200 °C (400 °F) for 20 minutes.',
     ],
   },
   {
@@ -166,7 +166,7 @@ export const VEGETARIAN_MAINS = [
       'pumpkin-seeds': [5, 30],
     },
     steps: [
-      'Bake the sweet potato in a hot oven for 35 minutes.',
+      'Bake the sweet potato at 200 °C (400 °F) for 35 minutes.',
       'Warm the canned beans and corn with cumin.',
       'Split the potato, fill it, and top with the salsa and seeds.',
     ],

@@ -1,9 +1,9 @@
-import { hasServings, hasWeight } from '@kilomile/domain';
+import { formatHouseholdAmount, hasServings, hasWeight } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 import { useItemFood } from '../hooks/useItemFood.js';
-import { formatHouseholdAmount, formatItemAmount, formatKcal, formatMacros } from '../mealText.js';
+import { formatItemAmount, formatKcal, formatMacros } from '../mealText.js';
 import { FoodRow } from './FoodRow.jsx';
 
 export function EditableItemRow({ item, onPress }) {
