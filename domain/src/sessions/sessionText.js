@@ -37,15 +37,15 @@ function summarizeRunTarget(session, distanceUnit) {
   if (session.workoutType === 'runWalk') return `${durationMin} min, with walking breaks`;
   if (!isRunning(session)) return `${durationMin} min`;
 
+  const distance = formatDistance(distanceKm, distanceUnit);
   const workSteps = steps.filter((step) => step.kind === 'work');
   if (session.workoutType === 'timeTrial')
-    return `${formatTrialDistance(workSteps[0])} · Zone ${zone}`;
+    return `${distance} · ${formatTrialDistance(workSteps[0])} all out`;
 
   const hasOneWorkZone = isQualityRun(session) && workSteps.every((step) => step.zone === zone);
-  const amount = hasOneWorkZone
-    ? formatRepeats(workSteps)
-    : formatDistance(distanceKm, distanceUnit);
-  return `${amount} · Zone ${zone}`;
+  return hasOneWorkZone
+    ? `${distance} · ${formatRepeats(workSteps)} in Z${zone}`
+    : `${distance} · Zone ${zone}`;
 }
 
 export function summarizeRunLog({ distanceKm, durationSec }, { distanceUnit }) {

@@ -8,9 +8,17 @@ test('gives a finished workout no estimated minutes', () => {
   assert.equal(summarizeSession(buildLift({ state: 'done' }), METRIC_UNITS), '1 exercise');
 });
 
-test('gives a time trial by its distance', () => {
+test('gives the whole distance of a time trial, then the timed part', () => {
   const steps = [{ kind: 'work', zone: 5, durationSec: 858, paceSecPerKm: 286 }];
-  const session = { ...buildRun(), workoutType: 'timeTrial', runTarget: { zone: 5, steps } };
+  const runTarget = { distanceKm: 7, zone: 5, steps };
+  const session = { ...buildRun(), workoutType: 'timeTrial', runTarget };
 
-  assert.equal(summarizeSession(session, METRIC_UNITS), '3K · Zone 5');
+  assert.equal(summarizeSession(session, METRIC_UNITS), '7 km · 3K all out');
+});
+
+test('gives the whole distance of a tempo run, then its work', () => {
+  const steps = [{ kind: 'work', zone: 4, durationSec: 900 }];
+  const session = { ...buildRun(), focus: 'tempo', runTarget: { distanceKm: 10, zone: 4, steps } };
+
+  assert.equal(summarizeSession(session, METRIC_UNITS), '10 km · 15 min in Z4');
 });
