@@ -1,6 +1,7 @@
 import { formatWeekRange } from '../dates/dateFormats.js';
 import { getWeekEnd } from '../dates/dates.js';
 import { formatCount, formatNumber, formatSignedNumber } from '../numbers/numberText.js';
+import { roundToDecimals } from '../numbers/numbers.js';
 import { describeAdjustments } from '../planning/adjustmentText.js';
 import { getAerobicNouns } from '../planning/aerobicText.js';
 import { MIN_SWAP_PAIN } from '../planning/pain.js';
@@ -28,13 +29,13 @@ function formatValue(value, { convert, decimalCount }) {
   return value === null ? NO_VALUE : formatNumber(convert(value), decimalCount);
 }
 
-function formatDifference(difference, { convert, decimalCount }) {
-  return formatSignedNumber(convert(difference), decimalCount);
-}
-
 function describeChange({ actual, previous }, scale) {
   if (actual === null || previous === null) return null;
-  const difference = formatDifference(actual - previous, scale);
+  // Each week is rounded first, so that the difference is that of the two figures on screen.
+  const [value, previousValue] = [actual, previous].map((total) =>
+    roundToDecimals(scale.convert(total), scale.decimalCount),
+  );
+  const difference = formatSignedNumber(value - previousValue, scale.decimalCount);
   return difference === '0' ? 'Same as week before' : `${difference} vs week before`;
 }
 
@@ -68,7 +69,7 @@ function describeIntake(intake, scale) {
 
 function describeWeightPlan({ plannedChange }, scale) {
   if (plannedChange === null) return 'No weigh-in';
-  const difference = formatDifference(plannedChange, scale);
+  const difference = formatSignedNumber(scale.convert(plannedChange), scale.decimalCount);
   return difference === '0' ? 'Plan: hold steady' : `Plan: about ${difference} ${scale.unit}`;
 }
 

@@ -109,3 +109,11 @@ for (const [title, jointPain, previousCheckIn] of [
     assert.equal(describePainWarning({ jointPain, painArea: 'knee' }, previousCheckIn), null);
   });
 }
+
+test('subtracts the weeks as they are displayed: 53.5 km after 54.8 km is 1.3 less', () => {
+  const review = { ...REVIEW, distanceKm: { actual: 53.54, planned: 60, previous: 54.78 } };
+
+  const [, distance] = describeWeekReview(review, METRIC_UNITS);
+
+  assert.equal(distance.changeText, '−1.3 vs week before');
+});
