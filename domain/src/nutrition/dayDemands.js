@@ -12,12 +12,12 @@ export const REST_DEMAND = { points: -1, purpose: 'for your training' };
 const DEMANDS_BY_FOCUS = {
   race: { points: 3, purpose: 'for race day' },
   long: { points: 2, purpose: 'for your long run' },
-  interval: { points: 1, purpose: 'for your intervals' },
-  tempo: { points: 1, purpose: 'for your tempo run' },
+  interval: { points: 1, purpose: 'for your hard run' },
+  tempo: { points: 1, purpose: 'for your hard run' },
   lower: { points: 1, purpose: 'for your lower-body session' },
   full: { points: 1, purpose: 'for your full-body session' },
   upper: { points: 0, purpose: 'for your upper-body session' },
-  easy: { points: 0, purpose: 'for your easy run' },
+  easy: { points: 0, purpose: 'for your run' },
 };
 const DEMANDS_BY_NEXT_DAY_FOCUS = {
   race: { points: 3, purpose: 'ahead of your race' },

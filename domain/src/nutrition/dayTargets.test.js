@@ -48,6 +48,7 @@ test('does not call a walk a run', () => {
 
 const REASON_CASES = [
   [1, 'Rest day: 51 g of carbs move to your harder days.'],
+  [2, '17 g more carbs for your hard run.'],
   [4, '34 g more carbs ahead of your long run.'],
   [5, '51 g more carbs for your long run.'],
 ];
