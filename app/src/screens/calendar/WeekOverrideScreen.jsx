@@ -87,7 +87,7 @@ export function WeekOverrideScreen({ route }) {
         <EmptyState
           illustration="rest"
           title="Get well soon"
-          message="This week won’t count against you. If you feel better early, go back to normal from the calendar."
+          message="Your plan holds where it is, and one tap a day on Today keeps your streak. If you feel better early, go back to normal from the calendar."
         />
       ) : (
         <>
