@@ -1,15 +1,18 @@
 import { sortBy } from '../collections/collections.js';
-import { addDays, getWeekStart, listWeekDates } from '../dates/dates.js';
+import { getWeekStart, listWeekDates } from '../dates/dates.js';
 import { sortSessions } from '../sessions/sessions.js';
 
 const STATES_BY_URGENCY = ['inProgress', 'planned', 'done'];
 
+function listDaySessions(sessions, date) {
+  return sortSessions(
+    sessions.filter((session) => session.date === date && session.state !== 'skipped'),
+  );
+}
+
 /** Returns the sessions of `date` that are not skipped, the one to act on first. */
 export function listSessionsByUrgency(sessions, date) {
-  const daySessions = sessions.filter(
-    (session) => session.date === date && session.state !== 'skipped',
-  );
-  return sortBy(sortSessions(daySessions), ({ state }) => STATES_BY_URGENCY.indexOf(state));
+  return sortBy(listDaySessions(sessions, date), ({ state }) => STATES_BY_URGENCY.indexOf(state));
 }
 
 export function findPlannedSessionAfter(sessions, date) {
@@ -37,8 +40,8 @@ export function summarizeToday({ weeks, sessions, today }) {
     mainSession,
     otherSessions,
     nextSession: findPlannedSessionAfter(sessions, today),
-    unfinishedSession: listSessionsByUrgency(sessions, addDays(today, -1)).find(
-      ({ state }) => state === 'inProgress',
+    unfinishedSession: sortSessions(sessions).findLast(
+      ({ date, state }) => date < today && state === 'inProgress',
     ),
   };
 }
@@ -46,7 +49,7 @@ export function summarizeToday({ weeks, sessions, today }) {
 /** Returns `{ date, sessions, isRestDay }` for each day of `today`'s week. `week` may be absent. */
 export function listWeekStripDays({ week, sessions, today }) {
   return listWeekDates(today).map((date) => {
-    const daySessions = listSessionsByUrgency(sessions, date);
+    const daySessions = listDaySessions(sessions, date);
     const isPlanned = week !== undefined && date >= week.firstDate;
     return { date, sessions: daySessions, isRestDay: isPlanned && daySessions.length === 0 };
   });

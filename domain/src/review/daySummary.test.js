@@ -46,3 +46,22 @@ test('does not call the days before a midweek start rest days', () => {
     ['2027-01-10'],
   );
 });
+
+test('reports a workout that was left open three days ago', () => {
+  const sessions = [buildLift({ date: MONDAY, state: 'inProgress' })];
+
+  const { unfinishedSession } = summarizeToday({ weeks: [], sessions, today: '2027-01-07' });
+
+  assert.equal(unfinishedSession.date, MONDAY);
+});
+
+test('keeps the order of a day’s sessions in the week strip when the first is done', () => {
+  const sessions = [buildLift({ state: 'done' }), buildRun({ order: 1 })];
+
+  const [monday] = listWeekStripDays({ sessions, today: MONDAY });
+
+  assert.deepEqual(
+    monday.sessions.map(({ kind }) => kind),
+    ['lift', 'run'],
+  );
+});

@@ -1,6 +1,7 @@
 import { createUpsert } from '@kilomile/domain';
 import { pressControl, renderApp } from '@kilomile/test/app/renderApp.jsx';
 import { TODAY, buildAccount, buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildActivityLog } from '@kilomile/test/factories/ownTraining.js';
 import { buildRun } from '@kilomile/test/factories/reviewRecords.js';
 import { screen } from '@testing-library/react-native';
 
@@ -50,7 +51,7 @@ test('offers to finish a workout that was left open overnight', async () => {
 
   await setClock({ now: TUESDAY_MORNING });
 
-  expect(screen.getByText('Finish yesterday’s workout')).toBeOnTheScreen();
+  expect(screen.getByText('Finish Monday’s workout')).toBeOnTheScreen();
 });
 
 test('lists a second session under the main one', async () => {
@@ -118,4 +119,28 @@ test('shows a lapsed athlete’s plan as paused after its last week', async () =
   await setClock({ now: THREE_WEEKS_LATER });
 
   expect(screen.getByText('Your plan is paused')).toBeOnTheScreen();
+});
+
+test('does not promise a streak day for the recovery check once the day counts', async () => {
+  const ride = buildActivityLog({ date: '2027-01-05' });
+  const { setClock } = await renderMondayPlan({
+    setUp: ({ server }) => server.saveChanges([createUpsert('activityLog', ride)]),
+  });
+
+  await setClock({ now: TUESDAY_MORNING });
+
+  expect(screen.getByRole('radio', { name: 'Fresh' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^One tap/)).toBeNull();
+});
+
+test('leads to the current week of the calendar on a new day, whichever week was open', async () => {
+  const { setClock } = await renderMondayPlan({ now: MONDAY_NIGHT });
+  await pressControl('Calendar', 'tab');
+  await pressControl('Next week');
+  await pressControl('Today', 'tab');
+  await setClock({ now: TUESDAY_MORNING });
+
+  await pressControl('Calendar', 'tab');
+
+  expect(screen.getByRole('heading', { name: '4 – 10 Jan' })).toBeOnTheScreen();
 });

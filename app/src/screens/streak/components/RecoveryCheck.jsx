@@ -5,6 +5,7 @@ import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useRecord } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useServices } from '../../../stores/AppContext.js';
+import { useStreak } from '../../../stores/useStreak.js';
 import { PULSE_INTENSITY, RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 
 const ICONS_BY_FEELING = { fresh: 'battery-full', okay: 'battery-half', sore: 'bandage' };
@@ -19,6 +20,7 @@ export function RecoveryCheck({ date }) {
     ? 'How does your body feel?'
     : `${formatWeekday(date)} was a rest day. How did you feel?`;
   const recoveryCheck = useRecord('recoveryCheck', date);
+  const isActiveDay = useStreak()?.lastActiveDate === date;
 
   function logFeeling(feeling) {
     haptics.playPulse(PULSE_INTENSITY.confirmation);
@@ -52,11 +54,12 @@ export function RecoveryCheck({ date }) {
         })}
       </Row>
       <View aria-live="polite">
-        {recoveryCheck ? (
+        {recoveryCheck && (
           <Note icon="checkmark-circle" color="success">
             {`Today counts. ${RECOVERY_FEELINGS[recoveryCheck.feeling].advice}`}
           </Note>
-        ) : (
+        )}
+        {!recoveryCheck && !isActiveDay && (
           <Note icon="flame-outline">One tap, and the day counts for your streak.</Note>
         )}
       </View>

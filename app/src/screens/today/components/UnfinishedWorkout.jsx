@@ -1,4 +1,4 @@
-import { getSessionTitle } from '@kilomile/domain';
+import { formatWeekday, getSessionTitle } from '@kilomile/domain';
 import { ListCard, ListRow } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 
@@ -9,7 +9,7 @@ export function UnfinishedWorkout({ session }) {
     <ListCard>
       <ListRow
         icon="time"
-        title="Finish yesterday’s workout"
+        title={`Finish ${formatWeekday(session.date)}’s workout`}
         subtitle={`${getSessionTitle(session)} is still open`}
         onPress={() => openSession(session)}
       />
