@@ -69,8 +69,8 @@ test('a full week at effort 6 adds 5 % to next week', async ({ phone }) => {
 test('knee pain 6 replaces knee lifts and cuts running by 20 %', async ({ phone }) => {
   const athlete = await openCheckIn(phone);
 
-  await phone.pressControl('Joint pain 6', 'radio');
   await phone.pressControl('Knee', 'radio');
+  await phone.pressControl('Joint pain 6', 'radio');
   await submitCheckIn(phone, athlete);
 
   await expect(phone.getControl(/^Less running, .*, −20 %$/, 'group')).toBeVisible();

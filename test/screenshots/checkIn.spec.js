@@ -15,12 +15,12 @@ test('a check-in with knee pain', async ({ phone }) => {
   await phone.pressControl(/^Weekly check-in/);
   await captureScreen(phone, 'check-in');
 
-  await phone.pressControl('Joint pain 8', 'radio');
+  await phone.pressControl('Knee', 'radio');
   await phone.pressControl('Submit check-in');
   await captureScreen(phone, 'check-in-invalid');
 
   await phone.pressControl('Effort 6', 'radio');
-  await phone.pressControl('Knee', 'radio');
+  await phone.pressControl('Joint pain 8', 'radio');
   await phone.typeText('Weight', '78,4');
   await scrollToText(phone, /^Submitting closes/);
   await captureScreen(phone, 'check-in-pain');

@@ -5,6 +5,7 @@ const SHARED_COLORS = {
   onPrimarySecondary: '#eff6ff',
   onPrimaryOverlay: '#ffffff24',
   deepPrimary: '#1e3a8a',
+  deepPrimaryOverlay: '#0f172a47',
   runFill: '#fbbf24',
   onRunFill: '#1c1917',
   onRunOverlay: '#ffffff59',

@@ -5,6 +5,7 @@ import { profileSchema } from '../profile/profileSchema.js';
 import { isSessionCompleted, isSessionOpen } from '../sessions/sessions.js';
 
 export const checkInFormSchema = checkInSchema.shape({
+  jointPain: checkInSchema.fields.jointPain.required('Choose how much it hurts.'),
   weightKg: profileSchema.fields.weightKg.notRequired(),
   declinesTargets: boolean(),
 });

@@ -1,38 +1,18 @@
 import { ScalePicker } from './ScalePicker.jsx';
 
-const EFFORT_ANCHORS = {
-  1: 'Barely',
-  2: 'Light',
-  3: 'Easy',
-  4: 'Comfy',
-  5: 'Steady',
-  6: 'Solid',
-  7: 'Hard',
-  8: 'Tough',
-  9: 'Limit',
-  10: 'Max',
-};
-
-const EFFORT_DESCRIPTIONS = {
-  1: 'Barely any effort',
-  2: 'Very easy',
-  3: 'Easy, could go on for hours',
-  4: 'Comfortable',
-  5: 'Moderate, plenty left',
-  6: 'Solid work, well in control',
-  7: 'Hard, but manageable',
-  8: 'Very hard, little left',
-  9: 'Close to my limit',
-  10: 'Everything I had',
+const EFFORT_LEVELS = {
+  1: { word: 'Barely', description: 'Barely any effort', color: 'zone2' },
+  2: { word: 'Light', description: 'Very easy', color: 'zone2' },
+  3: { word: 'Easy', description: 'Easy, could go on for hours', color: 'zone2' },
+  4: { word: 'Comfy', description: 'Comfortable', color: 'zone3' },
+  5: { word: 'Steady', description: 'Moderate, plenty left', color: 'zone3' },
+  6: { word: 'Solid', description: 'Solid work, well in control', color: 'zone3' },
+  7: { word: 'Hard', description: 'Hard, but manageable', color: 'zone4' },
+  8: { word: 'Tough', description: 'Very hard, little left', color: 'zone4' },
+  9: { word: 'Limit', description: 'Close to my limit', color: 'zone5' },
+  10: { word: 'Max', description: 'Everything I had', color: 'zone5' },
 };
 
 export function EffortPicker(scaleProps) {
-  return (
-    <ScalePicker
-      label="Effort"
-      anchors={EFFORT_ANCHORS}
-      describeValue={(effort) => EFFORT_DESCRIPTIONS[effort]}
-      {...scaleProps}
-    />
-  );
+  return <ScalePicker label="Effort" levels={EFFORT_LEVELS} {...scaleProps} />;
 }

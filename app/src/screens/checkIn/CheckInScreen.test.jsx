@@ -70,13 +70,13 @@ test('asks for the effort before sending', async () => {
   expect(listCheckIns()).toEqual([]);
 });
 
-test('asks where it hurts when the pain is 5', async () => {
+test('asks how much a chosen joint hurts', async () => {
   await openCheckIn();
 
-  await pressControl('Joint pain 5', 'radio');
+  await pressControl('Knee', 'radio');
   await submitWithEffort(6);
 
-  expect(screen.getByText('Choose where it hurts.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose how much it hurts.')).toBeOnTheScreen();
 });
 
 test('asks before closing a week with a session still ahead', async () => {

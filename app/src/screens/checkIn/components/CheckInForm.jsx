@@ -50,11 +50,10 @@ export function CheckInForm({ week, header }) {
     energy?.offer,
   );
   const [isConfirming, setIsConfirming] = useState(false);
-  const [effortOffset, setEffortOffset] = useState(0);
+  const offsetsRef = useRef({});
   const scrollRef = useRef(null);
   const { confirmWeight, jumpSheetProps } = useWeightJumpGuard(today);
 
-  const { effort } = answers;
   const completedSessionIds = [...answers.completedSessionIds, ...standIns.keys()];
   const doneCount = countCompletedSessions(sessions, completedSessionIds);
   const offersLighterWeek =
@@ -67,9 +66,16 @@ export function CheckInForm({ week, header }) {
   });
   const changedWeekLabel = formatRelativeWeek(addDays(week.startDate, DAYS_PER_WEEK), today);
 
+  function saveOffset(fieldName, { nativeEvent }) {
+    offsetsRef.current[fieldName] = nativeEvent.layout.y;
+  }
+
+  const scrollToField = (fieldName) =>
+    scrollRef.current.scrollTo({ y: offsetsRef.current[fieldName] });
+
   function scrollToError(errors) {
-    if (errors.effort) scrollRef.current.scrollTo({ y: effortOffset });
-    else scrollRef.current.scrollToEnd();
+    if (errors.effort) scrollToField('effort');
+    else scrollToField(errors.weightKg ? 'weightKg' : 'jointPain');
   }
 
   async function requestSubmission() {
@@ -137,8 +143,7 @@ export function CheckInForm({ week, header }) {
         icon="speedometer"
         color="lift"
         title="How hard was the week?"
-        status={effort && `${effort} / 10`}
-        onLayout={(event) => setEffortOffset(event.nativeEvent.layout.y)}
+        onLayout={(event) => saveOffset('effort', event)}
       >
         <FormField as={EffortPicker} control={control} name="effort" />
       </QuestionCard>
@@ -147,8 +152,10 @@ export function CheckInForm({ week, header }) {
         answers={answers}
         week={week}
         changedWeekLabel={changedWeekLabel}
+        onLayout={(event) => saveOffset('jointPain', event)}
+        onExpand={() => scrollToField('jointPain')}
       />
-      <WeightQuestion control={control} />
+      <WeightQuestion control={control} onLayout={(event) => saveOffset('weightKg', event)} />
       <GoalReachedBanner goal={energy?.goal} />
       {!energy?.offer && targetsField}
       <Note>{`Submitting closes week ${week.index} and plans the next one from your answers.`}</Note>

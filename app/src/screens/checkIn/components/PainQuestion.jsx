@@ -5,42 +5,30 @@ import {
   getAerobicNouns,
   shouldPauseRunning,
 } from '@kilomile/domain';
-import { FormField, Note, ScalePicker, SwitchRow } from '../../../components/index.js';
-import { PainAreaField } from './PainAreaField.jsx';
+import { useController } from 'react-hook-form';
+import { Field, FormField, Note, ScalePicker, SwitchRow } from '../../../components/index.js';
+import { PainAreaPicker } from './PainAreaPicker.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 
-const PAIN_ANCHORS = {
-  0: 'No pain',
-  1: 'Faint',
-  2: 'Slight',
-  3: 'Mild',
-  4: 'Achy',
-  5: 'Sore',
-  6: 'Strong',
-  7: 'Sharp',
-  8: 'Bad',
-  9: 'Severe',
-  10: 'Worst',
-};
-
-const PAIN_DESCRIPTIONS = {
-  0: 'Sore muscles don’t count',
-  1: 'Barely noticeable',
-  2: 'A slight twinge',
-  3: 'Mild, and fades as I warm up',
-  4: 'Nagging, but I train as usual',
-  5: 'It changes how I move',
-  6: 'Hard to ignore when I train',
-  7: 'It cuts my sessions short',
-  8: 'It hurts outside training too',
-  9: 'Severe, and I can’t train',
-  10: 'The worst I can imagine',
+const PAIN_LEVELS = {
+  1: { word: 'Faint', description: 'Barely noticeable', color: 'zone4' },
+  2: { word: 'Slight', description: 'A slight twinge', color: 'zone4' },
+  3: { word: 'Mild', description: 'Mild, and fades as I warm up', color: 'zone4' },
+  4: { word: 'Achy', description: 'Nagging, but I train as usual', color: 'zone4' },
+  5: { word: 'Sore', description: 'It changes how I move', color: 'zone5' },
+  6: { word: 'Strong', description: 'Hard to ignore when I train', color: 'zone5' },
+  7: { word: 'Sharp', description: 'It cuts my sessions short', color: 'zone5' },
+  8: { word: 'Bad', description: 'It hurts outside training too', color: 'zone5' },
+  9: { word: 'Severe', description: 'Severe, and I can’t train', color: 'zone5' },
+  10: { word: 'Worst', description: 'The worst I can imagine', color: 'zone5' },
 };
 
 const RUN_CUT = formatPercentMagnitude(PAIN_RUN_CHANGE);
 
 /** `changedWeekLabel` names the week after `week`: "Next week", or "This week" in a late check-in. */
-export function PainQuestion({ control, answers, week, changedWeekLabel }) {
+export function PainQuestion({ control, answers, week, changedWeekLabel, onLayout, onExpand }) {
+  const { field: areaField } = useController({ control, name: 'painArea' });
+  const { field: painField, fieldState } = useController({ control, name: 'jointPain' });
   const { jointPain, continuesRunning } = answers;
   const { discipline } = getAerobicNouns(week);
   const offersPause = shouldPauseRunning(week.trainingState, answers);
@@ -50,23 +38,31 @@ export function PainQuestion({ control, answers, week, changedWeekLabel }) {
       : `cuts ${discipline} by ${RUN_CUT}`;
   const changesPlan = jointPain >= MIN_SWAP_PAIN;
 
+  // An area needs a level, so the level is unanswered until the athlete chooses one.
+  function changeArea(area) {
+    areaField.onChange(area);
+    if (area === null) painField.onChange(0);
+    else if (jointPain === 0) {
+      painField.onChange(null);
+      onExpand();
+    }
+  }
+
   return (
-    <QuestionCard
-      icon="bandage"
-      color={changesPlan ? 'danger' : 'run'}
-      title="Any joint pain?"
-      status={jointPain === 0 ? 'None' : `${jointPain} / 10`}
-    >
-      <FormField
-        as={ScalePicker}
-        control={control}
-        name="jointPain"
-        label="Joint pain"
-        anchors={PAIN_ANCHORS}
-        describeValue={(pain) => PAIN_DESCRIPTIONS[pain]}
-      />
-      {jointPain > 0 && (
-        <FormField as={PainAreaField} control={control} name="painArea" isRequired={changesPlan} />
+    <QuestionCard icon="bandage" color="danger" title="Any joint pain?" onLayout={onLayout}>
+      <PainAreaPicker value={jointPain === 0 ? null : areaField.value} onChange={changeArea} />
+      {jointPain === 0 ? (
+        <Note>Sore muscles don’t count.</Note>
+      ) : (
+        <Field label="How much does it hurt?">
+          <ScalePicker
+            label="Joint pain"
+            levels={PAIN_LEVELS}
+            value={jointPain}
+            error={fieldState.error?.message}
+            onChange={painField.onChange}
+          />
+        </Field>
       )}
       {changesPlan && (
         <Note>{`${changedWeekLabel} swaps the lifts that load this area, and ${runningChange}.`}</Note>

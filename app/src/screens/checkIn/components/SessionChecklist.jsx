@@ -1,36 +1,21 @@
-import { isSessionCompleted, toggleItem } from '@kilomile/domain';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, DividedList } from '../../../components/index.js';
-import { SPACING } from '../../../theme/index.js';
-import { QuestionCard } from './QuestionCard.jsx';
-import { SessionCheckRow } from './SessionCheckRow.jsx';
+import { toggleItem } from '@kilomile/domain';
+import { HERO_TONES, HeroCard, Row } from '../../../components/index.js';
+import { SessionTile } from './SessionTile.jsx';
 
 /** `value` holds the ids of the sessions that the athlete marked done without logging them. */
 export function SessionChecklist({ sessions, standIns, doneCount, value, onChange }) {
-  const hasUnloggedSession = sessions.some(
-    (session) => !isSessionCompleted(session) && !standIns.has(session.id),
-  );
-  const [isExpanded, setIsExpanded] = useState(hasUnloggedSession);
-
+  const isComplete = doneCount === sessions.length;
   return (
-    <QuestionCard
-      icon="checkmark-done"
-      color="success"
-      title="Your sessions"
-      status={`${doneCount} of ${sessions.length} done`}
-      isExpanded={isExpanded}
-      onToggle={() => setIsExpanded(!isExpanded)}
-      contentStyle={styles.content}
+    <HeroCard
+      tone={HERO_TONES.lift}
+      icon={isComplete ? 'trophy' : 'checkmark-done'}
+      overline="Your sessions"
+      title={`${doneCount} of ${sessions.length} done`}
+      message={isComplete ? 'A full week. Well done.' : 'Did one without logging it? Tap it.'}
     >
-      {hasUnloggedSession && (
-        <AppText variant="caption" color="textSecondary" style={styles.hint}>
-          Did one without logging it? Tap to mark it done.
-        </AppText>
-      )}
-      <DividedList>
+      <Row isWrapping align="stretch">
         {sessions.map((session) => (
-          <SessionCheckRow
+          <SessionTile
             key={session.id}
             session={session}
             standIn={standIns.get(session.id)}
@@ -38,12 +23,7 @@ export function SessionChecklist({ sessions, standIns, doneCount, value, onChang
             onToggle={() => onChange(toggleItem(value, session.id))}
           />
         ))}
-      </DividedList>
-    </QuestionCard>
+      </Row>
+    </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: 0, paddingVertical: 0 },
-  hint: { paddingTop: SPACING.md },
-});
