@@ -76,7 +76,7 @@ for (const [change, timeZone, times] of [
   });
 }
 
-test('uses no freeze when flying west takes the date back a day', () => {
+test('uses no freeze when a time zone change moves the date back a day', () => {
   const streak = calculateStreak({ activeDates: FIVE_DAYS, today: '2027-01-07' });
 
   assert.equal(streak.freezesUsedThisMonth, 0);

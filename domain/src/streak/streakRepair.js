@@ -1,20 +1,26 @@
-import { countDaysBetween } from '../dates/dates.js';
+import { addDays, listDates } from '../dates/dates.js';
 import { listSessionsByUrgency } from '../review/daySummary.js';
 
 const MAX_REPAIR_AGE_DAYS = 3;
 
+/** Returns the latest of the last three days that cost a freeze or the streak, if any. */
+export function findRepairableDate({ statusesByDate }, today) {
+  return listDates(addDays(today, -MAX_REPAIR_AGE_DAYS), MAX_REPAIR_AGE_DAYS).findLast((date) =>
+    ['frozen', 'lost'].includes(statusesByDate[date]),
+  );
+}
+
 /**
  * Returns how the missed `date` can still count: `{ kind, session }`, where `kind` is 'openWorkout',
  * 'lift' or 'run' for a session of that day, 'recoveryCheck' for a planned rest day, and otherwise
- * 'other'. Returns null for a day too long ago to remember.
+ * 'other'.
  */
-export function findStreakRepair({ date, today, week, sessions }) {
-  if (countDaysBetween(date, today) > MAX_REPAIR_AGE_DAYS) return null;
-
+export function findStreakRepair({ date, week, sessions }) {
   const [session] = listSessionsByUrgency(sessions, date);
   if (session)
     return { kind: session.state === 'inProgress' ? 'openWorkout' : session.kind, session };
 
-  const isRestDay = week !== undefined && !sessions.some((other) => other.date === date);
+  const isPlanned = week !== undefined && date >= week.firstDate;
+  const isRestDay = isPlanned && !sessions.some((other) => other.date === date);
   return { kind: isRestDay ? 'recoveryCheck' : 'other', session: null };
 }

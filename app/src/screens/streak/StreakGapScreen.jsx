@@ -1,5 +1,6 @@
-import { describeStreakRepair } from '@kilomile/domain';
+import { describeStreakRepair, findRepairableDate } from '@kilomile/domain';
 import { AppText, Button, Card, Divider, StatRow } from '../../components/index.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useStreak } from '../../stores/useStreak.js';
 import { Medal } from '../celebration/components/Medal.jsx';
 import { MedalLayout } from '../celebration/components/MedalLayout.jsx';
@@ -24,6 +25,8 @@ const PRESENTATIONS_BY_STATUS = {
 
 export function StreakGapScreen({ navigation, route }) {
   const streak = useStreak();
+  const today = useToday();
+  const repairableDate = streak && findRepairableDate(streak, today);
   const { date } = route.params.summary;
   const isRepaired = streak?.statusesByDate[date] === 'active';
   const { status, message, days, stats, footnote } = isRepaired
@@ -44,7 +47,7 @@ export function StreakGapScreen({ navigation, route }) {
         <Divider />
         <StatRow stats={stats} />
       </Card>
-      {!isRepaired && <StreakRepair date={date} />}
+      {repairableDate && <StreakRepair key={repairableDate} date={repairableDate} />}
       <AppText variant="caption" color="textSecondary" align="center">
         {footnote}
       </AppText>

@@ -157,7 +157,7 @@ describe('a streak that began before the preloaded weeks', () => {
     expect(getStreakPill()).toHaveAccessibleName('Streak: 65 days');
   });
 
-  test('survives flying west from Monday into Sunday', async () => {
+  test('holds when a time zone change moves Monday back to Sunday', async () => {
     const { restartApp, setClock } = await renderStreak({
       activeDates,
       now: '2027-01-04T01:00:00Z',

@@ -3,22 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, EffortPicker, ListCard, ListRow, Sheet } from '../../../components/index.js';
 import { useSessions, useWeek } from '../../../hooks/usePlan.js';
-import { useToday } from '../../../hooks/useToday.js';
 import { AddTrainingSheets } from '../../calendar/components/AddTrainingSheets.jsx';
 import { useScheduleActions } from '../../calendar/useScheduleActions.js';
 import { RecoveryCheck } from './RecoveryCheck.jsx';
 
-/** Offers the way to make the missed `date` count after all, if there is one. */
+/** Offers the action that makes the missed `date` count. */
 export function StreakRepair({ date }) {
   const navigation = useNavigation();
   const sessions = useSessions(date, date);
-  const repair = findStreakRepair({ date, today: useToday(), week: useWeek(date), sessions });
+  const { kind, session } = findStreakRepair({ date, week: useWeek(date), sessions });
   const { addFinishedWorkout } = useScheduleActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  if (!repair) return null;
 
-  const { kind, session } = repair;
   if (kind === 'recoveryCheck')
     return (
       <Card>

@@ -2,6 +2,7 @@ import {
   FREEZES_PER_MONTH,
   buildStreakAchievement,
   describeStreakStatus,
+  findRepairableDate,
   formatFreezesUsed,
   formatNumber,
 } from '@kilomile/domain';
@@ -11,11 +12,13 @@ import { AppText, Button, Card, Divider, Note, Row, StatRow } from '../../../com
 import { useToday } from '../../../hooks/useToday.js';
 import { SPACING } from '../../../theme/index.js';
 import { Medal } from '../../celebration/components/Medal.jsx';
+import { StreakRepair } from './StreakRepair.jsx';
 
 export function StreakSummary({ streak }) {
   const navigation = useNavigation();
   const today = useToday();
   const hasStreak = streak.current > 0;
+  const repairableDate = findRepairableDate(streak, today);
   const openShareCard = () =>
     navigation.navigate('ShareCard', { achievement: buildStreakAchievement(streak, today) });
 
@@ -63,6 +66,7 @@ export function StreakSummary({ streak }) {
           />
         )}
       </Card>
+      {repairableDate && <StreakRepair key={repairableDate} date={repairableDate} />}
       <Note icon="snow">
         {`Freezes cover ${FREEZES_PER_MONTH} missed days a month. On a rest day, the recovery check counts.`}
       </Note>
