@@ -24,7 +24,7 @@ function getSessionNoun(session) {
 }
 
 /** Formats as "tomorrow’s long run". */
-function formatSessionReference(session, today) {
+export function formatSessionReference(session, today) {
   return `${formatDayName(session.date, today)}’s ${getSessionNoun(session)}`;
 }
 

@@ -9,7 +9,7 @@ const [TUESDAY, WEDNESDAY, THURSDAY, SATURDAY] = [
   '2027-01-07',
   '2027-01-09',
 ];
-const USUAL_WEEK = { phase: null };
+const DEFAULT_WEEK = { phase: null };
 
 const MATCH = { id: 'match', type: 'match', effort: 8, state: 'done' };
 
@@ -30,7 +30,7 @@ const SESSION_CASES = [
     title: 'heavy legs on the first day of the plan',
     session: buildLift({ focus: 'lower', date: WEDNESDAY }),
     others: [buildRun({ date: THURSDAY })],
-    week: { ...USUAL_WEEK, index: 1, firstDate: WEDNESDAY },
+    week: { ...DEFAULT_WEEK, index: 1, firstDate: WEDNESDAY },
     expected: 'Day one: start steady.',
   },
   {
@@ -83,7 +83,7 @@ const SESSION_CASES = [
   {
     title: 'a hard session in a lighter week',
     session: buildRun({ focus: 'tempo', date: WEDNESDAY }),
-    week: { ...USUAL_WEEK, trainingState: { isLighter: true } },
+    week: { ...DEFAULT_WEEK, trainingState: { isLighter: true } },
     expected: 'A lighter week: finish with plenty left.',
   },
   {
@@ -105,7 +105,7 @@ for (const {
   session,
   others = [],
   activities,
-  week = USUAL_WEEK,
+  week = DEFAULT_WEEK,
   expected,
 } of SESSION_CASES) {
   test(`describes ${title}`, () => {

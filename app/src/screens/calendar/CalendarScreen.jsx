@@ -6,6 +6,7 @@ import {
   getWeekOffset,
   getWeekStart,
 } from '@kilomile/domain';
+import { useEffect } from 'react';
 import { Button, IconButton, Screen, ScreenHeader, Skeleton } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { DayList } from './components/DayList.jsx';
@@ -26,8 +27,12 @@ export function CalendarScreen({ navigation, route }) {
     useCalendarWeek(startDate);
 
   // The current week has no `date`, so that the calendar follows today into the next week.
-  const showWeek = (date) =>
-    navigation.setParams({ date: date === getWeekStart(today) ? undefined : date });
+  const hasRedundantDate = weekOffset === 0 && route.params?.date !== undefined;
+  useEffect(() => {
+    if (hasRedundantDate) navigation.setParams({ date: undefined });
+  }, [hasRedundantDate, navigation]);
+
+  const showWeek = (date) => navigation.setParams({ date });
   const showPreviousWeek = () => showWeek(addDays(startDate, -DAYS_PER_WEEK));
   const showNextWeek = () => showWeek(addDays(startDate, DAYS_PER_WEEK));
 
@@ -72,7 +77,7 @@ export function CalendarScreen({ navigation, route }) {
           icon="today-outline"
           variant="secondary"
           isCompact
-          onPress={() => showWeek(getWeekStart(today))}
+          onPress={() => showWeek(today)}
         />
       )}
       {week && <MissedBanner week={week} nearbySessions={nearbySessions} />}

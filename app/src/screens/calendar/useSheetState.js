@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 /**
  * State of a sheet that opens for a `value`, which it keeps while it closes. `sheetKey` changes on
- * each opening, so that a sheet keyed with it starts afresh.
+ * each opening, so that a sheet keyed with it mounts again.
  */
 export function useSheetState() {
   const [state, setState] = useState({ isOpen: false, value: null, sheetKey: 0 });

@@ -1,12 +1,12 @@
-import { formatWeekday, getSessionTitle, listRecoverableSessions } from '@kilomile/domain';
+import { formatSessionReference, listRecoverableSessions } from '@kilomile/domain';
 import { Banner, Button } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useSheetState } from '../useSheetState.js';
 import { RearrangeSheet } from './RearrangeSheet.jsx';
 
-function describeMissedSessions(sessions) {
+function describeMissedSessions(sessions, today) {
   if (sessions.length > 1) return `You missed ${sessions.length} sessions`;
-  return `You missed ${getSessionTitle(sessions[0])} on ${formatWeekday(sessions[0].date)}`;
+  return `You missed ${formatSessionReference(sessions[0], today)}`;
 }
 
 export function MissedBanner({ week, nearbySessions }) {
@@ -19,7 +19,7 @@ export function MissedBanner({ week, nearbySessions }) {
       {missedSessions.length > 0 && (
         <Banner
           icon="shuffle"
-          title={describeMissedSessions(missedSessions)}
+          title={describeMissedSessions(missedSessions, today)}
           message="It happens. See what still fits."
         >
           <Button
