@@ -1,5 +1,5 @@
 import { RaceGoalForm } from './components/RaceGoalForm.jsx';
 
-export function EditRaceGoalScreen({ navigation }) {
-  return <RaceGoalForm onSaved={() => navigation.goBack()} />;
+export function EditRaceGoalScreen() {
+  return <RaceGoalForm closesOnSave />;
 }

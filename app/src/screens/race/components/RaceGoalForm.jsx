@@ -3,6 +3,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { createResolver } from '../../../components/fields/createResolver.js';
 import {
   Button,
+  ConfirmSheet,
   DurationField,
   FormField,
   Note,
@@ -11,6 +12,7 @@ import {
   showToast,
 } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useUpdateProfile } from '../../../hooks/useUpdateProfile.js';
@@ -24,7 +26,7 @@ import { ReadinessProblems } from './ReadinessProblems.jsx';
 
 const NEW_RACE_GOAL = { distance: 'tenK', date: null, goalTimeSec: null };
 
-export function RaceGoalForm({ onSaved }) {
+export function RaceGoalForm({ closesOnSave = false }) {
   const today = useToday();
   const { raceGoal: savedGoal } = useProfile();
   const updateProfile = useUpdateProfile();
@@ -38,6 +40,7 @@ export function RaceGoalForm({ onSaved }) {
     name: 'distance',
     rules: { deps: 'goalTimeSec' },
   });
+  const { discardSheetProps, leaveScreen } = useDiscardGuard(formState.isDirty);
   const values = useWatch({ control });
   const chosenGoal = values.date > today ? values : null;
   const problems = useReadinessProblems(chosenGoal);
@@ -49,7 +52,7 @@ export function RaceGoalForm({ onSaved }) {
     const isSaved = await updateProfile({ raceGoal });
     if (!isSaved) return;
     showToast('Race goal saved');
-    onSaved?.();
+    if (closesOnSave) leaveScreen();
   });
 
   // On a small phone the problems are below the calendar, so the footer summarizes them.
@@ -99,6 +102,7 @@ export function RaceGoalForm({ onSaved }) {
       <ReadinessProblems problems={problems} />
       <FinishEstimate distance={values.distance} />
       {chosenGoal && <PhaseTimeline raceGoal={chosenGoal} />}
+      <ConfirmSheet {...discardSheetProps} />
     </Screen>
   );
 }
