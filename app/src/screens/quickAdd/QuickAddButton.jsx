@@ -41,6 +41,13 @@ export function QuickAddButton({ date }) {
       onSelect: () => setSheetName('weighIn'),
     },
     {
+      icon: 'footsteps',
+      color: 'run',
+      title: 'Unplanned run',
+      subtitle: 'Its distance and time',
+      onSelect: () => navigation.navigate('RunLog', { date, focus: 'easy' }),
+    },
+    {
       ...getActivityAppearance({ type: 'ride' }),
       title: 'Another activity',
       subtitle: 'A ride, swim, walk, class or match',
@@ -58,8 +65,7 @@ export function QuickAddButton({ date }) {
       <IconButton
         icon="add"
         label="Log something"
-        fill="primary"
-        color="onPrimary"
+        color="lift"
         onPress={() => setSheetName('entries')}
       />
       <Sheet
