@@ -19,14 +19,24 @@ export function getStreakGapNoticeId(gap) {
   return `streak-gap:${gap.date}`;
 }
 
-function listCheckInNotices({ dueWeek, account, now }) {
+// The check-in is due from the day of the last session, and submitting before it would skip it.
+function describeDueCheckIn({ dueWeek, sessions, today }) {
+  const hasSessionLeft = sessions.some(
+    (session) => session.weekId === dueWeek.id && session.date === today && isSessionOpen(session),
+  );
+  return hasSessionLeft
+    ? 'Train first, then say how the week went.'
+    : 'Say how the week went, and the next one adapts.';
+}
+
+function listCheckInNotices({ dueWeek, account, now, sessions, today }) {
   if (!dueWeek || !hasPremium(account, now)) return [];
   return [
     {
       id: `check-in:${dueWeek.id}`,
       kind: 'checkIn',
       title: 'Your weekly check-in is due',
-      message: 'Say how the week went, and the next one adapts.',
+      message: describeDueCheckIn({ dueWeek, sessions, today }),
       date: dueWeek.startDate,
       weekId: dueWeek.id,
     },
@@ -101,7 +111,7 @@ function listRestTimerNotices({ sessions }) {
   ];
 }
 
-// Further notices wait their turn, so that they never push a screen's own content out of view.
+// `maxCount` keeps notices from pushing a screen's own content out of view.
 const PLACEMENTS = {
   today: {
     sources: [

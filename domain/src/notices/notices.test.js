@@ -6,7 +6,7 @@ import { validateOperation } from '../operations/operations.js';
 import { listNotices } from './notices.js';
 
 const DUE_WEEK = { id: '2026-12-28', startDate: '2026-12-28' };
-const CLASHING_SESSIONS = [
+const CONFLICTING_SESSIONS = [
   buildDatedSession('lower', '2027-01-05'),
   buildDatedSession('long', '2027-01-06'),
 ];
@@ -37,11 +37,11 @@ for (const [title, state, expectedKinds] of [
   ['has no notice when nothing needs attention', {}, []],
   ['announces a due check-in', { dueWeek: DUE_WEEK }, ['checkIn']],
   ['asks for no check-in without premium', { dueWeek: DUE_WEEK, account: buildAccount() }, []],
-  ['warns of a broken recovery rule', { sessions: CLASHING_SESSIONS }, ['recovery']],
-  ['does not warn of a missed lift', { sessions: CLASHING_SESSIONS, today: '2027-01-06' }, []],
+  ['warns of a broken recovery rule', { sessions: CONFLICTING_SESSIONS }, ['recovery']],
+  ['does not warn of a missed lift', { sessions: CONFLICTING_SESSIONS, today: '2027-01-06' }, []],
   [
     'drops a warning whose sessions are past',
-    { sessions: CLASHING_SESSIONS, today: '2027-01-07' },
+    { sessions: CONFLICTING_SESSIONS, today: '2027-01-07' },
     [],
   ],
   [
@@ -50,24 +50,24 @@ for (const [title, state, expectedKinds] of [
     ['premiumEnding'],
   ],
   [
-    'is silent 8 days before premium ends',
+    'has no notice 8 days before premium ends',
     { account: buildEndingAccount('2027-01-12T12:00:00Z') },
     [],
   ],
   [
-    'is silent when premium will renew',
+    'has no notice when premium will renew',
     { account: buildEndingAccount('2027-01-06T12:00:00Z', true) },
     [],
   ],
   ['announces that premium has ended while a planned week is left', LAPSED_STATE, ['premiumEnded']],
   [
-    'is silent about premium once the plan has run out',
+    'has no premium notice after the last planned week',
     { ...LAPSED_STATE, today: '2027-01-11' },
     [],
   ],
   [
     'puts a recovery warning before the rest timer tip on Workout',
-    { placement: 'workout', sessions: CLASHING_SESSIONS },
+    { placement: 'workout', sessions: CONFLICTING_SESSIONS },
     ['recovery'],
   ],
   [
@@ -94,6 +94,14 @@ for (const [title, state, expectedKinds] of [
   });
 }
 
+test('asks for the check-in only after a session that is still open today', () => {
+  const sessions = [buildDatedSession('long', TODAY, { weekId: DUE_WEEK.id })];
+
+  const [notice] = listAccountNotices({ dueWeek: DUE_WEEK, sessions });
+
+  assert.equal(notice.message, 'Train first, then say how the week went.');
+});
+
 test('names the last day of premium in the athlete’s time zone', () => {
   const account = buildEndingAccount('2027-01-08T02:00:00Z');
 
@@ -104,7 +112,7 @@ test('names the last day of premium in the athlete’s time zone', () => {
 
 for (const [kind, state] of [
   ['checkIn', { dueWeek: DUE_WEEK }],
-  ['recovery', { sessions: CLASHING_SESSIONS }],
+  ['recovery', { sessions: CONFLICTING_SESSIONS }],
   ['premiumEnded', LAPSED_STATE],
   ['premiumEnding', { account: buildEndingAccount('2027-01-08T02:00:00.000Z') }],
 ]) {
