@@ -12,7 +12,7 @@ import { createStores } from './stores/createStores.js';
 
 const REFUSAL = { code: 'invalid_input', message: 'That change isn’t allowed.' };
 
-async function turnOnLevelDays() {
+async function enableSameCalories() {
   await pressControl('Profile', 'tab');
   fireEvent(screen.getByLabelText('Same daily calories'), 'valueChange', true);
   await waitForIdleApp();
@@ -46,7 +46,7 @@ function refuseNextOperation(server) {
 async function renderRefusedChange() {
   const app = await renderApp();
   refuseNextOperation(app.server);
-  await turnOnLevelDays();
+  await enableSameCalories();
   return app;
 }
 
@@ -90,7 +90,7 @@ describe('the offline indicator', () => {
     const { setIsOnline } = await renderApp();
     await setIsOnline(false);
 
-    await turnOnLevelDays();
+    await enableSameCalories();
 
     expect(screen.getByText('Offline · 1 change saved here')).toBeOnTheScreen();
   });
@@ -110,7 +110,7 @@ describe('a failed SQLite write', () => {
     const { services } = await renderApp();
     services.database.isFull = true;
 
-    await turnOnLevelDays();
+    await enableSameCalories();
 
     expect(screen.getByText('Code: device_error')).toBeOnTheScreen();
   });
@@ -141,7 +141,7 @@ test('returns to Sign-in after a 401', async () => {
     'POST /sync': () => Promise.reject(new AppError('unauthorized', 'Sign in again.')),
   });
 
-  await turnOnLevelDays();
+  await enableSameCalories();
 
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
 });
@@ -208,7 +208,7 @@ describe('a server that needs a newer app', () => {
   test('keeps a change made after Not now for the updated app', async () => {
     await restartOutdatedApp();
     await pressControl('Not now');
-    await turnOnLevelDays();
+    await enableSameCalories();
 
     await pressControl('Update Kilomile to sync');
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useClockStore, useServices, useSyncStore } from '../stores/AppContext.js';
 
-/** Keeps the stores in step with the phone's clock and connection. */
+/** Updates the stores from the phone's clock and connection. */
 export function useDeviceEvents() {
   const { clock, network } = useServices();
   const refreshClock = useClockStore((state) => state.refreshClock);

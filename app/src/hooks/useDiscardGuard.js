@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 /**
  * Asks before the athlete leaves a screen that `hasChanges`, by button, Android back or swipe.
- * Spread `discardSheetProps` on a ConfirmSheet. After a save, `leaveScreen` goes back unasked.
+ * Spread `discardSheetProps` on a ConfirmSheet. After a save, `leaveScreen` goes back without the prompt.
  */
 export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ export function useProfileTimeZone() {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
 
-  // A profile change does not trigger this, or two phones in different zones would never settle.
+  // A profile change does not trigger this, or two phones in different zones would overwrite each other in a loop.
   const saveTimeZone = useEffectEvent(() => {
     if (profile.timeZone !== timeZone) updateProfile({ timeZone });
   });

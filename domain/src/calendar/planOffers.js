@@ -12,7 +12,7 @@ import { getFocusKind, isTrainingRun } from '../sessions/sessionTypes.js';
 import { isSessionCompleted, sortSessions } from '../sessions/sessions.js';
 import { SEC_PER_MIN } from '../units/durations.js';
 
-// What Today offers when the plan and the athlete's life disagree.
+// The plan changes that Today offers after soreness, skipped sessions or a running pause.
 
 const MAX_SORE_DAY_COUNT = 2;
 const SKIPPING_WEEK_COUNT = 2;
@@ -49,7 +49,7 @@ function findUnusedDay(availableDays, { weeks, sessions }) {
 /**
  * After two trained weeks that each left out sessions of one kind, returns the `skippedKinds` and the
  * profile `changes` that plan as many of each kind as were done, without the `unusedDay` if there is
- * one to spare. Otherwise, and while running is paused, returns null.
+ * an extra available day. Otherwise, and while running is paused, returns null.
  */
 export function proposeSessionMix({ weeks, sessions, runLogs, today }) {
   const findWeek = (weekOffset) =>
@@ -67,24 +67,24 @@ export function proposeSessionMix({ weeks, sessions, runLogs, today }) {
   )
     return null;
 
-  function getFittingCount(kind) {
+  function getProposedCount(kind) {
     const plannedCount = countTemplateSessions(currentWeek, kind);
     if (scores.some((score) => score[kind].doneCount === score[kind].dueCount)) return plannedCount;
     return Math.min(plannedCount, Math.max(1, ...scores.map((score) => score[kind].doneCount)));
   }
   const kinds = Object.keys(COUNT_FIELDS);
   const skippedKinds = kinds.filter(
-    (kind) => getFittingCount(kind) < countTemplateSessions(currentWeek, kind),
+    (kind) => getProposedCount(kind) < countTemplateSessions(currentWeek, kind),
   );
   const changes = Object.fromEntries(
-    kinds.map((kind) => [COUNT_FIELDS[kind], getFittingCount(kind)]),
+    kinds.map((kind) => [COUNT_FIELDS[kind], getProposedCount(kind)]),
   );
   if (skippedKinds.length === 0) return null;
 
   const { availableDays } = currentWeek.planInputs;
   const unusedDay = findUnusedDay(availableDays, { weeks: [findWeek(-2), findWeek(-1)], sessions });
-  const hasSpareDay = availableDays.length > changes.liftsPerWeek + changes.runsPerWeek;
-  if (unusedDay === undefined || !hasSpareDay) return { skippedKinds, changes };
+  const hasExtraDay = availableDays.length > changes.liftsPerWeek + changes.runsPerWeek;
+  if (unusedDay === undefined || !hasExtraDay) return { skippedKinds, changes };
 
   const remainingDays = availableDays.filter((day) => day !== unusedDay);
   return { skippedKinds, unusedDay, changes: { ...changes, availableDays: remainingDays } };

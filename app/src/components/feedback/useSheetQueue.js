@@ -5,14 +5,14 @@ import { hideToast } from './toasts.js';
 // An unmounted modal sends no dismissal event. Its native dismissal has no animation.
 const UNMOUNT_DISMISSAL_MS = 100;
 
-/** Delays a sheet that `isOpen` until earlier ones have gone. Returns SheetModal's props for it. */
+/** Delays a sheet that `isOpen` until earlier ones are dismissed. Returns SheetModal's props for it. */
 export function useSheetQueue(isOpen) {
   const id = useId();
   const enqueueSheet = useSheetStore((state) => state.enqueueSheet);
   const dequeueSheet = useSheetStore((state) => state.dequeueSheet);
   const isQueued = useSheetStore((state) => state.sheetIds.includes(id));
   const isVisible = useSheetStore((state) => isOpen && state.sheetIds[0] === id);
-  // A presented sheet keeps its turn until it has been dismissed.
+  // A presented sheet stays in the queue until it has been dismissed.
   const isPresentedRef = useRef(false);
 
   useEffect(() => {

@@ -5,15 +5,16 @@ import {
   previewFirstMenu,
   previewFirstWeek,
 } from '@kilomile/domain';
+import { useCustomExercises } from '../../hooks/useExercise.js';
 import { useProjection } from '../../hooks/useProjection.js';
-import { useProfile, useRecords } from '../../hooks/useRecords.js';
+import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 
 /** Each value is undefined while it is calculated. `lift` and `runs` are null for a week without any. */
 export function useFirstWeekHighlights() {
   const today = useToday();
   const profile = useProfile();
-  const customExercises = useRecords((records) => records.customExercise);
+  const customExercises = useCustomExercises();
   const firstWeek = useProjection(previewFirstWeek);
   const meals = useProjection(previewFirstMenu);
 

@@ -1,9 +1,9 @@
 import { canRestartLighter } from '@kilomile/domain';
 import { showToast } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { useNoticeDismissal } from '../../hooks/useNoticeDismissal.js';
 import { usePremiumGate } from '../../hooks/usePremium.js';
-import { useRecord, useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/useRecords.js';
 import { useAuthStore } from '../../stores/AppContext.js';
 
 /** Accepts or declines the lighter restart that `week` offers after an absence. */
@@ -11,10 +11,8 @@ export function useLighterRestart(week) {
   const canRestart = useRecords(({ session, runLog }) =>
     canRestartLighter({ week, sessions: Object.values(session), runLogs: Object.values(runLog) }),
   );
-  const noticeId = `lighter-restart:${week.id}`;
-  const isDeclined = useRecord('notice', noticeId) !== undefined;
+  const [isDeclined, declineRestart] = useNoticeDismissal(`lighter-restart:${week.id}`, week.id);
   const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
-  const dispatchOperation = useDispatchOperation();
   const runWithPremium = usePremiumGate();
 
   const [requestRestart, isRestarting] = useAsyncAction(async () => {
@@ -26,6 +24,6 @@ export function useLighterRestart(week) {
     isOffered: canRestart && !isDeclined,
     isRestarting,
     acceptRestart: () => runWithPremium(requestRestart),
-    declineRestart: () => dispatchOperation('dismissNotice', { noticeId, date: week.id }),
+    declineRestart,
   };
 }

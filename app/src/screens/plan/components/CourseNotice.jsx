@@ -1,30 +1,23 @@
 import { getRacePhase, projectRoadmap } from '@kilomile/domain';
-import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { useNoticeDismissal } from '../../../hooks/useNoticeDismissal.js';
 import { useCheckInWeek } from '../../../hooks/usePlan.js';
 import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useProjection } from '../../../hooks/useProjection.js';
-import { useRecord } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { CourseBanner } from './CourseBanner.jsx';
 
 /** Today's CourseBanner. A dismissal holds for the rest of the race's phase. */
 export function CourseNotice({ raceGoal }) {
   const today = useToday();
-  const dispatchOperation = useDispatchOperation();
   const isPremium = useIsPremium();
   // Until its check-in, a finished week has not earned its progress.
   const { isDue: isCheckInDue } = useCheckInWeek();
   const noticeId = `off-track:${raceGoal.distance}:${raceGoal.date}:${getRacePhase(raceGoal, today)}`;
-  const isDismissed = useRecord('notice', noticeId) !== undefined;
+  const [isDismissed, dismissNotice] = useNoticeDismissal(noticeId, raceGoal.date);
 
   const isRelevant = isPremium && raceGoal.date > today && !isCheckInDue && !isDismissed;
   const problems = useProjection(projectRoadmap, isRelevant ? {} : null)?.problems;
   if (!problems?.length) return null;
 
-  return (
-    <CourseBanner
-      problems={problems}
-      onDismiss={() => dispatchOperation('dismissNotice', { noticeId, date: raceGoal.date })}
-    />
-  );
+  return <CourseBanner problems={problems} onDismiss={dismissNotice} />;
 }

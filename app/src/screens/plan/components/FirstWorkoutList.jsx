@@ -1,12 +1,13 @@
 import { formatCount, getExercise, isLift, summarizeSlot } from '@kilomile/domain';
 import { AppText, DividedList, ExerciseTile, ListRow } from '../../../components/index.js';
-import { useProfile, useRecords } from '../../../hooks/useRecords.js';
+import { useCustomExercises } from '../../../hooks/useExercise.js';
+import { useProfile } from '../../../hooks/useRecords.js';
 
 const SHOWN_SLOT_COUNT = 3;
 
 export function FirstWorkoutList({ firstWeek }) {
   const profile = useProfile();
-  const customExercises = useRecords((records) => records.customExercise);
+  const customExercises = useCustomExercises();
   const { exerciseSlots } = firstWeek.sessions.find(isLift);
   const hiddenCount = exerciseSlots.length - SHOWN_SLOT_COUNT;
 

@@ -4,8 +4,8 @@ import { AppText } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 import { PHASE_COLORS } from '../../race/phaseColors.js';
 
-// The share of the bar's width that one character of a label needs.
-const CHARACTER_SHARE = 0.021;
+// The fraction of the bar's width that one character of a label needs.
+const CHARACTER_WIDTH_FRACTION = 0.021;
 const TEXT_COLORS = {
   base: 'textSecondary',
   peak: 'danger',
@@ -21,11 +21,11 @@ export function StageBar({ weeks }) {
     <View style={styles.bar}>
       {listRoadmapStages(weeks).map(({ startDate, phase, label, weekCount }) => {
         const color = label ? (PHASE_COLORS[phase] ?? 'zone2') : 'muted';
-        const hasRoom = weekCount / weeks.length >= label?.length * CHARACTER_SHARE;
+        const isLabelShown = weekCount / weeks.length >= label?.length * CHARACTER_WIDTH_FRACTION;
         return (
           <View key={startDate} style={[styles.stage, { flex: weekCount }]}>
             <View style={[styles.line, { backgroundColor: colors[color] }]} />
-            {hasRoom && (
+            {isLabelShown && (
               <AppText
                 variant="micro"
                 color={TEXT_COLORS[phase] ?? 'lift'}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, getSessionAppearance } from '../../../components/index.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 
-const PAINTS_BY_KIND = {
+const COLORS_BY_KIND = {
   lift: { fill: 'onPrimary', color: 'primary' },
   run: { fill: 'runFill', color: 'onRunFill' },
 };
@@ -13,7 +13,7 @@ function createMark(session) {
   return {
     id: session.id,
     icon: getSessionAppearance(session).icon,
-    ...PAINTS_BY_KIND[session.kind],
+    ...COLORS_BY_KIND[session.kind],
   };
 }
 

@@ -9,17 +9,16 @@ const MAX_TEXT_SCALE = 1.4;
 const REST_MARK = { icon: 'moon', color: 'textSecondary' };
 const EMPTY_MARK = { icon: 'remove', color: 'muted' };
 
-function getSessionMark(session, today) {
+function getSessionMark(session, statusContext) {
   const { icon, color } = getSessionAppearance(session);
-  if (session.state === 'done') return { icon: 'checkmark-circle', color };
-  return session.date < today
-    ? { icon: `${icon}-outline`, color: 'textSecondary' }
-    : { icon, color };
+  const status = getSessionStatus(session, statusContext);
+  if (status === 'missed') return { icon: `${icon}-outline`, color: 'textSecondary' };
+  return { icon: STATUS_APPEARANCES[status].icon ?? icon, color };
 }
 
-function listMarks({ sessions, isRestDay }, today) {
+function listMarks({ sessions, isRestDay }, statusContext) {
   if (sessions.length === 0) return [isRestDay ? REST_MARK : EMPTY_MARK];
-  return sessions.slice(0, MAX_MARK_COUNT).map((session) => getSessionMark(session, today));
+  return sessions.slice(0, MAX_MARK_COUNT).map((session) => getSessionMark(session, statusContext));
 }
 
 function describeDay({ date, sessions, isRestDay }, statusContext) {
@@ -32,6 +31,7 @@ function describeDay({ date, sessions, isRestDay }, statusContext) {
 
 export function WeekStripDay({ day, today, weekSessions, onPress }) {
   const { colors } = useTheme();
+  const statusContext = { today, sessions: weekSessions };
   const surface =
     day.date === today
       ? { backgroundColor: colors.card, borderColor: colors.lift }
@@ -39,7 +39,7 @@ export function WeekStripDay({ day, today, weekSessions, onPress }) {
 
   return (
     <PressableScale
-      aria-label={describeDay(day, { today, sessions: weekSessions })}
+      aria-label={describeDay(day, statusContext)}
       onPress={onPress}
       style={[styles.day, surface]}
     >
@@ -50,7 +50,7 @@ export function WeekStripDay({ day, today, weekSessions, onPress }) {
         {formatDate(day.date, 'D')}
       </AppText>
       <View style={styles.marks}>
-        {listMarks(day, today).map(({ icon, color }, index) => (
+        {listMarks(day, statusContext).map(({ icon, color }, index) => (
           <Icon key={index} name={icon} color={color} size={16} />
         ))}
       </View>

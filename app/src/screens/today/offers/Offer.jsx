@@ -1,17 +1,8 @@
 import { Banner } from '../../../components/index.js';
-import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
-import { useRecord } from '../../../hooks/useRecords.js';
+import { useNoticeDismissal } from '../../../hooks/useNoticeDismissal.js';
 
-/** A banner that stays dismissed on every phone. `date` is the day that it is about, if any. */
+/** A banner that stays dismissed on every phone. */
 export function Offer({ noticeId, date, ...bannerProps }) {
-  const isDismissed = useRecord('notice', noticeId) !== undefined;
-  const dispatchOperation = useDispatchOperation();
-  if (isDismissed) return null;
-
-  return (
-    <Banner
-      {...bannerProps}
-      onDismiss={() => dispatchOperation('dismissNotice', { noticeId, date })}
-    />
-  );
+  const [isDismissed, dismissNotice] = useNoticeDismissal(noticeId, date);
+  return isDismissed ? null : <Banner {...bannerProps} onDismiss={dismissNotice} />;
 }
