@@ -6,6 +6,7 @@ import {
   calculateOperationChanges,
   createRecordSet,
   deduplicateByKey,
+validateBatch,
 } from '@kilomile/domain';
 import { AxiosError } from 'axios';
 import { createAssistantRoutes } from './assistantRoutes.js';
@@ -49,9 +50,9 @@ export function createMemoryServer({ clock, network }) {
       return records.profile[PROFILE_ID];
     },
     async 'POST /sync'({ cursor, operations }) {
-      const batch = await applyBatch({
-        operations,
+      const batch = await applyBatch(validateBatch(operations), {
         appliedIds,
+        storedRecords: records,
         loadRecords: () => records,
         now: clock.getNow(),
       });

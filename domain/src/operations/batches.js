@@ -28,12 +28,8 @@ function catchRefusal(action) {
   }
 }
 
-/**
- * Applies `operations` in order, once per id, to the record set that `loadRecords(keys)` returns.
- * A refused operation holds back later ones on the same records and no others.
- * `checkChanges(changes, records)` may refuse one by throwing an AppError.
- */
-export async function applyBatch({ operations, appliedIds, loadRecords, now, checkChanges }) {
+/** Returns the batch that `applyBatch` takes, with the `readKeys` of the records that it needs. */
+export function validateBatch(operations) {
   const entries = operations.map((operation) => {
     const validationError = catchRefusal(() => validateOperation(operation));
     return {
@@ -45,7 +41,18 @@ export async function applyBatch({ operations, appliedIds, loadRecords, now, che
   const readKeys = deduplicateByKey(
     entries.flatMap((entry) => (entry.validationError ? [] : listReadKeys(entry.operation))),
   );
-  const storedRecords = await loadRecords(readKeys);
+  return { entries, readKeys };
+}
+
+/**
+ * Applies a batch's operations in order, once per id, to a copy of `storedRecords`. A refused
+ * operation holds back later ones on the same records and no others. `checkChanges(changes,
+ * records)` may refuse one by throwing an AppError. `loadRecords(keys)` resolves to a record set.
+ */
+export async function applyBatch(
+  { entries, readKeys },
+  { appliedIds, storedRecords, loadRecords, now, checkChanges },
+) {
   const records = copyRecordSet(storedRecords);
   const knownKeys = new Set(readKeys.map(serializeKey));
   const seenIds = new Set(appliedIds);
@@ -94,7 +101,10 @@ export async function applyBatch({ operations, appliedIds, loadRecords, now, che
   const hasPlanChanges = appliedOperations.some((operation) =>
     affectsPlan(operation, storedRecords),
   );
-  return { operationResults, appliedOperations, hasPlanChanges, changes, storedRecords };
+  const newChanges = deduplicateByKey(changes).filter(
+    ({ type, id, value }) => value !== storedRecords[type][id],
+  );
+  return { operationResults, appliedOperations, hasPlanChanges, changes: newChanges };
 }
 
 /** Applies valid `operations` to `records` in place, skipping any that are no longer possible. */

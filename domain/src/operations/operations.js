@@ -1,4 +1,5 @@
 import { formatDate } from '../dates/dateFormats.js';
+import { getDateInTimeZone } from '../dates/timeZones.js';
 import { AppError } from '../validation/AppError.js';
 import { validateInput } from '../validation/validateInput.js';
 import * as chatOperations from './chatOperations.js';
@@ -61,6 +62,11 @@ export function prepareOperation(operation) {
 /** Throws an AppError for an invalid `operation`. The functions below expect a valid one. */
 export function validateOperation({ op, payload }) {
   validateInput(requirePayloadSchema(op), payload);
+}
+
+/** Returns the last date that a correct clock can give a fact at `now`. */
+export function getLatestPlausibleDate(now) {
+  return getDateInTimeZone(new Date(now.getTime() + MAX_CLOCK_LEAD_MS), 'UTC');
 }
 
 /** Throws an AppError if `operation` logs a fact by a clock that was ahead of `now`. */

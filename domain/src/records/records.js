@@ -36,7 +36,8 @@ export const CARRIED_FORWARD_TYPES = ['targets', 'runZones', 'weighIn', 'week'];
 
 /**
  * As the id of a key to load, this stands for the type's latest dated record among those that the
- * other keys don't name. Whatever an operation does to those, the latest record is then loaded.
+ * other keys don't name. Whatever an operation does to those, the latest record is then loaded. One
+ * after `getLatestPlausibleDate`, which release 1.0.0 accepted from a wrong clock, does not count.
  */
 export const LATEST_ID = '(latest)';
 

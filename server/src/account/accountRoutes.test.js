@@ -157,7 +157,7 @@ test('answers with a readable error when an export fails before its first byte',
   const api = await createTestApi({ config: { logLevel: 'silent' } });
   const { credentials } = await api.createAthlete();
   const headers = { authorization: `Bearer ${credentials.token}`, 'accept-encoding': 'gzip' };
-  context.mock.method(profileRepository, 'findByIds', () => Promise.reject(new Error('failed')));
+  context.mock.method(profileRepository, 'createFindQuery', () => assert.fail('query failed'));
 
   const response = await api.server.inject({ url: '/account/training-log', headers });
 

@@ -1,6 +1,7 @@
 import { ACCOUNT_ID, hasPremium } from '@kilomile/domain';
+import { executeCombined } from '../database/combinedQueries.js';
 import { HttpError } from '../http/errors.js';
-import { advanceRevisions } from '../records/revisionRepository.js';
+import { createRevisionQueries } from '../records/revisionRepository.js';
 import { updatePremium } from './userRepository.js';
 
 /** A Fastify hook for signed-in routes. */
@@ -12,7 +13,8 @@ export async function requirePremium(request) {
 
 /** Makes every phone download the account record again. */
 export function publishAccount(client, userId) {
-  return advanceRevisions(client, userId, [{ type: 'account', id: ACCOUNT_ID }]);
+  const queriesByName = createRevisionQueries([{ type: 'account', id: ACCOUNT_ID }]);
+  return executeCombined(client, { userId, queriesByName });
 }
 
 export async function savePremiumStatus(client, userId, status) {

@@ -1,15 +1,30 @@
 import { ACCOUNT_ID } from '@kilomile/domain';
-import { prepareStatement, queryRow, queryRows } from '../database/rows.js';
+import { parseJsonRow, prepareStatement, queryRow } from '../database/rows.js';
 
+// The outer query reads the clock, so that `locked_at` follows any wait for the lock.
 const LOCK_USER = prepareStatement(
-  `SELECT id, email, revision, sync_clients, plan_refreshed_on, is_premium,
-    premium_expires_at, stored_bytes, (SELECT time_zone FROM profiles WHERE user_id = $1)
-  FROM users WHERE id = $1
-  FOR UPDATE`,
+  `SELECT to_json(locked_user) AS locked_user FROM (
+     SELECT *, clock_timestamp() AS locked_at FROM (
+       SELECT id, email, revision, sync_clients, plan_refreshed_on, is_premium,
+         premium_expires_at, stored_bytes, (SELECT time_zone FROM profiles WHERE user_id = $1)
+       FROM users WHERE id = $1
+       FOR UPDATE
+     ) AS users
+   ) AS locked_user`,
 );
 
-export function lockUser(client, userId) {
-  return queryRow(client, LOCK_USER, [userId]);
+const ACCOUNT_SQL = `SELECT '${ACCOUNT_ID}' AS id, email, created_at, is_premium,
+    premium_expires_at, premium_store, premium_will_renew, premium_is_in_grace
+  FROM users WHERE users.id = $1`;
+
+/** Returns undefined for a deleted user. */
+export async function lockUser(client, userId) {
+  const { rows } = await client.query(LOCK_USER, [userId]);
+  return rows[0] && parseJsonRow(rows[0].locked_user);
+}
+
+export function findAccount(client, userId) {
+  return queryRow(client, ACCOUNT_SQL, [userId]);
 }
 
 export function upsertUser(client, { email, networkHash, now }) {
@@ -54,12 +69,5 @@ export async function updatePlanRefreshDate(client, userId, date) {
 
 /** The account record is read-only: no operation can change it. */
 export const accountRepository = {
-  findByIds: (client, userId) =>
-    queryRows(
-      client,
-      `SELECT $2::text AS id, email, created_at, is_premium, premium_expires_at, premium_store,
-         premium_will_renew, premium_is_in_grace
-       FROM users WHERE users.id = $1`,
-      [userId, ACCOUNT_ID],
-    ),
+  createFindQuery: () => ({ sql: ACCOUNT_SQL, parameters: [] }),
 };

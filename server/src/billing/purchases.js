@@ -6,7 +6,7 @@ import {
 } from '@kilomile/domain';
 import { string } from 'yup';
 import { savePremiumStatus } from '../account/premium.js';
-import { accountRepository, updateNextVerificationTime } from '../account/userRepository.js';
+import { findAccount, updateNextVerificationTime } from '../account/userRepository.js';
 import { withUserTransaction } from '../database/transactions.js';
 import { createInvalidPurchaseError, createOtherAccountError } from './purchaseErrors.js';
 import {
@@ -32,7 +32,7 @@ async function fetchOwnPurchase({ pool, storeVerifier, clock }, { userId, store,
 }
 
 async function recalculatePremium(client, userId, now) {
-  const [account] = await accountRepository.findByIds(client, userId);
+  const account = await findAccount(client, userId);
   const purchases = await listPurchases(client, userId);
   const status = calculatePremiumStatus(purchases, now);
   const hasChanged = Object.keys(status).some((field) => status[field] !== account[field]);

@@ -4,6 +4,7 @@ import { camelCase } from 'es-toolkit/string/camelCase';
 import { snakeCase } from 'es-toolkit/string/snakeCase';
 
 // Columns are snake_case and record fields are camelCase. Keys inside jsonb values are unchanged.
+// A column's name ends in `_at` if and only if its type is timestamptz.
 
 // Every query converts the same few names.
 const convertToCamelCase = memoize(camelCase);
@@ -40,6 +41,16 @@ export async function queryRows(client, sql, parameters) {
 export async function queryRow(client, sql, parameters) {
   const [row] = await queryRows(client, sql, parameters);
   return row;
+}
+
+/** Converts a row that PostgreSQL wrote as JSON to the form that `queryRows` returns. */
+export function parseJsonRow(row) {
+  const value = {};
+  for (const [column, field] of Object.entries(row)) {
+    const isTimestamp = column.endsWith('_at') && field !== null;
+    value[convertToCamelCase(column)] = isTimestamp ? new Date(field).toISOString() : field;
+  }
+  return value;
 }
 
 /** Serialises record `values` as the JSON argument of `jsonb_populate_recordset`. */

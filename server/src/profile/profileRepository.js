@@ -4,6 +4,7 @@ import { createRecordRepository } from '../records/createRecordRepository.js';
 const repository = createRecordRepository({
   table: 'profiles',
   keyColumn: 'user_id',
+  idSql: `'${PROFILE_ID}'`,
   columns: [
     'display_name',
     'sex',
@@ -52,13 +53,10 @@ const repository = createRecordRepository({
 export const profileRepository = {
   ...repository,
 
-  async findByIds(client, userId) {
-    const profiles = await repository.listAll(client, userId);
-    return profiles.map((profile) => ({ ...profile, id: PROFILE_ID }));
-  },
+  createFindQuery: () => ({ sql: repository.selectSql, parameters: [] }),
 };
 
 export async function findProfile(client, userId) {
-  const [profile] = await profileRepository.findByIds(client, userId);
+  const [profile] = await repository.listAll(client, userId);
   return profile;
 }

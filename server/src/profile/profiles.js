@@ -1,6 +1,6 @@
-import { calculateOperationChanges, getDateInTimeZone, listReadKeys } from '@kilomile/domain';
+import { assignChanges, calculateOperationChanges, getDateInTimeZone, listReadKeys } from '@kilomile/domain';
 import { HttpError } from '../http/errors.js';
-import { loadRecords, saveChanges } from '../records/recordStorage.js';
+import { loadLatestRecords, loadRecords, saveChanges } from '../records/recordStorage.js';
 import { findProfile } from './profileRepository.js';
 
 export async function requireProfile(client, userId) {
@@ -12,6 +12,8 @@ export async function requireProfile(client, userId) {
 export async function updateProfile(client, { user, changes, now }) {
   const date = getDateInTimeZone(now, changes.timeZone ?? user.timeZone);
   const operation = { op: 'updateProfile', payload: { date, changes } };
-  const records = await loadRecords(client, user.id, listReadKeys(operation));
+  const keys = listReadKeys(operation);
+  const records = await loadRecords(client, user.id, keys);
+  assignChanges(records, await loadLatestRecords(client, user.id, { keys, now }));
   await saveChanges(client, user.id, calculateOperationChanges(operation, records));
 }

@@ -9,6 +9,11 @@ const repository = createRecordRepository({
 export const weighInRepository = {
   ...repository,
 
-  listLatestExcept: (client, userId, dates) =>
-    repository.listWhere(client, userId, 'date <> ALL($2) ORDER BY date DESC LIMIT 1', [dates]),
+  listLatestExcept: (client, userId, { excludedDates, maxDate }) =>
+    repository.listWhere(
+      client,
+      userId,
+      'date <> ALL($2) AND date <= $3 ORDER BY date DESC LIMIT 1',
+      [excludedDates, maxDate],
+    ),
 };

@@ -1,61 +1,107 @@
 import {
   LATEST_ID,
-  assignChanges,
   createRecordSet,
-  createUpsert,
+  createUpserts,
   deduplicateByKey,
+  getLatestPlausibleDate,
   groupBy,
   serializeKey,
 } from '@kilomile/domain';
+import { executeCombined, selectCombined } from '../database/combinedQueries.js';
 import { REPOSITORIES_BY_TYPE } from './repositoriesByType.js';
-import { advanceRevisions } from './revisionRepository.js';
+import { createRevisionQueries } from './revisionRepository.js';
 
-async function loadValues(client, userId, type, keyIds) {
-  const repository = REPOSITORIES_BY_TYPE[type];
-  const ids = keyIds.filter((id) => id !== LATEST_ID);
-  const values = await repository.findByIds(client, userId, ids);
-  if (!keyIds.includes(LATEST_ID)) return values;
-  return [...values, ...(await repository.listLatestExcept(client, userId, ids))];
+// As many as a logged set has. It bounds the number of prepared statements, and more keys need a
+// new plan: one that was cached for a small table can scan it once for each key.
+const MAX_PREPARED_KEY_COUNT = 3;
+
+/** Returns `createQuery(repository, typeEntries)` for each record type of `entries`, by type. */
+function createQueriesByType(entries, createQuery) {
+  const queriesByType = {};
+  for (const [type, typeEntries] of groupBy(entries, (entry) => entry.type))
+    queriesByType[type] = createQuery(REPOSITORIES_BY_TYPE[type], typeEntries);
+  return queriesByType;
 }
 
-/** Returns a record set with those of `keys` that exist. Its queries are per record type. */
+/** Returns the values of those `keys` that exist by type, and the rows of `otherQueries` by name. */
+export async function selectValues(client, userId, keys, otherQueries = {}) {
+  const findQueries = createQueriesByType(
+    keys.filter(({ id }) => id !== LATEST_ID),
+    (repository, typeKeys) => repository.createFindQuery(typeKeys.map(({ id }) => id)),
+  );
+  return selectCombined(client, {
+    userId,
+    queriesByName: { ...otherQueries, ...findQueries },
+    isPrepared: keys.length <= MAX_PREPARED_KEY_COUNT,
+  });
+}
+
+/** Returns a record set with those of `keys` that exist. */
 export async function loadRecords(client, userId, keys) {
-  const records = createRecordSet();
-  for (const [type, typeKeys] of groupBy(keys, (key) => key.type)) {
-    const ids = typeKeys.map((key) => key.id);
-    const values = await loadValues(client, userId, type, ids);
-    assignChanges(
-      records,
-      values.map((value) => createUpsert(type, value)),
-    );
-  }
-  return records;
+  if (keys.length === 0) return createRecordSet();
+  return createRecordSet(createUpserts(await selectValues(client, userId, keys)));
 }
 
-/** Writes the rows of `changes`, one for each key. Returns them without deletions that found no row. */
-export async function writeValues(client, userId, changes) {
-  const deletedKeys = new Set();
-  for (const [type, typeChanges] of groupBy(changes, (change) => change.type)) {
-    const repository = REPOSITORIES_BY_TYPE[type];
-    const values = typeChanges.map((change) => change.value).filter(Boolean);
-    const ids = typeChanges.filter((change) => change.value === null).map((change) => change.id);
-    if (values.length > 0) await repository.saveAll(client, userId, values);
-    const deletedIds = ids.length > 0 ? await repository.deleteByIds(client, userId, ids) : [];
-    for (const id of deletedIds) deletedKeys.add(serializeKey({ type, id }));
+/** Returns, as changes, the records that those of `keys` with `LATEST_ID` stand for at `now`. */
+export async function loadLatestRecords(client, userId, { keys, now }) {
+  const valuesByType = {};
+  for (const { type } of keys.filter(({ id }) => id === LATEST_ID)) {
+    const namedKeys = keys.filter((key) => key.type === type && key.id !== LATEST_ID);
+    valuesByType[type] = await REPOSITORIES_BY_TYPE[type].listLatestExcept(client, userId, {
+      excludedDates: namedKeys.map(({ id }) => id),
+      maxDate: getLatestPlausibleDate(now),
+    });
   }
-  return changes.filter((change) => change.value !== null || deletedKeys.has(serializeKey(change)));
+  return createUpserts(valuesByType);
+}
+
+/** Carries out the deletions among `changes`, and returns the serialised keys of those that found a row. */
+async function deleteRows(client, userId, changes) {
+  const deletions = changes.filter(({ value }) => value === null);
+  const deletedKeys = new Set();
+  for (const [type, typeDeletions] of groupBy(deletions, (deletion) => deletion.type)) {
+    const ids = typeDeletions.map(({ id }) => id);
+    for (const id of await REPOSITORIES_BY_TYPE[type].deleteByIds(client, userId, ids))
+      deletedKeys.add(serializeKey({ type, id }));
+  }
+  return deletedKeys;
+}
+
+/** Writes the values among `changes`, and gives each of `changes` a revision. */
+function writeRows(client, userId, { changes, syncClients }) {
+  const upsertQueries = createQueriesByType(
+    changes.filter(({ value }) => value !== null),
+    (repository, upserts) =>
+      repository.createUpsertQuery(
+        userId,
+        upserts.map(({ value }) => value),
+      ),
+  );
+  return executeCombined(client, {
+    userId,
+    queriesByName: { ...upsertQueries, ...createRevisionQueries(changes, syncClients) },
+    isPrepared: changes.length <= MAX_PREPARED_KEY_COUNT,
+  });
 }
 
 /**
  * Writes records and advances their revisions, so that phones get them. Returns the changes that
- * took a revision: not a value that `storedRecords` holds, nor the deletion of a missing record.
+ * took a revision: the last for each key, unless it deletes a missing record. For `syncClients`,
+ * see `createRevisionQueries`.
  */
-export async function saveChanges(client, userId, changes, storedRecords = createRecordSet()) {
-  const savedChanges = await writeValues(
-    client,
-    userId,
-    deduplicateByKey(changes).filter(({ type, id, value }) => value !== storedRecords[type][id]),
+export async function saveChanges(client, userId, changes, { syncClients } = {}) {
+  const lastChanges = deduplicateByKey(changes);
+  const deletedKeys = await deleteRows(client, userId, lastChanges);
+  const savedChanges = lastChanges.filter(
+    (change) => change.value !== null || deletedKeys.has(serializeKey(change)),
   );
-  if (savedChanges.length > 0) await advanceRevisions(client, userId, savedChanges);
+  if (savedChanges.length > 0)
+    await writeRows(client, userId, { changes: savedChanges, syncClients });
   return savedChanges;
+}
+
+/** Like `saveChanges` for one change a key, but the deletion of a missing record leaves a tombstone. */
+export async function saveChangesWithTombstones(client, userId, changes) {
+  await deleteRows(client, userId, changes);
+  await writeRows(client, userId, { changes });
 }

@@ -1,37 +1,62 @@
-import { applyBatch } from '@kilomile/domain';
+import { applyBatch, createRecordSet, createUpserts, validateBatch } from '@kilomile/domain';
+import { difference } from 'es-toolkit/array/difference';
 import { requireStorage } from '../account/storageQuota.js';
 import { saveRunRoutes } from '../recording/saveRunRoutes.js';
-import { loadRecords, saveChanges } from '../records/recordStorage.js';
-import { deleteAppliedIds, insertAppliedIds } from './appliedOperationRepository.js';
+import {
+  loadLatestRecords,
+  loadRecords,
+  saveChanges,
+  selectValues,
+} from '../records/recordStorage.js';
+import {
+  ID_EXPIRY_QUERY,
+  createIdInsertQuery,
+  deleteAppliedIds,
+} from './appliedOperationRepository.js';
 
-function listIds(operations) {
-  return operations.map((operation) => operation.id);
+function listIds(entries) {
+  return entries.map(({ id }) => id);
 }
 
-function subtractIds(ids, excludedIds) {
-  const excludedIdSet = new Set(excludedIds);
-  return ids.filter((id) => !excludedIdSet.has(id));
+/** Stores `operationIds`. Returns the `newIds` among them, and the `storedRecords` of `keys`. */
+async function claimBatch(client, userId, { operationIds, keys, now }) {
+  const { insertedIds, expiredIds, ...valuesByType } = await selectValues(client, userId, keys, {
+    insertedIds: createIdInsertQuery(operationIds),
+    expiredIds: ID_EXPIRY_QUERY,
+  });
+  const latestRecords = await loadLatestRecords(client, userId, { keys, now });
+  return {
+    newIds: listIds(insertedIds),
+    storedRecords: createRecordSet([...createUpserts(valuesByType), ...latestRecords]),
+  };
 }
 
-/** Returns the batch's `operationResults`, whether it `hasPlanChanges`, and the `savedChanges`. */
-export async function applyOperations(client, { user, operations, now }) {
+/**
+ * Returns the batch's `operationResults`, whether it `hasPlanChanges`, and the `savedChanges`.
+ * `syncClients` are stored with those changes, if there are any.
+ */
+export async function applyOperations(client, { user, operations, syncClients, now }) {
   if (operations.length === 0)
     return { operationResults: [], hasPlanChanges: false, savedChanges: [] };
 
+  const batch = validateBatch(operations);
   const operationIds = listIds(operations);
-  const newIds = await insertAppliedIds(client, user.id, operationIds);
-  const { operationResults, appliedOperations, hasPlanChanges, changes, storedRecords } =
-    await applyBatch({
-      operations,
-      appliedIds: subtractIds(operationIds, newIds),
-      loadRecords: (keys) => loadRecords(client, user.id, keys),
-      now,
-      checkChanges: (operationChanges, records) => requireStorage(user, operationChanges, records),
-    });
-  const savedChanges = await saveChanges(client, user.id, changes, storedRecords);
+  const { newIds, storedRecords } = await claimBatch(client, user.id, {
+    operationIds,
+    keys: batch.readKeys,
+    now,
+  });
+  const { operationResults, appliedOperations, hasPlanChanges, changes } = await applyBatch(batch, {
+    appliedIds: difference(operationIds, newIds),
+    storedRecords,
+    loadRecords: (keys) => loadRecords(client, user.id, keys),
+    now,
+    checkChanges: (operationChanges, records) => requireStorage(user, operationChanges, records),
+  });
+  const savedChanges = await saveChanges(client, user.id, changes, { syncClients });
   await saveRunRoutes(client, user, appliedOperations);
 
-  const unappliedIds = subtractIds(newIds, listIds(appliedOperations));
+  const unappliedIds = difference(newIds, listIds(appliedOperations));
   if (unappliedIds.length > 0) await deleteAppliedIds(client, user.id, unappliedIds);
   return { operationResults, hasPlanChanges, savedChanges };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createOperation } from '@kilomile/dev/server/apiAthlete.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
-import { insertAppliedIds } from './appliedOperationRepository.js';
+
 
 const NEXT_YEAR = '2028-01-04';
 
@@ -26,8 +26,11 @@ test('stores no tombstone for a record that never existed', async () => {
 
 test('forgets an operation id after 10,000 later ones', async () => {
   const athlete = await api.createAthlete();
-  const ids = Array.from({ length: 10_001 }, (_, index) => `id-${index}`);
-  await insertAppliedIds(api.pool, athlete.credentials.userId, ids);
+  await api.pool.query(
+    `INSERT INTO applied_operations (user_id, id, position)
+     SELECT $1, 'id-' || position, position FROM generate_series(0, 10000) AS position`,
+    [athlete.credentials.userId],
+  );
 
   await athlete.applyOperation('dismissNotice', { noticeId: 'tip' });
 

@@ -10,8 +10,8 @@ import {
 import { publishAccount } from '../account/premium.js';
 import { logError } from '../http/errors.js';
 import { saveRunRoute } from '../recording/runRouteRepository.js';
-import { loadRecords, writeValues } from '../records/recordStorage.js';
-import { advanceRevisions, listKeysChangedSince } from '../records/revisionRepository.js';
+import { loadRecords, saveChangesWithTombstones } from '../records/recordStorage.js';
+import { listKeysChangedSince } from '../records/revisionRepository.js';
 import { markPlanDue } from './planRefresh.js';
 
 const RESTORABLE_TYPES = RECORD_TYPES.filter((type) => type !== 'account');
@@ -43,9 +43,8 @@ async function listLostChanges(client, userId, changes) {
 async function restoreChanges(client, { userId, changes, log }) {
   await client.query('SAVEPOINT restore; SET CONSTRAINTS ALL IMMEDIATE');
   try {
-    await writeValues(client, userId, changes);
-    // A deletion always leaves its tombstone, since another phone may send back the record itself.
-    await advanceRevisions(client, userId, changes);
+    // Another phone may send back the record that a deletion here finds missing.
+    await saveChangesWithTombstones(client, userId, changes);
   } catch (error) {
     if (!INVALID_ROW_CODE.test(error.code)) throw error;
     await client.query('ROLLBACK TO SAVEPOINT restore');

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { withUserTransaction } from '../database/transactions.js';
 import { applyOperations } from './applyOperations.js';
-import { createBatchPage, readChangePage } from './changePages.js';
+import { createBatchPage } from './changePages.js';
 import { isPlanDue, markPlanDue, refreshDuePlan } from './planRefresh.js';
-import { getIssuedCursor, issuePage } from './syncClients.js';
+import { getIssuedCursor, issueChangePage, listNextSyncClients, signPage } from './syncClients.js';
 
 /** Asks the phone for its receipts after `cursor`, before any of its operations apply. */
 function createRestoreResponse(cursor) {
@@ -10,9 +11,9 @@ function createRestoreResponse(cursor) {
 }
 
 /** Returns the whole `response`, or else what it needs after the plan's refresh. */
-async function commitBatch(client, { user, body, now, secret }) {
-  const { clientId, operations } = body;
-  if (clientId && body.cursor > getIssuedCursor(user, clientId))
+async function commitBatch(client, { user, body, clientId, now, secret }) {
+  const { operations } = body;
+  if (body.clientId && body.cursor > getIssuedCursor(user, clientId))
     return { response: createRestoreResponse(getIssuedCursor(user, clientId)) };
 
   // A cursor beyond the last revision comes from before a restore, so the download starts again.
@@ -20,6 +21,7 @@ async function commitBatch(client, { user, body, now, secret }) {
   const { operationResults, hasPlanChanges, savedChanges } = await applyOperations(client, {
     user,
     operations,
+    syncClients: clientId && listNextSyncClients(user, { clientId, cursor }),
     now,
   });
 
@@ -31,11 +33,9 @@ async function commitBatch(client, { user, body, now, secret }) {
   // A phone that was up to date lacks only what its own batch changed, so nothing is read back.
   const page =
     cursor === user.revision
-      ? createBatchPage(savedChanges, cursor)
-      : await readChangePage(client, user, cursor);
-  return {
-    response: { operationResults, ...(await issuePage(client, page, { user, clientId, secret })) },
-  };
+      ? signPage(createBatchPage(savedChanges, cursor), { user, clientId, secret })
+      : await issueChangePage(client, { user, clientId, cursor, secret });
+  return { response: { operationResults, ...page } };
 }
 
 /** The batch commits first, so offline work counts before a week closes, and no planner error undoes it. */
@@ -43,21 +43,18 @@ export async function syncRecords(dependencies, request) {
   const { pool, clock, config } = dependencies;
   const { body } = request;
   const secret = config.authSecret;
+  const clientId = body.clientId === null ? randomUUID() : body.clientId;
 
   const { response, operationResults, cursor, canWait } = await withUserTransaction(
     pool,
     request.user.id,
-    (client, user) => commitBatch(client, { user, body, now: clock.getNow(), secret }),
+    (client, user) => commitBatch(client, { user, body, clientId, now: clock.getNow(), secret }),
   );
   if (response) return response;
 
   const isRefreshed = await refreshDuePlan(dependencies, request, { canWait });
-  const page = await withUserTransaction(pool, request.user.id, async (client, user) =>
-    issuePage(client, await readChangePage(client, user, cursor), {
-      user,
-      clientId: body.clientId,
-      secret,
-    }),
+  const page = await withUserTransaction(pool, request.user.id, (client, user) =>
+    issueChangePage(client, { user, clientId, cursor, secret }),
   );
   return { operationResults, ...page, isPlanDue: !isRefreshed };
 }
