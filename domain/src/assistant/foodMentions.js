@@ -1,11 +1,10 @@
 import { FOODS } from '../catalog/foods/index.js';
 import { groupBy } from '../collections/collections.js';
 import { normalizeText } from '../search/words.js';
+import { joinQualifiers, listRemovedTags } from './foodSubstitutes.js';
 
 const MAX_NAME_WORD_COUNT = 4;
 const CLAUSE_END = /[,.;:!?/()\n–—]| - /;
-// "Dairy-free" names no dairy.
-const FREE_OF = /\b\w+-free\b/gi;
 
 // Families of foods, ingredients that the catalog does not list on their own, and dishes that
 // usually contain an allergen which their catalog tags lack. Model-labelled.
@@ -56,6 +55,17 @@ const TERMS_BY_TAG = {
 // Names of catalog foods that advice uses in another sense.
 const ORDINARY_WORDS = ['shapes', 'hero', 'sole', 'snag', 'twister', 'damper'];
 
+// Foods without a tag, whose names contain that of a tagged food.
+const UNTAGGED_TERMS = [
+  'butter lettuce',
+  'cocoa butter',
+  'crab apple',
+  'cream of tartar',
+  'oyster mushroom',
+  'tiger nut',
+  'water chestnut',
+];
+
 let tagsByName;
 
 // Unlike `getWordStem`, this keeps "so" apart from "soy" and "brown" from "brownie".
@@ -87,6 +97,7 @@ function indexFoodNames() {
     ...Object.entries(TERMS_BY_TAG).flatMap(([tag, terms]) =>
       terms.map((term) => ({ term, tags: [tag], isKnown: true })),
     ),
+    ...UNTAGGED_TERMS.map((term) => ({ term, tags: [], isKnown: true })),
   ];
 
   const index = new Map();
@@ -100,12 +111,15 @@ function indexFoodNames() {
   return index;
 }
 
-/** Returns the `tags` of the food names that begin `stems`, and the `wordCount` that they settle. */
-function readLeadingNames(stems) {
+/** Returns the `tags` of the food names that start at `index`, and the `wordCount` that they consume. */
+function readNames(stems, index) {
   const tags = [];
-  for (let wordCount = Math.min(stems.length, MAX_NAME_WORD_COUNT); wordCount > 0; wordCount -= 1) {
-    const entry = tagsByName.get(stems.slice(0, wordCount).join(' '));
-    if (entry) tags.push(...entry.tags);
+  const maxWordCount = Math.min(stems.length - index, MAX_NAME_WORD_COUNT);
+  for (let wordCount = maxWordCount; wordCount > 0; wordCount -= 1) {
+    const name = stems.slice(index, index + wordCount).join(' ');
+    const entry = tagsByName.get(name);
+    const removedTags = listRemovedTags(stems[index - 1], name);
+    if (entry) tags.push(...entry.tags.filter((tag) => !removedTags.includes(tag)));
     // "Peanut butter" is not butter, whereas an almond croissant's tags may lack its almonds.
     if (entry?.isKnown) return { tags, wordCount };
   }
@@ -116,12 +130,13 @@ function readLeadingNames(stems) {
 export function listMentionedTags(text) {
   tagsByName ??= indexFoodNames();
   const mentionedTags = new Set();
-  for (const clause of text.replace(FREE_OF, ',').split(CLAUSE_END)) {
+  for (const clause of joinQualifiers(text).split(CLAUSE_END)) {
     const stems = listStems(clause);
-    while (stems.length > 0) {
-      const { tags, wordCount } = readLeadingNames(stems);
+    let index = 0;
+    while (index < stems.length) {
+      const { tags, wordCount } = readNames(stems, index);
       tags.forEach((tag) => mentionedTags.add(tag));
-      stems.splice(0, wordCount);
+      index += wordCount;
     }
   }
   return [...mentionedTags];
