@@ -1,4 +1,4 @@
-import { applyDietChanges } from '../profile/dietPresets.js';
+import { applyDietChanges, combineDiets } from '../profile/dietPresets.js';
 import { PROFILE_DEFAULTS, PROFILE_ID } from '../profile/profileOptions.js';
 import { createDatedProfileSchema, profileSchema } from '../profile/profileSchema.js';
 import { createKey, createUpsert } from '../records/records.js';
@@ -100,10 +100,20 @@ export const updateProfile = {
   },
 };
 
-/** Saves the intake's answers, unless another phone has finished the intake first. */
+function combineRestrictions(profile, answers) {
+  return {
+    ...combineDiets(profile, applyDietChanges(PROFILE_DEFAULTS, answers)),
+    injuries: [...new Set([...profile.injuries, ...(answers.injuries ?? [])])],
+  };
+}
+
+/** Saves the intake's answers. After another phone's intake, it adds only its diet and injuries. */
 export const createProfile = {
   ...updateProfile,
   payloadSchema: createObjectSchema({ date: dateSchema, changes: profileSchema }),
-  calculateChanges: (payload, records) =>
-    records.profile[PROFILE_ID] ? [] : updateProfile.calculateChanges(payload, records),
+  calculateChanges({ date, changes: answers }, records) {
+    const profile = records.profile[PROFILE_ID];
+    const changes = profile ? combineRestrictions(profile, answers) : answers;
+    return updateProfile.calculateChanges({ date, changes }, records);
+  },
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
 import { assignChanges, createRecordSet } from '../records/records.js';
-import { updateProfile } from './profileOperations.js';
+import { createProfile, updateProfile } from './profileOperations.js';
 
 const LATER_DATE = '2027-01-08';
 
@@ -112,3 +112,32 @@ test('keeps an injury that another phone added', () => {
 
   assert.deepEqual(records.profile.profile.injuries, ['wrist', 'knee']);
 });
+
+function applyLateIntake(firstAnswers, lateAnswers) {
+  const records = buildRecords(firstAnswers);
+  const payload = { date: LATER_DATE, changes: buildProfile(lateAnswers) };
+  return assignChanges(records, createProfile.calculateChanges(payload, records)).profile.profile;
+}
+
+test('adds an allergy from a late intake', () => {
+  const profile = applyLateIntake({ ownExclusions: ['egg'] }, { ownExclusions: ['peanut'] });
+
+  assert.deepEqual(profile.dietExclusions, ['egg', 'peanut']);
+});
+
+test('adds an injury from a late intake', () => {
+  const profile = applyLateIntake({ injuries: ['knee'] }, { injuries: ['wrist'] });
+
+  assert.deepEqual(profile.injuries, ['knee', 'wrist']);
+});
+
+for (const [firstPreset, latePreset] of [
+  ['vegan', 'pescatarian'],
+  ['pescatarian', 'vegan'],
+]) {
+  test(`is vegan after a ${firstPreset} intake and a late ${latePreset} one`, () => {
+    const profile = applyLateIntake({ dietPreset: firstPreset }, { dietPreset: latePreset });
+
+    assert.equal(profile.dietPreset, 'vegan');
+  });
+}

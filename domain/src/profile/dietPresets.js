@@ -58,3 +58,12 @@ export function applyDietChanges(diet, changes) {
   }
   return { dietPreset, ownExclusions, dietExclusions };
 }
+
+/** Returns the diet with the exclusions of both. Each preset includes the less strict ones. */
+export function combineDiets(first, second) {
+  const presets = [first.dietPreset, second.dietPreset];
+  return createDietFromParts(
+    findStrictestPreset(presets.flatMap((preset) => DIET_PRESETS[preset])),
+    [...first.ownExclusions, ...second.ownExclusions],
+  );
+}
