@@ -25,7 +25,11 @@ import { createStores } from './src/stores/createStores.js';
 setDateRegion(device.getRegionCode());
 
 const services = {
-  api: createApi({ baseUrl: getBuildSettings().apiUrl, network }),
+  api: createApi({
+    baseUrl: getBuildSettings().apiUrl,
+    network,
+    regionCode: device.getRegionCode(),
+  }),
   billing: createBilling(requireNativeModule('StoreBilling')),
   camera,
   clock,

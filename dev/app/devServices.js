@@ -81,7 +81,12 @@ const network = createFakeNetwork();
 const platformServices = Platform.OS === 'web' ? createBrowserServices() : loadPhoneServices();
 
 export const devServices = {
-  api: createApi({ baseUrl: API_URL, network, adapter: sendUnlessOffline }),
+  api: createApi({
+    baseUrl: API_URL,
+    network,
+    regionCode: device.getRegionCode(),
+    adapter: sendUnlessOffline,
+  }),
   billing: createFakeBilling(platformServices.secureStore),
   clock,
   database,

@@ -6,7 +6,7 @@ import {
   calculateOperationChanges,
   createRecordSet,
   deduplicateByKey,
-validateBatch,
+  validateBatch,
 } from '@kilomile/domain';
 import { AxiosError } from 'axios';
 import { createAssistantRoutes } from './assistantRoutes.js';

@@ -25,6 +25,16 @@ const FULL_PROFILE = buildProfile({
   raceGoal: { distance: 'tenK', date: '2027-04-11' },
 });
 
+const ROUTE = [
+  {
+    isWork: false,
+    coordinates: [
+      [-30, 45],
+      [-30, 45.02],
+    ],
+  },
+];
+
 /** Returns one valid payload for each operation, by name, on the plan in `records`. */
 export function buildOperationPayloads(records) {
   const sessions = Object.values(records.session);
@@ -40,7 +50,11 @@ export function buildOperationPayloads(records) {
 
   return {
     createProfile: { date, changes: buildProfile() },
-    updateProfile: { date, changes: FULL_PROFILE },
+    updateProfile: {
+      date,
+      changes: FULL_PROFILE,
+      shownLists: { ownExclusions: ['egg'], injuries: ['knee'] },
+    },
     saveWeighIn: { date, weightKg: 79, previousDate: date, today: date },
     deleteWeighIn: { date, today: date },
     moveSessions: { moves: [{ sessionId, date }] },
@@ -65,7 +79,7 @@ export function buildOperationPayloads(records) {
     changeWorkoutDate: { sessionId, date, setLogIds: [setLogId] },
     deleteSessionLog: { sessionId, setLogIds: [setLogId] },
     logRun: { session: run, date, actualKm: 5, actualSec: 1800, effort: 5, finishedAt: NOW },
-    saveRunLog: buildUnplannedRun(),
+    saveRunLog: buildUnplannedRun({ recording: { routeId: 'route' }, route: ROUTE }),
     saveActivityLog: buildActivityLog(),
     saveActivityPlan: buildActivityPlan(),
     deleteActivityPlan: { id: buildActivityPlan().id },
@@ -118,6 +132,7 @@ export function buildRouteBodies() {
     'POST /auth/verify': { email: 'name@example.com', code: '123456' },
     'POST /sync/restore': {
       receipts: [{ issuedAt: NOW, signature: '0'.repeat(64), recordsJson: '[]' }],
+      runRoutes: [{ id: 'route', runLogId: buildUnplannedRun().id, route: ROUTE }],
     },
     'POST /sync': {
       clientId: randomUUID(),

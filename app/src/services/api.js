@@ -17,11 +17,17 @@ function createUploadConfig({ bytes, onProgress }, headers) {
   };
 }
 
-/** `adapter` replaces axios's transport; it is undefined in production. */
-export function createApi({ baseUrl, network, adapter }) {
+/**
+ * The server writes dates for `regionCode`. `adapter` replaces axios's transport; it is undefined in
+ * production.
+ */
+export function createApi({ baseUrl, network, regionCode, adapter }) {
   const client = axios.create({
     baseURL: baseUrl,
-    headers: { 'x-app-version': APP_VERSION },
+    headers: {
+      'accept-language': regionCode ? `en-${regionCode}` : 'en',
+      'x-app-version': APP_VERSION,
+    },
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     adapter,

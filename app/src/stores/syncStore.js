@@ -65,6 +65,7 @@ export function createSyncStore({ services, recordStore, errorStore }) {
       async openAccount({ userId, sendRequest }) {
         localStore = await openLocalStore({
           database,
+          clock,
           userId,
           getPreloadedRange,
           onUpdate: applyUpdate,

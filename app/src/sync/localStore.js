@@ -17,7 +17,7 @@ import { saveStreakCheckpoint } from './streakCheckpoint.js';
  * has its own file, so no other account can read or send its queue. `onUpdate` receives what each
  * transaction loaded or changed, after its commit.
  */
-export async function openLocalStore({ database, userId, getPreloadedRange, onUpdate }) {
+export async function openLocalStore({ database, clock, userId, getPreloadedRange, onUpdate }) {
   const databaseName = `${userId}.db`;
   const connection = await database.openDatabase(databaseName);
 
@@ -57,7 +57,7 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
 
     async saveOperation(operation) {
       const storedOperation = prepareOperation(operation);
-      await runTransaction(() => saveOperation(connection, storedOperation));
+      await runTransaction(() => saveOperation(connection, storedOperation, clock.getNow()));
     },
 
     saveLocalValues: (localValues) =>
@@ -69,7 +69,7 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
     saveSyncResponse: (response) =>
       runTransaction(async () => {
         const { hasDownloaded } = await selectLocalValues(connection);
-        const update = await saveSyncResponse(connection, response);
+        const update = await saveSyncResponse(connection, response, clock.getNow());
         if (hasDownloaded) return update;
 
         // A first download can hold years of history, so it leaves in memory only what a start would.
@@ -81,7 +81,8 @@ export async function openLocalStore({ database, userId, getPreloadedRange, onUp
 
     saveStreakCheckpoint: (date) => runTransaction(() => saveStreakCheckpoint(connection, date)),
     clearRefusal: (id) => runTransaction(() => clearRefusal(connection, id)),
-    discardRefusedOperation: (id) => runTransaction(() => discardRefusedOperation(connection, id)),
+    discardRefusedOperation: (id) =>
+      runTransaction(() => discardRefusedOperation(connection, id, clock.getNow())),
 
     async closeStore({ shouldDelete }) {
       await enqueueTask(() => connection.closeAsync());

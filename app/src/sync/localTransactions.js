@@ -51,9 +51,9 @@ async function saveChanges(connection, changes) {
   return { changes, ...(await saveStreakCheckpoint(connection, checkpointDate)) };
 }
 
-export async function saveOperation(connection, operation) {
+export async function saveOperation(connection, operation, now) {
   const keys = deduplicateByKey(listLoadedKeys(operation));
-  const records = createRecordSet(await selectRecordsByKeys(connection, keys));
+  const records = createRecordSet(await selectRecordsByKeys(connection, keys, now));
   const changes = deduplicateByKey(calculateOperationChanges(operation, records)).filter(
     ({ type, id, value }) => value !== (records[type][id] ?? null),
   );
@@ -64,14 +64,14 @@ export async function saveOperation(connection, operation) {
 }
 
 /** Puts the server's copies back, then applies the operations that are still queued on top. */
-async function rebaseRecords(connection) {
+async function rebaseRecords(connection, now) {
   const pendingOperations = await selectPendingOperations(connection);
   const serverCopies = await selectServerCopies(connection);
   const keys = deduplicateByKey([...serverCopies, ...pendingOperations.flatMap(listLoadedKeys)]);
   if (keys.length === 0) return { pendingOperations };
 
   const serverRecords = createRecordSet([
-    ...(await selectRecordsByKeys(connection, keys)),
+    ...(await selectRecordsByKeys(connection, keys, now)),
     ...serverCopies,
   ]);
   const records = replayOperations(pendingOperations, copyRecordSet(serverRecords));
@@ -117,7 +117,7 @@ async function saveCursor(connection, response) {
 }
 
 /** Only the response that `isLast` in a sync replays the queue, so draining it takes linear time. */
-export async function saveSyncResponse(connection, response) {
+export async function saveSyncResponse(connection, response, now) {
   const { operationResults, changedRecords, isLast } = response;
   const refusalCopies = operationResults.flatMap((result) => result.serverRecords ?? []);
 
@@ -125,7 +125,7 @@ export async function saveSyncResponse(connection, response) {
   return mergeUpdates(
     await saveServerRecords(connection, deduplicateByKey([...refusalCopies, ...changedRecords])),
     await saveCursor(connection, response),
-    isLast ? await rebaseRecords(connection) : { operationResults },
+    isLast ? await rebaseRecords(connection, now) : { operationResults },
   );
 }
 
@@ -134,7 +134,7 @@ export async function clearRefusal(connection, operationId) {
   return { pendingOperations: await selectPendingOperations(connection) };
 }
 
-export async function discardRefusedOperation(connection, operationId) {
+export async function discardRefusedOperation(connection, operationId, now) {
   await deleteRefusedOperation(connection, operationId);
-  return rebaseRecords(connection);
+  return rebaseRecords(connection, now);
 }

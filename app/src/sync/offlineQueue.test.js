@@ -11,6 +11,7 @@ import {
   signIn,
   startSession,
 } from '@kilomile/test/app/storeSession.js';
+import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
 
 /** Refuses as the server does a payload that fails validation: without its copies of the records. */
 function refuseNextBatch({ services }) {
@@ -252,6 +253,21 @@ test('keeps only recent days in memory after the first download', async () => {
   await signIn(session);
 
   expect(Object.keys(session.recordStore.getState().records.recoveryCheck)).toEqual(['2026-12-21']);
+});
+
+test('ignores a weigh-in that release 1.0.0 dated in the future', async () => {
+  const { server, services, recordStore, syncStore } = await startSession();
+  const { dispatchOperation, syncNow } = syncStore.getState();
+  await dispatchOperation('createProfile', { date: TODAY, changes: buildProfile() });
+  server.saveChanges([
+    createUpsert('weighIn', { id: '2028-01-04', date: '2028-01-04', weightKg: 90 }),
+  ]);
+  await syncNow();
+  services.network.setIsOnline(false);
+
+  await dispatchOperation('saveWeighIn', { date: TODAY, weightKg: 79 });
+
+  expect(recordStore.getState().records.profile.profile.weightKg).toBe(79);
 });
 
 describe('a change that SQLite cannot write', () => {

@@ -1,4 +1,10 @@
-import { CARRIED_FORWARD_TYPES, LATEST_ID, RECORD_TYPES, getRecordDate } from '@kilomile/domain';
+import {
+  CARRIED_FORWARD_TYPES,
+  LATEST_ID,
+  RECORD_TYPES,
+  getLatestPlausibleDate,
+  getRecordDate,
+} from '@kilomile/domain';
 
 /** The upper bound of a date range that has no end. */
 export const LAST_DATE = '9999-12-31';
@@ -10,17 +16,18 @@ export async function selectChanges(connection, sql, parameters) {
   return rows.map(({ type, id, value }) => ({ type, id, value: JSON.parse(value) }));
 }
 
-function selectLatestExcept(connection, type, keys) {
+function selectLatestExcept(connection, { type, keys, now }) {
   const ids = keys.filter((key) => key.type === type).map((key) => key.id);
   return selectChanges(
     connection,
-    `SELECT * FROM records WHERE type = ? AND id NOT IN (SELECT value FROM json_each(?))
+    `SELECT * FROM records WHERE type = ? AND date <= ? AND id NOT IN (SELECT value FROM json_each(?))
      ORDER BY date DESC LIMIT 1`,
-    [type, JSON.stringify(ids)],
+    [type, getLatestPlausibleDate(now), JSON.stringify(ids)],
   );
 }
 
-export async function selectRecordsByKeys(connection, keys) {
+/** `now` resolves a key with `LATEST_ID`. */
+export async function selectRecordsByKeys(connection, keys, now) {
   const changes = await selectChanges(
     connection,
     `SELECT records.* FROM json_each(?) AS entry
@@ -28,7 +35,7 @@ export async function selectRecordsByKeys(connection, keys) {
     [JSON.stringify(keys.map(({ type, id }) => [type, id]))],
   );
   for (const { type } of keys.filter((key) => key.id === LATEST_ID))
-    changes.push(...(await selectLatestExcept(connection, type, keys)));
+    changes.push(...(await selectLatestExcept(connection, { type, keys, now })));
   return changes;
 }
 

@@ -29,6 +29,17 @@ export function setDateRegion(regionCode) {
   isMonthFirst = regionCode === 'US';
 }
 
+/** Calls the synchronous `action` with the dates of `regionCode`, for a server with many regions. */
+export function withDateRegion(regionCode, action) {
+  const wasMonthFirst = isMonthFirst;
+  setDateRegion(regionCode);
+  try {
+    return action();
+  } finally {
+    isMonthFirst = wasMonthFirst;
+  }
+}
+
 /** `pattern` is a moment format string with the day first. */
 export function formatDate(date, pattern) {
   return parseDate(date).format((isMonthFirst && US_PATTERNS[pattern]) || pattern);

@@ -1,3 +1,4 @@
+import { withDateRegion } from '../dates/dateFormats.js';
 import {
   assignChanges,
   copyRecordSet,
@@ -51,7 +52,7 @@ export function validateBatch(operations) {
  */
 export async function applyBatch(
   { entries, readKeys },
-  { appliedIds, storedRecords, loadRecords, now, checkChanges },
+  { appliedIds, storedRecords, loadRecords, now, regionCode, checkChanges },
 ) {
   const records = copyRecordSet(storedRecords);
   const knownKeys = new Set(readKeys.map(serializeKey));
@@ -61,7 +62,7 @@ export async function applyBatch(
   const changes = [];
 
   function applyOperation(operation) {
-    requirePlausibleClock(operation, now);
+    withDateRegion(regionCode, () => requirePlausibleClock(operation, now));
     const operationChanges = calculateOperationChanges(operation, records);
     checkChanges?.(operationChanges, records);
     assignChanges(records, operationChanges);

@@ -1,5 +1,5 @@
 import { ACCOUNT_ID, hasPremium } from '@kilomile/domain';
-import { executeCombined } from '../database/combinedQueries.js';
+import { runCombinedQueries } from '../database/combinedQueries.js';
 import { HttpError } from '../http/errors.js';
 import { createRevisionQueries } from '../records/revisionRepository.js';
 import { updatePremium } from './userRepository.js';
@@ -14,7 +14,7 @@ export async function requirePremium(request) {
 /** Makes every phone download the account record again. */
 export function publishAccount(client, userId) {
   const queriesByName = createRevisionQueries([{ type: 'account', id: ACCOUNT_ID }]);
-  return executeCombined(client, { userId, queriesByName });
+  return runCombinedQueries(client, { userId, queriesByName });
 }
 
 export async function savePremiumStatus(client, userId, status) {

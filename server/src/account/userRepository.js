@@ -69,5 +69,5 @@ export async function updatePlanRefreshDate(client, userId, date) {
 
 /** The account record is read-only: no operation can change it. */
 export const accountRepository = {
-  createFindQuery: () => ({ sql: ACCOUNT_SQL, parameters: [] }),
+  createFindQuery: () => ({ sql: ACCOUNT_SQL, parameters: [], hasResult: true }),
 };

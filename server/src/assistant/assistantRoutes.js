@@ -13,6 +13,7 @@ import {
 import { requirePremium } from '../account/premium.js';
 import { withUserTransaction } from '../database/transactions.js';
 import { createRateLimit } from '../http/rateLimits.js';
+import { getRegionCode } from '../http/regions.js';
 import { createModelRequestRunner } from './modelRequests.js';
 import {
   analyzePhoto,
@@ -56,8 +57,13 @@ export function registerAssistantRoutes(server, dependencies) {
     addModelRoute(
       `/assistant/${assistant}`,
       { bodySchema: createChatRequestSchema(assistant) },
-      ({ user, body }) =>
-        answerChatRequest(dependencies, { userId: user.id, assistant, request: body }),
+      (request) =>
+        answerChatRequest(dependencies, {
+          userId: request.user.id,
+          assistant,
+          request: request.body,
+          regionCode: getRegionCode(request),
+        }),
     );
   }
   addModelRoute(

@@ -8,7 +8,7 @@ import {
   getProposalStatus,
   listChatMessages,
 } from '@kilomile/domain';
-import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
 import { buildUnplannedRun } from '@kilomile/test/factories/ownTraining.js';
 import { buildLogSetPayload } from '@kilomile/test/factories/plans.js';
 import { buildWorkout } from '@kilomile/test/factories/workouts.js';
@@ -267,3 +267,25 @@ test('explains a stuck lift from eight weeks of sets and runs', async () => {
 
   assert.match(text, /Bench press stalled while running rose:\n.*running 5 km to 10 km a week/);
 });
+
+for (const [language, expectedDate] of [
+  ['en-US', /on Sunday, April 11/],
+  ['en-GB,en-US;q=0.8', /on Sunday 11 April/],
+]) {
+  test(`writes a reply's dates for the region of ${language}`, async () => {
+    const profile = buildProfile({ raceGoal: { distance: 'tenK', date: '2027-04-11' } });
+    const { server, athlete } = await createChatApi({ profile, hasPlan: true });
+
+    const response = await server.inject({
+      method: 'POST',
+      url: '/assistant/coach',
+      headers: {
+        authorization: `Bearer ${athlete.credentials.token}`,
+        'accept-language': language,
+      },
+      payload: { requestId: 'first', text: 'My race?', intent: { type: 'explainRace' } },
+    });
+
+    assert.match(response.json().text, expectedDate);
+  });
+}

@@ -12,6 +12,7 @@ import {
   parseLabelPhoto,
   parseModelReply,
   parsePhotoItems,
+  withDateRegion,
 } from '@kilomile/domain';
 import { withUserTransaction } from '../database/transactions.js';
 import { loadChatRecords } from './loadChatRecords.js';
@@ -20,8 +21,9 @@ import { createInvalidReplyError, createNoSpeechError } from './modelErrors.js';
 
 // Each exported function is the `performWork` of a model request.
 
-async function interpretQuestion(modelClient, chat) {
-  const output = await modelClient.completeChat(buildChatPrompt(chat));
+async function interpretQuestion(modelClient, chat, regionCode) {
+  const prompt = withDateRegion(regionCode, () => buildChatPrompt(chat));
+  const output = await modelClient.completeChat(prompt);
   const modelReply = parseModelReply(chat.assistant, output);
   if (!modelReply) throw createInvalidReplyError('off_schema');
   return modelReply;
@@ -29,7 +31,7 @@ async function interpretQuestion(modelClient, chat) {
 
 export async function answerChatRequest(
   { pool, modelClient, clock },
-  { userId, assistant, request },
+  { userId, assistant, request, regionCode },
 ) {
   const now = clock.getNow();
   const { records, today } = await withUserTransaction(pool, userId, (client) =>
@@ -38,22 +40,16 @@ export async function answerChatRequest(
   const chat = { assistant, question: request.text, records, today };
   const { intent, text: modelText } = request.intent
     ? { intent: request.intent }
-    : await interpretQuestion(modelClient, chat);
+    : await interpretQuestion(modelClient, chat, regionCode);
   // No other intent reads months of history.
   if (intent.type === 'explainStalledLift') {
     const loadHistory = (client) => loadEnergyHistory(client, { userId, today });
     assignChanges(records, await withUserTransaction(pool, userId, loadHistory));
   }
 
-  const reply = createAssistantReply({
-    assistant,
-    request,
-    intent,
-    modelText,
-    records,
-    today,
-    now,
-  });
+  const reply = withDateRegion(regionCode, () =>
+    createAssistantReply({ assistant, request, intent, modelText, records, today, now }),
+  );
   const messages = createChatExchange({
     assistant,
     request,

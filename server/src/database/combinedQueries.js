@@ -1,13 +1,12 @@
-import { memoize } from 'es-toolkit/function/memoize';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { parseJsonRow, prepareStatement } from './rows.js';
 
-// A round trip costs more CPU time than a small query, so these functions send several queries as
-// the WITH clause of one statement. A query is `{ sql, parameters }`: $1 is the user's id, and
-// `parameters` are numbered from $2. It can read an earlier query's result by name, but sees no
-// other query's writes. Each distinct statement with `isPrepared` stays in memory.
+// A round trip costs more CPU time than a small query, so several queries can go as the WITH clause
+// of one statement. A query is `{ sql, parameters, hasResult }`: $1 is the user's id, and
+// `parameters` are numbered from $2. It can read an earlier query's rows by name, but sees no
+// other query's writes. With `isPrepared`, the same names must always come with the same SQL.
 
-const getPreparedStatement = memoize(prepareStatement);
+const preparedStatementsByNames = new Map();
 
 function shiftPlaceholders(sql, offset) {
   return sql.replace(/\$(\d+)/g, (_, index) =>
@@ -15,26 +14,30 @@ function shiftPlaceholders(sql, offset) {
   );
 }
 
-function runStatement(client, { userId, queriesByName, resultSql, isPrepared }) {
-  const parameters = [];
+function combineSql(queriesByName) {
   const definitions = [];
-  for (const [name, query] of Object.entries(queriesByName)) {
-    definitions.push(`"${name}" AS (${shiftPlaceholders(query.sql, parameters.length)})`);
-    parameters.push(...query.parameters);
+  const results = [];
+  let offset = 0;
+  for (const [name, { sql, parameters, hasResult }] of Object.entries(queriesByName)) {
+    definitions.push(`"${name}" AS (${shiftPlaceholders(sql, offset)})`);
+    if (hasResult) results.push(`(SELECT json_agg(result) FROM "${name}" AS result) AS "${name}"`);
+    offset += parameters.length;
   }
-  const sql = `WITH ${definitions.join(', ')} SELECT ${resultSql}`;
-  return client.query(isPrepared ? getPreparedStatement(sql) : sql, [userId, ...parameters]);
+  return `WITH ${definitions.join(', ')} SELECT ${results.join(', ')}`;
 }
 
-/** Returns each query's rows by its name. One that writes needs a RETURNING clause. */
-export async function selectCombined(client, { userId, queriesByName, isPrepared }) {
-  const resultSql = Object.keys(queriesByName)
-    .map((name) => `(SELECT json_agg(result) FROM "${name}" AS result) AS "${name}"`)
-    .join(', ');
-  const { rows } = await runStatement(client, { userId, queriesByName, resultSql, isPrepared });
+function getPreparedStatement(queriesByName) {
+  const names = Object.keys(queriesByName).join();
+  if (!preparedStatementsByNames.has(names))
+    preparedStatementsByNames.set(names, prepareStatement(combineSql(queriesByName)));
+  return preparedStatementsByNames.get(names);
+}
+
+/** Returns the rows of each query that `hasResult`, by its name. */
+export async function runCombinedQueries(client, { userId, queriesByName, isPrepared }) {
+  const { rows } = await client.query(
+    isPrepared ? getPreparedStatement(queriesByName) : combineSql(queriesByName),
+    [userId, ...Object.values(queriesByName).flatMap(({ parameters }) => parameters)],
+  );
   return mapValues(rows[0], (jsonRows) => jsonRows?.map(parseJsonRow) ?? []);
-}
-
-export async function executeCombined(client, { userId, queriesByName, isPrepared }) {
-  await runStatement(client, { userId, queriesByName, resultSql: '', isPrepared });
 }

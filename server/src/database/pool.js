@@ -25,6 +25,8 @@ export function createPool(databaseUrl, timeoutsMs) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types: createTypeParsers(),
+    // A connection sends a query without waiting for the result of the previous one.
+    pipeline: true,
     ...TIMEOUTS_MS,
     ...timeoutsMs,
   });

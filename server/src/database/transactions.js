@@ -23,8 +23,8 @@ export async function withTransaction(pool, runQueries) {
   const client = await pool.connect();
   let isBroken = false;
   try {
-    await client.query('BEGIN');
-    const result = await runQueries(client);
+    // BEGIN shares a round trip with the first query.
+    const [, result] = await Promise.all([client.query('BEGIN'), runQueries(client)]);
     await client.query('COMMIT');
     return result;
   } catch (error) {

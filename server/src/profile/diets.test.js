@@ -37,3 +37,34 @@ test('changes nothing when a client sends back what GET returned', async () => {
 
   assert.deepEqual(await putProfile(athlete, profile), profile);
 });
+
+test('keeps a new allergy when a client repeats it beside an outdated full list', async () => {
+  const athlete = await createAllergicVegetarian();
+  const changes = { ...athlete.records.profile.profile, ownExclusions: ['shellfish', 'peanut'] };
+  await putProfile(athlete, changes);
+
+  const profile = await putProfile(athlete, changes);
+
+  assert.deepEqual(profile.dietExclusions, ['meat', 'pork', 'fish', 'shellfish', 'peanut']);
+});
+
+test('applies a change of diet again after a different one', async () => {
+  const athlete = await createAllergicVegetarian();
+  await putProfile(athlete, { dietExclusions: ['soy'] });
+  await putProfile(athlete, { dietExclusions: [] });
+
+  const profile = await putProfile(athlete, { dietExclusions: ['soy'] });
+
+  assert.deepEqual(profile.dietExclusions, ['soy']);
+});
+
+test('keeps the run zones when a client sends back the stored 5 km time', async () => {
+  const api = await createTestApi();
+  const athlete = await api.createAthlete();
+  api.clock.setNow('2027-01-20T09:00:00Z');
+
+  await putProfile(athlete, athlete.records.profile.profile);
+  await athlete.syncOperations();
+
+  assert.deepEqual(Object.keys(athlete.records.runZones), ['2027-01-04']);
+});

@@ -53,7 +53,7 @@ const repository = createRecordRepository({
 export const profileRepository = {
   ...repository,
 
-  createFindQuery: () => ({ sql: repository.selectSql, parameters: [] }),
+  createFindQuery: () => ({ sql: repository.selectSql, parameters: [], hasResult: true }),
 };
 
 export async function findProfile(client, userId) {

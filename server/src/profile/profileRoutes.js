@@ -12,9 +12,9 @@ export function registerProfileRoutes(server, dependencies) {
   server.get('/profile', (request) => requireProfile(pool, request.user.id));
 
   server.put('/profile', { schema: { body: profileBodySchema } }, async (request) => {
-    const { id, ...changes } = request.body;
+    const { id, ...body } = request.body;
     await withUserTransaction(pool, request.user.id, async (client, user) => {
-      await updateProfile(client, { user, changes, now: clock.getNow() });
+      await updateProfile(client, { user, body, now: clock.getNow() });
       await markPlanDue(client, user.id);
     });
     await refreshDuePlan(dependencies, request, { canWait: true });

@@ -47,7 +47,7 @@ export function createRecordRepository({
       queryRows(client, `${selectSql} WHERE ${conditionSql}`, [userId, ...parameters]),
 
     findByIds: (client, userId, ids) => queryRows(client, findSql, [userId, serializeIds(ids)]),
-    createFindQuery: (ids) => ({ sql: findSql, parameters: [serializeIds(ids)] }),
+    createFindQuery: (ids) => ({ sql: findSql, parameters: [serializeIds(ids)], hasResult: true }),
     createUpsertQuery: (userId, values) => ({
       sql: upsertSql,
       parameters: [serializeRows(userId, values)],

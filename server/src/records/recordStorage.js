@@ -7,7 +7,7 @@ import {
   groupBy,
   serializeKey,
 } from '@kilomile/domain';
-import { executeCombined, selectCombined } from '../database/combinedQueries.js';
+import { runCombinedQueries } from '../database/combinedQueries.js';
 import { REPOSITORIES_BY_TYPE } from './repositoriesByType.js';
 import { createRevisionQueries } from './revisionRepository.js';
 
@@ -29,7 +29,7 @@ export async function selectValues(client, userId, keys, otherQueries = {}) {
     keys.filter(({ id }) => id !== LATEST_ID),
     (repository, typeKeys) => repository.createFindQuery(typeKeys.map(({ id }) => id)),
   );
-  return selectCombined(client, {
+  return runCombinedQueries(client, {
     userId,
     queriesByName: { ...otherQueries, ...findQueries },
     isPrepared: keys.length <= MAX_PREPARED_KEY_COUNT,
@@ -77,7 +77,7 @@ function writeRows(client, userId, { changes, syncClients }) {
         upserts.map(({ value }) => value),
       ),
   );
-  return executeCombined(client, {
+  return runCombinedQueries(client, {
     userId,
     queriesByName: { ...upsertQueries, ...createRevisionQueries(changes, syncClients) },
     isPrepared: changes.length <= MAX_PREPARED_KEY_COUNT,

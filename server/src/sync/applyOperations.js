@@ -9,9 +9,9 @@ import {
   selectValues,
 } from '../records/recordStorage.js';
 import {
-  ID_EXPIRY_QUERY,
   createIdInsertQuery,
   deleteAppliedIds,
+  expireAppliedIds,
 } from './appliedOperationRepository.js';
 
 function listIds(entries) {
@@ -20,10 +20,10 @@ function listIds(entries) {
 
 /** Stores `operationIds`. Returns the `newIds` among them, and the `storedRecords` of `keys`. */
 async function claimBatch(client, userId, { operationIds, keys, now }) {
-  const { insertedIds, expiredIds, ...valuesByType } = await selectValues(client, userId, keys, {
+  const { insertedIds, ...valuesByType } = await selectValues(client, userId, keys, {
     insertedIds: createIdInsertQuery(operationIds),
-    expiredIds: ID_EXPIRY_QUERY,
   });
+  await expireAppliedIds(client, userId, insertedIds);
   const latestRecords = await loadLatestRecords(client, userId, { keys, now });
   return {
     newIds: listIds(insertedIds),
@@ -35,7 +35,7 @@ async function claimBatch(client, userId, { operationIds, keys, now }) {
  * Returns the batch's `operationResults`, whether it `hasPlanChanges`, and the `savedChanges`.
  * `syncClients` are stored with those changes, if there are any.
  */
-export async function applyOperations(client, { user, operations, syncClients, now }) {
+export async function applyOperations(client, { user, operations, syncClients, now, regionCode }) {
   if (operations.length === 0)
     return { operationResults: [], hasPlanChanges: false, savedChanges: [] };
 
@@ -51,6 +51,7 @@ export async function applyOperations(client, { user, operations, syncClients, n
     storedRecords,
     loadRecords: (keys) => loadRecords(client, user.id, keys),
     now,
+    regionCode,
     checkChanges: (operationChanges, records) => requireStorage(user, operationChanges, records),
   });
   const savedChanges = await saveChanges(client, user.id, changes, { syncClients });

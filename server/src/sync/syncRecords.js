@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { withUserTransaction } from '../database/transactions.js';
+import { getRegionCode } from '../http/regions.js';
 import { applyOperations } from './applyOperations.js';
 import { createBatchPage } from './changePages.js';
 import { isPlanDue, markPlanDue, refreshDuePlan } from './planRefresh.js';
@@ -11,7 +12,8 @@ function createRestoreResponse(cursor) {
 }
 
 /** Returns the whole `response`, or else what it needs after the plan's refresh. */
-async function commitBatch(client, { user, body, clientId, now, secret }) {
+async function commitBatch(client, { user, request, clientId, now, secret }) {
+  const { body } = request;
   const { operations } = body;
   if (body.clientId && body.cursor > getIssuedCursor(user, clientId))
     return { response: createRestoreResponse(getIssuedCursor(user, clientId)) };
@@ -23,6 +25,7 @@ async function commitBatch(client, { user, body, clientId, now, secret }) {
     operations,
     syncClients: clientId && listNextSyncClients(user, { clientId, cursor }),
     now,
+    regionCode: getRegionCode(request),
   });
 
   if (hasPlanChanges) await markPlanDue(client, user.id);
@@ -48,7 +51,7 @@ export async function syncRecords(dependencies, request) {
   const { response, operationResults, cursor, canWait } = await withUserTransaction(
     pool,
     request.user.id,
-    (client, user) => commitBatch(client, { user, body, clientId, now: clock.getNow(), secret }),
+    (client, user) => commitBatch(client, { user, request, clientId, now: clock.getNow(), secret }),
   );
   if (response) return response;
 
