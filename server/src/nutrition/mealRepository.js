@@ -1,6 +1,6 @@
-import { createRecordRepository } from '../records/createRecordRepository.js';
+import { createDatedRepository } from '../records/datedRepositories.js';
 
-const repository = createRecordRepository({
+export const mealRepository = createDatedRepository({
   table: 'meals',
   columns: [
     'date',
@@ -16,10 +16,3 @@ const repository = createRecordRepository({
     'is_skipped',
   ],
 });
-
-export const mealRepository = {
-  ...repository,
-
-  listBetween: (client, userId, { startDate, endDate }) =>
-    repository.listWhere(client, userId, 'date BETWEEN $2 AND $3', [startDate, endDate]),
-};

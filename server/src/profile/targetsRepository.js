@@ -1,8 +1,7 @@
-import { createRecordRepository } from '../records/createRecordRepository.js';
+import { createEffectiveDatedRepository } from '../records/datedRepositories.js';
 
-const repository = createRecordRepository({
+export const targetsRepository = createEffectiveDatedRepository({
   table: 'targets',
-  keyColumn: 'effective_date',
   columns: [
     'kcal',
     'protein_g',
@@ -15,18 +14,3 @@ const repository = createRecordRepository({
     'carb_shifts_by_date',
   ],
 });
-
-export const targetsRepository = {
-  ...repository,
-
-  /** Returns the targets in effect on `date`, and all later ones. */
-  listEffectiveFrom: (client, userId, date) =>
-    repository.listWhere(
-      client,
-      userId,
-      `effective_date >= (
-         SELECT coalesce(max(effective_date), $2) FROM targets WHERE user_id = $1 AND effective_date <= $2
-       )`,
-      [date],
-    ),
-};

@@ -1,6 +1,7 @@
 import { createRecordRepository } from '../records/createRecordRepository.js';
+import { createDatedRepository } from '../records/datedRepositories.js';
 
-const logRepository = createRecordRepository({
+export const activityLogRepository = createDatedRepository({
   table: 'activity_logs',
   columns: [
     'session_id',
@@ -15,12 +16,6 @@ const logRepository = createRecordRepository({
     'logged_at',
   ],
 });
-
-export const activityLogRepository = {
-  ...logRepository,
-
-  listFrom: (client, userId, date) => logRepository.listWhere(client, userId, 'date >= $2', [date]),
-};
 
 export const activityPlanRepository = createRecordRepository({
   table: 'activity_plans',

@@ -1,6 +1,6 @@
-import { createRecordRepository } from '../records/createRecordRepository.js';
+import { createDatedRepository } from '../records/datedRepositories.js';
 
-const repository = createRecordRepository({
+export const runLogRepository = createDatedRepository({
   table: 'run_logs',
   columns: [
     'session_id',
@@ -18,9 +18,3 @@ const repository = createRecordRepository({
     'logged_at',
   ],
 });
-
-export const runLogRepository = {
-  ...repository,
-
-  listFrom: (client, userId, date) => repository.listWhere(client, userId, 'date >= $2', [date]),
-};

@@ -1,6 +1,6 @@
-import { createRecordRepository } from '../records/createRecordRepository.js';
+import { createDatedRepository } from '../records/datedRepositories.js';
 
-const repository = createRecordRepository({
+export const setLogRepository = createDatedRepository({
   table: 'set_logs',
   columns: [
     'session_id',
@@ -17,9 +17,3 @@ const repository = createRecordRepository({
     'logged_at',
   ],
 });
-
-export const setLogRepository = {
-  ...repository,
-
-  listFrom: (client, userId, date) => repository.listWhere(client, userId, 'date >= $2', [date]),
-};
