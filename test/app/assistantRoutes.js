@@ -1,18 +1,16 @@
 import { createFakeModelClient } from '@kilomile/dev/server/fakes/fakeModelClient.js';
+import { createChatExchange, createUpsert, listPlanChanges } from '@kilomile/domain';
 import {
   LABEL_PROMPT,
   PHOTO_PROMPT,
   buildChatPrompt,
   buildMealDescriptionPrompt,
   createAssistantReply,
-  createChatExchange,
-  createUpsert,
   decideWeekProposal,
-  listPlanChanges,
   parseDescribedFoods,
   parseLabelPhoto,
   parsePhotoItems,
-} from '@kilomile/domain';
+} from '@kilomile/domain/src/serverRules.js';
 
 /** The in-memory server's model routes, on the stand-in model and the domain's own replies. */
 export function createAssistantRoutes({ records, saveChanges, clock }) {

@@ -1,4 +1,4 @@
-import { buildChatPrompt, parseModelReply } from '@kilomile/domain';
+import { buildChatPrompt, parseModelReply } from '@kilomile/domain/src/serverRules.js';
 import { TODAY } from '../factories/athletes.js';
 import { buildChatRecords } from '../factories/chats.js';
 import { COACH_PHRASINGS } from './coachPhrasings.js';

@@ -2,7 +2,6 @@ import {
   MODEL_CONSENT_NOTICE_ID,
   assignChanges,
   calculateOperationChanges,
-  createAssistantReply,
   createChatExchange,
   createDecisionPayload,
   createRecordSet,
@@ -12,6 +11,7 @@ import {
   prepareOperation,
   startPlan,
 } from '@kilomile/domain';
+import { createAssistantReply } from '@kilomile/domain/src/serverRules.js';
 import { TODAY, buildProfile } from './athletes.js';
 import { buildMeal, buildMealItems } from './meals.js';
 

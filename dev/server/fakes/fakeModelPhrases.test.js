@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { parseModelReply } from '@kilomile/domain';
+import { parseModelReply } from '@kilomile/domain/src/serverRules.js';
 import { interpretPhrase } from './fakeModelPhrases.js';
 
 const EXPECTED_INTENTS = {

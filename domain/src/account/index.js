@@ -1,3 +1,2 @@
 export * from './account.js';
 export * from './support.js';
-export * from './trainingLog.js';

@@ -1,17 +1,7 @@
 import { DIET_EXCLUSION_LABELS } from '../profile/profileOptions.js';
+import { ADVICE_SUFFIX } from './adviceNotice.js';
 import { listMentionedTags } from './foodMentions.js';
 import { createReply, formatSeries } from './replyText.js';
-
-export const ADVICE_NOTICE = 'Advice only. Nothing has changed.';
-
-// The notice is part of the reply's text, so that every client of the API shows it.
-const ADVICE_SUFFIX = `\n\n${ADVICE_NOTICE}`;
-
-/** Returns whether a reply's `text` is the model's own, and its `body` without the notice. */
-export function parseAdvice(text) {
-  const isAdvice = text.includes(ADVICE_SUFFIX);
-  return { isAdvice, body: text.replaceAll(ADVICE_SUFFIX, '') };
-}
 
 /** Marks the model's own text as advice, or withholds it if it names an excluded food. */
 export function relayAdvice({ profile }, modelText) {

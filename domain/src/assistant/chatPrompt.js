@@ -1,18 +1,17 @@
 import { MEAL_SLOTS } from '../nutrition/meals.js';
 import { BODY_AREAS, EQUIPMENT } from '../profile/profileOptions.js';
-import { parseAdvice } from './advice.js';
+import { parseAdvice } from './adviceNotice.js';
 import { createAthleteContext } from './athleteContext.js';
 import { summarizeAthlete, truncateText } from './athleteSummary.js';
 import { listChatMessages } from './chatMessages.js';
 import { hasModelConsent } from './consent.js';
 import {
   ACTIVITY_NAMES,
-  INTENT_DEFAULTS,
   INTENT_TYPES,
   SESSION_TYPE_NAMES,
-  UNSPECIFIED,
   createReplyJsonSchema,
-} from './intents.js';
+} from './intentSchemas.js';
+import { INTENT_DEFAULTS, UNSPECIFIED } from './intents.js';
 import { joinParagraphs } from './replyText.js';
 
 // A 4,096-token context less a 700-token reply holds about 10,000 characters, at three a token.

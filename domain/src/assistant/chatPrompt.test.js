@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
 import { addChatExchange, buildChatRecords } from '@kilomile/test/factories/chats.js';
-import { DIET_EXCLUSIONS, EQUIPMENT, buildChatPrompt } from '../index.js';
+import { DIET_EXCLUSIONS, EQUIPMENT } from '../index.js';
+import { buildChatPrompt } from '../serverRules.js';
 
 function buildMessages(records, question = 'Hello') {
   return buildChatPrompt({ assistant: 'coach', question, records, today: TODAY }).messages;

@@ -1,16 +1,10 @@
-export { ADVICE_NOTICE, parseAdvice } from './advice.js';
+export { ADVICE_NOTICE, parseAdvice } from './adviceNotice.js';
 export * from './chatMessages.js';
-export * from './chatPrompt.js';
 export * from './consent.js';
-export { parseModelReply } from './intents.js';
-export * from './labelPhoto.js';
 export * from './mealDescription.js';
+export * from './messageLimits.js';
 export { formatFoodName } from './nutrition/foodLookup.js';
 export * from './nutrition/mealComparison.js';
-export * from './platePhoto.js';
 export { createDecisionPayload, getProposalStatus } from './proposals/proposals.js';
-export * from './proposals/weekDecision.js';
-export * from './replies.js';
 export { formatSeries } from './replyText.js';
-export * from './requestSchemas.js';
 export * from './suggestions.js';

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildCustomFood, buildCustomRecipe } from '@kilomile/test/factories/meals.js';
-import { parseDescribedFoods, resolveDescribedFoods } from './mealDescription.js';
+import { resolveDescribedFoods } from './mealDescription.js';
+import { parseDescribedFoods } from './mealDescriptionPrompt.js';
 
 const OWN_FOODS = { customFoods: [buildCustomFood()], customRecipes: [buildCustomRecipe()] };
 

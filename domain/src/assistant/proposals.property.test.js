@@ -14,16 +14,15 @@ import {
   MEAL_KCAL_SHARES,
   MEAL_SLOTS,
   SEXES,
-  createAssistantReply,
   exerciseSlotSchema,
   findExercise,
   findFood,
   wholeMealItemsSchema,
-  parseModelReply,
   resolveDayTargets,
   sumNutrients,
 } from '../index.js';
-import { INTENT_TYPES } from './intents.js';
+import { createAssistantReply, parseModelReply } from '../serverRules.js';
+import { INTENT_TYPES } from './intentSchemas.js';
 
 const SEED = 20270104;
 const ATHLETE_COUNT = 16;

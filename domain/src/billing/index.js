@@ -1,2 +1,1 @@
-export * from './premiumStatus.js';
 export * from './stores.js';

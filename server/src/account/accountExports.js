@@ -1,11 +1,11 @@
 import {
   PROFILE_ID,
-  buildTrainingLog,
   createKey,
   createUpserts,
   deduplicateByKey,
   mergeChanges,
 } from '@kilomile/domain';
+import { buildTrainingLog } from '@kilomile/domain/src/serverRules.js';
 import { stringify } from 'csv-stringify/sync';
 import { listPurchases } from '../billing/purchaseRepository.js';
 import { withUserTransaction } from '../database/transactions.js';

@@ -1,15 +1,12 @@
+import { ASSISTANTS, MAX_PHOTO_BYTES, MAX_RECORDING_BYTES, SEC_PER_HOUR } from '@kilomile/domain';
 import {
-  ASSISTANTS,
-  MAX_PHOTO_BYTES,
-  MAX_RECORDING_BYTES,
-  SEC_PER_HOUR,
   createChatRequestSchema,
   mealDescriptionRequestSchema,
   modelRequestParamsSchema,
   photoRequestSchema,
   transcriptionRequestSchema,
   weekDecisionRequestSchema,
-} from '@kilomile/domain';
+} from '@kilomile/domain/src/serverRules.js';
 import { requirePremium } from '../account/premium.js';
 import { withUserTransaction } from '../database/transactions.js';
 import { createRateLimit } from '../http/rateLimits.js';

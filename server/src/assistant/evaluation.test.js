@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { parseModelReply } from '@kilomile/domain';
+import { parseModelReply } from '@kilomile/domain/src/serverRules.js';
 import { PHRASINGS, evaluatePhrasing } from '@kilomile/test/eval/evaluation.js';
 import { buildCompletion, startModelServer } from '@kilomile/test/server/modelServer.js';
 import { createModelClient } from '../adapters/modelClient.js';

@@ -1,12 +1,12 @@
 import {
   DAYS_PER_WEEK,
   MODEL_CONSENT_NOTICE_ID,
-  PROMPT_MESSAGE_COUNT,
   addDays,
   assignChanges,
   createUpserts,
   getDateInTimeZone,
 } from '@kilomile/domain';
+import { PROMPT_MESSAGE_COUNT } from '@kilomile/domain/src/serverRules.js';
 import { customFoodRepository } from '../nutrition/customFoodRepository.js';
 import { customRecipeRepository } from '../nutrition/customRecipeRepository.js';
 import { loadMenuMeals } from '../nutrition/menuInputs.js';

@@ -1,19 +1,21 @@
 import {
-  LABEL_PROMPT,
-  PHOTO_PROMPT,
   assignChanges,
-  buildChatPrompt,
-  buildMealDescriptionPrompt,
   chatFormSchema,
-  createAssistantReply,
   createChatExchange,
   createUpsert,
+  withDateRegion,
+} from '@kilomile/domain';
+import {
+  LABEL_PROMPT,
+  PHOTO_PROMPT,
+  buildChatPrompt,
+  buildMealDescriptionPrompt,
+  createAssistantReply,
   parseDescribedFoods,
   parseLabelPhoto,
   parseModelReply,
   parsePhotoItems,
-  withDateRegion,
-} from '@kilomile/domain';
+} from '@kilomile/domain/src/serverRules.js';
 import { withUserTransaction } from '../database/transactions.js';
 import { loadChatRecords } from './loadChatRecords.js';
 import { loadEnergyHistory } from './loadEnergyHistory.js';

@@ -1,4 +1,5 @@
-import { createKey, createUpsert, decideWeekProposal } from '@kilomile/domain';
+import { createKey, createUpsert } from '@kilomile/domain';
+import { decideWeekProposal } from '@kilomile/domain/src/serverRules.js';
 import { loadPlan, savePlan } from '../plan/refreshPlan.js';
 import { requireProfile } from '../profile/profiles.js';
 import { loadRecords, saveChanges } from '../records/recordStorage.js';

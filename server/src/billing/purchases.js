@@ -1,9 +1,9 @@
+import { PREMIUM_PRODUCT_ID } from '@kilomile/domain';
 import {
-  PREMIUM_PRODUCT_ID,
   calculateNextVerificationTime,
   calculatePremiumStatus,
   canPurchaseChange,
-} from '@kilomile/domain';
+} from '@kilomile/domain/src/serverRules.js';
 import { string } from 'yup';
 import { savePremiumStatus } from '../account/premium.js';
 import { findAccount, updateNextVerificationTime } from '../account/userRepository.js';

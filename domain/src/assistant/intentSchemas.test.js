@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createReplyJsonSchema, parseModelReply } from './intents.js';
+import { createReplyJsonSchema, parseModelReply } from './intentSchemas.js';
 
 const UNUSABLE_OUTPUTS = {
   null: null,
