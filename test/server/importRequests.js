@@ -19,3 +19,14 @@ export async function importFile(api, athlete, file, query) {
   await athlete.syncOperations();
   return response.json().import;
 }
+
+export async function previewFile(api, athlete, file) {
+  return (await uploadFile(api, athlete, { path: '/import/preview', file })).json();
+}
+
+/** Counts the downloaded records of each type that an import creates, and leaves out a count of 0. */
+export function countRecords({ records }) {
+  const types = ['import', 'session', 'setLog', 'runLog', 'activityLog', 'customExercise'];
+  const counts = types.map((type) => [type, Object.keys(records[type]).length]);
+  return Object.fromEntries(counts.filter(([, count]) => count > 0));
+}

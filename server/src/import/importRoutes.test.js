@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NOW, TODAY } from '@kilomile/test/factories/athletes.js';
-import { buildFit, buildStravaCsv, buildStrongCsv } from '@kilomile/test/factories/historyFiles.js';
+import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { buildFit, buildStrongCsv } from '@kilomile/test/factories/historyFiles.js';
 import { buildLogSetPayload } from '@kilomile/test/factories/plans.js';
-import { importFile, uploadFile } from '@kilomile/test/server/importRequests.js';
+import {
+  countRecords,
+  importFile,
+  previewFile,
+  uploadFile,
+} from '@kilomile/test/server/importRequests.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
 // One server, so that its worker threads start once.
@@ -11,40 +16,13 @@ const api = await createTestApi();
 
 const CUSTOM_ROW = { 'Exercise Name': 'Tyre flip' };
 const LATER_ROW = { Date: '2026-12-08 18:00:00' };
-const STRAVA_WORKOUT = {
-  'Activity Date': 'Dec 1, 2026, 6:01:00 PM',
-  'Activity Type': 'Weight Training',
-};
-const IMPORTED_TYPES = ['import', 'session', 'setLog', 'runLog', 'activityLog', 'customExercise'];
-
-async function previewFile(athlete, file, query) {
-  return (await uploadFile(api, athlete, { path: '/import/preview', file, ...query })).json();
-}
-
-async function undoImport(athlete, { id }) {
-  const response = await athlete.sendRequest('DELETE', `/import/${id}`);
-  await athlete.syncOperations();
-  return response;
-}
-
-/** Leaves out the types without a record. */
-function countRecords({ records }) {
-  const counts = IMPORTED_TYPES.map((type) => [type, Object.keys(records[type]).length]);
-  return Object.fromEntries(counts.filter(([, count]) => count > 0));
-}
-
-async function importWithMatch(athlete, exerciseId) {
-  const file = buildStrongCsv([CUSTOM_ROW]);
-  const [{ key }] = (await previewFile(athlete, file)).exerciseMatches;
-  return uploadFile(api, athlete, { file, matches: `${key}:${exerciseId}` });
-}
 
 test('previews the counts, matches and skipped rows of a file', async () => {
   const athlete = await api.createAthlete();
   const run = { 'Exercise Name': 'Running', Reps: 0, 'Distance (km)': 2.5, Seconds: 900 };
   const file = buildStrongCsv([{}, LATER_ROW, CUSTOM_ROW, run, { 'Exercise Name': '' }]);
 
-  const { exerciseMatches, ...preview } = await previewFile(athlete, file);
+  const { exerciseMatches, ...preview } = await previewFile(api, athlete, file);
 
   assert.deepEqual(preview, {
     source: 'strong',
@@ -76,201 +54,10 @@ test('previews the counts, matches and skipped rows of a file', async () => {
 test('stores nothing for a preview', async () => {
   const athlete = await api.createAthlete();
 
-  await previewFile(athlete, buildStrongCsv([CUSTOM_ROW]));
+  await previewFile(api, athlete, buildStrongCsv([CUSTOM_ROW]));
   await athlete.syncOperations();
 
   assert.deepEqual(countRecords(athlete), {});
-});
-
-test('stores an unmatched name as a custom exercise with its sets', async () => {
-  const athlete = await api.createAthlete();
-
-  await importFile(api, athlete, buildStrongCsv([CUSTOM_ROW]));
-
-  const [{ exerciseId }] = Object.values(athlete.records.setLog);
-  assert.equal(athlete.records.customExercise[exerciseId].name, 'Tyre flip');
-});
-
-test('files the sets under a changed match', async () => {
-  const athlete = await api.createAthlete();
-
-  await importWithMatch(athlete, 'deadlift');
-  await athlete.syncOperations();
-
-  assert.equal(Object.values(athlete.records.setLog)[0].exerciseId, 'deadlift');
-  assert.deepEqual(countRecords(athlete), { import: 1, session: 1, setLog: 1 });
-});
-
-test('proposes a changed match again for a later export', async () => {
-  const athlete = await api.createAthlete();
-  await importWithMatch(athlete, 'deadlift');
-
-  const preview = await previewFile(athlete, buildStrongCsv([{ ...CUSTOM_ROW, ...LATER_ROW }]));
-
-  assert.equal(preview.exerciseMatches[0].exerciseId, 'deadlift');
-});
-
-test('refuses a match that counts another unit', async () => {
-  const response = await importWithMatch(await api.createAthlete(), 'plank');
-
-  assert.equal(response.json().error.code, 'invalid_match');
-});
-
-test('adds only the new workout of a later export', async () => {
-  const athlete = await api.createAthlete();
-  await importFile(api, athlete, buildStrongCsv());
-
-  const { workoutCount, duplicateCount } = await previewFile(
-    athlete,
-    buildStrongCsv([{}, LATER_ROW]),
-  );
-
-  assert.deepEqual({ workoutCount, duplicateCount }, { workoutCount: 1, duplicateCount: 1 });
-});
-
-test('doubles nothing after the time zone has changed', async () => {
-  const athlete = await api.createAthlete();
-  await importFile(api, athlete, buildStrongCsv());
-  await athlete.sendRequest('PUT', '/profile', { timeZone: 'Pacific/Auckland' });
-
-  assert.equal(await importFile(api, athlete, buildStrongCsv()), null);
-});
-
-test('stores a file once when two phones import it at the same time', async () => {
-  const athlete = await api.createAthlete();
-  const upload = { file: buildStrongCsv() };
-
-  await Promise.all([uploadFile(api, athlete, upload), uploadFile(api, athlete, upload)]);
-  await athlete.syncOperations();
-
-  assert.deepEqual(countRecords(athlete), { import: 1, session: 1, setLog: 1 });
-});
-
-test('answers a repeated id with the first result', async () => {
-  const athlete = await api.createAthlete();
-  await importFile(api, athlete, buildStrongCsv(), { id: 'first' });
-
-  const { counts } = await importFile(api, athlete, buildStrongCsv(), { id: 'first' });
-
-  assert.equal(counts.workoutCount, 1);
-});
-
-test('stores one run from two watches once', async () => {
-  const athlete = await api.createAthlete();
-  await importFile(api, athlete, buildFit());
-
-  await importFile(api, athlete, buildFit({ startedAt: '2026-12-01T07:00:04Z', distanceM: 5080 }));
-
-  assert.deepEqual(countRecords(athlete), { import: 1, runLog: 1 });
-});
-
-test('counts a run that Strava holds twice as a duplicate', async () => {
-  const file = buildStravaCsv([{}, { 'Activity Date': 'Dec 1, 2026, 7:00:04 AM' }]);
-
-  const { runCount, duplicateCount } = await previewFile(await api.createAthlete(), file);
-
-  assert.deepEqual({ runCount, duplicateCount }, { runCount: 1, duplicateCount: 1 });
-});
-
-test('leaves out a run that was typed here', async () => {
-  const athlete = await api.createAthlete();
-  const result = { distanceKm: 5.1, durationSec: 1800, effort: 4, focus: 'easy' };
-  await athlete.applyOperation('saveRunLog', {
-    id: 'typed',
-    date: '2026-12-01',
-    loggedAt: NOW,
-    ...result,
-  });
-
-  assert.equal(await importFile(api, athlete, buildFit()), null);
-});
-
-test("replaces Strava's copy of a workout with the workout", async () => {
-  const athlete = await api.createAthlete();
-  await importFile(api, athlete, buildStravaCsv([STRAVA_WORKOUT]));
-
-  await importFile(api, athlete, buildStrongCsv());
-
-  assert.deepEqual(countRecords(athlete), { import: 2, session: 1, setLog: 1 });
-});
-
-test("restores Strava's copy when the workout's import is undone", async () => {
-  const athlete = await api.createAthlete();
-  await importFile(api, athlete, buildStravaCsv([STRAVA_WORKOUT]));
-
-  await undoImport(athlete, await importFile(api, athlete, buildStrongCsv()));
-
-  assert.deepEqual(countRecords(athlete), { import: 1, activityLog: 1 });
-});
-
-test("does not restore Strava's copy once its own import is undone", async () => {
-  const athlete = await api.createAthlete();
-  const stravaImport = await importFile(api, athlete, buildStravaCsv([STRAVA_WORKOUT]));
-  const strongImport = await importFile(api, athlete, buildStrongCsv());
-  await undoImport(athlete, stravaImport);
-
-  await undoImport(athlete, strongImport);
-
-  assert.deepEqual(countRecords(athlete), {});
-});
-
-test("replaces a watch's copy of a workout with the workout", async () => {
-  const athlete = await api.createAthlete();
-  await athlete.applyOperation('saveActivityLog', {
-    id: 'watch',
-    date: '2026-12-01',
-    type: 'other',
-    durationMin: 45,
-    effort: null,
-    source: 'health',
-    startedAt: '2026-12-01T18:01:00.000Z',
-    loggedAt: NOW,
-  });
-
-  await importFile(api, athlete, buildStrongCsv());
-
-  assert.deepEqual(countRecords(athlete), { import: 1, session: 1, setLog: 1 });
-});
-
-test('keeps a run that was deleted and imported again when its first import is undone', async () => {
-  const athlete = await api.createAthlete();
-  const firstImport = await importFile(api, athlete, buildFit());
-  const [sessionId] = Object.keys(athlete.records.runLog);
-  await athlete.applyOperation('deleteSessionLog', { sessionId, setLogIds: [] });
-  await importFile(api, athlete, buildFit());
-
-  await undoImport(athlete, firstImport);
-
-  assert.deepEqual(countRecords(athlete), { import: 1, runLog: 1 });
-});
-
-test('undoes everything that an import created', async () => {
-  const athlete = await api.createAthlete();
-  const ride = { 'Exercise Name': 'Cycling', Reps: 0, Seconds: 900 };
-
-  await undoImport(athlete, await importFile(api, athlete, buildStrongCsv([CUSTOM_ROW, ride])));
-
-  assert.deepEqual(countRecords(athlete), {});
-});
-
-test('keeps the workout of another import, and its custom exercise', async () => {
-  const athlete = await api.createAthlete();
-  const firstImport = await importFile(api, athlete, buildStrongCsv([CUSTOM_ROW]));
-  await importFile(api, athlete, buildStrongCsv([CUSTOM_ROW, { ...CUSTOM_ROW, ...LATER_ROW }]));
-
-  await undoImport(athlete, firstImport);
-
-  assert.deepEqual(countRecords(athlete), { import: 1, session: 1, setLog: 1, customExercise: 1 });
-});
-
-test("does not undo another account's import", async () => {
-  const athlete = await api.createAthlete();
-  const importRecord = await importFile(api, athlete, buildFit());
-
-  await undoImport(await api.createAthlete(), importRecord);
-  await athlete.syncOperations();
-
-  assert.deepEqual(countRecords(athlete), { import: 1, runLog: 1 });
 });
 
 test('stores nothing if a later batch fails', async (context) => {

@@ -26,7 +26,7 @@ import { createPreview, planImport } from './planImport.js';
 // Other requests run between two batches, and each statement stays far below its timeout.
 const BATCH_CHANGE_COUNT = 2000;
 
-function listBetween(client, userId, type, dates) {
+function listRecordsBetween(client, userId, type, dates) {
   return REPOSITORIES_BY_TYPE[type].listWhere(client, userId, 'date BETWEEN $2 AND $3', dates);
 }
 
@@ -34,9 +34,9 @@ async function loadStoredEvents(client, userId, history) {
   const fileDates = history.entries.map(({ event }) => event.date).sort();
   const dates = [addDays(fileDates[0], -1), addDays(fileDates.at(-1), 1)];
   return listTrainingEvents({
-    sessions: await listBetween(client, userId, 'session', dates),
-    runLogs: await listBetween(client, userId, 'runLog', dates),
-    activityLogs: await listBetween(client, userId, 'activityLog', dates),
+    sessions: await listRecordsBetween(client, userId, 'session', dates),
+    runLogs: await listRecordsBetween(client, userId, 'runLog', dates),
+    activityLogs: await listRecordsBetween(client, userId, 'activityLog', dates),
   });
 }
 
@@ -179,8 +179,8 @@ export async function undoImport(client, userId, importId) {
 export async function loadIntakeSuggestions(client, userId, today) {
   const dates = [getRecentHistoryStart(today), today];
   return suggestIntakeAnswers({
-    setLogs: await listBetween(client, userId, 'setLog', dates),
-    runLogs: await listBetween(client, userId, 'runLog', dates),
+    setLogs: await listRecordsBetween(client, userId, 'setLog', dates),
+    runLogs: await listRecordsBetween(client, userId, 'runLog', dates),
     today,
   });
 }

@@ -10,15 +10,10 @@ import {
   groupBy,
   isWorkingSet,
 } from '@kilomile/domain';
+import { chunk } from 'es-toolkit/array/chunk';
 import { parseDurationCell, parseTimeCell } from '../csv/cells.js';
 import { cleanName, cleanNote } from '../text.js';
 import { createEntry } from './entries.js';
-
-function splitIntoChunks(items, chunkSize) {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 /** Hevy repeats a note on every row, and Strong writes it once. */
 export function joinNotes(rows, field) {
@@ -81,7 +76,7 @@ function countSetsByKey(sets) {
 function groupSlotSets(sets, skippedRows) {
   const setsByExerciseId = groupBy(sets, (set) => set.logFields.exerciseId);
   const slotSets = [...setsByExerciseId.values()].flatMap((exerciseSets) =>
-    splitIntoChunks(exerciseSets, MAX_SET_COUNT),
+    chunk(exerciseSets, MAX_SET_COUNT),
   );
   for (const { rowNumber } of slotSets.slice(MAX_SLOT_COUNT).flat())
     skippedRows.push({ rowNumber, reason: `A workout can have ${MAX_SLOT_COUNT} exercises.` });
