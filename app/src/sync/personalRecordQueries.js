@@ -2,7 +2,7 @@ import {
   MAX_CORRECTION,
   MAX_WHOLE_RUN_RATIO,
   MIN_WHOLE_RUN_RATIO,
-  RACE_DISTANCES,
+  BEST_EFFORT_DISTANCES,
 } from '@kilomile/domain';
 import { CAN_SET_RECORD } from './exerciseQueries.js';
 
@@ -87,7 +87,7 @@ function selectBestEffortRun(connection, distance) {
      )
      SELECT row_id FROM efforts WHERE effort_sec IS NOT NULL ORDER BY effort_sec, date`,
     [
-      RACE_DISTANCES[distance].distanceKm,
+      BEST_EFFORT_DISTANCES[distance].distanceKm,
       distance,
       MAX_CORRECTION,
       MIN_WHOLE_RUN_RATIO,
@@ -102,7 +102,7 @@ export async function selectRecordRuns(connection) {
     longest: await selectLongestRun(connection),
     fastest: await selectFastestRun(connection),
   };
-  for (const distance of Object.keys(RACE_DISTANCES))
+  for (const distance of Object.keys(BEST_EFFORT_DISTANCES))
     runLogs[distance] = await selectBestEffortRun(connection, distance);
   return runLogs;
 }

@@ -55,7 +55,7 @@ function selectWeekTotals(connection, { startDate, today }) {
 /** Starts with the pace that is in effect on `startDate`. */
 function selectThresholdPaces(connection, startDate) {
   return connection.getAllAsync(
-    `SELECT date, value ->> 'thresholdPaceSecPerKm' AS thresholdPaceSecPerKm
+    `SELECT date, value ->> 'thresholdPaceSecPerKm' AS thresholdPaceSecPerKm, value ->> 'source' AS source
      FROM records WHERE type = 'runZones'
        AND date >= (SELECT ifnull(max(date), ?1) FROM records WHERE type = 'runZones' AND date <= ?1)
      ORDER BY date`,

@@ -33,10 +33,10 @@ function measureSet(set, { measure, bestSet }, context) {
 }
 
 /**
- * Returns the best that stands on the day of each of `points`. A lighter day proves no loss, so a
- * best stands for four weeks, counted again from each heavier load after it.
+ * Returns the rolling best on the day of each of `points`. A lighter day proves no loss, so a
+ * best is valid for four weeks, counted again from each heavier load after it.
  */
-function listStandingBests(points) {
+function listRollingBests(points) {
   let [best] = points;
   let heaviest = best;
   return points.map((point, index) => {
@@ -53,9 +53,9 @@ function listStandingBests(points) {
 }
 
 function createLiftSeries(dailyPoints, startDate) {
-  const standingBests = listStandingBests(dailyPoints);
+  const rollingBests = listRollingBests(dailyPoints);
   const series = createSeries(
-    dailyPoints.map((point, index) => ({ ...point, trend: standingBests[index].value })),
+    dailyPoints.map((point, index) => ({ ...point, trend: rollingBests[index].value })),
     startDate,
   );
   if (!series) return null;
@@ -63,7 +63,7 @@ function createLiftSeries(dailyPoints, startDate) {
   const { points } = series;
   return {
     points,
-    headlinePoint: { ...standingBests.at(-1), position: points.at(-1).position },
+    headlinePoint: { ...rollingBests.at(-1), position: points.at(-1).position },
     change: points.length > 1 ? roundToDecimals(points.at(-1).trend - points[0].trend, 1) : null,
   };
 }

@@ -33,7 +33,7 @@ function assessLifts(allLifts) {
   const downCount = lifts.filter((lift) => lift.series.change < 0).length;
   const changedCount = Math.max(upCount, downCount);
   const direction = 2 * changedCount >= lifts.length ? Math.sign(upCount - downCount) : 0;
-  if (changedCount === 0) return { direction, text: 'Lifts level' };
+  if (changedCount === 0) return { direction, text: 'Lifts steady' };
 
   const subject =
     lifts.length === 1 ? lifts[0].exercise.name : `${changedCount} of ${lifts.length} lifts`;
@@ -43,7 +43,7 @@ function assessLifts(allLifts) {
 
 function assessPace({ pace, weeks }) {
   if (weeks.overall.distance === 0 || !isComparable(pace)) return null;
-  const text = pace.change === 0 ? 'Pace level' : `Pace ${formatPaceChange(pace.change)}`;
+  const text = pace.change === 0 ? 'Pace steady' : `Pace ${formatPaceChange(pace.change)}`;
   return { direction: -getChangeSign(pace), text };
 }
 
@@ -51,7 +51,7 @@ function assessWeight(weight, { goal, weightUnit }) {
   if (goal === 'maintain' || !isComparable(weight)) return null;
   const sign = getChangeSign(weight);
   const change = `${formatNumber(Math.abs(weight.change), 1)} ${weightUnit}`;
-  const text = sign === 0 ? 'Weight level' : `Weight ${sign > 0 ? 'up' : 'down'} ${change}`;
+  const text = sign === 0 ? 'Weight steady' : `Weight ${sign > 0 ? 'up' : 'down'} ${change}`;
   return { direction: sign * WEIGHT_DIRECTIONS_BY_GOAL[goal], text };
 }
 

@@ -51,7 +51,7 @@ for (const [situation, overrides, expected] of [
   [
     '0.5 kg heavier with a goal to lose',
     { goal: 'lose', weight: buildSeries(80, 0.5) },
-    'Your plan is working: 2 of 3 lifts up · Weight level',
+    'Your plan is working: 2 of 3 lifts up · Weight steady',
   ],
   [
     'stronger while skipping the plan',

@@ -1,33 +1,61 @@
-import { RACE_DISTANCES } from '../profile/profileOptions.js';
-import { listBestEfforts } from '../recording/bestEfforts.js';
+import { BEST_EFFORT_DISTANCES, listBestEfforts } from '../recording/bestEfforts.js';
 import { calculateRunPace } from '../running/runLog.js';
 import { formatDuration, formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
 
-function describeBestTime(runLog, distance, distanceUnit) {
-  const { label, distanceKm } = RACE_DISTANCES[distance];
-  const { durationSec } = listBestEfforts(runLog).find((effort) => effort.distance === distance);
-  const detail = formatPaceWithUnit(durationSec / distanceKm, distanceUnit);
-  return { title: label, value: formatDuration(durationSec), detail };
+// Best times are rounded to whole seconds.
+const PACE_TOLERANCE_SEC = 1;
+
+function getRecordNoun({ workoutType }) {
+  return workoutType === 'walk' ? 'walk' : 'run';
 }
 
-function describeRunBest(runLog, key, distanceUnit) {
-  const distance = formatDistance(runLog.distanceKm, distanceUnit);
-  const pace = formatPaceWithUnit(calculateRunPace(runLog), distanceUnit);
-  if (key === 'longest') return { title: 'Longest run', value: distance, detail: pace };
-  if (key === 'fastest') return { title: 'Fastest run', value: pace, detail: distance };
-  return describeBestTime(runLog, key, distanceUnit);
+function listBestTimes(recordRuns) {
+  const bestTimes = Object.entries(BEST_EFFORT_DISTANCES)
+    .filter(([distance]) => recordRuns[distance])
+    .map(([distance, { label, distanceKm }]) => {
+      const runLog = recordRuns[distance];
+      const { durationSec } = listBestEfforts(runLog).find(
+        (effort) => effort.distance === distance,
+      );
+      return { label, durationSec, paceSecPerKm: durationSec / distanceKm, runLog };
+    });
+
+  // A typed 10K has no 5K time, but proves that a slower 5K is no record.
+  return bestTimes.filter(({ paceSecPerKm }, index) =>
+    bestTimes
+      .slice(index + 1)
+      .every((longer) => paceSecPerKm <= longer.paceSecPerKm + PACE_TOLERANCE_SEC),
+  );
 }
 
 /**
- * Returns `{ title, value, detail, runLog }` for each run log of `recordRuns`, whose keys are
- * those of RACE_DISTANCES, 'longest' and 'fastest'.
+ * Returns `{ title, value, detail, runLog }` for the run logs of `recordRuns`, whose keys are those
+ * of BEST_EFFORT_DISTANCES, 'longest' and 'fastest'.
  */
 export function listRunBests(recordRuns, distanceUnit) {
-  return [...Object.keys(RACE_DISTANCES), 'longest', 'fastest']
-    .filter((key) => recordRuns[key])
-    .map((key) => ({
-      ...describeRunBest(recordRuns[key], key, distanceUnit),
-      runLog: recordRuns[key],
-    }));
+  const { longest, fastest } = recordRuns;
+  const formatRunDistance = (runLog) => formatDistance(runLog.distanceKm, distanceUnit);
+  const formatRunPace = (runLog) => formatPaceWithUnit(calculateRunPace(runLog), distanceUnit);
+
+  return [
+    ...listBestTimes(recordRuns).map(({ label, durationSec, paceSecPerKm, runLog }) => ({
+      title: label,
+      value: formatDuration(durationSec),
+      detail: formatPaceWithUnit(paceSecPerKm, distanceUnit),
+      runLog,
+    })),
+    longest && {
+      title: `Longest ${getRecordNoun(longest)}`,
+      value: formatRunDistance(longest),
+      detail: formatRunPace(longest),
+      runLog: longest,
+    },
+    fastest && {
+      title: `Fastest ${getRecordNoun(fastest)}`,
+      value: formatRunPace(fastest),
+      detail: formatRunDistance(fastest),
+      runLog: fastest,
+    },
+  ].filter(Boolean);
 }

@@ -16,12 +16,13 @@ function listEffectivePoints(history, startDate, today) {
 }
 
 /**
- * Returns a series of `paces` (`{ date, thresholdPaceSecPerKm }`, oldest first, at least one) from
- * `startDate` on. Values are whole seconds per `distanceUnit`.
+ * Returns a series of `paces` (`{ date, thresholdPaceSecPerKm, source }`, oldest first, at least
+ * one) from `startDate` on. Values are whole seconds per `distanceUnit`.
  */
 export function summarizeThresholdPace(paces, { startDate, today, distanceUnit }) {
-  const history = paces.map(({ date, thresholdPaceSecPerKm }) => ({
+  const history = paces.map(({ date, thresholdPaceSecPerKm, source }) => ({
     date,
+    isEstimated: source === 'level',
     value: Math.round(thresholdPaceSecPerKm * convertToKm(1, distanceUnit)),
     fiveKSec: roundToStep(convertThresholdToFiveKSec(thresholdPaceSecPerKm), FIVE_K_STEP_SEC),
   }));

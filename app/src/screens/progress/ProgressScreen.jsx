@@ -18,7 +18,13 @@ export function ProgressScreen() {
   const header = (
     <>
       <ScreenHeader title="Progress" hasBackButton>
-        <Button label="Weigh in" icon="add" isCompact onPress={() => setIsWeighInOpen(true)} />
+        <Button
+          label="Weigh in"
+          icon="add"
+          variant="secondary"
+          isCompact
+          onPress={() => setIsWeighInOpen(true)}
+        />
       </ScreenHeader>
       <SegmentedControl
         label="Period"

@@ -1,30 +1,20 @@
-import { formatDate } from '@kilomile/domain';
-import { StyleSheet, View } from 'react-native';
-import { ListCard, SectionLabel } from '../../../components/index.js';
-import { SPACING } from '../../../theme/index.js';
 import { useOpenLoggedSession } from '../useOpenLoggedSession.js';
 import { ExerciseWorkoutRow } from './ExerciseWorkoutRow.jsx';
+import { MonthSection } from './MonthSection.jsx';
 
 export function ExerciseMonth({ exercise, workouts }) {
   const openLoggedSession = useOpenLoggedSession();
 
   return (
-    <View style={styles.month}>
-      <SectionLabel>{formatDate(workouts[0].date, 'MMMM YYYY')}</SectionLabel>
-      <ListCard>
-        {workouts.map((workout) => (
-          <ExerciseWorkoutRow
-            key={workout.sessionId}
-            exercise={exercise}
-            workout={workout}
-            onPress={() => openLoggedSession(workout)}
-          />
-        ))}
-      </ListCard>
-    </View>
+    <MonthSection date={workouts[0].date}>
+      {workouts.map((workout) => (
+        <ExerciseWorkoutRow
+          key={workout.sessionId}
+          exercise={exercise}
+          workout={workout}
+          onPress={() => openLoggedSession(workout)}
+        />
+      ))}
+    </MonthSection>
   );
 }
-
-const styles = StyleSheet.create({
-  month: { gap: SPACING.md },
-});

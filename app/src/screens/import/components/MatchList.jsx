@@ -29,7 +29,7 @@ export function MatchList({ label, matches, chosenMatches, onEdit }) {
           exercise ? (
             <ExerciseTile exercise={exercise} />
           ) : (
-            <IconTile icon="add" color="assistant" />
+            <IconTile icon="add" color="assistant" size={48} />
           )
         }
         title={sourceName}

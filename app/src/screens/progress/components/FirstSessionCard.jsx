@@ -23,7 +23,7 @@ export function FirstSessionCard() {
           <Button
             label="Log a run"
             icon="footsteps"
-            variant="run"
+            variant="secondary"
             onPress={() => openTab('Run')}
             style={styles.button}
           />

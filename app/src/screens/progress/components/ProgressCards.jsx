@@ -24,14 +24,14 @@ export function ProgressCards({ periodId }) {
     );
   }
 
-  const { assessment, lifts, weeks } = result;
+  const { assessment, lifts, liftRecords, weeks } = result;
 
   return (
     <>
       {assessment ? (
         <>
           <AssessmentBanner assessment={assessment} />
-          <StrengthCard lifts={lifts} weightUnit={weightUnit} />
+          {liftRecords.length > 0 && <StrengthCard lifts={lifts} weightUnit={weightUnit} />}
           <VolumeCard weeks={weeks} distanceUnit={distanceUnit} />
         </>
       ) : (

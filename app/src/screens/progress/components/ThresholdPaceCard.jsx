@@ -3,6 +3,10 @@ import { Pill } from '../../../components/index.js';
 import { ChartCard } from './ChartCard.jsx';
 import { SeriesReadout } from './SeriesReadout.jsx';
 
+function describePoint({ isEstimated, fiveKSec }) {
+  return isEstimated ? 'Estimated from your level' : `Like a ${formatDuration(fiveKSec)} 5K`;
+}
+
 export function ThresholdPaceCard({ series, distanceUnit }) {
   return (
     <ChartCard icon="speedometer" color="run" title="Threshold pace">
@@ -14,7 +18,7 @@ export function ThresholdPaceCard({ series, distanceUnit }) {
         isStepped
         formatValue={(paceSec) => `${formatDuration(paceSec)} /${distanceUnit}`}
         formatTick={formatDuration}
-        describePoint={(point) => `Like a ${formatDuration(point.fiveKSec)} 5K`}
+        describePoint={describePoint}
         renderChange={(changeSec) => <Pill label={formatPaceChange(changeSec)} color="run" />}
         singlePointHint="Check-ins and race times move this pace."
       />
