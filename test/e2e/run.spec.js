@@ -37,7 +37,7 @@ test('a missed run is logged in miles on the day it was done, with no km shown',
   await expect(phone.getText(METRIC_UNIT)).toHaveCount(0);
   await phone.pressControl('Day after');
   await saveRunLog(phone);
-  await expect(phone.getText('Further than planned')).toBeVisible();
+  await expect(phone.getText('Farther than planned')).toBeVisible();
   await expect(phone.getText(METRIC_UNIT)).toHaveCount(0);
 
   await phone.openTab('Calendar');

@@ -51,6 +51,7 @@ test('guided run without location', async ({ phone }) => {
   await replayMinutes(phone, 20);
   await captureScreen(phone, 'guided-treadmill');
   await phone.pressControl('Pause');
+  await captureScreen(phone, 'guided-paused');
   await holdControl(phone, 'Hold to finish');
   await captureScreen(phone, 'guided-treadmill-review');
 });
@@ -60,13 +61,16 @@ test('free run with faults', async ({ phone }) => {
   await phone.openTab('Run');
   await captureScreen(phone, 'guided-free-tab');
   await phone.pressControl('Start a run');
+  await captureScreen(phone, 'guided-free-ready');
   await phone.pressControl('Go');
   await replayMinutes(phone, 75);
   await captureScreen(phone, 'guided-free');
   await phone.updateSettings({ hasGpsSignal: false });
-  await replayMinutes(phone, 1);
+  await replayMinutes(phone, 4);
   await captureScreen(phone, 'guided-no-signal');
   await phone.restartApp();
   await phone.getText('Your run is safe').waitFor();
   await captureScreen(phone, 'guided-interrupted');
+  await holdControl(phone, 'Hold to finish');
+  await captureScreen(phone, 'guided-untracked');
 });

@@ -14,7 +14,7 @@ test('planned run and its log', async ({ phone }) => {
   await phone.openDemoAccount('streak');
   await phone.openTab('Run');
   await captureScreen(phone, 'run-intervals');
-  await phone.getControl('Log an unplanned run').evaluate((element) => element.scrollIntoView());
+  await phone.getControl('This week', 'heading').evaluate((element) => element.scrollIntoView());
   await captureScreen(phone, 'run-lists');
 
   await phone.pressControl('Log this run');
@@ -30,7 +30,7 @@ test('planned run and its log', async ({ phone }) => {
   await captureScreen(phone, 'run-delete');
   await phone.pressControl('Cancel');
   await missDays(phone, 3);
-  await phone.pressControl(/^Easy run.* · Yesterday/);
+  await phone.pressControl(/^Easy run.* Yesterday/);
   await captureScreen(phone, 'run-missed');
 });
 
@@ -63,6 +63,17 @@ test('without a plan', async ({ phone }) => {
   await phone.typeText('Time, minutes', '80');
   await saveRunLog(phone);
   await captureScreen(phone, 'run-unplanned-result');
+
+  await phone.pressControl('Log a run');
+  await phone.typeText('Distance', '12');
+  await phone.typeText('Time, minutes', '78');
+  await phone.pressControl('Effort 6', 'radio');
+  await phone.pressControl('Save run');
+  await captureScreen(phone, 'run-similar');
+  await phone.pressControl('Yes, it’s the same run');
+  await phone.advanceDays(1);
+  await phone.openTab('Run');
+  await captureScreen(phone, 'run-free-week');
 });
 
 // A race has its own test above.

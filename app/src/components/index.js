@@ -55,7 +55,6 @@ export * from './graphics/LineDrawing.jsx';
 export * from './graphics/Logo.jsx';
 export * from './graphics/ProgressBar.jsx';
 export * from './graphics/ProgressRing.jsx';
-export * from './graphics/ZoneBar.jsx';
 export * from './graphics/useAnimatedProgress.js';
 export * from './layout/Card.jsx';
 export * from './layout/DividedList.jsx';

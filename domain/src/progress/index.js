@@ -10,5 +10,6 @@ export { EARLIEST_DATE, PROGRESS_PERIODS, getPeriodStart, getTrendStart } from '
 export * from './periodSummary.js';
 export * from './progressText.js';
 export * from './runBests.js';
+export * from './runWeek.js';
 export * from './weeklyTraining.js';
 export * from './weighIns.js';

@@ -38,16 +38,44 @@ function listPaceCues(kind, legs) {
 }
 
 test('speaks each step, with its pace the first time', () => {
-  const cues = listCues({ session: buildGuidedSession(), usesLocation: false }, [[900, Infinity]]);
+  const cues = listCues({ session: buildGuidedSession() }, [[900, Infinity]]);
 
   assert.deepEqual(cues, [
-    [0, 'Warm up. 5 minutes. Aim for 6 oh 1 to 6 48 per kilometre.'],
-    [300, 'Fast, 1 of 2. 3 minutes. Aim for 4 49 to 5 12 per kilometre.'],
-    [480, 'Easy jog. 2 minutes. Aim for 6 48 to 7 34 per kilometre.'],
+    [0, 'Warm up. 5 minutes. Aim for 6 oh 1 to 6 48 per kilometer.'],
+    [290, 'Get ready.'],
+    [300, 'Fast, 1 of 2. 3 minutes. Aim for 4 49 to 5 12 per kilometer.'],
+    [480, 'Easy jog. 2 minutes. Aim for 6 48 to 7 34 per kilometer.'],
+    [590, 'Get ready.'],
     [600, 'Fast, 2 of 2. 3 minutes.'],
-    [780, 'Cool down. 2 minutes. Aim for 6 48 to 7 34 per kilometre.'],
+    [780, 'Cool down. 2 minutes. Aim for 6 48 to 7 34 per kilometer.'],
     [900, 'That’s the workout. Well done. Finish when you’re ready.'],
   ]);
+});
+
+test('speaks the speed to set on a treadmill', () => {
+  const steps = [{ kind: 'work', zone: 4, durationSec: 300, paceSecPerKm: 288 }];
+  const fields = { session: buildGuidedSession({ steps }), usesLocation: false };
+
+  assert.deepEqual(listCues(fields, [[1, Infinity]]), [[0, 'Race pace. 5 minutes. Speed 12.5.']]);
+});
+
+test('speaks the pace of a repeat when it ends', () => {
+  const steps = [
+    { kind: 'work', zone: 5, durationSec: 120 },
+    { kind: 'walk', zone: null, durationSec: 60 },
+  ];
+
+  const cues = listCues({ session: buildGuidedSession({ steps }) }, [[120, 295]]);
+
+  assert.deepEqual(cues.at(-1), [120, 'Walk. 1 minute. Your pace was 4 55.']);
+});
+
+test('speaks the middle of a long step once', () => {
+  const steps = [{ kind: 'run', zone: 2, durationSec: 1200 }];
+
+  const cues = listCues({ session: buildGuidedSession({ steps }) }, [[700, Infinity]]);
+
+  assert.deepEqual(cues.slice(1), [[600, 'Halfway.']]);
 });
 
 for (const [workoutType, step, expectedText] of [
@@ -58,7 +86,7 @@ for (const [workoutType, step, expectedText] of [
   [
     'timeTrial',
     { kind: 'work', zone: 5, durationSec: 1475, paceSecPerKm: 295 },
-    'Time trial. 5 kilometres to go. Aim for 4 51 to 4 59 per kilometre.',
+    'Time trial. 5 kilometers to go. Aim for 4 51 to 4 59 per kilometer.',
   ],
 ]) {
   test(`speaks a ${step.kind} step of ${workoutType}`, () => {
@@ -84,7 +112,7 @@ test('speaks only the current step and the latest split after a suspension', () 
 
   assert.deepEqual(cues, [
     [720, 'Fast, 2 of 2. 1 minute left.'],
-    [720, 'Kilometre 2, in 5 minutes.'],
+    [720, 'Kilometer 2, in 5 minutes.'],
   ]);
 });
 

@@ -12,8 +12,9 @@ export {
 } from './openRun.js';
 export * from './resultForm.js';
 export * from './resultText.js';
-export { layOutRoute, runRouteSchema } from './route.js';
+export { createRoute, layOutRoute, runRouteSchema } from './route.js';
 export { getRunStatus } from './runStatus.js';
 export * from './statusText.js';
 export { buildTrack, calculateTrackDistanceKm, listTrackPoints } from './track.js';
 export * from './tracker.js';
+export { listTreadmillSpeeds } from './treadmill.js';

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/collections.js';
 import { roundToDecimals } from '../numbers/numbers.js';
 import { isPossibleResult } from '../running/runLog.js';
 import { getStepPaceRange } from '../running/stepText.js';
@@ -12,6 +13,7 @@ import {
   interpolatePoints,
   listStepSpans,
 } from './timeline.js';
+import { MAX_ACCURACY_M } from './track.js';
 
 // The range of a run log's distance. Outside it, the athlete is asked for the distance.
 const MIN_MEASURED_KM = 0.1;
@@ -93,4 +95,22 @@ export function measureRun(run) {
     routeId: openRun.id,
   };
   return { durationSec, recording, route: createRoute(points, isWorkAt) };
+}
+
+/**
+ * Returns the time of a finished `openRun` whose distance is unknown: before the first usable one of
+ * `fixes` in each segment, and after the last. A gap between two fixes is bridged.
+ */
+export function measureUntrackedSec(openRun, fixes) {
+  const usableTimesMs = fixes
+    .filter(({ accuracyM }) => accuracyM <= MAX_ACCURACY_M)
+    .map(({ timestampMs }) => timestampMs)
+    .sort((first, second) => first - second);
+
+  const untrackedMs = sumBy(openRun.segments, ({ startMs, endMs }) => {
+    const timesMs = usableTimesMs.filter((timeMs) => timeMs >= startMs && timeMs <= endMs);
+    const trackedMs = timesMs.length > 0 ? timesMs.at(-1) - timesMs[0] : 0;
+    return endMs - startMs - trackedMs;
+  });
+  return Math.round(untrackedMs / 1000);
 }

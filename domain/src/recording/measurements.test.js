@@ -7,7 +7,7 @@ import {
   buildTrackedRun,
 } from '@kilomile/test/factories/recordedRuns.js';
 import { COURSES, addNoise, buildFixes, moveFix } from '@kilomile/test/factories/tracks.js';
-import { measureRun } from './measurements.js';
+import { measureRun, measureUntrackedSec } from './measurements.js';
 import { finishOpenRun, pauseOpenRun, resumeOpenRun } from './openRun.js';
 import { layOutRoute, runRouteSchema } from './route.js';
 
@@ -126,6 +126,20 @@ test('has only a time without fixes', () => {
     route: null,
   });
 });
+
+for (const [title, fixes, expectedSec] of [
+  ['before the first fix and after the last', buildFixes({ startSec: 40, endSec: 400 }), 240],
+  [
+    'not in a bridged gap',
+    [...buildFixes({ endSec: 9 }), ...buildFixes({ startSec: 590, endSec: 600 })],
+    0,
+  ],
+  ['throughout approximate fixes', buildFixes({ endSec: 600, accuracyM: 2000 }), 600],
+]) {
+  test(`counts untracked time ${title}`, () => {
+    assert.equal(measureUntrackedSec(finishOpenRun(buildOpenRun(), 600_000), fixes), expectedSec);
+  });
+}
 
 test('marks the work steps on the route', () => {
   assert.deepEqual(

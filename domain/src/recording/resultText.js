@@ -5,7 +5,7 @@ import { calculateRunPace } from '../running/runLog.js';
 import { UNIT_LABELS } from '../running/runStats.js';
 import { formatZoneRange } from '../running/zoneText.js';
 import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
-import { convertFromKm, convertToKm } from '../units/units.js';
+import { convertFromKm, convertToKm, formatDistance } from '../units/units.js';
 import { BEST_EFFORT_DISTANCES, listBestEfforts } from './bestEfforts.js';
 import { comparePace } from './runStatus.js';
 
@@ -15,6 +15,7 @@ const REFERENCE_BAR_SHARE = 0.7;
 const BAR_SHARE_PER_SPEED_RATIO = 2;
 const MIN_BAR_SHARE = 0.08;
 const MIN_LAST_SPLIT_SHARE = 0.1;
+const MIN_REPORTED_UNTRACKED_SEC = 60;
 
 function createPaceRow({ label, pace, referencePace, distanceUnit }) {
   const barShare = REFERENCE_BAR_SHARE + (referencePace / pace - 1) * BAR_SHARE_PER_SPEED_RATIO;
@@ -87,6 +88,17 @@ export function describeSplits({ splitsSec, measuredKm, measuredSec }, distanceU
     title: 'Splits',
     subtitle: `Pace ${UNIT_LABELS[distanceUnit].pace}`,
     rows: splits.map((split) => createPaceRow({ ...split, referencePace, distanceUnit })),
+  };
+}
+
+/** Returns `{ title, message }` if GPS missed enough of a run that its distance needs a check, or else null. */
+export function describeUntrackedTime({ recording, untrackedSec }, distanceUnit) {
+  if (!recording || untrackedSec < MIN_REPORTED_UNTRACKED_SEC) return null;
+  const { measuredKm, measuredSec } = recording;
+  const estimatedKm = (measuredKm * measuredSec) / (measuredSec - untrackedSec);
+  return {
+    title: `GPS missed ${formatDuration(untrackedSec)} of this run`,
+    message: `At the same pace, that makes about ${formatDistance(estimatedKm, distanceUnit)} in all. Check the distance.`,
   };
 }
 

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listBestEfforts } from './bestEfforts.js';
-import { describeRepeats, describeSplits, listRunRecords } from './resultText.js';
+import {
+  describeRepeats,
+  describeSplits,
+  describeUntrackedTime,
+  listRunRecords,
+} from './resultText.js';
 
 function buildRepeat(durationSec, paceRange = { minSec: 289, maxSec: 312 }) {
   return { kind: 'work', distanceKm: 1, durationSec, paceRange };
@@ -69,4 +74,10 @@ test('counts a typed 5.1 km as a 5K at its pace', () => {
   assert.deepEqual(listBestEfforts({ distanceKm: 5.1, durationSec: 1530, recording: null }), [
     { distance: 'fiveK', durationSec: 1500 },
   ]);
+});
+
+test('estimates the whole distance of a run whose last third had no GPS', () => {
+  const measurements = { recording: { measuredKm: 4, measuredSec: 1800 }, untrackedSec: 600 };
+
+  assert.match(describeUntrackedTime(measurements, 'km').message, /about 6 km in all/);
 });

@@ -87,7 +87,7 @@ function simplifyLines(lines, toleranceM) {
 }
 
 /** Returns null for a track without `points`. `isWorkAt` takes a timestamp. */
-export function createRoute(points, isWorkAt) {
+export function createRoute(points, isWorkAt = () => false) {
   return points.length > 0
     ? simplifyLines(splitIntoLines(points, isWorkAt), MIN_TOLERANCE_M)
     : null;
@@ -98,7 +98,7 @@ function getExtent(values) {
   return { center: (min + max) / 2, length: Math.max(max - min, 1) };
 }
 
-/** Centres `route` in a box, north up. Returns its `lines` as SVG `path`s, and its `start` and `end`. */
+/** Centres `route` in a box, north up. Returns its `lines` and `gaps` as SVG `path`s, and its `start` and `end`. */
 export function layOutRoute(route, { width, height, padding }) {
   const projectCoordinate = createProjection(route[0].coordinates[0][1]);
   const coordinates = route.flatMap((line) => line.coordinates);
@@ -109,7 +109,7 @@ export function layOutRoute(route, { width, height, padding }) {
     (height - 2 * padding) / yExtent.length,
   );
 
-  function placeCoordinate(coordinate) {
+  function scaleCoordinate(coordinate) {
     const { x, y } = projectCoordinate(coordinate);
     return {
       x: roundToDecimals(width / 2 + (x - xExtent.center) * scale, 1),
@@ -117,13 +117,17 @@ export function layOutRoute(route, { width, height, padding }) {
     };
   }
 
-  const lines = route.map((line) => {
-    const pairs = line.coordinates.map(placeCoordinate).map(({ x, y }) => `${x} ${y}`);
-    return { isWork: line.isWork, path: `M${pairs.join('L')}` };
-  });
+  function formatPath(pathCoordinates) {
+    const pairs = pathCoordinates.map(scaleCoordinate).map(({ x, y }) => `${x} ${y}`);
+    return `M${pairs.join('L')}`;
+  }
+
   return {
-    lines,
-    start: placeCoordinate(coordinates[0]),
-    end: placeCoordinate(coordinates.at(-1)),
+    lines: route.map((line) => ({ isWork: line.isWork, path: formatPath(line.coordinates) })),
+    gaps: route.slice(1).map((line, index) => ({
+      path: formatPath([route[index].coordinates.at(-1), line.coordinates[0]]),
+    })),
+    start: scaleCoordinate(coordinates[0]),
+    end: scaleCoordinate(coordinates.at(-1)),
   };
 }

@@ -13,6 +13,8 @@ const MIN_PACE_WINDOW_MS = 8000;
 // Anything slower is standing, or the first metres after it.
 const MAX_PACE_SEC_PER_KM = 1200;
 const MIN_AVERAGED_KM = 0.05;
+// GPS cannot measure the pace of a shorter repeat, such as a stride.
+const MIN_REPORTED_REPEAT_MS = 45_000;
 
 /** Returns 'searching', 'good', 'weak' or 'lost'. */
 function getSignal(latestFix, nowMs) {
@@ -45,6 +47,14 @@ function getStepStatus(run, { step, startMs, targetKm }, activeMs) {
   };
 }
 
+function getRepeatPace(run, span, trackedMs) {
+  if (span?.step.kind !== 'work' || span.endMs - trackedMs > SIGNAL_TIMEOUT_MS) return null;
+  const endMs = Math.min(span.endMs, trackedMs);
+  const durationMs = endMs - span.startMs;
+  const pace = durationMs / 1000 / (getKmAtTime(run, endMs) - getKmAtTime(run, span.startMs));
+  return durationMs >= MIN_REPORTED_REPEAT_MS && pace <= MAX_PACE_SEC_PER_KM ? pace : null;
+}
+
 function getLastSplit(run, knownSplit) {
   const splitKm = convertToKm(1, run.openRun.distanceUnit);
   const number = Math.floor(getTotalKm(run) / splitKm);
@@ -55,8 +65,9 @@ function getLastSplit(run, knownSplit) {
 
 /**
  * Returns the state of `run` at `nowMs`. After the last step, and in a free run, `step` is null and
- * `stepIndex` is the number of steps. A pace is null while it is unknown. With the optional
- * `previousStatus`, each split is calculated only once.
+ * `stepIndex` is the number of steps. A pace is null while it is unknown, and `repeatPaceSecPerKm`
+ * is that of a work step just before this one. With the optional `previousStatus`, each split is
+ * calculated only once.
  */
 export function getRunStatus(run, { nowMs, latestFix, previousStatus }) {
   const { openRun, points } = run;
@@ -65,6 +76,7 @@ export function getRunStatus(run, { nowMs, latestFix, previousStatus }) {
   const distanceKm = getTotalKm(run);
   const spans = listStepSpans(run);
   const span = spans.find(({ endMs }) => endMs > activeMs);
+  const stepIndex = span ? spans.indexOf(span) : spans.length;
 
   return {
     phase: getRunPhase(openRun),
@@ -73,7 +85,8 @@ export function getRunStatus(run, { nowMs, latestFix, previousStatus }) {
     distanceKm,
     paceSecPerKm: getCurrentPace(run, { activeMs, trackedMs, stepStartMs: span?.startMs ?? 0 }),
     averagePaceSecPerKm: distanceKm >= MIN_AVERAGED_KM ? trackedMs / 1000 / distanceKm : null,
-    stepIndex: span ? spans.indexOf(span) : spans.length,
+    repeatPaceSecPerKm: span ? getRepeatPace(run, spans[stepIndex - 1], trackedMs) : null,
+    stepIndex,
     step: span ? getStepStatus(run, span, activeMs) : null,
     lastSplit: getLastSplit(run, previousStatus?.lastSplit),
   };

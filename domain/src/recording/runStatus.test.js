@@ -8,7 +8,8 @@ import {
 } from '@kilomile/test/factories/recordedRuns.js';
 import { endOpenRunStep, pauseOpenRun, resumeOpenRun } from './openRun.js';
 import { getRunStatus } from './runStatus.js';
-import { describeCurrentStep, describeLivePace, listTreadmillTargets } from './statusText.js';
+import { describeCurrentStep, describeLivePace } from './statusText.js';
+import { listTreadmillSpeeds } from './treadmill.js';
 
 const INTERVALS = buildOpenRun({ session: buildGuidedSession() });
 const TIME_TRIAL = buildGuidedSession({
@@ -94,7 +95,21 @@ test('reads the pace of the current step alone', () => {
     ],
   });
 
-  assert.equal(describeLivePace(INTERVALS, status).gauge.comparison, 'onPace');
+  assert.equal(describeLivePace(INTERVALS, status).comparison, 'onPace');
+});
+
+test('does not call a slow warm-up a miss', () => {
+  const status = getStatus(INTERVALS, { atSec: 100, legs: [[100, 480]] });
+
+  assert.equal(describeLivePace(INTERVALS, status).comparison, null);
+});
+
+test('shows the whole workout before the start', () => {
+  assert.deepEqual(readStep({ ...INTERVALS, segments: [] }, { atSec: 0 }), [
+    'Intervals',
+    '15:00',
+    '5 guided steps',
+  ]);
 });
 
 test('shows no pace once the signal is lost', () => {
@@ -104,8 +119,16 @@ test('shows no pace once the signal is lost', () => {
 });
 
 test('gives a treadmill’s speed in miles per hour', () => {
-  assert.deepEqual(listTreadmillTargets({ minSec: 300, maxSec: 360 }, 'mi')[0], {
-    value: '6.2–7.5',
-    label: 'target, mph',
-  });
+  const openRun = buildOpenRun({ session: TIME_TRIAL, distanceUnit: 'mi' });
+
+  const [speed] = listTreadmillSpeeds(openRun, { stepIndex: 0 });
+
+  assert.deepEqual(speed, { value: '7.5', label: 'mph now' });
+});
+
+test('gives no treadmill speed for a hill', () => {
+  const steps = [{ kind: 'work', zone: 5, durationSec: 30 }];
+  const openRun = buildOpenRun({ session: buildGuidedSession({ workoutType: 'hills', steps }) });
+
+  assert.deepEqual(listTreadmillSpeeds(openRun, { stepIndex: 0 }), []);
 });

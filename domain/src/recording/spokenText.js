@@ -2,11 +2,12 @@ import { formatCount, formatNumber } from '../numbers/numberText.js';
 import { findRepeat, getStepName } from '../running/stepText.js';
 import { splitDuration } from '../units/durations.js';
 import { convertFromKm, convertToKm } from '../units/units.js';
+import { formatTreadmillSpeed } from './treadmill.js';
 
 // A speech engine reads "5:00" as a time of day and spells out abbreviations, so these use neither.
 
-const UNIT_WORDS = { km: 'kilometre', mi: 'mile' };
-const SPLIT_WORDS = { km: 'Kilometre', mi: 'Mile' };
+const UNIT_WORDS = { km: 'kilometer', mi: 'mile' };
+const SPLIT_WORDS = { km: 'Kilometer', mi: 'Mile' };
 const MAX_CUE_DELAY_SEC = 15;
 
 function formatSpokenDuration(durationSec) {
@@ -36,21 +37,37 @@ function formatSpokenLength(step, { elapsedSec, remainingSec, remainingKm }, dis
 }
 
 /** Only the first step of its kind gives the pace, so that short repeats are not all talk. */
-export function formatStepCue(openRun, { stepIndex, step: stepStatus }) {
-  const { session, distanceUnit } = openRun;
-  const { paceRange } = stepStatus;
+function formatSpokenTarget(openRun, { stepIndex, step: { paceRange } }) {
+  const { session, usesLocation, distanceUnit } = openRun;
+  if (!usesLocation) {
+    const speed = formatTreadmillSpeed(openRun, stepIndex);
+    return speed && `Speed ${speed}`;
+  }
+
   const { steps } = session.runTarget;
   const step = steps[stepIndex];
-  const name = getStepName(step, session);
-  const repeat = findRepeat(steps, stepIndex);
-  const title = repeat ? `${name}, ${repeat.number} of ${repeat.count}` : name;
-  const text = `${title}. ${formatSpokenLength(step, stepStatus, distanceUnit)}.`;
-
   const firstIndex = steps.findIndex(({ kind, zone }) => kind === step.kind && zone === step.zone);
-  if (!paceRange || firstIndex < stepIndex) return text;
+  if (!paceRange || firstIndex < stepIndex) return null;
+
   const fastPace = formatSpokenPace(paceRange.minSec, distanceUnit);
   const slowPace = formatSpokenPace(paceRange.maxSec, distanceUnit);
-  return `${text} Aim for ${fastPace} to ${slowPace} per ${UNIT_WORDS[distanceUnit]}.`;
+  return `Aim for ${fastPace} to ${slowPace} per ${UNIT_WORDS[distanceUnit]}`;
+}
+
+export function formatStepCue(openRun, status) {
+  const { session, distanceUnit } = openRun;
+  const { stepIndex, repeatPaceSecPerKm: repeatPace } = status;
+  const { steps } = session.runTarget;
+  const name = getStepName(steps[stepIndex], session);
+  const repeat = findRepeat(steps, stepIndex);
+
+  const sentences = [
+    repeat ? `${name}, ${repeat.number} of ${repeat.count}` : name,
+    formatSpokenLength(steps[stepIndex], status.step, distanceUnit),
+    formatSpokenTarget(openRun, status),
+    repeatPace && `Your pace was ${formatSpokenPace(repeatPace, distanceUnit)}`,
+  ];
+  return `${sentences.filter(Boolean).join('. ')}.`;
 }
 
 export function formatSplitCue({ distanceUnit }, { number, durationSec }) {

@@ -1,15 +1,14 @@
 import { clampNumber } from '../numbers/numbers.js';
 import { UNIT_LABELS } from '../running/runStats.js';
 import { sumStepsSec } from '../running/runSteps.js';
-import { findRepeat, getStepDistanceKm, getStepName } from '../running/stepText.js';
+import { findRepeat, getStepDistanceKm, getStepName, isMainStep } from '../running/stepText.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
-import { SEC_PER_HOUR, formatDuration, formatPace } from '../units/durations.js';
+import { formatDuration, formatPace } from '../units/durations.js';
 import { convertFromKm } from '../units/units.js';
 import { comparePace } from './runStatus.js';
 
 const UNKNOWN_PACE = '–:––';
 const LAST_SPLIT_LABELS = { km: 'last km', mi: 'last mile' };
-const SPEED_UNITS = { km: 'km/h', mi: 'mph' };
 
 export function getOpenRunTitle({ session }) {
   return session ? getSessionTitle(session) : 'Free run';
@@ -40,13 +39,24 @@ function describeUnguidedRunning(openRun, { distanceKm, activeSec }) {
   return { label, value, caption: UNIT_LABELS[distanceUnit].distance };
 }
 
-/** Returns the `{ label, value, caption }` of the largest figure: what is left of the current step. */
+function describeWholeWorkout(openRun) {
+  const { steps } = openRun.session.runTarget;
+  const value = formatDuration(sumStepsSec(steps));
+  return { label: getOpenRunTitle(openRun), value, caption: `${steps.length} guided steps` };
+}
+
+/**
+ * Returns the `{ label, value, caption }` of the largest figure: what is left of the current step,
+ * or before the start the length of the workout.
+ */
 export function describeCurrentStep(openRun, status) {
   const { session, distanceUnit } = openRun;
   const { step, stepIndex } = status;
   if (!step) return describeUnguidedRunning(openRun, status);
 
   const { steps } = session.runTarget;
+  if (status.phase === 'ready' && steps.length > 1) return describeWholeWorkout(openRun);
+
   const name = getStepName(steps[stepIndex], session);
   const repeat = findRepeat(steps, stepIndex);
   const label = repeat ? `${name} · ${repeat.number} of ${repeat.count}` : name;
@@ -92,38 +102,32 @@ export function summarizeRunStatus({ usesLocation, distanceUnit }, { activeSec, 
 }
 
 // The target is the middle third of the gauge, and faster is further right.
-function describeGauge(paceSecPerKm, paceRange, distanceUnit) {
-  const { minSec, maxSec } = paceRange;
+function describeGauge(paceSecPerKm, { minSec, maxSec }, distanceUnit) {
   const position = (1 + (maxSec - paceSecPerKm) / (maxSec - minSec)) / 3;
   return {
     slowLabel: formatPace(maxSec, distanceUnit),
     fastLabel: formatPace(minSec, distanceUnit),
     position: paceSecPerKm && clampNumber(position, 0, 1),
-    comparison: paceSecPerKm && comparePace(paceSecPerKm, paceRange, distanceUnit),
   };
 }
 
-/** Returns `{ value, label, gauge }`. `gauge` is null for a step without a pace. */
-export function describeLivePace({ distanceUnit }, { phase, step, ...status }) {
-  const paceSecPerKm = phase === 'running' ? status.paceSecPerKm : null;
+// As in the cues, a slow warm-up, break or cool-down is no miss.
+function compareLivePace({ session, distanceUnit }, { step, stepIndex }, paceSecPerKm) {
+  if (!step?.paceRange || !paceSecPerKm) return null;
+  const comparison = comparePace(paceSecPerKm, step.paceRange, distanceUnit);
+  const isExempt = comparison === 'slow' && !isMainStep(session.runTarget.steps[stepIndex]);
+  return isExempt ? null : comparison;
+}
+
+/** Returns `{ value, label, comparison, gauge }`. The last two are null for a step without a pace. */
+export function describeLivePace(openRun, status) {
+  const { distanceUnit } = openRun;
+  const paceRange = status.step?.paceRange;
+  const paceSecPerKm = status.phase === 'running' ? status.paceSecPerKm : null;
   return {
     value: formatLivePace(paceSecPerKm, distanceUnit),
     label: `pace, ${UNIT_LABELS[distanceUnit].pace}`,
-    gauge: step?.paceRange ? describeGauge(paceSecPerKm, step.paceRange, distanceUnit) : null,
+    comparison: compareLivePace(openRun, status, paceSecPerKm),
+    gauge: paceRange ? describeGauge(paceSecPerKm, paceRange, distanceUnit) : null,
   };
-}
-
-/** Returns a step's `paceRange` as two `{ value, label }`: the speed to set on a treadmill, and the pace. */
-export function listTreadmillTargets({ minSec, maxSec }, distanceUnit) {
-  const formatSpeed = (pace) => convertFromKm(SEC_PER_HOUR / pace, distanceUnit).toFixed(1);
-  return [
-    {
-      value: `${formatSpeed(maxSec)}–${formatSpeed(minSec)}`,
-      label: `target, ${SPEED_UNITS[distanceUnit]}`,
-    },
-    {
-      value: `${formatPace(minSec, distanceUnit)}–${formatPace(maxSec, distanceUnit)}`,
-      label: UNIT_LABELS[distanceUnit].pace,
-    },
-  ];
 }

@@ -1,3 +1,4 @@
+import { comparePace } from '../recording/runStatus.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
 import { SEC_PER_MIN, formatDuration, formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
@@ -10,10 +11,10 @@ const PACE_TOLERANCE = 0.06;
 
 const OUTCOME_TEXTS = {
   onTarget: { title: 'On target', message: 'Just as planned.' },
-  faster: { title: 'Faster than planned', message: 'Strong running. Keep the next one easy.' },
+  faster: { title: 'Faster than planned', message: 'Strong work. Keep the next one easy.' },
   slower: { title: 'Slower than planned', message: 'Some days are like that. It still counts.' },
-  longer: { title: 'Further than planned', message: 'Give your legs a little extra rest.' },
-  shorter: { title: 'Shorter than planned', message: 'A short run beats a missed one.' },
+  longer: { title: 'Farther than planned', message: 'Give your legs a little extra rest.' },
+  shorter: { title: 'Shorter than planned', message: 'A short one beats a missed one.' },
 };
 
 const COMPLETION_TITLES = { run: 'Run complete', race: 'Race complete', walk: 'Walk complete' };
@@ -23,13 +24,29 @@ export function getRunNoun({ workoutType }) {
   return ['walk', 'ride', 'race'].includes(workoutType) ? workoutType : 'run';
 }
 
-function getOutcome(runLog, runTarget) {
-  const distanceChange = runLog.distanceKm / runTarget.distanceKm - 1;
+/** Returns the outcome of most recorded work steps, or null without any. A slow break is no miss. */
+function findWorkOutcome({ recording }, distanceUnit) {
+  const comparisons = (recording?.steps ?? [])
+    .filter((step) => step.kind === 'work' && step.paceRange && calculateRunPace(step))
+    .map((step) => comparePace(calculateRunPace(step), step.paceRange, distanceUnit));
+  if (comparisons.length === 0) return null;
+
+  const countSteps = (expected) => comparisons.filter((entry) => entry === expected).length;
+  if (countSteps('onPace') > comparisons.length / 2) return 'onTarget';
+  return countSteps('fast') > countSteps('slow') ? 'faster' : 'slower';
+}
+
+function getAverageOutcome(runLog, runTarget) {
   const paceChange = calculateRunPace(runLog) / calculatePlannedPace(runTarget) - 1;
-  if (distanceChange < -DISTANCE_TOLERANCE) return 'shorter';
-  if (distanceChange > DISTANCE_TOLERANCE) return 'longer';
   if (paceChange < -PACE_TOLERANCE) return 'faster';
   return paceChange > PACE_TOLERANCE ? 'slower' : 'onTarget';
+}
+
+function getOutcome(runLog, runTarget, distanceUnit) {
+  const distanceChange = runLog.distanceKm / runTarget.distanceKm - 1;
+  if (distanceChange < -DISTANCE_TOLERANCE) return 'shorter';
+  if (distanceChange > DISTANCE_TOLERANCE) return 'longer';
+  return findWorkOutcome(runLog, distanceUnit) ?? getAverageOutcome(runLog, runTarget);
 }
 
 /**
@@ -65,7 +82,7 @@ export function compareRunResult({ session, runLog }, { distanceUnit }) {
       ratio: plannedPace / actualPace,
     },
   ];
-  const outcome = getOutcome(runLog, runTarget);
+  const outcome = getOutcome(runLog, runTarget, distanceUnit);
   return { outcome, ...OUTCOME_TEXTS[outcome], measures };
 }
 

@@ -20,6 +20,20 @@ for (const [distanceKm, durationSec, expectedOutcome] of [
   });
 }
 
+for (const [durationSec, repeatSec, expectedOutcome] of [
+  [2340, 300, 'onTarget'],
+  [2160, 330, 'slower'],
+]) {
+  test(`classifies 6 km in ${durationSec} s as ${expectedOutcome} by its repeat at ${repeatSec} s per km`, () => {
+    const { session, runLog } = buildLoggedRun({ distanceKm: 6, durationSec });
+    const paceRange = { minSec: 289, maxSec: 312 };
+    const steps = [{ kind: 'work', distanceKm: 1, durationSec: repeatSec, paceRange }];
+    const run = { session, runLog: { ...runLog, recording: { steps } } };
+
+    assert.equal(compareRunResult(run, METRIC_UNITS).outcome, expectedOutcome);
+  });
+}
+
 test('compares distance, time and pace with the target', () => {
   const run = buildLoggedRun({ distanceKm: 4.5, durationSec: 1350 });
 

@@ -11,8 +11,9 @@ const KIND_OPTIONS = [
   { value: 'activity', label: 'Other' },
 ];
 
-export function HistoryScreen() {
-  const [kind, setKind] = useState('all');
+/** Opens on the optional `route.params.kind`. */
+export function HistoryScreen({ route }) {
+  const [kind, setKind] = useState(route.params?.kind ?? 'all');
 
   return (
     <ScreenFrame>

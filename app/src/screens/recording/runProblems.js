@@ -24,7 +24,7 @@ const LOST_SIGNAL = {
   icon: 'navigate',
   color: 'run',
   title: 'No GPS signal',
-  message: 'Keep going. Time and steps carry on, and the distance catches up.',
+  message: 'Keep going. The clock is still running, and the distance catches up.',
 };
 
 /** Returns `{ icon, color, title, message, hasSettings }` for what stops the measuring, or null. */

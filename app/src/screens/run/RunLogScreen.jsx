@@ -2,6 +2,7 @@ import {
   findSession,
   getResultFormSchema,
   getRunLogDefaults,
+  getRunNoun,
   getSessionTitle,
 } from '@kilomile/domain';
 import { useState } from 'react';
@@ -16,7 +17,6 @@ import {
   ScreenHeader,
   showToast,
 } from '../../components/index.js';
-
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useProfile, useRecord, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -58,10 +58,11 @@ export function RunLogScreen({ route }) {
   const { discardSheetProps, leaveScreen } = useDiscardGuard(formState.isDirty);
   const { saveRun, similarSheetProps } = useSaveRunLog(run, { isCorrection, leaveScreen });
 
+  const noun = getRunNoun(runLog ?? run ?? {});
   const header = (
     <ScreenHeader
-      overline={run ? getSessionTitle(run) : 'Unplanned'}
-      title={isCorrection ? 'Edit your run' : 'Log your run'}
+      overline={run ? getSessionTitle(runLog ?? run) : 'Unplanned'}
+      title={`${isCorrection ? 'Edit' : 'Log'} your ${noun}`}
       hasBackButton
     />
   );
@@ -71,7 +72,7 @@ export function RunLogScreen({ route }) {
       header={header}
       footer={
         <Button
-          label="Save run"
+          label={`Save ${noun}`}
           variant="run"
           onPress={handleSubmit(saveRun, reportMissingEffort)}
         />
@@ -83,7 +84,7 @@ export function RunLogScreen({ route }) {
         distanceUnit={profile.distanceUnit}
       />
       <ResultFields control={control} distanceUnit={profile.distanceUnit} />
-      <FormField as={DayField} control={control} name="date" label="Day you ran" />
+      <FormField as={DayField} control={control} name="date" />
       <RunDetailFields control={control} session={run} hasType={!run || isCorrection} />
       <SimilarRunSheet {...similarSheetProps} />
       <ConfirmSheet {...discardSheetProps} />

@@ -1,26 +1,26 @@
 import { formatLongDate, formatRelativeWeek, getSessionTitle } from '@kilomile/domain';
-import { Button, Screen, ScreenHeader } from '../../components/index.js';
+import { ListCard, Screen, ScreenHeader, SectionLabel } from '../../components/index.js';
 import { useHasCurrentPlan } from '../../hooks/usePlan.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
+import { SessionLink } from '../calendar/components/SessionLink.jsx';
 import { SessionList } from '../calendar/components/SessionList.jsx';
 import { PlanOffer } from '../plan/components/PlanOffer.jsx';
-import { StartRunButton } from '../recording/components/StartRunButton.jsx';
 import { LoggedRun } from './components/LoggedRun.jsx';
 import { NoRunCard } from './components/NoRunCard.jsx';
+import { RunButtons } from './components/RunButtons.jsx';
+import { RunLinks } from './components/RunLinks.jsx';
 import { RunPill } from './components/RunPill.jsx';
-import { RunZonesCard } from './components/RunZonesCard.jsx';
-import { RunZonesLink } from './components/RunZonesLink.jsx';
 import { UnloggedRun } from './components/UnloggedRun.jsx';
+import { WeekDistance } from './components/WeekDistance.jsx';
 import { useRuns } from './useRuns.js';
 
 /** Shows the run `route.params.sessionId`; without it, today's run or else the next. */
-export function RunScreen({ navigation, route }) {
+export function RunScreen({ route }) {
   const today = useToday();
-  const { run, startDate, otherWeekRuns, recentRuns } = useRuns(route.params?.sessionId);
+  const { run, startDate, week, otherWeekRuns, recentRuns } = useRuns(route.params?.sessionId);
   const runLog = useRecord('runLog', run?.id);
   const hasCurrentPlan = useHasCurrentPlan();
-  const logUnplannedRun = () => navigation.navigate('RunLog', { date: today, focus: 'easy' });
 
   const header = (
     <ScreenHeader
@@ -34,24 +34,23 @@ export function RunScreen({ navigation, route }) {
   // The key resets the scroll position when another run is chosen from the lists.
   return (
     <Screen key={run?.id} header={header} isRefreshable>
-      {!run && <NoRunCard onLogRun={logUnplannedRun} />}
+      {!run && <NoRunCard />}
       {run && (runLog ? <LoggedRun run={run} runLog={runLog} /> : <UnloggedRun run={run} />)}
-      {!hasCurrentPlan && <PlanOffer part="runs" />}
-      {!run && <RunZonesCard />}
-      <SessionList title={formatRelativeWeek(startDate, today)} sessions={otherWeekRuns} />
-      <SessionList title="Recent results" sessions={recentRuns} />
-      {run && (
+      {(week || otherWeekRuns.length > 0) && (
         <>
-          <RunZonesLink />
-          <StartRunButton label="Start a free run" variant="secondary" />
-          <Button
-            label="Log an unplanned run"
-            icon="add"
-            variant="secondary"
-            onPress={logUnplannedRun}
-          />
+          <SectionLabel>{formatRelativeWeek(startDate, today)}</SectionLabel>
+          <ListCard>
+            {week && <WeekDistance week={week} />}
+            {otherWeekRuns.map((session) => (
+              <SessionLink key={session.id} session={session} />
+            ))}
+          </ListCard>
         </>
       )}
+      {run && <RunButtons variant="secondary" startLabel="Start a free run" />}
+      <SessionList title="Recent results" sessions={recentRuns} />
+      <RunLinks />
+      {!hasCurrentPlan && <PlanOffer part="runs" />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ async function openRunTab(options) {
 }
 
 async function enterUnplannedRun({ distance, minutes, seconds = '' }) {
-  await pressControl(/^Log an? /);
+  await pressControl('Log a run');
   await typeText('Distance', distance);
   await typeText('Time, minutes', minutes);
   await typeText('Time, seconds', seconds);

@@ -5,15 +5,18 @@ import {
   listRecentRuns,
   listSessions,
   sortSessions,
+  summarizeRunWeek,
 } from '@kilomile/domain';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
 
-/** Returns the `run` with `sessionId` (or else the current one), and the runs to list below it. */
+/** Returns the `run` with `sessionId` (or else the current one), and the `week` and runs below it. */
 export function useRuns(sessionId) {
   const today = useToday();
+  const { distanceUnit } = useProfile();
   const firstDate = getFirstPreloadedDate(today);
+  const runLogs = useRecordList('runLog', ({ date }) => date >= firstDate);
   const runs = useRecords((records) =>
     sortSessions(
       listSessions(records).filter(({ kind, date }) => kind === 'run' && date >= firstDate),
@@ -29,6 +32,7 @@ export function useRuns(sessionId) {
   return {
     run,
     startDate,
+    week: summarizeRunWeek(startDate, { runs: weekRuns, runLogs, today, distanceUnit }),
     otherWeekRuns: weekRuns.filter((weekRun) => weekRun !== run),
     recentRuns: listRecentRuns(runs, [run, ...weekRuns]),
   };

@@ -36,7 +36,7 @@ export function useSaveRunLog(run, { isCorrection, leaveScreen }) {
 
     leaveScreen();
     const result = { session: run, runLog: getRecords().runLog[id] };
-    if (isCorrection) showToast('Run updated');
+    if (isCorrection) showToast('Changes saved');
     else navigation.navigate('Celebration', { achievement: createRunAchievement(result, profile) });
   }
 

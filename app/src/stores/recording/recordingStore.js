@@ -1,6 +1,7 @@
 import {
   createOpenRun,
   createRecordedRunOperation,
+  createRoute,
   createTracker,
   endOpenRunStep,
   findMaxBy,
@@ -9,6 +10,7 @@ import {
   getRunStatus,
   listTrackPoints,
   measureRun,
+  measureUntrackedSec,
   pauseOpenRun,
   resumeOpenRun,
   trackFixes,
@@ -34,11 +36,18 @@ const INITIAL_STATE = {
   isInterrupted: false,
 };
 
+function measureFinishedRun(openRun, { track, fixesByTime }) {
+  return {
+    ...measureRun({ openRun, points: listTrackPoints(track) }),
+    untrackedSec: measureUntrackedSec(openRun, [...fixesByTime.values()]),
+  };
+}
+
 /**
  * The run that is being recorded. It needs no mounted screen.
  *   openRun         from `createOpenRun`, or null
  *   status          from `getRunStatus`; it changes about once a second
- *   measurements    from `measureRun`, once the run is finished
+ *   measurements    from `measureRun`, with its `untrackedSec`, once the run is finished
  *   locationAccess  the last answer of the location service, or null
  *   isInterrupted   true from when the app was killed while running until Resume or Finish
  */
@@ -71,9 +80,7 @@ export function createRecordingStore({ services, ...stores }) {
 
     function showRun(openRun, { isInterrupted = false } = {}) {
       const status = calculateStatus(openRun, isInterrupted ? lastActivityMs : getNowMs());
-      const measurements = openRun.isFinished
-        ? measureRun({ openRun, points: listTrackPoints(tracker.track) })
-        : null;
+      const measurements = openRun.isFinished ? measureFinishedRun(openRun, tracker) : null;
       set({ openRun, status, measurements, isInterrupted });
     }
 
@@ -252,6 +259,9 @@ export function createRecordingStore({ services, ...stores }) {
       async discardRun() {
         if (await storage.deleteRun()) closeRun();
       },
+
+      /** Returns the route so far, or null. Its cost grows with the run, so it is no part of the state. */
+      calculateLiveRoute: () => createRoute(tracker.track.points),
 
       /** Resolves to the route with a run log's `recording.routeId`. */
       async loadRoute(id) {

@@ -212,7 +212,7 @@ test('speaks the next step of a timed run', async () => {
 
   setRunClock(phone, 600);
 
-  expect(phone.services.speech.spokenTexts.at(-1)).toBe('Fast, 2 of 2. 3 minutes.');
+  expect(phone.services.speech.spokenTexts.at(-1)).toBe('Fast, 2 of 2. 3 minutes. Speed 12.0.');
 });
 
 test('only vibrates at a step while muted', async () => {

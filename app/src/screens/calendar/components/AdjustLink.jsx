@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Icon, PressableScale } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SIZES, SPACING } from '../../../theme/index.js';
+import { useIsRecording } from '../../recording/useIsRecording.js';
 import { useSheetState } from '../useSheetState.js';
 import { AdjustSheet } from './AdjustSheet.jsx';
 
@@ -10,7 +11,8 @@ import { AdjustSheet } from './AdjustSheet.jsx';
 export function AdjustLink({ session, color = 'lift' }) {
   const today = useToday();
   const sheet = useSheetState();
-  if (!canAdjustSession(session, today)) return null;
+  const isRecording = useIsRecording(session);
+  if (isRecording || !canAdjustSession(session, today)) return null;
 
   const label = session.edits.adjustment ? 'Adjusted. Change it?' : 'Short on time or tired?';
   return (

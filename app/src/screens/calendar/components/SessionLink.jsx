@@ -1,9 +1,9 @@
 import {
   calculateRunPace,
+  formatDistance,
   formatPaceWithUnit,
   formatRelativeDay,
   getSessionTitle,
-  summarizeRunLog,
   summarizeSession,
 } from '@kilomile/domain';
 import { Icon, ListRow, getSessionAppearance } from '../../../components/index.js';
@@ -17,7 +17,7 @@ import { useSessionStatus } from '../useSessionStatus.js';
 function describeSession(session, { runLog, status, distanceUnit }) {
   if (runLog) {
     const pace = formatPaceWithUnit(calculateRunPace(runLog), distanceUnit);
-    return `${summarizeRunLog(runLog, { distanceUnit })} · ${pace}`;
+    return `${formatDistance(runLog.distanceKm, distanceUnit)} · ${pace}`;
   }
   return status === 'planned'
     ? summarizeSession(session, { distanceUnit })
@@ -33,12 +33,13 @@ export function SessionLink({ session }) {
   const timedSession = useSessionWithRest(session);
   const status = useSessionStatus(session);
   const { icon, color } = STATUS_APPEARANCES[status];
+  const summary = describeSession(timedSession, { runLog, status, distanceUnit });
 
   return (
     <ListRow
       {...getSessionAppearance(session)}
-      title={`${getSessionTitle(session)} · ${formatRelativeDay(session.date, today)}`}
-      subtitle={describeSession(timedSession, { runLog, status, distanceUnit })}
+      title={getSessionTitle(runLog ?? session)}
+      subtitle={`${formatRelativeDay(session.date, today)} · ${summary}`}
       trailing={icon ? <Icon name={icon} color={color} size={22} /> : undefined}
       onPress={() => openSession(session)}
     />

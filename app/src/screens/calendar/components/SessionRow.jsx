@@ -1,4 +1,4 @@
-import { formatWeekday, getSessionTitle } from '@kilomile/domain';
+import { formatWeekday } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -8,12 +8,13 @@ import {
   getSessionAppearance,
 } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
+import { useSessionTitle } from '../../../hooks/useSessionTitle.js';
 import { SPACING } from '../../../theme/index.js';
 import { STATUS_APPEARANCES } from '../statusAppearances.js';
 
 export function SessionRow({ entry: { session, status, summary }, onShowOptions }) {
   const openSession = useOpenSession();
-  const title = getSessionTitle(session);
+  const title = useSessionTitle(session);
   const { icon, color } = getSessionAppearance(session);
   const statusAppearance = STATUS_APPEARANCES[status];
   const isSkipped = status === 'skipped';

@@ -1,8 +1,9 @@
-import { formatLongDate, getSessionTitle } from '@kilomile/domain';
+import { formatLongDate } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DividedList, Sheet, getSessionAppearance } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
+import { useSessionTitle } from '../../../hooks/useSessionTitle.js';
 import { useAllowedActions } from '../useAllowedActions.js';
 import { useScheduleActions } from '../useScheduleActions.js';
 import { AdjustSheet } from './AdjustSheet.jsx';
@@ -13,6 +14,7 @@ import { SessionActionRow } from './SessionActionRow.jsx';
 /** The options of `session`, and the sheets that they lead to. */
 export function SessionSheets({ isOpen, session, onClose }) {
   const navigation = useNavigation();
+  const title = useSessionTitle(session);
   const allowedActions = useAllowedActions(session);
   const openSession = useOpenSession();
   const { skipSession, unskipSession, removeSession } = useScheduleActions();
@@ -44,7 +46,7 @@ export function SessionSheets({ isOpen, session, onClose }) {
       <Sheet
         isOpen={isOpen && sheetName === 'options'}
         {...getSessionAppearance(session)}
-        title={getSessionTitle(session)}
+        title={title}
         subtitle={formatLongDate(session.date)}
         onClose={onClose}
       >

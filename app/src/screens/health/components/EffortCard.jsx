@@ -1,30 +1,20 @@
-import { describeHealthRun, getEffortNoticeId, getSessionTitle } from '@kilomile/domain';
-import { useState } from 'react';
+import { describeHealthRun, getEffortNoticeId } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import {
-  Card,
-  Divider,
-  EffortPicker,
-  IconButton,
-  ListRow,
-  Pill,
-} from '../../../components/index.js';
+import { Card, Divider, EffortPicker, IconButton, ListRow } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
-import { useServices } from '../../../stores/AppContext.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 import { useUndoableChange } from '../../calendar/useUndoableChange.js';
-import { MatchSheet } from './MatchSheet.jsx';
+import { MatchRow } from './MatchRow.jsx';
 
 export function EffortCard({ runLog, today }) {
   const { colors } = useTheme();
-  const { health } = useServices();
+
   const profile = useProfile();
   const session = useRecord('session', runLog.id);
   const dispatchOperation = useDispatchOperation();
   const applyChange = useUndoableChange();
-  const [isMatchOpen, setIsMatchOpen] = useState(false);
-  const matchText = session ? `Logged as ${getSessionTitle(session)}` : 'Logged as an extra run';
+
   const notice = { noticeId: getEffortNoticeId(runLog), date: runLog.date };
 
   function saveEffort(effort) {
@@ -62,15 +52,8 @@ export function EffortCard({ runLog, today }) {
       <EffortPicker value={null} onChange={saveEffort} />
       <View>
         <Divider />
-        <ListRow
-          aria-label={`Change match. ${matchText}`}
-          title={matchText}
-          subtitle={`From ${health.name}`}
-          trailing={<Pill icon="swap-horizontal" label="Change" />}
-          onPress={() => setIsMatchOpen(true)}
-        />
+        <MatchRow runLog={runLog} />
       </View>
-      <MatchSheet isOpen={isMatchOpen} runLog={runLog} onClose={() => setIsMatchOpen(false)} />
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import { formatLongHistoryDate, getSessionTitle } from '@kilomile/domain';
 import { Screen, ScreenHeader } from '../../../components/index.js';
 import { useRecord } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { RideCard } from '../../activities/components/RideCard.jsx';
 import { LoggedRun } from '../../run/components/LoggedRun.jsx';
+import { RideCard } from '../../run/components/RideCard.jsx';
 
 /** The result of `run`, or of the ride that took its place. */
 export function LoggedRunView({ run }) {
@@ -12,7 +12,7 @@ export function LoggedRunView({ run }) {
   const header = (
     <ScreenHeader
       overline={formatLongHistoryDate(run.date, today)}
-      title={getSessionTitle(run)}
+      title={getSessionTitle(runLog ?? run)}
       hasBackButton
     />
   );

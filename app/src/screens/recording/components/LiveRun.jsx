@@ -1,38 +1,41 @@
-import { listLiveStats, listTreadmillTargets } from '@kilomile/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card, Screen, StatRow } from '../../../components/index.js';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../../components/index.js';
 import { useRecordingStore } from '../../../stores/AppContext.js';
 import { SPACING } from '../../../theme/index.js';
-import { getFigureVariant } from '../../run/runAppearance.js';
+import { StepList } from '../../run/components/StepList.jsx';
+import { getZoneColor } from '../../run/runAppearance.js';
 import { KeepAwake } from '../../workout/components/KeepAwake.jsx';
 import { findRunProblem } from '../runProblems.js';
+import { LiveFigures } from './LiveFigures.jsx';
 import { LiveHeader } from './LiveHeader.jsx';
-import { LivePaceCard } from './LivePaceCard.jsx';
+import { LiveRoute } from './LiveRoute.jsx';
 import { RunControls } from './RunControls.jsx';
 import { RunProblemBanner } from './RunProblemBanner.jsx';
 import { StartControls } from './StartControls.jsx';
 import { StepReadout } from './StepReadout.jsx';
+import { ZoneGlow } from './ZoneGlow.jsx';
 
 const MIN_REGULAR_HEIGHT = 720;
 
 /** The open run from before its start until it is finished. */
 export function LiveRun({ openRun, status }) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { top, bottom } = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height - top - bottom < MIN_REGULAR_HEIGHT;
   const isInterrupted = useRecordingStore((state) => state.isInterrupted);
   const locationAccess = useRecordingStore((state) => state.locationAccess);
   const [isLocked, setIsLocked] = useState(false);
   usePreventRemove(isLocked, () => {});
 
-  const { usesLocation, distanceUnit } = openRun;
+  const { session, usesLocation } = openRun;
   const isReady = status.phase === 'ready';
   const isRunning = status.phase === 'running' && !isInterrupted;
   const isPaused = !isReady && !isRunning;
   const problem = findRunProblem({ openRun, status, isInterrupted, locationAccess });
-  const paceRange = status.step?.paceRange;
-  const stats = isReady ? [] : listLiveStats(openRun, status);
-  const cardStyle = isCompact && styles.compactCard;
+  const step = session?.runTarget.steps[status.stepIndex];
+  const color = step && !isReady ? getZoneColor(step.zone) : 'runFill';
 
   const header = (
     <LiveHeader
@@ -55,32 +58,36 @@ export function LiveRun({ openRun, status }) {
   );
 
   return (
-    <Screen header={header} footer={footer} contentStyle={isCompact && styles.compactContent}>
+    <Screen
+      header={header}
+      footer={footer}
+      backdrop={isRunning && step ? <ZoneGlow color={color} /> : undefined}
+      contentStyle={[styles.content, isCompact && styles.compactContent]}
+    >
       {isRunning && <KeepAwake />}
-      <StepReadout openRun={openRun} status={status} isDimmed={isPaused} isCompact={isCompact} />
+      <StepReadout
+        openRun={openRun}
+        status={status}
+        color={color}
+        isDimmed={isPaused}
+        isCompact={isCompact || (isReady && session !== null)}
+      />
       {problem && <RunProblemBanner problem={problem} isLocked={isLocked} />}
-      {usesLocation && !problem && (
-        <LivePaceCard openRun={openRun} status={status} isCompact={isCompact} style={cardStyle} />
-      )}
-      {!usesLocation && !problem && paceRange && (
-        <Card style={cardStyle}>
-          <StatRow stats={listTreadmillTargets(paceRange, distanceUnit)} align="left" />
-        </Card>
-      )}
-      {stats.length > 0 && (
-        <Card style={cardStyle}>
-          <StatRow
-            stats={stats}
-            align="left"
-            variant={isCompact ? 'figure' : getFigureVariant(stats)}
-          />
-        </Card>
+      {usesLocation && !step && <LiveRoute key={status.distanceKm.toFixed(1)} />}
+      {isReady && session && <StepList run={session} paceSettings={openRun} />}
+      {!isReady && (
+        <LiveFigures
+          openRun={openRun}
+          status={status}
+          isMeasuring={!problem}
+          isCompact={isCompact}
+        />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  compactContent: { gap: SPACING.sm, paddingTop: 0, paddingBottom: 0 },
-  compactCard: { paddingVertical: SPACING.sm },
+  content: { paddingBottom: SPACING.xs },
+  compactContent: { gap: SPACING.sm },
 });

@@ -18,7 +18,7 @@ export function PaceGauge({ gauge: { slowLabel, fastLabel, position } }) {
       aria-label={`Target pace ${fastLabel} to ${slowLabel}`}
       style={styles.gauge}
     >
-      <View style={[styles.track, { backgroundColor: colors.input }]}>
+      <View style={[styles.track, { backgroundColor: colors.track }]}>
         <View style={[styles.target, { backgroundColor: colors.zone3 }]} />
         {position !== null && (
           <Animated.View
@@ -34,7 +34,7 @@ export function PaceGauge({ gauge: { slowLabel, fastLabel, position } }) {
         {[slowLabel, fastLabel].map((label) => (
           <AppText
             key={label}
-            variant="caption"
+            variant="bodyStrong"
             color="textSecondary"
             align="center"
             maxFontSizeMultiplier={1.4}

@@ -1,5 +1,6 @@
 import {
   calculateRunPace,
+  describeUntrackedTime,
   formatLongDate,
   getOpenRunTitle,
   getRunNoun,
@@ -8,12 +9,14 @@ import {
 } from '@kilomile/domain';
 import { useRef, useState } from 'react';
 import {
+  Banner,
   Button,
   ConfirmSheet,
   DurationField,
   FormField,
+  HERO_TONES,
+  HeroCard,
   IconButton,
-  Note,
   Row,
   Screen,
   ScreenHeader,
@@ -29,6 +32,9 @@ import { RunDetailFields } from '../../run/components/RunDetailFields.jsx';
 import { RunRecords } from '../../run/components/RunRecords.jsx';
 import { SplitCards } from '../../run/components/SplitCards.jsx';
 import { useRunReview } from '../useRunReview.js';
+
+const TREADMILL_MESSAGE = 'Enter the treadmill’s distance, or your best guess.';
+const UNMEASURED_MESSAGE = 'GPS couldn’t measure this one. Enter your best guess.';
 
 function formatStart({ date, segments }) {
   const time = new Date(segments[0].startMs).toLocaleTimeString(undefined, {
@@ -49,10 +55,12 @@ export function RunReview({ openRun, measurements }) {
     measurements,
   });
   const { control, handleSubmit } = form;
-  const [isEditing, setIsEditing] = useState(!recording);
+  const untrackedTime = describeUntrackedTime(measurements, profile.distanceUnit);
+  const [isEditing, setIsEditing] = useState(!recording || untrackedTime !== null);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const scrollRef = useRef(null);
   const noun = getRunNoun(session ?? {});
+  const needsDistance = !recording && !isRide(session);
   // While a field is empty, the card keeps the measured figures.
   const result = calculateRunPace(draftLog)
     ? draftLog
@@ -99,18 +107,25 @@ export function RunReview({ openRun, measurements }) {
       {isRide(session) && (
         <FormField as={DurationField} control={control} name="actualSec" label="Time" />
       )}
-      {!recording && !isRide(session) && (
-        <>
-          <PaceReadout
-            control={control}
-            runTarget={session?.runTarget}
-            distanceUnit={profile.distanceUnit}
-          />
-          <Note>How far did you go? Enter the treadmill’s distance, or your best guess.</Note>
-        </>
+      {untrackedTime && <Banner icon="navigate" color="run" {...untrackedTime} />}
+      {needsDistance && (
+        <HeroCard
+          tone={HERO_TONES.run}
+          icon="flag"
+          overline="Finished"
+          title="How far did you go?"
+          message={openRun.usesLocation ? UNMEASURED_MESSAGE : TREADMILL_MESSAGE}
+        />
       )}
       {isEditing && !isRide(session) && (
         <ResultFields control={control} distanceUnit={profile.distanceUnit} />
+      )}
+      {needsDistance && (
+        <PaceReadout
+          control={control}
+          runTarget={session?.runTarget}
+          distanceUnit={profile.distanceUnit}
+        />
       )}
       {recording && (
         <>
@@ -118,7 +133,7 @@ export function RunReview({ openRun, measurements }) {
           <RunRecords runLog={draftLog} />
         </>
       )}
-      <RunDetailFields control={control} session={session} hasType={!isRide(session)} />
+      <RunDetailFields control={control} session={session} hasType />
       <SplitCards runLog={draftLog} />
       <Row justify="space-around">
         <Button label="Keep going" variant="text" onPress={resumeRun} />

@@ -1,22 +1,21 @@
 import { describeCurrentStep } from '@kilomile/domain';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText, ProgressBar } from '../../../components/index.js';
-import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
+import { RADIUS, SCREEN_MARGIN, SPACING, useTheme } from '../../../theme/index.js';
 import { StepBars } from '../../run/components/StepBars.jsx';
-import { getZoneColors } from '../../run/runAppearance.js';
 
-const FONT_SIZE = 128;
-const COMPACT_FONT_SIZE = 96;
+const FONT_SIZE = 136;
+const COMPACT_FONT_SIZE = 104;
 // Both are multiples of the font size, for the figure font.
 const CHARACTER_WIDTH = 0.5;
 const LINE_HEIGHT = 1.2;
 
-/** The current step, what is left of it, and its place among all the steps. */
-export function StepReadout({ openRun, status, isDimmed, isCompact }) {
+/** The current step in its `color`, what is left of it, and its position among all the steps. */
+export function StepReadout({ openRun, status, color, isDimmed, isCompact }) {
+  const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const { label, value, caption } = describeCurrentStep(openRun, status);
   const steps = openRun.session?.runTarget.steps ?? [];
-  const zoneColors = status.step && getZoneColors(steps[status.stepIndex].zone);
   const fontSize = Math.min(
     isCompact ? COMPACT_FONT_SIZE : FONT_SIZE,
     (width - 2 * SCREEN_MARGIN) / (value.length * CHARACTER_WIDTH),
@@ -24,37 +23,41 @@ export function StepReadout({ openRun, status, isDimmed, isCompact }) {
 
   return (
     <View style={styles.readout}>
-      <View accessible role="timer">
-        <AppText
-          variant="bodyStrong"
-          color={zoneColors?.text ?? 'run'}
-          align="center"
-          maxFontSizeMultiplier={1.4}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
+      <View accessible role="timer" style={styles.texts}>
+        <View style={[styles.badge, { backgroundColor: colors[color] }]}>
+          <AppText
+            variant={isCompact ? 'heading' : 'subtitle'}
+            color="onRunFill"
+            align="center"
+            maxFontSizeMultiplier={1.25}
+          >
+            {label}
+          </AppText>
+        </View>
         <AppText
           variant="display"
           color={isDimmed ? 'textSecondary' : 'text'}
-          align="center"
           maxFontSizeMultiplier={1}
           style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}
         >
           {value}
         </AppText>
-        <AppText color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+        <AppText variant="heading" align="center" maxFontSizeMultiplier={1.25}>
           {caption}
         </AppText>
       </View>
       {steps.length > 1 && (
-        <StepBars steps={steps} height={isCompact ? 34 : 46} currentIndex={status.stepIndex} />
+        <StepBars
+          steps={steps}
+          height={isCompact ? 34 : 46}
+          currentIndex={status.phase === 'ready' ? undefined : status.stepIndex}
+        />
       )}
       {steps.length === 1 && status.step && (
         <ProgressBar
-          label="Share done"
+          label="Run progress"
           progress={status.step.progress}
-          color={zoneColors.fill}
+          color={color}
           height={14}
         />
       )}
@@ -63,6 +66,7 @@ export function StepReadout({ openRun, status, isDimmed, isCompact }) {
 }
 
 const styles = StyleSheet.create({
-  readout: { gap: SPACING.lg, paddingBottom: SPACING.sm },
-  label: { letterSpacing: 1, textTransform: 'uppercase' },
+  readout: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.xs },
+  texts: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  badge: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs, borderRadius: RADIUS.card },
 });

@@ -2,22 +2,14 @@ import { compareRunResult, createRunAchievement, listRunLogStats } from '@kilomi
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Divider,
-  IconButton,
-  ListCard,
-  ListRow,
-  Pill,
-  Row,
-} from '../../../components/index.js';
+import { Button, Divider, IconButton, ListRow, Pill, Row } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { RADIUS, SIZES, SPACING } from '../../../theme/index.js';
 import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
-import { HeartRateCard } from './HeartRateCard.jsx';
 import { MeasureBar } from './MeasureBar.jsx';
 import { RepeatsCard } from './RepeatsCard.jsx';
 import { RunCard } from './RunCard.jsx';
+import { RunDetails } from './RunDetails.jsx';
 import { RunRecords } from './RunRecords.jsx';
 import { SplitCards } from './SplitCards.jsx';
 import { StoredRoute } from './StoredRoute.jsx';
@@ -47,9 +39,13 @@ export function LoggedRun({ run, runLog }) {
         picture={routeId && <StoredRoute key={routeId} routeId={routeId} />}
         stats={listRunLogStats(runLog, profile)}
       >
-        {comparison?.measures.map((measure) => (
-          <MeasureBar key={measure.label} measure={measure} />
-        ))}
+        {comparison && (
+          <Row align="flex-start">
+            {comparison.measures.map((measure) => (
+              <MeasureBar key={measure.label} measure={measure} />
+            ))}
+          </Row>
+        )}
         <View style={styles.outcome}>
           <Divider />
           <ListRow
@@ -85,14 +81,9 @@ export function LoggedRun({ run, runLog }) {
           style={styles.deleteButton}
         />
       </Row>
-      {Boolean(runLog.note) && (
-        <ListCard>
-          <ListRow icon="create" color="run" title="Your note" subtitle={runLog.note} />
-        </ListCard>
-      )}
-      <HeartRateCard runLog={runLog} />
       <RunRecords runLog={runLog} />
       <RepeatsCard runLog={runLog} />
+      <RunDetails runLog={runLog} />
       <SplitCards runLog={runLog} />
       <DeleteLogSheet isOpen={isDeleteOpen} session={run} onClose={() => setIsDeleteOpen(false)} />
     </>

@@ -1,17 +1,16 @@
-import { Button, Card, EmptyState } from '../../../components/index.js';
-import { StartRunButton } from '../../recording/components/StartRunButton.jsx';
+import { HERO_TONES, HeroCard } from '../../../components/index.js';
+import { RunButtons } from './RunButtons.jsx';
 
-export function NoRunCard({ onLogRun }) {
+export function NoRunCard() {
   return (
-    <Card>
-      <EmptyState
-        illustration="run"
-        title="Going for a run?"
-        message="Record it for your route, pace and splits, or log one you’ve already done."
-      >
-        <StartRunButton label="Start a run" />
-        <Button label="Log a run" variant="secondary" onPress={onLogRun} />
-      </EmptyState>
-    </Card>
+    <HeroCard
+      tone={HERO_TONES.run}
+      icon="footsteps"
+      overline="Free run"
+      title="Going for a run?"
+      message="Record your route, pace and splits, or log a run you’ve already done."
+    >
+      <RunButtons variant="onRun" startLabel="Start a run" />
+    </HeroCard>
   );
 }

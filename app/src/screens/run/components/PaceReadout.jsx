@@ -16,7 +16,7 @@ export function PaceReadout({ control, runTarget, distanceUnit }) {
         title="Average pace"
         subtitle={targetPace && `Target ${targetPace}`}
         trailing={
-          <AppText variant="figure" color={pace ? 'run' : 'textSecondary'} aria-live="polite">
+          <AppText variant="figure" color={pace ? 'text' : 'textSecondary'} aria-live="polite">
             {pace ? formatPaceWithUnit(pace, distanceUnit) : `– /${distanceUnit}`}
           </AppText>
         }

@@ -25,7 +25,7 @@ export function PaceRow({ row: { label, pace, barShare, comparison } }) {
       >
         {label}
       </AppText>
-      <View style={[styles.track, { backgroundColor: colors.input }]}>
+      <View style={[styles.track, { backgroundColor: colors.track }]}>
         <View style={[styles.bar, fill]} />
       </View>
       <AppText variant="bodyStrong" align="right" maxFontSizeMultiplier={1.3} style={styles.pace}>

@@ -1,33 +1,30 @@
-import { WORKOUT_TYPES, calculateRunFuel, getRunNoun, listRunStats } from '@kilomile/domain';
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { AppText, Banner, Button, Note, Row } from '../../../components/index.js';
+import { WORKOUT_TYPES, calculateRunFuel, listRunStats } from '@kilomile/domain';
+import { AppText, Banner, Note } from '../../../components/index.js';
 import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useSessionStatus } from '../../calendar/useSessionStatus.js';
 import { RaceDayCard } from '../../race/components/RaceDayCard.jsx';
-import { StartRunButton } from '../../recording/components/StartRunButton.jsx';
+import { RunButtons } from './RunButtons.jsx';
 import { RunCard } from './RunCard.jsx';
 import { StepChart } from './StepChart.jsx';
 import { StepList } from './StepList.jsx';
 
 const NOTES_BY_STATUS = {
-  missed: 'Ran it after all? Log it on the day you did.',
-  skipped: 'You skipped this run. Logging it counts it as done.',
+  missed: 'Did it after all? Log it on the day you did.',
+  skipped: 'You skipped this one. Logging it counts it as done.',
   madeUp: 'Another run that you logged that week counts in its place.',
-  done: 'You marked this run done in your check-in. Log it to add its distance and time.',
+  done: 'You marked this one done in your check-in. Log it to add its distance and time.',
 };
 
 /** A run without a result: its purpose and steps, and the ways to start or log it. */
 export function PlannedRun({ run }) {
-  const navigation = useNavigation();
   const today = useToday();
   const { distanceUnit, raceGoal } = useProfile();
   const { thresholdPaceSecPerKm } = useRunZones(today);
   const paceSettings = { thresholdPaceSecPerKm, distanceUnit };
   const isGoalRace = run.focus === 'race' && run.plannedDate === raceGoal?.date;
   const fuel = !isGoalRace && calculateRunFuel(run.runTarget);
-  const noun = getRunNoun(run);
+
   const note = NOTES_BY_STATUS[useSessionStatus(run)];
 
   return (
@@ -35,15 +32,7 @@ export function PlannedRun({ run }) {
       <RunCard stats={listRunStats(run, paceSettings)}>
         <StepChart runTarget={run.runTarget} />
         <AppText color="textSecondary">{WORKOUT_TYPES[run.workoutType].purpose}</AppText>
-        <Row isWrapping>
-          <StartRunButton session={run} label={`Start ${noun}`} style={styles.startButton} />
-          <Button
-            label={noun === 'walk' ? 'Log this walk' : 'Log this run'}
-            variant="secondary"
-            onPress={() => navigation.navigate('RunLog', { sessionId: run.id })}
-            style={styles.logButton}
-          />
-        </Row>
+        <RunButtons session={run} />
         {note && <Note>{note}</Note>}
       </RunCard>
       {isGoalRace ? (
@@ -57,8 +46,3 @@ export function PlannedRun({ run }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  startButton: { flexGrow: 4 },
-  logButton: { flexGrow: 1 },
-});

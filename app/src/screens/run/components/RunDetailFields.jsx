@@ -1,4 +1,4 @@
-import { isRace } from '@kilomile/domain';
+import { isRace, isRunning } from '@kilomile/domain';
 import {
   EffortPicker,
   Field,
@@ -8,14 +8,16 @@ import {
 } from '../../../components/index.js';
 import { FOCUS_OPTIONS_BY_KIND } from '../../calendar/focusOptions.js';
 
-/** The effort, type and note of a run. The type of a planned race is fixed. */
+/** The effort, type and note of a run. The type of a planned race, walk or ride is fixed. */
 export function RunDetailFields({ control, session, hasType }) {
+  const isTypeFixed = session && (isRace(session) || !isRunning(session));
+
   return (
     <>
       <Field label="How hard was it?">
         <FormField as={EffortPicker} control={control} name="effort" />
       </Field>
-      {hasType && !(session && isRace(session)) && (
+      {hasType && !isTypeFixed && (
         <Field label="Type of run">
           <FormField
             as={SegmentedControl}

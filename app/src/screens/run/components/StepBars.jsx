@@ -2,7 +2,7 @@ import { SEC_PER_MIN, formatCount, sumStepsSec } from '@kilomile/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme/index.js';
-import { getZoneColors } from '../runAppearance.js';
+import { getZoneColor } from '../runAppearance.js';
 
 const WALKING_HEIGHT_SHARE = 0.2;
 const HEIGHT_SHARES_BY_ZONE = { 1: 0.28, 2: 0.42, 3: 0.62, 4: 0.82, 5: 1 };
@@ -49,7 +49,7 @@ export const StepBars = memo(function StepBars({ steps, height, currentIndex }) 
               flex: step.durationSec,
               minWidth: steps.length > MAX_WIDENED_STEP_COUNT ? 0 : MIN_BAR_WIDTH,
               height: (height * getHeightShare(step)) / topShare,
-              backgroundColor: colors[getZoneColors(step.zone).fill],
+              backgroundColor: colors[getZoneColor(step.zone)],
             },
             index === currentIndex && { boxShadow: `0 0 0 2px ${colors.text}`, zIndex: 1 },
             index > currentIndex && styles.laterBar,

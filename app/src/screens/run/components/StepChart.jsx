@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/index.js';
 import { RADIUS, SPACING, createTint, useTheme } from '../../../theme/index.js';
-import { getZoneColors } from '../runAppearance.js';
+import { getZoneColor } from '../runAppearance.js';
 import { StepBars } from './StepBars.jsx';
 
 const BARS_HEIGHT = 72;
@@ -13,7 +13,7 @@ export function StepChart({ runTarget: { steps } }) {
   if (steps.length > 1) return <StepBars steps={steps} height={BARS_HEIGHT} />;
 
   const [{ zone }] = steps;
-  const color = colors[getZoneColors(zone).fill];
+  const color = colors[getZoneColor(zone)];
 
   return (
     <View style={styles.chart}>

@@ -2,7 +2,7 @@ import { describeRunSteps } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { ListCard, ListRow } from '../../../components/index.js';
 import { RADIUS, useTheme } from '../../../theme/index.js';
-import { getZoneColors } from '../runAppearance.js';
+import { getZoneColor } from '../runAppearance.js';
 import { PaceText } from './PaceText.jsx';
 
 /** Each kind of step in `run` with its pace, keyed to the chart by its zone's colour. */
@@ -16,9 +16,7 @@ export function StepList({ run, paceSettings }) {
           key={title}
           accessible
           leading={
-            <View
-              style={[styles.zoneMark, { backgroundColor: colors[getZoneColors(zone).fill] }]}
-            />
+            <View style={[styles.zoneMark, { backgroundColor: colors[getZoneColor(zone)] }]} />
           }
           title={title}
           subtitle={detail}

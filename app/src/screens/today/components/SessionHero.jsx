@@ -1,16 +1,17 @@
-import { RACE_DISTANCES, getSessionTitle, isRide, isRunning } from '@kilomile/domain';
+import { RACE_DISTANCES, isRide, isRunning } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button, HERO_TONES, HeroCard, getSessionAppearance } from '../../../components/index.js';
 import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+import { useSessionTitle } from '../../../hooks/useSessionTitle.js';
 import { AdjustLink } from '../../calendar/components/AdjustLink.jsx';
+import { RunButtons } from '../../run/components/RunButtons.jsx';
 import { FinishLine } from './FinishLine.jsx';
-import { RunButtons } from './RunButtons.jsx';
 import { SessionStats } from './SessionStats.jsx';
 
 const KIND_LABELS = { lift: 'Strength', run: 'Running' };
 
-function getHeadings({ session, week, raceGoal }) {
+function getHeadings({ session, title, week, raceGoal }) {
   const isGoalRace = session.focus === 'race' && raceGoal?.date === session.date;
   const kindLabel = isRunning(session) ? KIND_LABELS[session.kind] : 'Endurance';
   const category = isGoalRace ? 'Race day' : kindLabel;
@@ -21,7 +22,7 @@ function getHeadings({ session, week, raceGoal }) {
   }[session.state];
   return {
     overline: `${category} · ${status}`,
-    title: isGoalRace ? RACE_DISTANCES[raceGoal.distance].label : getSessionTitle(session),
+    title: isGoalRace ? RACE_DISTANCES[raceGoal.distance].label : title,
   };
 }
 
@@ -37,6 +38,7 @@ export function SessionHero({ session, context }) {
   const openSession = useOpenSession();
   const profile = useProfile();
   const week = useRecord('week', session.weekId);
+  const title = useSessionTitle(session);
 
   const tone = HERO_TONES[session.state === 'done' ? 'success' : session.kind];
   const { label, icon, shouldStart } = getAction(session);
@@ -52,12 +54,12 @@ export function SessionHero({ session, context }) {
       tone={tone}
       icon={getSessionAppearance(session).icon}
       message={context}
-      {...getHeadings({ session, week, raceGoal: profile.raceGoal })}
+      {...getHeadings({ session, title, week, raceGoal: profile.raceGoal })}
     >
       {session.focus === 'race' && <FinishLine color={tone.text} />}
       <SessionStats session={session} color={tone.text} />
       {isRunToDo ? (
-        <RunButtons session={session} />
+        <RunButtons session={session} variant="onRun" />
       ) : (
         <Button label={label} icon={icon} variant={tone.buttonVariant} onPress={runAction} />
       )}

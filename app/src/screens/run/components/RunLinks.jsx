@@ -4,7 +4,7 @@ import { ListCard, ListRow } from '../../../components/index.js';
 import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 
-export function RunZonesLink() {
+export function RunLinks() {
   const navigation = useNavigation();
   const { distanceUnit } = useProfile();
   const { thresholdPaceSecPerKm, source } = useRunZones(useToday());
@@ -16,12 +16,14 @@ export function RunZonesLink() {
         icon="speedometer"
         color="run"
         title="Your zones"
-        subtitle={
-          source === 'level'
-            ? 'Estimated from your level. A race time makes them exact.'
-            : threshold
-        }
+        subtitle={source === 'level' ? 'Estimated. Add a race time for exact ones.' : threshold}
         onPress={() => navigation.navigate('PaceCalculator')}
+      />
+      <ListRow
+        icon="time"
+        color="freeze"
+        title="All your runs"
+        onPress={() => navigation.navigate('History', { kind: 'run' })}
       />
     </ListCard>
   );

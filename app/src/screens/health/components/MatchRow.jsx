@@ -1,0 +1,28 @@
+import { getSessionTitle } from '@kilomile/domain';
+import { useState } from 'react';
+import { ListRow, Pill } from '../../../components/index.js';
+import { useRecord } from '../../../hooks/useRecords.js';
+import { useServices } from '../../../stores/AppContext.js';
+import { MatchSheet } from './MatchSheet.jsx';
+
+/** Names the planned run that `runLog` from the watch counts as, and lets the athlete change it. */
+export function MatchRow({ runLog, ...rowProps }) {
+  const { health } = useServices();
+  const session = useRecord('session', runLog.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = session ? `Logged as ${getSessionTitle(session)}` : 'Logged as an extra run';
+
+  return (
+    <>
+      <ListRow
+        aria-label={`Change match. ${title}`}
+        title={title}
+        subtitle={`From ${health.name}`}
+        trailing={<Pill icon="swap-horizontal" label="Change" />}
+        onPress={() => setIsSheetOpen(true)}
+        {...rowProps}
+      />
+      <MatchSheet isOpen={isSheetOpen} runLog={runLog} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}
