@@ -61,7 +61,7 @@ test('lists a second session under the main one', async () => {
     setUp: ({ server }) => server.saveChanges([createUpsert('session', run)]),
   });
 
-  expect(screen.getByText('Easy run · Today')).toBeOnTheScreen();
+  expect(screen.getByText('Easy run')).toBeOnTheScreen();
 });
 
 test('offers no recovery check on a day whose session was skipped', async () => {

@@ -35,7 +35,7 @@ export function LiveRun({ openRun, status }) {
   const isPaused = !isReady && !isRunning;
   const problem = findRunProblem({ openRun, status, isInterrupted, locationAccess });
   const step = session?.runTarget.steps[status.stepIndex];
-  const color = step && !isReady ? getZoneColor(step.zone) : 'runFill';
+  const color = step && !isReady ? getZoneColor(step.zone) : null;
 
   const header = (
     <LiveHeader

@@ -10,7 +10,7 @@ const COMPACT_FONT_SIZE = 104;
 const CHARACTER_WIDTH = 0.5;
 const LINE_HEIGHT = 1.2;
 
-/** The current step in its `color`, what is left of it, and its position among all the steps. */
+/** The current step, what is left of it, and its position among all. Outside a step, `color` is null. */
 export function StepReadout({ openRun, status, color, isDimmed, isCompact }) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -24,10 +24,10 @@ export function StepReadout({ openRun, status, color, isDimmed, isCompact }) {
   return (
     <View style={styles.readout}>
       <View accessible role="timer" style={styles.texts}>
-        <View style={[styles.badge, { backgroundColor: colors[color] }]}>
+        <View style={[styles.badge, color && { backgroundColor: colors[color] }]}>
           <AppText
             variant={isCompact ? 'heading' : 'subtitle'}
-            color="onRunFill"
+            color={color ? 'onRunFill' : 'text'}
             align="center"
             maxFontSizeMultiplier={1.25}
           >
@@ -53,7 +53,7 @@ export function StepReadout({ openRun, status, color, isDimmed, isCompact }) {
           currentIndex={status.phase === 'ready' ? undefined : status.stepIndex}
         />
       )}
-      {steps.length === 1 && status.step && (
+      {steps.length === 1 && color && (
         <ProgressBar
           label="Run progress"
           progress={status.step.progress}
