@@ -21,7 +21,7 @@ test('the intake leads to 2,759 kcal, 144 g protein and 64 g fat', async ({ phon
 
 test('5 km in 25:00 gives a threshold of 5:18 /km and five zones', async ({ phone }) => {
   await phone.openDemoAccount('free', { fiveKSeconds: null });
-  await openProfileRow(phone, 'Pace and zone calculator');
+  await openProfileRow(phone, 'Pace and zones');
 
   await phone.typeText('Distance', '5');
   await phone.typeText('Time, minutes', '25');

@@ -110,7 +110,7 @@ test('free profile, limited targets and calculator', async ({ phone }) => {
   await captureScreen(phone, 'targets-limit');
   await phone.pressControl('Back');
 
-  await phone.pressControl('Pace and zone calculator');
+  await phone.pressControl('Pace and zones');
   await captureScreen(phone, 'calculator-empty');
   await phone.pressControl('10K', 'radio');
   await phone.typeText('Time, minutes', '20');

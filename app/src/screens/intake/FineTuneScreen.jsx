@@ -26,14 +26,14 @@ export function FineTuneScreen({ navigation }) {
       </AppText>
       <ListCard>
         {OPTIONAL_STEPS.map((step) => (
-          <StepRow key={step.id} step={step} />
+          <StepRow key={step.id} stepId={step.id} />
         ))}
         <RaceGoalRow routeName={raceGoal ? 'RaceGoal' : 'EditRaceGoal'} />
       </ListCard>
       <SectionLabel>What you told us</SectionLabel>
       <ListCard>
         {INTAKE_STEPS.map((step) => (
-          <StepRow key={step.id} step={step} />
+          <StepRow key={step.id} stepId={step.id} />
         ))}
       </ListCard>
     </Screen>

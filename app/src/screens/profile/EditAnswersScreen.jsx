@@ -7,14 +7,13 @@ import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile.js';
 import { SubmitButton } from '../intake/components/SubmitButton.jsx';
-import { INTAKE_STEPS } from '../intake/intakeSteps.js';
-import { OPTIONAL_STEPS } from '../intake/optionalSteps.js';
+import { getAnswerStep } from '../intake/answerSteps.js';
 import { useAnswersForm } from '../intake/useAnswersForm.js';
 import { useWeightJumpGuard } from '../progress/useWeightJumpGuard.js';
 
 /** Edits the answers of the intake step `route.params.stepId`. */
 export function EditAnswersScreen({ route }) {
-  const step = [...INTAKE_STEPS, ...OPTIONAL_STEPS].find(({ id }) => id === route.params.stepId);
+  const step = getAnswerStep(route.params.stepId);
   // Compared with the live profile, a change synced from another phone would be sent back undone.
   const [initialAnswers] = useState(useProfile());
   const updateProfile = useUpdateProfile();

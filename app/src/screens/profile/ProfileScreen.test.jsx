@@ -146,7 +146,7 @@ describe('editing answers', () => {
     expect(screen.getByText('Male · 180 cm · 80 kg')).toBeOnTheScreen();
   });
 
-  test('switches to level days', async () => {
+  test('saves the Same daily calories switch', async () => {
     const { server } = await renderProfile();
 
     fireEvent(screen.getByLabelText('Same daily calories'), 'valueChange', true);
@@ -169,6 +169,16 @@ describe('targets', () => {
     expect(screen.getByText(/^176.4 lb and 180 cm/)).toBeOnTheScreen();
   });
 
+  test('gives the same target for today as the Today tab', async () => {
+    await renderApp({ hasPlan: true });
+    const [dayKcal] = screen.getByLabelText(/ kcal left$/).props['aria-label'].split(' ');
+    await pressControl('Profile', 'tab');
+
+    await pressControl('Targets');
+
+    expect(screen.getByText(new RegExp(`today’s target is ${dayKcal} kcal`))).toBeOnTheScreen();
+  });
+
   test('links to the source of the formula', async () => {
     const { services } = await openRow('Targets');
     await pressControl('See the sources');
@@ -189,7 +199,7 @@ describe('targets', () => {
 
 describe('pace calculator', () => {
   test('rejects a time that a change of distance makes implausible', async () => {
-    await openRow('Pace and zone calculator');
+    await openRow('Pace and zones');
     await typeText('Time, minutes', '25');
 
     await pressControl('Half', 'radio');
@@ -198,7 +208,7 @@ describe('pace calculator', () => {
   });
 
   test('saves the 5K equivalent of the race', async () => {
-    const { server } = await openRow('Pace and zone calculator');
+    const { server } = await openRow('Pace and zones');
     await pressControl('10K', 'radio');
     await typeText('Time, minutes', '50');
 

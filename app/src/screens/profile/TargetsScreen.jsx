@@ -6,6 +6,7 @@ import { useProfile } from '../../hooks/useRecords.js';
 import { useTargets } from '../../hooks/useTargets.js';
 import { TargetsActions } from '../energy/components/TargetsActions.jsx';
 import { PlanPreviewLinks } from '../plan/components/PlanPreviewLinks.jsx';
+import { DayTargetNote } from './components/DayTargetNote.jsx';
 import { DerivationCard } from './components/DerivationCard.jsx';
 import { LimitBanner } from './components/LimitBanner.jsx';
 import { TargetsCard } from './components/TargetsCard.jsx';
@@ -38,6 +39,7 @@ export function TargetsScreen({ navigation, route }) {
         macros={listMacroBreakdown(targets, profile)}
         weightUnit={profile.weightUnit}
       />
+      <DayTargetNote averageKcal={targets.kcal} />
       {targets.derivation.limit && <LimitBanner limit={targets.derivation.limit} />}
       <PlanPreviewLinks />
       <UpgradePrompt />

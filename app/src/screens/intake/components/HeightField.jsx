@@ -6,7 +6,7 @@ const IMPERIAL_PARTS = [
   { name: 'inches', unit: 'in', limit: 12 },
 ];
 
-/** `value` is in centimetres, whatever `heightUnit` it is typed in. */
+/** `value` is in centimeters, whatever `heightUnit` it is typed in. */
 export function HeightField({ heightUnit, ...fieldProps }) {
   if (heightUnit === 'cm') return <NumberField unit="cm" {...fieldProps} />;
   return (

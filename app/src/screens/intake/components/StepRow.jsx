@@ -1,14 +1,16 @@
 import { useProfile } from '../../../hooks/useRecords.js';
 import { RouteRow } from '../../profile/components/RouteRow.jsx';
+import { getAnswerStep } from '../answerSteps.js';
 
-/** Summarizes the saved answers of `step`, and opens them for editing. */
-export function StepRow({ step: { id, icon, color, title, summarizeAnswers } }) {
+/** Summarizes the saved answers of the step `stepId`, and opens them for editing. */
+export function StepRow({ stepId }) {
   const profile = useProfile();
+  const { icon, color, title, summarizeAnswers } = getAnswerStep(stepId);
 
   return (
     <RouteRow
       routeName="EditAnswers"
-      params={{ stepId: id }}
+      params={{ stepId }}
       icon={icon}
       color={color}
       title={title}

@@ -5,7 +5,11 @@ import { RouteRow } from './RouteRow.jsx';
 import { SignOutOthersSheet } from './SignOutOthersSheet.jsx';
 import { SignOutSheet } from './SignOutSheet.jsx';
 
-const SUBSCRIPTION_SUMMARIES = { premium: 'Kilomile Premium', lapsed: 'Ended', free: 'Free plan' };
+const SUBSCRIPTION_SUMMARIES = {
+  premium: 'Kilomile Premium',
+  lapsed: 'Ended',
+  free: 'Kilomile Free',
+};
 
 export function AccountRows() {
   const premiumState = usePremiumState();
@@ -22,30 +26,9 @@ export function AccountRows() {
           title="Subscription"
           subtitle={SUBSCRIPTION_SUMMARIES[premiumState]}
         />
-        <RouteRow
-          routeName="Support"
-          params={{ screenName: 'Profile' }}
-          icon="help-buoy"
-          title="Support"
-          subtitle="Questions and problems"
-        />
-        <RouteRow
-          routeName="YourData"
-          icon="download"
-          color="freeze"
-          title="Your data"
-          subtitle="Export everything you’ve logged"
-        />
-        <RouteRow
-          routeName="Sources"
-          icon="library"
-          color="assistant"
-          title="Sources"
-          subtitle="Formulas, data and credits"
-        />
         <ListRow
           icon="phone-portrait"
-          color="assistant"
+          color="textSecondary"
           title="Sign out other phones"
           subtitle="If one is lost or passed on"
           onPress={() => setIsSignOutOthersOpen(true)}

@@ -1,17 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/index.js';
-import { GRADIENTS, RADIUS } from '../../../theme/index.js';
+import { RADIUS, useTheme } from '../../../theme/index.js';
 
 export function Avatar({ name }) {
+  const { colors } = useTheme();
   const [initial] = name.toUpperCase();
 
   return (
-    <LinearGradient aria-hidden colors={GRADIENTS.hero} style={styles.avatar}>
-      <AppText variant="subtitle" color="onPrimary">
+    <View aria-hidden style={[styles.avatar, { backgroundColor: colors.runFill }]}>
+      <AppText variant="title" color="onRunFill" allowFontScaling={false}>
         {initial}
       </AppText>
-    </LinearGradient>
+    </View>
   );
 }
 

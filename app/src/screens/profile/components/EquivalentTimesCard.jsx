@@ -1,5 +1,5 @@
 import { formatDuration, predictRaceSec } from '@kilomile/domain';
-import { Card, SectionLabel, StatRow } from '../../../components/index.js';
+import { Card, Note, SectionLabel, StatRow } from '../../../components/index.js';
 import { RACE_OPTIONS } from './raceOptions.js';
 
 export function EquivalentTimesCard({ raceResult }) {
@@ -10,10 +10,13 @@ export function EquivalentTimesCard({ raceResult }) {
 
   return (
     <>
-      <SectionLabel>Predicted race times</SectionLabel>
+      <SectionLabel>Equivalent race times</SectionLabel>
       <Card>
         <StatRow stats={stats} variant="figureSmall" />
       </Card>
+      <Note>
+        These assume full training for each distance, so your plan may predict a slower time.
+      </Note>
     </>
   );
 }

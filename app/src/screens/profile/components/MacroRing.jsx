@@ -5,7 +5,7 @@ import { RingSegment } from './RingSegment.jsx';
 
 const SIZE = 164;
 
-/** A ring divided by each macro's share of the day's kcal, with `children` in its centre. */
+/** A ring divided by each macro's share of the day's kcal, with `children` in its center. */
 export function MacroRing({ macros, children }) {
   return (
     <View style={styles.ring}>

@@ -1,39 +1,32 @@
 import { summarizeUnits } from '@kilomile/domain';
-import { ListCard, SwitchRow } from '../../../components/index.js';
-import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
+import { ListCard } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { useUpdateProfile } from '../../../hooks/useUpdateProfile.js';
 import { RouteRow } from './RouteRow.jsx';
 
 export function SettingRows() {
-  const profile = useProfile();
-  const updateProfile = useUpdateProfile();
-  const [hasLevelDays, changeLevelDays] = useOptimisticValue(profile.hasLevelDays, (value) =>
-    updateProfile({ hasLevelDays: value }),
-  );
+  const rows = [
+    { routeName: 'Units', icon: 'options', title: 'Units', subtitle: summarizeUnits(useProfile()) },
+    { routeName: 'Reminders', icon: 'notifications', title: 'Reminders' },
+    {
+      routeName: 'YourData',
+      icon: 'download',
+      title: 'Your data',
+      subtitle: 'Your watch, import and export',
+    },
+    {
+      routeName: 'Support',
+      params: { screenName: 'Profile' },
+      icon: 'help-buoy',
+      title: 'Support',
+    },
+    { routeName: 'Sources', icon: 'library', title: 'Sources' },
+  ];
 
   return (
     <ListCard>
-      <SwitchRow
-        icon="reorder-two"
-        color="success"
-        title="Same daily calories"
-        subtitle={
-          hasLevelDays
-            ? 'On: only a big training day gets more'
-            : 'Off: any spare carbs go to hard days'
-        }
-        value={hasLevelDays}
-        onChange={changeLevelDays}
-      />
-      <RouteRow routeName="Units" icon="options" title="Units" subtitle={summarizeUnits(profile)} />
-      <RouteRow
-        routeName="Reminders"
-        icon="notifications"
-        color="assistant"
-        title="Reminders"
-        subtitle="Sessions, check-ins, streak"
-      />
+      {rows.map((rowProps) => (
+        <RouteRow key={rowProps.routeName} color="textSecondary" {...rowProps} />
+      ))}
     </ListCard>
   );
 }

@@ -13,9 +13,7 @@ export function UnitCard({ icon, color, title, example, exampleLabel, ...pickerP
         <UnitPicker label={`${title} unit`} {...pickerProps} />
       </Row>
       <Row align="baseline" isWrapping>
-        <AppText variant="figureLarge" color={color}>
-          {example}
-        </AppText>
+        <AppText variant="figureLarge">{example}</AppText>
         <AppText variant="caption" color="textSecondary">
           {exampleLabel}
         </AppText>

@@ -1,13 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Button } from '../../../components/index.js';
+import { Button, ListCard, ListRow } from '../../../components/index.js';
 import { useOpenPaywall, usePremiumState } from '../../../hooks/usePremium.js';
-import { GRADIENTS, RADIUS, SPACING } from '../../../theme/index.js';
 
 const PROMPTS = {
   free: {
     title: 'Get the whole plan',
-    message: 'Lifts, runs and daily menus that adapt every week.',
+    message: 'Lifts, runs and daily menus that adapt every week',
     action: 'Upgrade',
   },
   lapsed: {
@@ -23,30 +20,13 @@ export function UpgradePrompt() {
   const openPaywall = useOpenPaywall();
   if (!prompt) return null;
 
+  const button = (
+    <Button label={prompt.action} icon="star" variant="secondary" isCompact onPress={openPaywall} />
+  );
+
   return (
-    <LinearGradient colors={GRADIENTS.hero} start={[0, 0]} end={[1, 1]} style={styles.card}>
-      <View style={styles.text}>
-        <AppText variant="heading" color="onPrimary">
-          {prompt.title}
-        </AppText>
-        <AppText variant="caption" color="onPrimarySecondary">
-          {prompt.message}
-        </AppText>
-      </View>
-      <Button label={prompt.action} variant="onPrimary" isCompact onPress={openPaywall} />
-    </LinearGradient>
+    <ListCard>
+      <ListRow title={prompt.title} subtitle={prompt.message} trailing={button} />
+    </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-  },
-  // With large text the button is wide, and wraps below.
-  text: { flexGrow: 1, flexBasis: '55%', gap: 2 },
-});
