@@ -112,8 +112,8 @@ test('sources', async ({ phone }) => {
   await phone.openDemoAccount('free');
   await openProfileRow(phone, 'Sources');
   await captureScreen(phone, 'sources');
-  await phone.getControl('Read the MIT licence').scrollIntoViewIfNeeded();
+  await phone.getControl('Read the MIT license').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'sources-credits');
-  await phone.pressControl('Read the MIT licence');
+  await phone.pressControl('Read the MIT license');
   await captureScreen(phone, 'sources-license');
 });

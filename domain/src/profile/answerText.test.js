@@ -7,7 +7,7 @@ import {
   summarizeSchedule,
 } from './answerText.js';
 
-test('summarises a schedule with its range of minutes', () => {
+test('summarizes a schedule with its range of minutes', () => {
   const summary = summarizeSchedule({
     availableDays: [0, 2, 5],
     minutesPerDay: 45,
@@ -17,14 +17,14 @@ test('summarises a schedule with its range of minutes', () => {
   assert.equal(summary, 'Mon, Wed, Sat · 45–120 min');
 });
 
-test('summarises no equipment as bodyweight', () => {
+test('summarizes no equipment as bodyweight', () => {
   assert.equal(
     summarizeLifting({ liftLevel: 'beginner', equipment: [] }),
     'Beginner · Bodyweight only',
   );
 });
 
-test('summarises weekly running in the athlete’s unit', () => {
+test('summarizes weekly running in the athlete’s unit', () => {
   const summary = summarizeRunning({
     runLevel: 'advanced',
     weeklyRunKm: 48.28,
@@ -34,7 +34,7 @@ test('summarises weekly running in the athlete’s unit', () => {
   assert.equal(summary, 'Advanced · 30 mi a week');
 });
 
-test('summarises a diet as its preset and the own exclusions', () => {
+test('summarizes a diet as its preset and the own exclusions', () => {
   assert.equal(
     summarizeDiet({ dietPreset: 'pescatarian', ownExclusions: ['treeNut'] }),
     'Pescatarian · No tree nuts',

@@ -40,7 +40,7 @@ test('casts a blank name to null', () => {
   assert.deepEqual(schema.validateSync({ displayName: '  ' }), { displayName: null });
 });
 
-test('recognises an equipment preset in any order', () => {
+test('recognizes an equipment preset in any order', () => {
   assert.equal(findEquipmentPreset(['bands', 'dumbbells']), 'home');
 });
 

@@ -19,13 +19,13 @@ const MAX_RELATIVE_STRENGTH = 3.2;
 
 const storedLiftSchema = profileSchema.fields.knownLifts.innerType;
 
-/** Returns the exercises to ask about: the usual ones for `equipment`, then any other known lift. */
+/** Returns the exercises to ask about: the default ones for `equipment`, then any other known lift. */
 export function listAskedLifts({ equipment, knownLifts }) {
-  const usualIds = [
+  const defaultIds = [
     ...(equipment.includes('barbell') ? BARBELL_LIFT_IDS : DUMBBELL_LIFT_IDS),
     'pull-up',
   ].filter((id) => getExercise(id).equipment.every((item) => equipment.includes(item)));
-  const ids = new Set([...usualIds, ...knownLifts.map((lift) => lift.exerciseId)]);
+  const ids = new Set([...defaultIds, ...knownLifts.map((lift) => lift.exerciseId)]);
   return [...ids].map((id) => getExercise(id));
 }
 
@@ -38,7 +38,7 @@ export function replaceKnownLift(knownLifts, lift) {
   return knownLifts.map((other) => (isSameExercise(other) ? lift : other));
 }
 
-function findLoadProblem({ exerciseId, loadKg }, { weightKg, weightUnit }) {
+function getLoadErrorMessage({ exerciseId, loadKg }, { weightKg, weightUnit }) {
   const exercise = getExercise(exerciseId);
   if (!isLoadedExercise(exercise)) return null;
   if (Number.isNaN(loadKg)) return 'Enter the weight as a plain number, like 135 or 62.5.';
@@ -55,7 +55,7 @@ const typedLiftSchema = storedLiftSchema.shape({
   loadKg: mixed()
     .nullable()
     .test('plausible', (_, { parent, options, createError }) => {
-      const message = findLoadProblem(parent, options.context);
+      const message = getLoadErrorMessage(parent, options.context);
       return message === null || createError({ message });
     }),
   reps: storedLiftSchema.fields.reps.transform((reps, typedReps) =>
@@ -82,6 +82,6 @@ export function summarizeKnownLifts({ knownLifts, weightUnit }) {
   if (knownLifts.length === 0) return 'Start from what you really lift';
   const [{ exerciseId, loadKg, reps }, ...otherLifts] = knownLifts;
   const load = loadKg ? ` ${formatWeight(loadKg, weightUnit)}` : '';
-  const others = otherLifts.length > 0 ? ` +${otherLifts.length}` : '';
+  const others = otherLifts.length > 0 ? `, and ${otherLifts.length} more` : '';
   return `${getExercise(exerciseId).name}${load} × ${reps}${others}`;
 }

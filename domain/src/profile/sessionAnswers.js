@@ -9,25 +9,29 @@ export function findRaceAhead({ raceGoal }, today) {
   return raceGoal?.date >= today ? raceGoal : null;
 }
 
-/** Returns the `{ liftCount, runCount }` of a usual week that is planned from `answers` on `today`. */
+/** Returns the `{ liftCount, runCount }` of a standard week that is planned from `answers` on `today`. */
 export function getPlannedCounts(answers, today) {
   return getSessionCounts({ ...answers, raceGoal: findRaceAhead(answers, today) });
 }
 
+function countDoubleDays({ availableDays, doubleSessionDays }) {
+  return availableDays.filter((day) => doubleSessionDays.includes(day)).length;
+}
+
 function explainShortfall(answers, planned) {
-  const { availableDays, doubleSessionDays, liftsPerWeek, runsPerWeek } = answers;
+  const { availableDays, liftsPerWeek, runsPerWeek } = answers;
   const dayCount = Math.min(availableDays.length, MAX_WEEKLY_DAY_COUNT);
-  const doubleCount = availableDays.filter((day) => doubleSessionDays.includes(day)).length;
-  const askedCount = (liftsPerWeek ?? planned.liftCount) + (runsPerWeek ?? planned.runCount);
+  const doubleCount = countDoubleDays(answers);
+  const requestedCount = (liftsPerWeek ?? planned.liftCount) + (runsPerWeek ?? planned.runCount);
   const days = formatCount(dayCount, 'training day');
 
-  if (askedCount > dayCount + doubleCount) {
+  if (requestedCount > dayCount + doubleCount) {
     const doubles = doubleCount === 0 ? 'one session each' : `two sessions on only ${doubleCount}`;
     const advice =
       Math.max(liftsPerWeek, runsPerWeek) > dayCount
         ? 'Add training days for more.'
         : 'Allow two sessions on more days to fit them all.';
-    return `${askedCount} sessions don’t fit in ${days} with ${doubles}. ${advice}`;
+    return `${requestedCount} sessions don’t fit in ${days} with ${doubles}. ${advice}`;
   }
   if (Math.max(liftsPerWeek, runsPerWeek) > dayCount)
     return `A day holds one lift and one run at most, and you have ${days}.`;
@@ -47,8 +51,8 @@ export function explainSessionLimit(answers, today) {
 }
 
 export function summarizeSessionAnswers(answers) {
-  const { liftsPerWeek, runsPerWeek, availableDays, doubleSessionDays } = answers;
-  const doubleCount = availableDays.filter((day) => doubleSessionDays.includes(day)).length;
+  const { liftsPerWeek, runsPerWeek } = answers;
+  const doubleCount = countDoubleDays(answers);
   const parts = [
     liftsPerWeek !== null && formatCount(liftsPerWeek, 'lift'),
     runsPerWeek !== null && formatCount(runsPerWeek, 'run'),

@@ -12,13 +12,13 @@ export function SourcesScreen() {
       <AppText color="textSecondary">The formulas, guidance and data behind your numbers.</AppText>
       <Note>
         They give estimates for healthy people. Ask a doctor before you change your diet or training
-        if you’re pregnant, ill or in pain.
+        if you’re pregnant, sick or in pain.
       </Note>
       {SOURCE_GROUPS.map((group) => (
         <SourceGroup key={group.title} group={group} />
       ))}
       <Button
-        label="Read the MIT licence"
+        label="Read the MIT license"
         variant="text"
         isCompact
         onPress={() => setIsLicenseOpen(true)}

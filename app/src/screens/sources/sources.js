@@ -85,13 +85,13 @@ export const SOURCE_GROUPS = [
       {
         icon: 'images',
         title: 'Food pictures',
-        citation: 'Fluent Emoji, © Microsoft Corporation. MIT licence',
+        citation: 'Fluent Emoji, © Microsoft Corporation. MIT license',
         url: 'https://github.com/microsoft/fluentui-emoji',
       },
       {
         icon: 'body',
         title: 'Muscle map',
-        citation: 'Body Highlighter, © 2022 ELABBASSI Hicham. MIT licence',
+        citation: 'Body Highlighter, © 2022 ELABBASSI Hicham. MIT license',
         url: 'https://www.npmjs.com/package/react-native-body-highlighter',
       },
     ],

@@ -24,7 +24,7 @@ export function PaywallScreen({ navigation }) {
 
   const header = (
     <View style={styles.header}>
-      <Logo size={52} />
+      <Logo size={36} />
       <IconButton icon="close" label="Close" onPress={navigation.goBack} style={styles.close} />
     </View>
   );
@@ -53,7 +53,7 @@ export function PaywallScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
+  header: { alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
   content: { justifyContent: 'space-evenly' },
   close: {
     position: 'absolute',

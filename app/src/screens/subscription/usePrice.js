@@ -3,7 +3,7 @@ import { useServices, useSyncStore } from '../../stores/AppContext.js';
 
 const LOADING = { price: null, errorCode: null };
 
-/** Loads the store's localised `price`, again whenever the connection changes. */
+/** Loads the store's localized `price`, again whenever the connection changes. */
 export function usePrice() {
   const { billing } = useServices();
   const isOnline = useSyncStore((state) => state.isOnline);

@@ -1,6 +1,6 @@
 import { AppText, Sheet } from '../../../components/index.js';
 
-// The licence requires this notice in every copy of the pictures.
+// The license requires this notice in every copy of the pictures.
 const MIT_PARAGRAPHS = [
   'Copyright © Microsoft Corporation\nCopyright © 2022 ELABBASSI Hicham',
   'Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the "Software"), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:',
@@ -14,7 +14,7 @@ export function LicenseSheet({ isOpen, onClose }) {
       isOpen={isOpen}
       icon="document-text"
       color="assistant"
-      title="MIT licence"
+      title="MIT license"
       subtitle="For the food pictures and the muscle map"
       onClose={onClose}
     >

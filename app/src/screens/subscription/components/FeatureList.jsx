@@ -52,11 +52,7 @@ export function FeatureList({ isLocked = false, examplesById = {} }) {
               {examplesById[id] ?? subtitle}
             </AppText>
           </View>
-          {isLocked ? (
-            <Icon name="lock-closed" size={16} color="textSecondary" />
-          ) : (
-            <Icon name="checkmark" color="success" />
-          )}
+          {isLocked && <Icon name="lock-closed" size={16} color="textSecondary" />}
         </Row>
       ))}
     </Card>

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/index.js';
 export function RenewalTerms({ store }) {
   return (
     <AppText variant="caption" color="textSecondary" align="center">
-      {`Renews automatically until you cancel in ${STORE_LABELS[store]}, at least 24 hours before a renewal. Targets, the pace calculator and logging stay free.`}
+      {`Renews automatically until you cancel in ${STORE_LABELS[store]}, at least 24 hours before a renewal. Logging, routines, GPS runs and targets stay free.`}
     </AppText>
   );
 }

@@ -34,14 +34,14 @@ export function StatusCard() {
   const isLapsed = premiumState === 'lapsed';
   return (
     <Card style={styles.card}>
-      <AppText variant="overline" color={isLapsed ? 'run' : 'textSecondary'}>
-        {isLapsed ? `Premium ended on ${endDate}` : 'Your plan'}
+      <AppText variant="overline" color="textSecondary">
+        {isLapsed ? `Premium ended on ${endDate}` : 'You have'}
       </AppText>
       <AppText variant="title">Kilomile Free</AppText>
       <AppText color="textSecondary">
         {isLapsed
           ? 'Everything you logged is still here, and you can keep logging. New weeks and menus are paused.'
-          : 'Your targets, the pace calculator, and logging meals, workouts and runs by hand.'}
+          : 'Your own routines, GPS runs, a food log, targets, pace zones, progress charts and imports.'}
       </AppText>
     </Card>
   );
