@@ -7,6 +7,7 @@ const MIN_PER_HOUR = 60;
 const MODERATE_CARBS_G_PER_HOUR = 40;
 const LONG_CARBS_G_PER_HOUR = 60;
 const WATER_ML_PER_HOUR = 500;
+const ML_PER_FLUID_OUNCE = 29.57;
 const GEL_CARBS_G = 25;
 
 /** Returns what to take along on a run of more than 75 minutes, or null for a shorter one. */
@@ -20,6 +21,7 @@ export function calculateRunFuel({ durationMin }) {
   const carbsG = gelCount * GEL_CARBS_G;
   const waterMl = roundToStep(WATER_ML_PER_HOUR * hours, 250);
   const intervalMin = roundToStep(durationMin / (gelCount + 1), 5);
-  const text = `Take ${gelCount} energy gels (${carbsG} g of carbs), one every ${intervalMin} minutes, and about ${formatNumber(waterMl)} ml of water.`;
+  const water = `${formatNumber(waterMl)} ml (${formatNumber(waterMl / ML_PER_FLUID_OUNCE)} fl oz)`;
+  const text = `Take ${gelCount} energy gels (${carbsG} g of carbs), one every ${intervalMin} minutes, and about ${water} of water.`;
   return { carbsG, gelCount, intervalMin, waterMl, text };
 }

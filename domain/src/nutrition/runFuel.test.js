@@ -18,3 +18,7 @@ for (const [durationMin, expectedFuel] of FUEL_CASES) {
     assert.deepEqual(fuel, expectedFuel);
   });
 }
+
+test('gives the water in milliliters and fluid ounces', () => {
+  assert.match(calculateRunFuel({ durationMin: 90 }).text, /750 ml \(25 fl oz\) of water/);
+});

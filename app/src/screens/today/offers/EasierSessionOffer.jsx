@@ -1,11 +1,4 @@
-import {
-  applyAdjustment,
-  countSets,
-  createAdjustment,
-  findSessionToEase,
-  formatWeekday,
-  getSessionTitle,
-} from '@kilomile/domain';
+import { applyAdjustment, countSets, createAdjustment, findSessionToEase } from '@kilomile/domain';
 import { Button } from '../../../components/index.js';
 import { useRecordList, useRunZones } from '../../../hooks/useRecords.js';
 import { useScheduleActions } from '../../calendar/useScheduleActions.js';
@@ -25,7 +18,7 @@ export function EasierSessionOffer({ sessions, today }) {
   const { exerciseSlots, runTarget } = applyAdjustment(session, adjustment);
   const result = runTarget
     ? `${runTarget.durationMin} easy minutes`
-    : `${countSets(exerciseSlots)} shorter sets in place of ${countSets(session.exerciseSlots)}`;
+    : `${countSets(exerciseSlots)} sets instead of ${countSets(session.exerciseSlots)}`;
 
   return (
     <Offer
@@ -34,7 +27,7 @@ export function EasierSessionOffer({ sessions, today }) {
       icon="bandage"
       color="run"
       title="Feeling sore?"
-      message={`${getSessionTitle(session)} on ${formatWeekday(session.date)} can be ${result}. It still counts.`}
+      message={`Your next ${runTarget ? 'session' : 'workout'} can be ${result}. It still counts.`}
     >
       <Button
         isCompact
