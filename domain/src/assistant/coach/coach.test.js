@@ -255,6 +255,20 @@ test('states the ramp limit as 110% of the longest run', () => {
   assert.match(reply.text, /^Your limit for one run this week is 11 km/);
 });
 
+test('offers no distance while pain has paused running', () => {
+  const records = buildRecords();
+  records.week[TODAY].trainingState.isRunningPaused = true;
+
+  assert.match(askCoach({ type: 'explainRampLimit' }, records).text, /^Running is paused/);
+});
+
+test('answers a question about the race with the pause in running first', () => {
+  const records = buildRecords({ raceGoal: { distance: 'marathon', date: '2027-05-09' } });
+  records.week[TODAY].trainingState.isRunningPaused = true;
+
+  assert.match(askCoach({ type: 'explainRace' }, records).text, /^Running is paused/);
+});
+
 test('explains the extra calories of a long-run day', () => {
   const records = buildRecords({ hasLevelDays: false });
 

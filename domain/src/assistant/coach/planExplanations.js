@@ -3,6 +3,7 @@ import { countDaysBetween } from '../../dates/dates.js';
 import { formatCount } from '../../numbers/numberText.js';
 import { describeAdjustments } from '../../planning/adjustmentText.js';
 import { countBuildWeeks, isLighterWeekDue } from '../../planning/blockProgression.js';
+import { MIN_SWAP_PAIN } from '../../planning/pain.js';
 import { listReadinessProblems } from '../../planning/raceReadiness.js';
 import { RACE_DISTANCES } from '../../profile/profileOptions.js';
 import { describeFinishEstimate, listPhasePeriods } from '../../review/raceOutlook.js';
@@ -15,6 +16,8 @@ import {
 import { formatDistance } from '../../units/units.js';
 import { listWeekSessions } from '../athleteContext.js';
 import { createReply, formatBulletList, joinParagraphs } from '../replyText.js';
+
+const RUNNING_PAUSED_TEXT = `Running is paused until you check in with pain below ${MIN_SWAP_PAIN}. Walk or ride if that doesn’t hurt, and see a physical therapist or a doctor.`;
 
 function getWeekName({ week, today }) {
   return week.startDate > today ? 'next week' : 'this week';
@@ -73,7 +76,9 @@ export function explainRace({ records, profile: { raceGoal, distanceUnit }, week
   const problems = isTapering(phase) ? [] : listReadinessProblems(records, { raceGoal, today });
   return createReply(
     joinParagraphs([
-      `You’re in the ${PHASE_LABELS[phase].toLowerCase()} phase. ${PHASE_DESCRIPTIONS[phase]}.`,
+      week.trainingState.isRunningPaused
+        ? RUNNING_PAUSED_TEXT
+        : `You’re in the ${PHASE_LABELS[phase].toLowerCase()} phase. ${PHASE_DESCRIPTIONS[phase]}.`,
       formatBulletList(
         `${RACE_DISTANCES[raceGoal.distance].label} on ${formatLongDate(raceGoal.date)}`,
         [
@@ -113,6 +118,8 @@ export function explainRampLimit(context) {
     week,
     profile: { distanceUnit },
   } = context;
+  if (week.trainingState.isRunningPaused) return createReply(RUNNING_PAUSED_TEXT);
+
   const longRun = listWeekSessions(context, week.startDate).find(({ focus }) => focus === 'long');
   const limit = `Your limit for one run ${getWeekName(context)} is ${formatDistance(week.trainingState.rampLimitKm, distanceUnit)}`;
   return createReply(
