@@ -187,9 +187,7 @@ test('a free athlete times a hold in an empty workout, and sees its rest on anot
 }) => {
   await phone.openDemoAccount('free');
   await phone.openTab('Workout');
-  await phone.pressControl('Start an empty workout');
-  await phone.pressControl('Full body');
-  await addExercise(phone, 'Plank');
+  await addExercise(phone, 'Plank', 'Start an empty workout');
 
   await pressRow(phone, 'Start \\d+ s hold');
   await phone.advanceMinutes(2);
@@ -236,7 +234,7 @@ test('the sets, technique sheet, swaps and summary show no kg to an athlete in p
   await expectOnlyPounds(/\slb each · Dumbbells, Bench$/);
   await phone.pressControl('Close');
   await finishWorkout(phone);
-  await expectOnlyPounds('New record');
+  await expectOnlyPounds('1 new record');
   await phone.pressControl('Done');
   await expectOnlyPounds('Top sets');
 });

@@ -13,6 +13,10 @@ test('routine', async ({ phone }) => {
   await phone.openTab('Workout');
   await pressRow(phone, 'Routines');
   await captureScreen(phone, 'routines-empty');
+  await pressRow(phone, 'Legs');
+  await captureScreen(phone, 'routines-template');
+  await phone.pressControl('Back');
+
   await phone.pressControl('New routine');
   await phone.pressControl('Save routine');
   await captureScreen(phone, 'routines-editor-errors');

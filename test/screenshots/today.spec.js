@@ -118,7 +118,7 @@ test('logging by hand from Today', async ({ phone }) => {
   await phone.pressControl('Log a workout');
   await captureScreen(phone, 'today-log-workout');
 
-  await phone.pressControl('Full body');
+  await phone.pressControl(/^Back squat/);
   await phone.getControl(/^Add (an )?exercise/).waitFor();
   await captureScreen(phone, 'today-workout-started');
 });

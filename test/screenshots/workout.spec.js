@@ -64,7 +64,7 @@ test('planned workout', async ({ phone }) => {
   await phone.pressControl('Back');
   await phone.pressControl('Done');
   await captureScreen(phone, 'workout-summary');
-  await phone.getControl('Edit sets').scrollIntoViewIfNeeded();
+  await phone.getControl('Delete this log').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'workout-summary-exercises');
   await phone.pressControl('Delete this log');
   await captureScreen(phone, 'workout-delete');
@@ -98,16 +98,13 @@ test('workout by hand', async ({ phone }) => {
   await openWorkoutTab(phone, 'free', { weightUnit: 'lb', injuries: ['hip', 'lowerBack'] });
   await captureScreen(phone, 'workout-free');
   await phone.pressControl('Start an empty workout');
-  await captureScreen(phone, 'workout-focus');
-  await phone.pressControl('Full body');
-  await captureScreen(phone, 'workout-empty');
-  await phone.pressControl('Add exercise');
+  await phone.pressControl('Select Bench press', 'checkbox');
   await captureScreen(phone, 'workout-add');
   await phone.typeText('Search exercises', 'zzzz');
   await captureScreen(phone, 'workout-add-no-match');
   await phone.pressControl('Close');
 
-  await addExercise(phone, 'Dumbbell single-leg Romanian deadlift');
+  await addExercise(phone, 'Dumbbell single-leg Romanian deadlift', 'Start an empty workout');
   await pressRow(phone, 'Options for');
   await phone.pressControl('Exercise note');
   await phone.typeText(
@@ -125,12 +122,6 @@ test('workout by hand', async ({ phone }) => {
   await captureScreen(phone, 'workout-hold');
   await pressRow(phone, 'Start \\d+ s hold');
   await captureScreen(phone, 'workout-hold-running');
-});
-
-test('workout with a distance exercise', async ({ phone }) => {
-  await openWorkoutTab(phone, 'free');
-  await phone.pressControl('Start an empty workout');
-  await phone.pressControl('Full body');
   await phone.pressControl('Add exercise');
   await phone.typeText('Search exercises', 'bb curl');
   await captureScreen(phone, 'workout-add-matches');

@@ -1,4 +1,4 @@
-import { createUpserts, mergeChanges } from '@kilomile/domain';
+import { createUpserts, mergeChanges, readLiftingContext } from '@kilomile/domain';
 import { selectRecentSetLogs } from '../sync/recentSetQueries.js';
 
 const DAY_COUNT = 6;
@@ -11,4 +11,9 @@ export async function loadRecordsWithHistory({ recordStore, syncStore }, exercis
       selectRecentSetLogs(connection, { exerciseIds, dayCount: DAY_COUNT }),
     );
   return mergeChanges(recordStore.getState().records, createUpserts({ setLog }));
+}
+
+/** Resolves to the context that prescribes the loads of `exerciseIds` on `date`. */
+export async function loadLiftingContext(stores, exerciseIds, date) {
+  return readLiftingContext(await loadRecordsWithHistory(stores, exerciseIds), date);
 }

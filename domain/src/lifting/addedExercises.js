@@ -12,13 +12,12 @@ function matchesFocus(exercise, focus) {
   return focus === 'full' || isLowerBody(exercise) === (focus === 'lower');
 }
 
-/** Puts each pattern's best-known exercise before any variant, and those of `focus` first. */
-function sortSuggestions(exercises, focus) {
+/** Puts each pattern's best-known exercise before any variant. */
+function sortSuggestions(exercises) {
   const exercisesByPattern = groupBy(exercises, (exercise) => exercise.pattern);
   const getRank = (exercise) => exercisesByPattern.get(exercise.pattern).indexOf(exercise);
   const compoundsFirst = sortBy(exercises, (exercise) => (exercise.isCompound ? 0 : 1));
-  const variantsLast = sortBy(compoundsFirst, getRank);
-  return sortBy(variantsLast, (exercise) => (matchesFocus(exercise, focus) ? 0 : 1));
+  return sortBy(sortBy(compoundsFirst, getRank), (exercise) => (exercise.isPlannable ? 0 : 1));
 }
 
 /** Returns the athlete's own exercises by name, in the shape of catalog entries. */
@@ -41,11 +40,29 @@ export function searchAllExercises(query, customExercises) {
   );
 }
 
-/** Returns what to offer before a search: exercises within `limits` and the optional `muscleGroup` that `slots` lack. */
-export function listSuggestedExercises({ slots, focus, muscleGroup, limits, customExercises }) {
+/**
+ * Returns what to offer before a search: the exercises of `setLogs`, latest first, the athlete's own,
+ * and those within `limits`. Those of `focus` come first, and those of `slots` are left out.
+ */
+export function listSuggestedExercises({
+  slots,
+  focus,
+  muscleGroup,
+  limits,
+  setLogs = [],
+  customExercises,
+}) {
   const usedIds = slots.map((slot) => slot.exerciseId);
   const allowedExercises = EXERCISES.filter((exercise) => isExerciseAllowed(exercise, limits));
-  return [...listCustomExercises(customExercises), ...sortSuggestions(allowedExercises, focus)]
+  const otherExercises = [
+    ...listCustomExercises(customExercises),
+    ...sortSuggestions(allowedExercises),
+  ];
+  const recentIds = sortBy(setLogs, (setLog) => setLog.loggedAt).map((setLog) => setLog.exerciseId);
+  const ids = new Set([...recentIds.reverse(), ...otherExercises.map(({ id }) => id)]);
+  const exercises = [...ids].map((id) => getExercise(id, customExercises));
+
+  return sortBy(exercises, (exercise) => (matchesFocus(exercise, focus) ? 0 : 1))
     .filter(({ id }) => !usedIds.includes(id))
     .filter(
       ({ pattern }) => !muscleGroup || PATTERNS_BY_MUSCLE_GROUP[muscleGroup].includes(pattern),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildCustomExercise } from '@kilomile/test/factories/ownTraining.js';
 import { buildSlot } from '@kilomile/test/factories/workouts.js';
+import { buildSetLog } from '../../../test/factories/workouts.js';
 import { listSuggestedExercises, searchAllExercises } from './addedExercises.js';
 
 const GYM_LIMITS = { equipment: ['barbell', 'bench', 'dumbbells'], restrictedAreas: [] };
@@ -41,4 +42,10 @@ test('suggests only exercises of the chosen muscle group', () => {
   const patterns = listExercises({ muscleGroup: 'arms' }).map((exercise) => exercise.pattern);
 
   assert.deepEqual([...new Set(patterns)].sort(), ['biceps', 'forearm', 'triceps']);
+});
+
+test('suggests a logged exercise first, also one that the profile has no equipment for', () => {
+  const setLogs = [buildSetLog({ exerciseId: 'pec-deck' })];
+
+  assert.equal(listExercises({ setLogs })[0].id, 'pec-deck');
 });

@@ -3,10 +3,16 @@ import { getRestoredDate } from '../calendar/restoredDate.js';
 import { adjustmentSchema, applyAdjustment } from '../planning/sessionAdjustment.js';
 import { createDeletion, createKey, createUpsert } from '../records/records.js';
 import { sessionSchema, setLogIdsSchema } from '../sessions/sessionSchemas.js';
+import { LIFT_FOCUSES } from '../sessions/sessionTypes.js';
 import { UNSTARTED_RESULT, isSessionStarted } from '../sessions/sessions.js';
 import { AppError } from '../validation/AppError.js';
-import { createObjectSchema, dateSchema, idSchema } from '../validation/fieldSchemas.js';
-import { parsePayloadSession, requireSession } from './sessionLookup.js';
+import {
+  createEnumSchema,
+  createObjectSchema,
+  dateSchema,
+  idSchema,
+} from '../validation/fieldSchemas.js';
+import { parsePayloadSession, requireKind, requireSession } from './sessionLookup.js';
 
 const MAX_MOVE_COUNT = 14;
 
@@ -126,5 +132,22 @@ export const deleteSessionLog = {
       createDeletion('activityLog', sessionId),
       ...setLogIds.map((id) => createDeletion('setLog', id)),
     ];
+  },
+};
+
+/** Changes the name or focus of a workout that was added by hand. */
+export const updateWorkout = {
+  affectsPlan: ({ changes }) => 'focus' in changes,
+  payloadSchema: sessionIdPayloadSchema.shape({
+    changes: createObjectSchema({
+      name: sessionSchema.fields.name,
+      focus: createEnumSchema(LIFT_FOCUSES).optional(),
+    }),
+  }),
+  listRecordKeys: listSessionKeys,
+  calculateChanges({ sessionId, changes }, records) {
+    const session = requireKind(requireSession(records, sessionId), 'lift');
+    requireUnplanned(session);
+    return [createUpsert('session', { ...session, ...changes })];
   },
 };

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DATES, buildDatedSession, buildLoggedRun } from '@kilomile/test/factories/calendar.js';
 import { applyOperation, buildLogSetPayload } from '@kilomile/test/factories/plans.js';
+import { buildWorkout } from '../../../test/factories/workouts.js';
 import { createRecordSet, createUpsert, createUpserts } from '../records/records.js';
 
 const PLANNED_RUN = buildDatedSession('easy', DATES.monday);
@@ -109,4 +110,12 @@ test('deleteSessionLog deletes the set logs of a workout', () => {
   });
 
   assert.deepEqual(Object.keys(setLog), []);
+});
+
+test('updateWorkout refuses a workout of the plan', () => {
+  const payload = { sessionId: 'workout', changes: { focus: 'lower' } };
+
+  assert.throws(() => applyToSession(buildWorkout(), 'updateWorkout', payload), {
+    code: 'invalid_input',
+  });
 });

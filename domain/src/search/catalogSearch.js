@@ -1,5 +1,5 @@
 import { createCatalogIndex } from './catalogIndex.js';
-import { FILLER_WORDS, createTerm, hasTerm, hasWholeWord, listMatches } from './ranking.js';
+import { STOP_WORDS, createTerm, hasTerm, hasWholeWord, listMatches } from './ranking.js';
 import { findCorrection } from './spelling.js';
 import { splitWords } from './words.js';
 
@@ -7,8 +7,8 @@ import { splitWords } from './words.js';
 const MAX_QUERY_LENGTH = 64;
 
 /** The last word stays, because "on" may be the start of "onion". */
-function dropFillerWords(words) {
-  return words.filter((word, index) => index === words.length - 1 || !FILLER_WORDS.includes(word));
+function removeStopWords(words) {
+  return words.filter((word, index) => index === words.length - 1 || !STOP_WORDS.includes(word));
 }
 
 /** Returns each way to put one space into `word`. */
@@ -33,7 +33,7 @@ export function createCatalogSearch(entries, { synonymGroups = [], optionalWords
   const isRequired = (word) => !optionalWords.includes(word) && !/^\d/.test(word);
 
   function searchWords(words) {
-    const terms = dropFillerWords(words).map(parseTerm);
+    const terms = removeStopWords(words).map(parseTerm);
     const canMatch = terms.length > 0 && terms.every((term) => hasTerm(index.fullText, term));
     return canMatch ? listMatches(index, terms) : [];
   }
@@ -55,8 +55,8 @@ export function createCatalogSearch(entries, { synonymGroups = [], optionalWords
       : [...words.slice(0, start), compounds[start], ...words.slice(start + 2)];
   }
 
-  /** Yields the readings of a query, from the most literal to the least. */
-  function* generateReadings(words) {
+  /** Yields the variants of a query, from the most literal to the least. */
+  function* generateQueryVariants(words) {
     yield words;
     yield joinCompound(words);
     const correctedWords = words.flatMap(correctWord);
@@ -66,9 +66,9 @@ export function createCatalogSearch(entries, { synonymGroups = [], optionalWords
 
   return function searchCatalog(query) {
     index ??= createCatalogIndex([...entries]);
-    const words = dropFillerWords(splitWords(query.slice(0, MAX_QUERY_LENGTH)));
-    for (const reading of generateReadings(words)) {
-      const matches = searchWords(reading);
+    const words = removeStopWords(splitWords(query.slice(0, MAX_QUERY_LENGTH)));
+    for (const variant of generateQueryVariants(words)) {
+      const matches = searchWords(variant);
       if (matches.length > 0) return matches;
     }
     return [];

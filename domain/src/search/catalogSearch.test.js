@@ -25,7 +25,7 @@ const FIRST_RESULT_CASES = [
   ['a name with an extra space', 'dead lifts dumbbell', 'Dumbbell deadlift'],
   ['a synonym', 'db deadlift', 'Dumbbell deadlift'],
   ['a name with a number and an optional word', '3 heavy pull ups', 'Pull-up'],
-  ['a name with filler words', 'deadlift with a dumbbell', 'Dumbbell deadlift'],
+  ['a name with stop words', 'deadlift with a dumbbell', 'Dumbbell deadlift'],
   ['one word of a name with transposed letters', 'crary', 'Farmer’s carry'],
   ['a name with two mistakes', 'bnech pres', 'Bench press'],
 ];

@@ -2,7 +2,7 @@ import { findMaxBy } from '../collections/collections.js';
 import { listEntryIndexes, splitPhrases } from './catalogIndex.js';
 import { listWordForms } from './words.js';
 
-export const FILLER_WORDS = [',', 'a', 'an', 'and', 'in', 'n', 'of', 'on', 'the', 'w', 'with'];
+export const STOP_WORDS = [',', 'a', 'an', 'and', 'in', 'n', 'of', 'on', 'the', 'w', 'with'];
 // A compound with one of these endings is of that kind. Others are not: licorice is not rice.
 const COMPOUND_ENDINGS = ['berry', 'bread', 'burger', 'cake', 'fish', 'melon', 'shake'];
 
@@ -40,7 +40,7 @@ export function hasTerm(text, term) {
 
 function isExactPhrase(phrase, terms) {
   if (!hasWholeWord(phrase, terms[0])) return false;
-  const words = phrase.split(' ').filter((word) => word && !FILLER_WORDS.includes(word));
+  const words = phrase.split(' ').filter((word) => word && !STOP_WORDS.includes(word));
   return (
     words.length === terms.length && terms.every((term, index) => term.forms.includes(words[index]))
   );

@@ -3,7 +3,7 @@ import { isLookalikeWord } from './lookalikeWords.js';
 import { listWordForms } from './words.js';
 
 // The shorter a word, the likelier that one edit makes another real word, as with coke and cake.
-const MIN_LENGTHS = { transposition: 4, omission: 5, keySlip: 6, vowel: 6, fuse: 8 };
+const MIN_LENGTHS = { transposition: 4, omission: 5, adjacentKey: 6, vowel: 6, fuse: 8 };
 const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 const VOWELS = 'aeiouy';
 // Allows two wrong letters in eight.
@@ -12,7 +12,7 @@ const FUSE_OPTIONS = { threshold: 0.25, ignoreLocation: true };
 const FUSE_COMMON_START_LENGTH = 3;
 
 /** Returns one spelling for those that sound alike, such as "brocolli" and "broccoli". */
-function getSoundKey(word) {
+function getPhoneticKey(word) {
   return word
     .replace(/ph/g, 'f')
     .replace(/gh/g, 'g')
@@ -25,21 +25,21 @@ function areAdjacentKeys(first, second) {
   return KEYBOARD_ROWS.includes(first + second) || KEYBOARD_ROWS.includes(second + first);
 }
 
-/** Returns whether one slip of the finger or one wrong vowel turns `word` into `typed`. */
+/** Returns whether one omitted, extra, adjacent or transposed key or one wrong vowel turns `word` into `typed`. */
 function isTypingError(typed, word) {
   let index = 0;
   while (index < typed.length && typed[index] === word[index]) index += 1;
   const isRestEqual = (typedOffset, wordOffset) =>
     typed.slice(index + typedOffset) === word.slice(index + wordOffset);
   const [typedLetter, wordLetter] = [typed[index], word[index]];
-  const isKeySlip = (letter) =>
-    typed.length >= MIN_LENGTHS.keySlip && areAdjacentKeys(typedLetter, letter);
+  const isAdjacentKey = (letter) =>
+    typed.length >= MIN_LENGTHS.adjacentKey && areAdjacentKeys(typedLetter, letter);
   const isWrongVowel = typed.length >= MIN_LENGTHS.vowel && VOWELS.includes(typedLetter);
 
   if (isRestEqual(0, 1)) return typed.length >= MIN_LENGTHS.omission;
-  if (isRestEqual(1, 0)) return isWrongVowel || [word[index - 1], wordLetter].some(isKeySlip);
+  if (isRestEqual(1, 0)) return isWrongVowel || [word[index - 1], wordLetter].some(isAdjacentKey);
   if (isRestEqual(1, 1))
-    return isKeySlip(wordLetter) || (isWrongVowel && VOWELS.includes(wordLetter));
+    return isAdjacentKey(wordLetter) || (isWrongVowel && VOWELS.includes(wordLetter));
   const isTransposed = typedLetter === word[index + 1] && typed[index + 1] === wordLetter;
   return typed.length >= MIN_LENGTHS.transposition && isTransposed && isRestEqual(2, 2);
 }
@@ -61,9 +61,9 @@ export function findCorrection(typed, vocabulary) {
   const words = vocabulary.filter(
     (word) => word[0] === typed[0] && Math.abs(word.length - typed.length) <= 2,
   );
-  const soundKeys = forms.map(getSoundKey);
+  const phoneticKeys = forms.map(getPhoneticKey);
   return (
-    words.find((word) => soundKeys.includes(getSoundKey(word))) ??
+    words.find((word) => phoneticKeys.includes(getPhoneticKey(word))) ??
     words.find((word) => isTypingError(typed, word)) ??
     words.find((word) => isTypingError(typed.replace(/s$/, ''), word.replace(/s$/, ''))) ??
     findWithFuse(typed, words)

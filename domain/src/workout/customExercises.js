@@ -35,9 +35,9 @@ const LOAD_TYPES_BY_WORD = new Map(
   }),
 );
 
-function cleanName(name) {
-  const cleanText = name.trim().replace(/\s+/g, ' ');
-  return cleanText.charAt(0).toUpperCase() + cleanText.slice(1);
+function normalizeName(name) {
+  const trimmedName = name.trim().replace(/\s+/g, ' ');
+  return trimmedName.charAt(0).toUpperCase() + trimmedName.slice(1);
 }
 
 /** Returns the form values of a new exercise named after the search `query`. */
@@ -47,7 +47,7 @@ export function createCustomExerciseDraft({ id, query }) {
     .find(Boolean);
   return {
     id: `${CUSTOM_EXERCISE_PREFIX}${id}`,
-    name: cleanName(query),
+    name: normalizeName(query),
     loadType: loadType ?? 'stack',
     repUnit: 'rep',
     isUnilateral: false,
@@ -55,9 +55,9 @@ export function createCustomExerciseDraft({ id, query }) {
   };
 }
 
-function isNameFree(name, { parent, options }) {
+function isNameUnique(name, { parent, options }) {
   const { customExercises } = options.context;
-  const hasName = (exercise) => exercise.name.toLowerCase() === cleanName(name).toLowerCase();
+  const hasName = (exercise) => exercise.name.toLowerCase() === normalizeName(name).toLowerCase();
   const storedExercise = customExercises[parent.id];
   if (storedExercise && hasName(storedExercise)) return true;
   return ![...EXERCISES, ...Object.values(customExercises)].some(hasName);
@@ -67,12 +67,12 @@ function isNameFree(name, { parent, options }) {
 export const customExerciseFormSchema = customExerciseSchema.omit(['pattern']).shape({
   name: customExerciseSchema.fields.name
     .trim()
-    .test('unique', 'There’s already an exercise with this name.', isNameFree),
+    .test('unique', 'There’s already an exercise with this name.', isNameUnique),
   primaryMuscles: customExerciseSchema.fields.primaryMuscles.min(1, 'Choose at least one muscle.'),
 });
 
 /** Returns the `customExercise` record of form `values`. The first muscle chosen is the main one. */
 export function createCustomExercise(values) {
   const pattern = PATTERNS_BY_MUSCLE[values.primaryMuscles[0]];
-  return { ...values, name: cleanName(values.name), pattern };
+  return { ...values, name: normalizeName(values.name), pattern };
 }

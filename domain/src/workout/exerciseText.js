@@ -29,6 +29,8 @@ export function describeExerciseEquipment({ equipment, equipmentLabel }) {
   return equipment.map((item) => EQUIPMENT_LABELS[item]).join(', ') || 'Bodyweight';
 }
 
+/** Formats as "Chest, upper back". */
 export function formatMuscles(muscles) {
-  return muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', ');
+  const [firstLabel, ...otherLabels] = muscles.map((muscle) => MUSCLE_LABELS[muscle]);
+  return [firstLabel, ...otherLabels.map((label) => label.toLowerCase())].join(', ');
 }

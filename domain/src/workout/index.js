@@ -7,6 +7,7 @@ export * from './loggedSlots.js';
 export * from './plates.js';
 export * from './restTimer.js';
 export * from './routineDrafts.js';
+export * from './routineTemplates.js';
 export * from './setFeedback.js';
 export * from './setOperation.js';
 export * from './setRows.js';

@@ -76,6 +76,13 @@ export function createRoutineSlot({ id, exercise, profile }) {
   });
 }
 
+/** Keeps the sets, rest and superset of `slot`, and its rep range if `exercise` counts in the same unit. */
+export function swapRoutineSlot(slot, { exercise, profile, customExercises }) {
+  const hasSameUnit = getExercise(slot.exerciseId, customExercises).repUnit === exercise.repUnit;
+  const { repRange } = hasSameUnit ? slot : createRoutineSlot({ id: slot.id, exercise, profile });
+  return createSlot({ ...slot, exerciseId: exercise.id, repRange });
+}
+
 /** Returns the edited `slots` as they are stored. The first compound exercise is the main lift. */
 export function completeRoutineSlots(slots, customExercises) {
   const compoundSlots = slots.filter(

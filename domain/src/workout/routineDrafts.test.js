@@ -8,6 +8,7 @@ import {
   buildSlot,
   buildWorkout,
 } from '@kilomile/test/factories/workouts.js';
+import { findExercise } from '../catalog/exercises/index.js';
 import { readLiftingContext } from '../planning/liftingContext.js';
 import { summarizeSlot } from '../sessions/sessionText.js';
 import { restoreLoggedSlots } from './loggedSlots.js';
@@ -17,6 +18,7 @@ import {
   findRepRangeError,
   moveRoutine,
   prescribeRoutine,
+  swapRoutineSlot,
 } from './routineDrafts.js';
 import { getWorkoutCompletion } from './workoutProgress.js';
 
@@ -107,3 +109,16 @@ test('leaves all sets to do when a workout with a restored slot is repeated', ()
 
   assert.equal(getWorkoutCompletion(workout, []).remainingCount, 3);
 });
+
+for (const [exerciseId, expectedRange] of [
+  ['push-up', [4, 6]],
+  ['plank', [20, 60]],
+]) {
+  test(`swaps a bench press of 4 to 6 reps for ${exerciseId} at ${expectedRange.join(' to ')}`, () => {
+    const slot = swapRoutineSlot(buildSlot({ repRange: [4, 6] }), {
+      exercise: findExercise(exerciseId),
+    });
+
+    assert.deepEqual(slot.repRange, expectedRange);
+  });
+}

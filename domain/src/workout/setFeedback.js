@@ -8,7 +8,7 @@ import { calculateProvenMaxKg } from './workoutRecords.js';
 
 // How a logged set changes the rest of its workout.
 
-const MIN_SPARE_REPS_WHEN_EASY = 2;
+const MIN_SURPLUS_REPS = 2;
 const MAX_LISTED_RESERVE = 4;
 const MAX_RESERVE = 10;
 
@@ -43,8 +43,9 @@ export function listReserveOptions(slot, { isFirstTime }) {
 export function findRaisedLoadKg(slot, { slotLogs, records }) {
   const lastLog = slotLogs.findLast(isWorkingSet);
   if (!lastLog?.loadKg) return null;
-  const spareReps = lastLog.reps + (lastLog.repsInReserve ?? 0) - slot.reps - getSlotReserve(slot);
-  if (slot.repsInReserve === null || spareReps < MIN_SPARE_REPS_WHEN_EASY) return null;
+  const surplusReps =
+    lastLog.reps + (lastLog.repsInReserve ?? 0) - slot.reps - getSlotReserve(slot);
+  if (slot.repsInReserve === null || surplusReps < MIN_SURPLUS_REPS) return null;
 
   const { loadKg } = prescribeSlot(
     { ...slot, repRange: [slot.reps, slot.reps] },
@@ -58,10 +59,10 @@ export function findRaisedLoadKg(slot, { slotLogs, records }) {
  * heavier load for fewer reps. Those are then their target, and not missed reps. Otherwise null.
  */
 export function applyChosenReps(slot, set) {
-  const isChoice = set.setType === 'working' && set.reps > 0 && set.loadKg > slot.loadKg;
-  if (slot.origin !== 'added' || !isChoice) return null;
-  const correctsChoice = set.setLog?.reps === slot.reps && set.reps > slot.reps;
-  if (set.reps >= slot.reps && !correctsChoice) return null;
+  const isHeavierSet = set.setType === 'working' && set.reps > 0 && set.loadKg > slot.loadKg;
+  if (slot.origin !== 'added' || !isHeavierSet) return null;
+  const correctsTarget = set.setLog?.reps === slot.reps && set.reps > slot.reps;
+  if (set.reps >= slot.reps && !correctsTarget) return null;
   return { ...slot, reps: set.reps, repRange: [set.reps, set.reps] };
 }
 

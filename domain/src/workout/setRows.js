@@ -35,7 +35,7 @@ function getSetKind(set) {
 }
 
 /** Returns the set indices, lowest first, that none of `sets` has. */
-export function listFreeSetIndices(sets) {
+export function listUnusedSetIndices(sets) {
   const usedIndices = new Set(sets.map((set) => set.setIndex));
   return [...Array(MAX_SET_COUNT).keys()].filter((setIndex) => !usedIndices.has(setIndex));
 }
@@ -46,13 +46,13 @@ function listEntries({ slot, slotLogs, drafts }) {
     const { setIndex, setType } = setLog;
     return { setIndex, setType, setLog };
   });
-  const freeEntries = listFreeSetIndices(slotLogs).map((setIndex) => ({
+  const unloggedEntries = listUnusedSetIndices(slotLogs).map((setIndex) => ({
     setIndex,
     setType: drafts[setIndex]?.setType ?? 'working',
     setLog: null,
   }));
-  const draftedEntries = freeEntries.filter(({ setIndex }) => drafts[setIndex]);
-  const blankEntries = freeEntries.filter(({ setIndex }) => !drafts[setIndex]);
+  const draftedEntries = unloggedEntries.filter(({ setIndex }) => drafts[setIndex]);
+  const blankEntries = unloggedEntries.filter(({ setIndex }) => !drafts[setIndex]);
   const missingCount = Math.max(0, slot.sets - slotLogs.filter(isWorkingSet).length);
 
   return sortSets([
@@ -67,6 +67,11 @@ function getDropLoadKg(previousLoadKg, { exercise, profile }) {
   return roundLoadKg(previousLoadKg * DROP_LOAD_FRACTION, { loadType: exercise.loadType, profile });
 }
 
+/** A heavy single or double is followed by lighter sets, so they do not inherit its load. */
+function isTopSet(setLog, slot) {
+  return setLog !== null && setLog.loadKg > slot.loadKg && setLog.reps <= slot.reps / 2;
+}
+
 /**
  * Returns one `{ setIndex, setType, number, name, loadKg, reps, isAssisted, error, setLog,
  * previousSet, trend }` for each set of `slot`. A set that is neither logged nor drafted has the
@@ -76,16 +81,16 @@ export function listSetRows({ previousSets = [], raisedLoadKg = null, ...inputs 
   const { slot, slotLogs, drafts } = inputs;
   const lastWorkingLog = slotLogs.findLast(isWorkingSet);
   const countsByKind = { working: 0, warmUp: 0, drop: 0 };
-  let carried = { loadKg: slot.loadKg, isAssisted: false };
+  let inherited = { loadKg: slot.loadKg, isAssisted: false };
   let previousLoadKg = slot.loadKg;
 
   return listEntries(inputs).map((entry) => {
     const { setIndex, setType, setLog } = entry;
     const defaults = {
       reps: slot.reps,
-      loadKg: setType === 'drop' ? getDropLoadKg(previousLoadKg, inputs) : carried.loadKg,
+      loadKg: setType === 'drop' ? getDropLoadKg(previousLoadKg, inputs) : inherited.loadKg,
     };
-    const values = { ...carried, ...defaults, ...setLog, ...drafts[setIndex] };
+    const values = { ...inherited, ...defaults, ...setLog, ...drafts[setIndex] };
     const { loadKg, reps } = values;
     const isAssisted = loadKg ? loadKg < 0 : values.isAssisted;
     const needsValidation = drafts[setIndex] || (!setLog && loadKg === null);
@@ -100,7 +105,8 @@ export function listSetRows({ previousSets = [], raisedLoadKg = null, ...inputs 
     const isLoadValid = !error || !findSetError({ loadKg, reps: slot.reps }, inputs);
     const nextLoadKg = setLog === lastWorkingLog ? (raisedLoadKg ?? loadKg) : loadKg;
     if (kind !== 'warmUp' && isLoadValid) previousLoadKg = loadKg;
-    if (kind === 'working' && isLoadValid) carried = { loadKg: nextLoadKg, isAssisted };
+    if (kind === 'working' && isLoadValid && !isTopSet(setLog, slot))
+      inherited = { loadKg: nextLoadKg, isAssisted };
 
     return {
       ...entry,

@@ -35,6 +35,12 @@ test('carries a logged load to the remaining sets', () => {
   assert.deepEqual(listLoads(buildRows({ slotLogs: [buildSetLog({ loadKg: 55 })] })), [55, 55, 55]);
 });
 
+test('returns to the prescribed load after a heavy single', () => {
+  const slotLogs = [buildSetLog({ loadKg: 80, reps: 1 })];
+
+  assert.deepEqual(listLoads(buildRows({ slotLogs })), [80, 60, 60]);
+});
+
 test('leaves a logged set alone when an earlier load changes', () => {
   const rows = buildRows({
     slotLogs: [buildSetLog({ setIndex: 1 })],

@@ -1,4 +1,6 @@
 import { LOAD_TOLERANCE_KG } from '../lifting/loads.js';
+import { formatLoad } from '../sessions/loadText.js';
+import { formatSetReps } from './setText.js';
 
 const TRENDS_BY_SIGN = { 1: 'up', 0: 'same', '-1': 'down' };
 
@@ -11,4 +13,11 @@ function calculateLoadChangeKg(set, previousSet) {
 export function getSetTrend(set, previousSet) {
   const change = calculateLoadChangeKg(set, previousSet) || set.reps - previousSet.reps;
   return TRENDS_BY_SIGN[Math.sign(change)];
+}
+
+/** Formats the difference that decides `getSetTrend`: "2.5 kg", "2 reps" or "5 s". */
+export function formatSetDifference(set, previousSet, { exercise, weightUnit }) {
+  const loadChangeKg = calculateLoadChangeKg(set, previousSet);
+  if (loadChangeKg !== 0) return formatLoad(Math.abs(loadChangeKg), { weightUnit });
+  return formatSetReps(Math.abs(set.reps - previousSet.reps), exercise);
 }

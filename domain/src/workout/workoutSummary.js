@@ -8,11 +8,12 @@ import { SEC_PER_MIN } from '../units/durations.js';
 import { convertFromKg } from '../units/units.js';
 import { calculateElapsedSec } from './restTimer.js';
 import { formatSetWithUnit } from './setText.js';
-import { findBestSet } from './workoutRecords.js';
+import { formatSetDifference, getSetTrend } from './setTrends.js';
+import { findBestSet, findRecordSet } from './workoutRecords.js';
 
 // A longer gap between two taps means that the workout was left open, perhaps overnight.
 const MAX_GAP_SEC = 90 * SEC_PER_MIN;
-// A quicker workout was ticked off afterwards, so its time says nothing.
+// Sets at a higher rate were logged after the workout, so their times are not its duration.
 const MAX_SETS_PER_MIN = 2;
 export const MAX_TOP_SET_COUNT = 3;
 const MAX_NAMED_MUSCLE_COUNT = 3;
@@ -63,7 +64,7 @@ export function listWorkoutStats({ session, setLogs, weightUnit, customExercises
 }
 
 /** Returns `{ primaryMuscles, secondaryMuscles }` of `exercises`, the most frequent first. */
-function listWorkedMuscles(exercises) {
+export function listWorkedMuscles(exercises) {
   function rankMuscles(field) {
     const groups = groupBy(
       exercises.flatMap((exercise) => exercise[field]),
@@ -103,8 +104,8 @@ function listTopSets({ session, setLogs, records, profile, customExercises }) {
 }
 
 function describeResult(records, muscles) {
-  if (records.length > 0) return `You set ${formatCount(records.length, 'new record')}.`;
-  return formatMainMuscles(muscles) || 'Saved to your history.';
+  if (records.length > 0) return formatCount(records.length, 'new record');
+  return formatMainMuscles(muscles) || 'Strength training';
 }
 
 /** Returns what the summary, the Celebration and the share card show. `records` are from `listWorkoutRecords`. */
@@ -123,4 +124,28 @@ export function createWorkoutAchievement(workout) {
     topSets: listTopSets(workout),
     muscles,
   };
+}
+
+/**
+ * Returns the `topSet` of `slotLogs`, with the `trend` and `label` of how it compares: with all
+ * `earlierSets` of its exercise for a record, and otherwise with the best of `previousSets`.
+ */
+export function summarizeSlotLogs(slotLogs, { earlierSets, previousSets, ...context }) {
+  const topSet = findBestSet(slotLogs, context);
+  if (!topSet)
+    return { topSet: slotLogs.at(-1), label: slotLogs[0].isAssumed ? 'As planned' : null };
+  if (findRecordSet(slotLogs, earlierSets, context))
+    return { topSet, trend: 'record', label: 'Record' };
+
+  const previousSet = findBestSet(previousSets, context);
+  if (!previousSet) return { topSet, label: null };
+
+  const trend = getSetTrend(topSet, previousSet);
+  const { exercise, profile } = context;
+  const difference = formatSetDifference(topSet, previousSet, {
+    exercise,
+    weightUnit: profile.weightUnit,
+  });
+  const labels = { up: `Up ${difference}`, same: 'As last time', down: `Down ${difference}` };
+  return { topSet, trend, label: labels[trend] };
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { NOW } from '@kilomile/test/factories/athletes.js';
 import { buildSetLog, buildWorkout } from '@kilomile/test/factories/workouts.js';
 import { findExercise } from '../catalog/exercises/index.js';
-import { createWorkoutAchievement, listWorkoutStats } from './workoutSummary.js';
+import { createWorkoutAchievement, listWorkoutStats, summarizeSlotLogs } from './workoutSummary.js';
 
 const SESSION = buildWorkout({
   state: 'done',
@@ -59,7 +59,7 @@ test('shows no time for a workout that was added after the fact', () => {
   assert.equal(listStatTexts({ changes: { finishedAt: NOW } })[0], '1 exercise');
 });
 
-test('shows no time for a workout whose sets were all ticked off in a minute', () => {
+test('shows no time for a workout whose sets were all logged in a minute', () => {
   const setLogs = [0, 1, 2].map((setIndex) => buildSetLog({ setIndex }));
   const changes = { finishedAt: '2027-01-04T09:01:00.000Z' };
 
@@ -113,3 +113,22 @@ test('leads the top sets with a record', () => {
 test('names only the muscles of exercises that were done', () => {
   assert.deepEqual(buildAchievement({ setLogs: SET_LOGS }).muscles.primaryMuscles, ['chest']);
 });
+
+for (const [set, expectedLabel] of [
+  [{ loadKg: 72.5, reps: 8 }, 'Record'],
+  [{ loadKg: 62.5, reps: 8 }, 'Up 2.5 kg'],
+  [{ loadKg: 60, reps: 8 }, 'As last time'],
+  [{ loadKg: 60, reps: 7 }, 'Down 1 rep'],
+  [{ loadKg: 80, reps: 8, isAssumed: true }, 'As planned'],
+]) {
+  test(`labels ${set.loadKg} × ${set.reps} "${expectedLabel}" after 60 × 8 and a best of 70 × 8`, () => {
+    const { label } = summarizeSlotLogs([buildSetLog(set)], {
+      earlierSets: [{ loadKg: 70, reps: 8 }],
+      previousSets: [{ loadKg: 60, reps: 8 }],
+      exercise: findExercise('bench-press'),
+      profile: { weightKg: 80, weightUnit: 'kg' },
+    });
+
+    assert.equal(label, expectedLabel);
+  });
+}

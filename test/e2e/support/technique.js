@@ -4,9 +4,7 @@ import { addExercise, pressRow } from './workout.js';
 export async function openTechniqueSheet(phone, exerciseName) {
   await phone.openDemoAccount('free');
   await phone.openTab('Workout');
-  await phone.pressControl('Start an empty workout');
-  await phone.pressControl('Full body');
-  await addExercise(phone, exerciseName);
+  await addExercise(phone, exerciseName, 'Start an empty workout');
   await pressRow(phone, 'Options for');
   await phone.pressControl('Technique and history');
   await phone.getText('How to do it').waitFor();

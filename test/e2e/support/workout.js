@@ -46,8 +46,9 @@ export async function finishWorkout(phone) {
   await saveWorkout(phone);
 }
 
-export async function addExercise(phone, name) {
-  await phone.pressControl('Add exercise');
+/** `buttonLabel` names the button that opens the picker. */
+export async function addExercise(phone, name, buttonLabel = 'Add exercise') {
+  await phone.pressControl(buttonLabel);
   await phone.typeText('Search exercises', name);
   await pressRow(phone, name);
   await phone.getControl(`Options for ${name}`).waitFor();

@@ -12,7 +12,7 @@ const MIN_UPRIGHT_HIP_HEIGHT = 41;
 const MAX_UPRIGHT_ANGLE = 30;
 const MID_THIGH_HEIGHT = 32;
 
-function calculateCrop(layers, skeleton, areLegsIdle) {
+function calculateCrop(layers, skeleton, areLegsStatic) {
   const movingLayers = layers.filter((layer) => layer.color !== 'figureFrame');
   const loaded = calculateLayerBounds(movingLayers);
   const body = calculateLayerBounds(movingLayers.filter((layer) => layer.color !== 'figureLoad'));
@@ -20,8 +20,8 @@ function calculateCrop(layers, skeleton, areLegsIdle) {
     skeleton.hip[1] - body.bottom > MIN_UPRIGHT_HIP_HEIGHT &&
     Math.abs(skeleton.torsoAngle) < MAX_UPRIGHT_ANGLE;
   const isNarrow = body.right - body.left < MIN_SIZE - 2 * MARGIN;
-  // Idle legs would make the rest of a tall figure too small to read.
-  const croppedHeight = areLegsIdle && isUpright && isNarrow ? MID_THIGH_HEIGHT : 0;
+  // Static legs would make the rest of a tall figure too small to read.
+  const croppedHeight = areLegsStatic && isUpright && isNarrow ? MID_THIGH_HEIGHT : 0;
 
   return {
     left: Math.max(loaded.left, body.left - LOAD_RANGE),
@@ -53,9 +53,9 @@ export function getTilePose({ poses, tileIndex = -1 }) {
 export function drawTile(figure, muscles) {
   const skeleton = solveSkeleton(createStillFrame(getTilePose(figure)), figure.isFront);
   const layers = listLayers(skeleton, figure, muscles);
-  const areLegsIdle =
+  const areLegsStatic =
     !hasLegMuscle(muscles) && figure.poses.every(({ leg }) => leg === figure.poses[0].leg);
-  const crop = calculateCrop(layers, skeleton, areLegsIdle);
+  const crop = calculateCrop(layers, skeleton, areLegsStatic);
   const size = Math.max(
     MIN_SIZE,
     Math.max(crop.right - crop.left, crop.top - crop.bottom) + 2 * MARGIN,

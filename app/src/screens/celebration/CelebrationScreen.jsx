@@ -1,4 +1,4 @@
-import { MAX_TOP_SET_COUNT, formatStreakLength } from '@kilomile/domain';
+import { formatStreakLength } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
@@ -55,13 +55,6 @@ export function CelebrationScreen({ navigation, route }) {
       subtitle={subtitle}
       footer={footer}
     >
-      {topSets.length > 0 && (
-        <ListCard>
-          {topSets.slice(0, MAX_TOP_SET_COUNT).map((topSet) => (
-            <TopSetRow key={topSet.exerciseId} topSet={topSet} />
-          ))}
-        </ListCard>
-      )}
       <Card>
         <StatRow stats={stats} />
         {highlights.length > 0 && <Divider />}
@@ -72,6 +65,13 @@ export function CelebrationScreen({ navigation, route }) {
           </Row>
         ))}
       </Card>
+      {topSets.length > 0 && (
+        <ListCard>
+          {topSets.map((topSet) => (
+            <TopSetRow key={topSet.exerciseId} topSet={topSet} />
+          ))}
+        </ListCard>
+      )}
       {streak?.current > 0 && (
         <Pill
           icon="flame"

@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { Button, Card, EmptyState, Note, Screen, ScreenHeader } from '../../components/index.js';
-import { useIsPremium } from '../../hooks/usePremium.js';
 import { CustomExerciseList } from './components/CustomExerciseList.jsx';
 import { RoutineCard } from './components/RoutineCard.jsx';
 import { RoutineSheet } from './components/RoutineSheet.jsx';
+import { RoutineTemplates } from './components/RoutineTemplates.jsx';
 import { useRoutineActions } from './useRoutineActions.js';
 import { useRoutines } from './useRoutines.js';
 
 const PLAN_NOTE =
-  'routines in your plan replace all its lifts and take turns, in this order. We fit them around your runs and raise their loads. The plan changes once you’re online.';
+  'Routines in your plan replace its lifts and take turns. We fit them around your runs the next time you’re online.';
 
 export function RoutinesScreen({ navigation }) {
   const routines = useRoutines();
   const actions = useRoutineActions(routines);
-  const isPremium = useIsPremium();
   const [sheetRoutineId, setSheetRoutineId] = useState(null);
 
   return (
@@ -24,6 +23,7 @@ export function RoutinesScreen({ navigation }) {
         <Button
           label="New routine"
           icon="add"
+          variant={routines.length === 0 ? 'primary' : 'secondary'}
           onPress={() => navigation.navigate('RoutineEditor')}
         />
       }
@@ -45,10 +45,9 @@ export function RoutinesScreen({ navigation }) {
           onShowOptions={() => setSheetRoutineId(routine.id)}
         />
       ))}
-      {routines.length > 0 && (
-        <Note>{`${isPremium ? 'The' : 'With Premium, the'} ${PLAN_NOTE}`}</Note>
-      )}
+      {routines.some(({ isInPlan }) => isInPlan) && <Note>{PLAN_NOTE}</Note>}
       <CustomExerciseList />
+      <RoutineTemplates />
       <RoutineSheet
         routines={routines}
         routineId={sheetRoutineId}

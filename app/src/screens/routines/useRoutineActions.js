@@ -19,7 +19,7 @@ export function useRoutineActions(routines) {
       if (await saveRoutine(copy)) showToast(`${copy.name} added`);
     },
 
-    async shiftRoutine(routine, offset) {
+    async reorderRoutine(routine, offset) {
       for (const { id, position } of moveRoutine(routines, routines.indexOf(routine), offset))
         if (!(await updateRoutine(id, { position }))) return;
     },

@@ -156,6 +156,17 @@ describe('logging', () => {
     expect(screen.getByLabelText('Set 1 load')).toHaveDisplayValue('187');
   });
 
+  test('unchecked warm-ups survive a restart', async () => {
+    const { restartApp } = await renderWorkout();
+    await pressControl(/^Warm up:/);
+    await pressControl('Warm-up 1 done', 'checkbox');
+
+    await restartApp();
+    await pressControl('Workout', 'tab');
+
+    expect(screen.getByLabelText('Warm-up 2 load')).toHaveDisplayValue('32.5');
+  });
+
   test('a hold that is stopped early logs the seconds held', async () => {
     const { server, setClock } = await renderWorkout(PLANK_WORKOUT);
     await pressControl('Start 30 s hold');
@@ -262,6 +273,17 @@ describe('finishing', () => {
 
     expect(server.records.session.workout).toMatchObject({ state: 'done', effort: 7 });
     expect(listSetLogs(server)).toHaveLength(2);
+  });
+
+  test('Finish asks about a set that was typed but not checked, and saves it', async () => {
+    const { server } = await renderWorkout();
+    await pressControl('Start');
+    await typeText('Set 1 load', '70');
+
+    await pressControl('Finish');
+    await pressControl('Save 1 set');
+
+    expect(listSetLogs(server)).toMatchObject([{ loadKg: 70 }]);
   });
 
   test('double taps on Finish and Save finish the workout once', async () => {

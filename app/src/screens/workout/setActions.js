@@ -5,7 +5,7 @@ import {
   getRestSec,
   getSetCountAfterRetyping,
   isWorkingSet,
-  listFreeSetIndices,
+  listUnusedSetIndices,
   listWarmUpSets,
 } from '@kilomile/domain';
 import pLimit from 'p-limit';
@@ -51,16 +51,16 @@ export function createSetActions(dependencies) {
   }
 
   // A drop set follows without a rest, and a warm-up needs no timed one.
-  function continueAfter(slot, { setIndex, setType }) {
+  function advanceAfterSet(slot, { setIndex, setType }) {
     const { session, setLogs } = storage.getWorkout();
     if (session.state === 'done') return;
     const rows = storage.listRows(slot);
     const index = rows.findIndex((row) => row.setIndex === setIndex);
     const isDropNext = rows[index + 1]?.setType === 'drop' && !rows[index + 1].setLog;
-    const staysOnCard = isDropNext || setType === 'warmUp';
-    selectSlot(staysOnCard ? slot.id : null);
+    const keepsCardOpen = isDropNext || setType === 'warmUp';
+    selectSlot(keepsCardOpen ? slot.id : null);
 
-    const restSlot = staysOnCard ? null : findRestSlot(session, slot, setLogs);
+    const restSlot = keepsCardOpen ? null : findRestSlot(session, slot, setLogs);
     if (!restSlot) return stopRest();
     const { exerciseId } = restSlot;
     const restSec = getRestSec(restSlot, storage.getRecords().exercisePreference[exerciseId]);
@@ -70,7 +70,7 @@ export function createSetActions(dependencies) {
   const logRow = serializeAction(async (slot, row) => {
     if (findRow(slot, row)?.setLog) return;
     services.haptics.playPulse(PULSE_INTENSITY.confirmation);
-    if (await saveRow(slot, row)) continueAfter(slot, row);
+    if (await saveRow(slot, row)) advanceAfterSet(slot, row);
   });
 
   const unlogRow = serializeAction(async (slot, row) => {
@@ -105,21 +105,26 @@ export function createSetActions(dependencies) {
   function indexNewDrafts(slot, drafts) {
     const rows = storage.listRows(slot);
     const lastIndex = Math.max(...rows.map((row) => row.setIndex));
-    const indices = listFreeSetIndices(rows).filter((setIndex) => setIndex > lastIndex);
-    const entries = indices.slice(0, drafts.length).map((key, index) => [key, drafts[index]]);
-    return Object.fromEntries(entries);
+    const indices = listUnusedSetIndices(rows).filter((setIndex) => setIndex > lastIndex);
+    // A row added to a running workout is an intention, and one added to a finished workout a result.
+    const isTyped = storage.getWorkout().session.state === 'done';
+    return Object.fromEntries(
+      indices
+        .slice(0, drafts.length)
+        .map((setIndex, index) => [setIndex, { ...drafts[index], isTyped }]),
+    );
   }
 
   const addSet = serializeAction(async ({ id }) => {
     const slot = storage.getWorkout().session.exerciseSlots.find((entry) => entry.id === id);
-    const drafts = indexNewDrafts(slot, [{ isTyped: true }]);
+    const drafts = indexNewDrafts(slot, [{}]);
     const sets = storage.listRows(slot).filter(isWorkingSet).length + 1;
     selectSlot(id);
     if (await storage.saveSlot({ ...slot, sets })) replaceDrafts(slot, drafts);
   });
 
   function addExtraSets(slot, setType, values = [{}]) {
-    const drafts = values.map((fields) => ({ ...fields, setType, isTyped: true }));
+    const drafts = values.map((fields) => ({ ...fields, setType }));
     selectSlot(slot.id);
     replaceDrafts(slot, indexNewDrafts(slot, drafts));
   }

@@ -1,9 +1,15 @@
-import { createSession, prescribeRoutine, readLiftingContext, readWorkout } from '@kilomile/domain';
+import {
+  createAddedSlot,
+  createSession,
+  getSlotsFocus,
+  prescribeRoutine,
+  readWorkout,
+} from '@kilomile/domain';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useOpenSession } from '../../hooks/useOpenSession.js';
 import { useServices, useStores } from '../../stores/AppContext.js';
-import { loadRecordsWithHistory } from '../../stores/exerciseSets.js';
+import { loadLiftingContext } from '../../stores/exerciseSets.js';
 
 /** Returns `startWorkout(session)`. The session keeps its day until its first set is logged. */
 export function useStartWorkout() {
@@ -17,26 +23,31 @@ export function useStartWorkout() {
   };
 }
 
-/** Returns the two ways to start a workout outside the plan: with a `focus` alone, or from a routine. */
+/** Returns the two ways to start a workout outside the plan: with `exercises`, or from a routine. */
 export function useStartNewWorkout() {
   const openSession = useOpenSession();
   const { clock, device } = useServices();
   const stores = useStores();
-  const dispatchOperation = useDispatchOperation();
   const startWorkout = useStartWorkout();
 
   async function startSession(fields) {
     const session = createSession({ id: device.createId(), date: clock.getToday(), ...fields });
-    if (!(await dispatchOperation('addSession', { session }))) return;
-    await startWorkout(session);
-    openSession(session);
+    if (await startWorkout(session)) openSession(session);
   }
 
-  const [startEmptyWorkout] = useAsyncAction((focus) => startSession({ focus }));
+  const [startExercises] = useAsyncAction(async (exercises) => {
+    const exerciseIds = exercises.map(({ id }) => id);
+    const liftingContext = await loadLiftingContext(stores, exerciseIds, clock.getToday());
+    const exerciseSlots = exercises.map((exercise) =>
+      createAddedSlot({ id: device.createId(), exercise, liftingContext }),
+    );
+    const focus = getSlotsFocus(exerciseSlots, liftingContext.lifter.customExercises);
+    await startSession({ focus, exerciseSlots });
+  });
   const [startRoutine] = useAsyncAction(async (routine) => {
     const exerciseIds = routine.exerciseSlots.map((slot) => slot.exerciseId);
-    const records = await loadRecordsWithHistory(stores, exerciseIds);
-    await startSession(prescribeRoutine(routine, readLiftingContext(records, clock.getToday())));
+    const liftingContext = await loadLiftingContext(stores, exerciseIds, clock.getToday());
+    await startSession(prescribeRoutine(routine, liftingContext));
   });
-  return { startEmptyWorkout, startRoutine };
+  return { startExercises, startRoutine };
 }

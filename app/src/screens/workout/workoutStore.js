@@ -11,10 +11,10 @@ export function selectDrafts(state, slot) {
   return state.draftsBySlotKey[getSlotKey(slot)] ?? NO_DRAFTS;
 }
 
-/** What the workout on screen holds besides its records: unsaved sets, the open card and a question. */
-export function createWorkoutStore() {
+/** What the workout on screen holds besides its records: unsaved sets, the open card and a confirmation. */
+export function createWorkoutStore(draftsBySlotKey) {
   return createStore((set, get) => ({
-    draftsBySlotKey: {},
+    draftsBySlotKey,
     selectedSlotId: null,
     unusualSet: null,
 
@@ -30,13 +30,13 @@ export function createWorkoutStore() {
     clearDrafts: () => set({ draftsBySlotKey: {}, selectedSlotId: null }),
 
     /** Asks about `{ exercise, set }`, and resolves to whether the athlete confirmed it. */
-    confirmUnusualSet: (question) =>
+    confirmUnusualSet: (confirmation) =>
       new Promise((resolve) => {
         function onAnswer(isConfirmed) {
           set({ unusualSet: null });
           resolve(isConfirmed);
         }
-        set({ unusualSet: { ...question, onAnswer } });
+        set({ unusualSet: { ...confirmation, onAnswer } });
       }),
   }));
 }

@@ -28,6 +28,8 @@ export const MOVEMENT_PATTERN_LABELS = {
   conditioning: 'Conditioning',
 };
 
+export const REP_UNIT_LABELS = { rep: 'Reps', second: 'Seconds', metre: 'Meters' };
+
 /** Follows the count in text such as "3 × 8" or "3 × 30 s". */
 export const REP_UNIT_SUFFIXES = { rep: '', second: ' s', metre: ' m' };
 

@@ -115,10 +115,10 @@ export function createExerciseSearch(exercises) {
 
   return function searchExercises(query) {
     index ??= createSearchIndex(exercises);
-    const plainQuery = replaceWords(query);
-    const matches = index.searchEntries(plainQuery).map((entry) => entry.exercise);
+    const expandedQuery = replaceWords(query);
+    const matches = index.searchEntries(expandedQuery).map((entry) => entry.exercise);
     // Without this, "curl dumbbell" would rank "Dumbbell leg curl" above "Dumbbell curl".
-    const exactMatch = index.exercisesByPhraseKey.get(getPhraseKey(plainQuery));
+    const exactMatch = index.exercisesByPhraseKey.get(getPhraseKey(expandedQuery));
     return exactMatch ? [...new Set([exactMatch, ...matches])] : matches;
   };
 }

@@ -27,7 +27,7 @@ import { TRICEPS_EXERCISES } from './triceps.js';
 import { VERTICAL_PULL_EXERCISES } from './verticalPull.js';
 import { VERTICAL_PUSH_EXERCISES } from './verticalPush.js';
 
-export { MOVEMENT_PATTERN_LABELS, MUSCLE_LABELS, REP_UNIT_SUFFIXES } from './exerciseLabels.js';
+export * from './exerciseLabels.js';
 
 /**
  * Order is significant: within a pattern, entries are in descending order of preference, and the

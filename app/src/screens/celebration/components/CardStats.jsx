@@ -1,21 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/index.js';
 import { DARK_COLORS, SPACING } from '../../../theme/index.js';
-import { CardText } from './CardText.jsx';
+import { CardStat } from './CardStat.jsx';
 
 /** A share card's row of `{ value, label }` figures, below a rule. */
-export function CardStats({ stats, variant = 'figure' }) {
+export function CardStats({ stats }) {
   return (
     <Row style={styles.stats}>
       {stats.map((stat) => (
-        <View key={stat.label} style={styles.stat}>
-          <CardText variant={variant} adjustsFontSizeToFit>
-            {stat.value}
-          </CardText>
-          <CardText variant="caption" color="textSecondary">
-            {stat.label}
-          </CardText>
-        </View>
+        <CardStat key={stat.label} stat={stat} style={styles.stat} />
       ))}
     </Row>
   );

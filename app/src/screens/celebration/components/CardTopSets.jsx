@@ -5,34 +5,19 @@ import { Row } from '../../../components/index.js';
 import { DARK_COLORS, SPACING } from '../../../theme/index.js';
 import { BodyMap } from '../../workout/components/BodyMap.jsx';
 import { mapMuscleColors } from '../../workout/components/muscleColors.js';
-import { CardStats } from './CardStats.jsx';
+import { CardStat } from './CardStat.jsx';
 import { CardText } from './CardText.jsx';
 
-const BODY_SCALE = 0.33;
+const BODY_SCALE = 0.42;
 
-/** The body of a workout's share card: its best sets beside the muscles worked. */
+/** The body of a workout's share card: its figures beside the muscles worked, and its best sets. */
 export function CardTopSets({ achievement: { topSets, muscles, stats } }) {
   return (
     <>
       <Row gap="xs">
-        <View style={styles.sets}>
-          {topSets.slice(0, MAX_TOP_SET_COUNT).map(({ exerciseId, name, text, isRecord }) => (
-            <View key={exerciseId}>
-              <Row gap="xs">
-                <CardText
-                  variant="figureSmall"
-                  color={isRecord ? 'run' : 'text'}
-                  adjustsFontSizeToFit
-                  style={styles.value}
-                >
-                  {text}
-                </CardText>
-                {isRecord && <Ionicons name="trophy" size={14} color={DARK_COLORS.run} />}
-              </Row>
-              <CardText variant="caption" color="textSecondary" numberOfLines={2}>
-                {name}
-              </CardText>
-            </View>
+        <View style={styles.fill}>
+          {stats.map((stat) => (
+            <CardStat key={stat.label} stat={stat} />
           ))}
         </View>
         <BodyMap
@@ -41,12 +26,24 @@ export function CardTopSets({ achievement: { topSets, muscles, stats } }) {
           scale={BODY_SCALE}
         />
       </Row>
-      <CardStats stats={stats} variant="figureSmall" />
+      <View>
+        {topSets.slice(0, MAX_TOP_SET_COUNT).map(({ exerciseId, name, text, isRecord }) => (
+          <Row key={exerciseId} gap="xs" style={styles.set}>
+            <CardText variant="captionStrong" numberOfLines={2} style={styles.fill}>
+              {name}
+            </CardText>
+            {isRecord && <Ionicons name="trophy" size={14} color={DARK_COLORS.run} />}
+            <CardText variant="figureSmall" color={isRecord ? 'run' : 'text'}>
+              {text}
+            </CardText>
+          </Row>
+        ))}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  sets: { flex: 1, gap: SPACING.sm },
-  value: { flexShrink: 1 },
+  fill: { flex: 1, gap: SPACING.xs },
+  set: { minHeight: 38, borderTopWidth: 1, borderColor: DARK_COLORS.onPrimaryOverlay },
 });

@@ -1,24 +1,15 @@
-import { AppText, ListRow } from '../../../components/index.js';
+import { AppText, Icon, ListRow } from '../../../components/index.js';
 
 /** `topSet` is one of a workout achievement's `topSets`. */
-export function TopSetRow({ topSet: { name, text, isRecord }, onPress }) {
-  const color = isRecord ? 'run' : 'lift';
-
+export function TopSetRow({ topSet: { name, text, isRecord } }) {
   return (
     <ListRow
       accessible
-      role={onPress ? 'button' : 'group'}
+      role="group"
       aria-label={`${isRecord ? 'Record' : 'Top set'}: ${name}, ${text}`}
-      icon={isRecord ? 'trophy' : 'barbell'}
-      color={color}
+      leading={<Icon name={isRecord ? 'trophy' : 'barbell'} color={isRecord ? 'run' : 'lift'} />}
       title={name}
-      subtitle={isRecord ? 'New record' : undefined}
-      trailing={
-        <AppText variant="figureSmall" color={isRecord ? color : 'text'}>
-          {text}
-        </AppText>
-      }
-      onPress={onPress}
+      trailing={<AppText variant="figureSmall">{text}</AppText>}
     />
   );
 }

@@ -13,6 +13,7 @@ import {
   SwitchRow,
 } from '../../../components/index.js';
 import { useCustomExercises } from '../../../hooks/useExercise.js';
+import { useIsPremium } from '../../../hooks/usePremium.js';
 import { SPACING } from '../../../theme/index.js';
 import { useStartNewWorkout } from '../../workout/useStartWorkout.js';
 import { summarizeRoutine } from '../routineText.js';
@@ -22,6 +23,7 @@ const MAX_TILE_COUNT = 5;
 export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
   const navigation = useNavigation();
   const customExercises = useCustomExercises();
+  const isPremium = useIsPremium();
   const { startRoutine } = useStartNewWorkout();
   const { id, name, exerciseSlots, isInPlan } = routine;
   const exercises = exerciseSlots.map((slot) => getExercise(slot.exerciseId, customExercises));
@@ -30,7 +32,7 @@ export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
     <Card role="group" aria-label={name} style={styles.card}>
       <Row gap="xs">
         <View style={styles.titles}>
-          <AppText role="heading" aria-level={2} variant="heading">
+          <AppText role="heading" variant="heading">
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -68,7 +70,12 @@ export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
       </PressableScale>
       <View>
         <Divider />
-        <SwitchRow title="Use in my plan" value={isInPlan} onChange={onPlanChange} />
+        <SwitchRow
+          title="Use in my plan"
+          subtitle={isPremium ? undefined : 'With Premium'}
+          value={isInPlan}
+          onChange={onPlanChange}
+        />
       </View>
     </Card>
   );

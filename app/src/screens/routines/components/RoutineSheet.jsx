@@ -26,11 +26,11 @@ export function RoutineSheet({ routines, routineId, actions, onClose }) {
         {renderAction({ icon: 'copy', title: 'Duplicate' }, () => actions.copyRoutine(routine))}
         {routine.id !== routines[0]?.id &&
           renderAction({ icon: 'arrow-up', title: 'Move up' }, () =>
-            actions.shiftRoutine(routine, -1),
+            actions.reorderRoutine(routine, -1),
           )}
         {routine.id !== routines.at(-1)?.id &&
           renderAction({ icon: 'arrow-down', title: 'Move down' }, () =>
-            actions.shiftRoutine(routine, 1),
+            actions.reorderRoutine(routine, 1),
           )}
         {renderAction(
           { icon: 'trash', title: 'Delete routine', color: 'danger', titleColor: 'danger' },

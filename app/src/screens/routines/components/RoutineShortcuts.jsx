@@ -3,6 +3,7 @@ import { Button, ListCard, ListRow, SectionLabel } from '../../../components/ind
 import { useStartNewWorkout } from '../../workout/useStartWorkout.js';
 import { summarizeRoutine } from '../routineText.js';
 import { useRoutines } from '../useRoutines.js';
+import { RoutineTile } from './RoutineTile.jsx';
 
 const MAX_SHORTCUT_COUNT = 4;
 
@@ -19,7 +20,7 @@ export function RoutineShortcuts() {
         {routines.slice(0, MAX_SHORTCUT_COUNT).map((routine) => (
           <ListRow
             key={routine.id}
-            icon="bookmark"
+            leading={<RoutineTile routine={routine} />}
             title={routine.name}
             subtitle={summarizeRoutine(routine)}
             trailing={
@@ -36,7 +37,7 @@ export function RoutineShortcuts() {
         <ListRow
           icon="albums"
           title={routines.length === 0 ? 'Routines' : 'All routines'}
-          subtitle={routines.length === 0 ? 'Build and reuse your own workouts' : undefined}
+          subtitle={routines.length === 0 ? 'Build your own, or start from a template' : undefined}
           onPress={() => navigation.navigate('Routines')}
         />
       </ListCard>

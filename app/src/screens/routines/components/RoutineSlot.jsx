@@ -1,5 +1,6 @@
 import {
   MAX_SET_COUNT,
+  REP_UNIT_LABELS,
   findRepRangeError,
   formatCount,
   formatDuration,
@@ -9,9 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   ExerciseTile,
+  Field,
   FieldError,
   Icon,
-  ListRow,
   NumberField,
   PressableScale,
   Row,
@@ -24,9 +25,7 @@ import { ExerciseTitle } from '../../workout/components/ExerciseTitle.jsx';
 import { RestStepper } from '../../workout/components/RestStepper.jsx';
 import { useExerciseLimits } from '../../workout/useExerciseLimits.js';
 
-const REP_UNIT_LABELS = { rep: 'Reps', second: 'Seconds', metre: 'Metres' };
-
-export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onRemove }) {
+export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onSwap, onRemove }) {
   const exercise = useExercise(slot.exerciseId);
   const { restrictedAreas } = useExerciseLimits(useToday());
   const [minReps, maxReps] = slot.repRange;
@@ -34,19 +33,6 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onRemov
   const scheme = repRangeError
     ? formatCount(slot.sets, 'set')
     : formatSlotScheme({ ...slot, reps: minReps }, exercise);
-  const setStepper = (
-    <Stepper
-      label="sets"
-      value={slot.sets}
-      min={1}
-      max={MAX_SET_COUNT}
-      onChange={(sets) => onChange({ sets })}
-    />
-  );
-  const restStepper = (
-    <RestStepper value={slot.restSec} onChange={(restSec) => onChange({ restSec })} />
-  );
-
   return (
     <>
       <PressableScale aria-expanded={isOpen} onPress={onToggle} style={styles.header}>
@@ -60,6 +46,22 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onRemov
       </PressableScale>
       {isOpen && (
         <View style={styles.fields}>
+          <Row isWrapping>
+            <Field label="Sets" style={styles.column}>
+              <Stepper
+                label="sets"
+                value={slot.sets}
+                min={1}
+                max={MAX_SET_COUNT}
+                onChange={(sets) => onChange({ sets })}
+              />
+            </Field>
+            {hasRest && (
+              <Field label="Rest" style={styles.column}>
+                <RestStepper value={slot.restSec} onChange={(restSec) => onChange({ restSec })} />
+              </Field>
+            )}
+          </Row>
           <Row align="flex-end">
             <NumberField
               label={REP_UNIT_LABELS[exercise.repUnit]}
@@ -80,15 +82,24 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onRemov
             />
           </Row>
           <FieldError message={repRangeError} />
-          <ListRow title="Sets" trailing={setStepper} />
-          {hasRest && <ListRow title="Rest" trailing={restStepper} />}
-          <Button
-            label="Remove exercise"
-            icon="trash-outline"
-            variant="dangerText"
-            isCompact
-            onPress={onRemove}
-          />
+          <Row justify="space-around" isWrapping>
+            <Button
+              label="Swap"
+              aria-label="Swap exercise"
+              icon="swap-horizontal"
+              variant="text"
+              isCompact
+              onPress={onSwap}
+            />
+            <Button
+              label="Remove"
+              aria-label="Remove exercise"
+              icon="trash-outline"
+              variant="dangerText"
+              isCompact
+              onPress={onRemove}
+            />
+          </Row>
         </View>
       )}
     </>
@@ -97,6 +108,7 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onRemov
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: SPACING.md },
-  fields: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  fields: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
+  column: { flexGrow: 1 },
   reps: { flex: 1 },
 });

@@ -1,4 +1,6 @@
 import { MUSCLE_LABELS } from '@kilomile/domain';
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Body from 'react-native-body-highlighter';
 import { useProfile } from '../../../hooks/useRecords.js';
@@ -11,7 +13,7 @@ const BODY_PARTS = [
 ];
 
 /** The front and back of a body, each 200 by 400 points at a `scale` of 1. */
-export function BodyMap({ colorsByMuscle, baseColor, scale }) {
+export const BodyMap = memo(function BodyMap({ colorsByMuscle, baseColor, scale }) {
   const { colors } = useTheme();
   const { sex } = useProfile();
   const bodyParts = BODY_PARTS.map((slug) => ({
@@ -26,7 +28,7 @@ export function BodyMap({ colorsByMuscle, baseColor, scale }) {
       ))}
     </View>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   bodies: { flexDirection: 'row', pointerEvents: 'none' },

@@ -1,6 +1,7 @@
 import {
   LOAD_TYPE_LABELS,
   MUSCLE_LABELS,
+  REP_UNIT_LABELS,
   createCustomExercise,
   customExerciseFormSchema,
 } from '@kilomile/domain';
@@ -24,11 +25,10 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useCustomExercises } from '../../../hooks/useExercise.js';
 
-const REP_UNIT_OPTIONS = [
-  { value: 'rep', label: 'Reps' },
-  { value: 'second', label: 'Seconds' },
-  { value: 'metre', label: 'Metres' },
-];
+const REP_UNIT_OPTIONS = Object.entries(REP_UNIT_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 const renderMuscles = ({ field, fieldState }) => (
   <Field label="Muscles, the main one first">

@@ -1,21 +1,18 @@
-import { getFocusLabel } from '@kilomile/domain';
 import { useState } from 'react';
-import { Button, DividedList, ListRow, Sheet } from '../../../components/index.js';
+import { Button } from '../../../components/index.js';
+import { useToday } from '../../../hooks/useToday.js';
 import { useStartNewWorkout } from '../useStartWorkout.js';
+import { ExercisePicker } from './ExercisePicker.jsx';
 
-const FOCUS_OPTIONS = [
-  { focus: 'full', icon: 'body', subtitle: 'Legs, pushing and pulling' },
-  { focus: 'upper', icon: 'barbell', subtitle: 'Leaves your legs fresh for running' },
-  { focus: 'lower', icon: 'walk', subtitle: 'Squats, hinges and lunges' },
-];
-
+/** The workout starts once its first exercises are chosen, so closing the picker leaves nothing behind. */
 export function EmptyWorkoutButton(buttonProps) {
-  const { startEmptyWorkout } = useStartNewWorkout();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const today = useToday();
+  const { startExercises } = useStartNewWorkout();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function selectFocus(focus) {
-    setIsSheetOpen(false);
-    startEmptyWorkout(focus);
+  function selectExercises(exercises) {
+    setIsPickerOpen(false);
+    startExercises(exercises);
   }
 
   return (
@@ -25,26 +22,18 @@ export function EmptyWorkoutButton(buttonProps) {
         icon="add"
         variant="secondary"
         {...buttonProps}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setIsPickerOpen(true)}
       />
-      <Sheet
-        isOpen={isSheetOpen}
-        title="What are you training?"
-        onClose={() => setIsSheetOpen(false)}
-      >
-        <DividedList>
-          {FOCUS_OPTIONS.map(({ focus, icon, subtitle }) => (
-            <ListRow
-              key={focus}
-              aria-label={getFocusLabel(focus)}
-              icon={icon}
-              title={getFocusLabel(focus)}
-              subtitle={subtitle}
-              onPress={() => selectFocus(focus)}
-            />
-          ))}
-        </DividedList>
-      </Sheet>
+      <ExercisePicker
+        isOpen={isPickerOpen}
+        title="What’s first?"
+        subtitle="You can add more as you go"
+        isMultiple
+        slots={[]}
+        date={today}
+        onSelect={selectExercises}
+        onClose={() => setIsPickerOpen(false)}
+      />
     </>
   );
 }

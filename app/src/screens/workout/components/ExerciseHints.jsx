@@ -1,13 +1,9 @@
-import {
-  STANDARD_RESERVE,
-  formatCount,
-  formatShortSet,
-  isWorkingSet,
-  listWarmUpSets,
-  needsWarmUp,
-} from '@kilomile/domain';
+import { formatShortSet, isWorkingSet, listWarmUpSets, needsWarmUp } from '@kilomile/domain';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
 import { HintList } from './HintList.jsx';
+
+const FIRST_TIME_TEXT =
+  'This load is a first guess. Type your own, or rate a set Easy and we’ll raise it.';
 
 // The line stays for a light or half-typed load, because removing it would move the focused field.
 function describeWarmUp({ slot, exercise, rows, profile }) {
@@ -19,13 +15,8 @@ function describeWarmUp({ slot, exercise, rows, profile }) {
   return `Warm up: ${texts.join(', ') || 'a few easy reps'}`;
 }
 
-function describeFirstTime({ repsInReserve }) {
-  const reserve = repsInReserve ?? STANDARD_RESERVE;
-  return `This load is our first guess. The right one leaves about ${formatCount(reserve, 'more rep')} in you. Rate a set Easy and the rest go up.`;
-}
-
 /** The athlete's own note, how to find a first load, and the warm-up for the first working set. */
-export function ExerciseHints({ slot, exercise, rows, isFirstTime }) {
+export function ExerciseHints({ slot, exercise, rows, isFirstTime, isFinished }) {
   const profile = useProfile();
   const note = useRecord('exercisePreference', exercise.id)?.note;
 
@@ -33,8 +24,8 @@ export function ExerciseHints({ slot, exercise, rows, isFirstTime }) {
     <HintList
       slot={slot}
       note={[slot.note, note].filter(Boolean).join('\n') || null}
-      firstTimeText={isFirstTime ? describeFirstTime(slot) : null}
-      warmUpText={describeWarmUp({ slot, exercise, rows, profile })}
+      firstTimeText={isFirstTime ? FIRST_TIME_TEXT : null}
+      warmUpText={isFinished ? null : describeWarmUp({ slot, exercise, rows, profile })}
     />
   );
 }

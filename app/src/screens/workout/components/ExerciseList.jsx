@@ -32,21 +32,20 @@ export function ExerciseList({ session, earlierSets, onCardOpen }) {
   const selectSlot = useWorkoutStore((state) => state.selectSlot);
   const [sheet, setSheet] = useState({ name: null, slot: null });
   const restrictedAreas = session.state === 'done' ? [] : limits.restrictedAreas;
-  const findUsedSlot = (exercise) => slots.find((slot) => slot.exerciseId === exercise.id);
 
   const showSheet = useLatestCallback((name, slot = sheet.slot) => {
     Keyboard.dismiss();
     setSheet({ name, slot });
   });
 
-  const [addExercise] = useAsyncAction(async (exercise) => {
+  const [addExercises] = useAsyncAction(async (exercises) => {
     showSheet(null);
-    selectSlot((findUsedSlot(exercise) ?? (await slotActions.addSlot(exercise))).id);
+    selectSlot((await slotActions.addSlots(exercises)).id);
   });
 
   const [swapExercise] = useAsyncAction(async (swap) => {
     showSheet(null);
-    selectSlot((findUsedSlot(swap.exercise) ?? (await slotActions.swapSlot(swap))).id);
+    selectSlot((await slotActions.swapSlot(swap)).id);
   });
 
   function renderExercise(slot, _, group) {
@@ -100,12 +99,13 @@ export function ExerciseList({ session, earlierSets, onCardOpen }) {
       )}
       <ExercisePicker
         isOpen={sheet.name === 'add'}
-        title="Add an exercise"
+        title="Add exercises"
+        isMultiple
         slots={slots}
         usedLabel="In this workout"
         date={session.date}
         focus={session.focus}
-        onSelect={addExercise}
+        onSelect={addExercises}
         onClose={() => showSheet(null)}
       />
       {sheet.slot && (

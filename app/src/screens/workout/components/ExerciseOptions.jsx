@@ -1,20 +1,28 @@
-import { MAX_SET_COUNT, getRestSec, isLinkedToNext, toggleSupersetLink } from '@kilomile/domain';
-import { StyleSheet } from 'react-native';
-import { Button, DividedList, ListRow, Row, Stepper } from '../../../components/index.js';
+import {
+  MAX_SET_COUNT,
+  findSlotGroup,
+  getRestSec,
+  isLinkedToNext,
+  toggleSupersetLink,
+} from '@kilomile/domain';
+import { DividedList, ListRow, Row, Stepper } from '../../../components/index.js';
 import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useOptimisticValue } from '../../../hooks/useOptimisticValue.js';
 import { useRecord } from '../../../hooks/useRecords.js';
 import { useSetActions } from '../WorkoutContext.js';
 import { useUpdateExercisePreference } from '../useUpdateExercisePreference.js';
+import { OptionTile } from './OptionTile.jsx';
 import { RestStepper } from './RestStepper.jsx';
 
 export function ExerciseOptions({ slots, slot, exercise, loggedCount, slotActions, onShowSheet }) {
   const { saveSlot, arrangeSlots, removeSlot } = slotActions;
   const { addWarmUps, addDropSet } = useSetActions();
   const isCustom = exercise.id in useCustomExercises();
-  const updatePreference = useUpdateExercisePreference(exercise.id);
+  // A superset rests for as long as its last exercise does.
+  const restSlot = findSlotGroup(slots, slot.id)?.at(-1) ?? slot;
+  const updatePreference = useUpdateExercisePreference(restSlot.exerciseId);
   const [restSec, changeRestSec] = useOptimisticValue(
-    getRestSec(slot, useRecord('exercisePreference', exercise.id)),
+    getRestSec(restSlot, useRecord('exercisePreference', restSlot.exerciseId)),
     (value) => updatePreference({ restSec: value }),
   );
   const [setCount, changeSetCount] = useOptimisticValue(slot.sets, (sets) =>
@@ -23,24 +31,11 @@ export function ExerciseOptions({ slots, slot, exercise, loggedCount, slotAction
   const index = slots.indexOf(slot);
   const canLink = index !== -1 && index < slots.length - 1 && !isLinkedToNext(slots, index);
 
-  const closeAnd = (runAction) => () => {
+  const createCloseHandler = (runAction) => () => {
     onShowSheet(null);
     runAction(slot);
   };
-  const renderAddButton = (label, addSets) => (
-    <Button
-      label={label}
-      aria-label={`Add ${label.toLowerCase()}`}
-      icon="add"
-      variant="secondary"
-      isCompact
-      onPress={closeAnd(addSets)}
-      style={styles.button}
-    />
-  );
-  const renderLink = (sheetName, icon, title) => (
-    <ListRow icon={icon} title={title} onPress={() => onShowSheet(sheetName)} />
-  );
+
   const setStepper = (
     <Stepper
       label="sets"
@@ -53,9 +48,72 @@ export function ExerciseOptions({ slots, slot, exercise, loggedCount, slotAction
 
   return (
     <>
-      <Row>
-        {renderAddButton('Warm-up', addWarmUps)}
-        {renderAddButton('Drop set', addDropSet)}
+      <Row align="stretch" isWrapping>
+        <OptionTile
+          icon="swap-horizontal"
+          title="Swap"
+          label="Swap exercise"
+          onPress={() => onShowSheet('swap')}
+        />
+        <OptionTile
+          icon="flame"
+          color="run"
+          title="Warm-up"
+          label="Add warm-up"
+          onPress={createCloseHandler(addWarmUps)}
+        />
+        <OptionTile
+          icon="trending-down"
+          color="assistant"
+          title="Drop set"
+          label="Add drop set"
+          onPress={createCloseHandler(addDropSet)}
+        />
+        {canLink && (
+          <OptionTile
+            icon="link"
+            color="assistant"
+            title="Superset"
+            label="Superset with the next one"
+            onPress={createCloseHandler(() => arrangeSlots(toggleSupersetLink(slots, index)))}
+          />
+        )}
+        <OptionTile
+          icon="body"
+          title="Technique"
+          label="Technique and history"
+          onPress={() => onShowSheet('technique')}
+        />
+        <OptionTile
+          icon="create"
+          title="Note"
+          label="Exercise note"
+          onPress={() => onShowSheet('note')}
+        />
+        {slots.length > 1 && (
+          <OptionTile
+            icon="swap-vertical"
+            title="Order"
+            label="Order and supersets"
+            onPress={() => onShowSheet('arrange')}
+          />
+        )}
+        {exercise.loadType === 'barbell' && (
+          <OptionTile
+            icon="disc"
+            title="Plates"
+            label="Bar and plates"
+            onPress={() => onShowSheet('plates')}
+          />
+        )}
+        {isCustom && (
+          <OptionTile
+            icon="construct"
+            title="Edit"
+            label="Edit exercise"
+            onPress={() => onShowSheet('custom')}
+          />
+        )}
       </Row>
       <DividedList>
         <ListRow
@@ -65,34 +123,16 @@ export function ExerciseOptions({ slots, slot, exercise, loggedCount, slotAction
           trailing={<RestStepper value={restSec} onChange={changeRestSec} />}
         />
         <ListRow icon="layers" title="Sets" subtitle="This workout" trailing={setStepper} />
-        {renderLink('technique', 'body', 'Technique and history')}
-        {renderLink('swap', 'swap-horizontal', 'Swap exercise')}
-        {canLink && (
-          <ListRow
-            icon="link"
-            color="assistant"
-            title="Superset with the next one"
-            trailing={null}
-            onPress={closeAnd(() => arrangeSlots(toggleSupersetLink(slots, index)))}
-          />
-        )}
-        {slots.length > 1 && renderLink('arrange', 'swap-vertical', 'Order and supersets')}
-        {renderLink('note', 'create', 'Exercise note')}
-        {exercise.loadType === 'barbell' && renderLink('plates', 'disc', 'Bar and plates')}
-        {isCustom && renderLink('custom', 'construct', 'Edit exercise')}
+
         <ListRow
           icon="trash"
           color="danger"
           title="Remove exercise"
           titleColor="danger"
           trailing={null}
-          onPress={loggedCount > 0 ? () => onShowSheet('remove') : closeAnd(removeSlot)}
+          onPress={loggedCount > 0 ? () => onShowSheet('remove') : createCloseHandler(removeSlot)}
         />
       </DividedList>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

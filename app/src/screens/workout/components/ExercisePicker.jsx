@@ -1,24 +1,51 @@
-import { createCustomExerciseDraft, getExercise } from '@kilomile/domain';
+import { createCustomExerciseDraft, formatCount, getExercise } from '@kilomile/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Sheet } from '../../../components/index.js';
+import { Button, Sheet } from '../../../components/index.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { CustomExerciseSheet } from './CustomExerciseSheet.jsx';
 import { ExerciseSearch } from './ExerciseSearch.jsx';
 
-/** A sheet that finds any exercise, or creates a custom one. Its other props are those of ExerciseSearch. */
+/**
+ * A sheet that finds any exercise, or creates a custom one. `onSelect` receives an array, which
+ * `isMultiple` lets the athlete extend. Its other props are those of ExerciseSearch.
+ */
 export function ExercisePicker({
   isOpen,
   icon,
   title,
   subtitle,
+  isMultiple = false,
   onSelect,
   onClose,
   ...searchProps
 }) {
   const { device } = useServices();
   const [customDraft, setCustomDraft] = useState(null);
+  const [checkedExercises, setCheckedExercises] = useState([]);
   const isSearchOpen = isOpen && customDraft === null;
+  const checkedIds = checkedExercises.map(({ id }) => id);
+  const omitExercise = (exercise) => checkedExercises.filter(({ id }) => id !== exercise.id);
+
+  function toggleExercise(exercise) {
+    const isChecked = checkedIds.includes(exercise.id);
+    setCheckedExercises(isChecked ? omitExercise(exercise) : [...checkedExercises, exercise]);
+  }
+
+  function selectExercise(exercise) {
+    if (checkedIds.length > 0) toggleExercise(exercise);
+    else onSelect([exercise]);
+  }
+
+  function submitChecked() {
+    setCheckedExercises([]);
+    onSelect(checkedExercises);
+  }
+
+  function closePicker() {
+    setCheckedExercises([]);
+    onClose();
+  }
 
   function startCustomExercise(query) {
     Keyboard.dismiss();
@@ -27,8 +54,12 @@ export function ExercisePicker({
 
   function selectCustomExercise(customExercise) {
     setCustomDraft(null);
-    onSelect(getExercise(customExercise.id, { [customExercise.id]: customExercise }));
+    selectExercise(getExercise(customExercise.id, { [customExercise.id]: customExercise }));
   }
+
+  const footer = checkedIds.length > 0 && (
+    <Button label={`Add ${formatCount(checkedIds.length, 'exercise')}`} onPress={submitChecked} />
+  );
 
   return (
     <>
@@ -39,12 +70,15 @@ export function ExercisePicker({
         subtitle={subtitle}
         isTall
         isScrollable={false}
-        onClose={onClose}
+        footer={footer}
+        onClose={closePicker}
       >
         <ExerciseSearch
           {...searchProps}
           isDisabled={!isSearchOpen}
-          onSelect={onSelect}
+          checkedIds={checkedIds}
+          onSelect={selectExercise}
+          onToggle={isMultiple ? toggleExercise : undefined}
           onCreate={startCustomExercise}
         />
       </Sheet>

@@ -8,6 +8,7 @@ export function ExerciseRows(listProps) {
     <FlatList
       ItemSeparatorComponent={Divider}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
       {...listProps}
     />

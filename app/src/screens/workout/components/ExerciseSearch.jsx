@@ -1,26 +1,18 @@
 import {
-  describeExerciseEquipment,
-  describeInjuryConflict,
-  formatMuscles,
+  canSetRecord,
+  findLatestLog,
   listSuggestedExercises,
   searchAllExercises,
 } from '@kilomile/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Button,
-  ExerciseTile,
-  Icon,
-  IconTile,
-  InputBox,
-  ListRow,
-  Pill,
-} from '../../../components/index.js';
+import { AppText, Button, InputBox } from '../../../components/index.js';
 import { useCustomExercises } from '../../../hooks/useExercise.js';
+import { useRecordList } from '../../../hooks/useRecords.js';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
 import { useExerciseLimits } from '../useExerciseLimits.js';
 import { ExerciseRows } from './ExerciseRows.jsx';
+import { ExerciseSearchRow } from './ExerciseSearchRow.jsx';
 import { MuscleGroupFilter } from './MuscleGroupFilter.jsx';
 
 const MAX_QUERY_LENGTH = 80;
@@ -36,10 +28,13 @@ export function ExerciseSearch({
   focus = 'full',
   settings,
   suggestions,
+  checkedIds,
   isDisabled,
   onSelect,
+  onToggle,
   onCreate,
 }) {
+  const setLogs = useRecordList('setLog', canSetRecord);
   const limits = useExerciseLimits(date);
   const customExercises = useCustomExercises();
   const [text, setText] = useState('');
@@ -47,29 +42,17 @@ export function ExerciseSearch({
   const query = text.trim();
 
   function renderExercise({ item: exercise }) {
-    const injuryConflict = describeInjuryConflict(exercise, limits.restrictedAreas);
-    const details = [formatMuscles(exercise.primaryMuscles), describeExerciseEquipment(exercise)];
-    const isUsed = slots.some((slot) => slot.exerciseId === exercise.id);
+    const hasExercise = ({ exerciseId }) => exerciseId === exercise.id;
     return (
-      <ListRow
-        leading={
-          injuryConflict ? (
-            <IconTile icon="warning" color="danger" size={48} />
-          ) : (
-            <ExerciseTile exercise={exercise} />
-          )
-        }
-        title={exercise.name}
-        subtitle={injuryConflict ?? details.filter(Boolean).join(' · ')}
-        trailing={
-          isUsed ? (
-            <Pill label={usedLabel} color="success" />
-          ) : (
-            <Icon name="add-circle" size={28} color="lift" />
-          )
-        }
-        disabled={isDisabled}
-        onPress={() => onSelect(exercise)}
+      <ExerciseSearchRow
+        exercise={exercise}
+        lastSet={findLatestLog(setLogs.filter(hasExercise))}
+        restrictedAreas={limits.restrictedAreas}
+        usedLabel={slots.some(hasExercise) ? usedLabel : null}
+        isChecked={checkedIds.includes(exercise.id)}
+        isDisabled={isDisabled}
+        onSelect={onSelect}
+        onToggle={onToggle}
       />
     );
   }
@@ -104,7 +87,14 @@ export function ExerciseSearch({
       <MuscleGroupFilter value={muscleGroup} onChange={setMuscleGroup} />
       <ExerciseRows
         key={muscleGroup}
-        data={listSuggestedExercises({ slots, focus, muscleGroup, limits, customExercises })}
+        data={listSuggestedExercises({
+          slots,
+          focus,
+          muscleGroup,
+          limits,
+          setLogs,
+          customExercises,
+        })}
         renderItem={renderExercise}
       />
     </>
@@ -119,6 +109,7 @@ export function ExerciseSearch({
           placeholder="Search exercises"
           autoCorrect={false}
           returnKeyType="search"
+          selectTextOnFocus
           maxLength={MAX_QUERY_LENGTH}
           value={text}
           onChangeText={setText}

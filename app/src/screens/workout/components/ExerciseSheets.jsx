@@ -8,10 +8,10 @@ import { useUpdateExercisePreference } from '../useUpdateExercisePreference.js';
 import { ArrangeSheet } from './ArrangeSheet.jsx';
 import { CustomExerciseSheet } from './CustomExerciseSheet.jsx';
 import { ExerciseOptions } from './ExerciseOptions.jsx';
-import { NoteSheet } from './NoteSheet.jsx';
 import { PlatesSheet } from './PlatesSheet.jsx';
 import { SwapSheet } from './SwapSheet.jsx';
 import { TechniqueSheet } from './TechniqueSheet.jsx';
+import { TextSheet } from './TextSheet.jsx';
 
 /** The sheets of one exercise. `sheetName` names the open one, or is null. */
 export function ExerciseSheets({ sheetName, session, slot, slotActions, onShowSheet, onSwap }) {
@@ -64,7 +64,7 @@ export function ExerciseSheets({ sheetName, session, slot, slotActions, onShowSh
         session={session}
         slot={slot}
         exercise={exercise}
-        hasLogs={loggedCount > 0}
+        loggedCount={loggedCount}
         onSwap={onSwap}
       />
       <ArrangeSheet
@@ -72,12 +72,13 @@ export function ExerciseSheets({ sheetName, session, slot, slotActions, onShowSh
         slots={session.exerciseSlots}
         onSave={slotActions.arrangeSlots}
       />
-      <NoteSheet
+      <TextSheet
         {...getSheetProps('note')}
         title={exercise.name}
         subtitle="Shown every time you do this exercise"
         placeholder="Seat height, grip, a cue that works for you"
-        note={preference?.note ?? null}
+        kind="note"
+        text={preference?.note ?? null}
         onSave={(note) => updatePreference({ note })}
       />
       <PlatesSheet {...getSheetProps('plates')} />

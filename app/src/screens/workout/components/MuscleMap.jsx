@@ -7,17 +7,18 @@ import { mapMuscleColors } from './muscleColors.js';
 
 const BODY_SCALE = 0.46;
 
-/** `muscles` is the `{ primaryMuscles, secondaryMuscles }` of an exercise or a workout. */
-export function MuscleMap({ muscles: workedMuscles, fill = 'background' }) {
+export function MuscleMap({ exercise }) {
   const { colors, isLargeText } = useTheme();
-  const colorsByMuscle = mapMuscleColors(workedMuscles, colors.lift);
+  const colorsByMuscle = mapMuscleColors(exercise, colors.figureMuscle);
   const groups = [
-    { label: 'Mainly', muscles: workedMuscles.primaryMuscles },
-    { label: 'Also', muscles: workedMuscles.secondaryMuscles },
+    { label: 'Mainly', muscles: exercise.primaryMuscles },
+    { label: 'Also', muscles: exercise.secondaryMuscles },
   ].filter((group) => group.muscles.length > 0);
 
   return (
-    <Row style={[styles.map, isLargeText && styles.stacked, { backgroundColor: colors[fill] }]}>
+    <Row
+      style={[styles.map, isLargeText && styles.stacked, { backgroundColor: colors.background }]}
+    >
       <BodyMap colorsByMuscle={colorsByMuscle} scale={BODY_SCALE} />
       <View style={[styles.legend, isLargeText ? styles.fullWidth : styles.fill]}>
         {groups.map(({ label, muscles }) => (

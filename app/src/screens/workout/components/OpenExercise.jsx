@@ -56,7 +56,8 @@ export function OpenExercise({
   const rows = listSetRows({ slot, slotLogs, drafts, previousSets, raisedLoadKg, ...context });
   const nextRow = findNextRow(rows);
   const currentRow = nextRow ?? rows.at(-1);
-  const isFirstTime = session.state !== 'done' && isLoadUnknown(exercise, { history, profile });
+  const isFinished = session.state === 'done';
+  const isFirstTime = !isFinished && isLoadUnknown(exercise, { history, profile });
   const exerciseSets = earlierSets.filter((set) => set.exerciseId === exercise.id);
   const recordSet = findRecordSet(slotLogs, exerciseSets, context);
 
@@ -99,7 +100,13 @@ export function OpenExercise({
         restrictedAreas={restrictedAreas}
         onShowSheet={onShowSheet}
       />
-      <ExerciseHints slot={slot} exercise={exercise} rows={rows} isFirstTime={isFirstTime} />
+      <ExerciseHints
+        slot={slot}
+        exercise={exercise}
+        rows={rows}
+        isFirstTime={isFirstTime}
+        isFinished={isFinished}
+      />
       <SetTableHeading
         exercise={exercise}
         weightUnit={weightUnit}
@@ -119,7 +126,7 @@ export function OpenExercise({
         exercise={exercise}
         row={currentRow}
         rowCount={rows.length}
-        hasRest={!isInSuperset}
+        hasRest={!isInSuperset && !isFinished}
         isRaised={raisedLoadKg !== null && nextRow?.loadKg === raisedLoadKg}
         onShowSheet={onShowSheet}
       />

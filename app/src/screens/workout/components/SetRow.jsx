@@ -1,4 +1,4 @@
-import { convertToKg, formatShortSet } from '@kilomile/domain';
+import { REP_UNIT_LABELS, convertToKg, formatShortSet } from '@kilomile/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +29,7 @@ export const SetRow = memo(function SetRow(props) {
   const loadSign = row.isAssisted ? -1 : 1;
 
   const handlers = {
-    toggle: useLatestCallback(() => changeIsLogged(row.setLog ? hasCorrection(row) : !error)),
+    toggleCheck: useLatestCallback(() => changeIsLogged(row.setLog ? hasCorrection(row) : !error)),
     openSheet: useLatestCallback(() => onOpenSheet(row)),
     copyPrevious: useLatestCallback(() => copyPreviousSet(slot, row)),
     changeLoad: useLatestCallback((value) =>
@@ -52,7 +52,7 @@ export const SetRow = memo(function SetRow(props) {
         />
         <PreviousSet
           text={previousSet && formatShortSet(previousSet, { exercise, weightUnit })}
-          trend={isRecord ? 'record' : row.trend}
+          trend={row.trend}
           onPress={handlers.copyPrevious}
         />
         <SetInput
@@ -68,14 +68,19 @@ export const SetRow = memo(function SetRow(props) {
         />
         <SetInput
           {...inputProps}
-          label={`${name} ${exercise.repUnit}s`}
+          label={`${name} ${REP_UNIT_LABELS[exercise.repUnit].toLowerCase()}`}
           inputMode="numeric"
           value={row.reps}
           isInvalid={error?.field === 'reps'}
           onChange={handlers.changeReps}
           style={setTableStyles.reps}
         />
-        <SetCheckButton label={`${name} done`} isChecked={isLogged} onPress={handlers.toggle} />
+        <SetCheckButton
+          label={`${name} done`}
+          isChecked={isLogged}
+          isRecord={isRecord}
+          onPress={handlers.toggleCheck}
+        />
       </View>
       {error && (
         <View style={styles.error}>

@@ -12,7 +12,7 @@ export function SetSheet({ slot, exercise, rows, setIndex, onClose }) {
   if (!row) return null;
 
   const isRemovable = rows.some((entry) => entry.setIndex !== row.setIndex && isWorkingSet(entry));
-  const closeAnd = (runAction) => () => {
+  const createCloseHandler = (runAction) => () => {
     onClose();
     runAction();
   };
@@ -27,7 +27,7 @@ export function SetSheet({ slot, exercise, rows, setIndex, onClose }) {
         aria-checked={setType === row.setType}
         trailing={<CheckMark isChecked={setType === row.setType} />}
         disabled={!openRow}
-        onPress={closeAnd(() => changeSetType(slot, row, setType))}
+        onPress={createCloseHandler(() => changeSetType(slot, row, setType))}
       />
     );
   }
@@ -44,7 +44,7 @@ export function SetSheet({ slot, exercise, rows, setIndex, onClose }) {
             titleColor="danger"
             trailing={null}
             disabled={!openRow}
-            onPress={closeAnd(() => removeRow(slot, row))}
+            onPress={createCloseHandler(() => removeRow(slot, row))}
           />
         )}
       </DividedList>

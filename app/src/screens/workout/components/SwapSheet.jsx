@@ -8,12 +8,13 @@ const SCOPE_OPTIONS = [
   { value: 'permanent', label: 'From now on' },
 ];
 
-export function SwapSheet({ isOpen, session, slot, exercise, hasLogs, onSwap, onClose }) {
+export function SwapSheet({ isOpen, session, slot, exercise, loggedCount, onSwap, onClose }) {
   const [scope, setScope] = useState('once');
   // A routine's exercises change in the routine, which the planner follows as it stands.
   const isPlanned = session.weekId !== null && ['plan', 'swap'].includes(slot.origin);
 
   function selectExercise(replacement, shownContext) {
+    if (replacement.id === exercise.id) return onClose();
     setScope('once');
     onSwap({
       slot,
@@ -33,7 +34,7 @@ export function SwapSheet({ isOpen, session, slot, exercise, hasLogs, onSwap, on
           onChange={setScope}
         />
       )}
-      {hasLogs && <Note>Logged sets stay. Only the others are swapped.</Note>}
+      {loggedCount > 0 && <Note>Logged sets stay. Only the others are swapped.</Note>}
     </>
   );
 
@@ -50,12 +51,12 @@ export function SwapSheet({ isOpen, session, slot, exercise, hasLogs, onSwap, on
       suggestions={
         <SwapSuggestions
           session={session}
-          slot={slot}
+          slot={{ ...slot, sets: Math.max(1, slot.sets - loggedCount) }}
           isDisabled={!isOpen}
           onSelect={selectExercise}
         />
       }
-      onSelect={selectExercise}
+      onSelect={([replacement]) => selectExercise(replacement)}
       onClose={onClose}
     />
   );

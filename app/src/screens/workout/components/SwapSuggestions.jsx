@@ -2,7 +2,6 @@ import {
   describeExerciseEquipment,
   describeSlotLoad,
   rankAlternatives,
-  readLiftingContext,
   swapSlotExercise,
 } from '@kilomile/domain';
 import { useCallback, useState } from 'react';
@@ -10,8 +9,8 @@ import { EmptyState, ExerciseTile, ListRow, Pill } from '../../../components/ind
 import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useStores } from '../../../stores/AppContext.js';
+import { loadLiftingContext } from '../../../stores/exerciseSets.js';
 import { useQueryOutcome } from '../../../stores/useQueryOutcome.js';
-import { loadRecordsWithHistory } from '../../../stores/exerciseSets.js';
 import { useExerciseLimits } from '../useExerciseLimits.js';
 import { ExerciseRows } from './ExerciseRows.jsx';
 
@@ -25,11 +24,11 @@ export function SwapSuggestions({ session, slot, isDisabled, onSelect }) {
   const [alternatives] = useState(() =>
     rankAlternatives({ slot, session, profile, customExercises, ...limits }),
   );
-  const loadLiftingContext = useCallback(async () => {
+  const loadContext = useCallback(() => {
     const exerciseIds = alternatives.map((exercise) => exercise.id);
-    return readLiftingContext(await loadRecordsWithHistory(stores, exerciseIds), date);
+    return loadLiftingContext(stores, exerciseIds, date);
   }, [stores, alternatives, date]);
-  const liftingContext = useQueryOutcome(loadLiftingContext).result;
+  const liftingContext = useQueryOutcome(loadContext).result;
 
   function describeAlternative(exercise) {
     const equipment = describeExerciseEquipment(exercise);

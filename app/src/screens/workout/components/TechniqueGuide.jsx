@@ -43,9 +43,9 @@ export function TechniqueGuide({ exercise }) {
       {renderSection('Cues', exercise.cues, () => cueMarker)}
       {renderSection('Common mistakes', exercise.mistakes, () => mistakeMarker)}
       {hasMuscles && <SectionLabel>Muscles</SectionLabel>}
-      {hasMuscles && <MuscleMap muscles={exercise} />}
+      {hasMuscles && <MuscleMap exercise={exercise} />}
       {exercise.steps.length === 0 && (
-        <Note>This is your own exercise. Keep its set-up and cues in its note.</Note>
+        <Note>This is your own exercise. Keep its setup and cues in its note.</Note>
       )}
     </>
   );

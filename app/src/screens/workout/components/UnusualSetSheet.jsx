@@ -6,14 +6,14 @@ import { useWorkoutStore } from '../WorkoutContext.js';
 
 export function UnusualSetSheet() {
   const { weightUnit } = useProfile();
-  const question = useWorkoutStore((state) => state.unusualSet);
-  const shownQuestion = useRetainedValue(question);
-  if (!shownQuestion) return null;
+  const confirmation = useWorkoutStore((state) => state.unusualSet);
+  const shownConfirmation = useRetainedValue(confirmation);
+  if (!shownConfirmation) return null;
 
-  const { exercise, set, onAnswer } = shownQuestion;
+  const { exercise, set, onAnswer } = shownConfirmation;
   return (
     <ConfirmSheet
-      isOpen={question !== null}
+      isOpen={confirmation !== null}
       icon="help"
       color="run"
       title={`Is ${formatSetWithUnit(set, { exercise, weightUnit })} right?`}

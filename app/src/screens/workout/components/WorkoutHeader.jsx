@@ -14,8 +14,9 @@ import { STATUS_APPEARANCES } from '../../calendar/statusAppearances.js';
 import { useSessionStatus } from '../../calendar/useSessionStatus.js';
 import { useStartWorkout } from '../useStartWorkout.js';
 import { ElapsedTime } from './ElapsedTime.jsx';
+import { EndEditingButton } from './EndEditingButton.jsx';
+import { FinishButton } from './FinishButton.jsx';
 import { SetCountBar } from './SetCountBar.jsx';
-import { StopEditingButton } from './StopEditingButton.jsx';
 
 function renderOverline(session, { status, today }) {
   const { state, date, startedAt } = session;
@@ -46,14 +47,17 @@ export function WorkoutHeader({ session, mode, hasBackButton, onFinish, onStopEd
         title={getSessionTitle(session)}
         hasBackButton={hasBackButton}
       >
-        {mode === 'planned' && (
+        {mode === 'planned' && !isEmpty && (
           <Button label="Start" icon="play" isCompact onPress={() => startWorkout(session)} />
         )}
-        {mode === 'inProgress' && (
-          <Button label="Finish" isCompact isDisabled={isEmpty} onPress={onFinish} />
-        )}
+        {mode === 'inProgress' && <FinishButton isInHeader onPress={onFinish} />}
         {mode === 'editing' && (
-          <StopEditingButton hasBackButton={hasBackButton} onStop={onStopEditing} />
+          <EndEditingButton
+            label="Done"
+            isCompact
+            interceptsBack={hasBackButton}
+            onEnd={onStopEditing}
+          />
         )}
       </ScreenHeader>
       {mode === 'planned' && (

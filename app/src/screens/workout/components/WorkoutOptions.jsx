@@ -1,4 +1,4 @@
-import { convertWorkoutToRoutine, formatRelativeDay } from '@kilomile/domain';
+import { convertWorkoutToRoutine, formatRelativeDay, getFocusLabel } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { ListCard, ListRow } from '../../../components/index.js';
@@ -10,7 +10,8 @@ import { SessionActionRow } from '../../calendar/components/SessionActionRow.jsx
 import { useAllowedActions } from '../../calendar/useAllowedActions.js';
 import { useScheduleActions } from '../../calendar/useScheduleActions.js';
 import { selectWorkout } from '../selectWorkout.js';
-import { NoteSheet } from './NoteSheet.jsx';
+import { useStartNewWorkout } from '../useStartWorkout.js';
+import { TextSheet } from './TextSheet.jsx';
 
 export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResult }) {
   const navigation = useNavigation();
@@ -20,7 +21,9 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
   const allowedActions = useAllowedActions(session);
   const { skipSession, removeSession } = useScheduleActions();
   const [sheetName, setSheetName] = useState(null);
+  const { startRoutine } = useStartNewWorkout();
   const sessionId = session.id;
+  const hasExercises = session.exerciseSlots.length > 0;
   const closeSheet = () => setSheetName(null);
 
   function skipWorkout() {
@@ -29,13 +32,9 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
     skipSession(session);
   }
 
-  function saveAsRoutine() {
+  function createTemplate() {
     const { records } = recordStore.getState();
-    const template = convertWorkoutToRoutine(
-      selectWorkout(records, sessionId),
-      records.customExercise,
-    );
-    navigation.navigate('RoutineEditor', { template });
+    return convertWorkoutToRoutine(selectWorkout(records, sessionId), records.customExercise);
   }
 
   return (
@@ -55,8 +54,22 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
           subtitle={session.note}
           onPress={() => setSheetName('note')}
         />
-        {session.exerciseSlots.length > 0 && (
-          <ListRow icon="bookmark" title="Save as a routine" onPress={saveAsRoutine} />
+        {session.weekId === null && (
+          <ListRow icon="text" title="Rename workout" onPress={() => setSheetName('name')} />
+        )}
+        {hasExercises && session.state === 'done' && (
+          <ListRow
+            icon="repeat"
+            title="Repeat workout"
+            onPress={() => startRoutine(createTemplate())}
+          />
+        )}
+        {hasExercises && (
+          <ListRow
+            icon="bookmark"
+            title="Save as a routine"
+            onPress={() => navigation.navigate('RoutineEditor', { template: createTemplate() })}
+          />
         )}
         {allowedActions.includes('skip') && (
           <SessionActionRow action="skip" onPress={skipWorkout} />
@@ -71,13 +84,23 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
           />
         )}
       </ListCard>
-      <NoteSheet
+      <TextSheet
         isOpen={sheetName === 'note'}
         title="Workout note"
         subtitle="Kept with this workout"
         placeholder="How you felt, and anything to remember"
-        note={session.note}
+        kind="note"
+        text={session.note}
         onSave={(note) => dispatchOperation('updateSessionNote', { sessionId, note })}
+        onClose={closeSheet}
+      />
+      <TextSheet
+        isOpen={sheetName === 'name'}
+        title="Rename workout"
+        placeholder={getFocusLabel(session.focus)}
+        kind="name"
+        text={session.name}
+        onSave={(name) => dispatchOperation('updateWorkout', { sessionId, changes: { name } })}
         onClose={closeSheet}
       />
       <DeleteLogSheet isOpen={sheetName === 'deleteLog'} session={session} onClose={closeSheet} />

@@ -9,7 +9,7 @@ import { useEarlierBestSets } from '../../../stores/useExerciseHistory.js';
 import { SPACING } from '../../../theme/index.js';
 import { Notices } from '../../notices/Notices.jsx';
 import { RoutineShortcuts } from '../../routines/components/RoutineShortcuts.jsx';
-import { useSetActions, useWorkoutStore, useWorkoutValue } from '../WorkoutContext.js';
+import { useWorkoutStore, useWorkoutValue } from '../WorkoutContext.js';
 import { useFinishWorkout } from '../useFinishWorkout.js';
 import { EffortSheet } from './EffortSheet.jsx';
 import { EmptyWorkoutButton } from './EmptyWorkoutButton.jsx';
@@ -31,12 +31,11 @@ const MIN_HEIGHT_FOR_OPEN_CARD = 500;
 export function WorkoutView({ isStandalone = false }) {
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const spareHeight = useWindowDimensions().height - MIN_HEIGHT_FOR_OPEN_CARD;
+  const availableHeight = useWindowDimensions().height - MIN_HEIGHT_FOR_OPEN_CARD;
   const session = useWorkoutValue((workout) => workout.session);
   const isLoaded = useLoadedDateRange(getWeekStart(session.date), getWeekEnd(session.date));
   const earlierSets = useEarlierBestSets(session);
   const finishWorkout = useFinishWorkout(session, earlierSets);
-  const { endAllEditing } = useSetActions();
   const clearDrafts = useWorkoutStore((state) => state.clearDrafts);
   const [isEffortOpen, setIsEffortOpen] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
@@ -49,13 +48,10 @@ export function WorkoutView({ isStandalone = false }) {
     if (!hasExerciseList) clearDrafts();
   }, [hasExerciseList, clearDrafts]);
 
-  const openEffortSheet = useLatestCallback(async () => {
-    await endAllEditing();
-    setIsEffortOpen(true);
-  });
+  const openEffortSheet = useLatestCallback(() => setIsEffortOpen(true));
 
   const scrollToCard = useLatestCallback((cardOffset) => {
-    const margin = Math.max(SPACING.xs, Math.min(FINISHED_CARD_HEIGHT, spareHeight));
+    const margin = Math.max(SPACING.xs, Math.min(FINISHED_CARD_HEIGHT, availableHeight));
     scrollRef.current.scrollTo({ y: Math.max(0, cardOffset - margin), animated: !isMotionReduced });
   });
 

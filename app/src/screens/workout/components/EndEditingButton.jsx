@@ -7,10 +7,10 @@ import { useProfile } from '../../../hooks/useRecords.js';
 import { useSetActions, useWorkoutStore } from '../WorkoutContext.js';
 
 /**
- * Ends the correction of a finished workout, and first asks about sets that were typed but not
- * checked. On a screen that `hasBackButton`, going back does the same.
+ * Finish or Done. Before it calls `onEnd`, it asks about sets that were typed but not checked. With
+ * `interceptsBack`, going back does the same. Its other props are those of Button.
  */
-export function StopEditingButton({ hasBackButton, onStop }) {
+export function EndEditingButton({ interceptsBack = false, onEnd, ...buttonProps }) {
   const { weightUnit } = useProfile();
   const customExercises = useCustomExercises();
   const { endAllEditing, toggleRow } = useSetActions();
@@ -18,21 +18,26 @@ export function StopEditingButton({ hasBackButton, onStop }) {
   const [unsavedSets, setUnsavedSets] = useState([]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function stopOrAsk() {
+  async function endEditing() {
     const sets = await endAllEditing();
-    if (sets.length === 0) return onStop();
+    if (sets.length === 0) return onEnd();
     setUnsavedSets(sets);
     setIsSheetOpen(true);
   }
 
-  usePreventRemove(hasBackButton, stopOrAsk);
+  usePreventRemove(interceptsBack, endEditing);
 
   async function saveSets() {
     setIsSheetOpen(false);
     for (const { slot, row } of unsavedSets) await toggleRow(slot, row);
-    const [refusedSet] = await endAllEditing();
-    if (refusedSet) selectSlot(refusedSet.slot.id);
-    else onStop();
+    const [invalidSet] = await endAllEditing();
+    if (invalidSet) selectSlot(invalidSet.slot.id);
+    else onEnd();
+  }
+
+  function discardSets() {
+    setIsSheetOpen(false);
+    onEnd();
   }
 
   function renderSet({ slot, row }) {
@@ -49,13 +54,13 @@ export function StopEditingButton({ hasBackButton, onStop }) {
   const footer = (
     <>
       <Button label={`Save ${formatCount(unsavedSets.length, 'set')}`} onPress={saveSets} />
-      <Button label="Don’t save" variant="secondary" onPress={onStop} />
+      <Button label="Don’t save" variant="secondary" onPress={discardSets} />
     </>
   );
 
   return (
     <>
-      <Button label="Done" isCompact onPress={stopOrAsk} />
+      <Button {...buttonProps} onPress={endEditing} />
       <Sheet
         isOpen={isSheetOpen}
         icon="checkmark"

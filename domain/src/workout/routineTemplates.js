@@ -1,0 +1,22 @@
+import { selectExercise } from '../lifting/exerciseSelection.js';
+import { createRoutineSlot } from './routineDrafts.js';
+
+const PATTERNS_BY_TEMPLATE_NAME = {
+  'Full body': ['squat', 'horizontalPush', 'horizontalPull', 'hinge', 'coreFront'],
+  Push: ['horizontalPush', 'verticalPush', 'chestFly', 'sideShoulder', 'triceps'],
+  Pull: ['verticalPull', 'horizontalPull', 'rearShoulder', 'biceps'],
+  Legs: ['squat', 'hinge', 'lunge', 'kneeFlexion', 'calf'],
+};
+
+/** Returns the `{ name, exerciseSlots }` of common routines, for the athlete's level and `limits`. */
+export function listRoutineTemplates({ profile, limits }) {
+  return Object.entries(PATTERNS_BY_TEMPLATE_NAME).map(([name, patterns]) => {
+    const exerciseSlots = [];
+    for (const pattern of patterns) {
+      const usedIds = new Set(exerciseSlots.map((slot) => slot.exerciseId));
+      const exercise = selectExercise({ pattern }, { profile, limits, usedIds });
+      if (exercise) exerciseSlots.push(createRoutineSlot({ id: pattern, exercise, profile }));
+    }
+    return { name, exerciseSlots };
+  });
+}
