@@ -61,6 +61,7 @@ export function buildOperationPayloads(records) {
     skipSession: { sessionId },
     unskipSession: { sessionId },
     addSession: { session: createSession({ id: 'added', date, focus: 'full' }) },
+    updateWorkout: { sessionId: 'added', changes: { name: 'Arms', focus: 'upper' } },
     removeSession: { sessionId: 'added' },
     adjustSession: {
       sessionId: run.id,
