@@ -73,7 +73,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['app/**/*.test.{js,jsx}', 'test/app/**'],
+    files: ['app/**/*.test.{js,jsx}', 'test/app/**', 'test/suites/app/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);

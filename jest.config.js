@@ -11,15 +11,34 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
+// Reading a global in Jest's sandbox is many times slower than reading a module's own variable.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'Infinity',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'isFinite',
+  'isNaN',
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/app/**/*.test.{js,jsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/app/setUpJest.js'],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/.+/lib/commonjs/.+\\.js$',
     ],
   };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { after } from 'node:test';
+
 import { createStoreVerifier } from '@kilomile/server/src/adapters/storeVerifier.js';
 import { readConfig } from '@kilomile/server/src/config.js';
 import { buildEnvironment } from '../factories/environments.js';
@@ -16,7 +16,6 @@ const BUILDERS_BY_STORE = {
 };
 
 const storeServer = await startStoreServer();
-after(storeServer.closeServer);
 
 /**
  * Builds the API on the real store verifier and a loopback store, with an athlete who has paid in

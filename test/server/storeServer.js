@@ -122,5 +122,7 @@ export async function startStoreServer() {
   registerPlayStoreRoutes(server, store);
 
   store.url = await server.listen({ host: '127.0.0.1', port: 0 });
+  // Several test files may share it, so it must not keep their process alive.
+  server.server.unref().on('connection', (socket) => socket.unref());
   return store;
 }

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { buildDayMeals } from '@kilomile/test/factories/activity.js';
 import { buildProfile } from '@kilomile/test/factories/athletes.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
 
-// This file has a process of its own, so only its server runs in Berlin.
+const { timeZone: systemTimeZone } = Intl.DateTimeFormat().resolvedOptions();
 process.env.TZ = 'Europe/Berlin';
+after(() => (process.env.TZ = systemTimeZone));
 
 const LOS_ANGELES = 'America/Los_Angeles';
 const CHECK_IN = { weekId: '2027-01-04', effort: 6, jointPain: 0, completedSessionIds: [] };

@@ -1,0 +1,3 @@
+import { describeShard } from './describeShard.js';
+
+describeShard({ platform: 'android' });
