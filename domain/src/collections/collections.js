@@ -1,5 +1,6 @@
 // By path, because the package's index would add 0.2 MB to the app.
 import { sortBy as sortByCriteria } from 'es-toolkit/array/sortBy';
+import { xor } from 'es-toolkit/array/xor';
 
 export { maxBy as findMaxBy } from 'es-toolkit/array/maxBy';
 export { minBy as findMinBy } from 'es-toolkit/array/minBy';
@@ -25,5 +26,5 @@ export function sortBy(items, getValue) {
 }
 
 export function toggleItem(items, item) {
-  return items.includes(item) ? items.filter((entry) => entry !== item) : [...items, item];
+  return xor(items, [item]);
 }

@@ -70,7 +70,7 @@ export function prescribeExercise(exercise, { lifter, repRange, loadFactor = 1 }
   // A load that is only a guess starts at the bottom of its range.
   const isGuess = loadKg !== null && !lifter.strength[exercise.id];
   const maxReps = isGuess ? repRange[0] : Math.max(getMaxReps(exercise), repRange[1]);
-  const reps = clampNumber(reducedReps, minReps, maxReps);
+  const reps = clampNumber(Math.min(reducedReps, fullSet.reps), minReps, maxReps);
   const [rangeMin, rangeMax] = loadKg === null ? exercise.repRange : repRange;
   return {
     exerciseId: exercise.id,

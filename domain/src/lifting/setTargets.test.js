@@ -28,3 +28,16 @@ test('prescribes a first load for a custom exercise that was changed from bodywe
   // 80 kg × 0.3 × 0.845 = 20.3 kg, ÷ (1 + 14 / 30) = 13.8 kg.
   assert.equal(prescribeTwelveReps('custom-press', { maxKg: null, reps: 15 }).loadKg, 12.5);
 });
+
+test('adds no reps for the lighter dumbbell of a lighter week', () => {
+  // 17.6 kg allows 12 reps with 12 kg. A tenth less would allow 15 with the next dumbbell, 10 kg.
+  const strength = { 'goblet-squat': { maxKg: 17.6, reps: null } };
+
+  const { loadKg, reps } = prescribeExercise(getExercise('goblet-squat'), {
+    lifter: { profile: buildProfile(), strength },
+    repRange: [12, 14],
+    loadFactor: 0.9,
+  });
+
+  assert.deepEqual({ loadKg, reps }, { loadKg: 10, reps: 12 });
+});

@@ -11,7 +11,7 @@ import {
 
 const MAX_RISE_PER_WORKOUT = 1.35;
 const OUTLIER_RATIO = 1.15;
-const IMPLAUSIBLE_RATIO = 2;
+const IMPLAUSIBLE_RATIOS = { guessed: 2, known: 1.6 };
 const MIN_IMPLAUSIBLE_JUMP_KG = 20;
 // A single or a double is usually a test of strength, with nothing left in reserve.
 const MIN_REPS_WITH_RESERVE = 3;
@@ -20,9 +20,10 @@ const MIN_CONFIRMING_SET_COUNT = 2;
 const TARGET_TOLERANCE = 0.998;
 
 /** Returns whether `set` is so far above the maximum `maxKg` that it is probably mistyped. */
-export function isSetImplausible(set, { maxKg, ...context }) {
+export function isSetImplausible(set, { maxKg, isGuess, ...context }) {
+  const maxRatio = IMPLAUSIBLE_RATIOS[isGuess ? 'guessed' : 'known'];
   const setMaxKg = calculateSetMaxKg(set, 0, context);
-  return setMaxKg > maxKg * IMPLAUSIBLE_RATIO && setMaxKg > maxKg + MIN_IMPLAUSIBLE_JUMP_KG;
+  return setMaxKg > maxKg * maxRatio && setMaxKg > maxKg + MIN_IMPLAUSIBLE_JUMP_KG;
 }
 
 /** Logged reps in reserve count relative to the target's, so that on target means as prescribed. */
@@ -42,7 +43,7 @@ function getCommonTarget(sets) {
 }
 
 /**
- * Judges the best `target.sets` of `sets`: 'complete', 'partial' (too few sets), 'lighter' (all reps
+ * Classifies the best `target.sets` of `sets`: 'complete', 'partial' (too few sets), 'lighter' (all reps
  * at a lower load), 'lowReserve' (all reps, but harder than prescribed) or 'missedReps'.
  */
 function getOutcome(sets, target, context) {

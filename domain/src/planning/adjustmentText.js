@@ -15,6 +15,8 @@ import { MIN_SWAP_PAIN } from './pain.js';
 import { REASON_HEADINGS } from './reasonHeadings.js';
 
 const LIMIT_REASONS = ['minutes', 'ceiling', 'floor', 'ramp'];
+// A percentage would present the end of a short or reduced week as a step up.
+const RESUMED_TITLES = { fullWeek: 'A full week’s', backToUsual: 'Back to your usual' };
 const VOLUME_NOUNS = { liftVolume: 'lifting volume', runVolume: 'running', walkVolume: 'walking' };
 const HOLD_NOUNS = { lift: 'lifting', run: 'running', walk: 'walking' };
 
@@ -48,7 +50,7 @@ function describeEarnedVolume({ kind, change }) {
     title: `Your usual ${VOLUME_NOUNS[kind]}`,
     detail:
       change > 0
-        ? 'Earned; it shows in ordinary weeks, as far as limits allow'
+        ? 'Earned for a normal week, within your limits'
         : 'Lower in the weeks that follow too',
     badge: formatPercentChange(change),
   };
@@ -72,6 +74,12 @@ function describeVolume(adjustment, { formatAmount, formatTransition }) {
     const detail = isSame ? `Kept to ${formatAmount(after)}` : formatTransition();
     return { title: `A limit on ${noun}`, detail, direction: 'level' };
   }
+  if (reason in RESUMED_TITLES && !isSame)
+    return {
+      title: `${RESUMED_TITLES[reason]} ${noun}`,
+      detail: formatTransition(),
+      direction: 'level',
+    };
   return {
     ...describeDirection(noun, change ?? after - before),
     detail: isSame ? `Still ${formatAmount(after)}; it adds up over the weeks` : formatTransition(),

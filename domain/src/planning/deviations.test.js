@@ -258,3 +258,15 @@ test('dates no log after the early check-in that marks its session done', () => 
 
   assert.equal(athlete.records.runLog[athlete.findSession(1, 'long').id].date, '2027-01-08');
 });
+
+test('moves no session for a standing swap after a lift was done a day early', () => {
+  const athlete = createAthlete();
+  athlete.logSessions([athlete.findSession(1, 'full')], { date: getPlanDate(1, 'Mon') });
+
+  athlete.sendOperation('updateExercisePreference', {
+    exerciseId: 'bench-press',
+    changes: { replacementExerciseId: 'push-up' },
+  });
+
+  assert.equal(athlete.findSession(1, 'tempo').date, '2027-01-04');
+});

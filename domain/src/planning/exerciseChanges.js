@@ -94,7 +94,8 @@ function findTargetReason({ exerciseId, previous, slot }, { previousPlan, plan, 
     return 'newBlock';
   if (factor > previousFactor || previous.isEdited) return 'backToUsual';
   if (exerciseReason === 'increase' && isHarder) return 'manageable';
-  return isDeepEqual(previousPlan.week.planInputs, plan.week.planInputs) ? 'loggedSets' : 'profile';
+  if (!isDeepEqual(previousPlan.week.planInputs, plan.week.planInputs)) return 'profile';
+  return exerciseId in plan.week.trainingState.strength ? 'loggedSets' : 'relatedLifts';
 }
 
 function listTargetChanges(pairs, context) {

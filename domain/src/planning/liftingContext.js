@@ -30,6 +30,7 @@ export function isSetUnusual(set, { exercise, lifter }) {
   const context = { exercise, profile: lifter.profile };
   return isSetImplausible(set, {
     ...context,
+    isGuess: !lifter.strength[exercise.id],
     maxKg: getEstimateMaxKg(getEstimate(exercise, lifter), context),
   });
 }

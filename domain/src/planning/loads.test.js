@@ -110,6 +110,7 @@ test('averages 2.5% a week over eight earned weeks', () => {
 
 for (const [loadKg, isExpected] of [
   [500, true],
+  [90, true],
   [70, false],
 ]) {
   test(`${isExpected ? 'questions' : 'accepts'} a set of ${loadKg} kg × 8`, () => {

@@ -3,6 +3,7 @@ import { DAYS_PER_WEEK, addDays } from '../dates/dates.js';
 import { applySetLogs } from '../lifting/workoutResults.js';
 import { filterWeekSessions, isSessionStarted, sortSessions } from '../sessions/sessions.js';
 import { applySessionEdits } from './applySessionEdits.js';
+import { SCHEDULE_FIELDS, haveInputsChanged } from './planInputs.js';
 import { prescribeSessions } from './prescribeSessions.js';
 import { scheduleSessions } from './scheduleSessions.js';
 import { advanceTrainingState, applyChangedAnswers } from './trainingState.js';
@@ -12,6 +13,8 @@ import { outlineWeek } from './weekOutline.js';
 import { collectWeekResults, listWeekLogs } from './weekResults.js';
 
 // These functions take a record set. `storedWeek` is a week as it was last planned, or as it was created.
+
+const PLACEMENT_FIELDS = [...SCHEDULE_FIELDS, 'activityPlans', 'raceGoal'];
 
 /**
  * Opens `storedWeek` under `planInputs`, with the state that `previousWeek` hands on, or else with
@@ -37,10 +40,11 @@ export function openWeek(records, { storedWeek, previousWeek, planInputs }) {
   return { week, progression };
 }
 
-// A move, a skip or an added session alone leaves the other sessions on their days.
+// A move, a skip, a swap or an added session alone leaves the other sessions on their days.
 function isScheduleCurrent(week, storedWeek) {
   const storedLayout = storedWeek.layout.map(({ placement, ...entry }) => entry);
-  return week.planInputs === storedWeek.planInputs && isDeepEqual(week.layout, storedLayout);
+  const hasNewDays = haveInputsChanged(storedWeek.planInputs, week.planInputs, PLACEMENT_FIELDS);
+  return !hasNewDays && isDeepEqual(week.layout, storedLayout);
 }
 
 /**

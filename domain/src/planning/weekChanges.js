@@ -125,8 +125,13 @@ function listAllChanges(context) {
 
 /** Lists how the sessions of `plan` differ from those of `previousPlan` (if any), each with its reason. */
 export function listWeekChanges(context) {
-  const distanceKind = getAerobicType(context.plan.week) === 'walk' ? 'walkVolume' : 'runVolume';
+  const { plan, previousPlan = plan } = context;
+  const [previousKind, kind] = [previousPlan, plan].map(({ week }) =>
+    getAerobicType(week) === 'walk' ? 'walkVolume' : 'runVolume',
+  );
+  // A distance walked does not compare with a distance run.
+  const distanceFields = kind === previousKind ? { kind } : { kind, before: null };
   return listAllChanges(context).map((change) =>
-    change.kind === 'runVolume' ? { ...change, kind: distanceKind } : change,
+    change.kind === 'runVolume' ? { ...change, ...distanceFields } : change,
   );
 }

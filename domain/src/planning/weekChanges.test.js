@@ -141,3 +141,27 @@ test('calls an unchanged number of sets neither more nor less', () => {
 
   assert.equal(lines[0].title, 'Your lifting volume');
 });
+
+test('presents the end of a reduced week as a return, without a percentage', () => {
+  const adjustment = { kind: 'runVolume', reason: 'backToUsual', before: 41.5, after: 60 };
+
+  const [{ lines }] = describeAdjustments([adjustment], METRIC_UNITS);
+
+  assert.deepEqual(lines, [
+    {
+      kind: 'runVolume',
+      title: 'Back to your usual running',
+      detail: '41.5 → 60 km',
+      direction: 'level',
+    },
+  ]);
+});
+
+test('does not compare the first week of running with the walks before it', () => {
+  const athlete = createAthlete({ weeklyRunKm: 0, longestRunKm: 0, injuries: ['knee'] });
+  athlete.submitCheckIn(1);
+
+  athlete.updateProfile({ injuries: [] });
+
+  assert.equal(listChanges(athlete.getPlan(2), 'runVolume')[0].before, null);
+});

@@ -1,9 +1,11 @@
-import { sortBy } from '../collections/collections.js';
+import { sortBy, sumBy } from '../collections/collections.js';
 import { addDays } from '../dates/dates.js';
 import { findNearestRaceDistance } from '../running/raceDemands.js';
+import { isWorkingSet } from '../sessions/logs.js';
 import { isRace } from '../sessions/sessionTypes.js';
 import {
   NO_EDITS,
+  countPrescribedSets,
   filterWeekSessions,
   isSessionOpen,
   sumPrescribedKm,
@@ -59,6 +61,22 @@ function calculatePlannedRunKm(week, weekSessions) {
   );
 }
 
+/** Returns the `{ logged, prescribed }` sets of `lift` and kilometres of `run`. */
+function measureVolumes(week, { weekSessions, setLogs, runLogs }) {
+  const isOwnLog = ({ date, sessionId }) =>
+    date >= week.startDate || weekSessions.some(({ id }) => id === sessionId);
+  return {
+    lift: {
+      logged: setLogs.filter(isOwnLog).filter(isWorkingSet).length,
+      prescribed: countPrescribedSets(weekSessions),
+    },
+    run: {
+      logged: sumBy(runLogs.filter(isOwnLog), (runLog) => runLog.distanceKm),
+      prescribed: sumPrescribedKm(weekSessions),
+    },
+  };
+}
+
 /** Collects from `records` all that the outlined `week` hands to `nextWeek`. */
 export function collectWeekResults(records, { week, nextWeek }) {
   const sessions = Object.values(records.session);
@@ -70,6 +88,7 @@ export function collectWeekResults(records, { week, nextWeek }) {
     checkIn: records.checkIn[week.id] ?? null,
     isIll: isIllWeek(week),
     score: scoreWeek({ week, sessions, runLogs }),
+    volumes: measureVolumes(week, { weekSessions, setLogs, runLogs }),
     setLogs,
     runs: runLogs.map((runLog) => ({
       runLog,

@@ -9,6 +9,7 @@ const MAX_MANAGEABLE_EFFORT = 7;
 const MIN_TOO_HARD_EFFORT = 9;
 const MIN_COMPLETION_TO_HOLD = 0.6;
 const MIN_COMPLETION_TO_INCREASE = 0.9;
+const MIN_LOGGED_VOLUME_SHARE = 0.5;
 
 /** Returns `{ dueCount, doneCount }` for `all` of the week's sessions, and for each `lift` and `run`. */
 export function scoreWeek({ week, sessions, runLogs }) {
@@ -35,7 +36,7 @@ export function isWeekTrained(sessionCounts) {
 }
 
 /** Returns the `{ change, reason }` that a week earned for the volume of `kind`. */
-export function calculateEarnedChange({ score, checkIn, isIll }, kind) {
+export function calculateEarnedChange({ score, volumes, checkIn, isIll }, kind) {
   if (!checkIn) return { change: 0, reason: 'noCheckIn' };
   if (isIll) return { change: 0, reason: 'ill' };
   if (score.all.dueCount === 0) return { change: 0, reason: 'noSessions' };
@@ -44,6 +45,8 @@ export function calculateEarnedChange({ score, checkIn, isIll }, kind) {
 
   const completion = Math.max(getCompletion(score.all), getCompletion(score[kind]));
   if (completion < MIN_COMPLETION_TO_INCREASE) return { change: 0, reason: 'partialCompletion' };
+  if (volumes[kind].logged < volumes[kind].prescribed * MIN_LOGGED_VOLUME_SHARE)
+    return { change: 0, reason: 'lowVolume' };
   if (checkIn.effort > MAX_MANAGEABLE_EFFORT) return { change: 0, reason: 'hardEnough' };
   return { change: VOLUME_INCREASE, reason: 'manageable' };
 }

@@ -69,6 +69,28 @@ test('lets one unplanned run stand in for only one of two skipped runs', () => {
   assert.deepEqual(getBaselines(athlete), [1.05, 20]);
 });
 
+test('does not let a run of under half its distance stand in for the long run', () => {
+  const athlete = createAthlete();
+  const shortRun = buildUnplannedRun({
+    date: getPlanDate(1, 'Sun'),
+    distanceKm: 3,
+    durationSec: 1200,
+  });
+  athlete.sendOperation('saveRunLog', shortRun);
+
+  checkInWithout(athlete, ['long']);
+
+  assert.deepEqual(getBaselines(athlete), [1.05, 20]);
+});
+
+test('holds lifting after workouts with one set of each exercise', () => {
+  const athlete = createAthlete();
+
+  athlete.completeWeek(1, {}, { listSets: ({ reps, loadKg }) => [{ reps, loadKg }] });
+
+  assert.deepEqual(getBaselines(athlete), [1, 21]);
+});
+
 test('logs a made-up run once when the skipped one is also marked done', () => {
   const athlete = createAthleteWithMadeUpRun(['easy']);
 

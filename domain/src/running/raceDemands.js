@@ -40,7 +40,7 @@ export const RACE_DEMANDS = {
     maxLongRunKm: 32,
     readyLongRunKm: 26,
     zone: 3,
-    finishRange: [1.02, 1.16],
+    finishRange: [1.01, 1.1],
     practice: { firstMin: 30, stepMin: 5, maxStretchMin: 60 },
   },
 };

@@ -3,11 +3,18 @@ import { createSession } from './sessions.js';
 // Selectors compare by identity, so one log must always give the same object.
 const sessionsByRunLog = new WeakMap();
 
-/** Returns an unplanned run as a done session without a `runTarget`. It is for display, and is never stored. */
+/** Returns an unplanned run as a done session, with `distanceKm` and no `runTarget`. It is never stored. */
 function getRunLogSession(runLog) {
   if (!sessionsByRunLog.has(runLog)) {
-    const { id, date, focus, workoutType, effort, note, loggedAt } = runLog;
-    const result = { state: 'done', logState: 'recorded', effort, note, finishedAt: loggedAt };
+    const { id, date, focus, workoutType, distanceKm, effort, note, loggedAt } = runLog;
+    const result = {
+      state: 'done',
+      logState: 'recorded',
+      distanceKm,
+      effort,
+      note,
+      finishedAt: loggedAt,
+    };
     sessionsByRunLog.set(runLog, { ...createSession({ id, date, focus, workoutType }), ...result });
   }
   return sessionsByRunLog.get(runLog);
