@@ -1,4 +1,11 @@
-import { PROFILE_ID, createMealItem, findRecipe, getMealId, swapMealFood } from '@kilomile/domain';
+import {
+  PROFILE_ID,
+  createMealItem,
+  findRecipe,
+  getMealId,
+  getMealShareKcal,
+  swapMealFood,
+} from '@kilomile/domain';
 
 const RECIPE_ID = 'chicken-rice-bowl';
 const CHICKEN_GRAMS = 110;
@@ -17,7 +24,7 @@ export async function saveChickenLunch(athlete, today) {
   // Swapping the chicken for itself fixes its portion, and makes the solver size the rest.
   const items = swapMealFood({
     meal: { ...lunch, recipeId: RECIPE_ID, items: usualItems },
-    targets: lunch.dayTargets,
+    shareKcal: getMealShareKcal(lunch.dayTargets, 'lunch'),
     foodId: chicken.id,
     food: chicken,
     grams: CHICKEN_GRAMS,

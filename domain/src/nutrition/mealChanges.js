@@ -9,11 +9,12 @@ import {
   scaleNutrients,
   sumNutrients,
 } from './mealItems.js';
-import { getMealShareKcal } from './meals.js';
+import { getMealShareKcal, isMealEatenOrSkipped } from './meals.js';
 import { MEAL_KCAL_TOLERANCE } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
+import { sumPlannedNutrients } from './raceFuel.js';
 
-// A swap, addition or removal returns the meal's new items. `targets` are those of the meal's day.
+// A swap, addition or removal returns the meal's new items. `shareKcal` is from `calculateShareKcal`.
 // None of them tests `food` against exclusions: call `isFoodAllowed` first.
 
 // A range grows by these factors only while the meal cannot reach its kcal.
@@ -79,9 +80,21 @@ function widenRange(portion, factor) {
   return { ...portion, minG, maxG: Math.min(portion.maxG * factor, MAX_ITEM_GRAMS) };
 }
 
-/** Aims between the share and the previous kcal, or at the share if an edit took them apart. */
-function calculateKcalGoal(meal, targets) {
+/**
+ * Returns the share of its day's `targets` that `meal` should have. A meal that was resized to make up
+ * for the eaten or skipped ones of the day's `meals` keeps its own kcal.
+ */
+export function calculateShareKcal({ meal, meals, targets }) {
   const shareKcal = getMealShareKcal(targets, meal.slot);
+  const { kcal } = sumNutrients(meal.items);
+  const dayErrorKcal = sumPlannedNutrients(meals, targets).kcal - targets.kcal;
+  const isResized = Math.abs(kcal - shareKcal) > shareKcal * MEAL_KCAL_TOLERANCE;
+  const reducesDayError = Math.abs(dayErrorKcal) < Math.abs(dayErrorKcal + shareKcal - kcal);
+  return isResized && reducesDayError && meals.some(isMealEatenOrSkipped) ? kcal : shareKcal;
+}
+
+/** Aims between the share and the previous kcal, or at the share if an edit took them apart. */
+function calculateKcalGoal(meal, shareKcal) {
   const previousKcal = sumNutrients(meal.items).kcal;
   const minKcal = Math.max(shareKcal, previousKcal) * (1 - MEAL_KCAL_TOLERANCE);
   const maxKcal = Math.min(shareKcal, previousKcal) * (1 + MEAL_KCAL_TOLERANCE);
@@ -89,10 +102,10 @@ function calculateKcalGoal(meal, targets) {
   return { kcal: (minKcal + maxKcal) / 2, toleranceKcal: (maxKcal - minKcal) / 2 };
 }
 
-function solveMeal({ meal, targets, portions }) {
+function solveMeal({ meal, shareKcal, portions }) {
   const quickItems = meal.items.filter((item) => !hasWeight(item));
   const { proteinG, fatG } = sumNutrients(meal.items.filter(hasWeight));
-  const { kcal, toleranceKcal } = calculateKcalGoal(meal, targets);
+  const { kcal, toleranceKcal } = calculateKcalGoal(meal, shareKcal);
   const goals = [
     { nutrient: 'kcal', amount: kcal - sumNutrients(quickItems).kcal, slack: 0.005, weight: 100 },
     { nutrient: 'proteinG', amount: proteinG, slack: 0.02, weight: 3 },
@@ -121,16 +134,16 @@ function listPortionsWithout(meal, foodIds) {
 }
 
 /** Replaces the item with `foodId` by the catalog `food`. `grams` fixes the new portion. */
-export function swapMealFood({ meal, targets, foodId, food, grams }) {
+export function swapMealFood({ meal, shareKcal, foodId, food, grams }) {
   const index = meal.items.findIndex((item) => item.foodId === foodId);
   const preferredGrams = (meal.items[index].kcal / Math.max(1, food.kcal)) * 100;
   const portions = listPortionsWithout(meal, [foodId, food.id]);
   portions.splice(index, 0, createNewPortion(food, { exactGrams: grams, preferredGrams }));
-  return solveMeal({ meal, targets, portions });
+  return solveMeal({ meal, shareKcal, portions });
 }
 
 /** Adds `grams` of the catalog `food`, or a usual portion, and shrinks the rest to make room. */
-export function addMealFood({ meal, targets, food, grams }) {
+export function addMealFood({ meal, shareKcal, food, grams }) {
   const { minG, maxG } = getPortionRange(food);
   const presentGrams = meal.items.find((item) => item.foodId === food.id)?.grams ?? 0;
   const addedGrams = grams ?? clampNumber(food.portions[0].grams, minG, maxG);
@@ -138,11 +151,11 @@ export function addMealFood({ meal, targets, food, grams }) {
   const newPortion = createNewPortion(food, { exactGrams, preferredGrams: exactGrams });
   return solveMeal({
     meal,
-    targets,
+    shareKcal,
     portions: [...listPortionsWithout(meal, [food.id]), newPortion],
   });
 }
 
-export function removeMealFood({ meal, targets, foodId }) {
-  return solveMeal({ meal, targets, portions: listPortionsWithout(meal, [foodId]) });
+export function removeMealFood({ meal, shareKcal, foodId }) {
+  return solveMeal({ meal, shareKcal, portions: listPortionsWithout(meal, [foodId]) });
 }

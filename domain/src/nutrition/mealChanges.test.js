@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
-import { buildMeal, buildMealItems, buildTargets } from '@kilomile/test/factories/meals.js';
+import { buildMeal, buildMealItems } from '@kilomile/test/factories/meals.js';
 import { buildMenuInputs, planWeekMeals } from '@kilomile/test/factories/menus.js';
 import { findFood } from '../catalog/foods/index.js';
 import { RECIPES } from '../catalog/recipes/index.js';
 import { replaceMenuDish } from '../menus/dishChoices.js';
-import { addMealFood, removeMealFood, swapMealFood } from './mealChanges.js';
+import { addMealFood, calculateShareKcal, removeMealFood, swapMealFood } from './mealChanges.js';
 import { createQuickItem, sumNutrients } from './mealItems.js';
 
-const targets = buildTargets();
 const WEEK_MEALS = planWeekMeals();
 const LUNCH_SHARE_KCAL = 828;
 
@@ -30,7 +29,7 @@ function planLunch({ id }) {
 function swapChickenForTofu(meal, grams) {
   return swapMealFood({
     meal,
-    targets,
+    shareKcal: LUNCH_SHARE_KCAL,
     foodId: meal.items[0].foodId,
     food: findFood('firm-tofu'),
     grams,
@@ -73,9 +72,27 @@ test('keeps a quick entry through a swap', () => {
 });
 
 test('makes room for an added food', () => {
-  assertNearShare(addMealFood({ meal: buildMeal(), targets, food: findFood('avocado') }));
+  assertNearShare(
+    addMealFood({ meal: buildMeal(), shareKcal: LUNCH_SHARE_KCAL, food: findFood('avocado') }),
+  );
 });
 
 test('makes up for a removed food', () => {
-  assertNearShare(removeMealFood({ meal: buildMeal(), targets, foodId: 'olive-oil' }));
+  assertNearShare(
+    removeMealFood({ meal: buildMeal(), shareKcal: LUNCH_SHARE_KCAL, foodId: 'olive-oil' }),
+  );
 });
+
+// The lunch has 390 kcal, and its share of the 2,000 kcal target is 600.
+for (const [title, eatenKcal, expectedKcal] of [
+  ['keeps the size of a meal that was reduced after a large extra', 1600, 390],
+  ['returns a reduced meal to its share when the day has room for it', 1400, 600],
+]) {
+  test(title, () => {
+    const meal = buildMeal({ items: buildMealItems({ 'white-rice-cooked': 300 }) });
+    const items = [createQuickItem({ kcal: eatenKcal })];
+    const meals = [meal, buildMeal({ slot: 'extras', items, checked: true })];
+
+    assert.equal(calculateShareKcal({ meal, meals, targets: { kcal: 2000 } }), expectedKcal);
+  });
+}

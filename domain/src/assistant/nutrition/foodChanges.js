@@ -3,9 +3,14 @@ import { RECIPES } from '../../catalog/recipes/index.js';
 import { sortBy, sumBy } from '../../collections/collections.js';
 import { formatNumber } from '../../numbers/numberText.js';
 import { isFoodAllowed, listItemExclusions } from '../../nutrition/exclusions.js';
-import { addMealFood, removeMealFood, swapMealFood } from '../../nutrition/mealChanges.js';
+import {
+  addMealFood,
+  calculateShareKcal,
+  removeMealFood,
+  swapMealFood,
+} from '../../nutrition/mealChanges.js';
 import { sumNutrients } from '../../nutrition/mealItems.js';
-import { getMealShareKcal } from '../../nutrition/meals.js';
+import { listMealsAndExtras } from '../../nutrition/meals.js';
 import { wholeMealItemsSchema } from '../../nutrition/mealSchemas.js';
 import { getDayTargets } from '../athleteContext.js';
 import { createReply, joinParagraphs } from '../replyText.js';
@@ -48,11 +53,12 @@ function describeProposal({ replaceMealItems: [change] }, summary) {
   ]);
 }
 
-/** `solveItems({ meal, targets })` returns the new items. `condition` is as in "with tofu". */
+/** `solveItems({ meal, shareKcal })` returns the new items. `condition` is as in "with tofu". */
 function proposeItems(context, intent, { meal, item, condition, solveItems }) {
   const targets = getDayTargets(context, meal.date);
-  const shareKcal = getMealShareKcal(targets, meal.slot);
-  const items = solveItems({ meal: dropExcludedItems(meal, context.profile, item), targets });
+  const meals = listMealsAndExtras(context.records.meal, meal.date);
+  const shareKcal = calculateShareKcal({ meal, meals, targets });
+  const items = solveItems({ meal: dropExcludedItems(meal, context.profile, item), shareKcal });
   const mealName = formatMealName(meal, context.today);
 
   if (!keepsMealKcal(meal, items, shareKcal) || !wholeMealItemsSchema.isValidSync(items)) {
