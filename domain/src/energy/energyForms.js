@@ -1,4 +1,5 @@
 import { findMinBy } from '../collections/collections.js';
+import { formatNumber } from '../numbers/numberText.js';
 import { calculateMacroFloors, calculateRemainingCarbsG } from '../nutrition/macros.js';
 import { MIN_LOSS_AGE, calculateMinLossWeightKg, calculateTargets } from '../nutrition/targets.js';
 import { calculateAge } from '../profile/profileOptions.js';
@@ -56,7 +57,7 @@ export function createCustomTargetsFormSchema(context) {
     kcal: createIntegerSchema({
       min: minKcal,
       max: MAX_CUSTOM_KCAL,
-      message: `Enter a whole number from ${minKcal} to ${MAX_CUSTOM_KCAL}. Less isn’t safe for you.`,
+      message: `A safe target for you is a whole number from ${formatNumber(minKcal)} to ${formatNumber(MAX_CUSTOM_KCAL)}.`,
     }),
     proteinG: createGramsSchema('proteinG'),
     fatG: createGramsSchema('fatG'),

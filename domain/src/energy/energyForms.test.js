@@ -14,7 +14,7 @@ function buildContext(overrides) {
 }
 
 const CUSTOM_TARGETS_CASES = [
-  ['calories below resting energy', { kcal: 1700 }, /from 1780 to 6000/],
+  ['calories below resting energy', { kcal: 1700 }, /from 1,780 to 6,000/],
   ['too little protein', { proteinG: 60 }, /Protein needs at least 96 g/],
   ['too little fat', { fatG: 30 }, /Fat needs at least 48 g/],
   ['macros that leave too few carbs', { proteinG: 200, fatG: 130 }, /You need 160 g/],

@@ -1,3 +1,4 @@
+import { formatSeries } from '../assistant/replyText.js';
 import { DAYS_PER_WEEK, getWeekStart } from '../dates/dates.js';
 import { formatCount } from '../numbers/numberText.js';
 import { MIN_WEIGH_IN_COUNT } from './weightTrend.js';
@@ -30,6 +31,5 @@ export function describeMissingEvidence(evidence) {
   const parts = evidence
     .filter(({ count, minCount }) => count < minCount)
     .map(({ kind, count, minCount }) => formatCount(minCount - count, ...MISSING_NOUNS[kind]));
-  if (parts.length <= 1) return parts[0] ?? null;
-  return `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
+  return parts.length > 0 ? formatSeries(parts) : null;
 }

@@ -62,7 +62,7 @@ export function CustomTargetsScreen() {
           label="Calories"
           unit="kcal"
           isInteger
-          hint={`You burn about ${formatNumber(targets.derivation.expenditureKcal)} a day.`}
+          hint={`Your targets assume that you burn ${formatNumber(targets.derivation.expenditureKcal)} a day.`}
         />
         {Object.entries(MACRO_LABELS).map(([name, label]) => (
           <FormField

@@ -60,8 +60,8 @@ export function EnergyScreen({ navigation }) {
         <EvidenceCard evidence={evidence} derivation={targets.derivation} />
       )}
       <WeightCard energy={energy} />
+      <TargetsLink energy={energy} />
       <InsightList insights={insights} />
-      <TargetsLink targets={targets} />
     </Screen>
   );
 }

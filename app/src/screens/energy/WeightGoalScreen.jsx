@@ -12,21 +12,19 @@ import {
   Button,
   Card,
   ConfirmSheet,
-  Field,
   FormField,
   Note,
   Screen,
   ScreenHeader,
-  SegmentedControl,
+  SectionLabel,
   WeightField,
 } from '../../components/index.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useTargets } from '../../hooks/useTargets.js';
 import { useToday } from '../../hooks/useToday.js';
+import { PacePicker } from './components/PacePicker.jsx';
 import { TargetsPreview } from './components/TargetsPreview.jsx';
 import { useTargetsEditor } from './useTargetsEditor.js';
-
-const PACE_OPTIONS = ['Gentle', 'Steady', 'Fast'].map((label, value) => ({ value, label }));
 
 /** The route's `trendKg` is the weight that the goal starts from. */
 export function WeightGoalScreen({ route }) {
@@ -43,7 +41,10 @@ export function WeightGoalScreen({ route }) {
   const { saveChanges, discardSheetProps } = useTargetsEditor(formState.isDirty);
 
   const values = useWatch({ control });
-  const preview = schema.isValidSync(values) ? previewWeightGoal(values, context) : null;
+  const isValid = schema.isValidSync(values);
+  const previewPace = (paceIndex) =>
+    isValid ? previewWeightGoal({ ...values, paceIndex }, context) : null;
+  const preview = previewPace(values.paceIndex);
 
   const footer = (
     <>
@@ -75,27 +76,19 @@ export function WeightGoalScreen({ route }) {
           weightUnit={profile.weightUnit}
           hint={`Your trend is ${formatWeight(trendKg, profile.weightUnit)} now.`}
         />
-        <Field label="Pace">
-          <FormField
-            as={SegmentedControl}
-            control={control}
-            name="paceIndex"
-            label="Pace"
-            options={PACE_OPTIONS}
-          />
-        </Field>
       </Card>
+      <SectionLabel>Pace</SectionLabel>
+      <FormField as={PacePicker} control={control} name="paceIndex" previewPace={previewPace} />
       {preview && (
         <TargetsPreview
           targets={preview.targets}
           extraStats={[{ value: formatGoalDate(preview.date, today), label: 'you get there' }]}
         />
       )}
-      <Note>
-        Even the fast pace stays within a quarter of what you burn, so that you can still train and
-        recover. The date moves with your weigh-ins.
-      </Note>
-      {profile.customTargets && <Note color="run">Saving replaces your own targets.</Note>}
+      {preview?.date && <Note>The date moves with your weigh-ins.</Note>}
+      {profile.customTargets && (
+        <Note icon="warning-outline">Saving replaces your own targets.</Note>
+      )}
       <ConfirmSheet {...discardSheetProps} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { formatNumber } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ListCard, ListRow } from '../../../components/index.js';
+import { useIsPremium } from '../../../hooks/usePremium.js';
 
 const SOURCE_TEXTS = {
   formula: 'From the formula',
@@ -9,8 +10,17 @@ const SOURCE_TEXTS = {
   custom: 'Your own targets',
 };
 
-export function TargetsLink({ targets }) {
+function describeOffer(offer, isPremium) {
+  const kcal = formatNumber(offer.kcal);
+  return isPremium
+    ? `Your logs suggest ${kcal}. You can accept that at your next check-in`
+    : `Your logs suggest ${kcal}. Set that yourself, or let Premium’s check-in keep it up to date`;
+}
+
+/** Opens the Targets screen. `energy` is a result of `summarizeEnergy`. */
+export function TargetsLink({ energy: { targets, offer } }) {
   const navigation = useNavigation();
+  const isPremium = useIsPremium();
 
   return (
     <ListCard>
@@ -18,7 +28,7 @@ export function TargetsLink({ targets }) {
         icon="locate"
         color="run"
         title={`Your target: ${formatNumber(targets.kcal)} kcal a day`}
-        subtitle={SOURCE_TEXTS[targets.source]}
+        subtitle={offer ? describeOffer(offer, isPremium) : SOURCE_TEXTS[targets.source]}
         onPress={() => navigation.navigate('Targets')}
       />
     </ListCard>
