@@ -1,7 +1,7 @@
 import { isRice } from '../catalog/recipes/foodSafety.js';
-import { groupBy, sortBy, sumBy } from '../collections/collections.js';
+import { groupBy, sortBy } from '../collections/collections.js';
 import { countDaysBetween } from '../dates/dates.js';
-import { resizeMealItem } from '../nutrition/mealItems.js';
+import { resizeMealItem, sumGrams } from '../nutrition/mealItems.js';
 import { MEAL_SLOTS, findMealRecipe, splitRecipeItems } from '../nutrition/meals.js';
 
 // A batch is one cooking of a dish. Each of its portions is an ordinary meal, and what to cook is
@@ -36,13 +36,9 @@ export function isBatchCooked(portions, today) {
   return portions.some((portion) => portion.checked || portion.date < today);
 }
 
-/** Returns the items of a portion that come out of the pot, without its sides. */
+/** Returns the items of a portion that belong to its recipe, without its sides. */
 export function listDishItems(portion) {
   return splitRecipeItems(findMealRecipe(portion), portion.items).ingredients;
-}
-
-function sumGrams(items) {
-  return sumBy(items, ({ grams }) => grams);
 }
 
 /**

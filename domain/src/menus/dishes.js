@@ -3,9 +3,13 @@ import { isSameFood } from '../catalog/foods/purchasing.js';
 import { sortBy, sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { isFoodAllowed } from '../nutrition/exclusions.js';
-import { createMealItem, sumNutrients } from '../nutrition/mealItems.js';
+import {
+  calculateMixtureNutrients,
+  createMealItem,
+  sumGrams,
+  sumNutrients,
+} from '../nutrition/mealItems.js';
 import { MEAL_KCAL_SHARES, getMealShareKcal, getMenuAmount } from '../nutrition/meals.js';
-import { NUTRIENTS } from '../nutrition/menuAccuracy.js';
 import { roundGrams } from '../nutrition/portionSolver.js';
 import { isStarch } from './recipeTraits.js';
 
@@ -169,15 +173,12 @@ function calculateMaxLeftoverFactor(recipe, items) {
 
 /** The solver sees a batch's `items` as one food, which keeps their ratio. */
 function createMixturePortion(items, { recipe, kcal, isCooked }) {
-  const totalG = sumBy(items, ({ grams }) => grams);
-  const totals = sumNutrients(items);
-  const food = Object.fromEntries(
-    NUTRIENTS.map((nutrient) => [nutrient, (totals[nutrient] / totalG) * 100]),
-  );
+  const totalG = sumGrams(items);
+  const food = calculateMixtureNutrients(items);
   const portion = { food, mixture: { items, totalG }, grams: totalG, minG: totalG, maxG: totalG };
   if (isCooked) return portion;
 
-  const grams = totalG * Math.min(1, kcal / totals.kcal);
+  const grams = totalG * Math.min(1, kcal / sumNutrients(items).kcal);
   return {
     ...portion,
     grams,

@@ -34,6 +34,15 @@ export function sumNutrients(items) {
   });
 }
 
+export function sumGrams(items) {
+  return sumBy(items, ({ grams }) => grams);
+}
+
+/** Returns the nutrients in 100 g of the mixed `items`, as a food has them. */
+export function calculateMixtureNutrients(items) {
+  return scaleNutrients(sumNutrients(items), 100 / sumGrams(items));
+}
+
 /**
  * Gives each of `items` that has no `id` one from its index. The food is part of it, so that an edit
  * of one dish cannot reach another food of the dish that replaced it.

@@ -7,6 +7,10 @@ export const NUTRIENTS = Object.keys(DAY_TOLERANCES);
 
 const MACRO_NAMES = { proteinG: 'protein', carbsG: 'carbs', fatG: 'fat' };
 
+export function isOnKcalTarget(dayKcal, targets) {
+  return Math.abs(dayKcal - targets.kcal) <= targets.kcal * DAY_TOLERANCES.kcal;
+}
+
 /** Returns `{ nutrient, difference }` for each of `totals` that is outside its tolerance. */
 export function listMenuMisses(totals, targets) {
   return NUTRIENTS.map((nutrient) => ({

@@ -1,13 +1,18 @@
 import { findFood } from '../catalog/foods/index.js';
-import { roundToStep } from '../numbers/numbers.js';
+import { findPurchasePiece } from '../catalog/foods/purchasing.js';
+import { roundToDecimals, roundToStep } from '../numbers/numbers.js';
 import { GRAMS_PER_FOOD_UNIT } from './foodAmounts.js';
-import { MAX_ITEM_GRAMS } from './mealItems.js';
+
+export const MIN_PORTION_COUNT = 0.5;
 
 const ABBREVIATED_LABELS = ['tbsp', 'tsp', 'fl oz', 'oz', 'ml'];
 const ML_PER_FLUID_OUNCE = 29.57;
 const MAX_HOUSEHOLD_COUNT = 6;
 const MAX_TABLESPOON_COUNT = 4;
+const MAX_TEASPOON_COUNT = 2.5;
 const TEASPOONS_PER_TABLESPOON = 3;
+// Less of a piece than this is too far from a half to be called one.
+const MIN_KITCHEN_COUNT = 0.4;
 const DRINK_SIZE_STEP_ML = 10;
 
 function pluralizeLabel(label) {
@@ -34,30 +39,62 @@ export function formatItemCount(item) {
   return Number.isInteger(count * 2) ? formatPortionCount(count, portion) : null;
 }
 
+/** Returns the one of `portions` of which `grams` is up to `maxCount` wholes or halves, if any. */
+export function findCountedPortion(grams, portions, maxCount = MAX_HOUSEHOLD_COUNT) {
+  const isWholeOrHalf = (count) => count <= maxCount && Number.isInteger(count * 2);
+  return (
+    portions.find((portion) => portion.grams === grams) ??
+    portions.find((portion) => isWholeOrHalf(grams / portion.grams))
+  );
+}
+
 /** Returns "2 slices" if `item` is up to `maxCount` whole or half portions of `food`, or else null. */
-export function formatHouseholdAmount({ grams }, food, maxCount = MAX_HOUSEHOLD_COUNT) {
-  const isUsualCount = (count) => count <= maxCount && Number.isInteger(count * 2);
-  const portion =
-    food.portions.find((other) => other.grams === grams) ??
-    food.portions.find((other) => isUsualCount(grams / other.grams));
+export function formatHouseholdAmount({ grams }, food, maxCount) {
+  const portion = findCountedPortion(grams, food.portions, maxCount);
   return portion ? formatPortionCount(grams / portion.grams, portion) : null;
 }
 
-function formatNearestHalf(count, label) {
-  return formatPortionCount(Math.max(0.5, roundToStep(count, 0.5)), { label });
+function formatNearestHalf(count, portion) {
+  return formatPortionCount(Math.max(MIN_PORTION_COUNT, roundToStep(count, 0.5)), portion);
 }
 
-/** Returns `grams` of `food` in pieces, in spoons or, beside pounds, in ounces. Otherwise null. */
-export function formatKitchenMeasure({ food, grams }, weightUnit) {
-  const pieceText = formatItemCount({ foodId: food.id, grams });
-  if (pieceText) return pieceText;
+/** Returns "2 slices" for a `count` of 2, and "about 2 slices" for 2.1. */
+export function formatApproximateCount(count, portion) {
+  if (count < MIN_PORTION_COUNT) return `under ${formatPortionCount(MIN_PORTION_COUNT, portion)}`;
+  const text = formatNearestHalf(count, portion);
+  return Number.isInteger(roundCount(count) * 2) ? text : `about ${text}`;
+}
 
+// Dividing by a portion's fractional grams can give 2.9999999999999996 for 3.
+function roundCount(count) {
+  return roundToDecimals(count, 2);
+}
+
+export function incrementPortionCount(count) {
+  return count < MIN_PORTION_COUNT ? MIN_PORTION_COUNT : Math.floor(roundCount(count)) + 1;
+}
+
+export function decrementPortionCount(count) {
+  return Math.max(MIN_PORTION_COUNT, Math.ceil(roundCount(count)) - 1);
+}
+
+function findKitchenPortion(food, grams) {
   const tablespoon = food.portions.find(({ label }) => label === 'tbsp');
-  const tablespoonCount = tablespoon ? grams / tablespoon.grams : Infinity;
-  if (tablespoonCount < 0.8)
-    return formatNearestHalf(tablespoonCount * TEASPOONS_PER_TABLESPOON, 'tsp');
-  if (tablespoonCount <= MAX_TABLESPOON_COUNT) return formatNearestHalf(tablespoonCount, 'tbsp');
-  return weightUnit === 'lb' ? formatNearestHalf(grams / GRAMS_PER_FOOD_UNIT.oz, 'oz') : null;
+  if (!tablespoon || grams > MAX_TABLESPOON_COUNT * tablespoon.grams)
+    return findPurchasePiece(food) ?? food.portions.find(({ label }) => label === 'clove');
+
+  const teaspoon = { label: 'tsp', grams: tablespoon.grams / TEASPOONS_PER_TABLESPOON };
+  return grams < MAX_TEASPOON_COUNT * teaspoon.grams ? teaspoon : tablespoon;
+}
+
+/** Returns `grams` of `food` in spoons, in pieces or, beside pounds, in ounces. Otherwise null. */
+export function formatKitchenMeasure({ food, grams }, weightUnit) {
+  const portion = findKitchenPortion(food, grams);
+  if (portion && grams >= MIN_KITCHEN_COUNT * portion.grams)
+    return formatNearestHalf(grams / portion.grams, portion);
+  return weightUnit === 'lb'
+    ? formatNearestHalf(grams / GRAMS_PER_FOOD_UNIT.oz, { label: 'oz' })
+    : null;
 }
 
 function convertPortionToMetric(portion) {
@@ -69,18 +106,4 @@ function convertPortionToMetric(portion) {
 /** Returns `food` with its fluid ounces as millilitres. */
 export function convertPortionsToMetric(food) {
   return { ...food, portions: food.portions.map(convertPortionToMetric) };
-}
-
-/** Returns the `{ label, grams }` amounts to offer for `food`. */
-export function listPortionOptions(food) {
-  const [mainPortion, ...otherPortions] = food.portions;
-  const counts = food.portionStep === 1 ? [1, 2, 3] : [0.5, 1, 2];
-  const createOption = (count, portion) => ({
-    label: formatPortionCount(count, portion),
-    grams: count * portion.grams,
-  });
-  return [
-    ...counts.map((count) => createOption(count, mainPortion)),
-    ...otherPortions.map((portion) => createOption(1, portion)),
-  ].filter(({ grams }) => grams >= 1 && grams <= MAX_ITEM_GRAMS);
 }

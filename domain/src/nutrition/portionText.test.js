@@ -3,10 +3,13 @@ import { test } from 'node:test';
 import { findFood } from '../catalog/foods/index.js';
 import {
   convertPortionsToMetric,
+  decrementPortionCount,
+  formatApproximateCount,
   formatHouseholdAmount,
   formatItemCount,
   formatKitchenMeasure,
   formatPortionCount,
+  incrementPortionCount,
 } from './portionText.js';
 
 const COUNT_CASES = [
@@ -40,6 +43,8 @@ for (const [count, portion, expected] of [
 
 for (const [foodId, grams, weightUnit, expected] of [
   ['egg', 100, 'lb', '2 eggs'],
+  ['garlic', 6, 'kg', '2 cloves'],
+  ['tomatoes-canned', 555, 'lb', '1½ cans'],
   ['olive-oil', 4, 'kg', '1 tsp'],
   ['olive-oil', 20, 'kg', '1½ tbsp'],
   ['chicken-breast-raw', 409, 'lb', '14½ oz'],
@@ -55,3 +60,24 @@ test('converts a latte of 16 fl oz to 470 ml', () => {
 
   assert.equal(formatHouseholdAmount({ grams: 480 }, latte), '470 ml');
 });
+
+for (const [count, expectedCounts] of [
+  [0.5, [0.5, 1]],
+  [1, [0.5, 2]],
+  [2.4, [2, 3]],
+  [(3 * 13.7) / 13.7, [2, 4]],
+]) {
+  test(`steps from ${count} portions to ${expectedCounts.join(' or ')}`, () => {
+    assert.deepEqual([decrementPortionCount(count), incrementPortionCount(count)], expectedCounts);
+  });
+}
+
+for (const [count, expected] of [
+  [3, '3 slices'],
+  [2.1, 'about 2 slices'],
+  [0.2, 'under ½ slice'],
+]) {
+  test(`describes ${count} slices as "${expected}"`, () => {
+    assert.equal(formatApproximateCount(count, { label: 'slice' }), expected);
+  });
+}

@@ -4,9 +4,9 @@ import { findRecipe } from '../catalog/recipes/index.js';
 import { sumBy } from '../collections/collections.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { getPortionRange } from './mealChanges.js';
-import { hasWeight, resizeMealItem, scaleNutrients, sumNutrients } from './mealItems.js';
+import { calculateMixtureNutrients, hasWeight, resizeMealItem, sumGrams } from './mealItems.js';
 import { getMealShareKcal, isMealPending, sumMealNutrients } from './meals.js';
-import { DAY_TOLERANCES } from './menuAccuracy.js';
+import { isOnKcalTarget } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
 import { sumPlannedNutrients } from './raceFuel.js';
 
@@ -31,10 +31,6 @@ function findIngredient(meal, item) {
   );
 }
 
-function sumGrams(items) {
-  return sumBy(items, ({ grams }) => grams);
-}
-
 /** Returns the portion of `item` with its sensible range, or null if it keeps its size. */
 function createFoodPortion(meal, item) {
   const food = findFood(item.foodId);
@@ -49,7 +45,7 @@ function createFoodPortion(meal, item) {
 function createBatchPortion(items) {
   if (items.length === 0) return null;
   const grams = sumGrams(items);
-  const food = scaleNutrients(sumNutrients(items), 100 / grams);
+  const food = calculateMixtureNutrients(items);
   return { items, food, minG: grams * MIN_BATCH_PORTION_FACTOR, maxG: grams, stepG: 1 };
 }
 
@@ -135,8 +131,7 @@ export function fitRemainingMeals({ meals, targets }) {
   const totals = sumPlannedNutrients(meals, targets);
   const pendingMeals = meals.filter(isMealPending);
   const pendingKcal = sumMealNutrients(pendingMeals).kcal;
-  const isOnTarget = Math.abs(targets.kcal - totals.kcal) <= targets.kcal * DAY_TOLERANCES.kcal;
-  if (isOnTarget || pendingKcal === 0) return [];
+  if (isOnKcalTarget(totals.kcal, targets) || pendingKcal === 0) return [];
 
   const portions = solvePendingMeals(pendingMeals, { totals, targets });
   const fits = pendingMeals.map((meal) => ({

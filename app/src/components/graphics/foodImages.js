@@ -65,7 +65,6 @@ export const FOOD_IMAGES = {
   meat: require('@lobehub/fluent-emoji-3d/assets/1f356.webp'),
   melon: require('@lobehub/fluent-emoji-3d/assets/1f348.webp'),
   milk: require('@lobehub/fluent-emoji-3d/assets/1f95b.webp'),
-  mushroom: require('@lobehub/fluent-emoji-3d/assets/1f344.webp'),
   noodles: require('@lobehub/fluent-emoji-3d/assets/1f35c.webp'),
   nut: require('@lobehub/fluent-emoji-3d/assets/1f330.webp'),
   olive: require('@lobehub/fluent-emoji-3d/assets/1fad2.webp'),

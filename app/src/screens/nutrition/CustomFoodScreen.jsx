@@ -115,9 +115,7 @@ export function CustomFoodScreen({ navigation, route }) {
           icon="scan"
           color="assistant"
           title="Photograph the label"
-          subtitle={
-            label ? 'Check what was read against the pack' : 'It fills in the figures for you'
-          }
+          subtitle={label ? 'Compare these with the label' : 'It fills in the figures for you'}
           onPress={() => runWithPremium(() => navigation.navigate('LabelPhoto'))}
         />
       </ListCard>

@@ -1,6 +1,6 @@
-/** `fill` colours a bar, and `color` is the matching text colour with enough contrast. */
+/** `color` names the theme colour of the macro's bar, dot or tint. */
 export const MACROS = [
-  { nutrient: 'proteinG', label: 'Protein', fill: 'protein', color: 'danger' },
-  { nutrient: 'carbsG', label: 'Carbs', fill: 'carbs', color: 'lift' },
-  { nutrient: 'fatG', label: 'Fat', fill: 'fat', color: 'run' },
+  { nutrient: 'proteinG', label: 'Protein', color: 'protein' },
+  { nutrient: 'carbsG', label: 'Carbs', color: 'carbs' },
+  { nutrient: 'fatG', label: 'Fat', color: 'fat' },
 ];

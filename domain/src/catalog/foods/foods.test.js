@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isFoodAllowed } from '../../nutrition/exclusions.js';
-import { listPortionOptions } from '../../nutrition/portionText.js';
+import { formatPortionCount } from '../../nutrition/portionText.js';
 import { DIET_EXCLUSIONS } from '../../profile/profileOptions.js';
 import { FOODS, findFood, searchFoods } from './index.js';
 
@@ -35,7 +35,7 @@ test('gives each food possible figures', () => {
 
 test('offers no amount of a food twice', () => {
   const hasRepeatedOption = (food) => {
-    const labels = listPortionOptions(food).map(({ label }) => label);
+    const labels = food.portions.map((portion) => formatPortionCount(1, portion));
     return new Set(labels).size < labels.length;
   };
 
@@ -120,7 +120,9 @@ const SEARCH_CASES = [
   ['berries', 'Strawberries'],
   ['large latte', 'Latte'],
   ['prawn pad thai', 'Shrimp pad thai'],
-  ['oatmeal', 'Porridge, made with water'],
+  ['oatmeal', 'Oatmeal, made with water'],
+  ['porridge', 'Oatmeal, made with water'],
+  ['rocket', 'Arugula (rocket)'],
   ['dal', 'Dal'],
   ['red onion', 'Onion'],
   ['tomato basil soup', 'Tomato soup'],

@@ -165,9 +165,9 @@ export const GRAIN_FOODS = [
     portions: { cup: 81 },
     isIngredientOnly: true,
   }),
-  defineFood('porridge', 'Porridge, made with water', {
+  defineFood('porridge', 'Oatmeal, made with water', {
     usda: ['08121', 71, 2.54, 12, 1.52, 1.7],
-    aliases: ['cooked oatmeal', 'oatmeal'],
+    aliases: ['cooked oatmeal', 'porridge'],
     tags: ['gluten'],
     portions: { cup: 234 },
   }),

@@ -1,4 +1,5 @@
 // A food that has no picture of its own gets its group's, and never that of a different food.
+// The set's only mushroom is a toadstool, so mushrooms have none.
 const PICTURES_BY_GROUP = {
   vegetable: 'plant',
   fruit: 'plant',
@@ -127,7 +128,6 @@ const FOOD_IDS_BY_PICTURE = {
   mango: ['mango'],
   melon: ['cantaloupe', 'honeydew-melon'],
   milk: ['soy-milk', 'almond-milk', 'rice-milk'],
-  mushroom: ['mushrooms', 'shiitake-mushrooms'],
   noodles: [
     'egg-noodles-cooked',
     'egg-noodles-dry',

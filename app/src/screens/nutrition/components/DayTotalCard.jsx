@@ -14,10 +14,7 @@ export const DayTotalCard = memo(function DayTotalCard({ title, planned, targets
       </Row>
       <NutrientStats nutrients={planned} />
       {misses.length > 0 && (
-        <Note
-          icon="alert-circle-outline"
-          color="run"
-        >{`Against your targets: ${misses.map(formatMenuMiss).join(', ')}.`}</Note>
+        <Note>{`Against your targets: ${misses.map(formatMenuMiss).join(', ')}.`}</Note>
       )}
     </Card>
   );

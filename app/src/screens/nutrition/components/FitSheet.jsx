@@ -1,9 +1,9 @@
 import {
-  DAY_TOLERANCES,
   MEAL_SLOT_LABELS,
   calculateFittedKcal,
   formatNumber,
   getMealName,
+  isOnKcalTarget,
   listItemChanges,
   sumNutrients,
 } from '@kilomile/domain';
@@ -21,9 +21,9 @@ import { useRetainedValue } from '../../../hooks/useRetainedValue.js';
 import { ChangeRow } from '../../assistant/components/ChangeRow.jsx';
 import { formatItemAmount, formatMealKcal } from '../mealText.js';
 
-function describeLimit(dayKcal, targetKcal) {
-  if (Math.abs(dayKcal - targetKcal) <= targetKcal * DAY_TOLERANCES.kcal) return null;
-  return dayKcal > targetKcal
+function describeLimit(dayKcal, targets) {
+  if (isOnKcalTarget(dayKcal, targets)) return null;
+  return dayKcal > targets.kcal
     ? 'These are the smallest sensible portions. You still need to eat, and a bigger day now and then is fine.'
     : 'These are the largest sensible portions. There’s room for an extra if you’re hungry.';
 }
@@ -39,7 +39,7 @@ export function FitSheet({ proposal, onApply, onClose }) {
     targets: day.targets,
     fits,
   });
-  const limitText = describeLimit(dayKcal, day.targets.kcal);
+  const limitText = describeLimit(dayKcal, day.targets);
 
   return (
     <Sheet

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, ProgressBar, Row } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 
-export function MacroBar({ label, fill, amountG, targetG }) {
+export function MacroBar({ label, color, amountG, targetG }) {
   return (
     <View style={styles.macro}>
       <Row justify="space-between" isWrapping gap="xs">
@@ -15,7 +15,7 @@ export function MacroBar({ label, fill, amountG, targetG }) {
           {` / ${formatNumber(targetG)} g`}
         </AppText>
       </Row>
-      <ProgressBar label={label} progress={amountG / targetG} color={fill} />
+      <ProgressBar label={label} progress={amountG / targetG} color={color} />
     </View>
   );
 }

@@ -1,17 +1,12 @@
-import { listPortionOptions, portionFormSchema, resizeMealItem, sortBy } from '@kilomile/domain';
+import { portionFormSchema, resizeMealItem } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, FormField, Note } from '../../../components/index.js';
 import { useItemFood } from '../hooks/useItemFood.js';
-import { AmountChips } from './AmountChips.jsx';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
 import { FoodWeightField } from './FoodWeightField.jsx';
 import { NutrientStats } from './NutrientStats.jsx';
-
-function listAmountOptions(food) {
-  const options = listPortionOptions(food).map(({ label, grams }) => ({ label, value: grams }));
-  return sortBy(options, (option) => option.value);
-}
+import { PortionStepper } from './PortionStepper.jsx';
 
 /** Chooses the weight of `item`. */
 export function PortionForm({ item, submitLabel, onSubmit }) {
@@ -28,8 +23,8 @@ export function PortionForm({ item, submitLabel, onSubmit }) {
     <>
       <NutrientStats nutrients={resizeMealItem(item, shownGrams, food)} />
       <ExclusionWarning items={[item]} />
-      {food?.hasUnknownAllergens && (
-        <Note>Its allergens are unknown, because recipes and brands differ.</Note>
+      {food && (
+        <FormField as={PortionStepper} control={control} name="grams" portions={food.portions} />
       )}
       <FormField
         as={FoodWeightField}
@@ -39,14 +34,7 @@ export function PortionForm({ item, submitLabel, onSubmit }) {
         selectTextOnFocus
         onSubmitEditing={submitForm}
       />
-      {food && (
-        <FormField
-          as={AmountChips}
-          control={control}
-          name="grams"
-          options={listAmountOptions(food)}
-        />
-      )}
+      {food?.hasUnknownAllergens && <Note>Allergens unknown: recipes and brands differ.</Note>}
       <Button label={submitLabel} onPress={submitForm} />
     </>
   );

@@ -2,12 +2,12 @@ import { resizeServings, servingFormSchema } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { createResolver } from '../../../components/fields/createResolver.js';
 import { Button, FormField, NumberField } from '../../../components/index.js';
-import { formatServings } from '../mealText.js';
-import { AmountChips } from './AmountChips.jsx';
 import { ExclusionWarning } from './ExclusionWarning.jsx';
 import { NutrientStats } from './NutrientStats.jsx';
+import { PortionStepper } from './PortionStepper.jsx';
 
-const SERVING_OPTIONS = [0.5, 1, 2].map((value) => ({ value, label: formatServings(value) }));
+// The stepper counts in `grams`, which are servings here.
+const SERVING_PORTIONS = [{ label: 'serving', grams: 1 }];
 
 /** Chooses the servings of a custom recipe's `item`. */
 export function ServingForm({ item, submitLabel, onSubmit }) {
@@ -28,6 +28,12 @@ export function ServingForm({ item, submitLabel, onSubmit }) {
       <NutrientStats nutrients={resizeServings(item, shownCount)} />
       <ExclusionWarning items={[item]} />
       <FormField
+        as={PortionStepper}
+        control={control}
+        name="servingCount"
+        portions={SERVING_PORTIONS}
+      />
+      <FormField
         as={NumberField}
         control={control}
         name="servingCount"
@@ -35,7 +41,7 @@ export function ServingForm({ item, submitLabel, onSubmit }) {
         selectTextOnFocus
         onSubmitEditing={submitForm}
       />
-      <FormField as={AmountChips} control={control} name="servingCount" options={SERVING_OPTIONS} />
+
       <Button label={submitLabel} onPress={submitForm} />
     </>
   );

@@ -37,7 +37,7 @@ Peas, cooked|mushy peas|75224021 84 5.6 15 0.4 5.9|1:serving:85,1:cup:160|peas|
 Asparagus, roasted|grilled asparagus|75202027 49 2.3 4 3.2 2.2|1:serving:85,1:cup:185|plant|
 Cauliflower, cooked|cauliflower rice,steamed cauliflower|75214011 26 2 5.2 0.3 2.1|1:serving:85,1:cup:155|plant|
 Cauliflower, roasted||75214027 52 1.9 5 3.3 2|1:serving:85,1:cup:160|plant|
-Mushrooms, sauteed|fried mushrooms|75219033 70 3.5 5 4 2.1|1:serving:85,1:cup:160|mushroom|
+Mushrooms, sauteed|fried mushrooms|75219033 70 3.5 5 4 2.1|1:serving:85,1:cup:160|plant|
 Onions, cooked|grilled onions|75221011 47 1.3 11 0.1 2|1:serving:85,1:cup:210|onion|
 Roasted red pepper||75226060 55 0.9 6.7 2.8 1.2|1:serving:85,1:cup:155|bellPepper|
 Peppers and onions, cooked|fajita vegetables|75306998 37 1.1 8.4 0.1 1.5|1:serving:85,1:cup:140|bellPepper|
@@ -64,7 +64,7 @@ Basil||75109400 23 3.1 2.6 0.6 1.6|1:handful:8|plant|
 Dried seaweed|nori,seaweed snack|75232000 298 31.8 52.4 4 5.6|1:pack:5|plant|
 Onion rings||75415022 352 4.2 39.9 19.8 2.6|1:serving:120|onion|gluten
 Fried okra||75414500 219 3.9 22.4 12.8 1.6|1:serving:85,1:cup:90|plant|
-Stuffed mushrooms||75414020 288 10.7 27.7 15 3|4:piece:95|mushroom|
+Stuffed mushrooms||75414020 288 10.7 27.7 15 3|4:piece:95|plant|
 Jalapeno poppers||75410550 241 8.8 16.5 15.9 2.5|4:piece:100|chili|dairy
 Fried cauliflower|cauliflower wings,gobi manchurian|75409020 218 4 21.9 12.9 1.6|1:serving:85,1:cup:85|plate|
 `;
