@@ -26,7 +26,7 @@ export function previewTargets(changes, { profile, targets, today }) {
   return calculateTargets({ ...profile, ...changes }, today, targets.training);
 }
 
-function findMacroProblem(customTargets, context) {
+function findMacroError(customTargets, context) {
   const floors = calculateMacroFloors(customTargets.kcal, context.profile.weightKg);
   const fields = Object.keys(MACRO_LABELS).filter((field) => customTargets[field] !== null);
   const lowField = fields.find((field) => customTargets[field] < Math.round(floors[field]));
@@ -63,12 +63,12 @@ export function createCustomTargetsFormSchema(context) {
     fatG: createGramsSchema('fatG'),
   });
   return fieldsSchema.test('floors', (values, { createError }) => {
-    const problem = fieldsSchema.isValidSync(values) && findMacroProblem(values, context);
-    return problem ? createError(problem) : true;
+    const error = fieldsSchema.isValidSync(values) && findMacroError(values, context);
+    return error ? createError(error) : true;
   });
 }
 
-function findGoalWeightProblem(weightKg, { profile, today, trendKg }) {
+function findGoalWeightError(weightKg, { profile, today, trendKg }) {
   if (Math.abs(weightKg - trendKg) < MIN_GOAL_DIFFERENCE_KG) return 'That’s what you weigh now.';
   if (weightKg > trendKg) return null;
   if (calculateAge(profile.birthYear, today) < MIN_LOSS_AGE)
@@ -90,7 +90,7 @@ export function createWeightGoalFormValues(profile) {
 export function createWeightGoalFormSchema(context) {
   return createObjectSchema({
     weightKg: profileSchema.fields.weightKg.test('goal', (weightKg, { createError }) => {
-      const message = findGoalWeightProblem(weightKg, context);
+      const message = findGoalWeightError(weightKg, context);
       return message ? createError({ message }) : true;
     }),
     paceIndex: createIntegerSchema({ min: 0, max: 2 }),

@@ -6,16 +6,16 @@ import { AppError } from '../validation/AppError.js';
 import { listDishItems } from './batches.js';
 import { attemptMenu } from './dayPortions.js';
 import { createDish, createLeftoverDish } from './dishes.js';
-import { suitsMenuStyle, suitsOccasion } from './menuRules.js';
-import { calculateMisfitCost, searchMenu } from './menuSearch.js';
+import { matchesMenuStyle, matchesMenuRule } from './menuRules.js';
+import { calculateMacroErrorCost, searchMenu } from './menuSearch.js';
 import {
   createMenuDay,
   createMenuWeek,
   findWeekMeal,
-  keepsDish,
+  isDishRetained,
   listSlotRecipes,
   listWeekPortions,
-  narrowRecipes,
+  filterByPreferences,
 } from './menuWeek.js';
 import { addWeekMeal, listChangedMeals, refreshDays } from './menus.js';
 import { isUsualForDiet, rankRecipes } from './recipeRanking.js';
@@ -61,8 +61,8 @@ function readRequestContext(request) {
   return { week, day, meal, laterPortions, recipes };
 }
 
-function suitsMenu(recipe, { rules, profile }, slot) {
-  return suitsOccasion(recipe, rules[slot]) && suitsMenuStyle(recipe, profile, slot);
+function matchesRuleAndStyle(recipe, { rules, profile }, slot) {
+  return matchesMenuRule(recipe, rules[slot]) && matchesMenuStyle(recipe, profile, slot);
 }
 
 /**
@@ -77,9 +77,12 @@ export function listDishChoices(request) {
   const choices = rankRecipes(day, otherRecipes, [])
     .map((option) => ({ ...option, dish: createDish(day, request, option.recipe) }))
     .filter(({ dish }) => dish.sizeError <= MAX_CHOICE_SIZE_ERROR);
-  const cheapestFirst = sortBy(choices, ({ cost, dish }) => cost + calculateMisfitCost(day, dish));
+  const cheapestFirst = sortBy(
+    choices,
+    ({ cost, dish }) => cost + calculateMacroErrorCost(day, dish),
+  );
   const isSuggested = (recipe) =>
-    suitsMenu(recipe, day, slot) || profile.favoriteRecipeIds.includes(recipe.id);
+    matchesRuleAndStyle(recipe, day, slot) || profile.favoriteRecipeIds.includes(recipe.id);
   const weekGroceryIds = listGroceryIds(meals.flatMap(({ items }) => items));
   const isNewGrocery = (groceryId) => !weekGroceryIds.includes(groceryId);
   return sortBy(cheapestFirst, ({ recipe }) => (isSuggested(recipe) ? 0 : 1)).map(({ recipe }) => ({
@@ -104,12 +107,12 @@ function listNextRecipes({ day, meal, recipes }, request) {
   if (otherRecipes.length === 0) {
     throw new AppError('no_other_dish', `No other ${slot} suits the foods that you leave out.`);
   }
-  const joinableRecipes = rankRecipes(day, otherRecipes, []).map(({ recipe }) => recipe);
-  const nextRecipes = narrowRecipes(otherRecipes, [
+  const allowedRecipes = rankRecipes(day, otherRecipes, []).map(({ recipe }) => recipe);
+  const nextRecipes = filterByPreferences(otherRecipes, [
     (recipe) => !declinedRecipeIds.includes(recipe.id),
-    (recipe) => joinableRecipes.includes(recipe),
+    (recipe) => allowedRecipes.includes(recipe),
     (recipe) => createDish(day, request, recipe).sizeError === 0,
-    (recipe) => suitsMenu(recipe, day, slot),
+    (recipe) => matchesRuleAndStyle(recipe, day, slot),
     (recipe) => isWithinGroceryLimit(day, recipe),
     (recipe) => !isServedNearby(day, recipe),
     (recipe) => isUsualForDiet(recipe, day.profile),
@@ -154,7 +157,7 @@ export function chooseAnotherDish(request) {
 function portionWholeDay(week, { date, targets }, newDish) {
   const otherMeals = MEAL_SLOTS.filter((slot) => slot !== newDish.slot)
     .map((slot) => findWeekMeal(week, date, slot))
-    .filter((meal) => keepsDish(week, meal) && !isMealLocked(meal));
+    .filter((meal) => isDishRetained(week, meal) && !isMealLocked(meal));
   const openSlots = [newDish, ...otherMeals].map(({ slot }) => slot);
   const day = createMenuDay(week, { date, targets, openSlots });
   const otherDishes = otherMeals.map((meal) => {
@@ -201,7 +204,7 @@ export function replaceDayMenu(request) {
   const day = createMenuDay(week, { date, targets: resolveDayTargets(request), openSlots });
   const openMeals = openSlots.map((slot) => ({
     slot,
-    recipes: narrowRecipes(listSlotRecipes(week, day, { slot }), [
+    recipes: filterByPreferences(listSlotRecipes(week, day, { slot }), [
       (recipe) => !meals.some((meal) => meal.date === date && meal.recipeId === recipe.id),
       (recipe) => isWithinGroceryLimit(day, recipe),
       (recipe) => !isServedNearby(day, recipe),

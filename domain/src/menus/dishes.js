@@ -23,18 +23,18 @@ const MIN_FITTING_SIZE = 0.02;
 const MAX_FITTING_SIZE = 0.9;
 const MIN_SIZE_WITH_SIDE = 0.15;
 const MIN_BATCH_SIZE_WITH_SIDE = 0.35;
-// How far one ingredient may lag behind the dish's size, so that a big plate is not all rice.
-const MAX_SIZE_LAG = 0.45;
+// How far the size of one ingredient may be below the dish's size, so that a big plate is not all rice.
+const MAX_SIZE_DEVIATION = 0.45;
 // Greens and seasonings barely move the macros, so they follow the dish's size and skip the solver.
 const MIN_SOLVED_RANGE_KCAL = 42;
 const MIN_UNSOLVED_SIZE = 0.25;
 // These allow 300 g of cooked rice in a meal of 830 kcal. Bread and fruit supply further carbs.
 const STARCH_BASE_KCAL = 140;
 const STARCH_KCAL_FRACTION = 0.3;
-// Sides start smaller than the dish and are slower to grow, so the plate fills first.
+// Sides start smaller than the dish and are slower to grow, so the dish reaches its `maxG` first.
 const SIDE_SIZE_FACTOR = 0.6;
 const SIDE_CHANGE_COST_FACTOR = 1.5;
-const SPARE_SIDE_COUNT = 2;
+const OPTIONAL_SIDE_COUNT = 2;
 // A side below its least amount is mostly rounded up, because a dish can shrink but may be too
 // large to grow. A leftover can do neither, so its sides are rounded to the nearest.
 const MIN_KEPT_SIDE_FRACTION = 0.2;
@@ -76,7 +76,7 @@ function sizePortion(ingredient, size) {
     const grams = roundGrams(getGramsAt(ingredient, Math.max(size, MIN_UNSOLVED_SIZE)));
     return { food, grams, minG: grams, maxG: grams };
   }
-  const minSize = Math.min(size, 1) - MAX_SIZE_LAG;
+  const minSize = Math.min(size, 1) - MAX_SIZE_DEVIATION;
   return { food, grams: getGramsAt(ingredient, size), minG: getGramsAt(ingredient, minSize), maxG };
 }
 
@@ -93,7 +93,7 @@ function listSuitableSides(sides, foods) {
 
 /** Returns the portions of the first `servedCount` energy sides, and of those to add if needed. */
 function listSidePortions({ energy, balance }, { servedCount, size, minKeptFraction }) {
-  const sides = [...energy.slice(0, servedCount + SPARE_SIDE_COUNT), ...balance];
+  const sides = [...energy.slice(0, servedCount + OPTIONAL_SIDE_COUNT), ...balance];
   return sides.map(({ food, minG, maxG }, index) => ({
     food,
     grams: index < servedCount ? getGramsAt({ minG, maxG }, size) : 0,
@@ -105,7 +105,7 @@ function listSidePortions({ energy, balance }, { servedCount, size, minKeptFract
   }));
 }
 
-function getDishSides(day, slot, foods) {
+function filterDishSides(day, slot, foods) {
   const { energy, balance } = day.sidesBySlot[slot];
   return { energy: listSuitableSides(energy, foods), balance: listSuitableSides(balance, foods) };
 }
@@ -136,7 +136,7 @@ export function createDish(day, { slot, isBatch }, recipe) {
   const ingredients = recipe.ingredients
     .filter(({ food }) => isFoodAllowed(food, day.profile))
     .map((ingredient) => (recipe.isRaceFuel ? ingredient : limitStarch(ingredient, kcal)));
-  const sides = getDishSides(
+  const sides = filterDishSides(
     day,
     slot,
     ingredients.map(({ food }) => food),
@@ -193,13 +193,17 @@ function createMixturePortion(items, { recipe, kcal, isCooked }) {
 export function createLeftoverDish(day, { slot, recipe, items, isCooked }) {
   const kcal = getMealShareKcal(day.targets, slot);
   const mixture = createMixturePortion(items, { recipe, kcal, isCooked });
-  const { energy, balance } = getDishSides(
+  const { energy, balance } = filterDishSides(
     day,
     slot,
     items.map(({ foodId }) => findFood(foodId)),
   );
-  const hasRoom = (side) => calculateSize([mixture, side], kcal * (1 + MAX_SIDE_EXCESS)) >= 0;
-  const sides = { energy: energy.filter(hasRoom), balance: balance.filter(hasRoom) };
+  const isWithinKcalLimit = (side) =>
+    calculateSize([mixture, side], kcal * (1 + MAX_SIDE_EXCESS)) >= 0;
+  const sides = {
+    energy: energy.filter(isWithinKcalLimit),
+    balance: balance.filter(isWithinKcalLimit),
+  };
   const sideKcal = kcal - (mixture.food.kcal * mixture.grams) / 100;
   const lastSideIndex = sides.energy.findIndex(
     (_, index) => calculateSize(sides.energy.slice(0, index + 1), sideKcal) <= 1,
@@ -228,9 +232,9 @@ export function listPortionItems({ food, mixture, grams }) {
 
 /**
  * Returns the highest sum of macros that `dish` can have at `kcal`, with each macro multiplied by
- * its entry in `weights`. This tells what a dish can do for a day without running the solver.
+ * its entry in `weights`. It bounds the effect of a dish on a day without running the solver.
  */
-export function calculateReach(dish, kcal, weights) {
+export function calculateMaxMacroScore(dish, kcal, weights) {
   const scoreFood = (food) =>
     food.proteinG * weights.proteinG + food.carbsG * weights.carbsG + food.fatG * weights.fatG;
   const portions = dish.portions.filter(({ grams }) => grams > 0);

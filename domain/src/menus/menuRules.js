@@ -58,7 +58,7 @@ export function isRaceRule(rule) {
 }
 
 /** A pinned breakfast is an everyday dish, so its alternatives are too. */
-export function suitsOccasion(recipe, rule) {
+export function matchesMenuRule(recipe, rule) {
   if (rule === 'raceBreakfast') return recipe.isPlain;
   return recipe.isRaceFuel === (rule === 'carbLoading');
 }
@@ -67,7 +67,7 @@ export function isPinnedBy(recipe, rule) {
   return rule === createPinnedRule(recipe.id);
 }
 
-export function suitsMenuStyle(recipe, { menuStyle }, slot) {
+export function matchesMenuStyle(recipe, { menuStyle }, slot) {
   if (menuStyle === 'quick') return recipe.minutes <= MAX_QUICK_MINUTES;
   if (menuStyle === 'varied') return slot === 'dinner' || recipe.minutes <= MAX_DAYTIME_MINUTES;
   return recipe.minutes <= (slot === 'dinner' ? MAX_BATCH_DINNER_MINUTES : MAX_ASSEMBLY_MINUTES);

@@ -1,14 +1,14 @@
 import { findMinBy } from '../collections/collections.js';
 import { MEAL_KCAL_SHARES, getMealShareKcal } from '../nutrition/meals.js';
 import { attemptMenu } from './dayPortions.js';
-import { calculateReach, createDish } from './dishes.js';
+import { calculateMaxMacroScore, createDish } from './dishes.js';
 import { rankRecipes } from './recipeRanking.js';
 
 // An open meal is `{ slot, recipes, isBatch, currentDish }`. It starts with `currentDish`, if it has
 // one, and may be given any of `recipes`.
 
-// Each further replacement is tried only on a day within `maxError` tolerances, so a diet that cannot
-// reach its macros gives up early. `costWeight` falls, so accuracy wins over taste in the end.
+// Each further replacement is tried only on a day within `maxError` tolerances, so the search ends early
+// for a diet that cannot reach its macros. `costWeight` falls, so later steps favour accuracy.
 const REPLACEMENT_STEPS = [
   { maxError: Infinity, costWeight: 0.4 },
   { maxError: 2.5, costWeight: 0.2 },
@@ -21,8 +21,8 @@ const REPLACEMENT_ERROR_RATIO = 0.75;
 // Dinner has the most groceries, so the other meals are chosen around it.
 const SLOTS_IN_CHOICE_ORDER = ['dinner', 'lunch', 'breakfast', 'snack'];
 // The other meals can make up for this fraction of one meal's protein or fat.
-const FREE_MISFIT = 0.15;
-const MISFIT_COST = 6;
+const MACRO_ERROR_TOLERANCE = 0.15;
+const MACRO_ERROR_COST = 6;
 const SIZE_ERROR_COST = 30;
 // In tolerances, as a day's error is.
 const REPLACEMENT_MARGIN = 1;
@@ -30,7 +30,7 @@ const CURRENT_DISH_COSTS = { breakfast: 5, lunch: 6, snack: 3, dinner: 6 };
 
 // The directions in which a dish can fall short, as weights of protein, carbs and fat: too little
 // or too much protein, too many carbs and fat, too much or too little fat, and protein only with fat.
-const MISFIT_DIRECTIONS = [
+const MACRO_ERROR_DIRECTIONS = [
   [1, 0, 0],
   [-1, 0, 0],
   [0, -2, -1],
@@ -40,27 +40,27 @@ const MISFIT_DIRECTIONS = [
 ];
 
 /** Returns the cost of how far `dish` stays from its share of the macros that the day needs. */
-export function calculateMisfitCost(day, dish) {
+export function calculateMacroErrorCost(day, dish) {
   const kcal = getMealShareKcal(day.targets, dish.slot);
   const share = kcal / day.openAmounts.kcal;
-  const shortfalls = MISFIT_DIRECTIONS.map(([proteinWeight, carbsWeight, fatWeight]) => {
+  const shortfalls = MACRO_ERROR_DIRECTIONS.map(([proteinWeight, carbsWeight, fatWeight]) => {
     const weights = {
       proteinG: proteinWeight / (day.openAmounts.proteinG * share),
       carbsG: carbsWeight / (day.openAmounts.carbsG * share),
       fatG: fatWeight / (day.openAmounts.fatG * share),
     };
-    return proteinWeight + carbsWeight + fatWeight - calculateReach(dish, kcal, weights);
+    return proteinWeight + carbsWeight + fatWeight - calculateMaxMacroScore(dish, kcal, weights);
   });
-  const misfit = Math.max(0, Math.max(...shortfalls) - FREE_MISFIT);
+  const macroError = Math.max(0, Math.max(...shortfalls) - MACRO_ERROR_TOLERANCE);
   const slotWeight = MEAL_KCAL_SHARES[dish.slot] / MEAL_KCAL_SHARES.dinner;
-  return misfit * slotWeight * MISFIT_COST + dish.sizeError * SIZE_ERROR_COST;
+  return macroError * slotWeight * MACRO_ERROR_COST + dish.sizeError * SIZE_ERROR_COST;
 }
 
 function listOtherRecipes(dishes, slot) {
   return dishes.filter((dish) => dish.slot !== slot).map((dish) => dish.recipe);
 }
 
-/** A misfit only adds to a recipe's cost, so the recipes after the best total need no sizing. */
+/** A macro error only adds to a recipe's cost, so the recipes after the best total need no sizing. */
 function chooseDish(day, openMeal, dishes) {
   let best = { totalCost: Infinity };
   for (const { recipe, cost } of rankRecipes(
@@ -70,7 +70,7 @@ function chooseDish(day, openMeal, dishes) {
   )) {
     if (cost >= best.totalCost) break;
     const dish = createDish(day, openMeal, recipe);
-    const totalCost = cost + calculateMisfitCost(day, dish);
+    const totalCost = cost + calculateMacroErrorCost(day, dish);
     if (totalCost < best.totalCost) best = { dish, totalCost };
   }
   return best.dish;
@@ -100,13 +100,13 @@ function findReplacement(day, { openMeals, attempt, triedRecipes, costWeight }) 
     const { slot, recipes, currentDish } = openMeal;
     const kcal = getMealShareKcal(day.targets, slot);
     const replacedDish = attempt.dishes.find((dish) => dish.slot === slot);
-    const replacedReach = calculateReach(replacedDish, kcal, weights);
+    const replacedScore = calculateMaxMacroScore(replacedDish, kcal, weights);
     const lossCost = replacedDish === currentDish ? CURRENT_DISH_COSTS[slot] : 0;
     return rankRecipes(day, recipes, listOtherRecipes(attempt.dishes, slot))
       .filter(({ recipe, isOverLimit }) => !isOverLimit && !triedRecipes.has(recipe))
       .map(({ recipe, cost }) => {
         const dish = createDish(day, openMeal, recipe);
-        const gain = calculateReach(dish, kcal, weights) - replacedReach;
+        const gain = calculateMaxMacroScore(dish, kcal, weights) - replacedScore;
         const remainingError = Math.max(0, attempt.error + REPLACEMENT_MARGIN - gain);
         return { dish, gain, score: remainingError + (cost + lossCost) * costWeight };
       });

@@ -11,8 +11,8 @@ import {
   isPinnedBy,
   isRaceRule,
   listAllowedRecipes,
-  suitsMenuStyle,
-  suitsOccasion,
+  matchesMenuStyle,
+  matchesMenuRule,
 } from './menuRules.js';
 import { calculateDietCost } from './recipeRanking.js';
 import { listGroceryIds } from './recipeTraits.js';
@@ -66,8 +66,8 @@ function chooseWeekSides({ profile, dates, rulesByDate }) {
 
 /**
  * These count as bought from Monday on: every side, and one dish of the week. That is a favorite if
- * there is any. Without it, a dish with many ingredients would always lose to one with few. Race
- * fuel leaves no room for it.
+ * there is any. Without it, a dish with many ingredients would always rank below one with few. A
+ * week with race fuel reserves no dish.
  */
 function listReservedFoods({ profile, dates, recipes, rulesByDate, sidesByDate }) {
   const sides = [...sidesByDate.values()]
@@ -80,7 +80,7 @@ function listReservedFoods({ profile, dates, recipes, rulesByDate, sidesByDate }
   const usualDinners = recipes.filter(
     (recipe) =>
       recipe.isBatchable &&
-      suitsMenuStyle(recipe, profile, 'dinner') &&
+      matchesMenuStyle(recipe, profile, 'dinner') &&
       calculateDietCost(recipe, profile) === 0,
   );
   const [recipe] = shuffleBySeed(favorites.length > 0 ? favorites : usualDinners, dates[0]);
@@ -126,8 +126,8 @@ export function hasCurrentRule(week, { date, slot, menuRule }) {
   return (menuRule ?? 'varied') === week.rulesByDate.get(date)[slot];
 }
 
-/** A dish stays while the diet allows it and its rule applies. A cooked one outlasts its rule. */
-export function keepsDish(week, meal) {
+/** A dish stays while the diet allows it and its rule applies. A cooked one stays under any rule. */
+export function isDishRetained(week, meal) {
   if (!meal) return false;
   if (isMealLocked(meal)) return true;
   if (!week.recipes.includes(findRecipe(meal.recipeId))) return false;
@@ -135,20 +135,20 @@ export function keepsDish(week, meal) {
 }
 
 /** Returns the `{ date, slot }` of the undecided meals that the dinner of `date` could supply. */
-export function listFreeLeftoverSlots(week, date) {
+export function listOpenLeftoverSlots(week, date) {
   if (week.rulesByDate.get(date).dinner !== 'batch') return [];
   return Object.entries(LEFTOVER_WEEKDAYS[week.dates.indexOf(date)])
     .flatMap(([slot, weekdays]) => weekdays.map((weekday) => ({ date: week.dates[weekday], slot })))
     .filter((leftover) => week.rulesByDate.get(leftover.date)[leftover.slot] === 'batch')
-    .filter((leftover) => !keepsDish(week, findWeekMeal(week, leftover.date, leftover.slot)));
+    .filter((leftover) => !isDishRetained(week, findWeekMeal(week, leftover.date, leftover.slot)));
 }
 
-/** Race fuel is planned first, and takes what it needs. */
+/** Race fuel is planned first, without a limit. */
 function calculateMaxGroceryCount(week, date) {
   if (isRaceRule(week.rulesByDate.get(date).dinner)) return Infinity;
   const isUndecided = (weekDate) =>
     weekDate > date &&
-    MEAL_SLOTS.some((slot) => !keepsDish(week, findWeekMeal(week, weekDate, slot)));
+    MEAL_SLOTS.some((slot) => !isDishRetained(week, findWeekMeal(week, weekDate, slot)));
   const reservedCount = sumBy(
     week.dates.filter(isUndecided),
     (weekDate) => RESERVED_GROCERY_COUNTS[week.dates.indexOf(weekDate)],
@@ -167,7 +167,7 @@ export function createMenuDay(week, { date, targets, openSlots, omittedMeals = [
     .filter((meal) => meal.date !== date || !openSlots.includes(meal.slot))
     .filter((meal) => !omittedMeals.includes(meal));
   const decidedMeals = otherMeals.filter(
-    (meal) => meal.date <= date || !dates.includes(meal.date) || keepsDish(week, meal),
+    (meal) => meal.date <= date || !dates.includes(meal.date) || isDishRetained(week, meal),
   );
   const servings = decidedMeals
     .map((meal) => ({
@@ -196,7 +196,7 @@ export function createMenuDay(week, { date, targets, openSlots, omittedMeals = [
 }
 
 /** Applies each of `preferences` in turn, unless it would leave no recipe. */
-export function narrowRecipes(recipes, preferences) {
+export function filterByPreferences(recipes, preferences) {
   let remainingRecipes = recipes;
   for (const isPreferred of preferences) {
     const preferredRecipes = remainingRecipes.filter(isPreferred);
@@ -210,12 +210,12 @@ export function listSlotRecipes(week, day, { slot, isBatch }) {
   const nearbyRecipes = day.servings
     .filter(({ dayDistance }) => dayDistance <= 1)
     .map(({ recipe }) => recipe);
-  return narrowRecipes(
+  return filterByPreferences(
     week.recipes.filter((recipe) => recipe.slots.includes(slot)),
     [
       (recipe) => isPinnedBy(recipe, day.rules[slot]),
-      (recipe) => suitsOccasion(recipe, day.rules[slot]),
-      (recipe) => suitsMenuStyle(recipe, week.profile, slot),
+      (recipe) => matchesMenuRule(recipe, day.rules[slot]),
+      (recipe) => matchesMenuStyle(recipe, week.profile, slot),
       (recipe) => !isBatch || recipe.isBatchable,
       (recipe) => week.profile.menuStyle === 'batch' || !nearbyRecipes.includes(recipe),
     ],

@@ -15,8 +15,8 @@ import {
   createMenuWeek,
   findWeekMeal,
   hasCurrentRule,
-  keepsDish,
-  listFreeLeftoverSlots,
+  isDishRetained,
+  listOpenLeftoverSlots,
   listSlotRecipes,
   listWeekPortions,
 } from './menuWeek.js';
@@ -35,12 +35,12 @@ function needsPlanning(week, meal, targets) {
   );
 }
 
-/** The athlete has chosen or shopped for a lunch or dinner, so it gives way only to a new goal. */
+/** The athlete has chosen or shopped for a lunch or dinner, so only new average targets replace it. */
 function isDishFixed({ slot, dayTargets }, targets) {
   if (!MAIN_SLOTS.includes(slot) || dayTargets === null) return false;
-  const getLevelKcal = ({ kcal, carbShiftG = 0 }) => kcal - carbShiftG * KCAL_PER_GRAM.carbs;
+  const getUnshiftedKcal = ({ kcal, carbShiftG = 0 }) => kcal - carbShiftG * KCAL_PER_GRAM.carbs;
   const ratios = [
-    getLevelKcal(targets) / getLevelKcal(dayTargets),
+    getUnshiftedKcal(targets) / getUnshiftedKcal(dayTargets),
     targets.proteinG / dayTargets.proteinG,
     targets.fatG / dayTargets.fatG,
   ];
@@ -65,15 +65,17 @@ function createOpenLeftover(week, day, { meal, portions }) {
 /** `leftoverSlots` are the `{ date, slot }` of the later meals that get the dish of this one. */
 function createOpenMeal(week, day, { slot, endDate }) {
   const meal = findWeekMeal(week, day.date, slot);
-  const hasDish = keepsDish(week, meal);
+  const hasDish = isDishRetained(week, meal);
   const portions = hasDish ? listWeekPortions(week, meal) : [];
   if (portions.indexOf(meal) > 0 || isBatchCooked(portions, week.today)) {
     return createOpenLeftover(week, day, { meal, portions });
   }
 
   const leftoverSlots = [
-    ...portions.slice(1).filter((portion) => !isMealLocked(portion) && keepsDish(week, portion)),
-    ...(slot === 'dinner' ? listFreeLeftoverSlots(week, day.date) : []),
+    ...portions
+      .slice(1)
+      .filter((portion) => !isMealLocked(portion) && isDishRetained(week, portion)),
+    ...(slot === 'dinner' ? listOpenLeftoverSlots(week, day.date) : []),
   ].filter(({ date }) => date <= endDate);
   const openMeal = { slot, leftoverSlots, isBatch: leftoverSlots.length > 0 };
   return {

@@ -2,7 +2,7 @@ import { sortBy, sumBy } from '../collections/collections.js';
 import { getRecipeTraits } from './recipeTraits.js';
 import { hashToFraction } from './seededShuffle.js';
 
-// A recipe's cost says how little it suits a meal. Chance adds 0 to 1, so a cost well above 1 rules
+// A recipe's cost says how little it suits a meal. A seeded random term adds 0 to 1, so a cost well above 1 rules
 // a recipe out unless the day's macros need it.
 
 const FAVORITE_COST = -2;
@@ -76,7 +76,7 @@ function calculateRepetitionCost(traits, { traits: servedTraits, dayDistance }, 
 }
 
 /** A day serves no dish twice, and has protein powder in one meal at most. */
-function canJoinDay(recipe, dayRecipes) {
+function isAllowedInDay(recipe, dayRecipes) {
   const hasSupplement = (dayRecipe) => getRecipeTraits(dayRecipe).hasSupplement;
   return !dayRecipes.includes(recipe) && !(hasSupplement(recipe) && dayRecipes.some(hasSupplement));
 }
@@ -99,12 +99,12 @@ export function rankRecipes(day, recipes, chosenRecipes) {
     ...day.reservedGroceryIds,
     ...chosenRecipes.flatMap((recipe) => getRecipeTraits(recipe).groceryIds),
   ]);
-  const spareGroceryCount = Math.max(0, day.maxGroceryCount - groceryIds.size);
+  const remainingGroceryCount = Math.max(0, day.maxGroceryCount - groceryIds.size);
 
   function createOption(recipe) {
     const traits = getRecipeTraits(recipe);
     const newGroceryCount = traits.groceryIds.filter((id) => !groceryIds.has(id)).length;
-    const excessGroceryCount = Math.max(0, newGroceryCount - spareGroceryCount);
+    const excessGroceryCount = Math.max(0, newGroceryCount - remainingGroceryCount);
     const cost =
       hashToFraction(`${day.date} ${recipe.id}`) +
       (favoriteRecipeIds.includes(recipe.id)
@@ -117,7 +117,7 @@ export function rankRecipes(day, recipes, chosenRecipes) {
     return { recipe, cost, newGroceryCount, isOverLimit: excessGroceryCount > 0 };
   }
 
-  const joinableRecipes = recipes.filter((recipe) => canJoinDay(recipe, dayRecipes));
-  const options = (joinableRecipes.length > 0 ? joinableRecipes : recipes).map(createOption);
+  const allowedRecipes = recipes.filter((recipe) => isAllowedInDay(recipe, dayRecipes));
+  const options = (allowedRecipes.length > 0 ? allowedRecipes : recipes).map(createOption);
   return sortBy(options, ({ cost }) => cost);
 }

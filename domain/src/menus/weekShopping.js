@@ -23,13 +23,14 @@ function splitUsedItems(meal, { meals, customRecipesById, today }) {
 function createRow({ food, grams }, { usedGrams, check, weightUnit }) {
   const formatAmount = (amountGrams) =>
     formatPurchaseAmount({ food, grams: amountGrams }, weightUnit);
-  const roundUp = (amountGrams) => calculatePurchaseGrams({ food, grams: amountGrams }, weightUnit);
+  const roundUpGrams = (amountGrams) =>
+    calculatePurchaseGrams({ food, grams: amountGrams }, weightUnit);
   const stockGrams = Math.max(0, (check?.grams ?? 0) - usedGrams);
   if (stockGrams > 0 && grams <= stockGrams + MAX_SHORTFALL_G) {
-    const amountText = formatAmount(Math.min(stockGrams, roundUp(grams)));
+    const amountText = formatAmount(Math.min(stockGrams, roundUpGrams(grams)));
     return { food, isChecked: true, amountText, stockText: null, checkGrams: check.grams };
   }
-  const purchaseGrams = roundUp(grams - stockGrams);
+  const purchaseGrams = roundUpGrams(grams - stockGrams);
   return {
     food,
     isChecked: false,

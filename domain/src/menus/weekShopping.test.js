@@ -43,7 +43,7 @@ function listRows({ sections, staples }) {
 }
 
 /** Returns the foods of `meals` of which buying every row of `list` yields too little. */
-function listShortFoods(meals, list) {
+function listUndersuppliedFoods(meals, list) {
   const items = meals.flatMap((meal) => meal.items);
   const rowsByName = groupBy(listRows(list), ({ food }) => getBoughtName(food.id));
   return [...groupBy(items, ({ foodId }) => getBoughtName(foodId))]
@@ -92,7 +92,7 @@ test('covers any menu', () => {
 
       const list = createList(meals, { today, startDate: getWeekStart(today), weightUnit });
 
-      assert.deepEqual(listShortFoods(meals, list), []);
+      assert.deepEqual(listUndersuppliedFoods(meals, list), []);
     }),
     { numRuns: 40 },
   );

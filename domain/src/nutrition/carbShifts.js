@@ -10,13 +10,13 @@ const MAX_KCAL_FRACTION = 0.15;
 const REDUCTION_STEP_G = 5;
 
 /** Returns how far a day can drop before it reaches the carb floor or the kcal floor. */
-export function calculateSpareKcal(targets) {
-  const spareCarbsKcal = (targets.carbsG - calculateMinCarbsG(targets)) * KCAL_PER_GRAM.carbs;
-  return Math.max(0, Math.min(spareCarbsKcal, targets.kcal - MIN_LOSS_KCAL));
+export function calculateFloorMarginKcal(targets) {
+  const carbsMarginKcal = (targets.carbsG - calculateMinCarbsG(targets)) * KCAL_PER_GRAM.carbs;
+  return Math.max(0, Math.min(carbsMarginKcal, targets.kcal - MIN_LOSS_KCAL));
 }
 
 function calculateMaxDropKcal(targets) {
-  return Math.min(targets.kcal * MAX_KCAL_FRACTION, calculateSpareKcal(targets));
+  return Math.min(targets.kcal * MAX_KCAL_FRACTION, calculateFloorMarginKcal(targets));
 }
 
 /** Returns the lowest shift that covers resting energy and the training of `trainingDay`. */
@@ -54,10 +54,10 @@ export function listCarbShiftsG(targets, days) {
   if (addedG === 0) return demandShiftsG;
 
   const minShiftG = -calculateMaxDropKcal(targets) / KCAL_PER_GRAM.carbs;
-  const sparesG = days.map((day, index) => shiftsG[index] - Math.max(day.floorShiftG, minShiftG));
-  const usedFraction = Math.min(1, addedG / sumBy(sparesG, Number));
+  const marginsG = days.map((day, index) => shiftsG[index] - Math.max(day.floorShiftG, minShiftG));
+  const usedFraction = Math.min(1, addedG / sumBy(marginsG, Number));
   return shiftsG.map((shiftG, index) => {
-    const stepCount = Math.floor((sparesG[index] * usedFraction) / REDUCTION_STEP_G);
+    const stepCount = Math.floor((marginsG[index] * usedFraction) / REDUCTION_STEP_G);
     return shiftG - stepCount * REDUCTION_STEP_G;
   });
 }

@@ -42,9 +42,9 @@ function describeImpossibleMacros(values) {
   return null;
 }
 
-function createFigureTest(describeProblem) {
+function createFigureTest(describeError) {
   return (_value, { parent, createError }) => {
-    const message = describeProblem(parent);
+    const message = describeError(parent);
     return message === null || createError({ message });
   };
 }

@@ -25,7 +25,7 @@ export function calculateRemainingCarbsG({ kcal, proteinG, fatG }) {
   return (kcal - proteinG * KCAL_PER_GRAM.protein - fatG * KCAL_PER_GRAM.fat) / KCAL_PER_GRAM.carbs;
 }
 
-/** Divides `kcal` into macros. To keep the floors, fat gives way first, and then protein. */
+/** Divides `kcal` into macros. To keep the floors, fat is lowered first, and then protein. */
 export function calculateMacros(kcal, { weightKg, customTargets }) {
   const { macroWeightKg, ...floors } = calculateMacroFloors(kcal, weightKg);
   const proteinAndFatKcal = kcal - floors.carbsG * KCAL_PER_GRAM.carbs;

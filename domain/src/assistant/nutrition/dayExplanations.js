@@ -1,5 +1,5 @@
 import { formatNumber } from '../../numbers/numberText.js';
-import { calculateSpareKcal } from '../../nutrition/carbShifts.js';
+import { calculateFloorMarginKcal } from '../../nutrition/carbShifts.js';
 import { sumNutrients } from '../../nutrition/mealItems.js';
 import {
   MEAL_SLOT_LABELS,
@@ -48,7 +48,7 @@ export function showRemaining(context, { day }) {
 function describeShiftRule(targets) {
   if (targets.hasLevelDays)
     return 'You chose the same daily calories in Profile, so a day gets more only when its training needs it.';
-  if (calculateSpareKcal(targets) === 0)
+  if (calculateFloorMarginKcal(targets) === 0)
     return 'Your target is already as low as training allows, so no day has carbs to spare and every day is the same.';
   return 'With a plan, carbs move from rest days to long and hard days. Protein stays level, and the week still averages out.';
 }
