@@ -21,7 +21,8 @@ export function rankAlternatives({
   restrictedAreas,
   customExercises,
 }) {
-  const { pattern, isCompound } = getExercise(slot.exerciseId, customExercises);
+  const replacedExercise = getExercise(slot.exerciseId, customExercises);
+  const { pattern, isCompound } = replacedExercise;
   const usedIds = session.exerciseSlots.map((entry) => entry.exerciseId);
   const ownExercises = listCustomExercises(customExercises).filter(
     (exercise) => exercise.pattern === pattern,
@@ -35,7 +36,8 @@ export function rankAlternatives({
     if (ownExercises.includes(exercise)) return 0;
     if (!isExerciseSuitable(exercise, profile)) return exercise.pattern === pattern ? 2 : 4;
     if (exercise.pattern !== pattern) return 3;
-    return exercise.isCompound === isCompound ? 0 : 1;
+    const losesLoad = isLoadedExercise(replacedExercise) && !isLoadedExercise(exercise);
+    return exercise.isCompound === isCompound && !losesLoad ? 0 : 1;
   }
   return sortBy(alternatives, getDistance);
 }

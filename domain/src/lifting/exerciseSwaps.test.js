@@ -114,3 +114,14 @@ test('returns to a routine’s own reps and load after a swap away and back', ()
 test('does not turn a routine’s reps into the seconds of a hold', () => {
   assert.ok(swapRoutineSlot(['plank']).reps >= 20);
 });
+
+test('ranks a machine press above a wall push-up in place of the bench press', () => {
+  const ids = rankAlternatives({
+    slot: buildSlot(),
+    session: buildWorkout(),
+    profile: buildProfile({ equipment: ['machine'] }),
+    restrictedAreas: [],
+  }).map(({ id }) => id);
+
+  assert.deepEqual(ids.slice(0, 2), ['machine-chest-press', 'machine-incline-press']);
+});

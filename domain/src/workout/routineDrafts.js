@@ -134,3 +134,15 @@ export function prescribeRoutine(routine, liftingContext) {
     exerciseSlots: slots.map((slot) => prescribeSlot(slot, liftingContext)),
   };
 }
+
+function formatStructure({ exerciseSlots }) {
+  return exerciseSlots
+    .map(({ exerciseId, sets, supersetId }) => [exerciseId, sets, supersetId])
+    .join();
+}
+
+/** Returns the routine with the name of `session`, if their exercises, sets or supersets differ. */
+export function findChangedRoutine(session, routines) {
+  const routine = routines.find(({ name }) => name === session.name);
+  return routine && formatStructure(routine) !== formatStructure(session) ? routine : undefined;
+}

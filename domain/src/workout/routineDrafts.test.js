@@ -15,6 +15,7 @@ import { restoreLoggedSlots } from './loggedSlots.js';
 import {
   convertWorkoutToRoutine,
   duplicateRoutine,
+  findChangedRoutine,
   findRepRangeError,
   moveRoutine,
   prescribeRoutine,
@@ -122,3 +123,14 @@ for (const [exerciseId, expectedRange] of [
     assert.deepEqual(slot.repRange, expectedRange);
   });
 }
+
+test('finds no changed routine for a workout that follows its routine', () => {
+  assert.equal(findChangedRoutine(startRoutine(buildRoutine()), [buildRoutine()]), undefined);
+});
+
+test('finds the routine of a workout that left out one of its exercises', () => {
+  const routine = buildRoutine();
+  const workout = { name: routine.name, exerciseSlots: routine.exerciseSlots.slice(1) };
+
+  assert.equal(findChangedRoutine(workout, [routine]), routine);
+});

@@ -30,7 +30,9 @@ export function describeSlotEffort(slot, exercise) {
 }
 
 export function describeSuperset(group, restSec) {
-  const isPair = group.length === 2;
-  const rest = `rest ${formatDuration(restSec)} after ${isPair ? 'both' : `all ${group.length}`}`;
+  // An exercise that was swapped in shares its turn with the one before it.
+  const turnCount = group.filter((slot, index) => index === 0 || !slot.earlierSetCount).length;
+  const isPair = turnCount <= 2;
+  const rest = `rest ${formatDuration(restSec)} after ${isPair ? 'both' : `all ${turnCount}`}`;
   return `${isPair ? 'Superset' : 'Circuit'} · ${rest}`;
 }

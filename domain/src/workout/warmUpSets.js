@@ -14,7 +14,8 @@ const OTHER_STEPS = [
 
 /** Returns whether a warm-up is suggested without being asked for. */
 export function needsWarmUp(slot, exercise) {
-  return slot.role === 'main' && exercise.isCompound && isLoadedExercise(exercise);
+  const startsMainLift = slot.role === 'main' && !slot.earlierSetCount;
+  return startsMainLift && exercise.isCompound && isLoadedExercise(exercise);
 }
 
 /** Returns the `{ loadKg, reps }` that lead up to the working set's `loadKg`, all lighter than it. */

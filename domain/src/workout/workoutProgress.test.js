@@ -8,6 +8,7 @@ import {
 } from '@kilomile/test/factories/workouts.js';
 import { splitSwappedSlot } from '../lifting/exerciseSwaps.js';
 import { restoreLoggedSlots } from './loggedSlots.js';
+import { describeSuperset } from './slotText.js';
 import { findCurrentSlot, findRestSlot, getWorkoutCompletion } from './workoutProgress.js';
 
 const PRESS_LOGS = [0, 1, 2].map((setIndex) => buildSetLog({ setIndex }));
@@ -105,4 +106,10 @@ test('takes no rest after the first set of an exercise swapped into the start of
   const { session, setLogs } = swapPressAfterRound();
 
   assert.equal(findRestSlot(session, session.exerciseSlots[1], setLogs), null);
+});
+
+test('still calls a pair a superset after one of its exercises was swapped', () => {
+  const { session } = swapPressAfterRound();
+
+  assert.equal(describeSuperset(session.exerciseSlots, 60), 'Superset · rest 1:00 after both');
 });

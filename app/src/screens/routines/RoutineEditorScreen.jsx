@@ -14,7 +14,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { RoutineSlots } from './components/RoutineSlots.jsx';
 import { useRoutineDraft } from './useRoutineDraft.js';
 
-/** Takes the route parameter `routineId`, or for a new routine an optional `template`. */
+/** Takes the optional route parameters `routineId` and `template`. */
 export function RoutineEditorScreen({ route }) {
   const { routineId, template } = route.params ?? {};
   const scrollRef = useRef(null);

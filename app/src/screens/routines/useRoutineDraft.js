@@ -14,8 +14,11 @@ import { useRoutines } from './useRoutines.js';
 
 const EMPTY_TEMPLATE = { name: '', exerciseSlots: [] };
 
-/** Returns the `form` of the routine with `routineId`, or of a new one from `template`, and `saveRoutine(values)`. */
-export function useRoutineDraft({ routineId, template = EMPTY_TEMPLATE }) {
+/**
+ * Returns the `form` of the routine with `routineId`, or of a new one, and `saveRoutine(values)`.
+ * A `template` replaces its first values.
+ */
+export function useRoutineDraft({ routineId, template }) {
   const { device } = useServices();
   const dispatchOperation = useDispatchOperation();
   const customExercises = useCustomExercises();
@@ -23,7 +26,10 @@ export function useRoutineDraft({ routineId, template = EMPTY_TEMPLATE }) {
   const routines = useRoutines();
   const [id] = useState(() => routineId ?? device.createId());
   const storedRoutine = routines.find((routine) => routine.id === id);
-  const { name, exerciseSlots } = storedRoutine ?? applyRestPreferences(template, preferences);
+  const { name, exerciseSlots } = applyRestPreferences(
+    template ?? storedRoutine ?? EMPTY_TEMPLATE,
+    preferences,
+  );
   const form = useForm({
     resolver: createResolver(routineFormSchema),
     defaultValues: { name, exerciseSlots: completeRoutineSlots(exerciseSlots, customExercises) },

@@ -17,8 +17,10 @@ export function useStartWorkout() {
   const { recordStore } = useStores();
   const dispatchOperation = useDispatchOperation();
 
-  return function startWorkout(storedSession) {
-    const { session } = readWorkout(recordStore.getState().records, storedSession);
+  return function startWorkout(shownSession) {
+    // An edit can have been stored since the last render.
+    const { records } = recordStore.getState();
+    const { session } = readWorkout(records, records.session[shownSession.id] ?? shownSession);
     return dispatchOperation('startWorkout', { session, startedAt: clock.getNow().toISOString() });
   };
 }

@@ -16,7 +16,7 @@ import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useIsPremium } from '../../../hooks/usePremium.js';
 import { SPACING } from '../../../theme/index.js';
 import { useStartNewWorkout } from '../../workout/useStartWorkout.js';
-import { summarizeRoutine } from '../routineText.js';
+import { useDescribeRoutine } from '../useRoutines.js';
 
 const MAX_TILE_COUNT = 5;
 
@@ -24,6 +24,7 @@ export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
   const navigation = useNavigation();
   const customExercises = useCustomExercises();
   const isPremium = useIsPremium();
+  const describeRoutine = useDescribeRoutine();
   const { startRoutine } = useStartNewWorkout();
   const { id, name, exerciseSlots, isInPlan } = routine;
   const exercises = exerciseSlots.map((slot) => getExercise(slot.exerciseId, customExercises));
@@ -36,7 +37,7 @@ export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {summarizeRoutine(routine)}
+            {describeRoutine(routine)}
           </AppText>
         </View>
         <IconButton

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, ListCard, ListRow, SectionLabel } from '../../../components/index.js';
 import { useStartNewWorkout } from '../../workout/useStartWorkout.js';
-import { summarizeRoutine } from '../routineText.js';
-import { useRoutines } from '../useRoutines.js';
+import { useDescribeRoutine, useRoutines } from '../useRoutines.js';
 import { RoutineTile } from './RoutineTile.jsx';
 
 const MAX_SHORTCUT_COUNT = 4;
@@ -11,6 +10,7 @@ const MAX_SHORTCUT_COUNT = 4;
 export function RoutineShortcuts() {
   const navigation = useNavigation();
   const routines = useRoutines();
+  const describeRoutine = useDescribeRoutine();
   const { startRoutine } = useStartNewWorkout();
 
   return (
@@ -22,7 +22,7 @@ export function RoutineShortcuts() {
             key={routine.id}
             leading={<RoutineTile routine={routine} />}
             title={routine.name}
-            subtitle={summarizeRoutine(routine)}
+            subtitle={describeRoutine(routine)}
             trailing={
               <Button
                 label="Start"

@@ -1,4 +1,9 @@
-import { convertWorkoutToRoutine, formatRelativeDay, getFocusLabel } from '@kilomile/domain';
+import {
+  convertWorkoutToRoutine,
+  findChangedRoutine,
+  formatRelativeDay,
+  getFocusLabel,
+} from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { ListCard, ListRow } from '../../../components/index.js';
@@ -9,6 +14,7 @@ import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
 import { SessionActionRow } from '../../calendar/components/SessionActionRow.jsx';
 import { useAllowedActions } from '../../calendar/useAllowedActions.js';
 import { useScheduleActions } from '../../calendar/useScheduleActions.js';
+import { useRoutines } from '../../routines/useRoutines.js';
 import { selectWorkout } from '../selectWorkout.js';
 import { useStartNewWorkout } from '../useStartWorkout.js';
 import { TextSheet } from './TextSheet.jsx';
@@ -22,6 +28,7 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
   const { skipSession, removeSession } = useScheduleActions();
   const [sheetName, setSheetName] = useState(null);
   const { startRoutine } = useStartNewWorkout();
+  const changedRoutine = findChangedRoutine(session, useRoutines());
   const sessionId = session.id;
   const hasExercises = session.exerciseSlots.length > 0;
   const closeSheet = () => setSheetName(null);
@@ -37,8 +44,13 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
     return convertWorkoutToRoutine(selectWorkout(records, sessionId), records.customExercise);
   }
 
+  function openRoutineEditor(routineId) {
+    navigation.navigate('RoutineEditor', { routineId, template: createTemplate() });
+  }
+
   return (
     <>
+      {' '}
       <ListCard>
         {session.state === 'done' && (
           <ListRow
@@ -64,12 +76,16 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
             onPress={() => startRoutine(createTemplate())}
           />
         )}
-        {hasExercises && (
+        {hasExercises && changedRoutine && (
           <ListRow
-            icon="bookmark"
-            title="Save as a routine"
-            onPress={() => navigation.navigate('RoutineEditor', { template: createTemplate() })}
+            icon="sync"
+            title="Update the routine"
+            subtitle="Keep this workout’s changes"
+            onPress={() => openRoutineEditor(changedRoutine.id)}
           />
+        )}
+        {hasExercises && (
+          <ListRow icon="bookmark" title="Save as a routine" onPress={() => openRoutineEditor()} />
         )}
         {allowedActions.includes('skip') && (
           <SessionActionRow action="skip" onPress={skipWorkout} />
