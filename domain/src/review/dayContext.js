@@ -53,13 +53,14 @@ function describeSecondSession({ session, sessions }) {
 
 function describeHeavyLift({ session, sessions }) {
   if (!isHeavyLower(session)) return null;
-  const keyRun = findPlannedSessionAfter(sessions.filter(isKeyRun), addDays(session.date, -1));
-  if (!keyRun) return null;
+  const demandingRuns = sessions.filter((other) => other.kind === 'run' && isDemanding(other));
+  const nextRun = findPlannedSessionAfter(demandingRuns, addDays(session.date, -1));
+  if (!nextRun || !isKeyRun(nextRun)) return null;
 
-  const dayCount = countDaysBetween(session.date, keyRun.date);
+  const dayCount = countDaysBetween(session.date, nextRun.date);
   if (dayCount > MAX_SORENESS_DAYS) return null;
 
-  const reference = formatSessionReference(keyRun, session.date);
+  const reference = formatSessionReference(nextRun, session.date);
   if (dayCount <= 1) return `Go easy on your legs before ${reference}.`;
   return `Your legs get ${dayCount} days before ${reference}.`;
 }
@@ -91,7 +92,7 @@ function describeDemandingSession({ session, week, previousSessions, followingSe
   const advice = session.focus === 'long' ? 'Take your time' : 'Make it count';
   if (followingSessions.length === 0) return `${advice}: tomorrow is a rest day.`;
   if (week.index === 1 && session.date <= week.firstDate) return 'Day one: start steady.';
-  return `Your legs are fresh after ${previousSessions.length > 0 ? 'an easier day' : 'a day off'}.`;
+  return `${advice}: yesterday was ${previousSessions.length > 0 ? 'an easier day' : 'a day off'}.`;
 }
 
 function describeWeekPosition({ session, sessions }) {

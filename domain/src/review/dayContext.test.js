@@ -24,7 +24,7 @@ const SESSION_CASES = [
     title: 'a hard session before a planned easy ride',
     session: buildRun({ focus: 'tempo', date: WEDNESDAY }),
     activities: [{ id: 'ride', type: 'ride', effort: 4, state: 'planned', date: THURSDAY }],
-    expected: 'Your legs are fresh after a day off.',
+    expected: 'Make it count: yesterday was a day off.',
   },
   {
     title: 'heavy legs on the first day of the plan',
@@ -56,6 +56,15 @@ const SESSION_CASES = [
     session: buildRun({ date: WEDNESDAY }),
     others: [buildLift({ focus: 'lower', date: TUESDAY })],
     expected: 'Session 2 of 2 this week.',
+  },
+  {
+    title: 'heavy legs with a tempo run before the long run',
+    session: buildLift({ focus: 'lower', date: WEDNESDAY }),
+    others: [
+      buildRun({ focus: 'tempo', date: THURSDAY }),
+      buildRun({ focus: 'long', date: SATURDAY }),
+    ],
+    expected: 'Make it count: yesterday was a day off.',
   },
   {
     title: 'heavy legs well before the long run',
