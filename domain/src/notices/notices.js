@@ -10,13 +10,20 @@ import { isSessionOpen, sortSessions } from '../sessions/sessions.js';
 // week's does not hide next week's. `date` is the day that it is about, or null.
 
 const PREMIUM_ENDING_DAY_COUNT = 7;
+const STREAK_GAP_PREFIX = 'streak-gap:';
 
 export function getMealDayNoticeId(date) {
   return `meal-day:${date}`;
 }
 
 export function getStreakGapNoticeId(gap) {
-  return `streak-gap:${gap.date}`;
+  return `${STREAK_GAP_PREFIX}${gap.date}`;
+}
+
+/** A dismissal covers every gap up to its date, because a late log can move a gap to another day. */
+export function isStreakGapDismissed(gap, noticesById) {
+  const gapId = getStreakGapNoticeId(gap);
+  return Object.keys(noticesById).some((id) => id.startsWith(STREAK_GAP_PREFIX) && id >= gapId);
 }
 
 // The check-in is due from the day of the last session, and submitting before it would skip it.

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { NOW, TODAY, buildAccount } from '@kilomile/test/factories/athletes.js';
 import { buildDatedSession } from '@kilomile/test/factories/calendar.js';
 import { validateOperation } from '../operations/operations.js';
-import { listNotices } from './notices.js';
+import { isStreakGapDismissed, listNotices } from './notices.js';
 
 const DUE_WEEK = { id: '2026-12-28', startDate: '2026-12-28' };
 const CONFLICTING_SESSIONS = [
@@ -122,5 +122,16 @@ for (const [kind, state] of [
     assert.doesNotThrow(() =>
       validateOperation({ op: 'dismissNotice', payload: { noticeId: id, date } }),
     );
+  });
+}
+
+for (const [noticeId, expected] of [
+  ['streak-gap:2027-01-12', true],
+  ['streak-gap:2027-01-11', true],
+  ['streak-gap:2027-01-10', false],
+  ['tip:rest-timer', false],
+]) {
+  test(`the dismissal ${noticeId} ${expected ? 'covers' : 'leaves'} a gap on 11 January`, () => {
+    assert.equal(isStreakGapDismissed({ date: '2027-01-11' }, { [noticeId]: {} }), expected);
   });
 }

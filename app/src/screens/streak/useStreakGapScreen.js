@@ -1,8 +1,14 @@
-import { describeStreakGap, getStreakGapNoticeId, isWorkoutAbandoned } from '@kilomile/domain';
+import {
+  addDays,
+  describeStreakGap,
+  getStreakGapNoticeId,
+  isStreakGapDismissed,
+  isWorkoutAbandoned,
+} from '@kilomile/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
-import { useRecord, useRecordList } from '../../hooks/useRecords.js';
+import { useRecordList, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import {
   useClockStore,
@@ -15,10 +21,9 @@ import {
 } from '../../stores/AppContext.js';
 import { useReadFullStreak, useStreak } from '../../stores/useStreak.js';
 
-function useUnseenGapId() {
+function useUnseenGapDate() {
   const gap = useStreak()?.gap;
-  const gapId = gap ? getStreakGapNoticeId(gap) : null;
-  return useRecord('notice', gapId) ? null : gapId;
+  return useRecords(({ notice }) => (gap && !isStreakGapDismissed(gap, notice) ? gap.date : null));
 }
 
 // The screen must not interrupt a workout.
@@ -39,7 +44,7 @@ export function useStreakGapScreen() {
   const dispatchOperation = useDispatchOperation();
   const readFullStreak = useReadFullStreak();
   const today = useToday();
-  const unseenGapId = useUnseenGapId();
+  const unseenGapDate = useUnseenGapDate();
   const isOnTabs = useIsFocused();
   const isWorkingOut = useIsWorkingOut();
   // A run across midnight fills its starting day once it is saved.
@@ -48,14 +53,14 @@ export function useStreakGapScreen() {
   const isIdle = isOnTabs && !isWorkingOut && !hasOpenRun && !hasOpenSheet;
 
   const showGapOnce = useEffectEvent((streak) => {
-    const noticeId = getStreakGapNoticeId(streak.gap);
-    if (recordStore.getState().records.notice[noticeId]) return;
+    if (isStreakGapDismissed(streak.gap, recordStore.getState().records.notice)) return;
+    const noticeId = getStreakGapNoticeId({ date: addDays(today, -1) });
     navigation.navigate('StreakGap', { summary: describeStreakGap(streak, today) });
     dispatchOperation('dismissNotice', { noticeId });
   });
 
   useEffect(() => {
-    if (!unseenGapId || !isIdle) return undefined;
+    if (!unseenGapDate || !isIdle) return undefined;
     let isCancelled = false;
 
     // The watch may have logged the day, and another phone may have logged it or shown this gap.
@@ -70,5 +75,12 @@ export function useStreakGapScreen() {
     return () => {
       isCancelled = true;
     };
-  }, [unseenGapId, isIdle, syncInBackground, readHealthChanges, readFullStreak, runBackgroundTask]);
+  }, [
+    unseenGapDate,
+    isIdle,
+    syncInBackground,
+    readHealthChanges,
+    readFullStreak,
+    runBackgroundTask,
+  ]);
 }
