@@ -2,7 +2,7 @@ import { sumBy } from '../collections/collections.js';
 import { formatWeekday } from '../dates/dateFormats.js';
 import { getWeekdayIndex, listWeekDates } from '../dates/dates.js';
 import { getWeekProfile } from '../planning/overrides.js';
-import { getAvailableMinutes } from '../profile/profileOptions.js';
+import { getAvailableMinutes, isAvailableDay } from '../profile/profileOptions.js';
 import { trainsSameMuscles } from '../scheduling/placementCosts.js';
 import { listMoveWarnings } from '../scheduling/recoveryWarnings.js';
 import { listEffectiveSessions } from '../sessions/calendarStatus.js';
@@ -40,7 +40,7 @@ function describeRepeatedLift(lift, sessions) {
 
 function describeMissingMinutes(date, { sessions, schedule }) {
   // The athlete gave no minutes for a rest day, so there is no limit to exceed.
-  if (!schedule.availableDays.includes(getWeekdayIndex(date))) return null;
+  if (!isAvailableDay(schedule, date)) return null;
   const daySessions = sessions.filter(
     (session) => session.date === date && session.focus !== 'hardActivity',
   );
@@ -87,7 +87,7 @@ export function listMoveOptions({ session, sessions, week, profile, today, excha
 
   return listMoveDates(session, today).map((date) => {
     const daySessions = currentSessions.filter((other) => other.date === date);
-    const isTrainingDay = schedule.availableDays.includes(getWeekdayIndex(date));
+    const isTrainingDay = isAvailableDay(schedule, date);
     const exchangedSession = exchangesDays
       ? findExchangeableSession(daySessions, { vacatedDate: session.date, today })
       : null;

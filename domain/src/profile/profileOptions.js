@@ -1,5 +1,7 @@
 import { METRIC_UNITS } from '../units/units.js';
 
+import { getWeekdayIndex } from '../dates/dates.js';
+
 export const PROFILE_ID = 'profile';
 
 export const SEXES = ['male', 'female'];
@@ -103,6 +105,10 @@ export const PROFILE_DEFAULTS = {
 /** Returns the label of `bodyArea` for use inside a sentence. */
 export function getAreaName(bodyArea) {
   return BODY_AREA_LABELS[bodyArea].toLowerCase();
+}
+
+export function isAvailableDay({ availableDays }, date) {
+  return availableDays.includes(getWeekdayIndex(date));
 }
 
 export function getAvailableMinutes(profile, weekdayIndex) {

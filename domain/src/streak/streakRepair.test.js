@@ -5,6 +5,7 @@ import { calculateStreak } from './streak.js';
 import { findRepairableDate, findStreakRepair } from './streakRepair.js';
 
 const { week, sessions } = buildPlan();
+const profile = { availableDays: [0, 1, 2, 3, 4, 5] };
 const listSessionsInState = (state) => sessions.map((session) => ({ ...session, state }));
 
 for (const [description, context, expectedKind] of [
@@ -17,7 +18,8 @@ for (const [description, context, expectedKind] of [
   ['an unlogged run', { date: '2027-01-09' }, 'run'],
   ['a planned rest day', { date: '2027-01-10' }, 'recoveryCheck'],
   ['a skipped session', { date: '2027-01-09', sessions: listSessionsInState('skipped') }, 'other'],
-  ['a day without a plan', { date: '2027-01-10', week: undefined }, 'other'],
+  ['a rest day without a plan', { date: '2027-01-10', week: undefined }, 'recoveryCheck'],
+  ['a training day without a plan', { date: '2027-01-09', week: undefined, sessions: [] }, 'other'],
   [
     'a day before a midweek start',
     { date: '2027-01-05', week: { firstDate: '2027-01-06' }, sessions: [] },
@@ -25,7 +27,7 @@ for (const [description, context, expectedKind] of [
   ],
 ]) {
   test(`finds the repair ${expectedKind} for ${description}`, () => {
-    assert.equal(findStreakRepair({ week, sessions, ...context }).kind, expectedKind);
+    assert.equal(findStreakRepair({ week, sessions, profile, ...context }).kind, expectedKind);
   });
 }
 

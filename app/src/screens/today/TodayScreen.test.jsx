@@ -144,3 +144,11 @@ test('leads to the current week of the calendar on a new day, whichever week was
 
   expect(screen.getByRole('heading', { name: '4 – 10 Jan' })).toBeOnTheScreen();
 });
+
+test('counts a rest day for the streak of an athlete without a plan', async () => {
+  await renderApp({ profile: buildProfile({ availableDays: [1] }) });
+
+  await pressControl('Fresh', 'radio');
+
+  expect(screen.getByLabelText('Streak: 1 day')).toBeOnTheScreen();
+});

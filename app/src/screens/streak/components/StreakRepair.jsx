@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, EffortPicker, ListCard, ListRow, Sheet } from '../../../components/index.js';
 import { useSessions, useWeek } from '../../../hooks/usePlan.js';
+import { useProfile } from '../../../hooks/useRecords.js';
 import { AddTrainingSheets } from '../../calendar/components/AddTrainingSheets.jsx';
 import { useScheduleActions } from '../../calendar/useScheduleActions.js';
 import { RecoveryCheck } from './RecoveryCheck.jsx';
@@ -11,7 +12,8 @@ import { RecoveryCheck } from './RecoveryCheck.jsx';
 export function StreakRepair({ date }) {
   const navigation = useNavigation();
   const sessions = useSessions(date, date);
-  const { kind, session } = findStreakRepair({ date, week: useWeek(date), sessions });
+  const week = useWeek(date);
+  const { kind, session } = findStreakRepair({ date, week, sessions, profile: useProfile() });
   const { addFinishedWorkout } = useScheduleActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);

@@ -3,6 +3,7 @@ import { SessionList } from '../../calendar/components/SessionList.jsx';
 import { DayWithoutSession } from './DayWithoutSession.jsx';
 import { MissingWeekCard } from './MissingWeekCard.jsx';
 import { SessionHero } from './SessionHero.jsx';
+import { UnplannedDay } from './UnplannedDay.jsx';
 
 /** The day's training, or the reason why there is none. */
 export function DayPlan({ summary }) {
@@ -18,6 +19,7 @@ export function DayPlan({ summary }) {
         />
       )}
       <SessionList sessions={otherSessions} />
+      {isWeekMissing && !mainSession && <UnplannedDay today={summary.today} />}
       {isWeekMissing && <MissingWeekCard />}
       {!isWeekMissing && !mainSession && <DayWithoutSession summary={summary} />}
     </>
