@@ -42,17 +42,27 @@ function suggestKnownLifts(setLogs) {
   return knownLifts.length > 0 ? { knownLifts } : {};
 }
 
+function suggestEquipment(setLogs) {
+  const items = setLogs
+    .filter((setLog) => isWorkingSet(setLog) && setLog.reps > 0)
+    .flatMap((setLog) => findExercise(setLog.exerciseId)?.equipment ?? []);
+  return items.length > 0 ? { equipment: [...new Set(items)] } : {};
+}
+
 function suggestRunVolume(runLogs, today) {
-  const latestRuns = runLogs.filter(({ date }) => date >= getFirstDate(today, VOLUME_WEEK_COUNT));
+  // Until today has a run, counting it would lower the average.
+  const lastDate = runLogs.some(({ date }) => date === today) ? today : addDays(today, -1);
+  const firstDate = getFirstDate(lastDate, VOLUME_WEEK_COUNT);
+  const latestRuns = runLogs.filter(({ date }) => date >= firstDate);
   if (latestRuns.length < MIN_VOLUME_RUN_COUNT) return {};
 
   const historyDayCount =
-    countDaysBetween(findMinBy(runLogs, (run) => Date.parse(run.date)).date, today) + 1;
+    countDaysBetween(findMinBy(runLogs, (run) => Date.parse(run.date)).date, lastDate) + 1;
   const weekCount = Math.min(VOLUME_WEEK_COUNT, Math.ceil(historyDayCount / DAYS_PER_WEEK));
   const getDistanceKm = (run) => run.distanceKm;
   return {
-    weeklyRunKm: roundToDecimals(sumBy(latestRuns, getDistanceKm) / weekCount, 1),
-    longestRunKm: roundToDecimals(findMaxBy(latestRuns, getDistanceKm).distanceKm, 1),
+    weeklyRunKm: roundToDecimals(sumBy(latestRuns, getDistanceKm) / weekCount, 2),
+    longestRunKm: roundToDecimals(findMaxBy(latestRuns, getDistanceKm).distanceKm, 2),
   };
 }
 
@@ -63,14 +73,15 @@ function suggestFiveK(runLogs) {
 }
 
 /**
- * Returns those of `knownLifts`, `weeklyRunKm`, `longestRunKm` and `fiveKSeconds` that recent logs
- * answer within the profile's limits.
+ * Returns those of `knownLifts`, `equipment`, `weeklyRunKm`, `longestRunKm` and `fiveKSeconds` that
+ * recent logs answer within the profile's limits.
  */
 export function suggestIntakeAnswers({ setLogs, runLogs, today }) {
   const firstDate = getRecentHistoryStart(today);
   const isRecent = ({ date, isAssumed }) => date >= firstDate && date <= today && !isAssumed;
   const answers = {
     ...suggestKnownLifts(setLogs.filter(isRecent)),
+    ...suggestEquipment(setLogs.filter(isRecent)),
     ...suggestRunVolume(runLogs.filter(isRecent), today),
     ...suggestFiveK(runLogs.filter(isRecent)),
   };

@@ -25,6 +25,12 @@ test('suggests the set with the highest estimated maximum', () => {
   assert.deepEqual(knownLifts, [{ exerciseId: 'back-squat', loadKg: 100, reps: 5 }]);
 });
 
+test('suggests the equipment of recent sets', () => {
+  const { equipment } = suggestFrom({ setLogs: [SET, { ...SET, exerciseId: 'bench-press' }] });
+
+  assert.deepEqual(equipment, ['barbell', 'bench']);
+});
+
 const IGNORED_SETS = [
   ['a set from 12 weeks ago', { date: '2026-10-12' }],
   ['a warm-up', { setType: 'warmUp' }],
@@ -48,6 +54,12 @@ test('takes the weekly distance and the longest run from the last six weeks', ()
   const { weeklyRunKm, longestRunKm } = suggestFrom({ runs: [['2026-11-01', 42], ...RECENT_RUNS] });
 
   assert.deepEqual({ weeklyRunKm, longestRunKm }, { weeklyRunKm: 5, longestRunKm: 16 });
+});
+
+test('leaves today out of the weekly distance until it has a run', () => {
+  const mondays = ['11-23', '11-30', '12-07', '12-14', '12-21', '12-28'];
+
+  assert.equal(suggestFrom({ runs: mondays.map((day) => [`2026-${day}`, 12]) }).weeklyRunKm, 12);
 });
 
 test('averages a history of two weeks over those weeks', () => {

@@ -113,6 +113,7 @@ test('suggests intake answers from all imported files', async () => {
 
   assert.deepEqual(response.json(), {
     knownLifts: [{ exerciseId: 'bench-press', loadKg: 80, reps: 5 }],
+    equipment: ['barbell', 'bench'],
     fiveKSeconds: 1800,
   });
 });
