@@ -1,7 +1,7 @@
 import { formatShortDate } from '../dates/dateFormats.js';
 import { formatNumber, formatPercentMagnitude, formatSignedNumber } from '../numbers/numberText.js';
 import { ACTIVITY_LABELS, GOAL_LABELS } from '../profile/answerText.js';
-import { formatDistance, formatHeight, formatWeight } from '../units/units.js';
+import { formatHeight, formatWeight } from '../units/units.js';
 import { calculatePlannedChangeKg, findWeightGoal } from './weightGoal.js';
 
 function listExpenditureSteps(derivation, profile) {
@@ -30,17 +30,15 @@ function listExpenditureSteps(derivation, profile) {
   ];
 }
 
-function listTrainingSteps({ training, derivation: { trainingKcal, measured } }, { distanceUnit }) {
+function listTrainingSteps({ trainingKcal, measured }) {
   if (trainingKcal === 0) return [];
   const reference = measured ? 'at that check-in' : 'your activity level covers';
-  const comparison = `${trainingKcal > 0 ? 'More' : 'Less'} than ${reference}`;
-  const { runKm } = training.load;
+
   return [
     {
       kind: 'training',
       title: 'This week’s training',
-      detail:
-        runKm > 0 ? `${formatDistance(runKm, distanceUnit)} on foot. ${comparison}` : comparison,
+      detail: `${trainingKcal > 0 ? 'More' : 'Less'} than ${reference}`,
       figure: formatSignedNumber(trainingKcal),
     },
   ];
@@ -70,7 +68,7 @@ function createGoalStep(targets, profile) {
 export function listDerivationSteps(targets, profile) {
   return [
     ...listExpenditureSteps(targets.derivation, profile),
-    ...listTrainingSteps(targets, profile),
+    ...listTrainingSteps(targets.derivation),
     createGoalStep(targets, profile),
   ];
 }
