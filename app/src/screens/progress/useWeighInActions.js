@@ -14,7 +14,7 @@ export function useWeighInActions() {
 
   function describeTarget() {
     const { kcal } = findTargets(recordStore.getState().records, today);
-    return `Your target is ${formatNumber(kcal)} kcal`;
+    return `Your target is ${formatNumber(kcal)} kcal on average`;
   }
 
   async function saveWeighIn(weighIn) {
