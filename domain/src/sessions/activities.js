@@ -79,3 +79,8 @@ export function createActivityEntry(activity) {
 export function listHardActivityEntries(activities) {
   return activities.filter(isHardActivity).map(createActivityEntry);
 }
+
+/** Returns the last walk of `sessions` that is still to log, which a walking activity may really be. */
+export function findUnloggedWalk(sessions) {
+  return sessions.findLast(({ workoutType, state }) => workoutType === 'walk' && state !== 'done');
+}

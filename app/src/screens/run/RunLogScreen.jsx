@@ -36,7 +36,7 @@ function reportMissingEffort({ effort: effortError }) {
   showToast(effortError.message, { icon: 'alert-circle', color: 'danger' });
 }
 
-/** Logs or corrects the run `route.params.sessionId`, or logs a new one from `{ date, focus }`. */
+/** Logs or corrects the run `route.params.sessionId`, or logs a new one of `focus`. `date` presets the day. */
 export function RunLogScreen({ route }) {
   const { sessionId, date, focus } = route.params;
   const today = useToday();
@@ -48,12 +48,13 @@ export function RunLogScreen({ route }) {
   // A recorded or imported run can be without an effort.
   const isEffortRequired = !runLog || runLog.source === 'manual';
 
+  const defaults = run
+    ? getRunLogDefaults({ session: run, runLog }, { today, distanceUnit: profile.distanceUnit })
+    : { ...EMPTY_RESULT, focus };
   const { control, formState, handleSubmit } = useForm({
     resolver: createResolver(getResultFormSchema(run, { isEffortRequired })),
     context: profile,
-    defaultValues: run
-      ? getRunLogDefaults({ session: run, runLog }, { today, distanceUnit: profile.distanceUnit })
-      : { ...EMPTY_RESULT, date, focus },
+    defaultValues: { ...defaults, date: date ?? defaults.date },
   });
   const { discardSheetProps, leaveScreen } = useDiscardGuard(formState.isDirty);
   const { saveRun, similarSheetProps } = useSaveRunLog(run, { isCorrection, leaveScreen });

@@ -27,6 +27,7 @@ import { DayField } from '../../calendar/components/DayField.jsx';
 import { getActivityAppearance } from '../activityAppearance.js';
 import { useActivityActions } from '../useActivityActions.js';
 import { ActivityTypeField } from './ActivityTypeField.jsx';
+import { PlannedWalkRow } from './PlannedWalkRow.jsx';
 
 const STATE_OPTIONS = [
   { value: true, label: 'I did it' },
@@ -90,6 +91,7 @@ export function ActivitySheet({ isOpen, activity, onClose }) {
         />
       )}
       {!activity.session && <FormField as={ActivityTypeField} control={control} name="type" />}
+      {isNew && isDone && type === 'walk' && <PlannedWalkRow date={date} onLeave={onClose} />}
       <FormField as={NumberField} control={control} name="durationMin" label="Minutes" isInteger />
       <Field label={isDone ? 'How hard was it?' : 'How hard will it be?'}>
         <FormField as={EffortPicker} control={control} name="effort" />
