@@ -38,8 +38,7 @@ export const DARK_COLORS = {
   lift: '#60a5fa',
   run: '#fbbf24',
   runText: '#fbbf24',
-  runPill: '#fbbf2421',
-  onRunPill: '#fbbf24',
+  runTint: '#fbbf2421',
   success: '#34d399',
   assistant: '#a78bfa',
   danger: '#f87171',
@@ -67,9 +66,9 @@ export const LIGHT_COLORS = {
   textSecondary: '#566174',
   lift: '#1d4ed8',
   run: '#e08600',
-  runText: '#a84a07',
-  runPill: '#fde08a',
-  onRunPill: '#1c1917',
+  // An amber with a contrast of 4.5:1 on white is brown, so only icons and shapes are amber.
+  runText: '#1c1917',
+  runTint: '#fde08a',
   success: '#046c4e',
   assistant: '#6d28d9',
   danger: '#b91c1c',
@@ -101,4 +100,9 @@ export function createTint(color, opacity = TINT_OPACITY) {
     .toString(16)
     .padStart(2, '0');
   return `${color}${alpha}`;
+}
+
+/** Returns the background for text in the theme colour `colorName`. */
+export function getTextBackground(colors, colorName) {
+  return colors[`${colorName}Tint`] ?? createTint(colors[colorName]);
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { ThemeProvider } from '../../theme/index.js';
 import { ToastMessage } from './ToastMessage.jsx';
 
 // Leaves a screen's header and its buttons uncovered.
@@ -24,14 +25,11 @@ export function ToastHost() {
 
   function renderMessage({ text1, props, isVisible, hide }) {
     if (!text1) return null;
+    // A light toast would look like a part of the card under it.
     return (
-      <ToastMessage
-        message={text1}
-        isVisible={isVisible}
-
-        onHide={hide}
-        {...props}
-      />
+      <ThemeProvider isAlwaysDark>
+        <ToastMessage message={text1} isVisible={isVisible} onHide={hide} {...props} />
+      </ThemeProvider>
     );
   }
 

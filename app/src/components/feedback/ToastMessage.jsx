@@ -20,7 +20,7 @@ export function ToastMessage({ message, icon, color, action, isVisible, onHide }
       style={[
         styles.toast,
         action && styles.withAction,
-        { backgroundColor: colors.card, borderColor: colors.muted, boxShadow: shadows.floating },
+        { backgroundColor: colors.input, borderColor: colors.muted, boxShadow: shadows.floating },
       ]}
     >
       <Icon name={icon} color={color} />
