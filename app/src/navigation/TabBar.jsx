@@ -16,6 +16,12 @@ const ICONS_BY_TAB = {
 export const TabBar = memo(function TabBar({ state, navigation }) {
   const { colors, shadows } = useTheme();
 
+  function openTab({ key, name }, isSelected) {
+    // `Screen` listens to this event, and scrolls the selected tab to its top.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name, undefined, { merge: name === 'Calendar' && !isSelected });
+  }
+
   return (
     <View
       role="tablist"
@@ -35,9 +41,7 @@ export const TabBar = memo(function TabBar({ state, navigation }) {
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={name}
-            onPress={() =>
-              navigation.navigate(name, undefined, { merge: name === 'Calendar' && !isSelected })
-            }
+            onPress={() => openTab({ key, name }, isSelected)}
             style={styles.tab}
           >
             <Icon

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SCREEN_MARGIN, SPACING } from '../../theme/index.js';
@@ -25,13 +26,16 @@ export function Screen({
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const { scrollProps, hasContentAbove, hasContentBelow } = useScrollEdges();
+  const ownScrollRef = useRef(null);
+  const scrollViewRef = scrollRef ?? ownScrollRef;
+  useScrollToTop(scrollViewRef);
 
   return (
     <ScreenFrame backdrop={backdrop}>
       {header}
       {header && hasContentAbove && <ScrollEdge />}
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        ref={scrollViewRef}
         style={styles.scrollView}
         contentContainerStyle={[
           styles.content,

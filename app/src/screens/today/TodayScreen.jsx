@@ -1,4 +1,5 @@
 import { formatLongDate } from '@kilomile/domain';
+import { useEffect, useRef } from 'react';
 import { Screen, ScreenHeader } from '../../components/index.js';
 import { DayActivities } from '../activities/components/DayActivities.jsx';
 import { UnratedRun } from '../health/UnratedRun.jsx';
@@ -22,6 +23,12 @@ export function TodayScreen() {
   const summary = useTodaySummary();
   const { today, week, sessions, mainSession, unfinishedSession, raceGoal } = summary;
 
+  // A new day starts at its session, also when the app stayed open overnight.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [today]);
+
   const header = (
     <ScreenHeader overline={formatLongDate(today)} title="Today">
       <StreakPill />
@@ -30,7 +37,7 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen isRefreshable header={header}>
+    <Screen isRefreshable header={header} scrollRef={scrollRef}>
       <WeekStrip today={today} week={week} sessions={sessions} />
       {week && <RestartOffer week={week} />}
       <DayPlan summary={summary} />
