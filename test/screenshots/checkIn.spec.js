@@ -34,7 +34,7 @@ test('a check-in with knee pain', async ({ phone }) => {
   await phone.getText('Because your knee hurts').waitFor();
   await captureScreen(phone, 'week-changes');
 
-  await phone.pressControl(/^Heavier loads/);
+  await phone.pressControl(/^More reps/);
   await scrollToText(phone, /^Heavier loads/);
   await captureScreen(phone, 'week-changes-expanded');
 });

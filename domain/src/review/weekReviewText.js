@@ -8,7 +8,6 @@ import { MIN_SWAP_PAIN } from '../planning/pain.js';
 import { getAreaName } from '../profile/profileOptions.js';
 import { convertFromKg, convertFromKm } from '../units/units.js';
 
-const NO_VALUE = '–';
 const MIN_SEVERE_PAIN = 7;
 
 // A scale is `{ unit, convert, decimalCount }`: how a stored metric value is displayed.
@@ -26,11 +25,11 @@ function createScales({ distanceUnit, weightUnit }) {
 }
 
 function formatValue(value, { convert, decimalCount }) {
-  return value === null ? NO_VALUE : formatNumber(convert(value), decimalCount);
+  return formatNumber(convert(value), decimalCount);
 }
 
 function describeChange({ actual, previous }, scale) {
-  if (actual === null || previous === null) return null;
+  if (previous === null) return null;
   // Each week is rounded first, so that the difference is that of the two figures on screen.
   const [value, previousValue] = [actual, previous].map((total) =>
     roundToDecimals(scale.convert(total), scale.decimalCount),
@@ -57,24 +56,20 @@ function describeVolume(measure, scale) {
 }
 
 function describeIntake(intake, scale) {
-  const description = describeVolume(intake, scale);
-  if (intake.dayCount === 0)
-    return { ...description, title: 'Intake', planText: 'No full day logged' };
   return {
-    ...description,
+    ...describeVolume(intake, scale),
     title: `Intake · ${formatCount(intake.dayCount, 'day')}`,
     unit: 'kcal a day',
   };
 }
 
 function describeWeightPlan({ plannedChange }, scale) {
-  if (plannedChange === null) return 'No weigh-in';
   const difference = formatSignedNumber(scale.convert(plannedChange), scale.decimalCount);
   return difference === '0' ? 'Plan: hold steady' : `Plan: about ${difference} ${scale.unit}`;
 }
 
 /**
- * Returns `{ kind, title, value, unit, progress, planText, changeText }` for each measure of
+ * Returns `{ kind, title, value, unit, progress, planText, changeText }` for each logged measure of
  * the `review` of `week`. `progress` and `changeText` are null where there is nothing to compare.
  */
 export function describeWeekReview({ sets, distanceKm, intakeKcal, weightKg }, units, week) {
@@ -86,15 +81,15 @@ export function describeWeekReview({ sets, distanceKm, intakeKcal, weightKg }, u
       title: getAerobicNouns(week).title,
       ...describeVolume(distanceKm, scales.distance),
     },
-    { kind: 'intake', ...describeIntake(intakeKcal, scales.intake) },
-    {
+    intakeKcal.actual !== null && { kind: 'intake', ...describeIntake(intakeKcal, scales.intake) },
+    weightKg.actual !== null && {
       kind: 'weight',
       title: 'Weight',
       ...describeMeasure(weightKg, scales.weight),
       progress: null,
       planText: describeWeightPlan(weightKg, scales.weight),
     },
-  ];
+  ].filter(Boolean);
 }
 
 /** Returns the `{ value, label, isWarning }` figures of a submitted `checkIn`. */

@@ -22,13 +22,17 @@ const APPEARANCES_BY_KIND = {
   phase: { icon: 'flag', color: 'run' },
   kcal: { icon: 'restaurant', color: 'success' },
 };
+const MAX_EXPANDED_LOAD_COUNT = 5;
+
 const BADGE_COLORS = { up: 'success', down: 'run', level: 'textSecondary' };
 
 /** `line` comes from `describeAdjustments`. One with several `items` expands to list them. */
 export function AdjustmentRow({ line }) {
   const { kind, title, detail, badge, direction, items = [] } = line;
   const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(
+    kind === 'loads' && items.length <= MAX_EXPANDED_LOAD_COUNT,
+  );
   const appearance = APPEARANCES_BY_KIND[kind];
   const badgeText = badge ? (
     <AppText variant="bodyStrong" color={BADGE_COLORS[direction]}>

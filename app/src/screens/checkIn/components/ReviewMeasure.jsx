@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Divider, Icon, ProgressBar, Row } from '../../../components/index.js';
-import { SPACING } from '../../../theme/index.js';
+import { SPACING, useTheme } from '../../../theme/index.js';
 
 const APPEARANCES_BY_KIND = {
   sets: { icon: 'barbell', color: 'lift', fill: 'primary' },
@@ -11,11 +11,17 @@ const APPEARANCES_BY_KIND = {
 
 export function ReviewMeasure({ measure }) {
   const { kind, title, value, unit, progress, planText, changeText } = measure;
+  const { isLargeText } = useTheme();
   const { icon, color, fill } = APPEARANCES_BY_KIND[kind];
   const label = [title, `${value} ${unit}`, planText, changeText].filter(Boolean).join(', ');
 
   return (
-    <View accessible role="group" aria-label={label} style={styles.measure}>
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      style={[styles.measure, isLargeText && styles.fullWidth]}
+    >
       <Row gap="xs">
         <Icon name={icon} color={color} size={14} />
         <AppText variant="overline" color="textSecondary" style={styles.title}>
@@ -47,6 +53,7 @@ export function ReviewMeasure({ measure }) {
 
 const styles = StyleSheet.create({
   measure: { width: '50%', padding: SPACING.sm },
+  fullWidth: { width: '100%' },
   title: { flexShrink: 1 },
   bar: { height: SPACING.lg, justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import { useToday } from '../../../hooks/useToday.js';
 import { RADIUS, SIZES, SPACING, useTheme } from '../../../theme/index.js';
 
 function describeStatus({ session, standIn, isDone, today }) {
-  if (standIn) return 'Made up';
+  if (standIn) return 'Replaced';
   if (isDone) return 'Done';
   return session.state === 'skipped' || session.date < today ? 'Skipped' : 'Not yet';
 }

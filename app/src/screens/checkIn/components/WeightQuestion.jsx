@@ -19,7 +19,7 @@ export function WeightQuestion({ control, onLayout }) {
         control={control}
         name="weightKg"
         label="Weight"
-        hint={`Last time: ${formatWeight(weightKg, weightUnit)}. Your targets follow it.`}
+        hint={`Last time: ${formatWeight(weightKg, weightUnit)}`}
         weightUnit={weightUnit}
       />
     </QuestionCard>
