@@ -128,7 +128,7 @@ test('a week marked as ill is empty until it goes back to normal', async ({ phon
   await openCalendar(phone);
   await phone.pressControl('Next week');
   await phone.pressControl(/^Next week is different/);
-  await phone.pressControl('I’m ill', 'switch');
+  await phone.pressControl('I’m sick', 'switch');
   await phone.pressControl('Preview week');
   await phone.pressControl('Apply');
   await expect(phone.getControl(/^Rest day/)).toHaveCount(7);

@@ -1,6 +1,7 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { test } from '../e2e/support/fixtures.js';
 import { missDays } from '../e2e/support/missedDays.js';
+import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { captureScreen } from './captureScreen.js';
 
 test.use({ now: '2027-01-06T09:00:00.000Z' });
@@ -72,21 +73,34 @@ test('a different week', async ({ phone }) => {
   await captureScreen(phone, 'calendar-override-applied');
 
   await phone.pressControl(/^Next week is different/);
-  await phone.pressControl('I’m ill', 'switch');
+  await phone.pressControl('I’m sick', 'switch');
   await captureScreen(phone, 'calendar-override-ill');
   await phone.pressControl('Preview week');
   await phone.getControl('Apply').waitFor();
   await captureScreen(phone, 'calendar-override-ill-preview');
 });
 
-test('without a plan', async ({ phone, api }) => {
-  const { credentials } = await phone.openDemoAccount('free');
+test('without a plan', async ({ phone }) => {
+  await phone.openDemoAccount('free');
   await phone.openTab('Calendar');
   await captureScreen(phone, 'calendar-free');
+});
 
-  await setPremium(api, { userId: credentials.userId, isPremium: false });
+test('after an absence, offline and lapsed', async ({ phone, api }) => {
+  const athlete = await phone.openDemoAccount('streak');
+  await dismissStreakGaps(athlete);
   await phone.restartApp();
+  await phone.pressControl('Short on time or tired?');
+  await captureScreen(phone, 'calendar-adjust');
+  await phone.pressControl('Close');
   await phone.openTab('Calendar');
+  await phone.updateSettings({ isOffline: true });
+  await phone.advanceDays(28);
+  await phone.getText('This week isn’t here yet').waitFor();
+  await captureScreen(phone, 'calendar-offline');
+
+  await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
+  await phone.updateSettings({ isOffline: false });
   await scrollToControl(phone, 'Renew Premium');
   await captureScreen(phone, 'calendar-lapsed');
 });

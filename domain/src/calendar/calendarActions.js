@@ -5,11 +5,11 @@ import { filterWeekSessions } from '../sessions/sessions.js';
 import { listMoveDates } from './moveOptions.js';
 
 /**
- * Returns which of 'move', 'adjust', 'skip', 'unskip', 'remove', 'correct' and 'deleteLog' apply to
+ * Returns which of 'move', 'adjust', 'skip', 'unskip', 'remove', 'editLog' and 'deleteLog' apply to
  * `session`. `week` is the plan week that it belongs to, if any.
  */
 export function listSessionActions({ session, week, today }) {
-  if (session.state === 'done') return ['correct', 'deleteLog'];
+  if (session.state === 'done') return ['editLog', 'deleteLog'];
   if (session.state === 'inProgress') return ['deleteLog'];
   if (week && getWeekState(week, today) === 'closed') return [];
   if (session.state === 'skipped') return ['unskip'];

@@ -14,7 +14,7 @@ for (const [title, fields, week, expectedActions] of [
   ['a skipped session', { state: 'skipped' }, WEEK, ['unskip']],
   ['a skipped session of a closed week', { state: 'skipped' }, { ...WEEK, state: 'closed' }, []],
   ['a session in progress', { state: 'inProgress' }, WEEK, ['deleteLog']],
-  ['a finished session', { state: 'done' }, WEEK, ['correct', 'deleteLog']],
+  ['a finished session', { state: 'done' }, WEEK, ['editLog', 'deleteLog']],
 ]) {
   test(`offers ${expectedActions.join(' and ') || 'nothing'} for ${title}`, () => {
     const session = { ...MISSED_RUN, ...fields };

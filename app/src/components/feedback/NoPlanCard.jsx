@@ -24,14 +24,20 @@ const TEXTS_BY_PREMIUM_STATE = {
 };
 
 /** Shown in place of a week that has no plan. `children` are further buttons. */
-export function NoPlanCard({ illustration = 'plan', children }) {
+export function NoPlanCard({ illustration = 'plan', variant, children }) {
   const { title, message, action } = TEXTS_BY_PREMIUM_STATE[usePremiumState()];
   const [generatePlan, isGenerating] = useGeneratePlan();
 
   return (
     <Card>
       <EmptyState illustration={illustration} title={title} message={message}>
-        <Button label={action} icon="sparkles" isLoading={isGenerating} onPress={generatePlan} />
+        <Button
+          label={action}
+          icon="sparkles"
+          variant={variant}
+          isLoading={isGenerating}
+          onPress={generatePlan}
+        />
         {children}
       </EmptyState>
     </Card>

@@ -69,7 +69,7 @@ export function CalendarScreen({ navigation, route }) {
     <Screen header={header} isRefreshable>
       {!hasTraining && planPrompt}
       <WeekGrid week={week} days={days} totals={totals}>
-        {hasTraining && <RecoveryBadge warnings={warnings} />}
+        {hasTraining && <RecoveryBadge warnings={warnings} isCurrentWeek={weekOffset === 0} />}
       </WeekGrid>
       {weekOffset < -1 && (
         <Button

@@ -77,7 +77,7 @@ export function WeekOverrideScreen({ route }) {
         <SwitchRow
           icon="medkit"
           color="freeze"
-          title="I’m ill"
+          title="I’m sick"
           subtitle="Take the rest of the week off"
           value={isIll}
           onChange={setIsIll}

@@ -14,8 +14,8 @@ const DISCARD_TEXTS = {
 export function DeleteLogSheet({ isOpen, session, onClose }) {
   const dispatchOperation = useDispatchOperation();
   const setLogs = useRecordList('setLog', ({ sessionId }) => sessionId === session.id);
-  const isRunningWorkout = session.kind === 'lift' && session.state === 'inProgress';
-  const texts = isRunningWorkout ? DISCARD_TEXTS : DELETE_TEXTS;
+  const isWorkoutInProgress = session.kind === 'lift' && session.state === 'inProgress';
+  const texts = isWorkoutInProgress ? DISCARD_TEXTS : DELETE_TEXTS;
   const outcome = session.weekId
     ? `stays in your plan for ${formatLongDate(getRestoredDate(session))}, as not done`
     : 'leaves your calendar';

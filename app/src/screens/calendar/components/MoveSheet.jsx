@@ -45,7 +45,9 @@ export function MoveSheet({ isOpen, session, onClose }) {
         {exchangeOptions.some(({ exchangedSession }) => exchangedSession) && (
           <SwitchRow
             title="Swap days"
-            subtitle="Turn off to do both on one day"
+            subtitle={
+              exchangesDays ? 'Turn off to do both on one day' : 'Off: you do both on one day'
+            }
             value={exchangesDays}
             onChange={setExchangesDays}
           />

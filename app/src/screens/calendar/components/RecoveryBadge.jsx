@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 import { Pill } from '../../../components/index.js';
 import { RecoveryWarning } from './RecoveryWarning.jsx';
 
-export function RecoveryBadge({ warnings }) {
+export function RecoveryBadge({ warnings, isCurrentWeek }) {
   if (warnings.length > 0)
     return warnings.map((warning, index) => <RecoveryWarning key={index} warning={warning} />);
 
   return (
     <Pill
-      label="Recovery looks good this week"
+      label={isCurrentWeek ? 'Recovery looks good this week' : 'Enough time to recover'}
       icon="shield-checkmark"
       color="success"
       style={styles.pill}

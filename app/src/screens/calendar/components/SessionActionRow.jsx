@@ -6,7 +6,7 @@ const ROWS_BY_ACTION = {
   adjust: { icon: 'options', title: 'Make it shorter or easier' },
   skip: { icon: 'play-skip-forward', title: 'Skip this session' },
   unskip: { icon: 'arrow-undo', title: 'Put back in my week' },
-  correct: { icon: 'create', title: 'Edit this log' },
+  editLog: { icon: 'create', title: 'Edit this log' },
   remove: { icon: 'trash', title: 'Remove', color: 'danger', titleColor: 'danger' },
   discard: { icon: 'trash', title: 'Discard workout', color: 'danger', titleColor: 'danger' },
   deleteLog: { icon: 'trash', title: 'Delete this log', color: 'danger', titleColor: 'danger' },

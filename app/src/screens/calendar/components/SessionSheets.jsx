@@ -20,7 +20,7 @@ export function SessionSheets({ isOpen, session, onClose }) {
   const { skipSession, unskipSession, removeSession } = useScheduleActions();
   const [sheetName, setSheetName] = useState('options');
 
-  function correctLog() {
+  function editLog() {
     if (session.kind === 'run') navigation.navigate('RunLog', { sessionId: session.id });
     else openSession(session);
   }
@@ -36,7 +36,7 @@ export function SessionSheets({ isOpen, session, onClose }) {
     adjust: () => setSheetName('adjust'),
     skip: () => closeAndRun(skipSession),
     unskip: () => closeAndRun(unskipSession),
-    correct: () => closeAndRun(correctLog),
+    editLog: () => closeAndRun(editLog),
     remove: () => closeAndRun(removeSession),
     deleteLog: () => setSheetName('deleteLog'),
   };

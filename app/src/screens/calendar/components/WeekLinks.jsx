@@ -33,7 +33,7 @@ export function WeekLinks({ week, weekOffset }) {
             icon="options"
             color="freeze"
             title={weekOffset === 0 ? 'This week is different' : 'Next week is different'}
-            subtitle="Traveling, busy or ill"
+            subtitle="Traveling, busy or sick"
             onPress={() => runWithPremium(openOverride)}
           />
         )}

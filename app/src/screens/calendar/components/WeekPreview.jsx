@@ -16,14 +16,14 @@ export function WeekPreview({ sessions, proposedSessions, showsExercises = false
     <>
       {droppedSessions.length > 0 && (
         <Note icon="play-skip-forward-circle" color="run">
-          {`Left out: ${droppedSessions.map(getSessionTitle).join(', ')}`}
+          {`Left out: ${droppedSessions.map(getSessionTitle).join(' · ')}`}
         </Note>
       )}
       {entries.length === 0 && (
         <EmptyState
           illustration="rest"
           title="Time to rest"
-          message="No more training in this week. Your plan picks up again on the Monday after."
+          message="No more training that week. Your plan resumes the following Monday."
         />
       )}
       <DividedList>

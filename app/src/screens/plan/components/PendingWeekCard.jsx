@@ -3,7 +3,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useSyncStore } from '../../../stores/AppContext.js';
 
 /** The server makes a premium athlete's missing week on the next sync. `children` are further buttons. */
-export function PendingWeekCard({ children }) {
+export function PendingWeekCard({ variant, children }) {
   const [downloadWeek, isDownloading] = useAsyncAction(useSyncStore((state) => state.syncNow));
 
   return (
@@ -16,6 +16,7 @@ export function PendingWeekCard({ children }) {
         <Button
           label="Get this week"
           icon="refresh"
+          variant={variant}
           isLoading={isDownloading}
           onPress={downloadWeek}
         />

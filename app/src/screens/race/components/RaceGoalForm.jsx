@@ -46,7 +46,7 @@ export function RaceGoalForm({ closesOnSave = false }) {
   const problems = useReadinessProblems(chosenGoal);
   const hasProblems = problems?.length > 0;
   const isGoalTimeValid = schema.omit(['date']).isValidSync(values);
-  const hasGoalTimeError = formState.errors.goalTimeSec !== undefined;
+  const goalTimeError = formState.errors.goalTimeSec?.message;
 
   const [saveGoal, isSaving] = useAsyncAction(async (raceGoal) => {
     const isSaved = await updateProfile({ raceGoal });
@@ -58,17 +58,17 @@ export function RaceGoalForm({ closesOnSave = false }) {
   // On a small phone the problems are below the calendar, so the footer summarizes them.
   const footer = (
     <>
-      {hasGoalTimeError && (
+      {goalTimeError && (
         <Note icon="alert-circle" color="danger">
-          Check your goal time above.
+          Check your goal time, under the calendar.
         </Note>
       )}
       {hasProblems && (
         <Note icon="warning" color="run">
-          You may not be ready in time. See why above.
+          {`${problems[0].title}. Scroll down for more.`}
         </Note>
       )}
-      {problems?.length === 0 && !hasGoalTimeError && (
+      {problems?.length === 0 && !goalTimeError && (
         <Note icon="checkmark-circle" color="success">
           You have the time to get ready.
         </Note>

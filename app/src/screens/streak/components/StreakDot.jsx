@@ -10,7 +10,7 @@ const APPEARANCES_BY_STATUS = {
   active: { label: 'counted', icon: 'flame', color: 'run' },
   frozen: { label: 'freeze used', icon: 'snow', color: 'freeze' },
   lost: { label: 'streak lost', icon: 'close', color: 'danger' },
-  inactive: { label: 'nothing logged', fill: 'input', color: 'textSecondary' },
+  inactive: { label: 'not counted', fill: 'input', color: 'textSecondary' },
 };
 const NUMBERED_APPEARANCES_BY_STATUS = {
   ...APPEARANCES_BY_STATUS,

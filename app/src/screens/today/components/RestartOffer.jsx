@@ -17,7 +17,7 @@ export function RestartOffer({ week }) {
         <Button
           isCompact
           label="Keep my plan"
-          variant="secondary"
+          variant="text"
           isDisabled={isRestarting}
           onPress={declineRestart}
           style={styles.button}
@@ -25,6 +25,7 @@ export function RestartOffer({ week }) {
         <Button
           isCompact
           label="Start lighter"
+          variant="secondary"
           isLoading={isRestarting}
           onPress={acceptRestart}
           style={styles.button}
