@@ -72,7 +72,7 @@ describe('a refused change', () => {
 
     await pressControl('Discard');
 
-    expect(screen.getByText('Off: any spare carbs go to hard days')).toBeOnTheScreen();
+    expect(screen.getByText('Off: hard days get more')).toBeOnTheScreen();
   });
 
   test('reopens from the indicator after its sheet was closed', async () => {
