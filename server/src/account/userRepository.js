@@ -1,16 +1,17 @@
 import { ACCOUNT_ID } from '@kilomile/domain';
-import { parseJsonRow, prepareStatement, queryRow } from '../database/rows.js';
+import { prepareStatement, queryRow } from '../database/rows.js';
 
-// The outer query reads the clock, so that `locked_at` follows any wait for the lock.
+// The outer query reads the clock, so that `lockedAt` follows any wait for the lock. pg parses one
+// JSON column several times faster than ten typed ones.
 const LOCK_USER = prepareStatement(
-  `SELECT to_json(locked_user) AS locked_user FROM (
-     SELECT *, clock_timestamp() AS locked_at FROM (
-       SELECT id, email, revision, sync_clients, plan_refreshed_on, is_premium,
-         premium_expires_at, stored_bytes, (SELECT time_zone FROM profiles WHERE user_id = $1)
-       FROM users WHERE id = $1
-       FOR UPDATE
-     ) AS users
-   ) AS locked_user`,
+  `SELECT json_build_object(
+     'id', id, 'email', email, 'revision', revision, 'syncClients', sync_clients,
+     'planRefreshedOn', plan_refreshed_on, 'storedBytes', stored_bytes,
+     'isPremium', is_premium, 'premiumExpiresAt', premium_expires_at,
+     'timeZone', (SELECT time_zone FROM profiles WHERE user_id = $1),
+     'lockedAt', to_char(clock_timestamp() AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+   ) AS user
+   FROM (SELECT * FROM users WHERE id = $1 FOR UPDATE) AS users`,
 );
 
 const ACCOUNT_SQL = `SELECT '${ACCOUNT_ID}' AS id, email, created_at, is_premium,
@@ -20,7 +21,7 @@ const ACCOUNT_SQL = `SELECT '${ACCOUNT_ID}' AS id, email, created_at, is_premium
 /** Returns undefined for a deleted user. */
 export async function lockUser(client, userId) {
   const { rows } = await client.query(LOCK_USER, [userId]);
-  return rows[0] && parseJsonRow(rows[0].locked_user);
+  return rows[0]?.user;
 }
 
 export function findAccount(client, userId) {

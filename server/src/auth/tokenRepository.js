@@ -1,4 +1,4 @@
-import { prepareStatement, queryRow } from '../database/rows.js';
+import { prepareStatement } from '../database/rows.js';
 
 export async function insertToken(client, { tokenHash, userId, now, expiresAt }) {
   await client.query(
@@ -33,14 +33,17 @@ export async function expireOtherTokens(client, { tokenHash, userId, now }) {
 }
 
 const FIND_USER = prepareStatement(
-  `SELECT id, email, is_premium, premium_expires_at, next_verification_at,
-    expires_at AS token_expires_at
+  `SELECT json_build_object(
+    'id', id, 'email', email, 'isPremium', is_premium, 'premiumExpiresAt', premium_expires_at,
+    'nextVerificationAt', next_verification_at, 'tokenExpiresAt', expires_at
+  ) AS user
   FROM auth_tokens JOIN users ON id = user_id
   WHERE token_hash = $1 AND expires_at > $2`,
 );
 
-export function findUserByToken(client, { tokenHash, now }) {
-  return queryRow(client, FIND_USER, [tokenHash, now]);
+export async function findUserByToken(client, { tokenHash, now }) {
+  const { rows } = await client.query(FIND_USER, [tokenHash, now.toISOString()]);
+  return rows[0]?.user;
 }
 
 export async function isDeletedAccountToken(client, tokenHash) {

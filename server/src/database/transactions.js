@@ -7,6 +7,8 @@ import { isDatabaseUnavailable } from './databaseErrors.js';
 // Twice an account's concurrent requests, so only a client that abandons requests can fill it.
 const MAX_WAITING_TRANSACTION_COUNT = 20;
 
+const IDLE_TRANSACTION_STATUS = 'I';
+
 const userLock = new AsyncLock({ maxPending: MAX_WAITING_TRANSACTION_COUNT });
 
 /** Returns whether the connection can be used again. */
@@ -25,7 +27,7 @@ export async function withTransaction(pool, runQueries) {
   try {
     // BEGIN shares a round trip with the first query.
     const [, result] = await Promise.all([client.query('BEGIN'), runQueries(client)]);
-    await client.query('COMMIT');
+    if (client.getTransactionStatus() !== IDLE_TRANSACTION_STATUS) await client.query('COMMIT');
     return result;
   } catch (error) {
     // A ROLLBACK would wait behind an unanswered query. Closing the connection rolls back too.
@@ -37,15 +39,24 @@ export async function withTransaction(pool, runQueries) {
 }
 
 /**
- * Calls `runQueries(client, user)` in a transaction that holds the lock on the user's row, so
- * that one user's writes run one at a time on all server instances. They first wait in memory, so
- * that one user holds at most one of this instance's connections.
+ * Ends the transaction in the same round trip as its last queries, which must have been sent, and
+ * resolves to their results. If one of them fails, PostgreSQL rolls back instead.
  */
-export async function withUserTransaction(pool, userId, runQueries) {
+export function commitAfter(client, sentQueries) {
+  return Promise.all([...sentQueries, client.query('COMMIT')]);
+}
+
+/**
+ * Calls `runQueries(client, user, inputs)` in a transaction that holds the lock on the user's row,
+ * so that one user's writes run one at a time on all server instances. They first wait in memory,
+ * so that one user holds at most one of this instance's connections. `inputs` come from the
+ * optional `readInputs(client)`, which runs under the lock and shares its round trip.
+ */
+export async function withUserTransaction(pool, userId, runQueries, { readInputs } = {}) {
   async function runLockedQueries(client) {
-    const user = await lockUser(client, userId);
+    const [user, inputs] = await Promise.all([lockUser(client, userId), readInputs?.(client)]);
     if (!user) throw createAccountDeletedError();
-    return runQueries(client, user);
+    return runQueries(client, user, inputs);
   }
 
   try {

@@ -55,8 +55,8 @@ export async function loadLatestRecords(client, userId, { keys, now }) {
   return createUpserts(valuesByType);
 }
 
-/** Carries out the deletions among `changes`, and returns the serialised keys of those that found a row. */
-async function deleteRows(client, userId, changes) {
+/** Carries out the deletions among `changes`, and returns `changes` without those that found no row. */
+export async function applyDeletions(client, userId, changes) {
   const deletions = changes.filter(({ value }) => value === null);
   const deletedKeys = new Set();
   for (const [type, typeDeletions] of groupBy(deletions, (deletion) => deletion.type)) {
@@ -64,11 +64,14 @@ async function deleteRows(client, userId, changes) {
     for (const id of await REPOSITORIES_BY_TYPE[type].deleteByIds(client, userId, ids))
       deletedKeys.add(serializeKey({ type, id }));
   }
-  return deletedKeys;
+  return changes.filter((change) => change.value !== null || deletedKeys.has(serializeKey(change)));
 }
 
-/** Writes the values among `changes`, and gives each of `changes` a revision. */
-function writeRows(client, userId, { changes, syncClients }) {
+/**
+ * Sends one statement that writes the values among `changes`, gives each change a revision, and
+ * runs `otherQueries`. For `syncClients`, see `createRevisionQueries`.
+ */
+export function writeChanges(client, userId, { changes, syncClients, otherQueries }) {
   const upsertQueries = createQueriesByType(
     changes.filter(({ value }) => value !== null),
     (repository, upserts) =>
@@ -77,31 +80,16 @@ function writeRows(client, userId, { changes, syncClients }) {
         upserts.map(({ value }) => value),
       ),
   );
+  const revisionQueries = changes.length > 0 && createRevisionQueries(changes, syncClients);
   return runCombinedQueries(client, {
     userId,
-    queriesByName: { ...upsertQueries, ...createRevisionQueries(changes, syncClients) },
+    queriesByName: { ...otherQueries, ...upsertQueries, ...revisionQueries },
     isPrepared: changes.length <= MAX_PREPARED_KEY_COUNT,
   });
 }
 
-/**
- * Writes records and advances their revisions, so that phones get them. Returns the changes that
- * took a revision: the last for each key, unless it deletes a missing record. For `syncClients`,
- * see `createRevisionQueries`.
- */
-export async function saveChanges(client, userId, changes, { syncClients } = {}) {
-  const lastChanges = deduplicateByKey(changes);
-  const deletedKeys = await deleteRows(client, userId, lastChanges);
-  const savedChanges = lastChanges.filter(
-    (change) => change.value !== null || deletedKeys.has(serializeKey(change)),
-  );
-  if (savedChanges.length > 0)
-    await writeRows(client, userId, { changes: savedChanges, syncClients });
-  return savedChanges;
-}
-
-/** Like `saveChanges` for one change a key, but the deletion of a missing record leaves a tombstone. */
-export async function saveChangesWithTombstones(client, userId, changes) {
-  await deleteRows(client, userId, changes);
-  await writeRows(client, userId, { changes });
+/** Writes the last of `changes` for each key and advances its revision, so that phones get it. */
+export async function saveChanges(client, userId, changes) {
+  const savedChanges = await applyDeletions(client, userId, deduplicateByKey(changes));
+  if (savedChanges.length > 0) await writeChanges(client, userId, { changes: savedChanges });
 }

@@ -2,23 +2,28 @@
 const KEPT_ID_COUNT = 10_000;
 const IDS_PER_EXPIRY = 100;
 
-/**
- * A combined query that stores `operationIds`. It returns `{ id, position }` for each that was not
- * stored before.
- */
-export function createIdInsertQuery(operationIds) {
-  return {
-    sql: `INSERT INTO applied_operations (user_id, id, position)
-      SELECT $1, id,
-        position + (SELECT coalesce(max(position), 0) FROM applied_operations WHERE user_id = $1)
-      FROM unnest($2::text[]) WITH ORDINALITY AS entry (id, position)
-      ON CONFLICT DO NOTHING RETURNING id, position`,
-    parameters: [operationIds],
-    hasResult: true,
-  };
+// With an array parameter, PostgreSQL would plan the prepared statement again for each length.
+const FIND_IDS_SQL = `SELECT found.id FROM json_array_elements_text($2) AS entry (id), LATERAL (
+    SELECT id FROM applied_operations WHERE user_id = $1 AND id = entry.id LIMIT 1
+  ) AS found`;
+
+const INSERT_IDS_SQL = `INSERT INTO applied_operations (user_id, id, position)
+  SELECT $1, id,
+    position + (SELECT coalesce(max(position), 0) FROM applied_operations WHERE user_id = $1)
+  FROM unnest($2::text[]) WITH ORDINALITY AS entry (id, position)
+  ON CONFLICT DO NOTHING RETURNING position`;
+
+/** A combined query that returns `{ id }` for each of `operationIds` that is stored. */
+export function createIdFindQuery(operationIds) {
+  return { sql: FIND_IDS_SQL, parameters: [JSON.stringify(operationIds)], hasResult: true };
 }
 
-/** Deletes the oldest ids once in `IDS_PER_EXPIRY`. `insertedRows` come from `createIdInsertQuery`. */
+/** A combined query that stores `operationIds`. Pass its rows to `expireAppliedIds`. */
+export function createIdInsertQuery(operationIds) {
+  return { sql: INSERT_IDS_SQL, parameters: [operationIds], hasResult: true };
+}
+
+/** Deletes the oldest ids, once in `IDS_PER_EXPIRY` inserted ones. */
 export async function expireAppliedIds(client, userId, insertedRows) {
   const dueRow = insertedRows.find(({ position }) => position % IDS_PER_EXPIRY === 0);
   if (!dueRow) return;
@@ -28,23 +33,12 @@ export async function expireAppliedIds(client, userId, insertedRows) {
   ]);
 }
 
-export async function insertAppliedId(client, userId, operationId) {
-  const { sql, parameters } = createIdInsertQuery([operationId]);
-  const { rows } = await client.query(sql, [userId, ...parameters]);
-  await expireAppliedIds(client, userId, rows);
-}
-
 export async function hasAppliedId(client, userId, operationId) {
-  const { rowCount } = await client.query(
-    'SELECT FROM applied_operations WHERE user_id = $1 AND id = $2',
-    [userId, operationId],
-  );
+  const { rowCount } = await client.query(FIND_IDS_SQL, [userId, JSON.stringify([operationId])]);
   return rowCount === 1;
 }
 
-export async function deleteAppliedIds(client, userId, operationIds) {
-  await client.query('DELETE FROM applied_operations WHERE user_id = $1 AND id = ANY($2)', [
-    userId,
-    operationIds,
-  ]);
+export async function insertAppliedId(client, userId, operationId) {
+  const { rows } = await client.query(INSERT_IDS_SQL, [userId, [operationId]]);
+  await expireAppliedIds(client, userId, rows);
 }

@@ -1,63 +1,68 @@
-import { applyBatch, createRecordSet, createUpserts, validateBatch } from '@kilomile/domain';
-import { difference } from 'es-toolkit/array/difference';
+import { applyBatch, createRecordSet, createUpserts } from '@kilomile/domain';
 import { requireStorage } from '../account/storageQuota.js';
+import { commitAfter } from '../database/transactions.js';
 import { saveRunRoutes } from '../recording/saveRunRoutes.js';
 import {
+  applyDeletions,
   loadLatestRecords,
   loadRecords,
-  saveChanges,
   selectValues,
+  writeChanges,
 } from '../records/recordStorage.js';
 import {
+  createIdFindQuery,
   createIdInsertQuery,
-  deleteAppliedIds,
   expireAppliedIds,
 } from './appliedOperationRepository.js';
+import { markPlanDue } from './planRefresh.js';
+
+// `batch` is the result of the domain's `validateBatch`.
 
 function listIds(entries) {
   return entries.map(({ id }) => id);
 }
 
-/** Stores `operationIds`. Returns the `newIds` among them, and the `storedRecords` of `keys`. */
-async function claimBatch(client, userId, { operationIds, keys, now }) {
-  const { insertedIds, ...valuesByType } = await selectValues(client, userId, keys, {
-    insertedIds: createIdInsertQuery(operationIds),
+/** Returns the `appliedIds` among the batch's operations, and the `storedRecords` that they read. */
+export async function readBatchInputs(client, userId, { batch, now }) {
+  const keys = batch.readKeys;
+  const { appliedIds, ...valuesByType } = await selectValues(client, userId, keys, {
+    appliedIds: createIdFindQuery(batch.entries.map(({ operation }) => operation.id)),
   });
-  await expireAppliedIds(client, userId, insertedIds);
   const latestRecords = await loadLatestRecords(client, userId, { keys, now });
   return {
-    newIds: listIds(insertedIds),
+    appliedIds: listIds(appliedIds),
     storedRecords: createRecordSet([...createUpserts(valuesByType), ...latestRecords]),
   };
 }
 
+/** Returns the changes that took a revision. */
+async function commitOutcome(client, { user, outcome, syncClients }) {
+  const { appliedOperations, hasPlanChanges } = outcome;
+  if (hasPlanChanges) await markPlanDue(client, user.id);
+  const changes = await applyDeletions(client, user.id, outcome.changes);
+
+  const otherQueries = { insertedIds: createIdInsertQuery(listIds(appliedOperations)) };
+  const [{ insertedIds }] = await commitAfter(client, [
+    writeChanges(client, user.id, { changes, syncClients, otherQueries }),
+    saveRunRoutes(client, user, appliedOperations),
+  ]);
+  await expireAppliedIds(client, user.id, insertedIds);
+  return changes;
+}
+
 /**
- * Returns the batch's `operationResults`, whether it `hasPlanChanges`, and the `savedChanges`.
- * `syncClients` are stored with those changes, if there are any.
+ * Applies `batch` and commits the transaction. Returns the `operationResults`, whether the batch
+ * `hasPlanChanges`, and the `savedChanges`. `syncClients` are stored with those, if there are any.
  */
-export async function applyOperations(client, { user, operations, syncClients, now, regionCode }) {
-  if (operations.length === 0)
-    return { operationResults: [], hasPlanChanges: false, savedChanges: [] };
-
-  const batch = validateBatch(operations);
-  const operationIds = listIds(operations);
-  const { newIds, storedRecords } = await claimBatch(client, user.id, {
-    operationIds,
-    keys: batch.readKeys,
-    now,
-  });
-  const { operationResults, appliedOperations, hasPlanChanges, changes } = await applyBatch(batch, {
-    appliedIds: difference(operationIds, newIds),
-    storedRecords,
+export async function applyOperations(client, { user, batch, inputs, syncClients, ...options }) {
+  const outcome = await applyBatch(batch, {
+    ...inputs,
+    ...options,
     loadRecords: (keys) => loadRecords(client, user.id, keys),
-    now,
-    regionCode,
-    checkChanges: (operationChanges, records) => requireStorage(user, operationChanges, records),
+    checkChanges: (changes, records) => requireStorage(user, changes, records),
   });
-  const savedChanges = await saveChanges(client, user.id, changes, { syncClients });
-  await saveRunRoutes(client, user, appliedOperations);
-
-  const unappliedIds = difference(newIds, listIds(appliedOperations));
-  if (unappliedIds.length > 0) await deleteAppliedIds(client, user.id, unappliedIds);
+  const { operationResults, appliedOperations, hasPlanChanges } = outcome;
+  const savedChanges =
+    appliedOperations.length > 0 ? await commitOutcome(client, { user, outcome, syncClients }) : [];
   return { operationResults, hasPlanChanges, savedChanges };
 }

@@ -10,7 +10,7 @@ import {
 import { publishAccount } from '../account/premium.js';
 import { logError } from '../http/errors.js';
 import { saveRunRoute } from '../recording/runRouteRepository.js';
-import { loadRecords, saveChangesWithTombstones } from '../records/recordStorage.js';
+import { applyDeletions, loadRecords, writeChanges } from '../records/recordStorage.js';
 import { listKeysChangedSince } from '../records/revisionRepository.js';
 import { markPlanDue } from './planRefresh.js';
 
@@ -43,8 +43,9 @@ async function listLostChanges(client, userId, changes) {
 async function restoreChanges(client, { userId, changes, log }) {
   await client.query('SAVEPOINT restore; SET CONSTRAINTS ALL IMMEDIATE');
   try {
-    // Another phone may send back the record that a deletion here finds missing.
-    await saveChangesWithTombstones(client, userId, changes);
+    await applyDeletions(client, userId, changes);
+    // A deletion always leaves its tombstone, since another phone may send back the record itself.
+    await writeChanges(client, userId, { changes });
   } catch (error) {
     if (!INVALID_ROW_CODE.test(error.code)) throw error;
     await client.query('ROLLBACK TO SAVEPOINT restore');
