@@ -103,3 +103,21 @@ test('writes the date of a refusal with the month first for a US phone', async (
 
   assert.match(response.json().operationResults[0].error.message, /January 4, 2028/);
 });
+
+test('rolls back a batch’s deletions when its last statement fails', async (context) => {
+  const { pool, createAthlete } = await createTestApi({ config: { logLevel: 'silent' } });
+  const athlete = await createAthlete();
+  await pool.query("ALTER TABLE dismissed_notices ADD CONSTRAINT failure CHECK (id <> 'failing')");
+  context.after(() => pool.query('ALTER TABLE dismissed_notices DROP CONSTRAINT failure'));
+  const operations = [
+    createOperation('deleteWeighIn', { date: '2027-01-04' }),
+    createOperation('dismissNotice', { noticeId: 'failing' }),
+  ];
+
+  await assert.rejects(athlete.syncOperations(operations), /server_error/);
+
+  const { rowCount } = await pool.query('SELECT FROM weigh_ins WHERE user_id = $1', [
+    athlete.credentials.userId,
+  ]);
+  assert.equal(rowCount, 1);
+});
