@@ -35,16 +35,21 @@ export function registerImportRoutes(server, { pool, clock }) {
   server.addHook('onClose', () => parserPool.close());
 
   // During the intake there is no profile yet.
-  async function loadCalendar({ user, query }) {
+  async function loadLocale({ user, query }) {
     const profile = await findProfile(pool, user.id);
     const timeZone = profile?.timeZone ?? query.timeZone ?? 'UTC';
-    return { timeZone, today: getDateInTimeZone(clock.getNow(), timeZone) };
+    const { weightUnit = 'kg', distanceUnit = 'km' } = profile ?? query;
+    return {
+      timeZone,
+      today: getDateInTimeZone(clock.getNow(), timeZone),
+      displayUnits: { weightUnit, distanceUnit },
+    };
   }
 
   async function parseUpload(request) {
     const { weightUnit, distanceUnit, matches } = request.query;
     return parserPool.parseFile(request.body ?? Buffer.alloc(0), {
-      ...(await loadCalendar(request)),
+      ...(await loadLocale(request)),
       ...(await loadMatchOptions(pool, request.user.id)),
       weightUnit,
       distanceUnit,
@@ -92,7 +97,7 @@ export function registerImportRoutes(server, { pool, clock }) {
     '/import/suggestions',
     { schema: { querystring: suggestionsQuerySchema } },
     async (request) => {
-      const { today } = await loadCalendar(request);
+      const { today } = await loadLocale(request);
       return loadIntakeSuggestions(pool, request.user.id, today);
     },
   );

@@ -83,8 +83,9 @@ function createNoEntriesError([skippedRow]) {
 
 /**
  * Resolves to `{ source, entries, sourceExercises, skippedRows, skippedRowCount }` for the Buffer
- * `bytes`, or rejects with an AppError. `options` has `today`, `timeZone`, the optional
- * `weightUnit` and `distanceUnit`, and the fields that `createExerciseResolver` reads.
+ * `bytes`, or rejects with an AppError. `options` has `today`, `timeZone`, the `displayUnits` of row
+ * errors, the file's optional `weightUnit` and `distanceUnit`, and the fields that
+ * `createExerciseResolver` reads.
  */
 export async function parseHistoryFile(bytes, options) {
   const zone = findUtcOffsetMin(options.timeZone) ?? options.timeZone;

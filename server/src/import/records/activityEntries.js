@@ -27,22 +27,21 @@ function createRecording({ distanceKm, heartRateBpm, efforts }) {
   return Object.keys(recording).length > 0 ? recording : null;
 }
 
-function createRunEntry(fields, activity) {
+function createRunEntry(fields, activity, displayUnits) {
   const { distanceKm, durationSec } = activity;
-  const runLog = createRunLog(
-    validateInput(runLogSchema, {
-      ...fields,
-      focus: guessRunFocus({ durationSec }),
-      distanceKm,
-      durationSec: Math.round(durationSec),
-      recording: createRecording(activity),
-    }),
-  );
+  const logFields = {
+    ...fields,
+    focus: guessRunFocus({ durationSec }),
+    distanceKm,
+    durationSec: Math.round(durationSec),
+    recording: createRecording(activity),
+  };
+  const runLog = createRunLog(validateInput(runLogSchema, logFields, displayUnits));
   return createEntry(getRunEvent(runLog), { runLog: [runLog] });
 }
 
 /** `fields` has the log's `id`, `date`, `startedAt` and `loggedAt`. */
-export function createActivityEntry(fields, activity) {
+export function createActivityEntry(fields, activity, displayUnits) {
   const { sport, distanceKm, durationSec, effort, note = '' } = activity;
   const logFields = {
     ...fields,
@@ -50,7 +49,7 @@ export function createActivityEntry(fields, activity) {
     note: cleanNote(note),
     source: 'import',
   };
-  if (sport === 'run' && distanceKm !== 0) return createRunEntry(logFields, activity);
+  if (sport === 'run' && distanceKm !== 0) return createRunEntry(logFields, activity, displayUnits);
 
   // A run without a distance keeps its time, as another activity.
   const activityLog = createActivityLog(
@@ -64,7 +63,7 @@ export function createActivityEntry(fields, activity) {
 }
 
 /** Returns the entry of an `activity` that a device recorded from the instant `startMs`. */
-export function createRecordedEntry(activity, { zone, today }) {
+export function createRecordedEntry(activity, { zone, today, displayUnits }) {
   const start = DateTime.fromMillis(activity.startMs ?? NaN, {
     zone: activity.utcOffsetMin ?? zone,
   });
@@ -74,5 +73,5 @@ export function createRecordedEntry(activity, { zone, today }) {
   const startedAt = start.toUTC().toISO();
   const id = `${IMPORTED_ID_PREFIX}${start.toUnixInteger()}-${activity.sport}`;
   const fields = { id, date: start.toISODate(), startedAt, loggedAt: startedAt };
-  return createActivityEntry(fields, activity);
+  return createActivityEntry(fields, activity, displayUnits);
 }

@@ -16,7 +16,7 @@ function findCardioKind(sourceName) {
 }
 
 /** All rows of one `kind` in a workout, such as six intervals, make one run or activity. */
-function createCardioEntry({ workoutId, kind, rows }) {
+function createCardioEntry({ workoutId, kind, rows }, displayUnits) {
   const [{ start, sourceName, rpe }] = rows;
   const totals = {
     distanceKm: sumBy(rows, (row) => row.distanceKm),
@@ -27,7 +27,7 @@ function createCardioEntry({ workoutId, kind, rows }) {
   // The file has the start of the workout, but not of this part of it.
   const times = { date: start.toISODate(), startedAt: null, loggedAt: start.toUTC().toISO() };
   const activity = { ...totals, sport, note, effort: Math.round(rpe) };
-  return createActivityEntry({ id: `${workoutId}-${kind}`, ...times }, activity);
+  return createActivityEntry({ id: `${workoutId}-${kind}`, ...times }, activity, displayUnits);
 }
 
 /**
@@ -55,6 +55,7 @@ function describeSourceExercise([sourceExercise, sets]) {
 /** Returns `{ entries, sourceExercises }` for the parsed `rows` of a Strong or Hevy export. */
 export function convertSetRows(rows, options, skippedRows) {
   const convertSet = createSetConverter(options);
+  const convertCardio = (group) => createCardioEntry(group, options.displayUnits);
   const findKindOfName = memoize(findCardioKind);
   const findKind = (row) => (row.reps === 0 ? findKindOfName(row.sourceName) : undefined);
   const requireStart = memoize((start) => requireLoggableDate(start.toISODate(), options.today));
@@ -78,7 +79,7 @@ export function convertSetRows(rows, options, skippedRows) {
     );
 
     const sets = convertRows(liftRows, convertSet, skippedRows);
-    const entries = convertRows(cardioGroups, createCardioEntry, skippedRows);
+    const entries = convertRows(cardioGroups, convertCardio, skippedRows);
     if (sets.length > 0)
       entries.push(createWorkoutEntry({ id, rows: workoutRows, sets }, skippedRows));
     return { sets, entries };

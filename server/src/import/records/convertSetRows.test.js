@@ -65,6 +65,15 @@ for (const [row, reason] of SKIPPED_CASES) {
   });
 }
 
+test('gives the reason for a skipped row in the athlete’s unit', async () => {
+  const file = buildStrongCsv([{}, { ...RUN_ROW, Seconds: 300 }]);
+  const displayUnits = { weightUnit: 'lb', distanceUnit: 'mi' };
+
+  const { skippedRows } = await parseHistory(file, { displayUnits });
+
+  assert.match(skippedRows[0].reason, /^1:37 \/mi is faster than the world record/);
+});
+
 const DURATION_CASES = [
   ['2h 18m', '2026-12-01T20:18:00.000Z'],
   ['1h 12min', '2026-12-01T19:12:00.000Z'],

@@ -27,7 +27,7 @@ function getRepsInReserve({ rpe }) {
  * Returns `convertSet(row)`, which adds the row's `sourceExercise` and the `logFields` of its set
  * log, or throws a row error. `matchOptions` is the argument of `createExerciseResolver`.
  */
-export function createSetConverter(matchOptions) {
+export function createSetConverter({ displayUnits, ...matchOptions }) {
   const getSourceExercise = createExerciseResolver(matchOptions);
   // Validation costs more than parsing, and most sets repeat an earlier one.
   const validReps = new Set();
@@ -36,7 +36,7 @@ export function createSetConverter(matchOptions) {
   function requireValidAmounts(amounts) {
     const loadKey = `${amounts.exerciseId} ${amounts.loadKg}`;
     if (validReps.has(amounts.reps) && validLoadKeys.has(loadKey)) return;
-    validateInput(setAmountsSchema, amounts);
+    validateInput(setAmountsSchema, amounts, displayUnits);
     validReps.add(amounts.reps);
     validLoadKeys.add(loadKey);
   }

@@ -1,6 +1,7 @@
 import {
   buildTrack,
   calculateGreatCircleKm,
+  calculateTrackDistanceKm,
   listTrackPoints,
   measureBestEfforts,
   roundToDecimals,
@@ -34,9 +35,10 @@ function measureEfforts(segments) {
   const fixes = segments.flatMap((points, segmentIndex) =>
     points.filter(hasPosition).map((point) => ({ ...point, segmentIndex })),
   );
-  const points = listTrackPoints(buildTrack(fixes));
-  const measuredKm = roundToDecimals(points.at(-1)?.distanceKm ?? 0, 3);
-  return { measuredKm, bestEfforts: measureBestEfforts(points) };
+  return {
+    measuredKm: roundToDecimals(calculateTrackDistanceKm(fixes), 3),
+    bestEfforts: measureBestEfforts(listTrackPoints(buildTrack(fixes))),
+  };
 }
 
 /**
