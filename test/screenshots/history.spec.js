@@ -78,5 +78,5 @@ test('an imported history', async ({ phone, api }) => {
   await phone.pressControl('Back');
   await phone.pressControl('Back');
   await pressFirstAndCapture(phone, 'History', 'history-imported-5-list');
-  await pressFirstAndCapture(phone, /^Easy run/, 'history-imported-6-run');
+  await pressFirstAndCapture(phone, /^Run,/, 'history-imported-6-run');
 });

@@ -27,12 +27,12 @@ export function formatLongHistoryDate(date, today) {
   return isSameYear(date, today) ? formatLongDate(date) : formatDate(date, 'dddd D MMMM YYYY');
 }
 
-/** Formats as "This week", "Last week" or "14 – 20 Dec 2026". */
+/** Formats as "This week", "Last week" or "14 – 20 Dec, 2026". */
 export function formatHistoryWeek(startDate, today) {
   const currentWeekStart = getWeekStart(today);
   if (startDate === currentWeekStart) return 'This week';
   if (startDate === addDays(currentWeekStart, -DAYS_PER_WEEK)) return 'Last week';
   const endDate = getWeekEnd(startDate);
   const range = formatWeekRange(startDate);
-  return isSameYear(endDate, today) ? range : `${range} ${formatDate(endDate, 'YYYY')}`;
+  return isSameYear(endDate, today) ? range : `${range}, ${formatDate(endDate, 'YYYY')}`;
 }

@@ -55,6 +55,17 @@ function compareHalves(weeks, distanceUnit) {
   };
 }
 
+// An imported history can begin long before the plan.
+function summarizePlannedWeeks(weeks, distanceUnit) {
+  const firstIndex = weeks.findIndex((week) => week.dueCount > 0);
+  if (firstIndex === -1) return null;
+  const plannedWeeks = weeks.slice(firstIndex);
+  return {
+    points: listBars(plannedWeeks, distanceUnit),
+    overall: combineWeeks(plannedWeeks, distanceUnit),
+  };
+}
+
 function hasVolume({ setCount, runKm }) {
   return setCount > 0 || runKm > 0;
 }
@@ -86,6 +97,7 @@ export function summarizeWeeklyTraining(weekTotals, { distanceUnit, ...dates }) 
     hasVolume: weeks.some(hasVolume),
     plannedWeekCount: weeks.filter((week) => week.dueCount > 0).length,
     overall: combineWeeks(weeks, distanceUnit),
+    planned: summarizePlannedWeeks(weeks, distanceUnit),
     average: combineWeeks(averagedWeeks, distanceUnit),
     change: compareHalves(wholeWeeks, distanceUnit),
   };

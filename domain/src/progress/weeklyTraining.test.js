@@ -81,6 +81,14 @@ test('measures completion over all sessions due in the period', () => {
   assert.equal(summarizeWeeks(weekTotals).overall.completionPercent, 75);
 });
 
+test('starts the planned weeks at the first with a due session', () => {
+  const importedWeek = buildTotals('2026-10-12', { dueCount: 0, doneCount: 0 });
+
+  const { planned } = summarizeWeeks([importedWeek, buildTotals('2026-12-28')]);
+
+  assert.equal(planned.overall.date, '2026-12-28');
+});
+
 test('groups five years into bars of five weeks', () => {
   const { points } = summarizeWeeks([buildTotals('2022-01-03')]);
 

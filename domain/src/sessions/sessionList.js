@@ -6,7 +6,8 @@ const sessionsByRunLog = new WeakMap();
 /** Returns an unplanned run as a done session, with `distanceKm` and no `runTarget`. It is never stored. */
 function getRunLogSession(runLog) {
   if (!sessionsByRunLog.has(runLog)) {
-    const { id, date, focus, workoutType, distanceKm, effort, note, loggedAt } = runLog;
+    const { id, date, focus, workoutType, distanceKm, effort, note, loggedAt, source, sessionId } =
+      runLog;
     const result = {
       state: 'done',
       logState: 'recorded',
@@ -15,7 +16,8 @@ function getRunLogSession(runLog) {
       note,
       finishedAt: loggedAt,
     };
-    sessionsByRunLog.set(runLog, { ...createSession({ id, date, focus, workoutType }), ...result });
+    const session = createSession({ id, date, focus, workoutType });
+    sessionsByRunLog.set(runLog, { ...session, ...result, source, sessionId });
   }
   return sessionsByRunLog.get(runLog);
 }

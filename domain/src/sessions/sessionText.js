@@ -9,7 +9,11 @@ import { estimateSessionMinutes } from './sessionDuration.js';
 import { getFocusLabel, isQualityRun } from './sessionTypes.js';
 import { WORKOUT_TYPES, isRunning } from './workoutTypes.js';
 
-export function getSessionTitle({ name, workoutType, focus }) {
+/** Takes a session or a run log. */
+export function getSessionTitle({ name, workoutType, focus, source, sessionId }) {
+  // Neither a file nor a watch says that a run was easy. It may have been a race.
+  const isTypeGuessed = sessionId === null && (source === 'import' || source === 'health');
+  if (isTypeGuessed && focus === 'easy') return 'Run';
   return name ?? WORKOUT_TYPES[workoutType]?.label ?? getFocusLabel(focus);
 }
 

@@ -23,7 +23,7 @@ export const DetailCards = memo(function DetailCards({ progress }) {
       <ListCard>
         <EnergyRow />
       </ListCard>
-      {weeks.overall.dueCount > 0 && <CompletionCard weeks={weeks} />}
+      {weeks.planned && <CompletionCard weeks={weeks.planned} />}
       {liftRecords.length > 0 && <LiftRecordsCard liftRecords={liftRecords} />}
       {recordRuns.longest && <RunRecordsCard recordRuns={recordRuns} />}
     </>
