@@ -63,6 +63,9 @@ test('free run with faults', async ({ phone }) => {
   await phone.pressControl('Start a run');
   await captureScreen(phone, 'guided-free-ready');
   await phone.pressControl('Go');
+  await holdControl(phone, 'Hold to finish');
+  await captureScreen(phone, 'guided-too-short');
+  await phone.pressControl('Keep going');
   await replayMinutes(phone, 75);
   await captureScreen(phone, 'guided-free');
   await phone.updateSettings({ hasGpsSignal: false });

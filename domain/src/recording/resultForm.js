@@ -16,6 +16,11 @@ export function getResultFormSchema(session, { isEffortRequired }) {
   return isEffortRequired ? schema : schema.shape({ effort: effortSchema.nullable() });
 }
 
+/** No log can be shorter than a minute. */
+export function isRunTooShort({ durationSec }) {
+  return durationSec < SEC_PER_MIN;
+}
+
 /** Prefills the form of a finished `openRun` from the result of `measureRun`. */
 export function getRecordedRunDefaults({ session, date }, { durationSec, recording }) {
   return {

@@ -1,5 +1,5 @@
 import { sumBy } from '../collections/collections.js';
-import { formatCount, formatNumber } from '../numbers/numberText.js';
+import { formatCount } from '../numbers/numberText.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { calculateRunPace } from '../running/runLog.js';
 import { UNIT_LABELS } from '../running/runStats.js';
@@ -81,8 +81,7 @@ export function describeSplits({ splitsSec, measuredKm, measuredSec }, distanceU
   const lastShare = convertFromKm(measuredKm, distanceUnit) - splits.length;
   const lastSec = measuredSec - sumBy(wholeSplitsSec, (splitSec) => splitSec);
   if (lastShare >= MIN_LAST_SPLIT_SHARE && lastSec > 0) {
-    const label = formatNumber(Math.floor(lastShare * 10) / 10, 1);
-    splits.push({ label, pace: lastSec / (lastShare * splitKm) });
+    splits.push({ label: lastShare.toFixed(2), pace: lastSec / (lastShare * splitKm) });
   }
   return {
     title: 'Splits',

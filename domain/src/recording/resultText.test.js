@@ -50,7 +50,7 @@ test('ends the splits with the pace of the last part of a kilometre', () => {
 
   assert.deepEqual(
     rows.map(({ label, pace }) => `${label} ${pace}`),
-    ['1 6:00', '2 5:00', '0.5 6:40'],
+    ['1 6:00', '2 5:00', '0.50 6:40'],
   );
 });
 

@@ -5,6 +5,7 @@ import { formatDistance } from '../units/units.js';
 import { calculateRunPace } from './runLog.js';
 import { calculatePlannedPace, listRunLogStats } from './runStats.js';
 
+const MAX_RECORD_COUNT = 2;
 const DISTANCE_TOLERANCE = 0.1;
 // Half the width of Zone 2, so an easy run anywhere in its zone is on target.
 const PACE_TOLERANCE = 0.06;
@@ -86,8 +87,8 @@ export function compareRunResult({ session, runLog }, { distanceUnit }) {
   return { outcome, ...OUTCOME_TEXTS[outcome], measures };
 }
 
-/** Describes a logged run for the celebration and the share card. */
-export function createRunAchievement({ session, runLog }, units) {
+/** Describes a logged run for the celebration and the share card. `runRecords` are from `listRunRecords`. */
+export function createRunAchievement({ session, runLog, runRecords = [] }, units) {
   const comparison = compareRunResult({ session, runLog }, units);
   return {
     kind: 'run',
@@ -95,7 +96,13 @@ export function createRunAchievement({ session, runLog }, units) {
     subtitle: getSessionTitle(runLog),
     date: runLog.date,
     stats: listRunLogStats(runLog, units),
-    highlights: comparison?.outcome === 'onTarget' ? [comparison.title] : [],
+    highlights: [
+      ...runRecords
+        .map((record) => record.title)
+        .reverse()
+        .slice(0, MAX_RECORD_COUNT),
+      ...(comparison?.outcome === 'onTarget' ? [comparison.title] : []),
+    ],
     routeId: runLog.recording?.routeId,
   };
 }

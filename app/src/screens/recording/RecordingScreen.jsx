@@ -1,8 +1,10 @@
+import { isRunTooShort } from '@kilomile/domain';
 import { useEffect } from 'react';
 import { ScreenFrame } from '../../components/index.js';
 import { useRecordingStore } from '../../stores/AppContext.js';
 import { LiveRun } from './components/LiveRun.jsx';
 import { RunReview } from './components/RunReview.jsx';
+import { ShortRunNotice } from './components/ShortRunNotice.jsx';
 
 /** Shows the open run. Once started, that run goes on when this screen is left. */
 export function RecordingScreen({ navigation }) {
@@ -18,6 +20,7 @@ export function RecordingScreen({ navigation }) {
 
   // A saved or discarded run is gone while the screen still slides away.
   if (!openRun) return <ScreenFrame />;
-  if (measurements) return <RunReview openRun={openRun} measurements={measurements} />;
-  return <LiveRun openRun={openRun} status={status} />;
+  if (!measurements) return <LiveRun openRun={openRun} status={status} />;
+  if (isRunTooShort(measurements)) return <ShortRunNotice openRun={openRun} />;
+  return <RunReview openRun={openRun} measurements={measurements} />;
 }

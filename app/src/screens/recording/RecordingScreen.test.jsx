@@ -58,6 +58,16 @@ test('asks for the distance at the end of a timed run', async () => {
   ]);
 });
 
+test('discards a run that was started by mistake with one tap', async () => {
+  await openFreeRun();
+  await pressControl('Go');
+  await finishRun();
+
+  await pressControl('Discard');
+
+  expect(screen.getByRole('button', { name: 'Start a run' })).toBeOnTheScreen();
+});
+
 test('leaves the route off a share card until it is added', async () => {
   await recordTenMinutes();
   await finishRun();

@@ -17,7 +17,7 @@ const INTERRUPTION = {
   icon: 'shield-checkmark',
   color: 'success',
   title: 'Your run is safe',
-  message: 'Kilomile closed during this run. Resume it, or finish it as it stands.',
+  message: 'Recording was interrupted. Resume the run, or finish it as it stands.',
 };
 
 const LOST_SIGNAL = {

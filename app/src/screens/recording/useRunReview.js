@@ -14,6 +14,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useOpenSession } from '../../hooks/useOpenSession.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useRecordingStore } from '../../stores/AppContext.js';
+import { useRunRecords } from '../../stores/recording/useRunRecords.js';
 
 /** The form of a finished run. `draftLog` is the run log that saving it now would give. */
 export function useRunReview({ openRun, measurements }) {
@@ -45,7 +46,9 @@ export function useRunReview({ openRun, measurements }) {
     recording: measurements.recording,
     loggedAt: new Date(segments.at(-1).endMs).toISOString(),
   });
-  const createAchievement = () => createRunAchievement({ session, runLog: draftLog }, profile);
+  const runRecords = useRunRecords(draftLog);
+  const createAchievement = () =>
+    createRunAchievement({ session, runLog: draftLog, runRecords }, profile);
 
   const [saveRun] = useAsyncAction(async (values) => {
     const logId = await saveOpenRun(values);
@@ -64,6 +67,7 @@ export function useRunReview({ openRun, measurements }) {
   return {
     form,
     draftLog,
+    runRecords,
     changesSheetProps: {
       ...discardSheetProps,
       message: 'The recording stays on this phone, to save later.',

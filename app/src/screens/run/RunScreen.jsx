@@ -50,7 +50,7 @@ export function RunScreen({ route }) {
       {run && <RunButtons variant="secondary" startLabel="Start a free run" />}
       <SessionList title="Recent results" sessions={recentRuns} />
       <RunLinks />
-      {!hasCurrentPlan && <PlanOffer part="runs" />}
+      {!hasCurrentPlan && <PlanOffer part="runs" variant="secondary" />}
     </Screen>
   );
 }

@@ -134,3 +134,13 @@ test.each([
 
   expect(Object.values(server.records.runLog)).toMatchObject(expectedLogs);
 });
+
+test('celebrates a typed run that sets a record', async () => {
+  const earlierRun = buildRunChanges({ date: '2027-01-03', distanceKm: 5, durationSec: 1830 });
+  await openRunTab({ setUp: (app) => app.server.saveChanges(earlierRun) });
+  await enterUnplannedRun({ distance: '5', minutes: '30' });
+
+  await pressControl('Save run');
+
+  expect(screen.getByText('Fastest 5K yet')).toBeOnTheScreen();
+});

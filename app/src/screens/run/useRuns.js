@@ -10,6 +10,7 @@ import {
 import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
+import { useRecordedSessionId } from '../recording/useIsRecording.js';
 
 /** Returns the `run` with `sessionId` (or else the current one), and the `week` and runs below it. */
 export function useRuns(sessionId) {
@@ -22,8 +23,10 @@ export function useRuns(sessionId) {
       listSessions(records).filter(({ kind, date }) => kind === 'run' && date >= firstDate),
     ),
   );
+  const recordedSessionId = useRecordedSessionId();
   const run =
-    useRecords((records) => findSession(records, sessionId)) ?? findCurrentSession(runs, { today });
+    useRecords((records) => findSession(records, sessionId ?? recordedSessionId)) ??
+    findCurrentSession(runs, { today });
 
   // A run of an earlier week is followed by this week's runs, which lead back to the present.
   const startDate = getWeekStart(run && run.date > today ? run.date : today);

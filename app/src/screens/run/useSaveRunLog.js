@@ -1,16 +1,11 @@
-import {
-  createResultOperation,
-  createRunAchievement,
-  findSimilarRunLog,
-  getSeparateRunNoticeId,
-} from '@kilomile/domain';
+import { createResultOperation, findSimilarRunLog, getSeparateRunNoticeId } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { hideToast, showToast } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
-import { useProfile } from '../../hooks/useRecords.js';
 import { useServices, useStores, useSyncStore } from '../../stores/AppContext.js';
+import { useLoadRunAchievement } from '../../stores/recording/useLoadRunAchievement.js';
 
 /**
  * `saveRun(values)` logs or corrects `run`, or logs a new unplanned run if `run` is undefined, and
@@ -22,7 +17,7 @@ export function useSaveRunLog(run, { isCorrection, leaveScreen }) {
   const { recordStore } = useStores();
   const loadDateRange = useSyncStore((state) => state.loadDateRange);
   const dispatchOperation = useDispatchOperation();
-  const profile = useProfile();
+  const loadRunAchievement = useLoadRunAchievement();
   // One id for the life of the form, so that saving twice cannot log two runs.
   const [id] = useState(() => run?.id ?? device.createId());
   const [question, setQuestion] = useState(null);
@@ -34,10 +29,10 @@ export function useSaveRunLog(run, { isCorrection, leaveScreen }) {
     const { op, payload } = createResultOperation(values, { id, session, loggedAt });
     if (!(await dispatchOperation(op, payload))) return;
 
+    const achievement = await loadRunAchievement({ session: run, runLog: getRecords().runLog[id] });
     leaveScreen();
-    const result = { session: run, runLog: getRecords().runLog[id] };
     if (isCorrection) showToast('Changes saved');
-    else navigation.navigate('Celebration', { achievement: createRunAchievement(result, profile) });
+    else navigation.navigate('Celebration', { achievement });
   }
 
   const [saveRun] = useAsyncAction(async (values) => {

@@ -1,6 +1,7 @@
 import { formatSessionReference, listRecoverableSessions } from '@kilomile/domain';
 import { Banner, Button } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useRecordedSessionId } from '../../recording/useIsRecording.js';
 import { useSheetState } from '../useSheetState.js';
 import { RearrangeSheet } from './RearrangeSheet.jsx';
 
@@ -12,7 +13,9 @@ function describeMissedSessions(sessions, today) {
 export function MissedBanner({ week, nearbySessions }) {
   const today = useToday();
   const sheet = useSheetState();
-  const missedSessions = listRecoverableSessions({ week, sessions: nearbySessions, today });
+  const recordedSessionId = useRecordedSessionId();
+  const sessions = nearbySessions.filter(({ id }) => id !== recordedSessionId);
+  const missedSessions = listRecoverableSessions({ week, sessions, today });
 
   return (
     <>

@@ -27,7 +27,7 @@ const PARTS = {
 };
 
 /** Shows a tab's own `part` of the first week in place of a plan. `children` are further buttons. */
-export function PlanOffer({ part, children }) {
+export function PlanOffer({ part, variant, children }) {
   const { title, Preview, kind } = PARTS[part];
   const hasPlan = useHasPlan();
   const isPremium = useIsPremium();
@@ -54,6 +54,7 @@ export function PlanOffer({ part, children }) {
       <Button
         label="Generate plan"
         icon="sparkles"
+        variant={variant}
         isLoading={isGenerating}
         onPress={generatePlan}
       />

@@ -50,10 +50,11 @@ export function RunReview({ openRun, measurements }) {
   const { session } = openRun;
   const profile = useProfile();
   const resumeRun = useRecordingStore((state) => state.resumeRun);
-  const { form, draftLog, changesSheetProps, saveRun, shareRun, discardRun } = useRunReview({
-    openRun,
-    measurements,
-  });
+  const { form, draftLog, runRecords, changesSheetProps, saveRun, shareRun, discardRun } =
+    useRunReview({
+      openRun,
+      measurements,
+    });
   const { control, handleSubmit } = form;
   const untrackedTime = describeUntrackedTime(measurements, profile.distanceUnit);
   const [isEditing, setIsEditing] = useState(!recording || untrackedTime !== null);
@@ -127,12 +128,8 @@ export function RunReview({ openRun, measurements }) {
           distanceUnit={profile.distanceUnit}
         />
       )}
-      {recording && (
-        <>
-          <RepeatsCard runLog={draftLog} />
-          <RunRecords runLog={draftLog} />
-        </>
-      )}
+      <RepeatsCard runLog={draftLog} />
+      <RunRecords records={runRecords} />
       <RunDetailFields control={control} session={session} hasType />
       <SplitCards runLog={draftLog} />
       <Row justify="space-around">

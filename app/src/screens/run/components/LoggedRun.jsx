@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Divider, IconButton, ListRow, Pill, Row } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
+import { useRunRecords } from '../../../stores/recording/useRunRecords.js';
 import { RADIUS, SIZES, SPACING } from '../../../theme/index.js';
 import { DeleteLogSheet } from '../../calendar/components/DeleteLogSheet.jsx';
 import { MeasureBar } from './MeasureBar.jsx';
@@ -23,7 +24,8 @@ export function LoggedRun({ run, runLog }) {
   const navigation = useNavigation();
   const profile = useProfile();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const result = { session: run, runLog };
+  const runRecords = useRunRecords(runLog);
+  const result = { session: run, runLog, runRecords };
   const comparison = runLog.isAssumed ? null : compareRunResult(result, profile);
   const { title, message } =
     comparison ?? (runLog.isAssumed ? ASSUMED_RUN_TEXT : UNPLANNED_RUN_TEXT);
@@ -81,7 +83,7 @@ export function LoggedRun({ run, runLog }) {
           style={styles.deleteButton}
         />
       </Row>
-      <RunRecords runLog={runLog} />
+      <RunRecords records={runRecords} />
       <RepeatsCard runLog={runLog} />
       <RunDetails runLog={runLog} />
       <SplitCards runLog={runLog} />

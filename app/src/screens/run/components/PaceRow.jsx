@@ -37,7 +37,7 @@ export function PaceRow({ row: { label, pace, barShare, comparison } }) {
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 22 },
+  label: { minWidth: 30 },
   track: { flex: 1, borderRadius: RADIUS.round },
   bar: { height: 8, borderRadius: RADIUS.round },
   pace: { minWidth: 44, fontVariant: ['tabular-nums'] },

@@ -1,9 +1,6 @@
 import { ListCard, ListRow } from '../../../components/index.js';
-import { useRunRecords } from '../../../stores/recording/useRunRecords.js';
-
-/** The best efforts of `runLog` that beat earlier runs. */
-export function RunRecords({ runLog }) {
-  const records = useRunRecords(runLog);
+/** `records` are from `listRunRecords`. */
+export function RunRecords({ records }) {
   if (records.length === 0) return null;
 
   return (
