@@ -1,4 +1,4 @@
-import { sortBy } from '../collections/collections.js';
+import { sortBy, sumBy } from '../collections/collections.js';
 import { averagePositions, measureM, measureSec, unwrapLongitude } from './fixGeometry.js';
 import { INITIAL_NOISE, getAveragingLengthM, updateNoise } from './trackNoise.js';
 
@@ -16,8 +16,10 @@ const RELOCATION_FIX_COUNT = 3;
 const MAX_FIRST_FIX_OFFSET_M = 500;
 
 const MIN_POINT_SPACING_M = 15;
-// Between two points, a path this much longer than the straight line is jitter and not a corner.
-const MAX_PATH_RATIO = 2;
+// Between two points, a path is jitter if it is this much longer than both the straight line and
+// the longest route with one turn.
+const MAX_STRAIGHT_PATH_RATIO = 2;
+const MAX_TURNING_PATH_RATIO = 1.1;
 const MAX_DRIFT_M = 30;
 const MIN_MOVING_SPEED_M_PER_SEC = 0.7;
 const WALKING_SPEED_M_PER_SEC = 1.4;
@@ -60,27 +62,36 @@ function startLine(track, fix) {
     previousFix: null,
     lastFix: fix,
     pendingFixes: [],
-    position: fix,
     anchor: fix,
-    pathM: 0,
+    path: [fix],
     hasMoved: false,
   };
+}
+
+/** Returns the length of `path`, or for jitter the distance between its ends. */
+function measurePathM(path) {
+  const [start, end] = [path[0], path.at(-1)];
+  const lengthM = sumBy(path.slice(1), (position, index) => measureM(path[index], position));
+  const straightM = measureM(start, end);
+  const turningM = Math.max(...path.map((turn) => measureM(start, turn) + measureM(turn, end)));
+  const isJitter =
+    lengthM > MAX_STRAIGHT_PATH_RATIO * straightM && lengthM > MAX_TURNING_PATH_RATIO * turningM;
+  return isJitter ? straightM : lengthM;
 }
 
 // Distance counts only once the position has left the anchor, which jitter while standing does not.
 function addPosition(track, position) {
   const { line, noise } = track;
-  line.pathM += measureM(line.position, position);
-  line.position = position;
+  line.path.push(position);
 
   const offsetM = measureM(line.anchor, position);
   const hasStopped = !isMoving(line.anchor, position);
   if (offsetM < (hasStopped ? MAX_DRIFT_M : MIN_POINT_SPACING_M) + noise.errorM) return;
 
-  const isJitter = hasStopped || line.pathM > MAX_PATH_RATIO * offsetM;
-  track.points.push(...createPoints(track, position, isJitter ? offsetM : line.pathM));
+  const lengthM = hasStopped ? offsetM : measurePathM(line.path);
+  track.points.push(...createPoints(track, position, lengthM));
   track.speedMPerSec = offsetM / measureSec(line.anchor, position);
-  Object.assign(line, { anchor: position, pathM: 0, hasMoved: true });
+  Object.assign(line, { anchor: position, path: [position], hasMoved: true });
 }
 
 function acceptFix(track, fix) {
