@@ -92,7 +92,9 @@ function findHarderVariant(exercise, isUsable) {
 /** Follows `harderVariantId` past every variant that has become too easy or cannot be used. */
 function findCurrentVariant(exercise, { lifter, isUsable }) {
   const variant = findHarderVariant(exercise, isUsable);
-  return variant && exceedsRepLimit(exercise, lifter)
+  const isUntestedBeginner =
+    lifter.profile.liftLevel === 'beginner' && !lifter.strength[exercise.id];
+  return variant && !isUntestedBeginner && exceedsRepLimit(exercise, lifter)
     ? findCurrentVariant(variant, { lifter, isUsable })
     : exercise;
 }

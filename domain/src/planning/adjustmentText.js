@@ -66,7 +66,7 @@ function describeVolume(adjustment, { formatAmount, formatTransition }) {
   if (!before || (isSame && !change && !isLimited))
     return {
       title: `Your ${noun}`,
-      detail: `${formatAmount(after)} this week`,
+      detail: `${formatAmount(after)} planned`,
       direction: 'level',
     };
 
@@ -219,10 +219,8 @@ const DESCRIBERS_BY_KIND = {
     ),
     direction: 'level',
   }),
-  newExercises: ({ exerciseIds, reason }, { customExercises }) => ({
-    title: ['backToUsual', 'painCleared'].includes(reason)
-      ? 'Your usual exercises return'
-      : 'New exercises',
+  newExercises: ({ exerciseIds }, { customExercises }) => ({
+    title: 'Now in your plan',
     ...summarizeItems(
       exerciseIds.map((exerciseId) => ({ exerciseId })),
       customExercises,
@@ -236,7 +234,7 @@ const DESCRIBERS_BY_KIND = {
   }),
   hold: ({ discipline }) => ({
     title: `Your ${HOLD_NOUNS[discipline] ?? 'training'} holds`,
-    detail: 'No step up this week',
+    detail: 'No step up for now',
     direction: 'level',
   }),
 };

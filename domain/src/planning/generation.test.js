@@ -153,3 +153,14 @@ test('separates the three full-body lifts of a beginner who also has a quality r
 test('replaces the hinge with a loaded exercise for a lower back injury in a gym', () => {
   assert.equal(findSlot(buildPlan({ injuries: ['lowerBack'] }), 'wall-hip-hinge'), undefined);
 });
+
+test('starts a heavy beginner with light dumbbells on the goblet squat', () => {
+  const plan = buildPlan({
+    liftLevel: 'beginner',
+    weightKg: 92,
+    equipment: ['dumbbells'],
+    maxDumbbellKg: 8,
+  });
+
+  assert.equal(findSlot(plan, 'goblet-squat').loadKg, 8);
+});

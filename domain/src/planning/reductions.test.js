@@ -68,6 +68,10 @@ test('keeps a lighter restart when the due check-in is submitted after it', () =
   assert.deepEqual(listReasons(athlete.getPlan(7)), ['restart']);
 });
 
+test('does not treat a draft as a return while the week before it has only begun', () => {
+  assert.equal(createAthlete().getPlan(2).week.trainingState.isReturning, false);
+});
+
 test('offers a lighter restart after a week marked as ill', () => {
   const athlete = createAthlete();
   athlete.overrideWeek(1, { isIll: true });

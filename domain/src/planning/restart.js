@@ -7,7 +7,9 @@ export function advanceRestart({ week, nextWeek, score, setLogs, runs }) {
   const breakDate = addDays(nextWeek.firstDate, -DAYS_PER_WEEK);
   const logs = [...setLogs, ...runs.map(({ runLog }) => runLog)];
   const isPlanNew = week.index === 1 && week.firstDate > breakDate;
-  const hasHadBreak = !isPlanNew && !logs.some(({ date }) => date >= breakDate);
+  // The week before a draft still has days left, and an offline phone keeps the draft as it is.
+  const hasHadBreak =
+    nextWeek.state !== 'draft' && !isPlanNew && !logs.some(({ date }) => date >= breakDate);
   return {
     isReturning: hasHadBreak || Boolean(week.override?.isIll),
     isRestarting: isRestartWeek(week) && score.all.doneCount < week.layout.length / 2,

@@ -66,7 +66,7 @@ test('names the replacement of an exercise when the same pain pauses running', (
   assert.deepEqual([before, after], ['goblet-squat', 'leg-extension']);
 });
 
-test('does not blame the schedule for a ride in place of a run in week 1', () => {
+test('does not give the schedule as the reason for a ride in place of a run in week 1', () => {
   const athlete = createAthlete();
 
   adjustSession(athlete, athlete.findSession(1, 'easy'), { workoutType: 'ride' });

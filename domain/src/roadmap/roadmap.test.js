@@ -76,7 +76,7 @@ test('projects no increase after a week whose sessions are skipped', async () =>
   assert.match(describeRoadmapWeek(weeks[1], { distanceUnit: 'mi' }).title, /^13\.5 mi/);
 });
 
-test('does not judge readiness while running is paused', async () => {
+test('does not evaluate readiness while running is paused', async () => {
   const pausedRecords = closeWeek(raceRecords, {
     checkIn: buildCheckIn(firstSessions, { jointPain: 9, painArea: 'hip' }),
     today: '2027-01-10',
