@@ -148,7 +148,7 @@ test('changes to sets, exercises and notes reach the server', async ({ phone, ap
 test('assistance and reps in reserve reach the server', async ({ phone, api }) => {
   const athlete = await openBenchWorkout({ phone, api });
   await addExercise(phone, 'Pull-up');
-  await phone.pressControl('Assistance', 'radio');
+  await phone.pressControl('Assisted', 'checkbox');
   await phone.typeText('Set 1 assistance', '20');
 
   await phone.pressControl('Set 1 done', 'checkbox');

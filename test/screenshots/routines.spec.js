@@ -57,7 +57,7 @@ test('routine', async ({ phone }) => {
   await logNextSet(phone);
   await logNextSet(phone);
   await phone.pressControl('Skip rest');
-  await phone.pressControl('Assistance', 'radio');
+  await phone.pressControl('Assisted', 'checkbox');
   await phone.typeText('Set 1 assistance', '20');
   await captureScreen(phone, 'routines-superset');
   await logNextSet(phone);

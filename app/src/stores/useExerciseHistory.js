@@ -8,41 +8,38 @@ import { useRecordStore } from './AppContext.js';
 import { useHistoryQuery } from './useHistoryQuery.js';
 import { useReportedResult } from './useQueryOutcome.js';
 
-const RECENT_DAY_COUNT = 6;
 const NO_SETS = [];
+const NO_HISTORIES = {};
 
-/** Returns the result of `query` on the workouts before `session`. Logging one of its sets reads nothing again. */
-function useEarlierWorkouts(query, session, parameters) {
-  const { id: sessionId, state, date, finishedAt } = session;
-  const finishedDate = state === 'done' ? date : null;
-  return useReportedResult(
-    useHistoryQuery(query, { ...parameters, sessionId, finishedDate, finishedAt }, (records) =>
-      Object.values(records.setLog).filter((setLog) => setLog.sessionId !== sessionId),
-    ),
-  );
+async function readHistories(connection, { joinedExerciseIds, ...workout }) {
+  async function readHistory(exerciseId) {
+    const lastDayLogs = await selectEarlierSetLogs(connection, {
+      exerciseId,
+      dayCount: 1,
+      workout,
+    });
+    const earlierSets = await selectEarlierBestSets(connection, { exerciseId, workout });
+    const previousSets = listExerciseHistory(lastDayLogs)[0]?.sets ?? [];
+    return [exerciseId, { previousSets, earlierSets }];
+  }
+
+  return Object.fromEntries(await Promise.all(joinedExerciseIds.split(',').map(readHistory)));
 }
 
-async function readRecentWorkouts(connection, { exerciseId, ...workout }) {
-  return listExerciseHistory(
-    await selectEarlierSetLogs(connection, { exerciseId, dayCount: RECENT_DAY_COUNT, workout }),
-  );
-}
-
-/** Returns the recent workouts of `exerciseId` before `session`, or null while they load. */
-export function useExerciseHistory(session, exerciseId) {
-  return useEarlierWorkouts(readRecentWorkouts, session, { exerciseId });
-}
-
-async function readBestSets(connection, { joinedExerciseIds, ...workout }) {
-  const selectSets = (exerciseId) => selectEarlierBestSets(connection, { exerciseId, workout });
-  return (await Promise.all(joinedExerciseIds.split(',').map(selectSets))).flat();
-}
-
-/** Returns the sets that the exercises of `session` must beat for a record. */
-export function useEarlierBestSets(session) {
+/**
+ * Returns, by the id of each exercise of `session` once it has loaded, last time's `previousSets` and
+ * the `earlierSets` to beat for a record. Logging a set of `session` reads nothing again.
+ */
+export function useWorkoutHistories({ id: sessionId, state, date, finishedAt, exerciseSlots }) {
   // A string stays equal between renders, and an array would not.
-  const joinedExerciseIds = session.exerciseSlots.map((slot) => slot.exerciseId).join();
-  return useEarlierWorkouts(readBestSets, session, { joinedExerciseIds }) ?? NO_SETS;
+  const joinedExerciseIds = exerciseSlots.map((slot) => slot.exerciseId).join();
+  const finishedDate = state === 'done' ? date : null;
+  const outcome = useHistoryQuery(
+    readHistories,
+    { joinedExerciseIds, sessionId, finishedDate, finishedAt },
+    (records) => Object.values(records.setLog).filter((setLog) => setLog.sessionId !== sessionId),
+  );
+  return useReportedResult(outcome) ?? NO_HISTORIES;
 }
 
 /** Returns every set log of `exerciseId`, oldest first, or none while they load. */

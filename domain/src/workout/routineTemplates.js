@@ -1,5 +1,5 @@
 import { selectExercise } from '../lifting/exerciseSelection.js';
-import { createRoutineSlot } from './routineDrafts.js';
+import { completeRoutineSlots, createRoutineSlot } from './routineDrafts.js';
 
 const PATTERNS_BY_TEMPLATE_NAME = {
   'Full body': ['squat', 'horizontalPush', 'horizontalPull', 'hinge', 'coreFront'],
@@ -17,6 +17,6 @@ export function listRoutineTemplates({ profile, limits }) {
       const exercise = selectExercise({ pattern }, { profile, limits, usedIds });
       if (exercise) exerciseSlots.push(createRoutineSlot({ id: pattern, exercise, profile }));
     }
-    return { name, exerciseSlots };
+    return { name, exerciseSlots: completeRoutineSlots(exerciseSlots) };
   });
 }

@@ -13,6 +13,7 @@ import { findBestSet, findRecordSet } from './workoutRecords.js';
 
 // A longer gap between two taps means that the workout was left open, perhaps overnight.
 const MAX_GAP_SEC = 90 * SEC_PER_MIN;
+const MAX_FINISH_DELAY_SEC = 20 * SEC_PER_MIN;
 // Sets at a higher rate were logged after the workout, so their times are not its duration.
 const MAX_SETS_PER_MIN = 2;
 export const MAX_TOP_SET_COUNT = 3;
@@ -22,7 +23,10 @@ function calculateWorkoutMinutes({ startedAt, finishedAt }, setLogs) {
   const logTimes = setLogs
     .map((setLog) => setLog.loggedAt)
     .filter((time) => time > startedAt && time < finishedAt);
-  const times = [startedAt, ...logTimes.sort(), finishedAt];
+  const lastLogTime = logTimes.sort().at(-1) ?? finishedAt;
+  const isFinishLate =
+    calculateElapsedSec(lastLogTime, new Date(finishedAt)) > MAX_FINISH_DELAY_SEC;
+  const times = [startedAt, ...logTimes, isFinishLate ? lastLogTime : finishedAt];
   const gapsSec = times
     .slice(1)
     .map((time, index) => calculateElapsedSec(times[index], new Date(time)));
@@ -130,7 +134,7 @@ export function createWorkoutAchievement(workout) {
  * Returns the `topSet` of `slotLogs`, with the `trend` and `label` of how it compares: with all
  * `earlierSets` of its exercise for a record, and otherwise with the best of `previousSets`.
  */
-export function summarizeSlotLogs(slotLogs, { earlierSets, previousSets, ...context }) {
+export function summarizeSlotLogs(slotLogs, { earlierSets = [], previousSets = [], ...context }) {
   const topSet = findBestSet(slotLogs, context);
   if (!topSet)
     return { topSet: slotLogs.at(-1), label: slotLogs[0].isAssumed ? 'As planned' : null };

@@ -28,11 +28,18 @@ test('gives the volume in pounds', () => {
   assert.equal(listStatTexts({ weightUnit: 'lb' })[2], '2,381 lb lifted');
 });
 
-test('ends the time at the last set when Finish is tapped the next day', () => {
+test('ends the time at the last set when Finish is tapped an hour later', () => {
   assert.equal(
-    listStatTexts({ changes: { finishedAt: '2027-01-05T07:00:00.000Z' } })[0],
+    listStatTexts({ changes: { finishedAt: '2027-01-04T10:40:00.000Z' } })[0],
     '40 minutes',
   );
+});
+
+test('leaves out the night between two sets', () => {
+  const finishedAt = '2027-01-05T07:05:00.000Z';
+  const setLogs = [...SET_LOGS, buildSetLog({ loggedAt: '2027-01-05T07:00:00.000Z' })];
+
+  assert.equal(listStatTexts({ changes: { finishedAt }, setLogs })[0], '45 minutes');
 });
 
 test('does not lengthen the time for a set added after the finish', () => {

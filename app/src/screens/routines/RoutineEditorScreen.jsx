@@ -15,7 +15,7 @@ import { RoutineSlots } from './components/RoutineSlots.jsx';
 import { useRoutineDraft } from './useRoutineDraft.js';
 
 /** Takes the optional route parameters `routineId` and `template`. */
-export function RoutineEditorScreen({ route }) {
+export function RoutineEditorScreen({ navigation, route }) {
   const { routineId, template } = route.params ?? {};
   const scrollRef = useRef(null);
   const { form, saveRoutine } = useRoutineDraft({ routineId, template });
@@ -30,8 +30,10 @@ export function RoutineEditorScreen({ route }) {
 
   async function saveAndLeave(values) {
     if (!(await saveRoutine(values))) return;
+    // The list of routines shows the result, and a toast would cover its first Start button.
+    const returnsToList = navigation.getState().routes.at(-2).name === 'Routines';
     leaveScreen();
-    showToast('Routine saved');
+    if (!returnsToList) showToast('Routine saved');
   }
   const [submitForm] = useAsyncAction(handleSubmit(saveAndLeave));
 

@@ -47,7 +47,7 @@ export function RoutinesScreen({ navigation }) {
       ))}
       {routines.some(({ isInPlan }) => isInPlan) && <Note>{PLAN_NOTE}</Note>}
       <CustomExerciseList />
-      <RoutineTemplates />
+      <RoutineTemplates routines={routines} />
       <RoutineSheet
         routines={routines}
         routineId={sheetRoutineId}

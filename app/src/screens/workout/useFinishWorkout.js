@@ -4,15 +4,16 @@ import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useServices, useStores } from '../../stores/AppContext.js';
 import { selectWorkout } from './selectWorkout.js';
 
-/** `earlierSets` are those that the workout must beat for a record. */
-export function selectAchievement(workout, records, earlierSets) {
+/** `histories` come from `useWorkoutHistories`. */
+export function selectAchievement(workout, records, histories) {
   const athlete = { profile: records.profile[PROFILE_ID], customExercises: records.customExercise };
+  const earlierSets = Object.values(histories).flatMap((history) => history.earlierSets);
   const newRecords = listWorkoutRecords(workout.setLogs, { earlierSets, ...athlete });
   return createWorkoutAchievement({ ...workout, ...athlete, records: newRecords });
 }
 
 /** Returns `finishWorkout({ effort, date })`, which also corrects both for a finished `session`. */
-export function useFinishWorkout(session, earlierSets) {
+export function useFinishWorkout(session, histories) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const { recordStore } = useStores();
@@ -32,11 +33,7 @@ export function useFinishWorkout(session, earlierSets) {
       await dispatchOperation('changeWorkoutDate', { sessionId, date, setLogIds });
     }
     if (session.state === 'done') return;
-    const achievement = selectAchievement(
-      getWorkout(),
-      recordStore.getState().records,
-      earlierSets,
-    );
+    const achievement = selectAchievement(getWorkout(), recordStore.getState().records, histories);
     navigation.navigate('Celebration', { achievement });
   };
 }

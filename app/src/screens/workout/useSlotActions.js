@@ -109,6 +109,8 @@ export function useSlotActions(session) {
   async function removeSlot(slot) {
     const slotLogs = listSlotLogs(slot, getSetLogs());
     if (!(await deleteSlot(slot, slotLogs))) return;
+    const { restTimer, stopRest } = stores.restTimerStore.getState();
+    if (slotLogs.some(({ loggedAt }) => loggedAt === restTimer?.startedAt)) stopRest();
     if (slotLogs.length > 0)
       await resetIfEmpty(findMinBy(slotLogs, (setLog) => Date.parse(setLog.loggedAt)));
 

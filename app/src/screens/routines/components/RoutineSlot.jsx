@@ -20,7 +20,7 @@ import {
 } from '../../../components/index.js';
 import { useExercise } from '../../../hooks/useExercise.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { SPACING } from '../../../theme/index.js';
+import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 import { ExerciseTitle } from '../../workout/components/ExerciseTitle.jsx';
 import { RestStepper } from '../../workout/components/RestStepper.jsx';
 import { useExerciseLimits } from '../../workout/useExerciseLimits.js';
@@ -28,6 +28,7 @@ import { useExerciseLimits } from '../../workout/useExerciseLimits.js';
 export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onSwap, onRemove }) {
   const exercise = useExercise(slot.exerciseId);
   const { restrictedAreas } = useExerciseLimits(useToday());
+  const stepperStyle = [styles.stepper, { backgroundColor: useTheme().colors.input }];
   const [minReps, maxReps] = slot.repRange;
   const repRangeError = findRepRangeError(slot.repRange);
   const scheme = repRangeError
@@ -48,17 +49,21 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onSwap,
         <View style={styles.fields}>
           <Row isWrapping>
             <Field label="Sets" style={styles.column}>
-              <Stepper
-                label="sets"
-                value={slot.sets}
-                min={1}
-                max={MAX_SET_COUNT}
-                onChange={(sets) => onChange({ sets })}
-              />
+              <View style={stepperStyle}>
+                <Stepper
+                  label="sets"
+                  value={slot.sets}
+                  min={1}
+                  max={MAX_SET_COUNT}
+                  onChange={(sets) => onChange({ sets })}
+                />
+              </View>
             </Field>
             {hasRest && (
               <Field label="Rest" style={styles.column}>
-                <RestStepper value={slot.restSec} onChange={(restSec) => onChange({ restSec })} />
+                <View style={stepperStyle}>
+                  <RestStepper value={slot.restSec} onChange={(restSec) => onChange({ restSec })} />
+                </View>
               </Field>
             )}
           </Row>
@@ -69,7 +74,7 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onSwap,
               selectTextOnFocus
               value={minReps}
               onChange={(reps) => onChange({ repRange: [reps, maxReps] })}
-              style={styles.reps}
+              style={styles.column}
             />
             <NumberField
               label="Up to"
@@ -78,7 +83,7 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onSwap,
               selectTextOnFocus
               value={maxReps}
               onChange={(reps) => onChange({ repRange: [minReps, reps] })}
-              style={styles.reps}
+              style={styles.column}
             />
           </Row>
           <FieldError message={repRangeError} />
@@ -109,6 +114,11 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onSwap,
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: SPACING.md },
   fields: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
-  column: { flexGrow: 1 },
-  reps: { flex: 1 },
+  column: { flex: 1, minWidth: 140 },
+  stepper: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.input,
+  },
 });

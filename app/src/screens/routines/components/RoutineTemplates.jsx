@@ -7,14 +7,15 @@ import { useExerciseLimits } from '../../workout/useExerciseLimits.js';
 import { summarizeRoutine } from '../routineText.js';
 import { RoutineTile } from './RoutineTile.jsx';
 
-/** Each template opens in the editor. */
-export function RoutineTemplates() {
+/** The templates whose names none of `routines` has. Each opens in the editor. */
+export function RoutineTemplates({ routines }) {
   const navigation = useNavigation();
   const profile = useProfile();
   const limits = useExerciseLimits(useToday());
-  const templates = listRoutineTemplates({ profile, limits }).filter(
-    ({ exerciseSlots }) => exerciseSlots.length > 0,
+  const templates = listRoutineTemplates({ profile, limits }).filter((template) =>
+    routines.every(({ name }) => name !== template.name),
   );
+  if (templates.length === 0) return null;
 
   return (
     <>

@@ -3,7 +3,7 @@ import { useProfile, useRecord } from '../../../hooks/useRecords.js';
 import { HintList } from './HintList.jsx';
 
 const FIRST_TIME_TEXT =
-  'This load is a first guess. Type your own, or rate a set Easy and we’ll raise it.';
+  'New lift, so our load is a guess. Type your own, or rate a set Easy to raise it.';
 
 // The line stays for a light or half-typed load, because removing it would move the focused field.
 function describeWarmUp({ slot, exercise, rows, profile }) {

@@ -10,22 +10,19 @@ import {
 } from '../../../components/index.js';
 import { useExercise } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { useExerciseHistory } from '../../../stores/useExerciseHistory.js';
 import { SPACING, useTheme } from '../../../theme/index.js';
 import { APPEARANCES_BY_SET_TYPE } from './setTypeAppearance.js';
 import { APPEARANCES_BY_TREND } from './trendAppearance.js';
 
-/** One exercise of the finished `session`: its top set against last time's, and then all `slotLogs`. */
-export function ExerciseResult({ session, slot, slotLogs, earlierSets, onPress }) {
+/** One exercise of a finished workout: its top set against last time's, and then all `slotLogs`. */
+export function ExerciseResult({ slot, slotLogs, history, onPress }) {
   const { colors } = useTheme();
   const profile = useProfile();
   const exercise = useExercise(slot.exerciseId);
-  const history = useExerciseHistory(session, exercise.id);
 
   const textContext = { exercise, weightUnit: profile.weightUnit };
   const { topSet, trend, label } = summarizeSlotLogs(slotLogs, {
-    earlierSets: earlierSets.filter((set) => set.exerciseId === exercise.id),
-    previousSets: history?.[0]?.sets ?? [],
+    ...history,
     exercise,
     profile,
   });

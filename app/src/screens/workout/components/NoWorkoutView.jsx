@@ -14,31 +14,34 @@ export function NoWorkoutView() {
   const hasCurrentPlan = useHasCurrentPlan();
   const hasRoutines = useRoutines().length > 0;
 
+  const offer = hasCurrentPlan ? (
+    <Card>
+      <EmptyState
+        illustration="lift"
+        title="No lifts coming up"
+        message="Your plan has no more lifting for now. You can always log a workout of your own."
+      >
+        <EmptyWorkoutButton variant="primary" />
+      </EmptyState>
+    </Card>
+  ) : (
+    <PlanOffer part="workout">
+      <EmptyWorkoutButton />
+    </PlanOffer>
+  );
+
   return (
     <Screen
       isRefreshable
       header={<ScreenHeader overline={formatLongDate(today)} title="Workout" />}
     >
       <Notices placement="workout" />
-      {hasRoutines && <RoutineShortcuts />}
-      {hasCurrentPlan ? (
-        <Card>
-          <EmptyState
-            illustration="lift"
-            title="No lifts coming up"
-            message="Your plan has no more lifting for now. You can always log a workout of your own."
-          >
-            <EmptyWorkoutButton variant="primary" />
-          </EmptyState>
-        </Card>
-      ) : (
-        <PlanOffer part="workout">
-          <EmptyWorkoutButton />
-        </PlanOffer>
-      )}
-      {!hasRoutines && <RoutineShortcuts />}
+      {!hasRoutines && offer}
+      <RoutineShortcuts />
+      {hasRoutines && <EmptyWorkoutButton />}
       <OtherLifts date={today} />
       <OtherLifts date={addDays(today, -DAYS_PER_WEEK)} />
+      {hasRoutines && !hasCurrentPlan && <PlanOffer part="workout" />}
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useExercise } from '../../../hooks/useExercise.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { useExerciseHistory } from '../../../stores/useExerciseHistory.js';
 import { useSetActions, useWorkoutStore, useWorkoutValue } from '../WorkoutContext.js';
 import { useLatestLog } from '../useLatestLog.js';
 import { selectDrafts } from '../workoutStore.js';
@@ -27,20 +26,19 @@ import { SetTableHeading } from './SetTableHeading.jsx';
 function isLoadUnknown(exercise, { history, profile }) {
   const isKnownLift = profile.knownLifts.some(({ exerciseId }) => exerciseId === exercise.id);
   const isCountedLoad = isLoadedExercise(exercise) && exercise.repUnit === 'rep';
-  return isCountedLoad && !isKnownLift && history?.length === 0;
+  return isCountedLoad && !isKnownLift && history?.previousSets.length === 0;
 }
 
 export function OpenExercise({
-  session,
   slot,
-  earlierSets,
+  history,
   restrictedAreas,
+  isFinished,
   isInSuperset,
   onShowSheet,
 }) {
   const profile = useProfile();
   const exercise = useExercise(slot.exerciseId);
-  const history = useExerciseHistory(session, exercise.id);
   const drafts = useWorkoutStore((state) => selectDrafts(state, slot));
   const latestLog = useLatestLog(slot);
   const { slotLogs, raisedLoadKg } = useWorkoutValue(({ setLogs }, records) => {
@@ -52,14 +50,12 @@ export function OpenExercise({
 
   const { weightUnit } = profile;
   const context = { exercise, profile };
-  const previousSets = history?.[0]?.sets;
+  const { previousSets, earlierSets = [] } = history ?? {};
   const rows = listSetRows({ slot, slotLogs, drafts, previousSets, raisedLoadKg, ...context });
   const nextRow = findNextRow(rows);
   const currentRow = nextRow ?? rows.at(-1);
-  const isFinished = session.state === 'done';
   const isFirstTime = !isFinished && isLoadUnknown(exercise, { history, profile });
-  const exerciseSets = earlierSets.filter((set) => set.exerciseId === exercise.id);
-  const recordSet = findRecordSet(slotLogs, exerciseSets, context);
+  const recordSet = findRecordSet(slotLogs, earlierSets, context);
 
   const openSetSheet = useLatestCallback(({ setIndex }) => {
     Keyboard.dismiss();

@@ -44,8 +44,11 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
     return convertWorkoutToRoutine(selectWorkout(records, sessionId), records.customExercise);
   }
 
-  function openRoutineEditor(routineId) {
-    navigation.navigate('RoutineEditor', { routineId, template: createTemplate() });
+  // Without the logs, an exercise that was skipped today stays in the routine.
+  function updateRoutine() {
+    const { customExercise } = recordStore.getState().records;
+    const template = convertWorkoutToRoutine({ session, setLogs: [] }, customExercise);
+    navigation.navigate('RoutineEditor', { routineId: changedRoutine.id, template });
   }
 
   return (
@@ -76,16 +79,20 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
             onPress={() => startRoutine(createTemplate())}
           />
         )}
-        {hasExercises && changedRoutine && (
+        {hasExercises && session.weekId === null && changedRoutine && (
           <ListRow
             icon="sync"
             title="Update the routine"
             subtitle="Keep this workout’s changes"
-            onPress={() => openRoutineEditor(changedRoutine.id)}
+            onPress={updateRoutine}
           />
         )}
         {hasExercises && (
-          <ListRow icon="bookmark" title="Save as a routine" onPress={() => openRoutineEditor()} />
+          <ListRow
+            icon="bookmark"
+            title="Save as a routine"
+            onPress={() => navigation.navigate('RoutineEditor', { template: createTemplate() })}
+          />
         )}
         {allowedActions.includes('skip') && (
           <SessionActionRow action="skip" onPress={skipWorkout} />

@@ -9,11 +9,11 @@ import { ExerciseResult } from './ExerciseResult.jsx';
 import { SummaryHero } from './SummaryHero.jsx';
 import { TechniqueSheet } from './TechniqueSheet.jsx';
 
-export function WorkoutSummary({ earlierSets, onEditSets }) {
+export function WorkoutSummary({ histories, onEditSets }) {
   const customExercises = useCustomExercises();
   const { session, setLogs } = useWorkoutValue((workout) => workout);
   const achievement = useWorkoutValue((workout, records) =>
-    selectAchievement(workout, records, earlierSets),
+    selectAchievement(workout, records, histories),
   );
   const [openExerciseId, setOpenExerciseId] = useState(null);
   const shownExerciseId = useRetainedValue(openExerciseId);
@@ -26,10 +26,9 @@ export function WorkoutSummary({ earlierSets, onEditSets }) {
   const renderResult = (slot) => (
     <ExerciseResult
       key={slot.id}
-      session={session}
       slot={slot}
       slotLogs={listSlotLogs(slot, setLogs)}
-      earlierSets={earlierSets}
+      history={histories[slot.exerciseId]}
       onPress={() => setOpenExerciseId(slot.exerciseId)}
     />
   );

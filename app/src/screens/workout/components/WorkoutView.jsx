@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { Screen, Skeleton } from '../../../components/index.js';
 import { useLoadedDateRange } from '../../../hooks/useLoadedDateRange.js';
-import { useEarlierBestSets } from '../../../stores/useExerciseHistory.js';
+import { useWorkoutHistories } from '../../../stores/useExerciseHistory.js';
 import { SPACING } from '../../../theme/index.js';
 import { Notices } from '../../notices/Notices.jsx';
 import { RoutineShortcuts } from '../../routines/components/RoutineShortcuts.jsx';
@@ -34,8 +34,8 @@ export function WorkoutView({ isStandalone = false }) {
   const availableHeight = useWindowDimensions().height - MIN_HEIGHT_FOR_OPEN_CARD;
   const session = useWorkoutValue((workout) => workout.session);
   const isLoaded = useLoadedDateRange(getWeekStart(session.date), getWeekEnd(session.date));
-  const earlierSets = useEarlierBestSets(session);
-  const finishWorkout = useFinishWorkout(session, earlierSets);
+  const histories = useWorkoutHistories(session);
+  const finishWorkout = useFinishWorkout(session, histories);
   const clearDrafts = useWorkoutStore((state) => state.clearDrafts);
   const [isEffortOpen, setIsEffortOpen] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
@@ -72,10 +72,10 @@ export function WorkoutView({ isStandalone = false }) {
       {mode === 'skipped' && <SkippedWorkout session={session} />}
       {mode === 'done' && !isLoaded && <Skeleton rowCount={4} />}
       {mode === 'done' && isLoaded && (
-        <WorkoutSummary earlierSets={earlierSets} onEditSets={() => setIsEditing(true)} />
+        <WorkoutSummary histories={histories} onEditSets={() => setIsEditing(true)} />
       )}
       {hasExerciseList && (
-        <ExerciseList session={session} earlierSets={earlierSets} onCardOpen={scrollToCard} />
+        <ExerciseList session={session} histories={histories} onCardOpen={scrollToCard} />
       )}
       {mode === 'inProgress' && <FinishButton onPress={openEffortSheet} />}
       {mode !== 'editing' && <WorkoutOptions session={session} onEditResult={openEffortSheet} />}
