@@ -97,10 +97,10 @@ function calculateConfirmedMaxKg(sets, target, context) {
     : calculateSetMaxKg({ ...target, loadKg }, STANDARD_RESERVE, context);
 }
 
-/** A first guess gives way to a load that was lifted for all the planned sets, even with fewer reps. */
+/** A first guess gives way to a load that was lifted for two sets, even with fewer reps. */
 function isGuessDisproved(sets, target, { isGuess }) {
   const loadsKg = sortDescending(sets.filter((set) => set.reps > 0).map((set) => set.loadKg ?? 0));
-  const loadKg = loadsKg[Math.max(target?.sets ?? 0, MIN_CONFIRMING_SET_COUNT) - 1];
+  const loadKg = loadsKg[MIN_CONFIRMING_SET_COUNT - 1];
   return isGuess && loadKg === loadsKg[0] && loadKg > target?.loadKg;
 }
 

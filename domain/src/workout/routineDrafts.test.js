@@ -102,6 +102,14 @@ test('repeats a first 100 kg × 8, 7, 6 at 100 kg, although the guess was 50 kg'
   assert.equal(startRoutine(buildRoutine(), { setLogs }).exerciseSlots[0].loadKg, 100);
 });
 
+test('follows two of three sets at 100 kg, although the guess was 50 kg', () => {
+  const target = { ...TARGET, reps: 8, loadKg: 50 };
+  const setLogs = [0, 1].map((setIndex) => buildSetLog({ setIndex, loadKg: 100, target }));
+
+  // 100 kg × 8 is a maximum of 126.7 kg, and 95 kg leaves 2 of 10 possible reps in reserve.
+  assert.equal(startRoutine(buildRoutine(), { setLogs }).exerciseSlots[0].loadKg, 95);
+});
+
 test('leaves all sets to do when a workout with a restored slot is repeated', () => {
   const emptiedSession = buildWorkout({ state: 'done', exerciseSlots: [] });
   const session = restoreLoggedSlots(emptiedSession, HEAVY_LOGS);

@@ -5,6 +5,7 @@ import {
   createSetOperation,
   createSetPayload,
   exceedsEverySet,
+  findRaisedLoadKg,
   getExercise,
   listSetRows,
   listSlotLogs,
@@ -33,7 +34,8 @@ export function createSetStorage({ sessionId, workoutStore, services: { clock },
     if (!workout) return [];
     const slotLogs = listSlotLogs(slot, workout.setLogs);
     const drafts = selectDrafts(workoutStore.getState(), slot);
-    return listSetRows({ slot, slotLogs, drafts, ...getContext(slot) });
+    const raisedLoadKg = findRaisedLoadKg(slot, { slotLogs, records: getRecords() });
+    return listSetRows({ slot, slotLogs, drafts, raisedLoadKg, ...getContext(slot) });
   }
 
   // A set near its prescription, as nearly all are, is saved without reading any history.
