@@ -1,7 +1,8 @@
 import { createUpsert } from '@kilomile/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProfile } from '../factories/athletes.js';
 import { buildWorkout } from '../factories/workouts.js';
-import { pressControl, renderApp } from './renderApp.jsx';
+import { pressControl, renderApp, typeText, waitForIdleApp } from './renderApp.jsx';
 
 /** Renders the app on the Workout tab, with `session` and `setLogs` on the server. */
 export async function renderWorkout({ session = buildWorkout(), setLogs = [], profile, now } = {}) {
@@ -20,4 +21,22 @@ export async function renderWorkout({ session = buildWorkout(), setLogs = [], pr
 
 export function checkSet(setNumber) {
   return pressControl(`Set ${setNumber} done`, 'checkbox');
+}
+
+export function listSetLogs(server) {
+  return Object.values(server.records.setLog);
+}
+
+export async function editField(label, ...texts) {
+  fireEvent(screen.getByLabelText(label), 'focus');
+  for (const text of texts) await typeText(label, text);
+  fireEvent(screen.getByLabelText(label), 'blur');
+  await waitForIdleApp();
+}
+
+export async function pressTwice(name, role = 'button') {
+  const button = screen.getByRole(role, { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await waitForIdleApp();
 }

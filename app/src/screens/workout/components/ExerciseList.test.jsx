@@ -205,3 +205,46 @@ describe('the toast of a removed exercise', () => {
     expect(screen.queryByText('Bench press removed')).toBeNull();
   });
 });
+
+test('Add set stores one more set', async () => {
+  const { server } = await renderWorkout();
+
+  await pressControl('Add set');
+
+  expect(server.records.session.workout.exerciseSlots[0].sets).toBe(4);
+});
+
+test('an exercise note is stored for every workout', async () => {
+  const { server } = await renderWorkout();
+  await pressControl('Options for Bench press');
+  await pressControl('Exercise note');
+  await typeText('Note', 'Elbows in');
+
+  await pressControl('Save note');
+
+  expect(server.records.exercisePreference['bench-press'].note).toBe('Elbows in');
+});
+
+test('a swap for one workout stores no replacement', async () => {
+  const { server } = await renderWorkout();
+  await pressControl('Options for Bench press');
+  await pressControl('Swap exercise');
+
+  await pressControl(/^Dumbbell bench press/);
+
+  expect(server.listSyncedOperations()).toMatchObject([{ op: 'saveExerciseSlot' }]);
+});
+
+test.each([
+  ['Technique and history', 'est. max, lb'],
+  ['Swap exercise', /\slb each/],
+])('the sheet "%s" shows no kg to an athlete in pounds', async (label, expectedText) => {
+  const setLogs = [buildSetLog({ sessionId: 'earlier', date: '2027-01-03' })];
+  await renderWorkout({ setLogs, profile: { weightUnit: 'lb' } });
+  await pressControl('Options for Bench press');
+
+  await pressControl(label);
+
+  expect(screen.getAllByText(expectedText)[0]).toBeOnTheScreen();
+  expect(screen.queryByText(/\bkg\b/)).toBeNull();
+});
