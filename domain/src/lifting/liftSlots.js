@@ -131,6 +131,8 @@ export function selectSlotExercises(slots, { lifter, limits, blockIndex }) {
     const exercise = resolveExercise(slot);
     if (!exercise) return [];
     usedIds.add(exercise.id);
-    return [{ ...slot, exerciseId: exercise.id }];
+    return exercise.id === slot.exerciseId
+      ? [slot]
+      : [{ ...slot, exerciseId: exercise.id, repRange: null }];
   });
 }

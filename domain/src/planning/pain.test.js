@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { COACHING_PROFILES } from '@kilomile/test/factories/coachingAthletes.js';
+import { buildRoutine } from '@kilomile/test/factories/ownTraining.js';
 import {
   buildPlan,
   findSlot,
   submitCheckIns,
   sumTrainingKm,
 } from '@kilomile/test/factories/plans.js';
+import { buildSlot } from '@kilomile/test/factories/workouts.js';
 import { assertBetween } from '@kilomile/test/simulation/assertBetween.js';
 import { createAthlete } from '@kilomile/test/simulation/createAthlete.js';
 
@@ -87,4 +89,14 @@ test('cuts running by 20% although the days hold only a fraction of the stated d
   const nextPlan = submitCheckIns(plan, [createPain(6, 'shoulder')]);
 
   assertBetween(sumTrainingKm(nextPlan) / sumTrainingKm(plan), 0.79, 0.81);
+});
+
+test('gives the replacement of a routine’s exercise its own rep range', () => {
+  const athlete = createAthlete({ liftsPerWeek: 1 });
+  const exerciseSlots = [buildSlot({ reps: 3, repRange: [3, 3] })];
+  athlete.sendOperation('saveRoutine', buildRoutine({ isInPlan: true, exerciseSlots }));
+
+  athlete.submitCheckIn(1, createPain(6, 'shoulder'));
+
+  assertBetween(athlete.findSession(2, 'upper').exerciseSlots[0].reps, 8, 15);
 });

@@ -1,5 +1,7 @@
 import { DAYS_PER_WEEK, addDays, getWeekStart } from '../dates/dates.js';
+import { suggestIntakeAnswers } from '../import/intakeSuggestions.js';
 import { createUpsert, createUpserts, mergeChanges } from '../records/records.js';
+import { isRunning } from '../sessions/workoutTypes.js';
 import { AppError } from '../validation/AppError.js';
 import { listCheckInChanges } from './checkIn.js';
 import { applyOverride } from './overrides.js';
@@ -15,9 +17,21 @@ function saveWeek(records, week) {
   return mergeChanges(records, [createUpsert('week', week)]);
 }
 
-export function createFirstWeek({ planInputs, firstDate }) {
+/** Returns the running answers that `runLogs` give for an athlete who left both distances empty. */
+function deriveRunningAnswers({ planInputs, firstDate }, runLogs) {
+  if ((planInputs.weeklyRunKm ?? planInputs.longestRunKm) !== null) return {};
+  const { weeklyRunKm = null, longestRunKm = null } = suggestIntakeAnswers({
+    setLogs: [],
+    runLogs: runLogs.filter(isRunning),
+    today: firstDate,
+  });
+  return { weeklyRunKm, longestRunKm };
+}
+
+export function createFirstWeek({ planInputs, firstDate, runLogs = [] }) {
   const week = createWeek({ firstDate, index: 1, state: 'active', planInputs });
-  return { ...week, trainingState: createTrainingState(week) };
+  const answers = { ...planInputs, ...deriveRunningAnswers(week, runLogs) };
+  return { ...week, trainingState: createTrainingState({ planInputs: answers, firstDate }) };
 }
 
 /** Creates the first week and its draft, unless a plan exists. With no day left, it starts on Monday. */
@@ -25,8 +39,9 @@ export function startPlan(records, { today }) {
   if (listWeeks(records).length > 0) return replayPlan(records, { today });
 
   const planInputs = readPlanInputs(records, today);
+  const runLogs = Object.values(records.runLog);
   const planFrom = (firstDate) =>
-    replayPlan(saveWeek(records, createFirstWeek({ planInputs, firstDate })), { today });
+    replayPlan(saveWeek(records, createFirstWeek({ planInputs, firstDate, runLogs })), { today });
   const plannedRecords = planFrom(today);
   const hasSession = readWeekPlan(plannedRecords, getWeekStart(today)).sessions.length > 0;
   return hasSession ? plannedRecords : planFrom(addDays(getWeekStart(today), DAYS_PER_WEEK));

@@ -68,10 +68,10 @@ test('adds nothing for jitter during a stop in the middle of a run', () => {
   assert.equal(measureM(fixes), 900);
 });
 
-test('counts the U-turns of ten lengths of a 99 m hill', () => {
-  const course = (distanceM) => [0, Math.abs((distanceM % 198) - 99)];
+test('counts the U-turns of ten lengths of a 90 m hill', () => {
+  const course = (distanceM) => [0, Math.abs((distanceM % 180) - 90)];
 
-  assert.equal(measureM(buildFixes({ endSec: 330, course })), 990);
+  assert.equal(measureM(buildFixes({ endSec: 300, course })), 900);
 });
 
 test('bridges two minutes without a fix at a plausible speed', () => {

@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
+import { applyOperation } from '@kilomile/test/factories/plans.js';
+import { buildUnplannedRun } from '@kilomile/test/simulation/logOperations.js';
+import { createRecordSet, createUpserts } from '../records/records.js';
+import { createRunLog } from '../sessions/logs.js';
+import { startPlan } from './planCommands.js';
+
+const RUN_DATES = ['2026-12-22', '2026-12-26', '2026-12-29', '2027-01-02'];
+
+/** Starts a beginner's plan after two weeks of two 5 km runs each. */
+function getFirstTrainingState(answers) {
+  const runLog = RUN_DATES.map((date) => createRunLog(buildUnplannedRun({ date })));
+  const records = applyOperation(createRecordSet(createUpserts({ runLog })), 'updateProfile', {
+    date: TODAY,
+    changes: buildProfile({ runLevel: 'beginner', fiveKSeconds: null, ...answers }),
+  });
+  return startPlan(records, { today: TODAY }).week[TODAY].trainingState;
+}
+
+test('starts from the logged 10 km a week when the intake gave no distance', () => {
+  assert.equal(getFirstTrainingState({}).runKm, 10);
+});
+
+test('starts from the distance of the intake although runs are logged', () => {
+  assert.equal(getFirstTrainingState({ weeklyRunKm: 15 }).runKm, 15);
+});
