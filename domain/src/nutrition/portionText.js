@@ -1,5 +1,6 @@
 import { findFood } from '../catalog/foods/index.js';
 import { findPurchasePiece } from '../catalog/foods/purchasing.js';
+import { formatNumber } from '../numbers/numberText.js';
 import { roundToDecimals, roundToStep } from '../numbers/numbers.js';
 import { GRAMS_PER_FOOD_UNIT } from './foodAmounts.js';
 
@@ -13,6 +14,7 @@ const MAX_TEASPOON_COUNT = 2.5;
 const TEASPOONS_PER_TABLESPOON = 3;
 // Less of a piece than this is too far from a half to be called one.
 const MIN_KITCHEN_COUNT = 0.4;
+const IMPERIAL_PINT_GRAMS = 570;
 const DRINK_SIZE_STEP_ML = 10;
 
 function pluralizeLabel(label) {
@@ -24,7 +26,7 @@ function pluralizeLabel(label) {
 /** `portionCount` must be a multiple of 0.5. A portion of "8 pieces" has a `unitCount` of 8. */
 export function formatPortionCount(portionCount, { label, unitCount = 1 }) {
   const count = portionCount * unitCount;
-  const wholeText = count < 1 ? '' : Math.floor(count);
+  const wholeText = count < 1 ? '' : formatNumber(Math.floor(count));
   const halfText = Number.isInteger(count) ? '' : '½';
   return `${wholeText}${halfText} ${count > 1 ? pluralizeLabel(label) : label}`;
 }
@@ -60,9 +62,12 @@ function formatNearestHalf(count, portion) {
 
 /** Returns "2 slices" for a `count` of 2, and "about 2 slices" for 2.1. */
 export function formatApproximateCount(count, portion) {
-  if (count < MIN_PORTION_COUNT) return `under ${formatPortionCount(MIN_PORTION_COUNT, portion)}`;
-  const text = formatNearestHalf(count, portion);
-  return Number.isInteger(roundCount(count) * 2) ? text : `about ${text}`;
+  if (count > 0 && Number.isInteger(roundCount(count) * 2))
+    return formatNearestHalf(count, portion);
+
+  const { label, unitCount = 1 } = portion;
+  const nearestCount = roundToStep(count * unitCount, unitCount > 1 ? 1 : 0.5);
+  return `${nearestCount > 0 ? 'about' : 'under'} ${formatNearestHalf(nearestCount, { label })}`;
 }
 
 // Dividing by a portion's fractional grams can give 2.9999999999999996 for 3.
@@ -98,12 +103,13 @@ export function formatKitchenMeasure({ food, grams }, weightUnit) {
 }
 
 function convertPortionToMetric(portion) {
+  if (portion.label === 'pint') return { ...portion, grams: IMPERIAL_PINT_GRAMS };
   if (portion.label !== 'fl oz') return portion;
   const unitCount = roundToStep(portion.unitCount * ML_PER_FLUID_OUNCE, DRINK_SIZE_STEP_ML);
   return { ...portion, label: 'ml', unitCount };
 }
 
-/** Returns `food` with its fluid ounces as millilitres. */
+/** Returns `food` with its fluid ounces as millilitres, and its pints as imperial ones. */
 export function convertPortionsToMetric(food) {
   return { ...food, portions: food.portions.map(convertPortionToMetric) };
 }

@@ -81,3 +81,14 @@ for (const [count, expected] of [
     assert.equal(formatApproximateCount(count, { label: 'slice' }), expected);
   });
 }
+
+test('converts a pint of beer to an imperial pint', () => {
+  assert.equal(
+    formatHouseholdAmount({ grams: 570 }, convertPortionsToMetric(findFood('beer'))),
+    '1 pint',
+  );
+});
+
+test('describes part of a drink to the nearest millilitre', () => {
+  assert.equal(formatApproximateCount(0.4, { label: 'ml', unitCount: 470 }), 'about 188 ml');
+});

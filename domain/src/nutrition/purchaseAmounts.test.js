@@ -12,6 +12,7 @@ const AMOUNT_CASES = [
   ['milk', 1204, 'kg', '1.5 L'],
   ['milk', 310, 'lb', '16 fl oz'],
   ['milk', 1204, 'lb', '1.5 qt'],
+  ['sports-drink', 1400, 'kg', '1.5 L'],
   ['feta', 20, 'kg', '100 g'],
   ['broccoli', 301, 'kg', '350 g'],
   ['broccoli', 301, 'lb', '12 oz'],

@@ -2,10 +2,16 @@ import { findFood } from '../catalog/foods/index.js';
 import { isSameFood } from '../catalog/foods/purchasing.js';
 import { findRecipe } from '../catalog/recipes/index.js';
 import { sumBy } from '../collections/collections.js';
-import { clampNumber } from '../numbers/numbers.js';
+import { clampNumber, roundToStep } from '../numbers/numbers.js';
 import { getPortionRange } from './mealChanges.js';
 import { calculateMixtureNutrients, hasWeight, resizeMealItem, sumGrams } from './mealItems.js';
-import { getMealShareKcal, isMealPending, sumMealNutrients } from './meals.js';
+import {
+  MEAL_SLOTS,
+  getMealShareKcal,
+  hasItems,
+  isMealPending,
+  sumMealNutrients,
+} from './meals.js';
 import { isOnKcalTarget } from './menuAccuracy.js';
 import { solvePortions } from './portionSolver.js';
 import { sumPlannedNutrients } from './raceFuel.js';
@@ -13,6 +19,7 @@ import { sumPlannedNutrients } from './raceFuel.js';
 const MIN_CHANGE_KCAL = 40;
 const MIN_SHARE_FACTOR = 0.6;
 const MAX_SHARE_FACTOR = 1.5;
+const SUGGESTION_STEP_KCAL = 10;
 const MIN_BATCH_PORTION_FACTOR = 0.5;
 // Less salad would save next to nothing.
 const MAX_LIGHT_VEGETABLE_KCAL = 50;
@@ -140,4 +147,17 @@ export function fitRemainingMeals({ meals, targets }) {
   }));
   if (Math.abs(sumMealNutrients(fits).kcal - pendingKcal) < MIN_CHANGE_KCAL) return [];
   return fits.filter(({ meal, items }) => items.some((item) => !meal.items.includes(item)));
+}
+
+/**
+ * Returns the kcal to suggest for `slot` in the summary of a `day`: its share, or less if the other
+ * meals leave too little for it and for the empty meals after it.
+ */
+export function suggestMealKcal({ meals, targets, planned }, slot) {
+  const [meal, ...laterMeals] = meals.slice(MEAL_SLOTS.indexOf(slot));
+  const openMeals = [meal, ...laterMeals.filter((other) => !hasItems(other) && !other.isSkipped)];
+  const remainingKcal = targets.kcal - planned.kcal + sumMealNutrients([meal]).kcal;
+  const factor = remainingKcal / sumBy(openMeals, (other) => getMealShareKcal(targets, other.slot));
+  const kcal = getMealShareKcal(targets, slot) * clampNumber(factor, MIN_SHARE_FACTOR, 1);
+  return roundToStep(kcal, SUGGESTION_STEP_KCAL);
 }

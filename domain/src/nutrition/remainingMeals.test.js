@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildMeal, buildMealItems } from '@kilomile/test/factories/meals.js';
 import { createQuickItem, sumNutrients } from './mealItems.js';
-import { fitRemainingMeals } from './remainingMeals.js';
+import { listDayMeals } from './meals.js';
+import { fitRemainingMeals, suggestMealKcal } from './remainingMeals.js';
 
 const TARGETS = { kcal: 2000, proteinG: 110, carbsG: 260, fatG: 55 };
 const DINNER = buildMeal({ slot: 'dinner' });
@@ -80,3 +81,19 @@ test('changes nothing when no food of the plan can be resized', () => {
 
   assert.deepEqual(fitAfterEating(1400, { ...DINNER, items }), []);
 });
+
+// The snack and the dinner have shares of 300 and 600 kcal, and breakfast was never logged.
+for (const [lunchKcal, slot, expectedKcal] of [
+  [600, 'dinner', 600],
+  [1280, 'snack', 240],
+  [1500, 'dinner', 500],
+  [2500, 'dinner', 360],
+]) {
+  test(`suggests ${expectedKcal} kcal for ${slot} after a lunch of ${lunchKcal}`, () => {
+    const lunch = buildMeal({ items: [createQuickItem({ kcal: lunchKcal })], checked: true });
+    const meals = listDayMeals({ [lunch.id]: lunch }, lunch.date);
+    const day = { meals, targets: TARGETS, planned: { kcal: lunchKcal } };
+
+    assert.equal(suggestMealKcal(day, slot), expectedKcal);
+  });
+}

@@ -6,17 +6,14 @@ import {
   formatRelativeDay,
   formatWeekday,
   getMealName,
-  getMealShareKcal,
   hasServings,
   hasWeight,
   isMealPending,
   listItemExclusions,
-  roundToStep,
+  suggestMealKcal,
   sumNutrients,
 } from '@kilomile/domain';
 import { MACROS } from './macros.js';
-
-const MEAL_SHARE_STEP_KCAL = 10;
 
 export function formatKcal({ kcal }) {
   return `${formatNumber(kcal)} kcal`;
@@ -26,8 +23,8 @@ export function formatMealKcal(meal) {
   return formatKcal(sumNutrients(meal.items));
 }
 
-export function formatMealShare(targets, slot) {
-  return formatKcal({ kcal: roundToStep(getMealShareKcal(targets, slot), MEAL_SHARE_STEP_KCAL) });
+export function formatMealAim(day, slot) {
+  return `Aim for about ${formatKcal({ kcal: suggestMealKcal(day, slot) })}`;
 }
 
 export function formatMacros(nutrients) {

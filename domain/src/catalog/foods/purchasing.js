@@ -90,5 +90,5 @@ export function findPurchasePiece({ id, portions, portionStep }) {
 }
 
 export function isSoldByVolume(food) {
-  return LIQUID_NAME.test(food.name);
+  return food.group === 'drink' || LIQUID_NAME.test(food.name);
 }

@@ -38,11 +38,7 @@ export function DayView({ date }) {
       return <MealCard key={meal.id} meal={meal} isNext={meal === nextMeal} />;
     return (
       <Card key={meal.id} style={styles.rowCard}>
-        {hasItems(meal) ? (
-          <MealRow meal={meal} />
-        ) : (
-          <EmptyMealRow meal={meal} targets={day.targets} />
-        )}
+        {hasItems(meal) ? <MealRow meal={meal} /> : <EmptyMealRow meal={meal} day={day} />}
       </Card>
     );
   }

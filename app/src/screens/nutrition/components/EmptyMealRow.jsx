@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { IconButton, IconTile } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { formatMealShare } from '../mealText.js';
+import { formatMealAim } from '../mealText.js';
 import { DishChoicesSheet } from '../menus/DishChoicesSheet.jsx';
 import { MealHeading } from './MealHeading.jsx';
 
-function describeEmptyMeal(meal, targets) {
+function describeEmptyMeal(meal, day) {
   if (isExtras(meal)) return 'Anything between meals';
-  return meal.isSkipped ? 'Skipped' : `Aim for about ${formatMealShare(targets, meal.slot)}`;
+  return meal.isSkipped ? 'Skipped' : formatMealAim(day, meal.slot);
 }
 
 /** A meal of a menu that has been emptied can also get a dish again. */
-export function EmptyMealRow({ meal, targets }) {
+export function EmptyMealRow({ meal, day }) {
   const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
   const { date, slot, dayTargets } = meal;
@@ -23,7 +23,7 @@ export function EmptyMealRow({ meal, targets }) {
     <MealHeading
       meal={meal}
       title={MEAL_SLOT_LABELS[slot]}
-      subtitle={describeEmptyMeal(meal, targets)}
+      subtitle={describeEmptyMeal(meal, day)}
       trailing={<IconTile icon="add" color="success" size={36} />}
       aria-label={`Add food to ${slot}`}
       onPress={() => navigation.navigate('AddFood', { date, slot })}

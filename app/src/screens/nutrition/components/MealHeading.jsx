@@ -30,11 +30,11 @@ export function MealHeading({
           <AppText
             variant="bodyStrong"
             color={meal.isSkipped ? 'textSecondary' : 'text'}
-            numberOfLines={2}
+            numberOfLines={4}
           >
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
           {hasWarning && <ExclusionWarning items={meal.items} />}

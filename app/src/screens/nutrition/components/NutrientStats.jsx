@@ -5,7 +5,7 @@ import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 import { MACROS } from '../macros.js';
 
 /** The kcal and the macros of `nutrients`, each above a mark in the colour of its bar. */
-export function NutrientStats({ nutrients, kcalLabel = 'kcal' }) {
+export function NutrientStats({ nutrients }) {
   const { colors } = useTheme();
   const macroStats = MACROS.map(({ nutrient, label }) => ({
     value: `${formatNumber(nutrients[nutrient])} g`,
@@ -16,7 +16,7 @@ export function NutrientStats({ nutrients, kcalLabel = 'kcal' }) {
     <View style={styles.stats}>
       <StatRow
         variant="figureSmall"
-        stats={[{ value: formatNumber(nutrients.kcal), label: kcalLabel }, ...macroStats]}
+        stats={[{ value: formatNumber(nutrients.kcal), label: 'kcal' }, ...macroStats]}
       />
       <Row>
         {['successFill', ...MACROS.map(({ color }) => color)].map((color) => (

@@ -14,7 +14,7 @@ export function TodayNutrition() {
 
   function renderMeal(meal) {
     if (hasItems(meal)) return <MealRow key={meal.id} meal={meal} isNext={meal === nextMeal} />;
-    return <EmptyMealRow key={meal.id} meal={meal} targets={day.targets} />;
+    return <EmptyMealRow key={meal.id} meal={meal} day={day} />;
   }
 
   return (

@@ -24,6 +24,7 @@ export function WeekChartBar({ day: { date, targets, planned, eaten }, maxKcal, 
       style={styles.column}
     >
       <View style={styles.plot}>
+        <View style={[styles.bar, { height: getHeight(targets), backgroundColor: colors.input }]} />
         <View style={[styles.bar, { height: getHeight(planned), backgroundColor: plannedColor }]} />
         <View
           style={[styles.bar, { height: getHeight(eaten), backgroundColor: colors.successFill }]}
@@ -48,7 +49,7 @@ export function WeekChartBar({ day: { date, targets, planned, eaten }, maxKcal, 
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: 'center' },
-  plot: { width: BAR_WIDTH, height: CHART_HEIGHT, marginBottom: SPACING.sm },
+  plot: { width: BAR_WIDTH, height: CHART_HEIGHT, marginVertical: SPACING.sm },
   bar: { position: 'absolute', bottom: 0, width: BAR_WIDTH, borderRadius: 6 },
   targetLine: {
     position: 'absolute',

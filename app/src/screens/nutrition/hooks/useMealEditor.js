@@ -75,20 +75,22 @@ export function useMealEditor(meal) {
     });
   }
 
-  function changeItem(item, changedItem) {
+  function changeItem(item, changedItem, onSaved) {
     return saveChange({
       operations: [{ op: 'saveMealItem', payload: { meal, item: changedItem } }],
       undoOperations: [{ op: 'saveMealItem', payload: { meal, item } }],
       message: `Updated ${slot}`,
+      onSaved,
     });
   }
 
-  function removeItem(item) {
+  function removeItem(item, onSaved) {
     const index = meal.items.indexOf(item);
     return saveChange({
       operations: [{ op: 'removeMealItem', payload: { meal, itemId: item.id } }],
       undoOperations: [{ op: 'saveMealItem', payload: { meal, item, index } }],
       message: `Removed from ${slot}`,
+      onSaved,
     });
   }
 

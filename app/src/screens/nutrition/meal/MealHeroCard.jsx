@@ -5,15 +5,15 @@ import { SPACING } from '../../../theme/index.js';
 import { MealActionButton } from '../components/MealActionButton.jsx';
 import { MealActions } from '../components/MealActions.jsx';
 import { NutrientStats } from '../components/NutrientStats.jsx';
+import { useMealCheck } from '../hooks/useMealCheck.js';
 import { useMealEditor } from '../hooks/useMealEditor.js';
-import { useNutritionDays } from '../hooks/useNutritionDays.js';
-import { formatMealShare } from '../mealText.js';
 import { BatchPill } from '../menus/BatchPill.jsx';
 import { DishScene } from './DishScene.jsx';
+import { MoveMealButton } from './MoveMealButton.jsx';
 
 /** The picture, state, nutrients and actions of a `meal` that has food. */
 export function MealHeroCard({ meal, recipe }) {
-  const [{ targets }] = useNutritionDays([meal.date]);
+  const saveCheck = useMealCheck(meal);
   const { toggleSkip } = useMealEditor(meal);
 
   return (
@@ -29,23 +29,26 @@ export function MealHeroCard({ meal, recipe }) {
           )}
           {recipe && <Pill label={recipe.cuisine} color="textSecondary" />}
         </Row>
-        <NutrientStats
-          nutrients={sumNutrients(meal.items)}
-          kcalLabel={isExtras(meal) ? 'kcal' : `of ${formatMealShare(targets, meal.slot)}`}
-        />
+        <NutrientStats nutrients={sumNutrients(meal.items)} />
       </View>
-      {!isExtras(meal) && (
-        <MealActions meal={meal}>
-          {isMealPending(meal) && (
-            <MealActionButton
-              icon="remove-circle-outline"
-              label="Skip meal"
-              aria-label={`Skip meal: ${meal.slot}`}
-              onPress={toggleSkip}
-            />
-          )}
-        </MealActions>
-      )}
+      <MealActions meal={meal}>
+        {isMealPending(meal) && (
+          <MealActionButton
+            icon="remove-circle-outline"
+            label="Skip meal"
+            aria-label={`Skip meal: ${meal.slot}`}
+            onPress={toggleSkip}
+          />
+        )}
+        {meal.checked && !isExtras(meal) && (
+          <MealActionButton
+            icon="arrow-undo-outline"
+            label="Not eaten yet"
+            onPress={() => saveCheck(false)}
+          />
+        )}
+        {meal.checked && <MoveMealButton meal={meal} />}
+      </MealActions>
     </Card>
   );
 }

@@ -10,16 +10,18 @@ import {
 } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useServices } from '../../../stores/AppContext.js';
+import { useTheme } from '../../../theme/index.js';
 
 /** `listText` is null when nothing is left to buy. */
 export function ShoppingProgress({ rows, mealCount, listText }) {
+  const { isLargeText } = useTheme();
   const { shareService } = useServices();
   const [shareList] = useAsyncAction(() => shareService.shareText(listText));
   const checkedCount = rows.filter(({ isChecked }) => isChecked).length;
   return (
     <Card>
       <Row gap="md">
-        <Illustration name="basket" width={76} />
+        {!isLargeText && <Illustration name="basket" width={76} />}
         <View style={styles.text}>
           <AppText variant="figure">{`${checkedCount} of ${rows.length}`}</AppText>
           <AppText

@@ -50,7 +50,7 @@ export const ShoppingRow = memo(function ShoppingRow({
           <AppText
             variant="caption"
             color="textSecondary"
-          >{`On top of what you have (${stockText})`}</AppText>
+          >{`Plus the ${stockText.replace('× ', '')} at home`}</AppText>
         )}
         <ExclusionWarning items={[{ foodId: food.id }]} />
       </View>

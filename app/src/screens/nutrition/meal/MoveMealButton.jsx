@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DividedList, ListRow, Sheet } from '../../../components/index.js';
 import { useRecords } from '../../../hooks/useRecords.js';
+import { MealActionButton } from '../components/MealActionButton.jsx';
 import { useMealEditor } from '../hooks/useMealEditor.js';
 import { SLOT_ICONS } from '../slotIcons.js';
 
@@ -12,7 +13,7 @@ function describeMove(targetMeal) {
 }
 
 /** Moves the foods of an eaten `meal` that was logged in the wrong slot, and leaves its screen. */
-export function MoveMealRow({ meal }) {
+export function MoveMealButton({ meal }) {
   const navigation = useNavigation();
   const { moveItems } = useMealEditor(meal);
   const mealsById = useRecords((records) => records.meal);
@@ -27,13 +28,13 @@ export function MoveMealRow({ meal }) {
 
   return (
     <>
-      <ListRow
+      <MealActionButton
         icon="swap-vertical"
-        title="Move to another meal"
-        subtitle="If you logged it under the wrong one"
+        label="Move"
+        aria-label="Move to another meal"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title="Move it to" onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title="Which meal was it?" onClose={() => setIsOpen(false)}>
         <DividedList>
           {targetMeals.map((targetMeal) => (
             <ListRow
