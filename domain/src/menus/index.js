@@ -1,4 +1,4 @@
-export { convertToPurchase, isBoughtInOtherForm } from '../catalog/foods/purchasing.js';
+export { convertToPurchase } from '../catalog/foods/purchasing.js';
 export { summarizeBatch } from './batches.js';
 export { listDishChoices, replaceDayMenu, replaceMenuDish } from './dishChoices.js';
 export { findPinnedBreakfast, listPinnableBreakfasts } from './menuRules.js';

@@ -2,13 +2,14 @@ import { parseDecimal } from '../numbers/numberText.js';
 import { getWordStem, splitWords } from '../search/words.js';
 
 export const GRAMS_PER_FOOD_UNIT = { g: 1, oz: 28.349523125 };
+export const ML_PER_FLUID_OUNCE = 29.57;
 
 const GRAMS_PER_WEIGHT_UNIT = { ...GRAMS_PER_FOOD_UNIT, kg: 1000, lb: 16 * GRAMS_PER_FOOD_UNIT.oz };
 const ML_PER_VOLUME_UNIT = {
   ml: 1,
   cl: 10,
   l: 1000,
-  floz: 29.57,
+  floz: ML_PER_FLUID_OUNCE,
   tsp: 5,
   tbsp: 15,
   cup: 240,

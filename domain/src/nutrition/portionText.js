@@ -2,12 +2,11 @@ import { findFood } from '../catalog/foods/index.js';
 import { findPurchasePiece } from '../catalog/foods/purchasing.js';
 import { formatNumber } from '../numbers/numberText.js';
 import { roundToDecimals, roundToStep } from '../numbers/numbers.js';
-import { GRAMS_PER_FOOD_UNIT } from './foodAmounts.js';
+import { GRAMS_PER_FOOD_UNIT, ML_PER_FLUID_OUNCE } from './foodAmounts.js';
 
 export const MIN_PORTION_COUNT = 0.5;
 
 const ABBREVIATED_LABELS = ['tbsp', 'tsp', 'fl oz', 'oz', 'ml'];
-const ML_PER_FLUID_OUNCE = 29.57;
 const MAX_HOUSEHOLD_COUNT = 6;
 const MAX_TABLESPOON_COUNT = 4;
 const MAX_TEASPOON_COUNT = 2.5;

@@ -1,5 +1,6 @@
 import { findPurchasePiece, isSoldByVolume, isStaple } from '../catalog/foods/purchasing.js';
 import { formatNumber } from '../numbers/numberText.js';
+import { GRAMS_PER_FOOD_UNIT, ML_PER_FLUID_OUNCE } from './foodAmounts.js';
 import { formatPortionCount } from './portionText.js';
 
 // An amount is rounded up to a multiple of `step`, in the small unit while it is below one large
@@ -17,12 +18,12 @@ const MEASURES_BY_WEIGHT_UNIT = {
   },
   lb: {
     weight: {
-      small: { label: 'oz', grams: 28.35, step: 2 },
-      large: { label: 'lb', grams: 16 * 28.35, step: 0.25 },
+      small: { label: 'oz', grams: GRAMS_PER_FOOD_UNIT.oz, step: 2 },
+      large: { label: 'lb', grams: 16 * GRAMS_PER_FOOD_UNIT.oz, step: 0.25 },
     },
     volume: {
-      small: { label: 'fl oz', grams: 29.57, step: 8 },
-      large: { label: 'qt', grams: 32 * 29.57, step: 0.5 },
+      small: { label: 'fl oz', grams: ML_PER_FLUID_OUNCE, step: 8 },
+      large: { label: 'qt', grams: 32 * ML_PER_FLUID_OUNCE, step: 0.5 },
     },
   },
 };
@@ -30,7 +31,7 @@ const MEASURES_BY_WEIGHT_UNIT = {
 const MIN_PURCHASE_GRAMS = 100;
 const STAPLE_UNITS_BY_WEIGHT_UNIT = {
   kg: { label: 'g', grams: 1, step: 10 },
-  lb: { label: 'oz', grams: 28.35, step: 1 },
+  lb: { label: 'oz', grams: GRAMS_PER_FOOD_UNIT.oz, step: 1 },
 };
 
 function roundUpToUnit(grams, unit) {

@@ -53,10 +53,6 @@ export function getPurchaseFoodId(foodId) {
   return SUBSTITUTE_IDS_BY_DRY_FOOD_ID[uncookedId] ?? uncookedId;
 }
 
-export function isBoughtInOtherForm({ foodId }) {
-  return getPurchaseFoodId(foodId) !== foodId;
-}
-
 /** The raw, the cooked and the canned form of a food count as one. */
 export function isSameFood(firstFoodId, secondFoodId) {
   return getPurchaseFoodId(firstFoodId) === getPurchaseFoodId(secondFoodId);

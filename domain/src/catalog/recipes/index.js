@@ -1,3 +1,4 @@
+import { listWordForms, splitWords } from '../../search/words.js';
 import { BEAN_AND_TOFU_BREAKFASTS } from './beanAndTofuBreakfasts.js';
 import { createIngredients } from './ingredients.js';
 import { MEAT_AND_FISH_LUNCHES } from './meatAndFishLunches.js';
@@ -76,4 +77,13 @@ const RECIPES_BY_ID = new Map(RECIPES.map((recipe) => [recipe.id, recipe]));
 
 export function findRecipe(recipeId) {
   return RECIPES_BY_ID.get(recipeId);
+}
+
+/** Each word of `query` must start a word of the recipe's name, its cuisine or an ingredient. */
+export function matchesRecipeQuery({ name, cuisine, ingredients }, query) {
+  const foodNames = ingredients.flatMap(({ food }) => [food.name, ...food.aliases]);
+  const words = splitWords([name, cuisine, ...foodNames].join(' '));
+  return splitWords(query).every((queryWord) =>
+    listWordForms(queryWord).some((form) => words.some((word) => word.startsWith(form))),
+  );
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { RECIPES } from './index.js';
+import { RECIPES, findRecipe, matchesRecipeQuery } from './index.js';
 
 function listIngredientsWhere(isMatch) {
   return RECIPES.flatMap(({ id, ingredients }) =>
@@ -92,5 +92,16 @@ for (const course of ['breakfast', 'lunch', 'main', 'snack']) {
     );
 
     assert.ok(untaggedRecipes.length >= 4);
+  });
+}
+
+for (const [query, expected] of [
+  ['', true],
+  ['Chick bowls', true],
+  ['broccoli', true],
+  ['chicken pasta', false],
+]) {
+  test(`${expected ? 'matches' : 'does not match'} a chicken rice bowl to "${query}"`, () => {
+    assert.equal(matchesRecipeQuery(findRecipe('chicken-rice-bowl'), query), expected);
   });
 }

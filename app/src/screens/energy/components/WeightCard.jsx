@@ -25,7 +25,7 @@ export function WeightCard({ energy }) {
           height={8}
         />
       )}
-      <Row>
+      <Row align="stretch">
         <Button
           label="Weigh in"
           variant="secondary"

@@ -5,15 +5,15 @@ import { IconButton, InputBox } from '../../../components/index.js';
 import { SIZES, SPACING } from '../../../theme/index.js';
 
 /** `children` are icon buttons at the end of the box. A clear button replaces them while typing. */
-export function FoodSearchBox({ query, onChange, children }) {
+export function FoodSearchBox({ label = 'Search foods', query, onChange, children }) {
   useEffect(prepareFoodSearch, []);
 
   return (
     <View style={styles.container}>
       <InputBox
-        aria-label="Search foods"
+        aria-label={label}
         icon="search"
-        placeholder="Search foods"
+        placeholder={label}
         value={query}
         onChangeText={onChange}
         autoCapitalize="none"

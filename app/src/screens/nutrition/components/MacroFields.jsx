@@ -1,10 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { FormField, NumberField, Row } from '../../../components/index.js';
+import { useTheme } from '../../../theme/index.js';
 import { MACROS } from '../macros.js';
 
 export function MacroFields({ control }) {
+  const { isLargeText } = useTheme();
+
   return (
-    <Row align="flex-start">
+    <Row isWrapping={isLargeText} align="flex-start">
       {MACROS.map(({ nutrient, label }) => (
         <FormField
           key={nutrient}
@@ -13,7 +16,7 @@ export function MacroFields({ control }) {
           name={nutrient}
           label={label}
           unit="g"
-          style={styles.field}
+          style={isLargeText ? styles.wideField : styles.field}
         />
       ))}
     </Row>
@@ -22,4 +25,5 @@ export function MacroFields({ control }) {
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
+  wideField: { width: '100%' },
 });

@@ -1,26 +1,20 @@
 import {
   MEAL_SLOT_LABELS,
-  formatCount,
   getWeekEnd,
   getWeekStart,
   hasItems,
   listDishChoices,
 } from '@kilomile/domain';
 import { useState } from 'react';
-import { Button, EmptyState, Note, Row, SegmentedControl } from '../../../components/index.js';
+import { EmptyState, Note, SegmentedControl } from '../../../components/index.js';
 import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useMealBatch } from '../hooks/useMealBatch.js';
 import { useMenuRequest } from '../hooks/useMenuRequest.js';
 import { useNutritionDays } from '../hooks/useNutritionDays.js';
-import { DishTile } from './DishTile.jsx';
+import { DishGrid } from './DishGrid.jsx';
 
-const PAGE_SIZE = 8;
-
-function formatNewGroceries(count) {
-  return count === 0 ? 'Nothing new to buy' : `${formatCount(count, 'new thing')} to buy`;
-}
-
+/** The other dishes for `meal`, or for its whole batch. */
 export function DishChoices({ meal, onChosen }) {
   const { date, slot } = meal;
   const today = useToday();
@@ -31,7 +25,7 @@ export function DishChoices({ meal, onChosen }) {
   const batch = useMealBatch(meal);
   const canReplaceBatch = batch !== null && !batch.isLeftover && !batch.isCooked;
   const [isBatch, setIsBatch] = useState(canReplaceBatch);
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+
   const [chosenRecipeId, setChosenRecipeId] = useState(null);
   const [requestDish, isLoading] = useMenuRequest({
     url: '/menu/dish',
@@ -62,29 +56,17 @@ export function DishChoices({ meal, onChosen }) {
       {meal.isEdited && hasItems(meal) && (
         <Note>Another dish replaces the changes that you made to this meal.</Note>
       )}
-      {choices.length === 0 && (
+      {choices.length > 0 ? (
+        <DishGrid
+          choices={choices}
+          loadingRecipeId={isLoading ? chosenRecipeId : null}
+          onChoose={chooseDish}
+        />
+      ) : (
         <EmptyState
           illustration="meal"
           title="No other dish"
           message="None suits the foods that you leave out. Edit this meal, or review the foods you dislike."
-        />
-      )}
-      <Row isWrapping align="stretch">
-        {choices.slice(0, shownCount).map(({ recipe, newGroceryCount }) => (
-          <DishTile
-            key={recipe.id}
-            recipe={recipe}
-            caption={formatNewGroceries(newGroceryCount)}
-            isLoading={isLoading && recipe.id === chosenRecipeId}
-            onPress={() => chooseDish(recipe.id)}
-          />
-        ))}
-      </Row>
-      {choices.length > shownCount && (
-        <Button
-          label="More dishes"
-          variant="secondary"
-          onPress={() => setShownCount(shownCount + 2 * PAGE_SIZE)}
         />
       )}
     </>
