@@ -27,6 +27,7 @@ test('a check-in with knee pain', async ({ phone }) => {
 
   await phone.updateSettings({ isOffline: true });
   await phone.pressControl('Submit check-in');
+  await phone.getControl('Retry').waitFor();
   await captureScreen(phone, 'check-in-offline');
 
   await phone.updateSettings({ isOffline: false });

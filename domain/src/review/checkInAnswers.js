@@ -29,6 +29,12 @@ export function createCheckInRequest(answers) {
   return { ...answers, painArea: answers.jointPain === 0 ? null : answers.painArea };
 }
 
+/** Returns whether the stored `checkIn` has other answers than this phone's `draft` for its week. */
+export function isDraftSuperseded(draft, checkIn) {
+  if (draft?.weekId !== checkIn.id) return false;
+  return draft.effort !== checkIn.effort || draft.jointPain !== checkIn.jointPain;
+}
+
 export function countCompletedSessions(sessions, completedSessionIds) {
   return sessions.filter(
     (session) => isSessionCompleted(session) || completedSessionIds.includes(session.id),

@@ -6,6 +6,7 @@ import {
   createCheckInAnswers,
   createCheckInRequest,
   describeEarlyClose,
+  isDraftSuperseded,
 } from './checkInAnswers.js';
 
 const TODAY = '2027-01-06';
@@ -57,5 +58,17 @@ for (const [weightKg, isValid] of [
     const answers = { ...createCheckInAnswers('2027-01-04'), effort: 6, weightKg };
 
     assert.equal(checkInFormSchema.isValidSync(answers), isValid);
+  });
+}
+
+for (const [title, draftChanges, expected] of [
+  ['does not supersede the draft that was submitted', {}, false],
+  ['supersedes a draft with another pain level', { jointPain: 6 }, true],
+  ['does not supersede the draft of another week', { weekId: '2026-12-28', effort: 9 }, false],
+]) {
+  test(`a check-in ${title}`, () => {
+    const draft = { weekId: '2027-01-04', effort: 5, jointPain: 0, ...draftChanges };
+
+    assert.equal(isDraftSuperseded(draft, { id: '2027-01-04', effort: 5, jointPain: 0 }), expected);
   });
 }

@@ -1,7 +1,21 @@
-import { DAYS_PER_WEEK, addDays, formatWeekRange, getWeekState } from '@kilomile/domain';
+import {
+  DAYS_PER_WEEK,
+  addDays,
+  formatWeekRange,
+  getWeekState,
+  isDraftSuperseded,
+} from '@kilomile/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Button, Card, EmptyState, Screen, ScreenHeader } from '../../components/index.js';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  showToast,
+} from '../../components/index.js';
+import { useLocalValue } from '../../hooks/useLocalValue.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { CheckInForm } from './components/CheckInForm.jsx';
@@ -22,13 +36,21 @@ export function CheckInScreen({ navigation, route }) {
   const today = useToday();
   const isFocused = useIsFocused();
   const week = useRecord('week', weekId);
-  const isSubmitted = useRecord('checkIn', weekId) !== undefined;
+  const checkIn = useRecord('checkIn', weekId);
+  const [draft] = useLocalValue('checkInDraft');
+  const isSubmitted = checkIn !== undefined;
+  const isSuperseded = isSubmitted && isDraftSuperseded(draft, checkIn);
 
   // The record decides, so a lost response or another phone's check-in leads to the same screen.
   useEffect(() => {
-    if (isSubmitted && isFocused)
-      navigation.replace('WeekChanges', { weekId: addDays(weekId, DAYS_PER_WEEK) });
-  }, [isSubmitted, isFocused, navigation, weekId]);
+    if (!isSubmitted || !isFocused) return;
+    if (isSuperseded)
+      showToast('You already checked in on another phone, so those answers count.', {
+        icon: 'information-circle',
+        color: 'lift',
+      });
+    navigation.replace('WeekChanges', { weekId: addDays(weekId, DAYS_PER_WEEK) });
+  }, [isSubmitted, isSuperseded, isFocused, navigation, weekId]);
 
   const weekRange = formatWeekRange(weekId);
   const header = (
