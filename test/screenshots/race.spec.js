@@ -1,4 +1,5 @@
 import { test } from '../e2e/support/fixtures.js';
+import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { captureScreen } from './captureScreen.js';
 
 test('choosing a race as a free athlete', async ({ phone }) => {
@@ -36,4 +37,18 @@ test('after the race', async ({ phone }) => {
   await phone.openDemoAccount('streak', { raceGoal: { distance: 'marathon', date: '2027-01-03' } });
   await phone.pressControl(/^Marathon/);
   await captureScreen(phone, 'race-finished');
+});
+
+test('a race that was not logged', async ({ phone }) => {
+  const raceGoal = { distance: 'tenK', date: '2027-01-04' };
+  await dismissStreakGaps(await phone.openDemoAccount('streak', { raceGoal }));
+  await phone.restartApp();
+  await phone.getControl('Start race').waitFor();
+  await phone.advanceDays(1);
+  await phone.pressControl(/^10K/);
+  await captureScreen(phone, 'race-not-logged');
+
+  await phone.pressControl('I didn’t run it');
+  await phone.getText(/^You skipped this race/).waitFor();
+  await captureScreen(phone, 'race-skipped');
 });

@@ -50,10 +50,12 @@ test('removes the goal after a confirmation', async () => {
   expect(server.records.profile.profile.raceGoal).toBeNull();
 });
 
-test('asks for the result after race day', async () => {
+test('opens the result form after race day', async () => {
   const { setClock } = await openGoal();
 
   await setClock({ now: '2027-01-10T09:00:00.000Z' });
 
-  expect(screen.getByRole('button', { name: 'Log your result' })).toBeOnTheScreen();
+  await pressControl('Log your result');
+
+  expect(screen.getByRole('button', { name: /^Save/ })).toBeOnTheScreen();
 });

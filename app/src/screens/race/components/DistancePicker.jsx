@@ -27,10 +27,18 @@ export function DistancePicker({ value, onChange }) {
             onPress={() => onChange(distance)}
             style={[styles.tile, surface]}
           >
-            <AppText variant="figureSmall" color={isSelected ? 'onRunFill' : 'text'}>
+            <AppText
+              variant="figureSmall"
+              maxFontSizeMultiplier={1.2}
+              color={isSelected ? 'onRunFill' : 'text'}
+            >
               {SHORT_LABELS[distance]}
             </AppText>
-            <AppText variant="caption" color={isSelected ? 'onRunFill' : 'textSecondary'}>
+            <AppText
+              variant="caption"
+              color={isSelected ? 'onRunFill' : 'textSecondary'}
+              maxFontSizeMultiplier={1.3}
+            >
               {formatDistance(distanceKm, distanceUnit)}
             </AppText>
           </PressableScale>

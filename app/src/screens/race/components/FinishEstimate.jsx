@@ -22,7 +22,9 @@ export function FinishEstimate({ distance, goalTimeSec }) {
           <AppText variant="overline" color="textSecondary">
             Estimated finish
           </AppText>
-          <AppText variant="figure">{timeRange}</AppText>
+          <AppText variant="figure" maxFontSizeMultiplier={1.15}>
+            {timeRange}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {`${paceRange} /${distanceUnit}, ${basis}`}
           </AppText>

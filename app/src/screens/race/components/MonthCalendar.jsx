@@ -23,7 +23,7 @@ export function MonthCalendar({ label, value, minDate, maxDate, error, onChange 
           <AppText variant="overline" color="textSecondary">
             {label}
           </AppText>
-          <AppText variant="heading" aria-live="polite">
+          <AppText variant="heading" aria-live="polite" maxFontSizeMultiplier={1.5}>
             {formatDate(monthStart, 'MMMM YYYY')}
           </AppText>
           <FieldError message={error} />

@@ -5,7 +5,9 @@ import {
   formatLongDate,
   getWeekStart,
   listRunLogStats,
+  listSessionActions,
 } from '@kilomile/domain';
+import { useNavigation } from '@react-navigation/native';
 import {
   Button,
   HERO_TONES,
@@ -15,14 +17,14 @@ import {
   StatRow,
 } from '../../../components/index.js';
 import { useLoadedDateRange } from '../../../hooks/useLoadedDateRange.js';
-import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useSessions } from '../../../hooks/usePlan.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useScheduleActions } from '../../calendar/useScheduleActions.js';
 
 function describeRecovery({ session, hasResult, isRecovering }) {
   if (session?.state === 'skipped') return 'You skipped this race, so no recovery follows it.';
-  if (!hasResult)
-    return 'Recovery follows only a race that you ran. If you didn’t, skip it in the calendar.';
+  if (!hasResult) return 'Recovery follows only a race that you ran.';
   return isRecovering
     ? 'Your recovery continues, even if you choose another race or remove this one.'
     : 'Your recovery is over, and your usual training has resumed.';
@@ -30,15 +32,19 @@ function describeRecovery({ session, hasResult, isRecovering }) {
 
 export function PastRaceHero({ raceGoal, isRecovering }) {
   const profile = useProfile();
-  const openSession = useOpenSession();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { skipSession } = useScheduleActions();
   // A result that is logged late moves the session to a later date.
   const dateRange = [getWeekStart(raceGoal.date), addDays(raceGoal.date, DAYS_PER_WEEK)];
   const isLoaded = useLoadedDateRange(...dateRange);
   const session = useSessions(...dateRange).find(({ focus }) => focus === 'race');
   const runLog = useRecord('runLog', session?.id);
+  const week = useRecord('week', session?.weekId);
   if (!isLoaded) return <Skeleton rowCount={2} />;
 
   const hasResult = runLog !== undefined;
+  const canSkip = session && listSessionActions({ session, week, today }).includes('skip');
   const tone = hasResult ? HERO_TONES.success : HERO_TONES.run;
 
   return (
@@ -62,7 +68,14 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
           <Button
             label="Log your result"
             variant={tone.buttonVariant}
-            onPress={() => openSession(session)}
+            onPress={() => navigation.navigate('RunLog', { sessionId: session.id })}
+          />
+        )}
+        {canSkip && (
+          <Button
+            label="I didn’t run it"
+            variant="onRunSecondary"
+            onPress={() => skipSession(session)}
           />
         )}
       </HeroCard>
