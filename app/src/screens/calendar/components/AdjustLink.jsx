@@ -23,7 +23,7 @@ export function AdjustLink({ session, color = 'lift' }) {
         style={styles.link}
       >
         <Icon name="options" size={16} color={color} />
-        <AppText variant="captionStrong" color={color}>
+        <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.6}>
           {label}
         </AppText>
       </PressableScale>

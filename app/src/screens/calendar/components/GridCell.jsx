@@ -32,7 +32,8 @@ export function GridCell({ entries }) {
   const countedEntries = entries.filter(
     ({ status }) => status !== 'skipped' && status !== 'madeUp',
   );
-  const { session, status } = countedEntries[0] ?? entries[0];
+  const openEntry = countedEntries.find(({ status }) => status !== 'done');
+  const { session, status } = openEntry ?? countedEntries[0] ?? entries[0];
   const { icon, color, fill, border } = getCellAppearance({ session, status });
 
   return (

@@ -34,9 +34,14 @@ export function PlanOffer({ part, variant, children }) {
   const firstWeek = useProjection(previewFirstWeek, hasPlan ? null : {});
   const [generatePlan, isGenerating] = useGeneratePlan();
 
-  if (hasPlan && isPremium) return <PendingWeekCard>{children}</PendingWeekCard>;
+  if (hasPlan && isPremium) return <PendingWeekCard variant={variant}>{children}</PendingWeekCard>;
   const isPartEmpty = kind && firstWeek?.sessions.every((session) => session.kind !== kind);
-  if (hasPlan || isPartEmpty) return <NoPlanCard illustration={kind}>{children}</NoPlanCard>;
+  if (hasPlan || isPartEmpty)
+    return (
+      <NoPlanCard illustration={kind} variant={variant}>
+        {children}
+      </NoPlanCard>
+    );
 
   return (
     <Card>

@@ -20,7 +20,7 @@ export function DayPlan({ summary }) {
       )}
       <SessionList sessions={otherSessions} />
       {isWeekMissing && !mainSession && <UnplannedDay today={summary.today} />}
-      {isWeekMissing && <MissingWeekCard />}
+      {isWeekMissing && <MissingWeekCard variant={mainSession ? 'secondary' : 'primary'} />}
       {!isWeekMissing && !mainSession && <DayWithoutSession summary={summary} />}
     </>
   );

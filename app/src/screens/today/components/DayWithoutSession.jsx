@@ -1,4 +1,4 @@
-import { describeRestContext } from '@kilomile/domain';
+import { describeCalendarWeek, describeRestContext } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/index.js';
 import { RecoveryCheck } from '../../streak/components/RecoveryCheck.jsx';
@@ -40,7 +40,7 @@ export function DayWithoutSession({ summary }) {
   }
   return (
     <RestCard
-      overline={`Recovery · Week ${week.index}`}
+      overline={describeCalendarWeek({ week })}
       title="Rest day"
       message={describeRestContext({ date: today, sessions, activities })}
       nextSession={nextSession}

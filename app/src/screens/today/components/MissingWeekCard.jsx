@@ -5,12 +5,12 @@ import { useToday } from '../../../hooks/useToday.js';
 import { PlanOffer } from '../../plan/components/PlanOffer.jsx';
 import { EmptyWorkoutButton } from '../../workout/components/EmptyWorkoutButton.jsx';
 
-export function MissingWeekCard() {
+export function MissingWeekCard({ variant }) {
   const navigation = useNavigation();
   const today = useToday();
 
   return (
-    <PlanOffer part="week">
+    <PlanOffer part="week" variant={variant}>
       <Row isWrapping>
         <EmptyWorkoutButton isCompact label="Log a workout" icon={null} style={styles.button} />
         <Button
@@ -26,5 +26,5 @@ export function MissingWeekCard() {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: 140 },
+  button: { flexGrow: 1 },
 });

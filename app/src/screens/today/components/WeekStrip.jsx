@@ -1,10 +1,12 @@
-import { listWeekStripDays } from '@kilomile/domain';
+import { getWeekEnd, getWeekStart, listWeekStripDays } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useActivities } from '../../activities/useActivities.js';
 import { WeekStripDay } from './WeekStripDay.jsx';
 
 export function WeekStrip({ today, week, sessions }) {
   const navigation = useNavigation();
+  const activities = useActivities(getWeekStart(today), getWeekEnd(today));
 
   return (
     <View style={styles.strip}>
@@ -12,6 +14,7 @@ export function WeekStrip({ today, week, sessions }) {
         <WeekStripDay
           key={day.date}
           day={day}
+          activities={activities.filter(({ date }) => date === day.date)}
           today={today}
           weekSessions={sessions}
           onPress={() => navigation.navigate('Calendar', { date: day.date })}

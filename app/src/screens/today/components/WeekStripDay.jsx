@@ -1,37 +1,42 @@
-import { formatDate, formatLongDate, getSessionStatus, getSessionTitle } from '@kilomile/domain';
+import {
+  ACTIVITY_TYPE_LABELS,
+  formatDate,
+  formatLongDate,
+  getSessionStatus,
+  getSessionTitle,
+} from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, PressableScale, getSessionAppearance } from '../../../components/index.js';
 import { RADIUS, useTheme } from '../../../theme/index.js';
+import { getActivityAppearance } from '../../activities/activityAppearance.js';
 import { STATUS_APPEARANCES } from '../../calendar/statusAppearances.js';
 
 const MAX_MARK_COUNT = 2;
 const MAX_TEXT_SCALE = 1.4;
-const REST_MARK = { icon: 'moon', color: 'textSecondary' };
-const EMPTY_MARK = { icon: 'remove', color: 'muted' };
+const REST_MARK = { icon: 'moon', color: 'textSecondary', label: 'rest day' };
+const EMPTY_MARK = { icon: 'remove', color: 'muted', label: null };
 
-function getSessionMark(session, statusContext) {
+function createSessionMark(session, statusContext) {
   const { icon, color } = getSessionAppearance(session);
   const status = getSessionStatus(session, statusContext);
-  if (status === 'missed') return { icon: `${icon}-outline`, color: 'textSecondary' };
-  return { icon: STATUS_APPEARANCES[status].icon ?? icon, color };
+  const label = `${getSessionTitle(session)}, ${STATUS_APPEARANCES[status].label}`;
+  if (status === 'missed') return { icon: `${icon}-outline`, color: 'textSecondary', label };
+  return { icon: STATUS_APPEARANCES[status].icon ?? icon, color, label };
 }
 
-function listMarks({ sessions, isRestDay }, statusContext) {
-  if (sessions.length === 0) return [isRestDay ? REST_MARK : EMPTY_MARK];
-  return sessions.slice(0, MAX_MARK_COUNT).map((session) => getSessionMark(session, statusContext));
+function createActivityMark(activity) {
+  return { ...getActivityAppearance(activity), label: ACTIVITY_TYPE_LABELS[activity.type] };
 }
 
-function describeDay({ date, sessions, isRestDay }, statusContext) {
-  const sessionLabels = sessions.map((session) => {
-    const { label } = STATUS_APPEARANCES[getSessionStatus(session, statusContext)];
-    return `${getSessionTitle(session)}, ${label}`;
-  });
-  return [formatLongDate(date), ...(isRestDay ? ['rest day'] : sessionLabels)].join(', ');
-}
-
-export function WeekStripDay({ day, today, weekSessions, onPress }) {
+export function WeekStripDay({ day, activities, today, weekSessions, onPress }) {
   const { colors } = useTheme();
-  const statusContext = { today, sessions: weekSessions };
+  const trainingMarks = [
+    ...day.sessions.map((session) => createSessionMark(session, { today, sessions: weekSessions })),
+    ...activities.map(createActivityMark),
+  ];
+  const defaultMark = day.isRestDay ? REST_MARK : EMPTY_MARK;
+  const marks = trainingMarks.length > 0 ? trainingMarks : [defaultMark];
+  const labels = [formatLongDate(day.date), ...marks.map(({ label }) => label)];
   const surface =
     day.date === today
       ? { backgroundColor: colors.card, borderColor: colors.lift }
@@ -39,7 +44,7 @@ export function WeekStripDay({ day, today, weekSessions, onPress }) {
 
   return (
     <PressableScale
-      aria-label={describeDay(day, statusContext)}
+      aria-label={labels.filter(Boolean).join(', ')}
       onPress={onPress}
       style={[styles.day, surface]}
     >
@@ -50,7 +55,7 @@ export function WeekStripDay({ day, today, weekSessions, onPress }) {
         {formatDate(day.date, 'D')}
       </AppText>
       <View style={styles.marks}>
-        {listMarks(day, statusContext).map(({ icon, color }, index) => (
+        {marks.slice(0, MAX_MARK_COUNT).map(({ icon, color }, index) => (
           <Icon key={index} name={icon} color={color} size={16} />
         ))}
       </View>
