@@ -31,7 +31,7 @@ export const REASON_HEADINGS = {
   partialCompletion: 'Because some sessions were missed',
   lowCompletion: 'Because many sessions were missed',
   lowVolume: 'Because sessions were cut short',
-  ill: 'Because you were ill',
+  ill: 'Because you were sick',
   noSessions: 'Because the week had no sessions',
   noCheckIn: 'Because there was no check-in',
   // Weeks stored by release 1.0.0 hold this reason under this name.

@@ -10,7 +10,7 @@ export function EmptyState({ illustration, title, message, children }) {
       <View style={styles.illustration}>
         <Illustration name={illustration} />
       </View>
-      <AppText role="heading" variant="subtitle" align="center">
+      <AppText role="heading" variant="subtitle" align="center" maxFontSizeMultiplier={1.6}>
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">

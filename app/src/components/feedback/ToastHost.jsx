@@ -1,13 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { ThemeProvider } from '../../theme/index.js';
+import { ThemeProvider, useTheme } from '../../theme/index.js';
 import { ToastMessage } from './ToastMessage.jsx';
 
 // Leaves a screen's header and its buttons uncovered.
 const TOP_OFFSET = 68;
+const LARGE_TEXT_TOP_OFFSET = 100;
 
 export function ToastHost() {
+  const { isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const visibleToastRef = useRef(null);
 
@@ -37,7 +39,7 @@ export function ToastHost() {
     <Toast
       type="message"
       config={{ message: renderMessage }}
-      topOffset={insets.top + TOP_OFFSET}
+      topOffset={insets.top + (isLargeText ? LARGE_TEXT_TOP_OFFSET : TOP_OFFSET)}
       onShow={setVisibleToast}
       onHide={() => setVisibleToast(null)}
     />

@@ -48,7 +48,7 @@ export const AssistantButton = memo(function AssistantButton({ tabName, sessionI
             end={[1, 1]}
             style={styles.gradient}
           >
-            <Icon name="sparkles" size={22} color="onPrimary" />
+            <Icon name="sparkles" size={22} color="onPrimary" isScalable={false} />
           </LinearGradient>
         </PressableScale>
       </Animated.View>

@@ -37,17 +37,17 @@ export function StreakGapScreen({ navigation, route }) {
   return (
     <MedalLayout
       gradient={gradient}
-      medal={<Medal icon={icon} gradient={gradient} />}
+      medal={<Medal icon={icon} gradient={gradient} size={144} />}
       title={title}
       subtitle={message}
       footer={<Button label={actionLabel} onPress={navigation.goBack} />}
     >
+      {repairableDate && <StreakRepair key={repairableDate} date={repairableDate} />}
       <Card>
         <StreakWeeks weeks={[days]} />
         <Divider />
         <StatRow stats={stats} />
       </Card>
-      {repairableDate && <StreakRepair key={repairableDate} date={repairableDate} />}
       <AppText variant="caption" color="textSecondary" align="center">
         {footnote}
       </AppText>

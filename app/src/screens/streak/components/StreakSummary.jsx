@@ -10,13 +10,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Divider, Note, Row, StatRow } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { SPACING } from '../../../theme/index.js';
+import { SPACING, useTheme } from '../../../theme/index.js';
 import { Medal } from '../../celebration/components/Medal.jsx';
 import { StreakRepair } from './StreakRepair.jsx';
 
 export function StreakSummary({ streak }) {
   const navigation = useNavigation();
   const today = useToday();
+  const { isLargeText } = useTheme();
   const hasStreak = streak.current > 0;
   const repairableDate = findRepairableDate(streak, today);
   const openShareCard = () =>
@@ -26,7 +27,7 @@ export function StreakSummary({ streak }) {
     <View style={styles.summary}>
       <Card>
         <Row gap="lg">
-          <Medal icon="flame" gradient={hasStreak ? 'run' : 'muted'} size={100} />
+          {!isLargeText && <Medal icon="flame" gradient={hasStreak ? 'run' : 'muted'} size={100} />}
           <View style={styles.headline}>
             <Row
               align="baseline"
