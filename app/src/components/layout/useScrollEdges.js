@@ -8,7 +8,7 @@ const TOP_PADDING = SPACING.xs;
 const BOTTOM_PADDING = SPACING.lg;
 
 const BUTTON_TIMING = { duration: 160, easing: Easing.out(Easing.cubic) };
-const BUTTON_RETURN_DELAY_MS = 400;
+const BUTTON_RETURN_DELAY_MS = 200;
 
 /**
  * Tells whether a scroll view that has the returned `scrollProps` cuts its content at each edge.
