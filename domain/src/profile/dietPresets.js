@@ -1,26 +1,20 @@
+import { difference } from 'es-toolkit/array/difference';
+import { isSubset } from 'es-toolkit/array/isSubset';
 import { findMaxBy } from '../collections/collections.js';
 import { DIET_EXCLUSIONS, DIET_PRESETS } from './profileOptions.js';
 
 // A diet is `{ dietPreset, ownExclusions, dietExclusions }`, where the last is the union of the
 // first two. An own exclusion may be an allergy, so no change of preset removes it.
 
-const ALLERGENS = omitExclusions(DIET_EXCLUSIONS, ['meat', 'pork', 'honey']);
-
-function omitExclusions(exclusions, omittedExclusions) {
-  return exclusions.filter((exclusion) => !omittedExclusions.includes(exclusion));
-}
-
-function includesAll(exclusions, subset) {
-  return subset.every((exclusion) => exclusions.includes(exclusion));
-}
+const ALLERGENS = difference(DIET_EXCLUSIONS, ['meat', 'pork', 'honey']);
 
 function areSetsEqual(first, second) {
-  return includesAll(first, second) && includesAll(second, first);
+  return isSubset(first, second) && isSubset(second, first);
 }
 
 function findStrictestPreset(dietExclusions) {
   const satisfiedPresets = Object.keys(DIET_PRESETS).filter((preset) =>
-    includesAll(dietExclusions, DIET_PRESETS[preset]),
+    isSubset(dietExclusions, DIET_PRESETS[preset]),
   );
   return findMaxBy(satisfiedPresets, (preset) => DIET_PRESETS[preset].length);
 }
@@ -46,10 +40,10 @@ function createDietFromParts(dietPreset, exclusions) {
  */
 export function applyDietChanges(diet, changes) {
   const { dietPreset, ownExclusions, dietExclusions } = { ...diet, ...changes };
-  const addedExclusions = omitExclusions(dietExclusions, diet.dietExclusions);
+  const addedExclusions = difference(dietExclusions, diet.dietExclusions);
 
   if (dietPreset !== diet.dietPreset || !areSetsEqual(ownExclusions, diet.ownExclusions)) {
-    const addedOwnExclusions = omitExclusions(addedExclusions, DIET_PRESETS[dietPreset]);
+    const addedOwnExclusions = difference(addedExclusions, DIET_PRESETS[dietPreset]);
     return createDietFromParts(dietPreset, [...ownExclusions, ...addedOwnExclusions]);
   }
   if (!areSetsEqual(dietExclusions, diet.dietExclusions)) {

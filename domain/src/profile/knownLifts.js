@@ -20,7 +20,7 @@ const MAX_RELATIVE_STRENGTH = 3.2;
 const storedLiftSchema = profileSchema.fields.knownLifts.innerType;
 
 /** Returns the exercises to ask about: the default ones for `equipment`, then any other known lift. */
-export function listAskedLifts({ equipment, knownLifts }) {
+export function listKnownLiftExercises({ equipment, knownLifts }) {
   const defaultIds = [
     ...(equipment.includes('barbell') ? BARBELL_LIFT_IDS : DUMBBELL_LIFT_IDS),
     'pull-up',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { convertToKg } from '../units/units.js';
-import { listAskedLifts, replaceKnownLift, typedLiftsSchema } from './knownLifts.js';
+import { listKnownLiftExercises, replaceKnownLift, typedLiftsSchema } from './knownLifts.js';
 
 const SQUAT = { exerciseId: 'back-squat', loadKg: 100, reps: 5 };
 
@@ -42,7 +42,7 @@ test('removes a lift whose fields are both cleared', () => {
 });
 
 test('asks about lifts that the equipment allows, and about any that is already known', () => {
-  const exercises = listAskedLifts({ equipment: ['pullUpBar'], knownLifts: [SQUAT] });
+  const exercises = listKnownLiftExercises({ equipment: ['pullUpBar'], knownLifts: [SQUAT] });
 
   assert.deepEqual(
     exercises.map(({ id }) => id),

@@ -1,8 +1,5 @@
 import { formatCount } from '../numbers/numberText.js';
-import { getSessionCounts } from '../scheduling/sessionCounts.js';
-
-/** Every week keeps one day of rest. */
-export const MAX_WEEKLY_DAY_COUNT = 6;
+import { MAX_TRAINING_DAY_COUNT, getSessionCounts } from '../scheduling/sessionCounts.js';
 
 /** Returns the profile's `raceGoal` until race day is over, and otherwise null. */
 export function findRaceAhead({ raceGoal }, today) {
@@ -20,7 +17,7 @@ function countDoubleDays({ availableDays, doubleSessionDays }) {
 
 function explainShortfall(answers, planned) {
   const { availableDays, liftsPerWeek, runsPerWeek } = answers;
-  const dayCount = Math.min(availableDays.length, MAX_WEEKLY_DAY_COUNT);
+  const dayCount = Math.min(availableDays.length, MAX_TRAINING_DAY_COUNT);
   const doubleCount = countDoubleDays(answers);
   const requestedCount = (liftsPerWeek ?? planned.liftCount) + (runsPerWeek ?? planned.runCount);
   const days = formatCount(dayCount, 'training day');

@@ -11,7 +11,7 @@ import {
   RACE_DISTANCES,
   getAvailableMinutes,
 } from '../profile/profileOptions.js';
-import { MAX_WEEKLY_DAY_COUNT } from '../profile/sessionAnswers.js';
+import { MAX_TRAINING_DAY_COUNT } from '../scheduling/sessionCounts.js';
 import { isLift, isTrainingRun } from '../sessions/sessionTypes.js';
 import { getRaceName } from './roadmapText.js';
 
@@ -54,7 +54,7 @@ function lengthenOtherRunDays(athlete) {
 /** Puts the missing runs on days that are free, and the rest in place of lifts. */
 function addRuns({ profile, template }, runsPerWeek) {
   const liftCount = template.filter(isLift).length;
-  const dayCount = Math.min(profile.availableDays.length, MAX_WEEKLY_DAY_COUNT);
+  const dayCount = Math.min(profile.availableDays.length, MAX_TRAINING_DAY_COUNT);
   const liftsPerWeek = Math.min(liftCount, Math.max(dayCount, template.length) - runsPerWeek);
   const runs = `${formatCount(runsPerWeek, 'run')} a week`;
   const correction = { label: `Plan ${runs}`, changes: { runsPerWeek, liftsPerWeek } };
@@ -64,7 +64,7 @@ function addRuns({ profile, template }, runsPerWeek) {
 }
 
 function addTrainingDay({ profile: { availableDays } }, runsPerWeek) {
-  if (availableDays.length >= MAX_WEEKLY_DAY_COUNT) return null;
+  if (availableDays.length >= MAX_TRAINING_DAY_COUNT) return null;
   const day = WEEKDAY_NAMES.findLastIndex((_, index) => !availableDays.includes(index));
   return {
     label: `Train on ${WEEKDAY_NAMES[day]}s too`,

@@ -1,6 +1,6 @@
 import { getAvailableMinutes } from '../profile/profileOptions.js';
 
-const MAX_TRAINING_DAY_COUNT = 6;
+export const MAX_TRAINING_DAY_COUNT = 6;
 const MAX_NOVICE_SESSION_COUNT = 5;
 const BEGINNER_RUN_COUNT = 3;
 const MAX_SUGGESTED_DOUBLE_COUNT = 2;

@@ -1,4 +1,4 @@
-import { MAX_WEEKLY_DAY_COUNT } from '@kilomile/domain';
+import { MAX_TRAINING_DAY_COUNT } from '@kilomile/domain';
 import { ListRow, Stepper } from '../../../components/index.js';
 
 /** While `value` is null, the planner chooses the count, and the stepper starts from `plannedCount`. */
@@ -14,7 +14,7 @@ export function SessionCountRow({
     <Stepper
       label={`${title.toLowerCase()} a week`}
       min={0}
-      max={MAX_WEEKLY_DAY_COUNT}
+      max={MAX_TRAINING_DAY_COUNT}
       value={value ?? plannedCount}
       onChange={onChange}
     />

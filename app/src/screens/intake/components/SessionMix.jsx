@@ -9,13 +9,13 @@ export function SessionMix({ answers }) {
   const limit = explainSessionLimit(answers, today);
   const lifts = formatCount(liftCount, 'lift');
   const runs = formatCount(runCount, 'run');
-  const lead = (answers.liftsPerWeek ?? answers.runsPerWeek) === null ? 'Room for' : 'You’ll get';
+  const prefix = (answers.liftsPerWeek ?? answers.runsPerWeek) === null ? 'Room for' : 'You’ll get';
 
   return (
     <>
-      <Row isWrapping accessible role="status" aria-label={`${lead} ${lifts}, ${runs}`}>
+      <Row isWrapping accessible role="status" aria-label={`${prefix} ${lifts}, ${runs}`}>
         <AppText variant="caption" color="textSecondary">
-          {lead}
+          {prefix}
         </AppText>
         {liftCount > 0 && <Pill icon="barbell" label={lifts} />}
         {runCount > 0 && <Pill icon="footsteps" color="run" label={runs} />}

@@ -1,4 +1,4 @@
-import { listAskedLifts, replaceKnownLift } from '@kilomile/domain';
+import { listKnownLiftExercises, replaceKnownLift } from '@kilomile/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Note } from '../../../components/index.js';
@@ -7,7 +7,7 @@ import { KnownLiftCard } from '../components/KnownLiftCard.jsx';
 export function KnownLiftsStep({ form: { control }, answers }) {
   const { field, fieldState } = useController({ control, name: 'knownLifts' });
   // An imported lift keeps its card while it is blank.
-  const [exercises] = useState(() => listAskedLifts(answers));
+  const [exercises] = useState(() => listKnownLiftExercises(answers));
 
   return (
     <>

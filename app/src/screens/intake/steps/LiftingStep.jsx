@@ -11,7 +11,8 @@ const LEVEL_OPTIONS = [
 
 export function LiftingStep({ form: { control }, answers }) {
   // A typed weight stays in view, because an invalid one blocks the step.
-  const asksForDumbbell = answers.equipment.includes('dumbbells') || answers.maxDumbbellKg !== null;
+  const hasDumbbellField =
+    answers.equipment.includes('dumbbells') || answers.maxDumbbellKg !== null;
 
   return (
     <>
@@ -24,7 +25,7 @@ export function LiftingStep({ form: { control }, answers }) {
       />
       <SectionLabel>Equipment you can use</SectionLabel>
       <FormField as={EquipmentField} control={control} name="equipment" />
-      {asksForDumbbell && (
+      {hasDumbbellField && (
         <FormField
           as={WeightField}
           control={control}

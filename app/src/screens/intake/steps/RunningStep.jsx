@@ -28,7 +28,7 @@ export function RunningStep({ form, answers }) {
   const [replacedAnswers, setReplacedAnswers] = useState(
     isNonRunner(answers) ? BLANK_DISTANCES : null,
   );
-  const isStarting = replacedAnswers !== null;
+  const isNonRunnerSelected = replacedAnswers !== null;
 
   function selectOption(value) {
     if (value === NON_RUNNER_OPTION.value) {
@@ -46,16 +46,16 @@ export function RunningStep({ form, answers }) {
         label="Running level"
         color="run"
         options={[NON_RUNNER_OPTION, ...LEVEL_OPTIONS]}
-        value={isStarting ? NON_RUNNER_OPTION.value : runLevel.field.value}
+        value={isNonRunnerSelected ? NON_RUNNER_OPTION.value : runLevel.field.value}
         error={runLevel.fieldState.error?.message}
         onChange={selectOption}
       />
-      {isStarting ? (
+      {isNonRunnerSelected ? (
         <Note>You’ll start with short jogs between walks, and the jogs grow week by week.</Note>
       ) : (
         <CurrentRunningFields form={form} distanceUnit={answers.distanceUnit} />
       )}
-      {!isStarting && answers.runLevel === 'beginner' && (
+      {!isNonRunnerSelected && answers.runLevel === 'beginner' && (
         <Note>Leave all three blank to ease in with run/walk sessions.</Note>
       )}
     </>
