@@ -18,7 +18,7 @@ export function UnusualSetSheet() {
       color="run"
       title={`Is ${formatSetWithUnit(set, { exercise, weightUnit })} right?`}
       subtitle={exercise.name}
-      message="That’s more than twice what we expected. It would count for your records and your next loads."
+      message="That’s far more than we expected. It would count for your records and your next loads."
       confirmLabel="Yes, log it"
       confirmVariant="primary"
       cancelLabel="No, change it"
