@@ -51,7 +51,7 @@ export function SignInScreen({ navigation }) {
         onSubmitEditing={submitForm}
       />
       <Button label="Send me a code" isLoading={isSending} onPress={submitForm} />
-      <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
         No password. New here? This signs you up.
       </AppText>
     </View>
@@ -68,7 +68,7 @@ export function SignInScreen({ navigation }) {
       ) : (
         <View style={styles.introduction}>
           <Tagline />
-          <AppText variant="button" color="textSecondary">
+          <AppText variant="button" color="textSecondary" maxFontSizeMultiplier={1.4}>
             Strength, running and meals that fit your week, and change as you do.
           </AppText>
         </View>

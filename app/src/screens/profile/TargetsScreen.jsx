@@ -46,9 +46,8 @@ export function TargetsScreen({ navigation, route }) {
       <SectionLabel>How we got there</SectionLabel>
       <DerivationCard profile={profile} targets={targets} />
       <Note>
-        {targets.source === 'custom'
-          ? ''
-          : 'Protein and fat follow your weight, and carbs fill the rest. '}
+        {targets.source !== 'custom' &&
+          'Protein and fat follow your weight, and carbs fill the rest. '}
         These are estimates for healthy people, not medical advice.
       </Note>
       <TargetsActions targets={targets} />

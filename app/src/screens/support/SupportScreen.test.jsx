@@ -102,7 +102,7 @@ test('closes without a question after the message is sent', async () => {
 test('offers the mail app at once when the server is what failed', async () => {
   await openSupportFromSignInError('mail_failed');
 
-  expect(screen.getByRole('button', { name: 'Use my mail app instead' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Use my mail app' })).toBeOnTheScreen();
 });
 
 test('passes the message and its context to the mail app after a failed send', async () => {
@@ -111,7 +111,7 @@ test('passes the message and its context to the mail app after a failed send', a
   await typeText('Message', 'A&B');
   await pressControl('Send message');
 
-  await pressControl('Use my mail app instead');
+  await pressControl('Use my mail app');
 
   expect(services.device.openUrl).toHaveBeenCalledWith(
     'mailto:help@a.example?subject=Kilomile%20support&body=Screen%3A%20Run%0ARequest%20ID%3A%20r1%0A%0AA%26B',

@@ -7,11 +7,14 @@ import {
   Row,
   SectionLabel,
 } from '../../../components/index.js';
+import { useTheme } from '../../../theme/index.js';
 import { AnswerUnitPicker } from './AnswerUnitPicker.jsx';
 
 export function CurrentRunningFields({ form, distanceUnit }) {
   const { control } = form;
-  const distanceProps = { as: DistanceField, control, distanceUnit, style: styles.distance };
+  const { isLargeText } = useTheme();
+  const style = isLargeText ? styles.fullWidth : styles.halfWidth;
+  const distanceProps = { as: DistanceField, control, distanceUnit, style };
 
   return (
     <>
@@ -24,7 +27,7 @@ export function CurrentRunningFields({ form, distanceUnit }) {
           units={DISTANCE_UNITS}
         />
       </Row>
-      <Row align="flex-start">
+      <Row align="flex-start" isWrapping={isLargeText}>
         <FormField name="weeklyRunKm" label="Weekly distance" {...distanceProps} />
         <FormField name="longestRunKm" label="Longest run" {...distanceProps} />
       </Row>
@@ -40,5 +43,6 @@ export function CurrentRunningFields({ form, distanceUnit }) {
 }
 
 const styles = StyleSheet.create({
-  distance: { flex: 1 },
+  halfWidth: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

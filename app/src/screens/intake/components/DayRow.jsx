@@ -1,9 +1,10 @@
 import { MAX_MINUTES_PER_DAY, MIN_MINUTES_PER_DAY, adjustDayMinutes } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
 import { AppText, CheckMark, PressableScale, Row, Stepper } from '../../../components/index.js';
-import { SIZES, SPACING } from '../../../theme/index.js';
+import { SIZES, SPACING, useTheme } from '../../../theme/index.js';
 
 export function DayRow({ dayName, isAvailable, minutes, onToggle, onMinutesChange }) {
+  const { isLargeText } = useTheme();
   return (
     <Row isWrapping gap="xs" style={styles.row}>
       <PressableScale
@@ -15,7 +16,7 @@ export function DayRow({ dayName, isAvailable, minutes, onToggle, onMinutesChang
       >
         <CheckMark isChecked={isAvailable} size={22} />
         <AppText variant="bodyStrong" style={styles.dayName}>
-          {dayName}
+          {isLargeText ? dayName.slice(0, 3) : dayName}
         </AppText>
         {!isAvailable && (
           <AppText variant="caption" color="textSecondary">

@@ -27,6 +27,7 @@ export function AthleteHero() {
             color="onPrimarySecondary"
             numberOfLines={1}
             ellipsizeMode="middle"
+            maxFontSizeMultiplier={1.3}
           >
             {email}
           </AppText>

@@ -35,7 +35,12 @@ export function TargetsCard({ kcal, macros, weightUnit }) {
               </AppText>
             </Row>
             <AppText variant="figure">{`${formatNumber(grams)} g`}</AppText>
-            <AppText variant="caption" color="textSecondary" align="center">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {`${formatNumber(gramsPerWeightUnit, 1)} g per ${weightUnit}`}
             </AppText>
           </View>

@@ -7,7 +7,7 @@ export function UnitCard({ icon, color, title, example, exampleLabel, ...pickerP
     <Card>
       <Row gap="md">
         <IconTile icon={icon} color={color} />
-        <AppText variant="heading" style={styles.title}>
+        <AppText variant="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
           {title}
         </AppText>
         <UnitPicker label={`${title} unit`} {...pickerProps} />

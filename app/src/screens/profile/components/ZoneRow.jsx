@@ -26,14 +26,18 @@ export function ZoneRow({ zoneRange, distanceUnit }) {
         >{`Z${zone}`}</AppText>
       </View>
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{name}</AppText>
+        <Row isWrapping justify="space-between" gap="xs">
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.6}>
+            {name}
+          </AppText>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.6}>
+            {paceRange}
+          </AppText>
+        </Row>
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.6}>
           {effort}
         </AppText>
       </View>
-      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
-        {paceRange}
-      </AppText>
     </Row>
   );
 }

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, IconTile, Row } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Card, Icon, ListRow } from '../../../components/index.js';
 
 const FEATURES = [
   {
@@ -43,22 +43,19 @@ const FEATURES = [
 export function FeatureList({ isLocked = false, examplesById = {} }) {
   return (
     <Card>
-      {FEATURES.map(({ id, icon, color, title, subtitle }) => (
-        <Row key={id} gap="md">
-          <IconTile icon={icon} color={color} />
-          <View style={styles.text}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {examplesById[id] ?? subtitle}
-            </AppText>
-          </View>
-          {isLocked && <Icon name="lock-closed" size={16} color="textSecondary" />}
-        </Row>
+      {FEATURES.map(({ id, subtitle, ...rowProps }) => (
+        <ListRow
+          key={id}
+          subtitle={examplesById[id] ?? subtitle}
+          trailing={isLocked && <Icon name="lock-closed" size={16} color="textSecondary" />}
+          style={styles.row}
+          {...rowProps}
+        />
       ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  row: { minHeight: 0, paddingVertical: 0 },
 });

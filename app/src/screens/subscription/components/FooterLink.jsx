@@ -11,7 +11,7 @@ export function FooterLink({ label, role = 'link', color = 'textSecondary', isDi
       onPress={() => onPress()}
       style={styles.link}
     >
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.25}>
         {label}
       </AppText>
     </PressableScale>

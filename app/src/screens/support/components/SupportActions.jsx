@@ -26,7 +26,7 @@ export function SupportActions({ sendError, isSending, hasMailOption, onSend, on
       />
       {hasMailOption && isKeyboardHidden && (
         <Button
-          label="Use my mail app instead"
+          label="Use my mail app"
           icon="mail-outline"
           variant="secondary"
           onPress={onOpenMailApp}
