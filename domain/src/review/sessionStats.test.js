@@ -39,7 +39,7 @@ const CASES = [
   {
     title: 'a race',
     session: buildRun({ focus: 'race' }),
-    expected: ['8 km', '50:00 estimated', '6:15 per km'],
+    expected: ['8 km', '50:00 target', '6:15 per km'],
   },
 ];
 

@@ -1,5 +1,7 @@
+import { sumBy } from '../collections/collections.js';
 import { comparePace } from '../recording/runStatus.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
+import { isRace } from '../sessions/sessionTypes.js';
 import { SEC_PER_MIN, formatDuration, formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
 import { calculateRunPace } from './runLog.js';
@@ -50,6 +52,17 @@ function getOutcome(runLog, runTarget, distanceUnit) {
   return findWorkOutcome(runLog, distanceUnit) ?? getAverageOutcome(runLog, runTarget);
 }
 
+// A race is compared to the second: PACE_TOLERANCE is 13 minutes of a 3:35 marathon.
+function describeRaceTime(differenceSec) {
+  const difference = formatDuration(Math.abs(differenceSec));
+  if (differenceSec > 0) {
+    const title = `${difference} over your target`;
+    return { outcome: 'slower', title, message: 'You finished, and that is the hard part.' };
+  }
+  const title = differenceSec < 0 ? `${difference} under your target` : 'Right on your target';
+  return { outcome: 'onTarget', title, message: 'The training paid off.' };
+}
+
 /**
  * Returns `{ outcome, title, message, measures }` for a logged run of the plan, and null for an
  * unplanned one. A measure's `ratio` is 1 on target, and higher for further, longer or faster.
@@ -60,9 +73,11 @@ export function compareRunResult({ session, runLog }, { distanceUnit }) {
   const { runTarget } = session;
   const { distanceKm } = runTarget;
   const { distanceKm: actualKm, durationSec: actualSec } = runLog;
-  const plannedSec = runTarget.durationMin * SEC_PER_MIN;
+  const plannedSec = isRace(session)
+    ? sumBy(runTarget.steps, (step) => step.durationSec)
+    : runTarget.durationMin * SEC_PER_MIN;
   const actualPace = calculateRunPace(runLog);
-  const plannedPace = calculatePlannedPace(runTarget);
+  const plannedPace = plannedSec / distanceKm;
   const measures = [
     {
       label: 'Distance',
@@ -84,6 +99,8 @@ export function compareRunResult({ session, runLog }, { distanceUnit }) {
     },
   ];
   const outcome = getOutcome(runLog, runTarget, distanceUnit);
+  if (isRace(session) && !['shorter', 'longer'].includes(outcome))
+    return { ...describeRaceTime(actualSec - plannedSec), measures };
   return { outcome, ...OUTCOME_TEXTS[outcome], measures };
 }
 

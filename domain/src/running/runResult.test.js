@@ -63,3 +63,18 @@ test('describes an achievement in the athlete’s unit', () => {
     { value: '10:00', label: 'per mile' },
   ]);
 });
+
+for (const [distanceKm, durationSec, expectedTitle] of [
+  [6, 2100, '1:10 under your target'],
+  [6, 2170, 'Right on your target'],
+  [6, 2200, '0:30 over your target'],
+  [3, 1000, 'Shorter than planned'],
+]) {
+  test(`describes ${distanceKm} km in ${durationSec} s of a 6 km race for 2170 s as "${expectedTitle}"`, () => {
+    const { session, runLog } = buildLoggedRun({ distanceKm, durationSec });
+    const runTarget = { ...session.runTarget, steps: [{ durationSec: 2170 }] };
+    const race = { ...session, focus: 'race', runTarget };
+
+    assert.equal(compareRunResult({ session: race, runLog }, METRIC_UNITS).title, expectedTitle);
+  });
+}

@@ -57,7 +57,7 @@ export function listRunStats(session, { thresholdPaceSecPerKm, distanceUnit }) {
   const { distanceKm, durationMin } = session.runTarget;
   if (session.focus === 'race') {
     const durationSec = sumBy(session.runTarget.steps, (step) => step.durationSec);
-    return listTimedStats({ distanceKm, durationSec, timeLabel: 'estimated', distanceUnit });
+    return listTimedStats({ distanceKm, durationSec, timeLabel: 'target', distanceUnit });
   }
 
   const duration = createCountStat(durationMin, 'minute');

@@ -88,7 +88,7 @@ export const WORKOUT_TYPES = {
   race: {
     focus: 'race',
     label: 'Race day',
-    purpose: 'What you trained for. Start at the slower end and finish strong.',
+    purpose: 'What you trained for. Hold back at the start, and finish strong.',
   },
 };
 

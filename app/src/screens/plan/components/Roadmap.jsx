@@ -1,12 +1,13 @@
 import {
   getRacePhase,
+  isRace,
   listPastRoadmapWeeks,
   listRaceStats,
   listRoadmapStats,
 } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Card, Note, StatRow } from '../../../components/index.js';
-import { useProfile, useRunZones } from '../../../hooks/useRecords.js';
+import { useProfile, useRecordList, useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { UpgradePrompt } from '../../profile/components/UpgradePrompt.jsx';
 import { GoalTimeBanner } from '../../race/components/GoalTimeBanner.jsx';
@@ -24,6 +25,7 @@ export function Roadmap({ roadmap: { weeks, problems }, history }) {
   const raceGoal = useRaceAhead();
   const { distanceUnit } = useProfile();
   const { thresholdPaceSecPerKm } = useRunZones(today);
+  const hasRaced = useRecordList('runLog', isRace).some(({ date }) => date === today);
 
   const pastWeeks = listPastRoadmapWeeks(history, { today, endDate: weeks[0].startDate });
   const allWeeks = [...pastWeeks, ...weeks];
@@ -34,7 +36,7 @@ export function Roadmap({ roadmap: { weeks, problems }, history }) {
   return (
     <>
       <UpgradePrompt />
-      {getRacePhase(raceGoal, today) === 'race' && <RaceDayCard raceGoal={raceGoal} />}
+      {getRacePhase(raceGoal, today) === 'race' && !hasRaced && <RaceDayCard raceGoal={raceGoal} />}
       <Card>
         <StatRow stats={stats} align="left" />
         <RoadmapChart weeks={allWeeks} height={128} />
