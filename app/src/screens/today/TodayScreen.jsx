@@ -1,5 +1,5 @@
 import { formatLongDate } from '@kilomile/domain';
-import { useEffect, useRef } from 'react';
+
 import { Screen, ScreenHeader } from '../../components/index.js';
 import { DayActivities } from '../activities/components/DayActivities.jsx';
 import { UnratedRun } from '../health/UnratedRun.jsx';
@@ -15,6 +15,7 @@ import { RestartOffer } from './components/RestartOffer.jsx';
 import { UnfinishedWorkout } from './components/UnfinishedWorkout.jsx';
 import { WeekStrip } from './components/WeekStrip.jsx';
 import { EasierSessionOffer } from './offers/EasierSessionOffer.jsx';
+import { MissedSessionOffer } from './offers/MissedSessionOffer.jsx';
 import { PausedRunningOffer } from './offers/PausedRunningOffer.jsx';
 import { SessionMixOffer } from './offers/SessionMixOffer.jsx';
 import { useTodaySummary } from './useTodaySummary.js';
@@ -22,12 +23,6 @@ import { useTodaySummary } from './useTodaySummary.js';
 export function TodayScreen() {
   const summary = useTodaySummary();
   const { today, week, sessions, mainSession, unfinishedSession, raceGoal } = summary;
-
-  // A new day starts at its session, also when the app stayed open overnight.
-  const scrollRef = useRef(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [today]);
 
   const header = (
     <ScreenHeader overline={formatLongDate(today)} title="Today">
@@ -37,13 +32,14 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen isRefreshable header={header} scrollRef={scrollRef}>
+    <Screen isRefreshable header={header}>
       <WeekStrip today={today} week={week} sessions={sessions} />
       {week && <RestartOffer week={week} />}
       <DayPlan summary={summary} />
       <UnratedRun today={today} />
       {unfinishedSession && <UnfinishedWorkout session={unfinishedSession} />}
       <DayActivities date={today} />
+      {week && !mainSession && <MissedSessionOffer week={week} sessions={sessions} today={today} />}
       <EasierSessionOffer sessions={sessions} today={today} />
       {week && <PausedRunningOffer week={week} today={today} />}
       <SessionMixOffer week={week} today={today} />

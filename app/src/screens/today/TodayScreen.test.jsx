@@ -152,3 +152,12 @@ test('counts a rest day for the streak of an athlete without a plan', async () =
 
   expect(screen.getByLabelText('Streak: 1 day')).toBeOnTheScreen();
 });
+
+test('leads from a rest day to rearranging the session that was missed', async () => {
+  const { setClock } = await renderMondayPlan();
+  await setClock({ now: TUESDAY_MORNING });
+
+  await pressControl(/^You missed yesterday’s full-body lift/);
+
+  expect(screen.getByRole('button', { name: 'Rearrange my week' })).toBeOnTheScreen();
+});
