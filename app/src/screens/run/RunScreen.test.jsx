@@ -1,3 +1,4 @@
+import { createDeletion, createUpsert } from '@kilomile/domain';
 import {
   pressControl,
   renderApp,
@@ -14,6 +15,16 @@ async function openRunTab(options) {
   const app = await renderApp(options);
   await pressControl('Run', 'tab');
   return app;
+}
+
+function pauseRunning({ server }) {
+  const week = server.records.week[TODAY];
+  const trainingState = { ...week.trainingState, isRunningPaused: true };
+  const runs = Object.values(server.records.session).filter(({ kind }) => kind === 'run');
+  server.saveChanges([
+    createUpsert('week', { ...week, trainingState }),
+    ...runs.map(({ id }) => createDeletion('session', id)),
+  ]);
 }
 
 async function enterUnplannedRun({ distance, minutes, seconds = '' }) {
@@ -143,4 +154,11 @@ test('celebrates a typed run that sets a record', async () => {
   await pressControl('Save run');
 
   expect(screen.getByText('Fastest 5K yet')).toBeOnTheScreen();
+});
+
+test('says that running is paused in place of inviting a run', async () => {
+  await openRunTab({ hasPlan: true, setUp: pauseRunning });
+
+  expect(screen.getByRole('button', { name: 'Run anyway' })).toBeOnTheScreen();
+  expect(screen.queryByText('Going for a run?')).toBeNull();
 });
