@@ -3,6 +3,8 @@ import { listActivities } from '../sessions/activities.js';
 import { estimateLiftMinutes } from '../sessions/sessionDuration.js';
 import { isLift } from '../sessions/sessionTypes.js';
 
+import { isReplacedSession } from '../sessions/standIns.js';
+
 // Training energy is net of resting energy, and per kg of body weight so that a weigh-in does not
 // outdate it. One MET is 1 kcal per kg and hour.
 
@@ -63,7 +65,7 @@ function measureTrainingDay({ sessions, runLogs, activities }) {
 /**
  * Returns `{ sessions, runKm, kcalPerKg, extraKcalPerKg }` for each of the consecutive `dates`.
  * `extraKcalPerKg` is the part of `kcalPerKg` that is outside `sessions`. A run counts as logged,
- * or else as prescribed, and a skipped session does not count.
+ * or else as prescribed, and a skipped or replaced session does not count.
  */
 export function listDailyTraining(
   { sessions, runLogs = [], activityLogs = [], activityPlans = [] },
@@ -73,10 +75,12 @@ export function listDailyTraining(
     { activityLogs, activityPlans },
     { fromDate: dates[0], toDate: dates.at(-1) },
   );
+  const isCounted = (session) =>
+    session.state !== 'skipped' && !isReplacedSession(session, { sessions, runLogs });
   return dates.map((date) => {
     const isOnDate = (entry) => entry.date === date;
     return measureTrainingDay({
-      sessions: sessions.filter((session) => isOnDate(session) && session.state !== 'skipped'),
+      sessions: sessions.filter(isOnDate).filter(isCounted),
       runLogs: runLogs.filter(isOnDate),
       activities: activities.filter(isOnDate),
     });

@@ -26,3 +26,7 @@ test('counts a missed run that was made up once', () => {
 test('counts a planned run that follows an unplanned one', () => {
   assert.equal(measureRunKm('2027-01-05'), 15);
 });
+
+test('counts a planned run once when it was logged as unplanned on its day', () => {
+  assert.equal(measureRunKm('2027-01-06'), 7);
+});

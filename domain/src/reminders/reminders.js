@@ -5,6 +5,7 @@ import { getWeekState } from '../planning/weekLifecycle.js';
 import { describeSessionOrder } from '../sessions/doubleDays.js';
 import { getSessionTitle, summarizeSession } from '../sessions/sessionText.js';
 import { sortSessions } from '../sessions/sessions.js';
+import { omitReplacedSessions } from '../sessions/standIns.js';
 import { countFreezesLeft } from '../streak/streak.js';
 import { formatStreakLength } from '../streak/streakText.js';
 
@@ -47,7 +48,7 @@ export function parseReminderId(id) {
 
 /** One for each day with a planned session. It opens the first of them. */
 export function listSessionReminders({ sessions, today, minuteOfDay, distanceUnit }) {
-  const plannedSessions = sortSessions(sessions).filter(
+  const plannedSessions = sortSessions(omitReplacedSessions(sessions)).filter(
     (session) => session.state === 'planned' && session.date >= today,
   );
   const sessionsByDate = groupBy(plannedSessions, (session) => session.date);

@@ -1,12 +1,13 @@
 import { sortBy } from '../collections/collections.js';
 import { getWeekStart, listWeekDates } from '../dates/dates.js';
 import { sortSessions } from '../sessions/sessions.js';
+import { isReplacedSession } from '../sessions/standIns.js';
 
 const STATES_BY_URGENCY = ['inProgress', 'planned', 'done'];
 
 function listDaySessions(sessions, date) {
-  return sortSessions(
-    sessions.filter((session) => session.date === date && session.state !== 'skipped'),
+  return sortSessions(sessions.filter((session) => session.date === date)).filter(
+    (session) => session.state !== 'skipped' && !isReplacedSession(session, { sessions }),
   );
 }
 

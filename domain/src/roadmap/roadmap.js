@@ -12,6 +12,7 @@ import { PROFILE_ID } from '../profile/profileOptions.js';
 import { findRaceAhead } from '../profile/sessionAnswers.js';
 import { getRacePhase, isTapering } from '../running/racePhases.js';
 import { listEffectiveSessions } from '../sessions/calendarStatus.js';
+import { listSessions } from '../sessions/sessionList.js';
 import { isLift, isQualityRun, isRace, isTrainingRun } from '../sessions/sessionTypes.js';
 import { isSessionCompleted, isSessionOpen } from '../sessions/sessions.js';
 
@@ -59,7 +60,7 @@ function summarizeRuns(runs) {
 function listWeekTraining({ week, sessions }, { records, today }) {
   const endDate = getWeekEnd(week.startDate);
   const isInWeek = ({ date }) => date >= week.startDate && date <= endDate;
-  const otherSessions = Object.values(records.session).filter(({ weekId }) => weekId !== week.id);
+  const otherSessions = listSessions(records).filter(({ weekId }) => weekId !== week.id);
   const weekSessions = listEffectiveSessions(
     [...sessions, ...otherSessions].filter(isInWeek),
     today,

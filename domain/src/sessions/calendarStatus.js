@@ -1,4 +1,4 @@
-import { findStandIns } from './standIns.js';
+import { findStandIns, isReplacedSession, omitReplacedSessions } from './standIns.js';
 
 const MISSING_STATUSES = ['skipped', 'missed'];
 
@@ -9,15 +9,17 @@ export function getCalendarStatus({ state, date }, today) {
 
 /** Like `getCalendarStatus`, but 'madeUp' where an unplanned one of `sessions` stands in for `session`. */
 export function getSessionStatus(session, { today, sessions }) {
+  if (isReplacedSession(session, { sessions })) return 'madeUp';
+
   const { id, weekId } = session;
   const status = getCalendarStatus(session, today);
   const isMissing = Boolean(weekId) && MISSING_STATUSES.includes(status);
   return isMissing && findStandIns({ weekId, sessions }).has(id) ? 'madeUp' : status;
 }
 
-/** Leaves out skipped and missed sessions, which add neither volume nor fatigue. */
+/** Leaves out skipped, missed and replaced sessions, which add neither volume nor fatigue. */
 export function listEffectiveSessions(sessions, today) {
-  return sessions.filter(
+  return omitReplacedSessions(sessions).filter(
     (session) => !MISSING_STATUSES.includes(getCalendarStatus(session, today)),
   );
 }

@@ -2,6 +2,7 @@ import { sortBy } from '../collections/collections.js';
 import { getWeekEnd, getWeekStart } from '../dates/dates.js';
 import { getSessionStatus } from './calendarStatus.js';
 import { sortSessions } from './sessions.js';
+import { omitReplacedSessions } from './standIns.js';
 
 /**
  * A session missed this week precedes those of later weeks: it counts at this week's check-in,
@@ -25,7 +26,7 @@ function findNextSession(sessions, today) {
  * next one to do, else one that was skipped today, else undefined.
  */
 export function findCurrentSession(sessions, { today, kind }) {
-  const candidates = sortSessions(sessions).filter(
+  const candidates = sortSessions(omitReplacedSessions(sessions)).filter(
     (session) => session.kind === (kind ?? session.kind),
   );
   const latestStartedLast = sortBy(candidates, (session) => session.startedAt ?? '');

@@ -3,11 +3,12 @@ import {
   createRestReminder,
   listCheckInReminders,
   listSessionReminders,
+  listSessions,
   listStreakReminders,
 } from '@kilomile/domain';
 import { useMemo } from 'react';
 import { useIsPremium } from '../../hooks/usePremium.js';
-import { useProfile, useRecordList } from '../../hooks/useRecords.js';
+import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useRecordStore, useRestTimerStore } from '../../stores/AppContext.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
@@ -17,7 +18,9 @@ import { useStreak } from '../../stores/useStreak.js';
 export function useEnabledReminders({ enabledKinds, sessionMinuteOfDay: minuteOfDay }) {
   const today = useToday();
   const firstDate = getFirstPreloadedDate(today);
-  const sessions = useRecordList('session', (session) => session.date >= firstDate);
+  const sessions = useRecords((records) =>
+    listSessions(records).filter(({ date }) => date >= firstDate),
+  );
   const preferences = useRecordStore((state) => state.records.exercisePreference);
   const canCheckIn = useIsPremium();
   const weeks = useRecordList('week', (week) => canCheckIn && week.startDate >= firstDate);
