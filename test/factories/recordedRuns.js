@@ -62,10 +62,10 @@ export function buildTrackedRun(openRun, batches) {
   return { openRun, points: listTrackPoints(tracker.track) };
 }
 
-/** The payload of a `saveRunLog` for a recorded 2.7 km, due north from 45° N, 30° W. */
-export function buildRecordedRunPayload(fields) {
-  const openRun = finishOpenRun(buildOpenRun(fields), 900_000);
-  const measurements = measureRun(buildTrackedRun(openRun, [buildFixes({ endSec: 900 })]));
+/** The payload of a `saveRunLog`, by default for a recorded 2.7 km due north from 45° N, 30° W. */
+export function buildRecordedRunPayload({ fixes = buildFixes({ endSec: 900 }), ...fields } = {}) {
+  const openRun = finishOpenRun(buildOpenRun(fields), fixes.at(-1).timestampMs);
+  const measurements = measureRun(buildTrackedRun(openRun, [fixes]));
   const values = getRecordedRunDefaults(openRun, measurements);
   const { payload } = createRecordedRunOperation(values, {
     openRun,

@@ -1,5 +1,5 @@
-import exportPreview from './exportPreview.js';
+import { DEV_DIRECTORY, exportForWeb } from './exportForWeb.js';
 
-export default function exportUnminifiedPreview() {
-  exportPreview({ isMinified: false });
+export default function exportPreview() {
+  exportForWeb(DEV_DIRECTORY, { isMinified: false });
 }

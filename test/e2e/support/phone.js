@@ -4,14 +4,21 @@ import { createDemoAccount } from '@kilomile/dev/server/demo/demoAccounts.js';
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 3_600_000;
 
+/** Opens a page of the app's origin that does not run the app. */
+export async function openBlankPage(page, api) {
+  const url = `${api.url}/metadata.json`;
+  if (page.url() !== url) await page.goto(url);
+}
+
 /** Drives the app in `page` against `api`, a running preview server. */
 export function createPhone(page, api) {
   const callDevControl = (name, argument) =>
     page.evaluate((call) => globalThis.kilomileDev[call.name](call.argument), { name, argument });
-  const openApp = () => page.goto(`${api.url}/#no-panel`);
+  const appUrl = `${api.url}/#no-panel`;
+  const openApp = () => page.goto(appUrl);
 
   async function openSignedIn(credentials) {
-    await page.goto(`${api.url}/metadata.json`);
+    await openBlankPage(page, api);
     await page.evaluate(
       (json) => localStorage.setItem('credentials', json),
       JSON.stringify(credentials),
@@ -26,6 +33,7 @@ export function createPhone(page, api) {
 
   return {
     page,
+    appUrl,
     openApp,
     openSignedIn,
     getControl,
@@ -42,13 +50,14 @@ export function createPhone(page, api) {
     updateSettings: (settings) => callDevControl('updateSettings', settings),
 
     /** Opens a fresh demo account, and returns an API athlete on it that shows the server's side. */
-    async openDemoAccount(name, profileChanges) {
+    async openDemoAccount(name, { weekCount, ...profileChanges } = {}) {
       const credentials = await createDemoAccount({
         pool: api.pool,
         now: api.clock.getNow(),
         timeZone: 'UTC',
         name,
         profileChanges,
+        weekCount,
       });
       await openSignedIn(credentials);
       return createApiAthlete(api, { email: credentials.email });
