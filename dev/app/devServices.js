@@ -60,25 +60,10 @@ function createBrowserServices() {
   };
 }
 
-// Required lazily: some of these libraries throw when a browser imports them.
-function loadPhoneServices() {
-  return {
-    camera: require('@kilomile/app/src/services/camera.js').camera,
-    filePicker: require('@kilomile/app/src/services/filePicker.js').filePicker,
-    haptics: require('@kilomile/app/src/services/haptics.js').haptics,
-    location: require('@kilomile/app/src/services/location.js').location,
-    recorder: require('@kilomile/app/src/services/recorder.js').recorder,
-    reminders: require('@kilomile/app/src/services/reminders.js').reminders,
-    secureStore: require('@kilomile/app/src/services/secureStore.js').secureStore,
-    shareService: require('@kilomile/app/src/services/shareService.js').shareService,
-    speech: require('@kilomile/app/src/services/speech.js').speech,
-    ...require('@kilomile/app/src/services/health'),
-    ...require('@kilomile/app/src/services/widgets'),
-  };
-}
-
 const network = createFakeNetwork();
-const platformServices = Platform.OS === 'web' ? createBrowserServices() : loadPhoneServices();
+// Some of a phone's libraries throw when a browser imports them.
+const platformServices =
+  Platform.OS === 'web' ? createBrowserServices() : require('./phoneServices.js');
 
 export const devServices = {
   api: createApi({

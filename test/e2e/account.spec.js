@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { openProfileRow } from './support/profileRows.js';
 
 test('deleting the account removes it from the server and signs out', async ({ phone, api }) => {

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 
 test('a hard match that is logged offline raises the recovery warning, and syncs', async ({
   phone,

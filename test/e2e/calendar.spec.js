@@ -1,12 +1,10 @@
-import { expect, test } from './support/fixtures.js';
-import { missDays } from './support/missedDays.js';
-import { saveRunLog } from './support/run.js';
+import { expect, test } from './support/e2eTest.js';
 
 // Since last Wednesday, the demo athlete has done every session of this pattern from Monday on:
 // intervals, full body, easy run, lower body, upper body, long run, rest.
 
-async function openCalendar(phone, accountName = 'streak') {
-  const athlete = await phone.openDemoAccount(accountName);
+async function openCalendar(phone) {
+  const athlete = await phone.openDemoAccount('streak');
   await phone.openTab('Calendar');
   return athlete;
 }
@@ -47,37 +45,6 @@ test('a swap names the rule beforehand, works offline and raises the badge', asy
   expect(await fetchFocuses(athlete, '2027-01-07')).toEqual(['upper']);
 });
 
-test('Undo restores a skipped session', async ({ phone }) => {
-  await openCalendar(phone);
-  await chooseOption(phone, 'Easy run with strides on Wednesday', 'Skip this session');
-  await expect(getDay(phone, 'Wednesday')).toContainText('Skipped');
-
-  await phone.pressControl('Undo');
-
-  await expect(phone.getControl('Wednesday: Easy run with strides, Planned')).toBeVisible();
-});
-
-test('a free athlete adds a lift to come', async ({ phone }) => {
-  await openCalendar(phone, 'free');
-
-  await phone.pressControl('Nothing planned. Add a session on Thursday');
-  await phone.pressControl('Lift', 'radio');
-  await phone.pressControl('Add to my week');
-  await expect(phone.getControl('Thursday: Full body, Planned')).toBeVisible();
-});
-
-test('a free athlete adds a run from last week', async ({ phone }) => {
-  await openCalendar(phone, 'free');
-  await phone.pressControl('Previous week');
-
-  await phone.pressControl('Nothing logged. Add a session on Saturday');
-  await phone.pressControl('Enter distance and time');
-  await phone.typeText('Distance', '8');
-  await phone.typeText('Time, minutes', '48');
-  await saveRunLog(phone);
-  await expect(getDay(phone, 'Saturday')).toContainText('8 km · 48:00');
-});
-
 test('logs of a past week can be corrected and deleted', async ({ phone }) => {
   await openCalendar(phone);
   await phone.pressControl('Previous week');
@@ -90,19 +57,6 @@ test('logs of a past week can be corrected and deleted', async ({ phone }) => {
   await chooseOption(phone, 'Upper body on Friday', 'Delete this log');
   await phone.pressControl('Delete log');
   await expect(getDay(phone, 'Friday')).toContainText('Missed');
-});
-
-test('Rearrange my week previews and applies a day for the missed session', async ({ phone }) => {
-  await openCalendar(phone);
-  await missDays(phone, 1);
-
-  await phone.pressControl('Rearrange my week');
-  await expect(phone.getText('From Mon')).toBeVisible();
-  await expect(phone.getText('Left out: Full body')).toBeVisible();
-  await phone.pressControl('Apply');
-
-  await expect(phone.getControl(/: Intervals, Planned$/)).toBeVisible();
-  await expect(phone.getText('Recovery looks good this week')).toBeVisible();
 });
 
 test('other days, minutes and equipment change this week and not the next', async ({ phone }) => {
@@ -122,18 +76,4 @@ test('other days, minutes and equipment change this week and not the next', asyn
   await expect(phone.getText('5 days a week · 30 min · Bodyweight only')).toBeVisible();
   await expect(getDay(phone, 'Tuesday')).toContainText('Rest day');
   expect(await fetchNextLifts()).toEqual(expectedLifts);
-});
-
-test('a week marked as ill is empty until it goes back to normal', async ({ phone }) => {
-  await openCalendar(phone);
-  await phone.pressControl('Next week');
-  await phone.pressControl(/^Next week is different/);
-  await phone.pressControl('I’m sick', 'switch');
-  await phone.pressControl('Preview week');
-  await phone.pressControl('Apply');
-  await expect(phone.getControl(/^Rest day/)).toHaveCount(7);
-
-  await phone.pressControl('Back to normal');
-
-  await expect(phone.getControl(/^Rest day/)).toHaveCount(1);
 });

@@ -1,7 +1,7 @@
 import { findExercise, readWeekPlan } from '@kilomile/domain';
 import { listSlots, sumTrainingKm } from '../factories/plans.js';
 import { completeWeek } from './support/checkIn.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { dismissStreakGaps } from './support/streakGaps.js';
 
 const THIS_WEEK_ID = '2027-01-04';

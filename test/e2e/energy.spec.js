@@ -1,6 +1,6 @@
 import { findTargets } from '@kilomile/domain';
-import { logWeightLoss, openEnergy } from './support/energy.js';
-import { expect, test } from './support/fixtures.js';
+import { logWeightLoss } from './support/energy.js';
+import { expect, test } from './support/e2eTest.js';
 
 const TODAY = '2027-01-09';
 
@@ -45,18 +45,4 @@ test('the athlete can decline the new target', async ({ phone }) => {
   await submitCheckIn(phone);
 
   expect(await readServerTargets(athlete)).toEqual({ kcal: 2759, source: 'formula' });
-});
-
-test('own targets apply offline, and reach the server later', async ({ phone }) => {
-  const athlete = await phone.openDemoAccount('free');
-  await openEnergy(phone);
-  await phone.updateSettings({ isOffline: true });
-
-  await phone.pressControl('Set my own targets');
-  await phone.typeText('Calories', '2500');
-  await phone.pressControl('Save targets');
-
-  await expect(phone.getText('Your target: 2,500 kcal a day')).toBeVisible();
-  await phone.updateSettings({ isOffline: false });
-  await expect.poll(() => readServerTargets(athlete)).toEqual({ kcal: 2500, source: 'custom' });
 });

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { openTechniqueSheet } from './support/technique.js';
 
 // Longer than the figure rests at either end of a repetition.
@@ -12,6 +12,7 @@ async function isFigureMoving({ page }) {
 }
 
 test('the figure moves until it is paused', async ({ phone }) => {
+  await phone.page.emulateMedia({ reducedMotion: 'no-preference' });
   await openTechniqueSheet(phone, 'Back squat');
   await expect.poll(() => isFigureMoving(phone)).toBe(true);
 

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { holdControl, replayMinutes } from './support/run.js';
 
 test('a recorded run survives a restart, and is saved with its route', async ({ phone }) => {

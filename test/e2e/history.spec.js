@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK, addDays } from '@kilomile/domain';
 import { buildStrongCsv } from '../factories/historyFiles.js';
 import { importFile } from '../server/importRequests.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 
 const WEEKLY_WORKOUTS = Array.from({ length: 35 }, (_, index) => ({
   Date: `${addDays('2022-03-07', index * DAYS_PER_WEEK)} 18:00:00`,

@@ -1,5 +1,5 @@
 import { buildStravaCsv, buildStrongCsv } from '../factories/historyFiles.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { chooseFile, openImportScreen } from './support/importFiles.js';
 import { answerUntilActivity } from './support/intake.js';
 

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { completeIntake } from './support/intake.js';
 import { createPhone } from './support/phone.js';
 import { missDays } from './support/missedDays.js';

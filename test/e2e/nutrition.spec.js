@@ -1,6 +1,6 @@
 import { getMealId } from '@kilomile/domain';
 import { TODAY } from '../factories/athletes.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 
 async function fetchNutritionState(athlete) {
   await athlete.syncOperations();

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { answerIntake } from './support/intake.js';
 
 test('the optional answers shape the first week, and a purchase ends on its plan', async ({

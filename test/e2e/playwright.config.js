@@ -14,6 +14,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     viewport: { width: 390, height: 844 },
+    // Chromium paints in software here, and no test reads pixels.
+    deviceScaleFactor: 0.5,
     locale: 'en-IE',
     timezoneId: 'UTC',
     actionTimeout: 20_000,

@@ -1,14 +1,14 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 
-async function openProgress(phone, accountName) {
-  const athlete = await phone.openDemoAccount(accountName);
+async function openProgress(phone, accountName, options) {
+  const athlete = await phone.openDemoAccount(accountName, options);
   await phone.openTab('Profile');
   await phone.pressControl('Progress');
   return athlete;
 }
 
 test('reads the first week of the chosen period with a tap on the chart', async ({ phone }) => {
-  await openProgress(phone, 'premium');
+  await openProgress(phone, 'premium', { weekCount: 5 });
   await phone.pressControl('4 weeks', 'radio');
   await phone.getText('Average of 4 weeks from 7 Dec 2026').waitFor();
 
@@ -20,7 +20,7 @@ test('reads the first week of the chosen period with a tap on the chart', async 
 });
 
 test('follows a drag across the chart to the current week', async ({ phone }) => {
-  await openProgress(phone, 'premium');
+  await openProgress(phone, 'premium', { weekCount: 2 });
   const chart = phone.getControl('Weekly sets and distance chart', 'slider');
 
   await chart.dragTo(chart, {

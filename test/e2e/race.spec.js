@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 
 test('a race goal counts down on Today and becomes the session of race day', async ({ phone }) => {
   await phone.openDemoAccount('streak');

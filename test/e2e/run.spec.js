@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { missDays } from './support/missedDays.js';
 import { logRun, saveRunLog } from './support/run.js';
 

@@ -3,7 +3,7 @@ import { formatNumber, listDayMeals, sumMealNutrients } from '@kilomile/domain';
 import { MEAL_ITEM } from '../factories/activity.js';
 import { TODAY } from '../factories/athletes.js';
 import { checkOffMeals, completeMenu, downloadShareCard } from './support/celebration.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 
 async function readPngSize(path) {
   const png = await readFile(path);

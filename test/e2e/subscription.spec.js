@@ -3,7 +3,7 @@ import { readConfig } from '@kilomile/server/src/config.js';
 import { buildEnvironment } from '../factories/environments.js';
 import { buildAppStoreSubscription } from '../factories/subscriptions.js';
 import { startStoreServer } from '../server/storeServer.js';
-import { test as baseTest, expect } from './support/fixtures.js';
+import { test as baseTest, expect } from './support/e2eTest.js';
 import { openProfileRow } from './support/profileRows.js';
 
 const STATUS_BILLING_RETRY = 3;

@@ -1,5 +1,5 @@
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { dismissStreakGaps } from './support/streakGaps.js';
 
 test('a Monday to Saturday plan protects the long run and rests', async ({ api, phone }) => {

@@ -1,7 +1,7 @@
 import { createApiAthlete } from '@kilomile/dev/server/apiAthlete.js';
 import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { TODAY, buildProfile } from '../factories/athletes.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/e2eTest.js';
 import { logNextSet, pressRow } from './support/workout.js';
 
 async function createAthlete(api) {

@@ -12,6 +12,7 @@ export const test = baseTest.extend({
   now: [NOW, { option: true }],
   apiOverrides: [{}, { option: true }],
   fontScale: [null, { option: true }],
+  apiPort: [0, { scope: 'worker' }],
 
   pool: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
@@ -23,8 +24,8 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
-  async api({ pool, now, apiOverrides }, provideFixture) {
-    const api = await startPreviewServer({ pool, now, ...apiOverrides });
+  async api({ pool, now, apiPort, apiOverrides }, provideFixture) {
+    const api = await startPreviewServer({ pool, now, port: apiPort, ...apiOverrides });
     await provideFixture(api);
     const closing = api.server.close();
     api.server.server.closeAllConnections();

@@ -1,0 +1,11 @@
+export { camera } from '@kilomile/app/src/services/camera.js';
+export { filePicker } from '@kilomile/app/src/services/filePicker.js';
+export { haptics } from '@kilomile/app/src/services/haptics.js';
+export { health } from '@kilomile/app/src/services/health';
+export { location } from '@kilomile/app/src/services/location.js';
+export { recorder } from '@kilomile/app/src/services/recorder.js';
+export { reminders } from '@kilomile/app/src/services/reminders.js';
+export { secureStore } from '@kilomile/app/src/services/secureStore.js';
+export { shareService } from '@kilomile/app/src/services/shareService.js';
+export { speech } from '@kilomile/app/src/services/speech.js';
+export { homeWidget, liveActivity } from '@kilomile/app/src/services/widgets';
