@@ -21,7 +21,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce');
 // In development React captures a stack trace for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
 // React reads this clock for every component, and the preset's mock records each call. While it
-// stands still, React also stops capturing stack traces after 10,000 elements.
+// is constant, React also stops capturing stack traces after 10,000 elements.
 performance.now = () => 0;
 // Sheets open and close at once, instead of rendering every frame.
 Platform.constants.isDisableAnimations = true;

@@ -35,7 +35,7 @@ export async function restartApp(session) {
   return { ...session, ...stores };
 }
 
-/** Lets `promise` run as far as it can. Returns a mock that receives its result. */
+/** Flushes pending promises. Returns a mock that receives the result of `promise`. */
 export async function observeResult(promise) {
   const onResult = jest.fn();
   promise.then(onResult);

@@ -1,11 +1,9 @@
 // Generated GPS tracks. A course maps the metres run to `[eastM, northM]`, so its length is exact.
 
+import { range } from 'es-toolkit';
+
 const M_PER_DEGREE = 111_195;
 const ORIGIN = { latitude: 45, longitude: -30 };
-
-function listIndexes(count) {
-  return Array.from({ length: count }, (_, index) => index);
-}
 
 export const COURSES = {
   straight: (distanceM) => [0, distanceM],
@@ -42,7 +40,7 @@ export function buildFixes({
   course = COURSES.straight,
   ...fields
 }) {
-  return listIndexes(endSec - startSec + 1).map((index) => {
+  return range(endSec - startSec + 1).map((index) => {
     const [eastM, northM] = course(startM + index * speedMPerSec);
     const timestampMs = startMs + (startSec + index) * 1000;
     return moveFix(
@@ -63,7 +61,7 @@ function createNormalGenerator(seed) {
   return () => Math.sqrt(-2 * Math.log(drawUniform())) * Math.cos(2 * Math.PI * drawUniform());
 }
 
-/** Adds an error of `deviationM` on each axis. `correlation` is the share that carries over to the next fix. */
+/** Adds an error of `deviationM` on each axis. `correlation` is between consecutive errors. */
 export function addNoise(fixes, { deviationM, correlation = 0, seed = 1 }) {
   const drawNormal = createNormalGenerator(seed);
   const drawNextM = (errorM) =>

@@ -1,7 +1,8 @@
 import { addDays, createUnplannedSession } from '@kilomile/domain';
 import fc from 'fast-check';
+import { buildUnplannedRun } from '../factories/ownTraining.js';
 import { createAthlete, getPlanDate } from './createAthlete.js';
-import { buildUnplannedRun, listLogOperations } from './logOperations.js';
+import { listLogOperations } from './logOperations.js';
 
 // A fact is `{ date, delayDays }` with the `operations` of one session, or with a `checkIn`.
 // No session is only marked done: its assumed logs are whatever was prescribed at that moment.
@@ -47,7 +48,8 @@ function listSessionOperations(session, { action, loadFactor, repChange, paceFac
 }
 
 function listExtraOperations(date, { extra, loadFactor }) {
-  if (extra === 'run') return [{ op: 'saveRunLog', payload: buildUnplannedRun({ date }) }];
+  const run = buildUnplannedRun({ id: `run-${date}`, date, effort: 5 });
+  if (extra === 'run') return [{ op: 'saveRunLog', payload: run }];
   if (extra !== 'lift') return [];
 
   const slot = {
@@ -70,7 +72,7 @@ function deliverFact(athlete, { operations, checkIn }, date) {
   else athlete.sendOperations(operations);
 }
 
-/** Lives through `weeks`, with every fact delivered on its day. Returns the `athlete` and the `facts`. */
+/** Simulates `weeks`, with every fact delivered on its day. Returns the `athlete` and the `facts`. */
 export function simulateTimelyFacts(weeks) {
   const athlete = createAthlete();
   const facts = [];

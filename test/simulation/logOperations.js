@@ -38,9 +38,3 @@ export function listLogOperations(session, { date = session.date, ...options } =
   const listOperations = session.kind === 'lift' ? listWorkoutOperations : listRunOperations;
   return listOperations(session, { ...options, date, loggedAt: `${date}T12:00:00.000Z` });
 }
-
-/** Returns the `saveRunLog` payload of an easy 5 km outside the plan. */
-export function buildUnplannedRun({ date, ...overrides }) {
-  const result = { focus: 'easy', distanceKm: 5, durationSec: 1920, effort: 5 };
-  return { id: `run-${date}`, date, ...result, loggedAt: `${date}T12:00:00.000Z`, ...overrides };
-}

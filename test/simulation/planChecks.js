@@ -1,4 +1,5 @@
 import { findExercise } from '@kilomile/domain';
+import { sum } from 'es-toolkit';
 
 // These checks restate the rules from the specification, and call no planner code.
 // Each function returns a description of every problem that it finds.
@@ -11,7 +12,6 @@ const HARD_FOCUSES = ['lower', 'full', 'tempo', 'interval'];
 const getDayNumber = (date) => Date.parse(date) / MS_PER_DAY;
 const countGapDays = (first, second) => getDayNumber(second.date) - getDayNumber(first.date);
 const getWeekday = (date) => (new Date(date).getUTCDay() + 6) % 7;
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
 function listFailures(prefix, resultsByProblem) {
   return Object.keys(resultsByProblem)
@@ -44,7 +44,7 @@ function calculateMinMinutes({ runTarget, exerciseSlots }) {
     (sets - 1) * restSec * (supersetId ? 0.5 : 1);
   const durationsSec =
     runTarget?.steps.map((step) => step.durationSec) ?? exerciseSlots.map(getSlotSec);
-  return sumValues(durationsSec) / 60;
+  return sum(durationsSec) / 60;
 }
 
 function listSessionProblems(session, { sessions, limits }) {
@@ -56,8 +56,7 @@ function listSessionProblems(session, { sessions, limits }) {
 
   return listFailures(session.id, {
     'is on an unavailable day': !limits.availableDays.includes(weekday),
-    'exceeds the minutes of its day':
-      sumValues(daySessions.map(calculateMinMinutes)) > dayMinutes + 0.5,
+    'exceeds the minutes of its day': sum(daySessions.map(calculateMinMinutes)) > dayMinutes + 0.5,
     'shares its day': daySessions.length > (mayShareDay ? 2 : 1),
     'needs missing equipment': exercises.some(({ equipment }) =>
       equipment.some((item) => !limits.equipment.includes(item)),
@@ -88,8 +87,8 @@ function measurePlan({ sessions }) {
   return {
     slots,
     exerciseIds: slots.map((slot) => slot.exerciseId),
-    liftVolume: sumValues(slots.map((slot) => slot.sets)),
-    runVolume: sumValues(runs.map((run) => run.runTarget.distanceKm)),
+    liftVolume: sum(slots.map((slot) => slot.sets)),
+    runVolume: sum(runs.map((run) => run.runTarget.distanceKm)),
   };
 }
 
@@ -118,7 +117,7 @@ function listExerciseProblems({ adjustments, before, after }) {
   ];
   const hasSlot = ({ slots }, { exerciseId, field, value }) =>
     slots.some((slot) => slot.exerciseId === exerciseId && (slot[field] ?? 0) === value);
-  const isMisquoted =
+  const hasWrongValue =
     (field) =>
     ({ exerciseId, ...line }) =>
       !hasSlot(before, { exerciseId, field, value: line.before }) ||
@@ -132,10 +131,10 @@ function listExerciseProblems({ adjustments, before, after }) {
     'removes an exercise that stays': listOfKind('swap').some((line) =>
       after.exerciseIds.includes(line.before),
     ),
-    'misquotes a load': listOfKind('loads').some((line) =>
-      line.exercises.some(isMisquoted('loadKg')),
+    'has a wrong load': listOfKind('loads').some((line) =>
+      line.exercises.some(hasWrongValue('loadKg')),
     ),
-    'misquotes reps': listOfKind('reps').some((line) => line.exercises.some(isMisquoted('reps'))),
+    'has wrong reps': listOfKind('reps').some((line) => line.exercises.some(hasWrongValue('reps'))),
   });
 }
 

@@ -23,7 +23,7 @@ function finishWeek(athlete, weekNumber, { outcome, painArea, paceFactor, loadFa
   athlete.submitCheckIn(weekNumber, { ...answers, painArea, completedSessionIds: [] });
 }
 
-/** Lives through `weekEvents`, one a week, and returns every problem found in the planned weeks. */
+/** Simulates `weekEvents`, one a week, and returns every problem found in the planned weeks. */
 export function simulateYear({ profile, weekEvents }) {
   const athlete = createAthlete(profile);
   let currentProfile = profile;

@@ -1,4 +1,4 @@
-import { setTimeout as waitFor } from 'node:timers/promises';
+import { setTimeout as waitMs } from 'node:timers/promises';
 import { createModelUnavailableError } from '@kilomile/server/src/assistant/modelErrors.js';
 import { listDescribedFoods } from './fakeModelNutritionPhrases.js';
 import { interpretPhrase } from './fakeModelPhrases.js';
@@ -30,7 +30,7 @@ export function createFakeModelClient() {
   async function resolveReply({ normal, empty }) {
     const { behavior } = modelClient;
     if (behavior === 'unavailable') throw createModelUnavailableError('http_503');
-    if (behavior === 'slow') await waitFor(SLOW_REPLY_DELAY_MS);
+    if (behavior === 'slow') await waitMs(SLOW_REPLY_DELAY_MS);
     return behavior === 'empty' ? empty : normal;
   }
 

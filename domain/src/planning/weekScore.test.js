@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { buildUnplannedRun } from '@kilomile/test/factories/ownTraining.js';
 import { sumTrainingKm } from '@kilomile/test/factories/plans.js';
 import { createAthlete, getPlanDate } from '@kilomile/test/simulation/createAthlete.js';
-import { buildUnplannedRun } from '@kilomile/test/simulation/logOperations.js';
 import { isCheckInDue } from './checkIn.js';
 
 function checkInWithout(athlete, missedFocuses, answers) {

@@ -1,7 +1,7 @@
 import { getDateInTimeZone } from '@kilomile/domain';
 import { createListenerSet } from './listenerSet.js';
 
-/** A clock that stands still until `setClock({ now, timeZone })`. */
+/** A clock whose time changes only on `setClock({ now, timeZone })`. */
 export function createFakeClock(initialState) {
   const state = { timeZone: 'UTC', ...initialState };
   const { addListener, notifyListeners } = createListenerSet();
