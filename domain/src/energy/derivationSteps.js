@@ -7,7 +7,7 @@ import { calculatePlannedChangeKg, findWeightGoal } from './weightGoal.js';
 function listExpenditureSteps(derivation, profile) {
   const { measured, weightKg, restingKcal, activityFactor, activityKcal } = derivation;
   if (measured) {
-    const detail = `From your food log and weigh-ins, at the check-in on ${formatShortDate(measured.date)}`;
+    const detail = `Follows your food log and weigh-ins in small steps, last on ${formatShortDate(measured.date)}`;
     return [
       { kind: 'measured', title: 'What you burn', detail, figure: formatNumber(measured.kcal) },
     ];

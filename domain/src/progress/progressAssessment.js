@@ -43,6 +43,7 @@ function assessLifts(allLifts) {
 
 function assessPace({ pace, weeks }) {
   if (weeks.overall.distance === 0 || !isComparable(pace)) return null;
+  if (pace.points.at(-1).isEstimated) return null;
   const text = pace.change === 0 ? 'Pace steady' : `Pace ${formatPaceChange(pace.change)}`;
   return { direction: -getChangeSign(pace), text };
 }

@@ -41,6 +41,14 @@ for (const [situation, overrides, expected] of [
     { weeks: buildWeeks({ distance: 20 }) },
     'Your plan is working: 2 of 3 lifts up · Pace 8 s faster',
   ],
+  [
+    'stronger, with a pace that is only estimated',
+    {
+      weeks: buildWeeks({ distance: 6 }),
+      pace: { points: [{ date: '2026-11-02', value: 445 }, { date: '2027-01-04', isEstimated: true }], change: 0 },
+    },
+    'Your plan is working: 2 of 3 lifts up',
+  ],
   ['stronger in few lifts', { lifts: buildLifts(5, 0, 0) }, 'Holding steady: 1 of 3 lifts up'],
   ['weaker', { lifts: buildLifts(-5) }, 'You’ve lost some ground: Deadlift down'],
   [
