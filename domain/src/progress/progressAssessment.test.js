@@ -45,7 +45,13 @@ for (const [situation, overrides, expected] of [
     'stronger, with a pace that is only estimated',
     {
       weeks: buildWeeks({ distance: 6 }),
-      pace: { points: [{ date: '2026-11-02', value: 445 }, { date: '2027-01-04', isEstimated: true }], change: 0 },
+      pace: {
+        points: [
+          { date: '2026-11-02', value: 445 },
+          { date: '2027-01-04', isEstimated: true },
+        ],
+        change: 0,
+      },
     },
     'Your plan is working: 2 of 3 lifts up',
   ],

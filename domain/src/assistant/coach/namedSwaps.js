@@ -72,7 +72,12 @@ function resolveReplacement({ session, slot, profile, limits, customExercises },
     return exercise ? { exercise } : { problem: describeMissingAlternative(slot, customExercises) };
   }
 
-  const matches = narrowMatches(searchAllExercises(name, customExercises), name);
+  // "Rows" is an alias of the barbell row, but means another row to someone without a barbell.
+  const results = searchAllExercises(name, customExercises);
+  const equippedResults = results.filter(({ equipment }) =>
+    equipment.every((item) => limits.equipment.includes(item)),
+  );
+  const matches = narrowMatches(equippedResults.length > 0 ? equippedResults : results, name);
   if (matches.length === 0) return { problem: `I don’t know an exercise called “${name}”.` };
   const allowedMatches = matches.filter(
     (exercise) => !describeConflict(exercise, { session, limits }),

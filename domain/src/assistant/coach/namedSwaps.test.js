@@ -22,3 +22,16 @@ for (const [exerciseId, name, replacement, expectedId] of [
     assert.equal(proposal.swapExercises[0].after.exerciseId, expectedId);
   });
 }
+
+test('offers dumbbell rows for “rows” to an athlete without a barbell', () => {
+  const session = buildWorkout({ exerciseSlots: [buildSlot({ exerciseId: 'pull-up' })] });
+  const records = assignChanges(
+    buildChatRecords({ profile: { equipment: ['dumbbells', 'pullUpBar'] }, meals: [] }),
+    createUpserts({ session: [session] }),
+  );
+  const intent = { type: 'swapExercises', exercises: [{ name: 'pull-ups', replacement: 'rows' }] };
+
+  const { text } = addChatExchange(records, { assistant: 'coach', intent });
+
+  assert.match(text, /^Which “rows” do you mean: .*One-arm dumbbell row/);
+});
