@@ -9,6 +9,8 @@ import {
 } from '../e2e/support/workout.js';
 import { captureScreen } from './captureScreen.js';
 
+const CELEBRATION_DURATION_MS = 1200;
+
 async function openWorkoutTab(phone, accountName, profileChanges) {
   await phone.openDemoAccount(accountName, profileChanges);
   await phone.openTab('Workout');
@@ -56,6 +58,7 @@ test('planned workout', async ({ phone }) => {
   await logRemainingSets(phone);
   await captureScreen(phone, 'workout-all-sets');
   await saveWorkout(phone);
+  await phone.page.waitForTimeout(CELEBRATION_DURATION_MS);
   await captureScreen(phone, 'workout-celebration');
   await phone.pressControl('Share');
   await captureScreen(phone, 'workout-share');
@@ -64,7 +67,7 @@ test('planned workout', async ({ phone }) => {
   await phone.pressControl('Back');
   await phone.pressControl('Done');
   await captureScreen(phone, 'workout-summary');
-  await phone.getControl('Delete this log').scrollIntoViewIfNeeded();
+  await phone.getText('Top sets').evaluate((element) => element.scrollIntoView());
   await captureScreen(phone, 'workout-summary-exercises');
   await phone.pressControl('Delete this log');
   await captureScreen(phone, 'workout-delete');

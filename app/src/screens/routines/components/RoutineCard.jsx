@@ -14,7 +14,7 @@ import {
 } from '../../../components/index.js';
 import { useCustomExercises } from '../../../hooks/useExercise.js';
 import { useIsPremium } from '../../../hooks/usePremium.js';
-import { SPACING } from '../../../theme/index.js';
+import { SPACING, useTheme } from '../../../theme/index.js';
 import { useStartNewWorkout } from '../../workout/useStartWorkout.js';
 import { useDescribeRoutine } from '../useRoutines.js';
 
@@ -23,6 +23,7 @@ const MAX_TILE_COUNT = 5;
 export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
   const navigation = useNavigation();
   const customExercises = useCustomExercises();
+  const { isLargeText } = useTheme();
   const isPremium = useIsPremium();
   const describeRoutine = useDescribeRoutine();
   const { startRoutine } = useStartNewWorkout();
@@ -31,8 +32,9 @@ export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <Row gap="xs">
-        <View style={styles.titles}>
+      <Row gap="xs" justify="flex-end" isWrapping>
+        {' '}
+        <View style={[styles.titles, { flexBasis: isLargeText ? '100%' : '40%' }]}>
           <AppText role="heading" variant="heading">
             {name}
           </AppText>
@@ -84,6 +86,6 @@ export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xs },
-  titles: { flex: 1 },
+  titles: { flexGrow: 1 },
   exercises: { gap: SPACING.sm },
 });

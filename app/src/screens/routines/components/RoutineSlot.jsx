@@ -9,7 +9,6 @@ import {
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
-  ExerciseTile,
   Field,
   FieldError,
   Icon,
@@ -37,10 +36,9 @@ export function RoutineSlot({ slot, hasRest, isOpen, onToggle, onChange, onSwap,
   return (
     <>
       <PressableScale aria-expanded={isOpen} onPress={onToggle} style={styles.header}>
-        <ExerciseTile exercise={exercise} />
         <ExerciseTitle
           exercise={exercise}
-          details={hasRest ? `${scheme} · rest ${formatDuration(slot.restSec)}` : scheme}
+          details={hasRest ? `${scheme} · rest\u00a0${formatDuration(slot.restSec)}` : scheme}
           restrictedAreas={restrictedAreas}
         />
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />

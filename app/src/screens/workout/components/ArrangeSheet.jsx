@@ -31,7 +31,7 @@ export function ArrangeSheet({ isOpen, slots: storedSlots, onSave, onClose }) {
     const isLast = index === slots.length - 1;
     return (
       <Row key={slot.id} gap="xs">
-        <AppText variant="bodyStrong" style={styles.name}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.name}>
           {name}
         </AppText>
         <IconButton

@@ -9,14 +9,7 @@ import {
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  ExerciseTile,
-  IconButton,
-  IconTile,
-  PressableScale,
-  Row,
-} from '../../../components/index.js';
+import { AppText, IconButton, PressableScale, Row } from '../../../components/index.js';
 import { useExercise } from '../../../hooks/useExercise.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
 import { SPACING } from '../../../theme/index.js';
@@ -24,6 +17,7 @@ import { useSetActions, useWorkoutStore, useWorkoutValue } from '../WorkoutConte
 import { useLatestLog } from '../useLatestLog.js';
 import { ExerciseTitle } from './ExerciseTitle.jsx';
 import { ReservePicker } from './ReservePicker.jsx';
+import { MAX_TABLE_FONT_SCALE } from './setTableStyles.js';
 
 /**
  * The exercise that was just logged keeps its reserve question and an Add set button. Props are
@@ -54,17 +48,17 @@ export const ClosedExercise = memo(function ClosedExercise(props) {
           onPress={() => selectSlot(slot.id)}
           style={styles.row}
         >
-          {isComplete ? (
-            <IconTile icon="checkmark" color="success" size={48} />
-          ) : (
-            <ExerciseTile exercise={exercise} />
-          )}
           <ExerciseTitle
+            isComplete={isComplete}
             exercise={exercise}
             details={describeSlot()}
             restrictedAreas={restrictedAreas}
           />
-          <AppText variant="caption" color={isComplete ? 'success' : 'textSecondary'}>
+          <AppText
+            variant="caption"
+            color={isComplete ? 'success' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+          >
             {`${loggedCount} / ${setCount}`}
           </AppText>
         </PressableScale>

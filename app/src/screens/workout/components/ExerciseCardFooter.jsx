@@ -27,7 +27,7 @@ export function ExerciseCardFooter({
   const lines = [
     isRaised && 'That was easy, so the load went up.',
     isBarbell && !row.error && describePlates(row.loadKg, profile),
-    listCountingHints(exercise).join(' '),
+    ...listCountingHints(exercise),
     hasRest && `Rest ${formatDuration(restSec)}`,
   ];
 

@@ -2,7 +2,7 @@ import { describeSlotEffort } from '@kilomile/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ExerciseTile, IconButton, PressableScale, Row } from '../../../components/index.js';
+import { IconButton, PressableScale, Row } from '../../../components/index.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 import { ExerciseTitle } from './ExerciseTitle.jsx';
 
@@ -17,7 +17,6 @@ export const ExerciseCardHeader = memo(function ExerciseCardHeader(props) {
         onPress={() => onShowSheet('technique', slot)}
         style={styles.title}
       >
-        <ExerciseTile exercise={exercise} />
         <ExerciseTitle
           exercise={exercise}
           details={describeSlotEffort(slot, exercise)}

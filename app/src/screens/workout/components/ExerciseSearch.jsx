@@ -71,7 +71,7 @@ export function ExerciseSearch({
         <Button
           label={`Create “${query}”`}
           icon="add"
-          variant={matches.length === 0 ? 'primary' : 'secondary'}
+          variant={matches.length === 0 && checkedIds.length === 0 ? 'primary' : 'secondary'}
           isDisabled={isDisabled}
           onPress={() => onCreate(query)}
         />

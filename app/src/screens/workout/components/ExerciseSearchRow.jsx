@@ -1,6 +1,6 @@
 import { describeExerciseEquipment, formatMuscles, formatSetWithUnit } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
-import { CheckMark, ExerciseTile, Icon, PressableScale, Row } from '../../../components/index.js';
+import { CheckMark, Icon, PressableScale, Row } from '../../../components/index.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { SIZES, SPACING } from '../../../theme/index.js';
 import { ExerciseTitle } from './ExerciseTitle.jsx';
@@ -26,7 +26,6 @@ export function ExerciseSearchRow({
   return (
     <Row gap="xs">
       <PressableScale disabled={isDisabled} onPress={() => onSelect(exercise)} style={styles.row}>
-        <ExerciseTile exercise={exercise} />
         <ExerciseTitle
           exercise={exercise}
           details={usedLabel ?? [muscles, details].filter(Boolean).join(' · ')}

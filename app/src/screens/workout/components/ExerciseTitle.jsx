@@ -1,23 +1,39 @@
 import { describeInjuryConflict } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Note } from '../../../components/index.js';
+import { AppText, ExerciseTile, IconTile, Note } from '../../../components/index.js';
+import { useTheme } from '../../../theme/index.js';
 
-/** The name, one line of `details` and the injury flag at the top of every exercise card. */
-export function ExerciseTitle({ exercise, details, restrictedAreas, isOpen = false }) {
+/** The tile, name, `details` and injury flag of an exercise, for a row. Large text needs the tile's width. */
+export function ExerciseTitle({
+  exercise,
+  details,
+  restrictedAreas,
+  isOpen = false,
+  isComplete = false,
+}) {
+  const { isLargeText } = useTheme();
   const injuryConflict = describeInjuryConflict(exercise, restrictedAreas);
+  const tile = isComplete ? (
+    <IconTile icon="checkmark" color="success" size={48} />
+  ) : (
+    <ExerciseTile exercise={exercise} />
+  );
 
   return (
-    <View style={styles.titles}>
-      <AppText variant={isOpen ? 'heading' : 'bodyStrong'}>{exercise.name}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {details}
-      </AppText>
-      {injuryConflict && (
-        <Note icon="warning" color="danger">
-          {injuryConflict}
-        </Note>
-      )}
-    </View>
+    <>
+      {!isLargeText && tile}
+      <View style={styles.titles}>
+        <AppText variant={isOpen ? 'heading' : 'bodyStrong'}>{exercise.name}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {details}
+        </AppText>
+        {injuryConflict && (
+          <Note icon="warning" color="danger">
+            {injuryConflict}
+          </Note>
+        )}
+      </View>
+    </>
   );
 }
 

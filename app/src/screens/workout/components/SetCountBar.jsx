@@ -12,7 +12,7 @@ export function SetCountBar({ style }) {
   return (
     <Row gap="md" style={style}>
       <ProgressBar label="Sets done" color="lift" progress={fraction} style={styles.bar} />
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
         {`${loggedCount} of ${formatCount(setCount, 'set')}`}
       </AppText>
     </Row>

@@ -61,7 +61,12 @@ export function WorkoutHeader({ session, mode, hasBackButton, onFinish, onStopEd
         )}
       </ScreenHeader>
       {mode === 'planned' && (
-        <AppText variant="caption" color="textSecondary" style={styles.status}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+          style={styles.status}
+        >
           {summarizeSession(timedSession, profile)}
         </AppText>
       )}

@@ -23,7 +23,7 @@ export const APPEARANCES_BY_SET_TYPE = {
   failed: {
     letter: 'F',
     title: 'Failed set',
-    subtitle: 'You missed a rep. Log those you finished, even 0',
+    subtitle: 'Log the reps before the miss',
     icon: 'close',
     color: 'danger',
   },
