@@ -44,7 +44,7 @@ test('nutrition with a menu', async ({ phone }) => {
   await pressRow(phone, /kcal \d+ g$/);
   await captureScreen(phone, 'nutrition-meal-item');
   await phone.pressControl('Close');
-  await phone.pressControl('Add to plan');
+  await phone.pressControl(/^Add to plan/);
   await phone.pressControl(/^Copy a meal/);
   await phone.pressControl('Dinner', 'radio');
   await captureScreen(phone, 'nutrition-meal-copy');

@@ -48,7 +48,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     },
     steps: [
       'Boil the diced potato for 8 minutes. Soak the soy crumbles in hot water, and drain.',
-      'Fry it in the oil with the crumbled tofu, pepper and smoked paprika.',
+      'Fry them in the oil with the crumbled tofu, pepper and smoked paprika.',
       'Add the potato, let it crisp, and wilt in the spinach.',
     ],
   },
@@ -83,7 +83,7 @@ export const BEAN_AND_TOFU_BREAKFASTS = [
     },
     steps: [
       'Soak the soy crumbles, then fry them in the oil with smoked paprika, cumin and salt.',
-      'Roll it in the warm tortillas with the salsa and avocado.',
+      'Roll them in the warm tortillas with the salsa and avocado.',
     ],
   },
   {

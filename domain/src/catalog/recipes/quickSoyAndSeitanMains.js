@@ -13,7 +13,7 @@ export const QUICK_SOY_AND_SEITAN_MAINS = [
     },
     steps: [
       'Soak the soy crumbles in hot water for 5 minutes, and drain.',
-      'Fry it in the oil with the pepper, cumin, smoked paprika and salt.',
+      'Fry them in the oil with the pepper, cumin, smoked paprika and salt.',
       'Fill warm tortillas, and top with the diced tomato.',
     ],
   },

@@ -50,7 +50,7 @@ export const SEAFOOD_MAINS = [
       'lime-juice': [8, 20],
     },
     steps: [
-      'Season the cod with cumin and paprika, and bake it for 10 minutes, until it flakes.',
+      'Season the cod with cumin and paprika, and bake it at 200 °C (400 °F) for 10 minutes, until it flakes.',
       'Toss the shredded cabbage and mango in the lime juice.',
       'Pile into warm tortillas with the avocado.',
     ],
@@ -145,7 +145,7 @@ export const SEAFOOD_MAINS = [
     },
     steps: [
       'Cook the rice, and stir in the lemon juice.',
-      'Bake the trout for 12 minutes, until it flakes, and steam the beans.',
+      'Bake the trout at 200 °C (400 °F) for 12 minutes, until it flakes, and steam the beans.',
       'Scatter with toasted almonds.',
     ],
   },

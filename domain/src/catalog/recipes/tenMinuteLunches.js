@@ -197,8 +197,8 @@ export const TEN_MINUTE_LUNCHES = [
       'olive-oil': [4, 20],
     },
     steps: [
-      'Simmer the soy crumbles in a little water with cumin and chili until the pan is dry, then fry it in the oil.',
-      'Warm the rinsed canned beans in it, and serve on the spinach and tomato with the lime juice.',
+      'Simmer the soy crumbles in a little water with cumin and chili until the pan is dry, then fry them in the oil.',
+      'Warm the rinsed canned beans with them, and serve on the spinach and tomato with the lime juice.',
     ],
   },
   {

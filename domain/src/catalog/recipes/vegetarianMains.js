@@ -225,7 +225,7 @@ export const VEGETARIAN_MAINS = [
       'olive-oil': [2, 10],
     },
     steps: [
-      'Roast the squash with the oil and sage for 25 minutes, adding the canned beans and kale for the last 8.',
+      'Roast the squash with the oil and sage at 200 °C (400 °F) for 25 minutes, adding the canned beans and kale for the last 8.',
       'Serve on the boiled quinoa with the seeds.',
     ],
   },

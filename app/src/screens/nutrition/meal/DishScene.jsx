@@ -1,4 +1,4 @@
-import { getMealPicture, listIngredientPictures } from '@kilomile/domain';
+import { getMealPicture, listIngredientPictures, splitRecipeItems } from '@kilomile/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { FoodImage } from '../../../components/index.js';
@@ -14,10 +14,11 @@ const INGREDIENT_LAYOUTS = [
   { x: 142, y: 32, size: 28, rotate: '18deg' },
 ];
 
-/** The dish of `meal` among its main ingredients, which repeat if it has only a few. */
-export function DishScene({ meal }) {
+/** The dish of `meal` among its ingredients, which repeat if there are few. `recipe` is optional. */
+export function DishScene({ meal, recipe }) {
   const { colors, shadows } = useTheme();
-  const pictures = listIngredientPictures(meal);
+  const items = recipe ? splitRecipeItems(recipe, meal.items).ingredients : meal.items;
+  const pictures = listIngredientPictures({ ...meal, items });
   const layouts = INGREDIENT_LAYOUTS.slice(0, 2 * pictures.length);
 
   return (

@@ -18,7 +18,7 @@ export function MealHeroCard({ meal, recipe }) {
 
   return (
     <Card isFlush>
-      <DishScene meal={meal} />
+      <DishScene meal={meal} recipe={recipe} />
       <View style={styles.body}>
         <Row isWrapping gap="xs" justify="center">
           {meal.checked && <Pill label="Eaten" icon="checkmark" color="success" />}
