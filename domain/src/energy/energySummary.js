@@ -26,10 +26,10 @@ const MIN_RATE_WEIGH_IN_COUNT = 3;
 
 /** `weeklyChangeKg` is null without three recent weigh-ins that span a week. */
 function summarizeWeight(days, { profile, today }) {
-  const weighIns = removeOutliers(days.filter((day) => day.weightKg !== null));
+  const weighIns = days.filter((day) => day.weightKg !== null);
   const series = summarizeBodyWeight(weighIns, { startDate: days[0].date, weightUnit: 'kg' });
   const firstRecentDate = addDays(today, -RECENT_DAY_COUNT);
-  const recentWeighIns = weighIns.filter(({ date }) => date >= firstRecentDate);
+  const recentWeighIns = removeOutliers(weighIns).filter(({ date }) => date >= firstRecentDate);
   const hasRate =
     recentWeighIns.length >= MIN_RATE_WEIGH_IN_COUNT &&
     recentWeighIns.at(-1).date >= addDays(recentWeighIns[0].date, DAYS_PER_WEEK);
