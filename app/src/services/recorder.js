@@ -7,6 +7,7 @@ import {
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { BASE_AUDIO_MODE } from './audioMode.js';
 
 // LOW_QUALITY would record 3gp on Android, which transcription servers reject.
 const RECORDING_OPTIONS = {
@@ -19,7 +20,7 @@ let activeRecorder = null;
 
 async function releaseMicrophone(audioRecorder) {
   audioRecorder.release();
-  await setAudioModeAsync({ allowsRecording: false });
+  await setAudioModeAsync({ ...BASE_AUDIO_MODE, allowsRecording: false });
 }
 
 /** Frees the microphone, and resolves to the recorded file. */

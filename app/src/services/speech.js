@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { speak, stop } from 'expo-speech';
 import pLimit from 'p-limit';
+import { BASE_AUDIO_MODE } from './audioMode.js';
 
 const TICK_INTERVAL_MS = 1000;
 // A phone without a speech engine never reports the end of an utterance.
@@ -17,14 +18,12 @@ function runAudioTask(task) {
   return enqueueTask(task).catch(() => {});
 }
 
-// Music returns to its volume only when the session is deactivated. The whole mode is set each time,
-// because dictation resets it.
+// Music returns to its volume only when the session is deactivated.
 async function switchAudioMode(interruptionMode) {
   // iOS reports an error if audio was still playing, although it does deactivate the session.
   await Promise.allSettled([setIsAudioActiveAsync(false)]);
   await setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
+    ...BASE_AUDIO_MODE,
     interruptionMode,
   });
   await setIsAudioActiveAsync(true);

@@ -20,7 +20,10 @@ function listEffectivePoints(history, startDate, today) {
  * one) from `startDate` on. Values are whole seconds per `distanceUnit`.
  */
 export function summarizeThresholdPace(paces, { startDate, today, distanceUnit }) {
-  const history = paces.map(({ date, thresholdPaceSecPerKm, source }) => ({
+  // A first race time replaces an estimate. It does not show that the athlete has become faster.
+  const firstMeasuredIndex = paces.findIndex(({ source }) => source !== 'level');
+  const shownPaces = paces.slice(Math.max(firstMeasuredIndex, 0));
+  const history = shownPaces.map(({ date, thresholdPaceSecPerKm, source }) => ({
     date,
     isEstimated: source === 'level',
     value: Math.round(thresholdPaceSecPerKm * convertToKm(1, distanceUnit)),

@@ -5,6 +5,7 @@ import {
   formatLivePace,
   getOpenRunTitle,
 } from '../recording/statusText.js';
+import { formatTreadmillSpeed } from '../recording/treadmill.js';
 import { SEC_PER_MIN, formatDuration, formatPace } from '../units/durations.js';
 import { getSessionIcon } from './sessionIcon.js';
 
@@ -14,6 +15,8 @@ const PAUSED_TIMEOUT_MS = 4 * 3_600_000;
 
 function describeStepDetail(openRun, status) {
   const { distanceUnit, usesLocation } = openRun;
+  const speed = !usesLocation && formatTreadmillSpeed(openRun, status.stepIndex);
+  if (speed) return `Speed ${speed}`;
   if (status.step?.paceRange) {
     const { minSec, maxSec } = status.step.paceRange;
     return `Target ${formatPace(minSec, distanceUnit)}–${formatPace(maxSec, distanceUnit)} /${distanceUnit}`;
