@@ -33,7 +33,7 @@ export function findUnratedRun(records, today) {
 }
 
 /** Formats as "Today · 7.1 km · 38:30 · 156 bpm". */
-export function describeHealthRun(runLog, { today, units }) {
+export function describeRunLog(runLog, { today, units }) {
   const summary = `${formatRelativeDay(runLog.date, today)} · ${summarizeRunLog(runLog, units)}`;
   const heartRateBpm = runLog.recording?.averageHeartRateBpm;
   return heartRateBpm ? `${summary} · ${heartRateBpm}\u00a0bpm` : summary;

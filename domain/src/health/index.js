@@ -1,5 +1,5 @@
 export * from './healthChanges.js';
 export * from './healthEntries.js';
-export { createWorkoutOperation } from './healthLinks.js';
+export * from './runMatches.js';
 export { listMatchOptions } from './sessionMatches.js';
 export { parseHealthChanges } from './sourceRecords.js';

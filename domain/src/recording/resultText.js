@@ -1,4 +1,4 @@
-import { sumBy } from '../collections/collections.js';
+import { findMinBy, sumBy } from '../collections/collections.js';
 import { formatCount } from '../numbers/numberText.js';
 import { clampNumber } from '../numbers/numbers.js';
 import { calculateRunPace } from '../running/runLog.js';
@@ -101,15 +101,23 @@ export function describeUntrackedTime({ recording, untrackedSec }, distanceUnit)
   };
 }
 
-function findBestTimes(runLogs) {
-  const bestSecByDistance = {};
-  for (const { distance, durationSec } of runLogs.flatMap(listBestEfforts))
-    bestSecByDistance[distance] = Math.min(bestSecByDistance[distance] ?? Infinity, durationSec);
-  return bestSecByDistance;
+/**
+ * Returns the time among `runLogs` that `effort` beats, or null. A longer run has no time for that
+ * distance unless it was recorded, but a faster average shows that `effort` is no record.
+ */
+function findBeatenSec({ distance, durationSec }, runLogs) {
+  const { distanceKm } = BEST_EFFORT_DISTANCES[distance];
+  const isFaster = (runLog) =>
+    runLog.distanceKm >= distanceKm && calculateRunPace(runLog) * distanceKm <= durationSec;
+  if (runLogs.some(isFaster)) return null;
+
+  const efforts = runLogs.flatMap(listBestEfforts).filter((effort) => effort.distance === distance);
+  const bestSec = findMinBy(efforts, (effort) => effort.durationSec)?.durationSec;
+  return durationSec < bestSec ? bestSec : null;
 }
 
-function describeImprovement({ distance, durationSec }, { period, bestSecByDistance }) {
-  const gainSec = bestSecByDistance[distance] - durationSec;
+function describeImprovement({ distance, durationSec }, { period, beatenSec }) {
+  const gainSec = beatenSec - durationSec;
   const gain = gainSec < SEC_PER_MIN ? formatCount(gainSec, 'second') : formatDuration(gainSec);
   const { label } = BEST_EFFORT_DISTANCES[distance];
   return {
@@ -121,19 +129,14 @@ function describeImprovement({ distance, durationSec }, { period, bestSecByDista
 /** Returns `{ title, subtitle }` for each best effort of `runLog` that beats `earlierLogs`, or those of its year. */
 export function listRunRecords(runLog, earlierLogs) {
   const year = runLog.date.slice(0, 4);
-  const periods = [
-    { period: 'yet', bestSecByDistance: findBestTimes(earlierLogs) },
-    {
-      period: 'this year',
-      bestSecByDistance: findBestTimes(earlierLogs.filter(({ date }) => date.startsWith(year))),
-    },
-  ];
+  const yearLogs = earlierLogs.filter(({ date }) => date.startsWith(year));
 
   return listBestEfforts(runLog).flatMap((effort) => {
-    const beatenPeriod = periods.find(
-      ({ bestSecByDistance }) => effort.durationSec < bestSecByDistance[effort.distance],
-    );
-    return beatenPeriod ? describeImprovement(effort, beatenPeriod) : [];
+    const record = [
+      { period: 'yet', beatenSec: findBeatenSec(effort, earlierLogs) },
+      { period: 'this year', beatenSec: findBeatenSec(effort, yearLogs) },
+    ].find(({ beatenSec }) => beatenSec !== null);
+    return record ? describeImprovement(effort, record) : [];
   });
 }
 

@@ -62,6 +62,13 @@ test('names a best effort that beats only this year’s runs', () => {
   ]);
 });
 
+test('names no record for a mile that is slower than the average of a typed 5K', () => {
+  const typedRun = { date: '2027-01-11', distanceKm: 5, durationSec: 1500, recording: null };
+  const earlierLogs = [buildMileRun('2027-01-04', 510), typedRun];
+
+  assert.deepEqual(listRunRecords(buildMileRun('2027-02-09', 501), earlierLogs), []);
+});
+
 test('names no record for a first run', () => {
   assert.deepEqual(listRunRecords(buildMileRun('2027-02-09', 501), []), []);
 });

@@ -74,6 +74,7 @@ export function listLiveStats({ session, usesLocation, distanceUnit }, status) {
   if (!usesLocation) {
     if (!status.step) return [];
     const laterSec = sumStepsSec(session.runTarget.steps.slice(status.stepIndex + 1));
+    if (laterSec === 0) return [time];
     return [time, { value: formatDuration(status.step.remainingSec + laterSec), label: 'to go' }];
   }
 

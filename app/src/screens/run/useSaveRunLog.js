@@ -6,6 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
 import { useServices, useStores, useSyncStore } from '../../stores/AppContext.js';
 import { useLoadRunAchievement } from '../../stores/recording/useLoadRunAchievement.js';
+import { useChangeMatch } from './useChangeMatch.js';
 
 /**
  * `saveRun(values)` logs or corrects `run`, or logs a new unplanned run if `run` is undefined, and
@@ -17,6 +18,7 @@ export function useSaveRunLog(run, { isCorrection, leaveScreen }) {
   const { recordStore } = useStores();
   const loadDateRange = useSyncStore((state) => state.loadDateRange);
   const dispatchOperation = useDispatchOperation();
+  const changeMatch = useChangeMatch();
   const loadRunAchievement = useLoadRunAchievement();
   // One id for the life of the form, so that saving twice cannot log two runs.
   const [id] = useState(() => run?.id ?? device.createId());
@@ -61,6 +63,7 @@ export function useSaveRunLog(run, { isCorrection, leaveScreen }) {
       session: getRecords().session[similarLog.id],
     });
     if (!isSaved) return;
+    if (session && !(await changeMatch(getRecords().runLog[similarLog.id], session))) return;
 
     leaveScreen();
     showToast('Run updated');

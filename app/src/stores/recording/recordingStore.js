@@ -184,6 +184,7 @@ export function createRecordingStore({ services, ...stores }) {
     return {
       ...INITIAL_STATE,
       refreshStatus,
+      storeRoute: storage.storeRoute,
       updateLocation,
 
       /** Opens a run in its ready phase, with the `fields` of `createOpenRun`. An open run stays. */

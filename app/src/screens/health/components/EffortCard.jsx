@@ -1,11 +1,11 @@
-import { describeHealthRun, getEffortNoticeId } from '@kilomile/domain';
+import { describeRunLog, getEffortNoticeId } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, EffortPicker, IconButton, ListRow } from '../../../components/index.js';
 import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
 import { useProfile, useRecord } from '../../../hooks/useRecords.js';
 import { SPACING, createTint, useTheme } from '../../../theme/index.js';
 import { useUndoableChange } from '../../calendar/useUndoableChange.js';
-import { MatchRow } from './MatchRow.jsx';
+import { MatchRow } from '../../run/components/MatchRow.jsx';
 
 export function EffortCard({ runLog, today }) {
   const { colors } = useTheme();
@@ -46,7 +46,7 @@ export function EffortCard({ runLog, today }) {
         icon="watch"
         color="run"
         title="How did your run feel?"
-        subtitle={describeHealthRun(runLog, { today, units: profile })}
+        subtitle={describeRunLog(runLog, { today, units: profile })}
         trailing={dismissButton}
       />
       <EffortPicker value={null} onChange={saveEffort} />

@@ -1,24 +1,21 @@
-import { describeHealthLog, findRunLink, formatRelativeDay } from '@kilomile/domain';
+import { describeHealthLog, formatRelativeDay } from '@kilomile/domain';
 import { useState } from 'react';
 import { ListCard, ListRow, SectionLabel } from '../../../components/index.js';
-import { useProfile, useRecords } from '../../../hooks/useRecords.js';
+import { useProfile } from '../../../hooks/useRecords.js';
 import { useRetainedValue } from '../../../hooks/useRetainedValue.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { getActivityAppearance } from '../../activities/activityAppearance.js';
-import { MatchSheet } from './MatchSheet.jsx';
+import { MatchSheet } from '../../run/components/MatchSheet.jsx';
 
 const APPEARANCES_BY_TYPE = {
   runLog: { icon: 'footsteps', color: 'run' },
   weighIn: { icon: 'scale', color: 'success' },
 };
 
-/** A run opens its match, unless the athlete has corrected its figures. */
+/** A run opens its match. */
 export function HealthLogList({ logs }) {
   const today = useToday();
   const profile = useProfile();
-  const movableRuns = useRecords((records) =>
-    logs.filter((log) => log === records.runLog[log.id] && findRunLink(records, log)),
-  );
   const [selectedRun, setSelectedRun] = useState(null);
   const shownRun = useRetainedValue(selectedRun);
 
@@ -34,7 +31,7 @@ export function HealthLogList({ logs }) {
               {...(APPEARANCES_BY_TYPE[type] ?? getActivityAppearance(log))}
               title={title}
               subtitle={`${formatRelativeDay(log.date, today)} · ${summary}`}
-              onPress={movableRuns.includes(log) ? () => setSelectedRun(log) : undefined}
+              onPress={type === 'runLog' ? () => setSelectedRun(log) : undefined}
             />
           );
         })}

@@ -70,7 +70,7 @@ export function LiveRun({ openRun, status }) {
         status={status}
         color={color}
         isDimmed={isPaused}
-        isCompact={isCompact || (isReady && session !== null)}
+        isCompact={isCompact || (isReady && session?.runTarget.steps.length > 1)}
       />
       {problem && <RunProblemBanner problem={problem} isLocked={isLocked} />}
       {usesLocation && !step && <LiveRoute key={status.distanceKm.toFixed(1)} />}

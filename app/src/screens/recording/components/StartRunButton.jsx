@@ -1,3 +1,4 @@
+import { getRunNoun } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
@@ -11,8 +12,8 @@ export function StartRunButton({ session = null, label, variant = 'run', ...butt
   const { distanceUnit } = useProfile();
   const { thresholdPaceSecPerKm } = useRunZones(useToday());
   const prepareRun = useRecordingStore((state) => state.prepareRun);
-  const hasStartedRun = useRecordingStore(
-    ({ status }) => status !== null && status.phase !== 'ready',
+  const startedNoun = useRecordingStore(({ openRun, status }) =>
+    openRun && status.phase !== 'ready' ? getRunNoun(openRun.session ?? {}) : null,
   );
 
   const [openRecording] = useAsyncAction(async () => {
@@ -22,7 +23,7 @@ export function StartRunButton({ session = null, label, variant = 'run', ...butt
 
   return (
     <Button
-      label={hasStartedRun ? 'Back to your run' : label}
+      label={startedNoun ? `Back to your ${startedNoun}` : label}
       icon="play"
       variant={variant}
       onPress={openRecording}

@@ -16,12 +16,16 @@ export function RideCard({ session }) {
   const ride = activityLog
     ? { ...activityLog, state: 'done' }
     : { id, date: date < today ? date : today, type: 'ride', durationMin: runTarget.durationMin };
-  const effort = activityLog ? String(activityLog.effort ?? '–') : 'Easy';
+  const effort = activityLog ? activityLog.effort : 'Easy';
+  const stats = [
+    createCountStat(ride.durationMin, 'minute'),
+    effort && { value: String(effort), label: 'effort' },
+  ];
   const openForm = () => openActivity({ ...ride, session });
 
   return (
     <RunCard
-      stats={[createCountStat(ride.durationMin, 'minute'), { value: effort, label: 'effort' }]}
+      stats={stats.filter(Boolean)}
     >
       <AppText color="textSecondary">{WORKOUT_TYPES.ride.purpose}</AppText>
       {activityLog ? (

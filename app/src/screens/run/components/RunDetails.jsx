@@ -1,13 +1,14 @@
-import { findRunLink } from '@kilomile/domain';
+import { isRunning, listMatchOptions } from '@kilomile/domain';
 import { AppText, ListCard, ListRow } from '../../../components/index.js';
-import { useRecords } from '../../../hooks/useRecords.js';
-import { MatchRow } from '../../health/components/MatchRow.jsx';
+import { useRecordList } from '../../../hooks/useRecords.js';
+import { MatchRow } from './MatchRow.jsx';
 
-/** The note and heart rate of `runLog`, and its match if it came from a watch. */
+/** The note and heart rate of `runLog`, and the planned run that it counts as. */
 export function RunDetails({ runLog }) {
-  const link = useRecords((records) => findRunLink(records, runLog));
+  const matchOptions = listMatchOptions(runLog, useRecordList('session'));
+  const hasMatch = isRunning(runLog) && !runLog.isAssumed && matchOptions.length > 0;
   const heartRateBpm = runLog.recording?.averageHeartRateBpm;
-  if (!runLog.note && !heartRateBpm && !link) return null;
+  if (!runLog.note && !heartRateBpm && !hasMatch) return null;
 
   return (
     <ListCard>
@@ -22,7 +23,7 @@ export function RunDetails({ runLog }) {
           trailing={<AppText variant="bodyStrong">{`${heartRateBpm} bpm`}</AppText>}
         />
       )}
-      {link && <MatchRow runLog={runLog} icon="watch" trailing={undefined} />}
+      {hasMatch && <MatchRow runLog={runLog} icon="swap-horizontal" trailing={undefined} />}
     </ListCard>
   );
 }

@@ -1,7 +1,5 @@
 import {
-  createWorkoutOperation,
-  describeHealthRun,
-  findRunLink,
+  describeRunLog,
   formatRelativeDay,
   getSessionTitle,
   listMatchOptions,
@@ -15,15 +13,14 @@ import {
   getSessionAppearance,
   showToast,
 } from '../../../components/index.js';
-import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useProfile, useRecordList } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { useStores } from '../../../stores/AppContext.js';
+import { useChangeMatch } from '../useChangeMatch.js';
 
-/** Lets a run from the watch count as another run of its week, or as none. */
+/** Lets `runLog` count as another run of its week, or as none. */
 export function MatchSheet({ isOpen, runLog, onClose }) {
-  const { recordStore } = useStores();
-  const dispatchOperation = useDispatchOperation();
+  const changeMatch = useChangeMatch();
   const today = useToday();
   const profile = useProfile();
   const sessions = listMatchOptions(runLog, useRecordList('session'));
@@ -44,15 +41,12 @@ export function MatchSheet({ isOpen, runLog, onClose }) {
     },
   ];
 
-  async function changeMatch(sessionId) {
+  const [chooseMatch] = useAsyncAction(async (sessionId) => {
     onClose();
-    const { records } = recordStore.getState();
-    const link = findRunLink(records, runLog);
-    if (!link || sessionId === runLog.sessionId) return;
-
-    const { op, payload } = createWorkoutOperation(link, records, { logId: sessionId ?? link.id });
-    if (await dispatchOperation(op, payload)) showToast('Match changed');
-  }
+    if (sessionId === runLog.sessionId) return;
+    const session = sessions.find(({ id }) => id === sessionId);
+    if (await changeMatch(runLog, session)) showToast('Match changed');
+  });
 
   return (
     <Sheet
@@ -60,7 +54,7 @@ export function MatchSheet({ isOpen, runLog, onClose }) {
       icon="swap-horizontal"
       color="run"
       title="Which run was this?"
-      subtitle={describeHealthRun(runLog, { today, units: profile })}
+      subtitle={describeRunLog(runLog, { today, units: profile })}
       onClose={onClose}
     >
       <DividedList>
@@ -71,7 +65,7 @@ export function MatchSheet({ isOpen, runLog, onClose }) {
             role="radio"
             aria-checked={sessionId === runLog.sessionId}
             trailing={<CheckMark isChecked={sessionId === runLog.sessionId} />}
-            onPress={() => changeMatch(sessionId)}
+            onPress={() => chooseMatch(sessionId)}
           />
         ))}
       </DividedList>

@@ -5,7 +5,9 @@ import { useRecord } from '../../../hooks/useRecords.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { MatchSheet } from './MatchSheet.jsx';
 
-/** Names the planned run that `runLog` from the watch counts as, and lets the athlete change it. */
+const SOURCE_TEXTS = { manual: 'Typed by you', recording: 'Recorded here', import: 'From a file' };
+
+/** Names the planned run that `runLog` counts as, and lets the athlete change it. */
 export function MatchRow({ runLog, ...rowProps }) {
   const { health } = useServices();
   const session = useRecord('session', runLog.id);
@@ -17,7 +19,7 @@ export function MatchRow({ runLog, ...rowProps }) {
       <ListRow
         aria-label={`Change match. ${title}`}
         title={title}
-        subtitle={`From ${health.name}`}
+        subtitle={SOURCE_TEXTS[runLog.source] ?? `From ${health.name}`}
         trailing={<Pill icon="swap-horizontal" label="Change" />}
         onPress={() => setIsSheetOpen(true)}
         {...rowProps}
