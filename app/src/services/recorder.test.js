@@ -96,7 +96,9 @@ test('leaves the recording audio mode when starting fails', async () => {
 
   await expect(recorder.startRecording()).rejects.toThrow('The microphone didn’t start');
 
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: false }));
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: false }),
+  );
 });
 
 test('lets an open run go on speaking in the background after a dictation', async () => {

@@ -11,14 +11,21 @@ const FREE_RUN = buildUnplannedRun({ source: 'recording', recording: { measuredK
 
 function changeMatch(records, session) {
   const [runLog] = Object.values(records.runLog);
-  return applyOperations(records, listMatchOperations(runLog, { session, extraId: 'extra' }, records));
+  return applyOperations(
+    records,
+    listMatchOperations(runLog, { session, extraId: 'extra' }, records),
+  );
 }
 
 const MATCHED = changeMatch(applyOperation(PLAN, 'saveRunLog', FREE_RUN), TEMPO_RUN);
 
 test('moves a free run with its recording to the planned run', () => {
   assert.deepEqual(
-    Object.values(MATCHED.runLog).map(({ sessionId, focus, recording }) => [sessionId, focus, recording]),
+    Object.values(MATCHED.runLog).map(({ sessionId, focus, recording }) => [
+      sessionId,
+      focus,
+      recording,
+    ]),
     [[TEMPO_RUN.id, 'tempo', { measuredKm: 5 }]],
   );
 });
@@ -29,7 +36,10 @@ test('reopens the planned run when its log becomes an extra run', () => {
 
 test('leaves an extra run without a session', () => {
   assert.deepEqual(
-    Object.values(changeMatch(MATCHED, undefined).runLog).map(({ id, sessionId }) => [id, sessionId]),
+    Object.values(changeMatch(MATCHED, undefined).runLog).map(({ id, sessionId }) => [
+      id,
+      sessionId,
+    ]),
     [['extra', null]],
   );
 });

@@ -36,7 +36,10 @@ test('converts the rounded threshold of a 35:00 5K back to 35:00', () => {
 });
 
 test('measures no change from a pace that was estimated from the level', () => {
-  const paces = [{ ...PACES[0], source: 'level' }, { ...PACES[1], source: 'calculator' }];
+  const paces = [
+    { ...PACES[0], source: 'level' },
+    { ...PACES[1], source: 'calculator' },
+  ];
 
   assert.equal(summarizeThresholdPace(paces, OPTIONS).change, 0);
 });

@@ -18,12 +18,10 @@ async function openFreeRun(access = 'granted') {
   return app;
 }
 
-async function recordTenMinutes() {
-  const app = await openFreeRun();
+async function recordTenMinutes({ services, setClock }) {
   await pressControl('Go');
-  await app.setClock({ now: START_MS + 600_000 });
-  await act(() => app.services.location.sendFixes(buildFixes({ startMs: START_MS, endSec: 600 })));
-  return app;
+  await setClock({ now: START_MS + 600_000 });
+  await act(() => services.location.sendFixes(buildFixes({ startMs: START_MS, endSec: 600 })));
 }
 
 async function finishRun() {
@@ -69,7 +67,7 @@ test('discards a run that was started by mistake with one tap', async () => {
 });
 
 test('leaves the route off a share card until it is added', async () => {
-  await recordTenMinutes();
+  await recordTenMinutes(await openFreeRun());
   await finishRun();
   await pressControl('Save run');
 
@@ -78,4 +76,20 @@ test('leaves the route off a share card until it is added', async () => {
   const { props } = screen.getByLabelText('Show my route');
   // Android's native switch names its value `on`.
   expect(props.on ?? props.value).toBe(false);
+});
+
+test('keeps the route of a free run that is matched to a planned one while offline', async () => {
+  const { services, setClock, setIsOnline } = await renderApp({ hasPlan: true });
+  await setIsOnline(false);
+  await pressControl('Run', 'tab');
+  await pressControl('Start a free run');
+  await recordTenMinutes({ services, setClock });
+  await finishRun();
+  await pressControl('Save run');
+  await pressControl('Done');
+
+  await pressControl(/^Change match/);
+  await pressControl(/^Tempo run/, 'radio');
+
+  expect(screen.getByLabelText('Your route')).toBeOnTheScreen();
 });

@@ -24,12 +24,17 @@ export function useChangeMatch() {
     const routeId = runLog.recording?.routeId;
     const route = routeId && (await findRoute(routeId));
     const extraId = device.createId();
+    // First, because this phone's copy of a route is deleted with its log.
+    if (route) await storeRoute({ id: routeId, runLogId: session?.id ?? extraId, route });
     const { records } = recordStore.getState();
 
-    for (const { op, payload } of listMatchOperations(runLog, { session, route, extraId }, records)) {
+    for (const { op, payload } of listMatchOperations(
+      runLog,
+      { session, route, extraId },
+      records,
+    )) {
       if (!(await dispatchOperation(op, payload))) return false;
     }
-    if (route) await storeRoute({ id: routeId, runLogId: session?.id ?? extraId, route });
     return true;
   };
 }

@@ -24,9 +24,7 @@ export function RideCard({ session }) {
   const openForm = () => openActivity({ ...ride, session });
 
   return (
-    <RunCard
-      stats={stats.filter(Boolean)}
-    >
+    <RunCard stats={stats.filter(Boolean)}>
       <AppText color="textSecondary">{WORKOUT_TYPES.ride.purpose}</AppText>
       {activityLog ? (
         <Button label="Edit this ride" variant="secondary" onPress={openForm} />
