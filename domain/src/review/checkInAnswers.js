@@ -24,11 +24,6 @@ export function createCheckInAnswers(weekId) {
   };
 }
 
-/** Drops the area that stays selected in the form after the pain is set back to 0. */
-export function createCheckInRequest(answers) {
-  return { ...answers, painArea: answers.jointPain === 0 ? null : answers.painArea };
-}
-
 /** Returns whether the stored `checkIn` has other answers than this phone's `draft` for its week. */
 export function isDraftSuperseded(draft, checkIn) {
   if (draft?.weekId !== checkIn.id) return false;

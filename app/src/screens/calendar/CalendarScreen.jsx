@@ -6,7 +6,6 @@ import {
   getWeekOffset,
   getWeekStart,
 } from '@kilomile/domain';
-import { useEffect } from 'react';
 import { Button, IconButton, Screen, ScreenHeader, Skeleton } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { DayList } from './components/DayList.jsx';
@@ -25,12 +24,6 @@ export function CalendarScreen({ navigation, route }) {
   const weekOffset = getWeekOffset(startDate, today);
   const { isLoading, week, nearbySessions, hasTraining, days, totals, warnings } =
     useCalendarWeek(startDate);
-
-  // The current week has no `date`, so that the calendar follows today into the next week.
-  const hasRedundantDate = weekOffset === 0 && route.params?.date !== undefined;
-  useEffect(() => {
-    if (hasRedundantDate) navigation.setParams({ date: undefined });
-  }, [hasRedundantDate, navigation]);
 
   const showWeek = (date) => navigation.setParams({ date });
   const showPreviousWeek = () => showWeek(addDays(startDate, -DAYS_PER_WEEK));

@@ -1,4 +1,4 @@
-import { checkInFormSchema, createCheckInAnswers, createCheckInRequest } from '@kilomile/domain';
+import { checkInFormSchema, createCheckInAnswers } from '@kilomile/domain';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { createResolver } from '../../components/fields/createResolver.js';
@@ -36,7 +36,7 @@ export function useCheckInForm(weekId, targetsOffer) {
     const measuredExpenditure = !declinesTargets && targetsOffer?.measuredExpenditure;
     if (weightKg && !(await updateProfile({ weightKg }))) return;
     if (measuredExpenditure && !(await updateProfile({ measuredExpenditure }))) return;
-    await sendSyncedRequest({ url: '/checkin', data: createCheckInRequest(values) });
+    await sendSyncedRequest({ url: '/checkin', data: values });
   });
 
   return {
