@@ -94,7 +94,8 @@ function describeLiftVolume(adjustment) {
 }
 
 function describeRunVolume(adjustment, { distanceUnit }) {
-  const formatAmount = (distanceKm) => formatDistance(distanceKm, distanceUnit);
+  const suffix = adjustment.reason === 'race' ? ', plus the race' : '';
+  const formatAmount = (distanceKm) => `${formatDistance(distanceKm, distanceUnit)}${suffix}`;
   const formatTransition = () =>
     `${formatNumber(convertFromKm(adjustment.before, distanceUnit), 1)} → ${formatAmount(adjustment.after)}`;
   return describeVolume(adjustment, { formatAmount, formatTransition });

@@ -10,6 +10,7 @@ export const REASON_HEADINGS = {
   override: 'Because this week is different',
   partWeek: 'Because only part of the week is left',
   fullWeek: 'Because a full week follows a short one',
+  gradualReturn: 'Because you are building back gradually',
   backToUsual: 'Because your usual training resumes',
   pain: 'Because a joint hurts',
   injuries: 'Because of your injuries',

@@ -56,6 +56,7 @@ export function findChangeCause({ previousPlan, plan }, { kind, limit, isRise })
 
   const temporaryReason = findTemporaryReason(plan, kind);
   if (temporaryReason && (!isRise || temporaryReason === 'override')) return temporaryReason;
+  if (temporaryReason === 'recovery' || temporaryReason === 'restart') return 'gradualReturn';
   if (week.firstDate !== week.startDate) return 'partWeek';
   if (kind === 'runVolume' && state.painCut && !isRise) return 'pain';
   if (previousWeek.firstDate !== previousWeek.startDate) return 'fullWeek';

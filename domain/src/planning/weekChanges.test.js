@@ -112,7 +112,7 @@ test('does not give race recovery as the reason for more running', () => {
 
   athlete.submitCheckIn(2);
 
-  assert.equal(listChanges(athlete.getPlan(3), 'runVolume')[0].reason, 'backToUsual');
+  assert.equal(listChanges(athlete.getPlan(3), 'runVolume')[0].reason, 'gradualReturn');
 });
 
 test('does not give a new block as the reason for more reps without a load', () => {

@@ -36,11 +36,13 @@ export function isWeekTrained(sessionCounts) {
 }
 
 /** Returns the `{ change, reason }` that a week earned for the volume of `kind`. */
-export function calculateEarnedChange({ score, volumes, checkIn, isIll }, kind) {
+export function calculateEarnedChange({ week, score, volumes, checkIn, isIll }, kind) {
   if (!checkIn) return { change: 0, reason: 'noCheckIn' };
   if (isIll) return { change: 0, reason: 'ill' };
   if (score.all.dueCount === 0) return { change: 0, reason: 'noSessions' };
-  if (checkIn.effort >= MIN_TOO_HARD_EFFORT) return { change: VOLUME_DECREASE, reason: 'tooHard' };
+  // A race is meant to be at the athlete's limit, and has its own recovery.
+  if (checkIn.effort >= MIN_TOO_HARD_EFFORT && week.phase !== 'race')
+    return { change: VOLUME_DECREASE, reason: 'tooHard' };
   if (!isWeekTrained(score.all)) return { change: VOLUME_DECREASE, reason: 'lowCompletion' };
 
   const completion = Math.max(getCompletion(score.all), getCompletion(score[kind]));

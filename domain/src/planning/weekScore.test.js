@@ -134,3 +134,11 @@ test('applies the check-in of a midweek start to the full week', () => {
 
   assert.equal(sumTrainingKm(athlete.getPlan(2)), 21);
 });
+
+test('holds the usual volume after a race week at effort 10', () => {
+  const athlete = createAthlete({ raceGoal: { distance: 'tenK', date: getPlanDate(1, 'Sun') } });
+
+  athlete.submitCheckIn(1, { effort: 10 });
+
+  assert.deepEqual(getBaselines(athlete), [1, 20]);
+});
