@@ -11,7 +11,7 @@ import { listZones } from './zones.js';
 const MAX_WEEKLY_PACE_CHANGE = 0.03;
 const MAX_RACE_PACE_CHANGE = 0.15;
 // A planned run lasts whole minutes, so its average pace is only this exact.
-const PLANNED_PACE_TOLERANCE = 0.02;
+export const PLANNED_PACE_TOLERANCE = 0.02;
 const PLANNED_DISTANCE_TOLERANCE = 0.2;
 // Work that was cut shorter than this can be run faster than the threshold allows.
 const MIN_RECORDED_WORK_SHARE = 0.75;

@@ -4,6 +4,7 @@ import { getSessionTitle } from '../sessions/sessionText.js';
 import { isRace } from '../sessions/sessionTypes.js';
 import { SEC_PER_MIN, formatDuration, formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
+import { PLANNED_PACE_TOLERANCE } from './paceCalibration.js';
 import { calculateRunPace } from './runLog.js';
 import { calculatePlannedPace, listRunLogStats } from './runStats.js';
 
@@ -41,8 +42,10 @@ function findWorkOutcome({ recording }, distanceUnit) {
 
 function getAverageOutcome(runLog, runTarget) {
   const paceChange = calculateRunPace(runLog) / calculatePlannedPace(runTarget) - 1;
-  if (paceChange < -PACE_TOLERANCE) return 'faster';
-  return paceChange > PACE_TOLERANCE ? 'slower' : 'onTarget';
+  // A tempo run that moves the zones must not read as on target.
+  const tolerance = runLog.focus === 'tempo' ? PLANNED_PACE_TOLERANCE : PACE_TOLERANCE;
+  if (paceChange < -tolerance) return 'faster';
+  return paceChange > tolerance ? 'slower' : 'onTarget';
 }
 
 function getOutcome(runLog, runTarget, distanceUnit) {

@@ -34,6 +34,13 @@ for (const [durationSec, repeatSec, expectedOutcome] of [
   });
 }
 
+test('classifies a tempo run that is 4% slower than planned as slower', () => {
+  const { session, runLog } = buildLoggedRun({ distanceKm: 6, durationSec: 2246 });
+  const run = { session, runLog: { ...runLog, focus: 'tempo' } };
+
+  assert.equal(compareRunResult(run, METRIC_UNITS).outcome, 'slower');
+});
+
 test('compares distance, time and pace with the target', () => {
   const run = buildLoggedRun({ distanceKm: 4.5, durationSec: 1350 });
 
