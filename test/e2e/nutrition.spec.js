@@ -16,6 +16,7 @@ test('a shopping check, edited grams and a checked meal sync after being offline
   phone,
 }) => {
   const athlete = await phone.openDemoAccount('streak');
+  const { chickenGrams: plannedGrams } = await fetchNutritionState(athlete);
   await phone.openTab('Nutrition');
   await phone.getControl('Edit breakfast').waitFor();
   await phone.updateSettings({ isOffline: true });
@@ -33,7 +34,7 @@ test('a shopping check, edited grams and a checked meal sync after being offline
 
   await expect(phone.getControl('Lunch', 'checkbox')).toBeChecked();
   expect(await fetchNutritionState(athlete)).toEqual({
-    chickenGrams: 110,
+    chickenGrams: plannedGrams,
     isLunchChecked: false,
     boughtFoodIds: [],
   });
