@@ -91,8 +91,13 @@ export function listDishChoices(request) {
   }));
 }
 
-function isWithinGroceryLimit(day, recipe) {
-  return !rankRecipes(day, [recipe], [])[0].isOverLimit;
+/** Returns those of `recipes` that exceed the week's grocery limit least, which is usually by 0. */
+function filterByGroceryLimit(day, recipes) {
+  const excessCounts = recipes.map(
+    (recipe) => rankRecipes(day, [recipe], [])[0].excessGroceryCount,
+  );
+  const minExcessCount = Math.min(...excessCounts);
+  return recipes.filter((_, index) => excessCounts[index] === minExcessCount);
 }
 
 /** The list starts after the current dish, so that repeated requests go through the others. */
@@ -108,12 +113,13 @@ function listNextRecipes({ day, meal, recipes }, request) {
     throw new AppError('no_other_dish', `No other ${slot} suits the foods that you leave out.`);
   }
   const allowedRecipes = rankRecipes(day, otherRecipes, []).map(({ recipe }) => recipe);
-  const nextRecipes = filterByPreferences(otherRecipes, [
+  const suitableRecipes = filterByPreferences(otherRecipes, [
     (recipe) => !declinedRecipeIds.includes(recipe.id),
     (recipe) => allowedRecipes.includes(recipe),
     (recipe) => createDish(day, request, recipe).sizeError === 0,
     (recipe) => matchesRuleAndStyle(recipe, day, slot),
-    (recipe) => isWithinGroceryLimit(day, recipe),
+  ]);
+  const nextRecipes = filterByPreferences(filterByGroceryLimit(day, suitableRecipes), [
     (recipe) => !isServedNearby(day, recipe),
     (recipe) => isUsualForDiet(recipe, day.profile),
   ]);
@@ -202,14 +208,15 @@ export function replaceDayMenu(request) {
   if (openSlots.length === 0) return [];
 
   const day = createMenuDay(week, { date, targets: resolveDayTargets(request), openSlots });
-  const openMeals = openSlots.map((slot) => ({
-    slot,
-    recipes: filterByPreferences(listSlotRecipes(week, day, { slot }), [
+  const openMeals = openSlots.map((slot) => {
+    const otherRecipes = filterByPreferences(listSlotRecipes(week, day, { slot }), [
       (recipe) => !meals.some((meal) => meal.date === date && meal.recipeId === recipe.id),
-      (recipe) => isWithinGroceryLimit(day, recipe),
+    ]);
+    const recipes = filterByPreferences(filterByGroceryLimit(day, otherRecipes), [
       (recipe) => !isServedNearby(day, recipe),
-    ]),
-  }));
+    ]);
+    return { slot, recipes };
+  });
   for (const meal of searchMenu(day, openMeals)) addWeekMeal(week, meal);
   return listChangedMeals(week, meals);
 }

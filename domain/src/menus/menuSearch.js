@@ -103,7 +103,9 @@ function findReplacement(day, { openMeals, attempt, triedRecipes, costWeight }) 
     const replacedScore = calculateMaxMacroScore(replacedDish, kcal, weights);
     const lossCost = replacedDish === currentDish ? CURRENT_DISH_COSTS[slot] : 0;
     return rankRecipes(day, recipes, listOtherRecipes(attempt.dishes, slot))
-      .filter(({ recipe, isOverLimit }) => !isOverLimit && !triedRecipes.has(recipe))
+      .filter(
+        ({ recipe, excessGroceryCount }) => excessGroceryCount === 0 && !triedRecipes.has(recipe),
+      )
       .map(({ recipe, cost }) => {
         const dish = createDish(day, openMeal, recipe);
         const gain = calculateMaxMacroScore(dish, kcal, weights) - replacedScore;

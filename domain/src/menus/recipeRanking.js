@@ -82,7 +82,7 @@ function isAllowedInDay(recipe, dayRecipes) {
 }
 
 /**
- * Returns `{ recipe, cost, newGroceryCount, isOverLimit }` for those of `recipes` that can join
+ * Returns `{ recipe, cost, excessGroceryCount }` for those of `recipes` that can join
  * `chosenRecipes` and the other meals of `day`, cheapest first.
  */
 export function rankRecipes(day, recipes, chosenRecipes) {
@@ -114,7 +114,7 @@ export function rankRecipes(day, recipes, chosenRecipes) {
       (!traits.isMain && recipe.minutes > MAX_FAST_MINUTES ? SLOW_SMALL_MEAL_COST : 0) +
       newGroceryCount * GROCERY_COSTS[menuStyle] +
       excessGroceryCount * EXCESS_GROCERY_COST;
-    return { recipe, cost, newGroceryCount, isOverLimit: excessGroceryCount > 0 };
+    return { recipe, cost, excessGroceryCount };
   }
 
   const allowedRecipes = recipes.filter((recipe) => isAllowedInDay(recipe, dayRecipes));
