@@ -63,7 +63,7 @@ test('celebrations and their cards', async ({ phone }) => {
 
   await phone.openTab('Workout');
   await phone.pressControl('Start');
-  await phone.typeText('Set 1 load', '142.5');
+  await phone.typeText('Set 1 load', '102.5');
   await logNextSet(phone);
   await saveWorkout(phone);
   await captureCelebration(phone, 'workout');

@@ -41,7 +41,7 @@ export function searchAllExercises(query, customExercises) {
 }
 
 /**
- * Returns what to offer before a search: the exercises of `setLogs`, latest first, the athlete's own,
+ * Returns what to offer before a search: the exercises of `setLogs`, latest day first, the athlete's own,
  * and those within `limits`. Those of `focus` come first, and those of `slots` are left out.
  */
 export function listSuggestedExercises({
@@ -58,8 +58,15 @@ export function listSuggestedExercises({
     ...listCustomExercises(customExercises),
     ...sortSuggestions(allowedExercises),
   ];
-  const recentIds = sortBy(setLogs, (setLog) => setLog.loggedAt).map((setLog) => setLog.exerciseId);
-  const ids = new Set([...recentIds.reverse(), ...otherExercises.map(({ id }) => id)]);
+  const logsByDate = groupBy(
+    sortBy(setLogs, ({ date, loggedAt }) => `${date} ${loggedAt}`),
+    ({ date }) => date,
+  );
+  const recentLogs = [...logsByDate.values()].reverse().flat();
+  const ids = new Set([
+    ...recentLogs.map(({ exerciseId }) => exerciseId),
+    ...otherExercises.map(({ id }) => id),
+  ]);
   const exercises = [...ids].map((id) => getExercise(id, customExercises));
 
   return sortBy(exercises, (exercise) => (matchesFocus(exercise, focus) ? 0 : 1))

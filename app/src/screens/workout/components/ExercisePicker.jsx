@@ -58,7 +58,18 @@ export function ExercisePicker({
   }
 
   const footer = checkedIds.length > 0 && (
-    <Button label={`Add ${formatCount(checkedIds.length, 'exercise')}`} onPress={submitChecked} />
+    <>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={1}
+        ellipsizeMode="head"
+      >
+        {checkedExercises.map(({ name }) => name).join(', ')}
+      </AppText>
+      <Button label={`Add ${formatCount(checkedIds.length, 'exercise')}`} onPress={submitChecked} />
+    </>
   );
 
   return (

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
   },
-  question: { flexGrow: 1 },
+  // On a narrow phone the question takes two lines beside the answers.
+  question: { flexGrow: 1, flexBasis: 44 },
   options: { flexDirection: 'row', flexShrink: 1, gap: 6 },
 });
