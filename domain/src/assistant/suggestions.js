@@ -45,7 +45,7 @@ function listCoachSuggestions(context) {
     createSuggestion('A lift is stuck', 'explainStalledLift'),
     hasRace && createSuggestion('How’s my race plan?', 'explainRace'),
     createSuggestion('When’s my lighter week?', 'explainLighterWeek'),
-    createSuggestion('Can I run further?', 'explainRampLimit'),
+    createSuggestion('Can I run farther?', 'explainRampLimit'),
   ];
 }
 

@@ -38,8 +38,9 @@ function listAdjacentSessions(date, { sessions: ownSessions, activities }) {
   };
 }
 
-function describeRaceProximity({ session, followingSessions }) {
+function describeRaceOrTrial({ session, followingSessions }) {
   if (isRace(session)) return 'The work is done. Start easy and finish strong.';
+  if (session.workoutType === 'timeTrial') return 'Run it hard and even: it sets your next paces.';
   return followingSessions.some(isRace) ? 'Keep it light: you race tomorrow.' : null;
 }
 
@@ -120,7 +121,7 @@ export function describeSessionContext({ session, sessions, activities = [], wee
   };
   if (session.state === 'done') return describeFinishedSession(context);
   return (
-    describeRaceProximity(context) ??
+    describeRaceOrTrial(context) ??
     describeSecondSession(context) ??
     describeEasierWeek(context) ??
     describeHeavyLift(context) ??

@@ -67,6 +67,11 @@ const SESSION_CASES = [
     expected: 'Make it count: yesterday was a day off.',
   },
   {
+    title: 'a time trial',
+    session: { ...buildRun({ focus: 'interval', date: WEDNESDAY }), workoutType: 'timeTrial' },
+    expected: 'Run it hard and even: it sets your next paces.',
+  },
+  {
     title: 'heavy legs well before the long run',
     session: buildLift({ focus: 'lower', date: WEDNESDAY }),
     others: [buildRun({ focus: 'long', date: SATURDAY })],

@@ -51,7 +51,7 @@ export function isTapering(phase) {
 
 export const PHASE_DESCRIPTIONS = {
   base: 'Easy distance, with hills and steady efforts',
-  build: 'Longer runs, with tempo and intervals in turn',
+  build: 'Longer runs, with tempo, intervals and some race pace',
   peak: 'Your biggest runs, and practice at race pace',
   taper: 'About half the distance, at the same paces',
   race: 'Short, fresh sessions and no heavy legs',
