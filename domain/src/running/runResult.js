@@ -66,6 +66,15 @@ function describeRaceTime(differenceSec) {
   return { outcome: 'onTarget', title, message: 'The training paid off.' };
 }
 
+/** A time trial may be logged without its warm-up and cool-down. */
+function getComparedTarget({ workoutType, runTarget }, runLog) {
+  if (workoutType !== 'timeTrial') return runTarget;
+  const { durationSec, paceSecPerKm } = runTarget.steps.find(({ kind }) => kind === 'work');
+  const distanceKm = durationSec / paceSecPerKm;
+  const isTrialAlone = Math.abs(runLog.distanceKm / distanceKm - 1) <= DISTANCE_TOLERANCE;
+  return isTrialAlone ? { distanceKm, durationMin: durationSec / SEC_PER_MIN } : runTarget;
+}
+
 /**
  * Returns `{ outcome, title, message, measures }` for a logged run of the plan, and null for an
  * unplanned one. A measure's `ratio` is 1 on target, and higher for further, longer or faster.
@@ -73,7 +82,7 @@ function describeRaceTime(differenceSec) {
 export function compareRunResult({ session, runLog }, { distanceUnit }) {
   if (!session?.weekId || !session.runTarget.distanceKm) return null;
 
-  const { runTarget } = session;
+  const runTarget = getComparedTarget(session, runLog);
   const { distanceKm } = runTarget;
   const { distanceKm: actualKm, durationSec: actualSec } = runLog;
   const plannedSec = isRace(session)

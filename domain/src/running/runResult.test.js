@@ -41,6 +41,18 @@ test('classifies a tempo run that is 4% slower than planned as slower', () => {
   assert.equal(compareRunResult(run, METRIC_UNITS).outcome, 'slower');
 });
 
+test('compares a time trial that was logged alone with the trial step', () => {
+  const { session, runLog } = buildLoggedRun({ distanceKm: 3, durationSec: 850 });
+  const steps = [{ kind: 'work', zone: 5, durationSec: 858, paceSecPerKm: 286 }];
+  const trial = {
+    ...session,
+    workoutType: 'timeTrial',
+    runTarget: { ...session.runTarget, steps },
+  };
+
+  assert.equal(compareRunResult({ session: trial, runLog }, METRIC_UNITS).outcome, 'onTarget');
+});
+
 test('compares distance, time and pace with the target', () => {
   const run = buildLoggedRun({ distanceKm: 4.5, durationSec: 1350 });
 
