@@ -67,6 +67,9 @@ test('profile', async ({ phone }) => {
   await phone.openDemoAccount('premium');
   await phone.openTab('Profile');
   await captureScreen(phone, 'profile');
+  await phone.pressControl('Targets');
+  await captureScreen(phone, 'targets-with-plan');
+  await phone.pressControl('Back');
   await phone.getControl('Diet').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'profile-answers');
   await phone.getControl('Delete account').scrollIntoViewIfNeeded();
