@@ -15,6 +15,7 @@ export function ListRow({
   subtitle,
   trailing,
   onPress,
+  style,
   ...viewProps
 }) {
   const { isLargeText } = useTheme();
@@ -23,7 +24,7 @@ export function ListRow({
 
   return (
     <Container
-      style={[styles.row, isLargeText && styles.wrappingRow]}
+      style={[styles.row, isLargeText && styles.wrappingRow, style]}
       onPress={onPress}
       {...viewProps}
     >
