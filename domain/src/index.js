@@ -16,6 +16,7 @@ export * from './numbers/numberText.js';
 export * from './numbers/numbers.js';
 export * from './nutrition/index.js';
 export * from './operations/batches.js';
+export * from './operations/operationSubjects.js';
 export * from './operations/operations.js';
 export { profileChangesSchema } from './operations/profileOperations.js';
 export * from './planning/index.js';

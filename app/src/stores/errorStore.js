@@ -15,9 +15,9 @@ export function convertToAppError(error) {
 }
 
 /**
- * `report` is what the Error sheet shows: `{ error, key, onRetry, onDiscard, onDismiss }`, or null.
- * Later reports wait for it to close. One answer covers all reports with the same `key`, which
- * defaults to the message.
+ * `report` is what the Error sheet shows: `{ error, key, onRetry, onDismiss }`, or null. That of a
+ * refused operation also has its `subject` and `onDiscard`. Later reports wait for it to close. One
+ * answer covers all reports with the same `key`, which defaults to the message.
  */
 export function createErrorStore() {
   let waitingReports = [];

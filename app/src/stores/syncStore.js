@@ -1,4 +1,4 @@
-import { AppError, addDays, getWeekStart } from '@kilomile/domain';
+import { AppError, addDays, getWeekStart, describeOperationSubject } from '@kilomile/domain';
 import { createStore } from 'zustand/vanilla';
 import { openLocalStore } from '../sync/localStore.js';
 import { LAST_DATE } from '../sync/recordTable.js';
@@ -121,7 +121,9 @@ export function createSyncStore({ services, recordStore, errorStore }) {
       },
 
       showRefusal({ id, error: { code, message, requestId } }) {
+        const operation = recordStore.getState().pendingOperations.find((entry) => entry.id === id);
         showError(new AppError(code, message, { requestId }), {
+          subject: describeOperationSubject(operation),
           // A wrong clock refuses every set of a workout, so one answer covers a whole date.
           key: code === 'future_date' ? message : id,
           onRetry: () => changeQueue(() => localStore.clearRefusal(id)),

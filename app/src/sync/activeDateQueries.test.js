@@ -56,7 +56,7 @@ describe.each([
     [date],
   ],
 ])('a day with %s', (_title, changes, expectedDates) => {
-  test('is judged by the rule in SQL', async () => {
+  test('has the expected active dates in SQL', async () => {
     const connection = await createFakeDatabase().openDatabase('history.db');
     await migrateDatabase(connection);
     await writeChanges(connection, changes);
@@ -64,7 +64,7 @@ describe.each([
     expect(await selectActiveDates(connection)).toEqual(expectedDates);
   });
 
-  test('is judged by the rule in memory', () => {
+  test('has the expected active dates in memory', () => {
     const range = { fromDate: '2027-01-06', toDate: '2027-01-08' };
 
     expect(listActiveDates(createRecordSet(changes), range)).toEqual(expectedDates);

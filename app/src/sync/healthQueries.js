@@ -1,4 +1,5 @@
 import { addDays, createRecordSet } from '@kilomile/domain';
+import { selectChanges } from './recordTable.js';
 
 // Reads every link, so it runs only when the source reports a change.
 async function selectLinkDates(connection, sourceIds) {
@@ -23,11 +24,12 @@ export async function selectHealthContext(connection, { changes, recentDates }) 
   // Two time zones can give one workout different dates.
   const nearbyDates = [...dates].flatMap((date) => [addDays(date, -1), date, addDays(date, 1)]);
 
-  const rows = await connection.getAllAsync(
+  const nearbyRecords = await selectChanges(
+    connection,
     `SELECT type, id, value FROM records
      WHERE type IN ('healthLink', 'session', 'runLog', 'activityLog', 'notice')
        AND date IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(nearbyDates)],
   );
-  return createRecordSet(rows.map((row) => ({ ...row, value: JSON.parse(row.value) })));
+  return createRecordSet(nearbyRecords);
 }

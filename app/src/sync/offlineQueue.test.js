@@ -216,6 +216,16 @@ describe('a queue of more than one batch', () => {
   });
 });
 
+test('says what a refused operation changed', async () => {
+  const session = await startSession();
+  const { dispatchOperation, syncNow } = session.syncStore.getState();
+
+  await dispatchOperation('saveWeighIn', { date: '2028-01-04', weightKg: 79 });
+  await syncNow();
+
+  expect(getReport(session).subject).toBe('a weigh-in');
+});
+
 test('restores the latest server copy on Discard', async () => {
   const session = await startWithRefusal();
   session.server.saveChanges([

@@ -1,9 +1,10 @@
+import { selectChanges } from './recordTable.js';
+
 // `records` shows queued operations as done. For each record that they changed, this table keeps
 // the server's copy, with a null value if the server has none.
 
-export async function selectServerCopies(connection) {
-  const rows = await connection.getAllAsync('SELECT type, id, value FROM server_copies');
-  return rows.map(({ type, id, value }) => ({ type, id, value: JSON.parse(value) }));
+export function selectServerCopies(connection) {
+  return selectChanges(connection, 'SELECT type, id, value FROM server_copies', []);
 }
 
 /** Returns the keys of those `changes` that have a server copy. */

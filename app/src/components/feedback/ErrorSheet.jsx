@@ -31,7 +31,7 @@ export function ErrorSheet({ isVisible, onHidden }) {
   const isSignedIn = useAuthStore((state) => state.credentials !== null);
   if (!report) return null;
 
-  const { error, onRetry, onDiscard } = report;
+  const { error, subject, onRetry, onDiscard } = report;
   const { message, ...headerProps } = describeReport(report, isSignedIn);
 
   function openSupport() {
@@ -61,7 +61,9 @@ export function ErrorSheet({ isVisible, onHidden }) {
       {...headerProps}
     >
       <AppText role="alert">{message}</AppText>
-      {onDiscard && <Note>It’s still on this phone. Discard undoes it.</Note>}
+      {onDiscard && (
+        <Note>{`The change to ${subject} is still on this phone. Discard undoes it.`}</Note>
+      )}
     </SheetModal>
   );
 }
