@@ -61,6 +61,7 @@ test('an outdated proposal and failed messages', async ({ phone, api }) => {
 test('coach replies', async ({ phone }) => {
   await phone.openDemoAccount('streak', { weightUnit: 'lb', distanceUnit: 'mi' });
   await openChat(phone);
+  await captureScreen(phone, 'coach-00-empty');
   await phone.updateSettings({ isOffline: true });
   await captureScreen(phone, 'coach-01-offline');
   await phone.updateSettings({ isOffline: false });
@@ -100,6 +101,10 @@ test('the chat after premium lapses', async ({ phone, api }) => {
   await phone.pressControl('Open coach');
   await phone.getText('Your chat is still here to read.').waitFor();
   await captureScreen(phone, 'coach-08-lapsed');
+  await phone.pressControl('Close');
+  await phone.openTab('Nutrition');
+  await phone.pressControl('Open nutrition assistant');
+  await captureScreen(phone, 'assistant-09-lapsed-empty');
 });
 
 test('coach button during a rest', async ({ phone }) => {

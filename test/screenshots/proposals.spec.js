@@ -47,6 +47,7 @@ test('eaten food and the rest of the day', async ({ phone }) => {
   await captureScreen(phone, 'proposal-06-eaten');
   await phone.pressControl('Apply');
   await askQuestion(phone, 'Fit the rest of today');
+  await phone.pressControl(/^Lunch.*→/);
   await captureScreen(phone, 'proposal-07-fit');
 });
 

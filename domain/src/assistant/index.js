@@ -6,5 +6,6 @@ export * from './messageLimits.js';
 export { formatFoodName } from './nutrition/foodLookup.js';
 export * from './nutrition/mealComparison.js';
 export { createDecisionPayload, getProposalStatus } from './proposals/proposals.js';
+export * from './replyLines.js';
 export { formatSeries } from './replyText.js';
 export * from './suggestions.js';

@@ -49,7 +49,11 @@ export function PlatePhotoScreen({ navigation, route }) {
   const addManually = () => navigation.popTo('AddFood', { date, slot });
 
   const header = (
-    <ScreenHeader hasBackButton overline={describeLogTarget(meal, { today })} title="Plate photo" />
+    <ScreenHeader
+      hasBackButton
+      overline={isReviewing && describeLogTarget(meal, { today })}
+      title="Plate photo"
+    />
   );
   const footer = isReviewing ? (
     <LogBar meal={meal} items={items} isPlanning={date > today} onSave={saveItems} />

@@ -4,21 +4,17 @@ export const ASSISTANT_DETAILS = {
     subtitle: 'Knows your plan and your logs',
     buttonLabel: 'Open coach',
     screenName: 'Coach',
-    placeholder: 'Ask or change your plan',
-    illustration: 'lift',
+    placeholder: 'Ask your coach',
     greeting: 'What’s on your mind?',
-    introduction:
-      'Ask how to do a lift or why it’s stuck, or say “I only have 30 minutes” or “move my long run to Sunday”.',
+    introduction: 'Pick one, or say it your way: “move my long run to Sunday”.',
   },
   nutrition: {
     title: 'Nutrition assistant',
     subtitle: 'Knows your menu and targets',
     buttonLabel: 'Open nutrition assistant',
     screenName: 'Assistant',
-    placeholder: 'Log or swap a food',
-    illustration: 'meal',
+    placeholder: 'Log or swap food',
     greeting: 'Want something else?',
-    introduction:
-      'Tell me what you had, or name a food to add or swap, and I’ll redo the grams to keep you on target.',
+    introduction: 'Pick one, or say it your way: “I had two eggs” or “swap rice for potatoes”.',
   },
 };

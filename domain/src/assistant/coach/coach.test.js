@@ -205,7 +205,7 @@ test('compares the logged distance with the plan', () => {
 test('names a missed session', () => {
   const reply = askCoach({ type: 'compareWithPlan' }, buildRecords(), { today: '2027-01-05' });
 
-  assert.match(reply.text, /^You’re short of yesterday’s tempo run, with 5 sessions to go/);
+  assert.match(reply.text, /^You haven’t done yesterday’s tempo run, with 5 sessions to go/);
 });
 
 test('does not name a missed session that an unplanned run made up', () => {

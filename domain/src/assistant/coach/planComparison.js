@@ -4,23 +4,17 @@ import { formatCount, formatNumber } from '../../numbers/numberText.js';
 import { measureTraining } from '../../review/weekReview.js';
 import { listSessions } from '../../sessions/sessionList.js';
 import { getSessionStatus } from '../../sessions/calendarStatus.js';
-import { getSessionTitle } from '../../sessions/sessionText.js';
 import { isSessionOpen } from '../../sessions/sessions.js';
 import { formatDistance } from '../../units/units.js';
 import { listWeekSessions } from '../athleteContext.js';
-import {
-  createReply,
-  formatBulletList,
-  formatDayPossessive,
-  formatSeries,
-  joinParagraphs,
-} from '../replyText.js';
+import { createReply, formatBulletList, formatSeries, joinParagraphs } from '../replyText.js';
+import { formatSessionName } from './sessionLookup.js';
 
 function describeEffort(sessions) {
   const ratedSessions = sessions.filter(({ state, effort }) => state === 'done' && effort !== null);
   if (ratedSessions.length === 0) return null;
   const meanEffort = sumBy(ratedSessions, ({ effort }) => effort) / ratedSessions.length;
-  return `Average effort ${formatNumber(meanEffort, 1)} out of 10`;
+  return `${formatNumber(meanEffort, 1)} of 10 average effort`;
 }
 
 /** Returns null if the week of `date` has no planned sessions. */
@@ -44,15 +38,12 @@ function describeStanding(context) {
   const statusOptions = { today, sessions: listSessions(records) };
   const missedNames = sessions
     .filter((session) => ['skipped', 'missed'].includes(getSessionStatus(session, statusOptions)))
-    .map(
-      (session) =>
-        `${formatDayPossessive(session.date, today)} ${getSessionTitle(session).toLowerCase()}`,
-    );
+    .map((session) => formatSessionName(session, today));
   const remainingCount = sessions.filter(
     (session) => isSessionOpen(session) && session.date >= today,
   ).length;
   const standing =
-    missedNames.length > 0 ? `You’re short of ${formatSeries(missedNames)}` : 'You’re on plan';
+    missedNames.length > 0 ? `You haven’t done ${formatSeries(missedNames)}` : 'You’re on plan';
   return remainingCount > 0
     ? `${standing}, with ${formatCount(remainingCount, 'session')} to go.`
     : `${standing}.`;

@@ -6,7 +6,7 @@ import { ProposalCard } from '../proposals/ProposalCard.jsx';
 import { Bubble } from './Bubble.jsx';
 import { ReplyLine } from './ReplyLine.jsx';
 
-export function AssistantMessage({ message }) {
+export function AssistantMessage({ message, isLatest }) {
   const navigation = useNavigation();
   const { isAdvice, body } = parseAdvice(message.text);
 
@@ -34,7 +34,7 @@ export function AssistantMessage({ message }) {
         />
       </Row>
       {isAdvice && <Note>{ADVICE_NOTICE}</Note>}
-      {message.proposal && <ProposalCard message={message} />}
+      {message.proposal && <ProposalCard message={message} isLatest={isLatest} />}
     </>
   );
 }

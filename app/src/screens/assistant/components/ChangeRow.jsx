@@ -15,7 +15,7 @@ export function ChangeRow({ name, before, after }) {
   const { label, style, ...textProps } = describeChange({ name, before, after });
 
   return (
-    <Row isWrapping accessible role="group" aria-label={label}>
+    <Row isWrapping accessible role="group" aria-label={label} style={styles.row}>
       <AppText {...textProps} style={[styles.name, isLargeText && styles.fullWidth, style]}>
         {name}
       </AppText>
@@ -35,6 +35,7 @@ export function ChangeRow({ name, before, after }) {
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: 0 },
   name: { flex: 1, minWidth: '40%' },
   fullWidth: { minWidth: '100%' },
   removed: { textDecorationLine: 'line-through' },

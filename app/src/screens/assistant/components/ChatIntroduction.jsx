@@ -1,21 +1,47 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState } from '../../../components/index.js';
-import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText, EmptyState } from '../../../components/index.js';
+import { useIsPremium } from '../../../hooks/usePremium.js';
+import { SCREEN_MARGIN, SPACING, useTheme } from '../../../theme/index.js';
 import { ASSISTANT_DETAILS } from '../assistantDetails.js';
 import { useModelConsent } from '../hooks/useModelConsent.js';
+import { ChatStarters } from './ChatStarters.jsx';
 import { ConsentNote } from './ConsentNote.jsx';
 import { EarlierMessagesButton } from './EarlierMessagesButton.jsx';
 
-export function ChatIntroduction({ assistant }) {
-  const { illustration, greeting, introduction } = ASSISTANT_DETAILS[assistant];
+export function ChatIntroduction({ assistant, outbox }) {
+  const { colors } = useTheme();
+  const { greeting, introduction } = ASSISTANT_DETAILS[assistant];
+  const isPremium = useIsPremium();
   const { needsConsent } = useModelConsent();
+  const canChat = isPremium && !needsConsent;
 
   return (
-    <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
-      {needsConsent ? (
-        <ConsentNote />
-      ) : (
-        <EmptyState illustration={illustration} title={greeting} message={introduction} />
+    <ScrollView
+      // Resets the offset to which the consent note was scrolled.
+      key={String(canChat)}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scrollView, { borderColor: colors.border }]}
+      contentContainerStyle={[styles.content, !canChat && styles.centered]}
+    >
+      {!isPremium && (
+        <EmptyState
+          illustration="search"
+          title="No recent messages"
+          message="Renew Premium to ask something new."
+        />
+      )}
+      {needsConsent && <ConsentNote />}
+      {canChat && (
+        <>
+          <View style={styles.heading}>
+            <AppText role="heading" variant="subtitle">
+              {greeting}
+            </AppText>
+            <AppText color="textSecondary">{introduction}</AppText>
+          </View>
+          <ChatStarters assistant={assistant} outbox={outbox} />
+        </>
       )}
       <EarlierMessagesButton assistant={assistant} />
     </ScrollView>
@@ -23,10 +49,8 @@ export function ChatIntroduction({ assistant }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.sm,
-  },
+  scrollView: { marginTop: SPACING.xs, borderTopWidth: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  heading: { gap: SPACING.xs, marginTop: SPACING.sm },
 });

@@ -1,18 +1,10 @@
-import { listChatSuggestions } from '@kilomile/domain';
-import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useToday } from '../../../hooks/useToday.js';
-import { useRecordStore } from '../../../stores/AppContext.js';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/index.js';
+import { useChatSuggestions } from '../hooks/useChatSuggestions.js';
 import { SuggestionChip } from './SuggestionChip.jsx';
 
 export function CommonQuestions({ assistant, sessionId, isDisabled, onSend }) {
-  const today = useToday();
-  const records = useRecordStore((state) => state.records);
-  const suggestions = useMemo(
-    () => listChatSuggestions({ assistant, records, today, sessionId }),
-    [assistant, records, today, sessionId],
-  );
+  const suggestions = useChatSuggestions(assistant, sessionId);
 
   return (
     <ScrollView

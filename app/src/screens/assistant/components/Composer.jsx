@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FieldError, InputBox, Row } from '../../../components/index.js';
 import { RADIUS, SIZES } from '../../../theme/index.js';
 import { ASSISTANT_DETAILS } from '../assistantDetails.js';
+import { useIsChatEmpty } from '../hooks/useIsChatEmpty.js';
 import { useVoiceInput } from '../hooks/useVoiceInput.js';
 import { CommonQuestions } from './CommonQuestions.jsx';
 import { MicrophoneNotice } from './MicrophoneNotice.jsx';
@@ -14,6 +15,7 @@ export function Composer({ assistant, outbox, form, onOpenCamera }) {
   const { sendMessage, isSending, sessionId } = outbox;
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
   const voiceInput = useVoiceInput((text) => sendMessage({ text, attachment: 'voice' }));
+  const isChatEmpty = useIsChatEmpty(assistant, outbox);
   const hasText = field.value.trim() !== '';
 
   const submitForm = form.handleSubmit(({ text }) => {
@@ -31,7 +33,7 @@ export function Composer({ assistant, outbox, form, onOpenCamera }) {
   return (
     <>
       {voiceInput.status === 'denied' && !hasText && <MicrophoneNotice />}
-      {!hasText && (
+      {!hasText && !isChatEmpty && (
         <CommonQuestions
           assistant={assistant}
           sessionId={sessionId}

@@ -5,6 +5,7 @@ import { AppText, Row } from '../../../components/index.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { SCREEN_MARGIN, SPACING, useTheme } from '../../../theme/index.js';
+import { useIsChatEmpty } from '../hooks/useIsChatEmpty.js';
 import { useModelConsent } from '../hooks/useModelConsent.js';
 import { AssistantMessage } from './AssistantMessage.jsx';
 import { AthleteMessage } from './AthleteMessage.jsx';
@@ -19,6 +20,7 @@ export function MessageList({ assistant, outbox }) {
   const { colors } = useTheme();
   const today = useToday();
   const { needsConsent } = useModelConsent();
+  const isChatEmpty = useIsChatEmpty(assistant, outbox);
   const listRef = useRef(null);
   const messages = useRecords((records) => listChatMessages(records, assistant).reverse());
   const { pendingMessages, isSending, sendMessage, retryRequest, removeRequest } = outbox;
@@ -27,8 +29,7 @@ export function MessageList({ assistant, outbox }) {
     if (isSending) listRef.current?.scrollToOffset({ offset: 0 });
   }, [isSending]);
 
-  if (messages.length === 0 && pendingMessages.length === 0)
-    return <ChatIntroduction assistant={assistant} />;
+  if (isChatEmpty) return <ChatIntroduction assistant={assistant} outbox={outbox} />;
 
   function renderMessage({ item: message, index }) {
     const isFirstOfDay = message.date !== messages[index + 1]?.date;
@@ -42,7 +43,10 @@ export function MessageList({ assistant, outbox }) {
         {message.role === 'user' ? (
           <AthleteMessage message={message} />
         ) : (
-          <AssistantMessage message={message} />
+          <AssistantMessage
+            message={message}
+            isLatest={index === 0 && pendingMessages.length === 0}
+          />
         )}
       </View>
     );
@@ -64,11 +68,12 @@ export function MessageList({ assistant, outbox }) {
           />
         </View>
       ))}
-      <Row isWrapping style={styles.followUps}>
+      <Row isWrapping justify="flex-end" style={styles.followUps}>
         {followUps.map((suggestion) => (
           <SuggestionChip
             key={suggestion.text}
             label={suggestion.text}
+            isFollowUp
             onPress={() => sendMessage(suggestion)}
           />
         ))}

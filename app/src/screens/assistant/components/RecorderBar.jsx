@@ -15,7 +15,7 @@ export function RecorderBar({ voiceInput }) {
     return (
       <Row justify="center" style={barStyle}>
         <ActivityIndicator aria-hidden color={colors.assistant} />
-        <AppText aria-live="polite" color="textSecondary">
+        <AppText aria-live="polite" color="textSecondary" maxFontSizeMultiplier={1.2}>
           Writing down what you said…
         </AppText>
       </Row>

@@ -1,26 +1,36 @@
+import { parseListItem } from '@kilomile/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Row } from '../../../components/index.js';
+import { AppText, ProgressBar, Row } from '../../../components/index.js';
 import { SPACING } from '../../../theme/index.js';
 
-const LIST_ITEM = /^(•|\d\.) ([^:]+: )?(.+)/;
-
-/** One line of a reply: a gap, a list item, the heading of a list, or plain text. */
+/** One line of a reply: a gap, plain text, a list's heading, a list item, or an item with a bar. */
 export function ReplyLine({ line }) {
   if (line === '') return <View style={styles.gap} />;
 
-  const [, marker, itemLabel, itemText] = line.match(LIST_ITEM) ?? [];
-  if (!marker)
-    return <AppText variant={line.endsWith(':') ? 'bodyStrong' : 'body'}>{line}</AppText>;
+  const item = parseListItem(line);
+  if (!item) return <AppText variant={line.endsWith(':') ? 'bodyStrong' : 'body'}>{line}</AppText>;
+
+  const itemText = (
+    <AppText style={styles.itemText}>
+      {item.label && <AppText color="textSecondary">{item.label}</AppText>}
+      {item.text}
+    </AppText>
+  );
+  if (item.fraction !== null) {
+    return (
+      <View style={styles.barItem}>
+        {itemText}
+        <ProgressBar label={item.text} progress={item.fraction} color="assistant" />
+      </View>
+    );
+  }
 
   return (
     <Row align="flex-start" gap="xs" style={styles.item}>
       <AppText variant="bodyStrong" color="assistant" style={styles.marker}>
-        {marker}
+        {item.marker}
       </AppText>
-      <AppText style={styles.itemText}>
-        {itemLabel && <AppText color="textSecondary">{itemLabel}</AppText>}
-        {itemText}
-      </AppText>
+      {itemText}
     </Row>
   );
 }
@@ -28,6 +38,7 @@ export function ReplyLine({ line }) {
 const styles = StyleSheet.create({
   gap: { height: SPACING.md },
   item: { marginTop: SPACING.xs },
+  barItem: { minWidth: 220, gap: SPACING.xs, marginVertical: SPACING.xs },
   marker: { minWidth: SPACING.lg, flexShrink: 0 },
   itemText: { flexShrink: 1 },
 });

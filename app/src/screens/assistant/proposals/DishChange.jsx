@@ -1,18 +1,16 @@
 import { getMealName, hasItems } from '@kilomile/domain';
-import { DishPicture, ListRow } from '../../../components/index.js';
 import { ItemList } from '../../nutrition/components/ItemList.jsx';
+import { ExpandableMeal } from './ExpandableMeal.jsx';
 
 /** `change` is an entry of `replaceMealItems` that replaces the whole dish. */
 export function DishChange({ change: { before, after } }) {
   return (
-    <>
-      <ListRow
-        leading={<DishPicture meal={after} size={48} />}
-        title={getMealName(after)}
-        titleColor="success"
-        subtitle={hasItems(before) ? `replaces ${getMealName(before)}` : undefined}
-      />
+    <ExpandableMeal
+      meal={after}
+      title={getMealName(after)}
+      subtitle={hasItems(before) && `Replaces ${getMealName(before)}`}
+    >
       <ItemList items={after.items} />
-    </>
+    </ExpandableMeal>
   );
 }

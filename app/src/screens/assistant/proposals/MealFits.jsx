@@ -1,23 +1,33 @@
-import { MEAL_SLOT_LABELS, formatRelativeDay } from '@kilomile/domain';
-import { StyleSheet, View } from 'react-native';
+import { MEAL_SLOT_LABELS, formatNumber, formatRelativeDay, sumNutrients } from '@kilomile/domain';
+import { DividedList } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { SPACING } from '../../../theme/index.js';
+import { formatMealKcal } from '../../nutrition/mealText.js';
+import { ExpandableMeal } from './ExpandableMeal.jsx';
 import { ItemChanges } from './ItemChanges.jsx';
 import { ProposalHeading } from './ProposalHeading.jsx';
 
-export function MealFits({ entries }) {
-  const today = useToday();
-
-  return entries.map((change) => (
-    <View key={change.mealId} style={styles.meal}>
-      <ProposalHeading
-        parts={[formatRelativeDay(change.date, today), MEAL_SLOT_LABELS[change.slot]]}
-      />
-      <ItemChanges change={change} />
-    </View>
-  ));
+function formatKcalChange({ before, after }) {
+  return `${formatNumber(sumNutrients(before.items).kcal)} → ${formatMealKcal(after)}`;
 }
 
-const styles = StyleSheet.create({
-  meal: { gap: SPACING.xs, marginBottom: SPACING.sm },
-});
+export function MealFits({ entries }) {
+  const dayName = formatRelativeDay(entries[0].date, useToday());
+
+  return (
+    <>
+      <ProposalHeading parts={['New portions', dayName]} />
+      <DividedList>
+        {entries.map((change) => (
+          <ExpandableMeal
+            key={change.mealId}
+            meal={change.after}
+            title={MEAL_SLOT_LABELS[change.slot]}
+            subtitle={formatKcalChange(change)}
+          >
+            <ItemChanges change={change} />
+          </ExpandableMeal>
+        ))}
+      </DividedList>
+    </>
+  );
+}

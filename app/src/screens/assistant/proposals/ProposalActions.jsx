@@ -11,13 +11,14 @@ const PILLS_BY_STATUS = {
   dismissed: { label: 'Dismissed', icon: 'close-circle', color: 'textSecondary' },
 };
 
-export function ProposalActions({ message }) {
+/** Only the chat's latest message has the primary button. */
+export function ProposalActions({ message, isLatest }) {
   const { status, isSaving, applyProposal, dismissProposal, undoProposal } =
     useProposalDecision(message);
 
   if (status === 'outdated') {
     return (
-      <Note icon="time-outline" color="run">
+      <Note icon="time-outline">
         This is out of date, so it can’t be applied. Ask again for a fresh one.
       </Note>
     );
@@ -35,6 +36,7 @@ export function ProposalActions({ message }) {
         />
         <Button
           label="Apply"
+          variant={isLatest ? 'primary' : 'secondary'}
           isCompact
           isLoading={isSaving}
           onPress={applyProposal}

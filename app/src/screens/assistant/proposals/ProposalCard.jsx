@@ -25,7 +25,7 @@ const CONTENTS_BY_KIND = {
   fitMeals: MealFits,
 };
 
-export function ProposalCard({ message }) {
+export function ProposalCard({ message, isLatest }) {
   const { colors } = useTheme();
   const surface = {
     backgroundColor: colors.background,
@@ -39,7 +39,7 @@ export function ProposalCard({ message }) {
         .map(([kind, Content]) => (
           <Content key={kind} entries={message.proposal[kind]} />
         ))}
-      <ProposalActions message={message} />
+      <ProposalActions message={message} isLatest={isLatest} />
     </Card>
   );
 }

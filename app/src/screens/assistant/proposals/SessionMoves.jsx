@@ -19,7 +19,7 @@ export function SessionMoves({ entries }) {
         ))}
       </DividedList>
       {warning && (
-        <Note icon="warning" color="run">
+        <Note icon="warning" color="danger">
           {warning}
         </Note>
       )}

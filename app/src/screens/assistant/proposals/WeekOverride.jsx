@@ -15,7 +15,7 @@ export function WeekOverride({ entries: [{ weekId, summary, preview }] }) {
           ))}
       </DividedList>
       {preview.droppedTitles.length > 0 && (
-        <Note icon="play-skip-forward-circle" color="run">
+        <Note icon="play-skip-forward-circle" color="text">
           {`Left out: ${preview.droppedTitles.join(', ')}`}
         </Note>
       )}
