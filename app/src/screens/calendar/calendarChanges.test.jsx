@@ -63,7 +63,7 @@ test('adds a free athlete’s run to last week', async () => {
   await openCalendar({ hasPlan: false });
   await pressControl('Previous week');
 
-  await pressControl('Nothing logged. Add a session on Saturday');
+  await pressControl('Nothing logged. Add a session on Sunday');
   await pressControl('Enter distance and time');
   await typeText('Distance', '8');
   await typeText('Time, minutes', '48');
@@ -72,7 +72,7 @@ test('adds a free athlete’s run to last week', async () => {
   await pressControl('Done');
 
   expect(screen.getByText(/8\skm · 48:00/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Saturday: Easy run, Done')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sunday: Easy run, Done')).toBeOnTheScreen();
 });
 
 test('previews another day for a missed session', async () => {
