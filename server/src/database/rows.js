@@ -6,6 +6,12 @@ import { snakeCase } from 'es-toolkit/string/snakeCase';
 // Columns are snake_case and record fields are camelCase. Keys inside jsonb values are unchanged.
 // A column's name ends in `_at` if and only if its type is timestamptz.
 
+/**
+ * The user's id in $1, hidden from the planner. It expects no rows for a user who is absent from its
+ * statistics, and would look up each key by reading all of that user's rows through any index.
+ */
+export const OPAQUE_USER_ID = '(SELECT $1::uuid)';
+
 // Every query converts the same few names.
 const convertToCamelCase = memoize(camelCase);
 const convertToSnakeCase = memoize(snakeCase);

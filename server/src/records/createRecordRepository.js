@@ -1,4 +1,4 @@
-import { queryRows, serializeRows } from '../database/rows.js';
+import { OPAQUE_USER_ID, queryRows, serializeRows } from '../database/rows.js';
 
 function joinColumns(columns) {
   return [...new Set(columns)].map((column) => `"${column}"`).join(', ');
@@ -21,7 +21,7 @@ export function createRecordRepository({
   );
   // The subquery limits every condition to the user's rows, also one that contains OR.
   const selectSql = `SELECT ${idSql} AS id, ${joinColumns(fieldColumns)}
-    FROM (SELECT * FROM ${table} WHERE user_id = $1) AS ${table}`;
+    FROM (SELECT * FROM ${table} WHERE user_id = ${OPAQUE_USER_ID}) AS ${table}`;
 
   // One lookup for each id. With `= ANY`, outdated statistics make PostgreSQL read all the user's rows.
   const findSql = `SELECT found.* FROM jsonb_populate_recordset(NULL::${table}, $2) AS entry,

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { RECORD_TYPES } from '@kilomile/domain';
 import { createAthleteWithAllData } from '@kilomile/test/server/athleteWithAllData.js';
 import { createTestApi } from '@kilomile/test/server/testApi.js';
+import { setLogRepository } from '../training/setLogRepository.js';
 
 const api = await createTestApi();
 
@@ -44,4 +46,20 @@ test("keeps an added column's value when it updates the row", async () => {
 
   const { rows } = await api.pool.query("SELECT third FROM profiles WHERE display_name = 'Ada'");
   assert.deepEqual(rows, [{ third: 7 }]);
+});
+
+test('looks up a set by its primary key for a user who is absent from the statistics', async () => {
+  const { credentials } = await api.createAthlete();
+  await api.pool.query(
+    `INSERT INTO set_logs (user_id, id, session_id, slot_id, set_index, exercise_id, reps, date, logged_at)
+     SELECT $1, md5(index::text), index / 20, 'slot', 0, 'plank', 5, now(), now()
+     FROM generate_series(1, 3000) AS index`,
+    [credentials.userId],
+  );
+  await api.pool.query('ANALYZE set_logs');
+  const { sql, parameters } = setLogRepository.createFindQuery(['set']);
+
+  const { rows } = await api.pool.query(`EXPLAIN ${sql}`, [randomUUID(), ...parameters]);
+
+  assert.match(JSON.stringify(rows), /set_logs_pkey/);
 });

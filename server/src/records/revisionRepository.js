@@ -1,4 +1,4 @@
-import { queryRows } from '../database/rows.js';
+import { OPAQUE_USER_ID, queryRows } from '../database/rows.js';
 
 const ENTRIES_SQL = `SELECT * FROM json_to_recordset($2) AS entry (
   type text, id text, is_deleted boolean, changed_at timestamptz, byte_count integer, position integer
@@ -10,7 +10,7 @@ const ADVANCE_USER_SQL = `UPDATE users
     stored_bytes = stored_bytes + (
       SELECT sum(byte_count - coalesce((
         SELECT byte_count FROM record_revisions
-        WHERE user_id = $1 AND type = entries.type AND id = entries.id
+        WHERE user_id = ${OPAQUE_USER_ID} AND type = entries.type AND id = entries.id
       ), 0))
       FROM entries
     )

@@ -1,10 +1,12 @@
+import { OPAQUE_USER_ID } from '../database/rows.js';
+
 // A phone sends an id again only until it gets one response, so older ids are not needed.
 const KEPT_ID_COUNT = 10_000;
 const IDS_PER_EXPIRY = 100;
 
 // With an array parameter, PostgreSQL would plan the prepared statement again for each length.
 const FIND_IDS_SQL = `SELECT found.id FROM json_array_elements_text($2) AS entry (id), LATERAL (
-    SELECT id FROM applied_operations WHERE user_id = $1 AND id = entry.id LIMIT 1
+    SELECT id FROM applied_operations WHERE user_id = ${OPAQUE_USER_ID} AND id = entry.id LIMIT 1
   ) AS found`;
 
 const INSERT_IDS_SQL = `INSERT INTO applied_operations (user_id, id, position)
