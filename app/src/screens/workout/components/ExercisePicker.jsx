@@ -1,7 +1,7 @@
 import { createCustomExerciseDraft, formatCount, getExercise } from '@kilomile/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Button, Sheet } from '../../../components/index.js';
+import { AppText, Button, Sheet } from '../../../components/index.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { CustomExerciseSheet } from './CustomExerciseSheet.jsx';
 import { ExerciseSearch } from './ExerciseSearch.jsx';
