@@ -74,6 +74,8 @@ function describeVolume(adjustment, { formatAmount, formatTransition }) {
     const detail = isSame ? `Kept to ${formatAmount(after)}` : formatTransition();
     return { title: `A limit on ${noun}`, detail, direction: 'level' };
   }
+  if (reason === 'paused')
+    return { title: `A pause in ${noun}`, detail: formatTransition(), direction: 'down' };
   if (reason in RESUMED_TITLES && !isSame)
     return {
       title: `${RESUMED_TITLES[reason]} ${noun}`,

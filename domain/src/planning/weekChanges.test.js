@@ -165,3 +165,13 @@ test('does not compare the first week of running with the walks before it', () =
 
   assert.equal(listChanges(athlete.getPlan(2), 'runVolume')[0].before, null);
 });
+
+test('describes a pause in running without a percentage', () => {
+  const pause = { kind: 'runVolume', reason: 'paused', before: 60, after: 0 };
+
+  const [{ lines }] = describeAdjustments([pause], METRIC_UNITS);
+
+  assert.deepEqual(lines, [
+    { kind: 'runVolume', title: 'A pause in running', detail: '60 → 0 km', direction: 'down' },
+  ]);
+});

@@ -11,7 +11,7 @@ export function SessionChecklist({ sessions, standIns, doneCount, value, onChang
       icon={isComplete ? 'trophy' : 'checkmark-done'}
       overline="Your sessions"
       title={`${doneCount} of ${sessions.length} done`}
-      message={isComplete ? 'A full week. Well done.' : 'Did one without logging it? Tap it.'}
+      message={isComplete ? 'Nothing missed. Well done.' : 'Did one without logging it? Tap it.'}
     >
       <Row isWrapping align="stretch">
         {sessions.map((session) => (
