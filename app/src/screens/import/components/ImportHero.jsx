@@ -3,21 +3,24 @@ import { useImportUnits } from '../useImportUnits.js';
 import { HeroCard, StatRow } from '../../../components/index.js';
 
 // A count such as "15,000" needs a third of a small phone's width.
-const MAX_LARGE_STAT_COUNT = 3;
+const MAX_ROW_STAT_COUNT = 3;
 
 export function ImportHero({ counts, tone, ...cardProps }) {
   const { distanceUnit } = useImportUnits();
   const stats = listImportStats(counts, distanceUnit);
+  const rows = stats.length > MAX_ROW_STAT_COUNT ? [stats.slice(0, 2), stats.slice(2)] : [stats];
 
   return (
     <HeroCard tone={tone} {...cardProps}>
-      <StatRow
-        stats={stats}
-        align="left"
-        variant={stats.length > MAX_LARGE_STAT_COUNT ? 'figureSmall' : 'figure'}
-        valueColor={tone.text}
-        labelColor={tone.text}
-      />
+      {rows.map((rowStats) => (
+        <StatRow
+          key={rowStats[0].label}
+          stats={rowStats}
+          align="left"
+          valueColor={tone.text}
+          labelColor={tone.text}
+        />
+      ))}
     </HeroCard>
   );
 }

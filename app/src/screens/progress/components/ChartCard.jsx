@@ -1,11 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Card, IconTile, Row } from '../../../components/index.js';
+import { useTheme } from '../../../theme/index.js';
 
 export function ChartCard({ icon, color, title, action, children }) {
+  const { isLargeText } = useTheme();
+
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} color={color} size={36} />
+        {!isLargeText && <IconTile icon={icon} color={color} size={36} />}
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>

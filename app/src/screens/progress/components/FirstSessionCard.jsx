@@ -13,7 +13,7 @@ export function FirstSessionCard() {
         title="Your charts start here"
         message="Log a workout or a run, and your strength, distance and records appear."
       >
-        <Row align="stretch">
+        <Row isWrapping>
           <Button
             label="Log a lift"
             icon="barbell"
@@ -34,5 +34,5 @@ export function FirstSessionCard() {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import {
   formatWeightChange,
 } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
-import { AppText, Icon, ListRow } from '../../../components/index.js';
+import { AppText, Icon, ListRow, Row } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 
 export function WeighInRow({ weighIn: { date, weightKg, changeKg }, weightUnit, onPress }) {
@@ -13,7 +13,7 @@ export function WeighInRow({ weighIn: { date, weightKg, changeKg }, weightUnit, 
   const weightText = formatWeight(weightKg, weightUnit);
 
   const figures = (
-    <>
+    <Row gap="md">
       {changeKg !== null && (
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
           {formatWeightChange(changeKg, weightUnit)}
@@ -28,7 +28,7 @@ export function WeighInRow({ weighIn: { date, weightKg, changeKg }, weightUnit, 
         {weightText}
       </AppText>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
-    </>
+    </Row>
   );
 
   return (
