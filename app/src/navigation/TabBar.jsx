@@ -12,7 +12,7 @@ const ICONS_BY_TAB = {
   Profile: 'person',
 };
 
-// A tab opens on today. Only Calendar keeps its week, until it is pressed a second time.
+// A tab opens on today. Only Calendar keeps its week, until a second press or the next day.
 export const TabBar = memo(function TabBar({ state, navigation }) {
   const { colors, shadows } = useTheme();
 

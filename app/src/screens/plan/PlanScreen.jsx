@@ -15,7 +15,7 @@ import { useProjection } from '../../hooks/useProjection.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useRoadmapHistory } from '../../stores/useRoadmapHistory.js';
-import { CoursePill } from './components/CoursePill.jsx';
+import { ReadinessPill } from './components/ReadinessPill.jsx';
 import { Roadmap } from './components/Roadmap.jsx';
 import { useRaceAhead } from './useRaceAhead.js';
 
@@ -30,7 +30,7 @@ export function PlanScreen({ navigation, route }) {
     : 'This block and the next two';
   const header = (
     <ScreenHeader hasBackButton overline={overline} title="Your plan">
-      {roadmap?.problems && <CoursePill raceGoal={raceGoal} problems={roadmap.problems} />}
+      {roadmap?.problems && <ReadinessPill raceGoal={raceGoal} problems={roadmap.problems} />}
     </ScreenHeader>
   );
   const footer = route.params?.isNew && (

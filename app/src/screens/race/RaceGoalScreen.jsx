@@ -36,7 +36,7 @@ export function RaceGoalScreen({ navigation }) {
   const footer = (
     <Button
       label={isPast ? 'Choose your next race' : 'Change race'}
-      variant={isPast ? 'primary' : 'secondary'}
+      variant="secondary"
       onPress={() => navigation.navigate('EditRaceGoal')}
     />
   );
@@ -45,7 +45,7 @@ export function RaceGoalScreen({ navigation }) {
     return (
       <Screen header={header} footer={footer}>
         <PastRaceHero raceGoal={raceGoal} isRecovering={phase !== null} />
-        {phase && hasRecoveryAhead && <PhaseTimeline raceGoal={raceGoal} />}
+        {phase === 'recovery' && hasRecoveryAhead && <PhaseTimeline raceGoal={raceGoal} />}
       </Screen>
     );
   }

@@ -5,7 +5,7 @@ import { DayActivities } from '../activities/components/DayActivities.jsx';
 import { UnratedRun } from '../health/UnratedRun.jsx';
 import { Notices } from '../notices/Notices.jsx';
 import { TodayNutrition } from '../nutrition/components/TodayNutrition.jsx';
-import { CourseNotice } from '../plan/components/CourseNotice.jsx';
+import { ReadinessNotice } from '../plan/components/ReadinessNotice.jsx';
 import { QuickAddButton } from '../quickAdd/QuickAddButton.jsx';
 import { StreakPill } from '../streak/components/StreakPill.jsx';
 import { DayPlan } from './components/DayPlan.jsx';
@@ -44,7 +44,7 @@ export function TodayScreen() {
       {week && <PausedRunningOffer week={week} today={today} />}
       <SessionMixOffer week={week} today={today} />
       <Notices placement="today" />
-      {week && raceGoal && <CourseNotice raceGoal={raceGoal} />}
+      {week && raceGoal && <ReadinessNotice raceGoal={raceGoal} />}
       <TodayNutrition />
       {raceGoal && mainSession?.focus !== 'race' && <RaceCard raceGoal={raceGoal} today={today} />}
       <PlanLinks today={today} hasRaceGoal={raceGoal !== null} />

@@ -34,6 +34,15 @@ test('starts the day’s workout with one tap', async () => {
   expect(screen.getByRole('button', { name: 'Resume workout' })).toBeOnTheScreen();
 });
 
+test('opens the recording of the day’s run with one tap', async () => {
+  const run = buildRun({ weekId: null });
+  await renderApp({ setUp: ({ server }) => server.saveChanges([createUpsert('session', run)]) });
+
+  await pressControl('Start run');
+
+  expect(screen.getByRole('radio', { name: 'Treadmill' })).toBeOnTheScreen();
+});
+
 test('shows and writes to the new day when left open at 23:50 and resumed at 07:00', async () => {
   const { server, setClock } = await renderMondayPlan({ now: MONDAY_NIGHT });
 

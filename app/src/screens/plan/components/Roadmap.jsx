@@ -13,7 +13,7 @@ import { UpgradePrompt } from '../../profile/components/UpgradePrompt.jsx';
 import { GoalTimeBanner } from '../../race/components/GoalTimeBanner.jsx';
 import { RaceDayCard } from '../../race/components/RaceDayCard.jsx';
 import { useRaceAhead } from '../useRaceAhead.js';
-import { CourseBanner } from './CourseBanner.jsx';
+import { ReadinessBanner } from './ReadinessBanner.jsx';
 import { RoadmapChart } from './RoadmapChart.jsx';
 import { RoadmapList } from './RoadmapList.jsx';
 import { StageBar } from './StageBar.jsx';
@@ -42,7 +42,7 @@ export function Roadmap({ roadmap: { weeks, problems }, history }) {
         <RoadmapChart weeks={allWeeks} height={128} />
         <StageBar weeks={allWeeks} />
       </Card>
-      {problems?.length > 0 && <CourseBanner problems={problems} />}
+      {problems?.length > 0 && <ReadinessBanner problems={problems} />}
       {raceGoal && <GoalTimeBanner raceGoal={raceGoal} />}
       <RoadmapList title="Coming up" weeks={weeks} />
       {weeks.length > 1 && (

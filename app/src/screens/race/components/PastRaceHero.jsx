@@ -66,7 +66,7 @@ export function PastRaceHero({ raceGoal, isRecovering }) {
         )}
         {session && !hasResult && (
           <Button
-            label="Log your result"
+            label={session.state === 'skipped' ? 'I ran it after all' : 'Log your result'}
             variant={tone.buttonVariant}
             onPress={() => navigation.navigate('RunLog', { sessionId: session.id })}
           />

@@ -65,7 +65,7 @@ export function RaceGoalForm({ closesOnSave = false }) {
       )}
       {hasProblems && (
         <Note icon="warning" color="run">
-          {`${problems[0].title}. Scroll down for more.`}
+          {`${problems[0].title}.`}
         </Note>
       )}
       {problems?.length === 0 && !goalTimeError && (

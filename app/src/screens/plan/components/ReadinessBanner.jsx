@@ -7,8 +7,8 @@ import { useProjection } from '../../../hooks/useProjection.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { useUpdateProfile } from '../../../hooks/useUpdateProfile.js';
 
-/** Says why the athlete is not on course for their race, and offers the smallest change that helps. */
-export function CourseBanner({ problems, onDismiss }) {
+/** Says why the athlete will not be ready for their race, and offers the smallest change that helps. */
+export function ReadinessBanner({ problems, onDismiss }) {
   const navigation = useNavigation();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();

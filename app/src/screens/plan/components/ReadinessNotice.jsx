@@ -4,10 +4,10 @@ import { useCheckInWeek } from '../../../hooks/usePlan.js';
 import { useIsPremium } from '../../../hooks/usePremium.js';
 import { useProjection } from '../../../hooks/useProjection.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { CourseBanner } from './CourseBanner.jsx';
+import { ReadinessBanner } from './ReadinessBanner.jsx';
 
-/** Today's CourseBanner. A dismissal holds for the rest of the race's phase. */
-export function CourseNotice({ raceGoal }) {
+/** Today's ReadinessBanner. A dismissal holds for the rest of the race's phase. */
+export function ReadinessNotice({ raceGoal }) {
   const today = useToday();
   const isPremium = useIsPremium();
   // Until its check-in, a finished week has not earned its progress.
@@ -19,5 +19,5 @@ export function CourseNotice({ raceGoal }) {
   const problems = useProjection(projectRoadmap, isRelevant ? {} : null)?.problems;
   if (!problems?.length) return null;
 
-  return <CourseBanner problems={problems} onDismiss={dismissNotice} />;
+  return <ReadinessBanner problems={problems} onDismiss={dismissNotice} />;
 }

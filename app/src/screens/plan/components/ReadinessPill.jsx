@@ -3,7 +3,7 @@ import { Pill } from '../../../components/index.js';
 import { useRunZones } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 
-export function CoursePill({ raceGoal, problems }) {
+export function ReadinessPill({ raceGoal, problems }) {
   const { thresholdPaceSecPerKm } = useRunZones(useToday());
 
   if (problems.length > 0) return <Pill icon="alert-circle" color="run" label="Off track" />;
