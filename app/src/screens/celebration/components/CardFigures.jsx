@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/index.js';
-import { DARK_COLORS, createTint } from '../../../theme/index.js';
+import { DARK_COLORS } from '../../../theme/index.js';
 import { ACHIEVEMENT_APPEARANCES } from '../achievementAppearances.js';
 import { CardStats } from './CardStats.jsx';
 import { CardText } from './CardText.jsx';
@@ -19,12 +19,7 @@ export function CardFigures({ achievement: { kind, stats, highlights } }) {
     <>
       <View style={styles.mainStat}>
         {hasWatermark && (
-          <Ionicons
-            name={icon}
-            size={104}
-            color={createTint(DARK_COLORS[color], 0.16)}
-            style={styles.watermark}
-          />
+          <Ionicons name={icon} size={104} color={DARK_COLORS.border} style={styles.watermark} />
         )}
         <CardText variant="display" color={color} adjustsFontSizeToFit style={styles.mainValue}>
           {mainStat.value}

@@ -6,6 +6,8 @@ import { CARD_SIZE } from '../cardSize.js';
 
 const LANE_RADII = [52, 74, 96, 118, 140];
 const ACCENT_RADIUS = 118;
+// Blue for every kind, because an amber tint turns brown on navy.
+const TINT_COLORS = [0.34, 0.03, 0].map((opacity) => createTint(DARK_COLORS.primary, opacity));
 
 /** Two bends of a running track: one in the top right corner, and one in the bottom right. */
 function createLanePath(radius) {
@@ -14,14 +16,13 @@ function createLanePath(radius) {
   return topBend + bottomBend;
 }
 
-/** `isVivid` fills the card with `gradient`, which otherwise only tints its top corner. */
+/** `isVivid` fills the card with `gradient`, which otherwise only colors the lanes. */
 export function ShareCardBackdrop({ gradient, isVivid }) {
   const [accent] = GRADIENTS[gradient];
-  const tintColors = [createTint(accent, 0.34), createTint(accent, 0.03), createTint(accent, 0)];
 
   return (
     <LinearGradient
-      colors={isVivid ? GRADIENTS[gradient] : tintColors}
+      colors={isVivid ? GRADIENTS[gradient] : TINT_COLORS}
       start={{ x: 1, y: 0 }}
       end={{ x: 0.2, y: 1 }}
       style={StyleSheet.absoluteFill}
