@@ -136,7 +136,12 @@ test('nutrition by hand', async ({ phone }) => {
 test('a menu that misses its protein', async ({ phone, api }) => {
   await openNewPlan(
     { phone, api },
-    { profile: buildProfile({ dietExclusions: DIET_EXCLUSIONS, goal: 'lose' }) },
+    {
+      profile: buildProfile({
+        dietExclusions: DIET_EXCLUSIONS,
+        customTargets: { kcal: 2300, proteinG: 200 },
+      }),
+    },
   );
   await phone.openTab('Nutrition');
   await phone.getText('Day total, as planned').waitFor();

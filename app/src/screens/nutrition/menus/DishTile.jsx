@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   wideTile: { flexBasis: '100%' },
 
   details: { alignItems: 'flex-end', gap: SPACING.xs },
-  name: { flexGrow: 1 },
+  name: { flexGrow: 1, marginTop: SPACING.xs },
 });
