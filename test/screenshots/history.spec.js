@@ -66,7 +66,7 @@ test('an imported history', async ({ phone, api }) => {
   await phone.openTab('Profile');
 
   await phone.pressControl('Progress');
-  await phone.getText('Your training is working').waitFor();
+  await phone.getText('You’ve improved').waitFor();
   await captureScreen(phone, 'history-imported-1-progress');
   await phone.getControl(/^Calves: /, 'group').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'history-imported-2-muscles');

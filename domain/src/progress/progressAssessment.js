@@ -9,8 +9,6 @@ const MAX_INACTIVE_DAY_COUNT = 14;
 // Daily water weight and one check-in's calibration move a value by about this fraction.
 const MIN_RELATIVE_CHANGE = 0.01;
 const MIN_COMPLETION_PERCENT = 60;
-// A plan that began last week did not cause the gains of an imported history.
-const MIN_PLANNED_WEEK_COUNT = 3;
 const WEIGHT_DIRECTIONS_BY_GOAL = { lose: -1, gain: 1 };
 
 // A finding is `{ direction, text }`, where `direction` is 1 for better, 0 or −1 for worse.
@@ -56,17 +54,18 @@ function assessWeight(weight, { goal, weightUnit }) {
   return { direction: sign * WEIGHT_DIRECTIONS_BY_GOAL[goal], text };
 }
 
-function combineFindings(findings, isPlanFollowed) {
+// No title judges the plan, which can be off track for a race while the logs improve.
+function combineFindings(findings) {
   const hasGain = findings.some(({ direction }) => direction > 0);
   const hasLoss = findings.some(({ direction }) => direction < 0);
   if (hasGain && hasLoss) return { status: 'mixed', title: 'Mixed results' };
   if (hasLoss) return { status: 'worse', title: 'You’ve lost some ground' };
   if (!hasGain) return { status: 'level', title: 'Holding steady' };
-  return { status: 'better', title: `Your ${isPlanFollowed ? 'plan' : 'training'} is working` };
+  return { status: 'better', title: 'You’ve improved' };
 }
 
 /**
- * Returns `{ status, title, message }` on whether a period's training worked. `status` is 'better',
+ * Returns `{ status, title, message }` on how a period's logs changed. `status` is 'better',
  * 'level', 'mixed', 'worse' or 'unknown'. `progress` holds the figures of the charts below it.
  */
 export function assessProgress(progress, { profile, today }) {
@@ -91,10 +90,8 @@ export function assessProgress(progress, { profile, today }) {
   }
 
   const { dueCount, doneCount, completionPercent } = weeks.overall;
-  const isPlanFollowed =
-    completionPercent >= MIN_COMPLETION_PERCENT && weeks.plannedWeekCount >= MIN_PLANNED_WEEK_COUNT;
   const texts = findings.map((finding) => finding.text);
   if (dueCount > 0 && completionPercent < MIN_COMPLETION_PERCENT)
     texts.push(`${doneCount} of ${formatCount(dueCount, 'session')} done`);
-  return { ...combineFindings(findings, isPlanFollowed), message: texts.join(' · ') };
+  return { ...combineFindings(findings), message: texts.join(' · ') };
 }

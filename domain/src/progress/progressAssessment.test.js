@@ -13,9 +13,9 @@ function buildLifts(...changes) {
   }));
 }
 
-function buildWeeks({ plannedWeekCount = 10, ...totals } = {}) {
+function buildWeeks(totals) {
   const overall = { distance: 0, dueCount: 40, doneCount: 40, completionPercent: 100, ...totals };
-  return { plannedWeekCount, overall };
+  return { overall };
 }
 
 function formatAssessment({ goal = 'maintain', ...overrides }) {
@@ -39,7 +39,7 @@ for (const [situation, overrides, expected] of [
   [
     'stronger and faster',
     { weeks: buildWeeks({ distance: 20 }) },
-    'Your plan is working: 2 of 3 lifts up · Pace 8 s faster',
+    'You’ve improved: 2 of 3 lifts up · Pace 8 s faster',
   ],
   [
     'stronger, with a pace that is only estimated',
@@ -53,7 +53,7 @@ for (const [situation, overrides, expected] of [
         change: 0,
       },
     },
-    'Your plan is working: 2 of 3 lifts up',
+    'You’ve improved: 2 of 3 lifts up',
   ],
   ['stronger in few lifts', { lifts: buildLifts(5, 0, 0) }, 'Holding steady: 1 of 3 lifts up'],
   ['weaker', { lifts: buildLifts(-5) }, 'You’ve lost some ground: Deadlift down'],
@@ -65,18 +65,14 @@ for (const [situation, overrides, expected] of [
   [
     '0.5 kg heavier with a goal to lose',
     { goal: 'lose', weight: buildSeries(80, 0.5) },
-    'Your plan is working: 2 of 3 lifts up · Weight steady',
+    'You’ve improved: 2 of 3 lifts up · Weight steady',
   ],
   [
     'stronger while skipping the plan',
     { weeks: buildWeeks({ doneCount: 10, completionPercent: 25 }) },
-    'Your training is working: 2 of 3 lifts up · 10 of 40 sessions done',
+    'You’ve improved: 2 of 3 lifts up · 10 of 40 sessions done',
   ],
-  [
-    'stronger from before the plan began',
-    { weeks: buildWeeks({ plannedWeekCount: 1 }) },
-    'Your training is working: 2 of 3 lifts up',
-  ],
+
   [
     'in the second week',
     { firstLogDate: '2026-12-28' },

@@ -95,7 +95,6 @@ export function summarizeWeeklyTraining(weekTotals, { distanceUnit, ...dates }) 
   return {
     points: listBars(weeks, distanceUnit),
     hasVolume: weeks.some(hasVolume),
-    plannedWeekCount: weeks.filter((week) => week.dueCount > 0).length,
     overall: combineWeeks(weeks, distanceUnit),
     planned: summarizePlannedWeeks(weeks, distanceUnit),
     average: combineWeeks(averagedWeeks, distanceUnit),
