@@ -9,4 +9,3 @@ export * from './assistant/proposals/weekDecision.js';
 export * from './assistant/replies.js';
 export * from './assistant/requestSchemas.js';
 export * from './billing/premiumStatus.js';
-export * from './energy/refreshTargets.js';

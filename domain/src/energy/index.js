@@ -6,4 +6,5 @@ export * from './energySummary.js';
 export * from './energyText.js';
 export * from './expenditure.js';
 export { LIFT_INSIGHT_DAY_COUNT } from './liftInsights.js';
+export * from './refreshTargets.js';
 export { calculatePlannedChangeKg, findWeightGoal } from './weightGoal.js';

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY } from '@kilomile/test/factories/athletes.js';
+import { COACHING_PROFILES } from '@kilomile/test/factories/coachingAthletes.js';
 import { HALF_MARATHON_ANSWERS, buildIntakeRecords } from '@kilomile/test/factories/roadmaps.js';
 import { planMenus } from '../menus/menus.js';
 import { startPlan } from '../planning/planCommands.js';
@@ -41,6 +42,19 @@ test('previews the dishes that a whole week of menus starts with', () => {
   const meals = previewFirstMenu(records, { today: TODAY });
 
   assert.deepEqual(listTodayDishes(meals), listTodayDishes(weekMeals));
+});
+
+// The formula gives her 1,984 kcal, and her plan holds 220 kcal a day more training than it includes.
+const marathonerRecords = buildIntakeRecords(COACHING_PROFILES.marathoner);
+
+test('previews daily calories that include the planned training', () => {
+  assert.equal(previewFirstWeek(marathonerRecords, { today: TODAY }).kcal, 2204);
+});
+
+test('portions the previewed menu for the calories of the plan', () => {
+  const [{ dayTargets }] = previewFirstMenu(marathonerRecords, { today: TODAY });
+
+  assert.equal(dayTargets.kcal - 4 * dayTargets.carbShiftG, 2204);
 });
 
 test('relates the load of a known lift to its best', () => {

@@ -5,9 +5,9 @@ import {
   listPlanChanges,
   listWeeks,
   reconcilePlan,
+  refreshTargets,
   replayPlan,
 } from '@kilomile/domain';
-import { refreshTargets } from '@kilomile/domain/src/serverRules.js';
 import { updatePlanRefreshDate } from '../account/userRepository.js';
 import { refreshMenus } from '../nutrition/refreshMenus.js';
 import { findProfile } from '../profile/profileRepository.js';
