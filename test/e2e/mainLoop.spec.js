@@ -7,7 +7,8 @@ import { finishWorkout, logNextSet, saveWorkout } from './support/workout.js';
 
 async function signIn(phone, api) {
   await phone.openApp();
-  await phone.typeText('Email', 'new.athlete@example.com');
+  // The tests of a worker share a database.
+  await phone.typeText('Email', `${test.info().testId}@example.com`);
   await phone.pressControl('Send me a code');
   await phone.getField('Six-digit code').waitFor();
   await phone.typeText('Six-digit code', api.mailer.getLatestCode());

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TODAY, buildProfile } from '@kilomile/test/factories/athletes.js';
+import { buildUnplannedRun } from '@kilomile/test/factories/ownTraining.js';
 import { applyOperation } from '@kilomile/test/factories/plans.js';
-import { buildUnplannedRun } from '@kilomile/test/simulation/logOperations.js';
 import { createRecordSet, createUpserts } from '../records/records.js';
 import { createRunLog } from '../sessions/logs.js';
 import { startPlan } from './planCommands.js';
@@ -11,7 +11,7 @@ const RUN_DATES = ['2026-12-22', '2026-12-26', '2026-12-29', '2027-01-02'];
 
 /** Starts a beginner's plan after two weeks of two 5 km runs each. */
 function getFirstTrainingState(answers) {
-  const runLog = RUN_DATES.map((date) => createRunLog(buildUnplannedRun({ date })));
+  const runLog = RUN_DATES.map((date) => createRunLog(buildUnplannedRun({ id: date, date })));
   const records = applyOperation(createRecordSet(createUpserts({ runLog })), 'updateProfile', {
     date: TODAY,
     changes: buildProfile({ runLevel: 'beginner', fiveKSeconds: null, ...answers }),
