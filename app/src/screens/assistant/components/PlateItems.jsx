@@ -18,6 +18,7 @@ export function PlateItems({ items, onChange }) {
         <Note icon="sparkles" color="assistant">
           Estimates. Tap a food to correct it.
         </Note>
+        <Note>{describeAllergenCheck(items)}</Note>
       </Card>
       <DraftItemList
         value={items}
@@ -25,7 +26,6 @@ export function PlateItems({ items, onChange }) {
         removeLabel="Remove from the plate"
         onChange={onChange}
       />
-      <Note>{describeAllergenCheck(items)}</Note>
     </>
   );
 }
