@@ -85,12 +85,14 @@ function copyValuesById(valuesById) {
 
 export function createRecordSet(changes = []) {
   const records = {};
-  for (const type of RECORD_TYPES) records[type] = copyValuesById({});
+  for (const type of RECORD_TYPES) records[type] = Object.create(null);
   return assignChanges(records, changes);
 }
 
 export function copyRecordSet(records) {
-  return Object.fromEntries(RECORD_TYPES.map((type) => [type, copyValuesById(records[type])]));
+  const copy = { ...records };
+  for (const type of RECORD_TYPES) copy[type] = copyValuesById(records[type]);
+  return copy;
 }
 
 /** Returns a new record set. Types and values that `changes` does not touch keep their identity. */

@@ -20,10 +20,10 @@ function combineSql(queriesByName) {
   let offset = 0;
   for (const [name, { sql, parameters, hasResult }] of Object.entries(queriesByName)) {
     definitions.push(`"${name}" AS (${shiftPlaceholders(sql, offset)})`);
-    if (hasResult) results.push(`(SELECT json_agg(result) FROM "${name}" AS result) AS "${name}"`);
+    if (hasResult) results.push(`'${name}', ARRAY(SELECT result FROM "${name}" AS result)`);
     offset += parameters.length;
   }
-  return `WITH ${definitions.join(', ')} SELECT ${results.join(', ')}`;
+  return `WITH ${definitions.join(', ')} SELECT json_build_object(${results.join(', ')}) AS results`;
 }
 
 function getPreparedStatement(queriesByName) {
@@ -39,5 +39,5 @@ export async function runCombinedQueries(client, { userId, queriesByName, isPrep
     isPrepared ? getPreparedStatement(queriesByName) : combineSql(queriesByName),
     [userId, ...Object.values(queriesByName).flatMap(({ parameters }) => parameters)],
   );
-  return mapValues(rows[0], (jsonRows) => jsonRows?.map(parseJsonRow) ?? []);
+  return mapValues(rows[0].results, (jsonRows) => jsonRows.map(parseJsonRow));
 }
