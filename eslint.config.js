@@ -29,6 +29,12 @@ const IMPORT_ZONES = [
   { target: APP_VIEW_LAYERS, from: ['app/src/sync', 'app/src/services'] },
 ];
 
+// Prettier turns a stray space between two tags into `{' '}`, which a browser accepts anywhere.
+const SPACE_OUTSIDE_TEXT = {
+  selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$|^Note$/]) > JSXExpressionContainer > Literal[value=' ']`,
+  message: 'React Native renders a string only inside a text component.',
+};
+
 // Expo declares every browser global. Phones lack most of them, and eslint-plugin-import serialises
 // the whole list for each import that it follows, which doubles the time of a run.
 function removeGlobals(config) {
@@ -55,6 +61,10 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
     },
+  },
+  {
+    files: ['**/*.jsx'],
+    rules: { 'no-restricted-syntax': ['error', SPACE_OUTSIDE_TEXT] },
   },
   {
     files: ['dev/app/**'],

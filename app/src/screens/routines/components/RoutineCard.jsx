@@ -33,7 +33,6 @@ export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <Row gap="xs" justify="flex-end" isWrapping>
-        {' '}
         <View style={[styles.titles, { flexBasis: isLargeText ? '100%' : '40%' }]}>
           <AppText role="heading" variant="heading">
             {name}

@@ -53,7 +53,6 @@ export const WorkoutOptions = memo(function WorkoutOptions({ session, onEditResu
 
   return (
     <>
-      {' '}
       <ListCard>
         {session.state === 'done' && (
           <ListRow
