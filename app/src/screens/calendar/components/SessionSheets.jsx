@@ -1,4 +1,4 @@
-import { formatLongDate } from '@kilomile/domain';
+import { formatLongDate, isRide } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DividedList, Sheet, getSessionAppearance } from '../../../components/index.js';
@@ -21,8 +21,8 @@ export function SessionSheets({ isOpen, session, onClose }) {
   const [sheetName, setSheetName] = useState('options');
 
   function editLog() {
-    if (session.kind === 'run') navigation.navigate('RunLog', { sessionId: session.id });
-    else openSession(session);
+    if (session.kind === 'lift' || isRide(session)) openSession(session);
+    else navigation.navigate('RunLog', { sessionId: session.id });
   }
 
   function closeAndRun(runAction) {

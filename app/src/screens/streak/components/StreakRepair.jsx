@@ -1,7 +1,14 @@
-import { findStreakRepair, formatWeekday, getSessionTitle } from '@kilomile/domain';
+import {
+  findStreakRepair,
+  formatWeekday,
+  getRunNoun,
+  getSessionTitle,
+  isRide,
+} from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, EffortPicker, ListCard, ListRow, Sheet } from '../../../components/index.js';
+import { useOpenSession } from '../../../hooks/useOpenSession.js';
 import { useSessions, useWeek } from '../../../hooks/usePlan.js';
 import { useProfile } from '../../../hooks/useRecords.js';
 import { AddTrainingSheets } from '../../calendar/components/AddTrainingSheets.jsx';
@@ -11,6 +18,7 @@ import { RecoveryCheck } from './RecoveryCheck.jsx';
 /** Offers the action that makes the missed `date` count. */
 export function StreakRepair({ date }) {
   const navigation = useNavigation();
+  const openSession = useOpenSession();
   const sessions = useSessions(date, date);
   const week = useWeek(date);
   const { kind, session } = findStreakRepair({ date, week, sessions, profile: useProfile() });
@@ -29,13 +37,14 @@ export function StreakRepair({ date }) {
   const title = {
     openWorkout: `Finish ${weekday}’s workout`,
     lift: `I did ${weekday}’s workout`,
-    run: `Log ${weekday}’s run`,
+    run: `Log ${weekday}’s ${getRunNoun(session ?? {})}`,
     other: `Log what I did on ${weekday}`,
   }[kind];
 
   function startRepair() {
-    if (kind === 'run') navigation.navigate('RunLog', { sessionId: session.id });
-    else setIsSheetOpen(true);
+    if (kind !== 'run') setIsSheetOpen(true);
+    else if (isRide(session)) openSession(session);
+    else navigation.navigate('RunLog', { sessionId: session.id });
   }
 
   function finishWorkout(effort) {
