@@ -1,4 +1,4 @@
-import { getTrendStart } from '@kilomile/domain';
+import { MIN_STAND_IN_DISTANCE_SHARE, getTrendStart } from '@kilomile/domain';
 import { CAN_SET_RECORD, IS_WORKING_SET } from './exerciseQueries.js';
 
 // Every query here reads a range of dates, so its time does not depend on the length of the history.
@@ -10,6 +10,14 @@ export const IS_COMPLETED = `(value ->> 'state' = 'done' OR value ->> 'logState'
 
 const WORKING_SETS = `records INDEXED BY working_sets_by_date
   WHERE type = 'setLog' AND ${IS_WORKING_SET}`;
+
+/** True if the run log `run` is long enough to stand in for a planned run that its week lacks. */
+const CAN_STAND_IN = `EXISTS (
+  SELECT 1 FROM records WHERE type = 'session'
+    AND date BETWEEN date(run.date, 'weekday 0', '-6 days') AND date(run.date, 'weekday 0')
+    AND value ->> 'weekId' IS NOT NULL AND NOT ${IS_COMPLETED}
+    AND run.value ->> 'distanceKm' >= (value ->> '$.runTarget.distanceKm') * ${MIN_STAND_IN_DISTANCE_SHARE}
+)`;
 
 /** Returns the most reps at each load, for each exercise and day. */
 function selectBestSets(connection, fromDate) {
@@ -33,8 +41,8 @@ function selectWeekTotals(connection, { startDate, today }) {
        FROM ${WORKING_SETS} AND date BETWEEN ?1 AND ?2 GROUP BY date
        UNION ALL
        SELECT date, 'run', value ->> 'focus' = 'race', 0, value ->> 'distanceKm',
-         false, value ->> 'sessionId' IS NULL
-       FROM records WHERE type = 'runLog' AND date BETWEEN ?1 AND ?2
+         false, value ->> 'sessionId' IS NULL AND (value ->> 'focus' = 'race' OR ${CAN_STAND_IN})
+       FROM records AS run WHERE type = 'runLog' AND date BETWEEN ?1 AND ?2
        UNION ALL
        SELECT date, value ->> 'kind', value ->> 'focus' = 'race', 0, 0,
          value ->> 'weekId' IS NOT NULL

@@ -1,5 +1,7 @@
+import { createUpsert } from '@kilomile/domain';
 import { openHistoryDatabase } from '@kilomile/test/app/historyDatabase.js';
 import { buildRunChanges, buildWorkoutChanges } from '@kilomile/test/factories/progressHistory.js';
+import { buildRun } from '@kilomile/test/factories/reviewRecords.js';
 import { selectPeriodHistory } from './progressQueries.js';
 
 const TODAY = '2027-01-07';
@@ -65,3 +67,17 @@ test.each([
     expect(weekTotals).toMatchObject([{ dueCount: 1, doneCount }]);
   },
 );
+
+test.each([
+  [4, 1],
+  [3.9, 0],
+])('scores a missed run of 8 km with an unplanned one of %s km', async (distanceKm, doneCount) => {
+  const missedRun = buildRun({ date: '2027-01-05', weekId: '2027-01-04', state: 'planned' });
+
+  const { weekTotals } = await readHistory(
+    [createUpsert('session', missedRun)],
+    buildRunChanges({ date: TODAY, distanceKm, durationSec: 1500 }),
+  );
+
+  expect(weekTotals).toMatchObject([{ dueCount: 1, doneCount }]);
+});
