@@ -181,3 +181,17 @@ test('leads from a rest day to rearranging the session that was missed', async (
 
   expect(screen.getByRole('button', { name: 'Rearrange my week' })).toBeOnTheScreen();
 });
+
+test('does not call a run missed while it is being recorded', async () => {
+  const profile = buildProfile({ availableDays: [0], liftsPerWeek: 0, runsPerWeek: 1 });
+  const { setClock } = await renderMondayPlan({ profile });
+  await setClock({ now: TUESDAY_MORNING });
+  await pressControl('Run', 'tab');
+  await pressControl('Start run');
+  await pressControl('Go');
+  await pressControl('Back');
+
+  await pressControl('Today', 'tab');
+
+  expect(screen.queryByText(/^You missed/)).not.toBeOnTheScreen();
+});

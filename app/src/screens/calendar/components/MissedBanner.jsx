@@ -1,7 +1,7 @@
-import { formatSessionReference, listRecoverableSessions } from '@kilomile/domain';
+import { formatSessionReference } from '@kilomile/domain';
 import { Banner, Button } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { useRecordedSessionId } from '../../recording/useIsRecording.js';
+import { useRecoverableSessions } from '../useRecoverableSessions.js';
 import { useSheetState } from '../useSheetState.js';
 import { RearrangeSheet } from './RearrangeSheet.jsx';
 
@@ -13,9 +13,7 @@ function describeMissedSessions(sessions, today) {
 export function MissedBanner({ week, nearbySessions }) {
   const today = useToday();
   const sheet = useSheetState();
-  const recordedSessionId = useRecordedSessionId();
-  const sessions = nearbySessions.filter(({ id }) => id !== recordedSessionId);
-  const missedSessions = listRecoverableSessions({ week, sessions, today });
+  const missedSessions = useRecoverableSessions(week, nearbySessions);
 
   return (
     <>

@@ -1,10 +1,11 @@
-import { formatSessionReference, listRecoverableSessions } from '@kilomile/domain';
+import { formatSessionReference } from '@kilomile/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ListCard, ListRow } from '../../../components/index.js';
+import { useRecoverableSessions } from '../../calendar/useRecoverableSessions.js';
 
 export function MissedSessionOffer({ week, sessions, today }) {
   const navigation = useNavigation();
-  const session = listRecoverableSessions({ week, sessions, today }).at(-1);
+  const session = useRecoverableSessions(week, sessions).at(-1);
   if (!session) return null;
 
   return (
