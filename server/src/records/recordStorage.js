@@ -11,9 +11,18 @@ import { runCombinedQueries } from '../database/combinedQueries.js';
 import { REPOSITORIES_BY_TYPE } from './repositoriesByType.js';
 import { createRevisionQueries } from './revisionRepository.js';
 
-// As many as a logged set has. It bounds the number of prepared statements, and more keys need a
-// new plan: one that was cached for a small table can scan it once for each key.
+// Both limits are those of a logged set. More keys need a new plan: one that was cached for a small
+// table can scan it once for each key.
 const MAX_PREPARED_KEY_COUNT = 3;
+// Each sequence of types is a statement that every connection keeps, and three types have thousands.
+const MAX_PREPARED_TYPE_COUNT = 2;
+
+function shouldPrepareStatement(keys) {
+  return (
+    keys.length <= MAX_PREPARED_KEY_COUNT &&
+    new Set(keys.map(({ type }) => type)).size <= MAX_PREPARED_TYPE_COUNT
+  );
+}
 
 /** Returns `createQuery(repository, typeEntries)` for each record type of `entries`, by type. */
 function createQueriesByType(entries, createQuery) {
@@ -32,7 +41,7 @@ export async function selectValues(client, userId, keys, otherQueries = {}) {
   return runCombinedQueries(client, {
     userId,
     queriesByName: { ...otherQueries, ...findQueries },
-    isPrepared: keys.length <= MAX_PREPARED_KEY_COUNT,
+    isPrepared: shouldPrepareStatement(keys),
   });
 }
 
@@ -84,7 +93,7 @@ export function writeChanges(client, userId, { changes, syncClients, otherQuerie
   return runCombinedQueries(client, {
     userId,
     queriesByName: { ...otherQueries, ...upsertQueries, ...revisionQueries },
-    isPrepared: changes.length <= MAX_PREPARED_KEY_COUNT,
+    isPrepared: shouldPrepareStatement(changes),
   });
 }
 
