@@ -1,5 +1,6 @@
 import { formatNumber } from '../numbers/numberText.js';
 import { roundToStep } from '../numbers/numbers.js';
+import { ML_PER_FLUID_OUNCE } from './foodAmounts.js';
 
 const MAX_UNFUELLED_MIN = 75;
 const MAX_MODERATE_MIN = 150;
@@ -7,7 +8,6 @@ const MIN_PER_HOUR = 60;
 const MODERATE_CARBS_G_PER_HOUR = 40;
 const LONG_CARBS_G_PER_HOUR = 60;
 const WATER_ML_PER_HOUR = 500;
-const ML_PER_FLUID_OUNCE = 29.57;
 const GEL_CARBS_G = 25;
 
 /** Returns what to take along on a run of more than 75 minutes, or null for a shorter one. */

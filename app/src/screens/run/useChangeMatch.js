@@ -1,5 +1,5 @@
 import { listMatchOperations } from '@kilomile/domain';
-import { useDispatchOperation } from '../../hooks/useDispatchOperation.js';
+import { useDispatchOperations } from '../../hooks/useDispatchOperations.js';
 import { useRecordingStore, useServices, useStores } from '../../stores/AppContext.js';
 
 /**
@@ -11,7 +11,7 @@ export function useChangeMatch() {
   const { recordStore } = useStores();
   const loadRoute = useRecordingStore((state) => state.loadRoute);
   const storeRoute = useRecordingStore((state) => state.storeRoute);
-  const dispatchOperation = useDispatchOperation();
+  const dispatchOperations = useDispatchOperations();
 
   // The server keeps no route for an account that was at its storage quota.
   function findRoute(routeId) {
@@ -27,14 +27,6 @@ export function useChangeMatch() {
     // First, because this phone's copy of a route is deleted with its log.
     if (route) await storeRoute({ id: routeId, runLogId: session?.id ?? extraId, route });
     const { records } = recordStore.getState();
-
-    for (const { op, payload } of listMatchOperations(
-      runLog,
-      { session, route, extraId },
-      records,
-    )) {
-      if (!(await dispatchOperation(op, payload))) return false;
-    }
-    return true;
+    return dispatchOperations(listMatchOperations(runLog, { session, route, extraId }, records));
   };
 }

@@ -3,7 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { memo, useMemo, useState } from 'react';
 import { ListCard, ListRow, showToast } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
-import { useDispatchOperations } from '../hooks/useDispatchOperations.js';
+import { useDispatchOperations } from '../../../hooks/useDispatchOperations.js';
 import { FitSheet } from './FitSheet.jsx';
 
 function createResizeOperation({ meal, items }) {

@@ -1,11 +1,11 @@
 import { MEAL_SLOT_LABELS, isExtras, logItems } from '@kilomile/domain';
 import { showToast } from '../../../components/index.js';
+import { useDispatchOperations } from '../../../hooks/useDispatchOperations.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useServices } from '../../../stores/AppContext.js';
 import { PULSE_INTENSITY } from '../../../theme/index.js';
 import { useCelebrateMealDay } from '../../celebration/useCelebrateMealDay.js';
 import { formatMealKcal } from '../mealText.js';
-import { useDispatchOperations } from './useDispatchOperations.js';
 
 /** Reverts the logging or planning of `items` in `meal`, which is the record from before it. */
 function createUnlogOperation(meal, items) {

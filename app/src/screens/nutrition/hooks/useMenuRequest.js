@@ -1,9 +1,9 @@
 import { listMenuUndoOperations } from '@kilomile/domain';
 import { showToast } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useDispatchOperations } from '../../../hooks/useDispatchOperations.js';
 import { usePremiumGate } from '../../../hooks/usePremium.js';
 import { useAuthStore, useStores } from '../../../stores/AppContext.js';
-import { useDispatchOperations } from './useDispatchOperations.js';
 
 /**
  * Returns `[sendRequest, isLoading]` for a route that replaces planned meals. `sendRequest` takes the

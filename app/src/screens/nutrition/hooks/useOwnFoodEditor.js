@@ -1,9 +1,9 @@
 import { showToast } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
+import { useDispatchOperations } from '../../../hooks/useDispatchOperations.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useStores } from '../../../stores/AppContext.js';
-import { useDispatchOperations } from './useDispatchOperations.js';
 
 /**
  * Saves or deletes the custom food or recipe `record` of a form, then leaves the screen.

@@ -1,4 +1,4 @@
-import { useDispatchOperation } from '../../../hooks/useDispatchOperation.js';
+import { useDispatchOperation } from './useDispatchOperation.js';
 
 /** Returns `dispatchOperations(operations)`, which resolves to false at the first unsaved one. */
 export function useDispatchOperations() {
