@@ -13,6 +13,9 @@ import { createWeek, getWeekState, listWeeks } from './weekLifecycle.js';
 
 // Each command stores one input in the planner's record set, and returns the replayed record set.
 
+// One run a week, shared among three, would make each far shorter than the athlete is used to.
+const MIN_WEEK_TO_RUN_RATIO = 1.5;
+
 function saveWeek(records, week) {
   return mergeChanges(records, [createUpsert('week', week)]);
 }
@@ -20,12 +23,13 @@ function saveWeek(records, week) {
 /** Returns the running answers that `runLogs` give for an athlete who left both distances empty. */
 function deriveRunningAnswers({ planInputs, firstDate }, runLogs) {
   if ((planInputs.weeklyRunKm ?? planInputs.longestRunKm) !== null) return {};
-  const { weeklyRunKm = null, longestRunKm = null } = suggestIntakeAnswers({
+  const { weeklyRunKm, longestRunKm } = suggestIntakeAnswers({
     setLogs: [],
     runLogs: runLogs.filter(isRunning),
     today: firstDate,
   });
-  return { weeklyRunKm, longestRunKm };
+  if (!weeklyRunKm || !longestRunKm) return {};
+  return { weeklyRunKm: Math.max(weeklyRunKm, longestRunKm * MIN_WEEK_TO_RUN_RATIO), longestRunKm };
 }
 
 export function createFirstWeek({ planInputs, firstDate, runLogs = [] }) {

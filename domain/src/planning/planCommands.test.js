@@ -9,9 +9,9 @@ import { startPlan } from './planCommands.js';
 
 const RUN_DATES = ['2026-12-22', '2026-12-26', '2026-12-29', '2027-01-02'];
 
-/** Starts a beginner's plan after two weeks of two 5 km runs each. */
-function getFirstTrainingState(answers) {
-  const runLog = RUN_DATES.map((date) => createRunLog(buildUnplannedRun({ id: date, date })));
+/** Starts a beginner's plan after a 5 km run on each of `runDates`. */
+function getFirstTrainingState(answers, runDates = RUN_DATES) {
+  const runLog = runDates.map((date) => createRunLog(buildUnplannedRun({ id: date, date })));
   const records = applyOperation(createRecordSet(createUpserts({ runLog })), 'updateProfile', {
     date: TODAY,
     changes: buildProfile({ runLevel: 'beginner', fiveKSeconds: null, ...answers }),
@@ -25,4 +25,10 @@ test('starts from the logged 10 km a week when the intake gave no distance', () 
 
 test('starts from the distance of the intake although runs are logged', () => {
   assert.equal(getFirstTrainingState({ weeklyRunKm: 15 }).runKm, 15);
+});
+
+test('starts from 7.5 km a week after one 5 km run a week', () => {
+  const runDates = ['2026-12-19', '2026-12-26', '2027-01-02'];
+
+  assert.equal(getFirstTrainingState({}, runDates).runKm, 7.5);
 });
