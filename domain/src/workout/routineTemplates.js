@@ -10,13 +10,16 @@ const PATTERNS_BY_TEMPLATE_NAME = {
 
 /** Returns the `{ name, exerciseSlots }` of common routines, for the athlete's level and `limits`. */
 export function listRoutineTemplates({ profile, limits }) {
-  return Object.entries(PATTERNS_BY_TEMPLATE_NAME).map(([name, patterns]) => {
+  const templates = Object.entries(PATTERNS_BY_TEMPLATE_NAME).map(([name, patterns]) => {
     const exerciseSlots = [];
     for (const pattern of patterns) {
       const usedIds = new Set(exerciseSlots.map((slot) => slot.exerciseId));
       const exercise = selectExercise({ pattern }, { profile, limits, usedIds });
-      if (exercise) exerciseSlots.push(createRoutineSlot({ id: pattern, exercise, profile }));
+      // The planner's fallback can be of any pattern, such as a crunch in place of a press.
+      if (patterns.includes(exercise?.pattern))
+        exerciseSlots.push(createRoutineSlot({ id: pattern, exercise, profile }));
     }
     return { name, exerciseSlots: completeRoutineSlots(exerciseSlots) };
   });
+  return templates.filter(({ exerciseSlots }) => exerciseSlots.length > 0);
 }

@@ -16,3 +16,14 @@ for (const [equipment, expectedId] of [
     assert.equal(exerciseSlots[0].exerciseId, expectedId);
   });
 }
+
+test('omits the Push template when a shoulder injury rules out all its patterns', () => {
+  const limits = { equipment: [], restrictedAreas: ['shoulder'] };
+
+  const templates = listRoutineTemplates({ profile: buildProfile({ equipment: [] }), limits });
+
+  assert.deepEqual(
+    templates.map(({ name }) => name),
+    ['Full body', 'Pull', 'Legs'],
+  );
+});
