@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup.js';
 import { configure } from '@testing-library/react-native';
+import React from 'react';
 import { Platform } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock.js'));
@@ -28,3 +29,13 @@ Platform.constants.isDisableAnimations = true;
 configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(() => jest.useRealTimers());
+
+// React ends no transition while another is pending, also one of an unmounted tree. A test can end
+// on a sheet that a transition awaits, so each transition ends with its test at the latest.
+const { startTransition } = React;
+let endTransitions;
+beforeEach(() => {
+  const testEnd = new Promise((resolve) => (endTransitions = resolve));
+  React.startTransition = (action) => startTransition(() => Promise.race([action(), testEnd]));
+});
+afterEach(() => endTransitions());
