@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSharedValue } from 'react-native-reanimated';
 import { FloatingButtonContext } from '../components/index.js';
-import { useToday } from '../hooks/useToday.js';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen.jsx';
 import { NutritionScreen } from '../screens/nutrition/NutritionScreen.jsx';
 import { ProfileScreen } from '../screens/profile/ProfileScreen.jsx';
@@ -15,7 +14,6 @@ const Tabs = createBottomTabNavigator();
 
 export function MainTabs() {
   const buttonHiddenFraction = useSharedValue(0);
-  const today = useToday();
 
   return (
     <FloatingButtonContext value={buttonHiddenFraction}>
@@ -24,11 +22,8 @@ export function MainTabs() {
         backBehavior="history"
         screenOptions={{ headerShown: false }}
       >
-        {/* A new `navigationKey` resets the scroll position and parameters, which these tabs keep. */}
-        <Tabs.Group navigationKey={today}>
-          <Tabs.Screen name="Today" component={TodayScreen} />
-          <Tabs.Screen name="Calendar" component={CalendarScreen} />
-        </Tabs.Group>
+        <Tabs.Screen name="Today" component={TodayScreen} />
+        <Tabs.Screen name="Calendar" component={CalendarScreen} />
         <Tabs.Screen name="Workout" component={WorkoutScreen} />
         <Tabs.Screen name="Run" component={RunScreen} />
         <Tabs.Screen name="Nutrition" component={NutritionScreen} />

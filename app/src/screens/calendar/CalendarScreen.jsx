@@ -7,6 +7,7 @@ import {
   getWeekStart,
 } from '@kilomile/domain';
 import { Button, IconButton, Screen, ScreenHeader, Skeleton } from '../../components/index.js';
+import { useNewDayReset } from '../../hooks/useNewDayReset.js';
 import { useToday } from '../../hooks/useToday.js';
 import { DayList } from './components/DayList.jsx';
 import { MissedBanner } from './components/MissedBanner.jsx';
@@ -20,6 +21,7 @@ import { useCalendarWeek } from './useCalendarWeek.js';
 /** Shows the week of `route.params.date`, or of today. The tab keeps that parameter. */
 export function CalendarScreen({ navigation, route }) {
   const today = useToday();
+  const scrollRef = useNewDayReset();
   const startDate = getWeekStart(route.params?.date ?? today);
   const weekOffset = getWeekOffset(startDate, today);
   const { isLoading, week, nearbySessions, hasTraining, days, totals, warnings } =
@@ -46,7 +48,7 @@ export function CalendarScreen({ navigation, route }) {
 
   if (isLoading) {
     return (
-      <Screen header={header} isRefreshable>
+      <Screen header={header} isRefreshable scrollRef={scrollRef}>
         <Skeleton rowCount={0} hasChart />
         <Skeleton rowCount={6} />
       </Screen>
@@ -59,7 +61,7 @@ export function CalendarScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} isRefreshable>
+    <Screen header={header} isRefreshable scrollRef={scrollRef}>
       {!hasTraining && planPrompt}
       <WeekGrid week={week} days={days} totals={totals}>
         {hasTraining && <RecoveryBadge warnings={warnings} isCurrentWeek={weekOffset === 0} />}

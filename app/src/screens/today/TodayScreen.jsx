@@ -1,6 +1,7 @@
 import { formatLongDate } from '@kilomile/domain';
 
 import { Screen, ScreenHeader } from '../../components/index.js';
+import { useNewDayReset } from '../../hooks/useNewDayReset.js';
 import { DayActivities } from '../activities/components/DayActivities.jsx';
 import { UnratedRun } from '../health/UnratedRun.jsx';
 import { Notices } from '../notices/Notices.jsx';
@@ -21,6 +22,7 @@ import { SessionMixOffer } from './offers/SessionMixOffer.jsx';
 import { useTodaySummary } from './useTodaySummary.js';
 
 export function TodayScreen() {
+  const scrollRef = useNewDayReset();
   const summary = useTodaySummary();
   const { today, week, sessions, mainSession, unfinishedSession, raceGoal } = summary;
 
@@ -32,7 +34,7 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen isRefreshable header={header}>
+    <Screen isRefreshable header={header} scrollRef={scrollRef}>
       <WeekStrip today={today} week={week} sessions={sessions} />
       {week && <RestartOffer week={week} />}
       <DayPlan summary={summary} />
