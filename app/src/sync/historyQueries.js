@@ -1,4 +1,4 @@
-import { EARLIEST_DATE } from '@kilomile/domain';
+import { EARLIEST_DATE, IMPORTED_ID_PREFIX } from '@kilomile/domain';
 import { IS_WORKING_SET } from './exerciseQueries.js';
 import { IS_COMPLETED, WEEK_START } from './progressQueries.js';
 import { LAST_DATE } from './recordTable.js';
@@ -13,6 +13,14 @@ const LATEST_FIRST = 'ORDER BY date DESC, time DESC, id';
 
 // The id of a set log starts with its session's id and a colon, and a semicolon sorts next.
 const ENTRY_SETS = `records WHERE type = 'setLog' AND id > entries.id || ':' AND id < entries.id || ';'`;
+
+// What `addSourceSport` derives, for an entry whose link may not be in memory.
+const SOURCE_SPORT = `SELECT value ->> '$.sourceRecords[0].sport' FROM records
+  WHERE type = 'healthLink' AND id = replace(entries.id, '${IMPORTED_ID_PREFIX}', '')`;
+
+function parseEntry({ record, sourceSport, ...fields }) {
+  return { ...fields, record: { ...JSON.parse(record), ...(sourceSport && { sourceSport }) } };
+}
 
 function buildKindSql(kind) {
   return `SELECT * FROM (
@@ -32,13 +40,13 @@ export async function selectHistoryEntries(
     `WITH entries AS (${kinds.map(buildKindSql).join(' UNION ALL ')} ${LATEST_FIRST} LIMIT ?3)
      SELECT kind, ${WEEK_START} AS weekStart,
        json_remove(value, '$.exerciseSlots', '$.edits', '$.recording') AS record,
+       (${SOURCE_SPORT}) AS sourceSport,
        (SELECT count(*) FROM ${ENTRY_SETS} AND ${IS_WORKING_SET}) AS setCount,
        (SELECT count(DISTINCT value ->> 'exerciseId') FROM ${ENTRY_SETS}) AS exerciseCount
      FROM entries ${LATEST_FIRST}`,
     [fromDate, toDate, limit + 1],
   );
-  const entries = rows.slice(0, limit).map((row) => ({ ...row, record: JSON.parse(row.record) }));
-  return { entries, hasMore: rows.length > limit };
+  return { entries: rows.slice(0, limit).map(parseEntry), hasMore: rows.length > limit };
 }
 
 const MAX_DAY_ENTRY_COUNT = 100;

@@ -1,4 +1,6 @@
+import { createRecordSet, createUpserts } from '@kilomile/domain';
 import { openHistoryDatabase } from '@kilomile/test/app/historyDatabase.js';
+import { applyHealthChanges, buildHealthWorkout } from '@kilomile/test/factories/healthRecords.js';
 import {
   buildActivityChanges,
   buildRunChanges,
@@ -37,4 +39,19 @@ test('counts a workout’s sets without its warm-up', async () => {
   const { entries } = await selectHistoryEntries(connection, { kind: 'lift', limit: 1 });
 
   expect(entries).toMatchObject([{ setCount: 2, exerciseCount: 1 }]);
+});
+
+test('gives an earlier activity from a watch the sport of its source', async () => {
+  const workouts = [buildHealthWorkout({ sport: 'lift', startedAt: '2026-12-28T07:00:00Z' })];
+  const records = applyHealthChanges(createRecordSet(), { workouts }, { isBackfill: true });
+  const connection = await openHistoryDatabase(
+    createUpserts({
+      activityLog: Object.values(records.activityLog),
+      healthLink: Object.values(records.healthLink),
+    }),
+  );
+
+  const { entries } = await selectHistoryEntries(connection, { kind: 'activity', limit: 1 });
+
+  expect(entries).toMatchObject([{ record: { sourceSport: 'lift' } }]);
 });

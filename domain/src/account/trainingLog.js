@@ -1,6 +1,7 @@
 import { sortBy } from '../collections/collections.js';
+import { addSourceSport } from '../health/healthLinks.js';
 import { roundToDecimals } from '../numbers/numbers.js';
-import { ACTIVITY_TYPE_LABELS } from '../sessions/activities.js';
+import { getActivityTitle } from '../sessions/activities.js';
 import { getExercise } from '../sessions/exercises.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
 import { SEC_PER_MIN } from '../units/durations.js';
@@ -43,10 +44,11 @@ function createRunRow(runLog, records, { distanceUnit }) {
   return { ...describeSession(runLog), date, distance, durationSec, note };
 }
 
-function createActivityRow({ date, type, durationMin, effort, note }) {
+function createActivityRow(activityLog, records) {
+  const { date, durationMin, effort, note } = activityLog;
   return {
     date,
-    session: ACTIVITY_TYPE_LABELS[type],
+    session: getActivityTitle(addSourceSport(activityLog, records.healthLink)),
     durationSec: durationMin * SEC_PER_MIN,
     effort,
     note,
@@ -69,7 +71,7 @@ export function buildTrainingLog(records, units = METRIC_UNITS) {
   const logRows = [
     ...setLogs.map((setLog) => createSetRow(setLog, records, units)),
     ...runLogs.map((runLog) => createRunRow(runLog, records, units)),
-    ...activityLogs.map(createActivityRow),
+    ...activityLogs.map((activityLog) => createActivityRow(activityLog, records)),
   ];
 
   return {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { applyHealthChanges, buildHealthWorkout } from '@kilomile/test/factories/healthRecords.js';
 import { buildRunChanges, buildWorkoutChanges } from '@kilomile/test/factories/progressHistory.js';
 import { createRecordSet } from '../records/records.js';
 import { buildTrainingLog } from './trainingLog.js';
@@ -73,3 +74,17 @@ test('names a warm-up in place of its set number', () => {
     [1, 'Warm-up'],
   );
 });
+
+for (const [sport, expectedTitle] of [
+  ['lift', 'Strength workout'],
+  ['run', 'Run'],
+  ['swim', 'Swim'],
+  ['other', 'Activity'],
+]) {
+  test(`titles a watch’s "${sport}" without a distance "${expectedTitle}"`, () => {
+    const workouts = [buildHealthWorkout({ sport, distanceKm: undefined })];
+    const records = applyHealthChanges(createRecordSet(), { workouts });
+
+    assert.equal(buildTrainingLog(records).rows[0].session, expectedTitle);
+  });
+}

@@ -2,7 +2,7 @@ import { findMaxBy, sortBy } from '../collections/collections.js';
 import { formatRelativeDay } from '../dates/dateFormats.js';
 import { addDays } from '../dates/dates.js';
 import { createCountStat } from '../numbers/numberText.js';
-import { ACTIVITY_TYPE_LABELS, summarizeActivity } from '../sessions/activities.js';
+import { getActivityTitle, summarizeActivity } from '../sessions/activities.js';
 import { getSessionTitle, summarizeRunLog } from '../sessions/sessionText.js';
 import { formatWeight } from '../units/units.js';
 import { findFollowedLog } from './healthLinks.js';
@@ -71,6 +71,5 @@ export function describeHealthLog(log, units) {
   }
   if ('distanceKm' in log)
     return { type: 'runLog', title: getSessionTitle(log), summary: summarizeRunLog(log, units) };
-  const title = ACTIVITY_TYPE_LABELS[log.type];
-  return { type: 'activityLog', title, summary: summarizeActivity(log) };
+  return { type: 'activityLog', title: getActivityTitle(log), summary: summarizeActivity(log) };
 }

@@ -1,4 +1,5 @@
 import { sortBy } from '../collections/collections.js';
+import { IMPORTED_ID_PREFIX } from '../import/importRequests.js';
 import { SEC_PER_MIN } from '../units/durations.js';
 
 // A `healthLink` is `{ id, kind, date, logId, sourceRecords }`. It holds every app's copy of one
@@ -50,6 +51,17 @@ export function getLogMeasurements({ date, sport, distanceKm, durationSec }) {
   if (distanceKm !== null) return { date, distanceKm, durationSec };
   const type = sport === 'run' || sport === 'lift' ? 'other' : sport;
   return { date, type, durationMin: Math.round(durationSec / SEC_PER_MIN) };
+}
+
+/** An activity log from a health app has its link's id, after a prefix if it was backfilled. */
+export function getActivityLinkId(logId) {
+  return logId.replace(IMPORTED_ID_PREFIX, '');
+}
+
+/** Returns `activityLog` with the derived `sourceSport` of its link, if it has one in `linksById`. */
+export function addSourceSport(activityLog, linksById) {
+  const workout = linksById[getActivityLinkId(activityLog.id)]?.sourceRecords[0];
+  return workout ? { ...activityLog, sourceSport: workout.sport } : activityLog;
 }
 
 export function findWorkoutLog(records, logId) {

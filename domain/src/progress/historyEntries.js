@@ -2,7 +2,7 @@ import { groupBy, sumBy } from '../collections/collections.js';
 import { formatRelativeDay } from '../dates/dateFormats.js';
 import { formatCount } from '../numbers/numberText.js';
 import { calculateRunPace } from '../running/runLog.js';
-import { ACTIVITY_TYPE_LABELS } from '../sessions/activities.js';
+import { getActivityTitle } from '../sessions/activities.js';
 import { getSessionTitle } from '../sessions/sessionText.js';
 import { formatDuration, formatPaceWithUnit } from '../units/durations.js';
 import { formatDistance } from '../units/units.js';
@@ -30,9 +30,10 @@ function describeRun({ record }, distanceUnit) {
   };
 }
 
-function describeActivity({ record: { type, durationMin, effort } }) {
+function describeActivity({ record }) {
+  const { durationMin, effort } = record;
   return {
-    title: ACTIVITY_TYPE_LABELS[type],
+    title: getActivityTitle(record),
     details: [effort && `Effort ${effort}`],
     amount: `${durationMin} min`,
   };

@@ -13,7 +13,16 @@ export const ACTIVITY_TYPE_LABELS = {
   other: 'Activity',
 };
 
+// A health app's lift, and its run without a distance, are stored with the type 'other'.
+const SOURCE_SPORT_LABELS = { lift: 'Strength workout', run: 'Run' };
+
 const MIN_HARD_EFFORT = 7;
+
+/** `sourceSport` is optional, and comes from `addSourceSport`. */
+export function getActivityTitle({ type, sourceSport }) {
+  const sportLabel = type === 'other' && SOURCE_SPORT_LABELS[sourceSport];
+  return sportLabel || ACTIVITY_TYPE_LABELS[type];
+}
 
 export function createActivityLog(fields) {
   return {
@@ -71,9 +80,9 @@ export function isHardActivity({ effort }) {
 
 /** Returns the dated `activity` in the shape of a session, as far as the recovery rules read one. */
 export function createActivityEntry(activity) {
-  const { id, date, type, state } = activity;
+  const { id, date, state } = activity;
   const focus = isHardActivity(activity) ? 'hardActivity' : 'easy';
-  return { id, date, state, focus, name: ACTIVITY_TYPE_LABELS[type] };
+  return { id, date, state, focus, name: getActivityTitle(activity) };
 }
 
 export function listHardActivityEntries(activities) {

@@ -3,6 +3,7 @@ import {
   createKey,
   createUpserts,
   deduplicateByKey,
+  getActivityLinkId,
   mergeChanges,
 } from '@kilomile/domain';
 import { buildTrainingLog } from '@kilomile/domain/src/serverRules.js';
@@ -79,7 +80,10 @@ function listTrainingKeys(entries) {
   const keys = entries
     .filter((entry) => entry.isRow)
     .flatMap(({ type, id, sessionId }) => [createKey(type, id), createKey('session', sessionId)]);
-  return deduplicateByKey(keys);
+  const linkKeys = entries
+    .filter(({ type }) => type === 'activityLog')
+    .map(({ id }) => createKey('healthLink', getActivityLinkId(id)));
+  return deduplicateByKey([...keys, ...linkKeys]);
 }
 
 /** Yields the training log's CSV text in parts. */

@@ -9,6 +9,7 @@ const ICONS_BY_TYPE = {
 };
 
 /** Returns the `icon` and `color` that stand for an activity on every screen. */
-export function getActivityAppearance({ type }) {
+export function getActivityAppearance({ type, sourceSport }) {
+  if (type === 'other' && sourceSport === 'lift') return { icon: 'barbell', color: 'freeze' };
   return { icon: ICONS_BY_TYPE[type ?? 'other'], color: 'freeze' };
 }

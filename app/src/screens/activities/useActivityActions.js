@@ -1,4 +1,4 @@
-import { ACTIVITY_TYPE_LABELS, formatWeekday } from '@kilomile/domain';
+import { ACTIVITY_TYPE_LABELS, formatWeekday, getActivityTitle } from '@kilomile/domain';
 import { useServices } from '../../stores/AppContext.js';
 import { useUndoableChange } from '../calendar/useUndoableChange.js';
 
@@ -39,7 +39,7 @@ export function useActivityActions() {
   return {
     logActivity: (activity, changes) =>
       applyChange({
-        message: `${ACTIVITY_TYPE_LABELS[changes?.type ?? activity.type]} logged`,
+        message: `${getActivityTitle({ ...activity, ...changes })} logged`,
         operations: [createLogSave({ ...activity, ...changes })],
         undoOperations: [
           activity.state === 'done' ? createLogSave(activity) : createLogDeletion(activity),
@@ -48,7 +48,7 @@ export function useActivityActions() {
 
     deleteLog: (activity) =>
       applyChange({
-        message: `${ACTIVITY_TYPE_LABELS[activity.type]} deleted`,
+        message: `${getActivityTitle(activity)} deleted`,
         operations: [createLogDeletion(activity)],
         undoOperations: [createLogSave(activity)],
       }),

@@ -1,11 +1,11 @@
-import { ACTIVITY_TYPE_LABELS, getCalendarStatus, summarizeActivity } from '@kilomile/domain';
+import { getActivityTitle, getCalendarStatus, summarizeActivity } from '@kilomile/domain';
 import { Icon, ListRow } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { getActivityAppearance } from '../activityAppearance.js';
 
 export function ActivityRow({ activity, onPress }) {
   const status = getCalendarStatus(activity, useToday());
-  const title = ACTIVITY_TYPE_LABELS[activity.type];
+  const title = getActivityTitle(activity);
   const statusLabel = {
     done: 'Done',
     missed: 'Not logged',

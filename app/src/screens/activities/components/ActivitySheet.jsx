@@ -1,11 +1,11 @@
 import {
-  ACTIVITY_TYPE_LABELS,
   activityFormSchema,
   addDays,
   createActivityPlan,
   formatLongDate,
   formatWeekday,
   getActivityFormValues,
+  getActivityTitle,
   isHardActivity,
 } from '@kilomile/domain';
 import { useForm, useWatch } from 'react-hook-form';
@@ -76,8 +76,8 @@ export function ActivitySheet({ isOpen, activity, onClose }) {
   return (
     <Sheet
       isOpen={isOpen}
-      {...getActivityAppearance({ type })}
-      title={isNew ? 'Add an activity' : ACTIVITY_TYPE_LABELS[type]}
+      {...getActivityAppearance({ ...activity, type })}
+      title={isNew ? 'Add an activity' : getActivityTitle({ ...activity, type })}
       subtitle={formatLongDate(date)}
       footer={footer}
       onClose={onClose}

@@ -1,7 +1,7 @@
-import { describeHealthLog, formatRelativeDay } from '@kilomile/domain';
+import { addSourceSport, describeHealthLog, formatRelativeDay } from '@kilomile/domain';
 import { useState } from 'react';
 import { ListCard, ListRow, SectionLabel } from '../../../components/index.js';
-import { useProfile } from '../../../hooks/useRecords.js';
+import { useProfile, useRecords } from '../../../hooks/useRecords.js';
 import { useRetainedValue } from '../../../hooks/useRetainedValue.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { getActivityAppearance } from '../../activities/activityAppearance.js';
@@ -16,6 +16,7 @@ const APPEARANCES_BY_TYPE = {
 export function HealthLogList({ logs }) {
   const today = useToday();
   const profile = useProfile();
+  const linksById = useRecords((records) => records.healthLink);
   const [selectedRun, setSelectedRun] = useState(null);
   const shownRun = useRetainedValue(selectedRun);
 
@@ -24,11 +25,12 @@ export function HealthLogList({ logs }) {
       <SectionLabel>Recent arrivals</SectionLabel>
       <ListCard>
         {logs.map((log) => {
-          const { type, title, summary } = describeHealthLog(log, profile);
+          const shownLog = addSourceSport(log, linksById);
+          const { type, title, summary } = describeHealthLog(shownLog, profile);
           return (
             <ListRow
               key={log.id}
-              {...(APPEARANCES_BY_TYPE[type] ?? getActivityAppearance(log))}
+              {...(APPEARANCES_BY_TYPE[type] ?? getActivityAppearance(shownLog))}
               title={title}
               subtitle={`${formatRelativeDay(log.date, today)} · ${summary}`}
               onPress={type === 'runLog' ? () => setSelectedRun(log) : undefined}

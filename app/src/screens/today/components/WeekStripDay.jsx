@@ -1,7 +1,7 @@
 import {
-  ACTIVITY_TYPE_LABELS,
   formatDate,
   formatLongDate,
+  getActivityTitle,
   getSessionStatus,
   getSessionTitle,
 } from '@kilomile/domain';
@@ -25,7 +25,7 @@ function createSessionMark(session, statusContext) {
 }
 
 function createActivityMark(activity) {
-  return { ...getActivityAppearance(activity), label: ACTIVITY_TYPE_LABELS[activity.type] };
+  return { ...getActivityAppearance(activity), label: getActivityTitle(activity) };
 }
 
 export function WeekStripDay({ day, activities, today, weekSessions, onPress }) {
