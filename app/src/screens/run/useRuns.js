@@ -8,13 +8,13 @@ import {
   summarizeRunWeek,
 } from '@kilomile/domain';
 import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useRetainedToday } from '../../hooks/useRetainedToday.js';
 import { getFirstPreloadedDate } from '../../stores/syncStore.js';
 import { useRecordedSessionId } from '../recording/useIsRecording.js';
 
 /** Returns the `run` with `sessionId` (or else the current one), and the `week` and runs below it. */
 export function useRuns(sessionId) {
-  const today = useToday();
+  const today = useRetainedToday();
   const { distanceUnit } = useProfile();
   const firstDate = getFirstPreloadedDate(today);
   const runLogs = useRecordList('runLog', ({ date }) => date >= firstDate);

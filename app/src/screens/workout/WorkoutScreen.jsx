@@ -1,7 +1,7 @@
 import { findCurrentSession } from '@kilomile/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useRetainedToday } from '../../hooks/useRetainedToday.js';
 import { NoWorkoutView } from './components/NoWorkoutView.jsx';
 import { WorkoutProvider } from './components/WorkoutProvider.jsx';
 import { WorkoutView } from './components/WorkoutView.jsx';
@@ -10,7 +10,7 @@ import { useStartWorkout } from './useStartWorkout.js';
 /** Takes the optional route parameters `sessionId` and `shouldStart`. */
 export function WorkoutScreen({ navigation, route }) {
   const { sessionId, shouldStart } = route.params ?? {};
-  const today = useToday();
+  const today = useRetainedToday();
   const startWorkout = useStartWorkout();
   const session = useRecords(
     (records) =>

@@ -11,8 +11,7 @@ import {
 } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useProfile } from '../../../hooks/useRecords.js';
-import { useRetainedValue } from '../../../hooks/useRetainedValue.js';
-import { useToday } from '../../../hooks/useToday.js';
+import { useRetainedToday } from '../../../hooks/useRetainedToday.js';
 import { DayField } from '../../calendar/components/DayField.jsx';
 import { useWeighInActions } from '../useWeighInActions.js';
 import { useWeightJumpGuard } from '../useWeightJumpGuard.js';
@@ -21,14 +20,12 @@ const weighInSchema = profileSchema.pick(['weightKg']).shape({ date: dateSchema 
 
 /** Adds a weigh-in, or with `weighIn` edits that one. */
 export function WeighInSheet({ isOpen, weighIn, onClose }) {
-  const today = useToday();
+  const today = useRetainedToday();
   const profile = useProfile();
-  // New `values` reset the form, so an open sheet keeps its date past midnight.
-  const defaultDate = useRetainedValue(isOpen ? null : today) ?? today;
   const { control, handleSubmit, reset } = useForm({
     resolver: createResolver(weighInSchema),
     context: profile,
-    values: { date: weighIn?.date ?? defaultDate, weightKg: weighIn?.weightKg ?? null },
+    values: { date: weighIn?.date ?? today, weightKg: weighIn?.weightKg ?? null },
   });
   const date = useWatch({ control, name: 'date' });
   const { confirmWeight, jumpSheetProps, nearbyWeighIns } = useWeightJumpGuard(date);
