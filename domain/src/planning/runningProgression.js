@@ -32,7 +32,7 @@ const LONG_RUN_SHARE = 0.4;
 // Each week, the athlete stays used to this share of a distance that their days no longer hold.
 const WEEKLY_RETENTION = 0.95;
 
-function needsRunWalk({ runLevel, longestRunKm, weeklyRunKm, statedZones }) {
+export function needsRunWalk({ runLevel, longestRunKm, weeklyRunKm, statedZones }) {
   if (longestRunKm !== null) return longestRunKm < MIN_CONTINUOUS_RUN_KM;
   const hasFiveKTime =
     statedZones !== null &&

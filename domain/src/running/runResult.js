@@ -21,7 +21,7 @@ const OUTCOME_TEXTS = {
   shorter: { title: 'Shorter than planned', message: 'A short one beats a missed one.' },
 };
 
-const COMPLETION_TITLES = { run: 'Run complete', race: 'Race complete', walk: 'Walk complete' };
+const LABELS_BY_NOUN = { run: 'Run', race: 'Race', walk: 'Walk' };
 
 /** Returns 'run', 'walk', 'ride' or 'race', for labels such as "Start run". */
 export function getRunNoun({ workoutType }) {
@@ -119,9 +119,11 @@ export function compareRunResult({ session, runLog }, { distanceUnit }) {
 /** Describes a logged run for the celebration and the share card. `runRecords` are from `listRunRecords`. */
 export function createRunAchievement({ session, runLog, runRecords = [] }, units) {
   const comparison = compareRunResult({ session, runLog }, units);
+  const label = LABELS_BY_NOUN[getRunNoun(runLog)];
   return {
     kind: 'run',
-    title: COMPLETION_TITLES[getRunNoun(runLog)],
+    label,
+    title: `${label} complete`,
     subtitle: getSessionTitle(runLog),
     date: runLog.date,
     stats: listRunLogStats(runLog, units),

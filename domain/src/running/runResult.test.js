@@ -97,3 +97,10 @@ for (const [distanceKm, durationSec, expectedTitle] of [
     assert.equal(compareRunResult({ session: race, runLog }, METRIC_UNITS).title, expectedTitle);
   });
 }
+
+test('labels a walk’s achievement as a walk', () => {
+  const { session, runLog } = buildLoggedRun({ distanceKm: 2, durationSec: 1200 });
+  const walk = { session, runLog: { ...runLog, workoutType: 'walk' } };
+
+  assert.equal(createRunAchievement(walk, METRIC_UNITS).label, 'Walk');
+});

@@ -14,6 +14,7 @@ import { listStreakMonths } from './streakCalendar.js';
 
 // An achievement is the content of a celebration or a share card:
 // `{ kind, title, subtitle, date, stats: [{ value, label }], highlights: [text] }`.
+// An optional `label` replaces that of its kind on the share card.
 
 function describeFullDay({ date, today, sessions }) {
   const nextSession = sortSessions(sessions).find(

@@ -4,6 +4,7 @@ import {
   typeText,
   waitForIdleApp,
 } from '@kilomile/test/app/renderApp.jsx';
+import { COACHING_PROFILES } from '@kilomile/test/factories/coachingAthletes.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 // The plan is tempo, full body, easy run, lower body, upper body and long run, from Monday on.
@@ -102,4 +103,13 @@ test('restores a sick week that goes back to normal', async () => {
   await pressControl('Back to normal');
 
   expect(screen.getAllByLabelText(/^Rest day\./)).toHaveLength(1);
+});
+
+test('counts walks in a different week of an athlete whose plan has walks', async () => {
+  await renderApp({ hasPlan: true, profile: COACHING_PROFILES.beginner });
+  await pressControl('Calendar', 'tab');
+
+  await pressControl(/^This week is different/);
+
+  expect(screen.getByLabelText('Room for 2 lifts, 3 walks')).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export function ShareCardContent({ achievement }) {
       <Row gap="xs" style={[styles.badge, { backgroundColor: DARK_COLORS[color] }]}>
         <Ionicons name={icon} size={14} color={DARK_COLORS.background} />
         <CardText variant="overline" color="background">
-          {label}
+          {achievement.label ?? label}
         </CardText>
       </Row>
 

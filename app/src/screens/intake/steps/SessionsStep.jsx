@@ -13,12 +13,14 @@ import { useToday } from '../../../hooks/useToday.js';
 import { SessionCountRow } from '../components/SessionCountRow.jsx';
 import { SessionMix } from '../components/SessionMix.jsx';
 import { setAnswers } from '../setAnswers.js';
+import { usePlannedAerobicNouns } from '../usePlannedAerobicNouns.js';
 
 const SUGGESTED_ANSWERS = { liftsPerWeek: null, runsPerWeek: null };
 
 export function SessionsStep({ form, answers }) {
   const { control } = form;
   const today = useToday();
+  const nouns = usePlannedAerobicNouns(answers);
   const { field: doubleDays } = useController({ control, name: 'doubleSessionDays' });
   const planned = getPlannedCounts(answers, today);
   const suggested = getPlannedCounts({ ...answers, ...SUGGESTED_ANSWERS }, today);
@@ -32,7 +34,6 @@ export function SessionsStep({ form, answers }) {
           control={control}
           name="liftsPerWeek"
           title="Lifts"
-
           plannedCount={planned.liftCount}
           suggestedCount={suggested.liftCount}
         />
@@ -40,15 +41,14 @@ export function SessionsStep({ form, answers }) {
           as={SessionCountRow}
           control={control}
           name="runsPerWeek"
-          title="Runs"
-
+          title={`${nouns.label}s`}
           plannedCount={planned.runCount}
           suggestedCount={suggested.runCount}
         />
       </ListCard>
       <SectionLabel>Two sessions a day</SectionLabel>
       <AppText variant="caption" color="textSecondary">
-        Select the days that can hold both a lift and a run. They share that day’s minutes.
+        {`Select the days that can hold both a lift and a ${nouns.session}. They share that day’s minutes.`}
       </AppText>
       <Row isWrapping>
         {answers.availableDays.map((day) => (

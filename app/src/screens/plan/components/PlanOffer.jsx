@@ -23,7 +23,7 @@ const PARTS = {
   week: { title: 'Your first week', Preview: FirstWeekButton },
   sessions: { title: 'Your first week', Preview: FirstSessionList },
   workout: { title: 'Your first workout', Preview: FirstWorkoutList, kind: 'lift' },
-  runs: { title: 'Your first runs', Preview: FirstRunList, kind: 'run' },
+  runs: { title: 'Your first week', Preview: FirstRunList, kind: 'run' },
 };
 
 /** Shows a tab's own `part` of the first week in place of a plan. `children` are further buttons. */

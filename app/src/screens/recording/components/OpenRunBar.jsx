@@ -6,8 +6,9 @@ import { useRecordingStore } from '../../../stores/AppContext.js';
 import { RADIUS, SPACING, useTheme } from '../../../theme/index.js';
 
 function describeOpenRun({ openRun, status, isInterrupted }) {
-  if (status.phase === 'finished') return { icon: 'flag', label: 'Run not saved yet' };
-  if (status.phase === 'paused' || isInterrupted) return { icon: 'pause', label: 'Run paused' };
+  if (status.phase === 'finished') return { icon: 'flag', label: 'Not saved yet' };
+  if (status.phase === 'paused' || isInterrupted)
+    return { icon: 'pause', label: 'Recording paused' };
   return { icon: 'footsteps', label: describeCurrentStep(openRun, status).label };
 }
 
@@ -21,7 +22,7 @@ export function OpenRunBar() {
 
   return (
     <PressableScale
-      accessibilityHint="Opens your run"
+      accessibilityHint="Opens your recording"
       onPress={() => navigation.navigate('Recording')}
       style={[styles.bar, { backgroundColor: colors.runFill, boxShadow: shadows.floating }]}
     >

@@ -12,7 +12,7 @@ import { StepList } from './StepList.jsx';
 const NOTES_BY_STATUS = {
   missed: 'Did it after all? Log it on the day you did.',
   skipped: 'You skipped this one. Logging it counts it as done.',
-  madeUp: 'Another run that you logged that week counts in its place.',
+  madeUp: 'Another one that you logged that week counts in its place.',
   done: 'You marked this one done in your check-in. Log it to add its distance and time.',
 };
 

@@ -26,7 +26,7 @@ export function WeekDistance({ week: { value, caption, days } }) {
   );
 
   return (
-    <Row accessible role="group" aria-label={`${value} ${caption} run`} style={styles.week}>
+    <Row accessible role="group" aria-label={`${value} ${caption} done`} style={styles.week}>
       <View style={styles.total}>
         <AppText variant="figureLarge" maxFontSizeMultiplier={1.15}>
           {value}
