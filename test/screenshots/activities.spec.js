@@ -4,12 +4,7 @@ import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { COACHING_PROFILES } from '../factories/coachingAthletes.js';
 import { buildCheckIn } from '../factories/plans.js';
 import { captureScreen } from './captureScreen.js';
-
-const scrollToText = (phone, text) =>
-  phone
-    .getText(text)
-    .first()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+import { scrollToCenter } from './scrollSteps.js';
 
 test('a weekly match', async ({ phone }) => {
   await phone.openDemoAccount('streak');
@@ -69,7 +64,7 @@ test.describe(() => {
   test('offers after soreness, pain and two weeks without a lift', async ({ phone }) => {
     const athlete = await phone.openDemoAccount('checkInDue');
     await phone.pressControl('Sore', 'radio');
-    await scrollToText(phone, 'Feeling sore?');
+    await scrollToCenter(phone.getText('Feeling sore?').first());
     await captureScreen(phone, 'offer-easier');
 
     await dismissStreakGaps(athlete);
@@ -84,7 +79,7 @@ test.describe(() => {
       await athlete.callRoute('/checkin', buildCheckIn(sessions, { jointPain, painArea: 'knee' }));
       await phone.advanceDays(dayCount);
     }
-    await scrollToText(phone, 'Running is paused');
+    await scrollToCenter(phone.getText('Running is paused').first());
     await captureScreen(phone, 'offer-pause-and-mix');
   });
 });

@@ -3,14 +3,9 @@ import { test } from '../e2e/support/fixtures.js';
 import { missDays } from '../e2e/support/missedDays.js';
 import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToCenter } from './scrollSteps.js';
 
 test.use({ now: '2027-01-06T09:00:00.000Z' });
-
-function scrollToControl(phone, name, role) {
-  return phone
-    .getControl(name, role)
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
 
 test('planned week', async ({ phone }) => {
   await phone.openDemoAccount('premium');
@@ -28,7 +23,7 @@ test('planned week', async ({ phone }) => {
   await phone.getControl(/^Friday: Swap/).waitFor();
   await captureScreen(phone, 'calendar-move');
   await phone.pressControl(/^Friday: Swap/);
-  await scrollToControl(phone, /^Lift, /, 'group');
+  await scrollToCenter(phone.getControl(/^Lift, /, 'group'));
   await captureScreen(phone, 'calendar-warning');
 
   await phone.pressControl('Add a lift, run or activity');
@@ -37,11 +32,11 @@ test('planned week', async ({ phone }) => {
   await phone.pressControl('Lift', 'radio');
   await captureScreen(phone, 'calendar-add-past');
   await phone.pressControl('Close');
-  await scrollToControl(phone, /^This week is different/);
+  await scrollToCenter(phone.getControl(/^This week is different/));
   await captureScreen(phone, 'calendar-links');
 
   await missDays(phone, 1);
-  await scrollToControl(phone, /^Lift, /, 'group');
+  await scrollToCenter(phone.getControl(/^Lift, /, 'group'));
   await captureScreen(phone, 'calendar-missed');
   await phone.pressControl('Rearrange my week');
   await captureScreen(phone, 'calendar-rearrange');
@@ -69,7 +64,7 @@ test('a different week', async ({ phone }) => {
   await phone.getControl('Apply').waitFor();
   await captureScreen(phone, 'calendar-override-preview');
   await phone.pressControl('Apply');
-  await scrollToControl(phone, /^Lift, /, 'group');
+  await scrollToCenter(phone.getControl(/^Lift, /, 'group'));
   await captureScreen(phone, 'calendar-override-applied');
 
   await phone.pressControl(/^Next week is different/);
@@ -101,6 +96,6 @@ test('after an absence, offline and lapsed', async ({ phone, api }) => {
 
   await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
   await phone.updateSettings({ isOffline: false });
-  await scrollToControl(phone, 'Renew Premium');
+  await scrollToCenter(phone.getControl('Renew Premium'));
   await captureScreen(phone, 'calendar-lapsed');
 });

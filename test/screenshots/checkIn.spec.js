@@ -3,12 +3,9 @@ import { completeWeek } from '../e2e/support/checkIn.js';
 import { test } from '../e2e/support/fixtures.js';
 import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToTop } from './scrollSteps.js';
 
 test.use({ now: '2027-01-08T09:00:00.000Z' });
-
-function scrollToText(phone, text) {
-  return phone.getText(text).evaluate((element) => element.scrollIntoView());
-}
 
 test('a check-in with knee pain', async ({ phone }) => {
   await phone.openDemoAccount('checkInDue');
@@ -22,7 +19,7 @@ test('a check-in with knee pain', async ({ phone }) => {
   await phone.pressControl('Effort 6', 'radio');
   await phone.pressControl('Joint pain 8', 'radio');
   await phone.typeText('Weight', '78,4');
-  await scrollToText(phone, /^Submitting closes/);
+  await scrollToTop(phone.getText(/^Submitting closes/));
   await captureScreen(phone, 'check-in-pain');
 
   await phone.updateSettings({ isOffline: true });
@@ -36,7 +33,7 @@ test('a check-in with knee pain', async ({ phone }) => {
   await captureScreen(phone, 'week-changes');
 
   await phone.pressControl(/^More reps/);
-  await scrollToText(phone, /^Heavier loads/);
+  await scrollToTop(phone.getText(/^Heavier loads/));
   await captureScreen(phone, 'week-changes-expanded');
 });
 
@@ -70,7 +67,7 @@ test('an early check-in with a lighter week due', async ({ api, phone }) => {
   await phone.pressControl('Keep training');
   await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
   await phone.advanceDays(1);
-  await scrollToText(phone, 'Check-ins are part of Premium');
+  await scrollToTop(phone.getText('Check-ins are part of Premium'));
   await captureScreen(phone, 'check-in-lapsed');
 
   await phone.advanceDays(6);
@@ -85,6 +82,6 @@ test('an old lighter week, opened from the calendar', async ({ phone }) => {
   await phone.getText('Week 5 in review').waitFor();
   await captureScreen(phone, 'week-changes-old');
 
-  await scrollToText(phone, 'Because you have earned a lighter week');
+  await scrollToTop(phone.getText('Because you have earned a lighter week'));
   await captureScreen(phone, 'week-changes-lighter');
 });

@@ -1,14 +1,11 @@
 import { logWeightLoss, openEnergy } from '../e2e/support/energy.js';
 import { test } from '../e2e/support/fixtures.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToCenter } from './scrollSteps.js';
 
 const TODAY = '2027-01-08';
 
 test.use({ now: `${TODAY}T09:00:00.000Z` });
-
-function scrollToText(phone, text) {
-  return phone.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
 
 function setWeightGoal(athlete, weightKg) {
   const changes = {
@@ -31,11 +28,11 @@ test('measured expenditure', async ({ phone }) => {
   await openEnergy(phone);
   await phone.getControl('Change goal').waitFor();
   await captureScreen(phone, 'energy-1-measured');
-  await scrollToText(phone, /^Your target:/);
+  await scrollToCenter(phone.getText(/^Your target:/));
   await captureScreen(phone, 'energy-2-insights');
 
   await phone.pressControl(/^Your target:/);
-  await scrollToText(phone, 'Goal');
+  await scrollToCenter(phone.getText('Goal'));
   await captureScreen(phone, 'energy-3-derivation');
 });
 
@@ -65,11 +62,11 @@ test('first use, a goal weight and own targets', async ({ phone }) => {
 test('an offer at the check-in, with the goal reached', async ({ phone }) => {
   await openAfterWeightLoss(phone, { accountName: 'checkInDue', dayCount: 19, goalWeightKg: 80.5 });
   await phone.pressControl(/^Weekly check-in/);
-  await scrollToText(phone, 'A new calorie target');
+  await scrollToCenter(phone.getText('A new calorie target'));
   await captureScreen(phone, 'energy-9-offer');
 
   await phone.pressControl('Effort 6', 'radio');
   await phone.pressControl('Submit check-in');
-  await scrollToText(phone, 'Fewer calories a day');
+  await scrollToCenter(phone.getText('Fewer calories a day'));
   await captureScreen(phone, 'energy-10-week-changes');
 });

@@ -1,8 +1,7 @@
 import { test } from '../e2e/support/fixtures.js';
 import { holdControl, replayMinutes } from '../e2e/support/run.js';
 import { captureScreen } from './captureScreen.js';
-
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
+import { scrollToTop } from './scrollSteps.js';
 
 test('guided run outdoors', async ({ phone }) => {
   await phone.openDemoAccount('streak', { distanceUnit: 'mi' });

@@ -2,6 +2,7 @@ import { test } from '../e2e/support/fixtures.js';
 import { buildGpx, buildStravaCsv, buildStrongCsv } from '../factories/historyFiles.js';
 import { importFile } from '../server/importRequests.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToTop } from './scrollSteps.js';
 
 async function openFromProfile(phone, accountName, rowName) {
   await phone.openDemoAccount(accountName);
@@ -22,9 +23,7 @@ test('history list', async ({ phone }) => {
   await pressFirstAndCapture(phone, /, \d+ sets, /, 'history-2-workout');
   await pressFirstAndCapture(phone, /×/, 'history-3-exercise-sheet');
   await pressFirstAndCapture(phone, /^Records and full history/, 'history-4-exercise');
-  await phone
-    .getControl('December 2026', 'heading')
-    .evaluate((heading) => heading.scrollIntoView());
+  await scrollToTop(phone.getControl('December 2026', 'heading'));
   await captureScreen(phone, 'history-5-exercise-months');
 });
 

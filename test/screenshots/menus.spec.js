@@ -3,6 +3,7 @@ import { setPremium } from '@kilomile/dev/server/devPremium.js';
 import { test } from '../e2e/support/fixtures.js';
 import { buildProfile } from '../factories/athletes.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToCenter } from './scrollSteps.js';
 
 const TODAY = '2027-01-07';
 
@@ -31,24 +32,17 @@ async function expandMeal(phone, label) {
   if ((await heading.getAttribute('aria-expanded')) === 'false') await heading.click();
 }
 
-function scrollToText(phone, text) {
-  return phone.page
-    .getByText(text)
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
 test.use({ now: `${TODAY}T09:00:00.000Z` });
 
 test('a batch and its recipe', async ({ phone, api }) => {
   await openMenu({ phone, api });
   await expandMeal(phone, 'Dinner');
-  await scrollToText(phone, 'Cook 3 portions');
+  await scrollToCenter(phone.page.getByText('Cook 3 portions').last());
   await captureScreen(phone, 'menus-batch');
 
   await phone.pressControl('Recipe for dinner');
   await captureScreen(phone, 'menus-recipe');
-  await scrollToText(phone, 'Divide it');
+  await scrollToCenter(phone.page.getByText('Divide it').last());
   await captureScreen(phone, 'menus-recipe-end');
   await phone.pressControl('Back');
 
@@ -60,11 +54,11 @@ test('a batch and its recipe', async ({ phone, api }) => {
 
   await phone.pressControl('Next day');
   await expandMeal(phone, 'Lunch');
-  await scrollToText(phone, /^Leftovers from/);
+  await scrollToCenter(phone.page.getByText(/^Leftovers from/).last());
   await captureScreen(phone, 'menus-leftovers');
 
   await phone.pressControl('Week', 'radio');
-  await scrollToText(phone, /^Friday$/);
+  await scrollToCenter(phone.page.getByText(/^Friday$/).last());
   await captureScreen(phone, 'menus-week');
   await phone.pressControl('Shopping', 'radio');
   await phone.page.getByRole('checkbox').first().click();
@@ -96,6 +90,6 @@ test('the menus of race eve and race day', async ({ phone, api }) => {
   await openMenu({ phone, api }, { raceGoal: { distance: 'marathon', date: '2027-01-08' } });
   await captureScreen(phone, 'menus-race-eve');
   await phone.advanceDays(1);
-  await scrollToText(phone, 'Race fuel');
+  await scrollToCenter(phone.page.getByText('Race fuel').last());
   await captureScreen(phone, 'menus-race-day');
 });

@@ -9,12 +9,13 @@ import { test } from '../e2e/support/fixtures.js';
 import { missDays } from '../e2e/support/missedDays.js';
 import { saveRunLog } from '../e2e/support/run.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToTop } from './scrollSteps.js';
 
 test('planned run and its log', async ({ phone }) => {
   await phone.openDemoAccount('streak');
   await phone.openTab('Run');
   await captureScreen(phone, 'run-intervals');
-  await phone.getControl('This week', 'heading').evaluate((element) => element.scrollIntoView());
+  await scrollToTop(phone.getControl('This week', 'heading'));
   await captureScreen(phone, 'run-lists');
 
   await phone.pressControl('Log this run');

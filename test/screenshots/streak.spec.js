@@ -5,6 +5,7 @@ import { completeMenu, downloadShareCard } from '../e2e/support/celebration.js';
 import { test } from '../e2e/support/fixtures.js';
 import { logNextSet, saveWorkout } from '../e2e/support/workout.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToCenter } from './scrollSteps.js';
 
 const CELEBRATION_DURATION_MS = 1200;
 
@@ -108,9 +109,7 @@ test('notices', async ({ phone, api }) => {
   });
   await phone.restartApp();
 
-  await phone
-    .getText('Premium ends soon')
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(phone.getText('Premium ends soon'));
   await captureScreen(phone, 'notices-today');
   await phone.openTab('Workout');
   await captureScreen(phone, 'notices-workout');

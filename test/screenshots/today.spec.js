@@ -5,6 +5,7 @@ import { test } from '../e2e/support/fixtures.js';
 import { dismissStreakGaps } from '../e2e/support/streakGaps.js';
 import { NOW, TODAY } from '../factories/athletes.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToTop } from './scrollSteps.js';
 
 const IMPERIAL_UNITS = { weightUnit: 'lb', distanceUnit: 'mi' };
 
@@ -25,7 +26,7 @@ test('twelve weeks in, with a race goal', async ({ phone }) => {
     raceGoal: { distance: 'halfMarathon', date: '2027-03-28' },
   });
   await captureToday(phone, 'Monday 4 January', 'monday');
-  await phone.getText('Progress').evaluate((element) => element.scrollIntoView());
+  await scrollToTop(phone.getText('Progress'));
   await captureScreen(phone, 'today-scrolled');
 });
 
@@ -94,7 +95,7 @@ test('free, back after a break, and lapsed', async ({ api, phone }) => {
 
   await setPremium(api, { userId, isPremium: false });
   await phone.advanceDays(1);
-  await phone.getText('Premium ended').evaluate((element) => element.scrollIntoView());
+  await scrollToTop(phone.getText('Premium ended'));
   await captureScreen(phone, 'today-premium-ended');
 
   await phone.advanceDays(20);

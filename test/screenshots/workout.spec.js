@@ -8,6 +8,7 @@ import {
   saveWorkout,
 } from '../e2e/support/workout.js';
 import { captureScreen } from './captureScreen.js';
+import { scrollToTop } from './scrollSteps.js';
 
 const CELEBRATION_DURATION_MS = 1200;
 
@@ -67,7 +68,7 @@ test('planned workout', async ({ phone }) => {
   await phone.pressControl('Back');
   await phone.pressControl('Done');
   await captureScreen(phone, 'workout-summary');
-  await phone.getText('Top sets').evaluate((element) => element.scrollIntoView());
+  await scrollToTop(phone.getText('Top sets'));
   await captureScreen(phone, 'workout-summary-exercises');
   await phone.pressControl('Delete this log');
   await captureScreen(phone, 'workout-delete');
