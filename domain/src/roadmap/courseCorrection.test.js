@@ -5,19 +5,19 @@ import { HALF_MARATHON_ANSWERS, PROJECTION_OPTIONS } from '@kilomile/test/factor
 import { findCourseCorrection } from './courseCorrection.js';
 import { projectRoadmap } from './roadmap.js';
 
-async function assessCourse(answers) {
+async function projectProblems(answers) {
   const records = buildPlanRecords({ ...HALF_MARATHON_ANSWERS, ...answers });
   const { problems } = await projectRoadmap(records, PROJECTION_OPTIONS);
   return { records, problems };
 }
 
 async function findCorrection(answers) {
-  const { records, problems } = await assessCourse(answers);
+  const { records, problems } = await projectProblems(answers);
   return findCourseCorrection(records, { ...PROJECTION_OPTIONS, problems });
 }
 
 test('finds no problem with 14 weeks and a two-hour Sunday', async () => {
-  assert.deepEqual((await assessCourse()).problems, []);
+  assert.deepEqual((await projectProblems()).problems, []);
 });
 
 const CORRECTION_CASES = [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NOW } from '../../../test/factories/athletes.js';
-import { DATES, buildDatedSession } from '../../../test/factories/calendar.js';
+import { NOW } from '@kilomile/test/factories/athletes.js';
+import { DATES, buildDatedSession } from '@kilomile/test/factories/calendar.js';
 import { findCurrentSession } from './currentSession.js';
 
 function buildNamedLift(id, date, overrides) {

@@ -6,10 +6,10 @@ import { buildPlan } from '@kilomile/test/factories/plans.js';
 import { listSessionReminders } from '../reminders/reminders.js';
 import { describeSessionOrder } from './doubleDays.js';
 
-function listDoubleDay(profile) {
+function listDoubleDaySessions(profile) {
   const { sessions } = buildPlan(profile);
   const { date } = sessions.find((session, index) => session.date === sessions[index + 1].date);
-  return { sessions, date, daySessions: sessions.filter((session) => session.date === date) };
+  return sessions.filter((session) => session.date === date);
 }
 
 for (const [liftFocus, liftTitle] of [
@@ -32,16 +32,13 @@ for (const [liftFocus, liftTitle] of [
 }
 
 test('advises no gap between two sessions that share 30 minutes', () => {
-  assert.equal(
-    describeSessionOrder(listDoubleDay(COACHING_PROFILES.beginner).daySessions).endsWith(
-      'straight after.',
-    ),
-    true,
-  );
+  const daySessions = listDoubleDaySessions(COACHING_PROFILES.beginner);
+
+  assert.match(describeSessionOrder(daySessions), /straight after\.$/);
 });
 
 test('names both sessions of a day in its reminder', () => {
-  const { daySessions } = listDoubleDay({
+  const daySessions = listDoubleDaySessions({
     ...COACHING_PROFILES.beginner,
     weeklyRunKm: 0,
     longestRunKm: 0,

@@ -187,7 +187,7 @@ describe('when the system restarts a killed app for its location task alone', ()
   });
 });
 
-test('stores fixes that met a full disk with the next ones', async () => {
+test('retries a failed write of fixes with the next batch', async () => {
   const phone = await startRun();
   phone.services.database.isFull = true;
   await sendFixes(phone, { startSec: 1, endSec: 5 });

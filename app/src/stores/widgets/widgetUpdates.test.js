@@ -52,7 +52,7 @@ test('updates the live activity once for a set and its rest', async () => {
   ]);
 });
 
-test('leaves the widget alone when a change does not show on it', async () => {
+test('sends no timeline for a change that the widget does not show', async () => {
   const phone = await startWorkout();
 
   await downloadChanges(phone, [createUpsert('session', { ...OPEN_WORKOUT, note: 'Busy gym' })]);
@@ -113,15 +113,18 @@ test('ends a live activity that is left over after a restart', async () => {
   expect(phone.services.liveActivity.updates).toEqual([null]);
 });
 
-test.each(['signOut', 'deleteAccount'])('clears both on %s', async (actionName) => {
-  const phone = await startWorkout();
+test.each(['signOut', 'deleteAccount'])(
+  'clears the widget and the live activity on %s',
+  async (actionName) => {
+    const phone = await startWorkout();
 
-  await phone.authStore.getState()[actionName]();
-  await waitForUpdates();
+    await phone.authStore.getState()[actionName]();
+    await waitForUpdates();
 
-  expect(listWidgetTitles(phone)).toEqual(['Open Kilomile']);
-  expect(phone.services.liveActivity.updates).toEqual([null]);
-});
+    expect(listWidgetTitles(phone)).toEqual(['Open Kilomile']);
+    expect(phone.services.liveActivity.updates).toEqual([null]);
+  },
+);
 
 test('keeps the widget while the stored session has not been restored', async () => {
   const { services } = await startWorkout();
