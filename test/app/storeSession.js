@@ -49,14 +49,14 @@ export function changeRest({ syncStore }, restSec, exerciseId = 'plank') {
 }
 
 /** `actionName` is 'retryError', 'discardError' or 'dismissError'. Waits for the next report. */
-export async function answerReport({ errorStore }, actionName) {
+export async function runErrorAction({ errorStore }, actionName) {
   errorStore.getState()[actionName]();
   await jest.advanceTimersByTimeAsync(300);
 }
 
-export const getLocalRest = ({ recordStore }) =>
+export const getLocalRestSec = ({ recordStore }) =>
   recordStore.getState().records.exercisePreference.plank.restSec;
-export const getServerRest = ({ server }, exerciseId = 'plank') =>
+export const getServerRestSec = ({ server }, exerciseId = 'plank') =>
   server.records.exercisePreference[exerciseId].restSec;
 export const getReport = ({ errorStore }) => errorStore.getState().report;
 

@@ -2,11 +2,11 @@ import { createUpsert } from '@kilomile/domain';
 import { CREDENTIALS } from '@kilomile/test/app/memoryServer.js';
 import {
   SAVED_PREFERENCE,
-  answerReport,
+  runErrorAction,
   changeRest,
   failNextRequest,
-  getLocalRest,
-  getServerRest,
+  getLocalRestSec,
+  getServerRestSec,
   observeResult,
   restartApp,
   signIn,
@@ -21,7 +21,7 @@ test('sends the queue at the next sign-in after a 401', async () => {
 
   await signIn(session);
 
-  expect(getServerRest(session)).toBe(120);
+  expect(getServerRestSec(session)).toBe(120);
 });
 
 test('never sends the queue as another account', async () => {
@@ -34,7 +34,7 @@ test('never sends the queue as another account', async () => {
 
   await signIn(session);
 
-  expect([getLocalRest(session), getServerRest(session)]).toEqual([45, 45]);
+  expect([getLocalRestSec(session), getServerRestSec(session)]).toEqual([45, 45]);
 });
 
 test('revokes the token at the next start after signing out offline', async () => {
@@ -55,7 +55,7 @@ test('downloads again when a reinstall keeps the token but not the database', as
 
   await reinstalledSession.syncStore.getState().syncNow();
 
-  expect(getLocalRest(reinstalledSession)).toBe(45);
+  expect(getLocalRestSec(reinstalledSession)).toBe(45);
 });
 
 test('leaves no connection open after a failed start', async () => {
@@ -109,7 +109,7 @@ describe.each([
 
     await signIn(session);
 
-    expect(getServerRest(session)).toBe(120);
+    expect(getServerRestSec(session)).toBe(120);
   });
 });
 
@@ -133,7 +133,7 @@ describe('a request whose download fails', () => {
   test('succeeds on Retry without being sent again', async () => {
     const { session, onResult } = await startWithFailedDownload();
 
-    await answerReport(session, 'retryError');
+    await runErrorAction(session, 'retryError');
 
     expect(onResult).toHaveBeenCalledWith({});
     expect(session.server.listRequestBodies('POST /plan/restart')).toHaveLength(1);
@@ -142,8 +142,8 @@ describe('a request whose download fails', () => {
   test('downloads in the background when its error is dismissed', async () => {
     const { session } = await startWithFailedDownload();
 
-    await answerReport(session, 'dismissError');
+    await runErrorAction(session, 'dismissError');
 
-    expect(getLocalRest(session)).toBe(30);
+    expect(getLocalRestSec(session)).toBe(30);
   });
 });

@@ -1,12 +1,12 @@
 import { createUpsert } from '@kilomile/domain';
 import {
   SAVED_PREFERENCE,
-  answerReport,
+  runErrorAction,
   changeRest,
   failNextRequest,
-  getLocalRest,
+  getLocalRestSec,
   getReport,
-  getServerRest,
+  getServerRestSec,
   restartApp,
   signIn,
   startSession,
@@ -39,7 +39,7 @@ test('keeps an offline change across a restart', async () => {
   session.services.network.setIsOnline(false);
   await changeRest(session, 120);
 
-  expect(getLocalRest(await restartApp(session))).toBe(120);
+  expect(getLocalRestSec(await restartApp(session))).toBe(120);
 });
 
 test('sends queued changes in order after reconnecting', async () => {
@@ -51,7 +51,7 @@ test('sends queued changes in order after reconnecting', async () => {
 
   await session.syncStore.getState().syncNow();
 
-  expect(getServerRest(session)).toBe(75);
+  expect(getServerRestSec(session)).toBe(75);
 });
 
 test('retries two seconds after a server error', async () => {
@@ -61,12 +61,12 @@ test('retries two seconds after a server error', async () => {
 
   await jest.advanceTimersByTimeAsync(2000);
 
-  expect(getServerRest(session)).toBe(120);
+  expect(getServerRestSec(session)).toBe(120);
 });
 
 test('reports a refusal only once', async () => {
   const session = await startWithRefusal();
-  await answerReport(session, 'dismissError');
+  await runErrorAction(session, 'dismissError');
 
   await session.syncStore.getState().syncNow();
 
@@ -81,7 +81,7 @@ test('reports each refusal of a batch', async () => {
   refuseNextBatch(session);
   await session.syncStore.getState().syncNow();
 
-  await answerReport(session, 'dismissError');
+  await runErrorAction(session, 'dismissError');
 
   expect(getReport(session).error.code).toBe('invalid_input');
 });
@@ -106,7 +106,7 @@ test('holds back a later change to the record of a refused one', async () => {
 
   await changeRest(session, 75);
 
-  expect(getServerRest(session)).toBe(45);
+  expect(getServerRestSec(session)).toBe(45);
 });
 
 test('sends a later change to another record after a refusal', async () => {
@@ -114,24 +114,24 @@ test('sends a later change to another record after a refusal', async () => {
 
   await changeRest(session, 75, 'push-up');
 
-  expect(getServerRest(session, 'push-up')).toBe(75);
+  expect(getServerRestSec(session, 'push-up')).toBe(75);
 });
 
 test('sends a refused change again on Retry', async () => {
   const session = await startWithRefusal();
 
-  await answerReport(session, 'retryError');
+  await runErrorAction(session, 'retryError');
 
-  expect(getServerRest(session)).toBe(120);
+  expect(getServerRestSec(session)).toBe(120);
 });
 
 test("restores the server's copy on Discard, without a connection", async () => {
   const session = await startWithRefusal();
   session.services.network.setIsOnline(false);
 
-  await answerReport(session, 'discardError');
+  await runErrorAction(session, 'discardError');
 
-  expect(getLocalRest(session)).toBe(45);
+  expect(getLocalRestSec(session)).toBe(45);
 });
 
 test('removes a record that the server never had on Discard', async () => {
@@ -139,7 +139,7 @@ test('removes a record that the server never had on Discard', async () => {
   refuseNextBatch(session);
   await changeRest(session, 75, 'push-up');
 
-  await answerReport(session, 'discardError');
+  await runErrorAction(session, 'discardError');
 
   expect(Object.keys(session.recordStore.getState().records.exercisePreference)).toEqual(['plank']);
 });
@@ -177,7 +177,7 @@ test('syncs again two seconds after the server left the plan due', async () => {
 
   await jest.advanceTimersByTimeAsync(2000);
 
-  expect(getLocalRest(session)).toBe(30);
+  expect(getLocalRestSec(session)).toBe(30);
 });
 
 describe('a queue of more than one batch', () => {
@@ -194,7 +194,7 @@ describe('a queue of more than one batch', () => {
 
     await session.syncStore.getState().syncNow();
 
-    expect(getServerRest(session)).toBe(300);
+    expect(getServerRestSec(session)).toBe(300);
   });
 
   test('is held back by a refusal in its first batch', async () => {
@@ -203,7 +203,7 @@ describe('a queue of more than one batch', () => {
 
     await session.syncStore.getState().syncNow();
 
-    expect(getServerRest(session)).toBe(45);
+    expect(getServerRestSec(session)).toBe(45);
   });
 
   test('still shows its last change when the connection drops between batches', async () => {
@@ -212,7 +212,7 @@ describe('a queue of more than one batch', () => {
 
     await session.syncStore.getState().syncInBackground();
 
-    expect([getServerRest(session), getLocalRest(session)]).toEqual([299, 300]);
+    expect([getServerRestSec(session), getLocalRestSec(session)]).toEqual([299, 300]);
   });
 });
 
@@ -233,9 +233,9 @@ test('restores the latest server copy on Discard', async () => {
   ]);
   await session.syncStore.getState().syncNow();
 
-  await answerReport(session, 'discardError');
+  await runErrorAction(session, 'discardError');
 
-  expect(getLocalRest(session)).toBe(30);
+  expect(getLocalRestSec(session)).toBe(30);
 });
 
 test('reapplies a pending change on top of a downloaded record', async () => {
@@ -292,13 +292,13 @@ describe('a change that SQLite cannot write', () => {
   test('shows an error and no change', async () => {
     const { session } = await startWithFailedWrite();
 
-    expect([getReport(session).error.code, getLocalRest(session)]).toEqual(['device_error', 45]);
+    expect([getReport(session).error.code, getLocalRestSec(session)]).toEqual(['device_error', 45]);
   });
 
   test('resolves as saved after Retry', async () => {
     const { session, onResult } = await startWithFailedWrite();
 
-    await answerReport(session, 'retryError');
+    await runErrorAction(session, 'retryError');
 
     expect(onResult).toHaveBeenCalledWith(true);
   });
@@ -306,7 +306,7 @@ describe('a change that SQLite cannot write', () => {
   test('resolves as unsaved when its error is dismissed', async () => {
     const { session, onResult } = await startWithFailedWrite();
 
-    await answerReport(session, 'dismissError');
+    await runErrorAction(session, 'dismissError');
 
     expect(onResult).toHaveBeenCalledWith(false);
   });

@@ -69,9 +69,9 @@ test('adds nothing for jitter during a stop in the middle of a run', () => {
 });
 
 test('counts the U-turns of ten lengths of a 90 m hill', () => {
-  const course = (distanceM) => [0, Math.abs((distanceM % 180) - 90)];
+  const getHillPosition = (distanceM) => [0, Math.abs((distanceM % 180) - 90)];
 
-  assert.equal(measureM(buildFixes({ endSec: 300, course })), 900);
+  assert.equal(measureM(buildFixes({ endSec: 300, course: getHillPosition })), 900);
 });
 
 test('bridges two minutes without a fix at a plausible speed', () => {
