@@ -15,7 +15,7 @@ import { createSimulatedPhone } from './simulatedPhone.js';
 
 const RELEASES = [
   { version: '1.0.0', queueLength: 24 },
-  { version: '2.0.0', queueLength: 50 },
+  { version: '2.0.0', queueLength: 51 },
 ];
 
 // A phone keeps only recent records in memory unless it is asked for more.
