@@ -19,13 +19,13 @@ test('gives each step of an interval run its effort and pace range', () => {
     {
       zone: 1,
       title: '2 min jog between',
-      detail: 'Very light, barely working',
+      detail: 'Slow and relaxed',
       paceRange: '6:48–7:34',
     },
     {
       zone: 1,
       title: 'Cool down',
-      detail: '10 min, very light, barely working',
+      detail: '10 min, slow and relaxed',
       paceRange: '6:48–7:34',
     },
   ]);

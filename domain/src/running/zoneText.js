@@ -1,7 +1,7 @@
 import { formatPace } from '../units/durations.js';
 
 export const ZONE_DESCRIPTIONS = {
-  1: { name: 'Recovery', effort: 'Very light, barely working' },
+  1: { name: 'Recovery', effort: 'Slow and relaxed' },
   2: { name: 'Easy', effort: 'Easy enough to talk' },
   3: { name: 'Steady', effort: 'Short sentences only' },
   4: { name: 'Threshold', effort: 'Comfortably hard' },

@@ -29,7 +29,7 @@ export function PlannedActivitySheets({ isOpen, activity, onClose }) {
     },
     isDue && {
       icon: 'time',
-      title: 'Log another time or effort',
+      title: 'Done, with changes',
       onPress: () => setFormActivity(occurrence),
     },
     activity.date >= today && {

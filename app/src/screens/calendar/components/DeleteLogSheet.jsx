@@ -17,8 +17,8 @@ export function DeleteLogSheet({ isOpen, session, onClose }) {
   const isWorkoutInProgress = session.kind === 'lift' && session.state === 'inProgress';
   const texts = isWorkoutInProgress ? DISCARD_TEXTS : DELETE_TEXTS;
   const outcome = session.weekId
-    ? `stays in your plan for ${formatLongDate(getRestoredDate(session))}, as not done`
-    : 'leaves your calendar';
+    ? `will stay in your plan for ${formatLongDate(getRestoredDate(session))}, as not done`
+    : 'will leave your calendar';
 
   const [deleteLog] = useAsyncAction(async () => {
     onClose();

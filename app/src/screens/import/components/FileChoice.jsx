@@ -51,7 +51,7 @@ export function FileChoice({ onPreview, onUndone }) {
           <ListRow key={appearance.title} subtitle={directions} {...appearance} />
         ))}
       </ListCard>
-      <Note>{`You see what’s in a file before anything is saved. It can be up to ${MAX_IMPORT_MB} MB, and may be gzipped.`}</Note>
+      <Note>{`You see what’s in a file before anything is saved. It can be up to ${MAX_IMPORT_MB} MB, and .gz files work too.`}</Note>
 
       <UnitsSheet
         isOpen={needsUnits}

@@ -27,7 +27,7 @@ export function ImportResult({ counts, suggestions, onImportMore }) {
       <ImportHero
         counts={counts}
         tone={HERO_TONES.success}
-        icon="checkmark-circle"
+        icon="download"
         overline="Imported"
         title="Your history is in"
         message="Your records and charts include it."

@@ -31,7 +31,7 @@ export function BodyWeightCard({ series, weightUnit }) {
           renderChange={(change) => (
             <ChangePill change={change} color="success" formatChange={formatValue} />
           )}
-          singlePointHint="Weigh in on another day to see your trend."
+          singlePointHint="Weigh in on another day to see it move."
         />
       ) : (
         <Note>No weigh-ins in this period. Once a week is enough to see a trend.</Note>
