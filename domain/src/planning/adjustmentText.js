@@ -50,7 +50,7 @@ function describeEarnedVolume({ kind, change }) {
     title: `Your usual ${VOLUME_NOUNS[kind]}`,
     detail:
       change > 0
-        ? 'Earned for a normal week, within your limits'
+        ? 'Added to normal weeks, as far as it fits'
         : 'Lower in the weeks that follow too',
     badge: formatPercentChange(change),
   };
@@ -132,7 +132,7 @@ function describeLoads({ exercises, change }, { weightUnit, customExercises }) {
           items,
           detail: `${summarizeItems(items, customExercises).detail}, in your equipment’s steps`,
         }
-      : { title: 'Your usual loads', detail: 'Earned; it shows as extra reps or in a later week' };
+      : { title: 'Your usual loads', detail: 'Added as extra reps, or in a later week' };
   return { ...text, badge: formatPercentChange(change), direction: 'up' };
 }
 

@@ -21,7 +21,7 @@ const LIMIT_CASES = [
     title: 'nine sessions on six days with one double',
     answers: { liftsPerWeek: 3, runsPerWeek: 6, doubleSessionDays: [0] },
     expectedText:
-      '9 sessions don’t fit in 6 training days with two sessions on only 1. Allow two sessions on more days to fit them all.',
+      '9 sessions don’t fit in 6 training days with only 1 double day. Allow two sessions on more days to fit them all.',
   },
   {
     title: 'four runs on three double days',

@@ -31,7 +31,7 @@ function describeLifting({ mainSlot, startsBlock, liftCount }) {
   if (!mainSlot) return liftCount > 0 && formatCount(liftCount, 'lift');
   // No-break spaces keep the scheme on one line.
   const scheme = `${mainSlot.sets}\u00a0×\u00a0${mainSlot.reps}`;
-  return `${startsBlock ? 'new block' : 'lifts'} ${scheme}`;
+  return `${startsBlock ? 'new block of' : 'lifts'} ${scheme}`;
 }
 
 /** Returns the `{ title, detail }` of a roadmap week. */

@@ -49,7 +49,7 @@ export const raceResultSchema = createObjectSchema({
   distanceKm: distanceSchema,
   durationSec: durationSchema.test(
     'plausible',
-    'That equals a 5K outside 12 to 75 minutes. Check the distance and time.',
+    'That pace is too fast or too slow for zones. Check the distance and time.',
     isPlausibleDuration,
   ),
 });

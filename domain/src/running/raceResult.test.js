@@ -5,7 +5,7 @@ import { calculateFiveKSeconds, raceResultSchema } from './raceResult.js';
 const DISTANCE_MESSAGE = 'Distance can be 1 km to 42.2 km.';
 const TIME_MESSAGE = 'Time can be 10 minutes to 6 hours.';
 const IMPLAUSIBLE_MESSAGE =
-  'That equals a 5K outside 12 to 75 minutes. Check the distance and time.';
+  'That pace is too fast or too slow for zones. Check the distance and time.';
 
 test('converts a four-hour marathon to a 25:01 5 km', () => {
   assert.equal(calculateFiveKSeconds({ distanceKm: 42.195, durationSec: 14_400 }), 1501);

@@ -54,7 +54,7 @@ export function describeStreakRepair(streak, date) {
     message: `${formatWeekday(date)} is part of your streak again.`,
     days: listStreakWeek(streak, date),
     stats: listStreakStats(streak, streak.freezesUsedThisMonth),
-    footnote: 'It costs you no freeze.',
+    footnote: 'It doesn’t use a freeze.',
   };
 }
 

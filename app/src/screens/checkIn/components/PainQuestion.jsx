@@ -73,7 +73,7 @@ export function PainQuestion({ control, answers, week, changedWeekLabel, onLayou
           control={control}
           name="continuesRunning"
           title={`Keep ${discipline} anyway`}
-          subtitle={`${RUN_CUT} less, in place of a pause`}
+          subtitle={`Do ${RUN_CUT} less instead of pausing`}
         />
       )}
     </QuestionCard>

@@ -25,7 +25,7 @@ export function ExactAlarmBanner({ isDismissible = false }) {
       icon="alarm"
       color="run"
       title="“Rest over” may be late"
-      message="Allow alarms for Kilomile, and it arrives on the second."
+      message="Allow alarms for Kilomile, so it arrives on time."
       onDismiss={isDismissible ? () => updateSettings({ isAlarmOfferDismissed: true }) : undefined}
     >
       <Button label="Allow alarms" variant="secondary" isCompact onPress={openAlarmSettings} />
