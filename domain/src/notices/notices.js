@@ -99,7 +99,7 @@ function listPremiumEndedNotices({ account, now, sessions, today }) {
       id: `premium-ended:${Date.parse(account.premiumExpiresAt)}`,
       kind: 'premiumEnded',
       title: 'Premium ended',
-      message: 'You can finish the weeks you have. Check-ins, new weeks and menus are paused.',
+      message: 'You can finish the weeks you have. New weeks, menus and check-ins are paused.',
       date: null,
     },
   ];

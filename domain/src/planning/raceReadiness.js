@@ -70,7 +70,7 @@ export function listPlanProblems(plans, raceGoal) {
       kind: 'minutes',
       title: 'Not enough time for the long run',
       cause,
-      advice: 'Give one day more time.',
+      advice: 'Add minutes to one day.',
       neededMinutes,
     });
   }

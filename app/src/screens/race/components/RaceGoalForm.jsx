@@ -70,7 +70,7 @@ export function RaceGoalForm({ closesOnSave = false }) {
       )}
       {problems?.length === 0 && !goalTimeError && (
         <Note icon="checkmark-circle" color="success">
-          You have the time to get ready.
+          You have time to train for this distance.
         </Note>
       )}
       <Button
