@@ -41,6 +41,7 @@ test('planned week', async ({ phone }) => {
   await phone.pressControl('Rearrange my week');
   await captureScreen(phone, 'calendar-rearrange');
   await phone.pressControl('Apply');
+  await phone.getText('Week rearranged').waitFor();
   await captureScreen(phone, 'calendar-rearranged');
 
   await phone.getControl('Previous week').click({ clickCount: 7, delay: 100 });

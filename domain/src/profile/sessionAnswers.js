@@ -23,7 +23,8 @@ function explainShortfall(answers, planned) {
   const days = formatCount(dayCount, 'training day');
 
   if (requestedCount > dayCount + doubleCount) {
-    const doubles = doubleCount === 0 ? 'one session each' : `only ${formatCount(doubleCount, 'double day')}`;
+    const doubles =
+      doubleCount === 0 ? 'one session each' : `only ${formatCount(doubleCount, 'double day')}`;
     const advice =
       Math.max(liftsPerWeek, runsPerWeek) > dayCount
         ? 'Add training days for more.'

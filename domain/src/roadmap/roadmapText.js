@@ -29,9 +29,7 @@ function describeVolume({ distanceKm, longestKm, hasLongRun, raceKm, liftCount }
 
 function describeLifting({ mainSlot, startsBlock, liftCount }) {
   if (!mainSlot) return liftCount > 0 && formatCount(liftCount, 'lift');
-  // No-break spaces keep the scheme on one line.
-  const scheme = `${mainSlot.sets}\u00a0×\u00a0${mainSlot.reps}`;
-  return `${startsBlock ? 'new block of' : 'lifts'} ${scheme}`;
+  return `${startsBlock ? 'new block of' : 'lifts'} ${mainSlot.sets} × ${mainSlot.reps}`;
 }
 
 /** Returns the `{ title, detail }` of a roadmap week. */

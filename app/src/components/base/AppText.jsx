@@ -7,10 +7,14 @@ const MAX_SCALE = 2;
 const MAX_LARGE_TEXT_SCALE = 1.4;
 const SPACE_BEFORE_UNIT = /(\d) (?=%|\/|(?:kcal|kg|lb|km|mi|min|g|s)\b)/g;
 const SPACE_IN_ZONE = /(Zone) (?=\d)/g;
+const SPACES_IN_SET_SCHEME = /( \d) × /g;
 
-// A no-break space keeps a number and its unit on one line.
+// A no-break space keeps a number and its unit, or sets and reps, on one line.
 function insertNoBreakSpaces(text) {
-  return text.replace(SPACE_BEFORE_UNIT, '$1\u00a0').replace(SPACE_IN_ZONE, '$1\u00a0');
+  return text
+    .replace(SPACE_BEFORE_UNIT, '$1\u00a0')
+    .replace(SPACE_IN_ZONE, '$1\u00a0')
+    .replace(SPACES_IN_SET_SCHEME, '$1\u00a0×\u00a0');
 }
 
 /** `variant` names a TYPOGRAPHY style and `color` a theme colour. `<color>Text` has priority. */

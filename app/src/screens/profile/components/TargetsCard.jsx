@@ -13,7 +13,9 @@ export function TargetsCard({ kcal, macros, weightUnit }) {
   return (
     <Card>
       <MacroRing macros={macros}>
-        <AppText variant="figureLarge">{formatNumber(kcal)}</AppText>
+        <AppText variant="figureLarge" maxFontSizeMultiplier={1.15}>
+          {formatNumber(kcal)}
+        </AppText>
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
           kcal a day
         </AppText>

@@ -19,6 +19,7 @@ export function RestCard({
     <Card isFlush>
       <LinearGradient
         colors={[createTint(colors.lift), createTint(colors.lift, 0)]}
+        locations={[0, 0.5]}
         style={styles.body}
       >
         <Row>
