@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { selectDayHistory, selectHistoryEntries } from '../sync/historyQueries.js';
 import { useHistoryQuery } from './useHistoryQuery.js';
 
-const FIRST_PAGE_ENTRY_COUNT = 30;
+const FIRST_PAGE_ENTRY_COUNT = 16;
 
 const selectLogs = ({ session, setLog, runLog, activityLog }) => [
   session,

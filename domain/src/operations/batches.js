@@ -100,7 +100,7 @@ export async function applyBatch(
   }
 
   const hasPlanChanges = appliedOperations.some((operation) =>
-    affectsPlan(operation, storedRecords),
+    affectsPlan(operation, storedRecords, now),
   );
   const newChanges = deduplicateByKey(changes).filter(
     ({ type, id, value }) => value !== storedRecords[type][id],

@@ -31,6 +31,7 @@ export const saveExerciseSlot = {
 };
 
 export const removeExerciseSlot = {
+  affectsPlan: ({ setLogIds }) => setLogIds.length > 0,
   payloadSchema: createObjectSchema({
     sessionId: idSchema,
     slotId: idSchema,

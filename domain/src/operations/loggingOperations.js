@@ -1,4 +1,5 @@
 import { getRestoredDate } from '../calendar/restoredDate.js';
+import { DAYS_PER_WEEK, addDays, getWeekStart } from '../dates/dates.js';
 import { createDeletion, createKey, createUpsert, createUpserts } from '../records/records.js';
 import {
   createSetLog,
@@ -86,9 +87,16 @@ function listSetChanges(session, setLog, records) {
     : [createUpsert('session', loggedSession), setChange];
 }
 
-// The sets of a workout in progress reach the plan when it is finished.
-function isLiveSet(storedSession, { date }) {
-  return storedSession !== undefined && isSessionOpen(storedSession) && storedSession.date === date;
+// The sets of a workout in progress reach the plan when it is finished. One from before last week
+// cannot wait, because an ordinary refresh does not read its week.
+function isLiveSet(storedSession, { date }, now) {
+  const isRecent = date >= addDays(getWeekStart(now.toISOString().slice(0, 10)), -DAYS_PER_WEEK);
+  return (
+    isRecent &&
+    storedSession !== undefined &&
+    isSessionOpen(storedSession) &&
+    storedSession.date === date
+  );
 }
 
 export const startWorkout = {
@@ -109,7 +117,8 @@ export const startWorkout = {
 
 /** Logs the first set of a workout, and starts or restores its session if necessary. */
 export const logSet = {
-  affectsPlan: ({ session, setLog }, records) => !isLiveSet(records.session[session.id], setLog),
+  affectsPlan: ({ session, setLog }, records, now) =>
+    !isLiveSet(records.session[session.id], setLog, now),
   payloadSchema: createObjectSchema({ session: sessionSchema, setLog: setLogSchema }),
   getClockReading: ({ setLog }) => setLog.loggedAt,
   listRecordKeys: ({ session, setLog }) => listSetKeys({ ...setLog, sessionId: session.id }),
@@ -119,7 +128,7 @@ export const logSet = {
 
 /** Logs or corrects a set of a workout that already has one. */
 export const saveSetLog = {
-  affectsPlan: (setLog, records) => !isLiveSet(records.session[setLog.sessionId], setLog),
+  affectsPlan: (setLog, records, now) => !isLiveSet(records.session[setLog.sessionId], setLog, now),
   payloadSchema: setLogSchema.shape({ sessionId: sessionSchema.fields.id }),
   getClockReading: ({ loggedAt }) => loggedAt,
   listRecordKeys: listSetKeys,

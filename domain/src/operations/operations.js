@@ -98,7 +98,7 @@ export function calculateOperationChanges(operation, records) {
 }
 
 /** `records` are those from before the operation's batch. */
-export function affectsPlan({ op, payload }, records) {
+export function affectsPlan({ op, payload }, records, now) {
   const { affectsPlan: condition = false } = DEFINITIONS.get(op);
-  return typeof condition === 'function' ? condition(payload, records) : condition;
+  return typeof condition === 'function' ? condition(payload, records, now) : condition;
 }

@@ -28,8 +28,11 @@ function getFirstLoadedDate(firstWeek, today) {
 }
 
 /** Loads the record set that the planner works on. Its size does not grow with the history. */
-export async function loadPlanRecords(client, { userId, profile, today }) {
-  const weeks = await weekRepository.listLatest(client, userId, REPLAYED_WEEK_COUNT);
+export async function loadPlanRecords(
+  client,
+  { userId, profile, today, weekCount = REPLAYED_WEEK_COUNT },
+) {
+  const weeks = await weekRepository.listLatest(client, userId, weekCount);
   const firstDate = getFirstLoadedDate(weeks.at(-1), today);
   const firstTargetsDate = addDays(getWeekStart(today), -EARLIER_TARGETS_DAY_COUNT);
 

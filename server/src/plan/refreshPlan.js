@@ -1,4 +1,5 @@
 import {
+  REPLAYED_WEEK_COUNT,
   getDateInTimeZone,
   getWeekEnd,
   hasPremium,
@@ -14,13 +15,24 @@ import { findProfile } from '../profile/profileRepository.js';
 import { saveChanges } from '../records/recordStorage.js';
 import { loadPlanRecords } from './loadPlanRecords.js';
 
+// Last week, which can await its check-in, the current one and its draft.
+const OPEN_WEEK_COUNT = 3;
+
 /** Returns the plan as `storedRecords`, and as `records` advanced to the athlete's `today`. */
 export async function loadPlan(client, { user, profile, now }) {
   const today = getDateInTimeZone(now, profile.timeZone);
   const isPremium = hasPremium(user, now);
-  const storedRecords = await loadPlanRecords(client, { userId: user.id, profile, today });
-  const canGenerate = isPremium && listWeeks(storedRecords).length > 0;
-  const records = canGenerate
+  // Every change that can reach an earlier week clears `planRefreshedOn`.
+  const weekCount = user.planRefreshedOn ? OPEN_WEEK_COUNT : REPLAYED_WEEK_COUNT;
+  const storedRecords = await loadPlanRecords(client, {
+    userId: user.id,
+    profile,
+    today,
+    weekCount,
+  });
+  const needsReplay =
+    isPremium && user.planRefreshedOn !== today && listWeeks(storedRecords).length > 0;
+  const records = needsReplay
     ? replayPlan(storedRecords, { today })
     : reconcilePlan(storedRecords, today);
   return { userId: user.id, profile, now, today, isPremium, storedRecords, records };

@@ -94,3 +94,17 @@ test("answers a set without waiting for another athlete's plan", async () => {
   await otherSync.finally(removeTrigger);
   assert.deepEqual([operationResults[0].status, isPlanDue], ['applied', true]);
 });
+
+test('learns from an unfinished workout that arrives two weeks late', async () => {
+  const { api, athlete } = await createPlannedAthlete();
+  const operation = createSetOperation(athlete);
+  api.clock.setNow(NEXT_MONDAY_MORNING);
+  await athlete.syncOperations();
+  api.clock.setNow('2027-01-18T09:00:00.000Z');
+  await athlete.syncOperations();
+
+  await athlete.applyOperations([operation]);
+
+  const { strength } = athlete.records.week['2027-01-18'].trainingState;
+  assert.deepEqual(Object.keys(strength), [operation.payload.setLog.exerciseId]);
+});

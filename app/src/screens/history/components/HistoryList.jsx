@@ -16,7 +16,7 @@ export function HistoryList({ kind }) {
         keyExtractor={(week) => week.startDate}
         renderItem={({ item }) => <HistoryWeek week={item} onOpenEntry={openEntry} />}
         emptyState={<EmptyHistory kind={kind} />}
-        initialNumToRender={2}
+        initialNumToRender={1}
         maxToRenderPerBatch={2}
         onEndReached={loadMore}
       />
