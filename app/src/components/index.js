@@ -3,6 +3,7 @@ export * from './base/Icon.jsx';
 export * from './base/IconTile.jsx';
 export * from './base/Pill.jsx';
 export * from './base/StatRow.jsx';
+export * from './base/formatEmail.js';
 export * from './base/sessionAppearance.js';
 export * from './controls/Button.jsx';
 export * from './controls/CheckMark.jsx';

@@ -6,7 +6,14 @@ import {
 } from '@kilomile/domain';
 import { useController, useForm } from 'react-hook-form';
 import { createResolver } from '../../components/fields/createResolver.js';
-import { Button, EmptyState, Screen, ScreenHeader, showToast } from '../../components/index.js';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  formatEmail,
+  showToast,
+} from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useAuthStore } from '../../stores/AppContext.js';
 import { CodeField } from './components/CodeField.jsx';
@@ -57,7 +64,7 @@ export function SignInCodeScreen({ route }) {
       <EmptyState
         illustration="mail"
         title="Check your email"
-        message={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MIN} minutes.`}
+        message={`We sent a code to ${formatEmail(email)}. It works for ${SIGN_IN_CODE_LIFETIME_MIN} minutes.`}
       />
       <CodeField
         label="Six-digit code"

@@ -11,6 +11,7 @@ import {
   Screen,
   ScreenHeader,
   TextField,
+  formatEmail,
 } from '../../components/index.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useAuthStore, useServices } from '../../stores/AppContext.js';
@@ -58,7 +59,9 @@ export function SupportScreen({ navigation, route }) {
         icon="chatbubbles"
         overline="Contact us"
         title={errorCode ? 'Sorry about that' : 'How can we help?'}
-        message={accountEmail ? `We’ll reply to ${accountEmail}` : 'We’ll reply by email'}
+        message={
+          accountEmail ? `We’ll reply to ${formatEmail(accountEmail)}` : 'We’ll reply by email'
+        }
       />
       {!accountEmail && (
         <FormField as={EmailField} control={control} name="email" label="Your email" />

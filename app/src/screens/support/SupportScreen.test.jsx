@@ -86,7 +86,7 @@ test('confirms where the reply will go', async () => {
 
   await pressControl('Send message');
 
-  expect(screen.getByText('Thanks. We’ll reply to alex@example.com.')).toBeOnTheScreen();
+  expect(screen.getByText('Thanks. We’ll reply to alex\u200b@example.com.')).toBeOnTheScreen();
 });
 
 test('closes without a question after the message is sent', async () => {

@@ -8,6 +8,7 @@ import {
   Screen,
   ScreenHeader,
   SectionLabel,
+  formatEmail,
 } from '../../components/index.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useAccount } from '../../hooks/useRecords.js';
@@ -65,7 +66,7 @@ export function DeleteAccountScreen() {
         icon="trash"
         color="danger"
         title="Delete everything?"
-        message={`The account for ${email} and all that you logged will be gone for good.`}
+        message={`The account for ${formatEmail(email)} and all that you logged will be gone for good.`}
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
         isLoading={isDeleting}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, ConfirmSheet } from '../../../components/index.js';
+import { Button, ConfirmSheet, formatEmail } from '../../../components/index.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useAccount } from '../../../hooks/useRecords.js';
 import { useAuthStore } from '../../../stores/AppContext.js';
@@ -21,7 +21,7 @@ export function SwitchAccountButton() {
         isOpen={isConfirming}
         icon="log-out"
         title="Use another account?"
-        message={`You’re signed in as ${email}. Signing out clears your answers so far.`}
+        message={`You’re signed in as ${formatEmail(email)}. Signing out clears your answers so far.`}
         confirmLabel="Sign out"
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}

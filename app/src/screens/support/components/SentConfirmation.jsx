@@ -1,6 +1,6 @@
 import { normalizeEmail } from '@kilomile/domain';
 import { StyleSheet } from 'react-native';
-import { Button, EmptyState, Screen } from '../../../components/index.js';
+import { Button, EmptyState, Screen, formatEmail } from '../../../components/index.js';
 
 export function SentConfirmation({ email, onDone }) {
   return (
@@ -8,7 +8,7 @@ export function SentConfirmation({ email, onDone }) {
       <EmptyState
         illustration="mail"
         title="Message sent"
-        message={`Thanks. We’ll reply to ${normalizeEmail(email)}.`}
+        message={`Thanks. We’ll reply to ${formatEmail(normalizeEmail(email))}.`}
       />
     </Screen>
   );
