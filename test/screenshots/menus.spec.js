@@ -48,7 +48,7 @@ test('a batch and its recipe', async ({ phone, api }) => {
 
   await phone.pressControl('Another dish for dinner');
   await captureScreen(phone, 'menus-choices');
-  await phone.typeText('Search a dish or ingredient', 'salmon');
+  await phone.typeText('Dish or ingredient', 'salmon');
   await captureScreen(phone, 'menus-choices-search');
   await phone.pressControl('Close');
 

@@ -37,10 +37,11 @@ export function RoutinesScreen({ navigation }) {
           />
         </Card>
       )}
-      {routines.map((routine) => (
+      {routines.map((routine, index) => (
         <RoutineCard
           key={routine.id}
           routine={routine}
+          isFirst={index === 0}
           onPlanChange={(isInPlan) => actions.setIsInPlan(routine, isInPlan)}
           onShowOptions={() => setSheetRoutineId(routine.id)}
         />

@@ -13,7 +13,7 @@ export function ReplyLine({ line }) {
   const itemText = (
     <AppText style={styles.itemText}>
       {item.label && <AppText color="textSecondary">{item.label}</AppText>}
-      {item.text}
+      <AppText>{item.text}</AppText>
     </AppText>
   );
   if (item.fraction !== null) {

@@ -33,7 +33,7 @@ export function CardTopSets({ achievement: { topSets, muscles, stats } }) {
               {name}
             </CardText>
             {isRecord && <Ionicons name="trophy" size={14} color={DARK_COLORS.run} />}
-            <CardText variant="figureSmall" color={isRecord ? 'run' : 'text'}>
+            <CardText variant="figureSmall" color={isRecord ? 'run' : 'text'} style={styles.result}>
               {text}
             </CardText>
           </Row>
@@ -45,5 +45,7 @@ export function CardTopSets({ achievement: { topSets, muscles, stats } }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, gap: SPACING.xs },
+  // The descender of "kg" extends below the line box, which clips it.
+  result: { paddingVertical: SPACING.xs },
   set: { minHeight: 38, borderTopWidth: 1, borderColor: DARK_COLORS.onPrimaryOverlay },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Pill, PressableScale } from '../../../components/index.js';
-import { SIZES, useTheme } from '../../../theme/index.js';
+import { SIZES, SPACING, useTheme } from '../../../theme/index.js';
 
 /** A compact radio button, or a plain button without `isSelected`. */
 export function OptionPill({ label, isSelected, onPress }) {
@@ -25,5 +25,5 @@ export function OptionPill({ label, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   target: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
-  pill: { borderWidth: 1 },
+  pill: { paddingHorizontal: SPACING.sm, borderWidth: 1 },
 });

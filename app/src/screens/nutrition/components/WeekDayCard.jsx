@@ -47,6 +47,11 @@ export function WeekDayCard({ day, onPress }) {
                 {formatMealStatus(meal)}
               </AppText>
               <ExclusionWarning items={meal.items} />
+              {isLargeText && (
+                <Row>
+                  <BatchPill meal={meal} />
+                </Row>
+              )}
             </View>
             {!isLargeText && <BatchPill meal={meal} />}
             {meal.checked && <Icon name="checkmark-circle" size={22} color="success" />}

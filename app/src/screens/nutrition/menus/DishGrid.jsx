@@ -18,7 +18,7 @@ export function DishGrid({ choices, loadingRecipeId, onChoose }) {
 
   return (
     <>
-      <FoodSearchBox label="Search a dish or ingredient" query={query} onChange={setQuery} />
+      <FoodSearchBox label="Dish or ingredient" query={query} onChange={setQuery} />
       {matches.length === 0 && <Note>No dish for this meal has that. Try another word.</Note>}
       <Row isWrapping align="stretch">
         {matches.slice(0, shownCount).map(({ recipe, newGroceryCount }) => (

@@ -20,7 +20,7 @@ import { useDescribeRoutine } from '../useRoutines.js';
 
 const MAX_TILE_COUNT = 5;
 
-export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
+export function RoutineCard({ routine, isFirst, onPlanChange, onShowOptions }) {
   const navigation = useNavigation();
   const customExercises = useCustomExercises();
   const { isLargeText } = useTheme();
@@ -52,6 +52,7 @@ export function RoutineCard({ routine, onPlanChange, onShowOptions }) {
           label="Start"
           aria-label={`Start ${name}`}
           icon="play"
+          variant={isFirst ? 'primary' : 'secondary'}
           isCompact
           onPress={() => startRoutine(routine)}
         />

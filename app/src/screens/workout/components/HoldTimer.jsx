@@ -31,7 +31,13 @@ export function HoldTimer({ holdSec, isUnilateral, onHeld }) {
           onEnd={endHold}
         />
       ) : (
-        <Button label={`Start ${holdSec} s hold`} icon="play" isCompact onPress={startHold} />
+        <Button
+          label={`Start ${holdSec} s hold`}
+          icon="play"
+          variant="secondary"
+          isCompact
+          onPress={startHold}
+        />
       )}
     </View>
   );

@@ -29,7 +29,7 @@ export function TechniqueGuide({ exercise }) {
 
   const renderStepMarker = (stepNumber) => (
     <View style={[styles.stepMarker, { backgroundColor: createTint(colors.lift) }]}>
-      <AppText variant="captionStrong" color="lift">
+      <AppText variant="captionStrong" color="lift" maxFontSizeMultiplier={1.5}>
         {stepNumber}
       </AppText>
     </View>
