@@ -99,7 +99,7 @@ test('the chat after premium lapses', async ({ phone, api }) => {
   await setPremium(api, { userId: athlete.credentials.userId, isPremium: false });
   await phone.restartApp();
   await phone.pressControl('Open coach');
-  await phone.getText('Your chat is still here to read.').waitFor();
+  await phone.getText('Renew it to ask something new.').waitFor();
   await captureScreen(phone, 'coach-08-lapsed');
   await phone.pressControl('Close');
   await phone.openTab('Nutrition');

@@ -64,7 +64,7 @@ test('words, labels and recipes', async ({ phone }) => {
   await phone.pressControl(/^Photograph the label/);
   await captureScreen(phone, 'meals-13-label');
   await phone.pressControl('Take a photo');
-  await phone.getText('Compare these with the label').waitFor();
+  await phone.getText('Check the figures below against it').waitFor();
   await phone.typeText('Carbs', '62');
   await phone.pressControl('Save food');
   await captureScreen(phone, 'meals-14-impossible-food');

@@ -142,7 +142,7 @@ const INSIGHT_CASES = [
   [
     'a stall beside a deficit',
     { setLog: STALLED_SQUATS, nutrients: { kcal: 2210 }, weeklyChangeKg: -0.5 },
-    ['Last 4 weeks: estimated max still 100 kg, you ate 550 kcal a day less than you burned'],
+    ['Last 4 weeks: estimated max still 100 kg, eating 550 kcal a day less than you burned'],
   ],
   [
     'a stall beside low protein',

@@ -58,7 +58,7 @@ function describeDeficit({ loggedDays, estimatedKcal }) {
   return {
     kind: 'stalledInDeficit',
     circumstance: 'during a deficit',
-    figures: `you ate ${formatNumber(deficitKcal)} kcal a day less than you burned`,
+    figures: `eating ${formatNumber(deficitKcal)} kcal a day less than you burned`,
   };
 }
 

@@ -24,13 +24,16 @@ export function describeInjuryConflict(exercise, restrictedAreas) {
   return `Loads your ${areas.map(getAreaName).join(' and ')}`;
 }
 
-export function describeExerciseEquipment({ equipment, equipmentLabel }) {
-  if (equipmentLabel) return equipmentLabel;
-  return equipment.map((item) => EQUIPMENT_LABELS[item]).join(', ') || 'Bodyweight';
+/** Formats as "Chest, upper back". */
+function joinLabels([firstLabel, ...otherLabels]) {
+  return [firstLabel, ...otherLabels.map((label) => label.toLowerCase())].join(', ');
 }
 
-/** Formats as "Chest, upper back". */
+export function describeExerciseEquipment({ equipment, equipmentLabel }) {
+  if (equipmentLabel) return equipmentLabel;
+  return joinLabels(equipment.map((item) => EQUIPMENT_LABELS[item])) || 'Bodyweight';
+}
+
 export function formatMuscles(muscles) {
-  const [firstLabel, ...otherLabels] = muscles.map((muscle) => MUSCLE_LABELS[muscle]);
-  return [firstLabel, ...otherLabels.map((label) => label.toLowerCase())].join(', ');
+  return joinLabels(muscles.map((muscle) => MUSCLE_LABELS[muscle]));
 }

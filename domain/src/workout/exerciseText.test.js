@@ -21,7 +21,7 @@ for (const [exerciseId, expectedHints] of [
 }
 
 for (const [exerciseId, expectedText] of [
-  ['dumbbell-bench-press', 'Dumbbells, Bench'],
+  ['dumbbell-bench-press', 'Dumbbells, bench'],
   ['push-up', 'Bodyweight'],
   ['sled-push', 'Sled'],
 ]) {

@@ -62,7 +62,7 @@ export function CustomTargetsScreen() {
           label="Calories"
           unit="kcal"
           isInteger
-          hint={`Your targets assume that you burn ${formatNumber(targets.derivation.expenditureKcal)} a day.`}
+          hint={`We assume that you burn ${formatNumber(targets.derivation.expenditureKcal)} kcal a day.`}
         />
         {Object.entries(MACRO_LABELS).map(([name, label]) => (
           <FormField

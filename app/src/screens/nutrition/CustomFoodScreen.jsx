@@ -115,7 +115,9 @@ export function CustomFoodScreen({ navigation, route }) {
           icon="scan"
           color="assistant"
           title="Photograph the label"
-          subtitle={label ? 'Compare these with the label' : 'It fills in the figures for you'}
+          subtitle={
+            label ? 'Check the figures below against it' : 'It fills in the figures for you'
+          }
           onPress={() => runWithPremium(() => navigation.navigate('LabelPhoto'))}
         />
       </ListCard>

@@ -17,7 +17,7 @@ export function ChatFooter({ outbox, ...composerProps }) {
         icon="lock-closed"
         color="assistant"
         title="Premium has ended"
-        message="Your chat is still here to read."
+        message="Renew it to ask something new."
       >
         <Button label="Renew Premium" isCompact onPress={openPaywall} />
       </Banner>

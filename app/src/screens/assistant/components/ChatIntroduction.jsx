@@ -28,7 +28,7 @@ export function ChatIntroduction({ assistant, outbox }) {
         <EmptyState
           illustration="search"
           title="No recent messages"
-          message="Renew Premium to ask something new."
+          message="Your questions and their answers appear here."
         />
       )}
       {needsConsent && <ConsentNote />}

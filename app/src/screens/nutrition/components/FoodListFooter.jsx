@@ -17,7 +17,7 @@ const EMPTY_STATES = {
   ownFoods: {
     illustration: 'camera',
     title: 'Your own foods go here',
-    message: 'Copy a label once, and log it with a tap from then on.',
+    message: 'Copy a label once, then log it with a tap.',
   },
   ownRecipes: {
     illustration: 'meal',

@@ -5,7 +5,6 @@ import { usePremiumState } from '../../../hooks/usePremium.js';
 import { SPACING } from '../../../theme/index.js';
 import { FirstMenuList } from '../../plan/components/FirstMenuList.jsx';
 import { useNewMenu } from '../hooks/useMenuRequest.js';
-import { formatKcal } from '../mealText.js';
 
 const PREVIEW_PICTURES = {
   breakfast: 'pancakes',
@@ -50,7 +49,8 @@ export function MenuOffer({ day }) {
         </Row>
       )}
       <AppText variant="caption" color="textSecondary">
-        {`Four dishes a day, weighed out to your ${formatKcal(day.targets)} and ${day.targets.proteinG} g of protein, with recipes and a shopping list.`}
+        Four dishes a day, weighed out for your goal and that day’s training, with recipes and a
+        shopping list.
       </AppText>
       <Button label={BUTTON_LABELS[premiumState]} isLoading={isLoading} onPress={requestNewMenu} />
     </Card>
