@@ -24,7 +24,7 @@ function listExpenditureSteps(derivation, profile) {
     {
       kind: 'activity',
       title: 'Activity',
-      detail: `${ACTIVITY_LABELS[profile.activity]}, × ${activityFactor}`,
+      detail: `${ACTIVITY_LABELS[profile.activity]}, ×\u00a0${activityFactor}`,
       figure: formatSignedNumber(activityKcal),
     },
   ];

@@ -30,7 +30,7 @@ export function AccountRows() {
           icon="phone-portrait"
           color="textSecondary"
           title="Sign out other phones"
-          subtitle="If one is lost or passed on"
+          subtitle="If one is lost or given away"
           onPress={() => setIsSignOutOthersOpen(true)}
         />
         <ListRow
