@@ -5,9 +5,9 @@ import { TYPOGRAPHY, useTheme } from '../../theme/index.js';
 const LARGE_FONT_SIZE = 20;
 const MAX_SCALE = 2;
 const MAX_LARGE_TEXT_SCALE = 1.4;
-const SPACE_BEFORE_UNIT = /(\d) (?=%|\/|(?:kcal|kg|lb|km|mi|min|g|s)\b)/g;
+const SPACE_BEFORE_UNIT = /(\d) (?=%|\/|(?:kcal|kg|lb|km|mi|min|g|s|exercises?)\b)/g;
 const SPACE_IN_ZONE = /(Zone) (?=\d)/g;
-const SPACES_IN_SET_SCHEME = /( \d) × /g;
+const SPACES_IN_SET_SCHEME = /( \d|kg|lb) × /g;
 
 // A no-break space keeps a number and its unit, or sets and reps, on one line.
 function insertNoBreakSpaces(text) {

@@ -8,6 +8,8 @@ import { DayLabel } from './DayLabel.jsx';
 import { EmptyDayRow } from './EmptyDayRow.jsx';
 import { SessionRow } from './SessionRow.jsx';
 
+const ENTRY_HEIGHT = 66;
+
 export function DayRow({
   day: { date, entries },
   activities,
@@ -21,7 +23,9 @@ export function DayRow({
 
   return (
     <Row role="group" aria-label={formatWeekday(date)}>
-      <DayLabel date={date} isHighlighted={date === today} />
+      <View style={styles.date}>
+        <DayLabel date={date} isHighlighted={date === today} />
+      </View>
       <View style={styles.entries}>
         {entries.map((entry) => (
           <SessionRow
@@ -45,6 +49,8 @@ export function DayRow({
 }
 
 const styles = StyleSheet.create({
+  // Beside the first entry, which otherwise reads as part of the previous day.
+  date: { alignSelf: 'stretch', maxHeight: ENTRY_HEIGHT, justifyContent: 'center' },
   entries: { flex: 1, gap: SPACING.sm },
   activity: { paddingHorizontal: SPACING.md, borderRadius: 18 },
 });

@@ -13,6 +13,9 @@ import {
   showToast,
 } from '../../../components/index.js';
 
+// Lets a long file name wrap between its words.
+const ZERO_WIDTH_SPACE = '\u200b';
+
 export function ImportList({ imports, onUndone }) {
   const sendSyncedRequest = useAuthStore((state) => state.sendSyncedRequest);
   const timeZone = useClockStore((state) => state.timeZone);
@@ -35,7 +38,7 @@ export function ImportList({ imports, onUndone }) {
         key={id}
         icon={icon}
         color={color}
-        title={fileName}
+        title={fileName.replaceAll('_', `_${ZERO_WIDTH_SPACE}`)}
         subtitle={`${summarizeImportCounts(counts)}\nImported ${date}`}
         trailing={
           <Button
