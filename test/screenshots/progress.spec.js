@@ -59,7 +59,10 @@ test('weigh-ins', async ({ phone }) => {
   await openProgress(phone, 'premium');
   await pressAndCapture(phone, 'Edit weigh-ins', 'weigh-ins-1-list');
   await pressAndCapture(phone, /^Monday 28 December/, 'weigh-ins-2-edit');
-  await pressAndCapture(phone, 'Delete weigh-in', 'weigh-ins-3-deleted');
+  await phone.pressControl('Delete weigh-in');
+  await phone.getText('Weigh-in deleted').waitFor();
+  await phone.getText('Mon 28 Dec').first().waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'weigh-ins-3-deleted');
 
   await phone.pressControl('Add a weigh-in');
   await phone.typeText('Weight', '89.5');

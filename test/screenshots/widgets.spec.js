@@ -24,6 +24,8 @@ test.describe(() => {
     await phone.openTab('Today');
     await capturePreviews(phone, 'resting', 'Live activity');
     await saveWorkout(phone);
+    await openPreviews(phone);
+    await expect(phone.getText(/Friday · done/i).first()).toBeVisible();
     await capturePreviews(phone, 'done');
     await phone.advanceDays(2);
     await capturePreviews(phone, 'rest-day');

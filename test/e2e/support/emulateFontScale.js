@@ -1,6 +1,6 @@
 /* global document, getComputedStyle, MutationObserver */
 
-/** Runs in the page. Scales each new text element as React Native does, up to its own limit. */
+/** Runs in the page. Scales each text element as React Native does, up to its own limit. */
 function scaleTextElements(fontScale) {
   const TEXT_SELECTOR = ':is([dir], [dir] span, input, textarea):not([data-scaled])';
   const SCALED_RULE = `[data-scaled] {
@@ -34,7 +34,16 @@ function scaleTextElements(fontScale) {
     for (const { element, fontSize, lineHeight } of scaledStyles) {
       element.style.setProperty('--font-size', fontSize);
       element.style.setProperty('--line-height', lineHeight);
-      element.dataset.scaled = '';
+      element.dataset.scaled = element.style.fontSize;
+    }
+  }
+
+  function rescaleResizedElements(mutations) {
+    for (const { target } of mutations) {
+      if ('scaled' in target.dataset && target.dataset.scaled !== target.style.fontSize) {
+        delete target.dataset.scaled;
+        scaleNewElements();
+      }
     }
   }
 
@@ -42,6 +51,10 @@ function scaleTextElements(fontScale) {
     document.head.appendChild(document.createElement('style')).textContent = SCALED_RULE;
   });
   new MutationObserver(scaleNewElements).observe(document, { childList: true, subtree: true });
+  new MutationObserver(rescaleResizedElements).observe(document, {
+    attributeFilter: ['style'],
+    subtree: true,
+  });
 }
 
 /** Imitates a phone's text size setting, which react-native-web fixes at 1. */
